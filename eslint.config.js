@@ -1,0 +1,85 @@
+const { readdirSync } = require('node:fs');
+
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const simpleImportSort = require('eslint-plugin-simple-import-sort');
+
+// A layer imports only from itself and from the layers after it.
+const LAYERS = [
+  ['Routes'],
+  ['Screens'],
+  ['Components', 'Hooks', 'Widgets'],
+  ['Api', 'Stores', 'Contexts'],
+  ['Services', 'Utils', 'Constants', 'Types', 'Locales'],
+];
+
+const getLayerPaths = (directories) => directories.map((directory) => `./app/${directory}`);
+
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: getLayerPaths(layer),
+  from: getLayerPaths(LAYERS.slice(0, index + 1).flat()),
+}));
+
+const screenZones = readdirSync(`${__dirname}/app/Screens`).map((screenName) => ({
+  target: `./app/Screens/${screenName}`,
+  from: './app/Screens',
+  except: [`./${screenName}`],
+}));
+
+module.exports = defineConfig([
+  globalIgnores(['android', 'ios', 'server', 'test-results', '**/.expo', 'app/Api/schema.d.ts']),
+  expoConfig,
+  {
+    plugins: { 'simple-import-sort': simpleImportSort },
+    rules: {
+      'simple-import-sort/imports': [
+        'error',
+        { groups: [['^\\u0000'], ['^node:'], ['^@?[a-z]'], ['^@[A-Z]'], ['^\\.']] },
+      ],
+      'max-params': ['error', 3],
+      'max-lines': ['error', 300],
+      // TypeScript checks these, without parsing every imported package again.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*', 'e2e/**'],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      'max-lines-per-function': ['error', 110],
+    },
+  },
+  {
+    files: ['app/**', 'App.tsx'],
+    // Types/api.ts re-exports the generated schema for the lowest layer.
+    ignores: ['**/*.test.*', 'app/Types/api.ts'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [...layerZones, ...screenZones, { target: ['./app', './App.tsx'], from: './dev' }],
+        },
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: '/Native/', caseSensitive: true, message: 'Only index.tsx imports adapters.' },
+          ],
+        },
+      ],
+      'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage'],
+    },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: {
+      globals: { __dirname: 'readonly', beforeEach: 'readonly', jest: 'readonly' },
+    },
+  },
+]);
