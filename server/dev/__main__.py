@@ -1,0 +1,70 @@
+"""Dev entry point: migrates the database and serves the API with fault injection."""
+
+import argparse
+from contextlib import ExitStack, suppress
+
+import httpx
+import uvicorn
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev.databases import create_temporary_database, get_database_url, prepare_database
+from dev.fake_providers.server import serve_fake_providers
+from dev.fake_providers.transport import FakeProviderTransport
+from dev.faults import add_fault_injection
+from dev.settings import create_fake_provider_settings
+from echotop.config import Settings
+from echotop.context import create_context
+from echotop.main import create_app
+
+
+def parse_arguments() -> argparse.Namespace:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("--host", default="127.0.0.1")
+    parser.add_argument("--port", type=int, default=8000)
+    parser.add_argument("--fake-provider-port", type=int, default=8001)
+    parser.add_argument("--live", action="store_true", help="call the real providers")
+    parser.add_argument("--temporary-database", action="store_true", help="drop all data on exit")
+    return parser.parse_args()
+
+
+def create_dev_app(database_url: str, arguments: argparse.Namespace) -> FastAPI:
+    if arguments.live:
+        context = create_context(Settings(database_url=database_url))
+    else:
+        transport = FakeProviderTransport(httpx.AsyncHTTPTransport(), arguments.fake_provider_port)
+        context = create_context(create_fake_provider_settings(database_url), transport)
+    app = create_app(context)
+    add_fault_injection(app)
+    # Only the browser preview needs CORS.
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=r"http://(localhost|127\.0\.0\.1)(:\d+)?",
+        allow_methods=["*"],
+        allow_headers=["*"],
+    )
+    return app
+
+
+def main() -> None:
+    arguments = parse_arguments()
+    with ExitStack() as stack, suppress(KeyboardInterrupt):
+        if arguments.temporary_database:
+            database_url = stack.enter_context(create_temporary_database())
+        else:
+            database_url = get_database_url()
+            prepare_database(database_url)
+        if not arguments.live:
+            stack.enter_context(serve_fake_providers(arguments.fake_provider_port))
+        app = create_dev_app(database_url, arguments)
+        uvicorn.run(
+            app,
+            host=arguments.host,
+            port=arguments.port,
+            access_log=False,
+            timeout_graceful_shutdown=1,
+        )
+
+
+if __name__ == "__main__":
+    main()

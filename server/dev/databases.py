@@ -1,0 +1,63 @@
+"""Creation and migration of development and test databases on a running PostgreSQL server."""
+
+import os
+import uuid
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
+from pathlib import Path
+
+import psycopg
+from alembic import command
+from alembic.config import Config
+from psycopg import sql
+from sqlalchemy import make_url
+
+from echotop.database import CONNECT_TIMEOUT_SECONDS
+from echotop.errors import DatabaseUnavailableError
+
+DEFAULT_DATABASE_URL = "postgresql://localhost/echotop"
+
+
+def get_database_url() -> str:
+    return os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
+
+
+def create_alembic_config(database_url: str) -> Config:
+    config_path = Path(__file__).parents[1] / "alembic.ini"
+    return Config(config_path, attributes={"database_url": database_url})
+
+
+def prepare_database(database_url: str) -> None:
+    """Create the database if it does not exist, then apply the migrations."""
+    # A role without CREATEDB can still use a database that exists.
+    with suppress(psycopg.errors.DuplicateDatabase, psycopg.errors.InsufficientPrivilege):
+        _execute_database_statement(database_url, sql.SQL("CREATE DATABASE {}"))
+    command.upgrade(create_alembic_config(database_url), "head")
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of a new, migrated database, and drop it on exit."""
+    url = make_url(get_database_url()).set(database=f"echotop_test_{uuid.uuid4().hex[:12]}")
+    database_url = url.render_as_string(hide_password=False)
+    prepare_database(database_url)
+    try:
+        yield database_url
+    finally:
+        _execute_database_statement(database_url, sql.SQL("DROP DATABASE {} WITH (FORCE)"))
+
+
+def _execute_database_statement(database_url: str, statement: sql.SQL) -> None:
+    url = make_url(database_url).set(drivername="postgresql")
+    try:
+        connection = psycopg.connect(
+            url.render_as_string(hide_password=False),
+            dbname="postgres",
+            autocommit=True,
+            connect_timeout=CONNECT_TIMEOUT_SECONDS,
+        )
+    except psycopg.OperationalError as error:
+        reason = str(error).splitlines()[0]
+        raise SystemExit(f"{DatabaseUnavailableError()} ({url}): {reason}") from None
+    with connection:
+        connection.execute(statement.format(sql.Identifier(url.database or "")))

@@ -1,0 +1,17 @@
+"""Server settings, read from environment variables."""
+
+from pydantic import Field
+from pydantic_settings import BaseSettings
+
+from echotop.config.open_meteo import OpenMeteoSettings
+
+
+class Settings(BaseSettings):
+    database_url: str
+    # The National Weather Service asks for a contact address in the User-Agent header.
+    provider_user_agent: str = "Echotop/1.0"
+    # Below the app's 10-second timeout, so that the last good entry still reaches the app.
+    provider_timeout_seconds: float = 8
+    memory_cache_max_bytes: int = 32 * 1024 * 1024
+
+    open_meteo: OpenMeteoSettings = Field(default_factory=OpenMeteoSettings)

@@ -1,0 +1,90 @@
+"""A provider document that all users share and that is polled on a schedule."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from contextlib import suppress
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from typing import Generic, TypeVar
+
+from echotop.cache.single_flight import SingleFlight
+from echotop.context import AppContext
+from echotop.errors import ProviderError
+from echotop.feeds import repository
+from echotop.feeds.models import FeedBody
+
+Data = TypeVar("Data")
+
+# Each check adopts another process's newer body, or retries a failed poll.
+CHECKS_PER_INTERVAL = 4
+# Bounds the provider calls that requests cause while the feed has never loaded.
+FAILURE_BACKOFF = timedelta(seconds=5)
+
+
+@dataclass(frozen=True)
+class FeedDefinition(Generic[Data]):
+    name: str
+    interval: timedelta
+    fetch_body: Callable[[], Awaitable[bytes]]
+    # Takes the body and its fetch time, in a worker thread. Raises ProviderError to reject it.
+    parse_body: Callable[[bytes, datetime], Data]
+
+
+@dataclass(frozen=True)
+class FeedSnapshot(Generic[Data]):
+    data: Data
+    fetched_at: datetime
+
+
+class PolledFeed(Generic[Data]):
+    """All processes on one database make one provider call per interval between them."""
+
+    def __init__(self, context: AppContext, definition: FeedDefinition[Data]) -> None:
+        self._context = context
+        self._definition = definition
+        self._snapshot: FeedSnapshot[Data] | None = None
+        self._backoff_until = datetime.min.replace(tzinfo=UTC)
+        self._single_flight: SingleFlight[FeedSnapshot[Data]] = SingleFlight()
+        context.scheduler.add_job(self.refresh_snapshot, definition.interval / CHECKS_PER_INTERVAL)
+
+    async def get_snapshot(self) -> FeedSnapshot[Data]:
+        """Return the latest snapshot, however old. The caller judges `fetched_at`."""
+        if self._snapshot is None and self._context.clock() >= self._backoff_until:
+            # A failed poll can still have adopted the stored body.
+            with suppress(ProviderError):
+                await self.refresh_snapshot()
+        if self._snapshot is None:
+            raise ProviderError(f"Feed {self._definition.name} has not loaded")
+        return self._snapshot
+
+    async def refresh_snapshot(self) -> FeedSnapshot[Data]:
+        try:
+            return await self._single_flight.run_once(self._definition.name, self._poll_if_due)
+        except ProviderError:
+            self._backoff_until = self._context.clock() + FAILURE_BACKOFF
+            raise
+
+    async def _poll_if_due(self) -> FeedSnapshot[Data]:
+        name, snapshot = self._definition.name, self._snapshot
+        async with self._context.database.begin_session() as session:
+            await repository.lock_feed(session, name)
+            known_fetched_at = snapshot.fetched_at if snapshot else None
+            if row := await repository.get_body_fetched_after(session, name, known_fetched_at):
+                snapshot = await self._adopt_body(row)
+            if snapshot is None or self._is_due(snapshot):
+                body = await self._definition.fetch_body()
+                row = FeedBody(name=name, body=body, fetched_at=self._context.clock())
+                snapshot = await self._adopt_body(row)
+                await repository.upsert_body(session, row)
+        return snapshot
+
+    async def _adopt_body(self, row: FeedBody) -> FeedSnapshot[Data]:
+        data = await asyncio.to_thread(self._definition.parse_body, row.body, row.fetched_at)
+        self._snapshot = FeedSnapshot(data, row.fetched_at)
+        return self._snapshot
+
+    def _is_due(self, snapshot: FeedSnapshot[Data]) -> bool:
+        interval = self._definition.interval
+        # Without this tolerance, the duration of a poll would delay the next one by a check.
+        tolerance = interval / CHECKS_PER_INTERVAL / 2
+        return self._context.clock() - snapshot.fetched_at >= interval - tolerance

@@ -1,0 +1,136 @@
+"""Conversion of provider rows to the API's forecast."""
+
+from collections import defaultdict
+from datetime import date, datetime, timedelta
+from itertools import pairwise
+
+from echotop.errors import ProviderError
+from echotop.forecast.schemas import (
+    CurrentObs,
+    DailyPoint,
+    Daylight,
+    Forecast,
+    HourlyPoint,
+    QuarterHourPoint,
+)
+from echotop.forecast.weather_codes import (
+    PRECIPITATION_CODES,
+    classify_precipitation,
+    derive_daily_weather_code,
+)
+from echotop.meteorology import compute_feels_like_c, compute_relative_humidity_pct
+from echotop.providers.open_meteo_forecast import FORECAST_SOURCE
+from echotop.providers.open_meteo_payloads import CurrentRow, DailyRow, ForecastRows, HourlyRow
+
+DAY_COUNT = 10
+QUARTER_HOUR = timedelta(minutes=15)
+
+
+def build_forecast(rows: ForecastRows, fetched_at: datetime) -> Forecast:
+    if rows.current is None or not rows.hourly or not rows.daily:
+        raise ProviderError(f"{FORECAST_SOURCE} omitted the current, hourly or daily section")
+
+    hours_by_date: defaultdict[date, list[HourlyPoint]] = defaultdict(list)
+    for start_row, end_row in pairwise(rows.hourly):
+        local_date = start_row.time.astimezone(rows.time_zone).date()
+        hours_by_date[local_date].append(_build_hour(start_row, end_row))
+
+    # Daily timestamps use one fixed offset. The IANA zone would repeat a date after DST ends.
+    rows_by_date = {(row.time + rows.utc_offset).date(): row for row in rows.daily}
+    today = rows.current.time.astimezone(rows.time_zone).date()
+    dates = [local_date for local_date in rows_by_date if local_date >= today][:DAY_COUNT]
+
+    return Forecast(
+        source=FORECAST_SOURCE,
+        fetched_at=fetched_at,
+        time_zone=rows.time_zone.key,
+        utc_offset_seconds=int(rows.utc_offset.total_seconds()),
+        elevation_m=rows.elevation_m,
+        current=_build_current(rows.current),
+        hourly=[hour for day in dates for hour in hours_by_date[day]],
+        daily=[_build_day(day, rows_by_date[day], hours_by_date[day]) for day in dates],
+        quarter_hourly=[
+            QuarterHourPoint(time=row.time - QUARTER_HOUR, precip_mm=row.precipitation)
+            for row in rows.quarter_hourly
+        ],
+    )
+
+
+def _build_current(row: CurrentRow) -> CurrentObs:
+    humidity_pct = feels_like_c = None
+    if row.temperature_2m is not None:
+        if row.dew_point_2m is not None:
+            humidity_pct = compute_relative_humidity_pct(row.temperature_2m, row.dew_point_2m)
+        feels_like_c = compute_feels_like_c(row.temperature_2m, humidity_pct, row.wind_speed_10m)
+    return CurrentObs(
+        time=row.time,
+        source=FORECAST_SOURCE,
+        temp_c=row.temperature_2m,
+        feels_like_c=None if feels_like_c is None else round(feels_like_c, 1),
+        dew_point_c=row.dew_point_2m,
+        humidity_pct=None if humidity_pct is None else round(humidity_pct, 1),
+        wind_kt=row.wind_speed_10m,
+        wind_dir_deg=row.wind_direction_10m,
+        gust_kt=row.wind_gusts_10m,
+        pressure_hpa=row.pressure_msl,
+        visibility_m=row.visibility,
+        uv_index=row.uv_index,
+        cloud_pct=row.cloud_cover,
+        weather_code=row.weather_code,
+        is_day=row.is_day,
+    )
+
+
+def _build_hour(start_row: HourlyRow, end_row: HourlyRow) -> HourlyPoint:
+    """Take period values from `end_row`; otherwise rain would be announced an hour late."""
+    has_period_code = any(row.weather_code in PRECIPITATION_CODES for row in (start_row, end_row))
+    snowfall_cm = _convert_mm_to_cm(end_row.snowfall)
+    return HourlyPoint(
+        time=start_row.time,
+        temp_c=start_row.temperature_2m,
+        precip_mm=end_row.precipitation,
+        snowfall_cm=snowfall_cm,
+        precip_type=classify_precipitation(
+            weather_code=end_row.weather_code,
+            total_mm=end_row.precipitation,
+            liquid_mm=(end_row.rain or 0) + (end_row.showers or 0),
+            snowfall_cm=snowfall_cm or 0,
+        ),
+        precip_prob_pct=end_row.precipitation_probability,
+        cloud_pct=start_row.cloud_cover,
+        wind_kt=start_row.wind_speed_10m,
+        wind_dir_deg=start_row.wind_direction_10m,
+        gust_kt=end_row.wind_gusts_10m,
+        weather_code=end_row.weather_code if has_period_code else start_row.weather_code,
+        is_day=start_row.is_day,
+    )
+
+
+def _build_day(local_date: date, row: DailyRow, hours: list[HourlyPoint]) -> DailyPoint:
+    daylight = _classify_daylight(row)
+    return DailyPoint(
+        date=local_date,
+        min_c=row.temperature_2m_min,
+        max_c=row.temperature_2m_max,
+        precip_prob_pct=row.precipitation_probability_max,
+        precip_mm=row.precipitation_sum,
+        snowfall_cm=_convert_mm_to_cm(row.snowfall_sum),
+        uv_index_max=row.uv_index_max,
+        weather_code=derive_daily_weather_code(hours),
+        daylight=daylight,
+        sunrise=row.sunrise if daylight == "normal" else None,
+        sunset=row.sunset if daylight == "normal" else None,
+    )
+
+
+def _classify_daylight(row: DailyRow) -> Daylight:
+    """The provider encodes polar night as 0 hours of daylight and polar day as 24."""
+    if row.sunrise is None or row.sunset is None:
+        return "normal"
+    if row.sunset == row.sunrise:
+        return "polar_night"
+    return "polar_day" if row.sunset - row.sunrise >= timedelta(days=1) else "normal"
+
+
+def _convert_mm_to_cm(depth_mm: float | None) -> float | None:
+    return None if depth_mm is None else round(depth_mm / 10, 2)

@@ -1,0 +1,24 @@
+"""Great-circle distance and bearing between (lat, lon) pairs in degrees."""
+
+from math import asin, atan2, cos, degrees, radians, sin, sqrt
+
+LatLon = tuple[float, float]
+
+EARTH_RADIUS_M = 6_371_008.8
+METERS_PER_NAUTICAL_MILE = 1852
+
+
+def compute_distance_m(origin: LatLon, target: LatLon) -> float:
+    origin_lat, target_lat = radians(origin[0]), radians(target[0])
+    lat_term = sin((target_lat - origin_lat) / 2) ** 2
+    lon_term = cos(origin_lat) * cos(target_lat) * sin(radians(target[1] - origin[1]) / 2) ** 2
+    return 2 * EARTH_RADIUS_M * asin(min(1, sqrt(lat_term + lon_term)))
+
+
+def compute_true_bearing_deg(origin: LatLon, target: LatLon) -> float:
+    origin_lat, target_lat = radians(origin[0]), radians(target[0])
+    lon_difference = radians(target[1] - origin[1])
+    east = sin(lon_difference) * cos(target_lat)
+    north = cos(origin_lat) * sin(target_lat)
+    north -= sin(origin_lat) * cos(target_lat) * cos(lon_difference)
+    return degrees(atan2(east, north)) % 360

@@ -1,0 +1,43 @@
+"""Application factory. Production: `uvicorn --factory echotop.main:create_production_app`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import timedelta
+
+from fastapi import FastAPI
+
+from echotop.access_log import AccessLogMiddleware, configure_logging
+from echotop.config import Settings
+from echotop.context import AppContext, create_context
+from echotop.error_handlers import ERROR_RESPONSES, add_error_handlers
+from echotop.routers import ROUTER_FACTORIES
+
+CACHE_PRUNE_INTERVAL = timedelta(hours=1)
+
+
+def create_app(context: AppContext) -> FastAPI:
+    @asynccontextmanager
+    async def lifespan(_: FastAPI) -> AsyncIterator[None]:
+        context.scheduler.start_jobs()
+        yield
+        context.scheduler.stop_jobs()
+        await context.close_connections()
+
+    configure_logging()
+    app = FastAPI(
+        title="Echotop API",
+        version="1.0.0",
+        lifespan=lifespan,
+        responses=ERROR_RESPONSES,
+        generate_unique_id_function=lambda route: route.name,
+    )
+    add_error_handlers(app)
+    app.add_middleware(AccessLogMiddleware)
+    for create_router in ROUTER_FACTORIES:
+        app.include_router(create_router(context))
+    context.scheduler.add_job(context.cache.prune_entries, CACHE_PRUNE_INTERVAL)
+    return app
+
+
+def create_production_app() -> FastAPI:
+    return create_app(create_context(Settings()))

@@ -1,0 +1,123 @@
+"""Open-Meteo's column-oriented forecast body and its conversion to typed rows."""
+
+from collections.abc import Callable
+from datetime import UTC, datetime, timedelta, timezone
+from zoneinfo import ZoneInfo
+
+from pydantic import BaseModel, FiniteFloat
+
+Value = FiniteFloat | str | None
+
+# Values are converted by their declared unit, so a host with other defaults cannot mislabel them.
+UNIT_CONVERTERS: dict[str, Callable[[float], float]] = {
+    "°F": lambda fahrenheit: (fahrenheit - 32) / 1.8,
+    "km/h": lambda speed: speed / 1.852,
+    "mp/h": lambda speed: speed / 1.150779,
+    "m/s": lambda speed: speed * 3.6 / 1.852,
+    "inch": lambda depth: depth * 25.4,
+    "cm": lambda depth: depth * 10,
+    "ft": lambda distance: distance * 0.3048,
+}
+
+
+class InstantRow(BaseModel):
+    """Field names are Open-Meteo variables. Units are °C, knots, meters and mm, also for snow."""
+
+    time: datetime
+    temperature_2m: float | None = None
+    wind_speed_10m: float | None = None
+    wind_direction_10m: int | None = None
+    wind_gusts_10m: float | None = None
+    weather_code: int | None = None
+    cloud_cover: int | None = None
+    is_day: bool | None = None
+
+
+class CurrentRow(InstantRow):
+    dew_point_2m: float | None = None
+    pressure_msl: float | None = None
+    visibility: float | None = None
+    uv_index: float | None = None
+
+
+class HourlyRow(InstantRow):
+    """Gusts, precipitation and precipitation codes describe the hour that ends at `time`."""
+
+    precipitation: float | None = None
+    rain: float | None = None
+    showers: float | None = None
+    snowfall: float | None = None
+    precipitation_probability: int | None = None
+
+
+class DailyRow(BaseModel):
+    time: datetime
+    temperature_2m_max: float | None = None
+    temperature_2m_min: float | None = None
+    precipitation_sum: float | None = None
+    snowfall_sum: float | None = None
+    precipitation_probability_max: int | None = None
+    uv_index_max: float | None = None
+    sunrise: datetime | None = None
+    sunset: datetime | None = None
+
+
+class QuarterHourRow(BaseModel):
+    time: datetime
+    precipitation: float | None = None
+
+
+class ForecastRows(BaseModel):
+    time_zone: ZoneInfo
+    # The offset at request time. Open-Meteo applies it to all rows, also across a DST change.
+    utc_offset: timedelta
+    elevation_m: float | None
+    current: CurrentRow | None
+    hourly: list[HourlyRow]
+    daily: list[DailyRow]
+    quarter_hourly: list[QuarterHourRow]
+
+
+class ForecastPayload(BaseModel):
+    timezone: ZoneInfo
+    utc_offset_seconds: int
+    elevation: FiniteFloat | None = None
+    current: dict[str, Value] = {}
+    current_units: dict[str, str] = {}
+    hourly: dict[str, list[Value]] = {}
+    hourly_units: dict[str, str] = {}
+    daily: dict[str, list[Value]] = {}
+    daily_units: dict[str, str] = {}
+    minutely_15: dict[str, list[Value]] = {}
+    minutely_15_units: dict[str, str] = {}
+
+    def convert_to_rows(self) -> ForecastRows:
+        """Raise ValueError for columns of unequal length or a value of the wrong type."""
+        return ForecastRows(
+            time_zone=self.timezone,
+            utc_offset=timedelta(seconds=self.utc_offset_seconds),
+            elevation_m=self.elevation,
+            current=self._convert_row(self.current, self.current_units) or None,
+            hourly=self._convert_columns(self.hourly, self.hourly_units),
+            daily=self._convert_columns(self.daily, self.daily_units),
+            quarter_hourly=self._convert_columns(self.minutely_15, self.minutely_15_units),
+        )
+
+    def _convert_columns(
+        self, columns: dict[str, list[Value]], units: dict[str, str]
+    ) -> list[dict[str, object]]:
+        return [
+            self._convert_row(dict(zip(columns, values, strict=True)), units)
+            for values in zip(*columns.values(), strict=True)
+        ]
+
+    def _convert_row(self, row: dict[str, Value], units: dict[str, str]) -> dict[str, object]:
+        return {name: self._convert_value(value, units.get(name)) for name, value in row.items()}
+
+    def _convert_value(self, value: Value, unit: str | None) -> object:
+        if isinstance(value, str):
+            offset = timezone(timedelta(seconds=self.utc_offset_seconds))
+            return datetime.fromisoformat(value).replace(tzinfo=offset).astimezone(UTC)
+        if value is not None and unit in UNIT_CONVERTERS:
+            return round(UNIT_CONVERTERS[unit](value), 1)
+        return value

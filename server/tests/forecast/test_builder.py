@@ -1,0 +1,72 @@
+from datetime import UTC, datetime
+
+import pytest
+
+from echotop.errors import ProviderError
+from echotop.forecast.builder import build_forecast
+from echotop.providers.open_meteo_payloads import ForecastPayload
+
+MIDNIGHT = datetime(2027, 1, 8, tzinfo=UTC)
+TIMES = [int(MIDNIGHT.timestamp()) + 3600 * index for index in range(3)]
+
+
+def build_from_payload(**sections):
+    payload = {
+        "timezone": "GMT",
+        "utc_offset_seconds": 0,
+        "current": {"time": TIMES[0]},
+        "hourly": {"time": TIMES},
+        "daily": {"time": TIMES[:1]},
+        **sections,
+    }
+    return build_forecast(ForecastPayload.model_validate(payload).convert_to_rows(), MIDNIGHT)
+
+
+def test_zero_celsius_is_not_missing():
+    current = {"time": TIMES[0], "temperature_2m": 0, "dew_point_2m": 0, "wind_speed_10m": 0}
+
+    result = build_from_payload(current=current).current
+
+    assert (result.temp_c, result.feels_like_c, result.humidity_pct) == (0, 0, 100)
+
+
+def test_null_values_stay_null():
+    hour = build_from_payload(hourly={"time": TIMES, "precipitation": [None] * 3}).hourly[0]
+
+    assert (hour.temp_c, hour.precip_mm, hour.precip_type) == (None, None, None)
+
+
+def test_precipitation_is_assigned_to_start_of_its_hour():
+    hourly = {"time": TIMES, "precipitation": [0, 2.5, 0], "weather_code": [2, 63, 3]}
+
+    hours = build_from_payload(hourly=hourly).hourly
+
+    assert [(hour.precip_mm, hour.weather_code) for hour in hours] == [(2.5, 63), (0, 3)]
+
+
+def test_snowfall_is_reported_in_centimeters():
+    forecast = build_from_payload(
+        hourly={"time": TIMES, "snowfall": [0, 0.07, 0]}, hourly_units={"snowfall": "cm"}
+    )
+
+    assert forecast.hourly[0].snowfall_cm == 0.07
+
+
+def test_values_are_converted_by_declared_unit():
+    current = build_from_payload(
+        current={"time": TIMES[0], "temperature_2m": 50, "wind_speed_10m": 18.52},
+        current_units={"temperature_2m": "°F", "wind_speed_10m": "km/h"},
+    ).current
+
+    assert (current.temp_c, current.wind_kt) == (10, 10)
+
+
+def test_local_iso_time_is_converted_with_response_offset():
+    forecast = build_from_payload(utc_offset_seconds=-18000, current={"time": "2027-01-08T01:00"})
+
+    assert forecast.current.time == datetime(2027, 1, 8, 6, tzinfo=UTC)
+
+
+def test_missing_section_is_provider_error():
+    with pytest.raises(ProviderError, match="omitted"):
+        build_from_payload(hourly={})

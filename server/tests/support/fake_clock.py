@@ -1,0 +1,15 @@
+from datetime import UTC, datetime, timedelta
+
+# Friday, 1:41 PM in Kansas City.
+START_TIME = datetime(2027, 5, 14, 18, 41, tzinfo=UTC)
+
+
+class FakeClock:
+    def __init__(self):
+        self.now = START_TIME
+
+    def __call__(self):
+        return self.now
+
+    def advance_time(self, **duration):
+        self.now += timedelta(**duration)

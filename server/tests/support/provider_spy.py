@@ -1,0 +1,41 @@
+import inspect
+
+import httpx
+
+from dev.fake_providers.app import create_fake_provider_app
+from dev.fake_providers.transport import FakeProviderTransport
+from dev.faults import Fault
+
+
+class ProviderSpy(httpx.AsyncBaseTransport):
+    """Records provider requests and answers them from the fake providers or from a stub."""
+
+    def __init__(self, clock):
+        self.requests = []
+        self._stubs = {}
+        self._app = create_fake_provider_app(clock)
+        self._transport = FakeProviderTransport(httpx.ASGITransport(self._app))
+
+    def stub_response(self, url_part, status_code=200, **response_options):
+        self.stub_handler(url_part, lambda _: httpx.Response(status_code, **response_options))
+
+    def stub_handler(self, url_part, handler):
+        """Answer requests whose URL contains `url_part` with `handler`, which can be async."""
+        self._stubs[url_part] = handler
+
+    def clear_stubs(self):
+        self._stubs.clear()
+
+    def inject_fault(self, mode, **options):
+        self._app.state.fault = Fault(mode=mode, **options)
+
+    def count_requests(self, url_part=""):
+        return sum(url_part in str(request.url) for request in self.requests)
+
+    async def handle_async_request(self, request):
+        self.requests.append(request)
+        for url_part, handler in self._stubs.items():
+            if url_part in str(request.url):
+                response = handler(request)
+                return await response if inspect.isawaitable(response) else response
+        return await self._transport.handle_async_request(request)
