@@ -1,0 +1,75 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager, onlineManager, useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
+
+import { MINUTE_MS } from '@Constants/durations';
+import { useNow } from '@Contexts/NowContext';
+import { useServices } from '@Contexts/ServicesContext';
+import { useSession } from '@Contexts/SessionContext';
+
+import type { ServerQuery } from './serverQuery';
+
+const RETRY_INTERVAL_MS = MINUTE_MS;
+
+export interface QueryResult<Data> {
+  data: Data | undefined;
+  /** The failure of the latest request, if it failed. */
+  error: Error | null;
+  /** The device has no connection, or the latest request failed. */
+  isOffline: boolean;
+  /** `data` is past its freshness period, even if the server has just returned it. */
+  isOld: boolean;
+  isFetching: boolean;
+  refetch: () => Promise<void>;
+}
+
+function useIsOnline(): boolean {
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}
+
+/** Returns stored data in the first render, and keeps it current while the screen is visible. */
+export function useServerQuery<Data>(
+  query: ServerQuery<Data>,
+  { isEnabled = true }: { isEnabled?: boolean } = {},
+): QueryResult<Data> {
+  const { api, responses } = useSession();
+  const { clock } = useServices();
+  const now = useNow();
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+
+  function isUpToDate(state: { data: Data | undefined; error: Error | null }): boolean {
+    return state.data !== undefined && !state.error && query.isFresh(state.data, clock.getTime());
+  }
+
+  const {
+    data,
+    error,
+    isFetching,
+    errorUpdateCount,
+    refetch: refetchQuery,
+  } = useQuery({
+    queryKey: [query.identity],
+    queryFn: () => api.sendRequest(query.request),
+    meta: { maxPersistedCount: query.maxPersistedCount },
+    initialData: () => responses.readResponse(query.identity) as Data | undefined,
+    initialDataUpdatedAt: 0,
+    enabled: isEnabled && isFocused,
+    staleTime: ({ state }) => (isUpToDate(state) ? (query.pollIntervalMs ?? Infinity) : 0),
+    refetchInterval: ({ state }) =>
+      isUpToDate(state) ? (query.pollIntervalMs ?? false) : RETRY_INTERVAL_MS,
+  });
+  const refetch = useCallback(async () => {
+    await refetchQuery({ cancelRefetch: false });
+  }, [refetchQuery]);
+
+  const isOld = data !== undefined && !query.isFresh(data, now);
+  const isOldWhileVisible = isOld && isEnabled && isFocused;
+  useEffect(() => {
+    if (isOldWhileVisible && focusManager.isFocused()) void refetch();
+  }, [isOldWhileVisible, refetch]);
+
+  // A query without data clears its error when a retry starts.
+  const hasFailed = error !== null || (data === undefined && errorUpdateCount > 0);
+  return { data, error, isOffline: !isOnline || hasFailed, isOld, isFetching, refetch };
+}

@@ -1,0 +1,60 @@
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
+import {
+  type ImageStyle,
+  StyleSheet,
+  type TextStyle,
+  useColorScheme,
+  useWindowDimensions,
+  type ViewStyle,
+} from 'react-native';
+import { ReducedMotionConfig, ReduceMotion, useReducedMotion } from 'react-native-reanimated';
+
+import { MAX_TEXT_SCALE, MIN_TEXT_SCALE } from '@Constants/limits';
+import { settingsStore } from '@Stores/settingsStore';
+import { useStoreState } from '@Stores/useStore';
+import { clampNumber } from '@Utils/numbers';
+import { createTheme, type Theme } from '@Utils/theme';
+
+import { createRequiredContext } from './createRequiredContext';
+
+const [ThemeContext, useTheme] = createRequiredContext<Theme>('ThemeContext');
+
+export { useTheme };
+
+/** Returns a hook whose styles are built once per theme. */
+export function createStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const stylesByTheme = new WeakMap<Theme, Styles>();
+  return function useStyles() {
+    const theme = useTheme();
+    const styles = stylesByTheme.get(theme) ?? StyleSheet.create(buildStyles(theme));
+    stylesByTheme.set(theme, styles);
+    return styles;
+  };
+}
+
+export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const settings = useStoreState(settingsStore, (state) => state);
+  const systemScheme = useColorScheme();
+  const { fontScale } = useWindowDimensions();
+
+  const isDark = (settings.theme === 'system' ? systemScheme : settings.theme) === 'dark';
+  const isHighContrast = settings.highContrast;
+  const isMotionReduced = useReducedMotion() || settings.reduceMotion;
+  const textScale = clampNumber(fontScale * settings.textScale, MIN_TEXT_SCALE, MAX_TEXT_SCALE);
+  const theme = useMemo(
+    () => createTheme({ isDark, isHighContrast, isMotionReduced, textScale }),
+    [isDark, isHighContrast, isMotionReduced, textScale],
+  );
+
+  useEffect(() => void setBackgroundColorAsync(theme.colors.background), [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      {settings.reduceMotion && <ReducedMotionConfig mode={ReduceMotion.Always} />}
+      {children}
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,4 @@
+export interface ClockService {
+  /** Returns milliseconds since the Unix epoch. */
+  getTime: () => number;
+}

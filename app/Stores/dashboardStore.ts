@@ -1,0 +1,33 @@
+import * as z from 'zod/mini';
+
+import { createRecordListSchema, type StoreDefinition } from './storeDefinition';
+
+/** In default order. */
+const CARD_TYPES = ['current', 'hourly', 'daily'] as const;
+
+export type CardType = (typeof CARD_TYPES)[number];
+
+const schema = z.object({
+  cards: createRecordListSchema(
+    z.object({ type: z.enum(CARD_TYPES), visible: z.boolean(), order: z.int() }),
+  ),
+});
+
+type DashboardLayout = z.infer<typeof schema>;
+
+export const dashboardStore: StoreDefinition<DashboardLayout> = {
+  key: 'dashboardLayout',
+  area: 'userData',
+  version: 1,
+  schema,
+};
+
+/** A card type that `cards` does not mention is visible and follows the others. */
+export function listVisibleCardTypes(cards: DashboardLayout['cards']): CardType[] {
+  const storedTypes = cards
+    .filter((card) => card.visible)
+    .sort((first, second) => first.order - second.order)
+    .map((card) => card.type);
+  const newTypes = CARD_TYPES.filter((type) => cards.every((card) => card.type !== type));
+  return [...new Set([...storedTypes, ...newTypes])];
+}

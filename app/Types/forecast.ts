@@ -1,0 +1,6 @@
+import type { ApiSchemas } from './api';
+
+export type Forecast = ApiSchemas['Forecast'];
+export type CurrentObs = ApiSchemas['CurrentObs'];
+export type HourlyPoint = ApiSchemas['HourlyPoint'];
+export type DailyPoint = ApiSchemas['DailyPoint'];

@@ -1,0 +1,74 @@
+import { interpolateRgb } from 'd3-interpolate';
+import type { TextStyle, ViewStyle } from 'react-native';
+
+import {
+  type Colors,
+  DARK_COLORS,
+  DARK_HIGH_CONTRAST_COLORS,
+  type Hue,
+  HUES,
+  LIGHT_COLORS,
+  LIGHT_HIGH_CONTRAST_COLORS,
+} from '@Constants/colors';
+import { TEXT_VARIANTS, type TextVariant } from '@Constants/typography';
+
+const LARGE_TEXT_SCALE = 1.3;
+
+interface ThemeOptions {
+  isDark: boolean;
+  isHighContrast: boolean;
+  isMotionReduced: boolean;
+  textScale: number;
+}
+
+interface HueColors {
+  /** Background of `colors.onFill` text. */
+  fill: string;
+  /** Readable on `background`, `surface` and `tint`. */
+  text: string;
+  tint: string;
+}
+
+export interface Theme extends ThemeOptions {
+  colors: Colors;
+  hues: Record<Hue, HueColors>;
+  text: Record<TextVariant, TextStyle & { fontSize: number; lineHeight: number }>;
+  /** True when rows should stack their content vertically. */
+  isLargeText: boolean;
+  /** The border of cards and controls; empty unless high contrast is on. */
+  outline: Pick<ViewStyle, 'borderWidth' | 'borderColor'>;
+}
+
+function mapValues<Key extends string, Value, Result>(
+  record: Record<Key, Value>,
+  mapValue: (value: Value) => Result,
+): Record<Key, Result> {
+  const entries = Object.entries<Value>(record).map(([key, value]) => [key, mapValue(value)]);
+  return Object.fromEntries(entries);
+}
+
+function selectColors({ isDark, isHighContrast }: ThemeOptions): Colors {
+  if (isHighContrast) return isDark ? DARK_HIGH_CONTRAST_COLORS : LIGHT_HIGH_CONTRAST_COLORS;
+  return isDark ? DARK_COLORS : LIGHT_COLORS;
+}
+
+export function createTheme(options: ThemeOptions): Theme {
+  const { isDark, isHighContrast, textScale } = options;
+  const colors = selectColors(options);
+  const textColorWeight = isHighContrast ? 0.3 : 0.08;
+  return {
+    ...options,
+    colors,
+    hues: mapValues(HUES, ({ fill, darkShade }) => ({
+      fill,
+      text: interpolateRgb(isDark ? fill : darkShade, colors.textPrimary)(textColorWeight),
+      tint: interpolateRgb(colors.background, fill)(isDark ? 0.16 : 0.22),
+    })),
+    text: mapValues(TEXT_VARIANTS, ({ fontFamily, fontSize, lineHeight, maxScale }) => {
+      const scale = Math.min(textScale, maxScale ?? textScale);
+      return { fontFamily, fontSize: fontSize * scale, lineHeight: Math.ceil(lineHeight * scale) };
+    }),
+    isLargeText: textScale >= LARGE_TEXT_SCALE,
+    outline: isHighContrast ? { borderWidth: 1, borderColor: colors.outline } : {},
+  };
+}

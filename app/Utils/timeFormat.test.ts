@@ -1,0 +1,56 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@Constants/durations';
+import { TEST_TIME } from '@Dev/testing/testTime';
+
+import { formatAge, formatDayAndTime, formatHour, formatTime } from './timeFormat';
+import { resolveTimeZone } from './timeZones';
+
+const CHICAGO = { timeZone: 'America/Chicago', hourCycle: 'h12' } as const;
+
+it.each([
+  ['Asia/Tokyo', '3:41 AM'],
+  ['Asia/Kolkata', '12:11 AM'],
+  ['Asia/Kathmandu', '12:26 AM'],
+  ['America/St_Johns', '4:11 PM'],
+])('formats a time in %s', (timeZone, expectedText) => {
+  expect(formatTime(TEST_TIME, { timeZone, hourCycle: 'h12' })).toBe(expectedText);
+});
+
+it('labels a whole local hour in a half-hour zone without minutes', () => {
+  expect(formatHour('2027-05-14T09:30:00Z', { ...CHICAGO, timeZone: 'Asia/Kolkata' })).toBe('3 PM');
+});
+
+it('writes midnight as 00:00 on a 24-hour clock', () => {
+  expect(formatHour('2027-05-14T05:00:00Z', { ...CHICAGO, hourCycle: 'h24' })).toBe('00:00');
+});
+
+it.each([
+  ['2027-03-14T07:00:00Z', '1 AM'],
+  ['2027-03-14T08:00:00Z', '3 AM'],
+  ['2027-11-07T06:00:00Z', '1 AM'],
+  ['2027-11-07T07:00:00Z', '1 AM'],
+])('applies the offset in effect at %s during a DST change', (instant, expectedText) => {
+  expect(formatHour(instant, CHICAGO)).toBe(expectedText);
+});
+
+it.each([
+  [0, '1:41 PM'],
+  [1, 'Thu 1:41 PM'],
+  [7, 'May 7 1:41 PM'],
+])('identifies the day of a time %d days ago', (dayCount, expectedText) => {
+  expect(formatDayAndTime(TEST_TIME - dayCount * DAY_MS, TEST_TIME, CHICAGO)).toBe(expectedText);
+});
+
+it.each([
+  [-5000, 'just now'],
+  [95 * MINUTE_MS, '95 min ago'],
+  [2 * HOUR_MS, '2 h ago'],
+  [DAY_MS, '1 day ago'],
+])('formats an age of %d ms', (ageMs, expectedText) => {
+  expect(formatAge(TEST_TIME - ageMs, TEST_TIME)).toBe(expectedText);
+});
+
+it('uses the UTC offset for a zone that the device does not know', () => {
+  const timeZone = resolveTimeZone('Europe/Unknown', 3 * 3600);
+
+  expect(formatTime(TEST_TIME, { timeZone, hourCycle: 'h24' })).toBe('21:41');
+});

@@ -1,0 +1,25 @@
+import type { LocationService, PermissionStatus } from '@Services/LocationService';
+import type { Position } from '@Types/place';
+
+export interface FakeLocation extends LocationService {
+  permission: PermissionStatus;
+  /** The user's answer to the permission prompt. */
+  promptResult: PermissionStatus;
+  position: Position | null;
+}
+
+export function createFakeLocation(): FakeLocation {
+  const fake: FakeLocation = {
+    permission: 'undetermined',
+    promptResult: 'granted',
+    // Kansas City, where the fake providers have their storm.
+    position: { lat: 39.0997, lon: -94.5786, accuracyM: 30 },
+    getPermission: async () => fake.permission,
+    requestPermission: async () => {
+      if (fake.permission === 'undetermined') fake.permission = fake.promptResult;
+      return fake.permission;
+    },
+    getPosition: async () => (fake.permission === 'granted' ? fake.position : null),
+  };
+  return fake;
+}

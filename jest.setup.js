@@ -1,0 +1,15 @@
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+
+const reanimated = require('react-native-reanimated');
+const { TEST_TIME } = require('./dev/testing/testTime');
+
+reanimated.setUpTests();
+// @gorhom/bottom-sheet triggers a Reanimated warning about dependency arrays on every render.
+reanimated.configureReanimatedLogger({ level: reanimated.ReanimatedLogLevel.error });
+
+beforeEach(() => jest.useFakeTimers({ now: TEST_TIME }));
