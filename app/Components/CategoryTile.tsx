@@ -1,0 +1,83 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import type { Hue } from '@Constants/colors';
+import { RADIUS, SPACING } from '@Constants/layout';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+const RINGS_SIZE = 84;
+const RING_RADII = [32, 58, RINGS_SIZE];
+const BORDER_ALPHA_HEX = '73';
+
+interface CategoryTileProps {
+  title: string;
+  subtitle: string;
+  icon: IconName;
+  hue: Hue;
+  onPress: () => void;
+}
+
+export function CategoryTile({
+  title,
+  subtitle,
+  icon,
+  hue,
+  onPress,
+}: CategoryTileProps): ReactNode {
+  const styles = useStyles();
+  const { hues, outline, isHighContrast } = useTheme();
+  const { fill } = hues[hue];
+  return (
+    <Touchable
+      onPress={onPress}
+      style={[styles.tile, { borderColor: fill + BORDER_ALPHA_HEX }, outline]}
+    >
+      {!isHighContrast && (
+        <Svg width={RINGS_SIZE} height={RINGS_SIZE} style={styles.rings}>
+          {RING_RADII.map((radius) => (
+            <Circle key={radius} cx={RINGS_SIZE} cy={0} r={radius} fill={fill} opacity={0.09} />
+          ))}
+        </Svg>
+      )}
+      <View style={[styles.iconCircle, { backgroundColor: fill }]}>
+        <Icon name={icon} size={22} color="onFill" />
+      </View>
+      <AppText variant="heading">{title}</AppText>
+      <AppText variant="caption" color="textSecondary">
+        {subtitle}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** Two columns, or one when the text is large. */
+export function CategoryGrid({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  return <View style={styles.grid}>{children}</View>;
+}
+
+const useStyles = createStyles(({ isLargeText }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  tile: {
+    flexGrow: 1,
+    flexBasis: isLargeText ? '100%' : '40%',
+    padding: SPACING.md + 2,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+  rings: { position: 'absolute', top: 0, right: 0 },
+  iconCircle: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: SPACING.sm,
+    borderRadius: RADIUS.pill,
+  },
+}));

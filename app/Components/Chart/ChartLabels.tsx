@@ -1,0 +1,60 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useNow } from '@Contexts/NowContext';
+import { createStyles } from '@Contexts/ThemeContext';
+import { useTimeFormat, useUnits } from '@Hooks/useUnits';
+import { isCurrentHour } from '@Utils/forecastSelection';
+import { formatHour } from '@Utils/timeFormat';
+
+import { AppText } from '../AppText';
+import { WeatherIcon } from '../Forecast/WeatherIcon';
+import { type ChartGeometry, ICON_SIZE } from './chartGeometry';
+
+const COLUMN_WIDTH = 48;
+
+export const ChartLabels = memo(function ChartLabels({
+  geometry,
+  timeZone,
+}: {
+  geometry: ChartGeometry;
+  timeZone: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const units = useUnits();
+  const now = useNow();
+  const timeFormat = useTimeFormat(timeZone);
+  const { hours, view, labelStep, getX, getY, plotBottom, valueLabelHeight } = geometry;
+
+  return hours.map((hour, index) => {
+    if (index % labelStep !== 0) return null;
+    const value = view.getDashedValue?.(hour) ?? view.getValue(hour);
+    const top = (value === null ? plotBottom : getY(value)) - valueLabelHeight;
+    return (
+      <View key={hour.time} style={[styles.column, { left: getX(index) }]}>
+        <WeatherIcon weatherCode={hour.weatherCode} isDay={hour.isDay ?? true} size={ICON_SIZE} />
+        <AppText variant={view.hue ? 'captionStrong' : 'label'} style={[styles.value, { top }]}>
+          {view.formatLabel(hour, units)}
+        </AppText>
+        <AppText variant="axis" color="textSecondary">
+          {isCurrentHour(hour, now) ? t('time.now') : formatHour(hour.time, timeFormat)}
+        </AppText>
+      </View>
+    );
+  });
+});
+
+const useStyles = createStyles(({ textScale }) => ({
+  column: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: COLUMN_WIDTH * textScale,
+    marginLeft: (-COLUMN_WIDTH * textScale) / 2,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  value: { position: 'absolute' },
+}));

@@ -1,0 +1,60 @@
+import { useEffect, useState } from 'react';
+import {
+  type ComposedGesture,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+
+import { useServices } from '@Contexts/ServicesContext';
+import type { HourlyPoint } from '@Types/forecast';
+import { clampNumber } from '@Utils/numbers';
+
+import type { ChartGeometry } from './chartGeometry';
+
+const DRAG_THRESHOLD = 8;
+
+interface ChartSelection {
+  selectedHour: HourlyPoint | undefined;
+  selectIndex: (index: number) => void;
+  gesture: ComposedGesture;
+}
+
+export function useChartSelection({ hours, getX }: ChartGeometry): ChartSelection {
+  const { system } = useServices();
+  // A time, not an index, because `hours` shifts as the clock advances.
+  const [selectedTime, setSelectedTime] = useState<string>();
+
+  useEffect(() => {
+    if (selectedTime) system.playSelectionHaptic();
+  }, [selectedTime, system]);
+
+  function selectIndex(index: number): void {
+    setSelectedTime(hours[clampNumber(index, 0, hours.length - 1)]?.time);
+  }
+
+  function selectPoint({ x }: { x: number }): void {
+    selectIndex(Math.round(getX.invert(x)));
+  }
+
+  const pan = usePanGesture({
+    testID: 'chart-pan',
+    disableReanimated: true,
+    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    // A vertical movement fails the gesture, so that the enclosing view scrolls.
+    failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    onActivate: selectPoint,
+    onUpdate: selectPoint,
+  });
+  const tap = useTapGesture({
+    disableReanimated: true,
+    maxDistance: DRAG_THRESHOLD,
+    onActivate: selectPoint,
+  });
+
+  return {
+    selectedHour: hours.find((hour) => hour.time === selectedTime),
+    selectIndex,
+    gesture: useCompetingGestures(pan, tap),
+  };
+}

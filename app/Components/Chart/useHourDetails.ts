@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { useTimeFormat, useUnits } from '@Hooks/useUnits';
+import type { HourlyPoint } from '@Types/forecast';
+import { formatHourlyPrecipitation } from '@Utils/precipitationFormat';
+import { formatHour, formatWeekday } from '@Utils/timeFormat';
+import { getLocalDate } from '@Utils/timeZones';
+import { formatPercent, formatTemperature, formatWind, formatWindSpeed } from '@Utils/unitFormat';
+import { formatCondition } from '@Utils/weatherConditions';
+
+export interface HourDetails {
+  title: string;
+  temperature: string;
+  metrics: { label: string; value: string }[];
+  /** All of the above in one sentence, for screen readers. */
+  summary: string;
+}
+
+export function useHourDetails(
+  hour: HourlyPoint | undefined,
+  timeZone: string,
+): HourDetails | undefined {
+  const { t } = useTranslation('weather');
+  const units = useUnits();
+  const timeFormat = useTimeFormat(timeZone);
+  if (!hour) return undefined;
+
+  const weekday = formatWeekday(getLocalDate(hour.time, timeZone));
+  const title = `${weekday} ${formatHour(hour.time, timeFormat)} · ${formatCondition(hour.weatherCode)}`;
+  const temperature = formatTemperature(hour.tempC, units);
+  const metrics = [
+    { label: t('precipitation'), value: formatHourlyPrecipitation(hour, units) },
+    { label: t('chance'), value: formatPercent(hour.precipProbPct) },
+    { label: t('wind'), value: formatWind(hour, units) },
+    { label: t('gusts'), value: formatWindSpeed(hour.gustKt, units) },
+    { label: t('cloudCover'), value: formatPercent(hour.cloudPct) },
+  ];
+  const spokenMetrics = metrics.map(({ label, value }) => `${label} ${value}`);
+  return {
+    title,
+    temperature,
+    metrics,
+    summary: [title, temperature, ...spokenMetrics].join(', '),
+  };
+}

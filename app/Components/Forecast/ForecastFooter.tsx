@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@Contexts/ServicesContext';
+
+import { SourceFooter } from '../States/SourceFooter';
+import { TextLink } from '../TextLink';
+
+const PROVIDER_URL = 'https://open-meteo.com/';
+const LICENSE_URL = 'https://creativecommons.org/licenses/by/4.0/';
+
+/** Open-Meteo's license requires both links beside its data. */
+export function ForecastFooter({ source }: { source: string }): ReactNode {
+  const { t } = useTranslation('forecast');
+  const { system } = useServices();
+  return (
+    <SourceFooter source={source}>
+      <TextLink label={t('attribution.provider')} onPress={() => system.openUrl(PROVIDER_URL)} />
+      <TextLink label={t('attribution.license')} onPress={() => system.openUrl(LICENSE_URL)} />
+    </SourceFooter>
+  );
+}

@@ -1,0 +1,20 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
+
+import { useTheme } from '@Contexts/ThemeContext';
+
+import { type ContentColor, getContentColor } from './AppText';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ContentColor;
+}
+
+/** Decorative: the enclosing control or the adjacent text carries the label. */
+export function Icon({ name, size = 20, color = 'textPrimary' }: IconProps): ReactNode {
+  const theme = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={getContentColor(theme, color)} />;
+}

@@ -1,0 +1,46 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Hue } from '@Constants/colors';
+import { RADIUS, SPACING } from '@Constants/layout';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface NoticeProps extends PropsWithChildren {
+  message: string;
+  icon?: IconName;
+  hue?: Hue;
+}
+
+/** An inline message. `children` are its actions. */
+export function Notice({
+  message,
+  icon = 'information-circle',
+  hue = 'orange',
+  children,
+}: NoticeProps): ReactNode {
+  const styles = useStyles();
+  const { hues } = useTheme();
+  return (
+    <View style={[styles.notice, { backgroundColor: hues[hue].tint }]}>
+      <Icon name={icon} color={hue} />
+      <View style={styles.content}>
+        <AppText aria-live="polite">{message}</AppText>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ outline }) => ({
+  notice: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADIUS.card,
+    ...outline,
+  },
+  content: { flex: 1, alignItems: 'flex-start' },
+}));

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RADIUS, SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+import { usePlaces, useSelectedPlace } from '@Hooks/usePlaces';
+import { placesStore } from '@Stores/placesStore';
+import { useStore } from '@Stores/useStore';
+
+import { AppText, type ContentColor } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+import { Touchable } from './Touchable';
+
+interface PlaceSwitcherProps {
+  variant?: 'pill' | 'title';
+  color?: ContentColor;
+}
+
+/** Shows the selected place and opens a sheet that selects another. */
+export function PlaceSwitcher({ variant = 'pill', color }: PlaceSwitcherProps): ReactNode {
+  const { t } = useTranslation('places');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const store = useStore(placesStore);
+  const places = usePlaces();
+  const selectedPlace = useSelectedPlace();
+  const [isOpen, setIsOpen] = useState(false);
+  if (!selectedPlace) return null;
+
+  function selectPlace(selectedId: string): void {
+    setIsOpen(false);
+    store.setState({ selectedId });
+  }
+
+  function openScreen(name: 'Places' | 'PlaceSearch'): void {
+    setIsOpen(false);
+    navigation.navigate(name);
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('switchLabel', { name: selectedPlace.name })}
+        onPress={() => setIsOpen(true)}
+        style={[styles.button, variant === 'pill' && styles.pill]}
+      >
+        {selectedPlace.isCurrentLocation && <Icon name="navigate" size={16} color={color} />}
+        <AppText numberOfLines={1} variant={variant === 'pill' ? 'label' : 'title'} color={color}>
+          {selectedPlace.name}
+        </AppText>
+        <Icon name="chevron-down" size={18} color={color} />
+      </Touchable>
+      <Sheet title={t('switchTitle')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        {places.map((place) => (
+          <ListRow
+            key={place.id}
+            title={place.name}
+            subtitle={place.region ?? undefined}
+            icon={place.isCurrentLocation ? 'navigate' : 'location'}
+            hue="blue"
+            isSelected={place.id === selectedPlace.id}
+            onPress={() => selectPlace(place.id)}
+          />
+        ))}
+        <Button icon="add" label={t('add')} onPress={() => openScreen('PlaceSearch')} />
+        <Button variant="secondary" label={t('manage')} onPress={() => openScreen('Places')} />
+      </Sheet>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors, outline, textScale }) => ({
+  button: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
+  pill: {
+    maxWidth: 160 * textScale,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
+    ...outline,
+  },
+}));

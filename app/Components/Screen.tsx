@@ -1,0 +1,74 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, View, type ViewStyle } from 'react-native';
+import Animated, { type AnimatedRef } from 'react-native-reanimated';
+
+import { CONTENT_COLUMN, SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+import { useBottomInset } from '@Hooks/useBottomInset';
+import { usePullToRefresh } from '@Hooks/usePullToRefresh';
+
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenFrameProps extends ScreenHeaderProps, PropsWithChildren {
+  /** The main action. It stays above the keyboard and the tab bar. */
+  footer?: ReactNode;
+}
+
+interface ScreenProps extends ScreenFrameProps {
+  isRefreshable?: boolean;
+  scrollRef?: AnimatedRef<Animated.ScrollView>;
+}
+
+/** Returns the margins of scrolling content, including room for the tab bar. */
+export function useContentStyle({ hasFooter = false } = {}): ViewStyle {
+  const bottomInset = useBottomInset();
+  return { ...CONTENT_COLUMN, paddingBottom: SPACING.lg + (hasFooter ? 0 : bottomInset) };
+}
+
+/** A screen whose child does its own scrolling, such as a FlashList with `useContentStyle`. */
+export function ScreenFrame({ children, footer, ...headerProps }: ScreenFrameProps): ReactNode {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  return (
+    // An edge-to-edge Android window does not resize, so both platforms need the padding.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={footer ? -bottomInset : 0}
+      style={styles.screen}
+    >
+      <ScreenHeader {...headerProps} />
+      <View style={styles.body}>{children}</View>
+      {footer ? <View style={[styles.footer, { marginBottom: bottomInset }]}>{footer}</View> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Screen({
+  children,
+  isRefreshable,
+  scrollRef,
+  ...frameProps
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const contentStyle = useContentStyle({ hasFooter: Boolean(frameProps.footer) });
+  const refreshProps = usePullToRefresh();
+  return (
+    <ScreenFrame {...frameProps}>
+      <Animated.ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[contentStyle, styles.content]}
+        refreshControl={isRefreshable ? <RefreshControl {...refreshProps} /> : undefined}
+      >
+        {children}
+      </Animated.ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  content: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.xs },
+  footer: { ...CONTENT_COLUMN, gap: SPACING.sm, paddingVertical: SPACING.md },
+}));

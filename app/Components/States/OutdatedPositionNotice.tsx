@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@Contexts/ServicesContext';
+import { positionStore } from '@Stores/positionStore';
+import { useStoreState } from '@Stores/useStore';
+import type { Place } from '@Types/place';
+
+import { Notice } from '../Notice';
+import { TextLink } from '../TextLink';
+
+/** Warns when the current-location place has stopped following the device. */
+export function OutdatedPositionNotice({ place }: { place: Place }): ReactNode {
+  const { t } = useTranslation(['places', 'common']);
+  const { system } = useServices();
+  const isOutdated = useStoreState(positionStore, (state) => state.isOutdated);
+  if (!place.isCurrentLocation || !isOutdated) return null;
+  return (
+    <Notice icon="navigate" message={t('location.outdated')}>
+      <TextLink label={t('common:actions.openSettings')} onPress={system.openAppSettings} />
+    </Notice>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { QueryResult } from '@Api/useServerQuery';
+
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { EmptyState } from './EmptyState';
+import { Skeleton } from './Skeleton';
+
+interface QueryContentProps<Data> {
+  query: QueryResult<Data>;
+  skeletonHeights: number[];
+  /** Shows a failure as a card with this title, on a screen that has other content. */
+  cardTitle?: string;
+  failureMessage?: string;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a query's data, or else its loading or failure state. */
+export function QueryContent<Data>({
+  query,
+  skeletonHeights,
+  cardTitle,
+  failureMessage,
+  children,
+}: QueryContentProps<Data>): ReactNode {
+  const { t } = useTranslation();
+  if (query.data !== undefined) return children(query.data);
+  if (!query.isOffline) return <Skeleton heights={skeletonHeights} />;
+
+  const isCard = cardTitle !== undefined;
+  const failure = (
+    <EmptyState
+      icon="cloud-offline-outline"
+      hue="orange"
+      message={failureMessage ?? t('states.noData')}
+      isCompact={isCard}
+    >
+      <Button
+        variant={isCard ? 'secondary' : 'primary'}
+        label={t('actions.retry')}
+        isBusy={query.isFetching}
+        onPress={query.refetch}
+      />
+    </EmptyState>
+  );
+  return isCard ? <Card title={cardTitle}>{failure}</Card> : failure;
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { QueryResult } from '@Api/useServerQuery';
+import { SPACING } from '@Constants/layout';
+import { useNow } from '@Contexts/NowContext';
+import { createStyles } from '@Contexts/ThemeContext';
+import { useTimeFormat } from '@Hooks/useUnits';
+import type { SourcedData } from '@Types/api';
+import { formatAge, formatDayAndTime } from '@Utils/timeFormat';
+
+import { AppText, type ContentColor } from '../AppText';
+import { Badge } from '../Badge';
+
+interface UpdateStatusProps {
+  query: Pick<QueryResult<Pick<SourcedData, 'fetchedAt'>>, 'data' | 'isOffline' | 'isOld'>;
+  /** The default is the device's time zone. */
+  timeZone?: string;
+  color?: ContentColor;
+}
+
+/** "Updated hh:mm", with the age and the Offline chip when the data may not be current. */
+export function UpdateStatus({
+  query: { data, isOffline, isOld },
+  timeZone,
+  color = 'textSecondary',
+}: UpdateStatusProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const now = useNow();
+  const timeFormat = useTimeFormat(timeZone);
+
+  const label =
+    data &&
+    t(isOld || isOffline ? 'states.updatedWithAge' : 'states.updated', {
+      time: formatDayAndTime(data.fetchedAt, now, timeFormat),
+      age: formatAge(data.fetchedAt, now),
+    });
+
+  return (
+    <View style={styles.row}>
+      {isOffline && (
+        <Badge
+          variant="tinted"
+          hue="orange"
+          icon="cloud-offline-outline"
+          label={t('states.offline')}
+        />
+      )}
+      {label !== undefined && isOld && (
+        <Badge variant="tinted" hue="orange" icon="time-outline" label={label} />
+      )}
+      {label !== undefined && !isOld && (
+        <AppText variant="caption" color={color}>
+          {label}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ text }) => ({
+  row: {
+    minHeight: text.caption.lineHeight,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+}));

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { CONTENT_COLUMN, RADIUS, SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+import type { ToastAction } from '@Utils/toast';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+/** Clears the tab bar and a screen's footer button. */
+const BOTTOM_OFFSET = 92;
+
+function MessageToast({
+  text1,
+  isVisible,
+  hide,
+  props: { action },
+}: ToastConfigParams<{ action?: ToastAction }>): ReactNode {
+  const styles = useStyles();
+  // The library keeps a hidden toast mounted, where a screen reader could still reach its action.
+  if (!isVisible) return null;
+
+  function runAction(): void {
+    hide();
+    action?.onPress();
+  }
+
+  return (
+    <View style={CONTENT_COLUMN}>
+      <View style={styles.toast}>
+        <AppText style={styles.message}>{text1}</AppText>
+        {action && (
+          <Touchable onPress={runAction} style={styles.action}>
+            <AppText variant="label" color="accentText">
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = { message: (params) => <MessageToast {...params} /> };
+
+/** Renders the messages of `showToast`. */
+export function ToastHost(): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+}
+
+const useStyles = createStyles(({ colors, outline }) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.3)',
+    ...outline,
+  },
+  message: { flex: 1, paddingVertical: SPACING.lg },
+  action: { justifyContent: 'center' },
+}));

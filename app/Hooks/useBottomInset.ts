@@ -1,0 +1,13 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export function useIsTabScreen(): boolean {
+  return useContext(BottomTabBarHeightContext) !== undefined;
+}
+
+/** Returns the height that the tab bar or the home indicator covers at the bottom of the screen. */
+export function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  return Math.max(bottom, useContext(BottomTabBarHeightContext) ?? 0);
+}

@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+
+import type { Units } from '@Constants/units';
+import { useServices } from '@Contexts/ServicesContext';
+import { settingsStore } from '@Stores/settingsStore';
+import { useStoreState } from '@Stores/useStore';
+import type { TimeFormat } from '@Utils/timeFormat';
+import { getDeviceTimeZone } from '@Utils/timeZones';
+import { resolveUnits } from '@Utils/units';
+
+export function useUnits(): Units {
+  const { system } = useServices();
+  const chosenUnits = useStoreState(settingsStore, (settings) => settings.units);
+  return useMemo(
+    () => resolveUnits(chosenUnits, system.getLocalePreferences()),
+    [chosenUnits, system],
+  );
+}
+
+/** Without `timeZone`, uses the device's. */
+export function useTimeFormat(timeZone?: string): TimeFormat {
+  const hourCycle = useUnits().time;
+  return useMemo(
+    () => ({ timeZone: timeZone ?? getDeviceTimeZone(), hourCycle }),
+    [timeZone, hourCycle],
+  );
+}
