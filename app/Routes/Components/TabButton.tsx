@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { Icon } from '@Components/Icon';
+import { Touchable } from '@Components/Touchable';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
+
+import type { Destination } from '../featureRoutes';
+
+/** The largest label size, per point of window width, at which four tabs fit. */
+const FONT_SIZE_PER_WINDOW_WIDTH = 1 / 30;
+const MAX_FONT_SIZE = 16;
+
+interface TabButtonProps {
+  destination: Destination;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function TabButton({ destination, isSelected, onPress }: TabButtonProps): ReactNode {
+  const styles = useStyles();
+  const { text } = useTheme();
+  const { width } = useWindowDimensions();
+  const fontSize = Math.min(text.axis.fontSize, width * FONT_SIZE_PER_WINDOW_WIDTH, MAX_FONT_SIZE);
+  const color = isSelected ? 'onAccent' : 'onTabBarInactive';
+  const title = destination.getTitle();
+  return (
+    <Touchable
+      role="tab"
+      aria-label={title}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      {isSelected && <View style={styles.indicator} />}
+      <Icon
+        name={isSelected ? destination.icon : destination.inactiveIcon}
+        size={24}
+        color={color}
+      />
+      <AppText
+        numberOfLines={1}
+        variant={isSelected ? 'captionStrong' : 'axis'}
+        color={color}
+        style={{ fontSize, lineHeight: fontSize + 4 }}
+      >
+        {title}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingTop: 6 },
+  indicator: {
+    position: 'absolute',
+    top: 0,
+    width: 28,
+    height: 4,
+    borderBottomLeftRadius: 4,
+    borderBottomRightRadius: 4,
+    backgroundColor: colors.onAccent,
+  },
+}));

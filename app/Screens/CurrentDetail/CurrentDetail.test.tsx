@@ -1,0 +1,54 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildDay, buildForecast } from '@Dev/testing/forecastFixtures';
+import { createSeededServices, renderApp } from '@Dev/testing/renderApp';
+
+async function openCurrentDetail(overrides = {}) {
+  const services = createSeededServices();
+  services.http.stubRoute('/forecast', () => buildForecast(overrides));
+  await renderApp(services);
+  await userEvent.press(screen.getByTestId('current-card'));
+}
+
+it('shows each field in the units of the locale', async () => {
+  const expectedLabels = [
+    'Humidity, 65%',
+    'Dew point, 71°',
+    'Gusts, 24 mph',
+    'Direction, From SW · 220°',
+    'Sea-level pressure, 29.77 inHg',
+    'Visibility, 10 mi',
+    'UV index, 6 · High',
+    'Sunrise, 6:00 AM',
+    'Sunset, 8:00 PM',
+  ];
+
+  await openCurrentDetail();
+
+  expectedLabels.forEach((label) => expect(screen.getByLabelText(label)).toBeOnTheScreen());
+});
+
+it('says that the values are a model estimate, with source and time', async () => {
+  await openCurrentDetail();
+
+  expect(screen.getByText(/^Model estimate for 1:41 PM from Open-Meteo/)).toBeOnTheScreen();
+});
+
+it('explains polar night instead of showing sun times', async () => {
+  await openCurrentDetail({
+    daily: [buildDay(0, { daylight: 'polar_night', sunrise: null, sunset: null })],
+  });
+
+  expect(screen.getByText(/^Polar night/)).toBeOnTheScreen();
+});
+
+it('sums only the 15-minute intervals that have not ended', async () => {
+  const quarterHourly = ['18:15', '18:30', '18:45'].map((time) => ({
+    time: `2027-05-14T${time}:00Z`,
+    precipMm: 2.54,
+  }));
+
+  await openCurrentDetail({ quarterHourly });
+
+  expect(screen.getByText('0.20 in expected by 2:00 PM')).toBeOnTheScreen();
+});

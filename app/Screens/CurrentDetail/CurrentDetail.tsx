@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useForecastQuery } from '@Api/forecastQuery';
+import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
+import { SkyCard } from '@Components/Forecast/SkyCard';
+import { Notice } from '@Components/Notice';
+import { Screen } from '@Components/Screen';
+import { NoPlaceState } from '@Components/States/NoPlaceState';
+import { QueryContent } from '@Components/States/QueryContent';
+import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { useNow } from '@Contexts/NowContext';
+import { useSelectedPlace } from '@Hooks/usePlaces';
+import { useTimeFormat } from '@Hooks/useUnits';
+import type { Place } from '@Types/place';
+import { formatDayAndTime } from '@Utils/timeFormat';
+
+import { AtmosphereTiles } from './Components/AtmosphereTiles';
+import { NearTermPrecipitationCard } from './Components/NearTermPrecipitationCard';
+import { SunCard } from './Components/SunCard';
+import { WindCard } from './Components/WindCard';
+
+function PlaceConditions({ place }: { place: Place }): ReactNode {
+  const { t } = useTranslation('currentDetail');
+  const now = useNow();
+  const query = useForecastQuery(place);
+  const timeFormat = useTimeFormat(query.data?.timeZone);
+
+  return (
+    <>
+      <UpdateStatus query={query} timeZone={query.data?.timeZone} />
+      <QueryContent query={query} skeletonHeights={[249, 66, 210]}>
+        {(forecast) => (
+          <>
+            <SkyCard forecast={forecast} />
+            <Notice
+              hue="indigo"
+              message={t('estimate', {
+                source: forecast.current.source,
+                time: formatDayAndTime(forecast.current.time, now, timeFormat),
+              })}
+            />
+            <NearTermPrecipitationCard forecast={forecast} />
+            <WindCard current={forecast.current} />
+            <AtmosphereTiles current={forecast.current} />
+            <SunCard forecast={forecast} />
+            <ForecastFooter source={forecast.source} />
+          </>
+        )}
+      </QueryContent>
+    </>
+  );
+}
+
+export function CurrentDetail(): ReactNode {
+  const { t } = useTranslation('currentDetail');
+  const place = useSelectedPlace();
+  return (
+    <Screen isRefreshable title={place?.name ?? t('title')}>
+      {place ? <PlaceConditions place={place} /> : <NoPlaceState />}
+    </Screen>
+  );
+}

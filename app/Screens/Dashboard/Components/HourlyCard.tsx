@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useForecastQuery } from '@Api/forecastQuery';
+import { Card } from '@Components/Card';
+import { HourlyChart } from '@Components/Chart/HourlyChart';
+import { QueryContent } from '@Components/States/QueryContent';
+import { useNow } from '@Contexts/NowContext';
+import { useTimeFormat } from '@Hooks/useUnits';
+import { selectUpcomingHours } from '@Utils/forecastSelection';
+import { summarizeHours } from '@Utils/forecastSummary';
+
+import type { DashboardCardProps } from '../cardProps';
+
+const HOUR_COUNT = 12;
+
+export function HourlyCard({ place }: DashboardCardProps): ReactNode {
+  const { t } = useTranslation('forecast');
+  const navigation = useNavigation();
+  const now = useNow();
+  const query = useForecastQuery(place);
+  const timeFormat = useTimeFormat(query.data?.timeZone);
+
+  return (
+    <QueryContent
+      query={query}
+      cardTitle={t('nextHours', { count: HOUR_COUNT })}
+      skeletonHeights={[230]}
+    >
+      {(forecast) => (
+        <Card
+          title={summarizeHours(selectUpcomingHours(forecast, now, HOUR_COUNT), timeFormat)}
+          onTitlePress={() => navigation.navigate('Forecast', { date: undefined })}
+        >
+          {/* One more point closes the last hour. */}
+          <HourlyChart
+            key={place.id}
+            hours={selectUpcomingHours(forecast, now, HOUR_COUNT + 1)}
+            timeZone={forecast.timeZone}
+          />
+        </Card>
+      )}
+    </QueryContent>
+  );
+}

@@ -1,0 +1,92 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { type ComponentType, memo, type ReactNode, useState } from 'react';
+import { RefreshControl, ScrollView, View } from 'react-native';
+
+import { useForecastQuery } from '@Api/forecastQuery';
+import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
+import { useContentStyle } from '@Components/Screen';
+import { OutdatedPositionNotice } from '@Components/States/OutdatedPositionNotice';
+import { useTheme } from '@Contexts/ThemeContext';
+import { usePullToRefresh } from '@Hooks/usePullToRefresh';
+import { useSkyGradient } from '@Hooks/useSkyGradient';
+import { type CardType, dashboardStore, listVisibleCardTypes } from '@Stores/dashboardStore';
+import { useStoreState } from '@Stores/useStore';
+
+import type { DashboardCardProps } from '../cardProps';
+import { useStyles } from '../styles';
+import { CurrentCard } from './CurrentCard';
+import { DailyCard } from './DailyCard';
+import { DashboardHeader } from './DashboardHeader';
+import { HourlyCard } from './HourlyCard';
+
+const CARDS: Record<CardType, ComponentType<DashboardCardProps>> = {
+  current: memo(CurrentCard),
+  hourly: memo(HourlyCard),
+  daily: memo(DailyCard),
+};
+
+const FORECAST_CARD_TYPES: CardType[] = ['current', 'hourly', 'daily'];
+
+/** The forecast cards share one request, so only the first of them reports its failure. */
+function omitRepeatedFailures(cardTypes: CardType[]): CardType[] {
+  const repeatedTypes = cardTypes.filter((type) => FORECAST_CARD_TYPES.includes(type)).slice(1);
+  return cardTypes.filter((type) => !repeatedTypes.includes(type));
+}
+
+export function PlaceDashboard({ place }: DashboardCardProps): ReactNode {
+  const styles = useStyles();
+  const { colors, isHighContrast } = useTheme();
+  const footerStyle = useContentStyle();
+  const refreshProps = usePullToRefresh();
+  const query = useForecastQuery(place);
+  const [skyTop, skyBottom] = useSkyGradient(query.data);
+  const [heroHeight, setHeroHeight] = useState(0);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+
+  const visibleTypes = listVisibleCardTypes(useStoreState(dashboardStore, (state) => state.cards));
+  const cardTypes =
+    query.isOffline && !query.data ? omitRepeatedFailures(visibleTypes) : visibleTypes;
+  const hasHero = cardTypes[0] === 'current';
+
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.overscrollBackdrop, { backgroundColor: skyTop }]} />
+      <DashboardHeader query={query} skyColor={skyTop} isCollapsed={isCollapsed} />
+      <ScrollView
+        testID="dashboard-scroll"
+        contentContainerStyle={styles.content}
+        refreshControl={<RefreshControl {...refreshProps} tintColor={colors.onAccent} />}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => setIsCollapsed(nativeEvent.contentOffset.y > heroHeight)}
+      >
+        <View onLayout={({ nativeEvent }) => setHeroHeight(nativeEvent.layout.height)}>
+          {hasHero && (
+            <LinearGradient colors={[skyTop, skyBottom]}>
+              <View style={styles.hero}>
+                <CurrentCard isOnSky place={place} />
+              </View>
+            </LinearGradient>
+          )}
+        </View>
+        <View>
+          {!isCollapsed && (
+            <LinearGradient
+              colors={[hasHero ? skyBottom : skyTop, isHighContrast ? skyTop : colors.background]}
+              style={styles.skyFade}
+            />
+          )}
+          <View style={styles.cards}>
+            <OutdatedPositionNotice place={place} />
+            {cardTypes.slice(hasHero ? 1 : 0).map((type) => {
+              const DashboardCard = CARDS[type];
+              return <DashboardCard key={type} place={place} />;
+            })}
+          </View>
+        </View>
+        <View style={footerStyle}>
+          {query.data && <ForecastFooter source={query.data.source} />}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

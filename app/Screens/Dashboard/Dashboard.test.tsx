@@ -1,0 +1,129 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@Constants/durations';
+import { buildForecast } from '@Dev/testing/forecastFixtures';
+import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
+import {
+  advanceTime,
+  createSeededServices,
+  pressControl,
+  renderApp,
+  restartApp,
+  seedStore,
+} from '@Dev/testing/renderApp';
+import { TEST_TIME } from '@Dev/testing/testTime';
+import { dashboardStore } from '@Stores/dashboardStore';
+
+const createPendingPromise = () => new Promise(() => {});
+
+it('renders cached data without waiting for the network', async () => {
+  const services = await renderApp();
+  services.http.stubRoute('/forecast', createPendingPromise);
+  jest.setSystemTime(TEST_TIME + HOUR_MS);
+
+  await restartApp(services);
+
+  expect(screen.getByText('84°')).toBeOnTheScreen();
+});
+
+it('makes no request for a cached forecast under 30 minutes old', async () => {
+  const services = await renderApp();
+  jest.setSystemTime(TEST_TIME + 29 * MINUTE_MS);
+
+  await restartApp(services);
+
+  expect(services.http.getRequestUrls('/forecast')).toHaveLength(1);
+});
+
+it('refreshes an open screen after 30 minutes', async () => {
+  await renderApp();
+
+  await advanceTime(30 * MINUTE_MS);
+
+  expect(await screen.findByText('Updated 2:11 PM')).toBeOnTheScreen();
+});
+
+it('refreshes at the midnight of the place', async () => {
+  jest.setSystemTime(Date.parse('2027-05-15T04:58:00Z'));
+  await renderApp();
+
+  await advanceTime(2 * MINUTE_MS);
+
+  expect(await screen.findByText('Updated 12:00 AM')).toBeOnTheScreen();
+});
+
+it('refreshes fresh data on pull to refresh', async () => {
+  const { http } = await renderApp();
+
+  await act(screen.getByTestId('dashboard-scroll').props.refreshControl.props.onRefresh);
+  await advanceTime(0);
+
+  expect(http.getRequestUrls('/forecast')).toHaveLength(2);
+});
+
+it('times out after 10 seconds', async () => {
+  const services = createSeededServices();
+  services.http.stubRoute('/forecast', createPendingPromise);
+  await renderApp(services);
+
+  await advanceTime(9_990);
+  expect(screen.getAllByLabelText('Loading')).toHaveLength(3);
+  await advanceTime(20);
+
+  expect(screen.queryByLabelText('Loading')).toBeNull();
+  expect(screen.getAllByText('No data yet – connect to load')[0]).toBeOnTheScreen();
+});
+
+it('loads the forecast when the connection returns', async () => {
+  const services = createSeededServices();
+  services.connectivity.setOnline(false);
+  await renderApp(services);
+
+  await act(() => services.connectivity.setOnline(true));
+
+  expect(await screen.findByText('84°')).toBeOnTheScreen();
+});
+
+it('states the age of old data that arrives with status 200', async () => {
+  const services = createSeededServices();
+  services.http.stubRoute('/forecast', () => buildForecast({ fetchedAt: '2027-05-14T16:38:00Z' }));
+
+  await renderApp(services);
+
+  expect(screen.getByText('Updated 11:38 AM · 2 h ago')).toBeOnTheScreen();
+});
+
+it('shows no rows from a cached forecast that has run out', async () => {
+  const services = await renderApp();
+  services.connectivity.setOnline(false);
+  jest.setSystemTime(TEST_TIME + 11 * DAY_MS);
+
+  await restartApp(services);
+
+  expect(screen.getAllByText(/forecast has run out/)).toHaveLength(2);
+});
+
+it('omits a card that the layout hides', async () => {
+  const services = createSeededServices();
+  seedStore(services, dashboardStore, { cards: [{ type: 'daily', visible: false, order: 0 }] });
+
+  await renderApp(services);
+
+  expect(screen.getByText('84°')).toBeOnTheScreen();
+  expect(screen.queryByText('5-day outlook')).toBeNull();
+});
+
+it('shows a place chosen in the switcher in its own time zone', async () => {
+  await renderApp(createSeededServices([KANSAS_CITY, HARBOR]));
+
+  await pressControl('Kansas City, change place');
+  await pressControl(/Harbor/, 'radio');
+
+  expect(await screen.findByText('Updated 11:41 AM')).toBeOnTheScreen();
+});
+
+it('sends the elevation of a searched place in steps of 100 m', async () => {
+  const { http } = await renderApp();
+
+  expect(http.getRequestUrls('/forecast')[0].search).toBe('?grid=39.1%2C-94.6&elevationM=300');
+});

@@ -1,0 +1,6 @@
+import type { Place } from '@Types/place';
+
+/** Each card runs its own query, so that one failure does not affect the others. */
+export interface DashboardCardProps {
+  place: Place;
+}

@@ -1,0 +1,67 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { AddPlaceButtons } from '@Components/AddPlaceButtons';
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { Disclaimer } from '@Components/Disclaimer';
+import { WeatherIcon } from '@Components/Forecast/WeatherIcon';
+import { Icon } from '@Components/Icon';
+import { RadarIllustration } from '@Components/States/RadarIllustration';
+import { useTheme } from '@Contexts/ThemeContext';
+import { settingsStore } from '@Stores/settingsStore';
+import { useStore, useStoreState } from '@Stores/useStore';
+
+import { useStyles } from './styles';
+
+const PARTLY_CLOUDY_CODE = 2;
+const ILLUSTRATION_WINDOW_FRACTION = 0.32;
+
+export function FirstRun(): ReactNode {
+  const { t } = useTranslation('firstRun');
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const size = useWindowDimensions().height * ILLUSTRATION_WINDOW_FRACTION;
+  const settings = useStore(settingsStore);
+  const isAccepted = useStoreState(settingsStore, (state) => state.disclaimerAccepted);
+
+  return (
+    <LinearGradient
+      colors={[colors.brandBackground, colors.background]}
+      locations={[0, 0.55]}
+      style={styles.screen}
+    >
+      <SafeAreaView style={styles.screen}>
+        {/* The key resets the scroll offset for the second page. */}
+        <ScrollView key={String(isAccepted)} contentContainerStyle={styles.content}>
+          <View style={styles.illustration}>
+            <RadarIllustration size={size} color={colors.accentText}>
+              {isAccepted ? (
+                <Icon name="location" size={size * 0.3} color="accentText" />
+              ) : (
+                <WeatherIcon isDay weatherCode={PARTLY_CLOUDY_CODE} size={size * 0.6} />
+              )}
+            </RadarIllustration>
+          </View>
+          <AppText role="heading" variant="display">
+            {t(isAccepted ? 'placeTitle' : 'welcome')}
+          </AppText>
+          {isAccepted ? <AppText color="textSecondary">{t('placeBody')}</AppText> : <Disclaimer />}
+          <View style={styles.actions}>
+            {isAccepted ? (
+              <AddPlaceButtons />
+            ) : (
+              <Button
+                label={t('accept')}
+                onPress={() => settings.setState({ disclaimerAccepted: true })}
+              />
+            )}
+          </View>
+        </ScrollView>
+      </SafeAreaView>
+    </LinearGradient>
+  );
+}

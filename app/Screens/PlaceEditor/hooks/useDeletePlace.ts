@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAddPlace } from '@Hooks/useAddPlace';
+import { CURRENT_LOCATION_ID, placesStore, removePlace } from '@Stores/placesStore';
+import { positionStore } from '@Stores/positionStore';
+import { useStore } from '@Stores/useStore';
+import { showToast } from '@Utils/toast';
+
+/** The returned function deletes a place and offers to restore it at the same index. */
+export function useDeletePlace(): (placeId: string) => void {
+  const { t } = useTranslation(['places', 'common']);
+  const places = useStore(placesStore);
+  const position = useStore(positionStore);
+  const addPlace = useAddPlace();
+
+  return (placeId) => {
+    const { records } = places.getState();
+    const record = records.find(({ id }) => id === placeId);
+    if (!record) return;
+    const isCurrentLocation = placeId === CURRENT_LOCATION_ID;
+    const previousPosition = position.getState();
+
+    places.setState((state) => removePlace(state, placeId));
+    if (isCurrentLocation) position.setState({ position: null });
+
+    showToast(t('deleted', { name: record.name }), {
+      label: t('common:actions.undo'),
+      onPress: () => {
+        const isRestored = addPlace(record, {
+          index: records.indexOf(record),
+          shouldSelect: false,
+        });
+        if (isRestored && isCurrentLocation) position.setState(previousPosition);
+      },
+    });
+  };
+}

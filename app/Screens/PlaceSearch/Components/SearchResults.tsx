@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePlaceSearchQuery } from '@Api/placeSearchQuery';
+import { Badge } from '@Components/Badge';
+import { Icon } from '@Components/Icon';
+import { ListRow } from '@Components/ListRow';
+import { EmptyState } from '@Components/States/EmptyState';
+import { QueryContent } from '@Components/States/QueryContent';
+import { SourceFooter } from '@Components/States/SourceFooter';
+import { useAddPlace } from '@Hooks/useAddPlace';
+import { usePlaces } from '@Hooks/usePlaces';
+import { settingsStore } from '@Stores/settingsStore';
+import { useStoreState } from '@Stores/useStore';
+import type { ApiSchemas } from '@Types/api';
+
+import { formatRegion } from '../formatRegion';
+
+export function SearchResults({ searchText }: { searchText: string }): ReactNode {
+  const { t } = useTranslation('places');
+  const navigation = useNavigation();
+  const query = usePlaceSearchQuery(searchText);
+  const savedIds = usePlaces().map((place) => place.id);
+  const addPlace = useAddPlace();
+  const isFirstRunComplete = useStoreState(settingsStore, (state) => state.isFirstRunComplete);
+
+  function selectResult(result: ApiSchemas['PlaceResult'], region: string): void {
+    const { id, name, lat, lon, elevationM, timeZone } = result;
+    const isAdded = addPlace({ id, name, coordinates: { lat, lon }, region, elevationM, timeZone });
+    // During first run, the navigator replaces this screen with the Dashboard.
+    if (isAdded && isFirstRunComplete) navigation.goBack();
+  }
+
+  return (
+    <QueryContent query={query} skeletonHeights={[60, 60, 60]} failureMessage={t('search.failed')}>
+      {({ places, source }) => (
+        <>
+          {places.length === 0 && (
+            <EmptyState icon="search" message={t('search.noResults', { query: searchText })} />
+          )}
+          {places.map((result) => {
+            const region = formatRegion(result, places);
+            return (
+              <ListRow
+                key={result.id}
+                title={result.name}
+                subtitle={region}
+                icon="location"
+                hue="blue"
+                accessory={
+                  savedIds.includes(result.id) ? (
+                    <Badge variant="tinted" hue="green" label={t('search.saved')} />
+                  ) : (
+                    <Icon name="add-circle" size={26} color="accentText" />
+                  )
+                }
+                onPress={() => selectResult(result, region)}
+              />
+            );
+          })}
+          <SourceFooter source={source} />
+        </>
+      )}
+    </QueryContent>
+  );
+}

@@ -1,0 +1,50 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@Components/Notice';
+import { Screen } from '@Components/Screen';
+import { SearchField } from '@Components/SearchField';
+import { EmptyState } from '@Components/States/EmptyState';
+import { TextLink } from '@Components/TextLink';
+import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH } from '@Constants/limits';
+import { useServices } from '@Contexts/ServicesContext';
+import { useDebouncedValue } from '@Hooks/useDebouncedValue';
+import type { ScreenProps } from '@Types/navigation';
+
+import { SearchResults } from './Components/SearchResults';
+
+function isSearchable(text: string): boolean {
+  return text.replace(/[\s,]/g, '').length >= MIN_SEARCH_LENGTH && text.length <= MAX_SEARCH_LENGTH;
+}
+
+export function PlaceSearch({ route }: ScreenProps<'PlaceSearch'>): ReactNode {
+  const { t } = useTranslation(['places', 'common']);
+  const { system } = useServices();
+  const [text, setText] = useState('');
+  const searchText = useDebouncedValue(text.trim());
+  const isTooLong = text.trim().length > MAX_SEARCH_LENGTH;
+  const locationFailure = route.params?.locationFailure;
+
+  return (
+    <Screen title={t('add')}>
+      {locationFailure && (
+        <Notice icon="navigate" message={t(`location.${locationFailure}`)}>
+          <TextLink label={t('common:actions.openSettings')} onPress={system.openAppSettings} />
+        </Notice>
+      )}
+      <SearchField
+        autoFocus
+        label={t('search.label')}
+        placeholder={t('search.placeholder')}
+        errorMessage={isTooLong ? t('search.tooLong', { max: MAX_SEARCH_LENGTH }) : undefined}
+        value={text}
+        onChangeText={setText}
+      />
+      {isSearchable(searchText) ? (
+        <SearchResults searchText={searchText} />
+      ) : (
+        <EmptyState icon="earth" hue="blue" message={t('search.prompt')} />
+      )}
+    </Screen>
+  );
+}

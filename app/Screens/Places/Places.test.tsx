@@ -1,0 +1,147 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
+import {
+  advanceTime,
+  createSeededServices,
+  openFromMenu,
+  pressControl,
+  readStore,
+  renderApp,
+} from '@Dev/testing/renderApp';
+import { placesStore } from '@Stores/placesStore';
+
+const AUSTIN = {
+  id: 'austin',
+  name: 'Austin',
+  lat: 30.27,
+  lon: -97.74,
+  region: 'Texas',
+  elevationM: 149,
+  timeZone: 'America/Chicago',
+};
+
+const getSavedNames = (services) =>
+  readStore(services, placesStore).records.map(({ name }) => name);
+
+async function openPlaces(records = [KANSAS_CITY, HARBOR]) {
+  const services = await renderApp(createSeededServices(records));
+  services.http.stubRoute('/places', () => ({
+    source: 'GeoNames',
+    fetchedAt: new Date(),
+    places: [AUSTIN],
+  }));
+  await openFromMenu('Places');
+  return services;
+}
+
+async function searchPlaces(text) {
+  await pressControl('Add a place');
+  await fireEvent.changeText(screen.getByLabelText('Town or postal code'), text);
+  await advanceTime(300);
+}
+
+async function editName(name) {
+  await pressControl('Edit Kansas City');
+  await fireEvent.changeText(screen.getByLabelText('Name'), name);
+}
+
+it('shows the local time and temperature of a place', async () => {
+  await openPlaces();
+
+  expect(await screen.findByRole('button', { name: /Harbor.*11:41 AM.*84°/ })).toBeOnTheScreen();
+});
+
+it('saves a search result once', async () => {
+  const services = await openPlaces([{ ...HARBOR, id: 'austin', name: 'Home' }]);
+
+  await searchPlaces('Austin');
+  await pressControl(/Austin/);
+
+  expect(getSavedNames(services)).toEqual(['Home']);
+});
+
+it('refuses a 21st place', async () => {
+  const services = await openPlaces(
+    Array.from({ length: 20 }, (_, index) => ({ ...HARBOR, id: String(index) })),
+  );
+
+  await searchPlaces('Austin');
+  await pressControl(/Austin/);
+
+  expect(screen.getByText(/up to 20 places/)).toBeOnTheScreen();
+  expect(getSavedNames(services)).not.toContain('Austin');
+});
+
+it('refuses search text over 100 characters without a request', async () => {
+  const { http } = await openPlaces();
+
+  await searchPlaces('x'.repeat(101));
+
+  expect(screen.getByText('Use at most 100 characters.')).toBeOnTheScreen();
+  expect(http.getRequestUrls('/places')).toEqual([]);
+});
+
+it.each([
+  ['  Home ', 'Home'],
+  ['🌧'.repeat(40), '🌧'.repeat(40)],
+])('renames a place to %j', async (name, expectedName) => {
+  const services = await openPlaces();
+
+  await editName(name);
+  await pressControl('Save');
+
+  expect(getSavedNames(services)).toEqual([expectedName, 'Harbor']);
+});
+
+it.each(['  ', 'x'.repeat(41)])('rejects the name %j', async (name) => {
+  const services = await openPlaces();
+
+  await editName(name);
+  await pressControl('Save');
+
+  expect(screen.getByText('Enter a name of 1 to 40 characters.')).toBeOnTheScreen();
+  expect(getSavedNames(services)).toContain('Kansas City');
+});
+
+it('asks before discarding an edited name', async () => {
+  await openPlaces();
+
+  await editName('Home');
+  await pressControl('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('reports a failed save', async () => {
+  const { storage } = await openPlaces();
+  jest.spyOn(storage.userData, 'setItem').mockImplementation(() => {
+    throw new Error('No space left on device');
+  });
+
+  await editName('Home');
+  await pressControl('Save');
+
+  expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
+});
+
+it('restores a deleted place at its index on undo', async () => {
+  const services = await openPlaces();
+  await pressControl('Edit Kansas City');
+  await pressControl('Delete place');
+  expect(getSavedNames(services)).toEqual(['Harbor']);
+
+  await pressControl('Undo');
+
+  expect(getSavedNames(services)).toEqual(['Kansas City', 'Harbor']);
+});
+
+it('reorders places with an accessibility action', async () => {
+  const services = await openPlaces();
+
+  await fireEvent(screen.getByLabelText('Reorder Harbor'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveUp' },
+  });
+
+  expect(getSavedNames(services)).toEqual(['Harbor', 'Kansas City']);
+});

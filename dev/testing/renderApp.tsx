@@ -1,0 +1,60 @@
+import { act, render, screen, userEvent, within } from '@testing-library/react-native';
+
+import { createFakeServices, type FakeServices } from '@Dev/fakes/createFakeServices';
+import { type PlaceRecord, placesStore } from '@Stores/placesStore';
+import { settingsStore } from '@Stores/settingsStore';
+import type { StoreDefinition } from '@Stores/storeDefinition';
+import { createStoreRegistry } from '@Stores/storeRegistry';
+
+import { App } from '../../App';
+import { buildForecast } from './forecastFixtures';
+import { KANSAS_CITY } from './placeFixtures';
+
+/** Writes to storage, for the next `renderApp` or `restartApp`. */
+export function seedStore<State>(
+  services: FakeServices,
+  definition: StoreDefinition<State>,
+  state: Partial<State>,
+): void {
+  createStoreRegistry(services.storage).getStore(definition).setState(state);
+}
+
+export function readStore<State>(
+  services: FakeServices,
+  definition: StoreDefinition<State>,
+): State {
+  return createStoreRegistry(services.storage).getStore(definition).getState();
+}
+
+/** A device after first run, whose server answers `/forecast`. */
+export function createSeededServices(records: PlaceRecord[] = [KANSAS_CITY]): FakeServices {
+  const services = createFakeServices();
+  seedStore(services, settingsStore, { disclaimerAccepted: true, isFirstRunComplete: true });
+  seedStore(services, placesStore, { records });
+  services.http.stubRoute('/forecast', () => buildForecast());
+  return services;
+}
+
+export async function advanceTime(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function renderApp(services = createSeededServices()): Promise<FakeServices> {
+  await render(<App services={services} />);
+  await advanceTime(0);
+  return services;
+}
+
+export async function restartApp(services: FakeServices): Promise<void> {
+  await screen.unmount();
+  await renderApp(services);
+}
+
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function openFromMenu(title: string): Promise<void> {
+  await pressControl('Menu');
+  await userEvent.press(within(await screen.findByTestId('sheet')).getByText(title));
+}
