@@ -1,0 +1,21 @@
+import { registerRootComponent } from 'expo';
+
+import type { FakeServices } from '@Dev/fakes/createFakeServices';
+
+import { App } from '../../App';
+import { createPreviewServices } from './previewServices';
+
+declare global {
+  interface Window {
+    /** Lets end-to-end tests and the browser console control the fake device. */
+    services: FakeServices;
+    /** End-to-end tests define this to set up the fake device before the first render. */
+    configureServices?: (services: FakeServices) => void;
+  }
+}
+
+const services = createPreviewServices();
+window.services = services;
+window.configureServices?.(services);
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,82 @@
+import { type Page, test } from '@playwright/test';
+
+import type { FakeServices } from '@Dev/fakes/createFakeServices';
+import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
+
+const SAFE_AREA_INSETS = { top: 47, bottom: 24 };
+const ANIMATION_DURATION_MS = 700;
+
+export class AppDriver {
+  constructor(
+    readonly page: Page,
+    private readonly settings: object,
+    private readonly apiUrl: string,
+  ) {}
+
+  /** `configureServices` runs in the page before each start, so it cannot use outer variables. */
+  async configureDevice(configureServices: (services: FakeServices) => void) {
+    await this.page.addInitScript(`window.configureServices = ${configureServices}`);
+  }
+
+  /** Stores `state` before the first start. A restart keeps what the app has written since. */
+  async seedStore(key: string, state: object) {
+    await this.page.addInitScript(
+      ([storageKey, value]) => {
+        if (window !== window.top || sessionStorage.getItem(storageKey)) return;
+        sessionStorage.setItem(storageKey, 'seeded');
+        localStorage.setItem(storageKey, value);
+      },
+      [`userData:${key}`, JSON.stringify({ version: 1, state })],
+    );
+  }
+
+  async launchFreshInstall(settings = {}) {
+    await this.seedStore('settings', { ...this.settings, ...settings });
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+    await this.page.goto('/');
+  }
+
+  async launchApp({ places = [KANSAS_CITY], settings = {} } = {}) {
+    await this.seedStore('places', { records: places });
+    await this.launchFreshInstall({
+      disclaimerAccepted: true,
+      isFirstRunComplete: true,
+      ...settings,
+    });
+  }
+
+  async restartApp({ elapsedMs = 0 } = {}) {
+    if (elapsedMs > 0) await this.page.clock.install({ time: Date.now() + elapsedMs });
+    await this.page.reload();
+  }
+
+  async injectApiFault(fault: { mode: string; pathPrefix?: string; delaySeconds?: number }) {
+    await this.page.request.put(`${this.apiUrl}/dev/faults`, { data: fault });
+  }
+
+  /** Inactive screens stay in the document, so text is matched only where it is visible. */
+  getText(text: string | RegExp) {
+    const accessibleElements = this.page.locator(':visible:not([inert] *)');
+    return this.page.getByText(text, { exact: true }).and(accessibleElements);
+  }
+
+  async pressControl(name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button') {
+    await this.page.getByRole(role, { name, exact: true }).last().click();
+  }
+
+  async openFromMenu(title: string) {
+    await this.pressControl('Menu');
+    await this.page.getByRole('dialog').getByText(title, { exact: true }).click();
+    await this.page.getByRole('dialog').waitFor({ state: 'hidden' });
+  }
+
+  /** Writes `screenshots/<variant>/<name>.png`. `pageCount` extends the viewport downward. */
+  async captureScreenshot(name: string, { pageCount = 1 } = {}) {
+    const viewport = this.page.viewportSize()!;
+    await this.page.setViewportSize({ ...viewport, height: viewport.height * pageCount });
+    await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+    await this.page.screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
+    await this.page.setViewportSize(viewport);
+  }
+}

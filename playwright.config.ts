@@ -1,0 +1,70 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+import { createDevEnvironment } from './scripts/devEnvironment';
+
+// Other ports than those of `npm run dev`, so that both can run at once.
+const environment = createDevEnvironment(8100);
+
+const PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 640 };
+
+const SCREENSHOT_VARIANTS = {
+  dark: { settings: { theme: 'dark' } },
+  light: { settings: { theme: 'light' } },
+  'large-text': { settings: { theme: 'dark', textScale: 2 } },
+  small: { settings: { theme: 'light' }, viewport: SMALL_PHONE },
+  'high-contrast': {
+    settings: { theme: 'light', highContrast: true, textScale: 2 },
+    viewport: SMALL_PHONE,
+  },
+  tablet: { settings: { theme: 'dark' }, viewport: { width: 820, height: 1180 } },
+};
+
+export default defineConfig<{ settings: object; apiUrl: string }>({
+  // Injected faults affect the whole dev server.
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    apiUrl: environment.apiUrl,
+    baseURL: environment.previewUrl,
+    viewport: PHONE,
+    actionTimeout: 30_000,
+    // Differs from every sample place, so that a time in the device's zone is noticed.
+    timezoneId: 'Pacific/Auckland',
+    launchOptions: {
+      executablePath:
+        process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true }) ?? undefined,
+      args: [
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-sync',
+        '--no-first-run',
+        '--font-render-hinting=none',
+      ],
+    },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**' },
+    ...Object.entries(SCREENSHOT_VARIANTS).map(([name, use]) => ({
+      name,
+      use,
+      testDir: 'e2e/screenshots',
+    })),
+  ],
+  webServer: [
+    {
+      command: `${environment.apiCommand} --temporary-database`,
+      url: `${environment.apiUrl}/health`,
+      gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
+    },
+    {
+      command: environment.previewCommand,
+      url: environment.previewUrl,
+      env: environment.expoEnv,
+      timeout: 180_000,
+    },
+  ],
+});
