@@ -1,0 +1,19 @@
+import { rmSync } from 'node:fs';
+
+import { checkAndroidProject } from './checkAndroidProject';
+import { checkBundles } from './checkBundles';
+import { checkIosProject } from './checkIosProject';
+import { generateProjects } from './generateProjects';
+
+const OUTPUT_DIRECTORY = '.expo/check-native';
+const PROJECT_DIRECTORY = `${OUTPUT_DIRECTORY}/project`;
+
+async function main(): Promise<void> {
+  rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+  generateProjects(PROJECT_DIRECTORY);
+  await checkAndroidProject(PROJECT_DIRECTORY);
+  checkIosProject(PROJECT_DIRECTORY);
+  checkBundles(`${OUTPUT_DIRECTORY}/bundles`);
+}
+
+void main();

@@ -1,0 +1,17 @@
+import { execSync } from 'node:child_process';
+
+import { OFFLINE_EXPO_ENV } from '../devEnvironment';
+
+/** The variables of a release build, with values that the checks look for in its output. */
+export const RELEASE_ENV = {
+  EXPO_PUBLIC_API_URL: 'https://api.echotop.test',
+  GOOGLE_MAPS_IOS_API_KEY: 'ios-maps-test-key',
+  GOOGLE_MAPS_ANDROID_API_KEY: 'android-maps-test-key',
+};
+
+export function runExpo(argumentText: string): void {
+  execSync(`expo ${argumentText}`, {
+    env: { ...process.env, ...OFFLINE_EXPO_ENV, ...RELEASE_ENV, CI: '1' },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+}
