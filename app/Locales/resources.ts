@@ -1,18 +1,46 @@
+import about from './en/about.json';
+import alerts from './en/alerts.json';
+import askAi from './en/askAi.json';
+import aviation from './en/aviation.json';
+import calculators from './en/calculators.json';
 import common from './en/common.json';
 import currentDetail from './en/currentDetail.json';
 import dashboard from './en/dashboard.json';
 import firstRun from './en/firstRun.json';
 import forecast from './en/forecast.json';
+import guide from './en/guide.json';
+import observations from './en/observations.json';
 import places from './en/places.json';
+import products from './en/products.json';
+import quizzes from './en/quizzes.json';
+import radar from './en/radar.json';
+import report from './en/report.json';
+import resources from './en/resources.json';
+import settings from './en/settings.json';
 import weather from './en/weather.json';
+import widgets from './en/widgets.json';
 
 /** One namespace per feature. */
 export const ENGLISH_RESOURCES = {
+  about,
+  alerts,
+  askAi,
+  aviation,
+  calculators,
   common,
   currentDetail,
   dashboard,
   firstRun,
   forecast,
+  guide,
+  observations,
   places,
+  products,
+  quizzes,
+  radar,
+  report,
+  resources,
+  settings,
   weather,
+  widgets,
 };

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { createRecordListSchema, type StoreDefinition } from './storeDefinition';
 
 /** In default order. */
-const CARD_TYPES = ['current', 'hourly', 'daily'] as const;
+const CARD_TYPES = ['current', 'alerts', 'hourly', 'daily', 'radar', 'aviation'] as const;
 
 export type CardType = (typeof CARD_TYPES)[number];
 

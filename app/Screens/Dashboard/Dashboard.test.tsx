@@ -67,10 +67,10 @@ it('times out after 10 seconds', async () => {
   await renderApp(services);
 
   await advanceTime(9_990);
-  expect(screen.getAllByLabelText('Loading')).toHaveLength(3);
+  expect(screen.queryByText('Current conditions')).toBeNull();
   await advanceTime(20);
 
-  expect(screen.queryByLabelText('Loading')).toBeNull();
+  expect(screen.getByText('Current conditions')).toBeOnTheScreen();
   expect(screen.getAllByText('No data yet – connect to load')[0]).toBeOnTheScreen();
 });
 

@@ -1,10 +1,19 @@
 import type { Services } from '../Services';
+import { createNativeAccessibility } from './nativeAccessibility';
+import { createNativeAppData } from './nativeAppData';
 import { createNativeConnectivity } from './nativeConnectivity';
+import { createNativeDocument } from './nativeDocument';
 import { createNativeHttp } from './nativeHttp';
+import { createNativeLaunch } from './nativeLaunch';
 import { createNativeLocation } from './nativeLocation';
+import { createNativeMap } from './nativeMap';
+import { createNativePhoto } from './nativePhoto';
 import { createNativeShare } from './nativeShare';
 import { createNativeStorage } from './nativeStorage';
 import { createNativeSystem } from './nativeSystem';
+import { createNativeTextRecognition } from './nativeTextRecognition';
+import { createNativeWebView } from './nativeWebView';
+import { createNativeWidget } from './nativeWidget';
 
 export function createNativeServices(): Services {
   return {
@@ -13,6 +22,15 @@ export function createNativeServices(): Services {
     http: createNativeHttp(),
     location: createNativeLocation(),
     share: createNativeShare(),
+    map: createNativeMap(),
+    launch: createNativeLaunch(),
+    accessibility: createNativeAccessibility(),
+    appData: createNativeAppData(),
+    widget: createNativeWidget(),
+    webView: createNativeWebView(),
+    photo: createNativePhoto(),
+    textRecognition: createNativeTextRecognition(),
+    document: createNativeDocument(),
     storage: createNativeStorage(),
     system: createNativeSystem(),
   };

@@ -2,8 +2,14 @@
 
 from fastapi import FastAPI
 
+from dev.fake_providers.ai.router import create_ai_router
+from dev.fake_providers.alerts.router import create_alerts_router
+from dev.fake_providers.aviation.router import create_aviation_router
+from dev.fake_providers.imagery.router import create_imagery_router
 from dev.fake_providers.open_meteo_forecast import create_forecast_router
 from dev.fake_providers.open_meteo_geocoding import create_geocoding_router
+from dev.fake_providers.products.router import create_products_router
+from dev.fake_providers.resources.router import create_resources_router
 from dev.faults import add_fault_injection
 from echotop.clock import Clock
 
@@ -13,4 +19,10 @@ def create_fake_provider_app(clock: Clock) -> FastAPI:
     add_fault_injection(app)
     app.include_router(create_forecast_router(clock))
     app.include_router(create_geocoding_router())
+    app.include_router(create_alerts_router(clock))
+    app.include_router(create_imagery_router(clock))
+    app.include_router(create_aviation_router(clock))
+    app.include_router(create_products_router(clock))
+    app.include_router(create_resources_router(clock))
+    app.include_router(create_ai_router(clock))
     return app

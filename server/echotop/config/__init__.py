@@ -3,7 +3,13 @@
 from pydantic import Field
 from pydantic_settings import BaseSettings
 
+from echotop.config.ai import AiSettings
+from echotop.config.aviation_weather import AviationWeatherSettings
+from echotop.config.imagery import ImagerySettings
+from echotop.config.nws import NwsSettings
 from echotop.config.open_meteo import OpenMeteoSettings
+from echotop.config.products import ProductsSettings
+from echotop.config.resources import ResourcesSettings
 
 
 class Settings(BaseSettings):
@@ -15,3 +21,9 @@ class Settings(BaseSettings):
     memory_cache_max_bytes: int = 32 * 1024 * 1024
 
     open_meteo: OpenMeteoSettings = Field(default_factory=OpenMeteoSettings)
+    nws: NwsSettings = Field(default_factory=NwsSettings)
+    imagery: ImagerySettings = Field(default_factory=ImagerySettings)
+    aviation_weather: AviationWeatherSettings = Field(default_factory=AviationWeatherSettings)
+    products: ProductsSettings = Field(default_factory=ProductsSettings)
+    resources: ResourcesSettings = Field(default_factory=ResourcesSettings)
+    ai: AiSettings = Field(default_factory=AiSettings)

@@ -14,15 +14,21 @@ import { useStoreState } from '@Stores/useStore';
 
 import type { DashboardCardProps } from '../cardProps';
 import { useStyles } from '../styles';
+import { AlertsCard } from './AlertsCard';
+import { AviationCard } from './AviationCard';
 import { CurrentCard } from './CurrentCard';
 import { DailyCard } from './DailyCard';
 import { DashboardHeader } from './DashboardHeader';
 import { HourlyCard } from './HourlyCard';
+import { RadarCard } from './RadarCard';
 
 const CARDS: Record<CardType, ComponentType<DashboardCardProps>> = {
   current: memo(CurrentCard),
   hourly: memo(HourlyCard),
   daily: memo(DailyCard),
+  aviation: memo(AviationCard),
+  radar: memo(RadarCard),
+  alerts: memo(AlertsCard),
 };
 
 const FORECAST_CARD_TYPES: CardType[] = ['current', 'hourly', 'daily'];

@@ -1,0 +1,3 @@
+import type { FeatureRoutes } from '../featureRoutes';
+
+export const calculatorsRoutes: FeatureRoutes = { screens: {}, destinations: [] };

@@ -1,0 +1,3 @@
+import type { FeatureRoutes } from '../featureRoutes';
+
+export const productsRoutes: FeatureRoutes = { screens: {}, destinations: [] };

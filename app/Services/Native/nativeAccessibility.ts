@@ -1,0 +1,5 @@
+import type { AccessibilityService } from '../AccessibilityService';
+
+export function createNativeAccessibility(): AccessibilityService {
+  return {};
+}

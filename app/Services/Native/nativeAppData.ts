@@ -1,0 +1,5 @@
+import type { AppDataService } from '../AppDataService';
+
+export function createNativeAppData(): AppDataService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DocumentService } from '../DocumentService';
+
+export function createNativeDocument(): DocumentService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LaunchService } from '../LaunchService';
+
+export function createNativeLaunch(): LaunchService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MapService } from '../MapService';
+
+export function createNativeMap(): MapService {
+  return {};
+}

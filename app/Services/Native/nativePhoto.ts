@@ -1,0 +1,5 @@
+import type { PhotoService } from '../PhotoService';
+
+export function createNativePhoto(): PhotoService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TextRecognitionService } from '../TextRecognitionService';
+
+export function createNativeTextRecognition(): TextRecognitionService {
+  return {};
+}

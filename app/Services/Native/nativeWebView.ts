@@ -1,0 +1,5 @@
+import type { WebViewService } from '../WebViewService';
+
+export function createNativeWebView(): WebViewService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WidgetService } from '../WidgetService';
+
+export function createNativeWidget(): WidgetService {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { AccessibilityService } from '@Services/AccessibilityService';
+
+export type FakeAccessibility = AccessibilityService;
+
+export function createFakeAccessibility(): FakeAccessibility {
+  return {};
+}

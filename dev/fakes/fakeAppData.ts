@@ -1,0 +1,7 @@
+import type { AppDataService } from '@Services/AppDataService';
+
+export type FakeAppData = AppDataService;
+
+export function createFakeAppData(): FakeAppData {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { MapService } from '@Services/MapService';
+
+export type FakeMap = MapService;
+
+export function createFakeMap(): FakeMap {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { PhotoService } from '@Services/PhotoService';
+
+export type FakePhoto = PhotoService;
+
+export function createFakePhoto(): FakePhoto {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { TextRecognitionService } from '@Services/TextRecognitionService';
+
+export type FakeTextRecognition = TextRecognitionService;
+
+export function createFakeTextRecognition(): FakeTextRecognition {
+  return {};
+}

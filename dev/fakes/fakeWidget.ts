@@ -1,0 +1,7 @@
+import type { WidgetService } from '@Services/WidgetService';
+
+export type FakeWidget = WidgetService;
+
+export function createFakeWidget(): FakeWidget {
+  return {};
+}

@@ -1,0 +1,7 @@
+from fastapi import APIRouter
+
+from echotop.clock import Clock
+
+
+def create_aviation_router(clock: Clock) -> APIRouter:
+    return APIRouter()
