@@ -1,1 +1,4 @@
-export type WidgetService = object;
+export interface WidgetService {
+  /** Erases the snapshot and redraws the widgets. */
+  clearData: () => Promise<void>;
+}

@@ -1,7 +1,15 @@
 import type { WidgetService } from '@Services/WidgetService';
 
-export type FakeWidget = WidgetService;
+export interface FakeWidget extends WidgetService {
+  snapshotText: string | null;
+}
 
 export function createFakeWidget(): FakeWidget {
-  return {};
+  const fake: FakeWidget = {
+    snapshotText: null,
+    clearData: async () => {
+      fake.snapshotText = null;
+    },
+  };
+  return fake;
 }
