@@ -1,73 +1,29 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import type { Hue } from '@Constants/colors';
-import { RADIUS, SPACING } from '@Constants/layout';
-import { createStyles } from '@Contexts/ThemeContext';
+import { Icon } from './Icon';
+import { type RowContent, RowFrame } from './RowFrame';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { IconSquare } from './IconSquare';
-import { Touchable } from './Touchable';
-
-interface ListRowProps {
-  title: string;
+interface ListRowProps extends RowContent {
   onPress: () => void;
-  subtitle?: string;
-  icon?: IconName;
-  hue?: Hue;
   /** When defined, the row is one option of a radio group. */
   isSelected?: boolean;
   /** Replaces the chevron. */
   accessory?: ReactNode;
 }
 
-export function ListRow({
-  title,
-  onPress,
-  subtitle,
-  icon,
-  hue,
-  isSelected,
-  accessory,
-}: ListRowProps): ReactNode {
-  const styles = useStyles();
+export function ListRow({ onPress, isSelected, accessory, ...content }: ListRowProps): ReactNode {
   const isOption = isSelected !== undefined;
   return (
-    <Touchable
+    <RowFrame
+      {...content}
       role={isOption ? 'radio' : 'button'}
       aria-checked={isSelected}
+      isHighlighted={isSelected}
       onPress={() => onPress()}
-      style={[styles.row, isSelected && styles.selected]}
     >
-      {icon && <IconSquare icon={icon} hue={hue} />}
-      <View style={styles.text}>
-        <AppText variant="label">{title}</AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
-          </AppText>
-        ) : null}
-      </View>
       {accessory}
       {isSelected && <Icon name="checkmark-circle" size={22} color="accentText" />}
       {!isOption && !accessory && <Icon name="chevron-forward" size={18} color="textSecondary" />}
-    </Touchable>
+    </RowFrame>
   );
 }
-
-const useStyles = createStyles(({ colors, outline }) => ({
-  row: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm + 2,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
-    ...outline,
-  },
-  selected: { backgroundColor: colors.accentTint },
-  text: { flex: 1 },
-}));
