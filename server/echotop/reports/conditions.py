@@ -1,0 +1,66 @@
+"""Wind, visibility, weather and sky: the elements that METAR and TAF share."""
+
+from echotop.reports.category import compute_ceiling, compute_flight_category
+from echotop.reports.elements.clouds import CLOUD_RULES, decode_clear_sky
+from echotop.reports.elements.visibility import (
+    VISIBILITY_RULES,
+    DirectionalVisibility,
+    decode_meters,
+)
+from echotop.reports.elements.weather import WEATHER_RULES
+from echotop.reports.elements.wind import WIND_RULES, WindVariation
+from echotop.reports.rules import Group, filter_values, find_value
+from echotop.reports.schemas import (
+    CloudLayer,
+    Conditions,
+    ReportVisibility,
+    ReportWeather,
+    ReportWind,
+)
+
+CONDITION_RULES = [*WIND_RULES, *CLOUD_RULES, *VISIBILITY_RULES, *WEATHER_RULES]
+UNKNOWN_CONDITIONS = Conditions()
+
+
+def build_conditions(groups: list[Group], inherited: Conditions = UNKNOWN_CONDITIONS) -> Conditions:
+    """Take each element from `groups`, or from `inherited` when `groups` do not state it."""
+    texts = {group.text for group in groups}
+    visibility = _find_visibility(groups)
+    layers = filter_values(groups, CloudLayer)
+    weather = filter_values(groups, ReportWeather)
+    if "CAVOK" in texts:
+        visibility = visibility or decode_meters("", "9999")
+        layers = layers or [decode_clear_sky("NSC")]
+    elif "NSW" not in texts:
+        weather = weather or inherited.weather
+    visibility = visibility or inherited.visibility
+    layers = layers or inherited.cloud_layers
+    ceiling = compute_ceiling(layers)
+    category, category_reason = compute_flight_category(ceiling, visibility)
+    return Conditions(
+        wind=_find_wind(groups) or inherited.wind,
+        visibility=visibility,
+        weather=weather,
+        cloud_layers=layers,
+        ceiling_ft=ceiling.height_ft,
+        is_ceiling_known=ceiling.is_known,
+        vis_sm=visibility.distance_sm if visibility else None,
+        category=category,
+        category_reason=category_reason,
+    )
+
+
+def _find_wind(groups: list[Group]) -> ReportWind | None:
+    wind = find_value(groups, ReportWind)
+    if wind and (variation := find_value(groups, WindVariation)):
+        limits = {"variable_from_deg": variation.from_deg, "variable_to_deg": variation.to_deg}
+        return wind.model_copy(update=limits)
+    return wind
+
+
+def _find_visibility(groups: list[Group]) -> ReportVisibility | None:
+    """A directional visibility applies only when there is no prevailing visibility."""
+    if prevailing := find_value(groups, ReportVisibility):
+        return prevailing
+    directional = find_value(groups, DirectionalVisibility)
+    return directional.visibility if directional else None

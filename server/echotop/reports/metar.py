@@ -1,0 +1,58 @@
+"""METAR and SPECI."""
+
+from datetime import datetime
+
+from echotop.reports.assembly import build_report, build_report_groups
+from echotop.reports.conditions import CONDITION_RULES, build_conditions
+from echotop.reports.elements.altimeter import ALTIMETER_RULES
+from echotop.reports.elements.temperature import TEMPERATURE_RULE, Temperatures
+from echotop.reports.elements.wind import UNITLESS_WIND_RULE
+from echotop.reports.formatting import format_time
+from echotop.reports.header import HEADER_RULES, ReportTime, create_time_rule, scan_with_header
+from echotop.reports.remarks.scanner import split_remarks
+from echotop.reports.rules import Rule, RuleTable, create_lookup_rule, find_value
+from echotop.reports.schemas import AviationReport, ReportAltimeter
+from echotop.reports.times import resolve_report_time
+
+TREND_INDICATORS = {
+    "NOSIG": "No significant change expected in the next 2 hours",
+    "BECMG": "Expected to become",
+    "TEMPO": "Expected temporarily",
+    "INTER": "Expected intermittently, for under 30 minutes at a time",
+}
+TREND_RULES = [
+    create_lookup_rule("change", TREND_INDICATORS),
+    Rule("change", r"FM(\d{4})Z?", lambda time: f"From {format_time(time)}"),
+    Rule("validity", r"TL ?(\d{4})Z?", lambda time: f"Until {format_time(time)}"),
+    Rule("validity", r"AT(\d{4})Z?", lambda time: f"At {format_time(time)}"),
+]
+METAR_TABLE = RuleTable(
+    create_time_rule("Observed"),
+    *HEADER_RULES,
+    *CONDITION_RULES,
+    TEMPERATURE_RULE,
+    *ALTIMETER_RULES,
+    *TREND_RULES,
+    UNITLESS_WIND_RULE,
+)
+
+
+def decode_metar(raw: str, reference_time: datetime) -> AviationReport:
+    text, remarks = split_remarks(raw)
+    groups = scan_with_header(text, METAR_TABLE)
+    trend_index = next((i for i, group in enumerate(groups) if group.kind == "change"), len(groups))
+    body, trend = groups[:trend_index], groups[trend_index:]
+    time = find_value(body, ReportTime)
+    temperatures = find_value(body, Temperatures)
+    return build_report(
+        "SPECI" if any(group.text == "SPECI" for group in body) else "METAR",
+        raw,
+        build_report_groups(body, "body")
+        + build_report_groups(trend, "trend")
+        + build_report_groups(remarks, "remarks"),
+        resolve_report_time(time.digits, reference_time) if time else None,
+        build_conditions(body),
+        temp_c=temperatures and temperatures.temp_c,
+        dew_point_c=temperatures and temperatures.dew_point_c,
+        altimeter=find_value(body, ReportAltimeter),
+    )

@@ -1,0 +1,96 @@
+"""Tables that map the patterns of report groups to their meanings."""
+
+import re
+from collections.abc import Callable, Iterable
+from typing import NamedTuple, Protocol, TypeVar
+
+from echotop.reports.schemas import GroupKind
+
+ValueT = TypeVar("ValueT")
+
+
+class InvalidGroupError(ValueError):
+    """A group matches a pattern but holds an impossible value, such as minute 75."""
+
+
+class DescribedValue(Protocol):
+    @property
+    def description(self) -> str: ...
+
+
+class Rule(NamedTuple):
+    """`pattern` matches one or more complete tokens.
+
+    `meaning` is a format string or a function. Both receive the capture groups of `pattern` as
+    positional arguments, with "" for a capture group that did not participate.
+    """
+
+    kind: GroupKind
+    pattern: str
+    meaning: str | Callable[..., str | DescribedValue]
+
+
+class Group(NamedTuple):
+    text: str
+    kind: GroupKind = "unknown"
+    decoded_text: str | None = None
+    value: DescribedValue | None = None
+
+
+class RuleTable:
+    """Rules compiled into one alternation. The first rule that matches wins."""
+
+    def __init__(self, *rules: Rule) -> None:
+        # An empty capture group ends each alternative, so `lastindex` identifies the rule.
+        self._pattern = re.compile("|".join(rf"(?:{rule.pattern})(?!\S)()" for rule in rules))
+        self._rules_by_last_index: dict[int | None, tuple[Rule, range]] = {}
+        first_index = 1
+        for rule in rules:
+            last_index = first_index + re.compile(rule.pattern).groups
+            self._rules_by_last_index[last_index] = (rule, range(first_index, last_index))
+            first_index = last_index + 1
+
+    def match_group(self, text: str, offset: int = 0) -> Group:
+        """Decode the group at `offset`. A token that no rule matches is an undecoded group."""
+        match = self._pattern.match(text, offset)
+        if match is None:
+            end = text.find(" ", offset)
+            return Group(text[offset:] if end < 0 else text[offset:end])
+        (kind, _, meaning), indexes = self._rules_by_last_index[match.lastindex]
+        captures = [match[index] or "" for index in indexes]
+        try:
+            result = meaning.format(*captures) if isinstance(meaning, str) else meaning(*captures)
+        except InvalidGroupError:
+            return Group(match[0])
+        if isinstance(result, str):
+            return Group(match[0], kind, result)
+        return Group(match[0], kind, result.description, result)
+
+    def scan_groups(self, text: str) -> list[Group]:
+        """Decode all of `text`, whose tokens are separated by single spaces."""
+        text = text.strip()
+        groups = []
+        offset = 0
+        while offset < len(text):
+            group = self.match_group(text, offset)
+            groups.append(group)
+            offset += len(group.text) + 1
+        return groups
+
+
+def build_alternation(codes: Iterable[str]) -> str:
+    """Return a non-capturing pattern that matches any of `codes`, longest first."""
+    return f"(?:{'|'.join(map(re.escape, sorted(codes, key=len, reverse=True)))})"
+
+
+def create_lookup_rule(kind: GroupKind, meanings: dict[str, str]) -> Rule:
+    return Rule(kind, f"({build_alternation(meanings)})", meanings.__getitem__)
+
+
+def filter_values(groups: Iterable[Group], value_type: type[ValueT]) -> list[ValueT]:
+    return [value for _, _, _, value in groups if type(value) is value_type]
+
+
+def find_value(groups: Iterable[Group], value_type: type[ValueT]) -> ValueT | None:
+    values = filter_values(groups, value_type)
+    return values[0] if values else None

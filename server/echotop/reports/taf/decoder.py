@@ -1,0 +1,45 @@
+from datetime import datetime
+
+from echotop.reports.assembly import build_report, build_report_groups
+from echotop.reports.conditions import CONDITION_RULES, build_conditions
+from echotop.reports.header import HEADER_RULES, ReportTime, create_time_rule, scan_with_header
+from echotop.reports.remarks.scanner import split_remarks
+from echotop.reports.rules import RuleTable, find_value
+from echotop.reports.schemas import AviationReport
+from echotop.reports.taf.changes import CHANGE_RULES
+from echotop.reports.taf.periods import build_periods, split_segments
+from echotop.reports.times import resolve_nearest_time, resolve_report_time
+
+TAF_TABLE = RuleTable(create_time_rule("Issued"), *CHANGE_RULES, *HEADER_RULES, *CONDITION_RULES)
+
+
+def decode_taf(raw: str, reference_time: datetime) -> AviationReport:
+    text, remarks = split_remarks(raw)
+    groups = scan_with_header(text, TAF_TABLE)
+    header, segments = split_segments(groups)
+    base = segments[0] if segments and segments[0].change.indicator == "BASE" else None
+
+    time = find_value(header, ReportTime)
+    issued_at = resolve_report_time(time.digits, reference_time) if time else None
+    valid_from = valid_to = None
+    if base and base.change.start:
+        valid_from = resolve_report_time(base.change.start, issued_at or reference_time)
+        valid_to = resolve_nearest_time(base.change.end, valid_from)
+
+    if any(group.text in ("NIL", "CNL") for group in groups):
+        header, segments, base = groups, [], None
+    report_groups = build_report_groups(header, "body")
+    for index, segment in enumerate(segments):
+        report_groups += build_report_groups(
+            segment.groups, "body" if segment is base else "trend", index
+        )
+    return build_report(
+        "TAF",
+        raw,
+        report_groups + build_report_groups(remarks, "remarks"),
+        issued_at,
+        build_conditions(base.groups if base else []),
+        valid_from=valid_from,
+        valid_to=valid_to,
+        periods=build_periods(segments, valid_from or issued_at or reference_time),
+    )
