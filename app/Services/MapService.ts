@@ -1,1 +1,57 @@
-export type MapService = object;
+import type { ComponentType, ReactNode, Ref } from 'react';
+
+import type { MapPalette } from '@Constants/mapStyles';
+import type { MapBounds, MapCamera, PolygonRings } from '@Types/map';
+import type { Coordinates } from '@Types/place';
+
+export interface TileOverlay {
+  /** An absolute URL with `{z}`, `{x}` and `{y}`. It also identifies the overlay. */
+  urlTemplate: string;
+  /** An overlay with opacity 0 still loads its tiles. */
+  opacity: number;
+}
+
+export interface MapPolygon {
+  id: string;
+  /** GeoJSON MultiPolygon coordinates. */
+  parts: readonly PolygonRings[];
+  strokeColor: string;
+  strokeWidth: number;
+  fillColor: string;
+}
+
+export interface MapMarker {
+  id: string;
+  coordinates: Coordinates;
+  /** Read by screen readers. */
+  label: string;
+  /** Centered on `coordinates`. A phone redraws its bitmap whenever this element changes. */
+  content: ReactNode;
+  onPress?: () => void;
+}
+
+export interface MapHandle {
+  moveCamera: (camera: MapCamera) => void;
+}
+
+export interface MapViewProps {
+  ref: Ref<MapHandle>;
+  initialCamera: MapCamera;
+  palette: MapPalette;
+  isInteractive: boolean;
+  isAnimated: boolean;
+  /** The heights that controls cover. The center and the Google logo stay between them. */
+  insets: { top: number; bottom: number };
+  tileOverlays: readonly TileOverlay[];
+  /** Drawn above the tiles, the last one on top. */
+  polygons: readonly MapPolygon[];
+  markers: readonly MapMarker[];
+  onPress?: (coordinates: Coordinates) => void;
+  onLongPress?: (coordinates: Coordinates) => void;
+  /** Called when the map is ready and after each movement. */
+  onRegionChange?: (bounds: MapBounds) => void;
+}
+
+export interface MapService {
+  MapView: ComponentType<MapViewProps>;
+}

@@ -1,12 +1,14 @@
 import { createFakeServices, type FakeServices } from '@Dev/fakes/createFakeServices';
 
 import { createBrowserStorage } from './browserStorage';
+import { LeafletMapView } from './map/LeafletMapView';
 
 /** The fake device, connected to the dev server and to the browser's storage and network state. */
 export function createPreviewServices(): FakeServices {
   const services = createFakeServices();
   const { connectivity, http, location, system } = services;
 
+  services.map.MapView = LeafletMapView;
   services.storage = createBrowserStorage();
   // A phone remembers the permission across restarts.
   if (services.storage.location.getKeys().length > 0) location.permission = 'granted';

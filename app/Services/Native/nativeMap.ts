@@ -1,5 +1,0 @@
-import type { MapService } from '../MapService';
-
-export function createNativeMap(): MapService {
-  return {};
-}

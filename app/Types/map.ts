@@ -1,0 +1,14 @@
+import type { Coordinates } from './place';
+
+/** `west` is less than `east`, so one of them lies beyond ±180° across the antimeridian. */
+export interface MapBounds {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
+export type MapCamera = { center: Coordinates; zoom: number } | { bounds: MapBounds };
+
+/** GeoJSON Polygon coordinates: the outer ring, then the holes, as [longitude, latitude] pairs. */
+export type PolygonRings = readonly (readonly (readonly number[])[])[];
