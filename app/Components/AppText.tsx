@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { Text } from 'react-native';
 
 import type { Colors, Hue } from '@Constants/colors';
 import type { TextVariant } from '@Constants/typography';
@@ -15,7 +15,7 @@ export function getContentColor(theme: Theme, color: ContentColor): string {
   return isHue(theme, color) ? theme.hues[color].text : theme.colors[color];
 }
 
-type AppTextProps = TextProps & { variant?: TextVariant; color?: ContentColor };
+type AppTextProps = ComponentProps<typeof Text> & { variant?: TextVariant; color?: ContentColor };
 
 export function AppText({
   variant = 'body',

@@ -1,19 +1,19 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_COLUMN, RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
+import { useOverlay } from '@Hooks/useOverlay';
 
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { OverlayHeader } from './OverlayHeader';
 
 const ANIMATION_CONFIG = { duration: 250 };
 
@@ -32,33 +32,34 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
+// The library's background and handle are announced as adjustable controls that do nothing.
+function SheetBackground({ style, pointerEvents }: BottomSheetBackgroundProps): ReactNode {
+  const styles = useStyles();
+  return <View style={[style, styles.background, { pointerEvents }]} />;
+}
+
+function SheetHandle(): ReactNode {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
 /** `children` render in a portal, outside the screen's navigation context. */
 export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const titleRef = useOverlay(isOpen, onClose);
   const modalRef = useRef<BottomSheetModal>(null);
   // After `dismiss` on a modal that is not presented, the library ignores `present`.
   const isPresentedRef = useRef(false);
 
   useEffect(() => {
     if (isOpen) {
-      Keyboard.dismiss();
       modalRef.current?.present();
     } else if (isPresentedRef.current) {
       modalRef.current?.dismiss();
     }
     isPresentedRef.current = isOpen;
   }, [isOpen]);
-
-  useEffect(() => {
-    if (!isOpen) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
@@ -72,12 +73,12 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
       accessible={false}
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={SheetBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       topInset={insets.top + SPACING.sm}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           testID="sheet"
           role="dialog"
@@ -86,12 +87,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
         >
-          <View style={styles.header}>
-            <AppText role="heading" variant="title">
-              {title}
-            </AppText>
-            <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
-          </View>
+          <OverlayHeader title={title} titleRef={titleRef} onClose={onClose} />
           {children}
         </View>
       </BottomSheetScrollView>
@@ -101,12 +97,13 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
 
 const useStyles = createStyles(({ colors, outline }) => ({
   background: { borderRadius: RADIUS.sheet, backgroundColor: colors.background, ...outline },
-  handle: { width: 36, backgroundColor: colors.outline },
-  content: { ...CONTENT_COLUMN, gap: SPACING.sm },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.outline,
   },
+  content: { ...CONTENT_COLUMN, gap: SPACING.sm },
 }));

@@ -1,18 +1,32 @@
-import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import {
+  type HostInstance,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@Constants/layout';
+import { useOverlayStore } from '@Contexts/OverlayContext';
 
 const MIN_SIZE = { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE };
 
 type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
 /** The base of every control: a button role, the minimum touch size and pressed feedback. */
-export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({ style, onPress, ...pressableProps }: TouchableProps): ReactNode {
+  const overlayStore = useOverlayStore();
+  const controlRef = useRef<HostInstance>(null);
   return (
     <Pressable
+      ref={controlRef}
       role="button"
       {...pressableProps}
+      onPress={(event) => {
+        overlayStore.setState({ pressedControlRef: controlRef });
+        onPress?.(event);
+      }}
       style={({ pressed }) => [
         MIN_SIZE,
         style,

@@ -10,6 +10,7 @@ import { i18n } from '@Locales/i18n';
 import type { Services } from '@Services/Services';
 
 import { NowProvider } from './NowContext';
+import { OverlayProvider } from './OverlayContext';
 import { ServicesContext } from './ServicesContext';
 import { SessionProvider } from './SessionContext';
 import { ThemeProvider } from './ThemeContext';
@@ -29,7 +30,9 @@ export function AppProviders({
           <ServicesContext value={services}>
             <SessionProvider>
               <ThemeProvider>
-                <NowProvider>{children}</NowProvider>
+                <NowProvider>
+                  <OverlayProvider>{children}</OverlayProvider>
+                </NowProvider>
               </ThemeProvider>
             </SessionProvider>
           </ServicesContext>

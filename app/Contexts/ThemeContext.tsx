@@ -1,5 +1,5 @@
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
 import {
   type ImageStyle,
   StyleSheet,
@@ -17,6 +17,7 @@ import { clampNumber } from '@Utils/numbers';
 import { createTheme, type Theme } from '@Utils/theme';
 
 import { createRequiredContext } from './createRequiredContext';
+import { useServices } from './ServicesContext';
 
 const [ThemeContext, useTheme] = createRequiredContext<Theme>('ThemeContext');
 
@@ -35,14 +36,23 @@ export function createStyles<Styles extends Record<string, ViewStyle | TextStyle
   };
 }
 
+export function useSystemReduceMotion(): boolean {
+  const { accessibility } = useServices();
+  const [isEnabled, setIsEnabled] = useState(useReducedMotion());
+  useEffect(() => accessibility.subscribeToReduceMotion(setIsEnabled), [accessibility]);
+  return isEnabled;
+}
+
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const settings = useStoreState(settingsStore, (state) => state);
   const systemScheme = useColorScheme();
   const { fontScale } = useWindowDimensions();
+  // Reanimated reads the system setting only once.
+  const wasMotionReducedAtStart = useReducedMotion();
 
   const isDark = (settings.theme === 'system' ? systemScheme : settings.theme) === 'dark';
   const isHighContrast = settings.highContrast;
-  const isMotionReduced = useReducedMotion() || settings.reduceMotion;
+  const isMotionReduced = useSystemReduceMotion() || settings.reduceMotion;
   const textScale = clampNumber(fontScale * settings.textScale, MIN_TEXT_SCALE, MAX_TEXT_SCALE);
   const theme = useMemo(
     () => createTheme({ isDark, isHighContrast, isMotionReduced, textScale }),
@@ -53,7 +63,9 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <ThemeContext value={theme}>
-      {settings.reduceMotion && <ReducedMotionConfig mode={ReduceMotion.Always} />}
+      {isMotionReduced !== wasMotionReducedAtStart && (
+        <ReducedMotionConfig mode={isMotionReduced ? ReduceMotion.Always : ReduceMotion.Never} />
+      )}
       {children}
     </ThemeContext>
   );

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useMemo } from 'react';
 import { SystemBars } from 'react-native-edge-to-edge';
 
+import { OverlayBackground } from '@Components/OverlayBackground';
 import { ToastHost } from '@Components/ToastHost';
 import { useServices } from '@Contexts/ServicesContext';
 import { useTheme } from '@Contexts/ThemeContext';
@@ -25,7 +26,9 @@ export function NavigationRoot(): ReactNode {
       <StatusBar style={barStyle} />
       <SystemBars style={{ navigationBar: barStyle }} />
       <BottomSheetModalProvider>
-        <RootStack />
+        <OverlayBackground>
+          <RootStack />
+        </OverlayBackground>
       </BottomSheetModalProvider>
       {EFFECTS.map((Effect, index) => (
         <Effect key={index} />

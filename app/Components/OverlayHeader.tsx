@@ -1,0 +1,37 @@
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type HostInstance, View } from 'react-native';
+
+import { SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface OverlayHeaderProps {
+  title: string;
+  titleRef: Ref<HostInstance>;
+  onClose: () => void;
+}
+
+export function OverlayHeader({ title, titleRef, onClose }: OverlayHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <AppText ref={titleRef} accessible role="heading" variant="title">
+        {title}
+      </AppText>
+      <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+}));
