@@ -1,0 +1,58 @@
+import gzip
+from datetime import timedelta
+
+from echotop.aviation.latest_reports import RETENTION_HOURS, RawReport, decode_raw_report
+from echotop.aviation.schemas import MetarHistory
+from echotop.cache.entry import CacheEntry, create_cache_entry
+from echotop.context import AppContext
+from echotop.providers.aviation_weather.api_client import AviationWeatherApiClient
+from echotop.providers.aviation_weather.endpoint import AVIATION_SOURCE
+from echotop.reports.schemas import AviationReport
+
+HISTORY_TTL = timedelta(minutes=5)
+# A newer report arrives through the cache file, which takes precedence over this entry.
+LAST_METAR_TTL = timedelta(hours=1)
+
+
+class HistoryService:
+    def __init__(self, context: AppContext) -> None:
+        self._cache = context.cache
+        self._clock = context.clock
+        self._client = AviationWeatherApiClient(context)
+
+    async def get_history(self, station_id: str, hours: int) -> CacheEntry:
+        async def load_entry() -> CacheEntry:
+            reports = await self._fetch_reports(station_id, hours)
+            return self._create_entry(station_id, reports, HISTORY_TTL)
+
+        return await self._cache.get_or_load(f"metar-history:v1:{station_id}:{hours}", load_entry)
+
+    async def find_last_metar(self, station_id: str) -> AviationReport | None:
+        """Return the last report of a station that is absent from the cache file."""
+
+        async def load_entry() -> CacheEntry:
+            reports = await self._fetch_reports(station_id, RETENTION_HOURS)
+            return self._create_entry(station_id, reports[:1], LAST_METAR_TTL)
+
+        entry = await self._cache.get_or_load(f"last-metar:v1:{station_id}", load_entry)
+        history = MetarHistory.model_validate_json(gzip.decompress(entry.gzip_body))
+        return next(iter(history.reports), None)
+
+    async def _fetch_reports(self, station_id: str, hours: int) -> list[RawReport]:
+        """Return the newest first. The version received last replaces others of the same time."""
+        rows = await self._client.fetch_metar_history(station_id, hours)
+        rows.sort(key=lambda row: (row.obs_time, row.receipt_time))
+        reports_by_time = {row.obs_time: RawReport(row.raw_ob, row.obs_time) for row in rows}
+        return list(reversed(reports_by_time.values()))
+
+    def _create_entry(
+        self, station_id: str, reports: list[RawReport], ttl: timedelta
+    ) -> CacheEntry:
+        now = self._clock()
+        history = MetarHistory(
+            source=AVIATION_SOURCE,
+            fetched_at=now,
+            station_id=station_id,
+            reports=[decode_raw_report(report) for report in reports],
+        )
+        return create_cache_entry(history, now + ttl)

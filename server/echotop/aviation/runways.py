@@ -1,0 +1,56 @@
+"""Conversion of the provider's airport record to runway ends with a stated north reference."""
+
+import re
+
+from echotop.aviation.schemas import Runway, RunwayEnd
+from echotop.providers.aviation_weather.payloads import AirportPayload, RunwayPayload
+
+DESIGNATOR_PATTERN = re.compile(r"(?P<number>0?[1-9]|[12]\d|3[0-6])(?P<suffix>[A-Z]{0,2})")
+DIMENSION_PATTERN = re.compile(r"(\d+)x(\d+)")
+VARIATION_PATTERN = re.compile(r"(\d+(?:\.\d+)?)([EW])")
+# The provider does not document the reference of `alignment`. Its FAA records fit true north.
+TRUE_ALIGNMENT_SOURCE = "FAA"
+
+
+def parse_magnetic_variation_deg(text: str | None) -> float | None:
+    """Return 14 for `14E` and -1 for `01W`."""
+    match = VARIATION_PATTERN.fullmatch(text or "")
+    if match is None:
+        return None
+    return float(match[1]) if match[2] == "E" else -float(match[1])
+
+
+def build_runways(airport: AirportPayload) -> list[Runway]:
+    """Omit helipads, which have no heading."""
+    is_alignment_true = airport.source == TRUE_ALIGNMENT_SOURCE
+    runways = [_build_runway(payload, is_alignment_true) for payload in airport.runways or []]
+    return [runway for runway in runways if runway.ends]
+
+
+def _build_runway(payload: RunwayPayload, is_alignment_true: bool) -> Runway:
+    alignment_deg = payload.alignment if is_alignment_true else None
+    dimension = DIMENSION_PATTERN.fullmatch(payload.dimension or "")
+    return Runway(
+        id=payload.id,
+        length_ft=int(dimension[1]) if dimension else None,
+        width_ft=int(dimension[2]) if dimension else None,
+        ends=[
+            _build_end(match, None if alignment_deg is None else alignment_deg + 180 * end_index)
+            for end_index, designator in enumerate(payload.id.split("/"))
+            if (match := DESIGNATOR_PATTERN.fullmatch(designator))
+        ],
+    )
+
+
+def _build_end(designator: re.Match[str], true_heading_deg: float | None) -> RunwayEnd:
+    if true_heading_deg is not None:
+        heading_deg = round(true_heading_deg) % 360 or 360
+        return RunwayEnd(
+            designator=designator[0], heading_deg=heading_deg, heading_reference="true"
+        )
+    return RunwayEnd(
+        designator=designator[0],
+        heading_deg=int(designator["number"]) * 10,
+        # Near the magnetic pole, runways are numbered from true north and marked with T.
+        heading_reference="true" if designator["suffix"].endswith("T") else "magnetic",
+    )

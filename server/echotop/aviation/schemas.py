@@ -1,0 +1,99 @@
+from datetime import datetime
+from typing import Literal
+
+from pydantic import Field
+
+from echotop.reports.schemas import AviationReport, FlightCategory, ReportWind
+from echotop.schemas import ApiModel, SourcedResponse
+
+
+class Station(ApiModel):
+    icao: str
+    name: str | None = None
+    region: str | None = Field(default=None, description="Such as `MO, US` or `GB`.")
+    lat: float | None = None
+    lon: float | None = None
+    elevation_m: float | None = None
+
+
+class StationReports(Station):
+    metar: AviationReport | None = Field(description="The latest of the last 72 hours.")
+    taf: AviationReport | None = Field(description="The latest known; it can have expired.")
+
+
+class StationLookup(SourcedResponse):
+    stations: list[StationReports]
+    not_found_ids: list[str] = Field(description="IDs with neither a METAR nor a TAF.")
+    unavailable_ids: list[str] = Field(
+        description="IDs without a current METAR, whose last one could not be loaded."
+    )
+    taf_fetched_at: datetime | None = Field(
+        description="Null when TAFs are unavailable, so that a null `taf` means unknown."
+    )
+
+
+class StationSummary(Station):
+    category: FlightCategory | None = Field(description="Null without a METAR.")
+    observed_at: datetime | None
+
+
+class StationSearch(SourcedResponse):
+    stations: list[StationSummary]
+
+
+class MapStation(ApiModel):
+    icao: str
+    name: str | None
+    lat: float
+    lon: float
+    raw: str
+    observed_at: datetime
+    category: FlightCategory
+    wind: ReportWind | None
+
+
+class StationMap(SourcedResponse):
+    stations: list[MapStation]
+    total_count: int = Field(description="Stations in `bbox` before thinning.")
+
+
+class NearbyAircraftReport(AviationReport):
+    lat: float
+    lon: float
+    distance_nm: float
+    bearing_deg: int = Field(description="From the station, relative to true north.")
+
+
+class AircraftReportList(SourcedResponse):
+    station_id: str
+    radius_nm: int
+    reports: list[NearbyAircraftReport] = Field(description="Urgent first, then nearest first.")
+
+
+class MetarHistory(SourcedResponse):
+    station_id: str
+    reports: list[AviationReport] = Field(description="Newest first.")
+
+
+class RunwayEnd(ApiModel):
+    designator: str = Field(description="Such as `19R`.")
+    heading_deg: int = Field(description="1 to 360.")
+    heading_reference: Literal["true", "magnetic"] = Field(
+        description="A magnetic heading is the designator times 10, so it is approximate."
+    )
+
+
+class Runway(ApiModel):
+    id: str = Field(description="Such as `01L/19R`.")
+    length_ft: int | None
+    width_ft: int | None
+    ends: list[RunwayEnd]
+
+
+class StationRunways(SourcedResponse):
+    station_id: str
+    elevation_m: float | None
+    magnetic_variation_deg: float | None = Field(
+        description="East is positive: true heading = magnetic heading + variation."
+    )
+    runways: list[Runway]

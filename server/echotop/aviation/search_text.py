@@ -1,0 +1,34 @@
+"""The form in which station names and typed text are compared."""
+
+import re
+import unicodedata
+
+# The provider abbreviates these words in some names and spells them out in others.
+ABBREVIATIONS = {
+    "INTL": "INTERNATIONAL",
+    "RGNL": "REGIONAL",
+    "MUNI": "MUNICIPAL",
+    "EXEC": "EXECUTIVE",
+    "CNTY": "COUNTY",
+    "FLD": "FIELD",
+    "ST": "SAINT",
+    "FT": "FORT",
+    "MT": "MOUNT",
+}
+SYNONYMS = ABBREVIATIONS | {word: abbreviation for abbreviation, word in ABBREVIATIONS.items()}
+# Users type these, but most names omit them.
+STOP_WORDS = {"AIRPORT"}
+
+
+def split_search_words(text: str) -> list[str]:
+    """Return upper-case words without diacritics or punctuation."""
+    ascii_text = unicodedata.normalize("NFKD", text).encode("ascii", "ignore").decode()
+    words: list[str] = re.findall(r"[A-Z0-9]+", ascii_text.upper().replace("'", ""))
+    return [word for word in words if word not in STOP_WORDS]
+
+
+def build_search_text(text: str) -> str:
+    """Put a space before each word, so that a substring test finds a word prefix."""
+    words = split_search_words(text)
+    synonyms = [SYNONYMS[word] for word in words if word in SYNONYMS]
+    return "".join(f" {word}" for word in words + synonyms)

@@ -1,0 +1,44 @@
+import pytest
+
+from echotop.aviation.runways import build_runways, parse_magnetic_variation_deg
+from echotop.providers.aviation_weather.payloads import AirportPayload
+
+
+@pytest.mark.parametrize(
+    ("source", "runway_id", "alignment", "expected_ends"),
+    [
+        ("FAA", "12/30", 130, [("12", 130, "true"), ("30", 310, "true")]),
+        ("FAA", "18L/36R", 180, [("18L", 180, "true"), ("36R", 360, "true")]),
+        ("FAA", "01/19", 0, [("01", 360, "true"), ("19", 180, "true")]),
+        ("FAA", "08W/26W", None, [("08W", 80, "magnetic"), ("26W", 260, "magnetic")]),
+        ("Intl", "09L/27R", 87, [("09L", 90, "magnetic"), ("27R", 270, "magnetic")]),
+        ("Intl", "17T/35T", None, [("17T", 170, "true"), ("35T", 350, "true")]),
+    ],
+)
+def test_each_heading_states_its_reference(source, runway_id, alignment, expected_ends):
+    airport = AirportPayload(source=source, runways=[{"id": runway_id, "alignment": alignment}])
+
+    [runway] = build_runways(airport)
+
+    ends = [(end.designator, end.heading_deg, end.heading_reference) for end in runway.ends]
+    assert ends == expected_ends
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_deg"), [("14E", 14), ("01W", -1), ("00E", 0), ("-", None), (None, None)]
+)
+def test_magnetic_variation_is_positive_to_the_east(text, expected_deg):
+    assert parse_magnetic_variation_deg(text) == expected_deg
+
+
+async def test_runways_omit_helipads(client):
+    airport = (await client.get("/aviation/runways?stationId=klax")).json()
+
+    assert [runway["id"] for runway in airport["runways"]] == ["06R/24L", "07L/25R"]
+    assert (airport["runways"][0]["lengthFt"], airport["magneticVariationDeg"]) == (10885, 12)
+
+
+async def test_unknown_airport_has_no_runways_or_variation(client):
+    airport = (await client.get("/aviation/runways?stationId=ZZZZ")).json()
+
+    assert (airport["runways"], airport["magneticVariationDeg"]) == ([], None)

@@ -1,0 +1,52 @@
+import pytest
+
+
+async def search_ids(client, **params):
+    response = await client.get("/aviation/stations", params=params)
+    return [station["icao"] for station in response.json()["stations"]]
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_id"),
+    [
+        ("JFK", "KJFK"),
+        (" lhr ", "EGLL"),
+        ("kmc", "KMCI"),
+        ("13k", "K13K"),
+        ("kennedy", "KJFK"),
+        ("St. Louis", "KSTL"),
+        ("saint louis", "KSTL"),
+        ("ohare", "KORD"),
+        ("O’Hare", "KORD"),
+        ("sao paulo", "SBGR"),
+        ("Portland, ME", "KPWM"),
+        ("Kansas City International Airport", "KMCI"),
+    ],
+)
+async def test_search_ranks_the_expected_station_first(client, query, expected_id):
+    assert (await search_ids(client, query=query))[0] == expected_id
+
+
+async def test_exact_code_precedes_a_name_match(client):
+    assert await search_ids(client, query="COU") == ["KCOU", "KUKL"]
+
+
+@pytest.mark.parametrize("query", ["", "?!", "xyzzy"])
+async def test_search_without_match_is_empty(client, query):
+    assert await search_ids(client, query=query) == []
+
+
+async def test_nearest_stations_are_ordered_and_exclude_a_stale_station(client):
+    station_ids = await search_ids(client, grid="39.1,-94.6")
+
+    assert station_ids[:3] == ["KMKC", "KMCI", "KLXT"]
+    assert "KGPH" not in station_ids
+
+
+async def test_open_ocean_has_no_nearest_station(client):
+    assert await search_ids(client, grid="0.0,-140.0") == []
+
+
+@pytest.mark.parametrize("params", [{}, {"grid": "39.12,-94.6"}, {"grid": "1,1", "query": "JFK"}])
+async def test_invalid_parameters_are_rejected(client, params):
+    assert (await client.get("/aviation/stations", params=params)).status_code == 422
