@@ -1,0 +1,35 @@
+from typing import Literal
+
+from fastapi import APIRouter, Response
+from fastapi.responses import PlainTextResponse
+from pydantic import AwareDatetime
+
+from dev.fake_providers.imagery.archive import Archive, Schedule, list_layers
+from echotop.tiles import TileIndex
+
+SCHEDULE = Schedule(cadence_minutes=5, latency_minutes=1, frame_count=48)
+
+
+def create_iem_router(archive: Archive) -> APIRouter:
+    router = APIRouter(prefix="/mesonet.agron.iastate.edu")
+    layer = list_layers("iem")["USCOMP-N0Q"]
+
+    @router.get("/json/radar.py")
+    async def list_scans(
+        operation: Literal["list"],
+        radar: Literal["USCOMP"],
+        product: Literal["N0Q"],
+        start: AwareDatetime,
+        end: AwareDatetime,
+    ) -> dict[str, object]:
+        times = [time for time in archive.list_times(SCHEDULE) if start <= time < end]
+        return {"scans": [{"ts": f"{time:%Y-%m-%dT%H:%MZ}"} for time in times]}
+
+    @router.get("/c/tile.py/1.0.0/ridge::USCOMP-N0Q-{timestamp}/{z}/{x}/{y}.png")
+    def get_tile(timestamp: str, z: int, x: int, y: int) -> Response:
+        for time in archive.list_times(SCHEDULE):
+            if f"{time:%Y%m%d%H%M}" == timestamp:
+                return archive.render_response(layer, time, TileIndex(z, x, y).compute_extent_m())
+        return PlainTextResponse("No image for this time", 422)
+
+    return router

@@ -1,0 +1,100 @@
+import gzip
+from datetime import datetime, timedelta
+
+from pydantic import BaseModel
+
+from echotop.cache.entry import CacheEntry, create_cache_entry
+from echotop.context import AppContext
+from echotop.errors import NotFoundError, ProviderError
+from echotop.imagery.layer import Layer
+from echotop.imagery.schemas import ImageryFrame, ImageryFrames
+from echotop.imagery.sources import Source
+from echotop.providers.imagery.client import ImageryClient
+
+MAX_FRAME_COUNT = 12
+TIME_LIST_TTL = timedelta(minutes=1)
+MAX_CLOCK_SKEW = timedelta(minutes=5)
+
+
+class TimeList(BaseModel):
+    fetched_at: datetime
+    times_by_frame_id: dict[str, datetime]
+
+
+def format_frame_id(time: datetime) -> str:
+    return f"{time:%Y%m%dT%H%M%SZ}"
+
+
+def select_frame_times(times: list[datetime], interval_minutes: int) -> list[datetime]:
+    """Return the newest time, after the time nearest to each earlier multiple of the interval.
+
+    The multiples are fixed, so a refresh keeps the earlier frames and their cached tiles.
+    """
+    candidates_by_step: dict[int, list[tuple[float, datetime]]] = {}
+    for time in times:
+        position = time.timestamp() / (60 * interval_minutes)
+        step = round(position)
+        candidates_by_step.setdefault(step, []).append((abs(position - step), time))
+    first_step = max(candidates_by_step) - MAX_FRAME_COUNT + 1
+    nearest_times = sorted(
+        min(candidates)[1] for step, candidates in candidates_by_step.items() if step >= first_step
+    )
+    return [*nearest_times[:-1], max(times)]
+
+
+class FrameService:
+    def __init__(self, context: AppContext, clients: dict[Source, ImageryClient]) -> None:
+        self._cache = context.cache
+        self._clock = context.clock
+        self._clients = clients
+        self._latest_lists: dict[str, TimeList] = {}
+
+    async def get_frames(self, layer: Layer) -> CacheEntry:
+        time_list = await self._get_time_list(layer)
+        key = f"imagery-frames:v1:{layer.id}:{time_list.fetched_at}"
+        return self._cache.get_or_build(key, lambda: self._build_frames(layer, time_list))
+
+    async def get_frame_time(self, layer: Layer, frame_id: str) -> datetime:
+        """Accept every time that the provider lists, because a client's frames can be older."""
+        time_list = self._latest_lists.get(layer.id)
+        if time_list is None or frame_id not in time_list.times_by_frame_id:
+            time_list = await self._get_time_list(layer)
+        time = time_list.times_by_frame_id.get(frame_id)
+        if time is None or not self._is_available(layer, time):
+            message = f"frameId must be a current frame of {layer.id}, got {frame_id!r}"
+            raise NotFoundError(message, parameter="frameId")
+        return time
+
+    async def _get_time_list(self, layer: Layer) -> TimeList:
+        key = f"imagery-times:v1:{layer.id}"
+        entry = await self._cache.get_or_load(key, lambda: self._load_time_list(layer))
+        time_list = TimeList.model_validate_json(gzip.decompress(entry.gzip_body))
+        self._latest_lists[layer.id] = time_list
+        return time_list
+
+    async def _load_time_list(self, layer: Layer) -> CacheEntry:
+        times = await self._clients[layer.source].fetch_times(layer.provider_layer_name)
+        now = self._clock()
+        times_by_frame_id = {format_frame_id(time): time for time in times}
+        time_list = TimeList(fetched_at=now, times_by_frame_id=times_by_frame_id)
+        return create_cache_entry(time_list, now + TIME_LIST_TTL)
+
+    def _build_frames(self, layer: Layer, time_list: TimeList) -> CacheEntry:
+        listed_times = time_list.times_by_frame_id.values()
+        times = [time for time in listed_times if self._is_available(layer, time)]
+        if not times:
+            raise ProviderError(f"{layer.source.name} has no recent frame for layer {layer.id}")
+        frames = [
+            ImageryFrame(time=time, tile_url_template=_build_tile_url_template(layer, time))
+            for time in select_frame_times(times, layer.frame_interval_minutes)
+        ]
+        fetched_at = time_list.fetched_at
+        body = ImageryFrames(source=layer.source.name, fetched_at=fetched_at, frames=frames)
+        return create_cache_entry(body, fetched_at + TIME_LIST_TTL)
+
+    def _is_available(self, layer: Layer, time: datetime) -> bool:
+        return -MAX_CLOCK_SKEW <= self._clock() - time <= layer.source.max_frame_age
+
+
+def _build_tile_url_template(layer: Layer, time: datetime) -> str:
+    return f"/imagery/tiles/{layer.id}/{format_frame_id(time)}/{{z}}/{{x}}/{{y}}.png"

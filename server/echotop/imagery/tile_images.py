@@ -1,0 +1,62 @@
+"""Pixel operations on PNG tiles."""
+
+from functools import cache
+from io import BytesIO
+
+import shapely
+from PIL import Image, ImageDraw
+from shapely.geometry.base import BaseGeometry
+
+from echotop.tiles import TILE_SIZE, TileIndex
+
+TILE_DIMENSIONS = (TILE_SIZE, TILE_SIZE)
+# A divisor of TILE_SIZE, so that the lines continue across tiles.
+HATCH_SPACING = 16
+# Medium gray is visible on both the dark and the light base map.
+HATCH_BACKGROUND = (128, 132, 136, 40)
+HATCH_LINE = (128, 132, 136, 110)
+TRANSPARENT = (0, 0, 0, 0)
+
+
+def enlarge_ancestor(ancestor_png: bytes, ancestor_zoom: int, tile: TileIndex) -> bytes:
+    """Return the part of an ancestor tile that `tile` covers."""
+    tiles_per_side = 1 << (tile.z - ancestor_zoom)
+    size = TILE_SIZE / tiles_per_side
+    left, top = tile.x % tiles_per_side * size, tile.y % tiles_per_side * size
+    crop_box = (left, top, left + size, top + size)
+    image = _decode_png(ancestor_png).resize(TILE_DIMENSIONS, Image.Resampling.BILINEAR, crop_box)
+    return encode_png(image)
+
+
+def hatch_outside_coverage(png: bytes, coverage: BaseGeometry, tile: TileIndex) -> bytes:
+    """Draw the hatch beneath the image, so that distant echoes stay visible."""
+    image = _draw_hatch()
+    draw = ImageDraw.Draw(image)
+    for polygon in shapely.get_parts(coverage):
+        outline = [tile.convert_to_pixel(lon, lat) for lon, lat in polygon.exterior.coords]
+        draw.polygon(outline, fill=TRANSPARENT)
+    image.alpha_composite(_decode_png(png))
+    return encode_png(image)
+
+
+@cache
+def get_hatched_tile() -> bytes:
+    return encode_png(_draw_hatch())
+
+
+def _draw_hatch() -> Image.Image:
+    image = Image.new("RGBA", TILE_DIMENSIONS, HATCH_BACKGROUND)
+    draw = ImageDraw.Draw(image)
+    for offset in range(0, 2 * TILE_SIZE, HATCH_SPACING):
+        draw.line([(offset, 0), (0, offset)], fill=HATCH_LINE)
+    return image
+
+
+def _decode_png(png: bytes) -> Image.Image:
+    return Image.open(BytesIO(png)).convert("RGBA").resize(TILE_DIMENSIONS)
+
+
+def encode_png(image: Image.Image) -> bytes:
+    output = BytesIO()
+    image.save(output, "PNG", compress_level=3)
+    return output.getvalue()

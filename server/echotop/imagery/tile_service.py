@@ -1,0 +1,51 @@
+import asyncio
+from datetime import datetime
+
+import shapely
+from cachetools import LRUCache
+
+from echotop.cache.response_cache import ENTRY_OVERHEAD_BYTES
+from echotop.cache.single_flight import SingleFlight
+from echotop.imagery.areas import convert_to_geometry
+from echotop.imagery.layer import Layer
+from echotop.imagery.sources import Source
+from echotop.imagery.tile_images import enlarge_ancestor, get_hatched_tile, hatch_outside_coverage
+from echotop.providers.imagery.client import ImageryClient
+from echotop.tiles import TileIndex
+
+
+def _measure_entry(png: bytes) -> int:
+    return len(png) + ENTRY_OVERHEAD_BYTES
+
+
+class TileService:
+    """A tile never changes, so it stays in memory until the byte limit evicts it."""
+
+    def __init__(self, clients: dict[Source, ImageryClient], cache_max_bytes: int) -> None:
+        self._clients = clients
+        self._single_flight: SingleFlight[bytes] = SingleFlight()
+        self._cache: LRUCache[str, bytes] = LRUCache(cache_max_bytes, getsizeof=_measure_entry)
+
+    async def get_tile(self, layer: Layer, time: datetime, tile: TileIndex) -> bytes:
+        key = f"{layer.id}:{time}:{tile.z}/{tile.x}/{tile.y}"
+
+        async def load_and_store() -> bytes:
+            png = await self._load_tile(layer, time, tile)
+            if _measure_entry(png) <= self._cache.maxsize:
+                self._cache[key] = png
+            return png
+
+        return self._cache.get(key) or await self._single_flight.run_once(key, load_and_store)
+
+    async def _load_tile(self, layer: Layer, time: datetime, tile: TileIndex) -> bytes:
+        if tile.z > layer.native_zoom:
+            ancestor_png = await self.get_tile(layer, time, tile.get_ancestor(layer.native_zoom))
+            return await asyncio.to_thread(enlarge_ancestor, ancestor_png, layer.native_zoom, tile)
+
+        extent = shapely.box(*tile.compute_extent_deg())
+        if not extent.intersects(convert_to_geometry(layer.area.bounds)):
+            return get_hatched_tile()
+        png = await self._clients[layer.source].fetch_tile(layer.provider_layer_name, time, tile)
+        if layer.area.coverage.covers(extent):
+            return png
+        return await asyncio.to_thread(hatch_outside_coverage, png, layer.area.coverage, tile)

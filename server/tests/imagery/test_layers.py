@@ -1,0 +1,59 @@
+import pytest
+import shapely
+
+from echotop.imagery.catalog import LAYERS
+from tests.support.imagery import decode_png, find_tile, get_tile_url
+
+PLACES = {
+    "Kansas City": (-94.6, 39.1),
+    "Key West": (-81.8, 24.6),
+    "Caribou": (-68.0, 46.9),
+    "Anchorage": (-149.9, 61.2),
+    "Juneau": (-134.4, 58.3),
+    "Honolulu": (-157.9, 21.3),
+    "San Juan": (-66.1, 18.5),
+    "Hagåtña": (144.7, 13.5),
+}
+
+
+async def list_covering_layers(client, lon_lat):
+    layers = (await client.get("/imagery/layers")).json()["layers"]
+    return [
+        layer
+        for layer in layers
+        if any(
+            shapely.contains_xy(shapely.Polygon(rings[0]), *lon_lat) for rings in layer["coverage"]
+        )
+    ]
+
+
+@pytest.mark.parametrize("name", PLACES)
+async def test_every_product_covers_each_region(client, name):
+    layers = await list_covering_layers(client, PLACES[name])
+
+    assert len({layer["product"] for layer in layers}) == 7
+
+
+@pytest.mark.parametrize("name", PLACES)
+async def test_reflectivity_has_two_sources_in_each_region(client, name):
+    layers = await list_covering_layers(client, PLACES[name])
+
+    source_ids = [layer["sourceId"] for layer in layers if layer["product"] == "reflectivity"]
+    assert source_ids == ["ncep", "iem"]
+
+
+@pytest.mark.parametrize(
+    "lon_lat", [(-156.8, 71.3), (-103.3, 20.7), (-64.8, 32.3), (-170.7, -14.3)]
+)
+async def test_radar_coverage_excludes_places_beyond_radar_range(client, lon_lat):
+    layers = await list_covering_layers(client, lon_lat)
+
+    assert {layer["kind"] for layer in layers} == {"satellite", "lightning"}
+
+
+async def test_every_layer_serves_a_tile(client):
+    for layer in LAYERS.values():
+        point = layer.area.coverage.representative_point()
+        url = await get_tile_url(client, layer.id, find_tile(point.x, point.y, zoom=10))
+
+        assert decode_png(await client.get(url)).size == (256, 256), layer.id
