@@ -30,7 +30,7 @@ def build_conditions(groups: list[Group], inherited: Conditions = UNKNOWN_CONDIT
     weather = filter_values(groups, ReportWeather)
     if "CAVOK" in texts:
         visibility = visibility or decode_meters("", "9999")
-        layers = layers or [decode_clear_sky("NSC")]
+        layers = [layer for layer in layers if layer.cover] or [decode_clear_sky("NSC")]
     elif "NSW" not in texts:
         weather = weather or inherited.weather
     visibility = visibility or inherited.visibility

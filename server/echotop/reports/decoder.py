@@ -3,11 +3,17 @@
 import re
 from datetime import UTC, datetime
 
+from echotop.reports.aircraft.airep import AIREP_START, decode_airep
+from echotop.reports.aircraft.pirep import PIREP_START, decode_pirep
 from echotop.reports.metar import decode_metar
 from echotop.reports.schemas import AviationReport
-from echotop.reports.taf.decoder import decode_taf
+from echotop.reports.taf.decoder import TAF_START, decode_taf
 
-_TAF_START = re.compile(r"(?!METAR|SPECI)(?:\S+ ){0,3}(?:TAF|\d{4}/\d{4})(?!\S)")
+DECODERS = [(TAF_START, decode_taf), (PIREP_START, decode_pirep), (AIREP_START, decode_airep)]
+
+# Whitespace, control characters, zero-width characters and unpaired surrogates.
+_SEPARATORS = re.compile(r"[\s\x00-\x1f\u200b-\u200f\ufeff\ud800-\udfff]+")
+_TYPOGRAPHIC_DASH = re.compile("[–−]")
 
 
 def decode_report(raw: str, reference_time: datetime) -> AviationReport:
@@ -15,6 +21,11 @@ def decode_report(raw: str, reference_time: datetime) -> AviationReport:
 
     `reference_time` is an aware time near the report's own; it supplies the month and year.
     """
-    text = " ".join(raw.upper().split()).rstrip("= ")
-    decode = decode_taf if _TAF_START.match(text) else decode_metar
+    text = _normalize_text(raw)
+    decode = next((decode for start, decode in DECODERS if start.match(text)), decode_metar)
     return decode(text, reference_time.astimezone(UTC))
+
+
+def _normalize_text(raw: str) -> str:
+    text = _TYPOGRAPHIC_DASH.sub("-", _SEPARATORS.sub(" ", raw.upper()))
+    return text.strip("= ")

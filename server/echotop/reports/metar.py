@@ -5,12 +5,16 @@ from datetime import datetime
 from echotop.reports.assembly import build_report, build_report_groups
 from echotop.reports.conditions import CONDITION_RULES, build_conditions
 from echotop.reports.elements.altimeter import ALTIMETER_RULES
+from echotop.reports.elements.runway import EIGHT_DIGIT_STATE_RULE, RUNWAY_RULES
+from echotop.reports.elements.supplementary import SUPPLEMENTARY_RULES
 from echotop.reports.elements.temperature import TEMPERATURE_RULE, Temperatures
 from echotop.reports.elements.wind import UNITLESS_WIND_RULE
 from echotop.reports.formatting import format_time
 from echotop.reports.header import HEADER_RULES, ReportTime, create_time_rule, scan_with_header
+from echotop.reports.remarks.plain_language import CONVECTION_RULES
+from echotop.reports.remarks.pressure import SeaLevelPressure
 from echotop.reports.remarks.scanner import split_remarks
-from echotop.reports.rules import Rule, RuleTable, create_lookup_rule, find_value
+from echotop.reports.rules import Group, Rule, RuleTable, create_lookup_rule, find_value
 from echotop.reports.schemas import AviationReport, ReportAltimeter
 from echotop.reports.times import resolve_report_time
 
@@ -33,17 +37,24 @@ METAR_TABLE = RuleTable(
     TEMPERATURE_RULE,
     *ALTIMETER_RULES,
     *TREND_RULES,
+    *RUNWAY_RULES,
+    EIGHT_DIGIT_STATE_RULE,
+    *SUPPLEMENTARY_RULES,
     UNITLESS_WIND_RULE,
+    *CONVECTION_RULES,
+    Rule("station_status", "M", "A value is missing"),
 )
 
 
 def decode_metar(raw: str, reference_time: datetime) -> AviationReport:
     text, remarks = split_remarks(raw)
     groups = scan_with_header(text, METAR_TABLE)
-    trend_index = next((i for i, group in enumerate(groups) if group.kind == "change"), len(groups))
+    trend_index = _find_trend_index(groups)
     body, trend = groups[:trend_index], groups[trend_index:]
     time = find_value(body, ReportTime)
     temperatures = find_value(body, Temperatures)
+    precise = find_value(remarks, Temperatures)
+    sea_level = find_value(remarks, SeaLevelPressure)
     return build_report(
         "SPECI" if any(group.text == "SPECI" for group in body) else "METAR",
         raw,
@@ -55,4 +66,18 @@ def decode_metar(raw: str, reference_time: datetime) -> AviationReport:
         temp_c=temperatures and temperatures.temp_c,
         dew_point_c=temperatures and temperatures.dew_point_c,
         altimeter=find_value(body, ReportAltimeter),
+        precise_temp_c=precise and precise.temp_c,
+        precise_dew_point_c=precise and precise.dew_point_c,
+        sea_level_pressure_hpa=sea_level and sea_level.pressure_hpa,
     )
+
+
+def _find_trend_index(groups: list[Group]) -> int:
+    previous_kind = None
+    for index, group in enumerate(groups):
+        # A military trend follows the color state without an indicator.
+        is_military_trend = previous_kind == "color_state" and group.kind in ("color_state", "wind")
+        if group.kind == "change" or is_military_trend:
+            return index
+        previous_kind = group.kind
+    return len(groups)

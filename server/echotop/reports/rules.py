@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Callable, Iterable
+from itertools import groupby
 from typing import NamedTuple, Protocol, TypeVar
 
 from echotop.reports.schemas import GroupKind
@@ -18,6 +19,9 @@ class DescribedValue(Protocol):
     def description(self) -> str: ...
 
 
+Meaning = str | Callable[..., str | DescribedValue]
+
+
 class Rule(NamedTuple):
     """`pattern` matches one or more complete tokens.
 
@@ -27,7 +31,7 @@ class Rule(NamedTuple):
 
     kind: GroupKind
     pattern: str
-    meaning: str | Callable[..., str | DescribedValue]
+    meaning: Meaning
 
 
 class Group(NamedTuple):
@@ -40,9 +44,10 @@ class Group(NamedTuple):
 class RuleTable:
     """Rules compiled into one alternation. The first rule that matches wins."""
 
-    def __init__(self, *rules: Rule) -> None:
+    def __init__(self, *rules: Rule, end_pattern: str = r"(?!\S)") -> None:
         # An empty capture group ends each alternative, so `lastindex` identifies the rule.
-        self._pattern = re.compile("|".join(rf"(?:{rule.pattern})(?!\S)()" for rule in rules))
+        alternatives = (f"(?:{rule.pattern}){end_pattern}()" for rule in rules)
+        self._pattern = re.compile("|".join(alternatives), re.ASCII)
         self._rules_by_last_index: dict[int | None, tuple[Rule, range]] = {}
         first_index = 1
         for rule in rules:
@@ -67,7 +72,7 @@ class RuleTable:
         return Group(match[0], kind, result.description, result)
 
     def scan_groups(self, text: str) -> list[Group]:
-        """Decode all of `text`, whose tokens are separated by single spaces."""
+        """Decode all of `text`, whose groups are separated by one character."""
         text = text.strip()
         groups = []
         offset = 0
@@ -88,9 +93,22 @@ def create_lookup_rule(kind: GroupKind, meanings: dict[str, str]) -> Rule:
 
 
 def filter_values(groups: Iterable[Group], value_type: type[ValueT]) -> list[ValueT]:
-    return [value for _, _, _, value in groups if type(value) is value_type]
+    return [group.value for group in groups if type(group.value) is value_type]
 
 
 def find_value(groups: Iterable[Group], value_type: type[ValueT]) -> ValueT | None:
-    values = filter_values(groups, value_type)
-    return values[0] if values else None
+    for group in groups:
+        if type(group.value) is value_type:
+            return group.value
+    return None
+
+
+def merge_undecoded_groups(groups: list[Group]) -> list[Group]:
+    """Join consecutive undecoded groups, which in remarks are usually one free-text sentence."""
+    merged: list[Group] = []
+    for is_undecoded, run in groupby(groups, lambda group: group.decoded_text is None):
+        if is_undecoded:
+            merged.append(Group(" ".join(group.text for group in run)))
+        else:
+            merged.extend(run)
+    return merged

@@ -4,8 +4,8 @@ from echotop.reports.schemas import ReportAltimeter
 HPA_PER_IN_HG = 33.8639
 
 
-def _decode_inches(hundredths: str) -> ReportAltimeter:
-    pressure_in_hg = int(hundredths) / 100
+def _decode_inches(whole: str, hundredths: str) -> ReportAltimeter:
+    pressure_in_hg = int(whole + hundredths) / 100
     pressure_hpa = pressure_in_hg * HPA_PER_IN_HG
     return ReportAltimeter(
         description=f"Altimeter {pressure_in_hg:.2f} inHg ({pressure_hpa:.0f} hPa)",
@@ -27,7 +27,7 @@ def _decode_hectopascals(digits: str) -> ReportAltimeter:
 
 
 ALTIMETER_RULES = [
-    Rule("altimeter", r"A ?(\d{4})", _decode_inches),
+    Rule("altimeter", r"A ?(\d\d)\.?(\d\d)", _decode_inches),
     Rule("altimeter", r"Q(?:NH)? ?([01]\d{3}(?:\.\d)?|9\d\d)", _decode_hectopascals),
     Rule("altimeter", "[AQ]////", "Altimeter not reported"),
 ]

@@ -18,6 +18,26 @@ TYPE_SUFFIXES = {
     "TCU": ", towering cumulus",
     "///": ", type not reported",
 }
+CLOUD_TYPES = {
+    "AC": "altocumulus",
+    "ACC": "altocumulus castellanus",
+    "ACSL": "standing lenticular altocumulus",
+    "AS": "altostratus",
+    "CB": "cumulonimbus",
+    "CBMAM": "cumulonimbus mammatus",
+    "CC": "cirrocumulus",
+    "CCSL": "standing lenticular cirrocumulus",
+    "CF": "cumulus fractus",
+    "CI": "cirrus",
+    "CS": "cirrostratus",
+    "CU": "cumulus",
+    "NS": "nimbostratus",
+    "SC": "stratocumulus",
+    "SCSL": "standing lenticular stratocumulus",
+    "SF": "stratus fractus",
+    "ST": "stratus",
+    "TCU": "towering cumulus",
+}
 
 COVER = "(?:FEW|SCT|BKN|OVC)"
 
@@ -53,5 +73,5 @@ CLOUD_RULES = [
     Rule("cloud", "(SKC|CLR|NSC|NCD)", decode_clear_sky),
     Rule("cloud", f"VV{_HEIGHT}(?:///)?", _decode_vertical_visibility),
     Rule("cloud", f"///{_HEIGHT}(CB|TCU|///)?", lambda *parts: _decode_layer(None, *parts)),
-    Rule("cloud", "(?:///)?(CB|TCU)", lambda cloud_type: _decode_layer(None, "", cloud_type)),
+    Rule("cloud", "///(CB|TCU)", lambda cloud_type: _decode_layer(None, "", cloud_type)),
 ]

@@ -6,6 +6,7 @@ from echotop.reports.schemas import Bound, ReportVisibility
 
 METERS_PER_STATUTE_MILE = 1609.344
 BOUNDS: dict[str, Bound] = {"M": "below", "P": "above"}
+SPECIAL_DISTANCES = {"9999": "10 km or more", "0000": "less than 50 m"}
 
 MILES = r"(?:(?:\d )?\d{1,2}/\d{1,2}|\d{1,3})"
 
@@ -31,15 +32,14 @@ def decode_miles(bound: str, miles: str) -> ReportVisibility:
     )
 
 
+def format_meters(bound: str, meters: str) -> str:
+    return SPECIAL_DISTANCES.get(meters) or f"{BOUND_PREFIXES[bound]}{int(meters):,} m"
+
+
 def decode_meters(bound: str, meters: str) -> ReportVisibility:
-    distance_m = int(meters)
-    text = f"{BOUND_PREFIXES[bound]}{distance_m:,} m"
-    if distance_m == 9999:
-        distance_m, bound, text = 10_000, "P", "10 km or more"
-    elif distance_m == 0:
-        text = "less than 50 m"
+    distance_m, bound = (10_000, "P") if meters == "9999" else (int(meters), bound)
     return ReportVisibility(
-        description=f"Visibility {text}",
+        description=f"Visibility {format_meters(bound, meters)}",
         distance_sm=distance_m / METERS_PER_STATUTE_MILE,
         distance_m=distance_m,
         unit="m",
@@ -67,7 +67,7 @@ VISIBILITY_RULES = [
     # "11/2SM" is "1 1/2SM" without its space.
     Rule("visibility", r"([12])([1357]/[248])SM", lambda *parts: decode_miles("", " ".join(parts))),
     Rule("visibility", rf"([MP]?)({MILES}) ?SM", decode_miles),
-    Rule("visibility", r"([MP]?)(\d{4})(?:NDV)?", decode_meters),
+    Rule("visibility", r"([MP]?)(\d{4})(?:NDV|M)?", decode_meters),
     Rule("visibility", r"([MP]?)(\d\d?)KM", lambda bound, km: decode_meters(bound, f"{km}000")),
     Rule("visibility", rf"(\d{{4}})({COMPASS_POINT})", _decode_directional),
     Rule("visibility", r"////(?:SM|NDV)?|//SM", "Visibility not reported"),

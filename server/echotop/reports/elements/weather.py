@@ -62,12 +62,16 @@ def describe_weather(code: str) -> str:
 
 
 def decode_weather(code: str) -> ReportWeather:
-    return ReportWeather(description=capitalize_first(describe_weather(code)), code=code)
+    description = " or ".join(map(describe_weather, code.split("/")))
+    return ReportWeather(description=capitalize_first(description), code=code)
 
 
+RECENT_WEATHER_RULE = Rule(
+    "weather", f"RE({WEATHER})", lambda code: f"Recent {describe_weather(code)}"
+)
 WEATHER_RULES = [
-    Rule("weather", f"({WEATHER})", decode_weather),
-    Rule("weather", f"RE({WEATHER})", lambda code: f"Recent {describe_weather(code)}"),
+    Rule("weather", f"({WEATHER}(?:/{WEATHER})?)", decode_weather),
+    RECENT_WEATHER_RULE,
     Rule("weather", "NSW", "No significant weather"),
     Rule("weather", "//", "Present weather not reported"),
     Rule("weather", "RE//", "Recent weather not reported"),

@@ -58,6 +58,16 @@ def _format_speed(speed: str, unit: str) -> str:
     return text if unit == "KT" else f"{text} ({_parse_speed_kt(speed, unit):.0f} kt)"
 
 
+def _decode_estimated_wind(*parts: str) -> ReportWind:
+    wind = decode_wind(*parts)
+    wind.description += " (estimated)"
+    return wind
+
+
+def _describe_grid_wind(direction: str, speed: str, gust: str, unit: str) -> str:
+    return f"Wind {describe_wind(direction, speed, gust, unit, north='grid')}"
+
+
 def _decode_variation(start: str, end: str) -> WindVariation:
     description = f"Wind direction varies between {start}° and {end}°"
     return WindVariation(description, parse_direction_deg(start), parse_direction_deg(end))
@@ -68,8 +78,11 @@ def _describe_shear(height: str, *wind: str) -> str:
 
 
 WIND_RULES = [
-    Rule("wind", f"E?{WIND}", decode_wind),
+    Rule("wind", WIND, decode_wind),
     Rule("wind", r"(\d{3})V(\d{3})", _decode_variation),
+    Rule("wind", "///V///", "Variation of the wind direction not reported"),
+    Rule("wind", f"E{WIND}", _decode_estimated_wind),
+    Rule("wind", f"GRID{WIND}", _describe_grid_wind),
     Rule("wind_shear", rf"WS(\d{{3}})/{WIND}", _describe_shear),
     Rule("wind_shear", r"WS ALL RWYS?", "Wind shear on all runways"),
     Rule("wind_shear", rf"WS R(?:WY)? ?({RUNWAY})", "Wind shear on runway {}"),

@@ -1,16 +1,27 @@
+import re
 from datetime import datetime
 
 from echotop.reports.assembly import build_report, build_report_groups
 from echotop.reports.conditions import CONDITION_RULES, build_conditions
 from echotop.reports.header import HEADER_RULES, ReportTime, create_time_rule, scan_with_header
+from echotop.reports.remarks.forecast import FORECAST_REMARK_RULES
 from echotop.reports.remarks.scanner import split_remarks
 from echotop.reports.rules import RuleTable, find_value
 from echotop.reports.schemas import AviationReport
 from echotop.reports.taf.changes import CHANGE_RULES
+from echotop.reports.taf.elements import FORECAST_RULES
 from echotop.reports.taf.periods import build_periods, split_segments
 from echotop.reports.times import resolve_nearest_time, resolve_report_time
 
-TAF_TABLE = RuleTable(create_time_rule("Issued"), *CHANGE_RULES, *HEADER_RULES, *CONDITION_RULES)
+TAF_START = re.compile(r"(?!METAR|SPECI)(?:\S+ ){0,3}(?:TAF|\d{4}/\d{4})(?!\S)")
+TAF_TABLE = RuleTable(
+    create_time_rule("Issued"),
+    *CHANGE_RULES,
+    *FORECAST_RULES,
+    *FORECAST_REMARK_RULES,
+    *HEADER_RULES,
+    *CONDITION_RULES,
+)
 
 
 def decode_taf(raw: str, reference_time: datetime) -> AviationReport:

@@ -1,6 +1,7 @@
 """Division of a TAF into periods, and inheritance between them."""
 
 import re
+from bisect import bisect_right
 from datetime import datetime
 from itertools import pairwise
 from typing import NamedTuple
@@ -78,10 +79,10 @@ def _find_inherited(
 ) -> Conditions:
     if indicator == "FM" or not prevailing:
         return UNKNOWN_CONDITIONS
-    for period in reversed(prevailing):
-        if start is None or period.valid_from is None or period.valid_from <= start:
-            return period
-    return prevailing[0]
+    if start is None:
+        return prevailing[-1]
+    later_index = bisect_right(prevailing, start, lo=1, key=lambda item: item.valid_from or start)
+    return prevailing[later_index - 1]
 
 
 def _set_prevailing_ends(prevailing: list[TafPeriod]) -> None:

@@ -1,0 +1,42 @@
+"""Cloud layers of aircraft reports, whose heights are above sea level."""
+
+from echotop.reports.elements.clouds import COVER, COVER_NAMES, decode_clear_sky
+from echotop.reports.formatting import format_height
+from echotop.reports.rules import Rule
+from echotop.reports.schemas import CloudCover, CloudLayer
+
+_HEIGHT = r"(?:(\d{3})|UNKN?)"
+_TOP = f"(?:(?:[-/ ]{{0,3}}TOPS? ?|-){_HEIGHT})?"
+
+
+def _decode_layer(cover: CloudCover | None, other_cover: str, base: str, top: str) -> CloudLayer:
+    description = COVER_NAMES[cover] if cover else "Clouds"
+    if other_cover:
+        description += f" to {COVER_NAMES[other_cover].lower()}"
+    if base:
+        description += f", base {format_height(base)}"
+    if top:
+        description += f", tops {format_height(top)}"
+    return CloudLayer(
+        description=description + (" above sea level" if base or top else ""),
+        cover=cover,
+        base_ft=int(base) * 100 if base else None,
+        top_ft=int(top) * 100 if top else None,
+    )
+
+
+def _decode_base_first(base: str, cover: CloudCover, top: str) -> CloudLayer:
+    return _decode_layer(cover, "", base, top)
+
+
+def _decode_without_cover(base: str, top: str) -> CloudLayer:
+    return _decode_layer(None, "", base, top)
+
+
+SKY_RULES = [
+    Rule("cloud", "SKC|CLR|CLEAR", lambda: decode_clear_sky("SKC")),
+    Rule("cloud", f"({COVER})(?:-({COVER}))?(?: ?{_HEIGHT})?{_TOP}", _decode_layer),
+    Rule("cloud", rf"(\d{{3}}) ?({COVER})(?: ?(\d{{3}}))?", _decode_base_first),
+    Rule("cloud", f"(?:BASES?|UNKN)(?: AT)?(?: ?{_HEIGHT})?{_TOP}", _decode_without_cover),
+    Rule("cloud", f"TOPS?(?: AT)? ?{_HEIGHT}", lambda top: _decode_without_cover("", top)),
+]
