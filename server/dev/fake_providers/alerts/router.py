@@ -1,8 +1,19 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 from fastapi.responses import JSONResponse
 
-from dev.fake_providers.alerts.sample_zones import OFFICES_BY_PLACE_ID, find_nearest_zone
+from dev.fake_providers.alerts.sample_alerts import SAMPLE_ALERTS, build_alert_feature
+from dev.fake_providers.alerts.sample_zones import (
+    OFFICES_BY_PLACE_ID,
+    SAMPLE_ZONES,
+    find_nearest_zone,
+)
 from echotop.clock import Clock
+
+ZONES_BY_URL = {
+    zone.build_url(zone_type): zone
+    for zone in SAMPLE_ZONES
+    for zone_type in ("forecast", "county", "fire")
+}
 
 
 class GeoJsonResponse(JSONResponse):
@@ -11,6 +22,26 @@ class GeoJsonResponse(JSONResponse):
 
 def create_alerts_router(clock: Clock) -> APIRouter:
     router = APIRouter(prefix="/api.weather.gov")
+
+    @router.get("/alerts/active")
+    async def list_active_alerts(request: Request) -> JSONResponse:
+        if dict(request.query_params) not in ({}, {"status": "actual"}):
+            return _create_problem_response(400, "BadRequest")
+        now = clock()
+        features = [build_alert_feature(sample, now) for sample in SAMPLE_ALERTS]
+        return GeoJsonResponse(
+            {"type": "FeatureCollection", "features": features, "updated": now.isoformat()}
+        )
+
+    @router.get("/zones/{zone_type}/{code}")
+    async def get_zone(zone_type: str, code: str) -> JSONResponse:
+        zone = ZONES_BY_URL.get(f"https://api.weather.gov/zones/{zone_type}/{code}")
+        if zone is None:
+            return _create_problem_response(404, "NotFound")
+        geometry = {"type": "Polygon", "coordinates": [zone.build_ring()]}
+        return GeoJsonResponse(
+            {"type": "Feature", "geometry": geometry, "properties": {"id": code}}
+        )
 
     @router.get("/points/{lat},{lon}")
     async def get_point(lat: float, lon: float) -> JSONResponse:

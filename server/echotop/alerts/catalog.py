@@ -1,0 +1,70 @@
+"""The national alert list joined with the zone geometry that has arrived."""
+
+import asyncio
+from contextlib import suppress
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+from echotop.alerts.messages import AlertList
+from echotop.alerts.spatial_index import AlertIndex
+from echotop.alerts.zone_store import ZoneStore
+from echotop.cache.single_flight import SingleFlight
+from echotop.context import AppContext
+from echotop.errors import DatabaseUnavailableError
+from echotop.feeds.polled_feed import FeedDefinition, FeedSnapshot, PolledFeed
+from echotop.providers.nws_alerts import NwsAlertsClient
+
+LIST_POLL_INTERVAL = timedelta(minutes=1)
+ZONE_FETCH_INTERVAL = timedelta(seconds=10)
+MAX_FETCH_AGE = timedelta(minutes=5)
+# The provider's own timestamp lags by minutes even when its list is current.
+MAX_UPDATE_AGE = timedelta(hours=1)
+
+
+@dataclass(frozen=True)
+class CatalogSnapshot:
+    index: AlertIndex
+    fetched_at: datetime
+    updated_at: datetime
+    zone_version: int
+
+    def is_current(self, now: datetime) -> bool:
+        return now - self.fetched_at < MAX_FETCH_AGE and now - self.updated_at < MAX_UPDATE_AGE
+
+
+class AlertCatalog:
+    def __init__(self, context: AppContext) -> None:
+        client = NwsAlertsClient(context)
+        definition = FeedDefinition(
+            "nws_alerts", LIST_POLL_INTERVAL, client.fetch_list_body, client.parse_list_body
+        )
+        self._feed = PolledFeed(context, definition)
+        self._zone_store = ZoneStore(context)
+        self._snapshot: CatalogSnapshot | None = None
+        self._single_flight: SingleFlight[CatalogSnapshot] = SingleFlight()
+        context.scheduler.add_job(self._fetch_zones, ZONE_FETCH_INTERVAL)
+
+    async def get_snapshot(self) -> CatalogSnapshot:
+        feed = await self._feed.get_snapshot()
+        if (
+            self._snapshot is not None
+            and self._snapshot.fetched_at == feed.fetched_at
+            and self._snapshot.zone_version == self._zone_store.version
+        ):
+            return self._snapshot
+        return await self._single_flight.run_once("index", lambda: self._rebuild_snapshot(feed))
+
+    async def _rebuild_snapshot(self, feed: FeedSnapshot[AlertList]) -> CatalogSnapshot:
+        # Without the database, the zones that are not in memory still match by ID.
+        with suppress(DatabaseUnavailableError):
+            await self._zone_store.load_stored_zones(feed.data.list_zone_ids())
+        zones, zone_version = dict(self._zone_store.zones), self._zone_store.version
+        index = await asyncio.to_thread(AlertIndex, feed.data.messages, zones)
+        self._snapshot = CatalogSnapshot(index, feed.fetched_at, feed.data.updated_at, zone_version)
+        return self._snapshot
+
+    async def _fetch_zones(self) -> None:
+        feed = await self._feed.get_snapshot()
+        await self._zone_store.fetch_due_zones(feed.data.list_zone_ids())
+        # Rebuilds the index now, so that the next request does not wait for it.
+        await self.get_snapshot()

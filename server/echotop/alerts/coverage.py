@@ -1,0 +1,20 @@
+from echotop.bbox import Bbox
+from echotop.grid import GridPoint
+
+# Generous bounds of the provider's land and marine zones. Within them, a point lookup decides.
+COVERAGE_BOUNDS = {
+    "Contiguous states": Bbox(-132, 22, -63, 51),
+    "Alaska": Bbox(-180, 47, -128, 77),
+    "Western Aleutians": Bbox(165, 47, 180, 63),
+    "Hawaii": Bbox(-180, 14, -150, 32),
+    "Puerto Rico and Virgin Islands": Bbox(-69, 16, -63, 20),
+    "Guam and Micronesia": Bbox(130, 0, 175, 22),
+    "American Samoa": Bbox(-174, -16, -167, -10),
+}
+
+
+def is_within_coverage_bounds(point: GridPoint) -> bool:
+    return any(
+        box.west <= point.lon <= box.east and box.south <= point.lat <= box.north
+        for box in COVERAGE_BOUNDS.values()
+    )

@@ -1,0 +1,121 @@
+from collections.abc import Callable
+from datetime import timedelta
+
+import shapely
+from shapely.geometry.base import BaseGeometry
+
+from echotop.alerts.catalog import AlertCatalog
+from echotop.alerts.cell_zones import CellZoneLookup
+from echotop.alerts.coverage import is_within_coverage_bounds
+from echotop.alerts.geometry import build_cell_box, convert_to_geojson, merge_areas
+from echotop.alerts.schemas import AlertMap, AlertsResponse, CellAlert, CellAlerts, LocalArea
+from echotop.alerts.spatial_index import IndexedAlert
+from echotop.bbox import Bbox
+from echotop.cache.entry import CacheEntry, create_cache_entry
+from echotop.context import AppContext
+from echotop.errors import ProviderError
+from echotop.grid import GridPoint
+from echotop.providers.nws_endpoint import NWS_SOURCE
+
+# Short, because it adds to the delay of a new warning.
+RESPONSE_TTL = timedelta(seconds=5)
+# How long an alert that has already matched waits for the zones of its cell.
+ZONE_LOOKUP_TIMEOUT_SECONDS = 2
+# Absorbs the floating-point error of a position on the edge of its cell.
+MATCH_MARGIN_DEG = 1e-6
+# Keeps the clipped edges of a local area farther away than the error of a device position.
+LOCAL_AREA_MARGIN_DEG = 0.1
+
+
+class AlertsService:
+    def __init__(self, context: AppContext) -> None:
+        self._cache = context.cache
+        self._clock = context.clock
+        self._catalog = AlertCatalog(context)
+        self._zone_lookup = CellZoneLookup(context)
+
+    async def get_cell_alerts(self, point: GridPoint) -> CacheEntry:
+        """Raise ProviderError instead of returning an empty list after an incomplete check."""
+        if not is_within_coverage_bounds(point):
+            return self._get_outside_coverage_entry()
+        snapshot = await self._catalog.get_snapshot()
+        index, now = snapshot.index, self._clock()
+        cell = build_cell_box(point, MATCH_MARGIN_DEG)
+        matches = index.find_active_alerts(cell, now)
+        is_complete = snapshot.is_current(now)
+
+        if index.has_missing_zones or not matches:
+            timeout_seconds = ZONE_LOOKUP_TIMEOUT_SECONDS if matches else None
+            zones = await self._zone_lookup.get_zones(point, timeout_seconds)
+            if index.has_missing_zones:
+                matches = index.find_active_alerts(cell, now, zones.zone_ids)
+            if not matches and zones.is_complete and not zones.has_covered_sample:
+                return self._get_outside_coverage_entry()
+            is_complete &= (
+                zones.is_complete if index.has_missing_zones else zones.has_covered_sample
+            )
+
+        if not matches and not is_complete:
+            raise ProviderError("The alert list is outdated or the grid cell's zones are unknown")
+        return self._get_or_build_entry(
+            f"alerts:{point.key}",
+            lambda: CellAlerts(
+                source=NWS_SOURCE,
+                fetched_at=snapshot.fetched_at,
+                is_complete=is_complete,
+                is_in_coverage_area=True,
+                alerts=_build_cell_alerts(matches, point),
+            ),
+        )
+
+    async def get_alert_map(self, bbox: Bbox) -> CacheEntry:
+        snapshot = await self._catalog.get_snapshot()
+
+        def build_map() -> AlertMap:
+            now = self._clock()
+            area = merge_areas([shapely.box(*box) for box in bbox.split_at_antimeridian()])
+            return AlertMap(
+                source=NWS_SOURCE,
+                fetched_at=snapshot.fetched_at,
+                is_complete=snapshot.is_current(now) and not snapshot.index.has_missing_zones,
+                alerts=[match.alert for match in snapshot.index.find_active_alerts(area, now)],
+            )
+
+        return self._get_or_build_entry(f"alert-map:{bbox}", build_map)
+
+    def _get_outside_coverage_entry(self) -> CacheEntry:
+        return self._get_or_build_entry(
+            "alerts:outside-coverage",
+            lambda: CellAlerts(
+                source=NWS_SOURCE,
+                fetched_at=self._clock(),
+                is_complete=True,
+                is_in_coverage_area=False,
+                alerts=[],
+            ),
+        )
+
+    def _get_or_build_entry(self, key: str, build_body: Callable[[], AlertsResponse]) -> CacheEntry:
+        return self._cache.get_or_build(
+            key, lambda: create_cache_entry(build_body(), self._clock() + RESPONSE_TTL)
+        )
+
+
+def _build_cell_alerts(matches: list[IndexedAlert], point: GridPoint) -> list[CellAlert]:
+    clip_box = build_cell_box(point, LOCAL_AREA_MARGIN_DEG)
+    return [
+        CellAlert(**vars(match.alert), local_area=_build_local_area(match, clip_box))
+        for match in matches
+    ]
+
+
+def _build_local_area(match: IndexedAlert, clip_box: BaseGeometry) -> LocalArea | None:
+    clipped_areas = shapely.intersection(match.areas, clip_box)
+    area = merge_areas(clipped_areas[~shapely.is_empty(clipped_areas)].tolist())
+    if area.is_empty:
+        return None
+    return LocalArea(
+        polygon=convert_to_geojson(area),
+        tolerance_m=match.tolerance_m,
+        is_partial=bool(match.missing_zone_ids),
+    )

@@ -1,0 +1,70 @@
+"""The payload of `/alerts/active`. An invalid optional field must not hide its alert."""
+
+from datetime import UTC
+from typing import Annotated, TypeVar
+
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    OnErrorOmit,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
+    WrapValidator,
+)
+from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticUseDefault
+
+from echotop.alerts.schemas import AlertSeverity
+
+Value = TypeVar("Value")
+
+
+def _use_default_on_error(value: object, validate: ValidatorFunctionWrapHandler) -> object:
+    try:
+        return validate(value)
+    except (ValidationError, OverflowError) as error:
+        raise PydanticUseDefault from error
+
+
+OnErrorDefault = Annotated[Value, WrapValidator(_use_default_on_error)]
+UtcDatetime = Annotated[AwareDatetime, AfterValidator(lambda time: time.astimezone(UTC))]
+
+
+class AlertReference(BaseModel):
+    identifier: str
+
+
+class AlertProperties(BaseModel):
+    model_config = ConfigDict(alias_generator=to_camel)
+
+    id: str
+    event: str
+    status: str
+    effective: OnErrorDefault[UtcDatetime | None] = None
+    expires: OnErrorDefault[UtcDatetime | None] = None
+    onset: OnErrorDefault[UtcDatetime | None] = None
+    ends: OnErrorDefault[UtcDatetime | None] = None
+    message_type: OnErrorDefault[str | None] = None
+    severity: OnErrorDefault[AlertSeverity] = AlertSeverity.UNKNOWN
+    urgency: OnErrorDefault[str | None] = None
+    headline: OnErrorDefault[str | None] = None
+    description: OnErrorDefault[str] = ""
+    instruction: OnErrorDefault[str | None] = None
+    area_desc: OnErrorDefault[str | None] = None
+    sender_name: OnErrorDefault[str | None] = None
+    affected_zones: OnErrorDefault[list[OnErrorOmit[str]]] = []
+    references: OnErrorDefault[list[OnErrorOmit[AlertReference]]] = []
+    parameters: OnErrorDefault[dict[str, OnErrorOmit[list[str]]]] = {}
+
+
+class AlertFeature(BaseModel):
+    properties: AlertProperties
+    geometry: object = None
+
+
+class AlertListPayload(BaseModel):
+    # Validated one by one, so that a malformed feature does not reject the others.
+    features: list[object]
+    updated: OnErrorDefault[UtcDatetime | None] = None

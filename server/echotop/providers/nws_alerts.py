@@ -1,0 +1,123 @@
+import logging
+from collections.abc import Iterator
+from dataclasses import replace
+from datetime import UTC, datetime
+
+from pydantic import ValidationError
+
+from echotop.alerts.geometry import build_outline, parse_area
+from echotop.alerts.messages import AlertList, AlertMessage
+from echotop.alerts.schemas import Alert, AlertSeverity
+from echotop.context import AppContext
+from echotop.errors import ProviderError
+from echotop.providers.http import ProviderHttpClient
+from echotop.providers.nws_alert_payloads import AlertFeature, AlertListPayload, AlertProperties
+from echotop.providers.nws_endpoint import NWS_SOURCE, create_nws_endpoint, parse_zone_id
+
+logger = logging.getLogger(__name__)
+
+ParsedFeature = tuple[AlertProperties, AlertMessage]
+
+# A list of 400 alerts has 1.6 MB, and a severe weather outbreak multiplies that.
+MAX_LIST_BYTES = 64 * 1024 * 1024
+# Cancelled and upgraded.
+ENDING_VTEC_ACTIONS = {"CAN", "UPG"}
+SEVERITY_RANKS = {severity: rank for rank, severity in enumerate(AlertSeverity)}
+
+
+class NwsAlertsClient:
+    def __init__(self, context: AppContext) -> None:
+        endpoint = replace(create_nws_endpoint(context), max_response_bytes=MAX_LIST_BYTES)
+        self._http = ProviderHttpClient(context, endpoint)
+        self._latest_updated_at = datetime.min.replace(tzinfo=UTC)
+
+    async def fetch_list_body(self) -> bytes:
+        return (await self._http.fetch_response("/alerts/active", {"status": "actual"})).body
+
+    def parse_list_body(self, body: bytes, fetched_at: datetime) -> AlertList:
+        """Reject an outdated copy from the provider's cache, which lacks the newest warnings."""
+        alert_list = parse_alert_list(body, fetched_at)
+        if alert_list.updated_at < self._latest_updated_at:
+            raise ProviderError(
+                f"{NWS_SOURCE} sent the alert list of {alert_list.updated_at.isoformat()}"
+                f" after that of {self._latest_updated_at.isoformat()}"
+            )
+        self._latest_updated_at = alert_list.updated_at
+        return alert_list
+
+
+def parse_alert_list(body: bytes, fetched_at: datetime) -> AlertList:
+    try:
+        payload = AlertListPayload.model_validate_json(body)
+    except ValidationError as error:
+        raise ProviderError(f"{NWS_SOURCE} sent a body that is not an alert list") from error
+    parsed_features = list(_parse_features(payload.features, fetched_at))
+    if payload.features and not parsed_features:
+        raise ProviderError(f"All {len(payload.features)} alerts from {NWS_SOURCE} are malformed")
+    messages = _filter_current_messages(parsed_features)
+    messages.sort(key=lambda message: (SEVERITY_RANKS[message.alert.severity], message.alert.onset))
+    return AlertList(messages, updated_at=min(payload.updated or fetched_at, fetched_at))
+
+
+def _parse_features(items: list[object], fetched_at: datetime) -> Iterator[ParsedFeature]:
+    for index, item in enumerate(items):
+        try:
+            feature = AlertFeature.model_validate(item)
+            yield feature.properties, _convert_feature(feature, fetched_at)
+        except ValueError as error:
+            logger.warning("Dropped the malformed alert at index %d: %s", index, error)
+
+
+def _filter_current_messages(parsed_features: list[ParsedFeature]) -> list[AlertMessage]:
+    messages_by_id: dict[str, AlertMessage] = {}
+    superseded_ids: set[str] = set()
+    for properties, message in parsed_features:
+        if properties.status != "Actual":
+            continue
+        superseded_ids |= set(message.alert.replaced_ids) - {properties.id}
+        if not _is_ending_message(properties):
+            messages_by_id[properties.id] = message
+    return [
+        message for message in messages_by_id.values() if message.alert.id not in superseded_ids
+    ]
+
+
+def _is_ending_message(properties: AlertProperties) -> bool:
+    # The action is the second field of a code such as /O.CAN.KEAX.SV.W.0042.…/.
+    actions = {code.partition(".")[2][:3] for code in properties.parameters.get("VTEC", [])}
+    return properties.message_type == "Cancel" or (bool(actions) and actions <= ENDING_VTEC_ACTIONS)
+
+
+def _convert_feature(feature: AlertFeature, fetched_at: datetime) -> AlertMessage:
+    properties = feature.properties
+    # The provider's `expires` is the message expiry, often hours before the hazard ends.
+    expires = properties.ends or properties.expires
+    if expires is None:
+        raise ValueError("ends or expires must be a time with a UTC offset")
+    area = parse_area(feature.geometry)
+    zone_ids = {zone_id for url in properties.affected_zones if (zone_id := parse_zone_id(url))}
+    effective = properties.effective or fetched_at
+    alert = Alert(
+        id=properties.id,
+        replaced_ids=[reference.identifier for reference in properties.references],
+        event=properties.event,
+        severity=properties.severity,
+        is_immediate=properties.urgency == "Immediate",
+        headline=properties.headline or properties.event,
+        description=_remove_product_code(properties),
+        instruction=properties.instruction or None,
+        area_description=properties.area_desc or None,
+        issuer=properties.sender_name or None,
+        effective=effective,
+        onset=properties.onset or effective,
+        expires=expires,
+        polygon=build_outline([area]) if area else None,
+    )
+    return AlertMessage(alert, area, zone_ids=() if area else tuple(sorted(zone_ids)))
+
+
+def _remove_product_code(properties: AlertProperties) -> str:
+    """Some descriptions start with a routing code such as SVREAX."""
+    first_paragraph, _, remainder = properties.description.partition("\n\n")
+    is_code = first_paragraph in properties.parameters.get("AWIPSidentifier", [])
+    return remainder if is_code else properties.description

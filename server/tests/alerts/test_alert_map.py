@@ -1,0 +1,44 @@
+from shapely import box
+
+from tests.support.alert_features import build_feature
+
+
+async def fetch_map(client, bbox="-97,37,-92,41"):
+    return (await client.get("/alerts/map", params={"bbox": bbox})).json()
+
+
+async def test_map_has_polygon_and_zone_alerts_of_its_area(client, context):
+    await context.scheduler.run_jobs_once()
+
+    body = await fetch_map(client)
+
+    assert body["isComplete"] is True
+    assert [(alert["event"], alert["polygon"]["type"]) for alert in body["alerts"]] == [
+        ("Severe Thunderstorm Watch", "Polygon"),
+        ("Severe Thunderstorm Warning", "Polygon"),
+        ("Flood Advisory", "Polygon"),
+    ]
+
+
+async def test_map_is_incomplete_until_zone_geometry_arrives(client):
+    assert (await fetch_map(client))["isComplete"] is False
+
+
+async def test_map_area_crosses_the_antimeridian(client, stub_alert_list):
+    stub_alert_list(
+        build_feature("west", box(178, 51, 179, 52)),
+        build_feature("east", box(-179, 51, -178, 52)),
+        build_feature("outside", box(-160, 51, -159, 52)),
+    )
+
+    body = await fetch_map(client, "175,50,-175,55")
+
+    assert [alert["id"] for alert in body["alerts"]] == ["west", "east"]
+
+
+async def test_map_area_without_width_is_accepted(client):
+    assert (await fetch_map(client, "10,50,10,55"))["alerts"] == []
+
+
+async def test_fractional_bbox_is_rejected(client):
+    assert (await fetch_map(client, "-94.6,39,-94,40"))["parameter"] == "bbox"

@@ -1,0 +1,97 @@
+"""No alerts, no coverage and a failed check are three different responses."""
+
+import asyncio
+
+import httpx
+import pytest
+
+from tests.support.alert_features import (
+    KANSAS_CITY_ZONE,
+    build_feature,
+    build_zone_feature,
+    format_time,
+)
+
+DENVER = "39.7,-105.0"
+
+
+async def test_covered_cell_without_alerts_is_complete(fetch_alerts):
+    body = await fetch_alerts(DENVER)
+
+    assert (body["isInCoverageArea"], body["isComplete"], body["alerts"]) == (True, True, [])
+
+
+async def test_distant_cell_is_outside_coverage_without_a_provider_call(fetch_alerts, providers):
+    assert (await fetch_alerts("51.5,-0.1"))["isInCoverageArea"] is False
+    assert providers.requests == []
+
+
+async def test_cell_across_the_border_is_outside_coverage(fetch_alerts, providers):
+    providers.stub_response("/points/", 404)
+
+    assert (await fetch_alerts("45.5,-73.6"))["isInCoverageArea"] is False
+
+
+@pytest.mark.parametrize("status_code", [404, 500])
+async def test_cell_is_covered_when_only_its_corners_are(
+    fetch_alerts, context, providers, status_code
+):
+    await context.scheduler.run_jobs_once()
+    providers.stub_response("/points/39.7,-105", status_code)
+
+    assert (await fetch_alerts(DENVER))["isInCoverageArea"] is True
+
+
+@pytest.mark.parametrize("failing_path", ["/alerts/active", "/points/"])
+async def test_provider_failure_is_not_an_empty_list(client, providers, failing_path):
+    providers.stub_response(failing_path, 500)
+
+    response = await client.get(f"/alerts?grid={DENVER}")
+
+    assert (response.status_code, response.json()["code"]) == (503, "provider_unavailable")
+
+
+@pytest.fixture
+async def stalled_feed(client, context, providers, clock):
+    await context.scheduler.run_jobs_once()
+    providers.stub_response("/alerts/active", 500)
+    clock.advance_time(minutes=5)
+    await context.scheduler.run_jobs_once()
+
+
+@pytest.mark.usefixtures("stalled_feed")
+async def test_stalled_feed_is_not_an_empty_list(client):
+    assert (await client.get(f"/alerts?grid={DENVER}")).status_code == 503
+
+
+@pytest.mark.usefixtures("stalled_feed")
+async def test_stalled_feed_keeps_its_alerts_and_fetch_time(fetch_alerts):
+    body = await fetch_alerts()
+
+    assert len(body["alerts"]) == 3
+    assert (body["isComplete"], body["fetchedAt"]) == (False, "2027-05-14T18:41:00Z")
+
+
+async def test_list_that_the_provider_stopped_updating_is_incomplete(stub_alert_list, fetch_alerts):
+    stub_alert_list(build_feature(), updated=format_time(hours=-1))
+
+    assert (await fetch_alerts())["isComplete"] is False
+
+
+async def test_slow_zone_lookup_does_not_withhold_a_polygon_alert(
+    stub_alert_list, fetch_alerts, providers, monkeypatch
+):
+    monkeypatch.setattr("echotop.alerts.service.ZONE_LOOKUP_TIMEOUT_SECONDS", 0.01)
+    stub_alert_list(build_feature("polygon"), build_zone_feature(KANSAS_CITY_ZONE))
+    release_event = asyncio.Event()
+
+    async def answer_after_release(_):
+        await release_event.wait()
+        return httpx.Response(404)
+
+    providers.stub_handler("/points/", answer_after_release)
+
+    body = await fetch_alerts()
+    release_event.set()
+
+    assert ([alert["id"] for alert in body["alerts"]], body["isComplete"]) == (["polygon"], False)
