@@ -1,5 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function AlertsCard(): ReactNode {
-  return null;
+import { CHECK_STATUS_SYMBOLS } from '@Components/Alerts/checkStatusSymbols';
+import { ListRow } from '@Components/ListRow';
+import { useNow } from '@Contexts/NowContext';
+import { usePlaceAlerts } from '@Hooks/usePlaceAlerts';
+import { usePlaceTimeZone } from '@Hooks/usePlaceTimeZone';
+import { useTimeFormat } from '@Hooks/useUnits';
+import { selectBannerAlert } from '@Utils/alertSelection';
+import { formatDayAndTime } from '@Utils/timeFormat';
+
+import type { DashboardCardProps } from '../cardProps';
+import { AlertBanner } from './AlertBanner';
+
+export function AlertsCard({ place }: DashboardCardProps): ReactNode {
+  const { t } = useTranslation('alerts');
+  const navigation = useNavigation();
+  const now = useNow();
+  const timeFormat = useTimeFormat(usePlaceTimeZone(place));
+  const { alerts, status, query } = usePlaceAlerts(place);
+  const bannerAlert = selectBannerAlert(alerts);
+  const time = query.data && formatDayAndTime(query.data.fetchedAt, now, timeFormat);
+
+  if (!bannerAlert) {
+    return (
+      <ListRow
+        {...CHECK_STATUS_SYMBOLS[status]}
+        title={t(`status.${status}`)}
+        subtitle={t(`statusHint.${status}`, { time })}
+        onPress={() => navigation.navigate('Alerts')}
+      />
+    );
+  }
+
+  const otherEvents = alerts
+    .filter((alert) => alert !== bannerAlert)
+    .map(({ event, relation }) => (relation === 'nearby' ? t('nearbyEvent', { event }) : event));
+  const footerLines: string[] = [];
+  if (otherEvents.length > 0) {
+    footerLines.push(
+      t('otherAlerts', { count: otherEvents.length, events: [...new Set(otherEvents)].join(', ') }),
+    );
+  }
+  if (status !== 'checked') footerLines.push(t('bannerUnchecked', { time }));
+  return <AlertBanner alert={bannerAlert} timeFormat={timeFormat} footerLines={footerLines} />;
 }

@@ -1,0 +1,48 @@
+import { MINUTE_MS } from '@Constants/durations';
+import { MAX_PLACE_COUNT } from '@Constants/limits';
+import type { AlertMap, CellAlerts } from '@Types/alert';
+import type { SourcedData } from '@Types/api';
+import type { Coordinates } from '@Types/place';
+import { roundToGridPoint } from '@Utils/grid';
+
+import { isYoungerThan } from './serverQuery';
+import { type QueryResult, useServerQuery } from './useServerQuery';
+
+const ALERTS_MAX_AGE_MS = 5 * MINUTE_MS;
+
+const REFRESH_RULES = {
+  isFresh: (data: SourcedData, now: number) => isYoungerThan(data, ALERTS_MAX_AGE_MS, now),
+  pollIntervalMs: MINUTE_MS,
+};
+
+/** Makes no request without a `place`. */
+export function useAlertsQuery(place: Coordinates | undefined): QueryResult<CellAlerts> {
+  const query = { grid: place ? roundToGridPoint(place).key : '' };
+  return useServerQuery<CellAlerts>(
+    {
+      ...REFRESH_RULES,
+      identity: { resource: 'alerts', version: 1, ...query },
+      request: (client, signal) => client.GET('/alerts', { params: { query }, signal }),
+      maxPersistedCount: 2 * MAX_PLACE_COUNT,
+    },
+    { isEnabled: place !== undefined },
+  );
+}
+
+/** `bbox` comes from `formatBbox`. */
+export function useAlertMapQuery(
+  bbox: string,
+  options?: { isEnabled?: boolean },
+): QueryResult<AlertMap> {
+  const query = { bbox };
+  return useServerQuery<AlertMap>(
+    {
+      ...REFRESH_RULES,
+      identity: { resource: 'alertMap', version: 1, ...query },
+      request: (client, signal) => client.GET('/alerts/map', { params: { query }, signal }),
+      // The Dashboard's map and the Radar's. More would record where the user has been.
+      maxPersistedCount: 2,
+    },
+    options,
+  );
+}

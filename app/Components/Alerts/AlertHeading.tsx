@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
+import type { Alert } from '@Types/alert';
+import { getSeverityHue } from '@Utils/alertSelection';
+
+import { AppText, type ContentColor } from '../AppText';
+import { Icon } from '../Icon';
+import { IconSquare } from '../IconSquare';
+
+interface AlertHeadingProps {
+  alert: Alert;
+  subtitle: string;
+  subtitleColor: ContentColor;
+}
+
+/** The first line of a control that opens Alert detail. */
+export function AlertHeading({ alert, subtitle, subtitleColor }: AlertHeadingProps): ReactNode {
+  const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
+  return (
+    <View style={styles.heading}>
+      {!isNarrowLayout && (
+        <IconSquare isFilled icon="warning" hue={getSeverityHue(alert.severity)} />
+      )}
+      <View style={styles.text}>
+        <AppText variant="label">{alert.event}</AppText>
+        <AppText variant="caption" color={subtitleColor}>
+          {subtitle}
+        </AppText>
+      </View>
+      <Icon name="chevron-forward" size={18} color="textSecondary" />
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RADIUS, SPACING } from '@Constants/layout';
+import { useNow } from '@Contexts/NowContext';
+import { createStyles } from '@Contexts/ThemeContext';
+import { useTimeFormat } from '@Hooks/useUnits';
+import type { Alert, AlertRelation } from '@Types/alert';
+import { formatAlertPeriod } from '@Utils/alertFormat';
+
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+import { AlertBadges } from './AlertBadges';
+import { AlertHeading } from './AlertHeading';
+
+interface AlertRowProps {
+  alert: Alert;
+  relation?: AlertRelation;
+  /** The default is the device's time zone. */
+  timeZone?: string;
+  onPress: () => void;
+}
+
+export function AlertRow({ alert, relation, timeZone, onPress }: AlertRowProps): ReactNode {
+  const { t } = useTranslation('alerts');
+  const styles = useStyles();
+  const period = formatAlertPeriod(alert, useNow(), useTimeFormat(timeZone));
+  return (
+    <Touchable testID="alert-row" onPress={() => onPress()} style={styles.row}>
+      <AlertHeading
+        alert={alert}
+        subtitle={t('inEffect', { period })}
+        subtitleColor="textSecondary"
+      />
+      <AlertBadges severity={alert.severity} relation={relation} />
+      {alert.areaDescription !== null && (
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          {alert.areaDescription}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, outline }) => ({
+  row: {
+    gap: SPACING.sm + 2,
+    padding: SPACING.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+    ...outline,
+  },
+}));

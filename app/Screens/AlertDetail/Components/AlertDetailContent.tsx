@@ -1,0 +1,100 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AlertAreaMap } from '@Components/Alerts/AlertAreaMap';
+import { Button } from '@Components/Button';
+import { IconButton } from '@Components/IconButton';
+import { Notice } from '@Components/Notice';
+import { Screen } from '@Components/Screen';
+import { EmptyState } from '@Components/States/EmptyState';
+import { QueryContent } from '@Components/States/QueryContent';
+import { SourceFooter } from '@Components/States/SourceFooter';
+import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { TextLink } from '@Components/TextLink';
+import { useNow } from '@Contexts/NowContext';
+import { useServices } from '@Contexts/ServicesContext';
+import { useTimeFormat } from '@Hooks/useUnits';
+import type { RouteParams } from '@Types/navigation';
+import type { Place } from '@Types/place';
+import { isAlertActive } from '@Utils/alertSelection';
+
+import { formatShareText } from '../alertText';
+import { useAlertDetail } from '../hooks/useAlertDetail';
+import { AlertFactsCard } from './AlertFactsCard';
+import { AlertSummary } from './AlertSummary';
+import { AlertTextCard } from './AlertTextCard';
+
+interface AlertDetailContentProps {
+  params: RouteParams['AlertDetail'];
+  place?: Place;
+  timeZone?: string;
+}
+
+export function AlertDetailContent({
+  params,
+  place,
+  timeZone,
+}: AlertDetailContentProps): ReactNode {
+  const { t } = useTranslation(['alerts', 'common']);
+  const navigation = useNavigation();
+  const { share } = useServices();
+  const now = useNow();
+  const timeFormat = useTimeFormat(timeZone);
+  const { alert, relation, isListed, query } = useAlertDetail(params, place);
+  const mapAlerts = useMemo(() => (alert ? [alert] : []), [alert]);
+
+  const showAlerts = (): void => navigation.dispatch(StackActions.popTo('Alerts'));
+
+  if (!alert) {
+    return (
+      <Screen isRefreshable title={t('detail.title')}>
+        <QueryContent query={query} skeletonHeights={[180, 220, 160]}>
+          {() => (
+            <EmptyState icon="time-outline" hue="gray" message={t('detail.notFound')}>
+              <Button label={t('detail.showAlerts')} onPress={showAlerts} />
+            </EmptyState>
+          )}
+        </QueryContent>
+      </Screen>
+    );
+  }
+
+  const isExpired = !isAlertActive(alert, now);
+  const isActive = isListed && !isExpired;
+  const shareButton = (
+    <IconButton
+      icon="share-outline"
+      label={t('common:actions.share')}
+      onPress={() => share.shareText(formatShareText(alert, timeFormat))}
+    />
+  );
+
+  return (
+    <Screen isRefreshable title={t('detail.title')} headerActions={isActive && shareButton}>
+      <UpdateStatus query={query} timeZone={timeZone} />
+      {!isActive && (
+        <Notice
+          icon="time-outline"
+          hue="indigo"
+          message={t(isExpired ? 'detail.expired' : 'detail.unlisted')}
+        >
+          <TextLink label={t('detail.showAlerts')} onPress={showAlerts} />
+        </Notice>
+      )}
+      <AlertSummary alert={alert} relation={relation} isActive={isActive} timeFormat={timeFormat} />
+      <AlertTextCard title={t('detail.instruction')} text={alert.instruction} />
+      {isActive && <AlertAreaMap alerts={mapAlerts} place={place} />}
+      {isActive && !alert.polygon && (
+        <Notice icon="map-outline" hue="gray" message={t('detail.noMap')} />
+      )}
+      <AlertTextCard title={t('detail.description')} text={alert.description} />
+      <AlertFactsCard
+        alert={alert}
+        timeFormat={timeFormat}
+        placeName={timeZone === undefined ? undefined : place?.name}
+      />
+      {query.data && <SourceFooter source={query.data.source} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@Components/AppText';
+import { Card } from '@Components/Card';
+import { Divider } from '@Components/Divider';
+import { Metric, MetricRow } from '@Components/Metric';
+import { useNow } from '@Contexts/NowContext';
+import type { Alert } from '@Types/alert';
+import { formatDayAndTime, type TimeFormat } from '@Utils/timeFormat';
+
+import { LabeledText } from './AlertTextCard';
+
+const TIME_FIELDS = ['effective', 'onset', 'expires'] as const;
+
+interface AlertFactsCardProps {
+  alert: Alert;
+  timeFormat: TimeFormat;
+  /** The place whose time zone `timeFormat` uses. */
+  placeName: string | undefined;
+}
+
+export function AlertFactsCard({ alert, timeFormat, placeName }: AlertFactsCardProps): ReactNode {
+  const { t } = useTranslation('alerts', { keyPrefix: 'detail' });
+  const now = useNow();
+  return (
+    <Card>
+      <MetricRow>
+        {TIME_FIELDS.map((field) => (
+          <Metric
+            key={field}
+            label={t(field)}
+            value={formatDayAndTime(alert[field], now, timeFormat)}
+          />
+        ))}
+      </MetricRow>
+      {placeName !== undefined && (
+        <AppText variant="caption" color="textSecondary">
+          {t('timeZone', { place: placeName })}
+        </AppText>
+      )}
+      {(alert.issuer ?? alert.areaDescription) !== null && <Divider />}
+      {alert.issuer !== null && <LabeledText label={t('issuer')} text={alert.issuer} />}
+      {alert.areaDescription !== null && (
+        <LabeledText label={t('areas')} text={alert.areaDescription} />
+      )}
+    </Card>
+  );
+}

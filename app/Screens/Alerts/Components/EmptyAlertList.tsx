@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { QueryResult } from '@Api/useServerQuery';
+import { Button } from '@Components/Button';
+import { Notice } from '@Components/Notice';
+import { EmptyState } from '@Components/States/EmptyState';
+import { Skeleton } from '@Components/States/Skeleton';
+import { CHECK_STATUS_SYMBOLS } from '@Components/Alerts/checkStatusSymbols';
+import { useServices } from '@Contexts/ServicesContext';
+import type { AlertCheckStatus } from '@Hooks/usePlaceAlerts';
+import type { CellAlerts } from '@Types/alert';
+
+const OFFICIAL_SITE_URL = 'https://www.weather.gov/';
+
+interface EmptyAlertListProps {
+  status: AlertCheckStatus;
+  query: QueryResult<CellAlerts>;
+}
+
+export function EmptyAlertList({ status, query }: EmptyAlertListProps): ReactNode {
+  const { t } = useTranslation(['alerts', 'common']);
+  const { system } = useServices();
+  if (status === 'checking') return <Skeleton heights={[128, 128]} />;
+
+  return (
+    <>
+      {!query.data && <Notice icon="cloud-offline-outline" message={t('common:states.noData')} />}
+      <EmptyState
+        {...CHECK_STATUS_SYMBOLS[status]}
+        message={t(`status.${status}`)}
+        detail={t(`statusDetail.${status}`)}
+      >
+        {status === 'failed' && (
+          <>
+            <Button
+              label={t('common:actions.retry')}
+              isBusy={query.isFetching}
+              onPress={query.refetch}
+            />
+            <Button
+              variant="secondary"
+              icon="open-outline"
+              label={t('openOfficialSite')}
+              onPress={() => system.openUrl(OFFICIAL_SITE_URL)}
+            />
+          </>
+        )}
+      </EmptyState>
+    </>
+  );
+}

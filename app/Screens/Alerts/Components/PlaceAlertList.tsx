@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AlertAreaMap } from '@Components/Alerts/AlertAreaMap';
+import { AlertRow } from '@Components/Alerts/AlertRow';
+import { Notice } from '@Components/Notice';
+import { OutdatedPositionNotice } from '@Components/States/OutdatedPositionNotice';
+import { SourceFooter } from '@Components/States/SourceFooter';
+import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { TextLink } from '@Components/TextLink';
+import { usePlaceAlerts } from '@Hooks/usePlaceAlerts';
+import { usePlaceTimeZone } from '@Hooks/usePlaceTimeZone';
+import type { Place } from '@Types/place';
+
+import { EmptyAlertList } from './EmptyAlertList';
+
+export function PlaceAlertList({ place }: { place: Place }): ReactNode {
+  const { t } = useTranslation(['alerts', 'common']);
+  const navigation = useNavigation();
+  const timeZone = usePlaceTimeZone(place);
+  const { alerts, status, query } = usePlaceAlerts(place);
+
+  return (
+    <>
+      <UpdateStatus query={query} timeZone={timeZone} />
+      <OutdatedPositionNotice place={place} />
+      {alerts.length === 0 && <EmptyAlertList status={status} query={query} />}
+      {alerts.length > 0 && status === 'failed' && (
+        <Notice icon="alert-circle" message={t('listUnchecked')}>
+          <TextLink label={t('common:actions.retry')} onPress={query.refetch} />
+        </Notice>
+      )}
+      {alerts.map((alert) => (
+        <AlertRow
+          key={alert.id}
+          alert={alert}
+          relation={alert.relation}
+          timeZone={timeZone}
+          onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
+        />
+      ))}
+      <AlertAreaMap alerts={alerts} place={place} />
+      {query.data && <SourceFooter source={query.data.source} />}
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ApiSchemas } from './api';
+
+export type Alert = ApiSchemas['Alert'];
+export type AlertMap = ApiSchemas['AlertMap'];
+export type CellAlert = ApiSchemas['CellAlert'];
+export type CellAlerts = ApiSchemas['CellAlerts'];
+
+/** How an alert that intersects a place's grid cell relates to the place's exact position. */
+export type AlertRelation = 'includes' | 'mayInclude' | 'nearby';
+
+export interface PlaceAlert extends Alert {
+  relation: AlertRelation;
+}

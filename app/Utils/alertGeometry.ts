@@ -1,0 +1,59 @@
+import type { MapPolygon } from '@Services/MapService';
+import type { Alert, AlertRelation, CellAlert } from '@Types/alert';
+import type { PolygonRings } from '@Types/map';
+import type { Coordinates, Position } from '@Types/place';
+
+import { getSeverityHue } from './alertSelection';
+import { clampNumber } from './numbers';
+import { isPointInPolygon } from './pointInPolygon';
+import type { Theme } from './theme';
+
+const METERS_PER_DEGREE = 111_195;
+/** The radius of an approximate position on iOS, which is coarser than Android's. */
+const UNKNOWN_ACCURACY_M = 5000;
+const FILL_ALPHA_HEX = '33';
+
+function getPolygonParts(polygon: Alert['polygon']): PolygonRings[] {
+  if (polygon?.type === 'Polygon') return [polygon.coordinates];
+  return polygon?.type === 'MultiPolygon' ? polygon.coordinates : [];
+}
+
+export function createAlertPolygon(alert: Alert, hues: Theme['hues']): MapPolygon {
+  const { fill, text } = hues[getSeverityHue(alert.severity)];
+  return {
+    id: alert.id,
+    parts: getPolygonParts(alert.polygon),
+    strokeColor: text,
+    strokeWidth: 2,
+    fillColor: fill + FILL_ALPHA_HEX,
+  };
+}
+
+/** Uses a flat projection around `origin`, which is accurate at the size of a grid cell. */
+function computeRingDistanceM(origin: Coordinates, ring: PolygonRings[number]): number {
+  const lonScale = Math.cos((origin.lat * Math.PI) / 180);
+  const points = ring.map(([lon = 0, lat = 0]) => ({
+    x: (lon - origin.lon) * lonScale * METERS_PER_DEGREE,
+    y: (lat - origin.lat) * METERS_PER_DEGREE,
+  }));
+  return points.reduce((minDistanceM, start, index) => {
+    const end = points[index + 1] ?? start;
+    const [dx, dy] = [end.x - start.x, end.y - start.y];
+    const fraction = clampNumber(-(start.x * dx + start.y * dy) / (dx ** 2 + dy ** 2 || 1), 0, 1);
+    return Math.min(minDistanceM, Math.hypot(start.x + fraction * dx, start.y + fraction * dy));
+  }, Infinity);
+}
+
+export function computeAlertRelation(
+  localArea: CellAlert['localArea'],
+  position: Position,
+): AlertRelation {
+  const parts = getPolygonParts(localArea?.polygon ?? null);
+  if (!localArea || parts.length === 0) return 'mayInclude';
+  const uncertaintyM = localArea.toleranceM + (position.accuracyM ?? UNKNOWN_ACCURACY_M);
+  if (parts.flat().some((ring) => computeRingDistanceM(position, ring) <= uncertaintyM)) {
+    return 'mayInclude';
+  }
+  if (parts.some((rings) => isPointInPolygon(position, rings))) return 'includes';
+  return localArea.isPartial ? 'mayInclude' : 'nearby';
+}

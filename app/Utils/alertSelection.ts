@@ -1,0 +1,55 @@
+import type { Hue } from '@Constants/colors';
+import type { Alert, PlaceAlert } from '@Types/alert';
+
+type Severity = Alert['severity'];
+
+const SEVERITY_ORDER: Severity[] = ['Extreme', 'Severe', 'Moderate', 'Minor', 'Unknown'];
+
+const SEVERITY_HUES: Record<Severity, Hue> = {
+  Extreme: 'red',
+  Severe: 'orange',
+  Moderate: 'yellow',
+  Minor: 'blue',
+  Unknown: 'gray',
+};
+
+/** A newer server can send a value that this version does not know. */
+export function normalizeSeverity(severity: string): Severity {
+  return SEVERITY_ORDER.find((knownSeverity) => knownSeverity === severity) ?? 'Unknown';
+}
+
+export function getSeverityHue(severity: string): Hue {
+  return SEVERITY_HUES[normalizeSeverity(severity)];
+}
+
+export function isAlertActive(alert: Alert, now: number): boolean {
+  return Date.parse(alert.expires) > now;
+}
+
+export function filterActiveAlerts<Item extends Alert>(
+  alerts: readonly Item[],
+  now: number,
+): Item[] {
+  return alerts.filter((alert) => isAlertActive(alert, now));
+}
+
+/** Sorts by descending severity and then by onset. */
+export function sortAlerts<Item extends Alert>(alerts: readonly Item[]): Item[] {
+  const getRank = (alert: Alert): number =>
+    SEVERITY_ORDER.indexOf(normalizeSeverity(alert.severity));
+  return [...alerts].sort(
+    (first, second) =>
+      getRank(first) - getRank(second) || Date.parse(first.onset) - Date.parse(second.onset),
+  );
+}
+
+/**
+ * Returns the alert for the Dashboard banner. The sort order alone would put a watch before its
+ * warning, because a watch has the same or a higher severity and an earlier onset.
+ */
+export function selectBannerAlert(sortedAlerts: readonly PlaceAlert[]): PlaceAlert | undefined {
+  const localAlerts = sortedAlerts.filter((alert) => alert.relation !== 'nearby');
+  const isUrgent = ({ isImmediate, severity }: Alert): boolean =>
+    isImmediate && (severity === 'Extreme' || severity === 'Severe');
+  return localAlerts.find(isUrgent) ?? localAlerts[0] ?? sortedAlerts[0];
+}
