@@ -1,0 +1,132 @@
+"""Divides a fixed-width text product into titled sections of reflowed blocks."""
+
+import re
+
+from echotop.products.schemas import ProductText, ProductTextBlock, ProductTextSection
+from echotop.products.text.blocks import parse_blocks
+from echotop.products.text.header import ZONE_CODES_PATTERN, split_header
+
+MAX_SIGNATURE_LENGTH = 200
+MIN_HEADLINE_WORD_COUNT = 9
+
+SEGMENT_END = re.compile(r"^\$\$$", re.MULTILINE)
+# A blank line, the "&&" that ends a section, or the position before a ".TITLE..." line.
+CHUNK_BOUNDARY = re.compile(r"\n\n+|^ *&&$|\n(?=\.\w.*\.{3})", re.MULTILINE)
+
+# A group is the text for one set of zones, one day or one space weather subject. Every group
+# repeats the same titles, so the group is the section and its titles are subheadings.
+ZONE_GROUP = re.compile(rf"{ZONE_CODES_PATTERN}\n(?P<title>.+)", re.MULTILINE)
+NAMED_GROUP = re.compile(
+    r"(Day \d( and Day \d)?|Solar Activity|Energetic Particle|Solar Wind|Geospace)(?=\Z|\nValid )"
+)
+HEADLINE = re.compile(r"\.{3}(?P<text>\w(?:(?!\.{3}\n).){1,400}?)\.{3}(?=\Z|\n\.{3})", re.DOTALL)
+TITLES = [
+    re.compile(r"\.(?P<title>\w.{0,80}?(\n.{1,80}?)??)\.{3,}"),
+    re.compile(r"\.{3}(?P<title>\w.{0,80}?(\n.{1,80}?)??)\.{3}$", re.MULTILINE),
+    re.compile(r"(?P<title>(?!.*   )\w.*)\n-{4,}$", re.MULTILINE),
+    re.compile(r"(?P<title>[A-C]\. NOAA .*)"),
+]
+# Lines that date or sign a section.
+NOTE = re.compile(
+    r"(\n?(\(.*\)|(Issued|Updated) at \d.*(\d{4}|Z\.?)|Valid \d.*|\.\.\w.*\.\. [\d/]+)$)+",
+    re.MULTILINE,
+)
+
+
+def parse_product_text(original: str) -> ProductText:
+    byline, body = split_header(original)
+    sections: list[ProductTextSection] = []
+    segments = SEGMENT_END.split(body)
+    signature = segments.pop().strip() if len(segments) > 1 and _is_signature(segments[-1]) else ""
+    for segment in segments:
+        parser = _SegmentParser()
+        for chunk in CHUNK_BOUNDARY.split(segment):
+            parser.add_chunk(chunk.strip("\n"))
+        sections += parser.list_sections()
+    if signature:
+        note = ProductTextBlock(kind="note", text=signature)
+        sections.append(ProductTextSection(title=None, blocks=[note]))
+    return ProductText(byline=byline, sections=sections, original=original.strip("\r\n"))
+
+
+def _is_signature(last_segment: str) -> bool:
+    return len(last_segment) <= MAX_SIGNATURE_LENGTH
+
+
+class _SegmentParser:
+    """Each `_consume` method handles the start of a chunk and returns the remainder."""
+
+    def __init__(self) -> None:
+        self._sections = [ProductTextSection(title=None, blocks=[])]
+        self._is_in_group = False
+
+    def add_chunk(self, chunk: str) -> None:
+        chunk = self._consume_group(chunk)
+        chunk = self._consume_headlines(chunk)
+        chunk = self._consume_title(chunk)
+        chunk = self._consume_note(chunk)
+        for block in parse_blocks(chunk):
+            self._add_block(block)
+
+    def list_sections(self) -> list[ProductTextSection]:
+        """A title without text becomes a note, so that the jump list has no empty target."""
+        for section in self._sections:
+            if section.title and not section.blocks:
+                section.blocks = [ProductTextBlock(kind="note", text=section.title)]
+                section.title = None
+        return [section for section in self._sections if section.blocks]
+
+    def _consume_group(self, chunk: str) -> str:
+        if match := ZONE_GROUP.match(chunk):
+            self._start_group(match["title"].rstrip("-").replace("-", ", "))
+            if other_zones := chunk[match.end() :].strip():
+                text = re.sub(r"-\n?", ", ", other_zones)
+                self._add_block(ProductTextBlock(kind="note", text=text))
+            return ""
+        if match := NAMED_GROUP.match(chunk):
+            self._start_group(match[0])
+            return chunk[match.end() :]
+        return chunk
+
+    def _consume_headlines(self, chunk: str) -> str:
+        while match := HEADLINE.match(chunk):
+            # Titles use the same dots, but are short and in mixed case.
+            if not match["text"].isupper() and len(match["text"].split()) < MIN_HEADLINE_WORD_COUNT:
+                break
+            self._add_block(ProductTextBlock(kind="headline", text=_join_lines(match["text"])))
+            chunk = chunk[match.end() :].lstrip("\n")
+        return chunk
+
+    def _consume_title(self, chunk: str) -> str:
+        match = next(filter(None, (pattern.match(chunk) for pattern in TITLES)), None)
+        if match is None:
+            return chunk
+        title = _join_lines(match["title"])
+        if self._is_in_group:
+            self._add_block(ProductTextBlock(kind="subheading", text=title))
+        else:
+            self._sections.append(ProductTextSection(title=title, blocks=[]))
+        return chunk[match.end() :]
+
+    def _consume_note(self, chunk: str) -> str:
+        match = NOTE.match(chunk)
+        if match is None:
+            return chunk
+        self._add_block(ProductTextBlock(kind="note", text=match[0].strip()))
+        return chunk[match.end() :]
+
+    def _start_group(self, title: str) -> None:
+        self._sections.append(ProductTextSection(title=title, blocks=[]))
+        self._is_in_group = True
+
+    def _add_block(self, block: ProductTextBlock) -> None:
+        blocks = self._sections[-1].blocks
+        # The parts of a table share column headings, so they must scroll together.
+        if blocks and blocks[-1].kind == block.kind == "table":
+            blocks[-1].text += f"\n\n{block.text}"
+        else:
+            blocks.append(block)
+
+
+def _join_lines(text: str) -> str:
+    return " ".join(text.split())

@@ -1,0 +1,133 @@
+import re
+
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from echotop.products.text.parser import parse_product_text
+
+HEADER = """
+000
+FXUS63 KEAX 141720
+AFDEAX
+
+Area Forecast Discussion
+National Weather Service Kansas City MO
+1220 PM CDT Fri May 14 2027
+
+"""
+FULL_LINE = "A line of thunderstorms will reach the western counties before"
+TABLE = "Kansas City   85  62 /  90  60\nOlathe        85  61 /  90  50"
+
+
+def list_blocks(body):
+    sections = parse_product_text(HEADER + body).sections
+    return [(block.kind, block.text) for section in sections for block in section.blocks]
+
+
+def list_titles(body):
+    return [section.title for section in parse_product_text(HEADER + body).sections]
+
+
+def test_header_is_not_part_of_body():
+    assert list_blocks("Dry.") == [("paragraph", "Dry.")]
+
+
+def test_byline_names_product_and_office():
+    expected_byline = "Area Forecast Discussion · National Weather Service Kansas City MO"
+
+    assert parse_product_text(f"{HEADER}Dry.").byline == expected_byline
+
+
+def test_text_without_header_is_kept():
+    assert parse_product_text("Dry.").sections[0].blocks[0].text == "Dry."
+
+
+def test_carriage_returns_and_trailing_spaces_do_not_change_sections():
+    text = f"{HEADER}.TODAY...\nDry.\n\nWindy."
+
+    actual = parse_product_text(text.replace("\n", " \r\r\n"))
+
+    assert actual.sections == parse_product_text(text).sections
+
+
+@pytest.mark.parametrize(
+    ("body", "expected_text"),
+    [
+        (f"{FULL_LINE}\nSunday.", f"{FULL_LINE} Sunday."),
+        (f"{FULL_LINE} mid-\nmorning.", f"{FULL_LINE} mid-morning."),
+        (f"{FULL_LINE} 3\n- 4 PM.", f"{FULL_LINE} 3 - 4 PM."),
+        ("MO...None.\nKS...None.", "MO...None.\nKS...None."),
+        ("Dry.  Warm.  Windy.  Clear.", "Dry. Warm. Windy. Clear."),
+        ("<b>Hail</b> & wind", "<b>Hail</b> & wind"),
+    ],
+)
+def test_lines_reflow_into_paragraph(body, expected_text):
+    assert list_blocks(body) == [("paragraph", expected_text)]
+
+
+def test_bullet_includes_its_continuation_line():
+    assert list_blocks("- Storms are\n  likely.\n- Then dry.") == [
+        ("bullet", "Storms are likely."),
+        ("bullet", "Then dry."),
+    ]
+
+
+def test_table_keeps_its_spacing():
+    assert list_blocks(TABLE) == [("table", TABLE)]
+
+
+def test_adjacent_tables_merge():
+    assert list_blocks(f"{TABLE}\n\n{TABLE}") == [("table", f"{TABLE}\n\n{TABLE}")]
+
+
+def test_dot_leader_rows_become_bullets():
+    assert list_blocks("Sky.......Cloudy, then\n          clear.\nWind......Calm.") == [
+        ("bullet", "Sky: Cloudy, then clear."),
+        ("bullet", "Wind: Calm."),
+    ]
+
+
+@pytest.mark.parametrize(
+    ("heading", "expected_title"),
+    [
+        (".SHORT TERM...", "SHORT TERM"),
+        (".SHORT TERM (Days\n1 to 3)...", "SHORT TERM (Days 1 to 3)"),
+        ("...Eastern Kansas...", "Eastern Kansas"),
+        ("HAZARDS\n-------", "HAZARDS"),
+        ("B. NOAA Solar Radiation", "B. NOAA Solar Radiation"),
+    ],
+)
+def test_heading_starts_section(heading, expected_title):
+    assert list_titles(f"{heading}\nDry.") == [expected_title]
+
+
+def test_headlines_are_separate_blocks():
+    assert list_blocks("...STORMS ARE\nLIKELY...\n...FLOODING...") == [
+        ("headline", "STORMS ARE LIKELY"),
+        ("headline", "FLOODING"),
+    ]
+
+
+def test_each_zone_group_is_one_section():
+    body = "MOZ037-151200-\nJackson-Clay-\n\n.TODAY...\nDry.\n\n$$\n\nKSZ105-151200-\nJohnson-\n\n"
+
+    assert list_titles(f"{body}.TODAY...\nWet.\n\n$$") == ["Jackson, Clay", "Johnson"]
+
+
+def test_title_without_text_is_not_a_section_title():
+    assert list_titles(".UPDATE...\n&&") == [None]
+
+
+FRAGMENTS = ["Rain ", "WIND ", "12 ", "Day 1 ", "Valid 1 ", ".", "...", "....", "- ", "* ", ":"]
+FRAGMENTS += ["\n", "\n\n", "    ", "\n&&\n", "\n$$\n", "\n-----------\n", "(", ")"]
+
+
+@settings(deadline=None, max_examples=300)
+@given(st.lists(st.sampled_from(FRAGMENTS), max_size=40).map("".join))
+def test_body_words_keep_their_order(body):
+    texts = []
+    for section in parse_product_text(HEADER + body).sections:
+        texts += [section.title or "", *(block.text for block in section.blocks)]
+
+    assert re.findall(r"\w+", " ".join(texts)) == re.findall(r"\w+", body)
