@@ -24,12 +24,10 @@ def compute_ceiling(layers: list[CloudLayer]) -> Ceiling:
     return Ceiling(min(heights_ft, default=None), _is_ceiling_known(layers))
 
 
-def compute_flight_category(
-    ceiling: Ceiling, visibility: ReportVisibility | None
+def combine_categories(
+    by_ceiling: FlightCategory, by_visibility: FlightCategory
 ) -> tuple[FlightCategory, CategoryReason]:
     """Return the worse category of the two elements. Unknown ranks between MVFR and VFR."""
-    by_ceiling = _categorize_ceiling(ceiling)
-    by_visibility = _categorize_visibility(visibility)
     category = min(by_ceiling, by_visibility, key=CATEGORIES_WORST_FIRST.index)
     is_known = category != "Unknown"
     if by_ceiling == by_visibility:
@@ -39,17 +37,7 @@ def compute_flight_category(
     return category, "visibility" if is_known else "visibility_unknown"
 
 
-def _is_ceiling_known(layers: list[CloudLayer]) -> bool:
-    # Layers ascend, so the first layer that can be a ceiling decides.
-    for layer in layers:
-        if layer.cover in CEILING_COVERS:
-            return layer.base_ft is not None
-        if layer.cover is None:
-            return False
-    return bool(layers)
-
-
-def _categorize_ceiling(ceiling: Ceiling) -> FlightCategory:
+def categorize_ceiling(ceiling: Ceiling) -> FlightCategory:
     if ceiling.height_ft is None or ceiling.height_ft > MAX_MVFR_CEILING_FT:
         return "VFR" if ceiling.is_known else "Unknown"
     if ceiling.height_ft < 500:
@@ -57,7 +45,7 @@ def _categorize_ceiling(ceiling: Ceiling) -> FlightCategory:
     return "IFR" if ceiling.height_ft < 1000 else "MVFR"
 
 
-def _categorize_visibility(visibility: ReportVisibility | None) -> FlightCategory:
+def categorize_visibility(visibility: ReportVisibility | None) -> FlightCategory:
     if visibility is None:
         return "Unknown"
     distance_sm = visibility.distance_sm
@@ -68,3 +56,13 @@ def _categorize_visibility(visibility: ReportVisibility | None) -> FlightCategor
     if distance_sm < 3:
         return "IFR"
     return "MVFR" if distance_sm <= 5 else "VFR"
+
+
+def _is_ceiling_known(layers: list[CloudLayer]) -> bool:
+    # Layers ascend, so the first layer that can be a ceiling decides.
+    for layer in layers:
+        if layer.cover in CEILING_COVERS:
+            return layer.base_ft is not None
+        if layer.cover is None:
+            return False
+    return bool(layers)

@@ -1,6 +1,11 @@
 """Wind, visibility, weather and sky: the elements that METAR and TAF share."""
 
-from echotop.reports.category import compute_ceiling, compute_flight_category
+from echotop.reports.category import (
+    categorize_ceiling,
+    categorize_visibility,
+    combine_categories,
+    compute_ceiling,
+)
 from echotop.reports.elements.clouds import CLOUD_RULES, decode_clear_sky
 from echotop.reports.elements.visibility import (
     VISIBILITY_RULES,
@@ -36,7 +41,9 @@ def build_conditions(groups: list[Group], inherited: Conditions = UNKNOWN_CONDIT
     visibility = visibility or inherited.visibility
     layers = layers or inherited.cloud_layers
     ceiling = compute_ceiling(layers)
-    category, category_reason = compute_flight_category(ceiling, visibility)
+    ceiling_category = categorize_ceiling(ceiling)
+    visibility_category = categorize_visibility(visibility)
+    category, category_reason = combine_categories(ceiling_category, visibility_category)
     return Conditions(
         wind=_find_wind(groups) or inherited.wind,
         visibility=visibility,
@@ -45,6 +52,8 @@ def build_conditions(groups: list[Group], inherited: Conditions = UNKNOWN_CONDIT
         ceiling_ft=ceiling.height_ft,
         is_ceiling_known=ceiling.is_known,
         vis_sm=visibility.distance_sm if visibility else None,
+        ceiling_category=ceiling_category,
+        visibility_category=visibility_category,
         category=category,
         category_reason=category_reason,
     )

@@ -109,6 +109,8 @@ class Conditions(ApiModel):
         default=False, description="With a null `ceilingFt`, true means that there is no ceiling."
     )
     vis_sm: float | None = None
+    ceiling_category: FlightCategory = "Unknown"
+    visibility_category: FlightCategory = "Unknown"
     category: FlightCategory = "Unknown"
     category_reason: CategoryReason = Field(
         default="ceiling_and_visibility_unknown",

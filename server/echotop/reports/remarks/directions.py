@@ -4,14 +4,16 @@ import re
 
 from echotop.reports.formatting import COMPASS_POINT, COMPASS_POINTS, join_phrases
 
-_LIST_SEPARATOR = re.compile(" AND |, |[ ,/]")
+_RANGE_SEPARATOR = "-| - | THRU "
+_LIST_SEPARATOR = " AND |, |[ ,/]"
+_POINT = f"{COMPASS_POINT}(?![A-Z0-9])"
 
-DIRECTIONS = f"{COMPASS_POINT}(?:(?:-| - | THRU |{_LIST_SEPARATOR.pattern}){COMPASS_POINT}(?![A-Z0-9])){{0,8}}"
+DIRECTIONS = f"{_POINT}(?:(?:{_RANGE_SEPARATOR}|{_LIST_SEPARATOR}){_POINT}){{0,8}}"
 
 
 def format_directions(text: str) -> str:
     """Format a `text` that matches DIRECTIONS."""
-    sectors = _LIST_SEPARATOR.split(re.sub(" - | THRU ", "-", text))
+    sectors = re.split(_LIST_SEPARATOR, re.sub(_RANGE_SEPARATOR, "-", text))
     return join_phrases([_format_sector(sector) for sector in sectors])
 
 
