@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 import httpx
 
+from echotop.cache.miss_limiter import MissLimiter
 from echotop.cache.repository import CacheRepository
 from echotop.cache.response_cache import ResponseCache
 from echotop.clock import Clock, get_system_time
@@ -19,6 +20,7 @@ class AppContext:
     database: Database
     http_client: httpx.AsyncClient
     cache: ResponseCache
+    miss_limiter: MissLimiter
     scheduler: Scheduler
 
     async def close_connections(self) -> None:
@@ -32,6 +34,7 @@ def create_context(
     clock: Clock = get_system_time,
 ) -> AppContext:
     database = Database(settings.database_url)
+    miss_limiter = MissLimiter(clock)
     return AppContext(
         settings=settings,
         clock=clock,
@@ -41,6 +44,7 @@ def create_context(
             headers={"User-Agent": settings.provider_user_agent},
             timeout=settings.provider_timeout_seconds,
         ),
-        cache=ResponseCache(CacheRepository(database), clock, settings),
+        cache=ResponseCache(CacheRepository(database), miss_limiter, clock, settings),
+        miss_limiter=miss_limiter,
         scheduler=Scheduler(),
     )

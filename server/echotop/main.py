@@ -7,6 +7,8 @@ from datetime import timedelta
 from fastapi import FastAPI
 
 from echotop.access_log import AccessLogMiddleware, configure_logging
+from echotop.body_limit import BodyLimitMiddleware
+from echotop.client_address import ClientAddressMiddleware
 from echotop.config import Settings
 from echotop.context import AppContext, create_context
 from echotop.error_handlers import ERROR_RESPONSES, add_error_handlers
@@ -32,6 +34,8 @@ def create_app(context: AppContext) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(ClientAddressMiddleware)
     app.add_middleware(AccessLogMiddleware)
     for create_router in ROUTER_FACTORIES:
         app.include_router(create_router(context))

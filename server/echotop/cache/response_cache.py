@@ -6,11 +6,13 @@ from datetime import timedelta
 from cachetools import LRUCache
 
 from echotop.cache.entry import CacheEntry
+from echotop.cache.miss_limiter import MissLimiter
 from echotop.cache.repository import CacheRepository
 from echotop.cache.single_flight import SingleFlight
 from echotop.clock import Clock
 from echotop.config import Settings
-from echotop.errors import DatabaseUnavailableError, ProviderError
+from echotop.config.miss_limits import MissLimit
+from echotop.errors import DatabaseUnavailableError, ProviderError, RateLimitError
 
 logger = logging.getLogger(__name__)
 
@@ -25,8 +27,16 @@ ENTRY_OVERHEAD_BYTES = 600
 class ResponseCache:
     """A byte-bounded memory cache in front of a PostgreSQL table."""
 
-    def __init__(self, repository: CacheRepository, clock: Clock, settings: Settings) -> None:
+    def __init__(
+        self,
+        repository: CacheRepository,
+        miss_limiter: MissLimiter,
+        clock: Clock,
+        settings: Settings,
+    ) -> None:
         self._repository = repository
+        self._miss_limiter = miss_limiter
+        self._default_miss_limit = settings.miss_limits.other
         self._clock = clock
         self._load_timeout_seconds = settings.provider_timeout_seconds
         self._single_flight: SingleFlight[CacheEntry] = SingleFlight()
@@ -35,12 +45,25 @@ class ResponseCache:
             getsizeof=lambda entry: len(entry.gzip_body) + ENTRY_OVERHEAD_BYTES,
         )
 
-    async def get_or_load(self, key: str, load_entry: EntryLoader) -> CacheEntry:
+    async def get_or_load(
+        self, key: str, load_entry: EntryLoader, miss_limit: MissLimit | None = None
+    ) -> CacheEntry:
         """Return a fresh entry, or the last good one when `load_entry` raises ProviderError."""
         entry = self._memory.get(key)
         if entry is not None and self._is_fresh(entry):
             return entry
-        return await self._single_flight.run_once(key, lambda: self._refresh_entry(key, load_entry))
+        limit = miss_limit or self._default_miss_limit
+        # Charged outside the shared task, so that one client's 429 cannot reach other waiters.
+        if not self._single_flight.is_running(key):
+            try:
+                self._miss_limiter.charge_miss(limit)
+            except RateLimitError:
+                if entry is None:
+                    raise
+                return entry
+        return await self._single_flight.run_once(
+            key, lambda: self._refresh_entry(key, load_entry, limit)
+        )
 
     def get_or_build(self, key: str, build_entry: Callable[[], CacheEntry]) -> CacheEntry:
         """Cache a response in memory only, because it derives from data that is in memory."""
@@ -55,7 +78,9 @@ class ResponseCache:
             del self._memory[key]
         await self._repository.delete_expired_before(cutoff)
 
-    async def _refresh_entry(self, key: str, load_entry: EntryLoader) -> CacheEntry:
+    async def _refresh_entry(
+        self, key: str, load_entry: EntryLoader, limit: MissLimit
+    ) -> CacheEntry:
         entry = self._memory.get(key)
         try:
             entry = await self._repository.get_by_key(key) or entry
@@ -64,6 +89,8 @@ class ResponseCache:
                 await self._repository.upsert_entry(key, entry)
         except (ProviderError, DatabaseUnavailableError) as error:
             logger.warning("Cache refresh failed: %s", error)
+            # Retries during an outage must not leave the client limited after it.
+            self._miss_limiter.refund_miss(limit)
             if entry is None:
                 raise
         self._memory[key] = entry

@@ -11,6 +11,9 @@ class SingleFlight(Generic[Result]):
     def __init__(self) -> None:
         self._tasks: dict[str, asyncio.Future[Result]] = {}
 
+    def is_running(self, key: str) -> bool:
+        return key in self._tasks
+
     async def run_once(self, key: str, operation: Callable[[], Awaitable[Result]]) -> Result:
         task = self._tasks.get(key)
         if task is None:

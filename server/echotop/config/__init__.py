@@ -6,6 +6,7 @@ from pydantic_settings import BaseSettings
 from echotop.config.ai import AiSettings
 from echotop.config.aviation_weather import AviationWeatherSettings
 from echotop.config.imagery import ImagerySettings
+from echotop.config.miss_limits import MissLimitSettings
 from echotop.config.nws import NwsSettings
 from echotop.config.open_meteo import OpenMeteoSettings
 from echotop.config.products import ProductsSettings
@@ -20,6 +21,7 @@ class Settings(BaseSettings):
     provider_timeout_seconds: float = 8
     memory_cache_max_bytes: int = 32 * 1024 * 1024
 
+    miss_limits: MissLimitSettings = Field(default_factory=MissLimitSettings)
     open_meteo: OpenMeteoSettings = Field(default_factory=OpenMeteoSettings)
     nws: NwsSettings = Field(default_factory=NwsSettings)
     imagery: ImagerySettings = Field(default_factory=ImagerySettings)

@@ -14,11 +14,14 @@ class ForecastService:
     def __init__(self, context: AppContext) -> None:
         self._cache = context.cache
         self._clock = context.clock
+        self._miss_limit = context.settings.miss_limits.forecast
         self._client = OpenMeteoForecastClient(context)
 
     async def get_forecast(self, point: GridPoint, elevation_m: int | None) -> CacheEntry:
         key = f"forecast:v1:{point.key}:{elevation_m}"
-        return await self._cache.get_or_load(key, lambda: self._load_forecast(point, elevation_m))
+        return await self._cache.get_or_load(
+            key, lambda: self._load_forecast(point, elevation_m), self._miss_limit
+        )
 
     async def _load_forecast(self, point: GridPoint, elevation_m: int | None) -> CacheEntry:
         rows = await self._client.fetch_forecast(point, elevation_m)
