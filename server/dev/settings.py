@@ -1,6 +1,13 @@
+from pydantic import SecretStr
+
+from dev.fake_providers.ai.router import FAKE_AI_HOST, FAKE_AI_KEY, FAKE_AI_MODEL
 from echotop.config import Settings
+from echotop.config.ai import AiSettings
 
 
 def create_fake_provider_settings(database_url: str) -> Settings:
     """Return the settings that the dev server and the tests use with the fake providers."""
-    return Settings(database_url=database_url)
+    ai_settings = AiSettings(
+        base_url=f"https://{FAKE_AI_HOST}/v1", api_key=SecretStr(FAKE_AI_KEY), model=FAKE_AI_MODEL
+    )
+    return Settings(database_url=database_url, ai=ai_settings)

@@ -1,0 +1,69 @@
+"""The three daily limits that apply to a request."""
+
+import hashlib
+import hmac
+from dataclasses import dataclass
+from datetime import UTC, datetime, time, timedelta, tzinfo
+from ipaddress import IPv6Address, IPv6Network
+from typing import Literal
+from uuid import UUID
+
+from echotop.config.ai import AiSettings
+
+DEVICE_DAILY_LIMIT = 20
+IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
+
+
+@dataclass(frozen=True)
+class Caller:
+    device_id: UUID
+    time_zone: tzinfo
+    address: str
+
+
+@dataclass(frozen=True)
+class Quota:
+    scope: Literal["device", "address", "global"]
+    subject_digest: str
+    daily_limit: int
+    next_midnight: datetime
+
+    @property
+    def key(self) -> str:
+        return f"{self.scope}:{self.subject_digest}"
+
+
+def build_quotas(caller: Caller, settings: AiSettings, now: datetime) -> list[Quota]:
+    """Return the device quota first. Rows are locked in this order, which prevents deadlocks."""
+    device_digest = hashlib.sha256(caller.device_id.bytes).hexdigest()
+    address_digest = _compute_address_digest(caller.address, settings, now)
+    local_midnight = _compute_next_midnight(now, caller.time_zone)
+    utc_midnight = _compute_next_midnight(now, UTC)
+    return [
+        Quota("device", device_digest, DEVICE_DAILY_LIMIT, local_midnight),
+        Quota("address", address_digest, settings.address_daily_limit, utc_midnight),
+        Quota("global", "", settings.global_daily_limit, utc_midnight),
+    ]
+
+
+def _compute_next_midnight(now: datetime, time_zone: tzinfo) -> datetime:
+    next_date = now.astimezone(time_zone).date() + timedelta(days=1)
+    return datetime.combine(next_date, time.min, time_zone).astimezone(UTC)
+
+
+def _compute_address_digest(address: str, settings: AiSettings, now: datetime) -> str:
+    # An unkeyed hash of an IPv4 address can be reversed by enumeration. The API key is a secret
+    # that all processes share and that the database does not hold.
+    secret = settings.api_key.get_secret_value().encode()
+    message = f"{now.date()} {_normalize_address(address)}".encode()
+    return hmac.new(secret, message, hashlib.sha256).hexdigest()
+
+
+def _normalize_address(address: str) -> str:
+    """Reduce an IPv6 address to its network, in which a client can choose any address."""
+    try:
+        ipv6_address = IPv6Address(address)
+    except ValueError:
+        return address
+    network = IPv6Network((ipv6_address, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
+    return str(ipv6_address.ipv4_mapped or network)

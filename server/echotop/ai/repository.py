@@ -1,0 +1,45 @@
+from datetime import datetime, timedelta
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import case, col, delete, func, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from echotop.ai.models import AiUsage
+from echotop.ai.quotas import Quota
+
+# The length of the day on which DST starts. Without this minimum, a client could name a zone that
+# is about to reach midnight after every reset.
+MIN_RESET_INTERVAL = timedelta(hours=23)
+
+
+async def increment_usage(session: AsyncSession, quota: Quota, now: datetime) -> AiUsage:
+    """Count one request in one statement. The row stays locked until the transaction ends."""
+    has_expired = col(AiUsage.resets_at) <= now
+    next_reset = func.greatest(quota.next_midnight, col(AiUsage.resets_at) + MIN_RESET_INTERVAL)
+    statement = (
+        insert(AiUsage)
+        .values(quota_key=quota.key, request_count=1, resets_at=quota.next_midnight)
+        .on_conflict_do_update(
+            index_elements=["quota_key"],
+            set_={
+                "request_count": case((has_expired, 1), else_=AiUsage.request_count + 1),
+                "resets_at": case((has_expired, next_reset), else_=AiUsage.resets_at),
+            },
+        )
+        .returning(AiUsage)
+    )
+    usage: AiUsage = (await session.exec(statement)).scalar_one()
+    return usage
+
+
+async def decrement_usage(session: AsyncSession, usage: AiUsage) -> None:
+    """Revert the increment that returned `usage`, unless the count has been reset since."""
+    await session.exec(
+        update(AiUsage)
+        .where(col(AiUsage.quota_key) == usage.quota_key, col(AiUsage.resets_at) == usage.resets_at)
+        .values(request_count=AiUsage.request_count - 1)
+    )
+
+
+async def delete_expired_usage(session: AsyncSession, now: datetime) -> None:
+    await session.exec(delete(AiUsage).where(col(AiUsage.resets_at) < now - MIN_RESET_INTERVAL))
