@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useNearestStationsQuery } from '@Api/stationSearchQuery';
+import { METERS_PER_NAUTICAL_MILE } from '@Constants/units';
+import type { Place } from '@Types/place';
+import { formatNauticalMiles } from '@Utils/aviationFormat';
+import { computeStationDistanceM } from '@Utils/stations';
+
+import { AppText } from '../AppText';
+import { Skeleton } from '../States/Skeleton';
+import { StationRow, type StationSelectionProps } from './StationRow';
+import { StationSection } from './StationSection';
+
+interface NearestStationsProps extends StationSelectionProps {
+  place: Place;
+  excludedIds: string[];
+}
+
+export function NearestStations({
+  place,
+  excludedIds,
+  ...selectionProps
+}: NearestStationsProps): ReactNode {
+  const { t } = useTranslation('aviation');
+  const { data, isOffline } = useNearestStationsQuery(place);
+  const rows = (data?.stations ?? [])
+    .filter(({ icao }) => !excludedIds.includes(icao))
+    .flatMap((station) => {
+      const distanceM = computeStationDistanceM(station, place);
+      return distanceM === null ? [] : [{ station, distanceM }];
+    })
+    .sort((first, second) => first.distanceM - second.distanceM);
+  if (data && rows.length === 0) return null;
+
+  return (
+    <StationSection title={t('nearest.title', { name: place.name })}>
+      {!data && isOffline && <AppText color="textSecondary">{t('nearest.failed')}</AppText>}
+      {!data && !isOffline && <Skeleton heights={[58, 58, 58]} />}
+      {rows.map(({ station, distanceM }) => (
+        <StationRow
+          key={station.icao}
+          station={station}
+          detail={formatNauticalMiles(distanceM / METERS_PER_NAUTICAL_MILE)}
+          {...selectionProps}
+        />
+      ))}
+    </StationSection>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStationSearchQuery } from '@Api/stationSearchQuery';
+import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH } from '@Constants/limits';
+import { useDebouncedValue } from '@Hooks/useDebouncedValue';
+
+import { Notice } from '../Notice';
+import { Skeleton } from '../States/Skeleton';
+import { TextLink } from '../TextLink';
+import { StationRow, type StationSelectionProps } from './StationRow';
+import { StationSection } from './StationSection';
+
+interface StationMatchesProps extends StationSelectionProps {
+  text: string;
+}
+
+function MatchList({ text, ...selectionProps }: StationMatchesProps): ReactNode {
+  const { t } = useTranslation(['aviation', 'common']);
+  const { data, isOffline, refetch } = useStationSearchQuery(text);
+
+  if (!data && !isOffline) return <Skeleton heights={[58]} />;
+  if (!data) {
+    return (
+      <Notice icon="cloud-offline-outline" message={t('search.failed')}>
+        <TextLink label={t('common:actions.retry')} onPress={refetch} />
+      </Notice>
+    );
+  }
+  if (data.stations.length === 0) {
+    return <Notice icon="search" hue="gray" message={t('search.noMatches', { text })} />;
+  }
+  return data.stations.map((station) => (
+    <StationRow key={station.icao} station={station} detail={station.region} {...selectionProps} />
+  ));
+}
+
+/** The stations whose name or code matches `text`. */
+export function StationMatches({ text, ...selectionProps }: StationMatchesProps): ReactNode {
+  const { t } = useTranslation(['aviation', 'places']);
+  const searchText = useDebouncedValue(text.trim());
+  if (Math.min(text.trim().length, searchText.length) < MIN_SEARCH_LENGTH) return null;
+  if (searchText.length > MAX_SEARCH_LENGTH) {
+    return <Notice message={t('places:search.tooLong', { max: MAX_SEARCH_LENGTH })} />;
+  }
+  return (
+    <StationSection title={t('search.matches')}>
+      <MatchList text={searchText} {...selectionProps} />
+    </StationSection>
+  );
+}

@@ -1,0 +1,95 @@
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+
+import { SPACING } from '@Constants/layout';
+import { useSelectedPlace } from '@Hooks/usePlaces';
+import { aviationStore } from '@Stores/aviationStore';
+import { useStoreState } from '@Stores/useStore';
+import { isStationId } from '@Utils/stationIds';
+
+import { ListRow } from '../ListRow';
+import { SearchField } from '../SearchField';
+import { Sheet, type SheetVisibility } from '../Sheet';
+import { NearestStations } from './NearestStations';
+import { StationMatches } from './StationMatches';
+import { StationRow, type StationSelectionProps } from './StationRow';
+import { StationSection } from './StationSection';
+
+type StationPickerProps = PropsWithChildren<StationSelectionProps>;
+
+function StationSuggestions({ children, ...selectionProps }: StationPickerProps): ReactNode {
+  const { t } = useTranslation('aviation');
+  const place = useSelectedPlace();
+  const favourites = useStoreState(aviationStore, (state) => state.favourites);
+  const favouriteIds = favourites.map(({ icao }) => icao);
+  return (
+    <>
+      {children}
+      {favourites.length > 0 && (
+        <StationSection title={t('favourites.title')}>
+          {favourites.map((station) => (
+            <StationRow key={station.icao} station={station} {...selectionProps} />
+          ))}
+        </StationSection>
+      )}
+      {place && <NearestStations place={place} excludedIds={favouriteIds} {...selectionProps} />}
+    </>
+  );
+}
+
+function StationPicker({ children, ...selectionProps }: StationPickerProps): ReactNode {
+  const { t } = useTranslation('aviation');
+  const { height } = useWindowDimensions();
+  const [text, setText] = useState('');
+  const typedId = text.trim().toUpperCase();
+  const isSearching = typedId !== '';
+
+  function selectTypedId(): void {
+    if (isStationId(typedId)) selectionProps.onSelect(typedId);
+  }
+
+  return (
+    // A full-height sheet keeps the field and the first matches above the keyboard.
+    <View style={{ minHeight: height, gap: SPACING.sm }}>
+      <SearchField
+        label={t('picker.searchLabel')}
+        placeholder={t('search.placeholder')}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={selectTypedId}
+      />
+      {isStationId(typedId) && (
+        <ListRow
+          icon="airplane"
+          title={t('picker.useId', { stationId: typedId })}
+          onPress={selectTypedId}
+        />
+      )}
+      <StationMatches text={text} {...selectionProps} />
+      {!isSearching && <StationSuggestions {...selectionProps}>{children}</StationSuggestions>}
+    </View>
+  );
+}
+
+/** Search, favourites and nearest stations. `children` are further options, shown first. */
+export function StationPickerSheet({
+  isOpen,
+  onClose,
+  onSelect,
+  ...pickerProps
+}: SheetVisibility & StationPickerProps): ReactNode {
+  const { t } = useTranslation('aviation');
+
+  function selectAndClose(stationId: string): void {
+    Keyboard.dismiss();
+    onClose();
+    onSelect(stationId);
+  }
+
+  return (
+    <Sheet title={t('picker.title')} isOpen={isOpen} onClose={onClose}>
+      <StationPicker {...pickerProps} onSelect={selectAndClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,91 @@
+import { HOUR_MS } from '@Constants/durations';
+import type { AviationReport, FlightCategory, TafPeriod } from '@Types/aviation';
+
+import { findWorstCategory } from './flightCategory';
+
+export interface TimelineSegment {
+  start: number;
+  end: number;
+  category: FlightCategory;
+}
+
+export interface Timeline {
+  start: number;
+  end: number;
+  /** Covers the whole timeline. */
+  prevailing: TimelineSegment[];
+  /** TEMPO and PROB conditions. Where they overlap, the worst one is kept. */
+  temporary: TimelineSegment[];
+  /** False when a period is omitted because its times were not decoded. */
+  isComplete: boolean;
+}
+
+export type TafStatus = 'valid' | 'expired' | 'cancelled' | 'nil' | 'noValidity';
+
+export function getTafStatus(taf: AviationReport, now: number): TafStatus {
+  if (taf.isCancelled) return 'cancelled';
+  if (taf.isNil) return 'nil';
+  if (taf.validFrom === null || taf.validTo === null) return 'noValidity';
+  return Date.parse(taf.validTo) <= now ? 'expired' : 'valid';
+}
+
+function isPrevailing({ changeIndicator }: TafPeriod): boolean {
+  return ['BASE', 'FM', 'BECMG'].includes(changeIndicator);
+}
+
+function createSegments(
+  from: string | null,
+  to: string | null,
+  category: FlightCategory,
+): TimelineSegment[] {
+  if (from === null || to === null) return [];
+  return [{ start: Date.parse(from), end: Date.parse(to), category }];
+}
+
+/** A BECMG change can happen at any time in its transition, so the previous period overlaps it. */
+function listPrevailingSegments(periods: TafPeriod[]): TimelineSegment[] {
+  return periods.flatMap(({ validFrom, validTo, category }, index) =>
+    createSegments(validFrom, periods[index + 1]?.transitionEnd ?? validTo, category),
+  );
+}
+
+/** Returns ordered segments without overlap. A gap takes `gapCategory`, or is omitted. */
+function flattenSegments(
+  segments: TimelineSegment[],
+  range: { start: number; end: number },
+  gapCategory?: FlightCategory,
+): TimelineSegment[] {
+  const boundaries = [...new Set([range, ...segments].flatMap(({ start, end }) => [start, end]))]
+    .filter((time) => time > range.start && time <= range.end)
+    .sort((first, second) => first - second);
+  const result: TimelineSegment[] = [];
+  boundaries.forEach((end, index) => {
+    const start = boundaries[index - 1] ?? range.start;
+    const categories = segments
+      .filter((segment) => segment.start < end && segment.end > start)
+      .map((segment) => segment.category);
+    const category = categories.length > 0 ? findWorstCategory(categories) : gapCategory;
+    const previous = result[result.length - 1];
+    if (previous?.end === start && previous.category === category) previous.end = end;
+    else if (category) result.push({ start, end, category });
+  });
+  return result;
+}
+
+/** Returns the categories from the current hour to the end of the TAF, or null without any. */
+export function buildTafTimeline(taf: AviationReport, now: number): Timeline | null {
+  const [validity] = createSegments(taf.validFrom, taf.validTo, 'Unknown');
+  if (!validity || validity.end <= validity.start || getTafStatus(taf, now) !== 'valid')
+    return null;
+  const range = { start: Math.max(validity.start, now - (now % HOUR_MS)), end: validity.end };
+  const prevailingSegments = listPrevailingSegments(taf.periods.filter(isPrevailing));
+  const temporarySegments = taf.periods
+    .filter((period) => !isPrevailing(period))
+    .flatMap(({ validFrom, validTo, category }) => createSegments(validFrom, validTo, category));
+  return {
+    ...range,
+    prevailing: flattenSegments(prevailingSegments, range, 'Unknown'),
+    temporary: flattenSegments(temporarySegments, range),
+    isComplete: prevailingSegments.length + temporarySegments.length === taf.periods.length,
+  };
+}
