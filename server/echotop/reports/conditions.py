@@ -34,7 +34,7 @@ def build_conditions(groups: list[Group], inherited: Conditions = UNKNOWN_CONDIT
     layers = filter_values(groups, CloudLayer)
     weather = filter_values(groups, ReportWeather)
     if "CAVOK" in texts:
-        visibility = visibility or decode_meters("", "9999")
+        visibility = decode_meters("", "9999")
         layers = [layer for layer in layers if layer.cover] or [decode_clear_sky("NSC")]
     elif "NSW" not in texts:
         weather = weather or inherited.weather

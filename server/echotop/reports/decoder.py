@@ -28,4 +28,4 @@ def decode_report(raw: str, reference_time: datetime) -> AviationReport:
 
 def _normalize_text(raw: str) -> str:
     text = _TYPOGRAPHIC_DASH.sub("-", _SEPARATORS.sub(" ", raw.upper()))
-    return text.strip("= ")
+    return text.strip("=; ")

@@ -40,13 +40,18 @@ def _decode_magnetic_wind(direction: str, speed: str, gust: str) -> ReportWind:
 _TIME_TABLE = RuleTable(Rule("time", r"(\d{4})Z?", decode_time))
 _ALTITUDE_TABLE = RuleTable(
     Rule("altitude", r"(\d{2,3})(?:-(\d{3}))?", decode_altitude),
+    Rule("altitude", "SFC", "Reported on the ground"),
     Rule("altitude", "UNKN?", "Altitude unknown"),
     Rule("altitude", "DURG?C", "Reported during climb"),
     Rule("altitude", "DURG?D", "Reported during descent"),
 )
 _AIRCRAFT_TABLE = RuleTable(
     Rule("aircraft", "UNKN?", "Aircraft type unknown"),
-    Rule("aircraft", "^([A-Z0-9]{2,5})$", lambda name: Aircraft(f"Aircraft type {name}", name)),
+    Rule(
+        "aircraft",
+        "^([-A-Z0-9]{2,6})(?:/[A-Z])?$",
+        lambda name: Aircraft(f"Aircraft type {name}", name),
+    ),
 )
 _WEATHER_TABLE = RuleTable(
     Rule("visibility", f"FV ?([MP]?)({MILES})(?: ?SM)?", _decode_flight_visibility),
@@ -62,7 +67,9 @@ _WIND_TABLE = RuleTable(
     Rule("wind", r"(\d{3})/?(\d{2,3})(?:G(\d{2,3}))?(?: ?KTS?)?", _decode_magnetic_wind),
     PILOT_REMARK_RULE._replace(kind="wind"),
 )
-_SKY_TABLE = RuleTable(*SKY_RULES, PILOT_REMARK_RULE._replace(kind="cloud"))
+_SKY_TABLE = RuleTable(*SKY_RULES, PILOT_REMARK_RULE._replace(kind="cloud"), *FACILITY_RULES)
+_TURBULENCE_TABLE = RuleTable(TURBULENCE_RULE, *FACILITY_RULES)
+_ICING_TABLE = RuleTable(ICING_RULE, *FACILITY_RULES)
 _REMARK_TABLE = RuleTable(PILOT_REMARK_RULE, *FACILITY_RULES, *PLAIN_LANGUAGE_RULES)
 
 FIELDS = {
@@ -74,8 +81,8 @@ FIELDS = {
     "WX": FieldDefinition("weather", "Weather", _WEATHER_TABLE),
     "TA": FieldDefinition("temperature", "Air temperature", _TEMPERATURE_TABLE),
     "WV": FieldDefinition("wind", "Wind", _WIND_TABLE),
-    "TB": FieldDefinition("turbulence", "Turbulence", RuleTable(TURBULENCE_RULE)),
-    "IC": FieldDefinition("icing", "Icing", RuleTable(ICING_RULE)),
+    "TB": FieldDefinition("turbulence", "Turbulence", _TURBULENCE_TABLE),
+    "IC": FieldDefinition("icing", "Icing", _ICING_TABLE),
     "RM": FieldDefinition("remark", "Remarks", _REMARK_TABLE),
 }
 

@@ -13,6 +13,7 @@ COORDINATES = r"\d\d(?:\d\d)?[NS] ?\d{2,5}[EW]"
 _COORDINATE_PATTERN = re.compile(r"(\d{2,3}?)(\d\d)?([NSEW])")
 _FIX = "(?:[A-Z]{3,5}|(?=\\d{0,2}[A-Z])[A-Z0-9]{3})"
 _DIRECTION = build_alternation(DIRECTION_NAMES)
+_RUNWAY = r"(?:FOR )?(?:RW?Y ?)?(\d\d?[LCR]?)"
 _DISTANCE = r"(\d{1,3}) ?(?:(?:NM|MILES?|MI) ?)?"
 
 
@@ -39,6 +40,9 @@ def _describe_offset(distance_nm: str, direction: str, fix: str) -> str:
 
 
 _POINTS = Vocabulary(
+    (rf"(\d\d?) ?(?:NM|MILE|MI) FINAL {_RUNWAY}", "{} nm final for runway {}"),
+    (f"(?:SHORT )?FINAL {_RUNWAY}", "final approach to runway {}"),
+    (f"{_RUNWAY} FINAL", "final approach to runway {}"),
     (f"({COORDINATES})", format_point),
     (f"{_DISTANCE}({_DIRECTION})(?: (?:OF )?({_FIX}))?", _describe_offset),
     (f"({_FIX}) ?{_DISTANCE}({_DIRECTION})", lambda fix, nm, way: _describe_offset(nm, way, fix)),

@@ -10,7 +10,7 @@ from echotop.reports.schemas import AviationReport
 
 PIREP_START = re.compile(r"(?:\S+ ){0,2}?(?:UU?A(?: ?/| COR|$)|/ ?OV\b)")
 
-_LABEL = re.compile(f"(/ ?(?:FL(?=DUR|UNK)|{build_alternation(FIELDS)}(?![A-Z])) ?)")
+_LABEL = re.compile(f"(/ ?(?:FL(?=DUR|UNK|SFC)|{build_alternation(FIELDS)}(?![A-Z])) ?)")
 _ATTACHED_SIGNATURE = re.compile(f"(?<! )[-/]{CENTER}$")
 _HEADER_TABLE = RuleTable(
     Rule("report_type", "UA", "Routine pilot report"),

@@ -5,8 +5,9 @@ from echotop.reports.formatting import format_height
 from echotop.reports.rules import Rule
 from echotop.reports.schemas import CloudCover, CloudLayer
 
-_HEIGHT = r"(?:(\d{3})|UNKN?)"
-_TOP = f"(?:(?:[-/ ]{{0,3}}TOPS? ?|-){_HEIGHT})?"
+_HEIGHT = r"(?:(\d{3})|UNKN?|UKN)"
+_TOP_LABEL = r"(?:TOPS?|TPS|T(?=\d))"
+_TOP = f"(?:(?:[-/ ]{{0,3}}{_TOP_LABEL} ?|-){_HEIGHT})?"
 
 
 def _decode_layer(cover: CloudCover | None, other_cover: str, base: str, top: str) -> CloudLayer:
@@ -37,6 +38,8 @@ SKY_RULES = [
     Rule("cloud", "SKC|CLR|CLEAR", lambda: decode_clear_sky("SKC")),
     Rule("cloud", f"({COVER})(?:-({COVER}))?(?: ?{_HEIGHT})?{_TOP}", _decode_layer),
     Rule("cloud", rf"(\d{{3}}) ?({COVER})(?: ?(\d{{3}}))?", _decode_base_first),
-    Rule("cloud", f"(?:BASES?|UNKN)(?: AT)?(?: ?{_HEIGHT})?{_TOP}", _decode_without_cover),
-    Rule("cloud", f"TOPS?(?: AT)? ?{_HEIGHT}", lambda top: _decode_without_cover("", top)),
+    Rule(
+        "cloud", rf"(?:BASES?|B-?(?=\d)|UNKN)(?: AT)?(?: ?{_HEIGHT})?{_TOP}", _decode_without_cover
+    ),
+    Rule("cloud", f"{_TOP_LABEL}(?: AT)? ?{_HEIGHT}", lambda top: _decode_without_cover("", top)),
 ]

@@ -57,6 +57,10 @@ def _parse_miles(miles: str) -> float:
     return int(whole or 0) + numerator / denominator
 
 
+def _describe_minimum(meters: str) -> str:
+    return f"Minimum visibility {format_meters('', meters)}"
+
+
 def _decode_directional(meters: str, point: str) -> DirectionalVisibility:
     visibility = decode_meters("", meters)
     description = f"{visibility.description} to the {COMPASS_POINTS[point]}"
@@ -67,7 +71,9 @@ VISIBILITY_RULES = [
     # "11/2SM" is "1 1/2SM" without its space.
     Rule("visibility", r"([12])([1357]/[248])SM", lambda *parts: decode_miles("", " ".join(parts))),
     Rule("visibility", rf"([MP]?)({MILES}) ?SM", decode_miles),
-    Rule("visibility", r"([MP]?)(\d{4})(?:NDV|M)?", decode_meters),
+    Rule("visibility", r"(?<= \d{4} )(\d{4})", _describe_minimum),
+    # Four digits after the temperature are an altimeter without its letter.
+    Rule("visibility", r"(?<!\d/\d\d )(?<!/M\d\d )([MP]?)(\d{4})(?:NDV|M)?", decode_meters),
     Rule("visibility", r"([MP]?)(\d\d?)KM", lambda bound, km: decode_meters(bound, f"{km}000")),
     Rule("visibility", rf"(\d{{4}})({COMPASS_POINT})", _decode_directional),
     Rule("visibility", r"////(?:SM|NDV)?|//SM", "Visibility not reported"),

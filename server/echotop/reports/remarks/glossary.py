@@ -55,7 +55,7 @@ OTHER_SUBJECTS = {
     "PRES": "pressure",
     "DENSITY ALT": "density altitude",
     "TEMP": "temperature",
-    "DP": "dew point",
+    "DP|TD": "dew point",
     "COND|CONDS": "conditions",
     "MT|MTN|MTNS|MTS|MON": "mountains",
     "VAL": "valleys",
