@@ -1,0 +1,91 @@
+from collections import Counter
+from datetime import timedelta
+from typing import get_args
+
+from echotop.observations.observation import Observation
+from echotop.observations.report_checks import apply_report_checks
+from echotop.observations.schemas import (
+    ObservationField,
+    ObservationReport,
+    ObservationRow,
+    ObservationSeries,
+    QcStatus,
+    QcSummary,
+)
+from echotop.observations.step_checks import apply_step_checks
+from echotop.observations.timeline import ReceivedReport, decode_observations, find_missed_times
+from echotop.schemas import SourcedResponse
+
+FIELDS: tuple[ObservationField, ...] = get_args(ObservationField)
+
+
+class StationHistory(SourcedResponse):
+    station_id: str
+    reports: list[ReceivedReport]
+
+
+def build_series(history: StationHistory, hours: int) -> ObservationSeries:
+    """Check all of `history` before selecting `hours`, so that no verdict depends on `hours`."""
+    start_time, end_time = history.fetched_at - timedelta(hours=hours), history.fetched_at
+    observations = decode_observations(history.reports)
+    for observation in observations:
+        apply_report_checks(observation)
+    apply_step_checks(observations)
+
+    selected = [item for item in observations if item.time >= start_time]
+    selected += map(Observation, find_missed_times(observations, start_time, end_time))
+    selected.sort(key=lambda item: item.time)
+    rows = [
+        _build_row(observation, field, index)
+        for index, observation in enumerate(selected)
+        for field in FIELDS
+    ]
+    return ObservationSeries(
+        source=history.source,
+        fetched_at=history.fetched_at,
+        station_id=history.station_id,
+        start_time=start_time,
+        end_time=end_time,
+        reports=[_build_report(observation) for observation in selected],
+        rows=rows,
+        summary=[_summarize_field(rows, field) for field in FIELDS],
+    )
+
+
+def _build_row(observation: Observation, field: ObservationField, index: int) -> ObservationRow:
+    value, reasons = observation.values.get(field), observation.reasons[field]
+    unflagged_status: QcStatus = "missing" if value is None else "pass"
+    return ObservationRow(
+        time=observation.time,
+        field=field,
+        value=value,
+        qc="suspect" if reasons else unflagged_status,
+        reasons=reasons,
+        report_index=index,
+    )
+
+
+def _build_report(observation: Observation) -> ObservationReport:
+    report = observation.report
+    if report is None:
+        return ObservationReport(time=observation.time)
+    return ObservationReport(
+        time=observation.time,
+        raw=report.raw,
+        is_special=report.type == "SPECI",
+        is_correction=report.is_correction,
+        wind_dir_deg=report.wind.direction_deg if report.wind else None,
+        is_wind_variable=report.wind.is_variable if report.wind else False,
+        gust_kt=report.wind.gust_kt if report.wind else None,
+        visibility_bound=report.visibility.bound if report.visibility else None,
+    )
+
+
+def _summarize_field(rows: list[ObservationRow], field: ObservationField) -> QcSummary:
+    counts = Counter(row.qc for row in rows if row.field == field)
+    return QcSummary(
+        field=field,
+        pass_count=counts["pass"],
+        suspect_count=counts["suspect"],
+        missing_count=counts["missing"],
+    )

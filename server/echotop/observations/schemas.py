@@ -1,0 +1,67 @@
+from datetime import datetime
+from typing import Literal
+
+from pydantic import Field
+
+from echotop.reports.schemas import Bound
+from echotop.schemas import ApiModel, SourcedResponse
+
+ObservationField = Literal["temperature", "dew_point", "wind", "visibility", "altimeter"]
+QcStatus = Literal["pass", "suspect", "missing"]
+QcReasonCode = Literal[
+    "out_of_range",
+    "spike",
+    "step",
+    "dew_point_above_temperature",
+    "gust_below_wind",
+    "remark_mismatch",
+    "malformed_group",
+    "time_mismatch",
+]
+
+
+class QcReason(ApiModel):
+    code: QcReasonCode
+    compared_value: float | None = Field(
+        default=None, description="The limit, previous value, gust or remark value."
+    )
+    compared_time: datetime | None = Field(default=None, description="Time of the previous value.")
+    group_text: str | None = Field(default=None, description="The report group at fault.")
+
+
+class ObservationRow(ApiModel):
+    time: datetime
+    field: ObservationField
+    value: float | None = Field(description="°C, knots, statute miles or hPa.")
+    qc: QcStatus
+    reasons: list[QcReason]
+    report_index: int = Field(description="Index into `reports`. Two reports can share a time.")
+
+
+class ObservationReport(ApiModel):
+    time: datetime
+    raw: str | None = Field(default=None, description="Null for a missed hourly report.")
+    is_special: bool = False
+    is_correction: bool = False
+    wind_dir_deg: int | None = None
+    is_wind_variable: bool = False
+    gust_kt: float | None = None
+    visibility_bound: Bound | None = None
+
+
+class QcSummary(ApiModel):
+    field: ObservationField
+    pass_count: int
+    suspect_count: int
+    missing_count: int
+
+
+class ObservationSeries(SourcedResponse):
+    """`reports` and `rows` are oldest first, and empty when the station has no recent report."""
+
+    station_id: str
+    start_time: datetime = Field(serialization_alias="from")
+    end_time: datetime = Field(serialization_alias="to")
+    reports: list[ObservationReport]
+    rows: list[ObservationRow]
+    summary: list[QcSummary]
