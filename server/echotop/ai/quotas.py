@@ -4,14 +4,12 @@ import hashlib
 import hmac
 from dataclasses import dataclass
 from datetime import UTC, datetime, time, timedelta, tzinfo
-from ipaddress import IPv6Address, IPv6Network
 from typing import Literal
 from uuid import UUID
 
 from echotop.config.ai import AiSettings
 
 DEVICE_DAILY_LIMIT = 20
-IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
 
 @dataclass(frozen=True)
@@ -55,15 +53,5 @@ def _compute_address_digest(address: str, settings: AiSettings, now: datetime) -
     # An unkeyed hash of an IPv4 address can be reversed by enumeration. The API key is a secret
     # that all processes share and that the database does not hold.
     secret = settings.api_key.get_secret_value().encode()
-    message = f"{now.date()} {_normalize_address(address)}".encode()
+    message = f"{now.date()} {address}".encode()
     return hmac.new(secret, message, hashlib.sha256).hexdigest()
-
-
-def _normalize_address(address: str) -> str:
-    """Reduce an IPv6 address to its network, in which a client can choose any address."""
-    try:
-        ipv6_address = IPv6Address(address)
-    except ValueError:
-        return address
-    network = IPv6Network((ipv6_address, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
-    return str(ipv6_address.ipv4_mapped or network)

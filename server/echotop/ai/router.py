@@ -4,11 +4,12 @@ from typing import Annotated
 from uuid import UUID
 from zoneinfo import ZoneInfo, available_timezones
 
-from fastapi import APIRouter, Depends, Header, Request
+from fastapi import APIRouter, Depends, Header
 
 from echotop.ai.quotas import Caller
 from echotop.ai.schemas import AiAnswer, AiRequest
 from echotop.ai.service import AiService
+from echotop.client_address import get_client_address
 from echotop.context import AppContext
 from echotop.errors import InvalidInputError
 
@@ -18,7 +19,6 @@ get_time_zone_names = cache(available_timezones)
 
 
 async def identify_caller(
-    request: Request,
     device_id: Annotated[UUID, Header(alias="X-Device-Id", description="A random UUID.")],
     time_zone: Annotated[
         str, Header(alias="X-Time-Zone", max_length=64, description="The device's IANA time zone.")
@@ -27,7 +27,7 @@ async def identify_caller(
     if time_zone not in get_time_zone_names():
         message = f"X-Time-Zone must be an IANA time zone name, got {time_zone!r}"
         raise InvalidInputError(message, parameter="X-Time-Zone")
-    return Caller(device_id, ZoneInfo(time_zone), request.client.host if request.client else "")
+    return Caller(device_id, ZoneInfo(time_zone), get_client_address() or "")
 
 
 def create_ai_router(context: AppContext) -> APIRouter:

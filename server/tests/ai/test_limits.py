@@ -81,21 +81,12 @@ async def test_shared_limit_applies_across_device_ids(create_client, settings, c
     assert sorted(row.request_count for row in await read_usage_rows(context)) == [1, 1, 2, 2]
 
 
-@pytest.mark.parametrize(
-    ("addresses", "expected_key_count"),
-    [
-        (["192.0.2.1", "192.0.2.2"], 2),
-        (["192.0.2.1", "::ffff:192.0.2.1"], 1),
-        (["2001:db8:0:1::1", "2001:db8:0:1:ffff::2"], 1),
-        (["2001:db8:0:1::1", "2001:db8:0:2::1"], 2),
-    ],
-)
-def test_address_quota_covers_one_subscriber(settings, clock, addresses, expected_key_count):
-    callers = [Caller(uuid4(), UTC, address) for address in addresses]
+def test_each_address_has_its_own_quota(settings, clock):
+    callers = [Caller(uuid4(), UTC, address) for address in ["192.0.2.1", "192.0.2.2"]]
 
     keys = {build_quotas(caller, settings.ai, clock.now)[1].key for caller in callers}
 
-    assert len(keys) == expected_key_count
+    assert len(keys) == 2
 
 
 async def test_refund_after_midnight_does_not_change_new_count(client, clock, providers):
