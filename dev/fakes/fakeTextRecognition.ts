@@ -1,7 +1,16 @@
 import type { TextRecognitionService } from '@Services/TextRecognitionService';
 
-export type FakeTextRecognition = TextRecognitionService;
+const SAMPLE_TEXT = `12. Which cloud signals the strongest turbulence?
+A. Stratus
+B. Cumulonimbus
+C. Cirrus`;
+
+export interface FakeTextRecognition extends TextRecognitionService {
+  /** What every image contains. */
+  text: string;
+}
 
 export function createFakeTextRecognition(): FakeTextRecognition {
-  return {};
+  const fake: FakeTextRecognition = { text: SAMPLE_TEXT, recognizeText: async () => fake.text };
+  return fake;
 }
