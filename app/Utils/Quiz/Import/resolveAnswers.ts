@@ -1,0 +1,72 @@
+import type { ImportProblem, QuestionContent, QuestionDraft } from '@Types/quiz';
+
+import { getLetterIndex, NO_ANSWER, removeEmptyChoices } from '../choices';
+import { findBrokenRules } from '../quizRules';
+import { foldText } from '../text';
+
+const COLUMN_NAME_PATTERN = /^choice ([a-f])$/;
+const LABEL_PATTERN = /^(?:(?:choice|option|answer)[ _]?)?\(?([a-f1-6])(?:[.):](?: .*)?)?$/;
+
+/** The choice that an answer denotes when it is read as text, and when it is read as a label. */
+interface AnswerMatch {
+  textIndex?: number;
+  labelIndex?: number;
+}
+
+function findTextIndex({ choices, answerText }: QuestionDraft): number | undefined {
+  if (answerText === '') return undefined;
+  const exactIndex = choices.indexOf(answerText);
+  const index = exactIndex >= 0 ? exactIndex : choices.map(foldText).indexOf(foldText(answerText));
+  return index >= 0 ? index : undefined;
+}
+
+function matchAnswer(draft: QuestionDraft, acceptsNumbers: boolean): AnswerMatch {
+  const answer = foldText(draft.answerText);
+  const columnLetter = COLUMN_NAME_PATTERN.exec(answer)?.[1];
+  const certainIndex = draft.markedIndex ?? (columnLetter ? getLetterIndex(columnLetter) : null);
+  if (certainIndex !== null) return { textIndex: certainIndex, labelIndex: certainIndex };
+
+  const textIndex = findTextIndex(draft);
+  const label = LABEL_PATTERN.exec(answer)?.[1];
+  const isNumber = Number.isInteger(Number(label));
+  if (!label || (isNumber && !acceptsNumbers)) return { textIndex };
+  const labelIndex = isNumber ? Number(label) - 1 : getLetterIndex(label);
+  return { textIndex, labelIndex: draft.choices[labelIndex] ? labelIndex : undefined };
+}
+
+/** Returns the reading that the unambiguous answers of a file share, if there is one. */
+function findConvention(matches: AnswerMatch[]): keyof AnswerMatch | null {
+  const singleMatches = matches.filter(
+    ({ textIndex, labelIndex }) => (textIndex === undefined) !== (labelIndex === undefined),
+  );
+  const usesText = singleMatches.some(({ textIndex }) => textIndex !== undefined);
+  const usesLabels = singleMatches.some(({ labelIndex }) => labelIndex !== undefined);
+  if (usesText === usesLabels) return null;
+  return usesText ? 'textIndex' : 'labelIndex';
+}
+
+/** Finds the correct choice of each draft, and sets `problem` on those that are not valid. */
+export function resolveAnswers<Draft extends QuestionDraft>(
+  drafts: Draft[],
+): (Draft & QuestionContent)[] {
+  // An answer of 0 suggests numbering from 0, in which every other number would be misread.
+  const acceptsNumbers = !drafts.some(
+    (draft) => draft.answerText === '0' && findTextIndex(draft) === undefined,
+  );
+  const matches = drafts.map((draft) => matchAnswer(draft, acceptsNumbers));
+  const convention = findConvention(matches);
+
+  return drafts.map((draft, index) => {
+    const match = matches[index] ?? {};
+    const { textIndex = match.labelIndex, labelIndex = match.textIndex } = match;
+    const isAmbiguous = textIndex !== labelIndex;
+    const answerIndex = (isAmbiguous ? convention && match[convention] : textIndex) ?? NO_ANSWER;
+    const question = { ...draft, ...removeEmptyChoices({ choices: draft.choices, answerIndex }) };
+
+    let problem: ImportProblem | undefined = draft.problem ?? findBrokenRules(question)[0]?.problem;
+    if (problem === 'missingAnswer' && draft.answerText !== '') {
+      problem = isAmbiguous || !acceptsNumbers ? 'ambiguousAnswer' : 'unknownAnswer';
+    }
+    return { ...question, problem };
+  });
+}

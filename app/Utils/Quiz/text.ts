@@ -1,0 +1,28 @@
+/** Counts code points, as the server does. */
+export function countCharacters(text: string): number {
+  return [...text].length;
+}
+
+export function truncateText(text: string, maxLength: number): string {
+  // A code point has at most two code units, so the rest of a long text is never iterated.
+  return [...text.slice(0, 2 * maxLength)].slice(0, maxLength).join('');
+}
+
+export function exceedsLength(text: string, maxLength: number): boolean {
+  return text.length > maxLength && truncateText(text, maxLength) !== text;
+}
+
+/** Returns a key that ignores case, diacritics and spacing. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase();
+}
+
+/** Gives typed and imported text the same line breaks and Unicode form. */
+export function normalizeText(text: string): string {
+  return text.replace(/\r\n?|[\f\u2028\u2029]/g, '\n').normalize();
+}
