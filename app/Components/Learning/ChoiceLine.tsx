@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SPACING } from '@Constants/layout';
+
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+
+const LINE_STYLE = { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm } as const;
+
+export const CHOICE_MARKS = {
+  correct: { icon: 'checkmark-circle', hue: 'green' },
+  wrong: { icon: 'close-circle', hue: 'red' },
+  unmarked: { icon: 'ellipse-outline', hue: 'gray' },
+} as const;
+
+export type ChoiceMark = keyof typeof CHOICE_MARKS;
+
+export function ChoiceLine({ text, mark }: { text: string; mark: ChoiceMark }): ReactNode {
+  const { t } = useTranslation('quizzes');
+  const { icon, hue } = CHOICE_MARKS[mark];
+  return (
+    <View style={LINE_STYLE}>
+      <Icon name={icon} color={hue} />
+      <AppText
+        aria-label={t(`choiceMarks.${mark}`, { text })}
+        color={mark === 'correct' ? 'textPrimary' : 'textSecondary'}
+      >
+        {text}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RADIUS, SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+import type { GuideSection } from '@Types/guide';
+
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { ChipRow } from './ChipRow';
+
+/** `children` are chips that follow the text. */
+export function GuideSectionCard({
+  section,
+  children,
+}: PropsWithChildren<{ section: GuideSection }>): ReactNode {
+  const styles = useStyles();
+  return (
+    <Card title={section.title}>
+      {section.example !== undefined && (
+        <View style={styles.example}>
+          <AppText selectable variant="mono">
+            {section.example}
+          </AppText>
+        </View>
+      )}
+      <AppText selectable>{section.text}</AppText>
+      {section.table && (
+        <View>
+          {section.table.map(([code, meaning]) => (
+            <View key={code} accessible style={styles.row}>
+              <AppText variant="mono" color="accentText" style={styles.code}>
+                {code}
+              </AppText>
+              <AppText style={styles.meaning}>{meaning}</AppText>
+            </View>
+          ))}
+        </View>
+      )}
+      <ChipRow>{children}</ChipRow>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
+  example: {
+    padding: SPACING.md,
+    borderRadius: RADIUS.input,
+    backgroundColor: colors.background,
+    ...outline,
+  },
+  row: {
+    flexDirection: isLargeText ? 'column' : 'row',
+    columnGap: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  code: isLargeText ? {} : { flex: 1 },
+  meaning: isLargeText ? {} : { flex: 2 },
+}));

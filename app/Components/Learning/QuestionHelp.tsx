@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { QuestionContent } from '@Types/quiz';
+import { formatQuestionForAi } from '@Utils/Quiz/questionFormat';
+
+import { Chip } from '../Chip';
+import { ChipRow } from './ChipRow';
+
+export function QuestionHelp({ question }: { question: QuestionContent }): ReactNode {
+  const { t } = useTranslation(['guide', 'askAi']);
+  const navigation = useNavigation();
+  const lookup = { text: [question.prompt, ...question.choices].join('\n') };
+  return (
+    <ChipRow>
+      <Chip
+        icon="book-outline"
+        label={t('lookUp')}
+        onPress={() => navigation.navigate('Guide', { lookup })}
+      />
+      <Chip
+        icon="sparkles-outline"
+        label={t('askAi:title')}
+        onPress={() => navigation.navigate('AskAi', { text: formatQuestionForAi(question) })}
+      />
+    </ChipRow>
+  );
+}

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AviationReport } from '@Types/aviation';
+import { buildReportQuiz } from '@Utils/Quiz/reportQuiz';
+
+import { Button } from '../Button';
+
+/** Renders nothing when too little of the report is decoded to make a question. */
+export function QuizFromReportButton({ report }: { report: AviationReport }): ReactNode {
+  const { t } = useTranslation('quizzes');
+  const navigation = useNavigation();
+  const unsavedQuiz = useMemo(() => buildReportQuiz(report), [report]);
+  if (unsavedQuiz.questions.length === 0) return null;
+  return (
+    <Button
+      variant="secondary"
+      icon="school-outline"
+      label={t('report.start')}
+      onPress={() => navigation.navigate('QuizRun', { unsavedQuiz })}
+    />
+  );
+}

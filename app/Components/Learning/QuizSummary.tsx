@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
+import type { Quiz } from '@Types/quiz';
+import { rateScore } from '@Utils/Quiz/score';
+
+import { AppText } from '../AppText';
+import { IconSquare } from '../IconSquare';
+
+/** The title, question count and last score of a quiz. */
+export function QuizSummary({ quiz }: { quiz: Quiz }): ReactNode {
+  const { t } = useTranslation('quizzes');
+  const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
+  return (
+    <View style={styles.summary}>
+      {!isNarrowLayout && <IconSquare icon="school" hue="purple" />}
+      <View style={styles.text}>
+        <AppText variant="heading">{quiz.title}</AppText>
+        <View style={styles.details}>
+          <AppText variant="caption" color="textSecondary">
+            {t('quiz.questionCount', { count: quiz.questions.length })}
+          </AppText>
+          {quiz.lastScore && (
+            <AppText variant="captionStrong" color={rateScore(quiz.lastScore).hue}>
+              {t('quiz.lastScore', { ...quiz.lastScore })}
+            </AppText>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1, gap: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+}));

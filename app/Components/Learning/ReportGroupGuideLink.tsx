@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ReportGroup } from '@Types/aviation';
+import { getGroupSectionId } from '@Utils/Guide/reportGroupSections';
+
+import { Chip } from '../Chip';
+import { ChipRow } from './ChipRow';
+
+export function ReportGroupGuideLink({ group }: { group: ReportGroup }): ReactNode {
+  const { t } = useTranslation('guide');
+  const navigation = useNavigation();
+  const lookup = { text: group.text, sectionId: getGroupSectionId(group) };
+  return (
+    <ChipRow>
+      <Chip
+        icon="book-outline"
+        label={t('lookUp')}
+        onPress={() => navigation.navigate('Guide', { lookup })}
+      />
+    </ChipRow>
+  );
+}

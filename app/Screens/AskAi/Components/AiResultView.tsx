@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AiResult } from '@Api/aiRequest';
+import { AppText } from '@Components/AppText';
+import { Badge } from '@Components/Badge';
+import { Card } from '@Components/Card';
+import { Divider } from '@Components/Divider';
+import { ChipRow } from '@Components/Learning/ChipRow';
+import { Notice } from '@Components/Notice';
+
+export function AiResultView({ result }: { result: AiResult }): ReactNode {
+  const { t } = useTranslation('askAi');
+  if (result.status === 'limitReached') return null;
+  if (result.status !== 'answered') {
+    return <Notice icon="cloud-offline-outline" message={t(`failures.${result.status}`)} />;
+  }
+  return (
+    <Card>
+      <ChipRow>
+        <Badge variant="tinted" hue="orange" icon="sparkles" label={t('unverified')} />
+      </ChipRow>
+      <AppText selectable aria-live="polite">
+        {result.answer}
+      </AppText>
+      {result.isTruncated && (
+        <AppText variant="captionStrong" color="orange">
+          {t('truncated')}
+        </AppText>
+      )}
+      <Divider />
+      <AppText variant="caption" color="textSecondary">
+        {t('notOperational')}
+      </AppText>
+    </Card>
+  );
+}

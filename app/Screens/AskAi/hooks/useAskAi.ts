@@ -1,0 +1,52 @@
+import { useState } from 'react';
+
+import { type AiResult, sendAiRequest } from '@Api/aiRequest';
+import { useNow } from '@Contexts/NowContext';
+import { useServices } from '@Contexts/ServicesContext';
+import { useSession } from '@Contexts/SessionContext';
+import { aiUsageStore, getRemainingCount } from '@Stores/aiUsageStore';
+import { useStore, useStoreState } from '@Stores/useStore';
+
+interface AskAiState {
+  result: AiResult | null;
+  isSending: boolean;
+  remainingCount: number;
+  resetTimeMs: number;
+  sendText: (text: string) => Promise<void>;
+}
+
+export function useAskAi(): AskAiState {
+  const { api } = useSession();
+  const { clock, system } = useServices();
+  const store = useStore(aiUsageStore);
+  const usage = useStoreState(aiUsageStore, (state) => state);
+  const remainingCount = getRemainingCount(usage, useNow());
+  const [result, setResult] = useState<AiResult | null>(null);
+  const [isSending, setIsSending] = useState(false);
+
+  function recordUsage(newResult: AiResult): void {
+    if (newResult.status === 'answered') {
+      const resetTimeMs = Date.parse(newResult.resetsAt);
+      store.setState({ remainingCount: newResult.remainingCount, resetTimeMs });
+    } else if (newResult.status === 'limitReached') {
+      const now = clock.getTime();
+      const { retryAfterSeconds } = newResult;
+      const localMidnightMs = new Date(now).setHours(24, 0, 0, 0);
+      const resetTimeMs = retryAfterSeconds ? now + retryAfterSeconds * 1000 : localMidnightMs;
+      store.setState({ remainingCount: 0, resetTimeMs });
+    }
+  }
+
+  async function sendText(text: string): Promise<void> {
+    const deviceId = usage.deviceId ?? system.createUuid();
+    store.setState({ deviceId });
+    setResult(null);
+    setIsSending(true);
+    const newResult = await sendAiRequest(api, text, deviceId);
+    recordUsage(newResult);
+    setResult(newResult);
+    setIsSending(false);
+  }
+
+  return { result, isSending, remainingCount, resetTimeMs: usage.resetTimeMs, sendText };
+}

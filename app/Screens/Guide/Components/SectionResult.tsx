@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@Components/Chip';
+import { GuideSectionCard } from '@Components/Learning/GuideSectionCard';
+import type { GuideSection } from '@Types/guide';
+
+export function SectionResult({ section }: { section: GuideSection }): ReactNode {
+  const { pageId } = section;
+  const { t } = useTranslation('guide');
+  const navigation = useNavigation();
+  return (
+    <GuideSectionCard section={section}>
+      <Chip
+        icon="book-outline"
+        label={t('openPage', { title: t(`pages.${pageId}.title`) })}
+        onPress={() => navigation.navigate('GuidePage', { pageId })}
+      />
+    </GuideSectionCard>
+  );
+}

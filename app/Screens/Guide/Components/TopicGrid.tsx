@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CategoryGrid, CategoryTile } from '@Components/CategoryTile';
+import { GUIDE_PAGES } from '@Constants/guidePages';
+
+export function TopicGrid(): ReactNode {
+  const { t } = useTranslation('guide');
+  const navigation = useNavigation();
+  return (
+    <CategoryGrid>
+      {GUIDE_PAGES.map(({ id, icon, hue }) => (
+        <CategoryTile
+          key={id}
+          icon={icon}
+          hue={hue}
+          title={t(`pages.${id}.title`)}
+          subtitle={t(`pages.${id}.subtitle`)}
+          onPress={() => navigation.navigate('GuidePage', { pageId: id })}
+        />
+      ))}
+    </CategoryGrid>
+  );
+}

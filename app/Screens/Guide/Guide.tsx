@@ -1,0 +1,81 @@
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@Components/AppText';
+import { CardList } from '@Components/Learning/CardList';
+import { ScreenFrame } from '@Components/Screen';
+import { SearchField } from '@Components/SearchField';
+import { SegmentedControl } from '@Components/SegmentedControl';
+import { EmptyState } from '@Components/States/EmptyState';
+import { MAX_SEARCH_LENGTH } from '@Constants/limits';
+import type { GlossaryEntry, GuideSection } from '@Types/guide';
+import type { ScreenProps } from '@Types/navigation';
+import { getGuideContent } from '@Utils/Guide/guideContent';
+import { lookUpText, searchGuide } from '@Utils/Guide/guideSearch';
+
+import { GlossaryCard } from './Components/GlossaryCard';
+import { SectionResult } from './Components/SectionResult';
+import { TopicGrid } from './Components/TopicGrid';
+
+const VIEWS = ['topics', 'glossary'] as const;
+
+export function Guide({ route }: ScreenProps<'Guide'>): ReactNode {
+  const lookup = route.params?.lookup;
+  const { t } = useTranslation('guide');
+  const [content] = useState(getGuideContent);
+  const [view, setView] = useState<(typeof VIEWS)[number]>('topics');
+  const [searchText, setSearchText] = useState('');
+  const query = useDeferredValue(searchText.trim());
+
+  const results = useMemo(() => {
+    const matches = query ? searchGuide(content, query) : lookup && lookUpText(content, lookup);
+    return matches && [...matches.glossary, ...matches.sections];
+  }, [content, query, lookup]);
+
+  return (
+    <ScreenFrame title={t('title')}>
+      <CardList<GlossaryEntry | GuideSection>
+        data={results ?? (view === 'glossary' ? content.glossary : [])}
+        keyExtractor={(item) => ('term' in item ? item.term : item.id)}
+        getItemType={(item) => ('term' in item ? 'term' : 'section')}
+        renderItem={({ item }) =>
+          'term' in item ? <GlossaryCard entry={item} /> : <SectionResult section={item} />
+        }
+        ListHeaderComponent={
+          <>
+            <SearchField
+              label={t('search')}
+              placeholder={t('searchPlaceholder')}
+              autoCapitalize="none"
+              maxLength={MAX_SEARCH_LENGTH}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+            {!results && (
+              <SegmentedControl
+                label={t('viewLabel')}
+                options={VIEWS}
+                value={view}
+                getOptionLabel={(option) => t(`views.${option}`)}
+                onChange={setView}
+              />
+            )}
+            {!results && view === 'topics' && <TopicGrid />}
+            {results?.length === 0 && (
+              <EmptyState
+                icon="search"
+                message={query ? t('noMatch', { query }) : t('noRelatedEntry')}
+                detail={t('searchHint')}
+              />
+            )}
+            {results && results.length > 0 && (
+              <AppText aria-live="polite" variant="caption" color="textSecondary">
+                {t(query ? 'resultCount' : 'relatedCount', { count: results.length })}
+              </AppText>
+            )}
+          </>
+        }
+      />
+    </ScreenFrame>
+  );
+}

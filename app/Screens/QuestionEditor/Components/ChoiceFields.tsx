@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { Chip } from '@Components/Chip';
+import { Icon } from '@Components/Icon';
+import { IconButton } from '@Components/IconButton';
+import { ChipRow } from '@Components/Learning/ChipRow';
+import { TextField } from '@Components/TextField';
+import { Touchable } from '@Components/Touchable';
+import { SPACING } from '@Constants/layout';
+import { MAX_CHOICE_COUNT, MIN_CHOICE_COUNT } from '@Constants/learningLimits';
+import { createStyles } from '@Contexts/ThemeContext';
+import { getChoiceLetter, shiftAnswerIndex } from '@Utils/Quiz/choices';
+
+import type { QuestionForm } from '../hooks/useQuestionForm';
+
+function ChoiceField({ form, index }: { form: QuestionForm; index: number }): ReactNode {
+  const { t } = useTranslation('quizzes');
+  const styles = useStyles();
+  const { choices, answerIndex } = form.values;
+  const letter = getChoiceLetter(index);
+  const isAnswer = index === answerIndex;
+
+  function changeText(text: string): void {
+    form.changeValues({
+      choices: choices.map((choice, otherIndex) => (otherIndex === index ? text : choice)),
+    });
+  }
+
+  function removeChoice(): void {
+    form.changeValues({
+      choices: choices.filter((_, otherIndex) => otherIndex !== index),
+      answerIndex: shiftAnswerIndex(answerIndex, index),
+    });
+  }
+
+  return (
+    <TextField
+      label={t('question.choice', { letter })}
+      value={choices[index]}
+      onChangeText={changeText}
+      accessory={
+        <View style={styles.controls}>
+          <Touchable
+            role="radio"
+            aria-label={t('question.markCorrect', { letter })}
+            aria-checked={isAnswer}
+            onPress={() => form.changeValues({ answerIndex: index })}
+            style={styles.radio}
+          >
+            <Icon
+              name={isAnswer ? 'checkmark-circle' : 'ellipse-outline'}
+              size={26}
+              color={isAnswer ? 'green' : 'textSecondary'}
+            />
+          </Touchable>
+          {choices.length > MIN_CHOICE_COUNT && (
+            <IconButton
+              variant="plain"
+              icon="close"
+              label={t('question.removeChoice', { letter })}
+              onPress={removeChoice}
+            />
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+export function ChoiceFields({ form }: { form: QuestionForm }): ReactNode {
+  const { t } = useTranslation('quizzes');
+  const styles = useStyles();
+  const { choices } = form.values;
+  const errorMessage = (form.errors.choices ?? form.errors.answerIndex)?.message;
+  return (
+    <View role="radiogroup" aria-label={t('question.choices')} style={styles.group}>
+      <View>
+        <AppText role="heading" variant="heading">
+          {t('question.choices')}
+        </AppText>
+        <AppText
+          aria-live="polite"
+          variant="caption"
+          color={errorMessage ? 'red' : 'textSecondary'}
+        >
+          {errorMessage ?? t('question.choicesHint')}
+        </AppText>
+      </View>
+      {choices.map((_, index) => (
+        <ChoiceField key={index} form={form} index={index} />
+      ))}
+      {choices.length < MAX_CHOICE_COUNT && (
+        <ChipRow>
+          <Chip
+            icon="add"
+            label={t('question.addChoice')}
+            onPress={() => form.changeValues({ choices: [...choices, ''] })}
+          />
+        </ChipRow>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  group: { gap: SPACING.sm },
+  controls: { flexDirection: 'row', marginRight: -SPACING.sm },
+  radio: { alignItems: 'center', justifyContent: 'center' },
+}));

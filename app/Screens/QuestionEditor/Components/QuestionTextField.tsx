@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TextField } from '@Components/TextField';
+
+import type { QuestionForm } from '../hooks/useQuestionForm';
+
+// A page of recognized text would otherwise push the choices far off the screen.
+const INPUT_STYLE = { maxHeight: 280 };
+
+interface QuestionTextFieldProps {
+  form: QuestionForm;
+  name: 'prompt' | 'explanation';
+}
+
+export function QuestionTextField({ form, name }: QuestionTextFieldProps): ReactNode {
+  const { t } = useTranslation('quizzes');
+  return (
+    <TextField
+      multiline
+      label={t(`question.${name}`)}
+      placeholder={t(`question.${name}Placeholder`)}
+      errorMessage={form.errors[name]?.message}
+      value={form.values[name]}
+      onChangeText={(text) => form.changeValues({ [name]: text })}
+      style={INPUT_STYLE}
+    />
+  );
+}

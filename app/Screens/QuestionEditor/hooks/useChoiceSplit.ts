@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { MAX_CHOICE_COUNT, MIN_CHOICE_COUNT } from '@Constants/learningLimits';
+import { parseQuestionText } from '@Utils/Quiz/Import/parseQuestionText';
+import { resolveAnswers } from '@Utils/Quiz/Import/resolveAnswers';
+import { showToast } from '@Utils/toast';
+
+import type { QuestionForm } from './useQuestionForm';
+
+/** Returns a function that moves the prompt's lettered options to the choices, if it has any. */
+export function useChoiceSplit({ values, changeValues }: QuestionForm): (() => void) | null {
+  const { t } = useTranslation(['quizzes', 'common']);
+  const [parsed] = resolveAnswers([parseQuestionText(values.prompt)]);
+  const choiceCount = parsed?.choices.length ?? 0;
+  if (!parsed || choiceCount < MIN_CHOICE_COUNT || choiceCount > MAX_CHOICE_COUNT) return null;
+
+  return () => {
+    const previousValues = { ...values };
+    changeValues({ ...parsed, explanation: parsed.explanation || values.explanation });
+    showToast(t('question.splitDone', { count: choiceCount }), {
+      label: t('common:actions.undo'),
+      onPress: () => changeValues(previousValues),
+    });
+  };
+}

@@ -1,0 +1,80 @@
+import {
+  type FieldErrors,
+  type Resolver,
+  useForm,
+  type UseFormReturn,
+  useWatch,
+} from 'react-hook-form';
+
+import { MAX_QUESTION_TEXT_LENGTH } from '@Constants/learningLimits';
+import { i18n } from '@Locales/i18n';
+import type { Question } from '@Types/quiz';
+import { NO_ANSWER, removeEmptyChoices } from '@Utils/Quiz/choices';
+import { findBrokenRules } from '@Utils/Quiz/quizRules';
+import { normalizeText } from '@Utils/Quiz/text';
+
+type QuestionValues = Omit<Question, 'id'>;
+
+const FIELD_NAMES = ['prompt', 'choices', 'answerIndex', 'explanation', 'sourceKind'] as const;
+
+const EMPTY_VALUES: QuestionValues = {
+  prompt: '',
+  choices: ['', ''],
+  answerIndex: NO_ANSWER,
+  explanation: '',
+  sourceKind: 'text',
+};
+
+const cleanText = (text: string): string => normalizeText(text).trim();
+
+const resolver: Resolver<QuestionValues> = (input) => {
+  const values = {
+    prompt: cleanText(input.prompt),
+    ...removeEmptyChoices({
+      choices: input.choices.map(cleanText),
+      answerIndex: input.answerIndex,
+    }),
+    explanation: cleanText(input.explanation),
+    sourceKind: input.sourceKind,
+  };
+  const errorEntries = findBrokenRules(values).map(({ field, problem }) => [
+    field,
+    {
+      type: problem,
+      message: i18n.t(`quizzes:question.errors.${problem}`, { max: MAX_QUESTION_TEXT_LENGTH }),
+    },
+  ]);
+  return errorEntries.length > 0
+    ? { values: {}, errors: Object.fromEntries(errorEntries) }
+    : { values, errors: {} };
+};
+
+export interface QuestionForm extends Pick<
+  UseFormReturn<QuestionValues>,
+  'getValues' | 'handleSubmit'
+> {
+  values: QuestionValues;
+  errors: FieldErrors<QuestionValues>;
+  isDirty: boolean;
+  changeValues: (changes: Partial<QuestionValues>) => void;
+}
+
+export function useQuestionForm(initialValues: Partial<QuestionValues> | undefined): QuestionForm {
+  const { control, formState, getValues, setValue, handleSubmit, trigger } = useForm({
+    resolver,
+    defaultValues: { ...EMPTY_VALUES, ...initialValues },
+  });
+  const { errors, isDirty, isSubmitted } = formState;
+  const values = useWatch({ control, compute: (allValues) => allValues });
+
+  function changeValues(changes: Partial<QuestionValues>): void {
+    for (const name of FIELD_NAMES) {
+      const value = changes[name];
+      if (value !== undefined) setValue(name, value, { shouldDirty: true });
+    }
+    // The rules span several fields, so a change to one can clear the error of another.
+    if (isSubmitted) void trigger();
+  }
+
+  return { values, errors, isDirty, getValues, handleSubmit, changeValues };
+}

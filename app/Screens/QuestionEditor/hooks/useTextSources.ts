@@ -1,0 +1,64 @@
+import { useState } from 'react';
+
+import { useServices } from '@Contexts/ServicesContext';
+import type { PhotoSource } from '@Services/PhotoService';
+import type { Services } from '@Services/Services';
+import type { ImportedQuiz, SourceKind } from '@Types/quiz';
+import { pickQuizFile, type QuizFileResult } from '@Utils/Quiz/Import/pickQuizFile';
+
+export type TextSource = PhotoSource | 'file';
+
+type PhotoResult =
+  | { kind: 'text'; text: string }
+  | { kind: 'photoFailure'; failure: 'denied' | 'noText' | 'unreadable' };
+
+export interface TextSources {
+  /** The source that is being read. */
+  activeSource: TextSource | null;
+  error: Extract<PhotoResult | QuizFileResult, { failure: string }> | null;
+  readSource: (source: TextSource) => Promise<void>;
+}
+
+interface TextSourceHandlers {
+  onText: (text: string, sourceKind: SourceKind) => void;
+  onQuestions: (importedQuiz: ImportedQuiz) => void;
+}
+
+async function readPhoto(
+  { photo, textRecognition }: Services,
+  source: PhotoSource,
+): Promise<PhotoResult | null> {
+  try {
+    const picked = await photo.pickPhoto(source);
+    if (picked === 'canceled') return null;
+    if (picked === 'denied') return { kind: 'photoFailure', failure: picked };
+
+    const text = (
+      await textRecognition.recognizeText(picked.uri).finally(picked.deleteCopy)
+    ).trim();
+    return text === '' ? { kind: 'photoFailure', failure: 'noText' } : { kind: 'text', text };
+  } catch {
+    return { kind: 'photoFailure', failure: 'unreadable' };
+  }
+}
+
+export function useTextSources({ onText, onQuestions }: TextSourceHandlers): TextSources {
+  const services = useServices();
+  const [activeSource, setActiveSource] = useState<TextSource | null>(null);
+  const [error, setError] = useState<TextSources['error']>(null);
+
+  async function readSource(source: TextSource): Promise<void> {
+    setError(null);
+    setActiveSource(source);
+    const result = await (source === 'file'
+      ? pickQuizFile(services.document)
+      : readPhoto(services, source));
+    setActiveSource(null);
+
+    if (result?.kind === 'text') onText(result.text, source === 'file' ? 'file' : 'photo');
+    else if (result?.kind === 'questions') onQuestions(result);
+    else setError(result);
+  }
+
+  return { activeSource, error, readSource };
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@Components/Button';
+import { Sheet, type SheetVisibility } from '@Components/Sheet';
+import { useQuizActions } from '@Hooks/useQuizzes';
+import type { Quiz } from '@Types/quiz';
+import { moveItem } from '@Utils/arrays';
+
+interface QuestionMenuProps extends SheetVisibility {
+  quiz: Quiz;
+  index: number;
+}
+
+export function QuestionMenu({ quiz, index, isOpen, onClose }: QuestionMenuProps): ReactNode {
+  const { t } = useTranslation(['quizzes', 'common']);
+  const { updateQuiz, deleteQuestion } = useQuizActions();
+  const question = quiz.questions[index];
+  const moves = [
+    { label: t('question.moveToTop'), icon: 'arrow-up', toIndex: 0 },
+    { label: t('common:actions.moveUp'), icon: 'chevron-up', toIndex: index - 1 },
+    { label: t('common:actions.moveDown'), icon: 'chevron-down', toIndex: index + 1 },
+    { label: t('question.moveToBottom'), icon: 'arrow-down', toIndex: quiz.questions.length - 1 },
+  ] as const;
+
+  function moveAndClose(toIndex: number): void {
+    onClose();
+    updateQuiz(quiz.id, ({ questions }) => ({ questions: moveItem(questions, index, toIndex) }));
+  }
+
+  function deleteAndClose(): void {
+    onClose();
+    if (question) deleteQuestion(quiz, question);
+  }
+
+  // The buttons are disabled while the sheet closes, when `index` is already another question's.
+  return (
+    <Sheet
+      title={t('question.numberBySource.text', { number: index + 1 })}
+      isOpen={isOpen}
+      onClose={onClose}
+    >
+      {moves
+        .filter(({ toIndex }) => toIndex !== index && quiz.questions[toIndex])
+        .map(({ label, icon, toIndex }) => (
+          <Button
+            key={icon}
+            variant="secondary"
+            icon={icon}
+            label={label}
+            isDisabled={!isOpen}
+            onPress={() => moveAndClose(toIndex)}
+          />
+        ))}
+      <Button
+        variant="destructive"
+        icon="trash-outline"
+        label={t('question.delete')}
+        isDisabled={!isOpen}
+        onPress={deleteAndClose}
+      />
+    </Sheet>
+  );
+}

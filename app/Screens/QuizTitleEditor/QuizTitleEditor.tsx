@@ -1,0 +1,55 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+
+import { Button } from '@Components/Button';
+import { QuizFormGuard } from '@Components/Learning/QuizFormGuard';
+import { QuizTitleField } from '@Components/Learning/QuizTitleField';
+import { Screen } from '@Components/Screen';
+import { useQuiz, useQuizActions } from '@Hooks/useQuizzes';
+import type { ScreenProps } from '@Types/navigation';
+import { quizTitleSchema } from '@Utils/Quiz/quizRules';
+
+const resolver = zodResolver(z.object({ title: quizTitleSchema }));
+
+export function QuizTitleEditor({ route }: ScreenProps<'QuizTitleEditor'>): ReactNode {
+  const { t } = useTranslation(['quizzes', 'common']);
+  const quiz = useQuiz(route.params?.quizId);
+  const { createQuiz, updateQuiz } = useQuizActions();
+  const [savedQuizId, setSavedQuizId] = useState<string | null>(null);
+  const { control, handleSubmit } = useForm({
+    resolver,
+    mode: 'onChange',
+    defaultValues: { title: quiz?.title ?? '' },
+  });
+  const { field, fieldState } = useController({ control, name: 'title' });
+
+  const saveTitle = handleSubmit(({ title }) => {
+    if (savedQuizId) return;
+    if (quiz) updateQuiz(quiz.id, () => ({ title }));
+    setSavedQuizId(quiz?.id ?? createQuiz({ title, questions: [] }));
+  });
+
+  return (
+    <Screen
+      title={t(quiz ? 'quiz.rename' : 'library.new')}
+      footer={
+        <Button
+          label={t(quiz ? 'common:actions.save' : 'titleEditor.create')}
+          onPress={saveTitle}
+        />
+      }
+    >
+      <QuizTitleField
+        autoFocus
+        isInvalid={fieldState.invalid}
+        value={field.value}
+        onChangeText={field.onChange}
+        onSubmitEditing={() => saveTitle()}
+      />
+      <QuizFormGuard hasChanges={fieldState.isDirty} isNewQuiz={!quiz} savedQuizId={savedQuizId} />
+    </Screen>
+  );
+}

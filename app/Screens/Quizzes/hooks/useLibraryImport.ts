@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@Contexts/ServicesContext';
+import { useQuizActions } from '@Hooks/useQuizzes';
+import { pickQuizFile, type QuizFileFailure } from '@Utils/Quiz/Import/pickQuizFile';
+
+interface LibraryImport {
+  isReading: boolean;
+  failure: QuizFileFailure | null;
+  importFile: () => Promise<void>;
+}
+
+/** Starts a new quiz from a file. */
+export function useLibraryImport(): LibraryImport {
+  const { t } = useTranslation('quizzes');
+  const navigation = useNavigation();
+  const services = useServices();
+  const { createQuiz } = useQuizActions();
+  const [isReading, setIsReading] = useState(false);
+  const [failure, setFailure] = useState<QuizFileFailure | null>(null);
+
+  async function importFile(): Promise<void> {
+    setIsReading(true);
+    const result = await pickQuizFile(services.document);
+    setIsReading(false);
+    setFailure(result?.kind === 'failure' ? result.failure : null);
+
+    if (result?.kind === 'questions') navigation.navigate('QuizImport', { importedQuiz: result });
+    if (result?.kind === 'text') {
+      const quizId = createQuiz({ title: result.title || t('library.new'), questions: [] });
+      navigation.navigate('QuizEditor', { quizId });
+      navigation.navigate('QuestionEditor', { quizId, fileText: result.text });
+    }
+  }
+
+  return { isReading, failure, importFile };
+}

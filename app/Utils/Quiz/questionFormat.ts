@@ -1,0 +1,29 @@
+import { i18n } from '@Locales/i18n';
+import type { QuestionContent } from '@Types/quiz';
+
+import { getChoiceLetter } from './choices';
+
+/** Three or more groups of capitals, digits and code punctuation, as in a METAR. */
+const CODED_LINE_PATTERN = /^(?=.*[A-Z]\d)[A-Z\d/+$=.-]+(?: [A-Z\d/+$=.,:;()&-]+){2,}$/;
+
+/** Separates the coded report that ends a prompt, so that it can be set in a monospaced font. */
+export function splitPrompt(prompt: string): { text: string; codedText: string } {
+  const lines = prompt.split('\n');
+  const textLineCount = lines.findLastIndex((line) => !CODED_LINE_PATTERN.test(line.trim())) + 1;
+  if (textLineCount === 0) return { text: prompt, codedText: '' };
+  return {
+    text: lines.slice(0, textLineCount).join('\n').trim(),
+    codedText: lines.slice(textLineCount).join('\n'),
+  };
+}
+
+/** Returns the text that Ask AI offers to send for a question, which can be unfinished. */
+export function formatQuestionForAi({ prompt, choices, answerIndex }: QuestionContent): string {
+  const choiceLines = choices.flatMap((choice, index) =>
+    choice === '' ? [] : [`${getChoiceLetter(index)}) ${choice}`],
+  );
+  const request = choices[answerIndex]
+    ? i18n.t('askAi:requests.explainAnswer', { letter: getChoiceLetter(answerIndex) })
+    : i18n.t('askAi:requests.findAnswer');
+  return [prompt, ...choiceLines, '', request].join('\n');
+}
