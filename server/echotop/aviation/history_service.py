@@ -18,6 +18,7 @@ class HistoryService:
     def __init__(self, context: AppContext) -> None:
         self._cache = context.cache
         self._clock = context.clock
+        self._miss_limit = context.settings.miss_limits.aviation
         self._client = AviationWeatherApiClient(context)
 
     async def get_history(self, station_id: str, hours: int) -> CacheEntry:
@@ -25,7 +26,8 @@ class HistoryService:
             reports = await self._fetch_reports(station_id, hours)
             return self._create_entry(station_id, reports, HISTORY_TTL)
 
-        return await self._cache.get_or_load(f"metar-history:v1:{station_id}:{hours}", load_entry)
+        key = f"metar-history:v1:{station_id}:{hours}"
+        return await self._cache.get_or_load(key, load_entry, self._miss_limit)
 
     async def find_last_metar(self, station_id: str) -> AviationReport | None:
         """Return the last report of a station that is absent from the cache file."""
@@ -34,7 +36,8 @@ class HistoryService:
             reports = await self._fetch_reports(station_id, RETENTION_HOURS)
             return self._create_entry(station_id, reports[:1], LAST_METAR_TTL)
 
-        entry = await self._cache.get_or_load(f"last-metar:v1:{station_id}", load_entry)
+        key = f"last-metar:v1:{station_id}"
+        entry = await self._cache.get_or_load(key, load_entry, self._miss_limit)
         history = MetarHistory.model_validate_json(gzip.decompress(entry.gzip_body))
         return next(iter(history.reports), None)
 

@@ -9,7 +9,7 @@ from echotop.aviation.latest_reports import RawReport, decode_raw_report
 from echotop.aviation.schemas import Station, StationLookup, StationReports
 from echotop.cache.entry import CacheEntry, create_cache_entry
 from echotop.context import AppContext
-from echotop.errors import DatabaseUnavailableError, ProviderError
+from echotop.errors import DatabaseUnavailableError, ProviderError, RateLimitError
 from echotop.feeds.polled_feed import FeedSnapshot, PolledFeed
 from echotop.providers.aviation_weather.endpoint import AVIATION_SOURCE
 from echotop.reports.schemas import AviationReport
@@ -73,7 +73,7 @@ class LookupService:
         last_metars: dict[str, AviationReport | None] = {}
 
         async def store_last_metar(station_id: str) -> None:
-            with suppress(ProviderError, DatabaseUnavailableError):
+            with suppress(ProviderError, RateLimitError, DatabaseUnavailableError):
                 last_metars[station_id] = await self._history.find_last_metar(station_id)
 
         await asyncio.gather(*map(store_last_metar, reporting_ids))

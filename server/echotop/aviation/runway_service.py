@@ -15,11 +15,14 @@ class RunwayService:
     def __init__(self, context: AppContext) -> None:
         self._cache = context.cache
         self._clock = context.clock
+        self._miss_limit = context.settings.miss_limits.aviation
         self._client = AviationWeatherApiClient(context)
 
     async def get_runways(self, station_id: str) -> CacheEntry:
         key = f"runways:v1:{station_id}"
-        return await self._cache.get_or_load(key, lambda: self._load_runways(station_id))
+        return await self._cache.get_or_load(
+            key, lambda: self._load_runways(station_id), self._miss_limit
+        )
 
     async def _load_runways(self, station_id: str) -> CacheEntry:
         airport = await self._client.fetch_airport(station_id) or AirportPayload()

@@ -90,6 +90,15 @@ async def test_failed_history_call_is_not_reported_as_not_found(client, provider
     assert (lookup["notFoundIds"], lookup["unavailableIds"]) == ([], ["KGPH"])
 
 
+async def test_client_at_its_miss_limit_still_gets_current_reports(client, settings):
+    for index in range(settings.miss_limits.aviation.burst):
+        await client.get(f"/aviation/runways?stationId=Z{index:03}")
+
+    lookup = await get_lookup(client, "KGPH,KMCI")
+
+    assert (len(lookup["stations"]), lookup["unavailableIds"]) == (1, ["KGPH"])
+
+
 async def test_station_without_taf_differs_from_taf_outage(client):
     lookup = await get_lookup(client, "KLXT")
 
