@@ -1,11 +1,7 @@
-import {
-  MAX_LOOKUP_STATION_COUNT,
-  REPORT_POLL_INTERVAL_MS,
-  REPORT_RESPONSE_MAX_AGE_MS,
-} from '@Constants/aviation';
+import { MAX_LOOKUP_STATION_COUNT } from '@Constants/aviation';
 import type { ApiSchemas } from '@Types/api';
 
-import { isYoungerThan } from './serverQuery';
+import { REPORT_FRESHNESS } from './reportFreshness';
 import { type QueryResult, useServerQuery } from './useServerQuery';
 
 type MetarHistory = ApiSchemas['MetarHistory'];
@@ -15,8 +11,7 @@ export function useMetarHistoryQuery(stationId: string, hours: number): QueryRes
   return useServerQuery<MetarHistory>({
     identity: { resource: 'metarHistory', version: 1, ...query },
     request: (client, signal) => client.GET('/aviation/history', { params: { query }, signal }),
-    isFresh: (history, now) => isYoungerThan(history, REPORT_RESPONSE_MAX_AGE_MS, now),
-    pollIntervalMs: REPORT_POLL_INTERVAL_MS,
+    ...REPORT_FRESHNESS,
     maxPersistedCount: MAX_LOOKUP_STATION_COUNT,
   });
 }

@@ -1,11 +1,8 @@
-import {
-  MAX_FAVOURITE_STATION_COUNT,
-  REPORT_POLL_INTERVAL_MS,
-  REPORT_RESPONSE_MAX_AGE_MS,
-} from '@Constants/aviation';
+import { MAX_FAVOURITE_STATION_COUNT } from '@Constants/aviation';
 import type { StationLookup } from '@Types/aviation';
 
-import { isYoungerThan, type ServerQuery } from './serverQuery';
+import { REPORT_FRESHNESS } from './reportFreshness';
+import type { ServerQuery } from './serverQuery';
 import { type QueryResult, useServerQuery } from './useServerQuery';
 
 /**
@@ -17,8 +14,7 @@ export function createStationQuery(stationId: string, grid?: string): ServerQuer
     identity: { resource: 'station', version: 1, stationId, grid },
     request: (client, signal) =>
       client.GET('/aviation', { params: { query: { ids: stationId } }, signal }),
-    isFresh: (lookup, now) => isYoungerThan(lookup, REPORT_RESPONSE_MAX_AGE_MS, now),
-    pollIntervalMs: REPORT_POLL_INTERVAL_MS,
+    ...REPORT_FRESHNESS,
     // Other lookups between two polls must not evict a favourite.
     maxPersistedCount: 5 * MAX_FAVOURITE_STATION_COUNT,
   };

@@ -1,10 +1,10 @@
-import { REPORT_POLL_INTERVAL_MS, REPORT_RESPONSE_MAX_AGE_MS } from '@Constants/aviation';
 import { MAX_PLACE_COUNT } from '@Constants/limits';
 import type { ApiSchemas } from '@Types/api';
 import type { Coordinates } from '@Types/place';
 import { roundToGridPoint } from '@Utils/grid';
 
-import { isYoungerThan, type ServerQuery } from './serverQuery';
+import { REPORT_FRESHNESS } from './reportFreshness';
+import type { ServerQuery } from './serverQuery';
 import { type QueryResult, useServerQuery } from './useServerQuery';
 
 type StationSearch = ApiSchemas['StationSearch'];
@@ -15,8 +15,7 @@ function createSearchQuery(
   return {
     identity: { resource: 'stationSearch', version: 1, ...query },
     request: (client, signal) => client.GET('/aviation/stations', { params: { query }, signal }),
-    isFresh: (search, now) => isYoungerThan(search, REPORT_RESPONSE_MAX_AGE_MS, now),
-    pollIntervalMs: REPORT_POLL_INTERVAL_MS,
+    ...REPORT_FRESHNESS,
   };
 }
 

@@ -4,9 +4,6 @@ export const MAX_LOOKUP_STATION_COUNT = 10;
 export const MAX_FAVOURITE_STATION_COUNT = 20;
 export const MAX_REPORT_LENGTH = 4000;
 
-export const RADIUS_OPTIONS_NM = [50, 100, 150, 200, 300] as const;
+export const RADIUS_OPTIONS_NM = [50, 100, 200, 300] as const;
 
 export const STALE_METAR_AGE_MS = 90 * MINUTE_MS;
-export const REPORT_POLL_INTERVAL_MS = 5 * MINUTE_MS;
-/** A response is old when it has missed a poll. */
-export const REPORT_RESPONSE_MAX_AGE_MS = 2 * REPORT_POLL_INTERVAL_MS;

@@ -1,4 +1,4 @@
-import type { ApiSchemas } from './api';
+import type { ApiSchemas, SourcedData } from './api';
 
 export type AviationReport = ApiSchemas['AviationReport'];
 export type FlightCategory = AviationReport['category'];
@@ -11,3 +11,20 @@ export type StationSummary = ApiSchemas['StationSummary'];
 
 /** An observation, or one period of a forecast. */
 export type Conditions = AviationReport | TafPeriod;
+
+interface ReportProvenance {
+  /** The response that contained the report. */
+  origin?: SourcedData;
+  isUserText?: boolean;
+}
+
+/** Needs no request, so it works offline. */
+export interface DecodedReportParams extends ReportProvenance {
+  report: AviationReport;
+}
+
+export interface RawReportParams extends ReportProvenance {
+  raw: string;
+  /** An ISO time near the report's own, which supplies its month and year. */
+  referenceTime?: string;
+}

@@ -13,39 +13,45 @@ import { StationSection } from './StationSection';
 
 interface StationMatchesProps extends StationSelectionProps {
   text: string;
+  /** `text` is usable without a match, so an empty or failed search shows nothing. */
+  isOptional: boolean;
 }
 
-function MatchList({ text, ...selectionProps }: StationMatchesProps): ReactNode {
+function MatchList({ text, isOptional, ...selectionProps }: StationMatchesProps): ReactNode {
   const { t } = useTranslation(['aviation', 'common']);
   const { data, isOffline, refetch } = useStationSearchQuery(text);
 
-  if (!data && !isOffline) return <Skeleton heights={[58]} />;
-  if (!data) {
+  if (data && data.stations.length > 0) {
     return (
-      <Notice icon="cloud-offline-outline" message={t('search.failed')}>
-        <TextLink label={t('common:actions.retry')} onPress={refetch} />
-      </Notice>
+      <StationSection title={t('search.matches')}>
+        {data.stations.map((station) => (
+          <StationRow
+            key={station.icao}
+            station={station}
+            detail={station.region}
+            {...selectionProps}
+          />
+        ))}
+      </StationSection>
     );
   }
-  if (data.stations.length === 0) {
-    return <Notice icon="search" hue="gray" message={t('search.noMatches', { text })} />;
-  }
-  return data.stations.map((station) => (
-    <StationRow key={station.icao} station={station} detail={station.region} {...selectionProps} />
-  ));
+  if (isOptional) return null;
+  if (data) return <Notice icon="search" hue="gray" message={t('search.noMatches', { text })} />;
+  if (!isOffline) return <Skeleton heights={[58]} />;
+  return (
+    <Notice icon="cloud-offline-outline" message={t('search.failed')}>
+      <TextLink label={t('common:actions.retry')} onPress={refetch} />
+    </Notice>
+  );
 }
 
 /** The stations whose name or code matches `text`. */
-export function StationMatches({ text, ...selectionProps }: StationMatchesProps): ReactNode {
-  const { t } = useTranslation(['aviation', 'places']);
+export function StationMatches({ text, ...listProps }: StationMatchesProps): ReactNode {
+  const { t } = useTranslation('places');
   const searchText = useDebouncedValue(text.trim());
   if (Math.min(text.trim().length, searchText.length) < MIN_SEARCH_LENGTH) return null;
   if (searchText.length > MAX_SEARCH_LENGTH) {
-    return <Notice message={t('places:search.tooLong', { max: MAX_SEARCH_LENGTH })} />;
+    return <Notice message={t('search.tooLong', { max: MAX_SEARCH_LENGTH })} />;
   }
-  return (
-    <StationSection title={t('search.matches')}>
-      <MatchList text={searchText} {...selectionProps} />
-    </StationSection>
-  );
+  return <MatchList text={searchText} {...listProps} />;
 }

@@ -66,7 +66,7 @@ function StationPicker({ children, ...selectionProps }: StationPickerProps): Rea
           onPress={selectTypedId}
         />
       )}
-      <StationMatches text={text} {...selectionProps} />
+      <StationMatches text={text} isOptional={isStationId(typedId)} {...selectionProps} />
       {!isSearching && <StationSuggestions {...selectionProps}>{children}</StationSuggestions>}
     </View>
   );

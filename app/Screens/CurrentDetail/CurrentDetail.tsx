@@ -16,6 +16,7 @@ import type { Place } from '@Types/place';
 import { formatDayAndTime } from '@Utils/timeFormat';
 
 import { AtmosphereTiles } from './Components/AtmosphereTiles';
+import { NearestObservationCard } from './Components/NearestObservationCard';
 import { NearTermPrecipitationCard } from './Components/NearTermPrecipitationCard';
 import { SunCard } from './Components/SunCard';
 import { WindCard } from './Components/WindCard';
@@ -40,6 +41,7 @@ function PlaceConditions({ place }: { place: Place }): ReactNode {
                 time: formatDayAndTime(forecast.current.time, now, timeFormat),
               })}
             />
+            <NearestObservationCard place={place} />
             <NearTermPrecipitationCard forecast={forecast} />
             <WindCard current={forecast.current} />
             <AtmosphereTiles current={forecast.current} />

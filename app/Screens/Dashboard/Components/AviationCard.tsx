@@ -1,5 +1,87 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-export function AviationCard(): ReactNode {
-  return null;
+import { useForecastQuery } from '@Api/forecastQuery';
+import { AppText } from '@Components/AppText';
+import { DashboardStationSheet } from '@Components/Aviation/DashboardStationSheet';
+import { MissingStationNotice } from '@Components/Aviation/MissingStationNotice';
+import { Card } from '@Components/Card';
+import { IconButton } from '@Components/IconButton';
+import { Notice } from '@Components/Notice';
+import { Skeleton } from '@Components/States/Skeleton';
+import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { TextLink } from '@Components/TextLink';
+import { SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+import { usePlaceStation } from '@Hooks/usePlaceStation';
+import { aviationStore } from '@Stores/aviationStore';
+import { useStoreState } from '@Stores/useStore';
+
+import type { DashboardCardProps } from '../cardProps';
+import { AviationCardReports } from './AviationCardReports';
+
+const SKELETON_HEIGHT = 230;
+
+export function AviationCard({ place }: DashboardCardProps): ReactNode {
+  const { t } = useTranslation(['aviation', 'common', 'report']);
+  const styles = useStyles();
+  const chosenId = useStoreState(aviationStore, (state) => state.dashboardStationId);
+  const { query, stationId, hasNoNearbyStation } = usePlaceStation(place, chosenId);
+  const forecastQuery = useForecastQuery(place);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  const lookup = query.data;
+  const station = lookup?.stations[0];
+  const hasResult = lookup !== undefined || hasNoNearbyStation;
+  // An Offline chip in the Dashboard header applies to every card.
+  const hasOwnStatus = !forecastQuery.isOffline && (query.isOffline || query.isOld);
+  return (
+    <>
+      {hasResult || query.isOffline ? (
+        <Card
+          testID="aviation-card"
+          title={station ? undefined : (stationId ?? t('dashboard.title'))}
+        >
+          {lookup && station && <AviationCardReports station={station} lookup={lookup} />}
+          {lookup && !station && <MissingStationNotice lookup={lookup} />}
+          {hasNoNearbyStation && <AppText color="textSecondary">{t('nearest.none')}</AppText>}
+          {!hasResult && (
+            <Notice icon="cloud-offline-outline" message={t('station.failed')}>
+              <TextLink label={t('common:actions.retry')} onPress={query.refetch} />
+            </Notice>
+          )}
+          {lookup && hasOwnStatus && (
+            <UpdateStatus query={query} timeZone={forecastQuery.data?.timeZone} />
+          )}
+          <View style={styles.footer}>
+            <AppText variant="axis" color="textSecondary">
+              {t('common:states.unofficialSource', {
+                source: lookup?.source ?? t('report:source'),
+              })}
+            </AppText>
+            <IconButton
+              variant="plain"
+              icon="swap-horizontal"
+              label={t('dashboard.change')}
+              onPress={() => setIsPickerOpen(true)}
+            />
+          </View>
+        </Card>
+      ) : (
+        <Skeleton heights={[SKELETON_HEIGHT]} />
+      )}
+      <DashboardStationSheet isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} />
+    </>
+  );
 }
+
+const useStyles = createStyles(() => ({
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginVertical: -SPACING.md,
+    marginRight: -SPACING.md,
+  },
+}));

@@ -1,0 +1,13 @@
+import { MINUTE_MS } from '@Constants/durations';
+import type { SourcedData } from '@Types/api';
+
+import { isYoungerThan } from './serverQuery';
+
+const POLL_INTERVAL_MS = 5 * MINUTE_MS;
+
+/** For every response with aviation reports. One that has missed a poll is old. */
+export const REPORT_FRESHNESS = {
+  pollIntervalMs: POLL_INTERVAL_MS,
+  isFresh: (data: SourcedData, now: number): boolean =>
+    isYoungerThan(data, 2 * POLL_INTERVAL_MS, now),
+};

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAircraftReportsQuery } from '@Api/aircraftReportsQuery';
+import { ReportList } from '@Components/Aviation/ReportList';
+import { Button } from '@Components/Button';
+import { ScreenFrame } from '@Components/Screen';
+import { SegmentedControl } from '@Components/SegmentedControl';
+import { EmptyState } from '@Components/States/EmptyState';
+import { RADIUS_OPTIONS_NM } from '@Constants/aviation';
+import { aviationStore } from '@Stores/aviationStore';
+import { useStore, useStoreState } from '@Stores/useStore';
+import type { ScreenProps } from '@Types/navigation';
+import { formatNauticalMiles } from '@Utils/aviationFormat';
+
+import { AircraftReportSummary } from './Components/AircraftReportSummary';
+
+export function AircraftReports({ route }: ScreenProps<'AircraftReports'>): ReactNode {
+  const { stationId } = route.params;
+  const { t } = useTranslation('aviation');
+  const store = useStore(aviationStore);
+  const radiusNm = useStoreState(aviationStore, (state) => state.radiusNm);
+  const query = useAircraftReportsQuery(stationId, radiusNm);
+  const widerRadiusNm = RADIUS_OPTIONS_NM.find((option) => option > radiusNm);
+
+  return (
+    <ScreenFrame title={t('pireps.screenTitle', { stationId })}>
+      <ReportList
+        query={query}
+        filterControl={
+          <SegmentedControl
+            label={t('pireps.radius')}
+            options={RADIUS_OPTIONS_NM}
+            value={radiusNm}
+            getOptionLabel={formatNauticalMiles}
+            onChange={(option) => store.setState({ radiusNm: option })}
+          />
+        }
+        emptyState={
+          <EmptyState
+            icon="airplane"
+            hue="gray"
+            message={t('pireps.empty', { radius: formatNauticalMiles(radiusNm) })}
+            detail={t('pireps.emptyDetail')}
+          >
+            {widerRadiusNm && (
+              <Button
+                variant="secondary"
+                label={t('pireps.widen', { radius: formatNauticalMiles(widerRadiusNm) })}
+                onPress={() => store.setState({ radiusNm: widerRadiusNm })}
+              />
+            )}
+          </EmptyState>
+        }
+        renderSummary={(report) => <AircraftReportSummary report={report} />}
+      />
+    </ScreenFrame>
+  );
+}

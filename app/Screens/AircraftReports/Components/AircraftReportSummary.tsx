@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { WrapRow } from '@Components/Aviation/WrapRow';
+import { Badge } from '@Components/Badge';
+import { useNow } from '@Contexts/NowContext';
+import type { ApiSchemas } from '@Types/api';
+import type { ReportGroup } from '@Types/aviation';
+import {
+  formatBearing,
+  formatFeet,
+  formatNauticalMiles,
+  formatReportAge,
+  joinDetails,
+} from '@Utils/aviationFormat';
+import { formatCompassPoint } from '@Utils/unitFormat';
+
+/** Hazards first. */
+const FINDING_KINDS: ReportGroup['kind'][] = [
+  'turbulence',
+  'icing',
+  'wind_shear',
+  'weather',
+  'cloud',
+  'visibility',
+  'remark',
+  'wind',
+  'temperature',
+];
+
+function listFindings(groups: ReportGroup[]): (string | null)[] {
+  return FINDING_KINDS.flatMap((kind) =>
+    groups.filter((group) => group.kind === kind).map((group) => group.decodedText),
+  );
+}
+
+export function AircraftReportSummary({
+  report,
+}: {
+  report: ApiSchemas['NearbyAircraftReport'];
+}): ReactNode {
+  const { t } = useTranslation('aviation');
+  const now = useNow();
+  const { altitudeFt, bearingDeg } = report;
+  const findings = joinDetails(listFindings(report.groups));
+
+  return (
+    <>
+      <View>
+        <WrapRow isJustified>
+          <AppText variant="heading">
+            {joinDetails([
+              `${formatNauticalMiles(report.distanceNm)} ${formatCompassPoint(bearingDeg)}`,
+              altitudeFt === null ? t('pireps.altitudeUnknown') : formatFeet(altitudeFt),
+            ])}
+          </AppText>
+          {report.isUrgent ? (
+            <Badge hue="red" icon="warning" label={t('pireps.urgent')} />
+          ) : (
+            <Badge variant="outlined" hue="gray" label={report.type} />
+          )}
+        </WrapRow>
+        <AppText variant="caption" color="textSecondary">
+          {joinDetails([
+            formatReportAge(report.observedAt, now),
+            t('pireps.bearing', { bearing: formatBearing(bearingDeg) }),
+            report.aircraft,
+          ])}
+        </AppText>
+      </View>
+      {findings !== '' && (
+        <AppText color={report.isUrgent ? 'red' : 'textPrimary'}>{findings}</AppText>
+      )}
+    </>
+  );
+}

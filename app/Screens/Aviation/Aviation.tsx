@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+
+import { useStationQuery } from '@Api/stationQuery';
+import { NearestStations } from '@Components/Aviation/NearestStations';
+import { StationSection } from '@Components/Aviation/StationSection';
+import { WrapRow } from '@Components/Aviation/WrapRow';
+import { Chip } from '@Components/Chip';
+import { Screen } from '@Components/Screen';
+import { EmptyState } from '@Components/States/EmptyState';
+import { SourceFooter } from '@Components/States/SourceFooter';
+import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { MAX_LOOKUP_STATION_COUNT } from '@Constants/aviation';
+import { useTheme } from '@Contexts/ThemeContext';
+import { useSelectedPlace } from '@Hooks/usePlaces';
+import { aviationStore } from '@Stores/aviationStore';
+import { useStoreState } from '@Stores/useStore';
+import { showToast } from '@Utils/toast';
+
+import { HeaderActions } from './Components/HeaderActions';
+import { StationCard } from './Components/StationCard';
+import { StationLookupForm } from './Components/StationLookupForm';
+import { useStationLookup } from './hooks/useStationLookup';
+
+export function Aviation(): ReactNode {
+  const { t } = useTranslation(['aviation', 'report']);
+  const navigation = useNavigation();
+  const { isMotionReduced } = useTheme();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const place = useSelectedPlace();
+  const { lookupIds, addStations } = useStationLookup();
+  const favouriteIds = useStoreState(aviationStore, (state) => state.favourites)
+    .map(({ icao }) => icao)
+    .filter((icao) => !lookupIds.includes(icao));
+  const shownIds = [...lookupIds, ...favouriteIds];
+  const firstId = shownIds[0] ?? null;
+  const firstQuery = useStationQuery(firstId);
+
+  function addSuggestion(stationId: string): void {
+    const errorMessage = addStations([stationId]);
+    if (errorMessage) showToast(errorMessage);
+    else scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
+  }
+
+  function renderCard(stationId: string): ReactNode {
+    return (
+      <StationCard key={stationId} stationId={stationId} hasOwnStatus={stationId !== firstId} />
+    );
+  }
+
+  return (
+    <Screen
+      isRefreshable
+      title={t('title')}
+      headerActions={<HeaderActions />}
+      scrollRef={scrollRef}
+    >
+      <StationLookupForm />
+      <WrapRow isJustified>
+        <WrapRow>
+          <Chip
+            icon="map-outline"
+            label={t('tools.map')}
+            onPress={() => navigation.navigate('StationMap')}
+          />
+          <Chip
+            icon="clipboard-outline"
+            label={t('tools.decode')}
+            onPress={() => navigation.navigate('ReportInput')}
+          />
+        </WrapRow>
+        <UpdateStatus query={firstQuery} />
+      </WrapRow>
+      {lookupIds.map(renderCard)}
+      {favouriteIds.length > 0 && (
+        <StationSection title={t('favourites.title')}>
+          {favouriteIds.map(renderCard)}
+        </StationSection>
+      )}
+      {firstId === null && (
+        <EmptyState
+          isCompact={place !== undefined}
+          icon="airplane"
+          hue="green"
+          message={t('empty.message')}
+          detail={t('empty.detail', { max: MAX_LOOKUP_STATION_COUNT })}
+        />
+      )}
+      {place && <NearestStations place={place} excludedIds={shownIds} onSelect={addSuggestion} />}
+      <SourceFooter source={firstQuery.data?.source ?? t('report:source')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAircraftReportsQuery } from '@Api/aircraftReportsQuery';
+import { AppText } from '@Components/AppText';
+import { useNow } from '@Contexts/NowContext';
+import { aviationStore } from '@Stores/aviationStore';
+import { useStoreState } from '@Stores/useStore';
+import { formatNauticalMiles, joinDetails } from '@Utils/aviationFormat';
+import { formatAge } from '@Utils/timeFormat';
+
+import { CardLink } from './CardLink';
+
+export function AircraftReportsLink({ stationId }: { stationId: string }): ReactNode {
+  const { t } = useTranslation('aviation');
+  const navigation = useNavigation();
+  const now = useNow();
+  const radiusNm = useStoreState(aviationStore, (state) => state.radiusNm);
+  const { data, isOffline, isOld } = useAircraftReportsQuery(stationId, radiusNm);
+  const urgentCount = data?.reports.filter((report) => report.isUrgent).length ?? 0;
+  const radius = formatNauticalMiles(radiusNm);
+
+  return (
+    <CardLink
+      title={t('pireps.title')}
+      onPress={() => navigation.navigate('AircraftReports', { stationId })}
+    >
+      {urgentCount > 0 && (
+        <AppText variant="captionStrong" color="red">
+          {`${t('pireps.urgentCount', { count: urgentCount })} · `}
+        </AppText>
+      )}
+      {data &&
+        joinDetails([
+          t('pireps.countWithin', { count: data.reports.length, radius }),
+          isOld && t('pireps.outdated', { age: formatAge(data.fetchedAt, now) }),
+        ])}
+      {!data && isOffline && t('pireps.unavailable')}
+    </CardLink>
+  );
+}

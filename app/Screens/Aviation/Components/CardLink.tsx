@@ -1,0 +1,40 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+
+import { AppText } from '@Components/AppText';
+import { WrapRow } from '@Components/Aviation/WrapRow';
+import { Icon } from '@Components/Icon';
+import { Touchable } from '@Components/Touchable';
+import { SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+
+interface CardLinkProps extends PropsWithChildren {
+  title: string;
+  onPress: () => void;
+}
+
+/** A row of a station card that opens a screen. `children` are text that summarizes the screen. */
+export function CardLink({ title, onPress, children }: CardLinkProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      <WrapRow isJustified>
+        <AppText variant="label">{title}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {children}
+        </AppText>
+      </WrapRow>
+      <Icon name="chevron-forward" size={16} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@Components/IconButton';
+import { MAX_FAVOURITE_STATION_COUNT } from '@Constants/aviation';
+import { aviationStore } from '@Stores/aviationStore';
+import { useStore, useStoreState } from '@Stores/useStore';
+import { insertItem } from '@Utils/arrays';
+import { showToast } from '@Utils/toast';
+
+interface FavouriteButtonProps {
+  stationId: string;
+  name: string | null;
+}
+
+export function FavouriteButton({ stationId, name }: FavouriteButtonProps): ReactNode {
+  const { t } = useTranslation(['aviation', 'common']);
+  const store = useStore(aviationStore);
+  const favourites = useStoreState(aviationStore, (state) => state.favourites);
+  const favouriteIndex = favourites.findIndex(({ icao }) => icao === stationId);
+  const isFavourite = favouriteIndex >= 0;
+
+  // Reads the store, because Undo can run after this button has unmounted.
+  function listOtherFavourites(): typeof favourites {
+    return store.getState().favourites.filter(({ icao }) => icao !== stationId);
+  }
+
+  function insertFavourite(index: number): void {
+    const others = listOtherFavourites();
+    if (others.length >= MAX_FAVOURITE_STATION_COUNT) {
+      showToast(t('favourites.full', { max: MAX_FAVOURITE_STATION_COUNT }));
+    } else {
+      store.setState({ favourites: insertItem(others, { icao: stationId, name }, index) });
+    }
+  }
+
+  function removeFavourite(): void {
+    store.setState({ favourites: listOtherFavourites() });
+    showToast(t('favourites.removed', { stationId }), {
+      label: t('common:actions.undo'),
+      onPress: () => insertFavourite(favouriteIndex),
+    });
+  }
+
+  return (
+    <IconButton
+      variant="plain"
+      icon={isFavourite ? 'star' : 'star-outline'}
+      color={isFavourite ? 'yellow' : 'textSecondary'}
+      label={t(isFavourite ? 'favourites.remove' : 'favourites.add', { stationId })}
+      onPress={isFavourite ? removeFavourite : () => insertFavourite(favourites.length)}
+    />
+  );
+}

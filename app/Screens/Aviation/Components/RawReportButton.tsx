@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RawReportText } from '@Components/Aviation/RawReportText';
+import { Touchable } from '@Components/Touchable';
+import { useOpenReport } from '@Hooks/useOpenReport';
+import type { SourcedData } from '@Types/api';
+import type { AviationReport } from '@Types/aviation';
+
+interface RawReportButtonProps {
+  report: AviationReport;
+  origin: SourcedData;
+}
+
+export function RawReportButton({ report, origin }: RawReportButtonProps): ReactNode {
+  const { t } = useTranslation('aviation');
+  const openReport = useOpenReport();
+  return (
+    <Touchable
+      aria-label={t('station.decodeLabel', { raw: report.raw })}
+      onPress={() => openReport(report, origin)}
+    >
+      <RawReportText report={report} />
+    </Touchable>
+  );
+}

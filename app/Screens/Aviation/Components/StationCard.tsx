@@ -1,0 +1,103 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useStationQuery } from '@Api/stationQuery';
+import { AppText } from '@Components/AppText';
+import { MetarMetrics } from '@Components/Aviation/MetarMetrics';
+import { MissingStationNotice } from '@Components/Aviation/MissingStationNotice';
+import { ObservationBadges } from '@Components/Aviation/ObservationBadges';
+import { WrapRow } from '@Components/Aviation/WrapRow';
+import { Card } from '@Components/Card';
+import { Notice } from '@Components/Notice';
+import { Skeleton } from '@Components/States/Skeleton';
+import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { TextLink } from '@Components/TextLink';
+import { SPACING } from '@Constants/layout';
+import { useNow } from '@Contexts/NowContext';
+import { createStyles } from '@Contexts/ThemeContext';
+import type { StationLookup } from '@Types/aviation';
+import { formatReportAge, joinDetails } from '@Utils/aviationFormat';
+
+import { FavouriteButton } from './FavouriteButton';
+import { RawReportButton } from './RawReportButton';
+import { StationLinks } from './StationLinks';
+import { TafSummary } from './TafSummary';
+
+const SKELETON_HEIGHT = 560;
+
+interface StationCardProps {
+  stationId: string;
+  /** False when the screen already shows the update status of this station. */
+  hasOwnStatus: boolean;
+}
+
+function StationContent({ lookup }: { lookup: StationLookup }): ReactNode {
+  const { t } = useTranslation('aviation');
+  const [station] = lookup.stations;
+  if (!station) return <MissingStationNotice lookup={lookup} />;
+  return (
+    <>
+      {station.metar ? (
+        <>
+          <MetarMetrics metar={station.metar} />
+          <RawReportButton report={station.metar} origin={lookup} />
+        </>
+      ) : (
+        <AppText color="orange">{t('station.noMetar')}</AppText>
+      )}
+      <TafSummary taf={station.taf} lookup={lookup} />
+      <StationLinks station={station} />
+    </>
+  );
+}
+
+export const StationCard = memo(function StationCard({
+  stationId,
+  hasOwnStatus,
+}: StationCardProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const now = useNow();
+  const query = useStationQuery(stationId);
+  if (!query.data && !query.isOffline) return <Skeleton heights={[SKELETON_HEIGHT]} />;
+
+  const station = query.data?.stations[0];
+  const metar = station?.metar;
+  return (
+    <Card testID={`station-card-${stationId}`}>
+      <View style={styles.header}>
+        <WrapRow isJustified>
+          <View style={styles.title}>
+            <AppText role="heading" variant="title">
+              {stationId}
+            </AppText>
+            <FavouriteButton stationId={stationId} name={station?.name ?? null} />
+          </View>
+          {metar && <ObservationBadges metar={metar} />}
+        </WrapRow>
+        {station && (
+          <AppText variant="caption" color="textSecondary">
+            {joinDetails([station.name, metar && formatReportAge(metar.observedAt, now)])}
+          </AppText>
+        )}
+      </View>
+      {hasOwnStatus && query.data && (query.isOffline || query.isOld) && (
+        <UpdateStatus query={query} />
+      )}
+      {query.data ? (
+        <StationContent lookup={query.data} />
+      ) : (
+        <Notice icon="cloud-offline-outline" message={t('states.noData')}>
+          <TextLink label={t('actions.retry')} onPress={query.refetch} />
+        </Notice>
+      )}
+    </Card>
+  );
+});
+
+const useStyles = createStyles(() => ({
+  // Offsets the empty part of the favourite button's touch area.
+  header: { marginTop: -SPACING.sm },
+  title: { flexDirection: 'row', alignItems: 'center', marginBottom: -SPACING.xs },
+}));

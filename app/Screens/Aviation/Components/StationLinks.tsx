@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { WrapRow } from '@Components/Aviation/WrapRow';
+import { Chip } from '@Components/Chip';
+import type { StationReports } from '@Types/aviation';
+import { getStationCoordinates } from '@Utils/stations';
+
+import { AircraftReportsLink } from './AircraftReportsLink';
+import { CardLink } from './CardLink';
+
+export function StationLinks({ station }: { station: StationReports }): ReactNode {
+  const { t } = useTranslation('aviation');
+  const navigation = useNavigation();
+  const stationId = station.icao;
+  const center = getStationCoordinates(station);
+
+  return (
+    <View>
+      {center && <AircraftReportsLink stationId={stationId} />}
+      <CardLink
+        title={t('history.title')}
+        onPress={() => navigation.navigate('MetarHistory', { stationId })}
+      />
+      <WrapRow>
+        {center && (
+          <Chip
+            label={t('tools.showOnMap')}
+            onPress={() => navigation.navigate('StationMap', { center })}
+          />
+        )}
+      </WrapRow>
+    </View>
+  );
+}

@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { StaleBadge } from '@Components/Aviation/ObservationBadges';
+import { ReportCardButton } from '@Components/Aviation/ReportCardButton';
+import { WrapRow } from '@Components/Aviation/WrapRow';
+import { Card } from '@Components/Card';
+import { Icon } from '@Components/Icon';
+import { Metric, MetricRow } from '@Components/Metric';
+import { Skeleton } from '@Components/States/Skeleton';
+import { useNow } from '@Contexts/NowContext';
+import { usePlaceStation } from '@Hooks/usePlaceStation';
+import { useUnits } from '@Hooks/useUnits';
+import type { AviationReport } from '@Types/aviation';
+import type { Place } from '@Types/place';
+import { formatReportAge, joinDetails } from '@Utils/aviationFormat';
+import { computeStationDistanceM } from '@Utils/stations';
+import { formatDistance, formatTemperature, formatWind, formatWindSpeed } from '@Utils/unitFormat';
+
+const SKELETON_HEIGHT = 170;
+
+/** Uses the user's units, like the rest of this screen. */
+function ObservedValues({ metar }: { metar: AviationReport }): ReactNode {
+  const { t } = useTranslation(['aviation', 'report']);
+  const units = useUnits();
+  const { speedKt = null, directionDeg = null, gustKt = null } = metar.wind ?? {};
+  const elements = metar.weather.length > 0 ? metar.weather : metar.cloudLayers.slice(-1);
+  return (
+    <>
+      {elements.length > 0 && (
+        <AppText>{joinDetails(elements.map(({ description }) => description))}</AppText>
+      )}
+      <MetricRow>
+        <Metric
+          label={t('report:rows.temperature')}
+          value={formatTemperature(metar.preciseTempC ?? metar.tempC, units)}
+        />
+        <Metric
+          label={t('observation.dewPoint')}
+          value={formatTemperature(metar.preciseDewPointC ?? metar.dewPointC, units)}
+        />
+        <Metric
+          label={t('report:rows.wind')}
+          value={formatWind({ windKt: speedKt, windDirDeg: directionDeg }, units)}
+        />
+        {gustKt !== null && (
+          <Metric label={t('observation.gusts')} value={formatWindSpeed(gustKt, units)} />
+        )}
+      </MetricRow>
+    </>
+  );
+}
+
+export function NearestObservationCard({ place }: { place: Place }): ReactNode {
+  const { t } = useTranslation(['aviation', 'common']);
+  const units = useUnits();
+  const now = useNow();
+  const { query, hasNoNearbyStation } = usePlaceStation(place);
+  const lookup = query.data;
+  const station = lookup?.stations[0];
+
+  if (!lookup || !station?.metar) {
+    const hasResult = lookup !== undefined || hasNoNearbyStation;
+    if (!hasResult && !query.isOffline) return <Skeleton heights={[SKELETON_HEIGHT]} />;
+    return (
+      <Card title={t('nearest.station')}>
+        <AppText color="textSecondary">{t(hasResult ? 'nearest.none' : 'station.failed')}</AppText>
+      </Card>
+    );
+  }
+
+  const { metar } = station;
+  const distance = formatDistance(computeStationDistanceM(station, place), units);
+  return (
+    <ReportCardButton report={metar} origin={lookup}>
+      <View>
+        <WrapRow isJustified>
+          <AppText variant="heading">{t('observation.title', { stationId: station.icao })}</AppText>
+          <WrapRow>
+            <StaleBadge observedAt={metar.observedAt} />
+            <Icon name="chevron-forward" size={18} color="textSecondary" />
+          </WrapRow>
+        </WrapRow>
+        <AppText variant="caption" color="textSecondary">
+          {joinDetails([
+            station.name,
+            t('observation.distance', { distance }),
+            formatReportAge(metar.observedAt, now),
+          ])}
+        </AppText>
+      </View>
+      <ObservedValues metar={metar} />
+      <AppText variant="axis" color="textSecondary">
+        {t('common:states.unofficialSource', { source: lookup.source })}
+      </AppText>
+    </ReportCardButton>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { MetarMetrics } from '@Components/Aviation/MetarMetrics';
+import { ObservationBadges } from '@Components/Aviation/ObservationBadges';
+import { TafTimeline } from '@Components/Aviation/TafTimeline';
+import { WrapRow } from '@Components/Aviation/WrapRow';
+import { Touchable } from '@Components/Touchable';
+import { SPACING } from '@Constants/layout';
+import { useNow } from '@Contexts/NowContext';
+import { createStyles } from '@Contexts/ThemeContext';
+import { useOpenReport } from '@Hooks/useOpenReport';
+import type { StationLookup, StationReports } from '@Types/aviation';
+import { formatReportAge, joinDetails } from '@Utils/aviationFormat';
+
+interface AviationCardReportsProps {
+  station: StationReports;
+  lookup: StationLookup;
+}
+
+export function AviationCardReports({ station, lookup }: AviationCardReportsProps): ReactNode {
+  const { t } = useTranslation('aviation');
+  const styles = useStyles();
+  const now = useNow();
+  const openReport = useOpenReport();
+  const { metar, taf } = station;
+  const { source, tafFetchedAt } = lookup;
+
+  const header = (
+    <View>
+      <WrapRow isJustified>
+        <AppText variant="heading">{station.icao}</AppText>
+        {metar && <ObservationBadges metar={metar} />}
+      </WrapRow>
+      <AppText variant="caption" color="textSecondary">
+        {joinDetails([
+          station.name,
+          metar ? formatReportAge(metar.observedAt, now) : t('station.noMetar'),
+        ])}
+      </AppText>
+    </View>
+  );
+
+  return (
+    <>
+      {metar ? (
+        <Touchable onPress={() => openReport(metar, lookup)} style={styles.report}>
+          {header}
+          <MetarMetrics metar={metar} />
+        </Touchable>
+      ) : (
+        header
+      )}
+      {taf && tafFetchedAt !== null && (
+        <Touchable
+          onPress={() => openReport(taf, { source, fetchedAt: tafFetchedAt })}
+          style={styles.report}
+        >
+          <TafTimeline taf={taf} />
+        </Touchable>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles(() => ({ report: { justifyContent: 'center', gap: SPACING.md } }));

@@ -1,0 +1,78 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMetarHistoryQuery } from '@Api/metarHistoryQuery';
+import { AppText } from '@Components/AppText';
+import { CategoryBadge } from '@Components/Aviation/CategoryBadge';
+import { MetarMetrics } from '@Components/Aviation/MetarMetrics';
+import { ReportList } from '@Components/Aviation/ReportList';
+import { WrapRow } from '@Components/Aviation/WrapRow';
+import { Badge } from '@Components/Badge';
+import { ScreenFrame } from '@Components/Screen';
+import { SegmentedControl } from '@Components/SegmentedControl';
+import { EmptyState } from '@Components/States/EmptyState';
+import { useNow } from '@Contexts/NowContext';
+import type { AviationReport } from '@Types/aviation';
+import type { ScreenProps } from '@Types/navigation';
+import { formatReportAge, formatZuluTime } from '@Utils/aviationFormat';
+
+const HOUR_OPTIONS = [6, 12, 24, 48] as const;
+
+function MetarSummary({ metar }: { metar: AviationReport }): ReactNode {
+  const { t } = useTranslation('aviation');
+  const now = useNow();
+  return (
+    <>
+      <WrapRow isJustified>
+        <WrapRow>
+          <AppText variant="heading">
+            {metar.observedAt && formatZuluTime(metar.observedAt)}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatReportAge(metar.observedAt, now)}
+          </AppText>
+        </WrapRow>
+        <WrapRow>
+          {metar.isCorrection && (
+            <Badge variant="outlined" hue="gray" label={t('correctionMark')} />
+          )}
+          <CategoryBadge category={metar.category} />
+        </WrapRow>
+      </WrapRow>
+      <MetarMetrics metar={metar} />
+    </>
+  );
+}
+
+export function MetarHistory({ route }: ScreenProps<'MetarHistory'>): ReactNode {
+  const { stationId } = route.params;
+  const { t } = useTranslation('aviation');
+  const [hours, setHours] = useState<number>(HOUR_OPTIONS[0]);
+  const query = useMetarHistoryQuery(stationId, hours);
+
+  return (
+    <ScreenFrame title={t('history.screenTitle', { stationId })}>
+      <ReportList
+        query={query}
+        filterControl={
+          <SegmentedControl
+            label={t('history.span')}
+            options={HOUR_OPTIONS}
+            value={hours}
+            getOptionLabel={(count) => t('history.hours', { count })}
+            onChange={setHours}
+          />
+        }
+        emptyState={
+          <EmptyState
+            icon="time-outline"
+            hue="gray"
+            message={t('history.empty', { count: hours })}
+            detail={t('history.emptyDetail')}
+          />
+        }
+        renderSummary={(metar) => <MetarSummary metar={metar} />}
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@Components/AppText';
+import { CategoryBadge } from '@Components/Aviation/CategoryBadge';
+import { StaleBadge } from '@Components/Aviation/ObservationBadges';
+import { WrapRow } from '@Components/Aviation/WrapRow';
+import { Badge } from '@Components/Badge';
+import { useNow } from '@Contexts/NowContext';
+import type { AviationReport } from '@Types/aviation';
+import { formatReportAge, formatZuluTime, joinDetails } from '@Utils/aviationFormat';
+import { getTafStatus } from '@Utils/tafTimeline';
+
+import { isObservation } from '../reportTypes';
+
+export function ReportTags({ report }: { report: AviationReport }): ReactNode {
+  const { t } = useTranslation(['report', 'aviation']);
+  const now = useNow();
+  const { observedAt } = report;
+  const tags = [
+    { key: 'correction', hue: 'gray', isShown: report.isCorrection },
+    { key: 'amendment', hue: 'gray', isShown: report.isAmendment },
+    { key: 'automated', hue: 'gray', isShown: report.isAutomated },
+    { key: 'cancelled', hue: 'orange', isShown: report.isCancelled },
+    { key: 'nil', hue: 'orange', isShown: report.isNil },
+    { key: 'expired', hue: 'orange', isShown: getTafStatus(report, now) === 'expired' },
+  ] as const;
+
+  return (
+    <WrapRow isJustified>
+      <WrapRow>
+        {isObservation(report) ? (
+          <>
+            <CategoryBadge category={report.category} />
+            <StaleBadge observedAt={observedAt} />
+          </>
+        ) : (
+          <Badge hue="indigo" label={report.type} />
+        )}
+        {report.isUrgent && <Badge hue="red" icon="warning" label={t('aviation:pireps.urgent')} />}
+        {tags.map(
+          ({ key, hue, isShown }) =>
+            isShown && <Badge key={key} variant="outlined" hue={hue} label={t(`tags.${key}`)} />,
+        )}
+      </WrapRow>
+      <AppText color="textSecondary">
+        {joinDetails([observedAt && formatZuluTime(observedAt), formatReportAge(observedAt, now)])}
+      </AppText>
+    </WrapRow>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { CategoryBadge } from '@Components/Aviation/CategoryBadge';
+import { TafTimeline } from '@Components/Aviation/TafTimeline';
+import { WrapRow } from '@Components/Aviation/WrapRow';
+import { Card } from '@Components/Card';
+import type { AviationReport, TafPeriod } from '@Types/aviation';
+import { formatZuluDayAndTime, formatZuluTime, joinDetails } from '@Utils/aviationFormat';
+
+import { buildGroupRows, buildPeriodRows } from '../reportRows';
+import { ReportSection } from './ReportSection';
+
+function PeriodHeader({ period }: { period: TafPeriod }): ReactNode {
+  const { t } = useTranslation('report');
+  const { validFrom, validTo, transitionEnd, probabilityPct } = period;
+  const range =
+    validFrom && validTo
+      ? t('periods.range', {
+          start: formatZuluDayAndTime(validFrom),
+          end: formatZuluDayAndTime(validTo),
+        })
+      : t('periods.timeUnknown');
+
+  return (
+    <View>
+      <WrapRow isJustified>
+        <AppText role="heading" variant="heading">
+          {joinDetails([
+            t([`periods.${period.changeIndicator}`, 'periods.other']),
+            probabilityPct !== null && t('periods.probability', { percent: probabilityPct }),
+          ])}
+        </AppText>
+        <CategoryBadge category={period.category} />
+      </WrapRow>
+      <AppText variant="caption" color="textSecondary">
+        {joinDetails([
+          range,
+          transitionEnd && t('periods.transition', { time: formatZuluTime(transitionEnd) }),
+        ])}
+      </AppText>
+    </View>
+  );
+}
+
+/** One section per period, so that a group's explanation stays beside it in a long forecast. */
+export function TafSections({ taf }: { taf: AviationReport }): ReactNode {
+  const otherGroups = taf.groups.filter(({ periodIndex }) => periodIndex === null);
+  const headerGroups = otherGroups.filter(({ section }) => section !== 'remarks');
+  const remarkGroups = otherGroups.filter(({ section }) => section === 'remarks');
+
+  return (
+    <>
+      <Card>
+        <TafTimeline taf={taf} />
+      </Card>
+      <ReportSection hasHint groups={headerGroups} rows={buildGroupRows(headerGroups)} />
+      {taf.periods.map((period, index) => {
+        const groups = taf.groups.filter(({ periodIndex }) => periodIndex === index);
+        const rows = buildPeriodRows(period, groups);
+        return (
+          <ReportSection key={index} groups={groups} rows={rows} conditions={period}>
+            <PeriodHeader period={period} />
+          </ReportSection>
+        );
+      })}
+      {remarkGroups.length > 0 && (
+        <ReportSection groups={remarkGroups} rows={buildGroupRows(remarkGroups)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { i18n } from '@Locales/i18n';
+import type { Conditions, ReportGroup } from '@Types/aviation';
+import { formatCategory, normalizeCategory } from '@Utils/flightCategory';
+
+const ELEMENTS = ['ceiling', 'visibility'] as const;
+
+type Element = (typeof ELEMENTS)[number];
+
+function getElementCategory(conditions: Conditions, element: Element): Conditions['category'] {
+  return normalizeCategory(conditions[`${element}Category`]);
+}
+
+function listDecidingElements(conditions: Conditions): Element[] {
+  return ELEMENTS.filter((element) => conditions[`${element}Category`] === conditions.category);
+}
+
+function findElementGroup(
+  groups: ReportGroup[],
+  conditions: Conditions,
+  element: Element,
+): ReportGroup | undefined {
+  const ceilingLayer = conditions.cloudLayers.find(
+    ({ cover, baseFt }) =>
+      baseFt !== null && baseFt === conditions.ceilingFt && cover !== 'FEW' && cover !== 'SCT',
+  );
+  const description = (element === 'ceiling' ? ceilingLayer : conditions.visibility)?.description;
+  return groups.find((group) => group.decodedText === description);
+}
+
+/** "IFR, because the ceiling is from 500 to 999 ft". */
+export function explainCategory(conditions: Conditions): string {
+  const category = normalizeCategory(conditions.category);
+  if (category !== conditions.category) return formatCategory(category);
+
+  const [first = '', second] = listDecidingElements(conditions).map((element) =>
+    i18n.t(`report:reasons.${element}.${category}`),
+  );
+  const reason = i18n.t('report:reasons.known', {
+    category: formatCategory(category),
+    cause: second ? i18n.t('report:reasons.both', { first, second }) : first,
+  });
+  const unknownElement = ELEMENTS.find(
+    (item) => getElementCategory(conditions, item) === 'Unknown',
+  );
+  if (!unknownElement || category === 'Unknown' || category === 'LIFR') return reason;
+  const cause = i18n.t(`report:reasons.${unknownElement}.Unknown`);
+  return i18n.t('report:reasons.partial', { reason, cause });
+}
+
+export function findDecidingGroup(
+  groups: ReportGroup[],
+  conditions: Conditions,
+): ReportGroup | undefined {
+  return listDecidingElements(conditions)
+    .map((element) => findElementGroup(groups, conditions, element))
+    .find((group) => group !== undefined);
+}
+
+/** Returns what `group` means for the flight category, or null when it has no effect on it. */
+export function explainGroupEffect(
+  group: ReportGroup,
+  groups: ReportGroup[],
+  conditions: Conditions,
+): string | null {
+  const element = ELEMENTS.find((item) => findElementGroup(groups, conditions, item) === group);
+  if (!element) return null;
+  return i18n.t(`report:notes.${element}.${getElementCategory(conditions, element)}`);
+}

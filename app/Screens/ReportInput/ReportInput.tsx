@@ -1,0 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { DiscardGuard } from '@Components/DiscardGuard';
+import { IconButton } from '@Components/IconButton';
+import { Screen } from '@Components/Screen';
+import { TextField } from '@Components/TextField';
+import { MAX_REPORT_LENGTH } from '@Constants/aviation';
+import { useServices } from '@Contexts/ServicesContext';
+import { createStyles } from '@Contexts/ThemeContext';
+
+const resolver = zodResolver(
+  z.object({ raw: z.string().check(z.trim(), z.minLength(1), z.maxLength(MAX_REPORT_LENGTH)) }),
+);
+
+export function ReportInput(): ReactNode {
+  const { t } = useTranslation(['report', 'common']);
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const { control, handleSubmit, reset } = useForm({ resolver, defaultValues: { raw: '' } });
+  const { field, fieldState } = useController({ control, name: 'raw' });
+  const { length } = field.value.trim();
+  const errorMessage =
+    length === 0 ? t('paste.empty') : t('paste.tooLong', { max: MAX_REPORT_LENGTH, length });
+
+  const decodeReport = handleSubmit(({ raw }) => {
+    // Decoded text no longer counts as unsaved input.
+    reset({ raw });
+    const referenceTime = new Date(clock.getTime()).toISOString();
+    navigation.navigate('ReportDetail', { raw, referenceTime, isUserText: true });
+  });
+
+  return (
+    <Screen
+      title={t('paste.title')}
+      headerActions={
+        <IconButton
+          icon="backspace-outline"
+          label={t('common:actions.clear')}
+          isDisabled={field.value === ''}
+          onPress={() => reset({ raw: '' })}
+        />
+      }
+      footer={<Button label={t('paste.submit')} onPress={decodeReport} />}
+    >
+      <TextField
+        autoFocus
+        multiline
+        autoCapitalize="characters"
+        autoCorrect={false}
+        spellCheck={false}
+        label={t('paste.label')}
+        placeholder={t('paste.placeholder')}
+        errorMessage={fieldState.error && errorMessage}
+        value={field.value}
+        onChangeText={field.onChange}
+        style={styles.input}
+      />
+      <AppText variant="caption" color="textSecondary">
+        {t('paste.help')}
+      </AppText>
+      <DiscardGuard hasChanges={fieldState.isDirty && length > 0} isFinished={false} />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ text }) => ({
+  input: { height: 180, fontFamily: text.mono.fontFamily, fontSize: text.body.fontSize },
+}));

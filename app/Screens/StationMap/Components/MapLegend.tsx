@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import type { QueryResult } from '@Api/useServerQuery';
+import { AppText } from '@Components/AppText';
+import { WrapRow } from '@Components/Aviation/WrapRow';
+import { Notice } from '@Components/Notice';
+import { useContentStyle } from '@Components/Screen';
+import { SourceFooter } from '@Components/States/SourceFooter';
+import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { TextLink } from '@Components/TextLink';
+import { SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+import type { ApiSchemas } from '@Types/api';
+import { formatCategory } from '@Utils/flightCategory';
+
+import { CategoryDot } from './CategoryDot';
+
+type StationMap = ApiSchemas['StationMap'];
+
+const LEGEND_ITEMS = ['VFR', 'MVFR', 'IFR', 'LIFR', 'Unknown', 'stale'] as const;
+
+function getCoverage({ stations, totalCount }: StationMap): 'empty' | 'thinned' | 'complete' {
+  if (totalCount === 0) return 'empty';
+  return stations.length < totalCount ? 'thinned' : 'complete';
+}
+
+export function MapLegend({ query }: { query: QueryResult<StationMap> }): ReactNode {
+  const { t } = useTranslation(['aviation', 'common', 'report']);
+  const styles = useStyles();
+  const contentStyle = useContentStyle();
+  const { data } = query;
+
+  return (
+    <ScrollView style={styles.panel} contentContainerStyle={[contentStyle, styles.content]}>
+      {!data && query.isOffline && (
+        <Notice icon="cloud-offline-outline" message={t('common:states.noData')}>
+          <TextLink label={t('common:actions.retry')} onPress={query.refetch} />
+        </Notice>
+      )}
+      <WrapRow isJustified>
+        <UpdateStatus query={query} />
+        {!query.isOffline && (
+          <AppText variant="captionStrong">
+            {data ? t(`map.${getCoverage(data)}`) : t('common:states.loading')}
+          </AppText>
+        )}
+      </WrapRow>
+      <WrapRow>
+        {LEGEND_ITEMS.map((category) => (
+          <View key={category} style={styles.item}>
+            <CategoryDot category={category} />
+            <AppText variant="axis">
+              {category === 'stale' ? t('stale') : formatCategory(category)}
+            </AppText>
+          </View>
+        ))}
+      </WrapRow>
+      <AppText variant="caption" color="textSecondary">
+        {t('map.windLegend')}
+      </AppText>
+      <SourceFooter source={data?.source ?? t('report:source')} />
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  panel: { flexGrow: 0, maxHeight: '40%' },
+  content: { gap: SPACING.sm, paddingTop: SPACING.md },
+  item: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+}));

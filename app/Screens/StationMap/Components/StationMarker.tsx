@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { Text, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import type { ApiSchemas } from '@Types/api';
+
+import { buildWindBarbPath } from '../windBarb';
+import { CategoryDot } from './CategoryDot';
+
+type MapStation = ApiSchemas['MapStation'];
+
+const MARKER_SIZE = 74;
+const RING_RADIUS = 14;
+const LABEL_INSET = 8;
+
+function WindSymbol({ station: { wind, lat } }: { station: MapStation }): ReactNode {
+  const color = useTheme().colors.textPrimary;
+  if (wind === null || wind.speedKt === null) return null;
+  if (wind.speedKt === 0) return <Circle r={RING_RADIUS} fill="none" stroke={color} />;
+  if (wind.directionDeg === null) {
+    return <Circle r={RING_RADIUS} fill="none" stroke={color} strokeDasharray="3 3" />;
+  }
+  return (
+    <Path
+      d={buildWindBarbPath(wind.speedKt)}
+      // By convention, the feathers are mirrored south of the equator.
+      transform={`rotate(${wind.directionDeg}) scale(${lat < 0 ? -1 : 1} 1)`}
+      fill={color}
+      stroke={color}
+      strokeWidth={1.5}
+      strokeLinecap="round"
+    />
+  );
+}
+
+interface StationMarkerProps {
+  station: MapStation;
+  isStale: boolean;
+}
+
+export function StationMarker({ station, isStale }: StationMarkerProps): ReactNode {
+  const styles = useStyles();
+  const directionDeg = station.wind?.directionDeg ?? 0;
+  const isBarbBelow = directionDeg > 90 && directionDeg < 270;
+  return (
+    <View style={styles.marker}>
+      <Svg
+        width={MARKER_SIZE}
+        height={MARKER_SIZE}
+        viewBox={`${-MARKER_SIZE / 2} ${-MARKER_SIZE / 2} ${MARKER_SIZE} ${MARKER_SIZE}`}
+        style={styles.wind}
+      >
+        {!isStale && <WindSymbol station={station} />}
+      </Svg>
+      <CategoryDot category={isStale ? 'stale' : station.category} />
+      <Text
+        allowFontScaling={false}
+        style={[styles.label, isBarbBelow ? { top: LABEL_INSET } : { bottom: LABEL_INSET }]}
+      >
+        {station.icao}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, text }) => ({
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  wind: { position: 'absolute' },
+  label: {
+    position: 'absolute',
+    paddingHorizontal: 3,
+    borderRadius: 4,
+    overflow: 'hidden',
+    backgroundColor: colors.background,
+    color: colors.textPrimary,
+    fontFamily: text.mono.fontFamily,
+    fontSize: 11,
+    lineHeight: 15,
+  },
+}));

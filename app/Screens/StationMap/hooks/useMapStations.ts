@@ -1,0 +1,33 @@
+import { useState } from 'react';
+
+import { REPORT_FRESHNESS } from '@Api/reportFreshness';
+import { useStationMapQuery } from '@Api/stationMapQuery';
+import type { QueryResult } from '@Api/useServerQuery';
+import { MAX_MAP_ZOOM } from '@Constants/mapStyles';
+import { useNow } from '@Contexts/NowContext';
+import type { ApiSchemas } from '@Types/api';
+import type { MapBounds } from '@Types/map';
+import { formatBbox } from '@Utils/mapBounds';
+import { clampNumber } from '@Utils/numbers';
+
+const WORLD_WIDTH_AT_ZOOM_0 = 256;
+/** A map at zoom 7 can report bounds that give 6.99. */
+const ZOOM_TOLERANCE = 0.15;
+
+function computeZoom({ west, east }: MapBounds, mapWidth: number): number {
+  const zoom = Math.log2((360 / (east - west)) * (mapWidth / WORLD_WIDTH_AT_ZOOM_0));
+  return clampNumber(Math.floor(zoom + ZOOM_TOLERANCE), 0, MAX_MAP_ZOOM);
+}
+
+/** Keeps the previous area's stations while the next area loads, so that markers do not flicker. */
+export function useMapStations(
+  bounds: MapBounds | null,
+  mapWidth: number,
+): QueryResult<ApiSchemas['StationMap']> {
+  const now = useNow();
+  const area = bounds && { bbox: formatBbox(bounds), zoom: computeZoom(bounds, mapWidth) };
+  const query = useStationMapQuery(area ?? { bbox: '', zoom: 0 }, { isEnabled: area !== null });
+  const [data, setData] = useState(query.data);
+  if (query.data && query.data !== data) setData(query.data);
+  return { ...query, data, isOld: data !== undefined && !REPORT_FRESHNESS.isFresh(data, now) };
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useNow } from '@Contexts/NowContext';
+import type { MapMarker } from '@Services/MapService';
+import type { ApiSchemas } from '@Types/api';
+import { formatReportWind } from '@Utils/aviationFormat';
+import { formatCategory, isObservationStale } from '@Utils/flightCategory';
+
+import { StationMarker } from '../Components/StationMarker';
+
+export function useStationMarkers(stationMap: ApiSchemas['StationMap'] | undefined): MapMarker[] {
+  const { t } = useTranslation('aviation');
+  const navigation = useNavigation();
+  const now = useNow();
+
+  return useMemo(() => {
+    if (!stationMap) return [];
+    const origin = { source: stationMap.source, fetchedAt: stationMap.fetchedAt };
+    return stationMap.stations.map((station) => {
+      const { icao, lat, lon, raw, observedAt } = station;
+      const isStale = isObservationStale(observedAt, now);
+      return {
+        id: icao,
+        coordinates: { lat, lon },
+        label: t('map.marker', {
+          stationId: icao,
+          category: isStale ? t('stale') : formatCategory(station.category),
+          wind: formatReportWind(station.wind),
+        }),
+        content: <StationMarker station={station} isStale={isStale} />,
+        onPress: () =>
+          navigation.navigate('ReportDetail', { raw, referenceTime: observedAt, origin }),
+      };
+    });
+  }, [navigation, now, stationMap, t]);
+}

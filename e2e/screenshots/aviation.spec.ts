@@ -1,0 +1,70 @@
+import { DAY_MS } from '@Constants/durations';
+
+import { openStations, submitReportText, submitStationIds } from '../support/aviationActions';
+import { expect, test } from '../support/fixtures';
+
+test('aviation stations and reports', async ({ app, page }) => {
+  await app.launchApp();
+  await page.getByTestId('aviation-card').evaluate((card) => card.scrollIntoView());
+  await app.captureScreenshot('aviation-dashboard-card');
+  await app.pressControl('Change station');
+  await app.captureScreenshot('aviation-picker');
+  await app.pressControl('Close');
+  await page.getByTestId('current-card').click();
+  await page.getByTestId('report-card').scrollIntoViewIfNeeded();
+  await app.captureScreenshot('aviation-current-detail');
+  await app.pressControl('Back');
+
+  await app.pressControl('Aviation', 'tab');
+  await app.captureScreenshot('aviation-empty');
+  await submitStationIds(app, 'JFK');
+  await expect(app.getText('KJFK')).toBeVisible();
+  await app.captureScreenshot('aviation-search');
+  await submitStationIds(app, 'kmci, kstl');
+  await expect(page.getByTestId('station-card-KMCI')).toContainText('urgent');
+  await app.captureScreenshot('aviation');
+
+  const screens = [
+    [/^Decode SPECI KMCI/, 'aviation-report-metar', 2],
+    [/^Decode TAF KMCI/, 'aviation-report-taf', 2],
+    ['Earlier reports', 'aviation-history', 1],
+    ['Map', 'aviation-map', 1],
+  ] as const;
+  for (const [controlName, screenshotName, pageCount] of screens) {
+    await app.pressControl(controlName);
+    await app.captureScreenshot(screenshotName, { pageCount });
+    await app.pressControl('Back');
+  }
+
+  await app.pressControl(/^Pilot reports 1 urgent/);
+  await app.captureScreenshot('aviation-pireps');
+  await app.pressControl(/Urgent/);
+  await app.captureScreenshot('aviation-report-pirep');
+});
+
+test('aviation with missing, pasted and old data', async ({ app, page }) => {
+  await openStations(app, 'ZZZZ KGPH KCDJ EGLL');
+  await app.pressControl('Add EGLL to favourites');
+  await app.pressControl('Remove EGLL');
+  await app.captureScreenshot('aviation-missing-data', { pageCount: 2 });
+
+  await app.pressControl('Decode');
+  await submitReportText(app, '');
+  await app.captureScreenshot('aviation-paste');
+  await submitReportText(
+    app,
+    'uuee 141830z 27004mps 4000 xyz12 -sn bkn/// m02/m04 q1003 tempo 1000',
+  );
+  await app.pressControl('XYZ12, not decoded', 'radio');
+  await app.captureScreenshot('aviation-report-pasted', { pageCount: 2 });
+
+  await app.configureDevice(({ connectivity }) => connectivity.setOnline(false));
+  await app.restartApp({ elapsedMs: 2 * DAY_MS });
+  await app.pressControl('Aviation', 'tab');
+  await app.pressControl('Remove KGPH');
+  await app.pressControl('Remove KCDJ');
+  await submitStationIds(app, 'KLAX');
+  await app.captureScreenshot('aviation-offline', { pageCount: 2 });
+  await app.pressControl('Map');
+  await app.captureScreenshot('aviation-map-offline');
+});
