@@ -24,7 +24,7 @@ export type Colors = typeof DARK_COLORS;
 export const LIGHT_COLORS: Colors = {
   ...DARK_COLORS,
   background: '#FFFFFF',
-  brandBackground: '#C9D3FF',
+  brandBackground: '#D5DDFF',
   surface: '#F1F2F4',
   surfaceRaised: '#E2E4E8',
   divider: '#DADDE1',
@@ -71,22 +71,32 @@ export const LIGHT_HIGH_CONTRAST_COLORS: Colors = {
   onFill: '#000000',
 };
 
-/** Category colors. `darkShade` replaces `fill` as text in the light theme. */
-export const HUES = {
-  red: { fill: '#FF7A70', darkShade: '#B3261E' },
+interface HueShades {
+  fill: string;
+  /** Replaces `fill` as text in the light theme. */
+  darkShade: string;
+  /** Replaces `fill` as text in the dark theme, where `fill` lacks contrast on a raised surface. */
+  lightShade?: string;
+}
+
+/** Category colors. */
+const hues = {
+  red: { fill: '#FF7A70', darkShade: '#B3261E', lightShade: '#FF958D' },
   orange: { fill: '#FFB25B', darkShade: '#8A4B00' },
   yellow: { fill: '#F5C84B', darkShade: '#745800' },
   green: { fill: '#4CD97B', darkShade: '#126B33' },
   teal: { fill: '#4FD1C5', darkShade: '#0A6760' },
-  blue: { fill: '#5DA9FF', darkShade: '#0B5CB5' },
+  blue: { fill: '#5DA9FF', darkShade: '#0B5CB5', lightShade: '#76B7FF' },
   indigo: { fill: '#A0AEFF', darkShade: '#3149CC' },
   purple: { fill: '#C9A0FF', darkShade: '#6B35B8' },
-  magenta: { fill: '#E88BFF', darkShade: '#8E24AA' },
+  magenta: { fill: '#E88BFF', darkShade: '#8E24AA', lightShade: '#EA92FF' },
   pink: { fill: '#FF8FA3', darkShade: '#AD1F47' },
   gray: { fill: '#B4B8BA', darkShade: '#565C60' },
-};
+} satisfies Record<string, HueShades>;
 
-export type Hue = keyof typeof HUES;
+export type Hue = keyof typeof hues;
+
+export const HUES: Record<Hue, HueShades> = hues;
 
 /** Darkens the sky behind white text. */
 export const SKY_OVERLAY = 'rgba(10, 20, 50, 0.22)';

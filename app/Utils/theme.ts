@@ -24,7 +24,7 @@ interface ThemeOptions {
 interface HueColors {
   /** Background of `colors.onFill` text. */
   fill: string;
-  /** Readable on `background`, `surface` and `tint`. */
+  /** Readable on every surface and on `tint`. */
   text: string;
   tint: string;
 }
@@ -59,9 +59,9 @@ export function createTheme(options: ThemeOptions): Theme {
   return {
     ...options,
     colors,
-    hues: mapValues(HUES, ({ fill, darkShade }) => ({
+    hues: mapValues(HUES, ({ fill, darkShade, lightShade = fill }) => ({
       fill,
-      text: interpolateRgb(isDark ? fill : darkShade, colors.textPrimary)(textColorWeight),
+      text: interpolateRgb(isDark ? lightShade : darkShade, colors.textPrimary)(textColorWeight),
       tint: interpolateRgb(colors.background, fill)(isDark ? 0.16 : 0.22),
     })),
     text: mapValues(TEXT_VARIANTS, ({ fontFamily, fontSize, lineHeight, maxScale }) => {
