@@ -8,10 +8,12 @@ interface DiscardGuardProps {
   hasChanges: boolean;
   /** Set after the form is saved or its subject is deleted: the screen closes without asking. */
   isFinished: boolean;
+  /** Replaces the default question about typed input. */
+  texts?: { title: string; message: string; confirmLabel: string; cancelLabel: string };
 }
 
 /** Asks before a back button or gesture discards a form's input. */
-export function DiscardGuard({ hasChanges, isFinished }: DiscardGuardProps): ReactNode {
+export function DiscardGuard({ hasChanges, isFinished, texts }: DiscardGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -29,6 +31,7 @@ export function DiscardGuard({ hasChanges, isFinished }: DiscardGuardProps): Rea
       message={t('discard.message')}
       confirmLabel={t('discard.confirm')}
       cancelLabel={t('discard.cancel')}
+      {...texts}
       onClose={() => setBlockedAction(null)}
       onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
     />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
+import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 
 import { AppText } from './AppText';
 import { IconSquare } from './IconSquare';
@@ -18,9 +19,10 @@ const STATEMENTS = [
 export function Disclaimer(): ReactNode {
   const { t } = useTranslation('firstRun');
   const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
   return STATEMENTS.map(({ name, icon }) => (
     <View key={name} accessible style={styles.statement}>
-      <IconSquare icon={icon} />
+      {!isNarrowLayout && <IconSquare icon={icon} />}
       <View style={styles.text}>
         <AppText variant="label">{t(`disclaimer.${name}.title`)}</AppText>
         <AppText color="textSecondary">{t(`disclaimer.${name}.body`)}</AppText>

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { Icon } from './Icon';
-import { type RowContent, RowFrame } from './RowFrame';
+import { RowFrame } from './RowFrame';
+import type { RowLabelProps } from './RowLabel';
 
-interface ListRowProps extends RowContent {
+interface ListRowProps extends RowLabelProps {
   onPress: () => void;
   /** When defined, the row is one option of a radio group. */
   isSelected?: boolean;
@@ -11,11 +12,16 @@ interface ListRowProps extends RowContent {
   accessory?: ReactNode;
 }
 
-export function ListRow({ onPress, isSelected, accessory, ...content }: ListRowProps): ReactNode {
+export function ListRow({
+  onPress,
+  isSelected,
+  accessory,
+  ...labelProps
+}: ListRowProps): ReactNode {
   const isOption = isSelected !== undefined;
   return (
     <RowFrame
-      {...content}
+      {...labelProps}
       role={isOption ? 'radio' : 'button'}
       aria-checked={isSelected}
       isHighlighted={isSelected}

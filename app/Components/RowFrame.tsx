@@ -1,24 +1,13 @@
 import type { ReactNode } from 'react';
-import { type PressableProps, View } from 'react-native';
+import type { PressableProps } from 'react-native';
 
-import type { Hue } from '@Constants/colors';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
-import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 
-import { AppText } from './AppText';
-import type { IconName } from './Icon';
-import { IconSquare } from './IconSquare';
+import { RowLabel, type RowLabelProps } from './RowLabel';
 import { Touchable } from './Touchable';
 
-export interface RowContent {
-  title: string;
-  subtitle?: string;
-  icon?: IconName;
-  hue?: Hue;
-}
-
-interface RowFrameProps extends RowContent, Omit<PressableProps, 'style' | 'children'> {
+interface RowFrameProps extends RowLabelProps, Omit<PressableProps, 'style' | 'children'> {
   isHighlighted?: boolean;
   /** Rendered after the text. */
   children: ReactNode;
@@ -35,18 +24,9 @@ export function RowFrame({
   ...pressableProps
 }: RowFrameProps): ReactNode {
   const styles = useStyles();
-  const isNarrowLayout = useIsNarrowLayout();
   return (
     <Touchable {...pressableProps} style={[styles.row, isHighlighted && styles.highlighted]}>
-      {icon && !isNarrowLayout && <IconSquare icon={icon} hue={hue} />}
-      <View style={styles.text}>
-        <AppText variant="label">{title}</AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
-          </AppText>
-        ) : null}
-      </View>
+      <RowLabel title={title} subtitle={subtitle} icon={icon} hue={hue} />
       {children}
     </Touchable>
   );
@@ -65,5 +45,4 @@ const useStyles = createStyles(({ colors, outline }) => ({
     ...outline,
   },
   highlighted: { backgroundColor: colors.accentTint },
-  text: { flex: 1 },
 }));

@@ -5,6 +5,7 @@ import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 
 import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 export interface OptionGroupProps<Value> {
@@ -21,26 +22,32 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   getOptionLabel,
+  getOptionIcon,
   onChange,
-}: OptionGroupProps<Value>): ReactNode {
+}: OptionGroupProps<Value> & { getOptionIcon?: (option: Value) => IconName }): ReactNode {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => (
-        <Touchable
-          key={option}
-          role="radio"
-          aria-checked={option === value}
-          onPress={() => onChange(option)}
-          style={styles.touchArea}
-        >
-          <View style={[styles.segment, option === value && styles.selected]}>
-            <AppText variant="label" color={option === value ? 'onAccent' : 'textPrimary'}>
-              {getOptionLabel(option)}
-            </AppText>
-          </View>
-        </Touchable>
-      ))}
+      {options.map((option) => {
+        const isSelected = option === value;
+        const color = isSelected ? 'onAccent' : 'textPrimary';
+        return (
+          <Touchable
+            key={option}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option)}
+            style={styles.touchArea}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              {getOptionIcon && <Icon name={getOptionIcon(option)} size={18} color={color} />}
+              <AppText variant="label" color={color}>
+                {getOptionLabel(option)}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
@@ -53,9 +60,11 @@ const useStyles = createStyles(({ colors, outline }) => ({
     backgroundColor: colors.surface,
     ...outline,
   },
-  touchArea: { flexGrow: 1, padding: SPACING.xs },
+  touchArea: { maxWidth: '100%', flexGrow: 1, padding: SPACING.xs },
   segment: {
     flexGrow: 1,
+    flexDirection: 'row',
+    gap: SPACING.xs + 2,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,

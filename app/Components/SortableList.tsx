@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -62,7 +62,22 @@ export function SortableList<Item>({
   onReorder,
   scrollRef,
 }: SortableListProps<Item>): ReactNode {
+  const { t } = useTranslation();
   const { system } = useServices();
+
+  function moveAndAnnounce(item: Item, offset: number): void {
+    const index = items.indexOf(item);
+    const orderedItems = moveItem(items, index, index + offset);
+    onReorder(orderedItems);
+    AccessibilityInfo.announceForAccessibility(
+      t('states.listPosition', {
+        name: getLabel(item),
+        position: orderedItems.indexOf(item) + 1,
+        total: items.length,
+      }),
+    );
+  }
+
   return (
     <Sortable.Grid
       customHandle
@@ -77,13 +92,10 @@ export function SortableList<Item>({
       scrollableRef={scrollRef}
       onOrderChange={system.playSelectionHaptic}
       onDragEnd={({ data }) => onReorder(data)}
-      renderItem={({ item, index }) =>
+      renderItem={({ item }) =>
         renderItem(
           item,
-          <DragHandle
-            name={getLabel(item)}
-            onMove={(offset) => onReorder(moveItem(items, index, index + offset))}
-          />,
+          <DragHandle name={getLabel(item)} onMove={(offset) => moveAndAnnounce(item, offset)} />,
         )
       }
     />

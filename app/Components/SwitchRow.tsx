@@ -6,19 +6,25 @@ import { RADIUS, TRANSITION_DURATION_MS } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 
 import { Icon } from './Icon';
-import { type RowContent, RowFrame } from './RowFrame';
+import { RowFrame } from './RowFrame';
+import type { RowLabelProps } from './RowLabel';
 
 const THUMB_SIZE = 22;
 const THUMB_TRAVEL = 20;
 
-interface SwitchRowProps extends RowContent {
+interface SwitchRowProps extends RowLabelProps {
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;
 }
 
 /** The whole row is the switch. It is drawn from tokens, so that high contrast applies to it. */
-export function SwitchRow({ value, onChange, isDisabled, ...content }: SwitchRowProps): ReactNode {
+export function SwitchRow({
+  value,
+  onChange,
+  isDisabled,
+  ...labelProps
+}: SwitchRowProps): ReactNode {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
@@ -27,10 +33,10 @@ export function SwitchRow({ value, onChange, isDisabled, ...content }: SwitchRow
   }));
   return (
     <RowFrame
-      {...content}
+      {...labelProps}
       role="switch"
-      aria-label={content.title}
-      accessibilityHint={content.subtitle}
+      aria-label={labelProps.title}
+      accessibilityHint={labelProps.subtitle}
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onChange(!value)}

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { CONTENT_COLUMN, RADIUS, SPACING } from '@Constants/layout';
-import { createStyles } from '@Contexts/ThemeContext';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { ToastAction } from '@Utils/toast';
 
 import { AppText } from './AppText';
@@ -12,6 +12,7 @@ import { Touchable } from './Touchable';
 
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 92;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 function MessageToast({
   text1,
@@ -49,7 +50,15 @@ const TOAST_CONFIG: ToastConfig = { message: (params) => <MessageToast {...param
 /** Renders the messages of `showToast`. */
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+  const { isMotionReduced } = useTheme();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      position="bottom"
+      bottomOffset={bottom + BOTTOM_OFFSET}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors, outline }) => ({

@@ -9,6 +9,7 @@ import { FONT_ASSETS } from '@Constants/typography';
 import { i18n } from '@Locales/i18n';
 import type { Services } from '@Services/Services';
 
+import { DrawerProvider } from './DrawerContext';
 import { NowProvider } from './NowContext';
 import { OverlayProvider } from './OverlayContext';
 import { ServicesContext } from './ServicesContext';
@@ -31,7 +32,9 @@ export function AppProviders({
             <SessionProvider>
               <ThemeProvider>
                 <NowProvider>
-                  <OverlayProvider>{children}</OverlayProvider>
+                  <OverlayProvider>
+                    <DrawerProvider>{children}</DrawerProvider>
+                  </OverlayProvider>
                 </NowProvider>
               </ThemeProvider>
             </SessionProvider>

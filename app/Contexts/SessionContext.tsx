@@ -6,10 +6,12 @@ import { useServices } from './ServicesContext';
 import { createSession, type Session } from './session';
 
 const [SessionContext, useSession] = createRequiredContext<Session>('SessionContext');
+const [RestartContext, useRestartSession] = createRequiredContext<() => void>('RestartContext');
 
-export { useSession };
+/** The function from `useRestartSession` remounts the app with what is in storage. */
+export { useRestartSession, useSession };
 
-export function SessionProvider({ children }: PropsWithChildren): ReactNode {
+function SessionInstance({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const [session] = useState(() => createSession(services));
 
@@ -22,5 +24,14 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
     <SessionContext value={session}>
       <QueryClientProvider client={session.queryClient}>{children}</QueryClientProvider>
     </SessionContext>
+  );
+}
+
+export function SessionProvider({ children }: PropsWithChildren): ReactNode {
+  const [restartCount, setRestartCount] = useState(0);
+  return (
+    <RestartContext value={() => setRestartCount((count) => count + 1)}>
+      <SessionInstance key={restartCount}>{children}</SessionInstance>
+    </RestartContext>
   );
 }

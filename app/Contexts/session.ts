@@ -15,33 +15,42 @@ export interface Session {
   queryClient: QueryClient;
   responses: ResponseStorage;
   stores: StoreRegistry;
-}
-
-/** After a failed write the value stays in memory, and the next write of its key includes it. */
-function catchWriteErrors(storage: KeyValueStorage, onError?: () => void): KeyValueStorage {
-  return {
-    ...storage,
-    setItem: (key, value) => {
-      try {
-        storage.setItem(key, value);
-      } catch {
-        onError?.();
-      }
-    },
-  };
+  /** Drops the queries and makes storage read-only, so that unfinished work writes nothing. */
+  closeSession: () => void;
 }
 
 export function createSession({ http, storage }: Pick<Services, 'http' | 'storage'>): Session {
-  const cache = catchWriteErrors(storage.cache);
+  let isClosed = false;
+
+  /** After a failed write the value stays in memory, and the next write of its key includes it. */
+  function guardWrites(area: KeyValueStorage, onError?: () => void): KeyValueStorage {
+    return {
+      ...area,
+      setItem: (key, value) => {
+        try {
+          if (!isClosed) area.setItem(key, value);
+        } catch {
+          onError?.();
+        }
+      },
+    };
+  }
+
+  const cache = guardWrites(storage.cache);
   const responses = createResponseStorage(cache);
+  const queryClient = createQueryClient(responses);
   return {
     api: createApiClient(http),
-    queryClient: createQueryClient(responses),
+    queryClient,
     responses,
     stores: createStoreRegistry({
       cache,
-      location: catchWriteErrors(storage.location),
-      userData: catchWriteErrors(storage.userData, () => showToast(i18n.t('states.saveFailed'))),
+      location: guardWrites(storage.location),
+      userData: guardWrites(storage.userData, () => showToast(i18n.t('states.saveFailed'))),
     }),
+    closeSession: () => {
+      isClosed = true;
+      queryClient.clear();
+    },
   };
 }

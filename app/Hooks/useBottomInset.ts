@@ -2,6 +2,8 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsDrawerStyle } from './useDestinations';
+
 export function useIsTabScreen(): boolean {
   return useContext(BottomTabBarHeightContext) !== undefined;
 }
@@ -9,5 +11,6 @@ export function useIsTabScreen(): boolean {
 /** Returns the height that the tab bar or the home indicator covers at the bottom of the screen. */
 export function useBottomInset(): number {
   const { bottom } = useSafeAreaInsets();
-  return Math.max(bottom, useContext(BottomTabBarHeightContext) ?? 0);
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  return useIsDrawerStyle() ? bottom : Math.max(bottom, tabBarHeight);
 }

@@ -1,24 +1,23 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
-import { settingsStore } from '@Stores/settingsStore';
-import { useStoreState } from '@Stores/useStore';
+import { useDestinations, useIsDrawerStyle } from '@Hooks/useDestinations';
 
+import { DrawerSwipeArea } from './Components/DrawerSwipeArea';
 import { TabBar } from './Components/TabBar';
-import { DESTINATIONS, SCREENS } from './routeRegistry';
+import { SCREENS } from './routeRegistry';
 
 const Tabs = createBottomTabNavigator();
 
+/** Both navigation styles use this navigator, so a change of style keeps every screen mounted. */
 export function MainTabs(): ReactNode {
-  const tabOrder = useStoreState(settingsStore, (settings) => settings.tabOrder);
-  const tabs = tabOrder.flatMap((name) =>
-    DESTINATIONS.filter((destination) => destination.name === name),
-  );
+  const { tabs } = useDestinations();
+  const isDrawerStyle = useIsDrawerStyle();
 
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+      tabBar={(props) => (isDrawerStyle ? <DrawerSwipeArea /> : <TabBar {...props} />)}
     >
       {tabs.map(
         ({ name }) =>

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
-import type { Destination } from './featureRoutes';
+import type { Destination } from '@Hooks/useDestinations';
+
 import { alertsRoutes } from './Features/alertsRoutes';
 import { aviationRoutes } from './Features/aviationRoutes';
 import { calculatorsRoutes } from './Features/calculatorsRoutes';

@@ -1,1 +1,6 @@
-export type AppDataService = object;
+export interface AppDataService {
+  getVersion: () => string;
+  clearImageCache: () => Promise<void>;
+  /** Deletes exports, picked files and photos. The stores of `StorageService` are not affected. */
+  deleteTemporaryFiles: () => Promise<void>;
+}

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { createRecordListSchema, type StoreDefinition } from './storeDefinition';
 
 /** In default order. */
-const CARD_TYPES = ['current', 'alerts', 'hourly', 'daily', 'radar', 'aviation'] as const;
+export const CARD_TYPES = ['current', 'alerts', 'hourly', 'daily', 'radar', 'aviation'] as const;
 
 export type CardType = (typeof CARD_TYPES)[number];
 
@@ -30,4 +30,15 @@ export function listVisibleCardTypes(cards: DashboardLayout['cards']): CardType[
     .map((card) => card.type);
   const newTypes = CARD_TYPES.filter((type) => cards.every((card) => card.type !== type));
   return [...new Set([...storedTypes, ...newTypes])];
+}
+
+export function listHiddenCardTypes(visibleTypes: readonly CardType[]): CardType[] {
+  return CARD_TYPES.filter((type) => !visibleTypes.includes(type));
+}
+
+export function createLayout(visibleTypes: readonly CardType[]): DashboardLayout {
+  const types = [...visibleTypes, ...listHiddenCardTypes(visibleTypes)];
+  return {
+    cards: types.map((type, order) => ({ type, visible: visibleTypes.includes(type), order })),
+  };
 }

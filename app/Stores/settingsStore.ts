@@ -3,9 +3,11 @@ import * as z from 'zod/mini';
 import { MAX_TEXT_SCALE, MIN_TEXT_SCALE } from '@Constants/limits';
 import { UNIT_OPTIONS } from '@Constants/units';
 
-import type { StoreDefinition } from './storeDefinition';
+import { createRecordListSchema, type StoreDefinition } from './storeDefinition';
 
 export const OUTLOOK_DAY_OPTIONS = [5, 7, 10] as const;
+export const THEME_OPTIONS = ['system', 'light', 'dark'] as const;
+export const NAV_STYLE_OPTIONS = ['tabs', 'drawer'] as const;
 
 /** An absent unit follows the device locale. */
 const unitsSchema = z.object({
@@ -20,11 +22,13 @@ const unitsSchema = z.object({
 const schema = z.object({
   units: z.catch(z.partial(unitsSchema), {}),
   outlookDays: z.catch(z.literal(OUTLOOK_DAY_OPTIONS), 5),
-  theme: z.catch(z.enum(['system', 'light', 'dark']), 'system'),
+  theme: z.catch(z.enum(THEME_OPTIONS), 'system'),
   textScale: z.catch(z.number().check(z.gte(MIN_TEXT_SCALE), z.lte(MAX_TEXT_SCALE)), 1),
   highContrast: z.catch(z.boolean(), false),
   reduceMotion: z.catch(z.boolean(), false),
-  tabOrder: z.catch(z.array(z.string()), ['Dashboard', 'Forecast', 'Radar', 'Aviation']),
+  navStyle: z.catch(z.enum(NAV_STYLE_OPTIONS), 'tabs'),
+  /** Destination names, interpreted by `resolveTabs`. Empty means the default tabs. */
+  tabOrder: createRecordListSchema(z.string()),
   disclaimerAccepted: z.catch(z.boolean(), false),
   isFirstRunComplete: z.catch(z.boolean(), false),
 });

@@ -5,7 +5,7 @@ import { CategoryGrid, CategoryTile } from '@Components/CategoryTile';
 import { ListRow } from '@Components/ListRow';
 import { Sheet, type SheetVisibility } from '@Components/Sheet';
 
-import type { Destination } from '../featureRoutes';
+import type { Destination } from '@Hooks/useDestinations';
 
 interface MenuSheetProps extends SheetVisibility {
   destinations: Destination[];

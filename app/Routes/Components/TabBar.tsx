@@ -11,9 +11,8 @@ import { IconButton } from '@Components/IconButton';
 import { SystemBarStyle } from '@Components/SystemBarStyle';
 import { CONTENT_COLUMN, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { type Destination, useDestinations } from '@Hooks/useDestinations';
 
-import type { Destination } from '../featureRoutes';
-import { DESTINATIONS } from '../routeRegistry';
 import { MenuSheet } from './MenuSheet';
 import { TabBarBackground } from './TabBarBackground';
 import { TabButton } from './TabButton';
@@ -22,15 +21,11 @@ const BAR_HEIGHT = 60;
 const MENU_BUTTON_SIZE = 56;
 const MENU_BUTTON_OVERHANG = 22;
 
-export function TabBar({
-  state,
-  navigation,
-  insets,
-  tabs,
-}: BottomTabBarProps & { tabs: Destination[] }): ReactNode {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const { tabs, otherDestinations } = useDestinations();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const leftTabCount = Math.ceil(tabs.length / 2);
@@ -75,7 +70,7 @@ export function TabBar({
         style={styles.menuButton}
       />
       <MenuSheet
-        destinations={DESTINATIONS.filter((destination) => !tabs.includes(destination))}
+        destinations={otherDestinations}
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         onSelect={openDestination}

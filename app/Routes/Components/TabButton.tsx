@@ -6,7 +6,7 @@ import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 
-import type { Destination } from '../featureRoutes';
+import type { Destination } from '@Hooks/useDestinations';
 
 /** The largest label size, per point of window width, at which four tabs fit. */
 const FONT_SIZE_PER_WINDOW_WIDTH = 1 / 30;
@@ -43,6 +43,7 @@ export function TabButton({ destination, isSelected, onPress }: TabButtonProps):
       />
       <AppText
         numberOfLines={1}
+        adjustsFontSizeToFit
         variant={isSelected ? 'captionStrong' : 'axis'}
         color={color}
         style={{ fontSize, lineHeight: fontSize + 4 }}

@@ -11,9 +11,12 @@ import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { SystemBarStyle } from '@Components/SystemBarStyle';
 import { CONTENT_COLUMN, SPACING, TRANSITION_DURATION_MS } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import { useUnits } from '@Hooks/useUnits';
 import type { Forecast } from '@Types/forecast';
 import { formatTemperature } from '@Utils/unitFormat';
+
+import { DashboardActions } from './DashboardActions';
 
 interface DashboardHeaderProps {
   query: QueryResult<Forecast>;
@@ -26,6 +29,7 @@ export function DashboardHeader({ query, skyColor, isCollapsed }: DashboardHeade
   const styles = useStyles();
   const { colors } = useTheme();
   const units = useUnits();
+  const isNarrowLayout = useIsNarrowLayout();
   const { top } = useSafeAreaInsets();
   const backgroundColor = isCollapsed ? colors.background : skyColor;
   const backgroundStyle = useAnimatedStyle(() => ({
@@ -45,6 +49,7 @@ export function DashboardHeader({ query, skyColor, isCollapsed }: DashboardHeade
               {formatTemperature(query.data.current.tempC, units)}
             </AppText>
           )}
+          {!isCollapsed && !isNarrowLayout && <DashboardActions />}
         </View>
         <UpdateStatus query={query} timeZone={query.data?.timeZone} color={color} />
       </View>

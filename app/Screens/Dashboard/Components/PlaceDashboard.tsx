@@ -19,6 +19,7 @@ import { AviationCard } from './AviationCard';
 import { CurrentCard } from './CurrentCard';
 import { DailyCard } from './DailyCard';
 import { DashboardHeader } from './DashboardHeader';
+import { EditPrompt } from './EditPrompt';
 import { HourlyCard } from './HourlyCard';
 import { RadarCard } from './RadarCard';
 
@@ -87,6 +88,7 @@ export function PlaceDashboard({ place }: DashboardCardProps): ReactNode {
               const DashboardCard = CARDS[type];
               return <DashboardCard key={type} place={place} />;
             })}
+            <EditPrompt isEmpty={cardTypes.length === 0} />
           </View>
         </View>
         <View style={footerStyle}>

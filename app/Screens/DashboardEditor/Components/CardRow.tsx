@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EditableRow } from '@Components/EditableRow';
+import type { IconName } from '@Components/Icon';
+import type { Hue } from '@Constants/colors';
+import type { CardType } from '@Stores/dashboardStore';
+
+const CARD_ICONS: Record<CardType, { icon: IconName; hue: Hue }> = {
+  current: { icon: 'partly-sunny', hue: 'yellow' },
+  alerts: { icon: 'warning', hue: 'orange' },
+  hourly: { icon: 'analytics', hue: 'teal' },
+  daily: { icon: 'calendar', hue: 'indigo' },
+  radar: { icon: 'map', hue: 'green' },
+  aviation: { icon: 'airplane', hue: 'blue' },
+};
+
+interface CardRowProps {
+  type: CardType;
+  onToggle: () => void;
+  isVisible?: boolean;
+  dragHandle?: ReactNode;
+}
+
+export function CardRow({ type, onToggle, isVisible, dragHandle }: CardRowProps): ReactNode {
+  const { t } = useTranslation('dashboard');
+  const name = t(`cards.${type}.title`);
+  return (
+    <EditableRow
+      {...CARD_ICONS[type]}
+      title={name}
+      subtitle={t(`cards.${type}.subtitle`)}
+      action={isVisible ? 'remove' : 'add'}
+      actionLabel={t(isVisible ? 'editor.hide' : 'editor.add', { name })}
+      dragHandle={dragHandle}
+      onAction={onToggle}
+    />
+  );
+}

@@ -1,0 +1,112 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import * as dailyOutlook from '@Components/Forecast/DailyOutlook';
+import {
+  createSeededServices,
+  pressControl,
+  readStore,
+  renderApp,
+  restartApp,
+  seedStore,
+} from '@Dev/testing/renderApp';
+import {
+  CARD_TYPES,
+  createLayout,
+  dashboardStore,
+  listVisibleCardTypes,
+} from '@Stores/dashboardStore';
+
+async function openEditor(visibleTypes) {
+  const services = createSeededServices();
+  seedStore(services, dashboardStore, createLayout(visibleTypes));
+  await renderApp(services);
+  await pressControl('Edit Dashboard');
+  return services;
+}
+
+function moveCard(title, actionName) {
+  return fireEvent(screen.getByLabelText(`Reorder ${title}`), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+}
+
+const readVisibleTypes = (services) =>
+  listVisibleCardTypes(readStore(services, dashboardStore).cards);
+
+it('keeps a card hidden after a restart', async () => {
+  const services = await openEditor(['current', 'daily']);
+
+  await pressControl('Hide Daily outlook');
+  await restartApp(services);
+
+  expect(screen.getByTestId('current-card')).toBeOnTheScreen();
+  expect(screen.queryByText('5-day outlook')).toBeNull();
+});
+
+it('adds a card after the visible ones', async () => {
+  const services = await openEditor(['daily']);
+
+  await pressControl('Add Current conditions');
+
+  expect(readVisibleTypes(services)).toEqual(['daily', 'current']);
+});
+
+it.each([
+  ['moveUp', ['hourly', 'current', 'daily']],
+  ['moveDown', ['current', 'daily', 'hourly']],
+])('saves the order after the accessibility action %s', async (actionName, expectedTypes) => {
+  const services = await openEditor(['current', 'hourly', 'daily']);
+
+  await moveCard('Hourly chart', actionName);
+
+  expect(readVisibleTypes(services)).toEqual(expectedTypes);
+});
+
+it('announces the new position of a moved card', async () => {
+  await openEditor(['current', 'hourly']);
+
+  await moveCard('Hourly chart', 'moveUp');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Hourly chart, 1 of 2',
+  );
+});
+
+it('does not re-render the content of other cards on a move', async () => {
+  const renderOutlook = jest.spyOn(dailyOutlook, 'DailyOutlook');
+  await openEditor(['current', 'hourly', 'daily']);
+  expect(renderOutlook).toHaveBeenCalled();
+  renderOutlook.mockClear();
+
+  await moveCard('Hourly chart', 'moveDown');
+
+  expect(renderOutlook).not.toHaveBeenCalled();
+});
+
+it('resets the layout', async () => {
+  const services = await openEditor(['daily']);
+
+  await pressControl('Reset to default');
+
+  expect(readVisibleTypes(services)).toEqual(CARD_TYPES);
+});
+
+it('undoes a reset', async () => {
+  const services = await openEditor(['daily']);
+  await pressControl('Reset to default');
+
+  await pressControl('Undo');
+
+  expect(readVisibleTypes(services)).toEqual(['daily']);
+});
+
+it('offers the editor when every card is hidden', async () => {
+  await openEditor(['daily']);
+  await pressControl('Hide Daily outlook');
+  await pressControl('Done');
+
+  await pressControl('Add cards');
+
+  expect(screen.getByText('Nothing yet. Add a card from below.')).toBeOnTheScreen();
+});

@@ -1,0 +1,83 @@
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+
+import { Button } from '@Components/Button';
+import { ListSection } from '@Components/ListSection';
+import { Notice } from '@Components/Notice';
+import { Screen } from '@Components/Screen';
+import { SortableList } from '@Components/SortableList';
+import {
+  CARD_TYPES,
+  type CardType,
+  createLayout,
+  dashboardStore,
+  listHiddenCardTypes,
+  listVisibleCardTypes,
+} from '@Stores/dashboardStore';
+import { useStore, useStoreState } from '@Stores/useStore';
+import type { ScreenProps } from '@Types/navigation';
+import { showToast } from '@Utils/toast';
+
+import { CardRow } from './Components/CardRow';
+
+export function DashboardEditor({ navigation }: ScreenProps<'DashboardEditor'>): ReactNode {
+  const { t } = useTranslation(['dashboard', 'common']);
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const store = useStore(dashboardStore);
+  const cards = useStoreState(dashboardStore, (layout) => layout.cards);
+  const visibleTypes = useMemo(() => listVisibleCardTypes(cards), [cards]);
+  const hiddenTypes = listHiddenCardTypes(visibleTypes);
+
+  function showCards(types: readonly CardType[]): void {
+    store.setState(createLayout(types));
+  }
+
+  function resetLayout(): void {
+    showCards(CARD_TYPES);
+    showToast(t('editor.resetDone'), {
+      label: t('common:actions.undo'),
+      onPress: () => showCards(visibleTypes),
+    });
+  }
+
+  return (
+    <Screen
+      title={t('editor.title')}
+      scrollRef={scrollRef}
+      footer={<Button label={t('editor.done')} onPress={navigation.goBack} />}
+    >
+      <ListSection
+        title={t('editor.visible')}
+        hint={t(visibleTypes.length > 0 ? 'editor.hint' : 'editor.noneVisible')}
+      >
+        {visibleTypes.length > 0 && (
+          <SortableList
+            items={visibleTypes}
+            scrollRef={scrollRef}
+            getKey={String}
+            getLabel={(type) => t(`cards.${type}.title`)}
+            onReorder={showCards}
+            renderItem={(type, dragHandle) => (
+              <CardRow
+                isVisible
+                type={type}
+                dragHandle={dragHandle}
+                onToggle={() => showCards(visibleTypes.filter((other) => other !== type))}
+              />
+            )}
+          />
+        )}
+      </ListSection>
+      {hiddenTypes.length > 0 && (
+        <ListSection title={t('editor.hidden')}>
+          {hiddenTypes.map((type) => (
+            <CardRow key={type} type={type} onToggle={() => showCards([...visibleTypes, type])} />
+          ))}
+          {hiddenTypes.includes('alerts') && <Notice message={t('editor.alertsHidden')} />}
+        </ListSection>
+      )}
+      <Button variant="secondary" label={t('editor.reset')} onPress={resetLayout} />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { Card } from '@Components/Card';
+import { Screen } from '@Components/Screen';
+import { TextLink } from '@Components/TextLink';
+import { SPACING } from '@Constants/layout';
+import { useServices } from '@Contexts/ServicesContext';
+import { createStyles } from '@Contexts/ThemeContext';
+
+const CC_BY_URL = 'https://creativecommons.org/licenses/by/4.0/';
+
+const SOURCES = [
+  { key: 'openMeteo', host: 'open-meteo.com', isCcBy: true },
+  { key: 'geoNames', host: 'www.geonames.org', isCcBy: true },
+  { key: 'nws', host: 'www.weather.gov', isCcBy: false },
+  { key: 'aviation', host: 'aviationweather.gov', isCcBy: false },
+  { key: 'nowCoast', host: 'nowcoast.noaa.gov', isCcBy: false },
+  { key: 'mesonet', host: 'mesonet.agron.iastate.edu', isCcBy: false },
+  { key: 'gibs', host: 'earthdata.nasa.gov', isCcBy: false },
+  { key: 'googleMaps', host: 'maps.google.com', isCcBy: false },
+] as const;
+
+export function DataSources(): ReactNode {
+  const { t } = useTranslation('about');
+  const styles = useStyles();
+  const { system } = useServices();
+  return (
+    <Screen title={t('sources.title')}>
+      <AppText color="textSecondary">{t('sources.summary')}</AppText>
+      {SOURCES.map(({ key, host, isCcBy }) => (
+        <Card key={key} title={t(`sources.items.${key}.title`)} style={styles.card}>
+          <AppText>{t(`sources.items.${key}.credit`)}</AppText>
+          <View style={styles.links}>
+            <TextLink label={host} onPress={() => system.openUrl(`https://${host}/`)} />
+            {isCcBy && (
+              <TextLink label={t('sources.license')} onPress={() => system.openUrl(CC_BY_URL)} />
+            )}
+          </View>
+        </Card>
+      ))}
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  card: { gap: SPACING.xs, paddingBottom: SPACING.xs },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl },
+}));

@@ -1,0 +1,52 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { ListRow } from '@Components/ListRow';
+import { ScreenFrame, useContentStyle } from '@Components/Screen';
+import { Sheet } from '@Components/Sheet';
+import { SPACING } from '@Constants/layout';
+
+import notices from './notices.json';
+
+type Notice = (typeof notices.packages)[number];
+
+function RowSeparator(): ReactNode {
+  return <View style={{ height: SPACING.sm }} />;
+}
+
+export function Licenses(): ReactNode {
+  const { t } = useTranslation('about');
+  const contentStyle = useContentStyle();
+  // Outlives `isOpen`, so that the sheet keeps its content while it closes.
+  const [notice, setNotice] = useState<Notice>();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function openNotice(selectedNotice: Notice): void {
+    setNotice(selectedNotice);
+    setIsOpen(true);
+  }
+
+  return (
+    <ScreenFrame title={t('licenses.title')}>
+      <FlashList
+        data={notices.packages}
+        keyExtractor={({ name }) => name}
+        contentContainerStyle={contentStyle}
+        ItemSeparatorComponent={RowSeparator}
+        renderItem={({ item }) => (
+          <ListRow title={item.name} subtitle={item.license} onPress={() => openNotice(item)} />
+        )}
+      />
+      {notice && (
+        <Sheet title={notice.name} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+          <AppText variant="caption">
+            {notices.texts[notice.textIndex] || t('licenses.noText', { license: notice.license })}
+          </AppText>
+        </Sheet>
+      )}
+    </ScreenFrame>
+  );
+}

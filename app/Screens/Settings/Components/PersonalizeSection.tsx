@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@Components/ListRow';
+import { ListSection } from '@Components/ListSection';
+import { useUnits } from '@Hooks/useUnits';
+import { settingsStore } from '@Stores/settingsStore';
+import { useStoreState } from '@Stores/useStore';
+
+export function PersonalizeSection(): ReactNode {
+  const { t } = useTranslation(['settings', 'dashboard']);
+  const navigation = useNavigation();
+  const navStyle = useStoreState(settingsStore, (settings) => settings.navStyle);
+  const unitLabels = Object.values(useUnits()).map((unit) => t(`units.options.${unit}`));
+  return (
+    <ListSection title={t('sections.personalize')}>
+      <ListRow
+        icon="thermometer"
+        hue="orange"
+        title={t('units.title')}
+        subtitle={unitLabels.join(' · ')}
+        onPress={() => navigation.navigate('UnitSettings')}
+      />
+      <ListRow
+        icon="options"
+        hue="indigo"
+        title={t('dashboard:editor.title')}
+        subtitle={t('dashboardSubtitle')}
+        onPress={() => navigation.navigate('DashboardEditor')}
+      />
+      <ListRow
+        icon="compass"
+        hue="teal"
+        title={t('navigation.title')}
+        subtitle={t(`navigation.${navStyle}.name`)}
+        onPress={() => navigation.navigate('NavigationSettings')}
+      />
+    </ListSection>
+  );
+}

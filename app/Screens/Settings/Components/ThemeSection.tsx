@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListSection } from '@Components/ListSection';
+import { SegmentedControl } from '@Components/SegmentedControl';
+import { settingsStore, THEME_OPTIONS } from '@Stores/settingsStore';
+import { useStore, useStoreState } from '@Stores/useStore';
+
+const THEME_ICONS = { system: 'phone-portrait-outline', light: 'sunny', dark: 'moon' } as const;
+
+export function ThemeSection(): ReactNode {
+  const { t } = useTranslation('settings');
+  const store = useStore(settingsStore);
+  const chosenTheme = useStoreState(settingsStore, (settings) => settings.theme);
+  return (
+    <ListSection title={t('sections.theme')}>
+      <SegmentedControl
+        label={t('sections.theme')}
+        options={THEME_OPTIONS}
+        value={chosenTheme}
+        getOptionLabel={(theme) => t(`theme.${theme}`)}
+        getOptionIcon={(theme) => THEME_ICONS[theme]}
+        onChange={(theme) => store.setState({ theme })}
+      />
+    </ListSection>
+  );
+}

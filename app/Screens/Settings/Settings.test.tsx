@@ -1,0 +1,155 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { DARK_COLORS } from '@Constants/colors';
+import {
+  advanceTime,
+  createSeededServices,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '@Dev/testing/renderApp';
+
+async function openSettings(services = createSeededServices()) {
+  await renderApp(services);
+  await pressControl('Settings');
+  return services;
+}
+
+async function reopenSettings(services) {
+  await restartApp(services);
+  await pressControl('Settings');
+}
+
+function setSystemFontScale(fontScale) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+
+beforeEach(() => setSystemFontScale(1));
+
+it.each([
+  [/Dark/, 'radio'],
+  ['High contrast', 'switch'],
+  ['Reduce motion', 'switch'],
+])('keeps %s after a restart', async (name, role) => {
+  const services = await openSettings();
+
+  await pressControl(name, role);
+  await reopenSettings(services);
+
+  expect(screen.getByRole(role, { name })).toBeChecked();
+});
+
+it('applies a theme at once', async () => {
+  await openSettings();
+
+  await pressControl(/Dark/, 'radio');
+
+  expect(screen.getByText('Settings')).toHaveStyle({ color: DARK_COLORS.textPrimary });
+});
+
+it('follows a change of the system reduce-motion setting', async () => {
+  const { accessibility } = await openSettings();
+
+  await act(() => accessibility.setReduceMotion(true));
+
+  expect(screen.getByRole('switch', { name: 'Reduce motion' })).toBeChecked();
+});
+
+describe('units', () => {
+  it('keeps every unit after a restart', async () => {
+    const unitLabels = ['°C', 'mm', 'kt', 'km', 'hPa', '24-hour'];
+    const services = await openSettings();
+    await pressControl(/Units/);
+
+    for (const label of unitLabels) await pressControl(label, 'radio');
+    await reopenSettings(services);
+
+    expect(screen.getByText(unitLabels.join(' · '))).toBeOnTheScreen();
+  });
+
+  it('converts the Dashboard without a request', async () => {
+    const { http } = await openSettings();
+    await pressControl(/Units/);
+    const requestCount = http.requests.length;
+
+    await pressControl('°C', 'radio');
+    await advanceTime(0);
+
+    const currentCard = screen.getByTestId('current-card', { includeHiddenElements: true });
+    expect(currentCard).toHaveTextContent(/^29°/);
+    expect(http.requests).toHaveLength(requestCount);
+  });
+
+  it('returns to the units of the device locale', async () => {
+    await openSettings();
+    await pressControl(/Units/);
+    await pressControl('kt', 'radio');
+
+    await pressControl('Match my phone’s region');
+
+    expect(screen.getByRole('radio', { name: 'mph' })).toBeChecked();
+  });
+});
+
+describe('text size', () => {
+  it('keeps the size after a restart', async () => {
+    const services = await openSettings();
+    await pressControl(/Text size/);
+
+    await pressControl('Larger text');
+    await reopenSettings(services);
+
+    expect(screen.getByText('115%')).toHaveStyle({ fontSize: 13 * 1.15 });
+  });
+
+  it('scales the sample on the increment action', async () => {
+    await openSettings();
+    await pressControl(/Text size/);
+
+    await fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+
+    expect(screen.getByText('Storms this afternoon')).toHaveStyle({ fontSize: 17 * 1.15 });
+  });
+
+  it('includes the system font scale', async () => {
+    setSystemFontScale(1.5);
+    await openSettings();
+
+    await pressControl(/Text size/);
+
+    expect(screen.getByText('With your phone’s setting, text is at 150%.')).toBeOnTheScreen();
+  });
+});
+
+describe('location access', () => {
+  it('requests a permission that is undetermined', async () => {
+    await openSettings();
+
+    await pressControl(/Not asked yet/);
+
+    expect(await screen.findByText(/^Allowed/)).toBeOnTheScreen();
+  });
+
+  it('opens the system settings for a denied permission', async () => {
+    const services = createSeededServices();
+    services.location.permission = 'denied';
+    await openSettings(services);
+
+    await pressControl(/Saved places still work/);
+
+    expect(services.system.openedUrls).toEqual(['app-settings:']);
+  });
+
+  it('updates the status on return to the foreground', async () => {
+    const { location, system } = await openSettings();
+    await act(() => system.setForeground(false));
+
+    location.permission = 'granted';
+    await act(() => system.setForeground(true));
+
+    expect(await screen.findByText(/^Allowed/)).toBeOnTheScreen();
+  });
+});

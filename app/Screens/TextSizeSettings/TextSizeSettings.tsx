@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@Components/AppText';
+import { Card } from '@Components/Card';
+import { Notice } from '@Components/Notice';
+import { Screen } from '@Components/Screen';
+import { MAX_TEXT_SCALE } from '@Constants/limits';
+import { useTheme } from '@Contexts/ThemeContext';
+import { settingsStore } from '@Stores/settingsStore';
+import { useStore, useStoreState } from '@Stores/useStore';
+import { formatPercent } from '@Utils/unitFormat';
+
+import { TextScaleStepper } from './Components/TextScaleStepper';
+
+export function TextSizeSettings(): ReactNode {
+  const { t } = useTranslation('settings');
+  const store = useStore(settingsStore);
+  const chosenScale = useStoreState(settingsStore, (settings) => settings.textScale);
+  const combinedScale = useTheme().textScale;
+  return (
+    <Screen
+      title={t('textSize.title')}
+      // In the footer, the buttons stay under the finger while the text grows.
+      footer={
+        <TextScaleStepper
+          value={chosenScale}
+          onChange={(textScale) => store.setState({ textScale })}
+        />
+      }
+    >
+      <Card>
+        <AppText variant="captionStrong" color="accentText">
+          {t('textSize.sampleLabel')}
+        </AppText>
+        <AppText variant="heading">{t('textSize.sampleTitle')}</AppText>
+        <AppText>{t('textSize.sampleBody')}</AppText>
+      </Card>
+      <AppText variant="caption" color="textSecondary">
+        {t('textSize.hint', { max: formatPercent(MAX_TEXT_SCALE * 100) })}
+      </AppText>
+      {combinedScale !== chosenScale && (
+        <Notice
+          hue="blue"
+          message={t('textSize.combined', { percent: formatPercent(combinedScale * 100) })}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { createLayout, dashboardStore, listVisibleCardTypes } from './dashboardStore';
+
+const readVisibleTypes = (cards) =>
+  listVisibleCardTypes(dashboardStore.schema.parse({ cards }).cards);
+
+const { cards } = createLayout(['radar', 'current']);
+
+it('appends a card type that the stored layout predates', () => {
+  const earlierCards = cards.filter(({ type }) => type !== 'aviation');
+
+  expect(readVisibleTypes(earlierCards)).toEqual(['radar', 'current', 'aviation']);
+});
+
+it('drops a card type that no longer exists', () => {
+  const removedCard = { type: 'pollen', visible: true, order: 0 };
+
+  expect(readVisibleTypes([removedCard, ...cards])).toEqual(['radar', 'current']);
+});
+
+it('lists a repeated card once', () => {
+  expect(readVisibleTypes([...cards, ...cards])).toEqual(['radar', 'current']);
+});
