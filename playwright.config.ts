@@ -18,6 +18,7 @@ const SCREENSHOT_VARIANTS = {
     settings: { theme: 'light', highContrast: true, textScale: 2 },
     viewport: SMALL_PHONE,
   },
+  drawer: { settings: { theme: 'dark', navStyle: 'drawer' } },
   tablet: { settings: { theme: 'dark' }, viewport: { width: 820, height: 1180 } },
 };
 

@@ -1,4 +1,4 @@
-import { type Page, test } from '@playwright/test';
+import { type Locator, type Page, test } from '@playwright/test';
 
 import type { FakeServices } from '@Dev/fakes/createFakeServices';
 import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
@@ -7,6 +7,8 @@ const SAFE_AREA_INSETS = { top: 47, bottom: 24 };
 const ANIMATION_DURATION_MS = 700;
 
 export class AppDriver {
+  private isDrawerStyle = false;
+
   constructor(
     readonly page: Page,
     private readonly settings: object,
@@ -31,7 +33,9 @@ export class AppDriver {
   }
 
   async launchFreshInstall(settings = {}) {
-    await this.seedStore('settings', { ...this.settings, ...settings });
+    const storedSettings: { navStyle?: string } = { ...this.settings, ...settings };
+    this.isDrawerStyle = storedSettings.navStyle === 'drawer';
+    await this.seedStore('settings', storedSettings);
     const session = await this.page.context().newCDPSession(this.page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
     await this.page.goto('/');
@@ -61,14 +65,28 @@ export class AppDriver {
     return this.page.getByText(text, { exact: true }).and(accessibleElements);
   }
 
+  /** In an app that was launched in drawer style, a tab is opened from the drawer. */
   async pressControl(name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button') {
-    await this.page.getByRole(role, { name, exact: true }).last().click();
+    if (role === 'tab' && this.isDrawerStyle) await this.openFromMenu(name);
+    else await this.page.getByRole(role, { name, exact: true }).last().click();
   }
 
-  async openFromMenu(title: string) {
+  async openFromMenu(title: string | RegExp) {
     await this.pressControl('Menu');
     await this.page.getByRole('dialog').getByText(title, { exact: true }).click();
     await this.page.getByRole('dialog').waitFor({ state: 'hidden' });
+  }
+
+  async dragElement(element: Locator, offset: { x?: number; y?: number }) {
+    await element.hover();
+    const { x, y, width, height } = (await element.boundingBox())!;
+    await this.page.mouse.down();
+    // A sortable list activates a drag on a timer.
+    await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+    await this.page.mouse.move(x + width / 2 + (offset.x ?? 0), y + height / 2 + (offset.y ?? 0), {
+      steps: 20,
+    });
+    await this.page.mouse.up();
   }
 
   /** Writes `screenshots/<variant>/<name>.png`. `pageCount` extends the viewport downward. */

@@ -1,0 +1,64 @@
+import { expect, test } from '../support/fixtures';
+
+test('settings', async ({ app }) => {
+  await app.launchApp();
+  await app.openFromMenu('Settings');
+  await app.captureScreenshot('settings', { pageCount: 2 });
+  await app.pressControl(/^Units/);
+  await app.pressControl('kt', 'radio');
+  await app.captureScreenshot('settings-units');
+  await app.pressControl('Back');
+  await app.pressControl(/^Navigation/);
+  await app.captureScreenshot('settings-navigation', { pageCount: 2 });
+  await app.pressControl('Back');
+  await app.pressControl(/^Text size/);
+  await app.captureScreenshot('settings-text-size');
+  await app.pressControl('Back');
+  await app.pressControl(/^Delete all local data/);
+  await app.captureScreenshot('settings-delete-all');
+  await app.pressControl('Cancel');
+
+  await app.pressControl(/^About Echotop/);
+  await app.captureScreenshot('about');
+  await app.pressControl(/^What leaves your phone/);
+  await app.captureScreenshot('about-privacy', { pageCount: 2 });
+  await app.pressControl('Back');
+  await app.pressControl(/^Data sources/);
+  await app.captureScreenshot('about-sources', { pageCount: 2 });
+  await app.pressControl('Back');
+  await app.pressControl(/^Licenses/);
+  await app.captureScreenshot('about-licenses');
+  await app.pressControl(/^@babel\/runtime/);
+  await app.captureScreenshot('about-license-text');
+});
+
+test('dashboard editor', async ({ app, page }) => {
+  await app.launchApp();
+  await app.pressControl('Edit Dashboard');
+  await app.captureScreenshot('dashboard-editor');
+  await app.pressControl('Hide Alerts banner');
+  await app.pressControl('Hide Current conditions');
+  await app.captureScreenshot('dashboard-editor-hidden', { pageCount: 2 });
+  await app.pressControl('Done');
+  await app.captureScreenshot('dashboard-edited');
+  await app.pressControl('Edit Dashboard');
+  for (const name of ['Hourly chart', 'Daily outlook', 'Radar', 'Aviation station']) {
+    await app.pressControl(`Hide ${name}`);
+  }
+  await app.pressControl('Done');
+  await expect(page.getByRole('button', { name: 'Add cards' })).toBeVisible();
+  await app.captureScreenshot('dashboard-empty');
+});
+
+test('recovery', async ({ app }) => {
+  await app.configureDevice(({ appData }) => {
+    appData.getVersion = () => {
+      throw new Error('Injected render error');
+    };
+  });
+  await app.launchApp();
+  await app.openFromMenu('Settings');
+  await app.pressControl(/^About Echotop/);
+  await expect(app.getText('Something went wrong')).toBeVisible();
+  await app.captureScreenshot('recovery');
+});
