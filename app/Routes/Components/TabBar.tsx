@@ -2,6 +2,7 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { CommonActions } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   function openDestination({ name }: Destination): void {
     setIsMenuOpen(false);
-    navigation.navigate(name);
+    navigation.dispatch(CommonActions.navigate(name));
   }
 
   function renderTab(destination: Destination): ReactNode {
