@@ -38,6 +38,12 @@ export class AppDriver {
     await this.seedStore('settings', storedSettings);
     const session = await this.page.context().newCDPSession(this.page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+    // Otherwise Playwright scrolls the whole app toward off-screen overlays, as no phone can.
+    await this.page.addInitScript(() => {
+      const styleSheet = new CSSStyleSheet();
+      styleSheet.replaceSync('#root { overflow: clip }');
+      document.adoptedStyleSheets.push(styleSheet);
+    });
     await this.page.goto('/');
   }
 
@@ -73,6 +79,7 @@ export class AppDriver {
 
   async openFromMenu(title: string | RegExp) {
     await this.pressControl('Menu');
+    await this.page.waitForTimeout(ANIMATION_DURATION_MS);
     await this.page.getByRole('dialog').getByText(title, { exact: true }).click();
     await this.page.getByRole('dialog').waitFor({ state: 'hidden' });
   }
