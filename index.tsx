@@ -1,9 +1,65 @@
 import { registerRootComponent } from 'expo';
+import { lazy, type ReactNode, Suspense } from 'react';
+import { Platform } from 'react-native';
+import {
+  registerWidgetConfigurationScreen,
+  registerWidgetTaskHandler,
+  type WidgetConfigurationScreenProps,
+} from 'react-native-android-widget';
 
-import { createNativeServices } from '@Services/Native/createNativeServices';
+import { createNativeHttp } from '@Services/Native/nativeHttp';
+import { createNativeLocation } from '@Services/Native/nativeLocation';
+import { createNativeStorage } from '@Services/Native/nativeStorage';
+import { createNativeSystem } from '@Services/Native/nativeSystem';
+import { createNativeWidget } from '@Services/Native/nativeWidget';
+import type { Services } from '@Services/Services';
+import { createWidgetTaskHandler } from '@Widgets/widgetTaskHandler';
 
-import { App } from './App';
+// Android also runs this file for each widget update while the app is closed. The screens and the
+// other services are imported lazily, so that only an activity evaluates them.
+let appServices: Services | undefined;
 
-const services = createNativeServices();
+async function loadServices(): Promise<Services> {
+  const { createNativeServices } = await import('@Services/Native/createNativeServices');
+  appServices ??= createNativeServices();
+  return appServices;
+}
 
-registerRootComponent(() => <App services={services} />);
+const LazyApp = lazy(async () => {
+  const [{ App }, services] = await Promise.all([import('./App'), loadServices()]);
+  return { default: (): ReactNode => <App services={services} /> };
+});
+
+const LazyWidgetConfiguration = lazy(async () => {
+  const { WidgetConfigurationRoot } = await import('@Routes/WidgetConfigurationRoot');
+  const services = await loadServices();
+  return {
+    default: (props: WidgetConfigurationScreenProps): ReactNode => (
+      <WidgetConfigurationRoot {...props} services={services} />
+    ),
+  };
+});
+
+registerRootComponent(() => (
+  <Suspense>
+    <LazyApp />
+  </Suspense>
+));
+
+if (Platform.OS === 'android') {
+  registerWidgetConfigurationScreen((props) => (
+    <Suspense>
+      <LazyWidgetConfiguration {...props} />
+    </Suspense>
+  ));
+  registerWidgetTaskHandler(
+    createWidgetTaskHandler({
+      clock: { getTime: () => Date.now() },
+      http: createNativeHttp(),
+      location: createNativeLocation(),
+      storage: createNativeStorage(),
+      system: createNativeSystem(),
+      widget: createNativeWidget(),
+    }),
+  );
+}

@@ -1,14 +1,43 @@
-import type { WidgetService } from '@Services/WidgetService';
+import type { AndroidWidgetService, IosWidgetService } from '@Services/WidgetService';
+import type { Forecast } from '@Types/forecast';
+import type { InstalledWidget, WidgetView } from '@Types/widget';
 
-export interface FakeWidget extends WidgetService {
+/** Implements both platforms. `platform` selects the one that the app sees. */
+export interface FakeWidget
+  extends Omit<AndroidWidgetService, 'platform'>, Omit<IosWidgetService, 'platform'> {
+  platform: 'android' | 'ios';
   snapshotText: string | null;
+  retainedFileNames: string[];
+  travelForecast: Forecast | null;
+  installedWidgets: InstalledWidget[];
+  viewsByWidgetId: Map<number, WidgetView>;
+  isPinSupported: boolean;
 }
 
 export function createFakeWidget(): FakeWidget {
   const fake: FakeWidget = {
+    platform: 'ios',
     snapshotText: null,
+    retainedFileNames: [],
+    travelForecast: null,
+    installedWidgets: [],
+    viewsByWidgetId: new Map(),
+    isPinSupported: true,
+    writeSnapshot: (snapshotText, retainedFileNames) =>
+      void Object.assign(fake, { snapshotText, retainedFileNames }),
+    readTravelForecast: () => fake.travelForecast,
+    getInstalledWidgets: async () => fake.installedWidgets,
+    drawWidget: async ({ widgetId }, view) => void fake.viewsByWidgetId.set(widgetId, view),
+    requestPin: async (kind) => {
+      if (!fake.isPinSupported) return false;
+      const widgetId = Math.max(0, ...fake.installedWidgets.map((widget) => widget.widgetId)) + 1;
+      fake.installedWidgets.push({ widgetId, kind, width: 330, height: 170 });
+      return true;
+    },
     clearData: async () => {
       fake.snapshotText = null;
+      fake.travelForecast = null;
+      fake.viewsByWidgetId.clear();
     },
   };
   return fake;

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@Constants/durations';
 import type { Position } from '@Types/place';
 import { runWithTimeout } from '@Utils/timeout';
 
-import type { LocationService } from '../LocationService';
+import type { LocationService, PermissionStatus } from '../LocationService';
 
 const POSITION_TIMEOUT_MS = 10_000;
 const MAX_LAST_POSITION_AGE_MS = 15 * MINUTE_MS;
@@ -25,10 +25,18 @@ async function getPosition(): Promise<Position | null> {
   return { lat: latitude, lon: longitude, accuracyM: accuracy };
 }
 
+async function requestBackgroundPermission(): Promise<PermissionStatus> {
+  const foreground = await Location.requestForegroundPermissionsAsync();
+  if (!foreground.granted) return foreground.status;
+  return (await Location.requestBackgroundPermissionsAsync()).status;
+}
+
 export function createNativeLocation(): LocationService {
   return {
     getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
     requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+    getBackgroundPermission: async () => (await Location.getBackgroundPermissionsAsync()).status,
+    requestBackgroundPermission,
     getPosition,
   };
 }

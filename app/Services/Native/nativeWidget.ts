@@ -1,12 +1,9 @@
-import { ExtensionStorage } from '@bacons/apple-targets';
+import { Platform } from 'react-native';
 
 import type { WidgetService } from '../WidgetService';
+import { createAndroidWidget } from './nativeAndroidWidget';
+import { createIosWidget } from './nativeIosWidget';
 
 export function createNativeWidget(): WidgetService {
-  return {
-    clearData: async () => {
-      new ExtensionStorage('group.app.echotop').remove('snapshot');
-      ExtensionStorage.reloadWidget();
-    },
-  };
+  return Platform.OS === 'android' ? createAndroidWidget() : createIosWidget();
 }

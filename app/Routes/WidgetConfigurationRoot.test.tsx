@@ -1,0 +1,65 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { HARBOR } from '@Dev/testing/placeFixtures';
+import { advanceTime, pressControl, readStore } from '@Dev/testing/renderApp';
+import { buildWidgetInfo, createAndroidDevice, WIDGET_SIZE } from '@Dev/testing/widgetDevice';
+import { widgetsStore } from '@Stores/widgetsStore';
+
+import { WidgetConfigurationRoot } from './WidgetConfigurationRoot';
+
+const WIDGET_ID = 7;
+
+async function renderConfiguration() {
+  const device = createAndroidDevice();
+  device.widget.installedWidgets = [{ ...WIDGET_SIZE, widgetId: WIDGET_ID, kind: 'daily' }];
+  const setResult = jest.fn();
+  await render(
+    <WidgetConfigurationRoot
+      services={device}
+      widgetInfo={buildWidgetInfo(WIDGET_ID, 'daily')}
+      setResult={setResult}
+    />,
+  );
+  await advanceTime(0);
+  return { device, setResult };
+}
+
+it('saves and draws the widget that the launcher has added', async () => {
+  const { device, setResult } = await renderConfiguration();
+
+  await pressControl(/Harbor/, 'radio');
+  await pressControl('Save widget');
+
+  expect(readStore(device, widgetsStore).configs).toEqual([
+    { widgetId: WIDGET_ID, kind: 'daily', mode: 'fixed', placeId: HARBOR.id },
+  ]);
+  expect(device.getWidgetLabel(WIDGET_ID)).toContain('Harbor. 84°');
+  expect(setResult.mock.calls).toEqual([['ok']]);
+});
+
+it('says that a new travel widget waits for its first update', async () => {
+  const { device } = await renderConfiguration();
+
+  await pressControl('Keep this widget updated as I travel', 'switch');
+  expect(await screen.findByText('Example with the weather of Kansas City')).toBeOnTheScreen();
+  await pressControl('Save widget');
+
+  expect(device.getWidgetLabel(WIDGET_ID)).toBe('Near you. Waiting for the first update');
+});
+
+it('cancels without saving on Back', async () => {
+  const { device, setResult } = await renderConfiguration();
+
+  await pressControl('Back');
+
+  expect(setResult.mock.calls).toEqual([['cancel']]);
+  expect(readStore(device, widgetsStore).configs).toEqual([]);
+});
+
+it('opens the app to add a place', async () => {
+  const { device } = await renderConfiguration();
+
+  await pressControl(/Add a place/);
+
+  expect(device.system.openedUrls).toEqual(['echotop://places']);
+});

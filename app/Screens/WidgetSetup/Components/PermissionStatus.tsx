@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@Components/ListRow';
+import { Notice } from '@Components/Notice';
+import { TextLink } from '@Components/TextLink';
+import { useServices } from '@Contexts/ServicesContext';
+
+export function PermissionStatus({ isAllowed }: { isAllowed: boolean }): ReactNode {
+  const { t } = useTranslation(['widgets', 'common']);
+  const { system, widget } = useServices();
+  if (isAllowed) {
+    return (
+      <ListRow
+        icon="checkmark-circle"
+        hue="green"
+        title={t('permission.title')}
+        subtitle={t('permission.allowed')}
+        onPress={system.openAppSettings}
+      />
+    );
+  }
+  return (
+    <Notice icon="navigate" message={t(`permission.denied.${widget.platform}`)}>
+      <TextLink label={t('common:actions.openSettings')} onPress={system.openAppSettings} />
+    </Notice>
+  );
+}

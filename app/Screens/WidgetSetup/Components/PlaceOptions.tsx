@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { ListRow } from '@Components/ListRow';
+import { SPACING } from '@Constants/layout';
+import { usePlaces } from '@Hooks/usePlaces';
+
+interface PlaceOptionsProps {
+  placeId: string | null;
+  onChange: (placeId: string) => void;
+  onAddPlace: () => void;
+}
+
+export function PlaceOptions({ placeId, onChange, onAddPlace }: PlaceOptionsProps): ReactNode {
+  const { t } = useTranslation(['widgets', 'places']);
+  const places = usePlaces();
+  return (
+    <View style={{ gap: SPACING.sm }}>
+      <AppText role="heading" variant="heading">
+        {t('setup.place')}
+      </AppText>
+      {!places.some(({ id }) => id === placeId) && (
+        <AppText color="textSecondary">{t('setup.placeRequired')}</AppText>
+      )}
+      <View role="radiogroup" aria-label={t('setup.place')} style={{ gap: SPACING.sm }}>
+        {places.map((place) => (
+          <ListRow
+            key={place.id}
+            icon="location"
+            hue="blue"
+            title={place.name}
+            subtitle={place.isCurrentLocation ? t('setup.lastAppLocation') : (place.region ?? '')}
+            isSelected={place.id === placeId}
+            onPress={() => onChange(place.id)}
+          />
+        ))}
+      </View>
+      <ListRow icon="add" hue="gray" title={t('places:add')} onPress={onAddPlace} />
+    </View>
+  );
+}

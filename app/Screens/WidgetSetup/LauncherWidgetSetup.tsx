@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { WidgetConfigurationScreenProps } from 'react-native-android-widget';
+
+import { ANDROID_WIDGET_NAMES, WIDGET_KINDS } from '@Constants/widgets';
+import { useServices } from '@Contexts/ServicesContext';
+import { useUncachedState } from '@Stores/useUncachedState';
+import { findConfig, type WidgetOptions, widgetsStore } from '@Stores/widgetsStore';
+
+import { WidgetForm } from './Components/WidgetForm';
+import { useWidgetActions } from './hooks/useWidgetActions';
+
+export type LauncherWidgetSetupProps = Omit<WidgetConfigurationScreenProps, 'renderWidget'>;
+
+/** Widget setup as an Android launcher opens it, when a widget is added or reconfigured. */
+export function LauncherWidgetSetup({
+  widgetInfo: { widgetId, widgetName },
+  setResult,
+}: LauncherWidgetSetupProps): ReactNode {
+  const { t } = useTranslation('widgets');
+  const { system } = useServices();
+  const { saveWidget } = useWidgetActions();
+  const config = findConfig(useUncachedState(widgetsStore), widgetId);
+  const kind = WIDGET_KINDS.find((option) => ANDROID_WIDGET_NAMES[option] === widgetName);
+
+  async function saveAndClose(options: WidgetOptions): Promise<void> {
+    if (await saveWidget({ ...options, widgetId })) setResult('ok');
+  }
+
+  // The app's session caches the places and would overwrite one that this session added.
+  async function openPlaces(options: WidgetOptions): Promise<void> {
+    await saveAndClose(options);
+    system.openUrl('echotop://places');
+  }
+
+  return (
+    <WidgetForm
+      initialOptions={config ?? { kind: kind ?? 'current', mode: 'fixed', placeId: null }}
+      submitLabel={t('setup.save')}
+      onSubmit={saveAndClose}
+      onAddPlace={openPlaces}
+    />
+  );
+}

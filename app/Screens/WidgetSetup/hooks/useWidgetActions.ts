@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@Contexts/ServicesContext';
+import { readUncachedState, updateUncachedState } from '@Stores/uncachedStore';
+import {
+  removeConfig,
+  upsertConfig,
+  type WidgetConfig,
+  type WidgetOptions,
+  type WidgetsState,
+  widgetsStore,
+} from '@Stores/widgetsStore';
+import { showToast } from '@Utils/toast';
+import { syncWidgets } from '@Widgets/syncWidgets';
+
+/** Each action resolves to false, after a message, if it could not be carried out. */
+interface WidgetActions {
+  addWidget: (options: WidgetOptions) => Promise<boolean>;
+  saveWidget: (config: WidgetConfig) => Promise<boolean>;
+  deleteWidget: (config: WidgetConfig) => Promise<boolean>;
+}
+
+export function useWidgetActions(): WidgetActions {
+  const { t } = useTranslation(['widgets', 'common']);
+  const services = useServices();
+  const { clock, storage, widget } = services;
+
+  async function updateWidgets(
+    getNextState: (state: WidgetsState) => WidgetsState,
+  ): Promise<boolean> {
+    try {
+      updateUncachedState(storage, widgetsStore, getNextState);
+      await syncWidgets(services);
+      return true;
+    } catch {
+      showToast(t('common:states.saveFailed'));
+      return false;
+    }
+  }
+
+  function saveWidget(config: WidgetConfig): Promise<boolean> {
+    return updateWidgets((state) => upsertConfig(state, config));
+  }
+
+  async function addIosWidget(options: WidgetOptions): Promise<boolean> {
+    const equalConfig = readUncachedState(storage, widgetsStore).configs.find(
+      ({ kind, mode, placeId }) =>
+        kind === options.kind && mode === options.mode && placeId === options.placeId,
+    );
+    // The time is an ID that no widget can still hold from a deleted config.
+    const isSaved = await saveWidget(equalConfig ?? { ...options, widgetId: clock.getTime() });
+    if (isSaved) showToast(t(`setup.savedForIos.${options.mode}`));
+    return isSaved;
+  }
+
+  async function addWidget(options: WidgetOptions): Promise<boolean> {
+    if (widget.platform === 'ios') return addIosWidget(options);
+    if (!(await updateWidgets((state) => ({ ...state, pendingOptions: options })))) return false;
+    if (!(await widget.requestPin(options.kind))) showToast(t('setup.pinUnsupported'));
+    return true;
+  }
+
+  async function deleteWidget(config: WidgetConfig): Promise<boolean> {
+    const isDeleted = await updateWidgets((state) => removeConfig(state, config.widgetId));
+    const undoAction = { label: t('common:actions.undo'), onPress: () => saveWidget(config) };
+    if (isDeleted) showToast(t('setup.deleted'), undoAction);
+    return isDeleted;
+  }
+
+  return { addWidget, saveWidget, deleteWidget };
+}

@@ -1,0 +1,56 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@Components/Button';
+import { Screen } from '@Components/Screen';
+import { EmptyState } from '@Components/States/EmptyState';
+import { useServices } from '@Contexts/ServicesContext';
+import { useSelectedPlace } from '@Hooks/usePlaces';
+import { useUncachedState } from '@Stores/useUncachedState';
+import { hasTravelWidget, widgetsStore } from '@Stores/widgetsStore';
+import type { ScreenProps } from '@Types/navigation';
+import { WidgetSourceFooter } from '@Widgets/Components/WidgetSourceFooter';
+import { useBackgroundPermission } from '@Widgets/hooks/useBackgroundPermission';
+import { syncWidgets } from '@Widgets/syncWidgets';
+
+import { InstructionsCard } from './Components/InstructionsCard';
+import { WidgetCard } from './Components/WidgetCard';
+
+export function Widgets({ navigation }: ScreenProps<'Widgets'>): ReactNode {
+  const { t } = useTranslation('widgets');
+  const services = useServices();
+  const { configs } = useUncachedState(widgetsStore);
+  const selectedPlace = useSelectedPlace();
+  const isLocationAllowed = useBackgroundPermission(hasTravelWidget({ configs }));
+
+  // Android can delay the task that reports an added or removed widget.
+  useFocusEffect(useCallback(() => void syncWidgets(services), [services]));
+
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        <Button
+          icon="add"
+          label={t('list.add')}
+          onPress={() => navigation.navigate('WidgetSetup')}
+        />
+      }
+    >
+      {configs.length === 0 && (
+        <EmptyState icon="apps" message={t('list.empty')} detail={t('list.emptyDetail')} />
+      )}
+      {configs.map((config) => (
+        <WidgetCard
+          key={config.widgetId}
+          config={config}
+          isLocationAllowed={isLocationAllowed ?? true}
+          onPress={() => navigation.navigate('WidgetSetup', { widgetId: config.widgetId })}
+        />
+      ))}
+      <InstructionsCard />
+      {configs.length > 0 && selectedPlace && <WidgetSourceFooter place={selectedPlace} />}
+    </Screen>
+  );
+}

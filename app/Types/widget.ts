@@ -1,0 +1,52 @@
+import type { SkyGradient } from '@Constants/weatherColors';
+import type { WIDGET_FONTS, WIDGET_KINDS, WIDGET_TEXT_STYLES } from '@Constants/widgets';
+
+export type WidgetKind = (typeof WIDGET_KINDS)[number];
+
+export interface WidgetSize {
+  width: number;
+  height: number;
+}
+
+/** A widget on an Android home screen. `kind` is the picker entry that it was added from. */
+export interface InstalledWidget extends WidgetSize {
+  widgetId: number;
+  kind: WidgetKind;
+}
+
+/** Rows and columns alternate. A row is as wide as its column. Both center vertically. */
+export interface BoxNode {
+  type: 'row' | 'column';
+  children: WidgetNode[];
+  gap: number;
+  /** Takes an equal share of the space that the other children of its parent leave. */
+  isFlexible: boolean;
+  alignItems: 'flex-start' | 'center' | 'flex-end';
+  width?: number;
+}
+
+export interface TextNode {
+  type: 'text';
+  text: string;
+  fontSize: number;
+  weight: keyof typeof WIDGET_FONTS;
+  tone: keyof typeof WIDGET_TEXT_STYLES;
+  maxLineCount: number;
+}
+
+export interface SvgNode extends WidgetSize {
+  type: 'svg';
+  xml: string;
+}
+
+export type WidgetNode = BoxNode | TextNode | SvgNode;
+
+/** A widget as plain data, so that Android and the in-app preview draw the same layout. */
+export interface WidgetView {
+  rows: WidgetNode[];
+  padding: number;
+  gradient: SkyGradient;
+  accessibilityLabel: string;
+  /** The deep link that a tap opens. */
+  url: string;
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useForecastQuery } from '@Api/forecastQuery';
+import { AppText } from '@Components/AppText';
+import { useNow } from '@Contexts/NowContext';
+import { useServices } from '@Contexts/ServicesContext';
+import { useSelectedPlace } from '@Hooks/usePlaces';
+import type { Place } from '@Types/place';
+import type { WidgetKind, WidgetSize } from '@Types/widget';
+
+import { readTravelState } from '../travelState';
+import { getTravelContent } from '../widgetContent';
+import { WidgetCanvas } from './WidgetCanvas';
+
+interface CanvasProps {
+  kind: WidgetKind;
+  size: WidgetSize;
+}
+
+export interface TravelPreviewProps {
+  isLocationAllowed: boolean;
+  /** Shows the weather of a saved place in a travel widget that has no data yet. */
+  showsExample?: boolean;
+}
+
+function ExampleCanvas({ kind, size, place }: CanvasProps & { place: Place }): ReactNode {
+  const { t } = useTranslation('widgets');
+  const forecast = useForecastQuery(place).data ?? null;
+  const content = getTravelContent(kind, { forecast, isOutdated: false, isLocationAllowed: true });
+  return (
+    <>
+      <WidgetCanvas size={size} content={content} />
+      {forecast && (
+        <AppText variant="caption" style={{ textAlign: 'center' }}>
+          {t('setup.example', { name: place.name })}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+/** Shows what the latest widget refresh stored. It never reads the position itself. */
+export function TravelCanvas({
+  kind,
+  size,
+  isLocationAllowed,
+  showsExample,
+}: CanvasProps & TravelPreviewProps): ReactNode {
+  const { storage, widget } = useServices();
+  const selectedPlace = useSelectedPlace();
+  // A refresh does not notify the app, so its result is read again on each clock update.
+  useNow();
+  const travel =
+    widget.platform === 'android'
+      ? readTravelState(storage)
+      : { forecast: widget.readTravelForecast(), isOutdated: false };
+
+  if (showsExample && isLocationAllowed && selectedPlace && !travel.forecast) {
+    return <ExampleCanvas kind={kind} size={size} place={selectedPlace} />;
+  }
+  const content = getTravelContent(kind, { ...travel, isLocationAllowed });
+  return <WidgetCanvas size={size} content={content} />;
+}

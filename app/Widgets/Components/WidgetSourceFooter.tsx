@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useForecastQuery } from '@Api/forecastQuery';
+import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
+import { UpdateStatus } from '@Components/States/UpdateStatus';
+import type { Place } from '@Types/place';
+
+/** The attribution of the previews. They show their own update time, but no Offline chip. */
+export function WidgetSourceFooter({ place }: { place: Place }): ReactNode {
+  const query = useForecastQuery(place);
+  return (
+    <>
+      {query.isOffline && (
+        <View style={{ alignItems: 'center' }}>
+          <UpdateStatus query={query} timeZone={query.data?.timeZone} />
+        </View>
+      )}
+      {query.data && <ForecastFooter source={query.data.source} />}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { hashKey } from '@tanstack/react-query';
+
+import { createApiClient } from '@Api/client';
+import { createForecastQuery } from '@Api/forecastQuery';
+import { createResponseStorage } from '@Api/responseStorage';
+import { isYoungerThan, type ServerQuery } from '@Api/serverQuery';
+import { MINUTE_MS } from '@Constants/durations';
+import type { Forecast } from '@Types/forecast';
+import type { GridPoint, Place } from '@Types/place';
+import { roundToGridPoint } from '@Utils/grid';
+
+import { readForecast, readWidgetPlaces } from './storedData';
+import { canReadLocation, readTravelState, updateTravelState } from './travelState';
+import type { WidgetServices } from './widgetServices';
+
+const MIN_REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
+
+function getRequestKey(place: Place): string {
+  return hashKey([createForecastQuery(place).identity]);
+}
+
+/** Resolves to null after a failure or the timeout. */
+function fetchForecast(
+  { http }: WidgetServices,
+  { request }: ServerQuery<Forecast>,
+): Promise<Forecast | null> {
+  return createApiClient(http)
+    .sendRequest(request)
+    .catch(() => null);
+}
+
+/** Stores the response in the app's cache, so that the app also opens with it. */
+async function refreshPlace(services: WidgetServices, place: Place): Promise<Forecast | null> {
+  const { clock, storage } = services;
+  const stored = readForecast(storage, place);
+  if (stored && isYoungerThan(stored, MIN_REFRESH_INTERVAL_MS, clock.getTime())) return stored;
+
+  const query = createForecastQuery(place);
+  const forecast = await fetchForecast(services, query);
+  // The running app can have moved or deleted the place during the request.
+  const isInUse = readWidgetPlaces(storage).map(getRequestKey).includes(getRequestKey(place));
+  if (forecast && isInUse) {
+    const responses = createResponseStorage(storage.cache);
+    responses.writeResponse(query.identity, forecast, query.maxPersistedCount ?? 0);
+  }
+  return forecast;
+}
+
+/** Resolves to null when the position must not or cannot be read. */
+async function updateTravelGrid(services: WidgetServices): Promise<GridPoint | null> {
+  const { clock, location, storage } = services;
+  if (!(await canReadLocation(services))) return null;
+
+  const now = clock.getTime();
+  const { lastRefresh } = readTravelState(storage);
+  // The absolute value keeps a clock that was set back from suspending the updates.
+  if (lastRefresh && Math.abs(now - Date.parse(lastRefresh)) < MIN_REFRESH_INTERVAL_MS) return null;
+  if (!updateTravelState(storage, { lastRefresh: new Date(now).toISOString() })) return null;
+
+  const position = await location.getPosition();
+  if (!position) {
+    updateTravelState(storage, { isOutdated: true });
+    return null;
+  }
+  const lastGrid = roundToGridPoint(position);
+  return updateTravelState(storage, { lastGrid }) ? lastGrid : null;
+}
+
+/** Fetches the data of all Android widgets. Only a system-scheduled update may call it. */
+export async function refreshWidgetData(services: WidgetServices): Promise<void> {
+  const places = readWidgetPlaces(services.storage);
+  const placesByRequestKey = new Map(places.map((place) => [getRequestKey(place), place]));
+  const requests = [...placesByRequestKey.values()].map((place) => ({
+    gridKey: roundToGridPoint(place).key,
+    response: refreshPlace(services, place),
+  }));
+
+  async function refreshTravelForecast(): Promise<void> {
+    const grid = await updateTravelGrid(services);
+    if (!grid) return;
+    const query = createForecastQuery({ ...grid, elevationM: null, timeZone: null });
+    const sharedRequest = requests.find(({ gridKey }) => gridKey === grid.key);
+    const forecast = await (sharedRequest?.response ?? fetchForecast(services, query));
+    const changes = forecast ? { forecast, isOutdated: false } : { isOutdated: true };
+    updateTravelState(services.storage, changes);
+  }
+
+  await Promise.all([refreshTravelForecast(), ...requests.map(({ response }) => response)]);
+}

@@ -1,0 +1,47 @@
+import { HARBOR, KANSAS_CITY, UTQIAGVIK } from '@Dev/testing/placeFixtures';
+
+import { expect, test } from '../support/fixtures';
+
+const TRAVEL_TOGGLE = 'Keep this widget updated as I travel';
+
+test('widget setup', async ({ app, page }) => {
+  await app.launchApp({ places: [KANSAS_CITY, UTQIAGVIK] });
+  await app.openFromMenu('Widgets');
+  await app.captureScreenshot('widgets-empty');
+  await app.pressControl('New widget');
+  await expect(page.getByTestId('widget-preview')).toContainText('Updated');
+  await app.captureScreenshot('widget-setup-hourly');
+  await app.pressControl('Daily', 'radio');
+  await app.captureScreenshot('widget-setup-daily');
+  await app.pressControl(/^Utqiagvik/, 'radio');
+  await app.pressControl('Current', 'radio');
+  await app.captureScreenshot('widget-setup-current');
+  await app.pressControl('Hourly', 'radio');
+  await app.pressControl(TRAVEL_TOGGLE, 'switch');
+  await app.captureScreenshot('widget-setup-disclosure');
+  await app.pressControl('Continue');
+  await app.captureScreenshot('widget-setup-travel');
+  await app.pressControl('Save widget');
+  await app.captureScreenshot('widgets-waiting');
+});
+
+test('widget problem states', async ({ app, page }) => {
+  await app.seedStore('widgets', {
+    configs: [
+      { widgetId: 1, kind: 'hourly', mode: 'fixed', placeId: KANSAS_CITY.id },
+      { widgetId: 2, kind: 'current', mode: 'fixed', placeId: KANSAS_CITY.id },
+      { widgetId: 3, kind: 'current', mode: 'travel', placeId: null },
+      { widgetId: 4, kind: 'daily', mode: 'fixed', placeId: 'deleted' },
+      { widgetId: 5, kind: 'current', mode: 'fixed', placeId: HARBOR.id },
+    ],
+  });
+  await app.launchApp({ places: [KANSAS_CITY, HARBOR] });
+  await expect(page.getByTestId('daily-row').first()).toBeAttached();
+  await app.injectApiFault({ mode: 'error' });
+  await app.restartApp({ elapsedMs: 26 * 3_600_000 });
+  await app.openFromMenu('Widgets');
+  await expect(app.getText('Background location is off')).toBeVisible();
+  await app.captureScreenshot('widgets-problems', { pageCount: 2 });
+  await app.pressControl(/^Current · Near you/);
+  await app.captureScreenshot('widget-setup-location-off');
+});
