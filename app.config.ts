@@ -1,7 +1,67 @@
 import type { ExpoConfig } from 'expo/config';
+import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
 const APPLICATION_ID = 'app.echotop';
 const BRAND_COLOR = '#1E2B7A';
+
+const WIDGET_FONTS = ['300Light', '400Regular', '600SemiBold'].map(
+  (weight) =>
+    `./node_modules/@expo-google-fonts/host-grotesk/${weight}/HostGrotesk_${weight}.ttf` as const,
+);
+
+const ANDROID_WIDGET_DEFAULTS = {
+  minWidth: '110dp',
+  minHeight: '110dp',
+  targetCellWidth: 4,
+  targetCellHeight: 2,
+  resizeMode: 'horizontal|vertical',
+  widgetFeatures: 'reconfigurable',
+  // The shortest period that Android accepts.
+  updatePeriodMillis: 30 * 60_000,
+} as const;
+
+const ANDROID_WIDGETS: WithAndroidWidgetsParams['widgets'] = [
+  {
+    ...ANDROID_WIDGET_DEFAULTS,
+    name: 'CurrentWeather',
+    label: 'Current weather',
+    description: 'Temperature and conditions right now',
+    previewImage: './assets/widgets/current.png',
+    targetCellWidth: 2,
+  },
+  {
+    ...ANDROID_WIDGET_DEFAULTS,
+    name: 'HourlyForecast',
+    label: 'Hourly forecast',
+    description: 'The next hours at a glance',
+    previewImage: './assets/widgets/hourly.png',
+    minWidth: '180dp',
+  },
+  {
+    ...ANDROID_WIDGET_DEFAULTS,
+    name: 'DailyForecast',
+    label: 'Daily forecast',
+    description: 'Highs, lows and chance of rain for the days ahead',
+    previewImage: './assets/widgets/daily.png',
+    minWidth: '180dp',
+  },
+];
+
+/** Apple's reason codes, for the APIs that the linked libraries call. */
+const ACCESSED_API_REASONS = {
+  DiskSpace: ['E174.1', '85F4.1'],
+  FileTimestamp: ['C617.1', '3B52.1'],
+  SystemBootTime: ['35F9.1'],
+  UserDefaults: ['CA92.1', '1C8F.1'],
+};
+
+/** What the server receives: grid points, search text, and the text and random ID of Ask AI. */
+const COLLECTED_DATA_TYPES = ['CoarseLocation', 'SearchHistory', 'OtherUserContent', 'DeviceID'];
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (process.env.NODE_ENV === 'production' && apiUrl && !apiUrl.startsWith('https://')) {
+  throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a release, got ${apiUrl}`);
+}
 
 const config: ExpoConfig = {
   name: 'Echotop',
@@ -11,7 +71,26 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.security.application-groups': [`group.${APPLICATION_ID}`] },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([name, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${name}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((name) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${name}`,
+        NSPrivacyCollectedDataTypeLinked: false,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+    },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: {
@@ -23,6 +102,7 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_WIFI_STATE',
     ],
   },
   plugins: [
@@ -31,10 +111,13 @@ const config: ExpoConfig = {
       {
         locationWhenInUsePermission:
           'Echotop shows the weather where you are. Only a point rounded to about 7 miles leaves your phone.',
-        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysAndWhenInUsePermission:
+          'Travel widgets read your location when they refresh. Only a point rounded to about 7 miles leaves your phone, and no route is kept.',
         locationAlwaysPermission: false,
         locationFullAccuracyPermission: false,
         motionUsagePermission: false,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: false,
       },
     ],
     [
@@ -56,6 +139,10 @@ const config: ExpoConfig = {
       'react-native-bootsplash',
       { logo: './assets/logo.svg', logoWidth: 128, background: BRAND_COLOR },
     ],
+    './plugins/withWidgetActivityConfigChanges.ts',
+    ['react-native-android-widget', { fonts: WIDGET_FONTS, widgets: ANDROID_WIDGETS }],
+    '@bacons/apple-targets',
+    ['./plugins/withSharedWidgetSources.ts', { fonts: WIDGET_FONTS }],
   ],
 };
 

@@ -3,12 +3,17 @@ import { join } from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
+import { getMergedPermissions } from './getMergedPermissions';
 import { RELEASE_ENV } from './runExpo';
 
 const EXPECTED_PERMISSIONS = [
+  'ACCESS_BACKGROUND_LOCATION',
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
+  'ACCESS_NETWORK_STATE',
+  'CAMERA',
   'INTERNET',
+  'RECEIVE_BOOT_COMPLETED',
   'VIBRATE',
 ];
 
@@ -16,10 +21,13 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
   const manifestPath = join(projectDirectory, 'android/app/src/main/AndroidManifest.xml');
   const document = await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath);
 
-  const permissions = (document.manifest['uses-permission'] ?? [])
-    .filter((element) => element.$['tools:node'] !== 'remove')
-    .map((element) => element.$['android:name'].replace('android.permission.', ''));
-  assert.deepEqual(permissions.sort(), EXPECTED_PERMISSIONS);
+  const permissions = await getMergedPermissions(document);
+  assert.deepEqual(permissions, EXPECTED_PERMISSIONS);
+
+  // Android blocks cleartext traffic unless one of these allows it. The debug manifest does.
+  const attributes = AndroidConfig.Manifest.getMainApplicationOrThrow(document).$;
+  assert.notEqual(attributes['android:usesCleartextTraffic'], 'true');
+  assert.equal(attributes['android:networkSecurityConfig'], undefined);
 
   assert.equal(
     AndroidConfig.Manifest.getMainApplicationMetaDataValue(

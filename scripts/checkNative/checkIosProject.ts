@@ -8,6 +8,7 @@ const EXPECTED_USAGE_DESCRIPTIONS = [
   'Camera',
   // expo-dev-client adds this one, and removes it from release builds in a build phase.
   'LocalNetwork',
+  'LocationAlwaysAndWhenInUse',
   'LocationWhenInUse',
   'PhotoLibrary',
 ];
@@ -18,6 +19,12 @@ export function checkIosProject(projectDirectory: string): void {
   const usageDescriptions = infoPlist.match(/(?<=<key>NS)\w+(?=UsageDescription)/g) ?? [];
   assert.deepEqual([...usageDescriptions].sort(), EXPECTED_USAGE_DESCRIPTIONS);
   assert.doesNotMatch(infoPlist, /UIBackgroundModes/);
+  assert.doesNotMatch(infoPlist, /<key>NSAllowsArbitraryLoads\w*<\/key>\s*<true\/>/);
+  assert.doesNotMatch(infoPlist, /NSExceptionDomains/);
+  assert.match(
+    readFileSync(join(projectDirectory, 'ios/Echotop/PrivacyInfo.xcprivacy'), 'utf8'),
+    /NSPrivacyCollectedDataTypeCoarseLocation/,
+  );
   assert.ok(
     infoPlist.includes(RELEASE_ENV.GOOGLE_MAPS_IOS_API_KEY),
     'Info.plist does not contain GOOGLE_MAPS_IOS_API_KEY',

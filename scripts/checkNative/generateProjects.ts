@@ -11,5 +11,6 @@ export function generateProjects(projectDirectory: string): void {
     cpSync(path, join(projectDirectory, path), { recursive: true });
   }
   symlinkSync(resolve('node_modules'), join(projectDirectory, 'node_modules'), 'junction');
-  runExpo(`prebuild ${projectDirectory} --no-install`);
+  // Both widget plugins resolve paths against the working directory.
+  runExpo('prebuild --no-install', projectDirectory);
 }

@@ -5,12 +5,14 @@ import { OFFLINE_EXPO_ENV } from '../devEnvironment';
 /** The variables of a release build, with values that the checks look for in its output. */
 export const RELEASE_ENV = {
   EXPO_PUBLIC_API_URL: 'https://api.echotop.test',
+  APPLE_TEAM_ID: 'TESTTEAMID',
   GOOGLE_MAPS_IOS_API_KEY: 'ios-maps-test-key',
   GOOGLE_MAPS_ANDROID_API_KEY: 'android-maps-test-key',
 };
 
-export function runExpo(argumentText: string): void {
+export function runExpo(argumentText: string, cwd?: string): void {
   execSync(`expo ${argumentText}`, {
+    cwd,
     env: { ...process.env, ...OFFLINE_EXPO_ENV, ...RELEASE_ENV, CI: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
