@@ -7,7 +7,7 @@ from echotop.cache.entry import CacheEntry, create_cache_entry
 from echotop.cache.image_cache import CachedImage, ImageCache
 from echotop.cache.point_cache import PointCache
 from echotop.context import AppContext
-from echotop.errors import NotFoundError, ProviderError
+from echotop.errors import ApiError, NotFoundError
 from echotop.feeds.polled_feed import FeedDefinition, PolledFeed
 from echotop.grid import GridPoint
 from echotop.providers.cameras import create_camera_clients
@@ -74,5 +74,5 @@ class ResourceService:
 async def _await_optional(awaitable: Awaitable[Result]) -> Result | None:
     try:
         return await awaitable
-    except ProviderError:
+    except ApiError:
         return None
