@@ -10,6 +10,7 @@ from echotop.providers import camera_payloads
 from echotop.providers.camera_payloads import Camera
 from echotop.providers.http import ProviderEndpoint, ProviderHttpClient
 from echotop.providers.images import ImageClient, ProviderImage
+from echotop.providers.media_types import JSON_MEDIA_TYPES, fetch_checked_response
 
 MAX_LIST_BYTES = 8 * 1024 * 1024
 HTTPS_ORIGIN = re.compile(r"^https://[^/]+(?=/)")
@@ -22,6 +23,7 @@ class CameraSource:
     list_path: str
     image_base_url: str
     parse_list: Callable[[bytes], list[Camera]]
+    list_media_types: tuple[str, ...] = JSON_MEDIA_TYPES
 
 
 class CameraClient:
@@ -34,8 +36,8 @@ class CameraClient:
         self._images = ImageClient(context, name, source.image_base_url)
 
     async def fetch_list(self) -> bytes:
-        # A PHP endpoint can label JSON as text/html, so `parse_list` is what rejects error pages.
-        return (await self._http.fetch_response(self._source.list_path)).body
+        path, media_types = self._source.list_path, self._source.list_media_types
+        return (await fetch_checked_response(self._http, path, media_types)).body
 
     def parse_list(self, body: bytes) -> list[Camera]:
         cameras = self._source.parse_list(body)
@@ -56,6 +58,8 @@ def create_camera_clients(context: AppContext) -> list[CameraClient]:
             list_path="/buoycams.php",
             image_base_url=settings.buoy_cameras_url,
             parse_list=camera_payloads.parse_buoy_cameras,
+            # PHP labels output as HTML by default, so here `parse_list` rejects an error page.
+            list_media_types=(*JSON_MEDIA_TYPES, "text/html"),
         ),
         CameraSource(
             id="river",

@@ -27,7 +27,7 @@ def create_resources_router(context: AppContext) -> APIRouter:
     )
     async def get_camera_thumbnail(camera_id: Annotated[str, Path(alias="cameraId")]) -> Response:
         """Return a thumbnail of a camera's latest image."""
-        cached = await service.get_camera_image(camera_id)
+        cached = await service.get_camera_thumbnail(camera_id)
         cache_control = f"public, max-age={THUMBNAIL_TTL.seconds}"
         return cached.create_response(is_thumbnail=True, cache_control=cache_control)
 

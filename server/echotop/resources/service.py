@@ -1,5 +1,6 @@
 import asyncio
 from collections.abc import Awaitable
+from dataclasses import replace
 from datetime import timedelta
 from typing import TypeVar
 
@@ -11,6 +12,7 @@ from echotop.errors import ApiError, NotFoundError
 from echotop.feeds.polled_feed import FeedDefinition, PolledFeed
 from echotop.grid import GridPoint
 from echotop.providers.cameras import create_camera_clients
+from echotop.providers.images import ProviderImage
 from echotop.providers.weather_radio import WeatherRadioClient, parse_transmitters
 from echotop.resources.builder import ResourceInputs, build_resources
 from echotop.resources.camera_feed import LIST_INTERVAL, CameraFeed
@@ -55,14 +57,20 @@ class ResourceService:
         inputs = ResourceInputs(point, nws_point, radio, cameras)
         return self._cache.get_or_build(f"resources:{point.key}", lambda: self._build_entry(inputs))
 
-    async def get_camera_image(self, camera_id: str) -> CachedImage:
+    async def get_camera_thumbnail(self, camera_id: str) -> CachedImage:
         feed = self._camera_feeds.get(camera_id.partition("-")[0])
         camera = (await feed.get_snapshot()).data.get(camera_id) if feed else None
         if feed is None or camera is None:
             message = f"cameraId must be an ID from /resources, got {camera_id!r}"
             raise NotFoundError(message, parameter="cameraId")
-        key = f"camera-image:v1:{camera_id}"
-        return await self._thumbnails.get_or_load(key, lambda: feed.client.fetch_image(camera))
+
+        async def fetch_thumbnail() -> ProviderImage:
+            # Only the thumbnail is served, so the cache does not keep the full image.
+            return replace(await feed.client.fetch_image(camera), body=b"")
+
+        # The capture time is in the key, so that the image is never older than its label.
+        key = f"camera-thumbnail:v1:{camera_id}:{camera.captured_at}"
+        return await self._thumbnails.get_or_load(key, fetch_thumbnail)
 
     def _build_entry(self, inputs: ResourceInputs) -> CacheEntry:
         now = self._clock()
