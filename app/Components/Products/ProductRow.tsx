@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RADIUS, SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+import type { ProductSummary } from '@Types/product';
+
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { ServerThumbnail } from '../ServerThumbnail';
+import { Touchable } from '../Touchable';
+import { IssueTime } from './IssueTime';
+import { useProductStyles } from './styles';
+import { getTopicAppearance } from './topicAppearance';
+import { type ProductPreview, useProductPreview } from './useProduct';
+
+export interface ProductRowProps {
+  summary: ProductSummary;
+  topicId: string;
+}
+
+function PreviewStatus({
+  product,
+  isOffline,
+  isStored,
+  isPlaceMissing,
+}: ProductPreview): ReactNode {
+  const { t } = useTranslation('products');
+  if (product?.status === 'issued') {
+    return (
+      <>
+        <IssueTime product={product} />
+        {isOffline && isStored && (
+          <Badge variant="tinted" hue="gray" icon="download-outline" label={t('row.saved')} />
+        )}
+      </>
+    );
+  }
+
+  function getLabel(): string {
+    if (isPlaceMissing) return t('row.needsPlace');
+    if (product?.status === 'not_offered') return t('states.notOffered');
+    if (product) return t('states.notIssued');
+    return t(isOffline ? 'row.failed' : 'row.loading');
+  }
+
+  return (
+    <AppText variant="captionStrong" color={isOffline ? 'orange' : 'textSecondary'}>
+      {getLabel()}
+    </AppText>
+  );
+}
+
+export function ProductRow({ summary, topicId }: ProductRowProps): ReactNode {
+  const styles = useStyles();
+  const { wrappingRow } = useProductStyles();
+  const navigation = useNavigation();
+  const preview = useProductPreview(summary);
+  const { icon, hue } = getTopicAppearance(topicId);
+  return (
+    <Touchable style={styles.row} onPress={() => navigation.navigate('ProductViewer', { summary })}>
+      <ServerThumbnail
+        path={preview.product?.image?.thumbnailPath}
+        icon={summary.kind === 'text' ? 'document-text' : icon}
+        hue={hue}
+        style={styles.thumbnail}
+      />
+      <View style={styles.text}>
+        <AppText variant="heading">{summary.title}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {summary.description}
+        </AppText>
+        <View style={wrappingRow}>
+          <PreviewStatus {...preview} />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
+  row: {
+    flexDirection: isLargeText ? 'column' : 'row',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+    ...outline,
+  },
+  thumbnail: { width: 88, height: 88, borderRadius: RADIUS.input },
+  text: { flex: isLargeText ? undefined : 1, justifyContent: 'center', gap: SPACING.xs },
+}));

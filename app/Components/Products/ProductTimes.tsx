@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { QueryResult } from '@Api/useServerQuery';
+import { useNow } from '@Contexts/NowContext';
+import type { Product } from '@Types/product';
+
+import { Notice } from '../Notice';
+import { UpdateStatus } from '../States/UpdateStatus';
+import { isOverdue, IssueTime } from './IssueTime';
+import { useProductStyles } from './styles';
+
+/** When the provider issued a product, and when the server last checked for a newer one. */
+export function ProductTimes({ query }: { query: QueryResult<Product> }): ReactNode {
+  const { t } = useTranslation('products');
+  const { wrappingRow, spread } = useProductStyles();
+  const now = useNow();
+  return (
+    <>
+      <View style={[wrappingRow, spread]}>
+        {query.data && <IssueTime product={query.data} hasBadge={false} />}
+        <View style={{ flexShrink: 1 }}>
+          <UpdateStatus query={query} />
+        </View>
+      </View>
+      {query.data && isOverdue(query.data, now) && (
+        <Notice icon="time" message={t('issue.overdueDetail')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useNow } from '@Contexts/NowContext';
+import { useTimeFormat, useUnits } from '@Hooks/useUnits';
+import { formatDayAndTime } from '@Utils/timeFormat';
+import { formatPressure } from '@Utils/unitFormat';
+
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Chip } from '../Chip';
+import { Divider } from '../Divider';
+import { Metric, MetricRow } from '../Metric';
+import { EmptyState } from '../States/EmptyState';
+import {
+  describeStormClass,
+  formatStormMovement,
+  formatStormPosition,
+  formatStormWind,
+  type Storm,
+} from './stormFormat';
+import { useProductStyles } from './styles';
+
+function StormDetails({ storm }: { storm: Storm }): ReactNode {
+  const { t } = useTranslation('products');
+  const { wrappingRow, spread } = useProductStyles();
+  const navigation = useNavigation();
+  const units = useUnits();
+
+  function openAdvisory(): void {
+    // This list can itself be in a viewer, which `navigate` would replace.
+    navigation.dispatch(StackActions.push('ProductViewer', { summary: storm.advisory }));
+  }
+
+  return (
+    <>
+      <View style={[wrappingRow, spread]}>
+        <AppText role="heading" variant="title">
+          {storm.name}
+        </AppText>
+        <Badge {...describeStormClass(storm)} />
+      </View>
+      <MetricRow>
+        <Metric label={t('storms.wind')} value={formatStormWind(storm, units)} />
+        <Metric label={t('storms.movement')} value={formatStormMovement(storm, units)} />
+        <Metric label={t('storms.pressure')} value={formatPressure(storm.pressureHpa, units)} />
+      </MetricRow>
+      <View style={[wrappingRow, spread]}>
+        <AppText variant="caption" color="textSecondary">
+          {formatStormPosition(storm)}
+        </AppText>
+        {storm.advisory && (
+          <Chip icon="document-text-outline" label={t('storms.advisory')} onPress={openAdvisory} />
+        )}
+      </View>
+    </>
+  );
+}
+
+export function StormList({
+  storms,
+  checkedAt,
+}: {
+  storms: Storm[];
+  checkedAt: string;
+}): ReactNode {
+  const { t } = useTranslation('products');
+  const now = useNow();
+  const timeFormat = useTimeFormat();
+  if (storms.length === 0) {
+    return (
+      <EmptyState
+        isCompact
+        icon="aperture"
+        hue="pink"
+        message={t('storms.none', { time: formatDayAndTime(checkedAt, now, timeFormat) })}
+        detail={t('storms.coverage')}
+      />
+    );
+  }
+  return storms.map((storm, index) => (
+    <Fragment key={storm.id}>
+      {index > 0 && <Divider />}
+      <StormDetails storm={storm} />
+    </Fragment>
+  ));
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@Components/ListRow';
+import { getTopicAppearance } from '@Components/Products/topicAppearance';
+import type { ApiSchemas } from '@Types/api';
+
+export function MapLayerLink({ topic }: { topic: ApiSchemas['ProductTopic'] }): ReactNode {
+  const { t } = useTranslation('products');
+  const navigation = useNavigation();
+  const openers = {
+    lightning: () => navigation.navigate('Radar', { layerKind: 'lightning' }),
+    stations: () => navigation.navigate('StationMap'),
+  };
+  const layer = topic.mapLayer;
+  if (layer === null || !(layer in openers)) return null;
+  return (
+    <ListRow
+      icon="map"
+      hue={getTopicAppearance(topic.id).hue}
+      title={t(`mapLayers.${layer}.title`)}
+      subtitle={t(`mapLayers.${layer}.subtitle`)}
+      onPress={openers[layer]}
+    />
+  );
+}

@@ -1,0 +1,104 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+
+import { Card } from '@Components/Card';
+import { IconButton } from '@Components/IconButton';
+import { PlaceSwitcher } from '@Components/PlaceSwitcher';
+import { ProductContent } from '@Components/Products/ProductContent';
+import { ProductData } from '@Components/Products/ProductData';
+import { ProductTimes } from '@Components/Products/ProductTimes';
+import { useProductStyles } from '@Components/Products/styles';
+import { Screen } from '@Components/Screen';
+import { SourceFooter } from '@Components/States/SourceFooter';
+import { useServices } from '@Contexts/ServicesContext';
+import { useTheme } from '@Contexts/ThemeContext';
+import type { Product } from '@Types/product';
+
+import { formatSharedText } from '../formatSharedText';
+import type { ViewerProps } from '../viewerProps';
+import { FixedWidthText } from './FixedWidthText';
+import { PinButton } from './PinButton';
+import { ReaderToolbar } from './ReaderToolbar';
+import { ReflowedText } from './ReflowedText';
+import { SeriesSelector } from './SeriesSelector';
+
+/** The scrolling viewer of every product that is not an image. */
+export function DocumentViewer(props: ViewerProps): ReactNode {
+  const { summary, query } = props;
+  const { t } = useTranslation();
+  const { share } = useServices();
+  const { isMotionReduced } = useTheme();
+  const { wrappingRow } = useProductStyles();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const sectionOffsetsRef = useRef(new Map<number, number>());
+  const [isOriginal, setIsOriginal] = useState(false);
+  const product = query.data;
+
+  function scrollToSection(index: number): void {
+    const y = sectionOffsetsRef.current.get(index) ?? 0;
+    scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  }
+
+  function renderProduct(issued: Product): ReactNode {
+    if (!issued.text) {
+      return (
+        <Card>
+          <ProductData product={issued} />
+        </Card>
+      );
+    }
+    return isOriginal ? (
+      <FixedWidthText text={issued.text.original} />
+    ) : (
+      <ReflowedText
+        text={issued.text}
+        onSectionLayout={(index, y) => sectionOffsetsRef.current.set(index, y)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      isRefreshable
+      title={summary.title}
+      scrollRef={scrollRef}
+      headerActions={
+        <>
+          <PinButton summary={summary} />
+          {summary.kind === 'text' && (
+            <IconButton
+              icon="share-outline"
+              label={t('actions.share')}
+              isDisabled={!product?.text}
+              onPress={() => product && share.shareText(formatSharedText(product, isOriginal))}
+            />
+          )}
+        </>
+      }
+      footer={
+        product?.text && (
+          <ReaderToolbar
+            sections={product.text.sections}
+            isOriginal={isOriginal}
+            onOriginalChange={setIsOriginal}
+            onSelectSection={scrollToSection}
+          />
+        )
+      }
+    >
+      <SeriesSelector {...props} />
+      {summary.isLocal && (
+        <View style={wrappingRow}>
+          <PlaceSwitcher />
+        </View>
+      )}
+      <ProductTimes query={query} />
+      <ProductContent summary={summary} query={query} skeletonHeights={[120, 220, 220]}>
+        {renderProduct}
+      </ProductContent>
+      <SourceFooter source={summary.source} />
+    </Screen>
+  );
+}

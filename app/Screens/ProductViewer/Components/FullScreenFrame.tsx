@@ -1,0 +1,53 @@
+import { usePreventRemove } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { AppText } from '@Components/AppText';
+import { IssueTime } from '@Components/Products/IssueTime';
+import { SystemBarStyle } from '@Components/SystemBarStyle';
+import { SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+import type { Product } from '@Types/product';
+
+interface FullScreenFrameProps extends PropsWithChildren {
+  title: string;
+  source: string;
+  /** Undefined while the next product of a series is loading. */
+  product: Product | undefined;
+  /** Called for the system's back action. */
+  onClose: () => void;
+}
+
+export function FullScreenFrame({
+  title,
+  source,
+  product,
+  onClose,
+  children,
+}: FullScreenFrameProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  usePreventRemove(true, onClose);
+  return (
+    <SafeAreaView style={styles.frame}>
+      <SystemBarStyle statusBar="light" navigationBar="light" />
+      {product ? children : <ActivityIndicator color="white" style={styles.frame} />}
+      <View style={styles.caption}>
+        <AppText role="heading" variant="label" color="onAccent">
+          {title}
+        </AppText>
+        {product && <IssueTime product={product} color="onAccent" />}
+        <AppText variant="caption" color="onTabBarInactive">
+          {t('states.unofficialSource', { source })}
+        </AppText>
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  frame: { flex: 1, backgroundColor: 'black' },
+  caption: { alignItems: 'flex-start', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+}));

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useProductCatalogQuery } from '@Api/productQueries';
+import { IconButton } from '@Components/IconButton';
+import { useServices } from '@Contexts/ServicesContext';
+import { pinnedProductsStore } from '@Stores/pinnedProductsStore';
+import { useStore, useStoreState } from '@Stores/useStore';
+import type { ProductSummary } from '@Types/product';
+import { showToast } from '@Utils/toast';
+
+export function PinButton({ summary: { id } }: { summary: ProductSummary }): ReactNode {
+  const { t } = useTranslation('products');
+  const { system } = useServices();
+  const store = useStore(pinnedProductsStore);
+  const isPinned = useStoreState(pinnedProductsStore, (state) => state.productIds.includes(id));
+  const topics = useProductCatalogQuery().data?.topics;
+  // A storm's advisory is not in the catalog, because a later storm reuses its ID.
+  if (!topics?.some(({ products }) => products.some((product) => product.id === id))) return null;
+
+  function togglePin(): void {
+    store.setState(({ productIds }) => ({
+      productIds: isPinned ? productIds.filter((pinnedId) => pinnedId !== id) : [...productIds, id],
+    }));
+    system.playSelectionHaptic();
+    showToast(t(isPinned ? 'pins.removed' : 'pins.added'));
+  }
+
+  return (
+    <IconButton
+      icon={isPinned ? 'bookmark' : 'bookmark-outline'}
+      color={isPinned ? 'accentText' : 'textPrimary'}
+      label={t(isPinned ? 'pins.unpin' : 'pins.pin')}
+      onPress={togglePin}
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { Divider } from '@Components/Divider';
+import { RADIUS, SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+import type { ApiSchemas } from '@Types/api';
+import type { ProductText } from '@Types/product';
+
+import { FixedWidthText } from './FixedWidthText';
+
+const READING_LINE_HEIGHT_RATIO = 1.5;
+
+function TextBlock({ kind, text }: ApiSchemas['ProductTextBlock']): ReactNode {
+  const styles = useStyles();
+  const paragraph = (
+    <AppText selectable style={styles.paragraph}>
+      {text}
+    </AppText>
+  );
+  switch (kind) {
+    case 'table':
+      return <FixedWidthText text={text} />;
+    case 'headline':
+      return (
+        <View style={styles.headline}>
+          <AppText selectable variant="label">
+            {text}
+          </AppText>
+        </View>
+      );
+    case 'subheading':
+      return (
+        <AppText role="heading" variant="label">
+          {text}
+        </AppText>
+      );
+    case 'note':
+      return (
+        <AppText selectable variant="caption" color="textSecondary">
+          {text}
+        </AppText>
+      );
+    case 'bullet':
+      return (
+        <View style={styles.bullet}>
+          <AppText aria-hidden color="teal" style={[styles.paragraph, styles.marker]}>
+            •
+          </AppText>
+          {paragraph}
+        </View>
+      );
+    default:
+      return paragraph;
+  }
+}
+
+interface ReflowedTextProps {
+  text: ProductText;
+  /** `y` is relative to the parent of this component. */
+  onSectionLayout: (index: number, y: number) => void;
+}
+
+export function ReflowedText({ text, onSectionLayout }: ReflowedTextProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      {text.byline !== null && <TextBlock kind="note" text={text.byline} />}
+      {text.sections.map(({ title, blocks }, index) => (
+        <View
+          key={index}
+          style={styles.section}
+          onLayout={({ nativeEvent }) => onSectionLayout(index, nativeEvent.layout.y)}
+        >
+          <Divider />
+          {title !== null && (
+            <AppText role="heading" variant="heading" color="teal">
+              {title}
+            </AppText>
+          )}
+          {blocks.map((block, blockIndex) => (
+            <TextBlock key={blockIndex} {...block} />
+          ))}
+        </View>
+      ))}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ hues, outline, text }) => ({
+  section: { gap: SPACING.md, paddingTop: SPACING.xs },
+  paragraph: {
+    fontSize: text.heading.fontSize,
+    lineHeight: Math.round(text.heading.fontSize * READING_LINE_HEIGHT_RATIO),
+  },
+  headline: {
+    padding: SPACING.md,
+    borderRadius: RADIUS.input,
+    backgroundColor: hues.indigo.tint,
+    ...outline,
+  },
+  bullet: { flexDirection: 'row', gap: SPACING.sm },
+  marker: { flexShrink: 0 },
+}));

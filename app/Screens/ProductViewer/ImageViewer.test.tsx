@@ -1,0 +1,61 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { createProductServices, openTopic } from '@Dev/testing/productFixtures';
+import { advanceTime, pressControl, renderApp } from '@Dev/testing/renderApp';
+
+async function openImage() {
+  await renderApp(createProductServices());
+  await openTopic();
+  await pressControl(/Storm risk/);
+  await screen.findByRole('img', { name: /Day 1/ });
+}
+
+async function swipeImage(translationX) {
+  await act(() => fireGestureHandler(getByGestureTestId('image-pan'), [{ translationX }]));
+  await advanceTime(100);
+}
+
+it('shows the next image of the series after a left swipe', async () => {
+  await openImage();
+
+  await swipeImage(-120);
+
+  expect(await screen.findByRole('img', { name: /Day 2/ })).toBeOnTheScreen();
+});
+
+it('keeps the first image after a right swipe', async () => {
+  await openImage();
+
+  await swipeImage(120);
+
+  expect(screen.getByRole('radio', { name: 'Day 1' })).toBeChecked();
+});
+
+it('pans instead of paging while zoomed', async () => {
+  await openImage();
+  await pressControl('Zoom in');
+  await advanceTime(500);
+
+  await swipeImage(-120);
+
+  expect(screen.getByRole('radio', { name: 'Day 1' })).toBeChecked();
+});
+
+it('keeps the source footer in full screen', async () => {
+  await openImage();
+
+  await pressControl('Full screen');
+
+  expect(screen.queryByRole('radio', { name: 'Day 1' })).toBeNull();
+  expect(screen.getByText('NOAA center · Unofficial view')).toBeOnTheScreen();
+});
+
+it('retries an image that failed to load', async () => {
+  await openImage();
+  await fireEvent(screen.getByTestId('product-image'), 'error', { nativeEvent: {} });
+
+  await pressControl('Try again');
+
+  expect(screen.getByRole('img', { name: /Day 1/ })).toBeOnTheScreen();
+});

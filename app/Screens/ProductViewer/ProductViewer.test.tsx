@@ -1,0 +1,106 @@
+import { screen } from '@testing-library/react-native';
+
+import { HOUR_MS } from '@Constants/durations';
+import { buildProduct, createProductServices, openTopic } from '@Dev/testing/productFixtures';
+import { openFromMenu, pressControl, renderApp, restartApp } from '@Dev/testing/renderApp';
+
+async function openDiscussion(services = createProductServices()) {
+  await renderApp(services);
+  await openTopic();
+  await pressControl(/Local discussion/);
+  return services;
+}
+
+async function openDiscussionWithResponse(createResponse) {
+  const services = createProductServices();
+  services.http.stubRoute('/products/local', createResponse);
+  await openDiscussion(services);
+}
+
+it('renders provider markup as text, with the issue time and source', async () => {
+  await openDiscussion();
+
+  expect(await screen.findByText('Storms <b>likely</b>.')).toBeOnTheScreen();
+  expect(screen.getByText(/^Issued .* min ago$/)).toBeOnTheScreen();
+  expect(screen.getByText('NOAA center · Unofficial view')).toBeOnTheScreen();
+});
+
+it('sends only the grid point for a local product', async () => {
+  const { http } = await openDiscussion();
+
+  expect(http.getRequestUrls('/products/local').at(-1).search).toBe('?grid=39.1%2C-94.6');
+});
+
+it('switches to the original text', async () => {
+  await openDiscussion();
+
+  await pressControl('Original', 'radio');
+
+  expect(screen.getByText('FXUS63 KEAX 141820')).toBeOnTheScreen();
+});
+
+it('lists the sections in the jump list', async () => {
+  await openDiscussion();
+
+  await pressControl('Sections');
+
+  expect(await screen.findByRole('button', { name: 'AVIATION' })).toBeOnTheScreen();
+});
+
+it('shares the text with its issue time and source', async () => {
+  const { share } = await openDiscussion();
+  await screen.findByText('TODAY');
+
+  await pressControl('Share');
+
+  expect(share.sharedTexts[0]).toMatch(/2027-05-14 18:20 UTC[^]*• IFR in storms[^]*Unofficial/);
+});
+
+it('shows an opened product offline after a restart, marked as overdue', async () => {
+  const services = await openDiscussion();
+  await screen.findByText('TODAY');
+  services.connectivity.setOnline(false);
+  jest.setSystemTime(Date.now() + 20 * HOUR_MS);
+
+  await restartApp(services);
+  await openTopic();
+  await pressControl(/Local discussion.*Saved/);
+
+  expect(screen.getByText('IFR in storms.')).toBeOnTheScreen();
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+  expect(screen.getByText(/^Older than usual/)).toBeOnTheScreen();
+});
+
+it('lists a pinned product after a restart', async () => {
+  const services = await openDiscussion();
+
+  await pressControl('Pin');
+  await restartApp(services);
+  await openFromMenu('Products');
+
+  expect(await screen.findByText('Local discussion')).toBeOnTheScreen();
+});
+
+it.each([
+  ['not_issued', 'Not currently issued'],
+  ['not_offered', 'Not offered for this place'],
+])('explains status %s', async (status, expectedMessage) => {
+  await openDiscussionWithResponse(() => buildProduct({ status }));
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('names the provider when it fails', async () => {
+  const body = JSON.stringify({ code: 'provider_unavailable' });
+
+  await openDiscussionWithResponse(() => new Response(body, { status: 503 }));
+
+  expect(await screen.findByText(/^NOAA center isn’t responding/)).toBeOnTheScreen();
+});
+
+it('does not request a local product without a place', async () => {
+  const { http } = await openDiscussion(createProductServices([]));
+
+  expect(screen.getByRole('button', { name: 'Add a place' })).toBeOnTheScreen();
+  expect(http.getRequestUrls('/products/local')).toEqual([]);
+});

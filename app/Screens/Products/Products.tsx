@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useProductCatalogQuery } from '@Api/productQueries';
+import { AppText } from '@Components/AppText';
+import { CategoryGrid, CategoryTile } from '@Components/CategoryTile';
+import { ProductList } from '@Components/Products/ProductList';
+import { ProductRow } from '@Components/Products/ProductRow';
+import { getTopicAppearance } from '@Components/Products/topicAppearance';
+import { ScreenFrame } from '@Components/Screen';
+import { QueryContent } from '@Components/States/QueryContent';
+import { SourceFooter } from '@Components/States/SourceFooter';
+import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { pinnedProductsStore } from '@Stores/pinnedProductsStore';
+import { useStoreState } from '@Stores/useStore';
+import type { ScreenProps } from '@Types/navigation';
+
+export function Products({ navigation }: ScreenProps<'Products'>): ReactNode {
+  const { t } = useTranslation('products');
+  const query = useProductCatalogQuery();
+  const pinnedIds = useStoreState(pinnedProductsStore, (state) => state.productIds);
+
+  const pinnedItems = (query.data?.topics ?? [])
+    .flatMap((topic) => topic.products.map((summary) => ({ summary, topicId: topic.id })))
+    .filter(({ summary }) => pinnedIds.includes(summary.id));
+
+  function renderHeading(title: string): ReactNode {
+    if (pinnedItems.length === 0) return null;
+    return (
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
+    );
+  }
+
+  return (
+    <ScreenFrame title={t('title')}>
+      <ProductList
+        items={pinnedItems}
+        Item={ProductRow}
+        header={
+          <>
+            <UpdateStatus query={query} />
+            {renderHeading(t('pins.title'))}
+          </>
+        }
+        footer={
+          <QueryContent query={query} skeletonHeights={[120, 120, 120, 120, 120]}>
+            {({ topics, source }) => (
+              <>
+                {renderHeading(t('topics'))}
+                <CategoryGrid>
+                  {topics.map(({ id, title, description }) => (
+                    <CategoryTile
+                      key={id}
+                      title={title}
+                      subtitle={description}
+                      {...getTopicAppearance(id)}
+                      onPress={() => navigation.navigate('ProductTopic', { topicId: id })}
+                    />
+                  ))}
+                </CategoryGrid>
+                <SourceFooter source={source} />
+              </>
+            )}
+          </QueryContent>
+        }
+      />
+    </ScreenFrame>
+  );
+}
