@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { IconName } from '@Components/Icon';
+import { ListRow } from '@Components/ListRow';
+
+export interface ProviderLink {
+  title: string;
+  subtitle: string;
+  icon: IconName;
+  url: string;
+}
+
+export function ProviderLinkRow({ url, ...rowProps }: ProviderLink): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      {...rowProps}
+      hue="pink"
+      onPress={() => navigation.navigate('ProviderPage', { title: rowProps.title, url })}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { Badge } from '@Components/Badge';
+import { Card } from '@Components/Card';
+import { Icon } from '@Components/Icon';
+import { Touchable } from '@Components/Touchable';
+import { SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+import { useUnits } from '@Hooks/useUnits';
+import type { ApiSchemas } from '@Types/api';
+import { formatNumber } from '@Utils/unitFormat';
+
+import { formatGridDistance } from '../formatGridDistance';
+
+const STATUS_HUES = {
+  normal: 'green',
+  degraded: 'orange',
+  out_of_service: 'red',
+  unknown: 'gray',
+} as const;
+
+export function RadioStationRow({ station }: { station: ApiSchemas['RadioStation'] }): ReactNode {
+  const { t } = useTranslation('resources');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const units = useUnits();
+  const status = station.status in STATUS_HUES ? station.status : 'unknown';
+
+  function openPage(): void {
+    navigation.navigate('ProviderPage', { title: station.callSign, url: station.pageUrl });
+  }
+
+  return (
+    <Touchable onPress={openPage}>
+      <Card style={styles.card}>
+        <View style={styles.content}>
+          <View style={styles.frequency}>
+            <AppText variant="heading">{formatNumber(station.frequencyMhz, 3)}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {t('radio.megahertz')}
+            </AppText>
+          </View>
+          <View style={styles.details}>
+            <AppText variant="label">{`${station.siteName}, ${station.state}`}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {`${station.callSign} · ${formatGridDistance(station.distanceM, units)}`}
+            </AppText>
+            <View style={styles.badges}>
+              <Badge
+                variant="tinted"
+                hue={STATUS_HUES[status]}
+                label={t(`radio.statuses.${status}`)}
+              />
+              {station.isAssigned && (
+                <Badge variant="tinted" hue="indigo" label={t('radio.assigned')} />
+              )}
+            </View>
+          </View>
+        </View>
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
+      </Card>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ isLargeText }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: SPACING.md },
+  content: { flex: 1, flexDirection: isLargeText ? 'column' : 'row', gap: SPACING.md },
+  frequency: isLargeText
+    ? { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm }
+    : { minWidth: 72, alignItems: 'center', justifyContent: 'center' },
+  details: { flexShrink: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingTop: SPACING.xs },
+}));

@@ -1,0 +1,115 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createSeededServices,
+  openFromMenu,
+  pressControl,
+  renderApp,
+} from '@Dev/testing/renderApp';
+
+const STATION = {
+  callSign: 'KID77',
+  siteName: 'Kansas City',
+  state: 'MO',
+  frequencyMhz: 162.55,
+  status: 'degraded',
+  distanceM: 9700,
+  isAssigned: true,
+  pageUrl: 'https://radio.test/KID77',
+};
+
+async function openResources(overrides = {}) {
+  const services = createSeededServices();
+  const sourceFields = { source: 'NOAA', fetchedAt: new Date().toISOString() };
+  services.http.stubRoute('/resources', () => ({
+    ...sourceFields,
+    radioStations: [STATION],
+    flightLinks: [],
+    airportLink: null,
+    cameras: [],
+    faaCameraUrl: null,
+    unavailableSections: [],
+    ...overrides,
+  }));
+  services.http.stubRoute('/aviation/stations', () => ({
+    ...sourceFields,
+    stations: [{ icao: 'KMKC', name: 'Kansas City Downtown' }],
+  }));
+  await renderApp(services);
+  await openFromMenu('Resources');
+  await screen.findByText('NOAA · Unofficial view');
+  return services;
+}
+
+it('shows a station’s frequency, call sign, distance and status', async () => {
+  await openResources();
+
+  expect(
+    screen.getByRole('button', { name: /162\.550.*KID77 · About 6 mi.*Degraded/ }),
+  ).toBeOnTheScreen();
+});
+
+it('hides sections without items', async () => {
+  await openResources();
+
+  expect(screen.getAllByText('Provider content')).toHaveLength(1);
+});
+
+it('shows the empty state without any item', async () => {
+  await openResources({ radioStations: [] });
+
+  expect(screen.getByText('No resources near this place')).toBeOnTheScreen();
+});
+
+it('reports a failed list instead of the empty state', async () => {
+  await openResources({ radioStations: [], unavailableSections: ['radio'] });
+
+  expect(screen.getByText(/stations couldn’t be checked/)).toBeOnTheScreen();
+  expect(screen.queryByText('No resources near this place')).toBeNull();
+});
+
+it('links to the nearest airport', async () => {
+  const airportLink = { provider: 'Tracker', urlTemplate: 'https://flights.test/{icao}' };
+  const { webView } = await openResources({ airportLink });
+
+  await pressControl(/Flights at KMKC/);
+
+  expect(webView.requestedUrls).toEqual(['https://flights.test/KMKC']);
+});
+
+it('loads no page before a tap', async () => {
+  const { webView } = await openResources();
+
+  expect(webView.requestedUrls).toEqual([]);
+});
+
+it('opens a page in the browser', async () => {
+  const { system } = await openResources();
+  await pressControl(/KID77/);
+
+  await pressControl('Open in browser');
+
+  expect(system.openedUrls).toEqual([STATION.pageUrl]);
+});
+
+it('reloads a failed page', async () => {
+  const { webView } = await openResources();
+  webView.outcome = 'failed';
+  await pressControl(/KID77/);
+  webView.outcome = 'pending';
+
+  await pressControl('Try again');
+
+  expect(screen.getByLabelText('Loading page')).toBeOnTheScreen();
+  expect(webView.requestedUrls).toHaveLength(2);
+});
+
+it('refuses a page that is not HTTPS', async () => {
+  const radioStations = [{ ...STATION, pageUrl: 'http://radio.test/KID77' }];
+  const { webView } = await openResources({ radioStations });
+
+  await pressControl(/KID77/);
+
+  expect(screen.getByText(/isn’t secure/)).toBeOnTheScreen();
+  expect(webView.requestedUrls).toEqual([]);
+});

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { useNearestStationsQuery } from '@Api/stationSearchQuery';
+import type { ApiSchemas } from '@Types/api';
+import type { Place } from '@Types/place';
+
+import type { ProviderLink } from '../Components/ProviderLinkRow';
+
+/** Returns the links to maps of the area, and then the link to the nearest reporting airport. */
+export function useFlightLinks(
+  place: Place,
+  { flightLinks, airportLink }: ApiSchemas['Resources'],
+): ProviderLink[] {
+  const { t } = useTranslation('resources');
+  const nearest = useNearestStationsQuery(place, { isEnabled: airportLink !== null });
+  const airport = nearest.data?.stations[0];
+
+  const links = flightLinks.map(({ provider, url }): ProviderLink => ({
+    title: provider,
+    subtitle: t('flights.area'),
+    icon: 'map',
+    url,
+  }));
+  if (airportLink && airport) {
+    links.push({
+      title: t('flights.airport', { icao: airport.icao }),
+      subtitle: [airport.name, airportLink.provider].filter(Boolean).join(' · '),
+      icon: 'airplane',
+      url: airportLink.urlTemplate.replace('{icao}', airport.icao),
+    });
+  }
+  return links;
+}

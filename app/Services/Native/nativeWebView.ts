@@ -1,5 +1,0 @@
-import type { WebViewService } from '../WebViewService';
-
-export function createNativeWebView(): WebViewService {
-  return {};
-}
