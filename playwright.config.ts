@@ -19,6 +19,10 @@ const SCREENSHOT_VARIANTS = {
     viewport: SMALL_PHONE,
   },
   drawer: { settings: { theme: 'dark', navStyle: 'drawer' } },
+  'drawer-high-contrast': {
+    settings: { theme: 'dark', navStyle: 'drawer', highContrast: true, textScale: 2 },
+    viewport: SMALL_PHONE,
+  },
   tablet: { settings: { theme: 'dark' }, viewport: { width: 820, height: 1180 } },
 };
 

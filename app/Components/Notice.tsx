@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Hue } from '@Constants/colors';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -22,10 +23,11 @@ export function Notice({
   children,
 }: NoticeProps): ReactNode {
   const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
   const { hues } = useTheme();
   return (
     <View style={[styles.notice, { backgroundColor: hues[hue].tint }]}>
-      <Icon name={icon} color={hue} />
+      {!isNarrowLayout && <Icon name={icon} color={hue} />}
       <View style={styles.content}>
         <AppText aria-live="polite">{message}</AppText>
         {children}

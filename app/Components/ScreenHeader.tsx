@@ -24,7 +24,7 @@ export function ScreenHeader({ title, headerActions }: ScreenHeaderProps): React
         <NavigationButton />
         <AppText
           role="heading"
-          variant={isTabScreen ? 'title' : 'heading'}
+          variant={isTabScreen ? 'title' : 'navigationTitle'}
           style={!isTabScreen && styles.centeredTitle}
         >
           {title}

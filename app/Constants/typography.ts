@@ -26,6 +26,12 @@ const variants = {
   display: { fontFamily: 'HostGrotesk_500Medium', fontSize: 34, lineHeight: 40, maxScale: 1.4 },
   title: { fontFamily: 'HostGrotesk_500Medium', fontSize: 24, lineHeight: 30, maxScale: 1.5 },
   heading: { fontFamily: 'HostGrotesk_600SemiBold', fontSize: 17, lineHeight: 22 },
+  navigationTitle: {
+    fontFamily: 'HostGrotesk_600SemiBold',
+    fontSize: 17,
+    lineHeight: 22,
+    maxScale: 1.5,
+  },
   label: { fontFamily: 'HostGrotesk_600SemiBold', fontSize: 15, lineHeight: 20 },
   body: { fontFamily: 'HostGrotesk_400Regular', fontSize: 15, lineHeight: 21 },
   caption: { fontFamily: 'HostGrotesk_400Regular', fontSize: 13, lineHeight: 18 },

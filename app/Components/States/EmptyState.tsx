@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Hue } from '@Constants/colors';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
@@ -28,12 +29,13 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const isSmall = useIsNarrowLayout() || isCompact;
   const { text, tint } = useTheme().hues[hue];
   return (
     <View style={[styles.container, !isCompact && styles.fullSize]}>
-      <RadarIllustration size={isCompact ? 88 : 168} color={text}>
+      <RadarIllustration size={isSmall ? 88 : 168} color={text}>
         <View style={[styles.iconCircle, { backgroundColor: tint }]}>
-          <Icon name={icon} size={isCompact ? 22 : 40} color={hue} />
+          <Icon name={icon} size={isSmall ? 22 : 40} color={hue} />
         </View>
       </RadarIllustration>
       <AppText variant="heading" style={styles.text}>

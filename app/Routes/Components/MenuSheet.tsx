@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { CategoryGrid, CategoryTile } from '@Components/CategoryTile';
 import { ListRow } from '@Components/ListRow';
 import { Sheet, type SheetVisibility } from '@Components/Sheet';
-
 import type { Destination } from '@Hooks/useDestinations';
 
 interface MenuSheetProps extends SheetVisibility {

@@ -5,7 +5,6 @@ import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
-
 import type { Destination } from '@Hooks/useDestinations';
 
 /** The largest label size, per point of window width, at which four tabs fit. */

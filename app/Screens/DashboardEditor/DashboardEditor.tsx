@@ -2,6 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
+import { DashboardStationRow } from '@Components/Aviation/DashboardStationRow';
 import { Button } from '@Components/Button';
 import { ListSection } from '@Components/ListSection';
 import { Notice } from '@Components/Notice';
@@ -75,6 +76,11 @@ export function DashboardEditor({ navigation }: ScreenProps<'DashboardEditor'>):
             <CardRow key={type} type={type} onToggle={() => showCards([...visibleTypes, type])} />
           ))}
           {hiddenTypes.includes('alerts') && <Notice message={t('editor.alertsHidden')} />}
+        </ListSection>
+      )}
+      {visibleTypes.includes('aviation') && (
+        <ListSection title={t('editor.options')}>
+          <DashboardStationRow />
         </ListSection>
       )}
       <Button variant="secondary" label={t('editor.reset')} onPress={resetLayout} />

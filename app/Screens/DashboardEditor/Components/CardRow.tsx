@@ -11,8 +11,8 @@ const CARD_ICONS: Record<CardType, { icon: IconName; hue: Hue }> = {
   alerts: { icon: 'warning', hue: 'orange' },
   hourly: { icon: 'analytics', hue: 'teal' },
   daily: { icon: 'calendar', hue: 'indigo' },
-  radar: { icon: 'map', hue: 'green' },
-  aviation: { icon: 'airplane', hue: 'blue' },
+  radar: { icon: 'map', hue: 'blue' },
+  aviation: { icon: 'airplane', hue: 'green' },
 };
 
 interface CardRowProps {
