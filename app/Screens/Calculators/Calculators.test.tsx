@@ -1,0 +1,115 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime, openFromMenu, pressControl, renderApp } from '@Dev/testing/renderApp';
+import { i18n } from '@Locales/i18n';
+
+const WIND = { directionDeg: 220, speedKt: 14, gustKt: 24, variableFromDeg: null };
+const METAR = { observedAt: '2027-05-14T18:29:00Z', wind: WIND, tempC: 24, dewPointC: 22 };
+
+const typeInto = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+async function openCalculators() {
+  const services = await renderApp();
+  await openFromMenu('Calculators');
+  return services;
+}
+
+function stubStation(
+  { http },
+  { metar = METAR, headingReference = 'true', variationDeg = 2 } = {},
+) {
+  const sourced = { source: 'AWC', fetchedAt: new Date() };
+  const ends = [
+    { designator: '01', headingDeg: 10, headingReference },
+    { designator: '19', headingDeg: 190, headingReference },
+  ];
+  http.stubRoute('/aviation', () => ({ ...sourced, stations: [{ metar }], unavailableIds: [] }));
+  http.stubRoute('/aviation/runways', () => ({
+    ...sourced,
+    elevationM: 313,
+    magneticVariationDeg: variationDeg,
+    runways: [{ ends }],
+  }));
+}
+
+async function fillFromStation() {
+  await pressControl('Fill from station');
+  await fireEvent.changeText(
+    await screen.findByLabelText(i18n.t('aviation:picker.searchLabel')),
+    'kmci',
+  );
+  await pressControl(/KMCI/);
+  await advanceTime(1000);
+}
+
+it('computes the crosswind from typed values', async () => {
+  await openCalculators();
+
+  await typeInto('Runway heading', '190');
+  await typeInto('Wind direction', '160');
+  await typeInto('Wind speed', '14');
+
+  expect(screen.getByLabelText('Crosswind from left, 7 kt')).toBeOnTheScreen();
+});
+
+it('enters a negative value with the sign button', async () => {
+  await openCalculators();
+  await pressControl('Humidity', 'radio');
+  await typeInto('Temperature', '2,5');
+
+  await pressControl('Change the sign of Temperature');
+
+  expect(screen.getByLabelText('Temperature')).toHaveDisplayValue('-2,5');
+});
+
+it('fills the runway that faces the wind', async () => {
+  stubStation(await openCalculators());
+
+  await fillFromStation();
+
+  expect(screen.getByRole('radio', { name: '19' })).toBeChecked();
+  expect(screen.getByLabelText('Headwind, 12 kt, 21 kt in gusts')).toBeOnTheScreen();
+});
+
+it('converts both filled directions when the reference changes', async () => {
+  stubStation(await openCalculators());
+  await fillFromStation();
+
+  await pressControl('Magnetic', 'radio');
+
+  expect(screen.getByLabelText('Runway heading')).toHaveDisplayValue('188');
+  expect(screen.getByLabelText('Wind direction')).toHaveDisplayValue('218');
+});
+
+it.each([
+  [14, '204'],
+  [null, ''],
+])(
+  'fills a magnetic runway heading with variation %s as %j true',
+  async (variationDeg, expectedText) => {
+    stubStation(await openCalculators(), { headingReference: 'magnetic', variationDeg });
+
+    await fillFromStation();
+
+    expect(screen.getByLabelText('Wind direction')).toHaveDisplayValue('220');
+    expect(screen.getByLabelText('Runway heading')).toHaveDisplayValue(expectedText);
+  },
+);
+
+it('marks values from a stale report', async () => {
+  stubStation(await openCalculators(), { metar: { ...METAR, observedAt: '2027-05-14T16:00:00Z' } });
+
+  await fillFromStation();
+
+  expect(screen.getByText(/^Stale/)).toBeOnTheScreen();
+});
+
+it('keeps typed values when the station cannot be loaded', async () => {
+  await openCalculators();
+  await typeInto('Wind speed', '9');
+
+  await fillFromStation();
+
+  expect(screen.getByText(/KMCI report couldn’t be loaded/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Wind speed')).toHaveDisplayValue('9');
+});

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { computeWindComponents, type WindComponents } from '../formulas';
+import type { CalculatorForm } from '../hooks/useCalculatorForm';
+import { useStyles } from '../styles';
+import { ResultValue } from './ResultValue';
+
+/** A smaller component is displayed as 0 and has no direction. */
+const MIN_COMPONENT_KT = 0.5;
+
+export function CrosswindResult({ inputs }: Pick<CalculatorForm, 'inputs'>): ReactNode {
+  const { t } = useTranslation('calculators');
+  const styles = useStyles();
+  const { runwayHeading, windDirection, windSpeed, gust } = inputs;
+
+  function resolveWind(speedKt: number | undefined): WindComponents | undefined {
+    if (
+      speedKt === undefined ||
+      runwayHeading.value === undefined ||
+      windDirection.value === undefined
+    )
+      return undefined;
+    return computeWindComponents(windDirection.value - runwayHeading.value, speedKt);
+  }
+
+  const steady = resolveWind(windSpeed.value);
+  const gusting = resolveWind(gust.value);
+  const { crosswindKt = 0, headwindKt = 0 } = gusting ?? steady ?? {};
+  const side = crosswindKt > 0 ? 'fromRight' : 'fromLeft';
+  const isTailwind = headwindKt <= -MIN_COMPONENT_KT;
+
+  function renderComponent(
+    name: keyof WindComponents,
+    label: string,
+    isAdverse = false,
+  ): ReactNode {
+    return (
+      <ResultValue
+        label={label}
+        value={steady && Math.abs(steady[name])}
+        unit={t('units.kt')}
+        detail={gusting && t('crosswind.inGusts', { speed: Math.round(Math.abs(gusting[name])) })}
+        color={isAdverse ? 'orange' : undefined}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.wrappingRow}>
+      {renderComponent(
+        'crosswindKt',
+        t(Math.abs(crosswindKt) < MIN_COMPONENT_KT ? 'names.crosswind' : `crosswind.${side}`),
+      )}
+      {renderComponent(
+        'headwindKt',
+        t(isTailwind ? 'crosswind.tailwind' : 'crosswind.headwind'),
+        isTailwind,
+      )}
+    </View>
+  );
+}

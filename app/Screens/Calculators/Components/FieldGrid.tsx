@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { type FieldName, getAltimeterUnit } from '../fields';
+import type { CalculatorForm } from '../hooks/useCalculatorForm';
+import { useStyles } from '../styles';
+import { NumberField } from './NumberField';
+
+const SIGNED_FIELDS: FieldName[] = ['elevation', 'temperature', 'dewPoint'];
+
+export function FieldGrid({
+  form,
+  names,
+}: {
+  form: CalculatorForm;
+  names: FieldName[];
+}): ReactNode {
+  const { t } = useTranslation('calculators');
+  const styles = useStyles();
+  const units = {
+    runwayHeading: form.north,
+    windDirection: form.north,
+    windSpeed: 'kt',
+    gust: 'kt',
+    elevation: 'ft',
+    altimeter: getAltimeterUnit(form.texts.altimeter),
+    temperature: 'C',
+    dewPoint: 'C',
+  } as const;
+
+  return (
+    <View style={styles.wrappingRow}>
+      {names.map((name) => (
+        <NumberField
+          key={name}
+          label={t(`fields.${name}`)}
+          unit={t(`units.${units[name]}`)}
+          text={form.texts[name]}
+          errorMessage={form.inputs[name].errorMessage}
+          isSigned={SIGNED_FIELDS.includes(name)}
+          onChangeText={(text) => form.setTexts({ [name]: text })}
+        />
+      ))}
+    </View>
+  );
+}

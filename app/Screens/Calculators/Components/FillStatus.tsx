@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@Components/AppText';
+import { Notice } from '@Components/Notice';
+import { useNow } from '@Contexts/NowContext';
+import { formatReportAge, formatZuluTime, joinDetails } from '@Utils/aviationFormat';
+import { isObservationStale } from '@Utils/flightCategory';
+
+import type { StationFill } from '../stationFill';
+
+export function FillStatus({ fill: { stationId, metar } }: { fill: StationFill }): ReactNode {
+  const { t } = useTranslation('calculators');
+  const now = useNow();
+  const { observedAt } = metar;
+  const report = joinDetails([
+    stationId,
+    observedAt && formatZuluTime(observedAt),
+    formatReportAge(observedAt, now),
+  ]);
+
+  if (isObservationStale(observedAt, now))
+    return <Notice icon="time-outline" message={t('fill.stale', { report })} />;
+  return (
+    <AppText aria-live="polite" variant="caption" color="textSecondary">
+      {t('fill.filled', { report })}
+    </AppText>
+  );
+}

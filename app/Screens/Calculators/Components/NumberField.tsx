@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { TextField } from '@Components/TextField';
+import { Touchable } from '@Components/Touchable';
+import { SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+
+const MAX_TEXT_LENGTH = 20;
+
+interface NumberFieldProps {
+  label: string;
+  unit: string;
+  text: string;
+  errorMessage?: string;
+  /** Adds a sign button, because the decimal keypad has no minus key. */
+  isSigned?: boolean;
+  onChangeText: (text: string) => void;
+}
+
+export function NumberField({
+  label,
+  unit,
+  text,
+  errorMessage,
+  isSigned,
+  onChangeText,
+}: NumberFieldProps): ReactNode {
+  const { t } = useTranslation('calculators');
+  const styles = useStyles();
+  const toggleSign = (): void => onChangeText(/^[-−–]/.test(text) ? text.slice(1) : `-${text}`);
+
+  return (
+    <View style={styles.field}>
+      <TextField
+        label={label}
+        accessibilityHint={unit}
+        keyboardType="decimal-pad"
+        returnKeyType="done"
+        maxLength={MAX_TEXT_LENGTH}
+        selectTextOnFocus
+        value={text}
+        errorMessage={errorMessage}
+        onChangeText={onChangeText}
+        accessory={
+          <>
+            <AppText color="textSecondary">{unit}</AppText>
+            {isSigned && (
+              <Touchable
+                aria-label={t('changeSign', { label })}
+                onPress={toggleSign}
+                style={styles.signButton}
+              >
+                <AppText variant="heading" color="accentText">
+                  +/−
+                </AppText>
+              </Touchable>
+            )}
+          </>
+        }
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ textScale }) => ({
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * textScale },
+  signButton: { alignItems: 'center', justifyContent: 'center', marginRight: -SPACING.sm },
+}));

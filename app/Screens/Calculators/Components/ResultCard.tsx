@@ -1,0 +1,33 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { Card } from '@Components/Card';
+import { Icon, type IconName } from '@Components/Icon';
+import { RadarIllustration } from '@Components/States/RadarIllustration';
+import type { Hue } from '@Constants/colors';
+import { useTheme } from '@Contexts/ThemeContext';
+
+import { useStyles } from '../styles';
+
+interface ResultCardProps extends PropsWithChildren {
+  icon: IconName;
+  hue: Hue;
+  explanation: string;
+}
+
+export function ResultCard({ icon, hue, explanation, children }: ResultCardProps): ReactNode {
+  const styles = useStyles();
+  const { hues } = useTheme();
+  return (
+    <Card>
+      <RadarIllustration size={96} color={hues[hue].text}>
+        <Icon name={icon} size={36} color={hue} />
+      </RadarIllustration>
+      <View style={styles.wrappingRow}>{children}</View>
+      <AppText variant="caption" color="textSecondary" style={styles.centeredText}>
+        {explanation}
+      </AppText>
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StationPickerSheet } from '@Components/Aviation/StationPickerSheet';
+import { Button } from '@Components/Button';
+import { Notice } from '@Components/Notice';
+import { SourceFooter } from '@Components/States/SourceFooter';
+
+import type { CalculatorForm } from '../hooks/useCalculatorForm';
+import type { StationFill } from '../stationFill';
+import { type FillFailure, StationFillRequest } from './StationFillRequest';
+
+interface StationFillSectionProps {
+  form: CalculatorForm;
+  requestedStationId: string | undefined;
+  onRequestStation: (stationId: string | undefined) => void;
+}
+
+export function StationFillSection({
+  form,
+  requestedStationId,
+  onRequestStation,
+}: StationFillSectionProps): ReactNode {
+  const { t } = useTranslation('calculators');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [failureMessage, setFailureMessage] = useState<string>();
+
+  function settleRequest(result: StationFill | FillFailure): void {
+    onRequestStation(undefined);
+    if (typeof result === 'string') {
+      setFailureMessage(t(`fill.${result}`, { stationId: requestedStationId }));
+    } else {
+      setFailureMessage(undefined);
+      form.applyFill(result);
+    }
+  }
+
+  return (
+    <>
+      {requestedStationId ? (
+        <StationFillRequest
+          key={requestedStationId}
+          stationId={requestedStationId}
+          onSettle={settleRequest}
+        />
+      ) : (
+        failureMessage !== undefined && <Notice message={failureMessage} />
+      )}
+      <Button
+        variant="secondary"
+        icon="download-outline"
+        label={t('fill.choose')}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {form.fill && <SourceFooter source={form.fill.source} />}
+      <StationPickerSheet
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        onSelect={onRequestStation}
+      />
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@Components/Card';
+import { ChipGroup } from '@Components/ChipGroup';
+import { SegmentedControl } from '@Components/SegmentedControl';
+
+import { parseNumberInput } from '../numberInput';
+import { useStyles } from '../styles';
+import {
+  type ConversionUnit,
+  convertValue,
+  QUANTITY_NAMES,
+  QUANTITY_UNITS,
+  type QuantityName,
+} from '../unitConversion';
+import { NumberField } from './NumberField';
+import { ResultValue } from './ResultValue';
+
+const MAX_VALUE = 1_000_000;
+
+export function UnitConverter(): ReactNode {
+  const { t } = useTranslation('calculators');
+  const styles = useStyles();
+  const [quantity, setQuantity] = useState<QuantityName>('speed');
+  const [sourceName, setSourceName] = useState<ConversionUnit['name']>();
+  const [text, setText] = useState('');
+
+  const units = QUANTITY_UNITS[quantity];
+  const source = units.find(({ name }) => name === sourceName) ?? units[0];
+  // Only an altitude can be below the zero of its base unit.
+  const min = quantity === 'altitude' ? -MAX_VALUE : (source.minValue ?? 0);
+  const { value, errorMessage } = parseNumberInput(text, {
+    min,
+    max: MAX_VALUE,
+    isWhole: source.name === 'ft',
+  });
+
+  return (
+    <>
+      <Card title={t('converter.quantity')}>
+        <ChipGroup
+          label={t('converter.quantity')}
+          options={QUANTITY_NAMES}
+          value={quantity}
+          getOptionLabel={(name) => t(`converter.quantities.${name}`)}
+          onChange={setQuantity}
+        />
+      </Card>
+      <SegmentedControl
+        label={t('converter.source')}
+        options={units.map(({ name }) => name)}
+        value={source.name}
+        getOptionLabel={(name) => t(`units.${name}`)}
+        onChange={setSourceName}
+      />
+      <View style={styles.wrappingRow}>
+        <NumberField
+          label={t('converter.value')}
+          unit={t(`units.${source.name}`)}
+          text={text}
+          errorMessage={errorMessage}
+          isSigned={min < 0}
+          onChangeText={setText}
+        />
+      </View>
+      <Card style={styles.wrappingRow}>
+        {units
+          .filter((target) => target !== source)
+          .map((target) => (
+            <ResultValue
+              key={target.name}
+              label={t(`unitNames.${target.name}`)}
+              value={value === undefined ? undefined : convertValue(value, source, target)}
+              unit={t(`units.${target.name}`)}
+              maxDecimalCount={target.decimalCount}
+            />
+          ))}
+      </Card>
+    </>
+  );
+}
