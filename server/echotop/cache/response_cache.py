@@ -6,6 +6,7 @@ from datetime import timedelta
 from cachetools import LRUCache
 
 from echotop.cache.entry import CacheEntry
+from echotop.cache.failure_backoff import FailureBackoff
 from echotop.cache.miss_limiter import MissLimiter
 from echotop.cache.repository import CacheRepository
 from echotop.cache.single_flight import SingleFlight
@@ -38,6 +39,7 @@ class ResponseCache:
         self._miss_limiter = miss_limiter
         self._default_miss_limit = settings.miss_limits.other
         self._clock = clock
+        self._backoff = FailureBackoff(clock)
         self._load_timeout_seconds = settings.provider_timeout_seconds
         self._single_flight: SingleFlight[CacheEntry] = SingleFlight()
         self._memory: LRUCache[str, CacheEntry] = LRUCache(
@@ -85,7 +87,8 @@ class ResponseCache:
         try:
             entry = await self._repository.get_by_key(key) or entry
             if entry is None or not self._is_fresh(entry):
-                entry = await self._load_with_timeout(load_entry)
+                with self._backoff.guard_load(key):
+                    entry = await self._load_with_timeout(load_entry)
                 await self._repository.upsert_entry(key, entry)
         except (ProviderError, DatabaseUnavailableError) as error:
             logger.warning("Cache refresh failed: %s", error)

@@ -72,6 +72,20 @@ async def test_provider_failure_is_not_cached(client, providers):
     assert (await client.get(FORECAST_URL)).status_code == 200
 
 
+@pytest.mark.parametrize(("elapsed_seconds", "expected_request_count"), [(9, 5), (10, 6)])
+async def test_key_is_not_loaded_for_10_seconds_after_5_failures(
+    client, providers, clock, elapsed_seconds, expected_request_count
+):
+    providers.inject_fault("error")
+    for _ in range(5):
+        await client.get(FORECAST_URL)
+    clock.advance_time(seconds=elapsed_seconds)
+
+    await client.get(FORECAST_URL)
+
+    assert providers.count_requests() == expected_request_count
+
+
 async def test_matching_etag_returns_304(client):
     etag = (await client.get(FORECAST_URL)).headers["ETag"]
 
