@@ -1,3 +1,4 @@
+import type { ScaleLinear } from 'd3-scale';
 import { useEffect, useState } from 'react';
 import {
   type ComposedGesture,
@@ -7,20 +8,23 @@ import {
 } from 'react-native-gesture-handler';
 
 import { useServices } from '@Contexts/ServicesContext';
-import type { HourlyPoint } from '@Types/forecast';
 import { clampNumber } from '@Utils/numbers';
-
-import type { ChartGeometry } from './chartGeometry';
 
 const DRAG_THRESHOLD = 8;
 
-interface ChartSelection {
-  selectedHour: HourlyPoint | undefined;
+interface ChartSelection<Point> {
+  selectedHour: Point | undefined;
   selectIndex: (index: number) => void;
   gesture: ComposedGesture;
 }
 
-export function useChartSelection({ hours, getX }: ChartGeometry): ChartSelection {
+export function useChartSelection<Point extends { time: string }>({
+  hours,
+  getX,
+}: {
+  hours: Point[];
+  getX: ScaleLinear<number, number>;
+}): ChartSelection<Point> {
   const { system } = useServices();
   // A time, not an index, because `hours` shifts as the clock advances.
   const [selectedTime, setSelectedTime] = useState<string>();
