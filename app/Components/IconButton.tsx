@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { SKY_OVERLAY } from '@Constants/colors';
+import { SKY_HIGHLIGHT } from '@Constants/colors';
 import { RADIUS } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 
@@ -56,5 +56,5 @@ const useStyles = createStyles(({ colors, outline }) => ({
   surface: { backgroundColor: colors.surface, ...outline },
   plain: {},
   accent: { backgroundColor: colors.accent, ...outline },
-  sky: { backgroundColor: SKY_OVERLAY },
+  sky: { backgroundColor: SKY_HIGHLIGHT, ...outline, borderColor: colors.onAccent },
 }));

@@ -42,6 +42,7 @@ const useStyles = createStyles(({ textScale, isLargeText }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
     paddingBottom: SPACING.sm,
   },
   // The actions move to a second line when they leave the title less than `flexBasis`.

@@ -100,3 +100,6 @@ export const HUES: Record<Hue, HueShades> = hues;
 
 /** Darkens the sky behind white text. */
 export const SKY_OVERLAY = 'rgba(10, 20, 50, 0.22)';
+
+/** The background of an icon button on the sky. */
+export const SKY_HIGHLIGHT = 'rgba(255, 255, 255, 0.14)';

@@ -1,6 +1,6 @@
 import { interpolateRgb } from 'd3-interpolate';
 
-import { SKY_OVERLAY } from '@Constants/colors';
+import { SKY_HIGHLIGHT, SKY_OVERLAY } from '@Constants/colors';
 import { HIGH_CONTRAST_SKY, SKY_GRADIENTS } from '@Constants/weatherColors';
 
 import { createTheme } from './theme';
@@ -30,9 +30,9 @@ function computeContrast(...colors) {
   return Math.max(...luminances) / Math.min(...luminances);
 }
 
-function applySkyOverlay(skyColor) {
-  const [red, green, blue, alpha] = parseColor(SKY_OVERLAY);
-  return interpolateRgb(skyColor, `rgb(${red}, ${green}, ${blue})`)(alpha);
+function applyOverlay(overlay, backgrounds) {
+  const [red, green, blue, alpha] = parseColor(overlay);
+  return backgrounds.map((color) => interpolateRgb(color, `rgb(${red}, ${green}, ${blue})`)(alpha));
 }
 
 function findLowContrastPairs(foregrounds, backgrounds, minRatio) {
@@ -80,14 +80,15 @@ describe.each([
     ['text on hue fills', [colors.onFill], getHueColors('fill')],
     ['text on the accent', [colors.onAccent], [colors.accent]],
     ['tab labels', [colors.onAccent, colors.onTabBarInactive], [colors.tabBar]],
-    ['text on the sky', [colors.onAccent], [...skyColors, ...skyColors.map(applySkyOverlay)]],
+    ['text on the sky', [colors.onAccent], [...skyColors, ...applyOverlay(SKY_OVERLAY, skyColors)]],
   ])(`is at least ${minRatio} for %s`, (_, foregrounds, backgrounds) => {
     expect(findLowContrastPairs(foregrounds, backgrounds, minRatio)).toEqual([]);
   });
 
-  it('is at least 3 for control outlines', () => {
-    const backgrounds = [colors.background, colors.surface];
-
-    expect(findLowContrastPairs([colors.outline], backgrounds, 3)).toEqual([]);
+  it.each([
+    ['control outlines', [colors.outline], [colors.background, colors.surface]],
+    ['icon buttons on the sky', [colors.onAccent], applyOverlay(SKY_HIGHLIGHT, skyColors)],
+  ])('is at least 3 for %s', (_, foregrounds, backgrounds) => {
+    expect(findLowContrastPairs(foregrounds, backgrounds, 3)).toEqual([]);
   });
 });

@@ -95,7 +95,7 @@ it('states the age of old data that arrives with status 200', async () => {
 
 it('shows no rows from a cached forecast that has run out', async () => {
   const services = await renderApp();
-  services.connectivity.setOnline(false);
+  await act(() => services.connectivity.setOnline(false));
   jest.setSystemTime(TEST_TIME + 11 * DAY_MS);
 
   await restartApp(services);

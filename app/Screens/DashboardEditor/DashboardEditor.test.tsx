@@ -110,3 +110,12 @@ it('offers the editor when every card is hidden', async () => {
 
   expect(screen.getByText('Nothing yet. Add a card from below.')).toBeOnTheScreen();
 });
+
+it('offers the station choice only while the aviation card is visible', async () => {
+  await openEditor(['aviation']);
+  expect(screen.getByText('Nearest station')).toBeOnTheScreen();
+
+  await pressControl('Hide Aviation station');
+
+  expect(screen.queryByText('Nearest station')).toBeNull();
+});

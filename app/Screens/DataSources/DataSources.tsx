@@ -20,6 +20,10 @@ const SOURCES = [
   { key: 'nowCoast', host: 'nowcoast.noaa.gov', isCcBy: false },
   { key: 'mesonet', host: 'mesonet.agron.iastate.edu', isCcBy: false },
   { key: 'gibs', host: 'earthdata.nasa.gov', isCcBy: false },
+  { key: 'nesdis', host: 'www.nesdis.noaa.gov', isCcBy: false },
+  { key: 'droughtMonitor', host: 'droughtmonitor.unl.edu', isCcBy: false },
+  { key: 'usgs', host: 'www.usgs.gov', isCcBy: false },
+  { key: 'buoys', host: 'www.ndbc.noaa.gov', isCcBy: false },
   { key: 'googleMaps', host: 'maps.google.com', isCcBy: false },
 ] as const;
 

@@ -143,6 +143,15 @@ describe('location access', () => {
     expect(services.system.openedUrls).toEqual(['app-settings:']);
   });
 
+  it('reports background access', async () => {
+    const services = createSeededServices();
+    await services.location.requestBackgroundPermission();
+
+    await openSettings(services);
+
+    expect(await screen.findByText(/^Allowed all the time/)).toBeOnTheScreen();
+  });
+
   it('updates the status on return to the foreground', async () => {
     const { location, system } = await openSettings();
     await act(() => system.setForeground(false));

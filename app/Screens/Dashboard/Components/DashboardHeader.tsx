@@ -44,7 +44,7 @@ export function DashboardHeader({ query, skyColor, isCollapsed }: DashboardHeade
         <View style={styles.titleRow}>
           <NavigationButton variant={isCollapsed ? 'surface' : 'sky'} />
           <PlaceSwitcher variant="title" color={color} />
-          {isCollapsed && query.data && (
+          {isCollapsed && !isNarrowLayout && query.data && (
             <AppText variant="title" color="textSecondary" style={styles.temperature}>
               {formatTemperature(query.data.current.tempC, units)}
             </AppText>
@@ -58,7 +58,7 @@ export function DashboardHeader({ query, skyColor, isCollapsed }: DashboardHeade
 }
 
 const useStyles = createStyles(() => ({
-  content: { ...CONTENT_COLUMN, paddingBottom: SPACING.sm },
+  content: { ...CONTENT_COLUMN, gap: SPACING.xs, paddingBottom: SPACING.sm },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   temperature: { flexShrink: 0 },
 }));

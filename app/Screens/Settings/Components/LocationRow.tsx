@@ -6,11 +6,14 @@ import { Icon } from '@Components/Icon';
 import { ListRow } from '@Components/ListRow';
 import { useServices } from '@Contexts/ServicesContext';
 import type { PermissionStatus } from '@Services/LocationService';
+import { useBackgroundPermission } from '@Widgets/hooks/useBackgroundPermission';
 
 export function LocationRow(): ReactNode {
   const { t } = useTranslation('settings');
   const { location, system } = useServices();
   const [status, setStatus] = useState<PermissionStatus>();
+  const isGranted = status === 'granted';
+  const hasBackgroundAccess = useBackgroundPermission(isGranted) && isGranted;
 
   useFocusEffect(
     useCallback(() => {
@@ -31,7 +34,7 @@ export function LocationRow(): ReactNode {
       icon="navigate"
       hue="blue"
       title={t('location.title')}
-      subtitle={status && t(`location.${status}`)}
+      subtitle={status && t(`location.${hasBackgroundAccess ? 'background' : status}`)}
       accessory={
         status !== 'undetermined' && <Icon name="open-outline" size={18} color="textSecondary" />
       }
