@@ -47,13 +47,13 @@ def _build_entry(row: StationPayload) -> DirectoryEntry:
         lon=row.lon if position else None,
         elevation_m=row.elev,
     )
-    search_terms = [row.icao_id, row.iata_id, row.faa_id, station.name, station.region]
+    search_terms = [row.icao_id, row.iata_id, row.faa_id, station.name, state, row.country]
     return DirectoryEntry(
         station=station,
         position=position,
         priority=LOWEST_PRIORITY if row.priority is None else row.priority,
         iata_id=row.iata_id,
         faa_id=row.faa_id,
-        search_text=build_search_text(" ".join(filter(None, search_terms))),
+        search_text="".join(build_search_text(term) for term in search_terms if term),
         issues_reports=bool(row.site_type),
     )

@@ -5,7 +5,7 @@ from cachetools import LRUCache
 from echotop.aviation.feeds import FEED_RESPONSE_TTL, AviationFeeds
 from echotop.aviation.latest_reports import RawReport, decode_raw_report, has_report_since
 from echotop.aviation.map_thinning import thin_stations
-from echotop.aviation.schemas import MapStation, Station, StationMap
+from echotop.aviation.schemas import MapStation, StationMap
 from echotop.bbox import Bbox
 from echotop.cache.entry import CacheEntry, create_cache_entry
 from echotop.context import AppContext
@@ -47,7 +47,7 @@ class MapService:
                 fetched_at=metars.fetched_at,
                 total_count=len(ids_in_bbox),
                 stations=[
-                    _build_map_station(directory[key].station, positions[key], metars.data[key])
+                    _build_map_station(key, positions[key], metars.data[key])
                     for key in shown_ids[:MAX_MAP_STATION_COUNT]
                 ],
             )
@@ -66,11 +66,10 @@ def _list_ids_in_bbox(positions: dict[str, LatLon], bbox: Bbox) -> list[str]:
     ]
 
 
-def _build_map_station(station: Station, position: LatLon, raw_report: RawReport) -> MapStation:
+def _build_map_station(station_id: str, position: LatLon, raw_report: RawReport) -> MapStation:
     report = decode_raw_report(raw_report)
     return MapStation(
-        icao=station.icao,
-        name=station.name,
+        icao=station_id,
         lat=position[0],
         lon=position[1],
         raw=report.raw,

@@ -9,7 +9,7 @@ from echotop.geodesy import LatLon
 
 # The width of the world at zoom 0.
 WORLD_SIZE_POINTS = 256
-MARKER_SPACING_POINTS = 60
+MARKER_SPACING_POINTS = 50
 MAX_MERCATOR_LAT = 85
 
 Point = tuple[float, float]

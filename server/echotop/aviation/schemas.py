@@ -43,7 +43,6 @@ class StationSearch(SourcedResponse):
 
 class MapStation(ApiModel):
     icao: str
-    name: str | None
     lat: float
     lon: float
     raw: str

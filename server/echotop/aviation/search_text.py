@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from itertools import pairwise
 
 # The provider abbreviates these words in some names and spells them out in others.
 ABBREVIATIONS = {
@@ -31,4 +32,6 @@ def build_search_text(text: str) -> str:
     """Put a space before each word, so that a substring test finds a word prefix."""
     words = split_search_words(text)
     synonyms = [SYNONYMS[word] for word in words if word in SYNONYMS]
-    return "".join(f" {word}" for word in words + synonyms)
+    # The provider writes "La Guardia" where users type "LaGuardia".
+    joined_pairs = [first + second for first, second in pairwise(words)]
+    return "".join(f" {word}" for word in words + synonyms + joined_pairs)

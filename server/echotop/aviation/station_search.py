@@ -15,9 +15,11 @@ NEAREST_RADIUS_NM = 150
 def find_matching_stations(entries: Iterable[DirectoryEntry], query: str) -> list[DirectoryEntry]:
     """Return an exact code first, and then the other matches in the order of `entries`."""
     words = split_search_words(query)
-    matches = list(entries) if words else []
-    for word in words:
-        matches = [entry for entry in matches if f" {word}" in entry.search_text]
+    if not words:
+        return []
+    # The provider shortens names ("JF Kennedy"), so the longest word alone is the fallback.
+    candidates = _filter_by_words(entries, [max(words, key=len)])
+    matches = _filter_by_words(candidates, words) or candidates
     code = " ".join(words)
     matches.sort(
         key=lambda entry: (entry.station.icao != code, entry.iata_id != code, entry.faa_id != code)
@@ -31,3 +33,10 @@ def find_nearest_stations(
     candidates = ((entry.position, entry) for entry in entries if entry.position)
     neighbors = list_within_radius(candidates, origin, NEAREST_RADIUS_NM)
     return [neighbor.item for neighbor in neighbors[:MAX_NEAREST_COUNT]]
+
+
+def _filter_by_words(entries: Iterable[DirectoryEntry], words: list[str]) -> list[DirectoryEntry]:
+    matches = list(entries)
+    for word in words:
+        matches = [entry for entry in matches if f" {word}" in entry.search_text]
+    return matches
