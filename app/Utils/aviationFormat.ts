@@ -46,8 +46,9 @@ export function formatNauticalMiles(distanceNm: number): string {
 }
 
 export function formatCeiling({ ceilingFt, isCeilingKnown }: Conditions): string {
-  if (ceilingFt !== null) return formatFeet(ceilingFt);
-  return i18n.t(isCeilingKnown ? 'aviation:values.none' : 'aviation:values.unknown');
+  if (ceilingFt === null) return i18n.t(`aviation:values.${isCeilingKnown ? 'none' : 'unknown'}`);
+  const height = formatFeet(ceilingFt);
+  return isCeilingKnown ? height : i18n.t('aviation:values.orLower', { height });
 }
 
 /** "1 1/2", as reports write statute miles. */
@@ -67,7 +68,9 @@ export function formatVisibility(visibility: Conditions['visibility']): string {
     return symbol + i18n.t('aviation:values.miles', { value: formatMixedFraction(distanceSm) });
   }
   return distanceM >= 9999
-    ? symbol + i18n.t('aviation:values.kilometers', { value: Math.round(distanceM / 1000) })
+    ? i18n.t('aviation:values.kilometers', {
+        value: `${Math.round(distanceM / 1000)}${bound ? '+' : ''}`,
+      })
     : symbol + i18n.t('aviation:values.meters', { value: Math.round(distanceM) });
 }
 

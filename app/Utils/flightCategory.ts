@@ -14,13 +14,14 @@ const CATEGORY_HUES: Record<FlightCategory, Hue> = {
   Unknown: 'gray',
 };
 
-/** Returns Unknown for an empty list, and for a value that this version does not know. */
-export function findWorstCategory(categories: readonly string[]): FlightCategory {
-  return CATEGORIES_WORST_FIRST.find((category) => categories.includes(category)) ?? 'Unknown';
+/** Returns Unknown for a value that this version does not know. */
+export function normalizeCategory(category: string): FlightCategory {
+  return CATEGORIES_WORST_FIRST.find((knownCategory) => knownCategory === category) ?? 'Unknown';
 }
 
-export function normalizeCategory(category: string): FlightCategory {
-  return findWorstCategory([category]);
+export function findWorstCategory(categories: readonly string[]): FlightCategory | undefined {
+  const knownCategories = categories.map(normalizeCategory);
+  return CATEGORIES_WORST_FIRST.find((category) => knownCategories.includes(category));
 }
 
 export function getCategoryHue(category: string): Hue {

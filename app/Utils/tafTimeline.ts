@@ -25,20 +25,27 @@ export type TafStatus = 'valid' | 'expired' | 'cancelled' | 'nil' | 'noValidity'
 export function getTafStatus(taf: AviationReport, now: number): TafStatus {
   if (taf.isCancelled) return 'cancelled';
   if (taf.isNil) return 'nil';
-  if (taf.validFrom === null || taf.validTo === null) return 'noValidity';
-  return Date.parse(taf.validTo) <= now ? 'expired' : 'valid';
+  const [validity] = createSegments(taf.validFrom, taf.validTo, 'Unknown');
+  if (!validity) return 'noValidity';
+  return validity.end <= now ? 'expired' : 'valid';
 }
 
 function isPrevailing({ changeIndicator }: TafPeriod): boolean {
   return ['BASE', 'FM', 'BECMG'].includes(changeIndicator);
 }
 
+/** A prevailing period is empty when a change replaces it at its start. */
+function hasOrderedTimes({ validFrom, validTo }: TafPeriod): boolean {
+  return validFrom !== null && validTo !== null && Date.parse(validFrom) <= Date.parse(validTo);
+}
+
+/** Returns one segment, or none when the times are missing or not in order. */
 function createSegments(
   from: string | null,
   to: string | null,
   category: FlightCategory,
 ): TimelineSegment[] {
-  if (from === null || to === null) return [];
+  if (from === null || to === null || Date.parse(from) >= Date.parse(to)) return [];
   return [{ start: Date.parse(from), end: Date.parse(to), category }];
 }
 
@@ -64,7 +71,7 @@ function flattenSegments(
     const categories = segments
       .filter((segment) => segment.start < end && segment.end > start)
       .map((segment) => segment.category);
-    const category = categories.length > 0 ? findWorstCategory(categories) : gapCategory;
+    const category = findWorstCategory(categories) ?? gapCategory;
     const previous = result[result.length - 1];
     if (previous?.end === start && previous.category === category) previous.end = end;
     else if (category) result.push({ start, end, category });
@@ -75,8 +82,7 @@ function flattenSegments(
 /** Returns the categories from the current hour to the end of the TAF, or null without any. */
 export function buildTafTimeline(taf: AviationReport, now: number): Timeline | null {
   const [validity] = createSegments(taf.validFrom, taf.validTo, 'Unknown');
-  if (!validity || validity.end <= validity.start || getTafStatus(taf, now) !== 'valid')
-    return null;
+  if (!validity || getTafStatus(taf, now) !== 'valid') return null;
   const range = { start: Math.max(validity.start, now - (now % HOUR_MS)), end: validity.end };
   const prevailingSegments = listPrevailingSegments(taf.periods.filter(isPrevailing));
   const temporarySegments = taf.periods
@@ -86,6 +92,6 @@ export function buildTafTimeline(taf: AviationReport, now: number): Timeline | n
     ...range,
     prevailing: flattenSegments(prevailingSegments, range, 'Unknown'),
     temporary: flattenSegments(temporarySegments, range),
-    isComplete: prevailingSegments.length + temporarySegments.length === taf.periods.length,
+    isComplete: taf.periods.every(hasOrderedTimes),
   };
 }

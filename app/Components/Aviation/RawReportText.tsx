@@ -7,8 +7,10 @@ import type { AviationReport } from '@Types/aviation';
 
 import { AppText } from '../AppText';
 
+type ReportText = Pick<AviationReport, 'type' | 'raw' | 'groups'>;
+
 /** A TAF is conventionally printed with each change period on its own line. */
-function splitLines({ type, raw, groups }: AviationReport): string[] {
+function splitLines({ type, raw, groups }: ReportText): string[] {
   if (type !== 'TAF') return [raw];
   return groups
     .map(({ text, periodIndex }, index) => {
@@ -20,7 +22,7 @@ function splitLines({ type, raw, groups }: AviationReport): string[] {
     .split('\n');
 }
 
-export function RawReportText({ report }: { report: AviationReport }): ReactNode {
+export function RawReportText({ report }: { report: ReportText }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.box}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { REPORT_FRESHNESS } from '@Api/reportFreshness';
 import { IconButton } from '@Components/IconButton';
+import { QuizFromReportButton } from '@Components/Learning/QuizFromReportButton';
 import { Notice } from '@Components/Notice';
 import { Screen } from '@Components/Screen';
 import { SourceFooter } from '@Components/States/SourceFooter';
@@ -61,6 +62,7 @@ export function DecodedReport({ report, origin, isUserText }: DecodedReportParam
         <Notice message={t('unrecognized')} />
       )}
       <ReportBody key={report.id} report={report} />
+      <QuizFromReportButton report={report} />
       {origin && (
         <UpdateStatus
           query={{

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
+import { ReportGroupGuideLink } from '@Components/Learning/ReportGroupGuideLink';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { ReportGroup } from '@Types/aviation';
@@ -20,6 +21,7 @@ export function GroupExplanation({ group, note }: GroupExplanationProps): ReactN
     <View testID="group-explanation" aria-live="polite" style={styles.box}>
       <AppText variant="heading">{group.decodedText ?? t('groups.notDecoded')}</AppText>
       {detail ? <AppText color="textSecondary">{detail}</AppText> : null}
+      <ReportGroupGuideLink group={group} />
     </View>
   );
 }

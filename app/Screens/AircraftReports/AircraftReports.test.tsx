@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildMetar, buildReportText } from '@Dev/testing/aviationFixtures';
+import {
+  buildAviationResponse,
+  createAviationServices,
+  openAviation,
+} from '@Dev/testing/aviationServices';
+import { pressControl } from '@Dev/testing/renderApp';
+
+const URGENT_PIREP = {
+  ...buildMetar({ type: 'PIREP', isUrgent: true, altitudeFt: 8000, aircraft: 'B737' }),
+  ...buildReportText([
+    ['UUA', 'report_type', 'Urgent pilot report'],
+    ['/TB SEV', 'turbulence', 'Turbulence: severe'],
+  ]),
+  distanceNm: 20.2,
+  bearingDeg: 239,
+};
+
+async function openWithReports(handleRequest) {
+  const services = createAviationServices();
+  services.http.stubRoute('/aviation/pireps', handleRequest);
+  return openAviation(services);
+}
+
+it('lists distance, bearing, altitude and age, and opens the detail', async () => {
+  await openWithReports(() => buildAviationResponse({ reports: [URGENT_PIREP] }));
+
+  await pressControl(/1 urgent · 1 within 100 nm/);
+
+  expect(await screen.findByText('20 nm SW · 8,000 ft')).toBeOnTheScreen();
+  expect(screen.getByText('12 min ago · Bearing 239° true · B737')).toBeOnTheScreen();
+  await pressControl(/Urgent/);
+  expect(screen.getByLabelText('Turbulence, Severe')).toBeOnTheScreen();
+});
+
+it('offers a larger radius when there is no report', async () => {
+  const { http } = await openAviation();
+  await pressControl(/^Pilot reports/);
+
+  await pressControl('Search within 200 nm');
+
+  expect(await screen.findByText('No pilot reports within 200 nm')).toBeOnTheScreen();
+  expect(http.getRequestUrls('/aviation/pireps').pop().search).toBe('?stationId=KMCI&radiusNm=200');
+});
+
+it('does not present a failure as an absence of reports', async () => {
+  await openWithReports(() => new Response(null, { status: 503 }));
+
+  await pressControl(/^Pilot reports.*Unavailable/);
+
+  expect(await screen.findByText('No data yet – connect to load')).toBeOnTheScreen();
+});

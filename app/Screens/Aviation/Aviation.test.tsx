@@ -1,0 +1,135 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import { HOUR_MS, MINUTE_MS } from '@Constants/durations';
+import { buildMetar, buildTaf, getTafTime } from '@Dev/testing/aviationFixtures';
+import { createAviationServices, openAviation } from '@Dev/testing/aviationServices';
+import {
+  advanceTime,
+  pressControl,
+  readStore,
+  restartApp,
+  seedStore,
+} from '@Dev/testing/renderApp';
+import { aviationStore } from '@Stores/aviationStore';
+
+const getField = () => screen.getByLabelText('Station IDs or airport name');
+const findCard = async (stationId) =>
+  within(await screen.findByTestId(`station-card-${stationId}`));
+
+async function submitText(text) {
+  await fireEvent.changeText(getField(), text);
+  await fireEvent(getField(), 'submitEditing');
+}
+
+describe('lookup', () => {
+  it('shows "No report found" beside the stations that have reports', async () => {
+    await openAviation(undefined, []);
+
+    await submitText('zzzz,\nkjfk');
+
+    expect((await findCard('ZZZZ')).getByText('No report found')).toBeOnTheScreen();
+    expect((await findCard('KJFK')).getByLabelText('Ceiling, 800 ft')).toBeOnTheScreen();
+  });
+
+  it('keeps a three-letter code, explains the format and suggests its station', async () => {
+    const services = await openAviation(undefined, []);
+
+    await submitText('jfk');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^“jfk” isn’t a station ID/);
+    expect(getField()).toHaveDisplayValue('jfk');
+    await pressControl(/^KJFK/);
+    expect(readStore(services, aviationStore).lookupIds).toEqual(['KJFK']);
+  });
+
+  it('refuses an eleventh station', async () => {
+    const services = await openAviation();
+
+    await submitText(Array.from({ length: 10 }, (_, index) => `K00${index}`).join(' '));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/10 stations at a time, and this makes 11/);
+    expect(readStore(services, aviationStore).lookupIds).toEqual(['KMCI']);
+  });
+
+  it('suggests the nearest station, and sends only the grid point', async () => {
+    const { http } = await openAviation(undefined, []);
+
+    expect(await screen.findByText('Kansas City Intl · 14 nm')).toBeOnTheScreen();
+    expect(http.getRequestUrls('/aviation/stations')[0].search).toBe('?grid=39.1%2C-94.6');
+  });
+});
+
+describe('station card', () => {
+  it('shows the COR mark, age and TAF timeline', async () => {
+    await openAviation(createAviationServices({ metar: buildMetar({ isCorrection: true }) }));
+
+    const card = await findCard('KMCI');
+    expect(card.getByText('COR')).toBeOnTheScreen();
+    expect(card.getByText('Kansas City Intl · 12 min ago')).toBeOnTheScreen();
+    expect(card.getByLabelText(/at times LIFR from 1900Z to 2200Z$/)).toBeOnTheScreen();
+  });
+
+  it('becomes stale while it is visible', async () => {
+    const metar = buildMetar({ observedAt: '2027-05-14T17:12:00Z' });
+    await openAviation(createAviationServices({ metar }));
+    const card = await findCard('KMCI');
+    expect(card.queryByText('Stale')).toBeNull();
+
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(card.getByText('Stale')).toBeOnTheScreen();
+  });
+
+  it('refetches every 5 minutes', async () => {
+    const { http } = await openAviation(undefined, ['KJFK']);
+
+    await advanceTime(11 * MINUTE_MS);
+
+    const urls = http.getRequestUrls('/aviation').filter(({ search }) => search === '?ids=KJFK');
+    expect(urls).toHaveLength(3);
+  });
+
+  it.each([
+    ['No TAF for this station.', { taf: null }, {}],
+    ['TAFs couldn’t be loaded from the provider.', { taf: null }, { tafFetchedAt: null }],
+    ['This TAF has expired.', { taf: buildTaf({ validTo: getTafTime(0.5) }) }, {}],
+    [/^TAFs were last checked 41 min ago/, {}, { tafFetchedAt: getTafTime(0) }],
+    ['No current report', {}, { stations: [], unavailableIds: ['KMCI'] }],
+  ])('says %s', async (expectedText, stationOverrides, lookupOverrides) => {
+    await openAviation(createAviationServices(stationOverrides, lookupOverrides));
+
+    expect((await findCard('KMCI')).getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('favourites', () => {
+  it('stay readable offline after a restart', async () => {
+    const services = await openAviation(undefined, ['KJFK']);
+    await pressControl('Add KJFK to favourites');
+    await pressControl('Remove KJFK');
+
+    await act(() => services.connectivity.setOnline(false));
+    jest.setSystemTime(Date.now() + 2 * HOUR_MS);
+    await restartApp(services);
+    await pressControl('Aviation', 'tab');
+
+    expect((await findCard('KJFK')).getByText('Stale')).toBeOnTheScreen();
+    expect(screen.getByText('Offline')).toBeOnTheScreen();
+  });
+
+  it('return to their index on undo', async () => {
+    const services = createAviationServices();
+    const favourites = [
+      { icao: 'KMCI', name: 'Kansas City Intl' },
+      { icao: 'ZZZZ', name: null },
+    ];
+    seedStore(services, aviationStore, { favourites });
+    await openAviation(services, []);
+
+    await pressControl('Remove KMCI from favourites');
+    expect(screen.queryByTestId('station-card-KMCI')).toBeNull();
+    await pressControl('Undo');
+
+    expect(readStore(services, aviationStore).favourites).toEqual(favourites);
+  });
+});

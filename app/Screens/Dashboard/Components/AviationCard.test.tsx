@@ -1,0 +1,50 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { buildAviationResponse, createAviationServices } from '@Dev/testing/aviationServices';
+import { HARBOR } from '@Dev/testing/placeFixtures';
+import { pressControl, renderApp, restartApp, seedStore } from '@Dev/testing/renderApp';
+import { placesStore } from '@Stores/placesStore';
+
+const findCard = async () => within(await screen.findByTestId('aviation-card'));
+
+function removeNearbyStations(services) {
+  services.http.stubRoute('/aviation/stations', () => buildAviationResponse({ stations: [] }));
+}
+
+it('shows the nearest station by default', async () => {
+  await renderApp(createAviationServices());
+
+  expect((await findCard()).getByText('Kansas City Intl · 12 min ago')).toBeOnTheScreen();
+});
+
+it('keeps a chosen station after a restart', async () => {
+  const services = await renderApp(createAviationServices());
+  await pressControl('Change station');
+  await fireEvent.changeText(await screen.findByLabelText('Station ID or airport name'), 'jfk');
+  await pressControl(/^KJFK/, 'radio');
+
+  await restartApp(services);
+
+  expect((await findCard()).getByText('KJFK')).toBeOnTheScreen();
+});
+
+it('says when no station is near', async () => {
+  const services = createAviationServices();
+  removeNearbyStations(services);
+
+  await renderApp(services);
+
+  expect(await screen.findByText('No station is reporting near this place.')).toBeOnTheScreen();
+});
+
+it('removes the stored nearest station with its place', async () => {
+  const services = await renderApp(createAviationServices());
+  await findCard();
+  expect(services.storage.cache.getItem('responseIndex')).toContain('KMCI');
+
+  seedStore(services, placesStore, { records: [HARBOR] });
+  removeNearbyStations(services);
+  await restartApp(services);
+
+  expect(services.storage.cache.getItem('responseIndex')).not.toContain('KMCI');
+});

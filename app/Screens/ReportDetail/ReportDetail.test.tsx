@@ -1,0 +1,68 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { buildMetar } from '@Dev/testing/aviationFixtures';
+import { createAviationServices, openAviation } from '@Dev/testing/aviationServices';
+import { pressControl } from '@Dev/testing/renderApp';
+
+const getExplanation = () => screen.getByTestId('group-explanation');
+
+async function openMetar(overrides = {}) {
+  const services = await openAviation(createAviationServices({ metar: buildMetar(overrides) }));
+  await pressControl(/^Decode METAR/);
+  return services;
+}
+
+it('opens on the group that decides the category, without a request', async () => {
+  const { http } = await openMetar();
+
+  expect(screen.getByRole('radio', { name: 'OVC008' })).toBeChecked();
+  expect(getExplanation()).toHaveTextContent(/This is the ceiling. From 500 to 999 ft is IFR./);
+  expect(screen.getByText('1829Z · 12 min ago')).toBeOnTheScreen();
+  expect(screen.queryByText('Correction')).toBeNull();
+  expect(http.getRequestUrls('/aviation/decode')).toEqual([]);
+});
+
+it('links groups and table rows in both directions', async () => {
+  await openMetar();
+
+  await pressControl('4SM', 'radio');
+  expect(screen.getByRole('button', { name: 'Visibility, 4 statute miles' })).toBeSelected();
+
+  await pressControl('Remarks, Wind shift at 18:15 UTC');
+  expect(screen.getByRole('radio', { name: 'WSHFT 1815' })).toBeChecked();
+});
+
+it('marks an unknown group and a missing element', async () => {
+  await openMetar();
+
+  await pressControl('XYZ, not decoded', 'radio');
+
+  expect(getExplanation()).toHaveTextContent(/^Not decoded/);
+  expect(screen.getByLabelText('Altimeter, Not reported')).toBeOnTheScreen();
+});
+
+it('shares the raw text', async () => {
+  const { share } = await openMetar();
+
+  await pressControl('Share');
+
+  expect(share.sharedTexts).toEqual([buildMetar().raw]);
+});
+
+it('shows a report whose type and category are newer than the app', async () => {
+  await openMetar({ type: 'SYNOP', category: 'VLIFR', ceilingCategory: 'VLIFR' });
+
+  expect(screen.getByRole('heading', { name: 'Report' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Clouds, Overcast at 800 ft')).toBeOnTheScreen();
+});
+
+it('shows a TAF period with the values that it inherits', async () => {
+  await openAviation();
+
+  await pressControl(/^Decode TAF/);
+
+  const period = within(screen.getAllByTestId('report-section').pop());
+  expect(period.getByText('Fri 1900Z to Fri 2200Z')).toBeOnTheScreen();
+  expect(period.getByLabelText('Clouds, Overcast at 800 ft')).toBeOnTheScreen();
+  expect(period.getByText('LIFR, because visibility is below 1 sm')).toBeOnTheScreen();
+});

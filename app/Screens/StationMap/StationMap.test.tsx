@@ -1,0 +1,51 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildMetar } from '@Dev/testing/aviationFixtures';
+import {
+  buildAviationResponse,
+  createAviationServices,
+  openAviation,
+} from '@Dev/testing/aviationServices';
+import { advanceTime, pressControl } from '@Dev/testing/renderApp';
+
+async function openMap(overrides = {}) {
+  const services = createAviationServices();
+  const { raw, observedAt, category, wind } = buildMetar(overrides);
+  const station = { icao: 'KMCI', lat: 39.3, lon: -94.73, raw, observedAt, category, wind };
+  services.http.stubRoute('/aviation/map', () =>
+    buildAviationResponse({ stations: [station], totalCount: 9 }),
+  );
+  services.http.stubRoute('/aviation/decode', () => buildMetar());
+  await openAviation(services, []);
+  await pressControl(/Map$/);
+  await screen.findByText('Zoom in for more stations');
+  return services;
+}
+
+it('opens the report of a tapped station', async () => {
+  await openMap();
+
+  await pressControl('KMCI, IFR, wind 220° 14G24 kt');
+
+  expect(await screen.findByText('KMCI routine report')).toBeOnTheScreen();
+});
+
+it('does not show the category of a stale report', async () => {
+  await openMap({ observedAt: '2027-05-14T16:53:00Z', category: 'VFR' });
+
+  expect(screen.getByRole('button', { name: /^KMCI, Stale,/ })).toBeOnTheScreen();
+});
+
+it('keeps the markers while it requests a new area in whole degrees', async () => {
+  const { http, map } = await openMap();
+  http.stubRoute('/aviation/map', () => new Promise(() => {}));
+
+  await act(() =>
+    map.getLatestMap().onRegionChange({ west: -95.04, south: 38.61, east: -94.12, north: 39.58 }),
+  );
+  await advanceTime(0);
+
+  const parameters = Object.fromEntries(http.getRequestUrls('/aviation/map').pop().searchParams);
+  expect(parameters).toEqual({ bbox: '-96,38,-94,40', zoom: '10' });
+  expect(screen.getByRole('button', { name: /^KMCI, IFR/ })).toBeOnTheScreen();
+});
