@@ -14,6 +14,7 @@ const schema = z.object({
   ),
   /** Null means the station nearest to the selected place. */
   dashboardStationId: z.catch(z.nullable(stationIdSchema), null),
+  isCompact: z.catch(z.boolean(), false),
   radiusNm: z.catch(z.literal(RADIUS_OPTIONS_NM), 100),
 });
 

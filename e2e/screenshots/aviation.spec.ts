@@ -5,7 +5,7 @@ import { expect, test } from '../support/fixtures';
 
 test('aviation stations and reports', async ({ app, page }) => {
   await app.launchApp();
-  await page.getByTestId('aviation-card').evaluate((card) => card.scrollIntoView());
+  await page.getByTestId('aviation-card').scrollIntoViewIfNeeded();
   await app.captureScreenshot('aviation-dashboard-card');
   await app.pressControl('Change station');
   await app.captureScreenshot('aviation-picker');
@@ -23,6 +23,10 @@ test('aviation stations and reports', async ({ app, page }) => {
   await submitStationIds(app, 'kmci, kstl');
   await expect(page.getByTestId('station-card-KMCI')).toContainText('urgent');
   await app.captureScreenshot('aviation');
+  await app.captureScreenshot('aviation-full-card', { pageCount: 2 });
+  await app.pressControl('Show summaries only');
+  await app.captureScreenshot('aviation-summaries');
+  await app.pressControl('Show full reports');
 
   const screens = [
     [/^Decode SPECI KMCI/, 'aviation-report-metar', 2],

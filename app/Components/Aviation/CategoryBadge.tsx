@@ -1,10 +1,19 @@
 import type { ReactNode } from 'react';
 
+import { useNow } from '@Contexts/NowContext';
 import type { FlightCategory } from '@Types/aviation';
-import { formatCategory, getCategoryHue } from '@Utils/flightCategory';
+import { formatCategory, getCategoryHue, isObservationStale } from '@Utils/flightCategory';
 
 import { Badge } from '../Badge';
 
-export function CategoryBadge({ category }: { category: FlightCategory }): ReactNode {
-  return <Badge hue={getCategoryHue(category)} label={formatCategory(category)} />;
+interface CategoryBadgeProps {
+  category: FlightCategory;
+  /** Given when the badge stands for current conditions. Stale VFR is then not green. */
+  observedAt?: string | null;
+}
+
+export function CategoryBadge({ category, observedAt = null }: CategoryBadgeProps): ReactNode {
+  const isStale = isObservationStale(observedAt, useNow());
+  const hue = isStale && category === 'VFR' ? 'gray' : getCategoryHue(category);
+  return <Badge hue={hue} label={formatCategory(category)} />;
 }

@@ -8,9 +8,9 @@ import { formatNauticalMiles } from '@Utils/aviationFormat';
 import { computeStationDistanceM } from '@Utils/stations';
 
 import { AppText } from '../AppText';
+import { ListSection } from '../ListSection';
 import { Skeleton } from '../States/Skeleton';
 import { StationRow, type StationSelectionProps } from './StationRow';
-import { StationSection } from './StationSection';
 
 interface NearestStationsProps extends StationSelectionProps {
   place: Place;
@@ -34,7 +34,7 @@ export function NearestStations({
   if (data && rows.length === 0) return null;
 
   return (
-    <StationSection title={t('nearest.title', { name: place.name })}>
+    <ListSection title={t('nearest.title', { name: place.name })}>
       {!data && isOffline && <AppText color="textSecondary">{t('nearest.failed')}</AppText>}
       {!data && !isOffline && <Skeleton heights={[58, 58, 58]} />}
       {rows.map(({ station, distanceM }) => (
@@ -45,6 +45,6 @@ export function NearestStations({
           {...selectionProps}
         />
       ))}
-    </StationSection>
+    </ListSection>
   );
 }

@@ -26,7 +26,7 @@ export function ObservationBadges({ metar }: ObservationBadgesProps): ReactNode 
     <WrapRow>
       <StaleBadge observedAt={metar.observedAt} />
       {metar.isCorrection && <Badge variant="outlined" hue="gray" label={t('correctionMark')} />}
-      <CategoryBadge category={metar.category} />
+      <CategoryBadge category={metar.category} observedAt={metar.observedAt} />
     </WrapRow>
   );
 }

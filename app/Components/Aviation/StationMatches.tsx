@@ -5,11 +5,11 @@ import { useStationSearchQuery } from '@Api/stationSearchQuery';
 import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH } from '@Constants/limits';
 import { useDebouncedValue } from '@Hooks/useDebouncedValue';
 
+import { ListSection } from '../ListSection';
 import { Notice } from '../Notice';
 import { Skeleton } from '../States/Skeleton';
 import { TextLink } from '../TextLink';
 import { StationRow, type StationSelectionProps } from './StationRow';
-import { StationSection } from './StationSection';
 
 interface StationMatchesProps extends StationSelectionProps {
   text: string;
@@ -23,7 +23,7 @@ function MatchList({ text, isOptional, ...selectionProps }: StationMatchesProps)
 
   if (data && data.stations.length > 0) {
     return (
-      <StationSection title={t('search.matches')}>
+      <ListSection title={t('search.matches')}>
         {data.stations.map((station) => (
           <StationRow
             key={station.icao}
@@ -32,7 +32,7 @@ function MatchList({ text, isOptional, ...selectionProps }: StationMatchesProps)
             {...selectionProps}
           />
         ))}
-      </StationSection>
+      </ListSection>
     );
   }
   if (isOptional) return null;

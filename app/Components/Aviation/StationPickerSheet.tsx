@@ -9,12 +9,12 @@ import { useStoreState } from '@Stores/useStore';
 import { isStationId } from '@Utils/stationIds';
 
 import { ListRow } from '../ListRow';
+import { ListSection } from '../ListSection';
 import { SearchField } from '../SearchField';
 import { Sheet, type SheetVisibility } from '../Sheet';
 import { NearestStations } from './NearestStations';
 import { StationMatches } from './StationMatches';
 import { StationRow, type StationSelectionProps } from './StationRow';
-import { StationSection } from './StationSection';
 
 type StationPickerProps = PropsWithChildren<StationSelectionProps>;
 
@@ -27,11 +27,11 @@ function StationSuggestions({ children, ...selectionProps }: StationPickerProps)
     <>
       {children}
       {favourites.length > 0 && (
-        <StationSection title={t('favourites.title')}>
+        <ListSection title={t('favourites.title')}>
           {favourites.map((station) => (
             <StationRow key={station.icao} station={station} {...selectionProps} />
           ))}
-        </StationSection>
+        </ListSection>
       )}
       {place && <NearestStations place={place} excludedIds={favouriteIds} {...selectionProps} />}
     </>

@@ -80,6 +80,16 @@ describe('station card', () => {
     expect(card.getByText('Stale')).toBeOnTheScreen();
   });
 
+  it('omits the raw text in the summary view', async () => {
+    await openAviation();
+
+    await pressControl('Show summaries only');
+
+    const card = await findCard('KMCI');
+    expect(card.getByLabelText('Ceiling, 800 ft')).toBeOnTheScreen();
+    expect(card.queryByText(/^METAR KMCI/)).toBeNull();
+  });
+
   it('refetches every 5 minutes', async () => {
     const { http } = await openAviation(undefined, ['KJFK']);
 

@@ -1,13 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { useStationQuery } from '@Api/stationQuery';
 import { NearestStations } from '@Components/Aviation/NearestStations';
-import { StationSection } from '@Components/Aviation/StationSection';
 import { WrapRow } from '@Components/Aviation/WrapRow';
-import { Chip } from '@Components/Chip';
+import { ListSection } from '@Components/ListSection';
 import { Screen } from '@Components/Screen';
 import { EmptyState } from '@Components/States/EmptyState';
 import { SourceFooter } from '@Components/States/SourceFooter';
@@ -19,6 +17,7 @@ import { aviationStore } from '@Stores/aviationStore';
 import { useStoreState } from '@Stores/useStore';
 import { showToast } from '@Utils/toast';
 
+import { AviationToolbar } from './Components/AviationToolbar';
 import { HeaderActions } from './Components/HeaderActions';
 import { StationCard } from './Components/StationCard';
 import { StationLookupForm } from './Components/StationLookupForm';
@@ -26,7 +25,6 @@ import { useStationLookup } from './hooks/useStationLookup';
 
 export function Aviation(): ReactNode {
   const { t } = useTranslation(['aviation', 'report']);
-  const navigation = useNavigation();
   const { isMotionReduced } = useTheme();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const place = useSelectedPlace();
@@ -59,25 +57,12 @@ export function Aviation(): ReactNode {
     >
       <StationLookupForm />
       <WrapRow isJustified>
-        <WrapRow>
-          <Chip
-            icon="map-outline"
-            label={t('tools.map')}
-            onPress={() => navigation.navigate('StationMap')}
-          />
-          <Chip
-            icon="clipboard-outline"
-            label={t('tools.decode')}
-            onPress={() => navigation.navigate('ReportInput')}
-          />
-        </WrapRow>
+        <AviationToolbar hasStations={firstId !== null} />
         <UpdateStatus query={firstQuery} />
       </WrapRow>
       {lookupIds.map(renderCard)}
       {favouriteIds.length > 0 && (
-        <StationSection title={t('favourites.title')}>
-          {favouriteIds.map(renderCard)}
-        </StationSection>
+        <ListSection title={t('favourites.title')}>{favouriteIds.map(renderCard)}</ListSection>
       )}
       {firstId === null && (
         <EmptyState

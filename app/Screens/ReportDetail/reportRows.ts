@@ -52,7 +52,7 @@ function getRowKey({ text, section, kind, decodedText, periodIndex }: ReportGrou
 /** "Visibility 4 statute miles" becomes "4 statute miles" beside the label "Visibility". */
 function removeLabel(line: string, label: string): string {
   const prefix = [`${label}: `, `${label} `].find((candidate) => line.startsWith(candidate));
-  if (!prefix) return line;
+  if (!prefix || line.startsWith(`${label} (`)) return line;
   return line.charAt(prefix.length).toUpperCase() + line.slice(prefix.length + 1);
 }
 

@@ -7,6 +7,7 @@ import { AppText } from '@Components/AppText';
 import { MetarMetrics } from '@Components/Aviation/MetarMetrics';
 import { MissingStationNotice } from '@Components/Aviation/MissingStationNotice';
 import { ObservationBadges } from '@Components/Aviation/ObservationBadges';
+import { StationOverview } from '@Components/Aviation/StationOverview';
 import { WrapRow } from '@Components/Aviation/WrapRow';
 import { Card } from '@Components/Card';
 import { Notice } from '@Components/Notice';
@@ -16,6 +17,8 @@ import { TextLink } from '@Components/TextLink';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
+import { aviationStore } from '@Stores/aviationStore';
+import { useStoreState } from '@Stores/useStore';
 import type { StationLookup } from '@Types/aviation';
 import { formatReportAge, joinDetails } from '@Utils/aviationFormat';
 
@@ -24,7 +27,8 @@ import { RawReportButton } from './RawReportButton';
 import { StationLinks } from './StationLinks';
 import { TafSummary } from './TafSummary';
 
-const SKELETON_HEIGHT = 560;
+const FULL_HEIGHT = 560;
+const COMPACT_HEIGHT = 190;
 
 interface StationCardProps {
   stationId: string;
@@ -60,9 +64,23 @@ export const StationCard = memo(function StationCard({
   const styles = useStyles();
   const now = useNow();
   const query = useStationQuery(stationId);
-  if (!query.data && !query.isOffline) return <Skeleton heights={[SKELETON_HEIGHT]} />;
+  const isCompact = useStoreState(aviationStore, (state) => state.isCompact);
+  if (!query.data && !query.isOffline) {
+    return <Skeleton heights={[isCompact ? COMPACT_HEIGHT : FULL_HEIGHT]} />;
+  }
 
   const station = query.data?.stations[0];
+  const isOutdated = query.data !== undefined && (query.isOffline || query.isOld);
+  const status = hasOwnStatus && isOutdated && <UpdateStatus query={query} />;
+  if (isCompact && query.data && station) {
+    return (
+      <Card testID={`station-card-${stationId}`}>
+        <StationOverview station={station} lookup={query.data} />
+        {status}
+      </Card>
+    );
+  }
+
   const metar = station?.metar;
   return (
     <Card testID={`station-card-${stationId}`}>
@@ -82,9 +100,7 @@ export const StationCard = memo(function StationCard({
           </AppText>
         )}
       </View>
-      {hasOwnStatus && query.data && (query.isOffline || query.isOld) && (
-        <UpdateStatus query={query} />
-      )}
+      {status}
       {query.data ? (
         <StationContent lookup={query.data} />
       ) : (

@@ -9,7 +9,7 @@ it('shows the nearest observation in the units of the locale', async () => {
   await userEvent.press(screen.getByTestId('current-card'));
 
   const card = within(await screen.findByTestId('report-card'));
-  expect(card.getByText('Kansas City Intl · 16 mi away · 12 min ago')).toBeOnTheScreen();
-  expect(card.getByLabelText('Temperature, 75°')).toBeOnTheScreen();
+  expect(card.getByText('16 mi away · 12 min ago')).toBeOnTheScreen();
+  expect(card.getByLabelText('Temp, 75°')).toBeOnTheScreen();
   expect(card.getByLabelText('Wind, SW 16 mph')).toBeOnTheScreen();
 });

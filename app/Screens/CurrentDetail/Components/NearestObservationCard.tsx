@@ -34,7 +34,7 @@ function ObservedValues({ metar }: { metar: AviationReport }): ReactNode {
       )}
       <MetricRow>
         <Metric
-          label={t('report:rows.temperature')}
+          label={t('observation.temperature')}
           value={formatTemperature(metar.preciseTempC ?? metar.tempC, units)}
         />
         <Metric
@@ -84,8 +84,10 @@ export function NearestObservationCard({ place }: { place: Place }): ReactNode {
           </WrapRow>
         </WrapRow>
         <AppText variant="caption" color="textSecondary">
+          {station.name}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
           {joinDetails([
-            station.name,
             t('observation.distance', { distance }),
             formatReportAge(metar.observedAt, now),
           ])}

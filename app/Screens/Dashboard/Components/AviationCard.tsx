@@ -6,6 +6,7 @@ import { useForecastQuery } from '@Api/forecastQuery';
 import { AppText } from '@Components/AppText';
 import { DashboardStationSheet } from '@Components/Aviation/DashboardStationSheet';
 import { MissingStationNotice } from '@Components/Aviation/MissingStationNotice';
+import { StationOverview } from '@Components/Aviation/StationOverview';
 import { Card } from '@Components/Card';
 import { IconButton } from '@Components/IconButton';
 import { Notice } from '@Components/Notice';
@@ -19,7 +20,6 @@ import { aviationStore } from '@Stores/aviationStore';
 import { useStoreState } from '@Stores/useStore';
 
 import type { DashboardCardProps } from '../cardProps';
-import { AviationCardReports } from './AviationCardReports';
 
 const SKELETON_HEIGHT = 230;
 
@@ -43,7 +43,7 @@ export function AviationCard({ place }: DashboardCardProps): ReactNode {
           testID="aviation-card"
           title={station ? undefined : (stationId ?? t('dashboard.title'))}
         >
-          {lookup && station && <AviationCardReports station={station} lookup={lookup} />}
+          {lookup && station && <StationOverview station={station} lookup={lookup} />}
           {lookup && !station && <MissingStationNotice lookup={lookup} />}
           {hasNoNearbyStation && <AppText color="textSecondary">{t('nearest.none')}</AppText>}
           {!hasResult && (

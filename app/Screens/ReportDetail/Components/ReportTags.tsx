@@ -31,7 +31,7 @@ export function ReportTags({ report }: { report: AviationReport }): ReactNode {
       <WrapRow>
         {isObservation(report) ? (
           <>
-            <CategoryBadge category={report.category} />
+            <CategoryBadge category={report.category} observedAt={observedAt} />
             <StaleBadge observedAt={observedAt} />
           </>
         ) : (

@@ -2,12 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@Components/AppText';
-import { MetarMetrics } from '@Components/Aviation/MetarMetrics';
-import { ObservationBadges } from '@Components/Aviation/ObservationBadges';
-import { TafTimeline } from '@Components/Aviation/TafTimeline';
-import { WrapRow } from '@Components/Aviation/WrapRow';
-import { Touchable } from '@Components/Touchable';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
@@ -15,12 +9,20 @@ import { useOpenReport } from '@Hooks/useOpenReport';
 import type { StationLookup, StationReports } from '@Types/aviation';
 import { formatReportAge, joinDetails } from '@Utils/aviationFormat';
 
-interface AviationCardReportsProps {
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+import { MetarMetrics } from './MetarMetrics';
+import { ObservationBadges } from './ObservationBadges';
+import { TafTimeline } from './TafTimeline';
+import { WrapRow } from './WrapRow';
+
+interface StationOverviewProps {
   station: StationReports;
   lookup: StationLookup;
 }
 
-export function AviationCardReports({ station, lookup }: AviationCardReportsProps): ReactNode {
+/** A station's category, main values and TAF timeline, without the raw text. */
+export function StationOverview({ station, lookup }: StationOverviewProps): ReactNode {
   const { t } = useTranslation('aviation');
   const styles = useStyles();
   const now = useNow();

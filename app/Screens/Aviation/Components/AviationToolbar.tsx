@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { WrapRow } from '@Components/Aviation/WrapRow';
+import { Chip } from '@Components/Chip';
+import { IconButton } from '@Components/IconButton';
+import { aviationStore } from '@Stores/aviationStore';
+import { useStore, useStoreState } from '@Stores/useStore';
+
+export function AviationToolbar({ hasStations }: { hasStations: boolean }): ReactNode {
+  const { t } = useTranslation('aviation');
+  const navigation = useNavigation();
+  const store = useStore(aviationStore);
+  const isCompact = useStoreState(aviationStore, (state) => state.isCompact);
+
+  return (
+    <WrapRow>
+      <Chip
+        icon="map-outline"
+        label={t('tools.map')}
+        onPress={() => navigation.navigate('StationMap')}
+      />
+      <Chip
+        icon="clipboard-outline"
+        label={t('tools.decode')}
+        onPress={() => navigation.navigate('ReportInput')}
+      />
+      {hasStations && (
+        <IconButton
+          variant="plain"
+          icon={isCompact ? 'chevron-expand' : 'chevron-collapse'}
+          color={isCompact ? 'accentText' : 'textPrimary'}
+          label={t(isCompact ? 'tools.showFull' : 'tools.showCompact')}
+          onPress={() => store.setState({ isCompact: !isCompact })}
+        />
+      )}
+    </WrapRow>
+  );
+}
