@@ -9,6 +9,9 @@ import { useIsTabScreen } from '@Hooks/useBottomInset';
 import { AppText } from './AppText';
 import { NavigationButton } from './NavigationButton';
 
+const TITLE_WIDTH = 120;
+const MAX_PUSHED_TITLE_WIDTH = 216;
+
 export interface ScreenHeaderProps {
   title: string;
   headerActions?: ReactNode;
@@ -20,7 +23,7 @@ export function ScreenHeader({ title, headerActions }: ScreenHeaderProps): React
   const isTabScreen = useIsTabScreen();
   return (
     <View style={[styles.header, { paddingTop: top + SPACING.sm }]}>
-      <View style={styles.titleRow}>
+      <View style={[styles.titleRow, !isTabScreen && styles.pushedTitleRow]}>
         <NavigationButton />
         <AppText
           role="heading"
@@ -49,12 +52,14 @@ const useStyles = createStyles(({ textScale, isLargeText }) => ({
   titleRow: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 120 * textScale,
+    flexBasis: TITLE_WIDTH * textScale,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
   },
+  // The smaller title leaves room for one icon button at any text size.
+  pushedTitleRow: { flexBasis: Math.min(TITLE_WIDTH * textScale, MAX_PUSHED_TITLE_WIDTH) },
   centeredTitle: { flex: 1, textAlign: isLargeText ? 'left' : 'center' },
   actions: {
     minWidth: isLargeText ? 0 : MIN_TOUCH_SIZE,

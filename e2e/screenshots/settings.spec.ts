@@ -50,6 +50,14 @@ test('dashboard editor', async ({ app, page }) => {
   await app.captureScreenshot('dashboard-empty');
 });
 
+test('chosen tabs', async ({ app }) => {
+  await app.launchApp({ settings: { tabOrder: ['Calculators', 'Observations', 'Settings'] } });
+  await app.pressControl('Settings', 'tab');
+  await app.captureScreenshot('chosen-tabs');
+  await app.openFromMenu('Dashboard');
+  await app.captureScreenshot('dashboard-pushed');
+});
+
 test('recovery', async ({ app }) => {
   await app.configureDevice(({ appData }) => {
     appData.getVersion = () => {
