@@ -59,7 +59,8 @@ class AlertCatalog:
         with suppress(DatabaseUnavailableError):
             await self._zone_store.load_stored_zones(feed.data.list_zone_ids())
         zones, zone_version = dict(self._zone_store.zones), self._zone_store.version
-        index = await asyncio.to_thread(AlertIndex, feed.data.messages, zones)
+        outlines = self._snapshot.index.outlines if self._snapshot else {}
+        index = await asyncio.to_thread(AlertIndex, feed.data.messages, zones, outlines)
         self._snapshot = CatalogSnapshot(index, feed.fetched_at, feed.data.updated_at, zone_version)
         return self._snapshot
 

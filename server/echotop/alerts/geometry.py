@@ -5,10 +5,11 @@ from collections.abc import Sequence
 import shapely
 from pydantic import TypeAdapter
 from shapely.errors import ShapelyError
-from shapely.geometry import mapping, shape
+from shapely.geometry import shape
 from shapely.geometry.base import BaseGeometry
 
 from echotop.alerts.schemas import AreaGeometry
+from echotop.bbox import Bbox
 from echotop.grid import GridPoint
 
 CELL_RADIUS_DEG = 0.05
@@ -67,6 +68,10 @@ def build_cell_box(point: GridPoint, margin_deg: float) -> BaseGeometry:
     )
 
 
+def build_bbox_area(bbox: Bbox) -> BaseGeometry:
+    return merge_areas([shapely.box(*box) for box in bbox.split_at_antimeridian()])
+
+
 def convert_to_geojson(area: BaseGeometry) -> AreaGeometry:
     rounded_area = shapely.transform(area, lambda points: points.round(COORDINATE_DECIMALS))
-    return AREA_ADAPTER.validate_python(mapping(rounded_area))
+    return AREA_ADAPTER.validate_json(shapely.to_geojson(rounded_area))

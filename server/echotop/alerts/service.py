@@ -1,5 +1,6 @@
 from collections.abc import Callable
 from datetime import timedelta
+from itertools import compress
 
 import shapely
 from shapely.geometry.base import BaseGeometry
@@ -7,7 +8,7 @@ from shapely.geometry.base import BaseGeometry
 from echotop.alerts.catalog import AlertCatalog
 from echotop.alerts.cell_zones import CellZoneLookup
 from echotop.alerts.coverage import is_within_coverage_bounds
-from echotop.alerts.geometry import build_cell_box, convert_to_geojson, merge_areas
+from echotop.alerts.geometry import build_bbox_area, build_cell_box, convert_to_geojson, merge_areas
 from echotop.alerts.schemas import AlertMap, AlertsResponse, CellAlert, CellAlerts, LocalArea
 from echotop.alerts.spatial_index import IndexedAlert
 from echotop.bbox import Bbox
@@ -44,16 +45,17 @@ class AlertsService:
         matches = index.find_active_alerts(cell, now)
         is_complete = snapshot.is_current(now)
 
-        if index.has_missing_zones or not matches:
+        has_missing_zones = index.has_missing_zones_near(cell)
+        if has_missing_zones or not matches:
             timeout_seconds = ZONE_LOOKUP_TIMEOUT_SECONDS if matches else None
             zones = await self._zone_lookup.get_zones(point, timeout_seconds)
-            if index.has_missing_zones:
+            if has_missing_zones:
                 matches = index.find_active_alerts(cell, now, zones.zone_ids)
-            if not matches and zones.is_complete and not zones.has_covered_sample:
-                return self._get_outside_coverage_entry()
-            is_complete &= (
-                zones.is_complete if index.has_missing_zones else zones.has_covered_sample
-            )
+                is_complete = is_complete and zones.is_complete
+            if not matches and not zones.has_covered_sample:
+                if zones.is_complete:
+                    return self._get_outside_coverage_entry()
+                is_complete = False
 
         if not matches and not is_complete:
             raise ProviderError("The alert list is outdated or the grid cell's zones are unknown")
@@ -72,13 +74,13 @@ class AlertsService:
         snapshot = await self._catalog.get_snapshot()
 
         def build_map() -> AlertMap:
-            now = self._clock()
-            area = merge_areas([shapely.box(*box) for box in bbox.split_at_antimeridian()])
+            index, now = snapshot.index, self._clock()
+            area = build_bbox_area(bbox)
             return AlertMap(
                 source=NWS_SOURCE,
                 fetched_at=snapshot.fetched_at,
-                is_complete=snapshot.is_current(now) and not snapshot.index.has_missing_zones,
-                alerts=[match.alert for match in snapshot.index.find_active_alerts(area, now)],
+                is_complete=snapshot.is_current(now) and not index.has_missing_zones_near(area),
+                alerts=[match.alert for match in index.find_active_alerts(area, now)],
             )
 
         return self._get_or_build_entry(f"alert-map:{bbox}", build_map)
@@ -103,6 +105,7 @@ class AlertsService:
 
 def _build_cell_alerts(matches: list[IndexedAlert], point: GridPoint) -> list[CellAlert]:
     clip_box = build_cell_box(point, LOCAL_AREA_MARGIN_DEG)
+    shapely.prepare(clip_box)
     return [
         CellAlert(**vars(match.alert), local_area=_build_local_area(match, clip_box))
         for match in matches
@@ -110,8 +113,8 @@ def _build_cell_alerts(matches: list[IndexedAlert], point: GridPoint) -> list[Ce
 
 
 def _build_local_area(match: IndexedAlert, clip_box: BaseGeometry) -> LocalArea | None:
-    clipped_areas = shapely.intersection(match.areas, clip_box)
-    area = merge_areas(clipped_areas[~shapely.is_empty(clipped_areas)].tolist())
+    local_areas = compress(match.areas, shapely.intersects(clip_box, match.areas))
+    area = merge_areas([local_area.intersection(clip_box) for local_area in local_areas])
     if area.is_empty:
         return None
     return LocalArea(

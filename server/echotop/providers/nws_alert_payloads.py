@@ -5,9 +5,11 @@ from typing import Annotated, TypeVar
 
 from pydantic import (
     AfterValidator,
+    AliasPath,
     AwareDatetime,
     BaseModel,
     ConfigDict,
+    Field,
     OnErrorOmit,
     ValidationError,
     ValidatorFunctionWrapHandler,
@@ -29,6 +31,7 @@ def _use_default_on_error(value: object, validate: ValidatorFunctionWrapHandler)
 
 
 OnErrorDefault = Annotated[Value, WrapValidator(_use_default_on_error)]
+SameCode = Annotated[str, Field(pattern=r"^[0-9]{6}$")]
 UtcDatetime = Annotated[AwareDatetime, AfterValidator(lambda time: time.astimezone(UTC))]
 
 
@@ -55,6 +58,9 @@ class AlertProperties(BaseModel):
     area_desc: OnErrorDefault[str | None] = None
     sender_name: OnErrorDefault[str | None] = None
     affected_zones: OnErrorDefault[list[OnErrorOmit[str]]] = []
+    same_codes: OnErrorDefault[list[OnErrorOmit[SameCode]]] = Field(
+        [], validation_alias=AliasPath("geocode", "SAME")
+    )
     references: OnErrorDefault[list[OnErrorOmit[AlertReference]]] = []
     parameters: OnErrorDefault[dict[str, OnErrorOmit[list[str]]]] = {}
 

@@ -8,6 +8,7 @@ from pydantic import ValidationError
 from echotop.alerts.geometry import build_outline, parse_area
 from echotop.alerts.messages import AlertList, AlertMessage
 from echotop.alerts.schemas import Alert, AlertSeverity
+from echotop.alerts.zone_regions import convert_same_code
 from echotop.context import AppContext
 from echotop.errors import ProviderError
 from echotop.providers.http import ProviderHttpClient
@@ -95,7 +96,6 @@ def _convert_feature(feature: AlertFeature, fetched_at: datetime) -> AlertMessag
     if expires is None:
         raise ValueError("ends or expires must be a time with a UTC offset")
     area = parse_area(feature.geometry)
-    zone_ids = {zone_id for url in properties.affected_zones if (zone_id := parse_zone_id(url))}
     effective = properties.effective or fetched_at
     alert = Alert(
         id=properties.id,
@@ -113,7 +113,14 @@ def _convert_feature(feature: AlertFeature, fetched_at: datetime) -> AlertMessag
         expires=expires,
         polygon=build_outline([area]) if area else None,
     )
-    return AlertMessage(alert, area, zone_ids=() if area else tuple(sorted(zone_ids)))
+    return AlertMessage(alert, area, zone_ids=() if area else _list_zone_ids(properties))
+
+
+def _list_zone_ids(properties: AlertProperties) -> tuple[str, ...]:
+    """A message from a civil authority can name its counties by SAME code only."""
+    zone_ids = set(filter(None, map(parse_zone_id, properties.affected_zones)))
+    county_ids = set(filter(None, map(convert_same_code, properties.same_codes)))
+    return tuple(sorted(zone_ids or county_ids))
 
 
 def _remove_product_code(properties: AlertProperties) -> str:

@@ -1,6 +1,7 @@
+import pytest
 from shapely import box
 
-from tests.support.alert_features import build_feature
+from tests.support.alert_features import build_feature, build_zone_feature
 
 
 async def fetch_map(client, bbox="-97,37,-92,41"):
@@ -20,8 +21,16 @@ async def test_map_has_polygon_and_zone_alerts_of_its_area(client, context):
     ]
 
 
-async def test_map_is_incomplete_until_zone_geometry_arrives(client):
-    assert (await fetch_map(client))["isComplete"] is False
+@pytest.mark.parametrize(
+    ("zone_id", "is_complete"),
+    [("forecast/MOZ049", False), ("forecast/AKZ701", True), ("forecast/XXZ001", False)],
+)
+async def test_map_is_incomplete_where_a_missing_zone_can_be(
+    client, stub_alert_list, zone_id, is_complete
+):
+    stub_alert_list(build_zone_feature(zone_id))
+
+    assert (await fetch_map(client))["isComplete"] is is_complete
 
 
 async def test_map_area_crosses_the_antimeridian(client, stub_alert_list):

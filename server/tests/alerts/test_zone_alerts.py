@@ -2,7 +2,7 @@ import pytest
 from shapely import MultiPolygon, box
 from shapely.geometry import mapping
 
-from tests.support.alert_features import KANSAS_CITY_ZONE, build_zone_feature
+from tests.support.alert_features import KANSAS_CITY_ZONE, build_feature, build_zone_feature
 
 
 async def test_alert_matches_by_zone_id_before_geometry_arrives(stub_alert_list, fetch_alerts):
@@ -11,6 +11,17 @@ async def test_alert_matches_by_zone_id_before_geometry_arrives(stub_alert_list,
     [alert] = (await fetch_alerts())["alerts"]
 
     assert (alert["polygon"], alert["localArea"]) == (None, None)
+
+
+@pytest.mark.parametrize(
+    ("same_code", "expected_ids"), [("029049", ["a"]), ("029000", ["a"]), ("020049", [])]
+)
+async def test_civil_alert_matches_by_same_code(
+    stub_alert_list, fetch_alert_ids, same_code, expected_ids
+):
+    stub_alert_list(build_feature(area=None, geocode={"SAME": [same_code]}))
+
+    assert await fetch_alert_ids() == expected_ids
 
 
 async def test_zone_id_at_a_cell_corner_matches(stub_alert_list, fetch_alert_ids, providers):
