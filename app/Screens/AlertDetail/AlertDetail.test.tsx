@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+
+import { MINUTE_MS } from '@Constants/durations';
+import { buildAlert, buildAlertsResponse, formatTestTime } from '@Dev/testing/alertFixtures';
+import { advanceTime, createSeededServices, pressControl, renderApp } from '@Dev/testing/renderApp';
+
+async function openAlertDetail(alert = buildAlert()) {
+  const services = createSeededServices();
+  services.http.stubRoute('/alerts', () => buildAlertsResponse([alert]));
+  await renderApp(services);
+  await pressControl(/Severe Thunderstorm Warning/);
+  return services;
+}
+
+it('shows the text, times, issuer and area of an alert', async () => {
+  const { map } = await openAlertDetail();
+
+  expect(screen.getByText('Damaging wind is approaching')).toBeOnTheScreen();
+  expect(screen.getByText('70 mph gusts.')).toBeOnTheScreen();
+  expect(screen.getByText('Go indoors now.')).toBeOnTheScreen();
+  expect(screen.getByText('NWS Pleasant Hill MO')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Effective, 1:26 PM')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Begins, 1:31 PM')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Expires, 2:41 PM')).toBeOnTheScreen();
+  expect(map.getLatestMap().polygons[0].parts).toEqual([buildAlert().polygon.coordinates]);
+});
+
+it('shows an alert that has only the required fields', async () => {
+  const emptyFields = { polygon: null, instruction: null, issuer: null, areaDescription: null };
+
+  await openAlertDetail(buildAlert({ ...emptyFields, description: '' }));
+
+  expect(screen.getByText(/area isn’t available yet/)).toBeOnTheScreen();
+  expect(screen.queryByText(/What to do|Details|Issued by/)).toBeNull();
+});
+
+it('shares reflowed text with the date and time zone of the expiry', async () => {
+  const { share } = await openAlertDetail();
+
+  await pressControl('Share');
+
+  expect(share.sharedTexts[0].split('\n\n')).toEqual([
+    'Severe Thunderstorm Warning',
+    'Damaging wind is approaching',
+    'Areas: Clay, MO; Jackson, MO',
+    'A line of storms is moving east.',
+    'Hazard: 70 mph gusts.',
+    'Go indoors now.',
+    'Expires May 14, 2:41 PM (America/Chicago)',
+    'Issued by NWS Pleasant Hill MO',
+    'Shared from Echotop, an unofficial view. Confirm at weather.gov.',
+  ]);
+});
+
+it('follows a chain of updates', async () => {
+  const { http } = await openAlertDetail();
+
+  for (const [id, replacedId] of [
+    ['second', 'warning'],
+    ['third', 'second'],
+  ]) {
+    const update = buildAlert({ id, replacedIds: [replacedId], headline: `The ${id} message` });
+    http.stubRoute('/alerts', () => buildAlertsResponse([update]));
+    await advanceTime(MINUTE_MS);
+
+    expect(await screen.findByText(update.headline)).toBeOnTheScreen();
+  }
+});
+
+it('marks an alert that leaves the list and keeps its text', async () => {
+  const { http } = await openAlertDetail();
+  http.stubRoute('/alerts', () => buildAlertsResponse());
+
+  await advanceTime(MINUTE_MS);
+
+  expect(await screen.findByText(/no longer listed/)).toBeOnTheScreen();
+  expect(screen.getByText('Go indoors now.')).toBeOnTheScreen();
+});
+
+it('marks an alert that expires while it is open', async () => {
+  await openAlertDetail(buildAlert({ expires: formatTestTime(1) }));
+
+  await advanceTime(MINUTE_MS);
+
+  expect(screen.getByText('This alert has expired.')).toBeOnTheScreen();
+  expect(screen.queryByText(/In effect/)).toBeNull();
+  await pressControl('See current alerts', 'link');
+  expect(screen.getByText('No active alerts for this place.')).toBeOnTheScreen();
+});

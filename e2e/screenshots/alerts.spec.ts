@@ -1,0 +1,45 @@
+import { MINUTE_MS } from '@Constants/durations';
+import { HARBOR } from '@Dev/testing/placeFixtures';
+
+import { LONDON } from '../support/alertPlaces';
+import { expect, test } from '../support/fixtures';
+
+test('alert banner, list and detail', async ({ app, page }) => {
+  await app.launchApp();
+  await page.getByTestId('alert-banner').scrollIntoViewIfNeeded();
+  await app.captureScreenshot('alerts-banner');
+  await app.pressControl(/^2 more/);
+  await app.captureScreenshot('alerts');
+  await app.pressControl(/^Severe Thunderstorm Warning/);
+  await app.captureScreenshot('alert-detail', { pageCount: 2 });
+
+  await app.configureDevice(({ connectivity }) => connectivity.setOnline(false));
+  await app.restartApp({ elapsedMs: 30 * MINUTE_MS });
+  await page.getByTestId('alert-banner').scrollIntoViewIfNeeded();
+  await app.captureScreenshot('alerts-banner-offline');
+  await app.pressControl(/^2 more/);
+  await app.captureScreenshot('alerts-offline');
+  await app.pressControl(/^Severe Thunderstorm Warning/);
+  await page.clock.fastForward(50 * MINUTE_MS);
+  await expect(app.getText('This alert has expired.')).toBeVisible();
+  await app.captureScreenshot('alert-detail-expired');
+});
+
+test('alerts without a list', async ({ app, page }) => {
+  await app.injectApiFault({ mode: 'error', pathPrefix: '/alerts' });
+  await app.launchApp({ places: [HARBOR, LONDON] });
+  await app.getText('Alerts could not be checked.').first().scrollIntoViewIfNeeded();
+  await app.captureScreenshot('alerts-banner-failed');
+  await app.pressControl(/^Alerts could not be checked/);
+  await app.captureScreenshot('alerts-failed');
+
+  await app.injectApiFault({ mode: 'none' });
+  await app.pressControl('Try again');
+  await expect(app.getText('No active alerts for this place.')).toBeVisible();
+  await app.captureScreenshot('alerts-none');
+
+  await app.pressControl(/Harbor/);
+  await app.pressControl(/London/, 'radio');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await app.captureScreenshot('alerts-not-offered');
+});
