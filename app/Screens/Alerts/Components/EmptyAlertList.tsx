@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QueryResult } from '@Api/useServerQuery';
+import { CHECK_STATUS_SYMBOLS } from '@Components/Alerts/checkStatusSymbols';
 import { Button } from '@Components/Button';
 import { Notice } from '@Components/Notice';
 import { EmptyState } from '@Components/States/EmptyState';
 import { Skeleton } from '@Components/States/Skeleton';
-import { CHECK_STATUS_SYMBOLS } from '@Components/Alerts/checkStatusSymbols';
 import { useServices } from '@Contexts/ServicesContext';
 import type { AlertCheckStatus } from '@Hooks/usePlaceAlerts';
 import type { CellAlerts } from '@Types/alert';
