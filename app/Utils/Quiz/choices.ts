@@ -10,8 +10,11 @@ export function getChoiceLetter(index: number): string {
   return String.fromCharCode(FIRST_LETTER_CODE + index);
 }
 
-export function getLetterIndex(letter: string): number {
-  return letter.toUpperCase().charCodeAt(0) - FIRST_LETTER_CODE;
+/** Returns the index that a letter, or a number counted from 1, denotes. */
+export function parseChoiceLabel(label: string): number {
+  return /\d/.test(label)
+    ? Number(label) - 1
+    : label.toUpperCase().charCodeAt(0) - FIRST_LETTER_CODE;
 }
 
 /** Returns the index of the same answer after the choice at `removedIndex` is removed. */
@@ -29,10 +32,14 @@ export function removeEmptyChoices({ choices, answerIndex }: Choices): Choices {
   };
 }
 
-/** Orders choices that start with a number by value, and other choices by code point. */
+function parseLeadingNumber(text: string): number {
+  const value = parseFloat(text.replaceAll(',', ''));
+  return Number.isNaN(value) ? Infinity : value;
+}
+
+/** Orders choices that start with a number by value, and the others after them by code unit. */
 function compareChoices(first: string, second: string): number {
-  const parseValue = (text: string): number => parseFloat(text.replaceAll(',', ''));
-  return parseValue(first) - parseValue(second) || (first < second ? -1 : 1);
+  return parseLeadingNumber(first) - parseLeadingNumber(second) || (first < second ? -1 : 1);
 }
 
 /** Adds up to three distinct `distractors` to `answer`. Sorting hides which one is correct. */

@@ -3,8 +3,8 @@ import type { QuestionContent } from '@Types/quiz';
 
 import { getChoiceLetter } from './choices';
 
-/** Three or more groups of capitals, digits and code punctuation, as in a METAR. */
-const CODED_LINE_PATTERN = /^(?=.*[A-Z]\d)[A-Z\d/+$=.-]+(?: [A-Z\d/+$=.,:;()&-]+){2,}$/;
+/** Three or more groups of ASCII without lower case, one of which mixes letters and digits. */
+const CODED_LINE_PATTERN = /^(?=.*(?:[A-Z]\d|\d[A-Z]))[!-`]+(?: [!-`]+){2,}$/;
 
 /** Separates the coded report that ends a prompt, so that it can be set in a monospaced font. */
 export function splitPrompt(prompt: string): { text: string; codedText: string } {

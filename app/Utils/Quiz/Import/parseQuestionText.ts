@@ -1,13 +1,13 @@
 import { MIN_CHOICE_COUNT } from '@Constants/learningLimits';
-import type { NumberedDraft, QuestionDraft } from '@Types/quiz';
+import type { QuestionDraft } from '@Types/quiz';
 
-import { getLetterIndex } from '../choices';
+import { parseChoiceLabel } from '../choices';
 
-const NUMBER_PATTERN = /^(?:q(?:uestion)? ?\d{1,5}[.):]?|\(?\d{1,5}[.):])(?: |$)/i;
+export const NUMBER_PATTERN = /^(?:q(?:uestion)? ?\d{1,5}[.):]?|\(?\d{1,5}[.):])(?:\s|$)/i;
 const ANSWER_PATTERN = /^(?:correct answer|answer|ans|correct|solution) ?[:=] ?(.*)$/im;
-const EXPLANATION_PATTERN = /^(?:explanation|rationale|feedback) ?: ?([^]*)/im;
-const ANSWER_KEY_PATTERN = /^(?:answers|answer key|solutions):?$/i;
-const KEY_ENTRY_PATTERN = /(\d{1,5}) ?[.):-] ?\(?([a-f])(?![a-z])/gi;
+const EXPLANATION_PATTERN = /^(?:explanation|rationale|feedback) ?:/im;
+const MARKDOWN_STRUCTURE_PATTERN = /^(?:#{1,6} |---|```)/;
+export const ANSWER_KEY_PATTERN = /^(?:answers|answer key|solutions):?$/i;
 const CORRECT_MARK_PATTERN = /^[*✓✔] ?(?!.*\*)|(?: \*|[✓✔]|\(correct\))$/i;
 
 /** Ways to introduce a choice, from the most to the least specific. */
@@ -17,14 +17,26 @@ const CHOICE_PATTERNS = [
   /^[-*•] (?:\[(?:(?<mark>x)| )\] )?/gim,
 ];
 
-/** Removes indentation, repeated spaces, and Markdown headings and bold markers. */
-function cleanLines(text: string): string[] {
-  return text.split('\n').map((line) =>
-    line
-      .replace(/\s+/g, ' ')
-      .replace(/^ ?#{1,6} |\*\*(.+?)\*\*/g, '$1')
-      .trim(),
+/** Removes repeated spaces and Markdown, including headings that are not questions or the key. */
+export function cleanLine(line: string): string {
+  const text = line
+    .replace(/\s+/g, ' ')
+    .replace(/^#{1,6} |\*\*([^*]+)\*\*/g, '$1')
+    .trim();
+  const isContent =
+    !MARKDOWN_STRUCTURE_PATTERN.test(line) ||
+    NUMBER_PATTERN.test(text) ||
+    ANSWER_KEY_PATTERN.test(text);
+  return isContent ? text : '';
+}
+
+/** Returns the index at which the answer line or the paragraph after the last choice starts. */
+function findChoicesEnd(block: string, lastChoiceIndex: number): number {
+  const rest = block.slice(lastChoiceIndex);
+  const offsets = [/\n\n/, ANSWER_PATTERN, EXPLANATION_PATTERN].map(
+    (pattern) => pattern.exec(rest)?.index ?? rest.length,
   );
+  return lastChoiceIndex + Math.min(...offsets);
 }
 
 /** Letters must run A, B, C, so that "Class C. " inside a sentence does not start a choice. */
@@ -32,7 +44,7 @@ function findChoiceMarkers(text: string): RegExpExecArray[] {
   const candidates = CHOICE_PATTERNS.map((pattern) => {
     let markers: RegExpExecArray[] = [];
     for (const match of text.matchAll(pattern)) {
-      const index = match.groups?.letter ? getLetterIndex(match.groups.letter) : markers.length;
+      const index = match.groups?.letter ? parseChoiceLabel(match.groups.letter) : markers.length;
       if (index === markers.length) markers.push(match);
       else if (index === 0 && markers.length === 1) markers = [match];
     }
@@ -41,13 +53,15 @@ function findChoiceMarkers(text: string): RegExpExecArray[] {
   return candidates.find((markers) => markers.length >= MIN_CHOICE_COUNT) ?? [];
 }
 
-function parseBlock(block: string): QuestionDraft {
-  const withoutAnswer = block.replace(NUMBER_PATTERN, '').replace(ANSWER_PATTERN, '');
-  const body = withoutAnswer.replace(EXPLANATION_PATTERN, '');
-  const markers = findChoiceMarkers(body);
+/** `numberedBlock` is one question, whose lines have passed through `cleanLine`. */
+export function parseBlock(numberedBlock: string): QuestionDraft {
+  const block = numberedBlock.replace(NUMBER_PATTERN, '');
+  // An explanation can go through the letters again.
+  const markers = findChoiceMarkers(block.slice(0, EXPLANATION_PATTERN.exec(block)?.index));
+  const endIndex = findChoicesEnd(block, markers.at(-1)?.index ?? block.length);
   const choices = markers.map((marker, index) =>
-    body
-      .slice(marker.index + marker[0].length, markers[index + 1]?.index)
+    block
+      .slice(marker.index + marker[0].length, markers[index + 1]?.index ?? endIndex)
       .replace(/\s+/g, ' ')
       .trim(),
   );
@@ -55,38 +69,19 @@ function parseBlock(block: string): QuestionDraft {
     markers[index]?.groups?.mark || CORRECT_MARK_PATTERN.test(choice) ? [index] : [],
   );
   return {
-    prompt: body.slice(0, markers[0]?.index).trim(),
+    prompt: block.slice(0, markers[0]?.index).replace(ANSWER_PATTERN, '').trim(),
     choices: choices.map((choice) => choice.replace(CORRECT_MARK_PATTERN, '').trim()),
     answerText: ANSWER_PATTERN.exec(block)?.[1] ?? '',
-    explanation: EXPLANATION_PATTERN.exec(withoutAnswer)?.[1]?.trim() ?? '',
+    explanation: block
+      .slice(endIndex)
+      .replace(ANSWER_PATTERN, '')
+      .replace(EXPLANATION_PATTERN, '')
+      .trim(),
     markedIndex: markedIndexes.length === 1 ? markedIndexes[0] : undefined,
   };
 }
 
 /** Splits one question, such as the text of a photo, into its prompt and lettered choices. */
 export function parseQuestionText(text: string): QuestionDraft {
-  return parseBlock(cleanLines(text.trim()).join('\n'));
-}
-
-/** Parses numbered questions. A key under an "Answers" heading supplies missing answers. */
-export function parseQuestionList(text: string): NumberedDraft[] {
-  const lines = cleanLines(text);
-  const keyIndex = lines.findLastIndex((line) => ANSWER_KEY_PATTERN.test(line));
-  const keyText = keyIndex < 0 ? '' : lines.slice(keyIndex).join('\n');
-  const keyEntries = [...keyText.matchAll(KEY_ENTRY_PATTERN)];
-  const keyAnswers = new Map(keyEntries.map(([, number, letter]) => [number, letter]));
-
-  const questionLines = keyAnswers.size > 0 ? lines.slice(0, keyIndex) : lines;
-  const startIndexes = questionLines.flatMap((line, index) =>
-    NUMBER_PATTERN.test(line) ? [index] : [],
-  );
-  // A key cannot be matched to its questions when the numbering restarts in each chapter.
-  const isKeyUsable = keyAnswers.size === keyEntries.length;
-
-  return startIndexes.map((startIndex, index) => {
-    const block = questionLines.slice(startIndex, startIndexes[index + 1]).join('\n');
-    const draft = parseBlock(block);
-    const keyAnswer = isKeyUsable ? keyAnswers.get(/\d+/.exec(block)?.[0]) : undefined;
-    return { ...draft, rowNumber: startIndex + 1, answerText: draft.answerText || keyAnswer || '' };
-  });
+  return parseBlock(text.trim().split('\n').map(cleanLine).join('\n'));
 }

@@ -2,7 +2,7 @@ import { MAX_QUESTION_COUNT, MAX_QUIZ_TITLE_LENGTH } from '@Constants/learningLi
 import type { ImportedQuiz } from '@Types/quiz';
 
 import { normalizeText, truncateText } from '../text';
-import { parseQuestionList } from './parseQuestionText';
+import { parseQuestionList } from './parseQuestionList';
 import { parseTableWithHeader, parseTableWithoutHeader } from './parseTable';
 import { resolveAnswers } from './resolveAnswers';
 import { readTableDrafts, readTableTitle } from './tableDrafts';

@@ -1,6 +1,6 @@
 import type { ImportProblem, QuestionContent, QuestionDraft } from '@Types/quiz';
 
-import { getLetterIndex, NO_ANSWER, removeEmptyChoices } from '../choices';
+import { NO_ANSWER, parseChoiceLabel, removeEmptyChoices } from '../choices';
 import { findBrokenRules } from '../quizRules';
 import { foldText } from '../text';
 
@@ -23,14 +23,13 @@ function findTextIndex({ choices, answerText }: QuestionDraft): number | undefin
 function matchAnswer(draft: QuestionDraft, acceptsNumbers: boolean): AnswerMatch {
   const answer = foldText(draft.answerText);
   const columnLetter = COLUMN_NAME_PATTERN.exec(answer)?.[1];
-  const certainIndex = draft.markedIndex ?? (columnLetter ? getLetterIndex(columnLetter) : null);
+  const certainIndex = draft.markedIndex ?? (columnLetter ? parseChoiceLabel(columnLetter) : null);
   if (certainIndex !== null) return { textIndex: certainIndex, labelIndex: certainIndex };
 
   const textIndex = findTextIndex(draft);
   const label = LABEL_PATTERN.exec(answer)?.[1];
-  const isNumber = Number.isInteger(Number(label));
-  if (!label || (isNumber && !acceptsNumbers)) return { textIndex };
-  const labelIndex = isNumber ? Number(label) - 1 : getLetterIndex(label);
+  if (!label || (/\d/.test(label) && !acceptsNumbers)) return { textIndex };
+  const labelIndex = parseChoiceLabel(label);
   return { textIndex, labelIndex: draft.choices[labelIndex] ? labelIndex : undefined };
 }
 

@@ -4,6 +4,8 @@ import { buildChoices } from '../choices';
 import type { Table, TableRow } from './parseTable';
 import { type ColumnRole, type ColumnRoles, inferRoles } from './tableColumns';
 
+/** More than a question allows, so that a row with too many choices is reported. */
+const CHOICE_COLUMN_COUNT = 10;
 const FLASHCARD_NEIGHBOR_OFFSETS = [1, 2, 3, 4, 5, 6, 7, 8];
 
 function readDraft(
@@ -15,14 +17,18 @@ function readDraft(
   const [prompt = ''] = getCells('prompt');
   const [answerText = ''] = getCells('answer');
   const explanation = getCells('explanation').filter(Boolean).join('\n');
-  const draft = { rowNumber, prompt, answerText, explanation, choices: getCells('choice') };
+  const choices = Array.from(
+    { length: CHOICE_COLUMN_COUNT },
+    (_, index) => getCells(index)[0] ?? '',
+  );
+  const draft = { rowNumber, prompt, answerText, explanation, choices };
 
   if (hasQuoteError) return { ...draft, problem: 'unclosedQuote' };
   if (cells.slice(roles.length).some(Boolean)) return { ...draft, problem: 'extraCells' };
   if (!roles.includes('distractor')) return draft;
 
-  const choices = [answerText, ...getCells('distractor')].sort();
-  return { ...draft, choices, markedIndex: choices.indexOf(answerText) };
+  const sortedChoices = [answerText, ...getCells('distractor')].sort();
+  return { ...draft, choices: sortedChoices, markedIndex: sortedChoices.indexOf(answerText) };
 }
 
 /** Each flashcard takes its wrong choices from the answers of the cards that follow it. */

@@ -1,0 +1,142 @@
+import { parseQuizText } from './parseQuizText';
+
+const TABLE = 'Question,A,B,Answer\nWhat is BR?,Mist,Rain,A\nWhat is GR?,Snow,Hail,B\n';
+const QUESTIONS = [
+  { prompt: 'What is BR?', choices: ['Mist', 'Rain'], answerIndex: 0, problem: undefined },
+  { prompt: 'What is GR?', choices: ['Snow', 'Hail'], answerIndex: 1, problem: undefined },
+];
+
+const parseEntries = (text, fileName = 'quiz.csv') => parseQuizText(text, fileName).entries;
+const parseAnswers = (text) =>
+  parseEntries(text).map((entry) => entry.problem ?? entry.choices[entry.answerIndex]);
+
+describe('table', () => {
+  it.each([
+    ['commas', TABLE],
+    ['CRLF', TABLE.replaceAll('\n', '\r\n')],
+    ['tabs', TABLE.replaceAll(',', '\t')],
+    ['spaces after commas', TABLE.replaceAll(',', ', ')],
+    ['empty rows', TABLE.replaceAll('\n', '\n\n,,,\n')],
+    ['semicolons and a title row', `Codes, part 1\n\n${TABLE.replaceAll(',', ';')}`],
+    ['other header names', TABLE.replace(/.*/, 'PROMPT,option_1,Option 2,Correct Answer')],
+    ['no header', TABLE.replace(/.*\n/, '')],
+    ['semicolons, a title and no header', TABLE.replace(/.*/, 'Codes').replaceAll(',', ';')],
+    ['answers as text', TABLE.replace(',A\n', ',mist\n').replace(',B\n', ',Hail\n')],
+    ['answers as numbers', TABLE.replace(',A\n', ',1\n').replace(',B\n', ',2\n')],
+    [
+      'reordered and unknown columns',
+      '#,Answer,Question,B,A\n1,a),What is BR?,Rain,Mist\n2,(B),What is GR?,Hail,Snow',
+    ],
+    ['Markdown pipes', TABLE.replace('\n', '\n---,:-:,---,---\n').replace(/^|,|$/gm, ' | ')],
+  ])('reads %s', (_, text) => {
+    expect(parseEntries(text)).toMatchObject(QUESTIONS);
+  });
+
+  it.each([
+    [',Mist,Rain,A', 'missingPrompt'],
+    ['BR?,Mist,,A', 'tooFewChoices'],
+    ['BR?,Mist,Rain,', 'missingAnswer'],
+    ['BR?,Mist,Rain,C', 'unknownAnswer'],
+    ['BR, in a METAR?,Mist,Rain,A', 'extraCells'],
+    ['"BR?,Mist,Rain,A', 'unclosedQuote'],
+    [`${'x'.repeat(4001)},Mist,Rain,A`, 'textTooLong'],
+  ])('reports the number and problem of invalid row %#', (row, problem) => {
+    expect(parseEntries(`${TABLE}\n${row}`)).toMatchObject([
+      ...QUESTIONS,
+      { rowNumber: 5, problem },
+    ]);
+  });
+
+  it('keeps the answer when an earlier choice is empty', () => {
+    expect(parseAnswers('Question,A,B,C,Answer\nBR?,Rain,,Mist,C')).toEqual(['Mist']);
+  });
+
+  it('reads a correct answer beside incorrect answers', () => {
+    const text =
+      'Question,Correct answer,Incorrect answer 1,Incorrect answer 2\nBR?,Mist,Rain,Hail';
+
+    expect(parseEntries(text)).toMatchObject([
+      { choices: ['Hail', 'Mist', 'Rain'], answerIndex: 1 },
+    ]);
+  });
+
+  it('gives a flashcard the answers of other cards as wrong choices', () => {
+    const [entry] = parseEntries('Term,Definition\nBR,Mist\nGR,Hail\nRA,Rain');
+
+    expect(entry).toMatchObject({
+      prompt: 'BR',
+      choices: ['Hail', 'Mist', 'Rain'],
+      answerIndex: 1,
+    });
+  });
+
+  it.each([
+    ['', 'ambiguousAnswer'],
+    ['Knots?,10,20,20', '1'],
+    ['Knots?,10,20,2', '3'],
+  ])('reads an answer that is both text and a number as the row "%s" does', (row, expected) => {
+    expect(parseAnswers(`Question,A,B,Answer\nMiles?,3,1,1\n${row}`)[0]).toBe(expected);
+  });
+
+  it('does not guess at answers that are numbered from 0', () => {
+    const text = TABLE.replace(',A\n', ',0\n').replace(',B\n', ',1\n');
+
+    expect(parseAnswers(text)).toEqual(['ambiguousAnswer', 'ambiguousAnswer']);
+  });
+});
+
+describe('numbered list', () => {
+  it.each([
+    [
+      'answer lines',
+      'Codes\n\n1. What is BR?\nA. Mist\nB. Rain\nAnswer: A\n\n2) What is GR?\n a) Snow\n b) Hail\nANSWER: hail',
+    ],
+    [
+      'marked choices',
+      'Q1: What is BR?\n*A) Mist\nB) Rain\nQuestion 2\nWhat is GR?\nA) Snow\nB) Hail (correct)',
+    ],
+    [
+      'inline choices and an answer key',
+      '1. What is BR? (a) Mist (b) Rain\n2. What is GR? (a) Snow (b) Hail\nAnswer key\n1. a, 2. b',
+    ],
+    [
+      'Markdown',
+      '## 1. What is BR?\n- [x] Mist\n- [ ] Rain\n\n**2. What is GR?**\n- A) Snow\n- B) Hail\n\n**Answer:** B',
+    ],
+    [
+      'headings and rules between questions',
+      '1. What is BR?\nA. Mist\nB. Rain\nAnswer: A\n\n---\n## Part two\n2. What is GR?\nA. Snow\nB. Hail\nAnswer: B\nPage 1',
+    ],
+  ])('reads %s', (_, text) => {
+    expect(parseEntries(text, 'quiz.md')).toMatchObject(QUESTIONS);
+  });
+
+  it('joins a wrapped choice and reads the explanation', () => {
+    const text =
+      '1. Where?\nA. In Class B. It is\nbusy\nB. Elsewhere\nAnswer: A\nExplanation: Big airports.';
+
+    expect(parseEntries(text, 'quiz.txt')).toMatchObject([
+      { choices: ['In Class B. It is busy', 'Elsewhere'], explanation: 'Big airports.' },
+    ]);
+  });
+
+  it('keeps the questions that follow an answer key', () => {
+    const text = 'Answers\n1. B\n\n2. What is GR?\nA. Snow\nB. Hail\nAnswer: B';
+
+    expect(parseEntries(text, 'quiz.txt').at(-1)).toMatchObject(QUESTIONS[1]);
+  });
+
+  it('treats numbered notes without choices as text', () => {
+    const text = '1. Check the METAR.\n2. Check the TAF.';
+
+    expect(parseQuizText(text, 'Notes.txt')).toEqual({ kind: 'text', title: 'Notes', text });
+  });
+});
+
+it.each([
+  ['emptyFile', ' \n'],
+  ['emptyFile', 'Question,A,B,Answer\n'],
+  ['tooManyQuestions', TABLE + 'BR?,Mist,Rain,A\n'.repeat(1999)],
+])('fails with %s', (failure, text) => {
+  expect(parseQuizText(text, 'quiz.csv')).toEqual({ kind: 'failure', failure });
+});
