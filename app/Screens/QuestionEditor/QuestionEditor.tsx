@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { Button } from '@Components/Button';
 import { DiscardGuard } from '@Components/DiscardGuard';
@@ -13,6 +12,7 @@ import { MAX_QUESTION_TEXT_LENGTH } from '@Constants/learningLimits';
 import { useQuiz, useQuizActions } from '@Hooks/useQuizzes';
 import type { ScreenProps } from '@Types/navigation';
 import { exceedsLength, truncateText } from '@Utils/Quiz/text';
+import { showToast } from '@Utils/toast';
 
 import { AttachmentRow } from './Components/AttachmentRow';
 import { ChoiceFields } from './Components/ChoiceFields';
@@ -29,7 +29,6 @@ export function QuestionEditor({ navigation, route }: ScreenProps<'QuestionEdito
   const quiz = useQuiz(quizId);
   const question = quiz?.questions.find(({ id }) => id === questionId);
   const { addQuestions, replaceQuestion, deleteQuestion } = useQuizActions();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [isFinished, setIsFinished] = useState(false);
   const [sourceText, setSourceText] = useState(fileText ?? '');
   const form = useQuestionForm(
@@ -59,9 +58,8 @@ export function QuestionEditor({ navigation, route }: ScreenProps<'QuestionEdito
         else addQuestions(quizId, [values], values.sourceKind);
         setIsFinished(true);
       },
-      (errors) => {
-        if (!errors.explanation) scrollRef.current?.scrollTo({ y: 0, animated: false });
-      },
+      // The invalid field can be off the screen.
+      () => showToast(t('question.invalid')),
     )();
   }
 
@@ -73,7 +71,7 @@ export function QuestionEditor({ navigation, route }: ScreenProps<'QuestionEdito
   return (
     <Screen
       title={t(questionId ? 'question.edit' : 'question.new')}
-      scrollRef={scrollRef}
+
       headerActions={
         question && (
           <IconButton icon="trash-outline" label={t('question.delete')} onPress={deleteAndClose} />

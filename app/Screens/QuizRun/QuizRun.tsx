@@ -60,6 +60,7 @@ export function QuizRun({ route }: ScreenProps<'QuizRun'>): ReactNode {
       <DiscardGuard
         hasChanges={run.attempts.length > 0 && run.attempts.length < run.questions.length}
         isFinished={false}
+        texts={t('run.leave', { returnObjects: true })}
       />
     </>
   );

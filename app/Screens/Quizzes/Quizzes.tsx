@@ -62,6 +62,12 @@ export function Quizzes({ navigation }: ScreenProps<'Quizzes'>): ReactNode {
           detail={t('library.emptyDetail')}
         >
           <Button variant="secondary" label={t('library.addStarter')} onPress={addStarterQuiz} />
+          <Button
+            variant="secondary"
+            label={t('library.importShort')}
+            isDisabled={isReading}
+            onPress={importFile}
+          />
         </EmptyState>
       </Screen>
     );

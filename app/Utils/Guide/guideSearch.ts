@@ -8,10 +8,12 @@ const getNames = ({ term, aliases = [] }: GlossaryEntry): string[] => [term, ...
 const isCode = (name: string): boolean => name === name.toUpperCase();
 
 /** Returns the words of `text`, each preceded by a space, so that `includes` finds a word start. */
-const foldWords = (text: string): string =>
-  ` ${foldText(text)
-    .replace(/[^a-z\d$]+/g, ' ')
-    .trim()}`;
+function foldWords(text: string): string {
+  const words = foldText(text).match(/[a-z\d$]+/g) ?? [];
+  return words.map((word) => ` ${word}`).join('');
+}
+
+const foldName = (text: string): string => foldWords(text).replaceAll(' ', '');
 
 /** Splits groups into codes: BKN040CB gives BKN and CB, and -TSRA gives TS and RA. */
 function extractCodes(text: string, glossary: GlossaryEntry[]): Set<string> {
@@ -26,14 +28,15 @@ function extractCodes(text: string, glossary: GlossaryEntry[]): Set<string> {
   );
 }
 
+/** Terms that the text names come before those of its codes, being its likelier subject. */
 function findTermsInText(text: string, glossary: GlossaryEntry[]): GlossaryEntry[] {
   const codes = extractCodes(text, glossary);
   const words = `${foldWords(text)} `;
-  const occursInText = (name: string): boolean =>
-    isCode(name)
-      ? codes.has(name)
-      : [' ', 's '].some((ending) => words.includes(foldWords(name) + ending));
-  return glossary.filter((entry) => getNames(entry).some(occursInText));
+  const isNamed = (name: string): boolean =>
+    !isCode(name) && [' ', 's '].some((ending) => words.includes(foldWords(name) + ending));
+  const namedEntries = glossary.filter((entry) => getNames(entry).some(isNamed));
+  const codedEntries = glossary.filter((entry) => getNames(entry).some((name) => codes.has(name)));
+  return [...new Set([...namedEntries, ...codedEntries])];
 }
 
 export function lookUpText(
@@ -53,8 +56,9 @@ export function searchGuide({ glossary, sections }: GuideContent, query: string)
     const words = foldWords(text);
     return queryWords.length > 0 && queryWords.every((word) => words.includes(word));
   };
+  const equalsQuery = (name: string): boolean => foldName(name) === foldName(query);
   const rankedEntries = [
-    ...glossary.filter((entry) => getNames(entry).map(foldText).includes(foldText(query))),
+    ...glossary.filter((entry) => getNames(entry).some(equalsQuery)),
     ...findTermsInText(query.toUpperCase(), glossary),
     ...glossary.filter((entry) => matchesQuery(getNames(entry).join(' '))),
     ...glossary.filter((entry) => matchesQuery(entry.definition)),

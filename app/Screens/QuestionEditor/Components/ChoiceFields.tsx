@@ -9,23 +9,28 @@ import { IconButton } from '@Components/IconButton';
 import { ChipRow } from '@Components/Learning/ChipRow';
 import { TextField } from '@Components/TextField';
 import { Touchable } from '@Components/Touchable';
-import { SPACING } from '@Constants/layout';
+import { MIN_TOUCH_SIZE, SPACING } from '@Constants/layout';
 import { MAX_CHOICE_COUNT, MIN_CHOICE_COUNT } from '@Constants/learningLimits';
-import { createStyles } from '@Contexts/ThemeContext';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { getChoiceLetter, shiftAnswerIndex } from '@Utils/Quiz/choices';
 
 import type { QuestionForm } from '../hooks/useQuestionForm';
+
+/** An estimate, by which a field starts at one row and grows with a long choice. */
+const CHARACTERS_PER_ROW = 22;
 
 function ChoiceField({ form, index }: { form: QuestionForm; index: number }): ReactNode {
   const { t } = useTranslation('quizzes');
   const styles = useStyles();
   const { choices, answerIndex } = form.values;
+  const { textScale } = useTheme();
+  const text = choices[index] ?? '';
   const letter = getChoiceLetter(index);
   const isAnswer = index === answerIndex;
 
-  function changeText(text: string): void {
+  function changeText(newText: string): void {
     form.changeValues({
-      choices: choices.map((choice, otherIndex) => (otherIndex === index ? text : choice)),
+      choices: choices.map((choice, otherIndex) => (otherIndex === index ? newText : choice)),
     });
   }
 
@@ -38,8 +43,13 @@ function ChoiceField({ form, index }: { form: QuestionForm; index: number }): Re
 
   return (
     <TextField
+      multiline
+      rows={Math.max(1, Math.ceil((text.length * textScale) / CHARACTERS_PER_ROW))}
+      submitBehavior="blurAndSubmit"
+      returnKeyType="done"
+      style={styles.input}
       label={t('question.choice', { letter })}
-      value={choices[index]}
+      value={text}
       onChangeText={changeText}
       accessory={
         <View style={styles.controls}>
@@ -107,6 +117,7 @@ export function ChoiceFields({ form }: { form: QuestionForm }): ReactNode {
 
 const useStyles = createStyles(() => ({
   group: { gap: SPACING.sm },
+  input: { minHeight: MIN_TOUCH_SIZE },
   controls: { flexDirection: 'row', marginRight: -SPACING.sm },
   radio: { alignItems: 'center', justifyContent: 'center' },
 }));

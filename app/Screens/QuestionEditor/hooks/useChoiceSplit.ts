@@ -17,7 +17,8 @@ export function useChoiceSplit({ values, changeValues }: QuestionForm): (() => v
   return () => {
     const previousValues = { ...values };
     changeValues({ ...parsed, explanation: parsed.explanation || values.explanation });
-    showToast(t('question.splitDone', { count: choiceCount }), {
+    if (!previousValues.choices.some(Boolean)) return;
+    showToast(t('question.choicesReplaced'), {
       label: t('common:actions.undo'),
       onPress: () => changeValues(previousValues),
     });
