@@ -1,0 +1,128 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { CEILING_QUESTION } from '@Dev/testing/quizFixtures';
+import { openQuizLibrary, readQuizzes } from '@Dev/testing/quizScreens';
+import { pressControl } from '@Dev/testing/renderApp';
+
+const readQuestions = (services) => readQuizzes(services)[0].questions;
+const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+async function openEditor(controlName = /^Add a question/) {
+  const services = await openQuizLibrary();
+  await pressControl(/Report codes.*questions/);
+  await pressControl(controlName);
+  return services;
+}
+
+it('keeps answerIndex on the same answer when an earlier choice is removed', async () => {
+  const services = await openEditor(/^Question 1/);
+
+  await pressControl('Remove choice A');
+  await pressControl('Save question');
+
+  expect(readQuestions(services)[0]).toEqual({
+    ...CEILING_QUESTION,
+    choices: ['SCT020', 'BKN030'],
+    answerIndex: 1,
+  });
+});
+
+it('requires a new answer when the correct choice is removed', async () => {
+  const services = await openEditor(/^Question 1/);
+
+  await pressControl('Remove choice C');
+  await pressControl('Save question');
+
+  expect(screen.getByText('Mark one of the filled-in choices as correct.')).toBeOnTheScreen();
+  expect(readQuestions(services)[0]).toEqual(CEILING_QUESTION);
+});
+
+it('offers at most six choices', async () => {
+  await openEditor(/^Question 1/);
+
+  for (let count = 3; count < 6; count += 1) await pressControl(/Add a choice/);
+
+  expect(screen.getByLabelText('Choice F')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Add a choice/ })).toBeNull();
+});
+
+it('clears an error when its field is corrected', async () => {
+  await openEditor();
+  await pressControl('Save question');
+  expect(screen.getByText('Enter a question.')).toBeOnTheScreen();
+
+  await typeText('Question', 'Why?');
+
+  expect(screen.queryByText('Enter a question.')).toBeNull();
+  expect(screen.getByText('Fill in at least two choices.')).toBeOnTheScreen();
+});
+
+it.each(['Question', 'Choice A'])('asks before discarding input in %s', async (label) => {
+  await openEditor();
+
+  await typeText(label, 'Stratus');
+  await pressControl('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('appends recognized text without a request, and deletes the photo', async () => {
+  const { http, photo, textRecognition } = await openEditor();
+  textRecognition.text = 'What is virga?';
+  await typeText('Question', 'Chapter 4');
+
+  await pressControl(/Camera/);
+
+  expect(screen.getByLabelText('Question').props.value).toBe('Chapter 4\nWhat is virga?');
+  expect(http.requests).toEqual([]);
+  expect(photo.temporaryCopyCount).toBe(0);
+});
+
+it('splits lettered options into choices', async () => {
+  const services = await openEditor();
+  services.textRecognition.text = '7. What is FU?\nA. Fog\nB. Smoke\nC. Funnel cloud';
+
+  await pressControl(/Photos/);
+  await pressControl('Split into choices');
+  await pressControl('Choice B is correct', 'radio');
+  await pressControl('Save question');
+
+  expect(readQuestions(services)[2]).toMatchObject({
+    prompt: 'What is FU?',
+    choices: ['Fog', 'Smoke', 'Funnel cloud'],
+    answerIndex: 1,
+    sourceKind: 'photo',
+  });
+});
+
+it('restores typed choices when a split is undone', async () => {
+  await openEditor();
+  await typeText('Choice A', 'Typed');
+
+  for (const name of [/Photos/, 'Split into choices', 'Undo']) await pressControl(name);
+
+  expect(screen.getByLabelText('Choice A')).toHaveDisplayValue('Typed');
+});
+
+it('links to the system settings when camera access is denied', async () => {
+  const { photo, system } = await openEditor();
+  photo.outcome = 'denied';
+
+  await pressControl(/Camera/);
+  await pressControl('Open system settings');
+
+  expect(system.openedUrls).toEqual(['app-settings:']);
+});
+
+it.each([
+  [/^No text found/, () => Promise.resolve(' \n')],
+  [/couldn’t be read/, () => Promise.reject(new Error('Invalid image'))],
+])('shows %s and deletes the photo', async (expectedMessage, recognizeText) => {
+  const { photo, textRecognition } = await openEditor();
+  textRecognition.recognizeText = recognizeText;
+
+  await pressControl(/Camera/);
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  expect(photo.temporaryCopyCount).toBe(0);
+});

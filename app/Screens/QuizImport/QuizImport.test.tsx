@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildQuestions, buildQuiz } from '@Dev/testing/quizFixtures';
+import { openQuizLibrary, readQuizzes } from '@Dev/testing/quizScreens';
+import { pressControl } from '@Dev/testing/renderApp';
+
+const FILE = { name: 'Codes.csv', content: 'Question,A,B,Answer\nGR?,Hail,Snow,A\nFU?,Fog,Smoke,' };
+
+async function importFile(file) {
+  const services = await openQuizLibrary([]);
+  services.document.file = file;
+  await pressControl('Import a quiz from a file');
+  return services;
+}
+
+async function importIntoQuiz(quiz) {
+  const services = await openQuizLibrary([quiz]);
+  services.document.file = FILE;
+  for (const name of [/Report codes.*questions/, 'Add a question', /File/])
+    await pressControl(name);
+  return services;
+}
+
+it('explains a skipped row and saves nothing before confirmation', async () => {
+  const services = await importFile(FILE);
+
+  expect(await screen.findByText('Row 3 · skipped')).toBeOnTheScreen();
+  expect(screen.getByText(/^No answer is given/)).toBeOnTheScreen();
+  expect(readQuizzes(services)).toEqual([]);
+});
+
+it('includes a skipped row once its answer is chosen', async () => {
+  const services = await importFile(FILE);
+
+  await pressControl('Smoke', 'radio');
+  await pressControl('Add 2 questions');
+
+  expect(await screen.findByRole('button', { name: 'Start quiz' })).toBeOnTheScreen();
+  expect(readQuizzes(services)).toMatchObject([
+    { title: 'Codes', questions: [{ prompt: 'GR?' }, { answerIndex: 1, sourceKind: 'file' }] },
+  ]);
+});
+
+it('appends to the quiz that is being edited', async () => {
+  const services = await importIntoQuiz(buildQuiz());
+
+  await pressControl('Add 1 question');
+
+  expect(await screen.findByText('3 questions')).toBeOnTheScreen();
+  expect(readQuizzes(services)[0].questions[2].prompt).toBe('GR?');
+});
+
+it('refuses to exceed 2,000 questions in a quiz', async () => {
+  await importIntoQuiz(buildQuiz({ questions: buildQuestions(1999) }));
+
+  await pressControl('Smoke', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Add 2 questions' })).toBeDisabled();
+  expect(screen.getByText(/holds up to 2,000 questions/)).toBeOnTheScreen();
+});
+
+it('fills a prompt with other text, and says when the text is cut', async () => {
+  await importFile({ name: 'Notes.txt', content: 'x'.repeat(5000) });
+
+  expect(await screen.findByLabelText('Question')).toHaveDisplayValue('x'.repeat(4000));
+  expect(screen.getByText(/only its first 4,000 characters/)).toBeOnTheScreen();
+});
+
+it('says how to save an unsupported file', async () => {
+  await importFile({ name: 'Codes.xlsx' });
+
+  expect(await screen.findByText(/Save a spreadsheet as “CSV UTF-8”/)).toBeOnTheScreen();
+});

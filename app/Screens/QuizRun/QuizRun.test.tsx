@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+
+import { openQuizLibrary, readQuizzes } from '@Dev/testing/quizScreens';
+import { pressControl } from '@Dev/testing/renderApp';
+
+const RUN_WITH_ONE_MISTAKE = ['SCT020', 'Next question', 'Mist', 'See results'];
+
+async function runQuiz(...controlNames) {
+  const services = await openQuizLibrary();
+  for (const name of ['Start Report codes', ...controlNames]) await pressControl(name);
+  return services;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('marks both choices and explains a wrong answer', async () => {
+  await runQuiz('SCT020');
+
+  expect(screen.getByLabelText('SCT020, your answer, incorrect')).toBeOnTheScreen();
+  expect(screen.getByLabelText('BKN030, correct answer')).toBeOnTheScreen();
+  expect(screen.getByText('Broken and overcast layers count.')).toBeOnTheScreen();
+});
+
+it('shows the score in the library', async () => {
+  await runQuiz(...RUN_WITH_ONE_MISTAKE, 'Done');
+
+  expect(screen.getByText('Last score 1/2')).toBeOnTheScreen();
+});
+
+it('retries only the missed question, without changing the last score', async () => {
+  const services = await runQuiz(
+    ...RUN_WITH_ONE_MISTAKE,
+    'Retry 1 missed question',
+    'BKN030',
+    'See results',
+  );
+
+  expect(screen.getByText('1 of 1 correct')).toBeOnTheScreen();
+  expect(readQuizzes(services)[0].lastScore).toEqual({ correctCount: 1, questionCount: 2 });
+});
+
+it('shuffles the questions on request', async () => {
+  await openQuizLibrary();
+  await pressControl(/Report codes.*questions/);
+  let randomValue = 1;
+  jest.spyOn(Math, 'random').mockImplementation(() => (randomValue *= 0.99));
+
+  await pressControl('Shuffle questions', 'switch');
+  await pressControl('Start quiz');
+
+  expect(screen.getByRole('heading', { name: 'What does BR mean?' })).toBeOnTheScreen();
+});
+
+it('asks before leaving an unfinished run', async () => {
+  await runQuiz('SCT020', 'Close quiz');
+
+  expect(await screen.findByText('Leave this quiz?')).toBeOnTheScreen();
+});
+
+it('looks up the terms of a question in the Guide without a request', async () => {
+  const { http } = await runQuiz('SCT020', /Look it up/);
+
+  expect(screen.getByText(/^Cloud over 5 to 7 eighths/)).toBeOnTheScreen();
+  expect(http.requests).toEqual([]);
+});

@@ -1,0 +1,109 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildQuiz } from '@Dev/testing/quizFixtures';
+import { openQuizLibrary, readQuizzes } from '@Dev/testing/quizScreens';
+import { createSeededServices, pressControl, renderApp } from '@Dev/testing/renderApp';
+
+const typeTitle = (title) => fireEvent.changeText(screen.getByLabelText('Quiz title'), title);
+
+async function openQuiz() {
+  const services = await openQuizLibrary();
+  await pressControl(/Report codes.*questions/);
+  return services;
+}
+
+it('does not read the quizzes at app start or for the menu', async () => {
+  const services = createSeededServices([]);
+  const getItem = jest.spyOn(services.storage.userData, 'getItem');
+
+  await renderApp(services);
+  await pressControl('Menu');
+
+  expect(getItem).toHaveBeenCalledWith('settings');
+  expect(getItem).not.toHaveBeenCalledWith('quizzes');
+});
+
+it('offers a starter quiz in an empty library', async () => {
+  const services = await openQuizLibrary([]);
+
+  await pressControl('Try a starter quiz');
+
+  expect(readQuizzes(services)[0].questions).toHaveLength(8);
+});
+
+it('creates a quiz and opens it', async () => {
+  const services = await openQuizLibrary([]);
+
+  await pressControl('New quiz');
+  await typeTitle('  Fronts ');
+  await pressControl('Create quiz');
+
+  expect(await screen.findByText('No questions yet')).toBeOnTheScreen();
+  expect(readQuizzes(services)).toMatchObject([{ title: 'Fronts' }]);
+});
+
+it.each([
+  [0, 'Report codes'],
+  [80, 'x'.repeat(80)],
+  [81, 'Report codes'],
+])('applies the length limits to a new title of %d characters', async (length, expectedTitle) => {
+  const services = await openQuiz();
+
+  await pressControl('Quiz options');
+  await pressControl(/Rename quiz/);
+  await typeTitle('x'.repeat(length));
+  await pressControl('Save');
+
+  expect(readQuizzes(services)[0].title).toBe(expectedTitle);
+});
+
+it('finds a quiz by a word of a question', async () => {
+  await openQuizLibrary([buildQuiz({ id: 'fronts', title: 'Fronts', questions: [] }), buildQuiz()]);
+
+  await fireEvent.changeText(screen.getByLabelText('Search quizzes'), 'CEILING');
+
+  expect(screen.getByText('Report codes')).toBeOnTheScreen();
+  expect(screen.queryByText('Fronts')).toBeNull();
+});
+
+it('restores a deleted quiz on undo', async () => {
+  const services = await openQuiz();
+
+  await pressControl('Quiz options');
+  await pressControl('Delete quiz');
+  expect(readQuizzes(services)).toEqual([]);
+  await pressControl('Undo');
+
+  expect(readQuizzes(services)).toEqual([buildQuiz()]);
+});
+
+it('restores a deleted question at its index on undo', async () => {
+  const services = await openQuiz();
+
+  await pressControl('Options for question 1');
+  await pressControl('Delete question');
+  expect(readQuizzes(services)[0].questions).toMatchObject([{ id: 'mist' }]);
+  await pressControl('Undo');
+
+  expect(readQuizzes(services)).toEqual([buildQuiz()]);
+});
+
+it('moves a question', async () => {
+  const services = await openQuiz();
+
+  await pressControl('Options for question 2');
+  await pressControl('Move up');
+
+  expect(readQuizzes(services)[0].questions).toMatchObject([{ id: 'mist' }, { id: 'ceiling' }]);
+});
+
+it('exports a quiz through the share sheet', async () => {
+  const { share } = await openQuiz();
+
+  await pressControl('Quiz options');
+  await pressControl(/Export quiz/);
+
+  expect(share.sharedFiles).toEqual([
+    { name: 'Report codes.csv', text: expect.stringContaining('What does BR mean?') },
+  ]);
+});

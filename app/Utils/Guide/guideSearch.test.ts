@@ -1,0 +1,43 @@
+import { getGuideContent } from './guideContent';
+import { lookUpText, searchGuide } from './guideSearch';
+import { getGroupSectionId, SECTION_IDS_BY_KIND } from './reportGroupSections';
+
+const content = getGuideContent();
+
+const getTerms = ({ glossary }) => glossary.map(({ term }) => term);
+
+it.each([
+  ['bkn', 'Broken'],
+  ['ovc008', 'Overcast'],
+  [' DEW  point ', 'Dew point'],
+  ['dewpoint', 'Dew point'],
+  ['ceil', 'Ceiling'],
+  ['RA', 'Rain'],
+  ['$', 'Maintenance indicator'],
+  ['what is virga?', 'Virga'],
+])('ranks the term for %j first', (query, expectedTerm) => {
+  expect(getTerms(searchGuide(content, query))[0]).toBe(expectedTerm);
+});
+
+it('finds a section by a word of its text', () => {
+  expect(searchGuide(content, 'magnus').sections).toMatchObject([{ id: 'humidity' }]);
+});
+
+it.each(['zeppelin', '(*'])('finds nothing for %j', (query) => {
+  expect(searchGuide(content, query)).toEqual({ glossary: [], sections: [] });
+});
+
+it.each([
+  ['-TSRA BKN040CB', ['Broken', 'Cumulonimbus', 'Rain', 'Thunderstorm']],
+  ['Are low ceilings a training risk at KBRO?', ['Ceiling']],
+])('looks up the terms in %j', (text, expectedTerms) => {
+  expect(getTerms(lookUpText(content, { text }))).toEqual(expectedTerms);
+});
+
+it.each(Object.entries(SECTION_IDS_BY_KIND))('has one section for a %s group', (_, sectionId) => {
+  expect(lookUpText(content, { text: '', sectionId }).sections).toHaveLength(1);
+});
+
+it('has no section for an unrecognized group kind', () => {
+  expect(getGroupSectionId({ kind: 'future_kind', section: 'body' })).toBeUndefined();
+});

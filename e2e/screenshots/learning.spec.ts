@@ -1,0 +1,96 @@
+import { buildQuestions, buildQuiz } from '@Dev/testing/quizFixtures';
+
+import { expect, test } from '../support/fixtures';
+
+test('starter quiz and Ask AI', async ({ app }) => {
+  await app.launchApp({ places: [] });
+  await app.openFromMenu('Quizzes');
+  await app.captureScreenshot('quiz-library-empty');
+  await app.pressControl('Try a starter quiz');
+  await app.captureScreenshot('quiz-editor');
+  await app.pressControl('Start quiz');
+  await app.captureScreenshot('quiz-run');
+  await app.pressControl('2,800 ft');
+  await app.captureScreenshot('quiz-run-feedback');
+
+  await app.pressControl('Ask AI');
+  await app.captureScreenshot('ask-ai');
+  await app.pressControl('Ask AI');
+  await expect(app.getText('Unverified study help')).toBeVisible();
+  await app.captureScreenshot('ask-ai-answer');
+  await app.injectApiFault({ mode: 'error', pathPrefix: '/ai' });
+  await app.pressControl('Ask AI');
+  await expect(app.getText(/couldn’t answer/)).toBeVisible();
+  await app.captureScreenshot('ask-ai-failure');
+  await app.injectApiFault({ mode: 'rate_limit', pathPrefix: '/ai' });
+  await app.pressControl('Ask AI');
+  await expect(app.getText('Limit reached')).toBeVisible();
+  await app.captureScreenshot('ask-ai-limit');
+  await app.pressControl('Back');
+  await app.pressControl('Look it up');
+  await app.captureScreenshot('guide-lookup');
+});
+
+test('quiz library, results and editor', async ({ app }) => {
+  const longQuiz = buildQuiz({
+    id: 'long',
+    title: 'Private pilot written test: weather theory and weather services',
+    questions: buildQuestions(1000),
+    lastScore: { correctCount: 870, questionCount: 1000 },
+  });
+  const emptyQuiz = buildQuiz({ id: 'empty', title: 'Fronts', questions: [] });
+  await app.seedStore('quizzes', { quizzes: [buildQuiz(), longQuiz, emptyQuiz] });
+  await app.launchApp({ places: [] });
+  await app.openFromMenu('Quizzes');
+  for (const name of ['Start Report codes', 'SCT020', 'Next question', 'Mist', 'See results']) {
+    await app.pressControl(name);
+  }
+  await app.captureScreenshot('quiz-results');
+  await app.pressControl('Done');
+  await app.captureScreenshot('quiz-library');
+  await app.pressControl(/^Private pilot/);
+  await app.captureScreenshot('quiz-editor-long');
+  await app.pressControl('Options for question 2');
+  await app.captureScreenshot('quiz-question-menu');
+  await app.pressControl('Close');
+  await app.pressControl('Quiz options');
+  await app.captureScreenshot('quiz-menu');
+  await app.pressControl('Rename quiz');
+  await app.captureScreenshot('quiz-rename');
+});
+
+test('question editor and import', async ({ app, page }) => {
+  await app.seedStore('quizzes', { quizzes: [buildQuiz({ questions: [] })] });
+  await app.configureDevice(({ photo }) => (photo.outcome = 'denied'));
+  await app.launchApp({ places: [] });
+  await app.openFromMenu('Quizzes');
+  await app.pressControl(/^Report codes/);
+  await app.captureScreenshot('quiz-editor-empty');
+  await app.pressControl('Add a question');
+  await app.pressControl('Camera');
+  await app.pressControl('Save question');
+  await app.captureScreenshot('question-denied-and-invalid');
+  await page.evaluate('services.photo.outcome = "picked"');
+  await app.pressControl('Camera');
+  await app.captureScreenshot('question-photo');
+  await app.pressControl('Split into choices');
+  await app.pressControl('Choice B is correct', 'radio');
+  await app.captureScreenshot('question-split');
+  await app.pressControl('File');
+  await app.captureScreenshot('quiz-import');
+});
+
+test('Guide', async ({ app, page }) => {
+  await app.launchApp({ places: [] });
+  await app.openFromMenu('Guide');
+  await app.captureScreenshot('guide');
+  await app.pressControl(/^METAR/);
+  await app.captureScreenshot('guide-page');
+  await app.pressControl('Back');
+  await app.pressControl('Glossary', 'radio');
+  await app.captureScreenshot('guide-glossary');
+  await page.getByRole('textbox').fill('crosswind');
+  await app.captureScreenshot('guide-search');
+  await page.getByRole('textbox').fill('zeppelin');
+  await app.captureScreenshot('guide-search-empty');
+});
