@@ -4,6 +4,13 @@ import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 const APPLICATION_ID = 'app.echotop';
 const BRAND_COLOR = '#1E2B7A';
 
+const QUICK_ACTION_ICONS = Object.fromEntries(
+  ['radar', 'alerts', 'aviation'].map((name) => [
+    `shortcut_${name}`,
+    { foregroundImage: `./assets/quick-actions/${name}.png`, backgroundColor: BRAND_COLOR },
+  ]),
+);
+
 const WIDGET_FONTS = ['300Light', '400Regular', '600SemiBold'].map(
   (weight) =>
     `./node_modules/@expo-google-fonts/host-grotesk/${weight}/HostGrotesk_${weight}.ttf` as const,
@@ -139,6 +146,7 @@ const config: ExpoConfig = {
       'react-native-bootsplash',
       { logo: './assets/logo.svg', logoWidth: 128, background: BRAND_COLOR },
     ],
+    ['expo-quick-actions', { androidIcons: QUICK_ACTION_ICONS }],
     './plugins/withWidgetActivityConfigChanges.ts',
     ['react-native-android-widget', { fonts: WIDGET_FONTS, widgets: ANDROID_WIDGETS }],
     '@bacons/apple-targets',
