@@ -9,6 +9,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { BackHandler } from 'react-native';
 
+import { OverlayBackground } from '@Components/OverlayBackground';
 import { ToastHost } from '@Components/ToastHost';
 import { AppProviders } from '@Contexts/AppProviders';
 import { useTheme } from '@Contexts/ThemeContext';
@@ -43,9 +44,11 @@ function ConfigurationNavigation(props: LauncherWidgetSetupProps): ReactNode {
     <NavigationContainer onUnhandledAction={() => setResult('cancel')}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <BottomSheetModalProvider>
-        <Navigator>
-          <Screen name="WidgetSetup">{() => <LauncherWidgetSetup {...props} />}</Screen>
-        </Navigator>
+        <OverlayBackground>
+          <Navigator>
+            <Screen name="WidgetSetup">{() => <LauncherWidgetSetup {...props} />}</Screen>
+          </Navigator>
+        </OverlayBackground>
       </BottomSheetModalProvider>
       <ToastHost />
     </NavigationContainer>

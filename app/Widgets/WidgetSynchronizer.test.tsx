@@ -53,6 +53,15 @@ it('includes only the first place and the places of widgets, without exact coord
   expect(device.widget.snapshotText).not.toContain(String(HARBOR.coordinates.lat));
 });
 
+it('fetches the forecast of a widget that has none, once', async () => {
+  const device = await renderSynchronizer(FIXED_WIDGET);
+
+  await device.setState(settingsStore, { theme: 'dark' });
+
+  expect(readSnapshot(device).places[0].forecast.current.tempC).toBe(29);
+  expect(device.http.requests).toHaveLength(1);
+});
+
 it('rewrites the snapshot after a unit changes', async () => {
   const device = await renderSynchronizer(FIXED_WIDGET);
 

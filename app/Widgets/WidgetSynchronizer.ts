@@ -6,10 +6,18 @@ import { placesStore } from '@Stores/placesStore';
 import { positionStore } from '@Stores/positionStore';
 import { settingsStore } from '@Stores/settingsStore';
 
+import { fetchMissingForecasts } from './refreshWidgetData';
 import { syncWidgets } from './syncWidgets';
+import type { WidgetServices } from './widgetServices';
 
 /** Merges a burst of changes, and keeps the work out of the frame that shows them. */
 const DEBOUNCE_MS = 500;
+
+async function updateWidgets(services: WidgetServices): Promise<void> {
+  await syncWidgets(services);
+  // After Clear cache, a widget would otherwise be empty until its next scheduled refresh.
+  if (await fetchMissingForecasts(services)) await syncWidgets(services);
+}
 
 /** Updates the widgets when a forecast, a place, a setting or the location permission changes. */
 export function WidgetSynchronizer(): null {
@@ -21,7 +29,7 @@ export function WidgetSynchronizer(): null {
 
     function runSync(): void {
       clearTimeout(timer);
-      void syncWidgets(services);
+      void updateWidgets(services);
     }
 
     function scheduleSync(): void {
@@ -40,7 +48,8 @@ export function WidgetSynchronizer(): null {
       ),
       queryClient.getQueryCache().subscribe((event) => {
         const isResponse = event.type === 'updated' && event.action.type === 'success';
-        if (isResponse && event.query.queryKey[0].resource === 'forecast') scheduleSync();
+        const isForecast = event.query.queryKey[0].resource === 'forecast';
+        if (isForecast && (isResponse || event.type === 'removed')) scheduleSync();
       }),
     ];
     return () => {

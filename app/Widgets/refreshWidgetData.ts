@@ -66,6 +66,14 @@ async function updateTravelGrid(services: WidgetServices): Promise<GridPoint | n
   return updateTravelState(storage, { lastGrid }) ? lastGrid : null;
 }
 
+/** Fetches each fixed place that has no stored forecast. Resolves to true if one has arrived. */
+export async function fetchMissingForecasts(services: WidgetServices): Promise<boolean> {
+  const { storage } = services;
+  const places = readWidgetPlaces(storage).filter((place) => !readForecast(storage, place));
+  const forecasts = await Promise.all(places.map((place) => refreshPlace(services, place)));
+  return forecasts.some((forecast) => forecast !== null);
+}
+
 /** Fetches the data of all Android widgets. Only a system-scheduled update may call it. */
 export async function refreshWidgetData(services: WidgetServices): Promise<void> {
   const places = readWidgetPlaces(services.storage);

@@ -8,7 +8,7 @@ import type { Place } from '@Types/place';
 import { selectUpcomingHours } from '@Utils/forecastSelection';
 import { roundToGridPoint } from '@Utils/grid';
 
-import { readForecast, readPlaces, readPreferences } from './storedData';
+import { readForecast, readPlaces, readPreferences, readTravelPlaceId } from './storedData';
 import type { WidgetServices } from './widgetServices';
 
 const HOUR_COUNT = 48;
@@ -39,6 +39,7 @@ export interface Snapshot {
   units: Pick<Units, 'temp' | 'wind' | 'time'>;
   isHighContrast: boolean;
   isLocationAllowed: boolean;
+  travelPlaceId: string | null;
   configs: WidgetConfig[];
   places: SnapshotPlace[];
 }
@@ -87,6 +88,7 @@ export function buildSnapshot(services: WidgetServices, isLocationAllowed: boole
     units: pickFields(units, ['temp', 'wind', 'time']),
     isHighContrast,
     isLocationAllowed,
+    travelPlaceId: readTravelPlaceId(storage),
     configs,
     places: places.map((place) => buildSnapshotPlace(place, readForecast(storage, place))),
   };

@@ -7,7 +7,6 @@ import { SKY_GRADIENTS } from '@Constants/weatherColors';
 import { APP_GROUP_FILES, APP_GROUP_ID, WIDGET_KINDS } from '@Constants/widgets';
 import { createAndroidDevice, FIXED_WIDGET } from '@Dev/testing/widgetDevice';
 import { i18n } from '@Locales/i18n';
-import { CURRENT_LOCATION_ID } from '@Stores/placesStore';
 import { formatCondition, getCondition } from '@Utils/weatherConditions';
 
 import openApi from '../../server/openapi.json';
@@ -83,7 +82,6 @@ it.each([
 
 it.each([
   APP_GROUP_ID,
-  CURRENT_LOCATION_ID,
   ...Object.values(APP_GROUP_FILES),
   ...['choosePlace', 'locationOff', 'waiting', 'expired'].map((key) =>
     i18n.t(`widgets:states.${key}`),

@@ -12,7 +12,7 @@ import {
 
 import { buildWidgetView } from './Layouts/buildWidgetView';
 import { buildSnapshot, getRetainedFileNames } from './snapshot';
-import { readForecast, readPlaces, readPreferences } from './storedData';
+import { readForecast, readPlaces, readPreferences, readTravelPlaceId } from './storedData';
 import { canReadLocation, eraseUnusedTravelState, readTravelState } from './travelState';
 import { getFixedContent, getTravelContent, type WidgetContent } from './widgetContent';
 import type { WidgetServices } from './widgetServices';
@@ -23,7 +23,8 @@ function readContent(
   isLocationAllowed: boolean,
 ): WidgetContent {
   if (mode === 'travel') {
-    return getTravelContent(kind, { ...readTravelState(storage), isLocationAllowed });
+    const placeId = readTravelPlaceId(storage);
+    return getTravelContent(kind, { ...readTravelState(storage), isLocationAllowed, placeId });
   }
   const place = readPlaces(storage).find(({ id }) => id === placeId);
   return getFixedContent(kind, place, place ? readForecast(storage, place) : null);

@@ -40,8 +40,8 @@ test.use({ deviceScaleFactor: 2 });
 test('images for the Android widget picker', async ({ app, page }) => {
   await page.clock.install({ time: TEST_TIME });
   await page.route('**/forecast?*', (route) => route.fulfill({ json: buildPickerForecast() }));
+  await app.configureDevice(({ launch }) => (launch.initialUrl = 'echotop://widgets'));
   await app.launchApp();
-  await app.openFromMenu('Widgets');
   await app.pressControl('New widget');
   const preview = page.getByTestId('widget-preview');
   await expect(preview).toContainText('Updated 1:30 PM');

@@ -43,7 +43,8 @@ export function WidgetPreview({
   ...travelProps
 }: WidgetPreviewProps): ReactNode {
   const styles = useStyles();
-  const { colors, hues, isDark } = useTheme();
+  const { colors, hues, isDark, isHighContrast } = useTheme();
+  const wallpaperTint = hues[isDark ? 'purple' : 'orange'].tint;
   const place = usePlaces().find(({ id }) => id === placeId);
   const maxWidth = useWindowDimensions().width - 2 * (SPACING.lg + SPACING.md);
   const width = Math.min(kind === 'current' ? WIDGET_HEIGHT : WIDGET_WIDTH, maxWidth);
@@ -51,7 +52,7 @@ export function WidgetPreview({
 
   return (
     <LinearGradient
-      colors={[colors.accentTint, hues[isDark ? 'purple' : 'orange'].tint]}
+      colors={[colors.accentTint, isHighContrast ? colors.accentTint : wallpaperTint]}
       start={[0, 0]}
       end={[1, 1]}
       style={styles.wallpaper}
