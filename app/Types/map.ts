@@ -8,7 +8,12 @@ export interface MapBounds {
   north: number;
 }
 
-export type MapCamera = { center: Coordinates; zoom: number } | { bounds: MapBounds };
+export interface CenteredCamera {
+  center: Coordinates;
+  zoom: number;
+}
+
+export type MapCamera = CenteredCamera | { bounds: MapBounds };
 
 /** GeoJSON Polygon coordinates: the outer ring, then the holes, as [longitude, latitude] pairs. */
 export type PolygonRings = readonly (readonly (readonly number[])[])[];

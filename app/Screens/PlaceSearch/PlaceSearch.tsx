@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChooseOnMapButton } from '@Components/Map/ChooseOnMapButton';
 import { Notice } from '@Components/Notice';
 import { Screen } from '@Components/Screen';
 import { SearchField } from '@Components/SearchField';
@@ -43,7 +44,9 @@ export function PlaceSearch({ route }: ScreenProps<'PlaceSearch'>): ReactNode {
       {isSearchable(searchText) ? (
         <SearchResults searchText={searchText} />
       ) : (
-        <EmptyState icon="earth" hue="blue" message={t('search.prompt')} />
+        <EmptyState icon="earth" hue="blue" message={t('search.prompt')}>
+          <ChooseOnMapButton shouldReplaceScreen />
+        </EmptyState>
       )}
     </Screen>
   );

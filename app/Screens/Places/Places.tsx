@@ -4,6 +4,7 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
+import { ChooseOnMapButton } from '@Components/Map/ChooseOnMapButton';
 import { Screen } from '@Components/Screen';
 import { SortableList } from '@Components/SortableList';
 import { NoPlaceState } from '@Components/States/NoPlaceState';
@@ -80,6 +81,7 @@ export function Places({ navigation }: ScreenProps<'Places'>): ReactNode {
           onPress={addCurrentLocation}
         />
       )}
+      <ChooseOnMapButton />
       <PlacesFooter place={selectedPlace} />
     </Screen>
   );

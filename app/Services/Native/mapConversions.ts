@@ -1,6 +1,6 @@
 import type { Camera, LatLng, Region } from 'react-native-maps';
 
-import type { MapBounds } from '@Types/map';
+import type { CenteredCamera, MapBounds } from '@Types/map';
 import type { Coordinates } from '@Types/place';
 import { getBoundsCenter } from '@Utils/mapBounds';
 
@@ -12,7 +12,7 @@ export function convertToCoordinates({ latitude, longitude }: LatLng): Coordinat
   return { lat: latitude, lon: longitude };
 }
 
-export function convertToCamera(center: Coordinates, zoom: number): Camera {
+export function convertToCamera({ center, zoom }: CenteredCamera): Camera {
   return { center: convertToLatLng(center), zoom, heading: 0, pitch: 0 };
 }
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import GoogleMap, { type MapPressEvent, PROVIDER_GOOGLE, UrlTile } from 'react-native-maps';
 
@@ -18,35 +18,33 @@ import { NativeMarker, NativePolygons } from './NativeMapFeatures';
 // Android ignores the zIndex of a polygon and leaves it at 0.
 const TILE_Z_INDEX = -1;
 
+function applyCamera(map: GoogleMap | null, camera: MapCamera, isAnimated: boolean): void {
+  if ('bounds' in camera) {
+    map?.animateToRegion(convertToRegion(camera.bounds), isAnimated ? undefined : 0);
+  } else if (isAnimated) {
+    map?.animateCamera(convertToCamera(camera));
+  } else {
+    map?.setCamera(convertToCamera(camera));
+  }
+}
+
 function NativeMapView({ ref, initialCamera, ...props }: MapViewProps): ReactNode {
   const mapRef = useRef<GoogleMap>(null);
-  const pendingCameraRef = useRef<MapCamera>(null);
+  const cameraRef = useRef(initialCamera);
   const [isReady, setIsReady] = useState(false);
   const mapStyle = useMemo(() => buildGoogleMapStyle(props.palette), [props.palette]);
 
-  function applyCamera(camera: MapCamera): void {
-    const map = mapRef.current;
-    if ('bounds' in camera) {
-      map?.animateToRegion(convertToRegion(camera.bounds), props.isAnimated ? undefined : 0);
-    } else if (props.isAnimated) {
-      map?.animateCamera(convertToCamera(camera.center, camera.zoom));
-    } else {
-      map?.setCamera(convertToCamera(camera.center, camera.zoom));
-    }
-  }
-
   useImperativeHandle(ref, () => ({
     moveCamera: (camera) => {
-      if (isReady) applyCamera(camera);
-      else pendingCameraRef.current = camera;
+      cameraRef.current = camera;
+      if (isReady) applyCamera(mapRef.current, camera, props.isAnimated);
     },
   }));
 
-  function handleReady(): void {
-    setIsReady(true);
-    if (pendingCameraRef.current) applyCamera(pendingCameraRef.current);
-    pendingCameraRef.current = null;
-  }
+  // The initial camera is placed before the padding applies.
+  useEffect(() => {
+    if (isReady) applyCamera(mapRef.current, cameraRef.current, false);
+  }, [isReady]);
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
     if (nativeEvent.action === 'marker-press') return;
@@ -61,7 +59,7 @@ function NativeMapView({ ref, initialCamera, ...props }: MapViewProps): ReactNod
       customMapStyle={mapStyle}
       {...('bounds' in initialCamera
         ? { initialRegion: convertToRegion(initialCamera.bounds) }
-        : { initialCamera: convertToCamera(initialCamera.center, initialCamera.zoom) })}
+        : { initialCamera: convertToCamera(initialCamera) })}
       // Android applies the padding to a map object that exists only when the map is ready.
       mapPadding={isReady ? { ...props.insets, left: 0, right: 0 } : undefined}
       paddingAdjustmentBehavior="never"
@@ -74,7 +72,7 @@ function NativeMapView({ ref, initialCamera, ...props }: MapViewProps): ReactNod
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       showsMyLocationButton={false}
-      onMapReady={handleReady}
+      onMapReady={() => setIsReady(true)}
       onPress={handlePress}
       onLongPress={(event) =>
         props.onLongPress?.(convertToCoordinates(event.nativeEvent.coordinate))

@@ -1,5 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-export function RadarCard(): ReactNode {
-  return null;
+import { AppText } from '@Components/AppText';
+import { Badge } from '@Components/Badge';
+import { Icon } from '@Components/Icon';
+import { AppMap } from '@Components/Map/AppMap';
+import { Touchable } from '@Components/Touchable';
+import { RADIUS, SPACING } from '@Constants/layout';
+import { useNow } from '@Contexts/NowContext';
+import { createStyles } from '@Contexts/ThemeContext';
+import { useImagery } from '@Hooks/useImagery';
+import { useMapAlerts } from '@Hooks/useMapAlerts';
+import { usePlaceTimeZone } from '@Hooks/usePlaceTimeZone';
+import { useTimeFormat } from '@Hooks/useUnits';
+import { radarStore } from '@Stores/radarStore';
+import { useStoreState } from '@Stores/useStore';
+import { estimateCameraBounds, padBounds } from '@Utils/mapBounds';
+import { createPlaceCamera } from '@Utils/placeCamera';
+import { formatAge, formatDayAndTime } from '@Utils/timeFormat';
+
+import type { DashboardCardProps } from '../cardProps';
+
+const ZOOM = 7;
+// Extends a phone's view to the width of the card on a tablet.
+const ALERT_MARGIN_FRACTION = 0.2;
+
+export function RadarCard({ place }: DashboardCardProps): ReactNode {
+  const { t } = useTranslation(['radar', 'common']);
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const now = useNow();
+  const timeFormat = useTimeFormat(usePlaceTimeZone(place));
+  const { opacity, sourceIdsByProduct } = useStoreState(radarStore, (state) => state);
+  const camera = createPlaceCamera(place, ZOOM);
+  const { layer, status, frames, getUrlTemplate } = useImagery(
+    { product: 'reflectivity', sourceId: sourceIdsByProduct.reflectivity },
+    camera,
+  );
+  const alerts = useMapAlerts(padBounds(estimateCameraBounds(camera), ALERT_MARGIN_FRACTION));
+
+  const frame = frames.at(-1);
+  const title = frame
+    ? t('card.title', { time: formatDayAndTime(frame.time, now, timeFormat) })
+    : t('title');
+  const statusMessage =
+    status === 'ready' ? null : t(`card.${status}`, { age: formatAge(frame?.time ?? now, now) });
+  const alertMessage = alerts.status === 'failed' ? t('card.alertsFailed') : null;
+
+  return (
+    <Touchable
+      aria-label={[t('card.open'), frame && title, statusMessage, alertMessage]
+        .filter(Boolean)
+        .join('. ')}
+      onPress={() => navigation.navigate('Radar', { layerKind: 'radar' })}
+      style={styles.card}
+    >
+      <View style={styles.mapArea}>
+        <AppMap
+          isInteractive={false}
+          label={t('mapLabel')}
+          camera={camera}
+          place={place}
+          tileOverlays={frame && [{ urlTemplate: getUrlTemplate(frame), opacity }]}
+          polygons={alerts.polygons}
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={styles.title}>
+          <AppText variant="label">{title}</AppText>
+        </View>
+        {statusMessage !== null && (
+          <Badge hue={status === 'loading' ? 'gray' : 'orange'} label={statusMessage} />
+        )}
+        {alertMessage !== null && <Badge hue="orange" label={alertMessage} />}
+      </View>
+      <View style={styles.footer}>
+        <AppText variant="caption" color="textSecondary">
+          {layer ? t('common:states.unofficialSource', { source: layer.source }) : t('card.open')}
+        </AppText>
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
+      </View>
+    </Touchable>
+  );
 }
+
+const useStyles = createStyles(({ colors, outline }) => ({
+  card: {
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+    ...outline,
+  },
+  mapArea: {
+    minHeight: 220,
+    alignItems: 'flex-start',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    // Leaves the Google logo uncovered.
+    paddingBottom: SPACING.xxl,
+  },
+  title: {
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+    ...outline,
+  },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm + 2,
+  },
+}));

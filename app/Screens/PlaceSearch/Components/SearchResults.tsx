@@ -6,6 +6,7 @@ import { usePlaceSearchQuery } from '@Api/placeSearchQuery';
 import { Badge } from '@Components/Badge';
 import { Icon } from '@Components/Icon';
 import { ListRow } from '@Components/ListRow';
+import { ChooseOnMapButton } from '@Components/Map/ChooseOnMapButton';
 import { EmptyState } from '@Components/States/EmptyState';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
@@ -37,7 +38,9 @@ export function SearchResults({ searchText }: { searchText: string }): ReactNode
       {({ places, source }) => (
         <>
           {places.length === 0 && (
-            <EmptyState icon="search" message={t('search.noResults', { query: searchText })} />
+            <EmptyState icon="search" message={t('search.noResults', { query: searchText })}>
+              <ChooseOnMapButton shouldReplaceScreen />
+            </EmptyState>
           )}
           {places.map((result) => {
             const region = formatRegion(result, places);

@@ -1,0 +1,57 @@
+import { HOUR_MS, MINUTE_MS } from '@Constants/durations';
+import { useServices } from '@Contexts/ServicesContext';
+import type { ApiSchemas } from '@Types/api';
+import type { ImageryFrames } from '@Types/imagery';
+
+import { isYoungerThan } from './serverQuery';
+import { type QueryResult, useServerQuery } from './useServerQuery';
+
+const FRAMES_MAX_AGE_MS = 5 * MINUTE_MS;
+
+type ImageryLayers = ApiSchemas['ImageryLayers'];
+
+export interface TileProbe {
+  isAvailable: boolean;
+}
+
+export function useImageryLayersQuery(): QueryResult<ImageryLayers> {
+  return useServerQuery<ImageryLayers>({
+    identity: { resource: 'imageryLayers', version: 1 },
+    request: (client, signal) => client.GET('/imagery/layers', { signal }),
+    // The catalog holds no weather, so its age does not matter.
+    isFresh: () => true,
+    pollIntervalMs: HOUR_MS,
+    maxPersistedCount: 1,
+  });
+}
+
+/** Frames are not stored, because the device does not keep their tiles. */
+export function useImageryFramesQuery(layerId: string | undefined): QueryResult<ImageryFrames> {
+  const path = { layerId: layerId ?? '' };
+  return useServerQuery<ImageryFrames>(
+    {
+      identity: { resource: 'imageryFrames', version: 1, ...path },
+      request: (client, signal) =>
+        client.GET('/imagery/layers/{layerId}/frames', { params: { path }, signal }),
+      isFresh: (frames, now) => isYoungerThan(frames, FRAMES_MAX_AGE_MS, now),
+      pollIntervalMs: MINUTE_MS,
+    },
+    { isEnabled: layerId !== undefined },
+  );
+}
+
+/** Requests one tile, because Google Maps has no event for a tile that fails to load. */
+export function useTileProbeQuery(tilePath: string | undefined): QueryResult<TileProbe> {
+  const { http } = useServices();
+  return useServerQuery<TileProbe>(
+    {
+      identity: { resource: 'tileProbe', version: 1, tilePath },
+      request: async (_client, signal) => {
+        const response = await http.fetch(new Request(`${http.baseUrl}${tilePath}`, { signal }));
+        return { data: { isAvailable: response.ok }, response };
+      },
+      isFresh: (probe) => probe.isAvailable,
+    },
+    { isEnabled: tilePath !== undefined },
+  );
+}

@@ -1,0 +1,12 @@
+import type { ImageryProduct, LayerKind } from '@Types/imagery';
+
+/** The products that this version can present. The first of a kind is its default. */
+export const PRODUCTS_BY_KIND = {
+  radar: ['reflectivity', 'compositeReflectivity', 'precipitationType', 'echoTops'],
+  satellite: ['infrared', 'visible'],
+  lightning: ['lightningDensity'],
+} as const satisfies Record<LayerKind, ImageryProduct[]>;
+
+export const LOOP_SPEEDS = [1, 2, 0.5] as const;
+
+export const LAYER_OPACITIES = [0.5, 0.8, 1] as const;

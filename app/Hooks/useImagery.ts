@@ -1,0 +1,95 @@
+import { useState } from 'react';
+
+import { ApiError } from '@Api/client';
+import {
+  type TileProbe,
+  useImageryFramesQuery,
+  useImageryLayersQuery,
+  useTileProbeQuery,
+} from '@Api/imageryQuery';
+import type { QueryResult } from '@Api/useServerQuery';
+import { MINUTE_MS } from '@Constants/durations';
+import { useNow } from '@Contexts/NowContext';
+import { useServices } from '@Contexts/ServicesContext';
+import type { ImageryFrame, ImageryFrames, LayerChoice } from '@Types/imagery';
+import type { CenteredCamera } from '@Types/map';
+import { type LayerSelection, selectLayer } from '@Utils/layerSelection';
+import { formatTileUrl } from '@Utils/mapTiles';
+
+/** An empty map means dry weather only when the status is `ready`. */
+export type ImageryStatus =
+  'loading' | 'noData' | 'outsideCoverage' | 'unavailable' | 'offline' | 'delayed' | 'ready';
+
+export interface Imagery extends LayerSelection {
+  status: ImageryStatus;
+  framesQuery: QueryResult<ImageryFrames>;
+  /** The oldest first. */
+  frames: ImageryFrame[];
+  getUrlTemplate: (frame: ImageryFrame) => string;
+  retryRequests: () => void;
+}
+
+interface ImageryState extends LayerSelection {
+  layersQuery: QueryResult<unknown>;
+  framesQuery: QueryResult<ImageryFrames>;
+  probeQuery: QueryResult<TileProbe>;
+}
+
+function getMissingDataStatus(query: QueryResult<unknown>): ImageryStatus {
+  return query.isOffline && !query.isFetching ? 'noData' : 'loading';
+}
+
+function getStatus(state: ImageryState, now: number): ImageryStatus {
+  const { layer, layersQuery, framesQuery, probeQuery } = state;
+  if (!layersQuery.data) return getMissingDataStatus(layersQuery);
+  if (!layer) return 'unavailable';
+  if (!state.isInCoverage) return 'outsideCoverage';
+  if (framesQuery.error instanceof ApiError) return 'unavailable';
+  const newestFrame = framesQuery.data?.frames.at(-1);
+  if (!newestFrame) return getMissingDataStatus(framesQuery);
+  if (framesQuery.isOffline || probeQuery.isOffline) return 'offline';
+  if (!probeQuery.data) return 'loading';
+  if (!probeQuery.data.isAvailable) return 'unavailable';
+  const ageMs = now - Date.parse(newestFrame.time);
+  return ageMs > layer.maxDelayMinutes * MINUTE_MS ? 'delayed' : 'ready';
+}
+
+function useRecoveryCount(status: ImageryStatus): number {
+  const [{ hasFailed, count }, setState] = useState({ hasFailed: false, count: 0 });
+  if (!hasFailed && (status === 'unavailable' || status === 'offline')) {
+    setState({ hasFailed: true, count });
+  } else if (hasFailed && (status === 'ready' || status === 'delayed')) {
+    setState({ hasFailed: false, count: count + 1 });
+  }
+  return count;
+}
+
+/** Returns the frames of the chosen product for what the map shows, and whether to trust them. */
+export function useImagery(choice: LayerChoice, { center, zoom }: CenteredCamera): Imagery {
+  const { http } = useServices();
+  const layersQuery = useImageryLayersQuery();
+  const selection = selectLayer(layersQuery.data?.layers ?? [], choice, center);
+  const framesQuery = useImageryFramesQuery(selection.layer?.id);
+  const frames = framesQuery.data?.frames ?? [];
+  const newestFrame = frames.at(-1);
+  const probeQuery = useTileProbeQuery(
+    newestFrame && formatTileUrl(newestFrame.tileUrlTemplate, center, zoom),
+  );
+  const status = getStatus({ ...selection, layersQuery, framesQuery, probeQuery }, useNow());
+  const recoveryCount = useRecoveryCount(status);
+  // A map view does not request a failed tile again until its URL changes.
+  const reloadSuffix = recoveryCount > 0 ? `?reload=${recoveryCount}` : '';
+
+  return {
+    ...selection,
+    status,
+    framesQuery,
+    frames,
+    getUrlTemplate: (frame) => http.baseUrl + frame.tileUrlTemplate + reloadSuffix,
+    retryRequests: () => {
+      void layersQuery.refetch();
+      if (selection.layer) void framesQuery.refetch();
+      if (newestFrame) void probeQuery.refetch();
+    },
+  };
+}

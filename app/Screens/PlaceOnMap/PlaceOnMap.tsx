@@ -1,0 +1,82 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { DiscardGuard } from '@Components/DiscardGuard';
+import { AppMap } from '@Components/Map/AppMap';
+import { ScreenFrame } from '@Components/Screen';
+import { TextField } from '@Components/TextField';
+import { useServices } from '@Contexts/ServicesContext';
+import { createStyles } from '@Contexts/ThemeContext';
+import { useAddPlace } from '@Hooks/useAddPlace';
+import { usePlaceNameForm } from '@Hooks/usePlaceNameForm';
+import { useSelectedPlace } from '@Hooks/usePlaces';
+import { settingsStore } from '@Stores/settingsStore';
+import { useStoreState } from '@Stores/useStore';
+import type { ScreenProps } from '@Types/navigation';
+import type { Coordinates } from '@Types/place';
+import { getBoundsCenter } from '@Utils/mapBounds';
+import { createPlaceCamera } from '@Utils/placeCamera';
+
+import { formatCoordinates } from './formatCoordinates';
+
+const INITIAL_ZOOM = 8;
+
+export function PlaceOnMap({ route }: ScreenProps<'PlaceOnMap'>): ReactNode {
+  const { t } = useTranslation('radar', { keyPrefix: 'placeOnMap' });
+  const styles = useStyles();
+  const { system } = useServices();
+  const addPlace = useAddPlace();
+  const selectedPlace = useSelectedPlace();
+  const isFirstRunComplete = useStoreState(settingsStore, (state) => state.isFirstRunComplete);
+  const [pin, setPin] = useState(route.params?.coordinates);
+  const [camera] = useState(() => createPlaceCamera(pin ?? selectedPlace, INITIAL_ZOOM));
+  const [center, setCenter] = useState(camera.center);
+  const [isFinished, setIsFinished] = useState(false);
+  const { fieldProps, hasChanges, submitForm } = usePlaceNameForm(t('defaultName'), savePlace);
+
+  function dropPin(coordinates: Coordinates): void {
+    system.playSelectionHaptic();
+    setPin(coordinates);
+  }
+
+  function savePlace(name: string): void {
+    if (!pin) return;
+    const region = formatCoordinates(pin);
+    const isAdded = addPlace({ id: system.createUuid(), name, coordinates: pin, region });
+    // During first run, the navigator replaces this screen with the Dashboard.
+    setIsFinished(isAdded && isFirstRunComplete);
+  }
+
+  const footer = pin ? (
+    <>
+      <TextField selectTextOnFocus {...fieldProps} />
+      <AppText variant="caption" color="textSecondary">
+        {formatCoordinates(pin)}
+      </AppText>
+      <Button icon="add" label={t('add')} isDisabled={isFinished} onPress={submitForm} />
+    </>
+  ) : (
+    <>
+      <AppText style={styles.prompt}>{t('prompt')}</AppText>
+      <Button variant="secondary" label={t('useCenter')} onPress={() => dropPin(center)} />
+    </>
+  );
+
+  return (
+    <ScreenFrame title={t('title')} footer={footer}>
+      <AppMap
+        label={t('mapLabel')}
+        camera={camera}
+        place={pin && { ...pin, name: t('pinLabel', { coordinates: formatCoordinates(pin) }) }}
+        onLongPress={dropPin}
+        onRegionChange={(bounds) => setCenter(getBoundsCenter(bounds))}
+        style={styles.map}
+      />
+      <DiscardGuard hasChanges={hasChanges} isFinished={isFinished} />
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createStyles(() => ({ map: { flex: 1 }, prompt: { textAlign: 'center' } }));

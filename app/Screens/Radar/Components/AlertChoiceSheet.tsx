@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AlertRow } from '@Components/Alerts/AlertRow';
+import { Sheet, type SheetVisibility } from '@Components/Sheet';
+import type { Alert } from '@Types/alert';
+
+interface AlertChoiceSheetProps extends SheetVisibility {
+  alerts: Alert[];
+  timeZone: string | undefined;
+  onSelect: (alertId: string) => void;
+}
+
+export function AlertChoiceSheet({
+  alerts,
+  timeZone,
+  onSelect,
+  ...visibility
+}: AlertChoiceSheetProps): ReactNode {
+  const { t } = useTranslation('radar');
+  return (
+    <Sheet title={t('alerts.choiceTitle', { count: alerts.length })} {...visibility}>
+      {alerts.map((alert) => (
+        <AlertRow
+          key={alert.id}
+          alert={alert}
+          timeZone={timeZone}
+          onPress={() => onSelect(alert.id)}
+        />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+
+import { MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
+import { useServices } from '@Contexts/ServicesContext';
+import { createStyles } from '@Contexts/ThemeContext';
+import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
+import { clampNumber } from '@Utils/numbers';
+
+import type { FrameLoop } from '../hooks/useFrameLoop';
+
+const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface FrameScrubberProps {
+  loop: FrameLoop;
+  /** Read by screen readers. */
+  frameDescription: string;
+}
+
+export function FrameScrubber({ loop, frameDescription }: FrameScrubberProps): ReactNode {
+  const { frameIndex, frameCount, isPlaying } = loop;
+  const { t } = useTranslation('radar');
+  const styles = useStyles();
+  const { system } = useServices();
+  const [width, handleLayout] = useMeasuredWidth();
+
+  function selectIndex(index: number): void {
+    const clampedIndex = clampNumber(index, 0, frameCount - 1);
+    if (clampedIndex !== frameIndex) system.playSelectionHaptic();
+    loop.selectFrame(clampedIndex);
+  }
+
+  const selectPoint = ({ x }: { x: number }): void =>
+    selectIndex(Math.floor((x / width) * frameCount));
+
+  const gesture = usePanGesture({
+    testID: 'scrubber-pan',
+    disableReanimated: true,
+    enabled: frameCount > 0,
+    minDistance: 0,
+    onBegin: selectPoint,
+    onUpdate: selectPoint,
+  });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={t('loop.scrubber')}
+        // A screen reader would announce every frame of a running loop.
+        aria-valuetext={isPlaying ? t('loop.playing') : frameDescription}
+        accessibilityActions={STEP_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          selectIndex(frameIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+        }
+        onLayout={handleLayout}
+        style={styles.track}
+      >
+        {Array.from({ length: Math.max(frameCount, 1) }, (_, index) => (
+          <View
+            key={index}
+            style={[
+              styles.segment,
+              index < frameIndex && styles.pastSegment,
+              index === frameIndex && styles.currentSegment,
+            ]}
+          />
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createStyles(({ colors, isDark }) => ({
+  track: { height: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 3 },
+  segment: { flex: 1, height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.divider },
+  pastSegment: { backgroundColor: isDark ? colors.accentText : colors.accent },
+  currentSegment: { height: 14, backgroundColor: colors.textPrimary },
+}));

@@ -1,0 +1,117 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { Chip } from '@Components/Chip';
+import type { IconName } from '@Components/Icon';
+import { SegmentedControl } from '@Components/SegmentedControl';
+import { Sheet, type SheetVisibility } from '@Components/Sheet';
+import { SwitchRow } from '@Components/SwitchRow';
+import { LAYER_OPACITIES, PRODUCTS_BY_KIND } from '@Constants/imagery';
+import { SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+import type { Imagery } from '@Hooks/useImagery';
+import { radarStore } from '@Stores/radarStore';
+import { useStore, useStoreState } from '@Stores/useStore';
+import type { ImageryProduct, LayerChoice } from '@Types/imagery';
+import { formatPercent } from '@Utils/unitFormat';
+
+const PRODUCT_GROUPS = [
+  { name: 'radar', products: PRODUCTS_BY_KIND.radar },
+  { name: 'satellite', products: [...PRODUCTS_BY_KIND.satellite, ...PRODUCTS_BY_KIND.lightning] },
+] as const;
+
+const PRODUCT_ICONS: Record<ImageryProduct, IconName> = {
+  reflectivity: 'rainy',
+  compositeReflectivity: 'layers',
+  precipitationType: 'snow',
+  echoTops: 'stats-chart',
+  infrared: 'thermometer',
+  visible: 'cloud',
+  lightningDensity: 'flash',
+};
+
+interface LayerSheetProps extends SheetVisibility {
+  product: ImageryProduct;
+  imagery: Imagery;
+  onChoose: (choice: LayerChoice) => void;
+}
+
+function Section({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="captionStrong" color="textSecondary">
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+export function LayerSheet({
+  product,
+  imagery,
+  onChoose,
+  ...visibility
+}: LayerSheetProps): ReactNode {
+  const { t } = useTranslation('radar');
+  const styles = useStyles();
+  const store = useStore(radarStore);
+  const settings = useStoreState(radarStore, (state) => state);
+  const sourceNames = new Map(imagery.sourceLayers.map((layer) => [layer.sourceId, layer.source]));
+
+  return (
+    <Sheet title={t('picker.title')} {...visibility}>
+      {PRODUCT_GROUPS.map(({ name, products }) => (
+        <Section key={name} title={t(`picker.${name}`)}>
+          <View role="radiogroup" aria-label={t(`picker.${name}`)} style={styles.chips}>
+            {products.map((option) => (
+              <Chip
+                key={option}
+                icon={PRODUCT_ICONS[option]}
+                label={t(`products.${option}.name`)}
+                isSelected={option === product}
+                onPress={() => onChoose({ product: option, sourceId: undefined })}
+              />
+            ))}
+          </View>
+        </Section>
+      ))}
+      {imagery.layer && (
+        <Section title={t('picker.source')}>
+          <SegmentedControl
+            label={t('picker.source')}
+            options={[...sourceNames.keys()]}
+            value={imagery.layer.sourceId}
+            getOptionLabel={(sourceId) => sourceNames.get(sourceId) ?? sourceId}
+            onChange={(sourceId) => onChoose({ product, sourceId })}
+          />
+        </Section>
+      )}
+      <Section title={t('picker.opacity')}>
+        <SegmentedControl
+          label={t('picker.opacity')}
+          options={LAYER_OPACITIES}
+          value={settings.opacity}
+          getOptionLabel={(opacity) => formatPercent(100 * opacity)}
+          onChange={(opacity) => store.setState({ opacity })}
+        />
+      </Section>
+      <SwitchRow
+        icon="warning"
+        hue="orange"
+        title={t('picker.alerts')}
+        subtitle={t('picker.alertsDetail')}
+        value={settings.areAlertsVisible}
+        onChange={(areAlertsVisible) => store.setState({ areAlertsVisible })}
+      />
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  section: { gap: SPACING.xs, paddingBottom: SPACING.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+}));

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { RADIUS, SPACING } from '@Constants/layout';
+import { useNow } from '@Contexts/NowContext';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import type { Imagery } from '@Hooks/useImagery';
+import { useTimeFormat } from '@Hooks/useUnits';
+import { formatAge, formatTime } from '@Utils/timeFormat';
+import { MISSING_VALUE } from '@Utils/unitFormat';
+
+import type { FrameLoop } from '../hooks/useFrameLoop';
+import { FLOATING_SHADOW } from '../styles';
+import { FrameScrubber } from './FrameScrubber';
+import { CompactLegend } from './Legend';
+import { PlaybackButtons } from './PlaybackButtons';
+
+interface LoopPanelProps {
+  imagery: Imagery;
+  loop: FrameLoop;
+  timeZone: string | undefined;
+}
+
+export function LoopPanel({ imagery, loop, timeZone }: LoopPanelProps): ReactNode {
+  const { t } = useTranslation(['radar', 'common']);
+  const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const now = useNow();
+  const timeFormat = useTimeFormat(timeZone);
+  const { layer, status, framesQuery } = imagery;
+  const time = loop.frame ? formatTime(loop.frame.time, timeFormat) : MISSING_VALUE;
+  const age = loop.frame ? formatAge(loop.frame.time, now) : t('loop.noImage');
+
+  return (
+    <View style={styles.panel}>
+      <View style={styles.controls}>
+        <View testID="frame-time" style={styles.frameTime}>
+          <AppText variant="heading">{time}</AppText>
+          <AppText variant="caption" color={status === 'delayed' ? 'orange' : 'textSecondary'}>
+            {age}
+          </AppText>
+        </View>
+        <PlaybackButtons loop={loop} />
+      </View>
+      <FrameScrubber loop={loop} frameDescription={t('loop.frame', { time, age })} />
+      {/* With large text, the legend and the update time would cover the map. The legend sheet has both. */}
+      {layer && !isLargeText && <CompactLegend layer={layer} />}
+      <View style={styles.footer}>
+        {layer && (
+          <AppText variant={isLargeText ? 'axis' : 'caption'} color="textSecondary">
+            {t('common:states.unofficialSource', { source: layer.source })}
+          </AppText>
+        )}
+        {framesQuery.data && !isLargeText && (
+          <UpdateStatus query={framesQuery} timeZone={timeZone} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
+  panel: {
+    width: '100%',
+    maxWidth: 520,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+    ...FLOATING_SHADOW,
+    ...outline,
+  },
+  controls: isLargeText ? { gap: SPACING.xs } : { flexDirection: 'row', alignItems: 'center' },
+  // The size is independent of the text, so that the panel keeps its height from frame to frame.
+  frameTime: { flex: isLargeText ? undefined : 1 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+    paddingTop: isLargeText ? 0 : SPACING.sm,
+  },
+}));

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { Badge } from '@Components/Badge';
+import type { IconName } from '@Components/Icon';
+import { Notice } from '@Components/Notice';
+import { TextLink } from '@Components/TextLink';
+import { SPACING } from '@Constants/layout';
+import { useNow } from '@Contexts/NowContext';
+import { createStyles } from '@Contexts/ThemeContext';
+import { useDebouncedValue } from '@Hooks/useDebouncedValue';
+import type { Imagery, ImageryStatus } from '@Hooks/useImagery';
+import type { MapAlerts } from '@Hooks/useMapAlerts';
+import type { LayerChoice } from '@Types/imagery';
+import { formatAge } from '@Utils/timeFormat';
+
+const STATUS_ICONS: Record<Exclude<ImageryStatus, 'loading' | 'ready'>, IconName> = {
+  noData: 'cloud-offline-outline',
+  offline: 'cloud-offline-outline',
+  outsideCoverage: 'eye-off',
+  unavailable: 'alert-circle',
+  delayed: 'time',
+};
+
+interface ImageryNoticeProps {
+  imagery: Imagery;
+  onChoose: (choice: LayerChoice) => void;
+}
+
+function ImageryNotice({ imagery, onChoose }: ImageryNoticeProps): ReactNode {
+  const { t } = useTranslation(['radar', 'common']);
+  const styles = useStyles();
+  const now = useNow();
+  const { status, alternative, frames } = imagery;
+  if (status === 'loading' || status === 'ready') return null;
+
+  const isOffline = status === 'noData' || status === 'offline';
+  const age = formatAge(frames.at(-1)?.time ?? now, now);
+  return (
+    <Notice icon={STATUS_ICONS[status]} message={t(`status.${status}`, { age })}>
+      <View style={styles.actions}>
+        {alternative && !isOffline && (
+          <TextLink
+            label={t('status.switchSource', { source: alternative.source })}
+            onPress={() => onChoose(alternative)}
+          />
+        )}
+        {status !== 'outsideCoverage' && (
+          <TextLink label={t('common:actions.retry')} onPress={imagery.retryRequests} />
+        )}
+      </View>
+    </Notice>
+  );
+}
+
+/** States each reason for which an empty map may not mean calm weather. */
+export function MapNotices({
+  alerts,
+  ...noticeProps
+}: ImageryNoticeProps & { alerts: MapAlerts }): ReactNode {
+  const { t } = useTranslation(['radar', 'common']);
+  const styles = useStyles();
+  // Both follow every movement of the map and usually end before they are worth showing.
+  const isLoading = useDebouncedValue(noticeProps.imagery.status === 'loading');
+  const isChecking = useDebouncedValue(alerts.status === 'checking');
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.list}
+    >
+      <ImageryNotice {...noticeProps} />
+      {alerts.status === 'failed' && (
+        <Notice icon="warning" hue="red" message={t('alerts.failed')}>
+          <TextLink label={t('alerts.retry')} onPress={alerts.retryRequest} />
+        </Notice>
+      )}
+      <View style={styles.badges}>
+        {isLoading && <Badge variant="tinted" hue="indigo" label={t('status.loading')} />}
+        {isChecking && <Badge variant="tinted" hue="indigo" label={t('alerts.checking')} />}
+        {alerts.status === 'hidden' && (
+          <Badge variant="tinted" hue="orange" icon="eye-off" label={t('alerts.hidden')} />
+        )}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  scrollView: { flexGrow: 0 },
+  list: { gap: SPACING.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', columnGap: SPACING.lg },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+}));

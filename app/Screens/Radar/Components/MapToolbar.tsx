@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { Icon } from '@Components/Icon';
+import { IconButton } from '@Components/IconButton';
+import { NavigationButton } from '@Components/NavigationButton';
+import { PlaceSwitcher } from '@Components/PlaceSwitcher';
+import { Touchable } from '@Components/Touchable';
+import { RADIUS, SPACING } from '@Constants/layout';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import type { ImageryProduct } from '@Types/imagery';
+
+import { FLOATING_SHADOW } from '../styles';
+
+interface MapToolbarProps {
+  product: ImageryProduct;
+  source: string | undefined;
+  onOpenLayers: () => void;
+  onOpenLegend: () => void;
+  onRecenter: () => void;
+}
+
+export function MapToolbar({ product, source, ...actions }: MapToolbarProps): ReactNode {
+  const { t } = useTranslation('radar');
+  const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const name = t(`products.${product}.name`);
+
+  return (
+    <>
+      <View style={styles.row}>
+        <NavigationButton />
+        <Touchable
+          aria-label={t('picker.openLabel', { name })}
+          onPress={actions.onOpenLayers}
+          style={[styles.pill, styles.layerButton]}
+        >
+          <AppText variant="label" numberOfLines={1}>
+            {name}
+            {source !== undefined && !isLargeText && (
+              <AppText color="textSecondary">{t('picker.sourceSuffix', { source })}</AppText>
+            )}
+          </AppText>
+          <Icon name="chevron-down" size={18} />
+        </Touchable>
+        <IconButton
+          icon="information-circle-outline"
+          label={t('legend.title')}
+          onPress={actions.onOpenLegend}
+          style={styles.sideButton}
+        />
+      </View>
+      <View style={styles.row}>
+        <View style={styles.pill}>
+          <PlaceSwitcher />
+        </View>
+        <IconButton
+          icon="navigate-outline"
+          label={t('recenter')}
+          onPress={actions.onRecenter}
+          style={styles.sideButton}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors, outline }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, pointerEvents: 'box-none' },
+  pill: { flexShrink: 1, flexDirection: 'row', borderRadius: RADIUS.pill, ...FLOATING_SHADOW },
+  layerButton: {
+    alignItems: 'center',
+    gap: SPACING.xs + 2,
+    paddingHorizontal: SPACING.md,
+    backgroundColor: colors.surface,
+    ...outline,
+  },
+  sideButton: { marginLeft: 'auto', ...FLOATING_SHADOW },
+}));

@@ -1,0 +1,116 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import type { AppMapHandle } from '@Components/Map/AppMap';
+import type { SheetVisibility } from '@Components/Sheet';
+import { useServices } from '@Contexts/ServicesContext';
+import { useImagery } from '@Hooks/useImagery';
+import { useMapAlerts } from '@Hooks/useMapAlerts';
+import { usePlaceTimeZone } from '@Hooks/usePlaceTimeZone';
+import { radarStore } from '@Stores/radarStore';
+import { useStoreState } from '@Stores/useStore';
+import type { ScreenProps } from '@Types/navigation';
+import type { Coordinates, Place } from '@Types/place';
+import { estimateCameraBounds, getBoundsCenter, padBounds } from '@Utils/mapBounds';
+import { computeTileZoom } from '@Utils/mapTiles';
+import { createPlaceCamera } from '@Utils/placeCamera';
+
+import { useLayerChoice } from '../hooks/useLayerChoice';
+import { AlertChoiceSheet } from './AlertChoiceSheet';
+import { LayerSheet } from './LayerSheet';
+import { LegendSheet } from './LegendSheet';
+import { LoopMap } from './LoopMap';
+import { MapNotices } from './MapNotices';
+import { MapToolbar } from './MapToolbar';
+
+const INITIAL_ZOOM = 8;
+// The reported region excludes the parts of the map around the controls.
+const ALERT_MARGIN_FRACTION = 0.6;
+
+type SheetName = 'layers' | 'legend' | 'alerts';
+
+export function PlaceRadar({
+  place,
+  ...screenProps
+}: ScreenProps<'Radar'> & { place: Place }): ReactNode {
+  const { navigation } = screenProps;
+  const { t } = useTranslation('radar');
+  const { system } = useServices();
+  const { width } = useWindowDimensions();
+  const timeZone = usePlaceTimeZone(place);
+  const mapRef = useRef<AppMapHandle>(null);
+  const camera = createPlaceCamera(place, INITIAL_ZOOM);
+  const [bounds, setBounds] = useState(() => estimateCameraBounds(camera));
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const [pressedAlertIds, setPressedAlertIds] = useState<string[]>([]);
+
+  const [choice, saveChoice] = useLayerChoice(screenProps);
+  const imagery = useImagery(choice, {
+    center: getBoundsCenter(bounds),
+    zoom: computeTileZoom(bounds, width),
+  });
+  const alerts = useMapAlerts(padBounds(bounds, ALERT_MARGIN_FRACTION), {
+    isEnabled: useStoreState(radarStore, (state) => state.areAlertsVisible),
+  });
+
+  const getVisibility = (name: SheetName): SheetVisibility => ({
+    isOpen: openSheet === name,
+    onClose: () => setOpenSheet(null),
+  });
+
+  function openAlert(alertId: string): void {
+    setOpenSheet(null);
+    navigation.navigate('AlertDetail', { alertId, bbox: alerts.bbox });
+  }
+
+  function handlePolygonsPress(alertIds: string[]): void {
+    if (alertIds.length === 1 && alertIds[0]) return openAlert(alertIds[0]);
+    setPressedAlertIds(alertIds);
+    setOpenSheet('alerts');
+  }
+
+  function handleLongPress(coordinates: Coordinates): void {
+    system.playSelectionHaptic();
+    navigation.navigate('PlaceOnMap', { coordinates });
+  }
+
+  return (
+    <>
+      <LoopMap
+        ref={mapRef}
+        label={t('mapLabel')}
+        imagery={imagery}
+        timeZone={timeZone}
+        camera={camera}
+        place={place}
+        polygons={alerts.polygons}
+        onPolygonsPress={handlePolygonsPress}
+        onLongPress={handleLongPress}
+        onRegionChange={setBounds}
+      >
+        <MapToolbar
+          product={choice.product}
+          source={imagery.layer?.source}
+          onOpenLayers={() => setOpenSheet('layers')}
+          onOpenLegend={() => setOpenSheet('legend')}
+          onRecenter={() => mapRef.current?.resetCamera()}
+        />
+        <MapNotices imagery={imagery} alerts={alerts} onChoose={saveChoice} />
+      </LoopMap>
+      <LayerSheet
+        {...getVisibility('layers')}
+        product={choice.product}
+        imagery={imagery}
+        onChoose={saveChoice}
+      />
+      <LegendSheet {...getVisibility('legend')} imagery={imagery} timeZone={timeZone} />
+      <AlertChoiceSheet
+        {...getVisibility('alerts')}
+        alerts={alerts.alerts.filter(({ id }) => pressedAlertIds.includes(id))}
+        timeZone={timeZone}
+        onSelect={openAlert}
+      />
+    </>
+  );
+}

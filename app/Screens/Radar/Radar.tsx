@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@Components/Screen';
+import { NoPlaceState } from '@Components/States/NoPlaceState';
+import { useSelectedPlace } from '@Hooks/usePlaces';
+import type { ScreenProps } from '@Types/navigation';
+
+import { PlaceRadar } from './Components/PlaceRadar';
+
+export function Radar(screenProps: ScreenProps<'Radar'>): ReactNode {
+  const { t } = useTranslation('radar');
+  const place = useSelectedPlace();
+  if (place) return <PlaceRadar {...screenProps} place={place} />;
+  return (
+    <Screen title={t('title')}>
+      <NoPlaceState />
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { AppDriver } from './AppDriver';
+
+export async function waitForTiles(page: Page) {
+  await expect(page.getByText(/^Loading (images|radar)/).filter({ visible: true })).toHaveCount(0);
+  await page.waitForFunction(() => {
+    const tiles = [...document.querySelectorAll<HTMLImageElement>('img.leaflet-tile')];
+    return tiles.length > 0 && tiles.every((tile) => tile.complete);
+  });
+}
+
+export async function waitForFrames(page: Page) {
+  await expect(page.getByTestId('frame-time')).toContainText(/ago|just now/);
+  await waitForTiles(page);
+}
+
+export async function openRadar(app: AppDriver, options?: Parameters<AppDriver['launchApp']>[0]) {
+  await app.launchApp(options);
+  await app.pressControl('Radar', 'tab');
+  await waitForFrames(app.page);
+}
+
+export async function chooseLayerOption(app: AppDriver, name: string) {
+  await app.pressControl(/change layer/);
+  await app.pressControl(name, 'radio');
+  await app.pressControl('Close');
+  await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
+/** Presses the map just west of the place marker. */
+export async function pressNearPlace(page: Page, placeName: string, { durationMs = 0 } = {}) {
+  const marker = (await page.getByRole('img', { name: placeName }).last().boundingBox())!;
+  await page.mouse.click(marker.x - 10, marker.y, { delay: durationMs });
+}
