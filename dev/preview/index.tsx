@@ -18,4 +18,7 @@ const services = createPreviewServices();
 window.services = services;
 window.configureServices?.(services);
 
+// A phone's window does not scroll, also when a view extends beyond it.
+document.getElementById('root')?.style.setProperty('overflow', 'clip');
+
 registerRootComponent(() => <App services={services} />);

@@ -46,6 +46,7 @@ class FrameService:
     def __init__(self, context: AppContext, clients: dict[Source, ImageryClient]) -> None:
         self._cache = context.cache
         self._clock = context.clock
+        self._miss_limit = context.settings.miss_limits.tiles
         self._clients = clients
         self._latest_lists: dict[str, TimeList] = {}
 
@@ -67,7 +68,9 @@ class FrameService:
 
     async def _get_time_list(self, layer: Layer) -> TimeList:
         key = f"imagery-times:v1:{layer.id}"
-        entry = await self._cache.get_or_load(key, lambda: self._load_time_list(layer))
+        entry = await self._cache.get_or_load(
+            key, lambda: self._load_time_list(layer), self._miss_limit
+        )
         time_list = TimeList.model_validate_json(gzip.decompress(entry.gzip_body))
         self._latest_lists[layer.id] = time_list
         return time_list

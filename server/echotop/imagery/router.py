@@ -28,7 +28,7 @@ def create_imagery_router(context: AppContext) -> APIRouter:
     router = APIRouter(tags=["imagery"])
     clients = create_clients(context)
     frames = FrameService(context, clients)
-    tiles = TileService(clients, context.settings.imagery.tile_cache_max_bytes)
+    tiles = TileService(context, clients)
 
     def build_layers_entry() -> CacheEntry:
         body = ImageryLayers(layers=[layer.convert_to_schema() for layer in LAYERS.values()])

@@ -6,6 +6,7 @@ from cachetools import LRUCache
 
 from echotop.cache.response_cache import ENTRY_OVERHEAD_BYTES
 from echotop.cache.single_flight import SingleFlight
+from echotop.context import AppContext
 from echotop.imagery.areas import convert_to_geometry
 from echotop.imagery.layer import Layer
 from echotop.imagery.sources import Source
@@ -21,7 +22,9 @@ def _measure_entry(png: bytes) -> int:
 class TileService:
     """A tile never changes, so it stays in memory until the byte limit evicts it."""
 
-    def __init__(self, clients: dict[Source, ImageryClient], cache_max_bytes: int) -> None:
+    def __init__(self, context: AppContext, clients: dict[Source, ImageryClient]) -> None:
+        cache_max_bytes = context.settings.imagery.tile_cache_max_bytes
+        self._context = context
         self._clients = clients
         self._single_flight: SingleFlight[bytes] = SingleFlight()
         self._cache: LRUCache[str, bytes] = LRUCache(cache_max_bytes, getsizeof=_measure_entry)
@@ -45,6 +48,7 @@ class TileService:
         extent = shapely.box(*tile.compute_extent_deg())
         if not extent.intersects(convert_to_geometry(layer.area.bounds)):
             return get_hatched_tile()
+        self._context.miss_limiter.charge_miss(self._context.settings.miss_limits.tiles)
         png = await self._clients[layer.source].fetch_tile(layer.provider_layer_name, time, tile)
         if layer.area.coverage.covers(extent):
             return png

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppMap } from '@Components/Map/AppMap';
 import { MIN_TOUCH_SIZE, SPACING } from '@Constants/layout';
-import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { createStyles } from '@Contexts/ThemeContext';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import type { Imagery } from '@Hooks/useImagery';
 import { radarStore } from '@Stores/radarStore';
@@ -14,7 +14,7 @@ import { useFrameLoop } from '../hooks/useFrameLoop';
 import { LoopPanel } from './LoopPanel';
 
 const TOOLBAR_HEIGHT = 2 * MIN_TOUCH_SIZE + SPACING.sm;
-const ESTIMATED_PANEL_HEIGHT = 150;
+const ESTIMATED_PANEL_HEIGHT = 160;
 
 interface LoopMapProps extends PropsWithChildren, Omit<ComponentProps<typeof AppMap>, 'style'> {
   imagery: Imagery;
@@ -26,7 +26,7 @@ export function LoopMap({ imagery, timeZone, children, ...mapProps }: LoopMapPro
   const styles = useStyles();
   const { opacity, speed } = useStoreState(radarStore, (state) => state);
   const loop = useFrameLoop(imagery.frames, speed);
-  const [panelHeight, setPanelHeight] = useState(ESTIMATED_PANEL_HEIGHT * useTheme().textScale);
+  const [panelHeight, setPanelHeight] = useState(ESTIMATED_PANEL_HEIGHT);
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
   const paddingBottom = useBottomInset() + SPACING.sm;
 

@@ -30,6 +30,7 @@ export function LoopPanel({ imagery, loop, timeZone }: LoopPanelProps): ReactNod
   const { isLargeText } = useTheme();
   const now = useNow();
   const timeFormat = useTimeFormat(timeZone);
+  const detailVariant = isLargeText ? 'axis' : 'caption';
   const { layer, status, framesQuery } = imagery;
   const time = loop.frame ? formatTime(loop.frame.time, timeFormat) : MISSING_VALUE;
   const age = loop.frame ? formatAge(loop.frame.time, now) : t('loop.noImage');
@@ -38,19 +39,22 @@ export function LoopPanel({ imagery, loop, timeZone }: LoopPanelProps): ReactNod
     <View style={styles.panel}>
       <View style={styles.controls}>
         <View testID="frame-time" style={styles.frameTime}>
-          <AppText variant="heading">{time}</AppText>
-          <AppText variant="caption" color={status === 'delayed' ? 'orange' : 'textSecondary'}>
+          <AppText variant={isLargeText ? 'captionStrong' : 'heading'}>{time}</AppText>
+          <AppText
+            variant={detailVariant}
+            color={status === 'delayed' ? 'orange' : 'textSecondary'}
+          >
             {age}
           </AppText>
         </View>
         <PlaybackButtons loop={loop} />
       </View>
       <FrameScrubber loop={loop} frameDescription={t('loop.frame', { time, age })} />
-      {/* With large text, the legend and the update time would cover the map. The legend sheet has both. */}
+      {/* With large text, the legend and the update time are only in the legend sheet. */}
       {layer && !isLargeText && <CompactLegend layer={layer} />}
       <View style={styles.footer}>
         {layer && (
-          <AppText variant={isLargeText ? 'axis' : 'caption'} color="textSecondary">
+          <AppText variant={detailVariant} color="textSecondary">
             {t('common:states.unofficialSource', { source: layer.source })}
           </AppText>
         )}
@@ -75,8 +79,9 @@ const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
     ...outline,
   },
   controls: isLargeText ? { gap: SPACING.xs } : { flexDirection: 'row', alignItems: 'center' },
-  // The size is independent of the text, so that the panel keeps its height from frame to frame.
-  frameTime: { flex: isLargeText ? undefined : 1 },
+  frameTime: isLargeText
+    ? { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' }
+    : { flex: 1 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

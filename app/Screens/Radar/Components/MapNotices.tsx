@@ -46,7 +46,7 @@ function ImageryNotice({ imagery, onChoose }: ImageryNoticeProps): ReactNode {
             onPress={() => onChoose(alternative)}
           />
         )}
-        {status !== 'outsideCoverage' && (
+        {(status === 'noData' || status === 'unavailable') && (
           <TextLink label={t('common:actions.retry')} onPress={imagery.retryRequests} />
         )}
       </View>
@@ -72,7 +72,8 @@ export function MapNotices({
       contentContainerStyle={styles.list}
     >
       <ImageryNotice {...noticeProps} />
-      {alerts.status === 'failed' && (
+      {/* The offline notice covers the alerts too. */}
+      {alerts.status === 'failed' && noticeProps.imagery.status !== 'offline' && (
         <Notice icon="warning" hue="red" message={t('alerts.failed')}>
           <TextLink label={t('alerts.retry')} onPress={alerts.retryRequest} />
         </Notice>

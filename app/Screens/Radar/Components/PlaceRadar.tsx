@@ -24,7 +24,7 @@ import { LoopMap } from './LoopMap';
 import { MapNotices } from './MapNotices';
 import { MapToolbar } from './MapToolbar';
 
-const INITIAL_ZOOM = 8;
+const INITIAL_ZOOM = 7;
 // The reported region excludes the parts of the map around the controls.
 const ALERT_MARGIN_FRACTION = 0.6;
 

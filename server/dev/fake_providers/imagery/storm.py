@@ -3,9 +3,11 @@
 from dataclasses import dataclass
 
 import numpy as np
+import shapely
 from numpy.typing import NDArray
 
 from dev.fake_providers.sample_places import SAMPLE_PLACES
+from echotop.imagery.areas import UNITED_STATES
 
 Field = NDArray[np.float64]
 
@@ -17,6 +19,7 @@ WET_PLACES = [
     place
     for place in SAMPLE_PLACES
     if place.scenario in ("coastal_rain", "snow", "ice", "tropical")
+    and shapely.contains_xy(UNITED_STATES.coverage, place.longitude, place.latitude)
 ]
 
 LATTICE_SIZE = 64

@@ -1,0 +1,101 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { MINUTE_MS } from '@Constants/durations';
+import {
+  buildAlert,
+  buildAlertsResponse,
+  buildRectangle,
+  formatTestTime,
+} from '@Dev/testing/alertFixtures';
+import { createRadarServices, openRadar } from '@Dev/testing/radarScreen';
+import { advanceTime, pressControl } from '@Dev/testing/renderApp';
+
+const WARNING = buildAlert({ expires: formatTestTime(1) });
+const WATCH = buildAlert({
+  id: 'watch',
+  event: 'Tornado Watch',
+  severity: 'Extreme',
+  isImmediate: false,
+  instruction: 'Review your shelter plan.',
+  polygon: buildRectangle({ west: -97, south: 38, east: -93, north: 40 }),
+});
+
+async function openRadarWithAlerts(getResponse = () => buildAlertsResponse([WARNING, WATCH])) {
+  const services = createRadarServices();
+  services.http.stubRoute('/alerts/map', getResponse);
+  return openRadar(services);
+}
+
+const getPolygonIds = (services) => services.map.getLatestMap().polygons.map(({ id }) => id);
+
+describe('Radar alert polygons', () => {
+  it('draws a warning above a watch of higher severity', async () => {
+    expect(getPolygonIds(await openRadarWithAlerts())).toEqual(['watch', 'warning']);
+  });
+
+  it('requests the area in whole degrees', async () => {
+    const services = await openRadarWithAlerts();
+
+    const url = services.http.getRequestUrls('/alerts/map').at(-1);
+    expect(url.searchParams.get('bbox')).toBe('-101,32,-88,46');
+  });
+
+  it('opens Alert detail for a tap on one polygon', async () => {
+    const services = await openRadarWithAlerts();
+
+    await act(() => services.map.getLatestMap().onPress({ lat: 38.2, lon: -96 }));
+
+    expect(await screen.findByText('Review your shelter plan.')).toBeOnTheScreen();
+  });
+
+  it('offers a choice where polygons overlap', async () => {
+    const services = await openRadarWithAlerts();
+
+    await act(() => services.map.getLatestMap().onPress({ lat: 39.1, lon: -94.6 }));
+    expect(await screen.findByText('2 alerts here')).toBeOnTheScreen();
+    await pressControl(/Severe Thunderstorm Warning/);
+
+    expect(await screen.findByText('Go indoors now.')).toBeOnTheScreen();
+  });
+
+  it('removes a polygon when its alert expires', async () => {
+    const services = await openRadarWithAlerts();
+
+    await advanceTime(MINUTE_MS);
+
+    expect(getPolygonIds(services)).toEqual(['watch']);
+  });
+
+  it('keeps the polygons while those of a new area load', async () => {
+    const services = await openRadarWithAlerts();
+    services.http.stubRoute('/alerts/map', () => new Promise(() => undefined));
+
+    await act(() =>
+      services.map.getLatestMap().moveCamera({ center: { lat: 40, lon: -97 }, zoom: 7 }),
+    );
+
+    expect(await screen.findByText('Checking alerts…')).toBeOnTheScreen();
+    expect(getPolygonIds(services)).toHaveLength(2);
+  });
+
+  it.each([
+    ['a failed request', () => new Response(null, { status: 503 })],
+    ['an incomplete list', () => buildAlertsResponse([], { isComplete: false })],
+    ['an old list', () => buildAlertsResponse([], { fetchedAt: formatTestTime(-20) })],
+  ])('states that alerts could not be checked after %s', async (_, getResponse) => {
+    await openRadarWithAlerts(getResponse);
+
+    expect(await screen.findByText(/Warnings may be missing from this map/)).toBeOnTheScreen();
+  });
+
+  it('states that the polygons are switched off', async () => {
+    const services = await openRadarWithAlerts();
+
+    await pressControl(/change layer/);
+    await pressControl('Alert areas', 'switch');
+    await pressControl('Close');
+
+    expect(getPolygonIds(services)).toEqual([]);
+    expect(await screen.findByText('Alert areas hidden')).toBeOnTheScreen();
+  });
+});

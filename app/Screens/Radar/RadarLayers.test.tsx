@@ -1,0 +1,156 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildFrames } from '@Dev/testing/imageryFixtures';
+import { UTQIAGVIK } from '@Dev/testing/placeFixtures';
+import { createRadarServices, getVisibleTileUrls, openRadar } from '@Dev/testing/radarScreen';
+import {
+  advanceTime,
+  pressControl,
+  renderApp,
+  restartApp,
+  seedStore,
+} from '@Dev/testing/renderApp';
+import { radarStore } from '@Stores/radarStore';
+
+const UNAVAILABLE = 'Layer unavailable from provider';
+const ANCHORAGE_CAMERA = { center: { lat: 61.2, lon: -149.9 }, zoom: 7 };
+const GRID_POINT_CAMERA = { center: { lat: 39.1, lon: -94.6 }, zoom: 7 };
+
+async function openRadarWithFailure(pathname) {
+  const services = createRadarServices();
+  services.http.stubRoute(pathname, () => new Response(null, { status: 503 }));
+  return openRadar(services);
+}
+
+describe('Radar layers', () => {
+  it('centers on the grid point and marks the exact position', async () => {
+    const map = (await openRadar()).map.getLatestMap();
+
+    expect(map.camera).toEqual(GRID_POINT_CAMERA);
+    expect(map.markers[0].coordinates).toEqual({ lat: 39.0997, lon: -94.5786 });
+  });
+
+  it('returns to the grid point after the map was moved', async () => {
+    const services = await openRadar();
+    await act(() => services.map.getLatestMap().moveCamera(ANCHORAGE_CAMERA));
+
+    await pressControl('Center on my place');
+
+    expect(services.map.getLatestMap().camera).toEqual(GRID_POINT_CAMERA);
+  });
+
+  it('changes to the layer of the area that the map moves to', async () => {
+    const services = await openRadar();
+
+    await act(() => services.map.getLatestMap().moveCamera(ANCHORAGE_CAMERA));
+    await advanceTime(10);
+
+    expect(getVisibleTileUrls(services)).toEqual([expect.stringContaining('/tiles/alaska')]);
+  });
+
+  it.each([
+    ['Echo tops', '/tiles/tops'],
+    ['Iowa Mesonet', '/tiles/iem'],
+  ])('keeps the choice of %s after a restart', async (option, expectedPath) => {
+    const services = await openRadar();
+    await pressControl(/change layer/);
+    await pressControl(option, 'radio');
+
+    await restartApp(services);
+    await pressControl('Radar', 'tab');
+    await advanceTime(10);
+
+    expect(getVisibleTileUrls(services)).toEqual([expect.stringContaining(expectedPath)]);
+  });
+
+  it('names the source and shows the values of the legend', async () => {
+    await openRadar();
+    expect(screen.getByText('NOAA MRMS · Unofficial view')).toBeOnTheScreen();
+
+    await pressControl('Legend');
+
+    expect(await screen.findByText('50 dBZ')).toBeOnTheScreen();
+  });
+
+  it.each(['/tiles/conus', '/imagery/layers/conus/frames'])(
+    'offers the other source when %s fails',
+    async (pathname) => {
+      const services = await openRadarWithFailure(pathname);
+      expect(await screen.findByText(UNAVAILABLE)).toBeOnTheScreen();
+
+      await pressControl('Switch to Iowa Mesonet', 'link');
+      await advanceTime(10);
+
+      expect(screen.queryByText(UNAVAILABLE)).toBeNull();
+      expect(getVisibleTileUrls(services)).toEqual([expect.stringContaining('/tiles/iem')]);
+    },
+  );
+
+  it('reloads the tiles when the provider recovers', async () => {
+    const services = await openRadarWithFailure('/tiles/conus');
+    await screen.findByText(UNAVAILABLE);
+
+    services.http.stubRoute('/tiles/conus', () => new Response('PNG'));
+    await pressControl('Try again', 'link');
+    await advanceTime(10);
+
+    expect(getVisibleTileUrls(services)).toEqual([expect.stringContaining('reload=1')]);
+  });
+
+  it('states that a place is outside coverage', async () => {
+    await openRadar(createRadarServices([UTQIAGVIK]));
+
+    expect(screen.getByText(/An empty map doesn’t mean dry weather/)).toBeOnTheScreen();
+  });
+
+  it('states that the newest frame is overdue', async () => {
+    const services = createRadarServices();
+    services.http.stubRoute('/imagery/layers/conus/frames', () => buildFrames('conus', -40));
+
+    await openRadar(services);
+
+    expect(await screen.findByText(/delayed.*40 min ago/)).toBeOnTheScreen();
+  });
+
+  it('states that the map may be incomplete after the connection is lost', async () => {
+    const services = await openRadar();
+
+    await act(() => services.connectivity.setOnline(false));
+
+    expect(screen.getByText(/Images and alerts may be old or missing/)).toBeOnTheScreen();
+  });
+
+  it('has no data when it starts offline', async () => {
+    const services = createRadarServices();
+    services.connectivity.setOnline(false);
+
+    await openRadar(services);
+
+    expect(await screen.findByText('No data yet – connect to load')).toBeOnTheScreen();
+  });
+});
+
+describe('Dashboard radar card', () => {
+  it('mounts only the newest frame', async () => {
+    const services = await renderApp(createRadarServices());
+
+    expect(await screen.findByText('Radar · 1:39 PM')).toBeOnTheScreen();
+    expect(services.map.getLatestMap().tileOverlays).toHaveLength(1);
+  });
+
+  it('states that a place is outside coverage', async () => {
+    await renderApp(createRadarServices([UTQIAGVIK]));
+
+    expect(await screen.findByText('No radar coverage here')).toBeOnTheScreen();
+  });
+
+  it('opens reflectivity although another product is saved', async () => {
+    const services = createRadarServices();
+    seedStore(services, radarStore, { product: 'lightningDensity' });
+    await renderApp(services);
+
+    await pressControl(/Open the radar map/);
+
+    expect(await screen.findByLabelText('Reflectivity, change layer')).toBeOnTheScreen();
+  });
+});

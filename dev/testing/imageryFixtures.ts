@@ -1,0 +1,62 @@
+import type { FakeServices } from '@Dev/fakes/createFakeServices';
+import type { ImageryFrames, ImageryLayer } from '@Types/imagery';
+
+import { formatTestTime } from './alertFixtures';
+
+const CONUS = { west: -126, south: 24, east: -66, north: 50 };
+const ALASKA = { west: -170, south: 55, east: -130, north: 66 };
+
+function buildLayer(id: string, overrides: Partial<ImageryLayer> = {}): ImageryLayer {
+  const { west, south, east, north } = overrides.bounds ?? CONUS;
+  const ring = [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+  ];
+  return {
+    id,
+    kind: 'radar',
+    product: 'reflectivity',
+    sourceId: 'ncep',
+    source: 'NOAA MRMS',
+    attribution: 'NOAA National Weather Service',
+    bounds: CONUS,
+    coverage: [[ring]],
+    legend: {
+      unit: 'dbz',
+      stops: [
+        { color: '#30D65B', value: 20, category: null },
+        { color: '#D00808', value: 50, category: null },
+      ],
+    },
+    maxDelayMinutes: 15,
+    ...overrides,
+  };
+}
+
+export const IMAGERY_LAYERS = [
+  buildLayer('conus'),
+  buildLayer('alaska', { bounds: ALASKA }),
+  buildLayer('tops', { product: 'echoTops' }),
+  buildLayer('iem', { sourceId: 'iem', source: 'Iowa Mesonet' }),
+  buildLayer('lightning', { kind: 'lightning', product: 'lightningDensity', sourceId: 'nowcoast' }),
+];
+
+/** Twelve frames, five minutes apart. By default the newest is from 1:39 PM in Kansas City. */
+export function buildFrames(layerId: string, newestOffsetMinutes = -2): ImageryFrames {
+  const frames = Array.from({ length: 12 }, (_, index) => {
+    const time = formatTestTime(newestOffsetMinutes - 5 * (11 - index));
+    // The index is in the query, so that one stub answers every tile of the layer.
+    return { time, tileUrlTemplate: `/tiles/${layerId}?time=${time}&index={z}/{x}/{y}` };
+  });
+  return { source: 'NOAA MRMS', fetchedAt: new Date().toISOString(), frames };
+}
+
+export function stubImagery({ http }: FakeServices): void {
+  http.stubRoute('/imagery/layers', () => ({ layers: IMAGERY_LAYERS }));
+  for (const { id } of IMAGERY_LAYERS) {
+    http.stubRoute(`/imagery/layers/${id}/frames`, () => buildFrames(id));
+    http.stubRoute(`/tiles/${id}`, () => new Response('PNG'));
+  }
+}

@@ -1,0 +1,28 @@
+import type { FakeServices } from '@Dev/fakes/createFakeServices';
+import type { PlaceRecord } from '@Stores/placesStore';
+
+import { buildAlertsResponse } from './alertFixtures';
+import { stubImagery } from './imageryFixtures';
+import { advanceTime, createSeededServices, pressControl, renderApp } from './renderApp';
+
+const REQUEST_CHAIN_DURATION_MS = 10;
+
+/** A device whose server answers for imagery and has no alerts. */
+export function createRadarServices(records?: PlaceRecord[]): FakeServices {
+  const services = createSeededServices(records);
+  stubImagery(services);
+  services.http.stubRoute('/alerts/map', () => buildAlertsResponse());
+  return services;
+}
+
+export async function openRadar(services = createRadarServices()): Promise<FakeServices> {
+  await renderApp(services);
+  await pressControl('Radar', 'tab');
+  await advanceTime(REQUEST_CHAIN_DURATION_MS);
+  return services;
+}
+
+export function getVisibleTileUrls(services: FakeServices): string[] {
+  const { tileOverlays } = services.map.getLatestMap();
+  return tileOverlays.filter(({ opacity }) => opacity > 0).map(({ urlTemplate }) => urlTemplate);
+}
