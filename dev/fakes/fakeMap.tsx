@@ -28,7 +28,10 @@ export function createFakeMap(): FakeMap {
     const reportRegion = useEffectEvent(() => props.onRegionChange?.(estimateCameraBounds(camera)));
 
     useImperativeHandle(ref, () => ({ moveCamera }));
-    useEffect(() => void mountedMaps.set(mapId, { ...props, camera, moveCamera }));
+    useEffect(
+      () => void mountedMaps.set(mapId, { ...props, camera, moveCamera }),
+      [mapId, props, camera],
+    );
     useEffect(() => () => void mountedMaps.delete(mapId), [mapId]);
     useEffect(() => void reportRegion(), [camera]);
 

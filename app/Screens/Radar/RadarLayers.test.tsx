@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildFrames } from '@Dev/testing/imageryFixtures';
 import { UTQIAGVIK } from '@Dev/testing/placeFixtures';
@@ -54,7 +54,7 @@ describe('Radar layers', () => {
   ])('keeps the choice of %s after a restart', async (option, expectedPath) => {
     const services = await openRadar();
     await pressControl(/change layer/);
-    await pressControl(option, 'radio');
+    await pressControl(new RegExp(option), 'radio');
 
     await restartApp(services);
     await pressControl('Radar', 'tab');
@@ -70,6 +70,15 @@ describe('Radar layers', () => {
     await pressControl('Legend');
 
     expect(await screen.findByText('50 dBZ')).toBeOnTheScreen();
+  });
+
+  it('opens the station map from the picker', async () => {
+    const services = await openRadar();
+
+    await pressControl(/change layer/);
+    await pressControl(/Airport conditions/);
+
+    await waitFor(() => expect(services.http.getRequestUrls('/aviation/map')).not.toEqual([]));
   });
 
   it.each(['/tiles/conus', '/imagery/layers/conus/frames'])(

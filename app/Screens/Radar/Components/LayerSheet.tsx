@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Chip } from '@Components/Chip';
 import type { IconName } from '@Components/Icon';
+import { ListRow } from '@Components/ListRow';
 import { SegmentedControl } from '@Components/SegmentedControl';
 import { Sheet, type SheetVisibility } from '@Components/Sheet';
 import { SwitchRow } from '@Components/SwitchRow';
@@ -36,6 +37,7 @@ interface LayerSheetProps extends SheetVisibility {
   product: ImageryProduct;
   imagery: Imagery;
   onChoose: (choice: LayerChoice) => void;
+  onOpenStationMap: () => void;
 }
 
 function Section({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
@@ -54,6 +56,7 @@ export function LayerSheet({
   product,
   imagery,
   onChoose,
+  onOpenStationMap,
   ...visibility
 }: LayerSheetProps): ReactNode {
   const { t } = useTranslation('radar');
@@ -106,6 +109,13 @@ export function LayerSheet({
         subtitle={t('picker.alertsDetail')}
         value={settings.areAlertsVisible}
         onChange={(areAlertsVisible) => store.setState({ areAlertsVisible })}
+      />
+      <ListRow
+        icon="airplane"
+        hue="teal"
+        title={t('picker.stations')}
+        subtitle={t('picker.stationsDetail')}
+        onPress={onOpenStationMap}
       />
     </Sheet>
   );

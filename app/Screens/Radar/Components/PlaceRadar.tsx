@@ -46,10 +46,8 @@ export function PlaceRadar({
   const [pressedAlertIds, setPressedAlertIds] = useState<string[]>([]);
 
   const [choice, saveChoice] = useLayerChoice(screenProps);
-  const imagery = useImagery(choice, {
-    center: getBoundsCenter(bounds),
-    zoom: computeTileZoom(bounds, width),
-  });
+  const center = getBoundsCenter(bounds);
+  const imagery = useImagery(choice, { center, zoom: computeTileZoom(bounds, width) });
   const alerts = useMapAlerts(padBounds(bounds, ALERT_MARGIN_FRACTION), {
     isEnabled: useStoreState(radarStore, (state) => state.areAlertsVisible),
   });
@@ -62,6 +60,11 @@ export function PlaceRadar({
   function openAlert(alertId: string): void {
     setOpenSheet(null);
     navigation.navigate('AlertDetail', { alertId, bbox: alerts.bbox });
+  }
+
+  function openStationMap(): void {
+    setOpenSheet(null);
+    navigation.navigate('StationMap');
   }
 
   function handlePolygonsPress(alertIds: string[]): void {
@@ -103,6 +106,7 @@ export function PlaceRadar({
         product={choice.product}
         imagery={imagery}
         onChoose={saveChoice}
+        onOpenStationMap={openStationMap}
       />
       <LegendSheet {...getVisibility('legend')} imagery={imagery} timeZone={timeZone} />
       <AlertChoiceSheet
