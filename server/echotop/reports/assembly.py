@@ -2,46 +2,68 @@
 
 from datetime import datetime
 from hashlib import blake2s
+from typing import NamedTuple
 
 from echotop.reports.rules import Group
-from echotop.reports.schemas import AviationReport, Conditions, ReportGroup, ReportType, Section
+from echotop.reports.schemas import AviationReport, Conditions, ReportType, Section
+
+# Keyed by the first two letters, so that CC covers CCA, CCB and so on.
+MODIFIER_FLAGS = {
+    "CO": "is_correction",
+    "CC": "is_correction",
+    "AM": "is_amendment",
+    "AA": "is_amendment",
+    "AU": "is_automated",
+    "NI": "is_nil",
+    "CN": "is_cancelled",
+}
 
 
-def build_report_groups(
-    groups: list[Group], section: Section, period_index: int | None = None
-) -> list[ReportGroup]:
-    return [
-        ReportGroup(
-            text=text,
-            section=section,
-            kind=kind,
-            decoded_text=decoded_text,
-            period_index=period_index,
-        )
-        for text, kind, decoded_text, _ in groups
-    ]
+class ReportPart(NamedTuple):
+    section: Section
+    groups: list[Group]
+    period_index: int | None = None
 
 
 def build_report(
     report_type: ReportType,
     raw: str,
-    groups: list[ReportGroup],
+    parts: list[ReportPart],
     observed_at: datetime | None,
     conditions: Conditions,
     **type_specific_fields: object,
 ) -> AviationReport:
-    modifiers = {group.text for group in groups if group.kind == "modifier"}
-    return AviationReport(
-        id=blake2s(f"{observed_at} {raw}".encode(), digest_size=8).hexdigest(),
-        type=report_type,
-        raw=raw,
-        groups=groups,
-        station_icao=next((group.text for group in groups if group.kind == "station"), None),
-        observed_at=observed_at,
-        is_correction=any(text.startswith(("COR", "CC")) for text in modifiers),
-        is_amendment=any(text.startswith(("AMD", "AA")) for text in modifiers),
-        is_automated="AUTO" in modifiers,
-        is_nil="NIL" in modifiers,
-        is_cancelled="CNL" in modifiers,
-        **(vars(conditions) | type_specific_fields),
-    )
+    # One validation of plain dictionaries is faster than one model construction per group.
+    groups = [
+        {
+            "text": text,
+            "section": section,
+            "kind": kind,
+            "decoded_text": decoded_text,
+            "period_index": period_index,
+        }
+        for section, part_groups, period_index in parts
+        for text, kind, decoded_text, _ in part_groups
+    ]
+    fields = {
+        "id": blake2s(f"{observed_at} {raw}".encode(), digest_size=8).hexdigest(),
+        "type": report_type,
+        "raw": raw,
+        "groups": groups,
+        "observed_at": observed_at,
+        **_collect_header_fields(parts),
+        **vars(conditions),
+        **type_specific_fields,
+    }
+    return AviationReport.model_validate(fields, by_alias=False, by_name=True)
+
+
+def _collect_header_fields(parts: list[ReportPart]) -> dict[str, object]:
+    fields: dict[str, object] = {"station_icao": None}
+    for part in parts:
+        for group in part.groups:
+            if group.kind == "station":
+                fields["station_icao"] = group.text
+            elif group.kind == "modifier" and (flag := MODIFIER_FLAGS.get(group.text[:2])):
+                fields[flag] = True
+    return fields

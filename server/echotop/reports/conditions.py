@@ -1,6 +1,10 @@
 """Wind, visibility, weather and sky: the elements that METAR and TAF share."""
 
+import re
+
 from echotop.reports.category import (
+    CEILING_COVERS,
+    Ceiling,
     categorize_ceiling,
     categorize_visibility,
     combine_categories,
@@ -26,6 +30,8 @@ from echotop.reports.schemas import (
 CONDITION_RULES = [*WIND_RULES, *CLOUD_RULES, *VISIBILITY_RULES, *WEATHER_RULES]
 UNKNOWN_CONDITIONS = Conditions()
 
+_CEILING_COVER = re.compile("|".join(CEILING_COVERS))
+
 
 def build_conditions(groups: list[Group], inherited: Conditions = UNKNOWN_CONDITIONS) -> Conditions:
     """Take each element from `groups`, or from `inherited` when `groups` do not state it."""
@@ -39,8 +45,11 @@ def build_conditions(groups: list[Group], inherited: Conditions = UNKNOWN_CONDIT
     elif "NSW" not in texts:
         weather = weather or inherited.weather
     visibility = visibility or inherited.visibility
-    layers = layers or inherited.cloud_layers
-    ceiling = compute_ceiling(layers)
+    ceiling = Ceiling(inherited.ceiling_ft, inherited.is_ceiling_known)
+    if layers:
+        ceiling = compute_ceiling(layers)
+    if _has_malformed_ceiling(groups):
+        ceiling = ceiling._replace(is_known=False)
     ceiling_category = categorize_ceiling(ceiling)
     visibility_category = categorize_visibility(visibility)
     category, category_reason = combine_categories(ceiling_category, visibility_category)
@@ -48,7 +57,7 @@ def build_conditions(groups: list[Group], inherited: Conditions = UNKNOWN_CONDIT
         wind=_find_wind(groups) or inherited.wind,
         visibility=visibility,
         weather=weather,
-        cloud_layers=layers,
+        cloud_layers=layers or inherited.cloud_layers,
         ceiling_ft=ceiling.height_ft,
         is_ceiling_known=ceiling.is_known,
         vis_sm=visibility.distance_sm if visibility else None,
@@ -57,6 +66,14 @@ def build_conditions(groups: list[Group], inherited: Conditions = UNKNOWN_CONDIT
         category=category,
         category_reason=category_reason,
     )
+
+
+def _has_malformed_ceiling(groups: list[Group]) -> bool:
+    """Return whether an undecoded layer, such as `OVC08`, precedes every decoded ceiling."""
+    for group in groups:
+        if group.kind in ("cloud", "unknown") and _CEILING_COVER.search(group.text):
+            return group.kind == "unknown"
+    return False
 
 
 def _find_wind(groups: list[Group]) -> ReportWind | None:

@@ -11,9 +11,8 @@ from echotop.reports.taf.decoder import TAF_START, decode_taf
 
 DECODERS = [(TAF_START, decode_taf), (PIREP_START, decode_pirep), (AIREP_START, decode_airep)]
 
-# Whitespace, control characters, zero-width characters and unpaired surrogates.
-_SEPARATORS = re.compile(r"[\s\x00-\x1f\u200b-\u200f\ufeff\ud800-\udfff]+")
-_TYPOGRAPHIC_DASH = re.compile("[–−]")
+# Control characters, zero-width characters and unpaired surrogates.
+_INVISIBLE_CHARACTER = re.compile(r"[\x00-\x1f\u200b-\u200f\u2060\ufeff\ud800-\udfff]")
 
 
 def decode_report(raw: str, reference_time: datetime) -> AviationReport:
@@ -27,5 +26,5 @@ def decode_report(raw: str, reference_time: datetime) -> AviationReport:
 
 
 def _normalize_text(raw: str) -> str:
-    text = _TYPOGRAPHIC_DASH.sub("-", _SEPARATORS.sub(" ", raw.upper()))
-    return text.strip("=; ")
+    text = _INVISIBLE_CHARACTER.sub(" ", raw.upper()).replace("–", "-").replace("−", "-")
+    return " ".join(text.split()).strip("=; ")

@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from echotop.reports.assembly import build_report, build_report_groups
+from echotop.reports.assembly import ReportPart, build_report
 from echotop.reports.conditions import CONDITION_RULES, build_conditions
 from echotop.reports.elements.altimeter import ALTIMETER_RULES
 from echotop.reports.elements.runway import EIGHT_DIGIT_STATE_RULE, RUNWAY_RULES
@@ -58,9 +58,7 @@ def decode_metar(raw: str, reference_time: datetime) -> AviationReport:
     return build_report(
         "SPECI" if any(group.text == "SPECI" for group in body) else "METAR",
         raw,
-        build_report_groups(body, "body")
-        + build_report_groups(trend, "trend")
-        + build_report_groups(remarks, "remarks"),
+        [ReportPart("body", body), ReportPart("trend", trend), ReportPart("remarks", remarks)],
         resolve_report_time(time.digits, reference_time) if time else None,
         build_conditions(body),
         temp_c=temperatures and temperatures.temp_c,

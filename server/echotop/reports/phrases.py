@@ -1,9 +1,14 @@
 """Groups of contractions in free order, such as `OCNL LTGIC DSNT NE MOV E`."""
 
-import re
-
 from echotop.reports.formatting import capitalize_first
-from echotop.reports.rules import InvalidGroupError, Meaning, Rule, RuleTable, build_alternation
+from echotop.reports.rules import (
+    InvalidGroupError,
+    Meaning,
+    Rule,
+    RuleTable,
+    build_alternation,
+    remove_captures,
+)
 from echotop.reports.schemas import GroupKind
 
 # A pattern and its meaning, as in a Rule.
@@ -13,7 +18,6 @@ MAX_PREFIX_COUNT = 3
 MAX_DETAIL_COUNT = 16
 
 _TERM_END = "(?![A-Z0-9])"
-_CAPTURE_START = re.compile(r"\((?!\?)")
 
 
 class Vocabulary:
@@ -21,7 +25,7 @@ class Vocabulary:
 
     def __init__(self, *terms: Term) -> None:
         self._table = RuleTable(*(Rule("remark", *term) for term in terms), end_pattern=_TERM_END)
-        alternation = _CAPTURE_START.sub("(?:", "|".join(pattern for pattern, _ in terms))
+        alternation = remove_captures("|".join(pattern for pattern, _ in terms))
         # The atomic group prevents backtracking into a term, which keeps matching linear.
         self.pattern = f"(?>(?:{alternation}){_TERM_END})"
 

@@ -2,12 +2,15 @@
 
 import re
 from collections.abc import Callable, Iterable
+from functools import lru_cache
 from itertools import groupby
 from typing import NamedTuple, Protocol, TypeVar
 
 from echotop.reports.schemas import GroupKind
 
 ValueT = TypeVar("ValueT")
+
+MAX_CACHED_GROUP_COUNT = 2048
 
 
 class InvalidGroupError(ValueError):
@@ -45,31 +48,21 @@ class RuleTable:
     """Rules compiled into one alternation. The first rule that matches wins."""
 
     def __init__(self, *rules: Rule, end_pattern: str = r"(?!\S)") -> None:
-        # An empty capture group ends each alternative, so `lastindex` identifies the rule.
-        alternatives = (f"(?:{rule.pattern}){end_pattern}()" for rule in rules)
-        self._pattern = re.compile("|".join(alternatives), re.ASCII)
-        self._rules_by_last_index: dict[int | None, tuple[Rule, range]] = {}
-        first_index = 1
-        for rule in rules:
-            last_index = first_index + re.compile(rule.pattern).groups
-            self._rules_by_last_index[last_index] = (rule, range(first_index, last_index))
-            first_index = last_index + 1
+        self._rules = [
+            (rule, re.compile(f"(?:{rule.pattern}){end_pattern}", re.ASCII)) for rule in rules
+        ]
+        # The only capture group of an alternative is at its end, so `lastindex` selects the rule.
+        alternatives = (f"(?:{remove_captures(rule.pattern)}){end_pattern}()" for rule in rules)
+        self._selector = re.compile("|".join(alternatives), re.ASCII)
 
     def match_group(self, text: str, offset: int = 0) -> Group:
         """Decode the group at `offset`. A token that no rule matches is an undecoded group."""
-        match = self._pattern.match(text, offset)
-        if match is None:
-            end = text.find(" ", offset)
-            return Group(text[offset:] if end < 0 else text[offset:end])
-        (kind, _, meaning), indexes = self._rules_by_last_index[match.lastindex]
-        captures = [match[index] or "" for index in indexes]
-        try:
-            result = meaning.format(*captures) if isinstance(meaning, str) else meaning(*captures)
-        except InvalidGroupError:
-            return Group(match[0])
-        if isinstance(result, str):
-            return Group(match[0], kind, result)
-        return Group(match[0], kind, result.description, result)
+        if (selection := self._selector.match(text, offset)) and selection.lastindex:
+            rule, pattern = self._rules[selection.lastindex - 1]
+            if match := pattern.match(text, offset):
+                return apply_rule(rule, match[0], match.groups(""))
+        end = text.find(" ", offset)
+        return Group(text[offset:] if end < 0 else text[offset:end])
 
     def scan_groups(self, text: str) -> list[Group]:
         """Decode all of `text`, whose groups are separated by one character."""
@@ -81,6 +74,24 @@ class RuleTable:
             groups.append(group)
             offset += len(group.text) + 1
         return groups
+
+
+@lru_cache(maxsize=MAX_CACHED_GROUP_COUNT)
+def apply_rule(rule: Rule, text: str, captures: tuple[str, ...]) -> Group:
+    """Memoized, because most groups (`10SM`, `A2992`, `AO2`) recur in many reports."""
+    if isinstance(rule.meaning, str):
+        return Group(text, rule.kind, rule.meaning.format(*captures))
+    try:
+        result = rule.meaning(*captures)
+    except InvalidGroupError:
+        return Group(text)
+    if isinstance(result, str):
+        return Group(text, rule.kind, result)
+    return Group(text, rule.kind, result.description, result)
+
+
+def remove_captures(pattern: str) -> str:
+    return re.sub(r"\((?!\?)", "(?:", pattern)
 
 
 def build_alternation(codes: Iterable[str]) -> str:

@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Literal
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from echotop.schemas import ApiModel
 
@@ -60,6 +60,9 @@ class ReportGroup(ApiModel):
 
 
 class ReportElement(ApiModel):
+    # Reports share memoized instances.
+    model_config = ConfigDict(frozen=True)
+
     description: str = Field(description="The value in plain English.")
 
 

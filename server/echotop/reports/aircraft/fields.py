@@ -29,8 +29,7 @@ class FieldDefinition(NamedTuple):
 def _decode_flight_visibility(bound: str, miles: str) -> ReportVisibility:
     visibility = decode_miles(bound, miles)
     distance = "unrestricted" if miles == "99" else format_miles(bound, miles)
-    visibility.description = f"Flight visibility {distance}"
-    return visibility
+    return visibility.model_copy(update={"description": f"Flight visibility {distance}"})
 
 
 def _decode_magnetic_wind(direction: str, speed: str, gust: str) -> ReportWind:

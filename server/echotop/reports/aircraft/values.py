@@ -3,7 +3,7 @@
 from datetime import datetime
 from typing import NamedTuple
 
-from echotop.reports.assembly import build_report, build_report_groups
+from echotop.reports.assembly import ReportPart, build_report
 from echotop.reports.conditions import build_conditions
 from echotop.reports.elements.temperature import Temperatures, parse_degrees
 from echotop.reports.formatting import format_height, format_time
@@ -53,7 +53,7 @@ def build_aircraft_report(
     return build_report(
         report_type,
         raw,
-        build_report_groups(body, "body") + build_report_groups(remarks, "remarks"),
+        [ReportPart("body", body), ReportPart("remarks", remarks)],
         resolve_time_of_day(time.digits, reference_time) if time else None,
         _build_conditions_aloft(body),
         is_urgent=any(

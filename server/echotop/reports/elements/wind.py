@@ -60,8 +60,7 @@ def _format_speed(speed: str, unit: str) -> str:
 
 def _decode_estimated_wind(*parts: str) -> ReportWind:
     wind = decode_wind(*parts)
-    wind.description += " (estimated)"
-    return wind
+    return wind.model_copy(update={"description": f"{wind.description} (estimated)"})
 
 
 def _describe_grid_wind(direction: str, speed: str, gust: str, unit: str) -> str:

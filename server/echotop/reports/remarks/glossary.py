@@ -1,6 +1,7 @@
 """Contractions of plain-language remarks, by their position in a phrase."""
 
 QUALIFIERS = {
+    "NO|NEG": "no",
     "OCNL|OCNLY|OCC|OCCASIONAL": "occasional",
     "FRQ|FREQ": "frequent",
     "CONS|CONT|CONTUS|CONTINUOUS": "continuous",

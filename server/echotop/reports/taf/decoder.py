@@ -1,7 +1,7 @@
 import re
 from datetime import datetime
 
-from echotop.reports.assembly import build_report, build_report_groups
+from echotop.reports.assembly import ReportPart, build_report
 from echotop.reports.conditions import CONDITION_RULES, build_conditions
 from echotop.reports.header import HEADER_RULES, ReportTime, create_time_rule, scan_with_header
 from echotop.reports.remarks.forecast import FORECAST_REMARK_RULES
@@ -39,15 +39,14 @@ def decode_taf(raw: str, reference_time: datetime) -> AviationReport:
 
     if any(group.text in ("NIL", "CNL") for group in groups):
         header, segments, base = groups, [], None
-    report_groups = build_report_groups(header, "body")
-    for index, segment in enumerate(segments):
-        report_groups += build_report_groups(
-            segment.groups, "body" if segment is base else "trend", index
-        )
+    period_parts = [
+        ReportPart("body" if segment is base else "trend", segment.groups, index)
+        for index, segment in enumerate(segments)
+    ]
     return build_report(
         "TAF",
         raw,
-        report_groups + build_report_groups(remarks, "remarks"),
+        [ReportPart("body", header), *period_parts, ReportPart("remarks", remarks)],
         issued_at,
         build_conditions(base.groups if base else []),
         valid_from=valid_from,

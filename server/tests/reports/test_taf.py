@@ -1,0 +1,107 @@
+import pytest
+
+from tests.support.reports import decode_taf_body, decode_text, get_group
+
+BASE = "18010KT 4SM -RA BKN020"
+
+
+def format_range(period):
+    return f"{period.valid_from:%d%H%M}/{period.valid_to:%d%H%M}"
+
+
+def test_prevailing_periods_cover_validity_and_temporary_periods_overlay_them():
+    report = decode_taf_body(
+        f"{BASE} TEMPO 1420/1422 1SM FM150030 P6SM SKC PROB30 1503/1505 2SM BECMG 1510/1512 OVC009"
+    )
+
+    assert [(period.change_indicator, format_range(period)) for period in report.periods] == [
+        ("BASE", "141800/150030"),
+        ("TEMPO", "142000/142200"),
+        ("FM", "150030/151000"),
+        ("PROB", "150300/150500"),
+        ("BECMG", "151000/160000"),
+    ]
+
+
+def test_becmg_keeps_the_end_of_its_transition():
+    period = decode_taf_body(f"{BASE} BECMG 1510/1512 OVC009").periods[1]
+
+    assert f"{period.transition_end:%d%H}" == "1512"
+
+
+def test_probability_and_tempo_are_one_period():
+    [_, period] = decode_taf_body(f"{BASE} PROB40 TEMPO 1420/1422 0800 FG").periods
+
+    assert (period.change_indicator, period.probability_pct) == ("TEMPO", 40)
+
+
+def test_fm_replaces_every_element():
+    period = decode_taf_body(f"{BASE} FM150000 P6SM").periods[1]
+
+    assert (period.wind, period.weather, period.category) == (None, [], "Unknown")
+
+
+def test_becmg_replaces_only_stated_elements():
+    period = decode_taf_body(f"{BASE} BECMG 1420/1422 OVC007").periods[1]
+
+    assert (period.wind.speed_kt, period.vis_sm, period.ceiling_ft) == (10, 4, 700)
+    assert period.weather[0].code == "-RA"
+
+
+@pytest.mark.parametrize("code", ["NSW", "CAVOK"])
+def test_weather_ends(code):
+    assert decode_taf_body(f"{BASE} BECMG 1420/1422 {code}").periods[1].weather == []
+
+
+def test_temporary_values_are_not_inherited():
+    report = decode_taf_body(f"{BASE} TEMPO 1419/1420 OVC002 BECMG 1421/1422 27005KT")
+
+    assert report.periods[2].ceiling_ft == 2000
+
+
+def test_tempo_inherits_from_the_period_in_effect_at_its_start():
+    report = decode_taf_body(f"{BASE} FM150600 27005KT P6SM SKC TEMPO 1420/1422 2SM")
+
+    assert report.periods[2].ceiling_ft == 2000
+
+
+@pytest.mark.parametrize("change", ["TEMPO 142/1422", "FM15060", "BEGMG 1420/1422"])
+def test_malformed_change_group_does_not_alter_the_previous_period(change):
+    base, changed = decode_taf_body(f"{BASE} {change} OVC002").periods
+
+    assert (base.ceiling_ft, format_range(base)) == (2000, "141800/160000")
+    assert changed.ceiling_ft == 200
+
+
+def test_issue_time_is_optional():
+    report = decode_text(f"TAF KNLC 1415/1515 {BASE}")
+
+    assert (report.observed_at, format_range(report)) == (None, "141500/151500")
+
+
+def test_taf_is_detected_without_its_prefix():
+    assert decode_text(f"KMCI 141720Z 1418/1524 {BASE}").type == "TAF"
+
+
+@pytest.mark.parametrize(
+    ("raw", "flag"),
+    [("TAF KMCI 141720Z NIL", "is_nil"), ("TAF AMD KMCI 141720Z 1418/1524 CNL", "is_cancelled")],
+)
+def test_missing_or_cancelled_forecast_has_no_periods(raw, flag):
+    report = decode_text(raw)
+
+    assert (getattr(report, flag), report.periods, report.category) == (True, [], "Unknown")
+
+
+def test_amd_marks_an_amendment():
+    assert decode_text(f"TAF AMD KMCI 141720Z 1418/1524 {BASE}").is_amendment
+
+
+def test_amendment_schedule_remark_is_not_an_amendment():
+    assert not decode_taf_body(f"{BASE} AMD NOT SKED").is_amendment
+
+
+def test_group_refers_to_its_period():
+    group = get_group(decode_taf_body(f"{BASE} FM150000 P6SM SKC"), "SKC")
+
+    assert (group.section, group.period_index) == ("trend", 1)
