@@ -21,11 +21,14 @@ class ObservationService:
     def __init__(self, context: AppContext) -> None:
         self._cache = context.cache
         self._clock = context.clock
+        self._miss_limit = context.settings.miss_limits.aviation
         self._client = AviationWeatherApiClient(context)
 
     async def get_series(self, station_id: str, hours: int) -> CacheEntry:
         history_entry = await self._cache.get_or_load(
-            f"observation-history:v1:{station_id}", lambda: self._load_history(station_id)
+            f"observation-history:v1:{station_id}",
+            lambda: self._load_history(station_id),
+            self._miss_limit,
         )
 
         def build_entry() -> CacheEntry:
