@@ -46,7 +46,7 @@ def build_report(
         for text, kind, decoded_text, _ in part_groups
     ]
     fields = {
-        "id": blake2s(f"{observed_at} {raw}".encode(), digest_size=8).hexdigest(),
+        "id": _compute_id(raw, observed_at),
         "type": report_type,
         "raw": raw,
         "groups": groups,
@@ -67,3 +67,8 @@ def _collect_header_fields(parts: list[ReportPart]) -> dict[str, object]:
             elif group.kind == "modifier" and (flag := MODIFIER_FLAGS.get(group.text[:2])):
                 fields[flag] = True
     return fields
+
+
+def _compute_id(raw: str, observed_at: datetime | None) -> str:
+    day_number = observed_at.toordinal() if observed_at else 0
+    return blake2s(f"{day_number} {raw}".encode(), digest_size=8).hexdigest()

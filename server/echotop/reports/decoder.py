@@ -6,13 +6,16 @@ from datetime import UTC, datetime
 from echotop.reports.aircraft.airep import AIREP_START, decode_airep
 from echotop.reports.aircraft.pirep import PIREP_START, decode_pirep
 from echotop.reports.metar import decode_metar
-from echotop.reports.schemas import AviationReport
+from echotop.reports.schemas import AviationReport, ReportGroup
 from echotop.reports.taf.decoder import TAF_START, decode_taf
 
 DECODERS = [(TAF_START, decode_taf), (PIREP_START, decode_pirep), (AIREP_START, decode_airep)]
+FURTHER_REPORT_MESSAGE = "This is a second report. Paste it on its own to decode it."
 
 # Control characters, zero-width characters and unpaired surrogates.
 _INVISIBLE_CHARACTER = re.compile(r"[\x00-\x1f\u200b-\u200f\u2060\ufeff\ud800-\udfff]")
+_REPORT_TIME = re.compile(r" \d{6}Z (?:AUTO|COR|\d{4}/\d{4}|(?:\d{3}|VRB)\d\d)")
+_HEADER_END = re.compile(r" (?:(?:METAR|SPECI|TAF|AMD|COR) ){0,2}[A-Z][A-Z0-9]{3}$")
 
 
 def decode_report(raw: str, reference_time: datetime) -> AviationReport:
@@ -21,10 +24,31 @@ def decode_report(raw: str, reference_time: datetime) -> AviationReport:
     `reference_time` is an aware time near the report's own; it supplies the month and year.
     """
     text = _normalize_text(raw)
+    first_text, further_text = _split_reports(text)
     decode = next((decode for start, decode in DECODERS if start.match(text)), decode_metar)
-    return decode(text, reference_time.astimezone(UTC))
+    report = decode(first_text, reference_time.astimezone(UTC))
+    if further_text:
+        report.raw = text
+        report.groups.append(
+            ReportGroup(
+                text=further_text,
+                section="remarks",
+                kind="remark",
+                decoded_text=FURTHER_REPORT_MESSAGE,
+            )
+        )
+    return report
+
+
+def _split_reports(text: str) -> tuple[str, str]:
+    """Return the first report and the rest, whose values must not mix with the first's."""
+    times = list(_REPORT_TIME.finditer(text))
+    header = _HEADER_END.search(text, times[0].end(), times[1].start()) if len(times) > 1 else None
+    if header is None:
+        return text, ""
+    return text[: header.start()], text[header.start() + 1 :]
 
 
 def _normalize_text(raw: str) -> str:
     text = _INVISIBLE_CHARACTER.sub(" ", raw.upper()).replace("–", "-").replace("−", "-")
-    return " ".join(text.split()).strip("=; ")
+    return " ".join(text.replace("= ", " ").split()).strip("=; ")

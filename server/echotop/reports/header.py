@@ -21,7 +21,7 @@ MODIFIERS = {
 }
 
 _HEADER_PATTERN = re.compile(
-    r"(?P<prefix>(?:(?:METAR|SPECI|TAF|COR|AMD|RTD)(?: |$)){0,4})"
+    r"(?P<prefix>(?:[\d/]{10} \d\d:\d\d )?(?:(?:METAR|SPECI|TAF|COR|AMD|RTD)(?: |$)){0,4})"
     r"(?P<station>(?!AUTO)[A-Z][A-Z0-9]{3}(?= [\d/]| (?:VRB|AUTO|COR|AMD|NIL|CNL|TAF))"
     r"|[A-Z0-9]{3,4}(?= \d{6}Z))?"
 )
@@ -58,4 +58,6 @@ HEADER_RULES = [
     create_lookup_rule("report_type", REPORT_TYPES),
     create_lookup_rule("modifier", MODIFIERS),
     Rule("modifier", "(CC|AA|RR)([A-Z])", _describe_sequence),
+    # Text files of reports have this line before each one.
+    Rule("time", r"(\d{4})/(\d\d)/(\d\d) (\d\d:\d\d)", "Filed on {}-{}-{} at {} UTC"),
 ]

@@ -2,12 +2,15 @@
 
 from calendar import monthrange
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 
 # A station's clock or day number can run ahead, and a TAF is issued before it becomes valid.
 MAX_REPORT_LEAD = timedelta(days=2)
 MAX_AIRCRAFT_REPORT_LEAD = timedelta(hours=1)
 
 
+# Thousands of stations report in the same few minutes.
+@lru_cache(maxsize=512)
 def resolve_report_time(digits: str, reference_time: datetime) -> datetime:
     """Return the latest `ddhh[mm]` that is at most MAX_REPORT_LEAD after `reference_time`."""
     limit = reference_time + MAX_REPORT_LEAD

@@ -152,3 +152,19 @@ def test_pasted_text_equals_clean_text():
     pasted = "\ufeff metar\u00a0kmci 141753z\r\n\t18005kt  2sm –ra\u200b ovc008 =\n"
 
     assert decode_text(pasted) == decode_metar_body("18005KT 2SM -RA OVC008")
+
+
+@pytest.mark.parametrize("header", ["KSTL 141751Z", "TAF AMD KMCI 141720Z 1418/1524"])
+def test_second_pasted_report_does_not_change_the_first(header):
+    second_report = f"{header} 27020KT 1SM OVC002"
+
+    report = decode_metar_body(f"18005KT 10SM CLR=\n{second_report}=")
+
+    assert (report.category, report.groups[-1].text) == ("VFR", second_report)
+    assert "second report" in report.groups[-1].decoded_text
+
+
+def test_date_line_before_the_report_is_accepted():
+    report = decode_text("2027/05/14 17:53\nKMCI 141753Z 18005KT")
+
+    assert (report.station_icao, list_undecoded_texts(report)) == ("KMCI", [])
