@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@Components/AppText';
+import { Card } from '@Components/Card';
+import { SPACING } from '@Constants/layout';
+import { useUnits } from '@Hooks/useUnits';
+import { formatZuluDayAndTime } from '@Utils/aviationFormat';
+
+import { getCell } from '../entries';
+import { formatReasons } from '../formatReasons';
+import type { ChartData } from '../seriesGeometry';
+import { QcNote } from './QcNote';
+import { SeriesChart } from './SeriesChart';
+
+const MAX_REASON_COUNT = 3;
+
+export function ChartCard({ series, entries, field }: ChartData): ReactNode {
+  const { t } = useTranslation('observations');
+  const units = useUnits();
+
+  const hasValues = entries.some((entry) => getCell(entry, field).value !== null);
+  const missingCount = entries.filter((entry) => getCell(entry, field).qc === 'missing').length;
+  const suspectEntries = entries.filter((entry) => getCell(entry, field).qc === 'suspect');
+  const listedEntries = suspectEntries.slice(-MAX_REASON_COUNT).reverse();
+  const unlistedCount = suspectEntries.length - listedEntries.length;
+
+  return (
+    <Card title={t(`fields.${field}`)} style={{ gap: SPACING.sm }}>
+      {hasValues ? (
+        <SeriesChart series={series} entries={entries} field={field} />
+      ) : (
+        <AppText color="textSecondary">{t('chart.noValues')}</AppText>
+      )}
+      {listedEntries.map((entry) => (
+        <QcNote
+          key={entry.key}
+          status="suspect"
+          text={`${formatZuluDayAndTime(entry.time)}: ${formatReasons(entry, field, units)}`}
+        />
+      ))}
+      {unlistedCount > 0 && (
+        <QcNote status="suspect" text={t('chart.moreSuspect', { count: unlistedCount })} />
+      )}
+      {hasValues && suspectEntries.length === 0 && (
+        <QcNote status="pass" text={t('chart.noSuspectValues')} />
+      )}
+      {missingCount > 0 && (
+        <QcNote status="missing" text={t('chart.missing', { count: missingCount })} />
+      )}
+    </Card>
+  );
+}

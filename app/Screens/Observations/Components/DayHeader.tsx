@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+import { formatMonthAndDay } from '@Utils/timeFormat';
+
+import { FIELDS } from '../entries';
+import { COLUMN_FLEX, useIsStackedLayout } from '../tableStyles';
+
+/** Screen readers skip the column names, because each row's label includes them. */
+export function DayHeader({ date }: { date: string }): ReactNode {
+  const { t } = useTranslation('observations');
+  const styles = useStyles();
+  const isStacked = useIsStackedLayout();
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" variant="captionStrong" style={{ flex: COLUMN_FLEX.time }}>
+        {formatMonthAndDay(date)}
+      </AppText>
+      {!isStacked &&
+        FIELDS.map((field) => (
+          <AppText
+            key={field}
+            aria-hidden
+            variant="caption"
+            color="textSecondary"
+            style={{ flex: COLUMN_FLEX[field], textAlign: 'right' }}
+          >
+            {t(`columns.${field}`)}
+          </AppText>
+        ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  header: { flexDirection: 'row', paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+}));

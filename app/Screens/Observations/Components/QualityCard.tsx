@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { Card } from '@Components/Card';
+import { SPACING } from '@Constants/layout';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import type { ObservationField, QcSummary } from '@Types/observations';
+
+import { useIsStackedLayout } from '../tableStyles';
+import { COUNT_COLUMNS, QualityRow } from './QualityRow';
+
+interface QualityCardProps {
+  summaries: QcSummary[];
+  selectedField: ObservationField;
+  onSelectField: (field: ObservationField) => void;
+}
+
+export function QualityCard({
+  summaries,
+  selectedField,
+  onSelectField,
+}: QualityCardProps): ReactNode {
+  const { t } = useTranslation('observations');
+  const { textScale } = useTheme();
+  const styles = useStyles();
+  const isStacked = useIsStackedLayout();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <AppText role="heading" variant="heading" style={styles.title}>
+          {t('summary.title')}
+        </AppText>
+        {!isStacked &&
+          COUNT_COLUMNS.map(({ status, width }) => (
+            <AppText
+              key={status}
+              aria-hidden
+              variant="axis"
+              color="textSecondary"
+              style={{ width: width * textScale, textAlign: 'right' }}
+            >
+              {t(`qc.${status}`)}
+            </AppText>
+          ))}
+      </View>
+      <View role="radiogroup" aria-label={t('summary.groupLabel')}>
+        {summaries.map((summary) => (
+          <QualityRow
+            key={summary.field}
+            summary={summary}
+            isSelected={summary.field === selectedField}
+            onPress={() => onSelectField(summary.field)}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  card: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'baseline' },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { Icon } from '@Components/Icon';
+import { SegmentedControl } from '@Components/SegmentedControl';
+import { Touchable } from '@Components/Touchable';
+import { RADIUS, SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+import { SPAN_OPTIONS_HOURS, type SpanHours } from '@Stores/observationsStore';
+
+interface SeriesControlsProps {
+  stationId: string | null;
+  hours: SpanHours;
+  onStationPress: () => void;
+  onHoursChange: (hours: SpanHours) => void;
+}
+
+export function SeriesControls({
+  stationId,
+  hours,
+  onStationPress,
+  onHoursChange,
+}: SeriesControlsProps): ReactNode {
+  const { t } = useTranslation('observations');
+  const styles = useStyles();
+  return (
+    <View style={styles.controls}>
+      <Touchable
+        aria-label={stationId ? t('station.change', { stationId }) : t('station.placeholder')}
+        onPress={onStationPress}
+        style={styles.stationButton}
+      >
+        <AppText variant="mono">{stationId ?? t('station.placeholder')}</AppText>
+        <Icon name="chevron-down" size={16} />
+      </Touchable>
+      <View style={styles.spanControl}>
+        <SegmentedControl
+          label={t('span.label')}
+          options={SPAN_OPTIONS_HOURS}
+          value={hours}
+          getOptionLabel={(option) => t('span.option', { hours: option })}
+          onChange={onHoursChange}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, outline }) => ({
+  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  stationButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    backgroundColor: colors.surface,
+    borderRadius: RADIUS.pill,
+    ...outline,
+  },
+  spanControl: { flexGrow: 1, maxWidth: '100%' },
+}));

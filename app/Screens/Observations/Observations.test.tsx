@@ -1,0 +1,141 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import {
+  buildObservationSeries,
+  buildSuspectRow,
+  OBSERVATION_RAW,
+} from '@Dev/testing/observationFixtures';
+import {
+  createSeededServices,
+  openFromMenu,
+  pressControl,
+  renderApp,
+  seedStore,
+} from '@Dev/testing/renderApp';
+import { observationsStore } from '@Stores/observationsStore';
+
+const SPIKE = buildSuspectRow(35, {
+  code: 'spike',
+  comparedValue: 20,
+  comparedTime: '2027-05-14T15:53:00Z',
+});
+const SERIES = buildObservationSeries([{ raw: null }, {}, { rows: { dew_point: SPIKE } }, {}]);
+
+function createServices(series = SERIES) {
+  const services = createSeededServices([]);
+  seedStore(services, observationsStore, { stationId: 'KMCI' });
+  services.http.stubRoute('/observations', () => series);
+  return services;
+}
+
+async function openObservations(services = createServices()) {
+  await renderApp(services);
+  await openFromMenu('Observations');
+  return services;
+}
+
+const getLastQuery = (services) => services.http.getRequestUrls('/observations').at(-1).search;
+
+it('shows the counts and charts the field that has a suspect value', async () => {
+  await openObservations();
+
+  expect(
+    await screen.findByRole('radio', { name: 'Dew point: 2 pass, 1 suspect, 1 missing' }),
+  ).toBeChecked();
+  expect(
+    screen.getByText('Fri 1653Z: Jumped 27 °F in an hour, then dropped back.'),
+  ).toBeOnTheScreen();
+});
+
+it('steps through the selected field with accessibility actions', async () => {
+  await openObservations();
+  await pressControl(/^Wind:/, 'radio');
+  const chart = screen.getByRole('adjustable', { name: 'Wind chart' });
+
+  await fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+
+  expect(chart).toHaveAccessibilityValue({ text: 'Fri 1653Z · 180° at 10 kt' });
+});
+
+it('expands a row to its reason and raw report', async () => {
+  await openObservations();
+
+  await pressControl(/^Fri 1653Z.*Dew point 95 °F, suspect/);
+
+  expect(screen.getByText(/^Dew point: Jumped 27 °F/)).toBeOnTheScreen();
+  expect(screen.getByText(OBSERVATION_RAW)).toBeOnTheScreen();
+});
+
+it('filters the table to reports with missing values', async () => {
+  await openObservations();
+
+  await pressControl('Missing 1', 'radio');
+
+  expect(screen.getByRole('button', { name: /^Fri \d{4}Z/ })).toHaveAccessibleName(
+    'Fri 1453Z. No report',
+  );
+});
+
+it('starts with the station nearest to the selected place', async () => {
+  const services = createSeededServices();
+  services.http.stubRoute('/aviation/stations', () => ({
+    fetchedAt: SERIES.fetchedAt,
+    stations: [{ icao: 'KMKC', name: 'Downtown', lat: 39.12, lon: -94.59 }],
+  }));
+
+  await openObservations(services);
+
+  expect(await screen.findByRole('button', { name: 'Change station, KMKC' })).toBeOnTheScreen();
+  expect(getLastQuery(services)).toBe('?stationId=KMKC&hours=24');
+});
+
+it('asks for a station when there is no place', async () => {
+  const services = await openObservations(createSeededServices([]));
+
+  await pressControl('Choose a station');
+  await userEvent.paste(await screen.findByLabelText('Station ID or airport name'), 'kstl');
+  await pressControl(/Use KSTL/);
+
+  expect(getLastQuery(services)).toBe('?stationId=KSTL&hours=24');
+});
+
+it('shows the last span offline after a restart', async () => {
+  const services = await openObservations();
+  await pressControl('72 h', 'radio');
+  await screen.findByText('Quality checks');
+
+  await screen.unmount();
+  services.connectivity.setOnline(false);
+  await openObservations(services);
+
+  expect(await screen.findByRole('radio', { name: '72 h' })).toBeChecked();
+  expect(screen.getByText('Quality checks')).toBeOnTheScreen();
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+});
+
+it('shows no counts or export for a station without reports', async () => {
+  await openObservations(createServices(buildObservationSeries([])));
+
+  expect(await screen.findByText('No report found')).toBeOnTheScreen();
+  expect(screen.queryByText('Quality checks')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Share as CSV' })).toBeNull();
+});
+
+it('shares a CSV file', async () => {
+  const services = await openObservations();
+
+  await pressControl('Share as CSV');
+
+  expect(services.share.sharedFiles.map(({ name }) => name)).toEqual([
+    'KMCI-observations-2027-05-14T1841Z.csv',
+  ]);
+});
+
+it('reports a failure to share', async () => {
+  const services = await openObservations();
+  jest.spyOn(services.share, 'shareCsvFile').mockRejectedValue(new Error('The disk is full'));
+
+  await pressControl('Share as CSV');
+
+  expect(await screen.findByText(/The CSV file couldn’t be shared/)).toBeOnTheScreen();
+});
