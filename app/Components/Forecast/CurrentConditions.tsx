@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SKY_OVERLAY } from '@Constants/colors';
 import { HOUR_MS } from '@Constants/durations';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
+import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
 import type { Forecast } from '@Types/forecast';
 import { isDaytime, selectToday } from '@Utils/forecastSelection';
@@ -19,7 +20,6 @@ import { Metric } from '../Metric';
 import { WeatherIcon } from './WeatherIcon';
 
 const MAX_ICON_SIZE = 160;
-const ICON_WINDOW_FRACTION = 0.38;
 
 /** White text, for a sky gradient. */
 export function CurrentConditions({ forecast }: { forecast: Forecast }): ReactNode {
@@ -28,7 +28,7 @@ export function CurrentConditions({ forecast }: { forecast: Forecast }): ReactNo
   const units = useUnits();
   const now = useNow();
   const timeFormat = useTimeFormat(forecast.timeZone);
-  const iconSize = Math.min(MAX_ICON_SIZE, useWindowDimensions().width * ICON_WINDOW_FRACTION);
+  const [availableWidth, handleLayout] = useMeasuredWidth();
 
   const { current } = forecast;
   const today = selectToday(forecast, now);
@@ -49,17 +49,19 @@ export function CurrentConditions({ forecast }: { forecast: Forecast }): ReactNo
 
   return (
     <View>
-      <View style={styles.icon}>
-        <WeatherIcon
-          isOnDark
-          weatherCode={current.weatherCode}
-          isDay={isDaytime(forecast, now)}
-          size={iconSize}
-        />
+      <View style={styles.headline}>
+        <AppText variant="hero" color="onAccent">
+          {formatTemperature(current.tempC, units)}
+        </AppText>
+        <View onLayout={handleLayout} style={styles.icon}>
+          <WeatherIcon
+            isOnDark
+            weatherCode={current.weatherCode}
+            isDay={isDaytime(forecast, now)}
+            size={Math.min(MAX_ICON_SIZE, availableWidth)}
+          />
+        </View>
       </View>
-      <AppText variant="hero" color="onAccent">
-        {formatTemperature(current.tempC, units)}
-      </AppText>
       <AppText variant="heading" color="onAccent">
         {isOutdated
           ? t('conditionAsOf', { condition, time: formatDayAndTime(current.time, now, timeFormat) })
@@ -82,12 +84,8 @@ export function CurrentConditions({ forecast }: { forecast: Forecast }): ReactNo
 }
 
 const useStyles = createStyles(({ colors, outline, text }) => ({
-  icon: {
-    position: 'absolute',
-    right: -SPACING.sm,
-    height: text.hero.lineHeight,
-    justifyContent: 'center',
-  },
+  headline: { height: text.hero.lineHeight, flexDirection: 'row' },
+  icon: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', marginRight: -SPACING.sm },
   metrics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.md },
   metric: {
     paddingHorizontal: SPACING.md,
