@@ -9,16 +9,22 @@ import { Icon, type IconName } from './Icon';
 
 type TextFieldProps = ComponentProps<typeof TextInput> & {
   label: string;
+  /** Screen readers still read the label. */
+  isLabelHidden?: boolean;
   errorMessage?: string;
   icon?: IconName;
+  /** Values entered so far. They precede the text and wrap onto further lines. */
+  tokens?: ReactNode[];
   /** A unit or a button at the end of the field. */
   accessory?: ReactNode;
 };
 
 export function TextField({
   label,
+  isLabelHidden,
   errorMessage,
   icon,
+  tokens = [],
   accessory,
   style,
   ...inputProps
@@ -27,14 +33,25 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const hasError = errorMessage !== undefined;
+  const hasTokens = tokens.length > 0;
 
   return (
     <View style={styles.container}>
-      <AppText aria-hidden variant="caption" color="textSecondary">
-        {label}
-      </AppText>
-      <View style={[styles.field, isFocused && styles.focused, hasError && styles.invalid]}>
+      {!isLabelHidden && (
+        <AppText aria-hidden variant="caption" color="textSecondary">
+          {label}
+        </AppText>
+      )}
+      <View
+        style={[
+          styles.field,
+          hasTokens && styles.tokenField,
+          isFocused && styles.focused,
+          hasError && styles.invalid,
+        ]}
+      >
         {icon && <Icon name={icon} color="textSecondary" />}
+        {tokens}
         <TextInput
           aria-label={label}
           allowFontScaling={false}
@@ -49,7 +66,12 @@ export function TextField({
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, style]}
+          style={[
+            styles.input,
+            hasTokens && styles.tokenInput,
+            inputProps.multiline && styles.multiline,
+            style,
+          ]}
         />
         {accessory}
       </View>
@@ -62,7 +84,7 @@ export function TextField({
   );
 }
 
-const useStyles = createStyles(({ colors, hues, text, outline }) => ({
+const useStyles = createStyles(({ colors, hues, text, textScale, outline }) => ({
   container: { gap: SPACING.xs },
   field: {
     flexDirection: 'row',
@@ -88,5 +110,8 @@ const useStyles = createStyles(({ colors, hues, text, outline }) => ({
     fontFamily: text.body.fontFamily,
     fontSize: text.heading.fontSize,
   },
+  tokenField: { flexWrap: 'wrap', rowGap: 0 },
+  // The text moves to the next line when the tokens leave it less than `flexBasis`.
+  tokenInput: { flexBasis: 104 * textScale },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
 }));

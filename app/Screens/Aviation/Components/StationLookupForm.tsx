@@ -4,11 +4,12 @@ import { Keyboard } from 'react-native';
 
 import { StationMatches } from '@Components/Aviation/StationMatches';
 import { ListRow } from '@Components/ListRow';
+import { TextField } from '@Components/TextField';
 import { MAX_LOOKUP_STATION_COUNT } from '@Constants/aviation';
 import { parseStationIds } from '@Utils/stationIds';
 
 import { useStationLookup } from '../hooks/useStationLookup';
-import { StationTokenField } from './StationTokenField';
+import { StationToken } from './StationToken';
 
 export function StationLookupForm(): ReactNode {
   const { t } = useTranslation('aviation');
@@ -34,19 +35,32 @@ export function StationLookupForm(): ReactNode {
 
   return (
     <>
-      <StationTokenField
-        stationIds={lookupIds}
-        text={text}
+      <TextField
+        isLabelHidden
+        icon="search"
+        label={t('lookup.label')}
+        placeholder={t(lookupIds.length > 0 ? 'lookup.addStation' : 'search.placeholder')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="search"
+        submitBehavior="submit"
+        tokens={lookupIds.map((stationId) => (
+          <StationToken
+            key={stationId}
+            stationId={stationId}
+            onRemove={() => {
+              removeStation(stationId);
+              setErrorMessage(undefined);
+            }}
+          />
+        ))}
+        value={text}
         errorMessage={errorMessage}
         onChangeText={(nextText) => {
           setText(nextText);
           setErrorMessage(undefined);
         }}
-        onRemove={(stationId) => {
-          removeStation(stationId);
-          setErrorMessage(undefined);
-        }}
-        onSubmit={submitText}
+        onSubmitEditing={submitText}
       />
       {isIdList && stationIds.length <= MAX_LOOKUP_STATION_COUNT && (
         <ListRow
