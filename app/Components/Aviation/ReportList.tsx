@@ -45,7 +45,7 @@ export function ReportList<Report extends AviationReport>({
       refreshControl={<RefreshControl {...refreshProps} />}
       ListHeaderComponent={
         <View style={styles.item}>
-          {filterControl}
+          <View style={styles.filter}>{filterControl}</View>
           <UpdateStatus query={query} />
         </View>
       }
@@ -69,4 +69,7 @@ export function ReportList<Report extends AviationReport>({
   );
 }
 
-const useStyles = createStyles(() => ({ item: { gap: SPACING.md, paddingBottom: SPACING.md } }));
+const useStyles = createStyles(() => ({
+  filter: { gap: SPACING.xs },
+  item: { gap: SPACING.md, paddingBottom: SPACING.md },
+}));

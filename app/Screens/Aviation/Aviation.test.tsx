@@ -90,6 +90,18 @@ describe('station card', () => {
     expect(card.queryByText(/^METAR KMCI/)).toBeNull();
   });
 
+  it.each([
+    ['Crosswind', '/aviation/runways'],
+    ['Quality checks', '/observations'],
+  ])('opens %s for its station', async (label, pathname) => {
+    const { http } = await openAviation(undefined, ['KJFK']);
+
+    await pressControl(label);
+    await advanceTime(0);
+
+    expect(http.getRequestUrls(pathname)[0].searchParams.get('stationId')).toBe('KJFK');
+  });
+
   it('refetches every 5 minutes', async () => {
     const { http } = await openAviation(undefined, ['KJFK']);
 

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import * as z from 'zod/mini';
 
 import { AppText } from '@Components/AppText';
@@ -33,6 +34,7 @@ export function ReportInput(): ReactNode {
   const decodeReport = handleSubmit(({ raw }) => {
     // Decoded text no longer counts as unsaved input.
     reset({ raw });
+    Keyboard.dismiss();
     const referenceTime = new Date(clock.getTime()).toISOString();
     navigation.navigate('ReportDetail', { raw, referenceTime, isUserText: true });
   });

@@ -5,24 +5,23 @@ import { useWindowDimensions } from 'react-native';
 import { IconButton } from '@Components/IconButton';
 import { AppMap, type AppMapHandle } from '@Components/Map/AppMap';
 import { ScreenFrame } from '@Components/Screen';
-import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@Constants/mapStyles';
+import { MAX_MAP_ZOOM } from '@Constants/mapStyles';
 import { useSelectedPlace } from '@Hooks/usePlaces';
 import type { MapBounds, MapCamera } from '@Types/map';
 import type { ScreenProps } from '@Types/navigation';
 import type { Coordinates } from '@Types/place';
-import { roundToGridPoint } from '@Utils/grid';
+import { createPlaceCamera } from '@Utils/placeCamera';
 
 import { MapLegend } from './Components/MapLegend';
 import { useMapStations } from './hooks/useMapStations';
 import { useStationMarkers } from './hooks/useStationMarkers';
 
 const REGIONAL_ZOOM = 7;
-const UNITED_STATES_CAMERA = { center: { lat: 39, lon: -97 }, zoom: MIN_MAP_ZOOM };
 
 function selectCamera(station: Coordinates | undefined, place: Coordinates | undefined): MapCamera {
   // At a lower zoom, thinning could remove the station that the user asked for.
   if (station) return { center: station, zoom: MAX_MAP_ZOOM };
-  return place ? { center: roundToGridPoint(place), zoom: REGIONAL_ZOOM } : UNITED_STATES_CAMERA;
+  return createPlaceCamera(place, REGIONAL_ZOOM);
 }
 
 export function StationMap({ route }: ScreenProps<'StationMap'>): ReactNode {

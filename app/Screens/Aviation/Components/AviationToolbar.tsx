@@ -28,9 +28,8 @@ export function AviationToolbar({ hasStations }: { hasStations: boolean }): Reac
       />
       {hasStations && (
         <IconButton
-          variant="plain"
-          icon={isCompact ? 'chevron-expand' : 'chevron-collapse'}
-          color={isCompact ? 'accentText' : 'textPrimary'}
+          variant={isCompact ? 'accent' : 'plain'}
+          icon="list"
           label={t(isCompact ? 'tools.showFull' : 'tools.showCompact')}
           onPress={() => store.setState({ isCompact: !isCompact })}
         />

@@ -25,6 +25,14 @@ export function StationLinks({ station }: { station: StationReports }): ReactNod
         onPress={() => navigation.navigate('MetarHistory', { stationId })}
       />
       <WrapRow>
+        <Chip
+          label={t('tools.crosswind')}
+          onPress={() => navigation.navigate('Calculators', { stationId })}
+        />
+        <Chip
+          label={t('tools.review')}
+          onPress={() => navigation.navigate('Observations', { stationId })}
+        />
         {center && (
           <Chip
             label={t('tools.showOnMap')}

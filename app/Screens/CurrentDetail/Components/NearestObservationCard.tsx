@@ -11,6 +11,7 @@ import { Icon } from '@Components/Icon';
 import { Metric, MetricRow } from '@Components/Metric';
 import { Skeleton } from '@Components/States/Skeleton';
 import { useNow } from '@Contexts/NowContext';
+import { createStyles } from '@Contexts/ThemeContext';
 import { usePlaceStation } from '@Hooks/usePlaceStation';
 import { useUnits } from '@Hooks/useUnits';
 import type { AviationReport } from '@Types/aviation';
@@ -56,6 +57,7 @@ function ObservedValues({ metar }: { metar: AviationReport }): ReactNode {
 export function NearestObservationCard({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation(['aviation', 'common']);
   const units = useUnits();
+  const styles = useStyles();
   const now = useNow();
   const { query, hasNoNearbyStation } = usePlaceStation(place);
   const lookup = query.data;
@@ -76,13 +78,15 @@ export function NearestObservationCard({ place }: { place: Place }): ReactNode {
   return (
     <ReportCardButton report={metar} origin={lookup}>
       <View>
-        <WrapRow isJustified>
-          <AppText variant="heading">{t('observation.title', { stationId: station.icao })}</AppText>
-          <WrapRow>
+        <View style={styles.title}>
+          <WrapRow isJustified>
+            <AppText variant="heading">
+              {t('observation.title', { stationId: station.icao })}
+            </AppText>
             <StaleBadge observedAt={metar.observedAt} />
-            <Icon name="chevron-forward" size={18} color="textSecondary" />
           </WrapRow>
-        </WrapRow>
+          <Icon name="chevron-forward" size={18} color="textSecondary" />
+        </View>
         <AppText variant="caption" color="textSecondary">
           {station.name}
         </AppText>
@@ -100,3 +104,5 @@ export function NearestObservationCard({ place }: { place: Place }): ReactNode {
     </ReportCardButton>
   );
 }
+
+const useStyles = createStyles(() => ({ title: { flexDirection: 'row', alignItems: 'center' } }));
