@@ -1,0 +1,51 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { render, screen } from '@testing-library/react-native';
+
+import { AppProviders } from '@Contexts/AppProviders';
+import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
+import { HARBOR } from '@Dev/testing/placeFixtures';
+import { advanceTime, createSeededServices } from '@Dev/testing/renderApp';
+
+import { AlertDetail } from './AlertDetail';
+
+const Stack = createNativeStackNavigator();
+const PARAMS = { alertId: 'warning', bbox: '-97,37,-92,41' };
+
+async function renderAlertDetail(places, mapHandler) {
+  const services = createSeededServices(places);
+  services.http.stubRoute('/alerts', () => buildAlertsResponse());
+  services.http.stubRoute('/alerts/map', mapHandler);
+  await render(
+    <AppProviders services={services}>
+      <NavigationContainer>
+        <Stack.Navigator>
+          <Stack.Screen name="AlertDetail" component={AlertDetail} initialParams={PARAMS} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </AppProviders>,
+  );
+  await advanceTime(0);
+}
+
+it.each([
+  ['outside the selected place', [HARBOR]],
+  ['without a place', []],
+])('shows a map alert %s', async (_, places) => {
+  await renderAlertDetail(places, () => buildAlertsResponse([buildAlert()]));
+
+  expect(await screen.findByText('Go indoors now.')).toBeOnTheScreen();
+  expect(screen.queryByText(/this place|Nearby|no longer/)).toBeNull();
+});
+
+it('does not report a failed request as an ended alert', async () => {
+  await renderAlertDetail([HARBOR], () => new Response(null, { status: 503 }));
+
+  expect(await screen.findByText('No data yet – connect to load')).toBeOnTheScreen();
+});
+
+it('reports an alert that the map no longer has', async () => {
+  await renderAlertDetail([HARBOR], () => buildAlertsResponse());
+
+  expect(await screen.findByText('This alert is no longer active.')).toBeOnTheScreen();
+});
