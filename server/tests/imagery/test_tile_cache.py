@@ -4,6 +4,7 @@ import httpx
 
 from echotop.cache.response_cache import ENTRY_OVERHEAD_BYTES
 from echotop.config.imagery import ImagerySettings
+from echotop.config.miss_limits import MissLimit, MissLimitSettings
 from echotop.tiles import TileIndex
 from tests.support.imagery import build_png, get_tile_url
 
@@ -63,3 +64,14 @@ async def test_provider_calls_stay_within_max_concurrency(create_client, provide
     await asyncio.gather(*map(client.get, urls))
 
     assert max(active_counts) == 3
+
+
+async def test_miss_limit_applies_only_to_uncached_tiles(create_client):
+    tile_limit = MissLimit(name="tiles", burst=2, per_hour=1)
+    client = create_client(miss_limits=MissLimitSettings(tiles=tile_limit))
+    # The time list is the first miss.
+    first, second = await list_tile_urls(client, [(7, 29, 48), (7, 30, 48)])
+
+    status_codes = [(await client.get(url)).status_code for url in (first, second, first)]
+
+    assert status_codes == [200, 429, 200]
