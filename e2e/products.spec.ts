@@ -58,6 +58,23 @@ test('the jump list scrolls to a section', async ({ app }) => {
   await expect(app.getText(/^Thunderstorms will bring IFR/)).toBeInViewport();
 });
 
+test('the aviation and lightning topics open their maps', async ({ app, page }) => {
+  await app.launchApp();
+  await app.openFromMenu('Products');
+
+  await app.pressControl(/^Aviation graphics/);
+  const stationsResponse = page.waitForResponse(/\/aviation\/map/);
+  await app.pressControl(/^Station map/);
+  expect((await stationsResponse).ok()).toBe(true);
+  await app.pressControl('Back');
+  await app.pressControl('Back');
+
+  await app.pressControl(/^Lightning/);
+  const framesResponse = page.waitForResponse(/lightning.*\/frames/);
+  await app.pressControl(/^Lightning map/);
+  expect((await framesResponse).ok()).toBe(true);
+});
+
 test('a double tap zooms an image', async ({ app, page }) => {
   const { getWidth } = await openStormMap(app);
 

@@ -1,10 +1,11 @@
 import { HOUR_MS, MINUTE_MS } from '@Constants/durations';
 import type { FakeServices } from '@Dev/fakes/createFakeServices';
 import type { PlaceRecord } from '@Stores/placesStore';
+import { settingsStore } from '@Stores/settingsStore';
 import type { ApiSchemas } from '@Types/api';
 import type { Product, ProductSummary, ProductText } from '@Types/product';
 
-import { createSeededServices, openFromMenu, pressControl } from './renderApp';
+import { createSeededServices, pressControl, seedStore } from './renderApp';
 
 const formatFromNow = (offsetMs: number): string => new Date(Date.now() + offsetMs).toISOString();
 
@@ -67,6 +68,7 @@ export function buildProduct(overrides: Partial<Product> = {}): Product {
 /** A device whose server has a local text product and a series of two images. */
 export function createProductServices(places?: PlaceRecord[]): FakeServices {
   const services = createSeededServices(places);
+  seedStore(services, settingsStore, { tabOrder: ['Products', 'Dashboard', 'Forecast', 'Places'] });
   const { stubRoute } = services.http;
   stubRoute('/products', () => ({ source: 'NOAA', fetchedAt: formatFromNow(0), topics: TOPICS }));
   stubRoute('/products/local', () => buildProduct({ text: TEXT }));
@@ -79,6 +81,6 @@ export function createProductServices(places?: PlaceRecord[]): FakeServices {
 }
 
 export async function openTopic(title = 'Storm outlooks'): Promise<void> {
-  await openFromMenu('Products');
+  await pressControl('Products', 'tab');
   await pressControl(new RegExp(title));
 }

@@ -37,8 +37,9 @@ test('topics and viewers', async ({ app }) => {
   await app.pressControl('Sections');
   await app.captureScreenshot('products-text-sections');
   await app.pressControl(/PRELIMINARY POINT/);
+  await expect(app.getText(/^Kansas City Intl/)).toBeInViewport();
   await app.captureScreenshot('products-text-table');
-  await app.pressControl('Original', 'radio');
+  await app.getText(/^(Show o|O)riginal$/).click();
   await app.captureScreenshot('products-text-original');
 });
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '@Constants/layout';
-import { createStyles } from '@Contexts/ThemeContext';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { ProductSummary } from '@Types/product';
 
 import { AppText } from '../AppText';
@@ -59,14 +59,17 @@ export function ProductRow({ summary, topicId }: ProductRowProps): ReactNode {
   const navigation = useNavigation();
   const preview = useProductPreview(summary);
   const { icon, hue } = getTopicAppearance(topicId);
+  const { isLargeText } = useTheme();
   return (
     <Touchable style={styles.row} onPress={() => navigation.navigate('ProductViewer', { summary })}>
-      <ServerThumbnail
-        path={preview.product?.image?.thumbnailPath}
-        icon={summary.kind === 'text' ? 'document-text' : icon}
-        hue={hue}
-        style={styles.thumbnail}
-      />
+      {(summary.kind === 'image' || !isLargeText) && (
+        <ServerThumbnail
+          path={preview.product?.image?.thumbnailPath}
+          icon={summary.kind === 'text' ? 'document-text' : icon}
+          hue={hue}
+          style={styles.thumbnail}
+        />
+      )}
       <View style={styles.text}>
         <AppText variant="heading">{summary.title}</AppText>
         <AppText variant="caption" color="textSecondary">
@@ -89,6 +92,6 @@ const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
     backgroundColor: colors.surface,
     ...outline,
   },
-  thumbnail: { width: 88, height: 88, borderRadius: RADIUS.input },
+  thumbnail: { width: 72, height: 72, borderRadius: RADIUS.input },
   text: { flex: isLargeText ? undefined : 1, justifyContent: 'center', gap: SPACING.xs },
 }));

@@ -20,7 +20,7 @@ export function ProviderPage({ route }: ScreenProps<'ProviderPage'>): ReactNode 
   const { title, url } = route.params;
   const { t } = useTranslation(['resources', 'common']);
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { system, webView } = useServices();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const [currentUrl, setCurrentUrl] = useState(url);
@@ -44,10 +44,13 @@ export function ProviderPage({ route }: ScreenProps<'ProviderPage'>): ReactNode 
     <ScreenFrame
       title={title}
       headerActions={<IconButton icon="open-outline" {...browserAction} />}
+      // In large text the note would crowd out the page. The Resources screen also shows it.
       footer={
-        <AppText variant="caption" color="textSecondary" style={styles.note}>
-          {t('page.note')}
-        </AppText>
+        !isLargeText && (
+          <AppText variant="caption" color="textSecondary" style={styles.note}>
+            {t('page.note')}
+          </AppText>
+        )
       }
     >
       <View style={styles.addressBar}>

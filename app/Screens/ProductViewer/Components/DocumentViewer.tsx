@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
+import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { IconButton } from '@Components/IconButton';
 import { PlaceSwitcher } from '@Components/PlaceSwitcher';
@@ -27,9 +28,9 @@ import { SeriesSelector } from './SeriesSelector';
 /** The scrolling viewer of every product that is not an image. */
 export function DocumentViewer(props: ViewerProps): ReactNode {
   const { summary, query } = props;
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'products']);
   const { share } = useServices();
-  const { isMotionReduced } = useTheme();
+  const { isMotionReduced, isLargeText } = useTheme();
   const { wrappingRow } = useProductStyles();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const sectionOffsetsRef = useRef(new Map<number, number>());
@@ -62,7 +63,8 @@ export function DocumentViewer(props: ViewerProps): ReactNode {
   return (
     <Screen
       isRefreshable
-      title={summary.title}
+      // In large text a long title would fill the fixed header, so it scrolls with the content.
+      title={isLargeText ? t('products:title') : summary.title}
       scrollRef={scrollRef}
       headerActions={
         <>
@@ -88,6 +90,11 @@ export function DocumentViewer(props: ViewerProps): ReactNode {
         )
       }
     >
+      {isLargeText && (
+        <AppText role="heading" variant="title">
+          {summary.title}
+        </AppText>
+      )}
       <SeriesSelector {...props} />
       {summary.isLocal && (
         <View style={wrappingRow}>

@@ -6,7 +6,7 @@ import { ProductTimes } from '@Components/Products/ProductTimes';
 import { ScreenFrame, useContentStyle } from '@Components/Screen';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { CONTENT_COLUMN, SPACING } from '@Constants/layout';
-import { createStyles } from '@Contexts/ThemeContext';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
 
 import type { ViewerProps } from '../viewerProps';
 import { PinButton } from './PinButton';
@@ -22,6 +22,7 @@ export function ImageFrame({ hasImage, children, ...viewerProps }: ImageFramePro
   const { summary, query } = viewerProps;
   const styles = useStyles();
   const contentStyle = useContentStyle();
+  const { isLargeText } = useTheme();
   return (
     <ScreenFrame title={summary.title} headerActions={<PinButton summary={summary} />}>
       {hasImage ? (
@@ -38,9 +39,11 @@ export function ImageFrame({ hasImage, children, ...viewerProps }: ImageFramePro
       >
         <ProductTimes query={query} />
         <SeriesSelector {...viewerProps} />
-        <AppText color="textSecondary" style={styles.description}>
-          {summary.description}
-        </AppText>
+        {!isLargeText && (
+          <AppText color="textSecondary" style={styles.description}>
+            {summary.description}
+          </AppText>
+        )}
         <SourceFooter source={summary.source} />
       </ScrollView>
     </ScreenFrame>

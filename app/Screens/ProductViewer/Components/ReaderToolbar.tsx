@@ -28,7 +28,8 @@ export function ReaderToolbar({
 }: ReaderToolbarProps): ReactNode {
   const { t } = useTranslation('products');
   const styles = useStyles();
-  const JumpButton = useTheme().isLargeText ? IconButton : Chip;
+  const { isLargeText } = useTheme();
+  const JumpButton = isLargeText ? IconButton : Chip;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasJumpList = !isOriginal && sections.filter(({ title }) => title).length > 1;
 
@@ -40,13 +41,20 @@ export function ReaderToolbar({
   return (
     <View style={styles.toolbar}>
       <View style={styles.formats}>
-        <SegmentedControl
-          label={t('text.format')}
-          options={TEXT_FORMATS}
-          value={isOriginal ? 'original' : 'reader'}
-          getOptionLabel={(format) => t(`text.${format}`)}
-          onChange={(format) => onOriginalChange(format === 'original')}
-        />
+        {isLargeText ? (
+          <Chip
+            label={t(isOriginal ? 'text.showReader' : 'text.showOriginal')}
+            onPress={() => onOriginalChange(!isOriginal)}
+          />
+        ) : (
+          <SegmentedControl
+            label={t('text.format')}
+            options={TEXT_FORMATS}
+            value={isOriginal ? 'original' : 'reader'}
+            getOptionLabel={(format) => t(`text.${format}`)}
+            onChange={(format) => onOriginalChange(format === 'original')}
+          />
+        )}
       </View>
       {hasJumpList && (
         <JumpButton icon="list" label={t('text.sections')} onPress={() => setIsSheetOpen(true)} />
