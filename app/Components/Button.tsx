@@ -3,6 +3,7 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 
 import { AppText, getContentColor } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -35,6 +36,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
   const color = CONTENT_COLORS[variant];
   return (
     <Touchable
@@ -45,7 +47,7 @@ export function Button({
       style={[styles.button, styles[variant], style]}
     >
       {isBusy && <ActivityIndicator color={getContentColor(theme, color)} />}
-      {!isBusy && icon && <Icon name={icon} color={color} />}
+      {!isBusy && !isNarrowLayout && icon && <Icon name={icon} color={color} />}
       <AppText variant="heading" color={color} style={styles.label}>
         {label}
       </AppText>
@@ -53,14 +55,14 @@ export function Button({
   );
 }
 
-const useStyles = createStyles(({ colors, hues, outline }) => ({
+const useStyles = createStyles(({ colors, hues, outline, isLargeText }) => ({
   button: {
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.xl,
+    paddingHorizontal: isLargeText ? SPACING.lg : SPACING.xl,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.sheet,
     ...outline,

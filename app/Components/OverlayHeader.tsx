@@ -19,7 +19,7 @@ export function OverlayHeader({ title, titleRef, onClose }: OverlayHeaderProps):
   const styles = useStyles();
   return (
     <View style={styles.header}>
-      <AppText ref={titleRef} accessible role="heading" variant="title">
+      <AppText ref={titleRef} accessible role="heading" variant="title" style={styles.title}>
         {title}
       </AppText>
       <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
@@ -34,4 +34,5 @@ const useStyles = createStyles(() => ({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
+  title: { flex: 1, minWidth: 0 },
 }));

@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -26,11 +27,13 @@ export function TextField({
   icon,
   tokens = [],
   accessory,
+  placeholder,
   style,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
   const [isFocused, setIsFocused] = useState(false);
   const hasError = errorMessage !== undefined;
   const hasTokens = tokens.length > 0;
@@ -56,6 +59,8 @@ export function TextField({
           aria-label={label}
           allowFontScaling={false}
           keyboardAppearance={isDark ? 'dark' : 'light'}
+          // A single line would clip the placeholder, and `label` already names the field.
+          placeholder={isNarrowLayout && !inputProps.multiline ? undefined : placeholder}
           placeholderTextColor={colors.textSecondary}
           {...inputProps}
           onFocus={(event) => {
