@@ -1,0 +1,78 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '@Dev/fakes/createFakeServices';
+import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
+import { advanceTime, createSeededServices, pressControl, renderApp } from '@Dev/testing/renderApp';
+
+async function openLink({ launch }, url) {
+  await act(() => launch.openLink(url));
+  await advanceTime(0);
+}
+
+it('opens the link that started the app', async () => {
+  const services = createSeededServices();
+  services.launch.initialUrl = 'echotop://forecast';
+
+  await renderApp(services);
+
+  expect(screen.getByRole('tab', { name: 'Forecast' })).toBeSelected();
+});
+
+it('selects the place of a link', async () => {
+  const services = await renderApp(createSeededServices([KANSAS_CITY, HARBOR]));
+
+  await openLink(services, `echotop://forecast?placeId=${HARBOR.id}`);
+
+  expect(screen.getByLabelText('Harbor, change place')).toBeOnTheScreen();
+});
+
+it('reports a linked place that is no longer saved', async () => {
+  const services = await renderApp();
+
+  await openLink(services, 'echotop://current?placeId=404');
+
+  expect(screen.getByText('That place is no longer saved.')).toBeOnTheScreen();
+});
+
+it('closes a pushed screen and its sheet to show a tab', async () => {
+  const services = await renderApp();
+  await pressControl('Settings');
+  await pressControl(/Clear cache/);
+
+  await openLink(services, 'echotop://forecast');
+
+  expect(screen.getByRole('tab', { name: 'Forecast' })).toBeSelected();
+});
+
+it('opens the same link again after the user has left its screen', async () => {
+  const services = await renderApp();
+  await openLink(services, 'echotop://forecast');
+  await pressControl('Dashboard', 'tab');
+
+  await openLink(services, 'echotop://forecast');
+
+  expect(screen.getByRole('tab', { name: 'Forecast' })).toBeSelected();
+});
+
+it('defers a link until first run is complete', async () => {
+  const services = createFakeServices();
+  services.launch.initialUrl = 'echotop://forecast';
+  await renderApp(services);
+
+  await pressControl('I understand');
+  await pressControl('Use my location');
+
+  expect(await screen.findByRole('tab', { name: 'Forecast' })).toBeSelected();
+});
+
+it.each([
+  ['Radar', 'tab', { selected: true }],
+  ['Aviation', 'tab', { selected: true }],
+  ['Alerts', 'heading', {}],
+])('opens %s from its quick action', async (name, role, expectedState) => {
+  const services = await renderApp();
+
+  await openLink(services, services.launch.quickActions.find(({ title }) => title === name).url);
+
+  expect(screen.getByRole(role, { name, ...expectedState })).toBeOnTheScreen();
+});

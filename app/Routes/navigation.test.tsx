@@ -1,0 +1,127 @@
+import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+
+import { installBackButton } from '@Dev/testing/backButton';
+import {
+  advanceTime,
+  createSeededServices,
+  pressControl,
+  renderApp,
+  restartApp,
+  seedStore,
+} from '@Dev/testing/renderApp';
+import { settingsStore } from '@Stores/settingsStore';
+
+import { DESTINATIONS } from './routeRegistry';
+
+function renderWithSettings(settings) {
+  const services = createSeededServices();
+  seedStore(services, settingsStore, settings);
+  return renderApp(services);
+}
+
+async function openNavigationSettings() {
+  await pressControl('Settings');
+  await pressControl(/Navigation/);
+}
+
+const listTabTitles = () => screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel);
+
+describe('tabs', () => {
+  it('keeps the chosen tabs and their order after a restart', async () => {
+    const services = await renderWithSettings({ tabOrder: ['Dashboard', 'Forecast'] });
+    await openNavigationSettings();
+
+    await pressControl('Add Places');
+    await pressControl('Remove Forecast');
+    await fireEvent(screen.getByLabelText('Reorder Places'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'moveUp' },
+    });
+    await restartApp(services);
+
+    expect(listTabTitles()).toEqual(['Places', 'Dashboard']);
+  });
+
+  it('refuses to go below two tabs', async () => {
+    await renderWithSettings({ tabOrder: ['Dashboard', 'Forecast'] });
+    await openNavigationSettings();
+
+    await pressControl('Remove Forecast');
+
+    expect(screen.getByText('Keep at least 2. Add another one first.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Reorder Forecast')).toBeOnTheScreen();
+  });
+
+  it('refuses a fifth tab', async () => {
+    await renderWithSettings({ tabOrder: ['Dashboard', 'Forecast', 'Radar', 'Aviation'] });
+    await openNavigationSettings();
+
+    await pressControl('Add Places');
+
+    expect(screen.getByText('There’s room for 4. Remove one first.')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Reorder Places')).toBeNull();
+  });
+
+  it('lists a destination that is not a tab in the menu', async () => {
+    await renderWithSettings({ tabOrder: ['Forecast', 'Places'] });
+
+    await pressControl('Menu');
+    await pressControl(/Dashboard/);
+
+    expect(await screen.findByTestId('current-card')).toBeOnTheScreen();
+  });
+});
+
+describe('drawer', () => {
+  it('lists every destination', async () => {
+    await renderWithSettings({ navStyle: 'drawer' });
+
+    await pressControl('Menu');
+
+    const drawer = within(screen.getByTestId('drawer'));
+    for (const { getTitle } of DESTINATIONS) expect(drawer.getByText(getTitle())).toBeOnTheScreen();
+  });
+
+  it.each(['Forecast', 'Settings'])('opens %s and closes', async (title) => {
+    await renderWithSettings({ navStyle: 'drawer' });
+    await pressControl('Menu');
+
+    await userEvent.press(screen.getByText(title));
+    await advanceTime(500);
+
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+    expect(screen.queryByTestId('drawer', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('closes on Android back without leaving the screen', async () => {
+    const pressBackButton = installBackButton();
+    await renderWithSettings({ navStyle: 'drawer' });
+    await pressControl(/5-day outlook/);
+    await pressControl('Menu');
+
+    await pressBackButton();
+
+    expect(screen.getByRole('heading', { name: 'Forecast' })).toBeOnTheScreen();
+  });
+
+  it('keeps the current screen and its history when the style changes', async () => {
+    await renderApp();
+    await openNavigationSettings();
+
+    await pressControl(/Drawer/, 'radio');
+    expect(screen.getByRole('heading', { name: 'Navigation' })).toBeOnTheScreen();
+    await pressControl('Back');
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  });
+
+  it('replaces the tab bar after a restart', async () => {
+    const services = await renderApp();
+    await openNavigationSettings();
+
+    await pressControl(/Drawer/, 'radio');
+    await restartApp(services);
+
+    expect(screen.queryByRole('tab')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Menu' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,53 @@
+import type { Page } from '@playwright/test';
+
+import { MIN_TOUCH_SIZE } from '@Constants/layout';
+
+import { expect, test } from './support/fixtures';
+
+const CONTROL_ROLES = ['button', 'link', 'radio', 'switch', 'tab', 'textbox'] as const;
+const DESTINATION_TIMEOUT_MS = 30_000;
+
+test.use({ viewport: { width: 320, height: 640 } });
+
+async function findControlDefects(page: Page) {
+  const defects: string[] = [];
+  for (const role of CONTROL_ROLES) {
+    const unnamedCount = await page.getByRole(role, { name: /^$/ }).count();
+    if (unnamedCount > 0) defects.push(`${unnamedCount} × ${role} without a name`);
+
+    const undersizedNames = await page
+      .getByRole(role)
+      .evaluateAll(
+        (controls: HTMLElement[], minSize) =>
+          controls
+            .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
+            .map((control) => control.ariaLabel ?? control.textContent),
+        MIN_TOUCH_SIZE,
+      );
+    defects.push(...undersizedNames.map((name) => `${role} "${name}" is under MIN_TOUCH_SIZE`));
+  }
+  return defects;
+}
+
+test('every destination has named controls of the minimum touch size', async ({ app, page }) => {
+  await app.launchApp({ settings: { navStyle: 'drawer', reduceMotion: true } });
+  await app.pressControl('Menu');
+  const titles = await page
+    .getByTestId('drawer')
+    .getByRole('button')
+    .getByText(/\w/)
+    .allInnerTexts();
+  await app.pressControl('Close');
+  expect(titles).toContain('Settings');
+  test.setTimeout(titles.length * DESTINATION_TIMEOUT_MS);
+
+  for (const title of titles) {
+    await app.openFromMenu(title);
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+
+    expect.soft(await findControlDefects(page), title).toEqual([]);
+
+    const isPushed = await page.getByRole('button', { name: 'Back', exact: true }).isVisible();
+    if (isPushed) await app.pressControl('Back');
+  }
+});
