@@ -5,7 +5,7 @@ from hashlib import blake2s
 from typing import NamedTuple
 
 from echotop.reports.rules import Group
-from echotop.reports.schemas import AviationReport, Conditions, ReportType, Section
+from echotop.reports.schemas import AviationReport, Conditions, ReportGroup, ReportType, Section
 
 # Keyed by the first two letters, so that CC covers CCA, CCB and so on.
 MODIFIER_FLAGS = {
@@ -33,15 +33,8 @@ def build_report(
     conditions: Conditions,
     **type_specific_fields: object,
 ) -> AviationReport:
-    # One validation of plain dictionaries is faster than one model construction per group.
     groups = [
-        {
-            "text": text,
-            "section": section,
-            "kind": kind,
-            "decoded_text": decoded_text,
-            "period_index": period_index,
-        }
+        ReportGroup(text, section, kind, decoded_text, period_index)
         for section, part_groups, period_index in parts
         for text, kind, decoded_text, _ in part_groups
     ]

@@ -2,7 +2,6 @@
 
 import re
 from collections.abc import Callable, Iterable
-from functools import lru_cache
 from itertools import groupby
 from typing import NamedTuple, Protocol, TypeVar
 
@@ -10,7 +9,7 @@ from echotop.reports.schemas import GroupKind
 
 ValueT = TypeVar("ValueT")
 
-MAX_CACHED_GROUP_COUNT = 2048
+MAX_CACHED_GROUP_COUNT = 8192
 
 
 class InvalidGroupError(ValueError):
@@ -44,6 +43,10 @@ class Group(NamedTuple):
     value: DescribedValue | None = None
 
 
+# Most groups (`10SM`, `A2992`, `AO2`) recur in many reports. Keyed by table, rule and text.
+GROUP_CACHE: dict[tuple["RuleTable", int, str], Group] = {}
+
+
 class RuleTable:
     """Rules compiled into one alternation. The first rule that matches wins."""
 
@@ -57,12 +60,21 @@ class RuleTable:
 
     def match_group(self, text: str, offset: int = 0) -> Group:
         """Decode the group at `offset`. A token that no rule matches is an undecoded group."""
-        if (selection := self._selector.match(text, offset)) and selection.lastindex:
-            rule, pattern = self._rules[selection.lastindex - 1]
-            if match := pattern.match(text, offset):
-                return apply_rule(rule, match[0], match.groups(""))
-        end = text.find(" ", offset)
-        return Group(text[offset:] if end < 0 else text[offset:end])
+        selection = self._selector.match(text, offset)
+        if selection is None or (rule_number := selection.lastindex) is None:
+            end = text.find(" ", offset)
+            return Group(text[offset:] if end < 0 else text[offset:end])
+        key = (self, rule_number, selection[0])
+        if group := GROUP_CACHE.get(key):
+            return group
+
+        rule, pattern = self._rules[rule_number - 1]
+        match = pattern.match(text, offset)
+        group = _apply_rule(rule, match) if match else Group(selection[0])
+        if len(GROUP_CACHE) >= MAX_CACHED_GROUP_COUNT:
+            GROUP_CACHE.clear()
+        GROUP_CACHE[key] = group
+        return group
 
     def scan_groups(self, text: str) -> list[Group]:
         """Decode all of `text`, whose groups are separated by one character."""
@@ -76,9 +88,8 @@ class RuleTable:
         return groups
 
 
-@lru_cache(maxsize=MAX_CACHED_GROUP_COUNT)
-def apply_rule(rule: Rule, text: str, captures: tuple[str, ...]) -> Group:
-    """Memoized, because most groups (`10SM`, `A2992`, `AO2`) recur in many reports."""
+def _apply_rule(rule: Rule, match: re.Match[str]) -> Group:
+    text, captures = match[0], match.groups("")
     if isinstance(rule.meaning, str):
         return Group(text, rule.kind, rule.meaning.format(*captures))
     try:

@@ -1,7 +1,8 @@
+from dataclasses import dataclass
 from datetime import datetime
-from typing import Literal
+from typing import Annotated, Literal
 
-from pydantic import ConfigDict, Field
+from pydantic import ConfigDict, Field, with_config
 
 from echotop.schemas import ApiModel
 
@@ -51,12 +52,17 @@ GroupKind = Literal[
 ]
 
 
-class ReportGroup(ApiModel):
+# A dataclass is several times cheaper to construct than a model, and a report has many groups.
+@with_config(ApiModel.model_config)
+@dataclass(slots=True)
+class ReportGroup:
+    """One or more tokens that have one meaning."""
+
     text: str
-    section: Section = Field(description="The change periods of a TAF are in `trend`.")
+    section: Annotated[Section, Field(description="The change periods of a TAF are in `trend`.")]
     kind: GroupKind
-    decoded_text: str | None = Field(description="Null when the group is not understood.")
-    period_index: int | None = Field(default=None, description="Index into a TAF's `periods`.")
+    decoded_text: Annotated[str | None, Field(description="Null when the group is not understood.")]
+    period_index: Annotated[int | None, Field(description="Index into a TAF's `periods`.")] = None
 
 
 class ReportElement(ApiModel):
