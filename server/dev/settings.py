@@ -10,4 +10,5 @@ def create_fake_provider_settings(database_url: str) -> Settings:
     ai_settings = AiSettings(
         base_url=f"https://{FAKE_AI_HOST}/v1", api_key=SecretStr(FAKE_AI_KEY), model=FAKE_AI_MODEL
     )
-    return Settings(database_url=database_url, ai=ai_settings)
+    # Bundlers and browsers on the same machine can stall a process beyond the default timeout.
+    return Settings(database_url=database_url, database_timeout_seconds=20, ai=ai_settings)

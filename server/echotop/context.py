@@ -33,7 +33,7 @@ def create_context(
     provider_transport: httpx.AsyncBaseTransport | None = None,
     clock: Clock = get_system_time,
 ) -> AppContext:
-    database = Database(settings.database_url)
+    database = Database(settings.database_url, settings.database_timeout_seconds)
     miss_limiter = MissLimiter(clock)
     return AppContext(
         settings=settings,
@@ -43,6 +43,8 @@ def create_context(
             transport=provider_transport,
             headers={"User-Agent": settings.provider_user_agent},
             timeout=settings.provider_timeout_seconds,
+            # Each endpoint has its own limit. Hanging providers could exhaust a shared one.
+            limits=httpx.Limits(max_connections=None, max_keepalive_connections=50),
         ),
         cache=ResponseCache(CacheRepository(database), miss_limiter, clock, settings),
         miss_limiter=miss_limiter,

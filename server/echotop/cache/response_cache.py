@@ -1,6 +1,7 @@
 import asyncio
 import logging
 from collections.abc import Awaitable, Callable
+from contextlib import suppress
 from datetime import timedelta
 
 from cachetools import LRUCache
@@ -47,6 +48,11 @@ class ResponseCache:
             getsizeof=lambda entry: len(entry.gzip_body) + ENTRY_OVERHEAD_BYTES,
         )
 
+    def get_fresh_entry(self, key: str) -> CacheEntry | None:
+        """Look in memory only."""
+        entry = self._memory.get(key)
+        return entry if entry is not None and self._is_fresh(entry) else None
+
     async def get_or_load(
         self, key: str, load_entry: EntryLoader, miss_limit: MissLimit | None = None
     ) -> CacheEntry:
@@ -69,10 +75,7 @@ class ResponseCache:
 
     def get_or_build(self, key: str, build_entry: Callable[[], CacheEntry]) -> CacheEntry:
         """Cache a response in memory only, because it derives from data that is in memory."""
-        entry = self._memory.get(key)
-        if entry is None or not self._is_fresh(entry):
-            entry = self._memory[key] = build_entry()
-        return entry
+        return self.get_fresh_entry(key) or self._store_in_memory(key, build_entry())
 
     async def prune_entries(self) -> None:
         cutoff = self._clock() - STALE_RETENTION
@@ -85,7 +88,7 @@ class ResponseCache:
     ) -> CacheEntry:
         entry = self._memory.get(key)
         try:
-            entry = await self._repository.get_by_key(key) or entry
+            entry = await self._read_stored_entry(key, entry)
             if entry is None or not self._is_fresh(entry):
                 with self._backoff.guard_load(key):
                     entry = await self._load_with_timeout(load_entry)
@@ -96,7 +99,23 @@ class ResponseCache:
             self._miss_limiter.refund_miss(limit)
             if entry is None:
                 raise
-        self._memory[key] = entry
+        return self._store_in_memory(key, entry)
+
+    async def _read_stored_entry(
+        self, key: str, memory_entry: CacheEntry | None
+    ) -> CacheEntry | None:
+        try:
+            return await self._repository.get_by_key(key) or memory_entry
+        except DatabaseUnavailableError:
+            # Keys in memory, such as the radar's frame lists, keep refreshing during an outage.
+            if memory_entry is None:
+                raise
+            return memory_entry
+
+    def _store_in_memory(self, key: str, entry: CacheEntry) -> CacheEntry:
+        # LRUCache raises ValueError for an entry that exceeds its whole capacity.
+        with suppress(ValueError):
+            self._memory[key] = entry
         return entry
 
     async def _load_with_timeout(self, load_entry: EntryLoader) -> CacheEntry:

@@ -15,11 +15,14 @@ from echotop.config.resources import ResourcesSettings
 
 class Settings(BaseSettings):
     database_url: str
+    # Applies to a whole transaction, including the wait for a connection.
+    database_timeout_seconds: float = 2
     # The National Weather Service asks for a contact address in the User-Agent header.
     provider_user_agent: str = "Echotop/1.0"
     # Below the app's 10-second timeout, so that the last good entry still reaches the app.
     provider_timeout_seconds: float = 8
     memory_cache_max_bytes: int = 32 * 1024 * 1024
+    http_cache_max_bytes: int = 32 * 1024 * 1024
 
     miss_limits: MissLimitSettings = Field(default_factory=MissLimitSettings)
     open_meteo: OpenMeteoSettings = Field(default_factory=OpenMeteoSettings)

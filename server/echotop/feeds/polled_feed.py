@@ -1,17 +1,22 @@
 """A provider document that all users share and that is polled on a schedule."""
 
 import asyncio
+import logging
 from collections.abc import Awaitable, Callable
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from typing import Generic, TypeVar
 
+from sqlmodel.ext.asyncio.session import AsyncSession
+
 from echotop.cache.single_flight import SingleFlight
 from echotop.context import AppContext
-from echotop.errors import ProviderError
+from echotop.errors import DatabaseUnavailableError, ProviderError
 from echotop.feeds import repository
 from echotop.feeds.models import FeedBody
+
+logger = logging.getLogger(__name__)
 
 Data = TypeVar("Data")
 
@@ -65,26 +70,57 @@ class PolledFeed(Generic[Data]):
             raise
 
     async def _poll_if_due(self) -> FeedSnapshot[Data]:
-        name, snapshot = self._definition.name, self._snapshot
-        async with self._context.database.begin_session() as session:
-            await repository.lock_feed(session, name)
-            known_fetched_at = snapshot.fetched_at if snapshot else None
-            if row := await repository.get_body_fetched_after(session, name, known_fetched_at):
-                snapshot = await self._adopt_body(row)
-            if snapshot is None or self._is_due(snapshot):
-                body = await self._definition.fetch_body()
-                row = FeedBody(name=name, body=body, fetched_at=self._context.clock())
-                snapshot = await self._adopt_body(row)
-                await repository.upsert_body(session, row)
-        return snapshot
+        try:
+            # Read before locking, so that a new process need not wait for another one's poll.
+            async with self._context.database.begin_session() as session:
+                row = await self._read_newer_body(session)
+            await self._adopt_stored_body(row)
+            return self._get_fresh_snapshot() or await self._poll_with_lock()
+        except DatabaseUnavailableError as error:
+            # New warnings must still arrive, at the cost of one provider call per process.
+            logger.warning("Feed %s is not shared: %s", self._definition.name, error)
+            return self._get_fresh_snapshot() or await self._adopt_body(await self._fetch_body())
+
+    async def _poll_with_lock(self) -> FeedSnapshot[Data]:
+        # Covers the poll of the process that holds the lock, and then this one.
+        poll_timeout_seconds = 2 * self._context.settings.provider_timeout_seconds
+        async with self._context.database.begin_session(poll_timeout_seconds) as session:
+            await repository.lock_feed(session, self._definition.name)
+            await self._adopt_stored_body(await self._read_newer_body(session))
+            if snapshot := self._get_fresh_snapshot():
+                return snapshot
+            row = await self._fetch_body()
+            snapshot = await self._adopt_body(row)
+            await repository.upsert_body(session, row)
+            return snapshot
+
+    async def _fetch_body(self) -> FeedBody:
+        body = await self._definition.fetch_body()
+        return FeedBody(name=self._definition.name, body=body, fetched_at=self._context.clock())
+
+    async def _read_newer_body(self, session: AsyncSession) -> FeedBody | None:
+        fetched_at = self._snapshot.fetched_at if self._snapshot else None
+        return await repository.get_body_fetched_after(session, self._definition.name, fetched_at)
+
+    async def _adopt_stored_body(self, row: FeedBody | None) -> None:
+        if row is None:
+            return
+        try:
+            await self._adopt_body(row)
+        except ProviderError as error:
+            # Raising would prevent the poll that replaces the row.
+            logger.warning("Ignored the stored body of feed %s: %s", row.name, error)
 
     async def _adopt_body(self, row: FeedBody) -> FeedSnapshot[Data]:
         data = await asyncio.to_thread(self._definition.parse_body, row.body, row.fetched_at)
         self._snapshot = FeedSnapshot(data, row.fetched_at)
         return self._snapshot
 
-    def _is_due(self, snapshot: FeedSnapshot[Data]) -> bool:
-        interval = self._definition.interval
+    def _get_fresh_snapshot(self) -> FeedSnapshot[Data] | None:
+        """Return None when a poll is due."""
+        snapshot, interval = self._snapshot, self._definition.interval
         # Without this tolerance, the duration of a poll would delay the next one by a check.
         tolerance = interval / CHECKS_PER_INTERVAL / 2
-        return self._context.clock() - snapshot.fetched_at >= interval - tolerance
+        if snapshot and self._context.clock() - snapshot.fetched_at < interval - tolerance:
+            return snapshot
+        return None

@@ -2,8 +2,10 @@
 
 import asyncio
 from collections.abc import Mapping
+from contextlib import suppress
 from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta
+from email.utils import parsedate_to_datetime
 from typing import TypeVar
 
 import httpx
@@ -14,6 +16,9 @@ from echotop.errors import ProviderError
 
 Payload = TypeVar("Payload", bound=BaseModel)
 QueryParams = Mapping[str, str | int | float]
+
+# One wrong header must not disable a provider until the next restart.
+MAX_RETRY_AFTER_SECONDS = 3600
 
 
 @dataclass(frozen=True)
@@ -100,9 +105,11 @@ class ProviderHttpClient:
             await response.aclose()
 
     def _apply_retry_after(self, response: httpx.Response) -> None:
-        retry_after = response.headers.get("Retry-After", "")
-        if retry_after.isdecimal():
-            self._suspended_until = self._context.clock() + timedelta(seconds=int(retry_after))
+        now = self._context.clock()
+        with suppress(ValueError):
+            delay_seconds = _parse_retry_after(response.headers.get("Retry-After", ""), now)
+            delay = timedelta(seconds=min(delay_seconds, MAX_RETRY_AFTER_SECONDS))
+            self._suspended_until = now + delay
 
     async def _read_body(self, response: httpx.Response) -> bytes:
         max_bytes = self._endpoint.max_response_bytes
@@ -112,3 +119,10 @@ class ProviderHttpClient:
             if len(body) > max_bytes:
                 raise ProviderError(f"{self._endpoint.name} sent more than {max_bytes} bytes")
         return bytes(body)
+
+
+def _parse_retry_after(value: str, now: datetime) -> float:
+    """Return seconds. Raise ValueError unless `value` is an integer or an HTTP date."""
+    if value.isdecimal():
+        return int(value)
+    return (parsedate_to_datetime(value).replace(tzinfo=UTC) - now).total_seconds()

@@ -5,6 +5,7 @@ from unittest.mock import AsyncMock
 import pytest
 
 from echotop.errors import ProviderError
+from echotop.feeds.models import FeedBody
 from echotop.feeds.polled_feed import FeedDefinition, PolledFeed
 
 
@@ -65,3 +66,33 @@ async def test_requests_do_not_repeat_a_failed_first_poll(create_feed, fetch_bod
             await feed.get_snapshot()
 
     assert fetch_body.await_count == 1
+
+
+async def test_unreadable_stored_body_is_replaced(create_feed, context, clock):
+    async with context.database.begin_session() as session:
+        session.add(FeedBody(name="example", body=b"", fetched_at=clock()))
+
+    assert (await create_feed().get_snapshot()).data == "first"
+
+
+async def test_new_process_serves_the_stored_body_while_the_provider_hangs(
+    create_feed, fetch_body, clock
+):
+    await create_feed().get_snapshot()
+    clock.advance_time(minutes=1)
+    call_event = asyncio.Event()
+    body_future = asyncio.Future()
+
+    async def wait_for_body():
+        call_event.set()
+        return await body_future
+
+    fetch_body.side_effect = wait_for_body
+    feed = create_feed()
+    poll = asyncio.create_task(feed.refresh_snapshot())
+    await call_event.wait()
+
+    snapshot = await feed.get_snapshot()
+    body_future.set_result(b"second")
+
+    assert (snapshot.data, (await poll).data) == ("first", "second")
