@@ -7,9 +7,11 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 logger = logging.getLogger("echotop.access")
 
+LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s %(message)s"
+
 
 def configure_logging() -> None:
-    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s %(message)s")
+    logging.basicConfig(format=LOG_FORMAT)
     logging.getLogger("echotop").setLevel(logging.INFO)
     # Both loggers write complete URLs; uvicorn adds the client address.
     logging.getLogger("uvicorn.access").disabled = True

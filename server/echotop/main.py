@@ -8,10 +8,12 @@ from fastapi import FastAPI
 
 from echotop.access_log import AccessLogMiddleware, configure_logging
 from echotop.body_limit import BodyLimitMiddleware
+from echotop.cache.http_cache import HttpCacheMiddleware
 from echotop.client_address import ClientAddressMiddleware
 from echotop.config import Settings
 from echotop.context import AppContext, create_context
 from echotop.error_handlers import ERROR_RESPONSES, add_error_handlers
+from echotop.interpreter import configure_interpreter
 from echotop.routers import ROUTER_FACTORIES
 
 CACHE_PRUNE_INTERVAL = timedelta(hours=1)
@@ -36,6 +38,9 @@ def create_app(context: AppContext) -> FastAPI:
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(ClientAddressMiddleware)
+    app.add_middleware(
+        HttpCacheMiddleware, clock=context.clock, max_bytes=context.settings.http_cache_max_bytes
+    )
     app.add_middleware(AccessLogMiddleware)
     for create_router in ROUTER_FACTORIES:
         app.include_router(create_router(context))
@@ -44,4 +49,6 @@ def create_app(context: AppContext) -> FastAPI:
 
 
 def create_production_app() -> FastAPI:
-    return create_app(create_context(Settings()))
+    app = create_app(create_context(Settings()))
+    configure_interpreter()
+    return app

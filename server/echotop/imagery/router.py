@@ -15,13 +15,10 @@ from echotop.tiles import parse_tile_index
 
 LAYERS_TTL = timedelta(hours=1)
 TILE_HEADERS = {"Cache-Control": "public, max-age=21600, immutable"}
+TILE_RESPONSES: dict[int | str, dict[str, object]] = {200: {"content": {"image/png": {}}}}
 
 LayerIdPath = Annotated[str, Path(alias="layerId", max_length=64)]
 FrameIdPath = Annotated[str, Path(alias="frameId", max_length=32)]
-
-
-class PngResponse(Response):
-    media_type = "image/png"
 
 
 def create_imagery_router(context: AppContext) -> APIRouter:
@@ -46,13 +43,18 @@ def create_imagery_router(context: AppContext) -> APIRouter:
         entry = await frames.get_frames(get_layer(layer_id))
         return create_cached_response(request, entry, context.clock())
 
-    @router.get("/imagery/tiles/{layerId}/{frameId}/{z}/{x}/{y}.png", response_class=PngResponse)
+    @router.get(
+        "/imagery/tiles/{layerId}/{frameId}/{z}/{x}/{y}.png",
+        response_class=Response,
+        responses=TILE_RESPONSES,
+    )
     async def get_imagery_tile(
         layer_id: LayerIdPath, frame_id: FrameIdPath, z: int, x: int, y: int
     ) -> Response:
         """Return one 256-pixel XYZ tile of a frame, for `z` from 0 to 10."""
         layer, tile = get_layer(layer_id), parse_tile_index(z, x, y)
         time = await frames.get_frame_time(layer, frame_id)
-        return PngResponse(await tiles.get_tile(layer, time, tile), headers=TILE_HEADERS)
+        png = await tiles.get_tile(layer, time, tile)
+        return Response(png, headers=TILE_HEADERS, media_type="image/png")
 
     return router

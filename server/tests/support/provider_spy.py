@@ -2,7 +2,6 @@ import inspect
 
 import httpx
 
-from dev.fake_providers.app import create_fake_provider_app
 from dev.fake_providers.transport import FakeProviderTransport
 from dev.faults import Fault
 
@@ -10,11 +9,12 @@ from dev.faults import Fault
 class ProviderSpy(httpx.AsyncBaseTransport):
     """Records provider requests and answers them from the fake providers or from a stub."""
 
-    def __init__(self, clock):
+    def __init__(self, fake_provider_app):
         self.requests = []
         self._stubs = {}
-        self._app = create_fake_provider_app(clock)
+        self._app = fake_provider_app
         self._transport = FakeProviderTransport(httpx.ASGITransport(self._app))
+        self.inject_fault("none")
 
     def stub_response(self, url_part, status_code=200, **response_options):
         self.stub_handler(url_part, lambda _: httpx.Response(status_code, **response_options))
@@ -38,4 +38,7 @@ class ProviderSpy(httpx.AsyncBaseTransport):
             if url_part in str(request.url):
                 response = handler(request)
                 return await response if inspect.isawaitable(response) else response
+        return await self.send_to_fake(request)
+
+    async def send_to_fake(self, request):
         return await self._transport.handle_async_request(request)
