@@ -1,0 +1,100 @@
+import asyncio
+
+import pytest
+
+from tests.support.ai_requests import ask_ai
+from tests.support.alert_features import build_feature
+from tests.support.database_proxy import DatabaseProxy
+from tests.support.imagery import get_tile_url
+
+FORECAST_URL = "/forecast?grid=39.1,-94.6"
+ALERTS_URL = "/alerts?grid=39.1,-94.6"
+# Exceeds the pool size, so that a leaked connection would prevent the recovery.
+CONCURRENT_REQUEST_COUNT = 20
+# Below the 5 seconds for which psycopg alone would try to cancel a query.
+MAX_FAILURE_SECONDS = 4
+
+
+@pytest.fixture
+async def proxy(database_url):
+    async with DatabaseProxy(database_url) as running_proxy:
+        yield running_proxy
+
+
+@pytest.fixture
+def context(proxy, create_app_context):
+    return create_app_context(database_url=proxy.url)
+
+
+@pytest.fixture(params=[DatabaseProxy.refuse_connections, DatabaseProxy.stop_forwarding])
+def start_outage(request, proxy, context, monkeypatch):
+    def fail_database():
+        monkeypatch.setattr(context.database, "timeout_seconds", 0.02)
+        request.param(proxy)
+
+    return fail_database
+
+
+@pytest.fixture
+def end_outage(proxy, monkeypatch):
+    def restore_database():
+        monkeypatch.undo()
+        proxy.restore_service()
+
+    return restore_database
+
+
+async def get_health_statuses(client):
+    requests = (client.get("/health") for _ in range(CONCURRENT_REQUEST_COUNT))
+    return {response.status_code for response in await asyncio.gather(*requests)}
+
+
+async def test_responses_in_memory_are_served(client, start_outage):
+    urls = [FORECAST_URL, ALERTS_URL, "/aviation?ids=KMCI", await get_tile_url(client)]
+    expected_bodies = [(await client.get(url)).raise_for_status().content for url in urls]
+
+    start_outage()
+
+    assert [(await client.get(url)).content for url in urls] == expected_bodies
+
+
+async def test_expired_entry_in_memory_is_refreshed(client, clock, start_outage):
+    await client.get(FORECAST_URL)
+    start_outage()
+    clock.advance_time(hours=1)
+
+    assert (await client.get(FORECAST_URL)).json()["fetchedAt"] == "2027-05-14T19:41:00Z"
+
+
+async def test_other_requests_get_a_quick_503(client, providers, start_outage):
+    await client.get("/health")
+    start_outage()
+
+    async with asyncio.timeout(MAX_FAILURE_SECONDS):
+        responses = [await client.get(FORECAST_URL), await ask_ai(client)]
+
+    results = {(response.status_code, response.json()["code"]) for response in responses}
+    assert results == {(503, "database_unavailable")}
+    assert providers.requests == []
+
+
+async def test_api_recovers_without_a_restart(client, start_outage, end_outage):
+    await get_health_statuses(client)
+    start_outage()
+    assert await get_health_statuses(client) == {503}
+
+    end_outage()
+
+    assert await get_health_statuses(client) == {200}
+    assert (await client.get(FORECAST_URL)).status_code == 200
+
+
+async def test_new_warning_arrives(client, context, providers, clock, start_outage):
+    await client.get(ALERTS_URL)
+    start_outage()
+    providers.stub_response("/alerts/active", json={"features": [build_feature("new")]})
+    clock.advance_time(minutes=1)
+
+    await context.scheduler.run_jobs_once()
+
+    assert [alert["id"] for alert in (await client.get(ALERTS_URL)).json()["alerts"]] == ["new"]

@@ -1,0 +1,35 @@
+from tests.support.ai_requests import ask_ai
+from tests.support.imagery import get_tile_url
+
+GRID = "39.1,-94.6"
+BBOX = "-96,38,-93,40"
+SEARCH_TEXT = "kansas"
+STATION_ID = "KMCI"
+
+PATHS = [
+    "/health",
+    f"/forecast?grid={GRID}",
+    f"/places?query={SEARCH_TEXT}",
+    f"/alerts?grid={GRID}",
+    f"/alerts/map?bbox={BBOX}",
+    "/imagery/layers",
+    f"/aviation?ids={STATION_ID}",
+    f"/aviation/stations?grid={GRID}",
+    f"/aviation/pireps?stationId={STATION_ID}",
+    f"/aviation/history?stationId={STATION_ID}",
+    f"/aviation/runways?stationId={STATION_ID}",
+    f"/aviation/map?bbox={BBOX}",
+    f"/observations?stationId={STATION_ID}",
+    "/products",
+    f"/products/local-discussion?grid={GRID}",
+    "/products/national-chart/image",
+]
+
+
+async def call_every_route(client):
+    resources = (await client.get(f"/resources?grid={GRID}")).json()
+    for path in [*PATHS, await get_tile_url(client), resources["cameras"][0]["thumbnailPath"]]:
+        (await client.get(path)).raise_for_status()
+    report = {"raw": f"METAR {STATION_ID} 141753Z 18010KT"}
+    (await client.post("/aviation/decode", json=report)).raise_for_status()
+    (await ask_ai(client)).raise_for_status()

@@ -1,0 +1,110 @@
+"""For each provider endpoint, the API request that depends on it."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+
+from echotop import routers
+from echotop.products.catalog import DEFINITIONS
+from tests.support.ai_requests import ask_ai
+from tests.support.imagery import GIBS_LAYER, IEM_LAYER, NCEP_LAYER, get_tile_url
+
+NOWCOAST_LAYER = "nowcoast-infrared-goes"
+KANSAS_CITY = "39.1,-94.6"
+
+
+@dataclass(frozen=True)
+class Probe:
+    create_router: Callable
+    provider_url_part: str
+    # A path, or a function that sends the request with a given client.
+    request: str | Callable
+    # For a route that answers without this provider and reports the gap in its body.
+    has_provider_data: Callable | None = None
+
+    async def check_availability(self, client):
+        is_path = isinstance(self.request, str)
+        response = await (client.get(self.request) if is_path else self.request(client))
+        if response.status_code == 200:
+            return self.has_provider_data is None or bool(self.has_provider_data(response.json()))
+        assert (response.status_code, response.json()["code"]) == (503, "provider_unavailable")
+        return False
+
+
+def build_probes(create_router, rows):
+    return {name: Probe(create_router, *row) for name, row in rows.items()}
+
+
+def build_imagery_probes(layer_id, times_url_part, tile_url_part):
+    async def request_tile(client):
+        return await client.get(await get_tile_url(client, layer_id))
+
+    rows = {
+        f"{layer_id} times": (times_url_part, f"/imagery/layers/{layer_id}/frames"),
+        f"{layer_id} tile": (tile_url_part, request_tile),
+    }
+    return build_probes(routers.create_imagery_router, rows)
+
+
+def build_camera_probes(source_id, grid, list_url_part, image_url_part):
+    path = f"/resources?grid={grid}"
+
+    def list_cameras(body):
+        return [camera for camera in body["cameras"] if camera["id"].startswith(source_id)]
+
+    async def request_thumbnail(client):
+        return await client.get(list_cameras((await client.get(path)).json())[0]["thumbnailPath"])
+
+    rows = {
+        f"{source_id} cameras": (list_url_part, path, list_cameras),
+        f"{source_id} image": (image_url_part, request_thumbnail),
+    }
+    return build_probes(routers.create_resources_router, rows)
+
+
+ALERT_ROWS = {
+    "alert list": ("/alerts/active", f"/alerts?grid={KANSAS_CITY}"),
+    "points": ("/points/", "/alerts?grid=39.7,-105.0"),
+    "zones": ("/zones/", "/alerts/map?bbox=-96,38,-93,40", lambda body: body["isComplete"]),
+}
+AVIATION_ROWS = {
+    "METARs": ("metars.cache", "/aviation?ids=KMCI"),
+    "TAFs": ("tafs.cache", "/aviation?ids=KMCI", lambda body: body["tafFetchedAt"]),
+    "aircraft reports": ("aircraftreports.cache", "/aviation/pireps?stationId=KMCI"),
+    "stations": ("stations.cache", "/aviation/stations?query=kansas"),
+    "METAR history": ("/api/data/metar", "/aviation/history?stationId=KMCI"),
+    "runways": ("/api/data/airport", "/aviation/runways?stationId=KMCI"),
+}
+PRODUCT_ROWS = {
+    "NWS text": ("api.weather.gov/products", "/products/short-range-discussion"),
+    "storms": ("nhc.noaa.gov", "/products/active-storms"),
+    "space weather scales": ("swpc.noaa.gov", "/products/space-weather-scales"),
+    "Kp index": ("swpc.noaa.gov", "/products/kp-index"),
+    "space weather text": ("swpc.noaa.gov", "/products/space-weather-forecast"),
+    **{
+        f"{definition.host} image": (definition.address, f"/products/{definition.id}/image")
+        for definition in DEFINITIONS.values()
+        if definition.format == "image" and not definition.is_intermittent
+    },
+}
+
+PROBES = {
+    "forecast": Probe(routers.create_forecast_router, "/v1/forecast", "/forecast?grid=40.7,-74.0"),
+    "geocoding": Probe(routers.create_places_router, "/v1/search", "/places?query=harbor"),
+    **build_probes(routers.create_alerts_router, ALERT_ROWS),
+    **build_probes(routers.create_aviation_router, AVIATION_ROWS),
+    **build_imagery_probes(NCEP_LAYER, "GetCapabilities", "GetMap"),
+    **build_imagery_probes(NOWCOAST_LAYER, "GetCapabilities", "GetMap"),
+    **build_imagery_probes(IEM_LAYER, "radar.py", "tile.py"),
+    **build_imagery_probes(GIBS_LAYER, ".xml", "/6/24/15.png"),
+    **build_probes(routers.create_products_router, PRODUCT_ROWS),
+    "radio": Probe(
+        routers.create_resources_router,
+        "ccl-data.js",
+        f"/resources?grid={KANSAS_CITY}",
+        lambda body: "radio" not in body["unavailableSections"],
+    ),
+    **build_camera_probes("buoy", "42.0,-124.3", "buoycams.php", "/images/buoycam/"),
+    **build_camera_probes("river", KANSAS_CITY, "/nims/v0/cameras", "usgs-nims-images"),
+    **build_camera_probes("volcano", "61.2,-152.1", "/webcamApi/", "/images/webcams/"),
+    "AI": Probe(routers.create_ai_router, "/chat/completions", ask_ai),
+}
