@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { MINUTE_MS } from '@Constants/durations';
 import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import {
   advanceTime,
@@ -54,6 +55,25 @@ it('erases the position and its cached data with the place', async () => {
   await pressControl('Delete place');
 
   expect(dumpStorage(...Object.values(storage))).not.toContain('-94.');
+});
+
+it('follows the device while the app stays open', async () => {
+  const { location, storage } = await renderWithCurrentLocation();
+  location.position = { lat: 40.7128, lon: -74.006, accuracyM: 50 };
+
+  await advanceTime(MINUTE_MS);
+
+  expect(dumpStorage(storage.location)).toContain('40.7128');
+});
+
+it('does not read the position in the background', async () => {
+  const { location, system } = await renderWithCurrentLocation();
+  const getPosition = jest.spyOn(location, 'getPosition');
+
+  await act(() => system.setForeground(false));
+  await advanceTime(2 * MINUTE_MS);
+
+  expect(getPosition).not.toHaveBeenCalled();
 });
 
 it('warns when the permission has been revoked', async () => {

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { retainGridData } from '@Api/queryCache';
+import { MINUTE_MS } from '@Constants/durations';
 import { useServices } from '@Contexts/ServicesContext';
 import { useSession } from '@Contexts/SessionContext';
 import { CURRENT_LOCATION_ID, hasPlace, placesStore, resolvePlaces } from '@Stores/placesStore';
@@ -8,7 +9,10 @@ import { positionStore } from '@Stores/positionStore';
 import { useStore, useStoreState } from '@Stores/useStore';
 import { roundToGridPoint } from '@Utils/grid';
 
-/** Moves the current-location place on each return to the app, and erases its earlier data. */
+/** A user who drives with the app open must get the alerts of the current position. */
+const POLL_INTERVAL_MS = MINUTE_MS;
+
+/** Moves the current-location place while the app is in the foreground, and erases its earlier data. */
 export function CurrentLocationUpdater(): null {
   const { location, system } = useServices();
   const session = useSession();
@@ -19,6 +23,7 @@ export function CurrentLocationUpdater(): null {
   useEffect(() => {
     if (!isFollowing) return;
     let isCancelled = false;
+    let timer: ReturnType<typeof setInterval> | undefined;
 
     async function updatePosition(): Promise<void> {
       const isGranted = (await location.getPermission()) === 'granted';
@@ -29,12 +34,18 @@ export function CurrentLocationUpdater(): null {
       );
     }
 
-    void updatePosition();
-    const unsubscribe = system.subscribeToForeground((isForeground) => {
-      if (isForeground) void updatePosition();
-    });
+    function setPolling(isForeground: boolean): void {
+      clearInterval(timer);
+      if (!isForeground) return;
+      void updatePosition();
+      timer = setInterval(updatePosition, POLL_INTERVAL_MS);
+    }
+
+    setPolling(true);
+    const unsubscribe = system.subscribeToForeground(setPolling);
     return () => {
       isCancelled = true;
+      setPolling(false);
       unsubscribe();
     };
   }, [isFollowing, location, store, system]);
