@@ -1,3 +1,5 @@
+import { env } from 'node:process';
+
 import type { ExpoConfig } from 'expo/config';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
@@ -65,10 +67,23 @@ const ACCESSED_API_REASONS = {
 /** What the server receives: grid points, search text, and the text and random ID of Ask AI. */
 const COLLECTED_DATA_TYPES = ['CoarseLocation', 'SearchHistory', 'OtherUserContent', 'DeviceID'];
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-if (process.env.NODE_ENV === 'production' && apiUrl && !apiUrl.startsWith('https://')) {
-  throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a release, got ${apiUrl}`);
+const buildNumber = env.BUILD_NUMBER || '1';
+
+/** Without these checks, the build succeeds and the app fails at start or on its first map. */
+function validateReleaseVariables(): void {
+  const apiUrl = env.EXPO_PUBLIC_API_URL ?? '';
+  if (!apiUrl.startsWith('https://')) {
+    throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a release, got "${apiUrl}"`);
+  }
+  for (const name of ['GOOGLE_MAPS_ANDROID_API_KEY', 'GOOGLE_MAPS_IOS_API_KEY']) {
+    if (!env[name]) throw new Error(`${name} must be set in a release`);
+  }
 }
+
+if (!/^[1-9]\d*$/.test(buildNumber)) {
+  throw new Error(`BUILD_NUMBER must be a positive integer, got "${buildNumber}"`);
+}
+if (env.NODE_ENV === 'production') validateReleaseVariables();
 
 const config: ExpoConfig = {
   name: 'Echotop',
@@ -80,7 +95,8 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    appleTeamId: process.env.APPLE_TEAM_ID,
+    buildNumber,
+    appleTeamId: env.APPLE_TEAM_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.security.application-groups': [`group.${APPLICATION_ID}`] },
@@ -100,6 +116,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: Number(buildNumber),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -138,8 +155,8 @@ const config: ExpoConfig = {
     [
       'react-native-maps',
       {
-        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
-        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+        iosGoogleMapsApiKey: env.GOOGLE_MAPS_IOS_API_KEY,
+        androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_API_KEY,
       },
     ],
     [
@@ -147,6 +164,7 @@ const config: ExpoConfig = {
       { logo: './assets/logo.svg', logoWidth: 128, background: BRAND_COLOR },
     ],
     ['expo-quick-actions', { androidIcons: QUICK_ACTION_ICONS }],
+    './plugins/withProguardRules.ts',
     './plugins/withWidgetActivityConfigChanges.ts',
     ['react-native-android-widget', { fonts: WIDGET_FONTS, widgets: ANDROID_WIDGETS }],
     '@bacons/apple-targets',

@@ -1,9 +1,14 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { getMergedPermissions } from './getMergedPermissions';
+import {
+  getMergedPermissions,
+  listExportedProviders,
+  readLibraryManifests,
+} from './libraryManifests';
 import { RELEASE_ENV } from './runExpo';
 
 const EXPECTED_PERMISSIONS = [
@@ -17,12 +22,21 @@ const EXPECTED_PERMISSIONS = [
   'VIBRATE',
 ];
 
+function checkGradleFiles(appDirectory: string): void {
+  const buildScript = readFileSync(join(appDirectory, 'build.gradle'), 'utf8');
+  assert.equal(/versionCode (\d+)/.exec(buildScript)?.[1], RELEASE_ENV.BUILD_NUMBER);
+  assert.match(readFileSync(join(appDirectory, 'proguard-rules.pro'), 'utf8'), /RoomDatabase/);
+}
+
 export async function checkAndroidProject(projectDirectory: string): Promise<void> {
+  checkGradleFiles(join(projectDirectory, 'android/app'));
   const manifestPath = join(projectDirectory, 'android/app/src/main/AndroidManifest.xml');
   const document = await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath);
 
-  const permissions = await getMergedPermissions(document);
+  const libraryManifests = await readLibraryManifests();
+  const permissions = getMergedPermissions(document, libraryManifests);
   assert.deepEqual(permissions, EXPECTED_PERMISSIONS);
+  assert.deepEqual([document, ...libraryManifests].flatMap(listExportedProviders), []);
 
   // Android blocks cleartext traffic unless one of these allows it. The debug manifest does.
   const attributes = AndroidConfig.Manifest.getMainApplicationOrThrow(document).$;

@@ -35,6 +35,8 @@ function checkExtension(
 ): void {
   const settings = target.getDefaultConfiguration().props.buildSettings;
   assert.equal(settings.PRODUCT_BUNDLE_IDENTIFIER, `app.echotop.${directory}-widget`);
+  // App Store Connect requires the build number of the containing app.
+  assert.equal(String(settings.CURRENT_PROJECT_VERSION), RELEASE_ENV.BUILD_NUMBER);
   assert.equal(settings.INFOPLIST_FILE, `../targets/${directory}/Info.plist`);
   assert.deepEqual(
     target.props.fileSystemSynchronizedGroups?.map((group) => group.props.path),

@@ -5,6 +5,7 @@ import { checkAndroidWidgets } from './checkAndroidWidgets';
 import { checkBundles } from './checkBundles';
 import { checkIosProject } from './checkIosProject';
 import { checkIosWidgets } from './checkIosWidgets';
+import { checkReleaseVariables } from './checkReleaseVariables';
 import { checkSwiftSyntax } from './checkSwiftSyntax';
 import { generateProjects } from './generateProjects';
 
@@ -12,6 +13,7 @@ const OUTPUT_DIRECTORY = '.expo/check-native';
 const PROJECT_DIRECTORY = `${OUTPUT_DIRECTORY}/project`;
 
 async function main(): Promise<void> {
+  checkReleaseVariables();
   rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
   generateProjects(PROJECT_DIRECTORY);
   await checkAndroidProject(PROJECT_DIRECTORY);

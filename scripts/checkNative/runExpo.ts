@@ -5,6 +5,7 @@ import { OFFLINE_EXPO_ENV } from '../devEnvironment';
 /** The variables of a release build, with values that the checks look for in its output. */
 export const RELEASE_ENV = {
   EXPO_PUBLIC_API_URL: 'https://api.echotop.test',
+  BUILD_NUMBER: '42',
   APPLE_TEAM_ID: 'TESTTEAMID',
   GOOGLE_MAPS_IOS_API_KEY: 'ios-maps-test-key',
   GOOGLE_MAPS_ANDROID_API_KEY: 'android-maps-test-key',

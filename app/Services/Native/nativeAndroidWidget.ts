@@ -30,7 +30,7 @@ function drawWidget({ widgetId, kind }: InstalledWidget, view: WidgetView): Prom
   });
 }
 
-/** The library keeps each widget's bitmap in a file, which only another drawing replaces. */
+/** The system keeps each widget's bitmap until another drawing replaces it. */
 async function clearData(): Promise<void> {
   const emptyView: WidgetView = {
     rows: [],

@@ -6,6 +6,11 @@ import { AndroidConfig, type AndroidManifest } from 'expo/config-plugins';
 
 const AUTOLINKING_COMMANDS = ['resolve', 'react-native-config'];
 
+/** Expo's type omits `provider`. */
+type ApplicationElement = AndroidConfig.Manifest.ManifestApplication & {
+  provider?: { $: { 'android:name': string; 'android:exported'?: string } }[];
+};
+
 /** Lists the Android source directory of each Expo module and React Native library. */
 function listLibraryDirectories(): string[] {
   const directories = new Set<string>();
@@ -25,18 +30,32 @@ function listPermissions({ manifest }: AndroidManifest, { isRemoved = false } = 
     .map((element) => element.$['android:name'].replace('android.permission.', ''));
 }
 
-/** Adds the permissions that Gradle merges in from libraries. Maven artifacts are not covered. */
-export async function getMergedPermissions(appManifest: AndroidManifest): Promise<string[]> {
-  const libraryManifests = await Promise.all(
+/** Reads the manifests that Gradle merges into the app's. Maven artifacts are not covered. */
+export function readLibraryManifests(): Promise<AndroidManifest[]> {
+  return Promise.all(
     listLibraryDirectories()
       .flatMap((cwd) =>
         globSync('src/{main,release}/AndroidManifest*.xml', { cwd }).map((path) => join(cwd, path)),
       )
       .map(AndroidConfig.Manifest.readAndroidManifestAsync),
   );
+}
+
+export function getMergedPermissions(
+  appManifest: AndroidManifest,
+  libraryManifests: AndroidManifest[],
+): string[] {
   const removedPermissions = listPermissions(appManifest, { isRemoved: true });
   const permissions = [appManifest, ...libraryManifests]
     .flatMap((manifest) => listPermissions(manifest))
     .filter((permission) => !removedPermissions.includes(permission));
   return [...new Set(permissions)].sort();
+}
+
+export function listExportedProviders({ manifest }: AndroidManifest): string[] {
+  const applications: ApplicationElement[] = manifest.application ?? [];
+  return applications
+    .flatMap((application) => application.provider ?? [])
+    .filter(({ $ }) => $['android:exported'] === 'true')
+    .map(({ $ }) => $['android:name']);
 }
