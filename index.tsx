@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { lazy, type ReactNode, Suspense } from 'react';
+import { lazy, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import {
   registerWidgetConfigurationScreen,
@@ -40,18 +40,11 @@ const LazyWidgetConfiguration = lazy(async () => {
   };
 });
 
-registerRootComponent(() => (
-  <Suspense>
-    <LazyApp />
-  </Suspense>
-));
+// No Suspense boundary: React keeps a committed fallback for 300 ms, which would delay each start.
+registerRootComponent(() => <LazyApp />);
 
 if (Platform.OS === 'android') {
-  registerWidgetConfigurationScreen((props) => (
-    <Suspense>
-      <LazyWidgetConfiguration {...props} />
-    </Suspense>
-  ));
+  registerWidgetConfigurationScreen((props) => <LazyWidgetConfiguration {...props} />);
   registerWidgetTaskHandler(
     createWidgetTaskHandler({
       clock: { getTime: () => Date.now() },
