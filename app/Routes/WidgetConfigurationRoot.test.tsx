@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 
+import { buildForecast } from '@Dev/testing/forecastFixtures';
 import { HARBOR } from '@Dev/testing/placeFixtures';
 import { advanceTime, pressControl, readStore } from '@Dev/testing/renderApp';
 import { buildWidgetInfo, createAndroidDevice, WIDGET_SIZE } from '@Dev/testing/widgetDevice';
@@ -35,6 +36,22 @@ it('saves and draws the widget that the launcher has added', async () => {
   ]);
   expect(device.getWidgetLabel(WIDGET_ID)).toContain('Harbor. 84°');
   expect(setResult.mock.calls).toEqual([['ok']]);
+});
+
+it('draws a forecast that arrives after the activity has closed', async () => {
+  const { device } = await renderConfiguration();
+  const latencyMs = 5000;
+  device.http.stubRoute(
+    '/forecast',
+    () => new Promise((resolve) => setTimeout(() => resolve(buildForecast()), latencyMs)),
+  );
+  await pressControl(/Harbor/, 'radio');
+  await pressControl('Save widget');
+  await screen.unmount();
+
+  await advanceTime(latencyMs);
+
+  expect(device.getWidgetLabel(WIDGET_ID)).toContain('Harbor. 84°');
 });
 
 it('says that a new travel widget waits for its first update', async () => {

@@ -50,7 +50,10 @@ export function removeConfig(state: WidgetsState, widgetId: number): WidgetsStat
   return { ...state, configs: state.configs.filter((config) => config.widgetId !== widgetId) };
 }
 
-/** Returns exactly one config for each of `widgets`. */
+/**
+ * Returns exactly one config for each of `widgets`. A fixed widget that has never had a place gets
+ * `defaultPlaceId`. One whose place was deleted keeps that ID.
+ */
 export function reconcileConfigs(
   state: WidgetsState,
   widgets: InstalledWidget[],
@@ -61,8 +64,10 @@ export function reconcileConfigs(
   );
   const configs = widgets.map(({ widgetId, kind }): WidgetConfig => {
     const options = widgetId === pinnedWidget?.widgetId ? state.pendingOptions : null;
-    const defaults = { widgetId, kind, mode: 'fixed', placeId: defaultPlaceId } as const;
-    return findConfig(state, widgetId) ?? { ...defaults, ...options };
+    const defaults = { widgetId, kind, mode: 'fixed', placeId: null } as const;
+    const config = findConfig(state, widgetId) ?? { ...defaults, ...options };
+    if (config.mode === 'travel') return config;
+    return { ...config, placeId: config.placeId ?? defaultPlaceId };
   });
   return { configs, pendingOptions: pinnedWidget ? null : state.pendingOptions };
 }

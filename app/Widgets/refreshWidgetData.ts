@@ -30,7 +30,10 @@ function fetchForecast(
 }
 
 /** Stores the response in the app's cache, so that the app also opens with it. */
-async function refreshPlace(services: WidgetServices, place: Place): Promise<Forecast | null> {
+export async function refreshPlace(
+  services: WidgetServices,
+  place: Place,
+): Promise<Forecast | null> {
   const { clock, storage } = services;
   const stored = readForecast(storage, place);
   if (stored && isYoungerThan(stored, MIN_REFRESH_INTERVAL_MS, clock.getTime())) return stored;
@@ -49,7 +52,10 @@ async function refreshPlace(services: WidgetServices, place: Place): Promise<For
 /** Resolves to null when the position must not or cannot be read. */
 async function updateTravelGrid(services: WidgetServices): Promise<GridPoint | null> {
   const { clock, location, storage } = services;
-  if (!(await canReadLocation(services))) return null;
+  if (!(await canReadLocation(services))) {
+    updateTravelState(storage, { isOutdated: true });
+    return null;
+  }
 
   const now = clock.getTime();
   const { lastRefresh } = readTravelState(storage);

@@ -102,6 +102,14 @@ it('shows Choose a place after its place is deleted', async () => {
   expect(device.http.requests).toEqual([]);
 });
 
+it('assigns the first place to a widget that was added before any place existed', async () => {
+  const device = createAndroidDevice({ ...FIXED_WIDGET, placeId: null });
+
+  await device.runTask('WIDGET_UPDATE');
+
+  expect(device.getWidgetLabel()).toContain('Kansas City. 84°');
+});
+
 it('does not store the forecast of a place that is deleted during the request', async () => {
   const device = createAndroidDevice(FIXED_WIDGET);
   device.http.stubRoute('/forecast', () => {

@@ -30,7 +30,8 @@ export function createWidgetTaskHandler(services: WidgetServices): WidgetTaskHan
   return async ({ widgetAction, widgetInfo: { widgetId } }) => {
     if (widgetAction !== 'WIDGET_UPDATE') userActionTimes.set(widgetId, clock.getTime());
     await syncWidgets(services, widgetId);
-    // If the launcher sends the size first, an addition arrives as WIDGET_RESIZED, WIDGET_UPDATE.
+    // An addition can also cause WIDGET_UPDATE: when the launcher sends the size first, and when
+    // WorkManager enables its receiver for the first task, which Android treats as a package change.
     const isUserAction = isRecent(userActionTimes.get(widgetId));
     if (widgetAction === 'WIDGET_UPDATE' && !isUserAction) await joinRefresh();
   };

@@ -4,8 +4,11 @@ import type { WidgetConfigurationScreenProps } from 'react-native-android-widget
 
 import { ANDROID_WIDGET_NAMES, WIDGET_KINDS } from '@Constants/widgets';
 import { useServices } from '@Contexts/ServicesContext';
+import { usePlaces } from '@Hooks/usePlaces';
 import { useUncachedState } from '@Stores/useUncachedState';
 import { findConfig, type WidgetOptions, widgetsStore } from '@Stores/widgetsStore';
+import { refreshPlace } from '@Widgets/refreshWidgetData';
+import { syncWidgets } from '@Widgets/syncWidgets';
 
 import { WidgetForm } from './Components/WidgetForm';
 import { useWidgetActions } from './hooks/useWidgetActions';
@@ -18,19 +21,24 @@ export function LauncherWidgetSetup({
   setResult,
 }: LauncherWidgetSetupProps): ReactNode {
   const { t } = useTranslation('widgets');
-  const { system } = useServices();
+  const services = useServices();
+  const places = usePlaces();
   const { saveWidget } = useWidgetActions();
   const config = findConfig(useUncachedState(widgetsStore), widgetId);
   const kind = WIDGET_KINDS.find((option) => ANDROID_WIDGET_NAMES[option] === widgetName);
 
   async function saveAndClose(options: WidgetOptions): Promise<void> {
-    if (await saveWidget({ ...options, widgetId })) setResult('ok');
+    if (!(await saveWidget({ ...options, widgetId }))) return;
+    // Closing cancels the preview's request, and the next scheduled update can be 30 minutes away.
+    const place = places.find(({ id }) => id === options.placeId);
+    if (place) void refreshPlace(services, place).then(() => syncWidgets(services));
+    setResult('ok');
   }
 
   // The app's session caches the places and would overwrite one that this session added.
   async function openPlaces(options: WidgetOptions): Promise<void> {
     await saveAndClose(options);
-    system.openUrl('echotop://places');
+    services.system.openUrl('echotop://places');
   }
 
   return (
