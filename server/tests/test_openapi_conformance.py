@@ -4,8 +4,6 @@ import asyncio
 
 import pytest
 import schemathesis
-from starlette.applications import Starlette
-from starlette.routing import Mount
 
 from dev.databases import create_temporary_database
 from dev.export_openapi import OUTPUT_PATH
@@ -50,6 +48,16 @@ CONFIG = {
 schema = schemathesis.openapi.from_path(OUTPUT_PATH, config=schemathesis.Config.from_dict(CONFIG))
 
 
+def ignore_lifespan(app):
+    """Schemathesis would otherwise start and shut down the app for each operation."""
+
+    async def handle_request(scope, receive, send):
+        if scope["type"] == "http":
+            await app(scope, receive, send)
+
+    return handle_request
+
+
 @pytest.fixture(scope="module")
 def app():
     with create_temporary_database() as database_url:
@@ -57,8 +65,7 @@ def app():
         providers = ProviderSpy(create_fake_provider_app(clock))
         settings = create_fake_provider_settings(database_url)
         context = create_context(settings, providers, clock)
-        # A mounted app gets no lifespan events, which Schemathesis sends for each operation.
-        yield Starlette(routes=[Mount("", create_app(context))])
+        yield ignore_lifespan(create_app(context))
         asyncio.run(context.close_connections())
 
 

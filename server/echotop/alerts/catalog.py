@@ -12,9 +12,8 @@ from echotop.cache.single_flight import SingleFlight
 from echotop.context import AppContext
 from echotop.errors import DatabaseUnavailableError
 from echotop.feeds.polled_feed import FeedDefinition, FeedSnapshot, PolledFeed
-from echotop.providers.nws_alerts import NwsAlertsClient
+from echotop.providers.nws_alerts import LIST_POLL_INTERVAL, NwsAlertsClient
 
-LIST_POLL_INTERVAL = timedelta(minutes=1)
 ZONE_FETCH_INTERVAL = timedelta(seconds=10)
 MAX_FETCH_AGE = timedelta(minutes=5)
 # The provider's own timestamp lags by minutes even when its list is current.

@@ -4,15 +4,21 @@ from datetime import datetime
 import shapely
 from cachetools import LRUCache
 
+from echotop.cache.failure_backoff import FailureBackoff
 from echotop.cache.response_cache import ENTRY_OVERHEAD_BYTES
 from echotop.cache.single_flight import SingleFlight
 from echotop.context import AppContext
+from echotop.errors import ProviderError
 from echotop.imagery.areas import convert_to_geometry
 from echotop.imagery.layer import Layer
 from echotop.imagery.sources import Source
 from echotop.imagery.tile_images import enlarge_ancestor, get_hatched_tile, hatch_outside_coverage
 from echotop.providers.imagery.client import ImageryClient
 from echotop.tiles import TileIndex
+
+
+def _build_key(layer: Layer, time: datetime, tile: TileIndex) -> str:
+    return f"{layer.id}:{time}:{tile.z}/{tile.x}/{tile.y}"
 
 
 def _measure_entry(png: bytes) -> int:
@@ -26,11 +32,12 @@ class TileService:
         cache_max_bytes = context.settings.imagery.tile_cache_max_bytes
         self._context = context
         self._clients = clients
+        self._backoff = FailureBackoff(context.clock)
         self._single_flight: SingleFlight[bytes] = SingleFlight()
         self._cache: LRUCache[str, bytes] = LRUCache(cache_max_bytes, getsizeof=_measure_entry)
 
     async def get_tile(self, layer: Layer, time: datetime, tile: TileIndex) -> bytes:
-        key = f"{layer.id}:{time}:{tile.z}/{tile.x}/{tile.y}"
+        key = _build_key(layer, time, tile)
 
         async def load_and_store() -> bytes:
             png = await self._load_tile(layer, time, tile)
@@ -48,8 +55,17 @@ class TileService:
         extent = shapely.box(*tile.compute_extent_deg())
         if not extent.intersects(convert_to_geometry(layer.area.bounds)):
             return get_hatched_tile()
-        self._context.miss_limiter.charge_miss(self._context.settings.miss_limits.tiles)
-        png = await self._clients[layer.source].fetch_tile(layer.provider_layer_name, time, tile)
+        png = await self._fetch_tile(layer, time, tile)
         if layer.area.coverage.covers(extent):
             return png
         return await asyncio.to_thread(hatch_outside_coverage, png, layer.area.coverage, tile)
+
+    async def _fetch_tile(self, layer: Layer, time: datetime, tile: TileIndex) -> bytes:
+        client, miss_limit = self._clients[layer.source], self._context.settings.miss_limits.tiles
+        self._context.miss_limiter.charge_miss(miss_limit)
+        try:
+            with self._backoff.guard_load(_build_key(layer, time, tile)):
+                return await client.fetch_tile(layer.provider_layer_name, time, tile)
+        except ProviderError:
+            self._context.miss_limiter.refund_miss(miss_limit)
+            raise

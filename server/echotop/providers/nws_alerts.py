@@ -1,7 +1,7 @@
 import logging
 from collections.abc import Iterator
 from dataclasses import replace
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 from pydantic import ValidationError
 
@@ -11,6 +11,7 @@ from echotop.alerts.schemas import Alert, AlertSeverity
 from echotop.alerts.zone_regions import convert_same_code
 from echotop.context import AppContext
 from echotop.errors import ProviderError
+from echotop.feeds.shrink_guard import ShrinkGuard
 from echotop.providers.http import ProviderHttpClient
 from echotop.providers.nws_alert_payloads import AlertFeature, AlertListPayload, AlertProperties
 from echotop.providers.nws_endpoint import NWS_SOURCE, create_nws_endpoint, parse_zone_id
@@ -19,6 +20,7 @@ logger = logging.getLogger(__name__)
 
 ParsedFeature = tuple[AlertProperties, AlertMessage]
 
+LIST_POLL_INTERVAL = timedelta(minutes=1)
 # A list of 400 alerts has 1.6 MB, and a severe weather outbreak multiplies that.
 MAX_LIST_BYTES = 64 * 1024 * 1024
 # Cancelled and upgraded.
@@ -30,6 +32,7 @@ class NwsAlertsClient:
     def __init__(self, context: AppContext) -> None:
         endpoint = replace(create_nws_endpoint(context), max_response_bytes=MAX_LIST_BYTES)
         self._http = ProviderHttpClient(context, endpoint)
+        self._shrink_guard = ShrinkGuard("nws_alerts", LIST_POLL_INTERVAL)
         self._latest_updated_at = datetime.min.replace(tzinfo=UTC)
 
     async def fetch_list_body(self) -> bytes:
@@ -43,6 +46,7 @@ class NwsAlertsClient:
                 f"{NWS_SOURCE} sent the alert list of {alert_list.updated_at.isoformat()}"
                 f" after that of {self._latest_updated_at.isoformat()}"
             )
+        self._shrink_guard.check_item_count(len(alert_list.messages), fetched_at)
         self._latest_updated_at = alert_list.updated_at
         return alert_list
 

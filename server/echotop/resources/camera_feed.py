@@ -5,6 +5,7 @@ from http import HTTPStatus
 
 from echotop.context import AppContext
 from echotop.feeds.polled_feed import FeedDefinition, PolledFeed
+from echotop.feeds.shrink_guard import ShrinkGuard
 from echotop.providers.camera_payloads import Camera
 from echotop.providers.cameras import CameraClient
 from echotop.providers.http import ProviderStatusError
@@ -23,6 +24,7 @@ class CameraFeed(PolledFeed[dict[str, Camera]]):
     def __init__(self, context: AppContext, client: CameraClient) -> None:
         self.client = client
         name = f"{client.source_id}-cameras"
+        self._shrink_guard = ShrinkGuard(name, LIST_INTERVAL)
         super().__init__(
             context, FeedDefinition(name, LIST_INTERVAL, self._fetch_list, self._parse_list)
         )
@@ -36,8 +38,11 @@ class CameraFeed(PolledFeed[dict[str, Camera]]):
             logger.warning("Hiding a camera source: %s", error)
             return REFUSED_LIST_BODY
 
-    def _parse_list(self, body: bytes, _: datetime) -> dict[str, Camera]:
-        cameras = [] if body == REFUSED_LIST_BODY else self.client.parse_list(body)
+    def _parse_list(self, body: bytes, fetched_at: datetime) -> dict[str, Camera]:
+        if body == REFUSED_LIST_BODY:
+            return {}
+        cameras = self.client.parse_list(body)
+        self._shrink_guard.check_item_count(len(cameras), fetched_at)
         return {self._create_camera_id(camera): camera for camera in cameras}
 
     def _create_camera_id(self, camera: Camera) -> str:

@@ -9,13 +9,12 @@ from echotop.cache.image_cache import CachedImage, ImageCache
 from echotop.cache.point_cache import PointCache
 from echotop.context import AppContext
 from echotop.errors import ApiError, NotFoundError
-from echotop.feeds.polled_feed import FeedDefinition, PolledFeed
 from echotop.grid import GridPoint
 from echotop.providers.cameras import create_camera_clients
 from echotop.providers.images import ProviderImage
-from echotop.providers.weather_radio import WeatherRadioClient, parse_transmitters
 from echotop.resources.builder import ResourceInputs, build_resources
-from echotop.resources.camera_feed import LIST_INTERVAL, CameraFeed
+from echotop.resources.camera_feed import CameraFeed
+from echotop.resources.radio_feed import create_radio_feed
 
 Result = TypeVar("Result")
 
@@ -31,15 +30,7 @@ class ResourceService:
         self._has_flight_links = context.settings.resources.has_flight_links
         self._points = PointCache(context)
         self._thumbnails = ImageCache(context, THUMBNAIL_TTL)
-        self._radio_feed = PolledFeed(
-            context,
-            FeedDefinition(
-                name="weather-radio",
-                interval=LIST_INTERVAL,
-                fetch_body=WeatherRadioClient(context).fetch_list,
-                parse_body=lambda body, _: parse_transmitters(body),
-            ),
-        )
+        self._radio_feed = create_radio_feed(context)
         self._camera_feeds = {
             client.source_id: CameraFeed(context, client)
             for client in create_camera_clients(context)

@@ -1,9 +1,7 @@
-import httpx
 import pytest
-from fastapi import FastAPI
 
 from echotop.alerts.router import create_alerts_router
-from echotop.error_handlers import add_error_handlers
+from tests.support.api_client import create_feature_client
 
 
 @pytest.fixture
@@ -16,12 +14,12 @@ def stub_alert_list(providers):
 @pytest.fixture
 def client(context):
     """Has only the alert routes, so that `run_jobs_once` polls no other feature's feed."""
-    return create_alerts_client(context)
+    return create_feature_client(context, create_alerts_router)
 
 
 @pytest.fixture
 def create_client(create_app_context):
-    return lambda: create_alerts_client(create_app_context())
+    return lambda: create_feature_client(create_app_context(), create_alerts_router)
 
 
 @pytest.fixture
@@ -38,10 +36,3 @@ def fetch_alert_ids(fetch_alerts):
         return [alert["id"] for alert in (await fetch_alerts(grid))["alerts"]]
 
     return fetch_ids
-
-
-def create_alerts_client(context):
-    app = FastAPI()
-    add_error_handlers(app)
-    app.include_router(create_alerts_router(context))
-    return httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://api.test")

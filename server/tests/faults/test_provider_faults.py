@@ -55,7 +55,6 @@ FAULTS = [
 CASES = list(product(PROBES, FAULTS))
 # Plain text has no end marker, so only HTTP framing reveals its truncation.
 CASES.remove(("space weather text", send_truncated_body))
-CASES.remove(("stations", send_json_number))
 
 
 @pytest.fixture

@@ -75,3 +75,14 @@ async def test_miss_limit_applies_only_to_uncached_tiles(create_client):
     status_codes = [(await client.get(url)).status_code for url in (first, second, first)]
 
     assert status_codes == [200, 429, 200]
+
+
+async def test_retries_of_a_failing_tile_are_bounded_and_refunded(create_client, providers):
+    tile_limit = MissLimit(name="tiles", burst=2, per_hour=1)
+    client = create_client(miss_limits=MissLimitSettings(tiles=tile_limit))
+    url = await get_tile_url(client)
+    providers.stub_response("GetMap", 500)
+
+    status_codes = {(await client.get(url)).status_code for _ in range(8)}
+
+    assert (status_codes, providers.count_requests("GetMap")) == ({503}, 5)

@@ -27,7 +27,15 @@ from echotop.providers.aviation_weather.payloads import (
 
 Row = TypeVar("Row")
 
-FORMAT_ERRORS = (OSError, EOFError, ValueError, zlib.error, csv.Error, ElementTree.ParseError)
+FORMAT_ERRORS = (
+    OSError,
+    EOFError,
+    TypeError,
+    ValueError,
+    zlib.error,
+    csv.Error,
+    ElementTree.ParseError,
+)
 
 
 def parse_metar_file(body: bytes) -> list[MetarRow]:
