@@ -30,11 +30,15 @@ def enlarge_ancestor(ancestor_png: bytes, ancestor_zoom: int, tile: TileIndex) -
 
 def hatch_outside_coverage(png: bytes, coverage: BaseGeometry, tile: TileIndex) -> bytes:
     """Draw the hatch beneath the image, so that distant echoes stay visible."""
-    image = _draw_hatch()
-    draw = ImageDraw.Draw(image)
+    coverage_mask = Image.new("1", TILE_DIMENSIONS)
+    draw = ImageDraw.Draw(coverage_mask)
     for polygon in shapely.get_parts(coverage):
-        outline = [tile.convert_to_pixel(lon, lat) for lon, lat in polygon.exterior.coords]
-        draw.polygon(outline, fill=TRANSPARENT)
+        for ring_index, ring in enumerate(shapely.get_rings(polygon)):
+            outline = [tile.convert_to_pixel(lon, lat) for lon, lat in ring.coords]
+            # Every ring after the first is a gap between radars.
+            draw.polygon(outline, fill=1 if ring_index == 0 else 0)
+    image = _draw_hatch()
+    image.paste(TRANSPARENT, mask=coverage_mask)
     image.alpha_composite(_decode_png(png))
     return encode_png(image)
 

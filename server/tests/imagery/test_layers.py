@@ -14,6 +14,14 @@ PLACES = {
     "San Juan": (-66.1, 18.5),
     "Hagåtña": (144.7, 13.5),
 }
+PLACES_BEYOND_RADAR_RANGE = {
+    "Utqiagvik": (-156.8, 71.3),
+    "Guadalajara": (-103.3, 20.7),
+    "Bermuda": (-64.8, 32.3),
+    "Pago Pago": (-170.7, -14.3),
+    "Presidio": (-104.4, 29.6),
+    "Tonopah": (-117.2, 38.1),
+}
 
 
 async def list_covering_layers(client, lon_lat):
@@ -22,7 +30,8 @@ async def list_covering_layers(client, lon_lat):
         layer
         for layer in layers
         if any(
-            shapely.contains_xy(shapely.Polygon(rings[0]), *lon_lat) for rings in layer["coverage"]
+            shapely.contains_xy(shapely.Polygon(rings[0], rings[1:]), *lon_lat)
+            for rings in layer["coverage"]
         )
     ]
 
@@ -42,11 +51,9 @@ async def test_reflectivity_has_two_sources_in_each_region(client, name):
     assert source_ids == ["ncep", "iem"]
 
 
-@pytest.mark.parametrize(
-    "lon_lat", [(-156.8, 71.3), (-103.3, 20.7), (-64.8, 32.3), (-170.7, -14.3)]
-)
-async def test_radar_coverage_excludes_places_beyond_radar_range(client, lon_lat):
-    layers = await list_covering_layers(client, lon_lat)
+@pytest.mark.parametrize("name", PLACES_BEYOND_RADAR_RANGE)
+async def test_radar_coverage_excludes_places_beyond_radar_range(client, name):
+    layers = await list_covering_layers(client, PLACES_BEYOND_RADAR_RANGE[name])
 
     assert {layer["kind"] for layer in layers} == {"satellite", "lightning"}
 

@@ -68,6 +68,16 @@ async def test_dry_tile_is_hatched_only_outside_coverage(client, providers):
     assert alpha.getpixel(tile.convert_to_pixel(-103, 21)) > 0
 
 
+async def test_gap_between_radars_is_hatched(client, providers):
+    providers.stub_response("GetMap", content=build_png())
+    central_nevada = (-116.2, 38.1)
+    tile = find_tile(*central_nevada, zoom=5)
+
+    alpha = decode_png(await client.get(await get_tile_url(client, tile=tile))).getchannel("A")
+
+    assert alpha.getpixel(tile.convert_to_pixel(*central_nevada)) > 0
+
+
 @pytest.mark.parametrize(
     ("tile", "expected_parameter"),
     [((11, 0, 0), "z"), ((-1, 0, 0), "z"), ((3, 8, 0), "x"), ((3, 0, -1), "y"), ((3, "a", 0), "x")],
