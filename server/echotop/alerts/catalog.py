@@ -5,12 +5,15 @@ from contextlib import suppress
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
+from shapely.geometry.base import BaseGeometry
+
 from echotop.alerts.messages import AlertList
-from echotop.alerts.spatial_index import AlertIndex
+from echotop.alerts.spatial_index import AlertIndex, IndexedAlert
+from echotop.alerts.zone_regions import can_zones_intersect
 from echotop.alerts.zone_store import ZoneStore
 from echotop.cache.single_flight import SingleFlight
 from echotop.context import AppContext
-from echotop.errors import DatabaseUnavailableError
+from echotop.errors import ApiError, DatabaseUnavailableError
 from echotop.feeds.polled_feed import FeedDefinition, FeedSnapshot, PolledFeed
 from echotop.providers.nws_alerts import LIST_POLL_INTERVAL, NwsAlertsClient
 
@@ -26,9 +29,15 @@ class CatalogSnapshot:
     fetched_at: datetime
     updated_at: datetime
     zone_version: int
+    zone_ids_without_geometry: frozenset[str]
 
     def is_current(self, now: datetime) -> bool:
         return now - self.fetched_at < MAX_FETCH_AGE and now - self.updated_at < MAX_UPDATE_AGE
+
+    def has_pending_zone_near(self, alert: IndexedAlert, area: BaseGeometry) -> bool:
+        """A zone without geometry is not pending: its state would stay incomplete for days."""
+        pending_ids = set(alert.missing_zone_ids) - self.zone_ids_without_geometry
+        return can_zones_intersect(pending_ids, area)
 
 
 class AlertCatalog:
@@ -58,12 +67,19 @@ class AlertCatalog:
         with suppress(DatabaseUnavailableError):
             await self._zone_store.load_stored_zones(feed.data.list_zone_ids())
         zones, zone_version = dict(self._zone_store.zones), self._zone_store.version
+        ids_without_geometry = frozenset(self._zone_store.ids_without_geometry)
         outlines = self._snapshot.index.outlines if self._snapshot else {}
         index = await asyncio.to_thread(AlertIndex, feed.data.messages, zones, outlines)
-        self._snapshot = CatalogSnapshot(index, feed.fetched_at, feed.data.updated_at, zone_version)
+        self._snapshot = CatalogSnapshot(
+            index, feed.fetched_at, feed.data.updated_at, zone_version, ids_without_geometry
+        )
         return self._snapshot
 
     async def _fetch_zones(self) -> None:
+        # Joins a due poll, because responses are incomplete until its new zones have arrived.
+        # The feed's own job logs a failure.
+        with suppress(ApiError):
+            await self._feed.refresh_snapshot()
         feed = await self._feed.get_snapshot()
         await self._zone_store.fetch_due_zones(feed.data.list_zone_ids())
         # Rebuilds the index now, so that the next request does not wait for it.

@@ -51,7 +51,12 @@ class AlertsService:
             zones = await self._zone_lookup.get_zones(point, timeout_seconds)
             if has_missing_zones:
                 matches = index.find_active_alerts(cell, now, zones.zone_ids)
-                is_complete = is_complete and zones.is_complete
+                # A zone that lies between the cell's samples matches only by its geometry.
+                has_pending_zone = any(
+                    snapshot.has_pending_zone_near(alert, cell)
+                    for alert in index.list_unmatched_alerts(matches, now)
+                )
+                is_complete = is_complete and zones.is_complete and not has_pending_zone
             if not matches and not zones.has_covered_sample:
                 if zones.is_complete:
                     return self._get_outside_coverage_entry()

@@ -8,7 +8,7 @@ from shapely.geometry.base import BaseGeometry
 from echotop.alerts.geometry import build_outline
 from echotop.alerts.messages import AlertMessage
 from echotop.alerts.schemas import Alert, AreaGeometry
-from echotop.alerts.zone_regions import estimate_zone_extent, get_statewide_zone_id
+from echotop.alerts.zone_regions import can_zones_intersect, get_statewide_zone_id
 from echotop.alerts.zone_store import ZONE_TOLERANCE_M, Zone
 
 Outlines = Mapping[tuple[Zone, ...], AreaGeometry]
@@ -44,10 +44,22 @@ class AlertIndex:
         for index, entry in enumerate(self._entries):
             for zone_id in entry.missing_zone_ids:
                 self._entry_indexes_by_missing_zone.setdefault(zone_id, []).append(index)
-        self._missing_zone_extent = estimate_zone_extent(list(self._entry_indexes_by_missing_zone))
 
     def has_missing_zones_near(self, area: BaseGeometry) -> bool:
-        return self._missing_zone_extent.intersects(area)
+        return can_zones_intersect(self._entry_indexes_by_missing_zone, area)
+
+    def list_unmatched_alerts(
+        self, matches: list[IndexedAlert], now: datetime
+    ) -> list[IndexedAlert]:
+        """Return the active alerts that have a missing zone and are not in `matches`."""
+        matched_ids = {match.alert.id for match in matches}
+        return [
+            entry
+            for entry in self._entries
+            if entry.missing_zone_ids
+            and entry.alert.expires > now
+            and entry.alert.id not in matched_ids
+        ]
 
     def find_active_alerts(
         self, area: BaseGeometry, now: datetime, zone_ids: Iterable[str] = ()

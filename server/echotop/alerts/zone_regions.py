@@ -4,9 +4,9 @@ State bounds are rounded outward from US Census boundaries; marine bounds are ge
 """
 
 import csv
+from collections.abc import Iterable
 from pathlib import Path
 
-import shapely
 from shapely.geometry.base import BaseGeometry
 
 from echotop.alerts.geometry import WORLD_BOX, build_bbox_area
@@ -29,11 +29,11 @@ def get_zone_prefix(zone_id: str) -> str:
     return zone_id.partition("/")[2][:2]
 
 
-def estimate_zone_extent(zone_ids: list[str]) -> BaseGeometry:
-    """Return an area that contains the zones. A zone with an unknown prefix can be anywhere."""
+def can_zones_intersect(zone_ids: Iterable[str], area: BaseGeometry) -> bool:
+    """A zone with an unknown prefix can be anywhere."""
     prefixes = set(map(get_zone_prefix, zone_ids))
-    regions = [REGIONS_BY_PREFIX.get(prefix, WORLD_BOX) for prefix in prefixes]
-    return shapely.union_all(regions).buffer(REGION_MARGIN_DEG)
+    regions = (REGIONS_BY_PREFIX.get(prefix, WORLD_BOX) for prefix in prefixes)
+    return any(region.dwithin(area, REGION_MARGIN_DEG) for region in regions)
 
 
 def convert_same_code(same_code: str) -> str | None:

@@ -37,7 +37,9 @@ class ZoneStore:
 
     def __init__(self, context: AppContext) -> None:
         self.zones: dict[str, Zone] = {}
-        # Incremented on each change of `zones`.
+        # The provider has answered that it has no polygon for these zones.
+        self.ids_without_geometry: set[str] = set()
+        # Incremented on each change of `zones` or `ids_without_geometry`.
         self.version = 0
         self._clock = context.clock
         self._client = NwsZonesClient(context)
@@ -70,11 +72,21 @@ class ZoneStore:
             logger.warning("Fetching zone %s failed: %s", zone_id, error)
             self._retry_times[zone_id] = self._clock() + RETRY_DELAY
             return False
+        if exact_area is None:
+            self._record_zone_without_geometry(zone_id)
+            return True
         area = await asyncio.to_thread(simplify_outward, exact_area, ZONE_TOLERANCE_DEG)
         row = AlertZone(id=zone_id, area_wkb=area.wkb, fetched_at=self._clock())
         self._adopt_row(row)
         await self._repository.upsert_zone(row)
         return True
+
+    def _record_zone_without_geometry(self, zone_id: str) -> None:
+        self._retry_times[zone_id] = self._clock() + RETRY_DELAY
+        if zone_id not in self.ids_without_geometry:
+            logger.warning("Zone %s has no polygon", zone_id)
+            self.ids_without_geometry.add(zone_id)
+            self.version += 1
 
     def _filter_due_ids(self, zone_ids: list[str]) -> list[str]:
         cutoff = self._clock() - ZONE_MAX_AGE

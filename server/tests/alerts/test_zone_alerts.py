@@ -14,14 +14,15 @@ async def test_alert_matches_by_zone_id_before_geometry_arrives(stub_alert_list,
 
 
 @pytest.mark.parametrize(
-    ("same_code", "expected_ids"), [("029049", ["a"]), ("029000", ["a"]), ("020049", [])]
+    ("same_code", "is_match"), [("029049", True), ("029000", True), ("020049", False)]
 )
 async def test_civil_alert_matches_by_same_code(
-    stub_alert_list, fetch_alert_ids, same_code, expected_ids
+    stub_alert_list, fetch_alert_ids, same_code, is_match
 ):
-    stub_alert_list(build_feature(area=None, geocode={"SAME": [same_code]}))
+    civil_feature = build_feature("civil", area=None, geocode={"SAME": [same_code]})
+    stub_alert_list(build_feature("polygon"), civil_feature)
 
-    assert await fetch_alert_ids() == expected_ids
+    assert ("civil" in await fetch_alert_ids()) is is_match
 
 
 async def test_zone_id_at_a_cell_corner_matches(stub_alert_list, fetch_alert_ids, providers):
@@ -33,11 +34,11 @@ async def test_zone_id_at_a_cell_corner_matches(stub_alert_list, fetch_alert_ids
 
 
 async def test_zone_id_includes_the_zone_type(stub_alert_list, fetch_alert_ids, providers):
-    stub_alert_list(build_zone_feature("fire/KSZ104"))
+    stub_alert_list(build_feature("polygon"), build_zone_feature("fire/KSZ104"))
     properties = {"forecastZone": "https://api.weather.gov/zones/forecast/KSZ104"}
     providers.stub_response("/points/", json={"properties": properties})
 
-    assert await fetch_alert_ids() == []
+    assert await fetch_alert_ids() == ["polygon"]
 
 
 async def test_island_between_samples_matches_by_geometry(
