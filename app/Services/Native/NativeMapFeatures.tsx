@@ -19,7 +19,9 @@ export const NativePolygons = memo(function NativePolygons({
       );
       return (
         <Polygon
-          key={`${id}:${partIndex}`}
+          // A new index remounts the polygon: iOS stops drawing one that React moves, and Android
+          // has no zIndex for it.
+          key={`${polygonIndex}:${id}:${partIndex}`}
           coordinates={outerRing}
           holes={holes}
           // The tap then reaches the map, whose event has the position.

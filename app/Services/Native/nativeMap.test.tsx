@@ -7,6 +7,7 @@ import { createNativeMap } from './nativeMap';
 
 const mockSetCamera = jest.fn();
 const mockMountTile = jest.fn();
+const mockMountPolygon = jest.fn();
 
 jest.mock('react-native-maps', () => {
   const { useEffect, useImperativeHandle } = jest.requireActual('react');
@@ -17,6 +18,10 @@ jest.mock('react-native-maps', () => {
       useImperativeHandle(ref, () => ({ setCamera: mockSetCamera }));
       return <View testID="google-map" {...props} />;
     },
+    Polygon: function Polygon() {
+      useEffect(() => void mockMountPolygon(), []);
+      return null;
+    },
     UrlTile: function UrlTile(props) {
       useEffect(() => void mockMountTile(), []);
       return <View testID={props.urlTemplate} {...props} />;
@@ -26,7 +31,7 @@ jest.mock('react-native-maps', () => {
 
 const { MapView } = createNativeMap();
 
-function buildMap(opacitiesByUrl) {
+function buildMap(opacitiesByUrl, polygonIds = []) {
   const tileOverlays = Object.entries(opacitiesByUrl).map(([urlTemplate, opacity]) => ({
     urlTemplate,
     opacity,
@@ -37,7 +42,7 @@ function buildMap(opacitiesByUrl) {
       palette={MAP_PALETTES.dark}
       insets={{ top: 100, bottom: 200 }}
       tileOverlays={tileOverlays}
-      polygons={[]}
+      polygons={polygonIds.map((id) => ({ id, parts: [[]] }))}
       markers={[]}
     />
   );
@@ -52,6 +57,15 @@ describe('native map', () => {
 
     expect(mockMountTile).toHaveBeenCalledTimes(1);
     expect(screen.getByTestId('second')).toHaveProp('opacity', 1);
+  });
+
+  it('remounts polygons whose order changes', async () => {
+    await render(buildMap({}, ['watch', 'first', 'second']));
+    mockMountPolygon.mockClear();
+
+    await screen.rerender(buildMap({}, ['watch', 'second', 'first']));
+
+    expect(mockMountPolygon).toHaveBeenCalledTimes(2);
   });
 
   it('limits the camera and the tiles to zoom 10', async () => {
