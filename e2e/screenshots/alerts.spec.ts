@@ -28,6 +28,11 @@ test('alert banner, list and detail', async ({ app, page }) => {
 test('alerts without a list', async ({ app, page }) => {
   await app.injectApiFault({ mode: 'error', pathPrefix: '/alerts' });
   await app.launchApp({ places: [HARBOR, LONDON] });
+  // The cards remount when the forecast arrives.
+  await page
+    .getByText(/Feels like/)
+    .first()
+    .waitFor();
   await app.getText('Alerts could not be checked.').first().scrollIntoViewIfNeeded();
   await app.captureScreenshot('alerts-banner-failed');
   await app.pressControl(/^Alerts could not be checked/);
