@@ -1,6 +1,18 @@
 import { expect, test } from './support/fixtures';
 import { openRadar, pressNearPlace, waitForFrames } from './support/radar';
 
+test('a fresh install leads from the radar to the local warning', async ({ app, page }) => {
+  await app.launchFreshInstall();
+  await app.pressControl('I understand');
+  await app.pressControl('Use my location');
+  await app.pressControl('Radar', 'tab');
+  await waitForFrames(page);
+
+  await app.pressControl('Severe Thunderstorm Warning, Includes this place');
+
+  await expect(app.getText(/^Go indoors now/)).toBeVisible();
+});
+
 test('a second pass of the loop makes no tile request', async ({ app, page }) => {
   // A refresh during the test would add a frame, so every poll gets the first list.
   let frameList;

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@Constants/durations';
 import { MAX_PLACE_COUNT } from '@Constants/limits';
-import type { AlertMap, CellAlerts } from '@Types/alert';
+import type { AlertCheckStatus, AlertMap, CellAlerts } from '@Types/alert';
 import type { SourcedData } from '@Types/api';
 import type { Coordinates } from '@Types/place';
 import { roundToGridPoint } from '@Utils/grid';
@@ -14,6 +14,14 @@ const REFRESH_RULES = {
   isFresh: (data: SourcedData, now: number) => isYoungerThan(data, ALERTS_MAX_AGE_MS, now),
   pollIntervalMs: MINUTE_MS,
 };
+
+export function getCheckStatus(query: QueryResult<AlertMap | CellAlerts>): AlertCheckStatus {
+  const { data, isOffline, isOld, isFetching } = query;
+  if (data && 'isInCoverageArea' in data && !data.isInCoverageArea) return 'notOffered';
+  if (isOffline) return 'failed';
+  if (!data || (isOld && isFetching)) return 'checking';
+  return isOld || !data.isComplete ? 'failed' : 'checked';
+}
 
 /** Makes no request without a `place`. */
 export function useAlertsQuery(place: Coordinates | undefined): QueryResult<CellAlerts> {
@@ -29,7 +37,7 @@ export function useAlertsQuery(place: Coordinates | undefined): QueryResult<Cell
   );
 }
 
-/** `bbox` comes from `formatBbox`. */
+/** Responses are not stored, because an earlier `bbox` would record an earlier position. */
 export function useAlertMapQuery(
   bbox: string,
   options?: { isEnabled?: boolean },
@@ -40,8 +48,6 @@ export function useAlertMapQuery(
       ...REFRESH_RULES,
       identity: { resource: 'alertMap', version: 1, ...query },
       request: (client, signal) => client.GET('/alerts/map', { params: { query }, signal }),
-      // The Dashboard's map and the Radar's. More would record where the user has been.
-      maxPersistedCount: 2,
     },
     options,
   );

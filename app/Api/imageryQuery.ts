@@ -40,18 +40,22 @@ export function useImageryFramesQuery(layerId: string | undefined): QueryResult<
   );
 }
 
-/** Requests one tile, because Google Maps has no event for a tile that fails to load. */
-export function useTileProbeQuery(tilePath: string | undefined): QueryResult<TileProbe> {
+/** Requests `tilePaths`, because Google Maps has no event for a tile that fails to load. */
+export function useTileProbeQuery(tilePaths: string[]): QueryResult<TileProbe> {
   const { http } = useServices();
   return useServerQuery<TileProbe>(
     {
-      identity: { resource: 'tileProbe', version: 1, tilePath },
+      identity: { resource: 'tileProbe', version: 1, tilePaths },
       request: async (_client, signal) => {
-        const response = await http.fetch(new Request(`${http.baseUrl}${tilePath}`, { signal }));
+        const responses = await Promise.all(
+          tilePaths.map((path) => http.fetch(new Request(`${http.baseUrl}${path}`, { signal }))),
+        );
+        // The first failure, or else the last success.
+        const response = responses.reduce((result, next) => (result.ok ? next : result));
         return { data: { isAvailable: response.ok }, response };
       },
       isFresh: (probe) => probe.isAvailable,
     },
-    { isEnabled: tilePath !== undefined },
+    { isEnabled: tilePaths.length > 0 },
   );
 }

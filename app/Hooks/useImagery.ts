@@ -12,9 +12,10 @@ import { MINUTE_MS } from '@Constants/durations';
 import { useNow } from '@Contexts/NowContext';
 import { useServices } from '@Contexts/ServicesContext';
 import type { ImageryFrame, ImageryFrames, LayerChoice } from '@Types/imagery';
-import type { CenteredCamera } from '@Types/map';
+import type { MapViewport } from '@Types/map';
 import { type LayerSelection, selectLayer } from '@Utils/layerSelection';
-import { formatTileUrl } from '@Utils/mapTiles';
+import { getBoundsCenter } from '@Utils/mapBounds';
+import { listTileUrls } from '@Utils/mapTiles';
 
 /** An empty map means dry weather only when the status is `ready`. */
 export type ImageryStatus =
@@ -65,15 +66,16 @@ function useRecoveryCount(status: ImageryStatus): number {
 }
 
 /** Returns the frames of the chosen product for what the map shows, and whether to trust them. */
-export function useImagery(choice: LayerChoice, { center, zoom }: CenteredCamera): Imagery {
+export function useImagery(choice: LayerChoice, viewport: MapViewport): Imagery {
   const { http } = useServices();
   const layersQuery = useImageryLayersQuery();
+  const center = getBoundsCenter(viewport.bounds);
   const selection = selectLayer(layersQuery.data?.layers ?? [], choice, center);
   const framesQuery = useImageryFramesQuery(selection.layer?.id);
   const frames = framesQuery.data?.frames ?? [];
   const newestFrame = frames.at(-1);
   const probeQuery = useTileProbeQuery(
-    newestFrame && formatTileUrl(newestFrame.tileUrlTemplate, center, zoom),
+    newestFrame ? listTileUrls(newestFrame.tileUrlTemplate, viewport) : [],
   );
   const status = getStatus({ ...selection, layersQuery, framesQuery, probeQuery }, useNow());
   const recoveryCount = useRecoveryCount(status);

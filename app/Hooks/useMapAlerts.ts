@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 
-import { useAlertMapQuery } from '@Api/alertsQuery';
-import type { QueryResult } from '@Api/useServerQuery';
+import { getCheckStatus, useAlertMapQuery, useAlertsQuery } from '@Api/alertsQuery';
 import { useNow } from '@Contexts/NowContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { MapPolygon } from '@Services/MapService';
-import type { Alert, AlertMap } from '@Types/alert';
+import type { Alert, AlertCheckStatus } from '@Types/alert';
 import type { MapBounds } from '@Types/map';
+import type { Coordinates } from '@Types/place';
 import { createAlertPolygon } from '@Utils/alertGeometry';
 import { filterActiveAlerts, getSeverityHue, sortAlerts } from '@Utils/alertSelection';
 import { formatBbox } from '@Utils/mapBounds';
@@ -17,7 +17,9 @@ const IMMEDIATE_APPEARANCE = { strokeWidth: 3, fillAlphaHex: '24' };
 const BACKGROUND_APPEARANCE = { strokeWidth: 1, fillAlphaHex: '0D' };
 
 export interface MapAlerts {
-  status: 'hidden' | 'checking' | 'checked' | 'failed';
+  status: AlertCheckStatus | 'hidden';
+  /** The provider issues no alerts for the place, so the map around it has no polygons. */
+  isPlaceOutsideCoverage: boolean;
   /** Those that need immediate action first, then by severity. */
   alerts: Alert[];
   /** The first alert is on top. */
@@ -25,12 +27,6 @@ export interface MapAlerts {
   /** The parameter of the request that returned `alerts`. */
   bbox: string;
   retryRequest: () => void;
-}
-
-function getCheckStatus(query: QueryResult<AlertMap>): MapAlerts['status'] {
-  if (query.isOffline) return 'failed';
-  if (!query.data || (query.isOld && query.isFetching)) return 'checking';
-  return query.data.isComplete && !query.isOld ? 'checked' : 'failed';
 }
 
 function sortByUrgency(alerts: Alert[]): Alert[] {
@@ -49,17 +45,23 @@ function createOverlayPolygon(alert: Alert, hues: Theme['hues']): MapPolygon {
   return { ...createAlertPolygon(alert, hues), strokeWidth, fillColor };
 }
 
-export function useMapAlerts(bounds: MapBounds, { isEnabled = true } = {}): MapAlerts {
+export function useMapAlerts(
+  bounds: MapBounds,
+  place: Coordinates,
+  { isEnabled = true } = {},
+): MapAlerts {
   const { hues } = useTheme();
   const now = useNow();
   const bbox = formatBbox(bounds);
   const query = useAlertMapQuery(bbox, { isEnabled });
+  // Stored on the device, so the place's own alerts are drawn also after an offline start.
+  const cellAlerts = useAlertsQuery(place).data;
 
   // The polygons of the previous area stay on the map until those of the new one arrive.
   const [shown, setShown] = useState({ bbox, data: query.data });
   if (query.data && query.data !== shown.data) setShown({ bbox, data: query.data });
 
-  const shownAlerts = isEnabled ? shown.data?.alerts : undefined;
+  const shownAlerts = isEnabled ? (shown.data ?? cellAlerts)?.alerts : undefined;
   const alerts = useMemo(
     () => sortByUrgency(filterActiveAlerts(shownAlerts ?? [], now)),
     [shownAlerts, now],
@@ -71,6 +73,7 @@ export function useMapAlerts(bounds: MapBounds, { isEnabled = true } = {}): MapA
 
   return {
     status: isEnabled ? getCheckStatus(query) : 'hidden',
+    isPlaceOutsideCoverage: isEnabled && cellAlerts?.isInCoverageArea === false,
     alerts,
     polygons,
     bbox: shown.bbox,

@@ -1,29 +1,18 @@
 import { useMemo } from 'react';
 
-import { useAlertsQuery } from '@Api/alertsQuery';
+import { getCheckStatus, useAlertsQuery } from '@Api/alertsQuery';
 import type { QueryResult } from '@Api/useServerQuery';
 import { useNow } from '@Contexts/NowContext';
-import type { CellAlerts, PlaceAlert } from '@Types/alert';
+import type { AlertCheckStatus, CellAlerts, PlaceAlert } from '@Types/alert';
 import type { Place } from '@Types/place';
 import { computeAlertRelation } from '@Utils/alertGeometry';
 import { filterActiveAlerts, sortAlerts } from '@Utils/alertSelection';
-
-/** An empty list means "no alerts" only when the status is `checked`. */
-export type AlertCheckStatus = 'checking' | 'checked' | 'notOffered' | 'failed';
 
 interface PlaceAlerts {
   /** The unexpired alerts, by severity and then onset. They remain after a failed check. */
   alerts: PlaceAlert[];
   status: AlertCheckStatus;
   query: QueryResult<CellAlerts>;
-}
-
-function getCheckStatus(query: QueryResult<CellAlerts>): AlertCheckStatus {
-  const { data, isOffline, isOld, isFetching } = query;
-  if (data?.isInCoverageArea === false) return 'notOffered';
-  if (isOffline) return 'failed';
-  if (!data || (isOld && isFetching)) return 'checking';
-  return isOld || !data.isComplete ? 'failed' : 'checked';
 }
 
 export function usePlaceAlerts(place: Place | undefined): PlaceAlerts {

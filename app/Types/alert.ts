@@ -11,3 +11,6 @@ export type AlertRelation = 'includes' | 'mayInclude' | 'nearby';
 export interface PlaceAlert extends Alert {
   relation: AlertRelation;
 }
+
+/** An empty list means "no alerts" only when the status is `checked`. */
+export type AlertCheckStatus = 'checking' | 'checked' | 'notOffered' | 'failed';

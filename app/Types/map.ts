@@ -17,3 +17,9 @@ export type MapCamera = CenteredCamera | { bounds: MapBounds };
 
 /** GeoJSON Polygon coordinates: the outer ring, then the holes, as [longitude, latitude] pairs. */
 export type PolygonRings = readonly (readonly (readonly number[])[])[];
+
+export interface MapViewport {
+  bounds: MapBounds;
+  /** The level of the tiles that the map loads. */
+  zoom: number;
+}

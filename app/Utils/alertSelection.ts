@@ -43,13 +43,19 @@ export function sortAlerts<Item extends Alert>(alerts: readonly Item[]): Item[] 
   );
 }
 
+/** Returns the first severe or extreme alert that can include the place and needs action now. */
+export function findUrgentAlert(sortedAlerts: readonly PlaceAlert[]): PlaceAlert | undefined {
+  return sortedAlerts.find(
+    ({ relation, isImmediate, severity }) =>
+      relation !== 'nearby' && isImmediate && (severity === 'Extreme' || severity === 'Severe'),
+  );
+}
+
 /**
  * Returns the alert for the Dashboard banner. The sort order alone would put a watch before its
  * warning, because a watch has the same or a higher severity and an earlier onset.
  */
 export function selectBannerAlert(sortedAlerts: readonly PlaceAlert[]): PlaceAlert | undefined {
-  const localAlerts = sortedAlerts.filter((alert) => alert.relation !== 'nearby');
-  const isUrgent = ({ isImmediate, severity }: Alert): boolean =>
-    isImmediate && (severity === 'Extreme' || severity === 'Severe');
-  return localAlerts.find(isUrgent) ?? localAlerts[0] ?? sortedAlerts[0];
+  const localAlert = sortedAlerts.find((alert) => alert.relation !== 'nearby');
+  return findUrgentAlert(sortedAlerts) ?? localAlert ?? sortedAlerts[0];
 }

@@ -1,11 +1,13 @@
-import { computeTileZoom, formatTileUrl } from './mapTiles';
+import { computeTileZoom, listTileUrls } from './mapTiles';
 
-describe('formatTileUrl', () => {
+describe('listTileUrls', () => {
   it.each([
-    [{ lat: 30.27, lon: -97.74 }, '7/29/52'],
-    [{ lat: 90, lon: 180 }, '7/127/0'],
-  ])('maps %j to %s', (point, expected) => {
-    expect(formatTileUrl('{z}/{x}/{y}', point, 7)).toBe(expected);
+    [{ west: -97.8, south: 30.2, east: -97.7, north: 30.3 }, ['7/29/52']],
+    [{ west: -96, south: 38, east: -94, north: 40 }, ['7/29/48', '7/29/49', '7/30/48', '7/30/49']],
+    [{ west: 179, south: 89, east: 181, north: 90 }, ['7/127/0', '7/0/0']],
+    [{ west: -181, south: 89, east: -179, north: 90 }, ['7/127/0', '7/0/0']],
+  ])('maps %j to %j', (bounds, expected) => {
+    expect(listTileUrls('{z}/{x}/{y}', { bounds, zoom: 7 })).toEqual(expected);
   });
 });
 

@@ -1,6 +1,5 @@
 import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@Constants/mapStyles';
-import type { MapBounds } from '@Types/map';
-import type { Coordinates } from '@Types/place';
+import type { MapBounds, MapViewport } from '@Types/map';
 
 import { clampNumber } from './numbers';
 
@@ -12,14 +11,27 @@ export function computeTileZoom({ west, east }: MapBounds, viewWidth: number): n
   return clampNumber(Math.round(zoom), MIN_MAP_ZOOM, MAX_MAP_ZOOM);
 }
 
-/** Fills `template` with the XYZ index of the Web Mercator tile that contains `point`. */
-export function formatTileUrl(template: string, point: Coordinates, zoom: number): string {
+function listIntegers(first: number, last: number): number[] {
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+}
+
+/** Fills `template` with the XYZ index of each Web Mercator tile that intersects `bounds`. */
+export function listTileUrls(template: string, { bounds, zoom }: MapViewport): string[] {
   const tilesPerSide = 2 ** zoom;
-  const formatIndex = (fraction: number): string =>
-    String(clampNumber(Math.floor(fraction * tilesPerSide), 0, tilesPerSide - 1));
-  const mercatorY = Math.asinh(Math.tan((point.lat * Math.PI) / 180));
-  return template
-    .replace('{z}', String(zoom))
-    .replace('{x}', formatIndex(0.5 + point.lon / 360))
-    .replace('{y}', formatIndex(0.5 - mercatorY / (2 * Math.PI)));
+  const computeColumn = (lon: number): number => Math.floor((0.5 + lon / 360) * tilesPerSide);
+  const computeRow = (lat: number): number => {
+    const latRadians = (clampNumber(lat, -90, 90) * Math.PI) / 180;
+    const fraction = 0.5 - Math.asinh(Math.tan(latRadians)) / (2 * Math.PI);
+    return clampNumber(Math.floor(fraction * tilesPerSide), 0, tilesPerSide - 1);
+  };
+  const rows = listIntegers(computeRow(bounds.north), computeRow(bounds.south));
+  return listIntegers(computeColumn(bounds.west), computeColumn(bounds.east)).flatMap((column) =>
+    rows.map((row) =>
+      template
+        .replace('{z}', String(zoom))
+        // `bounds` can extend across the antimeridian.
+        .replace('{x}', String((column + tilesPerSide) % tilesPerSide))
+        .replace('{y}', String(row)),
+    ),
+  );
 }

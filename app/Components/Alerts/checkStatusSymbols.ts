@@ -1,5 +1,5 @@
 import type { Hue } from '@Constants/colors';
-import type { AlertCheckStatus } from '@Hooks/usePlaceAlerts';
+import type { AlertCheckStatus } from '@Types/alert';
 
 import type { IconName } from '../Icon';
 

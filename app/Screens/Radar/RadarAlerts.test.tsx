@@ -8,7 +8,7 @@ import {
   formatTestTime,
 } from '@Dev/testing/alertFixtures';
 import { createRadarServices, openRadar } from '@Dev/testing/radarScreen';
-import { advanceTime, pressControl } from '@Dev/testing/renderApp';
+import { advanceTime, pressControl, restartApp } from '@Dev/testing/renderApp';
 
 const WARNING = buildAlert({ expires: formatTestTime(1) });
 const WATCH = buildAlert({
@@ -86,6 +86,39 @@ describe('Radar alert polygons', () => {
     await openRadarWithAlerts(getResponse);
 
     expect(await screen.findByText(/Warnings may be missing from this map/)).toBeOnTheScreen();
+  });
+
+  it('draws the stored alerts of the place, not of the map area, after an offline start', async () => {
+    const services = createRadarServices();
+    services.http.stubRoute('/alerts', () => buildAlertsResponse([WARNING]));
+    services.http.stubRoute('/alerts/map', () => buildAlertsResponse([WARNING, WATCH]));
+    await openRadar(services);
+    await act(() => services.connectivity.setOnline(false));
+
+    await restartApp(services);
+    await pressControl('Radar', 'tab');
+
+    expect(await screen.findByText(/Warnings may be missing from this map/)).toBeOnTheScreen();
+    expect(getPolygonIds(services)).toEqual(['warning']);
+  });
+
+  it('names a new warning for the place although it has no polygon', async () => {
+    const services = await openRadar();
+    services.http.stubRoute('/alerts', () => buildAlertsResponse([buildAlert({ polygon: null })]));
+
+    await advanceTime(MINUTE_MS);
+    await pressControl('Severe Thunderstorm Warning, May include this place');
+
+    expect(await screen.findByText('Go indoors now.')).toBeOnTheScreen();
+  });
+
+  it('states that alerts are not offered around the place', async () => {
+    const services = createRadarServices();
+    services.http.stubRoute('/alerts', () => buildAlertsResponse([], { isInCoverageArea: false }));
+
+    await openRadar(services);
+
+    expect(await screen.findByText('Alerts cover the US only')).toBeOnTheScreen();
   });
 
   it('states that the polygons are switched off', async () => {

@@ -95,6 +95,18 @@ describe('Radar layers', () => {
     },
   );
 
+  it('reports a failed tile west of a center tile that loads', async () => {
+    const services = createRadarServices();
+    services.http.stubRoute('/tiles/conus', (url) => {
+      const isFailing = url.searchParams.get('index') === '8/59/97';
+      return new Response('PNG', { status: isFailing ? 503 : 200 });
+    });
+
+    await openRadar(services);
+
+    expect(await screen.findByText(UNAVAILABLE)).toBeOnTheScreen();
+  });
+
   it('reloads the tiles when the provider recovers', async () => {
     const services = await openRadarWithFailure('/tiles/conus');
     await screen.findByText(UNAVAILABLE);

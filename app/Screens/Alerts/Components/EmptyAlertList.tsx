@@ -8,8 +8,7 @@ import { Notice } from '@Components/Notice';
 import { EmptyState } from '@Components/States/EmptyState';
 import { Skeleton } from '@Components/States/Skeleton';
 import { useServices } from '@Contexts/ServicesContext';
-import type { AlertCheckStatus } from '@Hooks/usePlaceAlerts';
-import type { CellAlerts } from '@Types/alert';
+import type { AlertCheckStatus, CellAlerts } from '@Types/alert';
 
 const OFFICIAL_SITE_URL = 'https://www.weather.gov/';
 

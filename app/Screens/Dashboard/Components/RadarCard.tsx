@@ -35,11 +35,12 @@ export function RadarCard({ place }: DashboardCardProps): ReactNode {
   const timeFormat = useTimeFormat(usePlaceTimeZone(place));
   const { opacity, sourceIdsByProduct } = useStoreState(radarStore, (state) => state);
   const camera = createPlaceCamera(place, ZOOM);
+  const bounds = estimateCameraBounds(camera);
   const { layer, status, frames, getUrlTemplate } = useImagery(
     { product: 'reflectivity', sourceId: sourceIdsByProduct.reflectivity },
-    camera,
+    { bounds, zoom: ZOOM },
   );
-  const alerts = useMapAlerts(padBounds(estimateCameraBounds(camera), ALERT_MARGIN_FRACTION));
+  const alerts = useMapAlerts(padBounds(bounds, ALERT_MARGIN_FRACTION), place);
 
   const frame = frames.at(-1);
   const title = frame

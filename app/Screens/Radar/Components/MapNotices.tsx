@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { Badge } from '@Components/Badge';
 import type { IconName } from '@Components/Icon';
 import { Notice } from '@Components/Notice';
+import { OutdatedPositionNotice } from '@Components/States/OutdatedPositionNotice';
 import { TextLink } from '@Components/TextLink';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
@@ -13,7 +14,10 @@ import { useDebouncedValue } from '@Hooks/useDebouncedValue';
 import type { Imagery, ImageryStatus } from '@Hooks/useImagery';
 import type { MapAlerts } from '@Hooks/useMapAlerts';
 import type { LayerChoice } from '@Types/imagery';
+import type { Place } from '@Types/place';
 import { formatAge } from '@Utils/timeFormat';
+
+import { UrgentAlertButton } from './UrgentAlertButton';
 
 const STATUS_ICONS: Record<Exclude<ImageryStatus, 'loading' | 'ready'>, IconName> = {
   noData: 'cloud-offline-outline',
@@ -56,9 +60,10 @@ function ImageryNotice({ imagery, onChoose }: ImageryNoticeProps): ReactNode {
 
 /** States each reason for which an empty map may not mean calm weather. */
 export function MapNotices({
+  place,
   alerts,
   ...noticeProps
-}: ImageryNoticeProps & { alerts: MapAlerts }): ReactNode {
+}: ImageryNoticeProps & { place: Place; alerts: MapAlerts }): ReactNode {
   const { t } = useTranslation(['radar', 'common']);
   const styles = useStyles();
   // Both follow every movement of the map and usually end before they are worth showing.
@@ -71,6 +76,7 @@ export function MapNotices({
       style={styles.scrollView}
       contentContainerStyle={styles.list}
     >
+      <UrgentAlertButton place={place} />
       <ImageryNotice {...noticeProps} />
       {/* The offline notice covers the alerts too. */}
       {alerts.status === 'failed' && noticeProps.imagery.status !== 'offline' && (
@@ -78,9 +84,13 @@ export function MapNotices({
           <TextLink label={t('alerts.retry')} onPress={alerts.retryRequest} />
         </Notice>
       )}
+      <OutdatedPositionNotice place={place} />
       <View style={styles.badges}>
         {isLoading && <Badge variant="tinted" hue="indigo" label={t('status.loading')} />}
         {isChecking && <Badge variant="tinted" hue="indigo" label={t('alerts.checking')} />}
+        {alerts.isPlaceOutsideCoverage && (
+          <Badge variant="tinted" hue="orange" icon="eye-off" label={t('alerts.notOffered')} />
+        )}
         {alerts.status === 'hidden' && (
           <Badge variant="tinted" hue="orange" icon="eye-off" label={t('alerts.hidden')} />
         )}

@@ -10,6 +10,7 @@ import { PlaceSwitcher } from '@Components/PlaceSwitcher';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import type { ImageryProduct } from '@Types/imagery';
 
 import { FLOATING_SHADOW } from '../styles';
@@ -26,6 +27,7 @@ export function MapToolbar({ product, source, ...actions }: MapToolbarProps): Re
   const { t } = useTranslation('radar');
   const styles = useStyles();
   const { isLargeText } = useTheme();
+  const isNarrow = useIsNarrowLayout();
   const name = t(`products.${product}.name`);
 
   return (
@@ -43,7 +45,7 @@ export function MapToolbar({ product, source, ...actions }: MapToolbarProps): Re
               <AppText color="textSecondary">{t('picker.sourceSuffix', { source })}</AppText>
             )}
           </AppText>
-          <Icon name="chevron-down" size={18} />
+          {!isNarrow && <Icon name="chevron-down" size={18} />}
         </Touchable>
         <IconButton
           icon="information-circle-outline"

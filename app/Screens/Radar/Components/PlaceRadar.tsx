@@ -12,7 +12,7 @@ import { radarStore } from '@Stores/radarStore';
 import { useStoreState } from '@Stores/useStore';
 import type { ScreenProps } from '@Types/navigation';
 import type { Coordinates, Place } from '@Types/place';
-import { estimateCameraBounds, getBoundsCenter, padBounds } from '@Utils/mapBounds';
+import { estimateCameraBounds, padBounds } from '@Utils/mapBounds';
 import { computeTileZoom } from '@Utils/mapTiles';
 import { createPlaceCamera } from '@Utils/placeCamera';
 
@@ -46,9 +46,8 @@ export function PlaceRadar({
   const [pressedAlertIds, setPressedAlertIds] = useState<string[]>([]);
 
   const [choice, saveChoice] = useLayerChoice(screenProps);
-  const center = getBoundsCenter(bounds);
-  const imagery = useImagery(choice, { center, zoom: computeTileZoom(bounds, width) });
-  const alerts = useMapAlerts(padBounds(bounds, ALERT_MARGIN_FRACTION), {
+  const imagery = useImagery(choice, { bounds, zoom: computeTileZoom(bounds, width) });
+  const alerts = useMapAlerts(padBounds(bounds, ALERT_MARGIN_FRACTION), place, {
     isEnabled: useStoreState(radarStore, (state) => state.areAlertsVisible),
   });
 
@@ -99,7 +98,7 @@ export function PlaceRadar({
           onOpenLegend={() => setOpenSheet('legend')}
           onRecenter={() => mapRef.current?.resetCamera()}
         />
-        <MapNotices imagery={imagery} alerts={alerts} onChoose={saveChoice} />
+        <MapNotices place={place} imagery={imagery} alerts={alerts} onChoose={saveChoice} />
       </LoopMap>
       <LayerSheet
         {...getVisibility('layers')}
