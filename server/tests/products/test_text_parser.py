@@ -56,6 +56,9 @@ def test_carriage_returns_and_trailing_spaces_do_not_change_sections():
     [
         (f"{FULL_LINE}\nSunday.", f"{FULL_LINE} Sunday."),
         (f"{FULL_LINE} mid-\nmorning.", f"{FULL_LINE} mid-morning."),
+        (f"{FULL_LINE} mid-\nto late day.", f"{FULL_LINE} mid- to late day."),
+        (f"MO...{FULL_LINE}.\n     Flood Watch today.", f"MO...{FULL_LINE}.\nFlood Watch today."),
+        (f"{FULL_LINE}\nABOUT 5 MI...10 KM N", f"{FULL_LINE}\nABOUT 5 MI...10 KM N"),
         (f"{FULL_LINE} 3\n- 4 PM.", f"{FULL_LINE} 3 - 4 PM."),
         ("MO...None.\nKS...None.", "MO...None.\nKS...None."),
         ("Dry.  Warm.  Windy.  Clear.", "Dry. Warm. Windy. Clear."),
@@ -96,10 +99,41 @@ def test_dot_leader_rows_become_bullets():
         ("...Eastern Kansas...", "Eastern Kansas"),
         ("HAZARDS\n-------", "HAZARDS"),
         ("B. NOAA Solar Radiation", "B. NOAA Solar Radiation"),
+        ("...TROPICAL WAVES...\n", "TROPICAL WAVES"),
+        ("CARIBBEAN SEA...", "CARIBBEAN SEA"),
+        ("....OFFSHORE WATERS WITHIN\n250 NM..", "OFFSHORE WATERS WITHIN 250 NM"),
+        ("6-10 DAY OUTLOOK FOR MAY 20 - 24 2027", "6-10 DAY OUTLOOK FOR MAY 20 - 24 2027"),
+        (".DISCUSSION, Issued 1220 PM CDT Fri May 14 2027...", "DISCUSSION"),
+        (f"LMZ080-151200-\n{FULL_LINE}\nnoon-\n", f"{FULL_LINE} noon"),
     ],
 )
 def test_heading_starts_section(heading, expected_title):
     assert list_titles(f"{heading}\nDry.") == [expected_title]
+
+
+def test_text_on_title_line_reflows():
+    first_line = "A short period of dry weather is expected"
+
+    assert list_blocks(f".NEAR TERM /TODAY/...{first_line}\nFriday.") == [
+        ("paragraph", f"{first_line} Friday.")
+    ]
+
+
+@pytest.mark.parametrize(
+    "timestamp", ["Issued 545 AM CDT Fri May 14 2027", "As of 240 PM CDT Friday...", "14/104 PM."]
+)
+@pytest.mark.parametrize("separator", ["", "\n"])
+def test_section_timestamp_is_note(separator, timestamp):
+    assert list_blocks(f".MARINE...{separator}{timestamp}\nCalm.")[0] == ("note", timestamp)
+
+
+def test_short_line_with_trailing_dots_is_subheading():
+    assert list_blocks("Saturday...\nDry.\nSunday...\nWet.") == [
+        ("subheading", "Saturday"),
+        ("paragraph", "Dry."),
+        ("subheading", "Sunday"),
+        ("paragraph", "Wet."),
+    ]
 
 
 def test_headlines_are_separate_blocks():

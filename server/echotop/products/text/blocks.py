@@ -9,7 +9,12 @@ MIN_WRAP_WIDTH = 58
 
 BULLET = re.compile(r" *[-*] +(?=\S)")
 # Starts an item of its own, as in "MO...None.", "LOCATION...20.3N" and "2) Cooler air".
-ITEM_LABEL = re.compile(r"[A-Z][A-Z /]+\.{3}\S|\d\d?[.)] [A-Z]")
+ITEM_LABEL = re.compile(r"[A-Z][A-Z /]+\.{3}\S|\d\d?[.)] [A-Z]|ABOUT \d+ MI\.{3}")
+# A state's second and later hazards are indented under its label.
+HAZARD_ITEM = re.compile(r" {5,}([A-Z]\w+ )+(Warning|Watch|Advisory|Statement|Risk) ")
+DOTTED_SUBHEADING = re.compile(r"(?P<text>[A-Z\d][^.]{2,46})\.{3}")
+# The words that follow a suspended hyphen, as in "low- and mid-level".
+CONJUNCTIONS = ("and", "or", "to")
 WIDE_GAP = re.compile(r"[^\s.*-] {3,}\S")
 NARROW_GAP = re.compile(r"[^\s.]  (?=\S)")
 DOT_LEADER = re.compile(r"(?<=[^.])\.{4,}(?=[^.])")
@@ -57,9 +62,12 @@ def _parse_prose(lines: list[str]) -> list[ProductTextBlock]:
         is_in_paragraph = bool(blocks) and blocks[-1].kind == "paragraph"
         # A range such as "10 - 20 mph" can wrap just before its dash.
         is_mid_sentence = len(previous_line) >= MIN_WRAP_WIDTH and previous_line[-1].isalnum()
+        subheading = DOTTED_SUBHEADING.fullmatch(line)
         if BULLET.match(line) and not (is_in_paragraph and is_mid_sentence):
             blocks.append(ProductTextBlock(kind="bullet", text=_remove_bullet(line)))
-        elif blocks:
+        elif subheading and (not blocks or previous_line.endswith(".")):
+            blocks.append(ProductTextBlock(kind="subheading", text=subheading["text"]))
+        elif blocks and blocks[-1].kind != "subheading":
             blocks[-1].text += _select_separator(previous_line, line) + " ".join(line.split())
         else:
             blocks.append(ProductTextBlock(kind="paragraph", text=" ".join(line.split())))
@@ -75,7 +83,9 @@ def _remove_bullet(line: str) -> str:
 def _select_separator(previous_line: str, line: str) -> str:
     first_word = line.split()[0]
     if previous_line.endswith("-") and previous_line[-2:-1].isalnum():
-        return ""
+        return " " if first_word in CONJUNCTIONS else ""
+    if previous_line.endswith(".") and HAZARD_ITEM.match(line):
+        return "\n"
     has_room = len(previous_line) + 1 + len(first_word) < MIN_WRAP_WIDTH
     is_new_line = ITEM_LABEL.match(line) or (has_room and not first_word[0].islower())
     return "\n" if is_new_line else " "

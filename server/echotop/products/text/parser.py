@@ -15,20 +15,29 @@ CHUNK_BOUNDARY = re.compile(r"\n\n+|^ *&&$|\n(?=\.\w.*\.{3})", re.MULTILINE)
 
 # A group is the text for one set of zones, one day or one space weather subject. Every group
 # repeats the same titles, so the group is the section and its titles are subheadings.
-ZONE_GROUP = re.compile(rf"{ZONE_CODES_PATTERN}\n(?P<title>.+)", re.MULTILINE)
+ZONE_GROUP = re.compile(rf"{ZONE_CODES_PATTERN}\n(?P<title>(.{{50,}}\n)??.+-$|.+)", re.MULTILINE)
 NAMED_GROUP = re.compile(
     r"(Day \d( and Day \d)?|Solar Activity|Energetic Particle|Solar Wind|Geospace)(?=\Z|\nValid )"
 )
 HEADLINE = re.compile(r"\.{3}(?P<text>\w(?:(?!\.{3}\n).){1,400}?)\.{3}(?=\Z|\n\.{3})", re.DOTALL)
+# A tropical discussion types its titles like headlines, and by hand, so the dot count varies.
+TROPICAL_TITLE = re.compile(
+    r" *\.* ?(?P<title>(THE )?(SPECIAL FEATURES?|TROPICAL WAVES?|GULF OF \w+|CARIBBEAN SEA"
+    r"|ATLANTIC OCEAN|REMAINDER OF THE AREA"
+    r"|(MONSOON TROUGH|INTERTROPICAL|OFFSHORE WATERS WITHIN)[^.a-z]{0,120}))(\.{2,}|\Z)"
+)
 TITLES = [
-    re.compile(r"\.(?P<title>\w.{0,80}?(\n.{1,80}?)??)\.{3,}"),
+    TROPICAL_TITLE,
+    re.compile(r"\.(?P<title>\w.{0,80}?(\n.{1,80}?)??)(\.{3,}|, (?=Issued \d))"),
     re.compile(r"\.{3}(?P<title>\w.{0,80}?(\n.{1,80}?)??)\.{3}$", re.MULTILINE),
     re.compile(r"(?P<title>(?!.*   )\w.*)\n-{4,}$", re.MULTILINE),
     re.compile(r"(?P<title>[A-C]\. NOAA .*)"),
+    re.compile(r" *(?P<title>\d+-\d+ DAY OUTLOOK .*|FORECAST POSITIONS AND MAX WINDS)"),
 ]
 # Lines that date or sign a section.
 NOTE = re.compile(
-    r"(\n?(\(.*\)|(Issued|Updated) at \d.*(\d{4}|Z\.?)|Valid \d.*|\.\.\w.*\.\. [\d/]+)$)+",
+    r"(\s*(\(.*\)|(Issued|Updated) (at )?\d.*(\d{4}|Z)\.*|As of \d.*day\.{3}|Valid \d.*"
+    r"|\d\d/\d{3,4}( [AP]M|Z)\.?|\.\.\w.*\.\. [\d/]+)$)+",
     re.MULTILINE,
 )
 
@@ -78,7 +87,7 @@ class _SegmentParser:
 
     def _consume_group(self, chunk: str) -> str:
         if match := ZONE_GROUP.match(chunk):
-            self._start_group(match["title"].rstrip("-").replace("-", ", "))
+            self._start_group(_join_lines(match["title"]).rstrip("-").replace("-", ", "))
             if other_zones := chunk[match.end() :].strip():
                 text = re.sub(r"-\n?", ", ", other_zones)
                 self._add_block(ProductTextBlock(kind="note", text=text))
@@ -89,7 +98,7 @@ class _SegmentParser:
         return chunk
 
     def _consume_headlines(self, chunk: str) -> str:
-        while match := HEADLINE.match(chunk):
+        while (match := HEADLINE.match(chunk)) and not TROPICAL_TITLE.match(chunk):
             # Titles use the same dots, but are short and in mixed case.
             if not match["text"].isupper() and len(match["text"].split()) < MIN_HEADLINE_WORD_COUNT:
                 break
@@ -106,7 +115,8 @@ class _SegmentParser:
             self._add_block(ProductTextBlock(kind="subheading", text=title))
         else:
             self._sections.append(ProductTextSection(title=title, blocks=[]))
-        return chunk[match.end() :]
+        # Reflowing depends on line length, so text on the title's line keeps its column.
+        return " " * len(match[0].rpartition("\n")[2]) + chunk[match.end() :]
 
     def _consume_note(self, chunk: str) -> str:
         match = NOTE.match(chunk)
