@@ -1,10 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { HOUR_MS } from '@Constants/durations';
 import {
   createSeededServices,
   openFromMenu,
   pressControl,
   renderApp,
+  restartApp,
 } from '@Dev/testing/renderApp';
 
 const STATION = {
@@ -47,6 +49,17 @@ it('shows a station’s frequency, call sign, distance and status', async () => 
   expect(
     screen.getByRole('button', { name: /162\.550.*KID77 · About 6 mi.*Degraded/ }),
   ).toBeOnTheScreen();
+});
+
+it('shows the status of an old stored station as unknown', async () => {
+  const services = await openResources({ radioStations: [{ ...STATION, status: 'normal' }] });
+  await act(() => services.connectivity.setOnline(false));
+  jest.setSystemTime(Date.now() + 20 * HOUR_MS);
+
+  await restartApp(services);
+  await openFromMenu('Resources');
+
+  expect(await screen.findByRole('button', { name: /KID77.*Status unknown/ })).toBeOnTheScreen();
 });
 
 it('hides sections without items', async () => {

@@ -33,14 +33,17 @@ def build_resources(inputs: ResourceInputs, now: datetime, *, has_flight_links: 
     fetch_times = [snapshot.fetched_at for snapshot in camera_snapshots]
     if inputs.radio:
         fetch_times.append(inputs.radio.fetched_at)
+    radio_stations = _list_radio_stations(inputs, now)
+    # A nearby transmitter also indicates a US place, for when the point lookup has failed.
+    is_us_place = inputs.nws_point is not None or bool(radio_stations)
     return Resources(
         source=RESOURCES_SOURCE,
         fetched_at=min((time for time in fetch_times if now - time <= MAX_LIST_AGE), default=now),
-        radio_stations=_list_radio_stations(inputs, now),
+        radio_stations=radio_stations,
         flight_links=links.list_area_flight_links(inputs.point) if has_flight_links else [],
         airport_link=links.AIRPORT_LINK if has_flight_links else None,
         cameras=nearby.list_cameras(cameras_by_id, inputs.point, now),
-        faa_camera_url=links.build_faa_camera_url(inputs.point) if inputs.nws_point else None,
+        faa_camera_url=links.build_faa_camera_url(inputs.point) if is_us_place else None,
         unavailable_sections=_list_unavailable_sections(inputs, now),
     )
 

@@ -64,6 +64,12 @@ async def test_failed_radio_list_leaves_cameras(client, providers):
     assert (resources["unavailableSections"], len(resources["cameras"])) == (["radio"], 4)
 
 
+async def test_failed_point_lookup_leaves_faa_link(client, providers):
+    providers.stub_response("/points/", 503)
+
+    assert (await fetch_resources(client))["faaCameraUrl"] is not None
+
+
 async def test_html_camera_list_marks_cameras_unavailable(client, providers):
     providers.stub_response("/nims/", html="<html>Maintenance</html>")
 

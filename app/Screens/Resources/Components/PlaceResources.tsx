@@ -20,9 +20,10 @@ import { ResourceSection } from './ResourceSection';
 interface ResourceListProps {
   place: Place;
   resources: ApiSchemas['Resources'];
+  isOld: boolean;
 }
 
-function ResourceList({ place, resources }: ResourceListProps): ReactNode {
+function ResourceList({ place, resources, isOld }: ResourceListProps): ReactNode {
   const { t } = useTranslation('resources');
   const { radioStations, unavailableSections } = resources;
   const flightLinks = useFlightLinks(place, resources);
@@ -39,7 +40,7 @@ function ResourceList({ place, resources }: ResourceListProps): ReactNode {
       {radioStations.length > 0 && (
         <ResourceSection title={t('radio.title')}>
           {radioStations.map((station) => (
-            <RadioStationRow key={station.callSign} station={station} />
+            <RadioStationRow key={station.callSign} station={station} isOld={isOld} />
           ))}
         </ResourceSection>
       )}
@@ -65,7 +66,7 @@ export function PlaceResources({ place }: { place: Place }): ReactNode {
       <QueryContent query={query} skeletonHeights={[88, 320, 200]}>
         {(resources) => (
           <>
-            <ResourceList place={place} resources={resources} />
+            <ResourceList place={place} resources={resources} isOld={query.isOld} />
             <SourceFooter source={resources.source} />
           </>
         )}

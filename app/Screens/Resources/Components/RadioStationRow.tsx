@@ -23,12 +23,18 @@ const STATUS_HUES = {
   unknown: 'gray',
 } as const;
 
-export function RadioStationRow({ station }: { station: ApiSchemas['RadioStation'] }): ReactNode {
+interface RadioStationRowProps {
+  station: ApiSchemas['RadioStation'];
+  /** An old list must not report a transmitter as on the air. */
+  isOld: boolean;
+}
+
+export function RadioStationRow({ station, isOld }: RadioStationRowProps): ReactNode {
   const { t } = useTranslation('resources');
   const styles = useStyles();
   const navigation = useNavigation();
   const units = useUnits();
-  const status = station.status in STATUS_HUES ? station.status : 'unknown';
+  const status = !isOld && station.status in STATUS_HUES ? station.status : 'unknown';
 
   function openPage(): void {
     navigation.navigate('ProviderPage', { title: station.callSign, url: station.pageUrl });
