@@ -16,17 +16,17 @@ export function ProductTimes({ query }: { query: QueryResult<Product> }): ReactN
   const { t } = useTranslation('products');
   const { wrappingRow, spread } = useProductStyles();
   const now = useNow();
+  // Without a product the failure state names the cause, which an Offline badge can contradict.
+  if (!query.data) return null;
   return (
     <>
       <View style={[wrappingRow, spread]}>
-        {query.data && <IssueTime product={query.data} hasBadge={false} />}
+        <IssueTime product={query.data} hasBadge={false} />
         <View style={{ flexShrink: 1 }}>
           <UpdateStatus query={query} />
         </View>
       </View>
-      {query.data && isOverdue(query.data, now) && (
-        <Notice icon="time" message={t('issue.overdueDetail')} />
-      )}
+      {isOverdue(query.data, now) && <Notice icon="time" message={t('issue.overdueDetail')} />}
     </>
   );
 }

@@ -55,9 +55,12 @@ export function SpaceWeatherScales({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+const useStyles = createStyles(({ colors, isLargeText }) => ({
+  row: isLargeText
+    ? { gap: SPACING.xs, paddingBottom: SPACING.sm }
+    : { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   code: {
+    alignSelf: isLargeText ? 'flex-start' : 'auto',
     minWidth: 44,
     minHeight: 44,
     alignItems: 'center',
@@ -65,7 +68,7 @@ const useStyles = createStyles(({ colors }) => ({
     padding: SPACING.xs,
     borderRadius: RADIUS.input,
   },
-  details: { flex: 1, gap: SPACING.sm },
+  details: { flex: isLargeText ? undefined : 1, gap: SPACING.sm },
   names: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '@Constants/durations';
+import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import { buildProduct, createProductServices, openTopic } from '@Dev/testing/productFixtures';
 import { pressControl, renderApp, restartApp } from '@Dev/testing/renderApp';
+import { CURRENT_LOCATION_ID } from '@Stores/placesStore';
 
 async function openDiscussion(services = createProductServices()) {
   await renderApp(services);
@@ -29,6 +31,19 @@ it('sends only the grid point for a local product', async () => {
   const { http } = await openDiscussion();
 
   expect(http.getRequestUrls('/products/local').at(-1).search).toBe('?grid=39.1%2C-94.6');
+});
+
+it('warns that a local product is for an outdated position', async () => {
+  const place = { ...KANSAS_CITY, id: CURRENT_LOCATION_ID, coordinates: null };
+  const services = createProductServices([place]);
+  services.location.permission = 'granted';
+  await openDiscussion(services);
+  services.location.permission = 'denied';
+
+  await act(() => services.system.setForeground(false));
+  await act(() => services.system.setForeground(true));
+
+  expect(await screen.findByText(/isn’t sharing its location/)).toBeOnTheScreen();
 });
 
 it('switches to the original text', async () => {
@@ -96,6 +111,7 @@ it('names the provider when it fails', async () => {
   await openDiscussionWithResponse(() => new Response(body, { status: 503 }));
 
   expect(await screen.findByText(/^NOAA center isn’t responding/)).toBeOnTheScreen();
+  expect(screen.queryByText('Offline')).toBeNull();
 });
 
 it('does not request a local product without a place', async () => {

@@ -12,9 +12,11 @@ import { ProductData } from '@Components/Products/ProductData';
 import { ProductTimes } from '@Components/Products/ProductTimes';
 import { useProductStyles } from '@Components/Products/styles';
 import { Screen } from '@Components/Screen';
+import { OutdatedPositionNotice } from '@Components/States/OutdatedPositionNotice';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { useServices } from '@Contexts/ServicesContext';
 import { useTheme } from '@Contexts/ThemeContext';
+import { useSelectedPlace } from '@Hooks/usePlaces';
 import type { Product } from '@Types/product';
 
 import { formatSharedText } from '../formatSharedText';
@@ -32,6 +34,7 @@ export function DocumentViewer(props: ViewerProps): ReactNode {
   const { share } = useServices();
   const { isMotionReduced, isLargeText } = useTheme();
   const { wrappingRow } = useProductStyles();
+  const place = useSelectedPlace();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const sectionOffsetsRef = useRef(new Map<number, number>());
   const [isOriginal, setIsOriginal] = useState(false);
@@ -102,6 +105,7 @@ export function DocumentViewer(props: ViewerProps): ReactNode {
         </View>
       )}
       <ProductTimes query={query} />
+      {summary.isLocal && place && <OutdatedPositionNotice place={place} />}
       <ProductContent summary={summary} query={query} skeletonHeights={[120, 220, 220]}>
         {renderProduct}
       </ProductContent>

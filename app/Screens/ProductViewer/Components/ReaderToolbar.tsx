@@ -11,6 +11,8 @@ import { SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { ProductText } from '@Types/product';
 
+import { formatSectionTitle } from '../formatSectionTitle';
+
 const TEXT_FORMATS = ['reader', 'original'] as const;
 
 interface ReaderToolbarProps {
@@ -63,7 +65,11 @@ export function ReaderToolbar({
         {sections.map(
           ({ title }, index) =>
             title !== null && (
-              <ListRow key={index} title={title} onPress={() => selectSection(index)} />
+              <ListRow
+                key={index}
+                title={formatSectionTitle(title)}
+                onPress={() => selectSection(index)}
+              />
             ),
         )}
       </Sheet>

@@ -8,6 +8,7 @@ import { createStyles } from '@Contexts/ThemeContext';
 import type { ApiSchemas } from '@Types/api';
 import type { ProductText } from '@Types/product';
 
+import { formatSectionTitle } from '../formatSectionTitle';
 import { FixedWidthText } from './FixedWidthText';
 
 const READING_LINE_HEIGHT_RATIO = 1.5;
@@ -32,7 +33,7 @@ function TextBlock({ kind, text }: ApiSchemas['ProductTextBlock']): ReactNode {
       );
     case 'subheading':
       return (
-        <AppText role="heading" variant="label">
+        <AppText role="heading" variant="heading">
           {text}
         </AppText>
       );
@@ -76,7 +77,7 @@ export function ReflowedText({ text, onSectionLayout }: ReflowedTextProps): Reac
           <Divider />
           {title !== null && (
             <AppText role="heading" variant="heading" color="teal">
-              {title}
+              {formatSectionTitle(title)}
             </AppText>
           )}
           {blocks.map((block, blockIndex) => (
