@@ -1,5 +1,7 @@
 import type { QuestionContent } from '@Types/quiz';
 
+import { foldText } from './text';
+
 export const NO_ANSWER = -1;
 
 const FIRST_LETTER_CODE = 'A'.charCodeAt(0);
@@ -44,8 +46,10 @@ function compareChoices(first: string, second: string): number {
 
 /** Adds up to three distinct `distractors` to `answer`. Sorting hides which one is correct. */
 export function buildChoices(answer: string, distractors: string[]): Choices {
-  const choices = [...new Set([answer, ...distractors])]
-    .filter(Boolean)
+  const candidates = [answer, ...distractors].filter(Boolean);
+  const keys = candidates.map(foldText);
+  const choices = candidates
+    .filter((candidate, index) => keys.indexOf(foldText(candidate)) === index)
     .slice(0, 4)
     .sort(compareChoices);
   return { choices, answerIndex: choices.indexOf(answer) };

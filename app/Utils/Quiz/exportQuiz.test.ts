@@ -9,7 +9,7 @@ const CONVERTIBLE_TEXTS = [
   '@home',
   '1/2',
   '1 1/2',
-  '090',
+  '007',
   '1e5',
   '5 PM',
   'May 5',
@@ -23,6 +23,7 @@ const OTHER_TEXTS = [
   '"Few", some; all\tof | it',
   'Two\n\nlines',
   '---',
+  'Codes:\n| Term | Meaning |\n| BR | Mist |',
   'Brume légère 🌫',
 ];
 

@@ -3,16 +3,24 @@ import type { QuestionDraft } from '@Types/quiz';
 
 import { parseChoiceLabel } from '../choices';
 
-export const NUMBER_PATTERN = /^(?:q(?:uestion)? ?\d{1,5}[.):]?|\(?\d{1,5}[.):])(?:\s|$)/i;
-const ANSWER_PATTERN = /^(?:correct answer|answer|ans|correct|solution) ?[:=] ?(.*)$/im;
+export const NUMBER_PATTERN =
+  /^(?:q(?:uestion)? ?\d{1,5}[.):]?|\(?\d{1,5}[.):])(?:\s|$)|^\d{1,5}[.)](?=[a-z])/i;
+const ANSWER_FIELD_PATTERN = /^(?:correct answer|answer|ans|correct|solution) ?[:=] ?(.*)$/;
+/** "The correct answer is B", "Ans. B" or "Answer (B) is correct." */
+const ANSWER_SENTENCE_PATTERN =
+  /^(?:the )?(?:correct )?ans(?:wer)?(?: is:?|\.| [-–—])? \(?([a-f])\)?(?: is correct\.?|\.?$)/;
+const ANSWER_PATTERN = new RegExp(
+  `${ANSWER_FIELD_PATTERN.source}|${ANSWER_SENTENCE_PATTERN.source}`,
+  'im',
+);
 const EXPLANATION_PATTERN = /^(?:explanation|rationale|feedback) ?:/im;
 const MARKDOWN_STRUCTURE_PATTERN = /^(?:#{1,6} |---|```)/;
-export const ANSWER_KEY_PATTERN = /^(?:answers|answer key|solutions):?$/i;
+export const ANSWER_KEY_PATTERN = /^(?:answers|answer key|solutions)(?::?$|: \d)/i;
 const CORRECT_MARK_PATTERN = /^[*✓✔] ?(?!.*\*)|(?: \*|[✓✔]|\(correct\))$/i;
 
 /** Ways to introduce a choice, from the most to the least specific. */
 const CHOICE_PATTERNS = [
-  /^(?:[-*•] )?(?<mark>\*)?\(?(?<letter>[a-z])(?:\) ?|[.:](?:\s|(?=[^.]{2})))/gim,
+  /^(?:[-*•] )?(?<mark>\*)?\(?(?<letter>[a-z])(?:\) ?| ?[–—]| - |[.:](?:\s|(?=[^.]{2})))/gim,
   /(?:^|\s)(?<mark>\*)?\(?(?<letter>[a-z])[.)] /gi,
   /^[-*•] (?:\[(?:(?<mark>x)| )\] )?/gim,
 ];
@@ -28,6 +36,10 @@ export function cleanLine(line: string): string {
     NUMBER_PATTERN.test(text) ||
     ANSWER_KEY_PATTERN.test(text);
   return isContent ? text : '';
+}
+
+export function hasChoiceMarker(line: string): boolean {
+  return CHOICE_PATTERNS.some((pattern) => line.search(pattern) >= 0);
 }
 
 /** Returns the index at which the answer line or the paragraph after the last choice starts. */
@@ -47,6 +59,7 @@ function findChoiceMarkers(text: string): RegExpExecArray[] {
       const index = match.groups?.letter ? parseChoiceLabel(match.groups.letter) : markers.length;
       if (index === markers.length) markers.push(match);
       else if (index === 0 && markers.length === 1) markers = [match];
+      else if (index === 0) break;
     }
     return markers;
   });
@@ -68,10 +81,11 @@ export function parseBlock(numberedBlock: string): QuestionDraft {
   const markedIndexes = choices.flatMap((choice, index) =>
     markers[index]?.groups?.mark || CORRECT_MARK_PATTERN.test(choice) ? [index] : [],
   );
+  const [, answerText, answerLetter] = ANSWER_PATTERN.exec(block) ?? [];
   return {
     prompt: block.slice(0, markers[0]?.index).replace(ANSWER_PATTERN, '').trim(),
     choices: choices.map((choice) => choice.replace(CORRECT_MARK_PATTERN, '').trim()),
-    answerText: ANSWER_PATTERN.exec(block)?.[1] ?? '',
+    answerText: answerText ?? answerLetter ?? '',
     explanation: block
       .slice(endIndex)
       .replace(ANSWER_PATTERN, '')

@@ -19,6 +19,8 @@ describe('table', () => {
     ['empty rows', TABLE.replaceAll('\n', '\n\n,,,\n')],
     ['semicolons and a title row', `Codes, part 1\n\n${TABLE.replaceAll(',', ';')}`],
     ['other header names', TABLE.replace(/.*/, 'PROMPT,option_1,Option 2,Correct Answer')],
+    ['unlabeled choice columns', TABLE.replace('A,B', 'Choice,Choice')],
+    ['a Q column of numbers', `Q,${TABLE.replaceAll('What', '1,What')}`],
     ['no header', TABLE.replace(/.*\n/, '')],
     ['semicolons, a title and no header', TABLE.replace(/.*/, 'Codes').replaceAll(',', ';')],
     ['answers as text', TABLE.replace(',A\n', ',mist\n').replace(',B\n', ',Hail\n')],
@@ -45,6 +47,24 @@ describe('table', () => {
       ...QUESTIONS,
       { rowNumber: 5, problem },
     ]);
+  });
+
+  it.each(['\t', '|'])('keeps a leading quotation mark with the delimiter %j', (delimiter) => {
+    const text = TABLE.replace('What is BR?', '"BR" means?').replaceAll(',', delimiter);
+
+    expect(parseEntries(text)).toMatchObject([{ prompt: '"BR" means?' }, QUESTIONS[1]]);
+  });
+
+  it('does not read a table with all choices in one column as flashcards', () => {
+    const text = 'Question,Options,Answer\nBR?,Mist/Rain,A\nGR?,Snow/Hail,B';
+
+    expect(parseAnswers(text)).toEqual(['tooFewChoices', 'tooFewChoices']);
+  });
+
+  it('does not offer the answer of a flashcard in another case as a wrong choice', () => {
+    const [entry] = parseEntries('Code,Meaning\nBR,Mist\nGR,Hail\nBrume,MIST');
+
+    expect(entry.choices).toEqual(['Hail', 'Mist']);
   });
 
   it('keeps the answer when an earlier choice is empty', () => {
@@ -92,12 +112,24 @@ describe('numbered list', () => {
       'Codes\n\n1. What is BR?\nA. Mist\nB. Rain\nAnswer: A\n\n2) What is GR?\n a) Snow\n b) Hail\nANSWER: hail',
     ],
     [
+      'numbers without a space',
+      '1.What is BR?\nA)Mist\nB)Rain\nAns. A\n2.What is GR?\nA)Snow\nB)Hail\nAnswer - B',
+    ],
+    [
+      'dashes and answer sentences',
+      '3495. What is BR?\nA—Mist\nB— Rain\nAnswer (A) is correct. See brume.\n3501. What is GR?\nA - Snow\nB - Hail\nThe correct answer is B.',
+    ],
+    [
       'marked choices',
       'Q1: What is BR?\n*A) Mist\nB) Rain\nQuestion 2\nWhat is GR?\nA) Snow\nB) Hail (correct)',
     ],
     [
       'inline choices and an answer key',
       '1. What is BR? (a) Mist (b) Rain\n2. What is GR? (a) Snow (b) Hail\nAnswer key\n1. a, 2. b',
+    ],
+    [
+      'an answer key on one line',
+      '1. What is BR?\nA. Mist\nB. Rain\n2. What is GR?\nA. Snow\nB. Hail\nAnswers: 1. A 2. B',
     ],
     [
       'Markdown',
@@ -118,6 +150,18 @@ describe('numbered list', () => {
     expect(parseEntries(text, 'quiz.txt')).toMatchObject([
       { choices: ['In Class B. It is busy', 'Elsewhere'], explanation: 'Big airports.' },
     ]);
+  });
+
+  it('keeps numbered statements in the prompt', () => {
+    const prompt = 'Which are true?\n1) Fog is cloud\n2) Hail is ice';
+
+    expect(parseEntries(`1. ${prompt}\nA. One\nB. Both`, 'quiz.txt')).toMatchObject([{ prompt }]);
+  });
+
+  it('does not take a choice from a following question without a number', () => {
+    const text = '1. BR?\nA. Mist\nB. Rain\n\nGR?\nA. Snow\nB. Hail\nC. Sleet';
+
+    expect(parseEntries(text, 'quiz.txt')).toMatchObject([{ choices: ['Mist', 'Rain'] }]);
   });
 
   it('keeps the questions that follow an answer key', () => {

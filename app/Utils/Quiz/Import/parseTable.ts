@@ -7,6 +7,8 @@ import { type ColumnRoles, parseHeader } from './tableColumns';
 
 /** From the least to the most likely inside a sentence. */
 const DELIMITERS = ['\t', '|', ';', ','];
+/** Markdown tables and most TSV writers do not quote cells. */
+const UNQUOTED_DELIMITERS = ['\t', '|'];
 const SAMPLE_LENGTH = 16_384;
 /** An empty cell, a Markdown table rule or a code fence. */
 const NO_CONTENT_PATTERN = /^(?::?-+:?|```\w*)?$/;
@@ -24,11 +26,15 @@ export interface Table {
 }
 
 /** Returns the rows that have content. Parsing stops at the first row past the limit. */
-function parseRows(text: string, delimiter: string, firstRowNumber: number): TableRow[] {
+function collectRows(
+  text: string,
+  config: Pick<Papa.ParseConfig, 'delimiter' | 'fastMode'>,
+  firstRowNumber: number,
+): TableRow[] {
   const rows: TableRow[] = [];
   let rowNumber = 0;
   Papa.parse<string[]>(text, {
-    delimiter,
+    ...config,
     newline: '\n',
     step: ({ data, errors }, parser) => {
       rowNumber += 1;
@@ -42,19 +48,28 @@ function parseRows(text: string, delimiter: string, firstRowNumber: number): Tab
   return rows;
 }
 
+function parseRows(text: string, delimiter: string, firstRowNumber: number): TableRow[] {
+  const rows = collectRows(text, { delimiter }, firstRowNumber);
+  const hasLiteralQuotes =
+    UNQUOTED_DELIMITERS.includes(delimiter) && rows.some((row) => row.hasQuoteError);
+  // With `fastMode`, a quotation mark is an ordinary character.
+  return hasLiteralQuotes ? collectRows(text, { delimiter, fastMode: true }, firstRowNumber) : rows;
+}
+
 function parseSampleRows(text: string, delimiter: string): TableRow[] {
   return parseRows(text.slice(0, SAMPLE_LENGTH), delimiter, 1);
 }
 
 /** The header identifies the delimiter: the library's guess is wrong after a title row. */
 export function parseTableWithHeader(text: string): Table | null {
-  for (const delimiter of DELIMITERS) {
-    for (const { cells, rowNumber } of parseSampleRows(text, delimiter)) {
-      const roles = parseHeader(cells);
-      if (roles) return { roles, rows: parseRows(text, delimiter, rowNumber + 1) };
-    }
-  }
-  return null;
+  // The earliest header is used, because a cell can contain a table with another delimiter.
+  const [header] = DELIMITERS.flatMap((delimiter) => {
+    const row = parseSampleRows(text, delimiter).find(({ cells }) => parseHeader(cells));
+    return row ? [{ ...row, delimiter }] : [];
+  }).sort((first, second) => first.rowNumber - second.rowNumber);
+  if (!header) return null;
+  const { cells, delimiter, rowNumber } = header;
+  return { roles: parseHeader(cells), rows: parseRows(text, delimiter, rowNumber + 1) };
 }
 
 const hasSeveralCells = ({ cells }: TableRow): boolean => cells.filter(Boolean).length > 1;

@@ -1,15 +1,17 @@
 import { parseChoiceLabel } from '../choices';
 import { foldText } from '../text';
 
-/** A number is the index of the choice that the column holds. */
-export type ColumnRole = number | 'prompt' | 'distractor' | 'answer' | 'explanation' | 'title';
+/** A number is a choice index. A term is the prompt of a table without a prompt column. */
+export type ColumnRole =
+  number | 'prompt' | 'term' | 'distractor' | 'answer' | 'explanation' | 'title';
 
 /** One entry per column. A column without a role is ignored. */
 export type ColumnRoles = (ColumnRole | undefined)[];
 
 /** Patterns for header names in lower case, without spaces and punctuation. */
 const HEADER_PATTERNS: [ColumnRole, RegExp][] = [
-  ['prompt', /^(?:questions?(?:text)?|prompt|q|term|front)$/],
+  ['prompt', /^(?:questions?(?:text)?|prompt)$/],
+  ['term', /^(?:q|term|front|word|code|abbreviation)$/],
   ['distractor', /^(?:(?:incorrect|wrong)(?:answer|choice|option)?|distractor)[a-j1-9]?$/],
   ['answer', /^(?:(?:correct|right)(?:answer|choice|option)?|answers?(?:key)?|key|solution)$/],
   ['answer', /^(?:definition|meaning|back)$/],
@@ -17,17 +19,27 @@ const HEADER_PATTERNS: [ColumnRole, RegExp][] = [
   ['title', /^quiztitle$/],
 ];
 const CHOICE_HEADER_PATTERN = /^(?:choice|option|answer)?([a-j1-9])$/;
+const UNLABELED_CHOICE_HEADER_PATTERN = /^(?:choice|option)s?$/;
 
-function findRole(headerName: string): ColumnRole | undefined {
-  const key = foldText(headerName).replace(/\([^()]*\)|[^a-z\d#]/g, '');
+function findRole(key: string): ColumnRole | undefined {
   const choiceLabel = CHOICE_HEADER_PATTERN.exec(key)?.[1];
   if (choiceLabel) return parseChoiceLabel(choiceLabel);
   return HEADER_PATTERNS.find(([, pattern]) => pattern.test(key))?.[0];
 }
 
+function findRoles(headerNames: string[]): ColumnRoles {
+  let choiceIndex = 0;
+  const roles = headerNames.map((name) => {
+    const key = foldText(name).replace(/\([^()]*\)|[^a-z\d#]/g, '');
+    return UNLABELED_CHOICE_HEADER_PATTERN.test(key) ? choiceIndex++ : findRole(key);
+  });
+  if (roles.includes('prompt')) return roles;
+  return roles.map((role) => (role === 'term' ? 'prompt' : role));
+}
+
 /** Returns null unless `cells` name a prompt column and a column of choices or answers. */
 export function parseHeader(cells: string[]): ColumnRoles | null {
-  const roles = cells.map(findRole);
+  const roles = findRoles(cells);
   const choiceCount = roles.filter((role) => typeof role === 'number').length;
   if (!roles.includes('prompt')) return null;
   if (roles.includes('answer') || choiceCount > 1) return roles;
