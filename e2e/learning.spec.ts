@@ -79,3 +79,18 @@ test('a dragged question is asked first', async ({ app, page }) => {
 
   await expect(page.getByRole('heading', { name: 'What does BR mean?' })).toBeVisible();
 });
+
+test('a photographed page becomes one question per save', async ({ app, page }) => {
+  await page.evaluate('services.textRecognition.text += "\\n13. GR?\\nA. Snow\\nB. Hail"');
+  await app.pressControl(/^Report codes/);
+  await app.pressControl('Add a question');
+  await app.pressControl('Camera');
+
+  for (const saveLabel of ['Save and continue', 'Save question']) {
+    await app.pressControl('Split into choices');
+    await app.pressControl('Choice B is correct', 'radio');
+    await app.pressControl(saveLabel);
+  }
+
+  await expect(app.getText('Question 4 · from a photo')).toBeVisible();
+});

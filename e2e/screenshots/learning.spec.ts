@@ -71,6 +71,7 @@ test('question editor and import', async ({ app, page }) => {
   await app.pressControl('Save question');
   await app.captureScreenshot('question-denied-and-invalid');
   await page.evaluate('services.photo.outcome = "picked"');
+  await page.evaluate('services.textRecognition.text += "\\n13. What is virga?"');
   await app.pressControl('Camera');
   await app.captureScreenshot('question-photo');
   await app.pressControl('Split into choices');

@@ -11,7 +11,7 @@ import { QuizRun } from '@Screens/QuizRun/QuizRun';
 import { QuizTitleEditor } from '@Screens/QuizTitleEditor/QuizTitleEditor';
 import { Quizzes } from '@Screens/Quizzes/Quizzes';
 import type { GuideLookup, GuidePageId } from '@Types/guide';
-import type { ImportedQuiz, QuizContent } from '@Types/quiz';
+import type { ImportedQuiz, QuizContent, SourceKind } from '@Types/quiz';
 
 import type { FeatureRoutes } from '../featureRoutes';
 
@@ -21,7 +21,11 @@ declare global {
       AskAi: { text: string };
       Guide: { lookup: GuideLookup } | undefined;
       GuidePage: { pageId: GuidePageId };
-      QuestionEditor: { quizId: string; questionId?: string; fileText?: string };
+      QuestionEditor: {
+        quizId: string;
+        questionId?: string;
+        source?: { text: string; kind: SourceKind };
+      };
       QuizEditor: { quizId: string };
       /** Without `quizId`, the questions become a new quiz. */
       QuizImport: { importedQuiz: ImportedQuiz; quizId?: string };

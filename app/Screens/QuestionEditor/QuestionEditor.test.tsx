@@ -95,6 +95,53 @@ it('splits lettered options into choices', async () => {
   });
 });
 
+it('continues with the next question of a photographed page after saving', async () => {
+  const services = await openEditor();
+  services.textRecognition.text = '7. FU?\nA. Fog\nB. Smoke *\n8. GR?\nA. Hail *\nB. Snow\nC. Rain';
+
+  for (const name of [/Camera/, 'Split into choices', 'Save and continue'])
+    await pressControl(name);
+  for (const name of ['Split into choices', 'Save question']) await pressControl(name);
+
+  expect(readQuestions(services).slice(2)).toMatchObject([
+    { prompt: 'FU?', choices: ['Fog', 'Smoke'], sourceKind: 'photo' },
+    { prompt: 'GR?', choices: ['Hail', 'Snow', 'Rain'], sourceKind: 'photo' },
+  ]);
+});
+
+describe('text past the prompt limit', () => {
+  async function saveLongText() {
+    const services = await openEditor(/^Question 1/);
+    services.document.file = { name: 'Notes.txt', content: `${'x'.repeat(3970)} Stratus is low.` };
+    await pressControl(/File/);
+    await pressControl('Save and continue');
+  }
+
+  it('starts the next question', async () => {
+    await saveLongText();
+
+    expect(screen.getByLabelText('Question')).toHaveDisplayValue('Stratus is low.');
+  });
+
+  it('is not discarded without confirmation', async () => {
+    await saveLongText();
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+it('keeps a typed explanation and an unmatched answer line after a split', async () => {
+  await openEditor();
+  await typeText('Explanation (optional)', 'Typed');
+  await typeText('Question', 'FU?\nA. Fog\nB. Smoke\nAnswer: Page 4\nExplanation: French');
+
+  await pressControl('Split into choices');
+
+  expect(screen.getByLabelText('Explanation (optional)').props.value).toBe('Typed\nPage 4\nFrench');
+});
+
 it('restores typed choices when a split is undone', async () => {
   await openEditor();
   await typeText('Choice A', 'Typed');

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -11,7 +11,7 @@ import { Screen } from '@Components/Screen';
 import { MAX_QUESTION_TEXT_LENGTH } from '@Constants/learningLimits';
 import { useQuiz, useQuizActions } from '@Hooks/useQuizzes';
 import type { ScreenProps } from '@Types/navigation';
-import { exceedsLength, truncateText } from '@Utils/Quiz/text';
+import { splitAtLength } from '@Utils/Quiz/text';
 import { showToast } from '@Utils/toast';
 
 import { AttachmentRow } from './Components/AttachmentRow';
@@ -21,27 +21,43 @@ import { useChoiceSplit } from './hooks/useChoiceSplit';
 import { useQuestionForm } from './hooks/useQuestionForm';
 import { useTextSources } from './hooks/useTextSources';
 
-const fitPrompt = (text: string): string => truncateText(text, MAX_QUESTION_TEXT_LENGTH);
+function fitPrompt(text: string): { prompt: string; remainingText: string } {
+  const { head, tail } = splitAtLength(text.trim(), MAX_QUESTION_TEXT_LENGTH);
+  return { prompt: head, remainingText: tail };
+}
 
 export function QuestionEditor({ navigation, route }: ScreenProps<'QuestionEditor'>): ReactNode {
-  const { quizId, questionId, fileText } = route.params;
+  const { quizId, questionId, source } = route.params;
   const { t } = useTranslation('quizzes');
   const quiz = useQuiz(quizId);
   const question = quiz?.questions.find(({ id }) => id === questionId);
   const { addQuestions, replaceQuestion, deleteQuestion } = useQuizActions();
   const [isFinished, setIsFinished] = useState(false);
-  const [sourceText, setSourceText] = useState(fileText ?? '');
   const form = useQuestionForm(
-    fileText ? { prompt: fitPrompt(fileText), sourceKind: 'file' } : question,
+    source ? { ...fitPrompt(source.text), sourceKind: source.kind } : question,
   );
   const splitChoices = useChoiceSplit(form);
-  const hasChanges = form.isDirty || fileText !== undefined;
+  const hasChanges = form.isDirty || source !== undefined;
+  const { remainingText, sourceKind } = form.values;
+  const hasRemainingText = remainingText !== '';
+
+  useEffect(() => {
+    if (isFinished && remainingText !== '') {
+      navigation.replace('QuestionEditor', {
+        quizId,
+        source: { text: remainingText, kind: sourceKind },
+      });
+    }
+  }, [isFinished, navigation, quizId, remainingText, sourceKind]);
 
   const textSources = useTextSources({
-    onText: (text, sourceKind) => {
-      const prompt = `${form.getValues('prompt')}\n${fitPrompt(text)}`.trim();
-      form.changeValues({ prompt, sourceKind });
-      setSourceText(text);
+    onText: (text, kind) => {
+      const fitted = fitPrompt(`${form.getValues('prompt')}\n${text}`);
+      form.changeValues({
+        prompt: fitted.prompt,
+        remainingText: form.getValues('remainingText') + fitted.remainingText,
+        sourceKind: kind,
+      });
     },
     onQuestions: (importedQuiz) => {
       // A form with input stays open beneath the review.
@@ -71,19 +87,22 @@ export function QuestionEditor({ navigation, route }: ScreenProps<'QuestionEdito
   return (
     <Screen
       title={t(questionId ? 'question.edit' : 'question.new')}
-
       headerActions={
         question && (
           <IconButton icon="trash-outline" label={t('question.delete')} onPress={deleteAndClose} />
         )
       }
-      footer={<Button label={t('question.save')} isDisabled={isFinished} onPress={saveAndClose} />}
+      footer={
+        <Button
+          label={t(hasRemainingText ? 'question.saveAndContinue' : 'question.save')}
+          isDisabled={isFinished}
+          onPress={saveAndClose}
+        />
+      }
     >
       <AttachmentRow {...textSources} />
       <QuestionTextField form={form} name="prompt" />
-      {exceedsLength(sourceText, MAX_QUESTION_TEXT_LENGTH) && (
-        <Notice message={t('sources.truncated', { max: MAX_QUESTION_TEXT_LENGTH })} />
-      )}
+      {hasRemainingText && <Notice hue="indigo" message={t('sources.remainingText')} />}
       {splitChoices && (
         <Button
           variant="secondary"
@@ -95,7 +114,10 @@ export function QuestionEditor({ navigation, route }: ScreenProps<'QuestionEdito
       <ChoiceFields form={form} />
       <QuestionTextField form={form} name="explanation" />
       {form.values.prompt.trim() !== '' && <QuestionHelp question={form.values} />}
-      <DiscardGuard hasChanges={hasChanges} isFinished={isFinished} />
+      <DiscardGuard
+        hasChanges={hasChanges && !isFinished}
+        isFinished={isFinished && !hasRemainingText}
+      />
     </Screen>
   );
 }

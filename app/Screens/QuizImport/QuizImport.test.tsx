@@ -59,11 +59,11 @@ it('refuses to exceed 2,000 questions in a quiz', async () => {
   expect(screen.getByText(/holds up to 2,000 questions/)).toBeOnTheScreen();
 });
 
-it('fills a prompt with other text, and says when the text is cut', async () => {
+it('fills a prompt with other text, and says when more text remains', async () => {
   await importFile({ name: 'Notes.txt', content: 'x'.repeat(5000) });
 
   expect(await screen.findByLabelText('Question')).toHaveDisplayValue('x'.repeat(4000));
-  expect(screen.getByText(/only its first 4,000 characters/)).toBeOnTheScreen();
+  expect(screen.getByText(/The rest opens in a new question/)).toBeOnTheScreen();
 });
 
 it('says how to save an unsupported file', async () => {

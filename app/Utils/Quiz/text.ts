@@ -12,6 +12,14 @@ export function exceedsLength(text: string, maxLength: number): boolean {
   return text.length > maxLength && truncateText(text, maxLength) !== text;
 }
 
+/** `head` has at most `maxLength` characters and, if possible, ends with a whole word. */
+export function splitAtLength(text: string, maxLength: number): { head: string; tail: string } {
+  const prefix = truncateText(text, maxLength);
+  const spaceIndex = Math.max(prefix.lastIndexOf(' '), prefix.lastIndexOf('\n'));
+  const head = prefix !== text && spaceIndex > 0 ? prefix.slice(0, spaceIndex) : prefix;
+  return { head, tail: text.slice(head.length) };
+}
+
 /** Returns a key that ignores case, diacritics and spacing. */
 export function foldText(text: string): string {
   return text

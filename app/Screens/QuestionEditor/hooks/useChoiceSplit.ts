@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { MAX_CHOICE_COUNT, MIN_CHOICE_COUNT } from '@Constants/learningLimits';
+import { NO_ANSWER } from '@Utils/Quiz/choices';
+import { splitFirstQuestion } from '@Utils/Quiz/Import/parseQuestionList';
 import { parseQuestionText } from '@Utils/Quiz/Import/parseQuestionText';
 import { resolveAnswers } from '@Utils/Quiz/Import/resolveAnswers';
 import { showToast } from '@Utils/toast';
@@ -10,13 +12,21 @@ import type { QuestionForm } from './useQuestionForm';
 /** Returns a function that moves the prompt's lettered options to the choices, if it has any. */
 export function useChoiceSplit({ values, changeValues }: QuestionForm): (() => void) | null {
   const { t } = useTranslation(['quizzes', 'common']);
-  const [parsed] = resolveAnswers([parseQuestionText(values.prompt)]);
+  const { head, tail } = splitFirstQuestion(values.prompt);
+  const [parsed] = resolveAnswers([parseQuestionText(head)]);
   const choiceCount = parsed?.choices.length ?? 0;
   if (!parsed || choiceCount < MIN_CHOICE_COUNT || choiceCount > MAX_CHOICE_COUNT) return null;
 
   return () => {
     const previousValues = { ...values };
-    changeValues({ ...parsed, explanation: parsed.explanation || values.explanation });
+    const unmatchedAnswer = parsed.answerIndex === NO_ANSWER ? parsed.answerText : '';
+    changeValues({
+      ...parsed,
+      explanation: [values.explanation, unmatchedAnswer, parsed.explanation]
+        .filter(Boolean)
+        .join('\n'),
+      remainingText: tail + values.remainingText,
+    });
     if (!previousValues.choices.some(Boolean)) return;
     showToast(t('question.choicesReplaced'), {
       label: t('common:actions.undo'),

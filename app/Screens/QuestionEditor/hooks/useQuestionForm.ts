@@ -13,9 +13,21 @@ import { NO_ANSWER, removeEmptyChoices } from '@Utils/Quiz/choices';
 import { findBrokenRules } from '@Utils/Quiz/quizRules';
 import { normalizeText } from '@Utils/Quiz/text';
 
-type QuestionValues = Omit<Question, 'id'>;
+type SavedValues = Omit<Question, 'id'>;
 
-const FIELD_NAMES = ['prompt', 'choices', 'answerIndex', 'explanation', 'sourceKind'] as const;
+interface QuestionValues extends SavedValues {
+  /** Text from a photo or a file that starts the next question. */
+  remainingText: string;
+}
+
+const FIELD_NAMES = [
+  'prompt',
+  'choices',
+  'answerIndex',
+  'explanation',
+  'sourceKind',
+  'remainingText',
+] as const;
 
 const EMPTY_VALUES: QuestionValues = {
   prompt: '',
@@ -23,11 +35,12 @@ const EMPTY_VALUES: QuestionValues = {
   answerIndex: NO_ANSWER,
   explanation: '',
   sourceKind: 'text',
+  remainingText: '',
 };
 
 const cleanText = (text: string): string => normalizeText(text).trim();
 
-const resolver: Resolver<QuestionValues> = (input) => {
+const resolver: Resolver<QuestionValues, unknown, SavedValues> = (input) => {
   const values = {
     prompt: cleanText(input.prompt),
     ...removeEmptyChoices({
@@ -50,7 +63,7 @@ const resolver: Resolver<QuestionValues> = (input) => {
 };
 
 export interface QuestionForm extends Pick<
-  UseFormReturn<QuestionValues>,
+  UseFormReturn<QuestionValues, unknown, SavedValues>,
   'getValues' | 'handleSubmit'
 > {
   values: QuestionValues;

@@ -31,7 +31,10 @@ export function useLibraryImport(): LibraryImport {
     if (result?.kind === 'text') {
       const quizId = createQuiz({ title: result.title || t('library.new'), questions: [] });
       navigation.navigate('QuizEditor', { quizId });
-      navigation.navigate('QuestionEditor', { quizId, fileText: result.text });
+      navigation.navigate('QuestionEditor', {
+        quizId,
+        source: { text: result.text, kind: 'file' },
+      });
     }
   }
 
