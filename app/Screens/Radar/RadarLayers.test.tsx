@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { MINUTE_MS } from '@Constants/durations';
 import { buildFrames } from '@Dev/testing/imageryFixtures';
-import { UTQIAGVIK } from '@Dev/testing/placeFixtures';
+import { KANSAS_CITY, UTQIAGVIK } from '@Dev/testing/placeFixtures';
 import { createRadarServices, getVisibleTileUrls, openRadar } from '@Dev/testing/radarScreen';
 import {
   advanceTime,
@@ -10,6 +11,7 @@ import {
   restartApp,
   seedStore,
 } from '@Dev/testing/renderApp';
+import { CURRENT_LOCATION_ID } from '@Stores/placesStore';
 import { radarStore } from '@Stores/radarStore';
 
 const UNAVAILABLE = 'Layer unavailable from provider';
@@ -37,6 +39,20 @@ describe('Radar layers', () => {
     await pressControl('Center on my place');
 
     expect(services.map.getLatestMap().camera).toEqual(GRID_POINT_CAMERA);
+  });
+
+  it('keeps the zoom while it follows a moving device', async () => {
+    const record = { ...KANSAS_CITY, id: CURRENT_LOCATION_ID, coordinates: null };
+    const services = createRadarServices([record]);
+    services.location.permission = 'granted';
+    await openRadar(services);
+    await act(() => services.map.getLatestMap().moveCamera({ ...GRID_POINT_CAMERA, zoom: 10 }));
+
+    services.location.position = { lat: 39.21, lon: -94.58, accuracyM: 30 };
+    await advanceTime(MINUTE_MS);
+
+    const expectedCamera = { center: { lat: 39.2, lon: -94.6 }, zoom: 10 };
+    expect(services.map.getLatestMap().camera).toEqual(expectedCamera);
   });
 
   it('changes to the layer of the area that the map moves to', async () => {

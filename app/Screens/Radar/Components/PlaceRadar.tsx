@@ -1,6 +1,5 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import type { AppMapHandle } from '@Components/Map/AppMap';
 import type { SheetVisibility } from '@Components/Sheet';
@@ -12,11 +11,10 @@ import { radarStore } from '@Stores/radarStore';
 import { useStoreState } from '@Stores/useStore';
 import type { ScreenProps } from '@Types/navigation';
 import type { Coordinates, Place } from '@Types/place';
-import { estimateCameraBounds, padBounds } from '@Utils/mapBounds';
-import { computeTileZoom } from '@Utils/mapTiles';
-import { createPlaceCamera } from '@Utils/placeCamera';
+import { padBounds } from '@Utils/mapBounds';
 
 import { useLayerChoice } from '../hooks/useLayerChoice';
+import { usePlaceViewport } from '../hooks/usePlaceViewport';
 import { AlertChoiceSheet } from './AlertChoiceSheet';
 import { LayerSheet } from './LayerSheet';
 import { LegendSheet } from './LegendSheet';
@@ -24,7 +22,6 @@ import { LoopMap } from './LoopMap';
 import { MapNotices } from './MapNotices';
 import { MapToolbar } from './MapToolbar';
 
-const INITIAL_ZOOM = 7;
 // The reported region excludes the parts of the map around the controls.
 const ALERT_MARGIN_FRACTION = 0.6;
 
@@ -37,17 +34,15 @@ export function PlaceRadar({
   const { navigation } = screenProps;
   const { t } = useTranslation('radar');
   const { system } = useServices();
-  const { width } = useWindowDimensions();
   const timeZone = usePlaceTimeZone(place);
   const mapRef = useRef<AppMapHandle>(null);
-  const camera = createPlaceCamera(place, INITIAL_ZOOM);
-  const [bounds, setBounds] = useState(() => estimateCameraBounds(camera));
+  const { camera, viewport, setBounds } = usePlaceViewport(place);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const [pressedAlertIds, setPressedAlertIds] = useState<string[]>([]);
 
   const [choice, saveChoice] = useLayerChoice(screenProps);
-  const imagery = useImagery(choice, { bounds, zoom: computeTileZoom(bounds, width) });
-  const alerts = useMapAlerts(padBounds(bounds, ALERT_MARGIN_FRACTION), place, {
+  const imagery = useImagery(choice, viewport);
+  const alerts = useMapAlerts(padBounds(viewport.bounds, ALERT_MARGIN_FRACTION), place, {
     isEnabled: useStoreState(radarStore, (state) => state.areAlertsVisible),
   });
 
