@@ -3,7 +3,6 @@
 import re
 
 from echotop.reports.category import (
-    CEILING_COVERS,
     Ceiling,
     categorize_ceiling,
     categorize_visibility,
@@ -30,7 +29,9 @@ from echotop.reports.schemas import (
 CONDITION_RULES = [*WIND_RULES, *CLOUD_RULES, *VISIBILITY_RULES, *WEATHER_RULES]
 UNKNOWN_CONDITIONS = Conditions()
 
-_CEILING_COVER = re.compile("|".join(CEILING_COVERS))
+# Includes transposed letters and a zero for the letter O.
+_CEILING_COVER = re.compile("BKN|BNK|[O0]VC|OCV|VV")
+_VISIBILITY_SHAPE = re.compile(r"\S*\dSM|\d{3}M?")
 
 
 def build_conditions(groups: list[Group], inherited: Conditions = UNKNOWN_CONDITIONS) -> Conditions:
@@ -44,7 +45,8 @@ def build_conditions(groups: list[Group], inherited: Conditions = UNKNOWN_CONDIT
         layers = [layer for layer in layers if layer.cover] or [decode_clear_sky("NSC")]
     elif "NSW" not in texts:
         weather = weather or inherited.weather
-    visibility = visibility or inherited.visibility
+    if visibility is None and not _has_malformed_visibility(groups):
+        visibility = inherited.visibility
     ceiling = Ceiling(inherited.ceiling_ft, inherited.is_ceiling_known)
     if layers:
         ceiling = compute_ceiling(layers)
@@ -74,6 +76,12 @@ def _has_malformed_ceiling(groups: list[Group]) -> bool:
         if group.kind in ("cloud", "unknown") and _CEILING_COVER.search(group.text):
             return group.kind == "unknown"
     return False
+
+
+def _has_malformed_visibility(groups: list[Group]) -> bool:
+    return any(
+        group.kind == "unknown" and _VISIBILITY_SHAPE.fullmatch(group.text) for group in groups
+    )
 
 
 def _find_wind(groups: list[Group]) -> ReportWind | None:

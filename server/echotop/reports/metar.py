@@ -11,8 +11,9 @@ from echotop.reports.elements.temperature import TEMPERATURE_RULE, Temperatures
 from echotop.reports.elements.wind import UNITLESS_WIND_RULE
 from echotop.reports.formatting import format_time
 from echotop.reports.header import HEADER_RULES, ReportTime, create_time_rule, scan_with_header
+from echotop.reports.national import apply_national_rules
 from echotop.reports.remarks.plain_language import CONVECTION_RULES
-from echotop.reports.remarks.pressure import SeaLevelPressure
+from echotop.reports.remarks.pressure import SeaLevelPressure, resolve_sea_level_pressure
 from echotop.reports.remarks.scanner import split_remarks
 from echotop.reports.rules import Group, Rule, RuleTable, create_lookup_rule, find_value
 from echotop.reports.schemas import AviationReport, ReportAltimeter
@@ -34,6 +35,7 @@ METAR_TABLE = RuleTable(
     create_time_rule("Observed"),
     *HEADER_RULES,
     *CONDITION_RULES,
+    Rule("color_state", r"(?<=Q\d{4} )///", "Military color state not reported"),
     TEMPERATURE_RULE,
     *ALTIMETER_RULES,
     *TREND_RULES,
@@ -49,8 +51,14 @@ METAR_TABLE = RuleTable(
 def decode_metar(raw: str, reference_time: datetime) -> AviationReport:
     text, remarks = split_remarks(raw)
     groups = scan_with_header(text, METAR_TABLE)
+    station_icao = next((group.text for group in groups if group.kind == "station"), "")
+    groups = apply_national_rules(groups, station_icao)
+    remarks = apply_national_rules(remarks, station_icao)
     trend_index = _find_trend_index(groups)
     body, trend = groups[:trend_index], groups[trend_index:]
+    altimeter = find_value(body, ReportAltimeter)
+    if altimeter:
+        remarks = [resolve_sea_level_pressure(group, altimeter.pressure_hpa) for group in remarks]
     time = find_value(body, ReportTime)
     temperatures = find_value(body, Temperatures)
     precise = find_value(remarks, Temperatures)
@@ -63,7 +71,7 @@ def decode_metar(raw: str, reference_time: datetime) -> AviationReport:
         build_conditions(body),
         temp_c=temperatures and temperatures.temp_c,
         dew_point_c=temperatures and temperatures.dew_point_c,
-        altimeter=find_value(body, ReportAltimeter),
+        altimeter=altimeter,
         precise_temp_c=precise and precise.temp_c,
         precise_dew_point_c=precise and precise.dew_point_c,
         sea_level_pressure_hpa=sea_level and sea_level.pressure_hpa,

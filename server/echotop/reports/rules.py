@@ -2,7 +2,6 @@
 
 import re
 from collections.abc import Callable, Iterable
-from itertools import groupby
 from typing import NamedTuple, Protocol, TypeVar
 
 from echotop.reports.schemas import GroupKind
@@ -123,14 +122,3 @@ def find_value(groups: Iterable[Group], value_type: type[ValueT]) -> ValueT | No
         if type(group.value) is value_type:
             return group.value
     return None
-
-
-def merge_undecoded_groups(groups: list[Group]) -> list[Group]:
-    """Join consecutive undecoded groups, which in remarks are usually one free-text sentence."""
-    merged: list[Group] = []
-    for is_undecoded, run in groupby(groups, lambda group: group.decoded_text is None):
-        if is_undecoded:
-            merged.append(Group(" ".join(group.text for group in run)))
-        else:
-            merged.extend(run)
-    return merged

@@ -80,3 +80,17 @@ def test_attached_center_signature_does_not_hide_the_last_field():
         "Icing: moderate rime",
         "Relayed by Kansas City Center",
     ]
+
+
+@pytest.mark.parametrize(
+    ("field", "expected"),
+    [("RM LLWS -10KT AT 300", "AT 300"), ("SK BKN 500 FT", "500 FT"), ("SK OVC 800", "800")],
+)
+def test_height_in_feet_is_not_decoded_as_a_flight_level(field, expected):
+    assert list_undecoded_texts(decode_text(f"MCI UA /OV MCI/{field}")) == [expected]
+
+
+def test_english_word_is_not_a_cloud_type():
+    report = decode_text("MCI UA /OV MCI/RM DURD BEGAN AS MOD CHOP")
+
+    assert list_undecoded_texts(report) == ["BEGAN AS"]

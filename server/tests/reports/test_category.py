@@ -86,6 +86,7 @@ def test_each_element_has_its_own_category():
         ("9999 ///003/// OVC080", "ceiling_unknown"),
         ("10SM FEW010 OVC08", "ceiling_unknown"),
         ("10SM FEW010 BKNO15 OVC090", "ceiling_unknown"),
+        ("10SM FEW003 0VC008", "ceiling_unknown"),
         ("//// CLR", "visibility_unknown"),
         ("18005KT", "ceiling_and_visibility_unknown"),
     ],

@@ -15,6 +15,8 @@ BODY_TEXTS = {
     "+TSRAGR": "Thunderstorm with heavy rain and hail",
     "-FZDZ": "Light freezing drizzle",
     "VCSH": "Showers in the vicinity",
+    "-VCTSRA": "Light rain and a thunderstorm in the vicinity",
+    "R24/4/98//": "Runway 24: dry snow, 40 cm deep or more",
     "RETS": "Recent thunderstorm",
     "SCT025TCU": "Scattered clouds at 2,500 ft, towering cumulus",
     "M05/": "Temperature -5 °C, dew point not reported",
@@ -39,6 +41,12 @@ REMARK_TEXTS = {
     "CIG 005V010": "Ceiling varies between 500 ft and 1,000 ft",
     "TSB1705E1720": "Thunderstorm began at 17:05 UTC and ended at 17:20 UTC",
     "RAE1720SNB1720": "Rain ended at 17:20 UTC; snow began at 17:20 UTC",
+    "TORNADO B1713 6 NE": "Tornado (began at 17:13 UTC) 6 miles to the northeast",
+    "FUNNEL CLOUD": "Funnel cloud",
+    "GR 1 3/4": "Largest hailstones 1 3/4 in across",
+    "GR LESS THAN 1/4": "Largest hailstones less than 1/4 in across",
+    "VIS 0800V1600": "Visibility varies between 800 m and 1,600 m",
+    "VC RA": "Nearby rain",
     "SLP982": "Sea-level pressure 998.2 hPa",
     "SLP512": "Sea-level pressure 1051.2 hPa",
     "57032": "Pressure fell: -3.2 hPa in the last 3 hours",
@@ -79,6 +87,13 @@ PIREP_TEXTS = {
     "/TB OCNL LGT-MOD CHOP BLO 090": "Turbulence: occasional light to moderate chop below 9,000 ft",
     "/IC MOD CLR 080-100": "Icing: moderate clear from 8,000 ft to 10,000 ft",
     "/RM LLWS -15KT ON FINAL": "Low-level wind shear with a loss of 15 kt on final approach",
+    "/TB MOD SFC-130": "Turbulence: moderate from the surface to 13,000 ft",
+    "/TB MOD BLO 500 FT": "Turbulence: moderate below 500 ft",
+    "/TB MOD 300-500FT": "Turbulence: moderate from 300 ft to 500 ft",
+    "/RM BASES 400 AGL": "Cloud base at 400 ft above ground",
+    "/RM LLWS +20-25KT": "Low-level wind shear with a gain of 20 to 25 kt",
+    "/RM LLWS AT 004": "Low-level wind shear at 400 ft",
+    "/RM NOT VMC": "Not in visual conditions",
     "/RM NO TURB": "No turbulence",
     "/RM NEG ICE": "No icing",
 }
@@ -104,7 +119,10 @@ def test_pirep_field(text, expected):
     assert get_group(decode_text(f"MCI UA {text}"), text).decoded_text == expected
 
 
-@pytest.mark.parametrize("text", ["1012", "953", "ZZZ123", "FUEL UNAVAILABLE AS OF MONDAY"])
+@pytest.mark.parametrize(
+    "text",
+    ["1012", "953", "ZZZ123", "VIS 800", "CLOSED UNTIL MON", "FUEL UNAVAILABLE AS OF MONDAY"],
+)
 def test_unknown_remark_has_no_text(text):
     group = get_group(decode_metar_body(f"RMK {text}"), text)
 

@@ -105,3 +105,10 @@ def test_group_refers_to_its_period():
     group = get_group(decode_taf_body(f"{BASE} FM150000 P6SM SKC"), "SKC")
 
     assert (group.section, group.period_index) == ("trend", 1)
+
+
+@pytest.mark.parametrize("visibility", ["800", "1/0SM"])
+def test_malformed_visibility_is_not_inherited(visibility):
+    report = decode_taf_body(f"18010KT P6SM SKC TEMPO 1420/1422 {visibility} FG")
+
+    assert (report.periods[1].vis_sm, report.periods[1].category) == (None, "Unknown")

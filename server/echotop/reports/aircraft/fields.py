@@ -3,7 +3,12 @@
 from typing import NamedTuple
 
 from echotop.reports.aircraft.facilities import FACILITY_RULES
-from echotop.reports.aircraft.hazards import ICING_RULE, PILOT_REMARK_RULE, TURBULENCE_RULE
+from echotop.reports.aircraft.hazards import (
+    ICING_RULE,
+    LOW_LEVEL_REMARK_RULE,
+    PILOT_REMARK_RULE,
+    TURBULENCE_RULE,
+)
 from echotop.reports.aircraft.location import LOCATION_RULE
 from echotop.reports.aircraft.sky import SKY_RULES
 from echotop.reports.aircraft.values import (
@@ -15,8 +20,9 @@ from echotop.reports.aircraft.values import (
 from echotop.reports.elements.visibility import MILES, decode_miles, format_miles
 from echotop.reports.elements.weather import WEATHER_RULES
 from echotop.reports.elements.wind import decode_wind
+from echotop.reports.free_text import merge_undecoded_groups
 from echotop.reports.remarks.plain_language import PLAIN_LANGUAGE_RULES
-from echotop.reports.rules import Group, Rule, RuleTable, merge_undecoded_groups
+from echotop.reports.rules import Group, Rule, RuleTable
 from echotop.reports.schemas import GroupKind, ReportVisibility, ReportWind
 
 
@@ -64,12 +70,15 @@ _TEMPERATURE_TABLE = RuleTable(
 )
 _WIND_TABLE = RuleTable(
     Rule("wind", r"(\d{3})/?(\d{2,3})(?:G(\d{2,3}))?(?: ?KTS?)?", _decode_magnetic_wind),
+    LOW_LEVEL_REMARK_RULE._replace(kind="wind"),
     PILOT_REMARK_RULE._replace(kind="wind"),
 )
 _SKY_TABLE = RuleTable(*SKY_RULES, PILOT_REMARK_RULE._replace(kind="cloud"), *FACILITY_RULES)
 _TURBULENCE_TABLE = RuleTable(TURBULENCE_RULE, *FACILITY_RULES)
 _ICING_TABLE = RuleTable(ICING_RULE, *FACILITY_RULES)
-_REMARK_TABLE = RuleTable(PILOT_REMARK_RULE, *FACILITY_RULES, *PLAIN_LANGUAGE_RULES)
+_REMARK_TABLE = RuleTable(
+    LOW_LEVEL_REMARK_RULE, PILOT_REMARK_RULE, *FACILITY_RULES, *PLAIN_LANGUAGE_RULES
+)
 
 FIELDS = {
     "OV": FieldDefinition("location", "Location", RuleTable(LOCATION_RULE)),

@@ -1,6 +1,6 @@
 """Turbulence, icing and remarks of aircraft reports."""
 
-from echotop.reports.formatting import format_height
+from echotop.reports.aircraft.quantities import LEVEL, LOW_LEVEL, create_quantity_terms
 from echotop.reports.phrases import (
     Term,
     Vocabulary,
@@ -58,18 +58,7 @@ REMARK_SUBJECTS = {
     "SMOOTH|SMTH|SMOOTH RIDE": "smooth ride",
     "FIELD IN SIGHT": "field in sight",
 }
-CHANGE_NAMES = {"+": "gain", "-": "loss", "+/-": "gain and loss"}
 
-
-def _describe_range(start: str, end: str) -> str:
-    return f"from {format_height(start)} to {format_height(end)}"
-
-
-def _describe_change(sign: str, amount: str, feet: str) -> str:
-    return f"with a {CHANGE_NAMES[sign]} of {int(amount):,} {'ft' if feet else 'kt'}"
-
-
-_LEVEL = r"(?:FL ?)?([0-5]\d\d)"
 _INTENSITY = f"({build_alternation(INTENSITIES)})"
 _STRENGTH_TERMS: list[Term] = [
     (
@@ -78,33 +67,34 @@ _STRENGTH_TERMS: list[Term] = [
     ),
     create_word_term(QUALIFIERS | INTENSITIES),
 ]
-_CIRCUMSTANCE_TERMS: list[Term] = [
-    (r"(\+/-|[-+]) ?(\d{1,4}) ?(?:KTS?|KNOTS|(FT))", _describe_change),
-    (r"(?:AT )?([1-9]\d{2,4}) ?(?:FT|FEET)", lambda feet: f"at {int(feet):,} ft"),
-    (f"{_LEVEL}-{_LEVEL}", _describe_range),
-    (f"SFC-{_LEVEL}", lambda level: f"from the surface to {format_height(level)}"),
-    (f"(?:BLO|BLW|BELOW) ?{_LEVEL}", lambda level: f"below {format_height(level)}"),
-    (f"(?:ABV|ABOVE) ?{_LEVEL}", lambda level: f"above {format_height(level)}"),
-    (f"(?:AT )?{_LEVEL}", lambda level: f"at {format_height(level)}"),
-    create_word_term(FLIGHT_PHASES | FLIGHT_CONDITIONS),
-    RUNWAY_TERM,
-]
+_SITUATION_TERMS = [create_word_term(FLIGHT_PHASES | FLIGHT_CONDITIONS), RUNWAY_TERM]
+_CIRCUMSTANCE_TERMS = [*create_quantity_terms(LEVEL), *_SITUATION_TERMS]
+_SUBJECT_PATTERN, _SUBJECT_MEANING = create_word_term(
+    REMARK_SUBJECTS | TURBULENCE_TYPES | FLIGHT_PHASES | FLIGHT_CONDITIONS
+)
+_PREFIXES = Vocabulary(create_word_term({"NO|NEG": "no"}), *_STRENGTH_TERMS)
 
+# Circumstances precede strengths, so that `SFC-130` is a range and not the qualifier SFC.
 TURBULENCE_RULE = create_sequence_rule(
     "turbulence",
     "Turbulence",
-    Vocabulary(*_STRENGTH_TERMS, create_word_term(TURBULENCE_TYPES), *_CIRCUMSTANCE_TERMS),
+    Vocabulary(*_CIRCUMSTANCE_TERMS, *_STRENGTH_TERMS, create_word_term(TURBULENCE_TYPES)),
 )
 ICING_RULE = create_sequence_rule(
     "icing",
     "Icing",
-    Vocabulary(*_STRENGTH_TERMS, create_word_term(ICE_TYPES), *_CIRCUMSTANCE_TERMS),
+    Vocabulary(*_CIRCUMSTANCE_TERMS, *_STRENGTH_TERMS, create_word_term(ICE_TYPES)),
 )
 PILOT_REMARK_RULE = create_phrase_rule(
     "remark",
-    Vocabulary(create_word_term({"NO|NEG": "no"}), *_STRENGTH_TERMS),
-    Vocabulary(
-        create_word_term(REMARK_SUBJECTS | TURBULENCE_TYPES | FLIGHT_PHASES | FLIGHT_CONDITIONS)
-    ),
+    _PREFIXES,
+    Vocabulary((_SUBJECT_PATTERN, _SUBJECT_MEANING)),
     Vocabulary(*_CIRCUMSTANCE_TERMS),
+)
+# Near the ground, `AT 300` does not mean 30,000 ft.
+LOW_LEVEL_REMARK_RULE = create_phrase_rule(
+    "remark",
+    _PREFIXES,
+    Vocabulary((f"(?=LLWS|FIELD|(?:ON )?(?:SHORT )?FINAL){_SUBJECT_PATTERN}", _SUBJECT_MEANING)),
+    Vocabulary(*create_quantity_terms(LOW_LEVEL), *_SITUATION_TERMS),
 )

@@ -5,7 +5,8 @@ from echotop.reports.formatting import format_height
 from echotop.reports.rules import Rule
 from echotop.reports.schemas import CloudCover, CloudLayer
 
-_HEIGHT = r"(?:(\d{3})|UNKN?|UKN)"
+# A number before FT or AGL is not in hundreds of feet above sea level.
+_HEIGHT = r"(?:([0-6]\d\d)(?! (?:FT|FEET|AGL))|UNKN?|UKN)"
 _TOP_LABEL = r"(?:TOPS?|TPS|T(?=\d))"
 _TOP = f"(?:(?:[-/ ]{{0,3}}{_TOP_LABEL} ?|-){_HEIGHT})?"
 

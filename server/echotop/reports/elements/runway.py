@@ -66,6 +66,10 @@ def _format_depth(code: str) -> str:
         return ""
     if code == "99":
         return "not operational"
+    if code == "98":
+        return "40 cm deep or more"
+    if code == "91":
+        raise InvalidGroupError("depth code 91 is reserved")
     if int(code) > 90:
         return f"{(int(code) - 90) * 5} cm deep"
     return f"{int(code) or 'less than 1'} mm deep"

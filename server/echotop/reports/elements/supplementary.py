@@ -28,6 +28,7 @@ COLOR_STATES = {
 }
 # Stations that report QFE in mmHg stay below this value, and high stations in hPa can too.
 MAX_QFE_MM_HG = 800
+QFE_LABEL = "Pressure at field elevation (QFE)"
 
 _COLOR = build_alternation(COLOR_STATES)
 
@@ -51,7 +52,7 @@ def _describe_color(black: str, color: str, forecast_color: str) -> str:
 
 
 def _describe_field_pressure(value: str, value_hpa: str) -> str:
-    label = f"Pressure at field elevation (QFE) {float(value):g}"
+    label = f"{QFE_LABEL} {float(value):g}"
     if value_hpa:
         return f"{label} mmHg ({int(value_hpa)} hPa)"
     if float(value) > MAX_QFE_MM_HG:

@@ -81,6 +81,6 @@ VISIBILITY_RULES = [
         "visibility",
         "CAVOK",
         "Ceiling and visibility OK: visibility 10 km or more, no cloud below 5,000 ft, "
-        "no cumulonimbus and no significant weather",
+        "no cumulonimbus or towering cumulus, and no significant weather",
     ),
 ]

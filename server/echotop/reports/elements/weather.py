@@ -48,6 +48,9 @@ WEATHER = rf"[-+]?(?:VC)?(?:{_DESCRIPTOR}?{build_alternation(PHENOMENA)}{{1,3}}|
 
 def describe_weather(code: str) -> str:
     """Describe a `code` that matches WEATHER."""
+    if "VCTS" in code and not code.endswith("VCTS"):
+        # Automated stations join a nearby thunderstorm to the precipitation at the station.
+        return f"{describe_weather(code.replace('VCTS', ''))} and a {describe_weather('VCTS')}"
     if "VC" in code:
         return f"{describe_weather(code.replace('VC', ''))} in the vicinity"
     if code == "+FC":

@@ -2,6 +2,10 @@
 
 QUALIFIERS = {
     "NO|NEG": "no",
+    "NOT": "not",
+    "MOSTLY": "mostly",
+    "APRNT": "apparent",
+    "VC": "nearby",
     "OCNL|OCNLY|OCC|OCCASIONAL": "occasional",
     "FRQ|FREQ": "frequent",
     "CONS|CONT|CONTUS|CONTINUOUS": "continuous",
@@ -29,9 +33,6 @@ CLOUD_SUBJECTS = {
     "CONTRAILS|COTRA": "contrails",
 }
 WEATHER_SUBJECTS = {
-    "TORNADO": "tornado",
-    "FUNNEL CLOUD": "funnel cloud",
-    "WATERSPOUT": "waterspout",
     "VIRGA": "virga (precipitation that evaporates before it lands)",
     "HZY|HAZY": "hazy",
     "FG BANK|FOG BANK|FG BNK": "fog bank",
@@ -87,7 +88,7 @@ DETAILS = {
     "LIB": "free of cloud",
     "LWR": "lower",
     "HYR|HIER": "higher",
-    "RAG|RGD": "ragged",
+    "RAG|RGD|RAGGED": "ragged",
     "VRB|VRBL": "variable",
     "IMPR|IMPRG": "improving",
     "RPDLY": "rapidly",

@@ -8,6 +8,7 @@ from echotop.reports.formatting import RUNWAY, join_phrases
 from echotop.reports.phrases import Term, Vocabulary, create_phrase_rule, create_word_term
 from echotop.reports.remarks import glossary
 from echotop.reports.remarks.directions import DIRECTIONS, format_directions
+from echotop.reports.remarks.precipitation import EVENTS, describe_events
 from echotop.reports.rules import Rule, build_alternation
 from echotop.reports.schemas import GroupKind
 
@@ -23,6 +24,10 @@ DISTANCE_UNITS = {"KM": "km", "NM": "nm", "SM": "statute miles", "": "miles"}
 def _describe_lightning(codes: str) -> str:
     types = join_phrases([LIGHTNING_TYPES[code] for code in re.findall("..", codes)])
     return f"{types} lightning".lstrip()
+
+
+def _describe_tornadic_activity(name: str, events: str) -> str:
+    return name.lower() + (f" ({describe_events(events)})" if events else "")
 
 
 def _describe_offset(distance: str, unit: str, directions: str) -> str:
@@ -57,6 +62,10 @@ CONVECTION_RULES = [
 ]
 PLAIN_LANGUAGE_RULES = [
     *CONVECTION_RULES,
+    _create_rule(
+        "weather",
+        (f"(TORNADO|FUNNEL CLOUD|WATERSPOUT)(?: ({EVENTS}))?", _describe_tornadic_activity),
+    ),
     _create_rule("weather", create_word_term(glossary.WEATHER_SUBJECTS), WEATHER_TERM),
     _create_rule(
         "remark", create_word_term(glossary.OTHER_SUBJECTS), ("T(?= MISG)", "temperature")

@@ -9,20 +9,20 @@ from echotop.reports.rules import Rule
 
 EVENT_VERBS = {"B": "began", "E": "ended"}
 
-_EVENTS = r"(?:[BE](?:\d{4}|\d\d|MM))+"
-_HISTORY_PATTERN = re.compile(f"({WEATHER})({_EVENTS})")
+EVENTS = r"(?:[BE](?:\d{4}|\d\d|MM))+"
+_HISTORY_PATTERN = re.compile(f"({WEATHER})({EVENTS})")
 _EVENT_PATTERN = re.compile(r"([BE])(\d+|MM)")
 
 
 def _describe_history(text: str) -> str:
     histories = [
-        f"{describe_weather(code)} {_describe_events(events)}"
+        f"{describe_weather(code)} {describe_events(events)}"
         for code, events in _HISTORY_PATTERN.findall(text)
     ]
     return capitalize_first("; ".join(histories))
 
 
-def _describe_events(text: str) -> str:
+def describe_events(text: str) -> str:
     events = [
         f"{EVENT_VERBS[event]} at {'an unknown time' if time == 'MM' else format_time(time)}"
         for event, time in _EVENT_PATTERN.findall(text)
@@ -49,7 +49,9 @@ PRECIPITATION_REMARK_RULES = [
     Rule("precipitation", r"P(\d{4}|////)", partial(_describe_total, "hour")),
     Rule("precipitation", r"6(\d{4}|////)", partial(_describe_total, "3 or 6 hours")),
     Rule("precipitation", r"7(\d{4}|////)", partial(_describe_total, "24 hours")),
-    Rule("weather", f"((?:{WEATHER}{_EVENTS})+)", _describe_history),
+    Rule("weather", f"((?:{WEATHER}{EVENTS})+)", _describe_history),
+    Rule("precipitation", r"GR ((?:\d )?[13]/[24]|\d)", "Largest hailstones {} in across"),
+    Rule("precipitation", "GR (?:LESS THAN |M|<)1/4", "Largest hailstones less than 1/4 in across"),
     Rule("icing", r"I([136])(\d{3}|///)", _describe_ice),
     Rule("precipitation", r"4/(?=\d{3})0{0,2}(\d{1,3})", "Snow depth {} in"),
     Rule("precipitation", r"931(?=\d{3})0?(\d\d?)(\d)", "Snowfall in the last 6 hours: {}.{} in"),

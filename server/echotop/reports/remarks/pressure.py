@@ -1,6 +1,6 @@
 from typing import NamedTuple
 
-from echotop.reports.rules import Rule
+from echotop.reports.rules import Group, Rule
 
 TENDENCIES = [
     "rose, then fell",
@@ -14,6 +14,8 @@ TENDENCIES = [
     "rose or held, then fell",
 ]
 STEADY_TENDENCY_CODE = 4
+MIN_SEA_LEVEL_PRESSURE_HPA = 900
+MAX_SEA_LEVEL_PRESSURE_HPA = 1090
 
 
 class SeaLevelPressure(NamedTuple):
@@ -21,9 +23,24 @@ class SeaLevelPressure(NamedTuple):
     pressure_hpa: float
 
 
+def resolve_sea_level_pressure(group: Group, altimeter_hpa: float) -> Group:
+    """Select the value nearest to `altimeter_hpa`: SLP490 is either 949.0 or 1049.0 hPa."""
+    if not isinstance(group.value, SeaLevelPressure):
+        return group
+    offset_hpa = round(altimeter_hpa - group.value.pressure_hpa, -2)
+    pressure_hpa = group.value.pressure_hpa + offset_hpa
+    if offset_hpa and MIN_SEA_LEVEL_PRESSURE_HPA <= pressure_hpa <= MAX_SEA_LEVEL_PRESSURE_HPA:
+        value = _create_sea_level(round(pressure_hpa, 1))
+        return group._replace(decoded_text=value.description, value=value)
+    return group
+
+
 def _decode_sea_level(tenths: str) -> SeaLevelPressure:
     # The group omits the leading 9 or 10.
-    pressure_hpa = (int(tenths) + (9000 if int(tenths) >= 550 else 10_000)) / 10
+    return _create_sea_level((int(tenths) + (9000 if int(tenths) >= 550 else 10_000)) / 10)
+
+
+def _create_sea_level(pressure_hpa: float) -> SeaLevelPressure:
     return SeaLevelPressure(f"Sea-level pressure {pressure_hpa} hPa", pressure_hpa)
 
 

@@ -6,6 +6,7 @@ from echotop.reports.elements.runway import RUNWAY_RULES
 from echotop.reports.elements.supplementary import SEA_STATES, SUPPLEMENTARY_RULES
 from echotop.reports.elements.weather import RECENT_WEATHER_RULE
 from echotop.reports.elements.wind import WIND_RULES
+from echotop.reports.free_text import merge_undecoded_groups
 from echotop.reports.remarks.forecast import FORECAST_REMARK_RULES
 from echotop.reports.remarks.plain_language import PLAIN_LANGUAGE_RULES
 from echotop.reports.remarks.precipitation import PRECIPITATION_REMARK_RULES
@@ -15,7 +16,7 @@ from echotop.reports.remarks.station import STATION_RULES
 from echotop.reports.remarks.temperature import TEMPERATURE_REMARK_RULES
 from echotop.reports.remarks.visibility import VISIBILITY_REMARK_RULES
 from echotop.reports.remarks.wind import WIND_REMARK_RULES
-from echotop.reports.rules import Group, Rule, RuleTable, merge_undecoded_groups
+from echotop.reports.rules import Group, Rule, RuleTable
 
 REMARK_TABLE = RuleTable(
     Rule("remark", "RMKS?", "Remarks follow"),

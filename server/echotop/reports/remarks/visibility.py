@@ -5,7 +5,8 @@ from echotop.reports.rules import Rule
 
 OBSERVER_LABELS = {"": "Visibility", "TWR": "Tower visibility", "SFC": "Surface visibility"}
 
-_DISTANCE = f"([MP]?)({MILES})"
+# Three digits, or a number before a metric unit, are not miles.
+_DISTANCE = rf"([MP]?)(?!\d{{3}})({MILES})(?! K?M\b)"
 _SITE = f"(?: (?:RWY|RY|RNW) ?({RUNWAY}))?"
 
 
@@ -29,6 +30,10 @@ def _describe_metric_sector(directions: str, meters: str) -> str:
     return f"Visibility to the {format_directions(directions)} {format_meters('', meters)}"
 
 
+def _describe_metric_variable(low: str, high: str) -> str:
+    return f"Visibility varies between {format_meters('', low)} and {format_meters('', high)}"
+
+
 def _describe_minimum(meters: str, directions: str) -> str:
     text = f"Minimum visibility {format_meters('', meters)}"
     return text + (f" to the {format_directions(directions)}" if directions else "")
@@ -40,6 +45,7 @@ VISIBILITY_REMARK_RULES = [
     ),
     Rule("visibility", f"VIS ({DIRECTIONS}) {_DISTANCE}(?: ?SM)?", _describe_sector),
     Rule("visibility", rf"VIS ({DIRECTIONS}) (\d{{4}})M?", _describe_metric_sector),
+    Rule("visibility", r"VIS (\d{4})V(\d{4})", _describe_metric_variable),
     Rule("visibility", r"VIS ?(\d\d?) ?KM", "Visibility {} km"),
     Rule(
         "visibility",
