@@ -19,6 +19,8 @@ it.each([
   ['Calm', 'wind', { windDirDeg: 0, rows: { wind: { value: 0 } } }],
   ['VRB/03', 'wind', { windDirDeg: null, isWindVariable: true, rows: { wind: { value: 3 } } }],
   ['<0.25', 'visibility', { visibilityBound: 'below', rows: { visibility: { value: 0.25 } } }],
+  ['1.75', 'visibility', { rows: { visibility: { value: 1.75 } } }],
+  ['2.98', 'visibility', { rows: { visibility: { value: 2.9826 } } }],
   ['?', 'altimeter', { rows: { altimeter: { value: null, qc: 'suspect' } } }],
   ['—', 'altimeter', { raw: null }],
 ])('writes %s', (expected, field, report) => {

@@ -20,6 +20,11 @@ interface DisplayUnit {
   formatValue: (value: number) => string;
 }
 
+/** Below 3 miles, quarters of a mile are reported, and 2.98 miles is IFR while 3 is not. */
+function formatDistance(distance: number, isInMiles: boolean): string {
+  return String(Number(isInMiles && distance < 3 ? distance.toFixed(2) : distance.toPrecision(2)));
+}
+
 export function getDisplayUnit(field: ObservationField, units: FieldUnits): DisplayUnit {
   const isInMiles = units.distance === 'mi';
   const isInInches = units.pressure === 'inHg';
@@ -30,7 +35,7 @@ export function getDisplayUnit(field: ObservationField, units: FieldUnits): Disp
       return {
         symbol: isInMiles ? i18n.t('observations:statuteMiles') : i18n.t('units.km'),
         convertValue: (sm) => (isInMiles ? sm : (sm * METERS_PER_MILE) / 1000),
-        formatValue: (distance) => String(Number(distance.toPrecision(2))),
+        formatValue: (distance) => formatDistance(distance, isInMiles),
       };
     case 'altimeter':
       return {

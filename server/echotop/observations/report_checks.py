@@ -59,11 +59,18 @@ def _check_gust(report: AviationReport) -> Failures:
 
 
 def _check_dew_point(report: AviationReport) -> Failures:
-    if report.temp_c is None or report.dew_point_c is None or report.dew_point_c <= report.temp_c:
-        return
-    # The report does not show which of the two is wrong.
-    yield "temperature", QcReason(code="dew_point_above_temperature")
-    yield "dew_point", QcReason(code="dew_point_above_temperature")
+    # A whole-degree value is never compared with one in tenths, which rounding could put below it.
+    body = (report.temp_c, report.dew_point_c)
+    remark = (report.precise_temp_c, report.precise_dew_point_c)
+    is_remark_consistent = not any(map(has_remark_mismatch, body, remark))
+    if _is_supersaturated(*body) or (is_remark_consistent and _is_supersaturated(*remark)):
+        # The report does not show which of the two is wrong.
+        yield "temperature", QcReason(code="dew_point_above_temperature")
+        yield "dew_point", QcReason(code="dew_point_above_temperature")
+
+
+def _is_supersaturated(temp_c: float | None, dew_point_c: float | None) -> bool:
+    return temp_c is not None and dew_point_c is not None and dew_point_c > temp_c
 
 
 def _check_remark_temperatures(report: AviationReport) -> Failures:

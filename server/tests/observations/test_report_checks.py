@@ -20,6 +20,7 @@ def check_report(**groups):
         {"temperatures": "M80/M80"},
         {"remarks": "RMK T02101040"},
         {"sky": "CLR 123"},
+        {"temperatures": "09/09", "remarks": "RMK T0086"},
     ],
 )
 def test_plausible_report_passes(groups):
@@ -41,6 +42,15 @@ def test_plausible_report_passes(groups):
 )
 def test_value_outside_valid_range_is_suspect(groups, field, value):
     assert list_failures(check_report(**groups)) == [(field, value, "out_of_range")]
+
+
+def test_dew_point_above_temperature_in_tenths_is_suspect():
+    series = check_report(temperatures="06/06", remarks="RMK T00560064")
+
+    assert list_failures(series) == [
+        ("temperature", 5.6, "dew_point_above_temperature"),
+        ("dew_point", 6.4, "dew_point_above_temperature"),
+    ]
 
 
 def test_gust_below_wind_is_suspect():
