@@ -4,6 +4,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+// The test renderer has no native node handles, and the sheet's scroll view requires one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 const reanimated = require('react-native-reanimated');
 const { TEST_TIME } = require('./dev/testing/testTime');
