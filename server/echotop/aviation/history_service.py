@@ -1,5 +1,5 @@
 import gzip
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from echotop.aviation.latest_reports import RETENTION_HOURS, RawReport, decode_raw_report
 from echotop.aviation.schemas import MetarHistory
@@ -41,21 +41,24 @@ class HistoryService:
         history = MetarHistory.model_validate_json(gzip.decompress(entry.gzip_body))
         return next(iter(history.reports), None)
 
-    async def _fetch_reports(self, station_id: str, hours: int) -> list[RawReport]:
+    async def _fetch_reports(self, station_id: str, hours: int) -> list[AviationReport]:
         """Return the newest first. The version received last replaces others of the same time."""
         rows = await self._client.fetch_metar_history(station_id, hours)
-        rows.sort(key=lambda row: (row.obs_time, row.receipt_time))
-        reports_by_time = {row.obs_time: RawReport(row.raw_ob, row.obs_time) for row in rows}
-        return list(reversed(reports_by_time.values()))
+        reports_by_times: dict[tuple[datetime, datetime], AviationReport] = {}
+        for row in sorted(rows, key=lambda row: row.receipt_time):
+            report = decode_raw_report(RawReport(row.raw_ob, row.obs_time))
+            # The provider can give a report from another day the `obs_time` of a current one.
+            reports_by_times[row.obs_time, report.observed_at or row.obs_time] = report
+        return [reports_by_times[times] for times in sorted(reports_by_times, reverse=True)]
 
     def _create_entry(
-        self, station_id: str, reports: list[RawReport], ttl: timedelta
+        self, station_id: str, reports: list[AviationReport], ttl: timedelta
     ) -> CacheEntry:
         now = self._clock()
         history = MetarHistory(
             source=AVIATION_SOURCE,
             fetched_at=now,
             station_id=station_id,
-            reports=[decode_raw_report(report) for report in reports],
+            reports=reports,
         )
         return create_cache_entry(history, now + ttl)
