@@ -52,6 +52,17 @@ it('computes the crosswind from typed values', async () => {
   expect(screen.getByLabelText('Crosswind from left, 7 kt')).toBeOnTheScreen();
 });
 
+it('hides the error of an incomplete heading until blur', async () => {
+  await openCalculators();
+  await fireEvent(screen.getByLabelText('Runway heading'), 'focus');
+
+  await typeInto('Runway heading', '19');
+  expect(screen.queryByRole('alert')).toBeNull();
+
+  await fireEvent(screen.getByLabelText('Runway heading'), 'blur');
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Enter three digits/);
+});
+
 it('enters a negative value with the sign button', async () => {
   await openCalculators();
   await pressControl('Humidity', 'radio');
@@ -69,6 +80,36 @@ it('fills the runway that faces the wind', async () => {
 
   expect(screen.getByRole('radio', { name: '19' })).toBeChecked();
   expect(screen.getByLabelText('Headwind, 12 kt, 21 kt in gusts')).toBeOnTheScreen();
+});
+
+it('shows the worst case of a variable wind, and selects no runway', async () => {
+  const wind = { ...WIND, directionDeg: null, isVariable: true };
+  stubStation(await openCalculators(), { metar: { ...METAR, wind } });
+
+  await fillFromStation();
+
+  expect(screen.getByLabelText('Crosswind up to, 14 kt, 24 kt in gusts')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Runway heading')).toHaveDisplayValue('');
+});
+
+it.each([
+  [{ ...WIND, variableFromDeg: 180, variableToDeg: 250 }, /crosswind can reach 21 kt/],
+  [null, /wind is missing/],
+])('explains the reported wind %j', async (wind, expectedText) => {
+  stubStation(await openCalculators(), { metar: { ...METAR, wind } });
+
+  await fillFromStation();
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('marks a fill as edited after a value is typed', async () => {
+  stubStation(await openCalculators());
+  await fillFromStation();
+
+  await typeInto('Wind speed', '5');
+
+  expect(screen.getByText(/^Filled from KMCI .* edited$/)).toBeOnTheScreen();
 });
 
 it('converts both filled directions when the reference changes', async () => {

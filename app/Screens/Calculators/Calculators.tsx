@@ -57,7 +57,7 @@ export function Calculators({ navigation, route }: ScreenProps<'Calculators'>): 
           onChange={setName}
         />
       </ScrollView>
-      {usesForm && form.fill && <FillStatus fill={form.fill} />}
+      {usesForm && form.fill && <FillStatus fill={form.fill} isEdited={form.isFillEdited} />}
       <Calculator form={form} />
       {usesForm && (
         <StationFillSection

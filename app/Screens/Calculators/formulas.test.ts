@@ -1,6 +1,7 @@
 import {
   computeCloudBaseAglFt,
   computeDensityAltitudeFt,
+  computeMaxCrosswindKt,
   computePressureAltitudeFt,
   computeRelativeHumidityPct,
   computeWindComponents,
@@ -17,6 +18,17 @@ it.each([
     crosswindKt: expect.closeTo(crosswindKt, 1),
     headwindKt: expect.closeTo(headwindKt, 1),
   });
+});
+
+it.each([
+  [-30, 10, 10],
+  [10, 60, 17.3],
+  [60, 120, 20],
+  [-120, -60, 20],
+  [330, 10, 10],
+  [260, 10, 20],
+])('finds the largest crosswind of 20 kt from %d° to %d°', (fromDeg, toDeg, expectedKt) => {
+  expect(computeMaxCrosswindKt(fromDeg, toDeg, 20)).toBeCloseTo(expectedKt, 1);
 });
 
 it.each([

@@ -23,6 +23,17 @@ export function computeWindComponents(relativeDeg: number, speedKt: number): Win
   };
 }
 
+/** Returns the largest crosswind of a wind that varies clockwise between two relative angles. */
+export function computeMaxCrosswindKt(fromDeg: number, toDeg: number, speedKt: number): number {
+  const rangeDeg = (toDeg - fromDeg + 360) % 360;
+  const nextPerpendicularDeg = 90 + 180 * Math.ceil((fromDeg - 90) / 180);
+  if (nextPerpendicularDeg <= fromDeg + rangeDeg) return speedKt;
+  return Math.max(
+    Math.abs(computeWindComponents(fromDeg, speedKt).crosswindKt),
+    Math.abs(computeWindComponents(toDeg, speedKt).crosswindKt),
+  );
+}
+
 /** Adds the standard-atmosphere height of the altimeter setting to the field elevation. */
 export function computePressureAltitudeFt(elevationFt: number, altimeterInHg: number): number {
   return elevationFt + 145_366.45 * (1 - (altimeterInHg / STANDARD_ALTIMETER_INHG) ** 0.190284);

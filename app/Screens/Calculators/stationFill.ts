@@ -6,6 +6,8 @@ import type { FieldTexts } from './fields';
 import { computeWindComponents } from './formulas';
 import { METERS_PER_FOOT } from './unitConversion';
 
+const CALM_DIRECTION_TEXT = '000';
+
 export interface RunwayOption {
   id: string;
   trueHeadingDeg: number;
@@ -40,8 +42,10 @@ export function listRunwayOptions({
 }
 
 export function findRunwayIntoWind({ runways, metar }: StationFill): RunwayOption | undefined {
+  const directionDeg = metar.wind?.directionDeg ?? null;
+  if (directionDeg === null) return undefined;
   const getHeadwindFactor = (runway: RunwayOption): number =>
-    computeWindComponents((metar.wind?.directionDeg ?? 0) - runway.trueHeadingDeg, 1).headwindKt;
+    computeWindComponents(directionDeg - runway.trueHeadingDeg, 1).headwindKt;
   return [...runways].sort(
     (first, second) => getHeadwindFactor(second) - getHeadwindFactor(first),
   )[0];
@@ -59,7 +63,10 @@ export function createFieldTexts(fill: StationFill): FieldTexts {
   const { wind, altimeter, tempC, dewPointC } = fill.metar;
   return {
     runwayHeading: formatIfPresent(findRunwayIntoWind(fill)?.trueHeadingDeg, formatDirection),
-    windDirection: formatIfPresent(wind?.directionDeg, formatDirection),
+    windDirection:
+      wind?.speedKt === 0
+        ? CALM_DIRECTION_TEXT
+        : formatIfPresent(wind?.directionDeg, formatDirection),
     windSpeed: formatIfPresent(wind?.speedKt),
     gust: formatIfPresent(wind?.gustKt),
     elevation: formatIfPresent(fill.elevationM, (meters) => formatNumber(meters / METERS_PER_FOOT)),

@@ -4,36 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { ChipGroup } from '@Components/ChipGroup';
-import { Notice } from '@Components/Notice';
 import { SegmentedControl } from '@Components/SegmentedControl';
 
 import { type CalculatorForm, NORTH_REFERENCES } from '../hooks/useCalculatorForm';
-import type { StationFill } from '../stationFill';
 import { CrosswindResult } from './CrosswindResult';
 import { FieldGrid } from './FieldGrid';
 import { RunwayDiagram } from './RunwayDiagram';
-
-function StationNotices({ fill: { stationId, metar, runways } }: { fill: StationFill }): ReactNode {
-  const { t } = useTranslation('calculators');
-  const { wind } = metar;
-  return (
-    <>
-      {wind?.isVariable && wind.directionDeg === null && (
-        <Notice message={t('crosswind.variableWind')} />
-      )}
-      {wind && wind.variableFromDeg !== null && (
-        <Notice
-          message={t('crosswind.windRange', { from: wind.variableFromDeg, to: wind.variableToDeg })}
-        />
-      )}
-      {runways.length === 0 && <Notice message={t('crosswind.noRunways', { stationId })} />}
-    </>
-  );
-}
+import { StationWindNotices } from './StationWindNotices';
 
 export function CrosswindCalculator({ form }: { form: CalculatorForm }): ReactNode {
   const { t } = useTranslation('calculators');
   const { inputs, runwayOptions, runwayId } = form;
+  const isWindVariable =
+    form.texts.windDirection === '' && Boolean(form.fill?.metar.wind?.isVariable);
   return (
     <>
       <Card>
@@ -42,7 +25,7 @@ export function CrosswindCalculator({ form }: { form: CalculatorForm }): ReactNo
           windDirectionDeg={inputs.windSpeed.value === 0 ? undefined : inputs.windDirection.value}
           runwayId={runwayId}
         />
-        <CrosswindResult inputs={inputs} />
+        <CrosswindResult inputs={inputs} isWindVariable={isWindVariable} />
         {runwayOptions.length > 0 && (
           <ChipGroup
             label={t('crosswind.runway')}
@@ -53,8 +36,7 @@ export function CrosswindCalculator({ form }: { form: CalculatorForm }): ReactNo
           />
         )}
       </Card>
-      {form.fill && <StationNotices fill={form.fill} />}
-      <FieldGrid form={form} names={['runwayHeading', 'windDirection', 'windSpeed', 'gust']} />
+      {form.fill && <StationWindNotices fill={form.fill} trueHeadingDeg={form.trueHeadingDeg} />}
       <SegmentedControl
         label={t('crosswind.north')}
         options={NORTH_REFERENCES}
@@ -62,6 +44,7 @@ export function CrosswindCalculator({ form }: { form: CalculatorForm }): ReactNo
         getOptionLabel={(north) => t(`crosswind.norths.${north}`)}
         onChange={form.changeNorth}
       />
+      <FieldGrid form={form} names={['runwayHeading', 'windDirection', 'windSpeed', 'gust']} />
       <AppText variant="caption" color="textSecondary">
         {t(`crosswind.northHints.${form.north}`)}
       </AppText>

@@ -10,18 +10,20 @@ import { ResultValue } from './ResultValue';
 /** A smaller component is displayed as 0 and has no direction. */
 const MIN_COMPONENT_KT = 0.5;
 
-export function CrosswindResult({ inputs }: Pick<CalculatorForm, 'inputs'>): ReactNode {
+interface CrosswindResultProps extends Pick<CalculatorForm, 'inputs'> {
+  /** The wind can come from any direction, so each component shows its worst case. */
+  isWindVariable: boolean;
+}
+
+export function CrosswindResult({ inputs, isWindVariable }: CrosswindResultProps): ReactNode {
   const { t } = useTranslation('calculators');
   const styles = useStyles();
   const { runwayHeading, windDirection, windSpeed, gust } = inputs;
 
   function resolveWind(speedKt: number | undefined): WindComponents | undefined {
-    if (
-      speedKt === undefined ||
-      runwayHeading.value === undefined ||
-      windDirection.value === undefined
-    )
-      return undefined;
+    if (speedKt === undefined) return undefined;
+    if (isWindVariable) return { crosswindKt: speedKt, headwindKt: -speedKt };
+    if (runwayHeading.value === undefined || windDirection.value === undefined) return undefined;
     return computeWindComponents(windDirection.value - runwayHeading.value, speedKt);
   }
 
@@ -47,6 +49,14 @@ export function CrosswindResult({ inputs }: Pick<CalculatorForm, 'inputs'>): Rea
     );
   }
 
+  if (isWindVariable) {
+    return (
+      <View style={styles.wrappingRow}>
+        {renderComponent('crosswindKt', t('crosswind.maxCrosswind'))}
+        {renderComponent('headwindKt', t('crosswind.maxTailwind'), isTailwind)}
+      </View>
+    );
+  }
   return (
     <View style={styles.wrappingRow}>
       {renderComponent(

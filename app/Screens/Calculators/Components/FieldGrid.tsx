@@ -8,6 +8,11 @@ import { useStyles } from '../styles';
 import { NumberField } from './NumberField';
 
 const SIGNED_FIELDS: FieldName[] = ['elevation', 'temperature', 'dewPoint'];
+const COMPLETE_LENGTHS: Partial<Record<FieldName, number>> = {
+  runwayHeading: 3,
+  gust: 2,
+  altimeter: 4,
+};
 
 export function FieldGrid({
   form,
@@ -38,6 +43,7 @@ export function FieldGrid({
           unit={t(`units.${units[name]}`)}
           text={form.texts[name]}
           errorMessage={form.inputs[name].errorMessage}
+          completeLength={COMPLETE_LENGTHS[name]}
           isSigned={SIGNED_FIELDS.includes(name)}
           onChangeText={(text) => form.setTexts({ [name]: text })}
         />

@@ -9,7 +9,12 @@ import { isObservationStale } from '@Utils/flightCategory';
 
 import type { StationFill } from '../stationFill';
 
-export function FillStatus({ fill: { stationId, metar } }: { fill: StationFill }): ReactNode {
+interface FillStatusProps {
+  fill: StationFill;
+  isEdited: boolean;
+}
+
+export function FillStatus({ fill: { stationId, metar }, isEdited }: FillStatusProps): ReactNode {
   const { t } = useTranslation('calculators');
   const now = useNow();
   const { observedAt } = metar;
@@ -17,6 +22,7 @@ export function FillStatus({ fill: { stationId, metar } }: { fill: StationFill }
     stationId,
     observedAt && formatZuluTime(observedAt),
     formatReportAge(observedAt, now),
+    isEdited && t('fill.edited'),
   ]);
 
   if (isObservationStale(observedAt, now))

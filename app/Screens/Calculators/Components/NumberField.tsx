@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,6 +15,8 @@ interface NumberFieldProps {
   unit: string;
   text: string;
   errorMessage?: string;
+  /** Shorter text can be the prefix of a valid value, so its error is hidden until blur. */
+  completeLength?: number;
   /** Adds a sign button, because the decimal keypad has no minus key. */
   isSigned?: boolean;
   onChangeText: (text: string) => void;
@@ -25,11 +27,14 @@ export function NumberField({
   unit,
   text,
   errorMessage,
+  completeLength = 0,
   isSigned,
   onChangeText,
 }: NumberFieldProps): ReactNode {
   const { t } = useTranslation('calculators');
   const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const isIncomplete = isFocused && text.length < completeLength;
   const toggleSign = (): void => onChangeText(/^[-−–]/.test(text) ? text.slice(1) : `-${text}`);
 
   return (
@@ -42,7 +47,9 @@ export function NumberField({
         maxLength={MAX_TEXT_LENGTH}
         selectTextOnFocus
         value={text}
-        errorMessage={errorMessage}
+        errorMessage={isIncomplete ? undefined : errorMessage}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         onChangeText={onChangeText}
         accessory={
           <>

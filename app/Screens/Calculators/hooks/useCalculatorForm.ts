@@ -20,6 +20,10 @@ export interface CalculatorForm {
   /** Applies to both the runway heading and the wind direction. */
   north: NorthReference;
   fill: StationFill | undefined;
+  /** A value other than the runway heading was typed after the fill. */
+  isFillEdited: boolean;
+  /** Undefined when the heading is missing, or is magnetic with an unknown variation. */
+  trueHeadingDeg: number | undefined;
   runwayOptions: RunwayOption[];
   runwayId: string | undefined;
   setTexts: (changes: Partial<FieldTexts>) => void;
@@ -33,21 +37,28 @@ export function useCalculatorForm(): CalculatorForm {
   const [texts, setAllTexts] = useState(EMPTY_FIELD_TEXTS);
   const [north, setNorth] = useState<NorthReference>('magnetic');
   const [fill, setFill] = useState<StationFill>();
+  const [isFillEdited, setIsFillEdited] = useState(false);
   const [runwayId, setRunwayId] = useState<string>();
 
   const inputs = parseFields(texts);
   const variationDeg = fill?.variationDeg ?? null;
-  const runwayOptions = fill && (north === 'true' || variationDeg !== null) ? fill.runways : [];
+  const trueOffsetDeg = north === 'true' ? 0 : variationDeg;
+  const headingDeg = inputs.runwayHeading.value;
+  const trueHeadingDeg =
+    headingDeg === undefined || trueOffsetDeg === null ? undefined : headingDeg + trueOffsetDeg;
+  const runwayOptions = fill && trueOffsetDeg !== null ? fill.runways : [];
 
   function setTexts(changes: Partial<FieldTexts>): void {
     setAllTexts((previousTexts) => ({ ...previousTexts, ...changes }));
-    if (changes.runwayHeading !== undefined) setRunwayId(undefined);
+    if (changes.runwayHeading === undefined) setIsFillEdited(true);
+    else setRunwayId(undefined);
   }
 
   /** A station's directions are converted, or cleared if its variation is unknown. */
   function changeNorth(nextNorth: NorthReference): void {
     setNorth(nextNorth);
     if (!fill || nextNorth === north) return;
+    if (variationDeg === null) setRunwayId(undefined);
     const convertDirection = ({ value }: ParsedInput): string =>
       value === undefined || variationDeg === null
         ? ''
@@ -61,14 +72,17 @@ export function useCalculatorForm(): CalculatorForm {
 
   function selectRunway(id: string): void {
     const runway = runwayOptions.find((option) => option.id === id);
-    if (!runway) return;
-    const offsetDeg = north === 'true' ? 0 : (variationDeg ?? 0);
-    setAllTexts({ ...texts, runwayHeading: formatDirection(runway.trueHeadingDeg - offsetDeg) });
+    if (!runway || trueOffsetDeg === null) return;
+    setAllTexts({
+      ...texts,
+      runwayHeading: formatDirection(runway.trueHeadingDeg - trueOffsetDeg),
+    });
     setRunwayId(id);
   }
 
   function applyFill(nextFill: StationFill): void {
     setFill(nextFill);
+    setIsFillEdited(false);
     setNorth('true');
     setAllTexts(createFieldTexts(nextFill));
     setRunwayId(findRunwayIntoWind(nextFill)?.id);
@@ -79,6 +93,8 @@ export function useCalculatorForm(): CalculatorForm {
     inputs,
     north,
     fill,
+    isFillEdited,
+    trueHeadingDeg,
     runwayOptions,
     runwayId,
     setTexts,
