@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { MINUTE_MS } from '@Constants/durations';
 import { buildMetar } from '@Dev/testing/aviationFixtures';
 import {
   buildAviationResponse,
@@ -30,10 +31,23 @@ it('opens the report of a tapped station', async () => {
   expect(await screen.findByText('KMCI routine report')).toBeOnTheScreen();
 });
 
-it('does not show the category of a stale report', async () => {
-  await openMap({ observedAt: '2027-05-14T16:53:00Z', category: 'VFR' });
+it('removes the category when a report becomes stale', async () => {
+  await openMap({ observedAt: '2027-05-14T17:12:00Z', category: 'VFR' });
+  expect(screen.getByRole('button', { name: /^KMCI, VFR,/ })).toBeOnTheScreen();
+
+  await advanceTime(2 * MINUTE_MS);
 
   expect(screen.getByRole('button', { name: /^KMCI, Stale,/ })).toBeOnTheScreen();
+});
+
+it('does not rebuild the markers on a clock tick', async () => {
+  const { map } = await openMap();
+  const getMarkerContent = () => map.getLatestMap().markers.find(({ id }) => id === 'KMCI').content;
+  const initialContent = getMarkerContent();
+
+  await advanceTime(MINUTE_MS);
+
+  expect(getMarkerContent()).toBe(initialContent);
 });
 
 it('keeps the markers while it requests a new area in whole degrees', async () => {

@@ -14,13 +14,18 @@ export function useStationMarkers(stationMap: ApiSchemas['StationMap'] | undefin
   const { t } = useTranslation('aviation');
   const navigation = useNavigation();
   const now = useNow();
+  // Depending on `now` would rebuild the markers, and redraw their bitmaps, every minute.
+  const joinedStaleIds = (stationMap?.stations ?? [])
+    .filter(({ observedAt }) => isObservationStale(observedAt, now))
+    .map(({ icao }) => icao)
+    .join();
 
   return useMemo(() => {
     if (!stationMap) return [];
     const origin = { source: stationMap.source, fetchedAt: stationMap.fetchedAt };
     return stationMap.stations.map((station) => {
       const { icao, lat, lon, raw, observedAt } = station;
-      const isStale = isObservationStale(observedAt, now);
+      const isStale = joinedStaleIds.includes(icao);
       return {
         id: icao,
         coordinates: { lat, lon },
@@ -34,5 +39,5 @@ export function useStationMarkers(stationMap: ApiSchemas['StationMap'] | undefin
           navigation.navigate('ReportDetail', { raw, referenceTime: observedAt, origin }),
       };
     });
-  }, [navigation, now, stationMap, t]);
+  }, [joinedStaleIds, navigation, stationMap, t]);
 }
