@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@Constants/durations';
 
-import { openStations, submitReportText } from './support/aviationActions';
+import { openStations, submitReportText, submitStationIds } from './support/aviationActions';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 4: OVC008 with 4 sm reads IFR and a ceiling of 800 ft', async ({ app, page }) => {
@@ -18,6 +18,22 @@ test('acceptance 5: the detail of a report with COR has a Correction tag', async
   await app.pressControl(/^Decode SPECI KMCI \d+Z COR/);
 
   await expect(app.getText('Correction')).toBeVisible();
+});
+
+test('three airports and a crosswind are checked from a fresh install', async ({ app, page }) => {
+  await app.launchFreshInstall();
+  await app.pressControl('I understand');
+  await app.pressControl('Add a place');
+  await page.getByRole('textbox').fill('Harbor');
+  await app.pressControl(/^Harbor Oregon/);
+  await app.pressControl('Aviation', 'tab');
+
+  await submitStationIds(app, 'kstl, egll kmci');
+
+  await expect(page.getByTestId(/^station-card-/)).toHaveCount(3);
+  await expect(page.getByTestId('station-card-KMCI')).toContainText('Thunderstorm with light rain');
+  await app.pressControl('Crosswind');
+  await expect(page.getByLabel('Crosswind from right, 6 kt, 11 kt in gusts')).toBeVisible();
 });
 
 test('a favourite and its decoded report are readable offline', async ({ app, page }) => {

@@ -8,6 +8,7 @@ it.each([
   [{ ceilingFt: 0 }, '0 ft'],
   [{ ceilingFt: 12000 }, '12,000 ft'],
   [{ ceilingFt: null, isCeilingKnown: true }, 'None'],
+  [{ ceilingFt: null, cloudLayers: [{ cover: 'NSC' }] }, '5,000+ ft'],
   [{ ceilingFt: null, isCeilingKnown: false }, 'Unknown'],
   [{ ceilingFt: 5000, isCeilingKnown: false }, '5,000 ft or lower'],
 ])('formats the ceiling %j as %s', (overrides, expectedText) => {

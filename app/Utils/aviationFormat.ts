@@ -7,6 +7,8 @@ import type { Instant } from './timeZones';
 import { formatNumber } from './unitFormat';
 
 const FRACTION_DENOMINATORS = [2, 4, 8, 16];
+/** NSC and CAVOK state nothing about cloud at or above this height. */
+const NSC_MIN_CEILING_FT = 5000;
 const BOUND_SYMBOLS: Record<string, string> = { below: '<', above: '>' };
 
 /** "1829Z". */
@@ -45,10 +47,16 @@ export function formatNauticalMiles(distanceNm: number): string {
   return i18n.t('aviation:values.nauticalMiles', { value: Math.round(distanceNm) });
 }
 
-export function formatCeiling({ ceilingFt, isCeilingKnown }: Conditions): string {
-  if (ceilingFt === null) return i18n.t(`aviation:values.${isCeilingKnown ? 'none' : 'unknown'}`);
-  const height = formatFeet(ceilingFt);
-  return isCeilingKnown ? height : i18n.t('aviation:values.orLower', { height });
+export function formatCeiling({ ceilingFt, isCeilingKnown, cloudLayers }: Conditions): string {
+  if (ceilingFt !== null) {
+    const height = formatFeet(ceilingFt);
+    return isCeilingKnown ? height : i18n.t('aviation:values.orLower', { height });
+  }
+  if (!isCeilingKnown) return i18n.t('aviation:values.unknown');
+  const isLowerBound = cloudLayers.some(({ cover }) => cover === 'NSC');
+  return isLowerBound
+    ? i18n.t('aviation:values.minFeet', { value: NSC_MIN_CEILING_FT })
+    : i18n.t('aviation:values.none');
 }
 
 /** "1 1/2", as reports write statute miles. */

@@ -1,4 +1,9 @@
-import { buildTaf, buildTafPeriod, getTafTime } from '@Dev/testing/aviationFixtures';
+import {
+  buildReportText,
+  buildTaf,
+  buildTafPeriod,
+  getTafTime,
+} from '@Dev/testing/aviationFixtures';
 
 import { formatZuluHour } from './aviationFormat';
 import { buildTafTimeline, getTafStatus } from './tafTimeline';
@@ -65,6 +70,15 @@ it.each([{ validFrom: null }, { validTo: getTafTime(0) }])(
     expect(describeLanes(periods).isComplete).toBe(false);
   },
 );
+
+it.each([
+  [0, false],
+  [null, true],
+])('with an undecoded group at periodIndex %s, has isComplete %s', (periodIndex, isComplete) => {
+  const taf = buildTaf(buildReportText([['7000-TSRA', 'unknown', null, { periodIndex }]]));
+
+  expect(buildTafTimeline(taf, Date.parse(getTafTime(0))).isComplete).toBe(isComplete);
+});
 
 it.each([
   [{}, 23.9, 'valid'],

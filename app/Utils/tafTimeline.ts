@@ -3,20 +3,21 @@ import type { AviationReport, FlightCategory, TafPeriod } from '@Types/aviation'
 
 import { findWorstCategory } from './flightCategory';
 
-export interface TimelineSegment {
+export interface TimeRange {
   start: number;
   end: number;
+}
+
+export interface TimelineSegment extends TimeRange {
   category: FlightCategory;
 }
 
-export interface Timeline {
-  start: number;
-  end: number;
+export interface Timeline extends TimeRange {
   /** Covers the whole timeline. */
   prevailing: TimelineSegment[];
   /** TEMPO and PROB conditions. Where they overlap, the worst one is kept. */
   temporary: TimelineSegment[];
-  /** False when a period is omitted because its times were not decoded. */
+  /** False when the times of a period, or one of its groups, were not decoded. */
   isComplete: boolean;
 }
 
@@ -50,9 +51,16 @@ function createSegments(
 }
 
 /** A BECMG change can happen at any time in its transition, so the previous period overlaps it. */
-function listPrevailingSegments(periods: TafPeriod[]): TimelineSegment[] {
-  return periods.flatMap(({ validFrom, validTo, category }, index) =>
-    createSegments(validFrom, periods[index + 1]?.transitionEnd ?? validTo, category),
+export function createPeriodSegments(
+  { periods }: AviationReport,
+  period: TafPeriod,
+): TimelineSegment[] {
+  const laterPeriods = periods.slice(periods.indexOf(period) + 1);
+  const successor = isPrevailing(period) ? laterPeriods.find(isPrevailing) : undefined;
+  return createSegments(
+    period.validFrom,
+    successor?.transitionEnd ?? period.validTo,
+    period.category,
   );
 }
 
@@ -84,14 +92,17 @@ export function buildTafTimeline(taf: AviationReport, now: number): Timeline | n
   const [validity] = createSegments(taf.validFrom, taf.validTo, 'Unknown');
   if (!validity || getTafStatus(taf, now) !== 'valid') return null;
   const range = { start: Math.max(validity.start, now - (now % HOUR_MS)), end: validity.end };
-  const prevailingSegments = listPrevailingSegments(taf.periods.filter(isPrevailing));
-  const temporarySegments = taf.periods
-    .filter((period) => !isPrevailing(period))
-    .flatMap(({ validFrom, validTo, category }) => createSegments(validFrom, validTo, category));
+  const listSegments = (periods: TafPeriod[]): TimelineSegment[] =>
+    periods.flatMap((period) => createPeriodSegments(taf, period));
+  const prevailingSegments = listSegments(taf.periods.filter(isPrevailing));
+  const temporarySegments = listSegments(taf.periods.filter((period) => !isPrevailing(period)));
+  const hasUndecodedGroup = taf.groups.some(
+    ({ periodIndex, decodedText }) => periodIndex !== null && decodedText === null,
+  );
   return {
     ...range,
     prevailing: flattenSegments(prevailingSegments, range, 'Unknown'),
     temporary: flattenSegments(temporarySegments, range),
-    isComplete: taf.periods.every(hasOrderedTimes),
+    isComplete: taf.periods.every(hasOrderedTimes) && !hasUndecodedGroup,
   };
 }

@@ -13,6 +13,7 @@ import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 import { MetarMetrics } from './MetarMetrics';
 import { ObservationBadges } from './ObservationBadges';
+import { TafFeedCaution } from './TafFeedCaution';
 import { TafTimeline } from './TafTimeline';
 import { WrapRow } from './WrapRow';
 
@@ -58,13 +59,20 @@ export function StationOverview({ station, lookup }: StationOverviewProps): Reac
       {taf && tafFetchedAt !== null && (
         <Touchable
           onPress={() => openReport(taf, { source, fetchedAt: tafFetchedAt })}
-          style={styles.report}
+          style={styles.forecast}
         >
+          <AppText variant="caption" color="textSecondary">
+            {t('taf.forecast')}
+          </AppText>
           <TafTimeline taf={taf} />
         </Touchable>
       )}
+      <TafFeedCaution lookup={lookup} />
     </>
   );
 }
 
-const useStyles = createStyles(() => ({ report: { justifyContent: 'center', gap: SPACING.md } }));
+const useStyles = createStyles(() => ({
+  report: { gap: SPACING.sm },
+  forecast: { gap: SPACING.xs },
+}));

@@ -16,6 +16,7 @@ import { clampNumber } from '@Utils/numbers';
 import { buildTafTimeline, getTafStatus, type Timeline } from '@Utils/tafTimeline';
 
 import { AppText } from '../AppText';
+import { TafCautions } from './TafCautions';
 import { TimelineLane } from './TimelineLane';
 
 const TICK_STEPS_MS = [1, 2, 3, 6, 12].map((hours) => hours * HOUR_MS);
@@ -95,11 +96,7 @@ export function TafTimeline({ taf }: { taf: AviationReport }): ReactNode {
           </View>
         )}
       </View>
-      {!timeline.isComplete && (
-        <AppText variant="caption" color="orange">
-          {t('taf.incomplete')}
-        </AppText>
-      )}
+      <TafCautions taf={taf} timeline={timeline} />
     </View>
   );
 }

@@ -35,6 +35,18 @@ it('lists distance, bearing, altitude and age, and opens the detail', async () =
   expect(screen.getByLabelText('Turbulence, Severe')).toBeOnTheScreen();
 });
 
+it.each([
+  ['20 nm SW · Reported during descent', ['/FLDURD', 'altitude', 'Reported during descent']],
+  ['Not decoded: RIME', ['RIME', 'unknown', null]],
+])('summarizes a report as "%s"', async (expectedText, groupRow) => {
+  const report = { ...URGENT_PIREP, ...buildReportText([groupRow]), altitudeFt: null };
+  await openWithReports(() => buildAviationResponse({ reports: [report] }));
+
+  await pressControl(/^Pilot reports/);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 it('offers a larger radius when there is no report', async () => {
   const { http } = await openAviation();
   await pressControl(/^Pilot reports/);

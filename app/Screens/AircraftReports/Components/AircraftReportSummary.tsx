@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
+import { CautionText } from '@Components/Aviation/CautionText';
 import { WrapRow } from '@Components/Aviation/WrapRow';
 import { Badge } from '@Components/Badge';
 import { useNow } from '@Contexts/NowContext';
+import { i18n } from '@Locales/i18n';
 import type { ApiSchemas } from '@Types/api';
-import type { ReportGroup } from '@Types/aviation';
+import type { AviationReport, ReportGroup } from '@Types/aviation';
 import {
   formatBearing,
   formatFeet,
@@ -36,6 +38,13 @@ function listFindings(groups: ReportGroup[]): (string | null)[] {
   );
 }
 
+/** In place of a number, the altitude group can have a phase of flight, such as `/FLDURD`. */
+function formatAltitude({ altitudeFt, groups }: AviationReport): string {
+  if (altitudeFt !== null) return formatFeet(altitudeFt);
+  const altitudeGroup = groups.find(({ kind }) => kind === 'altitude');
+  return altitudeGroup?.decodedText ?? i18n.t('aviation:pireps.altitudeUnknown');
+}
+
 export function AircraftReportSummary({
   report,
 }: {
@@ -43,8 +52,11 @@ export function AircraftReportSummary({
 }): ReactNode {
   const { t } = useTranslation('aviation');
   const now = useNow();
-  const { altitudeFt, bearingDeg } = report;
-  const findings = joinDetails(listFindings(report.groups));
+  const { bearingDeg, groups } = report;
+  const findings = joinDetails(listFindings(groups));
+  const undecodedText = joinDetails(
+    groups.map(({ text, decodedText }) => decodedText === null && text),
+  );
 
   return (
     <>
@@ -53,7 +65,7 @@ export function AircraftReportSummary({
           <AppText variant="heading">
             {joinDetails([
               `${formatNauticalMiles(report.distanceNm)} ${formatCompassPoint(bearingDeg)}`,
-              altitudeFt === null ? t('pireps.altitudeUnknown') : formatFeet(altitudeFt),
+              formatAltitude(report),
             ])}
           </AppText>
           {report.isUrgent ? (
@@ -72,6 +84,9 @@ export function AircraftReportSummary({
       </View>
       {findings !== '' && (
         <AppText color={report.isUrgent ? 'red' : 'textPrimary'}>{findings}</AppText>
+      )}
+      {undecodedText !== '' && (
+        <CautionText message={t('pireps.notDecoded', { text: undecodedText })} />
       )}
     </>
   );

@@ -1,9 +1,12 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { buildMetar, buildTaf, buildTafPeriod, getTafTime } from '@Dev/testing/aviationFixtures';
 import { buildAviationResponse, createAviationServices } from '@Dev/testing/aviationServices';
 import { HARBOR } from '@Dev/testing/placeFixtures';
 import { pressControl, renderApp, restartApp, seedStore } from '@Dev/testing/renderApp';
 import { placesStore } from '@Stores/placesStore';
+
+const THUNDERSTORM = { weather: [{ code: 'VCTS', description: 'Thunderstorm in the vicinity' }] };
 
 const findCard = async () => within(await screen.findByTestId('aviation-card'));
 
@@ -15,6 +18,22 @@ it('shows the nearest station by default', async () => {
   await renderApp(createAviationServices());
 
   expect((await findCard()).getByText('Kansas City Intl · 12 min ago')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Thunderstorm in the vicinity', { metar: buildMetar(THUNDERSTORM) }, {}],
+  [
+    'Thunderstorms between Fri 1800Z and Sat 0000Z',
+    { taf: buildTaf({ periods: [buildTafPeriod('BASE', [0, 6], THUNDERSTORM)] }) },
+    {},
+  ],
+  ['This TAF doesn’t start until Sat 0000Z.', { taf: buildTaf({ validFrom: getTafTime(6) }) }, {}],
+  [/^TAFs were last checked 41 min ago/, {}, { tafFetchedAt: getTafTime(0) }],
+  ['TAFs couldn’t be loaded from the provider.', { taf: null }, { tafFetchedAt: null }],
+])('shows the caution %s', async (expectedText, stationOverrides, lookupOverrides) => {
+  await renderApp(createAviationServices(stationOverrides, lookupOverrides));
+
+  expect((await findCard()).getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('keeps a chosen station after a restart', async () => {

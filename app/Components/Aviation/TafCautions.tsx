@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HOUR_MS } from '@Constants/durations';
+import { useNow } from '@Contexts/NowContext';
+import type { AviationReport } from '@Types/aviation';
+import { formatZuluDayAndTime } from '@Utils/aviationFormat';
+import { listForecastHazards } from '@Utils/aviationHazards';
+import type { Timeline } from '@Utils/tafTimeline';
+
+import { CautionText } from './CautionText';
+
+/** A routine TAF is issued up to this long before it becomes valid. */
+const ROUTINE_LEAD_TIME_MS = HOUR_MS;
+
+interface TafCautionsProps {
+  taf: AviationReport;
+  timeline: Timeline;
+}
+
+/** States what the categories of `timeline` do not show. */
+export function TafCautions({ taf, timeline }: TafCautionsProps): ReactNode {
+  const { t } = useTranslation('aviation');
+  const now = useNow();
+  return (
+    <>
+      {listForecastHazards(taf, now).map(({ code, start, end }) => (
+        <CautionText
+          key={code}
+          message={t('taf.hazard', {
+            hazard: t(`hazards.${code}`),
+            start: formatZuluDayAndTime(start),
+            end: formatZuluDayAndTime(end),
+          })}
+        />
+      ))}
+      {timeline.start - now > ROUTINE_LEAD_TIME_MS && (
+        <CautionText
+          message={t('taf.notYetValid', { time: formatZuluDayAndTime(timeline.start) })}
+        />
+      )}
+      {!timeline.isComplete && <CautionText message={t('taf.incomplete')} />}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import type { AviationReport, ReportGroup, TafPeriod } from '@Types/aviation';
+
+import { createPeriodSegments, type TimeRange } from './tafTimeline';
+
+/** Weather codes that are dangerous in any flight category, most severe first. */
+const HAZARDOUS_WEATHER_CODES = ['FC', 'TS', 'GR', 'SQ', 'FZ', 'PL', 'VA', 'SS', 'DS'] as const;
+const HAZARD_CODES = [...HAZARDOUS_WEATHER_CODES, 'WS'] as const;
+
+type HazardCode = (typeof HAZARD_CODES)[number];
+
+interface ForecastHazard extends TimeRange {
+  code: HazardCode;
+}
+
+interface ObservedWeather {
+  description: string;
+  isHazard: boolean;
+}
+
+/** Compares letter pairs, because a substring test would find GR (hail) in SGRA. */
+function parseHazardCodes(weatherCode: string): HazardCode[] {
+  const letterPairs: string[] = weatherCode.match(/[A-Z]{2}/g) ?? [];
+  return HAZARDOUS_WEATHER_CODES.filter((code) => letterPairs.includes(code));
+}
+
+function isWindShear({ kind }: ReportGroup): boolean {
+  return kind === 'wind_shear';
+}
+
+/** Returns the present weather and wind shear of a METAR, without its trend and remarks. */
+export function listObservedWeather({ weather, groups }: AviationReport): ObservedWeather[] {
+  return [
+    ...weather.map(({ code, description }) => ({
+      description,
+      isHazard: parseHazardCodes(code).length > 0,
+    })),
+    ...groups
+      .filter((group) => group.section === 'body' && isWindShear(group))
+      .map(({ text, decodedText }) => ({ description: decodedText ?? text, isHazard: true })),
+  ];
+}
+
+function hasHazard(taf: AviationReport, period: TafPeriod, hazardCode: HazardCode): boolean {
+  if (hazardCode !== 'WS') {
+    return period.weather.some(({ code }) => parseHazardCodes(code).includes(hazardCode));
+  }
+  const periodIndex = taf.periods.indexOf(period);
+  return taf.groups.some((group) => group.periodIndex === periodIndex && isWindShear(group));
+}
+
+/** Returns one range per hazard, which spans all of its periods that end after `now`. */
+export function listForecastHazards(taf: AviationReport, now: number): ForecastHazard[] {
+  return HAZARD_CODES.flatMap((code) => {
+    const segments = taf.periods
+      .filter((period) => hasHazard(taf, period, code))
+      .flatMap((period) => createPeriodSegments(taf, period))
+      .filter(({ end }) => end > now);
+    if (segments.length === 0) return [];
+    return {
+      code,
+      start: Math.min(...segments.map(({ start }) => start)),
+      end: Math.max(...segments.map(({ end }) => end)),
+    };
+  });
+}
