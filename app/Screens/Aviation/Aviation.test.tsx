@@ -2,7 +2,11 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { HOUR_MS, MINUTE_MS } from '@Constants/durations';
 import { buildMetar, buildTaf, getTafTime } from '@Dev/testing/aviationFixtures';
-import { createAviationServices, openAviation } from '@Dev/testing/aviationServices';
+import {
+  buildAviationResponse,
+  createAviationServices,
+  openAviation,
+} from '@Dev/testing/aviationServices';
 import {
   advanceTime,
   pressControl,
@@ -15,6 +19,8 @@ import { aviationStore } from '@Stores/aviationStore';
 const getField = () => screen.getByLabelText('Station IDs or airport name');
 const findCard = async (stationId) =>
   within(await screen.findByTestId(`station-card-${stationId}`));
+
+const buildStationIds = (length) => Array.from({ length }, (_, index) => `K${100 + index}`);
 
 async function submitText(text) {
   await fireEvent.changeText(getField(), text);
@@ -31,23 +37,41 @@ describe('lookup', () => {
     expect((await findCard('KJFK')).getByLabelText('Ceiling, 800 ft')).toBeOnTheScreen();
   });
 
-  it('keeps a three-letter code, explains the format and suggests its station', async () => {
+  it('suggests the station of a three-letter code, without an error', async () => {
     const services = await openAviation(undefined, []);
 
     await submitText('jfk');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/^“jfk” isn’t a station ID/);
-    expect(getField()).toHaveDisplayValue('jfk');
+    expect(screen.queryByRole('alert')).toBeNull();
     await pressControl(/^KJFK/);
     expect(readStore(services, aviationStore).lookupIds).toEqual(['KJFK']);
   });
 
-  it('refuses an eleventh station', async () => {
+  it('names the invalid ID of a list, and keeps the text', async () => {
+    await openAviation(undefined, []);
+
+    await submitText('kmci kjfkk');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^“kjfkk” isn’t a station ID/);
+    expect(getField()).toHaveDisplayValue('kmci kjfkk');
+  });
+
+  it('refuses 11 stations in one lookup', async () => {
     const services = await openAviation();
 
-    await submitText(Array.from({ length: 10 }, (_, index) => `K00${index}`).join(' '));
+    await submitText(buildStationIds(11).join(' '));
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/10 stations at a time, and this makes 11/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/10 stations at a time. This list has 11/);
+    expect(readStore(services, aviationStore).lookupIds).toEqual(['KMCI']);
+  });
+
+  it('evicts an earlier station for a lookup of 10, and restores it on undo', async () => {
+    const services = await openAviation();
+
+    await submitText(buildStationIds(10).join(' '));
+    expect(readStore(services, aviationStore).lookupIds).toEqual(buildStationIds(10));
+
+    await pressControl('Undo');
     expect(readStore(services, aviationStore).lookupIds).toEqual(['KMCI']);
   });
 
@@ -137,6 +161,23 @@ describe('favourites', () => {
 
     expect((await findCard('KJFK')).getByText('Stale')).toBeOnTheScreen();
     expect(screen.getByText('Offline')).toBeOnTheScreen();
+  });
+
+  it('fill the crosswind calculator with their runways offline', async () => {
+    const services = await openAviation();
+    const ends = [{ designator: '19', headingDeg: 193, headingReference: 'true' }];
+    services.http.stubRoute('/aviation/runways', () =>
+      buildAviationResponse({ runways: [{ ends }] }),
+    );
+    await pressControl('Add KMCI to favourites');
+    await advanceTime(0);
+
+    await act(() => services.connectivity.setOnline(false));
+    await restartApp(services);
+    await pressControl('Aviation', 'tab');
+    await pressControl('Crosswind');
+
+    expect(await screen.findByDisplayValue('193')).toBeOnTheScreen();
   });
 
   it('return to their index on undo', async () => {

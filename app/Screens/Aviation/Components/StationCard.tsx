@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useRunwaysQuery } from '@Api/runwaysQuery';
 import { useStationQuery } from '@Api/stationQuery';
 import { AppText } from '@Components/AppText';
 import { MetarMetrics } from '@Components/Aviation/MetarMetrics';
@@ -65,6 +66,11 @@ export const StationCard = memo(function StationCard({
   const now = useNow();
   const query = useStationQuery(stationId);
   const isCompact = useStoreState(aviationStore, (state) => state.isCompact);
+  const isFavourite = useStoreState(aviationStore, (state) =>
+    state.favourites.some(({ icao }) => icao === stationId),
+  );
+  // Stores the runways, so that the crosswind calculator can fill from a favourite offline.
+  useRunwaysQuery(isFavourite ? stationId : null);
   if (!query.data && !query.isOffline) {
     return <Skeleton heights={[isCompact ? COMPACT_HEIGHT : FULL_HEIGHT]} />;
   }

@@ -6,6 +6,7 @@ import { StationMatches } from '@Components/Aviation/StationMatches';
 import { ListRow } from '@Components/ListRow';
 import { TextField } from '@Components/TextField';
 import { MAX_LOOKUP_STATION_COUNT } from '@Constants/aviation';
+import { MIN_SEARCH_LENGTH } from '@Constants/limits';
 import { parseStationIds } from '@Utils/stationIds';
 
 import { useStationLookup } from '../hooks/useStationLookup';
@@ -19,6 +20,7 @@ export function StationLookupForm(): ReactNode {
   const { stationIds, invalidTokens } = parseStationIds(text);
   const [invalidToken] = invalidTokens;
   const isIdList = invalidToken === undefined && stationIds.length > 0;
+  const isSearchText = stationIds.length === 0 && text.trim().length >= MIN_SEARCH_LENGTH;
 
   function submitIds(submittedIds: string[]): void {
     const message = addStations(submittedIds);
@@ -30,6 +32,7 @@ export function StationLookupForm(): ReactNode {
 
   function submitText(): void {
     if (invalidToken === undefined) submitIds(stationIds);
+    else if (isSearchText) Keyboard.dismiss();
     else setErrorMessage(t('lookup.invalidId', { token: invalidToken }));
   }
 

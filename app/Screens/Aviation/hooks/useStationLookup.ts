@@ -3,29 +3,40 @@ import { useTranslation } from 'react-i18next';
 import { MAX_LOOKUP_STATION_COUNT } from '@Constants/aviation';
 import { aviationStore } from '@Stores/aviationStore';
 import { useStore, useStoreState } from '@Stores/useStore';
+import { showToast } from '@Utils/toast';
 
 interface StationLookupControls {
   lookupIds: string[];
-  /** Puts `stationIds` first. Returns a message, and changes nothing, when they do not fit. */
+  /**
+   * Puts `stationIds` first and evicts the oldest IDs over the limit. Returns a message, and changes
+   * nothing, when `stationIds` alone exceed the limit.
+   */
   addStations: (stationIds: string[]) => string | undefined;
   removeStation: (stationId: string) => void;
 }
 
 export function useStationLookup(): StationLookupControls {
-  const { t } = useTranslation('aviation');
+  const { t } = useTranslation(['aviation', 'common']);
   const store = useStore(aviationStore);
   const lookupIds = useStoreState(aviationStore, (state) => state.lookupIds);
 
+  function addStations(stationIds: string[]): string | undefined {
+    const max = MAX_LOOKUP_STATION_COUNT;
+    if (stationIds.length > max) return t('lookup.tooMany', { max, total: stationIds.length });
+    const allIds = [...new Set([...stationIds, ...lookupIds])];
+    store.setState({ lookupIds: allIds.slice(0, max) });
+    if (allIds.length > max) {
+      showToast(t('lookup.evicted', { stationIds: allIds.slice(max).join(', ') }), {
+        label: t('common:actions.undo'),
+        onPress: () => store.setState({ lookupIds }),
+      });
+    }
+    return undefined;
+  }
+
   return {
     lookupIds,
-    addStations: (stationIds) => {
-      const nextIds = [...new Set([...stationIds, ...lookupIds])];
-      if (nextIds.length > MAX_LOOKUP_STATION_COUNT) {
-        return t('lookup.tooMany', { max: MAX_LOOKUP_STATION_COUNT, total: nextIds.length });
-      }
-      store.setState({ lookupIds: nextIds });
-      return undefined;
-    },
+    addStations,
     removeStation: (stationId) =>
       store.setState({ lookupIds: lookupIds.filter((id) => id !== stationId) }),
   };
