@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
@@ -27,13 +28,18 @@ export function CrosswindCalculator({ form }: { form: CalculatorForm }): ReactNo
         />
         <CrosswindResult inputs={inputs} isWindVariable={isWindVariable} />
         {runwayOptions.length > 0 && (
-          <ChipGroup
-            label={t('crosswind.runway')}
-            options={runwayOptions.map(({ id }) => id)}
-            value={runwayId ?? ''}
-            getOptionLabel={(id) => id}
-            onChange={form.selectRunway}
-          />
+          <View>
+            <AppText aria-hidden variant="caption" color="textSecondary">
+              {t('crosswind.runway')}
+            </AppText>
+            <ChipGroup
+              label={t('crosswind.runway')}
+              options={runwayOptions.map(({ id }) => id)}
+              value={runwayId ?? ''}
+              getOptionLabel={(id) => id}
+              onChange={form.selectRunway}
+            />
+          </View>
         )}
       </Card>
       {form.fill && <StationWindNotices fill={form.fill} trueHeadingDeg={form.trueHeadingDeg} />}

@@ -41,8 +41,11 @@ export function RunwayDiagram({
         </G>
         {windDirectionDeg !== undefined && (
           <Path
-            d="M-2-67h4v27h8L0-20-10-40h8Z"
+            d="M-3-68h6v27h8L0-19-11-41h8Z"
             fill={colors.accentText}
+            stroke={colors.background}
+            strokeWidth={1.5}
+            strokeLinejoin="round"
             transform={`rotate(${windDirectionDeg})`}
           />
         )}
