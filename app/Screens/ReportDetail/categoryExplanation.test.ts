@@ -20,3 +20,15 @@ it.each([
 
   expect(explainCategory(metar)).toBe(expectedText);
 });
+
+it('converts a metric visibility to the unit of the category limits', () => {
+  const metar = buildMetar({
+    category: 'MVFR',
+    ceilingCategory: 'VFR',
+    visibility: { unit: 'm', distanceM: 8000, distanceSm: 4.971, bound: null },
+  });
+
+  expect(explainCategory(metar)).toBe(
+    'MVFR, because visibility is from 3 to 5 sm (8,000 m is 4.97 sm)',
+  );
+});

@@ -1,6 +1,8 @@
 import { i18n } from '@Locales/i18n';
 import type { Conditions, ReportGroup } from '@Types/aviation';
+import { formatVisibility } from '@Utils/aviationFormat';
 import { formatCategory, normalizeCategory } from '@Utils/flightCategory';
+import { formatNumber } from '@Utils/unitFormat';
 
 const ELEMENTS = ['ceiling', 'visibility'] as const;
 
@@ -27,13 +29,25 @@ function findElementGroup(
   return groups.find((group) => group.decodedText === description);
 }
 
+/** The category limits are in statute miles, so a metric visibility is also given in them. */
+function describeCause(conditions: Conditions, element: Element): string {
+  const cause = i18n.t(`report:reasons.${element}.${getElementCategory(conditions, element)}`);
+  const { visibility } = conditions;
+  if (element !== 'visibility' || visibility?.unit !== 'm' || visibility.bound) return cause;
+  return i18n.t('report:reasons.converted', {
+    cause,
+    distance: formatVisibility(visibility),
+    miles: formatNumber(visibility.distanceSm, 2),
+  });
+}
+
 /** "IFR, because the ceiling is from 500 to 999 ft". */
 export function explainCategory(conditions: Conditions): string {
   const category = normalizeCategory(conditions.category);
   if (category !== conditions.category) return formatCategory(category);
 
   const [first = '', second] = listDecidingElements(conditions).map((element) =>
-    i18n.t(`report:reasons.${element}.${category}`),
+    describeCause(conditions, element),
   );
   const reason = i18n.t('report:reasons.known', {
     category: formatCategory(category),
