@@ -54,6 +54,18 @@ it('opens the same link again after the user has left its screen', async () => {
   expect(screen.getByRole('tab', { name: 'Forecast' })).toBeSelected();
 });
 
+it('keeps a deferred link when an unknown URL follows it', async () => {
+  const services = createFakeServices();
+  services.launch.initialUrl = 'echotop://forecast';
+  await renderApp(services);
+
+  await openLink(services, 'echotop://unknown');
+  await pressControl('I understand');
+  await pressControl('Use my location');
+
+  expect(await screen.findByRole('tab', { name: 'Forecast' })).toBeSelected();
+});
+
 it('defers a link until first run is complete', async () => {
   const services = createFakeServices();
   services.launch.initialUrl = 'echotop://forecast';

@@ -18,7 +18,9 @@ export function usePendingLink(launch: LaunchService): PendingLink {
   useEffect(() => {
     const destinationNames = DESTINATIONS.map(({ name }) => name);
     launch.setQuickActions(listQuickActions());
-    return launch.subscribeToLinks((url) => setLink(parseDeepLink(url, destinationNames)));
+    return launch.subscribeToLinks((url) =>
+      setLink((pendingLink) => parseDeepLink(url, destinationNames) ?? pendingLink),
+    );
   }, [launch]);
 
   return { link, clearLink: () => setLink(null) };
