@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 
-test('settings', async ({ app }) => {
+test('settings', async ({ app, page }) => {
   await app.launchApp();
   await app.openFromMenu('Settings');
   await app.captureScreenshot('settings', { pageCount: 2 });
@@ -28,6 +28,12 @@ test('settings', async ({ app }) => {
   await app.pressControl('Back');
   await app.pressControl(/^Licenses/);
   await app.captureScreenshot('about-licenses');
+  // The list is virtualized, and the npm packages follow the native libraries.
+  await page.getByText('Google Maps SDK').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(page.getByText('@babel/runtime')).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [0] });
   await app.pressControl(/^@babel\/runtime/);
   await app.captureScreenshot('about-license-text');
 });
