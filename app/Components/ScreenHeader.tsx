@@ -10,7 +10,8 @@ import { AppText } from './AppText';
 import { NavigationButton } from './NavigationButton';
 
 const TITLE_WIDTH = 120;
-const MAX_PUSHED_TITLE_WIDTH = 216;
+/** Leaves room for one icon button at 320 points and any text size. */
+const MAX_TITLE_WIDTH = 216;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -23,7 +24,7 @@ export function ScreenHeader({ title, headerActions }: ScreenHeaderProps): React
   const isTabScreen = useIsTabScreen();
   return (
     <View style={[styles.header, { paddingTop: top + SPACING.sm }]}>
-      <View style={[styles.titleRow, !isTabScreen && styles.pushedTitleRow]}>
+      <View style={styles.titleRow}>
         <NavigationButton />
         <AppText
           role="heading"
@@ -52,14 +53,12 @@ const useStyles = createStyles(({ textScale, isLargeText }) => ({
   titleRow: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: TITLE_WIDTH * textScale,
+    flexBasis: Math.min(TITLE_WIDTH * textScale, MAX_TITLE_WIDTH),
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  // The smaller title leaves room for one icon button at any text size.
-  pushedTitleRow: { flexBasis: Math.min(TITLE_WIDTH * textScale, MAX_PUSHED_TITLE_WIDTH) },
   centeredTitle: { flex: 1, textAlign: isLargeText ? 'left' : 'center' },
   actions: {
     minWidth: isLargeText ? 0 : MIN_TOUCH_SIZE,

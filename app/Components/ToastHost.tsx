@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type HostInstance, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { CONTENT_COLUMN, RADIUS, SPACING } from '@Constants/layout';
+import { useServices } from '@Contexts/ServicesContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { ToastAction } from '@Utils/toast';
 
@@ -12,6 +14,8 @@ import { Touchable } from './Touchable';
 
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 92;
+/** Exceeds the delay after which a closed sheet returns the focus to its opener. */
+const FOCUS_DELAY_MS = 600;
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 function MessageToast({
@@ -20,7 +24,20 @@ function MessageToast({
   hide,
   props: { action },
 }: ToastConfigParams<{ action?: ToastAction }>): ReactNode {
+  const { t } = useTranslation('settings');
   const styles = useStyles();
+  const { accessibility } = useServices();
+  const messageRef = useRef<HostInstance>(null);
+
+  // The toast is last in the focus order, so it would time out before a screen reader reached it.
+  useEffect(() => {
+    if (!isVisible || !action) return;
+    const timer = setTimeout(() => {
+      if (messageRef.current) accessibility.focusElement(messageRef.current);
+    }, FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [accessibility, action, isVisible]);
+
   // The library keeps a hidden toast mounted, where a screen reader could still reach its action.
   if (!isVisible) return null;
 
@@ -32,7 +49,14 @@ function MessageToast({
   return (
     <View style={CONTENT_COLUMN}>
       <View style={styles.toast}>
-        <AppText style={styles.message}>{text1}</AppText>
+        <AppText
+          ref={messageRef}
+          accessible
+          accessibilityHint={action && t('toastActionHint', { label: action.label })}
+          style={styles.message}
+        >
+          {text1}
+        </AppText>
         {action && (
           <Touchable onPress={runAction} style={styles.action}>
             <AppText variant="label" color="accentText">
@@ -54,6 +78,8 @@ export function ToastHost(): ReactNode {
   return (
     <Toast
       config={TOAST_CONFIG}
+      // The default type mounts an invisible, unlabeled control until the first message.
+      type="message"
       animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       position="bottom"
       bottomOffset={bottom + BOTTOM_OFFSET}

@@ -41,6 +41,17 @@ describe('tabs', () => {
     expect(listTabTitles()).toEqual(['Places', 'Dashboard']);
   });
 
+  it('undoes a reset', async () => {
+    const services = await renderWithSettings({ tabOrder: ['Dashboard', 'Places'] });
+    await openNavigationSettings();
+    await pressControl('Reset to default');
+
+    await pressControl('Undo');
+    await restartApp(services);
+
+    expect(listTabTitles()).toEqual(['Dashboard', 'Places']);
+  });
+
   it('refuses to go below two tabs', async () => {
     await renderWithSettings({ tabOrder: ['Dashboard', 'Forecast'] });
     await openNavigationSettings();

@@ -6,7 +6,7 @@ import { CommonActions } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { IconButton } from '@Components/IconButton';
 import { SystemBarStyle } from '@Components/SystemBarStyle';
@@ -21,6 +21,9 @@ import { TabButton } from './TabButton';
 const BAR_HEIGHT = 60;
 const MENU_BUTTON_SIZE = 56;
 const MENU_BUTTON_OVERHANG = 22;
+/** iOS has no trait for `tablist`, and Android rejects `tabbar`. */
+const TAB_LIST_ROLE: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
@@ -59,7 +62,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         style={styles.scrim}
       />
       <TabBarBackground height={BAR_HEIGHT + insets.bottom} />
-      <View role="tablist" style={styles.tabs}>
+      <View {...TAB_LIST_ROLE} collapsable={false} style={styles.tabs}>
         <View style={styles.side}>{tabs.slice(0, leftTabCount).map(renderTab)}</View>
         <View style={styles.side}>{tabs.slice(leftTabCount).map(renderTab)}</View>
       </View>

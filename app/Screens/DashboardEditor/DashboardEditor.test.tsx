@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import * as dailyOutlook from '@Components/Forecast/DailyOutlook';
 import {
+  advanceTime,
   createSeededServices,
   pressControl,
   readStore,
@@ -63,6 +64,17 @@ it.each([
   expect(readVisibleTypes(services)).toEqual(expectedTypes);
 });
 
+it.each([
+  ['Hide Daily outlook', 'Daily outlook hidden'],
+  ['Add Hourly chart', 'Hourly chart added at the end'],
+])('announces the result of %s', async (label, expectedMessage) => {
+  await openEditor(['daily']);
+
+  await pressControl(label);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expectedMessage);
+});
+
 it('announces the new position of a moved card', async () => {
   await openEditor(['current', 'hourly']);
 
@@ -99,6 +111,15 @@ it('undoes a reset', async () => {
   await pressControl('Undo');
 
   expect(readVisibleTypes(services)).toEqual(['daily']);
+});
+
+it('moves the screen reader focus to the toast that offers Undo', async () => {
+  const { accessibility } = await openEditor(['daily']);
+
+  await pressControl('Reset to default');
+  await advanceTime(1000);
+
+  expect(accessibility.focusedElement.props.accessibilityHint).toBe('The next button is Undo.');
 });
 
 it('offers the editor when every card is hidden', async () => {

@@ -1,5 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { DashboardStationRow } from '@Components/Aviation/DashboardStationRow';
@@ -34,6 +35,14 @@ export function DashboardEditor({ navigation }: ScreenProps<'DashboardEditor'>):
     store.setState(createLayout(types));
   }
 
+  function toggleCard(type: CardType): void {
+    const isVisible = visibleTypes.includes(type);
+    showCards(isVisible ? visibleTypes.filter((other) => other !== type) : [...visibleTypes, type]);
+    AccessibilityInfo.announceForAccessibility(
+      t(isVisible ? 'editor.cardHidden' : 'editor.cardAdded', { name: t(`cards.${type}.title`) }),
+    );
+  }
+
   function resetLayout(): void {
     showCards(CARD_TYPES);
     showToast(t('editor.resetDone'), {
@@ -64,7 +73,7 @@ export function DashboardEditor({ navigation }: ScreenProps<'DashboardEditor'>):
                 isVisible
                 type={type}
                 dragHandle={dragHandle}
-                onToggle={() => showCards(visibleTypes.filter((other) => other !== type))}
+                onToggle={() => toggleCard(type)}
               />
             )}
           />
@@ -73,7 +82,7 @@ export function DashboardEditor({ navigation }: ScreenProps<'DashboardEditor'>):
       {hiddenTypes.length > 0 && (
         <ListSection title={t('editor.hidden')}>
           {hiddenTypes.map((type) => (
-            <CardRow key={type} type={type} onToggle={() => showCards([...visibleTypes, type])} />
+            <CardRow key={type} type={type} onToggle={() => toggleCard(type)} />
           ))}
           {hiddenTypes.includes('alerts') && <Notice message={t('editor.alertsHidden')} />}
         </ListSection>

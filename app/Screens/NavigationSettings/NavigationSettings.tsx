@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { Button } from '@Components/Button';
@@ -25,16 +26,31 @@ function getLabelProps({ getTitle, icon, hue = 'gray' }: Destination): RowLabelP
 }
 
 export function NavigationSettings(): ReactNode {
-  const { t } = useTranslation('settings', { keyPrefix: 'navigation' });
+  const { t, i18n } = useTranslation('settings', { keyPrefix: 'navigation' });
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const store = useStore(settingsStore);
   const navStyle = useStoreState(settingsStore, (settings) => settings.navStyle);
   const { tabs, otherDestinations } = useDestinations();
 
   function saveTabs(newTabs: Destination[]): void {
-    if (newTabs.length > MAX_TAB_COUNT) showToast(t('maxReached', TAB_LIMITS));
-    else if (newTabs.length < MIN_TAB_COUNT) showToast(t('minReached', TAB_LIMITS));
-    else store.setState({ tabOrder: newTabs.map(getName) });
+    store.setState({ tabOrder: newTabs.map(getName) });
+  }
+
+  function addTab(destination: Destination): void {
+    if (tabs.length >= MAX_TAB_COUNT) return showToast(t('maxReached', TAB_LIMITS));
+    saveTabs([...tabs, destination]);
+    AccessibilityInfo.announceForAccessibility(t('added', { name: destination.getTitle() }));
+  }
+
+  function removeTab(tab: Destination): void {
+    if (tabs.length <= MIN_TAB_COUNT) return showToast(t('minReached', TAB_LIMITS));
+    saveTabs(tabs.filter((other) => other !== tab));
+    AccessibilityInfo.announceForAccessibility(t('removed', { name: tab.getTitle() }));
+  }
+
+  function resetTabs(): void {
+    saveTabs([]);
+    showToast(t('resetDone'), { label: i18n.t('actions.undo'), onPress: () => saveTabs(tabs) });
   }
 
   return (
@@ -60,7 +76,7 @@ export function NavigationSettings(): ReactNode {
               action="remove"
               actionLabel={t('remove', { name: tab.getTitle() })}
               dragHandle={dragHandle}
-              onAction={() => saveTabs(tabs.filter((other) => other !== tab))}
+              onAction={() => removeTab(tab)}
             />
           )}
         />
@@ -72,15 +88,11 @@ export function NavigationSettings(): ReactNode {
             {...getLabelProps(destination)}
             action="add"
             actionLabel={t('add', { name: destination.getTitle() })}
-            onAction={() => saveTabs([...tabs, destination])}
+            onAction={() => addTab(destination)}
           />
         ))}
       </ListSection>
-      <Button
-        variant="secondary"
-        label={t('reset')}
-        onPress={() => store.setState({ tabOrder: [] })}
-      />
+      <Button variant="secondary" label={t('reset')} onPress={resetTabs} />
     </Screen>
   );
 }
