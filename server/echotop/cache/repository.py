@@ -8,6 +8,8 @@ from echotop.cache.entry import CacheEntry
 from echotop.cache.models import CachedResponse
 from echotop.database import Database
 
+DELETE_EXTRA_TIMEOUT_SECONDS = 60
+
 
 class CacheRepository:
     def __init__(self, database: Database) -> None:
@@ -26,5 +28,5 @@ class CacheRepository:
 
     async def delete_expired_before(self, cutoff: datetime) -> None:
         statement = delete(CachedResponse).where(col(CachedResponse.expires_at) < cutoff)
-        async with self._database.begin_session() as session:
+        async with self._database.begin_session(DELETE_EXTRA_TIMEOUT_SECONDS) as session:
             await session.exec(statement)

@@ -1,9 +1,13 @@
 import asyncio
 
 import pytest
+from sqlmodel import literal, select
 
+from echotop.alerts.router import create_alerts_router
+from echotop.errors import DatabaseUnavailableError
 from tests.support.ai_requests import ask_ai
 from tests.support.alert_features import build_feature
+from tests.support.api_client import create_feature_client
 from tests.support.database_proxy import DatabaseProxy
 from tests.support.imagery import get_tile_url
 
@@ -89,7 +93,20 @@ async def test_api_recovers_without_a_restart(client, start_outage, end_outage):
     assert (await client.get(FORECAST_URL)).status_code == 200
 
 
-async def test_new_warning_arrives(client, context, providers, clock, start_outage):
+async def test_outage_before_a_commit_fails_quickly(context, start_outage):
+    async def commit_during_outage():
+        async with context.database.begin_session() as session:
+            await session.exec(select(literal(1)))
+            start_outage()
+
+    context.database.timeout_seconds = 0.5
+
+    with pytest.raises(DatabaseUnavailableError):
+        await asyncio.wait_for(commit_during_outage(), MAX_FAILURE_SECONDS)
+
+
+async def test_new_warning_arrives(context, providers, clock, start_outage):
+    client = create_feature_client(context, create_alerts_router)
     await client.get(ALERTS_URL)
     start_outage()
     providers.stub_response("/alerts/active", json={"features": [build_feature("new")]})
