@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { RELEASE_ENV, runExpo } from './runExpo';
 
+const MAX_BYTECODE_BYTES = 7_000_000;
 const DEV_SOURCE_PATTERN = /^\/(dev|e2e)\/|\/node_modules\/react-native-web\//;
 
 export function checkBundles(outputDirectory: string): void {
@@ -23,6 +24,10 @@ export function checkBundles(outputDirectory: string): void {
     assert.ok(
       bundle.includes(RELEASE_ENV.EXPO_PUBLIC_API_URL),
       `${platform} bundle does not contain EXPO_PUBLIC_API_URL`,
+    );
+    assert.ok(
+      bundle.length <= MAX_BYTECODE_BYTES,
+      `${platform} bundle has ${bundle.length} bytes, over MAX_BYTECODE_BYTES ${MAX_BYTECODE_BYTES}`,
     );
     console.info(`${platform}: ${(bundle.length / 1e6).toFixed(2)} MB of bytecode, no dev code`);
   }
