@@ -5,6 +5,7 @@ import type { HttpService } from '@Services/HttpService';
 import type { ApiSchemas } from '@Types/api';
 import { runWithTimeout } from '@Utils/timeout';
 
+import { RESPONSE_SHAPES } from './responseShapes';
 import type { paths } from './schema';
 
 type ErrorBody = ApiSchemas['ErrorBody'];
@@ -15,7 +16,10 @@ export type ApiRequest<Data> = (
 ) => Promise<{ data?: Data; error?: ErrorBody; response: Response }>;
 
 export interface ApiClient {
-  /** Rejects with ApiError for an error status, and with Error for a timeout or network failure. */
+  /**
+   * Rejects with ApiError for an error status, and with Error for a timeout, a network failure or
+   * a body that does not have the shape of its route.
+   */
   sendRequest: <Data>(request: ApiRequest<Data>) => Promise<Data>;
 }
 
@@ -32,6 +36,10 @@ export class ApiError extends Error {
 
 export function createApiClient(http: HttpService): ApiClient {
   const client = createClient<paths>({ baseUrl: http.baseUrl, fetch: http.fetch });
+  const schemaPaths = new WeakMap<Response, string>();
+  client.use({
+    onResponse: ({ response, schemaPath }) => void schemaPaths.set(response, schemaPath),
+  });
   return {
     sendRequest: async (request) => {
       const { data, error, response } = await runWithTimeout(
@@ -39,6 +47,12 @@ export function createApiClient(http: HttpService): ApiClient {
         REQUEST_TIMEOUT_MS,
       );
       if (data === undefined) throw new ApiError(response.status, error);
+
+      // A portal or proxy can answer 200 with its own JSON, which must never reach the cache.
+      const schemaPath = schemaPaths.get(response) ?? '';
+      if (RESPONSE_SHAPES[schemaPath]?.safeParse(data).success === false) {
+        throw new Error(`Response body of ${schemaPath} does not match RESPONSE_SHAPES`);
+      }
       return data;
     },
   };

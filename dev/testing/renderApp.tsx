@@ -10,6 +10,8 @@ import { App } from '../../App';
 import { buildForecast } from './forecastFixtures';
 import { KANSAS_CITY } from './placeFixtures';
 
+export const REQUEST_CHAIN_DURATION_MS = 10;
+
 /** Writes to storage, for the next `renderApp` or `restartApp`. */
 export function seedStore<State>(
   services: FakeServices,
@@ -57,4 +59,10 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
 export async function openFromMenu(title: string): Promise<void> {
   await pressControl('Menu');
   await userEvent.press(within(await screen.findByTestId('sheet')).getByText(title));
+}
+
+/** Opens `echotop://<path>` and waits for the screen's dependent requests. */
+export async function openDeepLink({ launch }: FakeServices, path: string): Promise<void> {
+  await act(() => launch.openLink(`echotop://${path}`));
+  await advanceTime(REQUEST_CHAIN_DURATION_MS);
 }
