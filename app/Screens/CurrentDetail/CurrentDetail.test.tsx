@@ -1,7 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { MINUTE_MS } from '@Constants/durations';
 import { buildDay, buildForecast } from '@Dev/testing/forecastFixtures';
-import { createSeededServices, renderApp } from '@Dev/testing/renderApp';
+import { advanceTime, createSeededServices, pressControl, renderApp } from '@Dev/testing/renderApp';
 
 async function openCurrentDetail(overrides = {}) {
   const services = createSeededServices();
@@ -51,4 +52,15 @@ it('sums only the 15-minute intervals that have not ended', async () => {
   await openCurrentDetail({ quarterHourly });
 
   expect(screen.getByText('0.20 in expected by 2:00 PM')).toBeOnTheScreen();
+});
+
+it('warns when the place has stopped following the device', async () => {
+  const { location } = await renderApp(createSeededServices([]));
+  await pressControl('Use my location');
+  await userEvent.press(await screen.findByTestId('current-card'));
+
+  location.permission = 'denied';
+  await advanceTime(MINUTE_MS);
+
+  expect(screen.getByText(/^Your phone isn’t sharing its location/)).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { SkyCard } from '@Components/Forecast/SkyCard';
 import { Notice } from '@Components/Notice';
 import { Screen } from '@Components/Screen';
 import { NoPlaceState } from '@Components/States/NoPlaceState';
+import { OutdatedPositionNotice } from '@Components/States/OutdatedPositionNotice';
 import { QueryContent } from '@Components/States/QueryContent';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { useNow } from '@Contexts/NowContext';
@@ -30,6 +31,7 @@ function PlaceConditions({ place }: { place: Place }): ReactNode {
   return (
     <>
       <UpdateStatus query={query} timeZone={query.data?.timeZone} />
+      <OutdatedPositionNotice place={place} />
       <QueryContent query={query} skeletonHeights={[249, 66, 210]}>
         {(forecast) => (
           <>
