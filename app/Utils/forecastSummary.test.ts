@@ -17,6 +17,7 @@ it.each([
   ['Rain from 3 PM', [DRY, RAIN, MISSING]],
   ['Storms from 3 PM', [DRY, { weatherCode: 95 }]],
   ['Rain now, freezing rain from 3 PM', [RAIN, { precipType: 'freezing' }]],
+  ['Precipitation from 3 PM', [DRY, { precipType: 'future_value' }]],
   ['70% chance of precipitation around 3 PM', [DRY, LIKELY, DRY]],
   ['Precipitation forecast incomplete', [DRY, MISSING]],
   ['Precipitation forecast incomplete', []],

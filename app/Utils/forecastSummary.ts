@@ -25,7 +25,8 @@ function formatSubject(hours: HourlyPoint[]): string {
   if (types.has('mixed') || (types.has('snow') && types.has('rain'))) {
     return i18n.t('weather:precipTypes.mixed');
   }
-  return i18n.t(types.has('snow') ? 'weather:precipTypes.snow' : 'weather:precipTypes.rain');
+  if (types.has('snow')) return i18n.t('weather:precipTypes.snow');
+  return i18n.t(types.has('rain') ? 'weather:precipTypes.rain' : 'weather:precipitation');
 }
 
 function summarizeWithoutPrecipitation(hours: HourlyPoint[], format: TimeFormat): string {
