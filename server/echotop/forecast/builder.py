@@ -33,7 +33,10 @@ def build_forecast(rows: ForecastRows, fetched_at: datetime) -> Forecast:
     hours_by_date: defaultdict[date, list[HourlyPoint]] = defaultdict(list)
     for start_row, end_row in pairwise(rows.hourly):
         local_date = start_row.time.astimezone(rows.time_zone).date()
-        hours_by_date[local_date].append(_build_hour(start_row, end_row))
+        hour = _build_hour(start_row, end_row)
+        if start_row.time <= rows.current.time < end_row.time:
+            hour = _include_current_precipitation(hour, rows.current.weather_code)
+        hours_by_date[local_date].append(hour)
 
     # Daily timestamps use one fixed offset. The IANA zone would repeat a date after DST ends.
     rows_by_date = {(row.time + rows.utc_offset).date(): row for row in rows.daily}
@@ -104,6 +107,16 @@ def _build_hour(start_row: HourlyRow, end_row: HourlyRow) -> HourlyPoint:
         weather_code=end_row.weather_code if has_period_code else start_row.weather_code,
         is_day=start_row.is_day,
     )
+
+
+def _include_current_precipitation(hour: HourlyPoint, current_code: int | None) -> HourlyPoint:
+    """The current and hourly sections can disagree; an hour must not read as dry while it rains."""
+    if current_code not in PRECIPITATION_CODES or hour.weather_code in PRECIPITATION_CODES:
+        return hour
+    precip_type = classify_precipitation(
+        weather_code=current_code, total_mm=hour.precip_mm, liquid_mm=0, snowfall_cm=0
+    )
+    return hour.model_copy(update={"weather_code": current_code, "precip_type": precip_type})
 
 
 def _build_day(local_date: date, row: DailyRow, hours: list[HourlyPoint]) -> DailyPoint:

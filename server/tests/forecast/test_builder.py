@@ -44,6 +44,15 @@ def test_precipitation_is_assigned_to_start_of_its_hour():
     assert [(hour.precip_mm, hour.weather_code) for hour in hours] == [(2.5, 63), (0, 3)]
 
 
+def test_current_precipitation_marks_its_hour_as_wet():
+    forecast = build_from_payload(
+        current={"time": TIMES[0] + 900, "weather_code": 51},
+        hourly={"time": TIMES, "precipitation": [0] * 3, "weather_code": [0] * 3},
+    )
+
+    assert [hour.precip_type for hour in forecast.hourly] == ["rain", "none"]
+
+
 def test_snowfall_is_reported_in_centimeters():
     forecast = build_from_payload(
         hourly={"time": TIMES, "snowfall": [0, 0.07, 0]}, hourly_units={"snowfall": "cm"}
