@@ -55,7 +55,7 @@ export default defineConfig<{ settings: object; apiUrl: string }>({
     { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**' },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([name, use]) => ({
       name,
-      use,
+      use: { ...use, timezoneId: 'America/Chicago' },
       testDir: 'e2e/screenshots',
     })),
   ],
