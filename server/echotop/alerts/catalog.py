@@ -7,7 +7,7 @@ from datetime import datetime, timedelta
 
 from shapely.geometry.base import BaseGeometry
 
-from echotop.alerts.messages import AlertList
+from echotop.alerts.messages import AlertList, AlertMessage
 from echotop.alerts.spatial_index import AlertIndex, IndexedAlert
 from echotop.alerts.zone_regions import can_zones_intersect
 from echotop.alerts.zone_store import ZoneStore
@@ -30,9 +30,16 @@ class CatalogSnapshot:
     updated_at: datetime
     zone_version: int
     zone_ids_without_geometry: frozenset[str]
+    dropped_messages: list[AlertMessage]
 
     def is_current(self, now: datetime) -> bool:
         return now - self.fetched_at < MAX_FETCH_AGE and now - self.updated_at < MAX_UPDATE_AGE
+
+    def has_dropped_alert_near(self, area: BaseGeometry, now: datetime) -> bool:
+        return any(
+            message.alert.expires > now and message.can_affect_area(area)
+            for message in self.dropped_messages
+        )
 
     def has_pending_zone_near(self, alert: IndexedAlert, area: BaseGeometry) -> bool:
         """A zone without geometry is not pending: its state would stay incomplete for days."""
@@ -71,7 +78,12 @@ class AlertCatalog:
         outlines = self._snapshot.index.outlines if self._snapshot else {}
         index = await asyncio.to_thread(AlertIndex, feed.data.messages, zones, outlines)
         self._snapshot = CatalogSnapshot(
-            index, feed.fetched_at, feed.data.updated_at, zone_version, ids_without_geometry
+            index,
+            feed.fetched_at,
+            feed.data.updated_at,
+            zone_version,
+            ids_without_geometry,
+            feed.data.dropped_messages,
         )
         return self._snapshot
 

@@ -5,7 +5,8 @@ from datetime import datetime
 
 from shapely.geometry.base import BaseGeometry
 
-from echotop.alerts.schemas import Alert
+from echotop.alerts.schemas import Alert, AlertSeverity
+from echotop.alerts.zone_regions import can_zones_intersect
 
 
 @dataclass(frozen=True)
@@ -15,11 +16,25 @@ class AlertMessage:
     # Empty when the message has its own `area`, which is smaller than the counties that it names.
     zone_ids: tuple[str, ...]
 
+    @property
+    def is_readable(self) -> bool:
+        return bool(self.alert.event and (self.area or self.zone_ids))
+
+    def can_affect_area(self, area: BaseGeometry) -> bool:
+        if self.area:
+            return self.area.intersects(area)
+        if self.zone_ids:
+            return can_zones_intersect(self.zone_ids, area)
+        # The alert can be anywhere. A lesser one does not justify failing every check.
+        return self.alert.severity in (AlertSeverity.EXTREME, AlertSeverity.SEVERE)
+
 
 @dataclass(frozen=True)
 class AlertList:
     # Sorted by severity and then by onset.
     messages: list[AlertMessage]
+    # Without a readable event or area.
+    dropped_messages: list[AlertMessage]
     # The provider's own time of the list.
     updated_at: datetime
 

@@ -43,7 +43,7 @@ class AlertsService:
         index, now = snapshot.index, self._clock()
         cell = build_cell_box(point, MATCH_MARGIN_DEG)
         matches = index.find_active_alerts(cell, now)
-        is_complete = snapshot.is_current(now)
+        is_complete = snapshot.is_current(now) and not snapshot.has_dropped_alert_near(cell, now)
 
         has_missing_zones = index.has_missing_zones_near(cell)
         if has_missing_zones or not matches:
@@ -63,7 +63,7 @@ class AlertsService:
                 is_complete = False
 
         if not matches and not is_complete:
-            raise ProviderError("The alert list is outdated or the grid cell's zones are unknown")
+            raise ProviderError("The alert list is outdated or incomplete for the grid cell")
         return self._get_or_build_entry(
             f"alerts:{point.key}",
             lambda: CellAlerts(
@@ -84,7 +84,9 @@ class AlertsService:
             return AlertMap(
                 source=NWS_SOURCE,
                 fetched_at=snapshot.fetched_at,
-                is_complete=snapshot.is_current(now) and not index.has_missing_zones_near(area),
+                is_complete=snapshot.is_current(now)
+                and not index.has_missing_zones_near(area)
+                and not snapshot.has_dropped_alert_near(area, now),
                 alerts=[match.alert for match in index.find_active_alerts(area, now)],
             )
 

@@ -42,9 +42,10 @@ class AlertReference(BaseModel):
 class AlertProperties(BaseModel):
     model_config = ConfigDict(alias_generator=to_camel)
 
-    id: str
-    event: str
-    status: str
+    id: OnErrorDefault[str] = ""
+    event: OnErrorDefault[str] = ""
+    # The request has `status=actual`.
+    status: OnErrorDefault[str] = "Actual"
     effective: OnErrorDefault[UtcDatetime | None] = None
     expires: OnErrorDefault[UtcDatetime | None] = None
     onset: OnErrorDefault[UtcDatetime | None] = None

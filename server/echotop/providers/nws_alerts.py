@@ -2,6 +2,7 @@ import logging
 from collections.abc import Iterator
 from dataclasses import replace
 from datetime import UTC, datetime, timedelta
+from hashlib import sha256
 
 from pydantic import ValidationError
 
@@ -23,6 +24,8 @@ ParsedFeature = tuple[AlertProperties, AlertMessage]
 LIST_POLL_INTERVAL = timedelta(minutes=1)
 # A list of 400 alerts has 1.6 MB, and a severe weather outbreak multiplies that.
 MAX_LIST_BYTES = 64 * 1024 * 1024
+# Each poll renews it, so an alert without an end time stays active while it is listed.
+FALLBACK_LIFETIME = timedelta(hours=1)
 # Cancelled and upgraded.
 ENDING_VTEC_ACTIONS = {"CAN", "UPG"}
 SEVERITY_RANKS = {severity: rank for rank, severity in enumerate(AlertSeverity)}
@@ -57,11 +60,18 @@ def parse_alert_list(body: bytes, fetched_at: datetime) -> AlertList:
     except ValidationError as error:
         raise ProviderError(f"{NWS_SOURCE} sent a body that is not an alert list") from error
     parsed_features = list(_parse_features(payload.features, fetched_at))
-    if payload.features and not parsed_features:
+    if payload.features and not any(properties.event for properties, _ in parsed_features):
         raise ProviderError(f"All {len(payload.features)} alerts from {NWS_SOURCE} are malformed")
     messages = _filter_current_messages(parsed_features)
     messages.sort(key=lambda message: (SEVERITY_RANKS[message.alert.severity], message.alert.onset))
-    return AlertList(messages, updated_at=min(payload.updated or fetched_at, fetched_at))
+    dropped_messages = [message for message in messages if not message.is_readable]
+    for message in dropped_messages:
+        logger.warning("Dropped alert %s: its event or area is unreadable", message.alert.id)
+    return AlertList(
+        messages=[message for message in messages if message.is_readable],
+        dropped_messages=dropped_messages,
+        updated_at=min(payload.updated or fetched_at, fetched_at),
+    )
 
 
 def _parse_features(items: list[object], fetched_at: datetime) -> Iterator[ParsedFeature]:
@@ -79,9 +89,11 @@ def _filter_current_messages(parsed_features: list[ParsedFeature]) -> list[Alert
     for properties, message in parsed_features:
         if properties.status != "Actual":
             continue
-        superseded_ids |= set(message.alert.replaced_ids) - {properties.id}
-        if not _is_ending_message(properties):
-            messages_by_id[properties.id] = message
+        is_ending = _is_ending_message(properties)
+        if message.is_readable or is_ending:
+            superseded_ids |= set(message.alert.replaced_ids) - {message.alert.id}
+        if not is_ending:
+            messages_by_id[message.alert.id] = message
     return [
         message for message in messages_by_id.values() if message.alert.id not in superseded_ids
     ]
@@ -96,13 +108,11 @@ def _is_ending_message(properties: AlertProperties) -> bool:
 def _convert_feature(feature: AlertFeature, fetched_at: datetime) -> AlertMessage:
     properties = feature.properties
     # The provider's `expires` is the message expiry, often hours before the hazard ends.
-    expires = properties.ends or properties.expires
-    if expires is None:
-        raise ValueError("ends or expires must be a time with a UTC offset")
+    expires = properties.ends or properties.expires or fetched_at + FALLBACK_LIFETIME
     area = parse_area(feature.geometry)
     effective = properties.effective or fetched_at
     alert = Alert(
-        id=properties.id,
+        id=properties.id or sha256(feature.model_dump_json().encode()).hexdigest(),
         replaced_ids=[reference.identifier for reference in properties.references],
         event=properties.event,
         severity=properties.severity,

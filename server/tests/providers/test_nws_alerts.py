@@ -56,9 +56,11 @@ def test_repeated_id_is_listed_once():
         ({"messageType": "Update"}, ["b"]),
         ({"messageType": "Cancel"}, []),
         ({"status": "Test"}, ["a"]),
+        ({"messageType": "Update", "area": None}, ["a"]),
+        ({"messageType": "Cancel", "area": None}, []),
     ],
 )
-def test_only_an_actual_message_supersedes_its_references(properties, expected_ids):
+def test_only_a_usable_actual_message_supersedes_its_references(properties, expected_ids):
     later_feature = build_feature("b", references=[{"identifier": "a"}], **properties)
 
     assert parse_ids(build_feature("a"), later_feature) == expected_ids
@@ -66,7 +68,14 @@ def test_only_an_actual_message_supersedes_its_references(properties, expected_i
 
 @pytest.mark.parametrize(
     "malformed_feature",
-    [None, "text", {}, {"properties": []}, build_feature("b", expires="soon"), build_feature(None)],
+    [
+        None,
+        "text",
+        {},
+        {"properties": []},
+        build_feature("b", event=None),
+        build_feature("b", area=None),
+    ],
 )
 def test_malformed_feature_does_not_drop_the_others(malformed_feature):
     assert parse_ids(malformed_feature, build_feature()) == ["a"]
@@ -77,6 +86,7 @@ def test_malformed_feature_does_not_drop_the_others(malformed_feature):
     [
         {"severity": "Catastrophic"},
         {"description": None},
+        {"status": None},
         {"onset": "later"},
         {"effective": None},
         {"expires": None, "ends": format_time(hours=1)},
@@ -94,6 +104,17 @@ def test_invalid_optional_field_does_not_drop_its_alert(properties):
 def test_unreadable_list_is_not_an_empty_list(body):
     with pytest.raises(ProviderError):
         parse_alert_list(body, START_TIME)
+
+
+def test_alerts_without_an_id_get_distinct_stable_ids():
+    features = [build_feature(None), build_feature(None, event="Flood Warning")]
+
+    assert len(set(parse_ids(*features))) == 2
+    assert parse_ids(*features) == parse_ids(*features)
+
+
+def test_alert_without_an_end_time_expires_an_hour_after_the_poll():
+    assert parse_alert(expires="soon").expires == START_TIME + timedelta(hours=1)
 
 
 def test_expires_is_the_hazard_end():
