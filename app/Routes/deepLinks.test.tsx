@@ -2,7 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@Dev/fakes/createFakeServices';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
-import { advanceTime, createSeededServices, pressControl, renderApp } from '@Dev/testing/renderApp';
+import {
+  advanceTime,
+  createSeededServices,
+  pressControl,
+  renderApp,
+  seedStore,
+} from '@Dev/testing/renderApp';
+import { widgetsStore } from '@Stores/widgetsStore';
 
 async function openLink({ launch }, url) {
   await act(() => launch.openLink(url));
@@ -32,6 +39,41 @@ it('reports a linked place that is no longer saved', async () => {
   await openLink(services, 'echotop://current?placeId=404');
 
   expect(screen.getByText('That place is no longer saved.')).toBeOnTheScreen();
+});
+
+describe('a link to My location without that place', () => {
+  function createLinkedServices(
+    configs = [{ widgetId: 1, kind: 'daily', mode: 'travel', placeId: null }],
+  ) {
+    const services = createSeededServices([HARBOR]);
+    seedStore(services, widgetsStore, { configs });
+    services.location.permission = 'granted';
+    services.launch.initialUrl = 'echotop://forecast?placeId=current-location';
+    return services;
+  }
+
+  it('adds and selects the place', async () => {
+    await renderApp(createLinkedServices());
+
+    expect(await screen.findByLabelText('My location, change place')).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name: 'Forecast' })).toBeSelected();
+  });
+
+  it('opens the search when the position is unavailable', async () => {
+    const services = createLinkedServices();
+    services.location.position = null;
+
+    await renderApp(services);
+
+    expect(await screen.findByLabelText('Town or postal code')).toBeOnTheScreen();
+  });
+
+  it('keeps the selected place without a travel widget', async () => {
+    await renderApp(createLinkedServices([]));
+
+    expect(screen.getByText('That place is no longer saved.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Harbor, change place')).toBeOnTheScreen();
+  });
 });
 
 it('closes a pushed screen and its sheet to show a tab', async () => {

@@ -47,7 +47,7 @@ it('passes a labelled, clickable view tree to the native module', async () => {
   expect(tree.props).toMatchObject({
     accessibilityLabel: expect.stringContaining('Near you. 84°'),
     clickAction: 'OPEN_URI',
-    clickActionData: { uri: 'echotop://forecast' },
+    clickActionData: { uri: 'echotop://forecast?placeId=current-location' },
   });
   expect(listTexts(tree)).toEqual(expect.arrayContaining(['Today', 'Sat', 'Updated 1:41 PM']));
 });

@@ -1,6 +1,7 @@
 import { createForecastQuery } from '@Api/forecastQuery';
 import type { Units } from '@Constants/units';
 import { APP_GROUP_FILES } from '@Constants/widgets';
+import { CURRENT_LOCATION_ID } from '@Stores/placesStore';
 import { readUncachedState } from '@Stores/uncachedStore';
 import { hasTravelWidget, type WidgetConfig, widgetsStore } from '@Stores/widgetsStore';
 import type { CurrentObs, DailyPoint, Forecast, HourlyPoint } from '@Types/forecast';
@@ -8,7 +9,7 @@ import type { Place } from '@Types/place';
 import { selectUpcomingHours } from '@Utils/forecastSelection';
 import { roundToGridPoint } from '@Utils/grid';
 
-import { readForecast, readPlaces, readPreferences, readTravelPlaceId } from './storedData';
+import { readForecast, readPlaces, readPreferences } from './storedData';
 import type { WidgetServices } from './widgetServices';
 
 const HOUR_COUNT = 48;
@@ -39,7 +40,7 @@ export interface Snapshot {
   units: Pick<Units, 'temp' | 'wind' | 'time'>;
   isHighContrast: boolean;
   isLocationAllowed: boolean;
-  travelPlaceId: string | null;
+  travelPlaceId: string;
   configs: WidgetConfig[];
   places: SnapshotPlace[];
 }
@@ -88,7 +89,7 @@ export function buildSnapshot(services: WidgetServices, isLocationAllowed: boole
     units: pickFields(units, ['temp', 'wind', 'time']),
     isHighContrast,
     isLocationAllowed,
-    travelPlaceId: readTravelPlaceId(storage),
+    travelPlaceId: CURRENT_LOCATION_ID,
     configs,
     places: places.map((place) => buildSnapshotPlace(place, readForecast(storage, place))),
   };

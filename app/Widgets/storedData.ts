@@ -43,11 +43,6 @@ export function readWidgetPlaces(storage: StorageService): Place[] {
   );
 }
 
-/** Returns the place that a tap on a travel widget opens: My location, if the user has it. */
-export function readTravelPlaceId(storage: StorageService): string | null {
-  return readPlaces(storage).find((place) => place.isCurrentLocation)?.id ?? null;
-}
-
 export function readForecast(storage: StorageService, place: Place): Forecast | null {
   const { identity } = createForecastQuery(place);
   const response = createResponseStorage(storage.cache).readResponse(identity);

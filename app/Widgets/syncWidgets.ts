@@ -12,7 +12,7 @@ import {
 
 import { buildWidgetView } from './Layouts/buildWidgetView';
 import { buildSnapshot, getRetainedFileNames } from './snapshot';
-import { readForecast, readPlaces, readPreferences, readTravelPlaceId } from './storedData';
+import { readForecast, readPlaces, readPreferences } from './storedData';
 import { canReadLocation, eraseUnusedTravelState, readTravelState } from './travelState';
 import { getFixedContent, getTravelContent, type WidgetContent } from './widgetContent';
 import type { WidgetServices } from './widgetServices';
@@ -23,8 +23,7 @@ function readContent(
   isLocationAllowed: boolean,
 ): WidgetContent {
   if (mode === 'travel') {
-    const placeId = readTravelPlaceId(storage);
-    return getTravelContent(kind, { ...readTravelState(storage), isLocationAllowed, placeId });
+    return getTravelContent(kind, { ...readTravelState(storage), isLocationAllowed });
   }
   const place = readPlaces(storage).find(({ id }) => id === placeId);
   return getFixedContent(kind, place, place ? readForecast(storage, place) : null);

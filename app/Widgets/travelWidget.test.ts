@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '@Constants/durations';
 import { buildForecast } from '@Dev/testing/forecastFixtures';
-import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import {
   createAndroidDevice,
   FIXED_WIDGET,
@@ -8,8 +7,6 @@ import {
   TRAVEL_WIDGET,
   WIDGET_SIZE,
 } from '@Dev/testing/widgetDevice';
-import { CURRENT_LOCATION_ID, insertPlace, placesStore } from '@Stores/placesStore';
-import { positionStore } from '@Stores/positionStore';
 import { updateUncachedState } from '@Stores/uncachedStore';
 import { upsertConfig, widgetsStore } from '@Stores/widgetsStore';
 
@@ -125,11 +122,8 @@ it('uses the time zone of the grid point', async () => {
   expect(device.getWidgetLabel()).toContain('Updated 2:41 PM. 3 PM');
 });
 
-it('links to My location if that place exists', async () => {
+it('links to My location although that place is not saved', async () => {
   const device = createAndroidDevice(TRAVEL_WIDGET);
-  const record = { ...KANSAS_CITY, id: CURRENT_LOCATION_ID, coordinates: null };
-  updateUncachedState(device.storage, placesStore, (state) => insertPlace(state, record, 1));
-  updateUncachedState(device.storage, positionStore, () => ({ position: DENVER_POSITION }));
 
   await device.runTask('WIDGET_UPDATE');
 

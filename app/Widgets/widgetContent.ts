@@ -1,4 +1,5 @@
 import { i18n } from '@Locales/i18n';
+import { CURRENT_LOCATION_ID } from '@Stores/placesStore';
 import type { Forecast } from '@Types/forecast';
 import type { Place } from '@Types/place';
 import type { WidgetKind } from '@Types/widget';
@@ -23,14 +24,11 @@ export interface TravelData {
   forecast: Forecast | null;
   isOutdated: boolean;
   isLocationAllowed: boolean;
-  /** The place that a tap opens. The default is the app's selected place. */
-  placeId?: string | null;
 }
 
-function buildForecastUrl(kind: WidgetKind, placeId: string | null): string {
+function buildForecastUrl(kind: WidgetKind, placeId: string): string {
   const destination = kind === 'current' ? 'current' : 'forecast';
-  const query = placeId === null ? '' : `?placeId=${encodeURIComponent(placeId)}`;
-  return `echotop://${destination}${query}`;
+  return `echotop://${destination}?placeId=${encodeURIComponent(placeId)}`;
 }
 
 function applyTimeZone(forecast: Forecast, timeZone = forecast.timeZone): Forecast {
@@ -55,7 +53,7 @@ export function getFixedContent(
 
 export function getTravelContent(
   kind: WidgetKind,
-  { forecast, isOutdated, isLocationAllowed, placeId = null }: TravelData,
+  { forecast, isOutdated, isLocationAllowed }: TravelData,
 ): WidgetContent {
   return {
     kind,
@@ -64,6 +62,6 @@ export function getTravelContent(
     notice: isLocationAllowed ? null : i18n.t('widgets:states.locationOff'),
     forecast: forecast && applyTimeZone(forecast),
     emptyMessage: i18n.t('widgets:states.waiting'),
-    url: isLocationAllowed ? buildForecastUrl(kind, placeId) : SETUP_URL,
+    url: isLocationAllowed ? buildForecastUrl(kind, CURRENT_LOCATION_ID) : SETUP_URL,
   };
 }

@@ -1,9 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasPlace, placesStore } from '@Stores/placesStore';
+import { useServices } from '@Contexts/ServicesContext';
+import { useAddCurrentLocation } from '@Hooks/useAddCurrentLocation';
+import { CURRENT_LOCATION_ID, hasPlace, placesStore } from '@Stores/placesStore';
 import { settingsStore } from '@Stores/settingsStore';
+import { readUncachedState } from '@Stores/uncachedStore';
 import { useStore, useStoreState } from '@Stores/useStore';
+import { hasTravelWidget, widgetsStore } from '@Stores/widgetsStore';
 import type { DeepLink } from '@Utils/deepLink';
 import { showToast } from '@Utils/toast';
 
@@ -12,15 +16,31 @@ import type { PendingLink } from '../usePendingLink';
 
 /** Opens a deep link. During first run the link waits, so that it cannot skip the disclaimer. */
 export function LinkOpener({ link, clearLink }: PendingLink): null {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'widgets']);
+  const { storage } = useServices();
+  const { addCurrentLocation } = useAddCurrentLocation();
   const openRoute = useOpenRoute();
   const places = useStore(placesStore);
   const isFirstRunComplete = useStoreState(settingsStore, (state) => state.isFirstRunComplete);
 
+  function selectPlace(placeId: string): void {
+    if (hasPlace(places.getState(), placeId)) {
+      places.setState({ selectedId: placeId });
+    } else if (
+      placeId === CURRENT_LOCATION_ID &&
+      hasTravelWidget(readUncachedState(storage, widgetsStore))
+    ) {
+      // Any app can send this link, so it reads the position only for a user of travel mode.
+      showToast(t('widgets:addingCurrentLocation'));
+      void addCurrentLocation();
+    } else {
+      showToast(t('states.linkedPlaceMissing'));
+    }
+  }
+
   const openLink = useEffectEvent(({ routeName, placeId }: DeepLink) => {
     clearLink();
-    if (placeId && hasPlace(places.getState(), placeId)) places.setState({ selectedId: placeId });
-    else if (placeId) showToast(t('states.linkedPlaceMissing'));
+    if (placeId) selectPlace(placeId);
     openRoute(routeName);
   });
 
