@@ -20,7 +20,9 @@ const STATION = {
   pageUrl: 'https://radio.test/KID77',
 };
 
-async function openResources(overrides = {}) {
+const AIRPORT_LINK = { provider: 'Tracker', urlTemplate: 'https://flights.test/{icao}' };
+
+async function openResources(overrides = {}, stations = []) {
   const services = createSeededServices();
   const sourceFields = { source: 'NOAA', fetchedAt: new Date().toISOString() };
   services.http.stubRoute('/resources', () => ({
@@ -35,7 +37,7 @@ async function openResources(overrides = {}) {
   }));
   services.http.stubRoute('/aviation/stations', () => ({
     ...sourceFields,
-    stations: [{ icao: 'KMKC', name: 'Kansas City Downtown' }],
+    stations,
   }));
   await renderApp(services);
   await openFromMenu('Resources');
@@ -81,13 +83,21 @@ it('reports a failed list instead of the empty state', async () => {
   expect(screen.queryByText('No resources near this place')).toBeNull();
 });
 
-it('links to the nearest airport', async () => {
-  const airportLink = { provider: 'Tracker', urlTemplate: 'https://flights.test/{icao}' };
-  const { webView } = await openResources({ airportLink });
+it('links to an airport instead of a nearer station without an IATA code', async () => {
+  const { webView } = await openResources({ airportLink: AIRPORT_LINK }, [
+    { icao: 'KNYC', iata: null },
+    { icao: 'KLGA', iata: 'LGA' },
+  ]);
 
-  await pressControl(/Flights at KMKC/);
+  await pressControl(/Flights at KLGA/);
 
-  expect(webView.requestedUrls).toEqual(['https://flights.test/KMKC']);
+  expect(webView.requestedUrls).toEqual(['https://flights.test/KLGA']);
+});
+
+it('links to the nearest station when none has an IATA code', async () => {
+  await openResources({ airportLink: AIRPORT_LINK }, [{ icao: 'K13K', iata: null }]);
+
+  expect(await screen.findByText('Flights at K13K')).toBeOnTheScreen();
 });
 
 it('loads no page before a tap', async () => {

@@ -33,6 +33,7 @@ class StationLookup(SourcedResponse):
 
 
 class StationSummary(Station):
+    iata: str | None = Field(description="Null for a small airfield or a non-airport station.")
     category: FlightCategory | None = Field(description="Null without a METAR.")
     observed_at: datetime | None
 

@@ -4,7 +4,7 @@ from datetime import timedelta
 from echotop.aviation.directory import DirectoryEntry, StationDirectory
 from echotop.aviation.feeds import FEED_RESPONSE_TTL, AviationFeeds
 from echotop.aviation.latest_reports import ReportsByStation, decode_raw_report, has_report_since
-from echotop.aviation.schemas import Station, StationSearch, StationSummary
+from echotop.aviation.schemas import StationSearch, StationSummary
 from echotop.aviation.station_search import find_matching_stations, find_nearest_stations
 from echotop.cache.entry import CacheEntry, create_cache_entry
 from echotop.context import AppContext
@@ -63,15 +63,18 @@ class SearchService:
             search = StationSearch(
                 source=AVIATION_SOURCE,
                 fetched_at=metars.fetched_at,
-                stations=[_summarize_station(entry.station, metars.data) for entry in entries],
+                stations=[_summarize_station(entry, metars.data) for entry in entries],
             )
             return create_cache_entry(search, self._clock() + FEED_RESPONSE_TTL)
 
         return self._cache.get_or_build(f"aviation-search:{metars.fetched_at}:{key}", build_entry)
 
 
-def _summarize_station(station: Station, metars: ReportsByStation) -> StationSummary:
+def _summarize_station(entry: DirectoryEntry, metars: ReportsByStation) -> StationSummary:
+    station = entry.station
     if station.icao not in metars:
-        return StationSummary(**vars(station), category=None, observed_at=None)
+        return StationSummary(**vars(station), iata=entry.iata_id, category=None, observed_at=None)
     metar = decode_raw_report(metars[station.icao])
-    return StationSummary(**vars(station), category=metar.category, observed_at=metar.observed_at)
+    return StationSummary(
+        **vars(station), iata=entry.iata_id, category=metar.category, observed_at=metar.observed_at
+    )

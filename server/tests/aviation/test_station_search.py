@@ -44,6 +44,13 @@ async def test_nearest_stations_are_ordered_and_exclude_a_stale_station(client):
     assert "KGPH" not in station_ids
 
 
+@pytest.mark.parametrize(("station_id", "expected_iata"), [("KMCI", "MCI"), ("K13K", None)])
+async def test_station_has_its_iata_code(client, station_id, expected_iata):
+    response = await client.get("/aviation/stations", params={"query": station_id})
+
+    assert response.json()["stations"][0]["iata"] == expected_iata
+
+
 async def test_open_ocean_has_no_nearest_station(client):
     assert await search_ids(client, grid="0.0,-140.0") == []
 

@@ -13,7 +13,9 @@ export function useFlightLinks(
 ): ProviderLink[] {
   const { t } = useTranslation('resources');
   const nearest = useNearestStationsQuery(place, { isEnabled: airportLink !== null });
-  const airport = nearest.data?.stations[0];
+  const stations = nearest.data?.stations ?? [];
+  // A station without an IATA code can be a park or a heliport, such as KNYC or KJRB.
+  const airport = stations.find(({ iata }) => iata) ?? stations[0];
 
   const links = flightLinks.map(({ provider, url }): ProviderLink => ({
     title: provider,
