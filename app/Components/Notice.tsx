@@ -4,10 +4,13 @@ import { View } from 'react-native';
 import type { Hue } from '@Constants/colors';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { useIosAnnouncement } from '@Hooks/useIosAnnouncement';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+
+const WARNING_HUES: Hue[] = ['orange', 'red'];
 
 interface NoticeProps extends PropsWithChildren {
   message: string;
@@ -25,6 +28,7 @@ export function Notice({
   const styles = useStyles();
   const isNarrowLayout = useIsNarrowLayout();
   const { hues } = useTheme();
+  useIosAnnouncement(WARNING_HUES.includes(hue) ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: hues[hue].tint }]}>
       {!isNarrowLayout && <Icon name={icon} color={hue} />}

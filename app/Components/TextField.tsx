@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { useIosAnnouncement } from '@Hooks/useIosAnnouncement';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 
 import { AppText } from './AppText';
@@ -37,6 +38,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const hasError = errorMessage !== undefined;
   const hasTokens = tokens.length > 0;
+  useIosAnnouncement(errorMessage);
 
   return (
     <View style={styles.container}>
