@@ -19,8 +19,11 @@ function createSearchQuery(
   };
 }
 
-export function useStationSearchQuery(query: string): QueryResult<StationSearch> {
-  return useServerQuery(createSearchQuery({ query }));
+export function useStationSearchQuery(
+  query: string,
+  options?: { isEnabled: boolean },
+): QueryResult<StationSearch> {
+  return useServerQuery(createSearchQuery({ query }), options);
 }
 
 export function useNearestStationsQuery(

@@ -47,12 +47,26 @@ describe('lookup', () => {
     expect(readStore(services, aviationStore).lookupIds).toEqual(['KJFK']);
   });
 
+  it.each([
+    ['no error for a name', 'new york', 0],
+    ['an error for a mistyped list', 'kjfk kmc', 1],
+  ])('shows %s that has matches', async (_, text, expectedErrorCount) => {
+    const services = await openAviation(undefined, []);
+    const stations = [{ icao: 'KJFK', name: 'New York/JF Kennedy Intl' }];
+    services.http.stubRoute('/aviation/stations', () => buildAviationResponse({ stations }));
+
+    await submitText(text);
+
+    expect(await screen.findByRole('button', { name: /^KJFK/ })).toBeOnTheScreen();
+    expect(screen.queryAllByRole('alert')).toHaveLength(expectedErrorCount);
+  });
+
   it('names the invalid ID of a list, and keeps the text', async () => {
     await openAviation(undefined, []);
 
     await submitText('kmci kjfkk');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/^“kjfkk” isn’t a station ID/);
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^“kjfkk” isn’t a station ID/);
     expect(getField()).toHaveDisplayValue('kmci kjfkk');
   });
 

@@ -6,9 +6,9 @@ import { StationMatches } from '@Components/Aviation/StationMatches';
 import { ListRow } from '@Components/ListRow';
 import { TextField } from '@Components/TextField';
 import { MAX_LOOKUP_STATION_COUNT } from '@Constants/aviation';
-import { MIN_SEARCH_LENGTH } from '@Constants/limits';
 import { parseStationIds } from '@Utils/stationIds';
 
+import { useInvalidIdMessage } from '../hooks/useInvalidIdMessage';
 import { useStationLookup } from '../hooks/useStationLookup';
 import { StationToken } from './StationToken';
 
@@ -17,23 +17,29 @@ export function StationLookupForm(): ReactNode {
   const { lookupIds, addStations, removeStation } = useStationLookup();
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
+  const [submittedText, setSubmittedText] = useState('');
+  const invalidIdMessage = useInvalidIdMessage(submittedText);
   const { stationIds, invalidTokens } = parseStationIds(text);
-  const [invalidToken] = invalidTokens;
-  const isIdList = invalidToken === undefined && stationIds.length > 0;
-  const isSearchText = stationIds.length === 0 && text.trim().length >= MIN_SEARCH_LENGTH;
+  const isIdList = invalidTokens.length === 0 && stationIds.length > 0;
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    setSubmittedText('');
+    setErrorMessage(undefined);
+  }
 
   function submitIds(submittedIds: string[]): void {
     const message = addStations(submittedIds);
     setErrorMessage(message);
     if (message) return;
-    setText('');
+    changeText('');
     Keyboard.dismiss();
   }
 
   function submitText(): void {
-    if (invalidToken === undefined) submitIds(stationIds);
-    else if (isSearchText) Keyboard.dismiss();
-    else setErrorMessage(t('lookup.invalidId', { token: invalidToken }));
+    if (invalidTokens.length === 0) return submitIds(stationIds);
+    setSubmittedText(text.trim());
+    Keyboard.dismiss();
   }
 
   return (
@@ -58,11 +64,8 @@ export function StationLookupForm(): ReactNode {
           />
         ))}
         value={text}
-        errorMessage={errorMessage}
-        onChangeText={(nextText) => {
-          setText(nextText);
-          setErrorMessage(undefined);
-        }}
+        errorMessage={errorMessage ?? invalidIdMessage}
+        onChangeText={changeText}
         onSubmitEditing={submitText}
       />
       {isIdList && stationIds.length <= MAX_LOOKUP_STATION_COUNT && (
