@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import Svg, { Circle, Line, Text } from 'react-native-svg';
 
+import { RADIANS_PER_DEGREE } from '@Constants/units';
 import { useTheme } from '@Contexts/ThemeContext';
 import { formatCompassPoint } from '@Utils/unitFormat';
 
@@ -27,8 +28,8 @@ export function CompassRose({ size, children }: PropsWithChildren<{ size: number
       {CARDINAL_ANGLES_DEG.map((angleDeg) => (
         <Text
           key={angleDeg}
-          x={LABEL_RADIUS * Math.sin((angleDeg * Math.PI) / 180)}
-          y={-LABEL_RADIUS * Math.cos((angleDeg * Math.PI) / 180) + fontSize / 3}
+          x={LABEL_RADIUS * Math.sin(angleDeg * RADIANS_PER_DEGREE)}
+          y={-LABEL_RADIUS * Math.cos(angleDeg * RADIANS_PER_DEGREE) + fontSize / 3}
           fill={colors.textPrimary}
           fontFamily={text.label.fontFamily}
           fontSize={fontSize}

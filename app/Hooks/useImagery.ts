@@ -65,7 +65,7 @@ function useRecoveryCount(status: ImageryStatus): number {
   return count;
 }
 
-/** Returns the frames of the chosen product for what the map shows, and whether to trust them. */
+/** Returns the frames of the chosen product for the visible map area, and their status. */
 export function useImagery(choice: LayerChoice, viewport: MapViewport): Imagery {
   const { http } = useServices();
   const layersQuery = useImageryLayersQuery();

@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { MAX_PLACE_COUNT, MAX_PLACE_NAME_LENGTH } from '@Constants/limits';
 import type { Place, Position } from '@Types/place';
 import { insertItem } from '@Utils/arrays';
+import { countCharacters } from '@Utils/text';
 
 import { coordinatesSchema } from './positionStore';
 import { createRecordListSchema, type StoreDefinition } from './storeDefinition';
@@ -12,7 +13,7 @@ export const CURRENT_LOCATION_ID = 'current-location';
 export const placeNameSchema = z.string().check(
   z.trim(),
   z.normalize(),
-  z.refine((name) => name !== '' && [...name].length <= MAX_PLACE_NAME_LENGTH),
+  z.refine((name) => name !== '' && countCharacters(name) <= MAX_PLACE_NAME_LENGTH),
 );
 
 const recordSchema = z.object({

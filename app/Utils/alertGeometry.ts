@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '@Constants/units';
 import type { MapPolygon } from '@Services/MapService';
 import type { Alert, AlertRelation, CellAlert } from '@Types/alert';
 import type { PolygonRings } from '@Types/map';
@@ -31,7 +32,7 @@ export function createAlertPolygon(alert: Alert, hues: Theme['hues']): MapPolygo
 
 /** Uses a flat projection around `origin`, which is accurate at the size of a grid cell. */
 function computeRingDistanceM(origin: Coordinates, ring: PolygonRings[number]): number {
-  const lonScale = Math.cos((origin.lat * Math.PI) / 180);
+  const lonScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
   const points = ring.map(([lon = 0, lat = 0]) => ({
     x: (lon - origin.lon) * lonScale * METERS_PER_DEGREE,
     y: (lat - origin.lat) * METERS_PER_DEGREE,

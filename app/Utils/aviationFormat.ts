@@ -34,11 +34,6 @@ export function formatReportAge(observedAt: string | null, now: number): string 
   return isInFuture ? i18n.t('aviation:values.timeInFuture') : formatAge(observedAt, now);
 }
 
-/** Joins the parts that are present with a middle dot. */
-export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 export function formatFeet(heightFt: number): string {
   return i18n.t('aviation:values.feet', { value: heightFt });
 }

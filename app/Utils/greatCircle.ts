@@ -1,7 +1,7 @@
+import { RADIANS_PER_DEGREE } from '@Constants/units';
 import type { Coordinates } from '@Types/place';
 
 const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Runs on the device because the server knows only the grid point, up to 8 km from the place. */
 export function computeDistanceM(origin: Coordinates, target: Coordinates): number {

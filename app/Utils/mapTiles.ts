@@ -1,4 +1,5 @@
 import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@Constants/mapStyles';
+import { RADIANS_PER_DEGREE } from '@Constants/units';
 import type { MapBounds, MapViewport } from '@Types/map';
 
 import { clampNumber } from './numbers';
@@ -20,7 +21,7 @@ export function listTileUrls(template: string, { bounds, zoom }: MapViewport): s
   const tilesPerSide = 2 ** zoom;
   const computeColumn = (lon: number): number => Math.floor((0.5 + lon / 360) * tilesPerSide);
   const computeRow = (lat: number): number => {
-    const latRadians = (clampNumber(lat, -90, 90) * Math.PI) / 180;
+    const latRadians = clampNumber(lat, -90, 90) * RADIANS_PER_DEGREE;
     const fraction = 0.5 - Math.asinh(Math.tan(latRadians)) / (2 * Math.PI);
     return clampNumber(Math.floor(fraction * tilesPerSide), 0, tilesPerSide - 1);
   };

@@ -10,10 +10,12 @@ interface Condition {
   sky: keyof typeof SKY_GRADIENTS;
 }
 
+export const PARTLY_CLOUDY_CODE = 2;
+
 const CONDITIONS: Condition[] = [
   { name: 'clear', codes: [0], icon: 'clear', sky: 'clear' },
   { name: 'mostlyClear', codes: [1], icon: 'mostlyClear', sky: 'clear' },
-  { name: 'partlyCloudy', codes: [2], icon: 'partlyCloudy', sky: 'clear' },
+  { name: 'partlyCloudy', codes: [PARTLY_CLOUDY_CODE], icon: 'partlyCloudy', sky: 'clear' },
   { name: 'overcast', codes: [3], icon: 'overcast', sky: 'cloudy' },
   { name: 'fog', codes: [45], icon: 'fog', sky: 'cloudy' },
   { name: 'freezingFog', codes: [48], icon: 'fog', sky: 'cloudy' },

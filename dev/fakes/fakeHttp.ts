@@ -11,6 +11,10 @@ export interface FakeHttp extends HttpService {
   getRequestUrls: (pathname: string) => URL[];
 }
 
+export function createUnavailableResponse(): Response {
+  return new Response(null, { status: 503 });
+}
+
 /** A route without a stub answers 503. */
 export function createFakeHttp(connectivity: FakeConnectivity): FakeHttp {
   const requests: Request[] = [];
@@ -26,7 +30,7 @@ export function createFakeHttp(connectivity: FakeConnectivity): FakeHttp {
       if (!connectivity.isOnline()) throw new TypeError('Network request failed');
       const url = new URL(request.url);
       const handler = handlers.get(url.pathname);
-      const result = handler ? await handler(url, request) : new Response(null, { status: 503 });
+      const result = handler ? await handler(url, request) : createUnavailableResponse();
       return result instanceof Response ? result : new Response(JSON.stringify(result));
     },
   };

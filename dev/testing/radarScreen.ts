@@ -3,9 +3,13 @@ import type { PlaceRecord } from '@Stores/placesStore';
 
 import { buildAlertsResponse } from './alertFixtures';
 import { stubImagery } from './imageryFixtures';
-import { advanceTime, createSeededServices, pressControl, renderApp } from './renderApp';
-
-const REQUEST_CHAIN_DURATION_MS = 10;
+import {
+  advanceTime,
+  createSeededServices,
+  pressControl,
+  renderApp,
+  REQUEST_CHAIN_DURATION_MS,
+} from './renderApp';
 
 /** A device whose server answers for imagery and has no alerts. */
 export function createRadarServices(records?: PlaceRecord[]): FakeServices {

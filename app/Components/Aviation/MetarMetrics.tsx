@@ -2,14 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AviationReport, FlightCategory } from '@Types/aviation';
-import {
-  formatCeiling,
-  formatReportWind,
-  formatVisibility,
-  joinDetails,
-} from '@Utils/aviationFormat';
+import { formatCeiling, formatReportWind, formatVisibility } from '@Utils/aviationFormat';
 import { listObservedWeather } from '@Utils/aviationHazards';
 import { getCategoryHue } from '@Utils/flightCategory';
+import { joinDetails } from '@Utils/text';
 
 import { AppText, type ContentColor } from '../AppText';
 import { Metric, MetricRow } from '../Metric';

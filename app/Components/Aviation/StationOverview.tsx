@@ -7,7 +7,8 @@ import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useOpenReport } from '@Hooks/useOpenReport';
 import type { StationLookup, StationReports } from '@Types/aviation';
-import { formatReportAge, joinDetails } from '@Utils/aviationFormat';
+import { formatReportAge } from '@Utils/aviationFormat';
+import { joinDetails } from '@Utils/text';
 
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { StationSummary } from '@Types/aviation';
-import { joinDetails } from '@Utils/aviationFormat';
+import { joinDetails } from '@Utils/text';
 
 import { ListRow } from '../ListRow';
 import { ObservationBadges } from './ObservationBadges';

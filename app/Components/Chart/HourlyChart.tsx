@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { STEP_ACTIONS } from '@Constants/accessibility';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
 import { useUnits } from '@Hooks/useUnits';
@@ -19,8 +20,6 @@ import { ChartTooltip } from './ChartTooltip';
 import { CHART_VIEWS, type ChartViewName } from './chartViews';
 import { useChartSelection } from './useChartSelection';
 import { useHourDetails } from './useHourDetails';
-
-const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface HourlyChartProps {
   hours: HourlyPoint[];

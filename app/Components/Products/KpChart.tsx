@@ -13,9 +13,9 @@ import { formatWeekday } from '@Utils/timeFormat';
 import { formatNumber } from '@Utils/unitFormat';
 
 import { AppText } from '../AppText';
+import { WrapRow } from '../Aviation/WrapRow';
 import { Badge } from '../Badge';
 import { formatLevelName, getLevelHue } from './scaleLevels';
-import { useProductStyles } from './styles';
 
 const INTERVAL_MS = 3 * HOUR_MS;
 const PLOT_HEIGHT = 132;
@@ -81,7 +81,6 @@ function KpPlot({ readings, width }: KpChartProps & { width: number }): ReactNod
 
 export function KpChart({ readings }: KpChartProps): ReactNode {
   const { t } = useTranslation('products');
-  const { wrappingRow } = useProductStyles();
   const [width, handleLayout] = useMeasuredWidth();
   const latest = readings.at(-1);
   if (!latest) return null;
@@ -91,13 +90,13 @@ export function KpChart({ readings }: KpChartProps): ReactNode {
   const peakKp = formatNumber(Math.max(...readings.map(({ kp }) => kp)), 1);
   return (
     <>
-      <View style={wrappingRow}>
+      <WrapRow>
         <AppText variant="display">{latestKp}</AppText>
         <Badge
           hue={getLevelHue(level)}
           label={level > 0 ? t('kp.storm', { level, name: formatLevelName(level) }) : t('kp.calm')}
         />
-      </View>
+      </WrapRow>
       <View
         accessible
         role="img"

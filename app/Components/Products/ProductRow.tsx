@@ -8,11 +8,11 @@ import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { ProductSummary } from '@Types/product';
 
 import { AppText } from '../AppText';
+import { WrapRow } from '../Aviation/WrapRow';
 import { Badge } from '../Badge';
 import { ServerThumbnail } from '../ServerThumbnail';
 import { Touchable } from '../Touchable';
 import { IssueTime } from './IssueTime';
-import { useProductStyles } from './styles';
 import { getTopicAppearance } from './topicAppearance';
 import { type ProductPreview, useProductPreview } from './useProduct';
 
@@ -55,7 +55,6 @@ function PreviewStatus({
 
 export function ProductRow({ summary, topicId }: ProductRowProps): ReactNode {
   const styles = useStyles();
-  const { wrappingRow } = useProductStyles();
   const navigation = useNavigation();
   const preview = useProductPreview(summary);
   const { icon, hue } = getTopicAppearance(topicId);
@@ -75,9 +74,9 @@ export function ProductRow({ summary, topicId }: ProductRowProps): ReactNode {
         <AppText variant="caption" color="textSecondary">
           {summary.description}
         </AppText>
-        <View style={wrappingRow}>
+        <WrapRow>
           <PreviewStatus {...preview} />
-        </View>
+        </WrapRow>
       </View>
     </Touchable>
   );

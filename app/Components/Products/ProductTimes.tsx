@@ -6,26 +6,25 @@ import type { QueryResult } from '@Api/useServerQuery';
 import { useNow } from '@Contexts/NowContext';
 import type { Product } from '@Types/product';
 
+import { WrapRow } from '../Aviation/WrapRow';
 import { Notice } from '../Notice';
 import { UpdateStatus } from '../States/UpdateStatus';
 import { isOverdue, IssueTime } from './IssueTime';
-import { useProductStyles } from './styles';
 
 /** When the provider issued a product, and when the server last checked for a newer one. */
 export function ProductTimes({ query }: { query: QueryResult<Product> }): ReactNode {
   const { t } = useTranslation('products');
-  const { wrappingRow, spread } = useProductStyles();
   const now = useNow();
   // Without a product the failure state names the cause, which an Offline badge can contradict.
   if (!query.data) return null;
   return (
     <>
-      <View style={[wrappingRow, spread]}>
+      <WrapRow isJustified>
         <IssueTime product={query.data} hasBadge={false} />
         <View style={{ flexShrink: 1 }}>
           <UpdateStatus query={query} />
         </View>
-      </View>
+      </WrapRow>
       {isOverdue(query.data, now) && <Notice icon="time" message={t('issue.overdueDetail')} />}
     </>
   );

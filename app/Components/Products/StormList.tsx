@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useNow } from '@Contexts/NowContext';
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
@@ -9,6 +8,7 @@ import { formatDayAndTime } from '@Utils/timeFormat';
 import { formatPressure } from '@Utils/unitFormat';
 
 import { AppText } from '../AppText';
+import { WrapRow } from '../Aviation/WrapRow';
 import { Badge } from '../Badge';
 import { Chip } from '../Chip';
 import { Divider } from '../Divider';
@@ -21,11 +21,9 @@ import {
   formatStormWind,
   type Storm,
 } from './stormFormat';
-import { useProductStyles } from './styles';
 
 function StormDetails({ storm }: { storm: Storm }): ReactNode {
   const { t } = useTranslation('products');
-  const { wrappingRow, spread } = useProductStyles();
   const navigation = useNavigation();
   const units = useUnits();
 
@@ -36,25 +34,25 @@ function StormDetails({ storm }: { storm: Storm }): ReactNode {
 
   return (
     <>
-      <View style={[wrappingRow, spread]}>
+      <WrapRow isJustified>
         <AppText role="heading" variant="title">
           {storm.name}
         </AppText>
         <Badge {...describeStormClass(storm)} />
-      </View>
+      </WrapRow>
       <MetricRow>
         <Metric label={t('storms.wind')} value={formatStormWind(storm, units)} />
         <Metric label={t('storms.movement')} value={formatStormMovement(storm, units)} />
         <Metric label={t('storms.pressure')} value={formatPressure(storm.pressureHpa, units)} />
       </MetricRow>
-      <View style={[wrappingRow, spread]}>
+      <WrapRow isJustified>
         <AppText variant="caption" color="textSecondary">
           {formatStormPosition(storm)}
         </AppText>
         {storm.advisory && (
           <Chip icon="document-text-outline" label={t('storms.advisory')} onPress={openAdvisory} />
         )}
-      </View>
+      </WrapRow>
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { Hue } from '@Constants/colors';
 import type { Units } from '@Constants/units';
 import { i18n } from '@Locales/i18n';
 import type { ApiSchemas } from '@Types/api';
+import { joinDetails } from '@Utils/text';
 import { formatNumber, formatWind, MISSING_VALUE } from '@Utils/unitFormat';
 import { convertWindSpeed } from '@Utils/units';
 
@@ -46,5 +47,5 @@ export function formatStormPosition({ id, lat, lon }: Storm): string {
   const basins: Record<string, string> = i18n.t('products:storms.basins', { returnObjects: true });
   const latitude = `${formatNumber(Math.abs(lat), 1)}°${lat < 0 ? 'S' : 'N'}`;
   const longitude = `${formatNumber(Math.abs(lon), 1)}°${lon < 0 ? 'W' : 'E'}`;
-  return [basins[id.slice(0, 2)], `${latitude} ${longitude}`].filter(Boolean).join(' · ');
+  return joinDetails([basins[id.slice(0, 2)], `${latitude} ${longitude}`]);
 }

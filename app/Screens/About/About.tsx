@@ -13,8 +13,7 @@ import { RadarIllustration } from '@Components/States/RadarIllustration';
 import { useServices } from '@Contexts/ServicesContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { ScreenProps } from '@Types/navigation';
-
-const PARTLY_CLOUDY_CODE = 2;
+import { PARTLY_CLOUDY_CODE } from '@Utils/weatherConditions';
 
 const PAGES = [
   { routeName: 'Privacy', key: 'privacy', icon: 'lock-closed', hue: 'green' },

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
 import { buildMetar, buildReportText } from '@Dev/testing/aviationFixtures';
 import {
   buildAviationResponse,
@@ -58,7 +59,7 @@ it('offers a larger radius when there is no report', async () => {
 });
 
 it('does not present a failure as an absence of reports', async () => {
-  await openWithReports(() => new Response(null, { status: 503 }));
+  await openWithReports(createUnavailableResponse);
 
   await pressControl(/^Pilot reports.*Unavailable/);
 

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render, screen } from '@testing-library/react-native';
 
 import { AppProviders } from '@Contexts/AppProviders';
+import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
 import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
 import { HARBOR } from '@Dev/testing/placeFixtures';
 import { advanceTime, createSeededServices } from '@Dev/testing/renderApp';
@@ -39,7 +40,7 @@ it.each([
 });
 
 it('does not report a failed request as an ended alert', async () => {
-  await renderAlertDetail([HARBOR], () => new Response(null, { status: 503 }));
+  await renderAlertDetail([HARBOR], createUnavailableResponse);
 
   expect(await screen.findByText('No data yet – connect to load')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@Constants/durations';
+import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
 import {
   buildAlert,
   buildAlertsResponse,
@@ -19,8 +20,6 @@ import { TEST_TIME } from '@Dev/testing/testTime';
 
 const NO_ALERTS = 'No active alerts for this place.';
 const CHECK_FAILED = 'Alerts could not be checked.';
-
-const createErrorResponse = () => new Response(null, { status: 503 });
 
 async function renderWithAlerts(handler) {
   const services = createSeededServices();
@@ -75,7 +74,7 @@ it('removes an alert that expires while the screen is open', async () => {
 
 it('keeps cached alerts after a failed check and says that they may be out of date', async () => {
   const services = await renderWithAlerts(() => buildAlertsResponse([buildAlert()]));
-  services.http.stubRoute('/alerts', createErrorResponse);
+  services.http.stubRoute('/alerts', createUnavailableResponse);
   await restartApp(services);
 
   await pressControl(/May be out of date · last checked 1:41 PM/);
@@ -85,7 +84,7 @@ it('keeps cached alerts after a failed check and says that they may be out of da
 });
 
 it.each([
-  ['a failed request', createErrorResponse],
+  ['a failed request', createUnavailableResponse],
   ['an old list', () => buildAlertsResponse([], { fetchedAt: formatTestTime(-5) })],
   ['an incomplete list', () => buildAlertsResponse([], { isComplete: false })],
 ])('reports %s as a failed check in the card, menu and screen', async (_, handler) => {

@@ -15,7 +15,7 @@ import { useNow } from '@Contexts/NowContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useTimeFormat } from '@Hooks/useUnits';
 import type { ScreenProps } from '@Types/navigation';
-import { countCharacters } from '@Utils/Quiz/text';
+import { countCharacters } from '@Utils/text';
 import { formatDayAndTime } from '@Utils/timeFormat';
 
 import { AiResultView } from './Components/AiResultView';

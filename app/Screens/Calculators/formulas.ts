@@ -1,3 +1,5 @@
+import { RADIANS_PER_DEGREE } from '@Constants/units';
+
 const STANDARD_ALTIMETER_INHG = 29.92;
 const ISA_SEA_LEVEL_TEMP_C = 15;
 const ISA_LAPSE_C_PER_FT = 0.00198;
@@ -16,7 +18,7 @@ export interface WindComponents {
 
 /** `relativeDeg` is the wind direction minus the runway heading, both from the same north. */
 export function computeWindComponents(relativeDeg: number, speedKt: number): WindComponents {
-  const relativeRad = (relativeDeg * Math.PI) / 180;
+  const relativeRad = relativeDeg * RADIANS_PER_DEGREE;
   return {
     crosswindKt: speedKt * Math.sin(relativeRad),
     headwindKt: speedKt * Math.cos(relativeRad),

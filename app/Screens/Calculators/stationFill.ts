@@ -1,10 +1,10 @@
+import { METERS_PER_FOOT } from '@Constants/units';
 import type { ApiSchemas } from '@Types/api';
 import type { AviationReport } from '@Types/aviation';
 import { formatNumber } from '@Utils/unitFormat';
 
 import type { FieldTexts } from './fields';
 import { computeWindComponents } from './formulas';
-import { METERS_PER_FOOT } from './unitConversion';
 
 const CALM_DIRECTION_TEXT = '000';
 
@@ -58,7 +58,7 @@ function formatIfPresent(
   return value === null || value === undefined ? '' : formatValue(value);
 }
 
-/** A value that the report lacks empties its field, so that an earlier value cannot pass for it. */
+/** A value that the report lacks empties its field, so that no earlier value remains. */
 export function createFieldTexts(fill: StationFill): FieldTexts {
   const { wind, altimeter, tempC, dewPointC } = fill.metar;
   return {

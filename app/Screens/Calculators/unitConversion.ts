@@ -1,11 +1,11 @@
 import {
   HPA_PER_INHG,
+  METERS_PER_FOOT,
   METERS_PER_MILE,
   METERS_PER_NAUTICAL_MILE,
   MM_PER_INCH,
 } from '@Constants/units';
 
-export const METERS_PER_FOOT = 0.3048;
 const ABSOLUTE_ZERO_C = -273.15;
 
 export interface ConversionUnit {

@@ -14,10 +14,10 @@ import { RadarIllustration } from '@Components/States/RadarIllustration';
 import { useTheme } from '@Contexts/ThemeContext';
 import { settingsStore } from '@Stores/settingsStore';
 import { useStore, useStoreState } from '@Stores/useStore';
+import { PARTLY_CLOUDY_CODE } from '@Utils/weatherConditions';
 
 import { useStyles } from './styles';
 
-const PARTLY_CLOUDY_CODE = 2;
 const ILLUSTRATION_WINDOW_FRACTION = 0.32;
 
 export function FirstRun(): ReactNode {

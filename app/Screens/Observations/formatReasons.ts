@@ -3,7 +3,7 @@ import { i18n } from '@Locales/i18n';
 import type { ObservationField, QcReason } from '@Types/observations';
 
 import { type Entry, FIELDS, getCell } from './entries';
-import { type FieldUnits, formatQuantity, getDisplayUnit } from './valueFormat';
+import { type FieldUnits, formatInDisplayUnit, getDisplayUnit } from './valueFormat';
 
 function formatInterval(startTime: string, endTime: string): string {
   const intervalMs = Date.parse(endTime) - Date.parse(startTime);
@@ -20,7 +20,7 @@ export function formatReasons(entry: Entry, field: ObservationField, units: Fiel
   function formatReason({ code, comparedValue, comparedTime, groupText }: QcReason): string {
     const fallback = i18n.t('observations:reasons.other');
     if (code !== 'spike' && code !== 'step') {
-      const compared = comparedValue === null ? '' : formatQuantity(comparedValue, unit);
+      const compared = comparedValue === null ? '' : formatInDisplayUnit(comparedValue, unit);
       return i18n.t(`observations:reasons.${code}`, fallback, { compared, groupText });
     }
     if (value === null || comparedValue === null || comparedTime === null) return fallback;

@@ -21,7 +21,7 @@ interface DisplayUnit {
 }
 
 /** Below 3 miles, quarters of a mile are reported, and 2.98 miles is IFR while 3 is not. */
-function formatDistance(distance: number, isInMiles: boolean): string {
+function formatVisibilityValue(distance: number, isInMiles: boolean): string {
   return String(Number(isInMiles && distance < 3 ? distance.toFixed(2) : distance.toPrecision(2)));
 }
 
@@ -35,7 +35,7 @@ export function getDisplayUnit(field: ObservationField, units: FieldUnits): Disp
       return {
         symbol: isInMiles ? i18n.t('observations:statuteMiles') : i18n.t('units.km'),
         convertValue: (sm) => (isInMiles ? sm : (sm * METERS_PER_MILE) / 1000),
-        formatValue: (distance) => formatDistance(distance, isInMiles),
+        formatValue: (distance) => formatVisibilityValue(distance, isInMiles),
       };
     case 'altimeter':
       return {
@@ -53,7 +53,7 @@ export function getDisplayUnit(field: ObservationField, units: FieldUnits): Disp
 }
 
 /** "29.92 inHg", for a `value` in the server's unit. */
-export function formatQuantity(value: number, unit: DisplayUnit): string {
+export function formatInDisplayUnit(value: number, unit: DisplayUnit): string {
   return `${unit.formatValue(unit.convertValue(value))} ${unit.symbol}`;
 }
 
@@ -77,7 +77,7 @@ export function formatShortCell(entry: Entry, field: ObservationField, units: Fi
   return `${direction ?? MISSING_VALUE}/${text.padStart(2, '0')}`;
 }
 
-function formatWind({ windDirDeg, isWindVariable, gustKt }: Entry, speed: string): string {
+function formatEntryWind({ windDirDeg, isWindVariable, gustKt }: Entry, speed: string): string {
   let wind = isWindVariable ? i18n.t('observations:values.variableWind', { speed }) : speed;
   if (windDirDeg) {
     const direction = formatBearing(windDirDeg);
@@ -93,8 +93,8 @@ export function formatLongCell(entry: Entry, field: ObservationField, units: Fie
   if (value === null) {
     return i18n.t(`observations:values.${qc === 'suspect' ? 'unreadable' : 'missing'}`);
   }
-  let text = formatQuantity(value, getDisplayUnit(field, units));
+  let text = formatInDisplayUnit(value, getDisplayUnit(field, units));
   if (field === 'visibility') text = addVisibilityBound(text, entry);
-  if (field === 'wind') text = formatWind(entry, text);
+  if (field === 'wind') text = formatEntryWind(entry, text);
   return qc === 'suspect' ? i18n.t('observations:values.suspect', { value: text }) : text;
 }

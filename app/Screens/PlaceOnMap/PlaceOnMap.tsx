@@ -36,7 +36,7 @@ export function PlaceOnMap({ route }: ScreenProps<'PlaceOnMap'>): ReactNode {
   const [isFinished, setIsFinished] = useState(false);
   const { fieldProps, hasChanges, submitForm } = usePlaceNameForm(t('defaultName'), savePlace);
 
-  function dropPin(coordinates: Coordinates): void {
+  function selectCoordinates(coordinates: Coordinates): void {
     system.playSelectionHaptic();
     setPin(coordinates);
   }
@@ -60,7 +60,11 @@ export function PlaceOnMap({ route }: ScreenProps<'PlaceOnMap'>): ReactNode {
   ) : (
     <>
       <AppText style={styles.prompt}>{t('prompt')}</AppText>
-      <Button variant="secondary" label={t('useCenter')} onPress={() => dropPin(center)} />
+      <Button
+        variant="secondary"
+        label={t('useCenter')}
+        onPress={() => selectCoordinates(center)}
+      />
     </>
   );
 
@@ -70,7 +74,7 @@ export function PlaceOnMap({ route }: ScreenProps<'PlaceOnMap'>): ReactNode {
         label={t('mapLabel')}
         camera={camera}
         place={pin && { ...pin, name: t('pinLabel', { coordinates: formatCoordinates(pin) }) }}
-        onLongPress={dropPin}
+        onLongPress={selectCoordinates}
         onRegionChange={(bounds) => setCenter(getBoundsCenter(bounds))}
         style={styles.map}
       />

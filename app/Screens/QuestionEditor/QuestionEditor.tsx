@@ -11,7 +11,7 @@ import { Screen } from '@Components/Screen';
 import { MAX_QUESTION_TEXT_LENGTH } from '@Constants/learningLimits';
 import { useQuiz, useQuizActions } from '@Hooks/useQuizzes';
 import type { ScreenProps } from '@Types/navigation';
-import { splitAtLength } from '@Utils/Quiz/text';
+import { splitAtLength } from '@Utils/text';
 import { showToast } from '@Utils/toast';
 
 import { AttachmentRow } from './Components/AttachmentRow';

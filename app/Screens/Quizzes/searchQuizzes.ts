@@ -1,5 +1,5 @@
 import type { Quiz } from '@Types/quiz';
-import { foldText } from '@Utils/Quiz/text';
+import { foldText } from '@Utils/text';
 
 // Folding thousands of prompts again on each keystroke would make typing lag.
 const searchTexts = new WeakMap<Quiz, string>();

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@Constants/durations';
+import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
 import {
   buildAlert,
   buildAlertsResponse,
@@ -79,7 +80,7 @@ describe('Radar alert polygons', () => {
   });
 
   it.each([
-    ['a failed request', () => new Response(null, { status: 503 })],
+    ['a failed request', createUnavailableResponse],
     ['an incomplete list', () => buildAlertsResponse([], { isComplete: false })],
     ['an old list', () => buildAlertsResponse([], { fetchedAt: formatTestTime(-20) })],
   ])('states that alerts could not be checked after %s', async (_, getResponse) => {

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@Constants/durations';
+import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
 import { buildFrames } from '@Dev/testing/imageryFixtures';
 import { KANSAS_CITY, UTQIAGVIK } from '@Dev/testing/placeFixtures';
 import { createRadarServices, getVisibleTileUrls, openRadar } from '@Dev/testing/radarScreen';
@@ -8,6 +9,7 @@ import {
   advanceTime,
   pressControl,
   renderApp,
+  REQUEST_CHAIN_DURATION_MS,
   restartApp,
   seedStore,
 } from '@Dev/testing/renderApp';
@@ -20,7 +22,7 @@ const GRID_POINT_CAMERA = { center: { lat: 39.1, lon: -94.6 }, zoom: 7 };
 
 async function openRadarWithFailure(pathname) {
   const services = createRadarServices();
-  services.http.stubRoute(pathname, () => new Response(null, { status: 503 }));
+  services.http.stubRoute(pathname, createUnavailableResponse);
   return openRadar(services);
 }
 
@@ -59,7 +61,7 @@ describe('Radar layers', () => {
     const services = await openRadar();
 
     await act(() => services.map.getLatestMap().moveCamera(ANCHORAGE_CAMERA));
-    await advanceTime(10);
+    await advanceTime(REQUEST_CHAIN_DURATION_MS);
 
     expect(getVisibleTileUrls(services)).toEqual([expect.stringContaining('/tiles/alaska')]);
   });
@@ -74,7 +76,7 @@ describe('Radar layers', () => {
 
     await restartApp(services);
     await pressControl('Radar', 'tab');
-    await advanceTime(10);
+    await advanceTime(REQUEST_CHAIN_DURATION_MS);
 
     expect(getVisibleTileUrls(services)).toEqual([expect.stringContaining(expectedPath)]);
   });
@@ -104,7 +106,7 @@ describe('Radar layers', () => {
       expect(await screen.findByText(UNAVAILABLE)).toBeOnTheScreen();
 
       await pressControl('Switch to Iowa Mesonet', 'link');
-      await advanceTime(10);
+      await advanceTime(REQUEST_CHAIN_DURATION_MS);
 
       expect(screen.queryByText(UNAVAILABLE)).toBeNull();
       expect(getVisibleTileUrls(services)).toEqual([expect.stringContaining('/tiles/iem')]);
@@ -129,7 +131,7 @@ describe('Radar layers', () => {
 
     services.http.stubRoute('/tiles/conus', () => new Response('PNG'));
     await pressControl('Try again', 'link');
-    await advanceTime(10);
+    await advanceTime(REQUEST_CHAIN_DURATION_MS);
 
     expect(getVisibleTileUrls(services)).toEqual([expect.stringContaining('reload=1')]);
   });

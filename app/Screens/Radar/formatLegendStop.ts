@@ -1,9 +1,9 @@
-import type { Units } from '@Constants/units';
+import { METERS_PER_FOOT, type Units } from '@Constants/units';
 import { i18n } from '@Locales/i18n';
 import type { ImageryLayer } from '@Types/imagery';
 import { formatNumber, formatTemperature } from '@Utils/unitFormat';
 
-const KM_PER_KILOFOOT = 0.3048;
+const KM_PER_KILOFOOT = METERS_PER_FOOT;
 
 type Legend = ImageryLayer['legend'];
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
 import { buildMetar, buildReportText } from '@Dev/testing/aviationFixtures';
 import { createAviationServices, openAviation } from '@Dev/testing/aviationServices';
 import { pressControl } from '@Dev/testing/renderApp';
@@ -47,7 +48,7 @@ it('gives no category to text that is not a report', async () => {
 });
 
 it('keeps the text when the server fails', async () => {
-  await submitReport('KMCI 4SM', new Response(null, { status: 503 }));
+  await submitReport('KMCI 4SM', createUnavailableResponse());
   expect(await screen.findByText('Connect to decode this report')).toBeOnTheScreen();
 
   await pressControl('Back');

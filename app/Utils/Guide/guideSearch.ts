@@ -1,6 +1,6 @@
 import type { GlossaryEntry, GuideLookup } from '@Types/guide';
 
-import { foldText } from '../Quiz/text';
+import { foldText } from '../text';
 import { formatSection, type GuideContent } from './guideContent';
 
 const getNames = ({ term, aliases = [] }: GlossaryEntry): string[] => [term, ...aliases];

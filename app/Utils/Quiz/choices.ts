@@ -1,6 +1,6 @@
 import type { QuestionContent } from '@Types/quiz';
 
-import { foldText } from './text';
+import { foldText } from '../text';
 
 export const NO_ANSWER = -1;
 

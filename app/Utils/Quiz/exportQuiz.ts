@@ -4,9 +4,9 @@ import { MAX_CHOICE_COUNT } from '@Constants/learningLimits';
 import type { CsvFile } from '@Services/ShareService';
 import type { QuizContent } from '@Types/quiz';
 
+import { truncateText } from '../text';
 import { escapeCell } from './cellEscaping';
 import { getChoiceLetter } from './choices';
-import { truncateText } from './text';
 
 // Without it, Excel reads the file in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\ufeff';

@@ -8,7 +8,7 @@ import {
 } from '@Constants/learningLimits';
 import type { ImportProblem, QuestionContent } from '@Types/quiz';
 
-import { exceedsLength } from './text';
+import { exceedsLength } from '../text';
 
 export const quizTitleSchema = z.string().check(
   z.trim(),

@@ -15,7 +15,7 @@ function formatValue(value: number, unit: 'ft' | 'kt' | 'deg' | 'celsius'): stri
   return i18n.t(`quizzes:report.units.${unit}`, { value: Math.round(value) + 0 });
 }
 
-function askCeiling({
+function buildCeilingQuestion({
   isCeilingKnown,
   ceilingFt,
   cloudLayers,
@@ -34,12 +34,12 @@ function askCeiling({
   };
 }
 
-function askCategory({ category }: AviationReport): ValueQuestion | null {
+function buildCategoryQuestion({ category }: AviationReport): ValueQuestion | null {
   if (!CATEGORIES.some((knownCategory) => knownCategory === category)) return null;
   return { subject: 'category', answer: category, distractors: [...CATEGORIES] };
 }
 
-function askWindDirection({ wind }: AviationReport): ValueQuestion | null {
+function buildWindDirectionQuestion({ wind }: AviationReport): ValueQuestion | null {
   const directionDeg = wind?.directionDeg;
   if (!directionDeg) return null;
   const formatDirection = (offsetDeg: number): string =>
@@ -51,7 +51,7 @@ function askWindDirection({ wind }: AviationReport): ValueQuestion | null {
   };
 }
 
-function askWindSpeed({ wind }: AviationReport): ValueQuestion | null {
+function buildWindSpeedQuestion({ wind }: AviationReport): ValueQuestion | null {
   // A fractional speed was converted from meters per second and does not appear in the report.
   if (!wind?.speedKt || !Number.isInteger(wind.speedKt)) return null;
   const { speedKt, gustKt, directionDeg } = wind;
@@ -69,7 +69,7 @@ function askWindSpeed({ wind }: AviationReport): ValueQuestion | null {
   };
 }
 
-function askDewPoint({ tempC, dewPointC }: AviationReport): ValueQuestion | null {
+function buildDewPointQuestion({ tempC, dewPointC }: AviationReport): ValueQuestion | null {
   if (tempC === null || dewPointC === null) return null;
   const misreadValuesC = [tempC, -dewPointC, tempC - dewPointC, dewPointC + 10, dewPointC - 10];
   return {
@@ -79,7 +79,7 @@ function askDewPoint({ tempC, dewPointC }: AviationReport): ValueQuestion | null
   };
 }
 
-function askAltitude({ altitudeFt }: AviationReport): ValueQuestion | null {
+function buildAltitudeQuestion({ altitudeFt }: AviationReport): ValueQuestion | null {
   if (!altitudeFt) return null;
   return {
     subject: 'altitude',
@@ -90,12 +90,12 @@ function askAltitude({ altitudeFt }: AviationReport): ValueQuestion | null {
 
 export function buildValueQuestions(report: AviationReport): ValueQuestion[] {
   const builders = [
-    askCeiling,
-    askCategory,
-    askWindDirection,
-    askWindSpeed,
-    askDewPoint,
-    askAltitude,
+    buildCeilingQuestion,
+    buildCategoryQuestion,
+    buildWindDirectionQuestion,
+    buildWindSpeedQuestion,
+    buildDewPointQuestion,
+    buildAltitudeQuestion,
   ];
   return builders.flatMap((buildQuestion) => buildQuestion(report) ?? []);
 }

@@ -15,8 +15,8 @@ import {
   formatFeet,
   formatNauticalMiles,
   formatReportAge,
-  joinDetails,
 } from '@Utils/aviationFormat';
+import { joinDetails } from '@Utils/text';
 import { formatCompassPoint } from '@Utils/unitFormat';
 
 /** Hazards first. */

@@ -7,7 +7,8 @@ import { AppText } from '@Components/AppText';
 import { useNow } from '@Contexts/NowContext';
 import { aviationStore } from '@Stores/aviationStore';
 import { useStoreState } from '@Stores/useStore';
-import { formatNauticalMiles, joinDetails } from '@Utils/aviationFormat';
+import { formatNauticalMiles } from '@Utils/aviationFormat';
+import { joinDetails } from '@Utils/text';
 import { formatAge } from '@Utils/timeFormat';
 
 import { CardLink } from './CardLink';

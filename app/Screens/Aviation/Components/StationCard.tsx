@@ -21,7 +21,8 @@ import { createStyles } from '@Contexts/ThemeContext';
 import { aviationStore } from '@Stores/aviationStore';
 import { useStoreState } from '@Stores/useStore';
 import type { StationLookup } from '@Types/aviation';
-import { formatReportAge, joinDetails } from '@Utils/aviationFormat';
+import { formatReportAge } from '@Utils/aviationFormat';
+import { joinDetails } from '@Utils/text';
 
 import { FavouriteButton } from './FavouriteButton';
 import { RawReportButton } from './RawReportButton';

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@Components/AppText';
 import { Notice } from '@Components/Notice';
 import { useNow } from '@Contexts/NowContext';
-import { formatReportAge, formatZuluTime, joinDetails } from '@Utils/aviationFormat';
+import { formatReportAge, formatZuluTime } from '@Utils/aviationFormat';
 import { isObservationStale } from '@Utils/flightCategory';
+import { joinDetails } from '@Utils/text';
 
 import type { StationFill } from '../stationFill';
 

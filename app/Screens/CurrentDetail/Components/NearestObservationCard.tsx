@@ -16,8 +16,9 @@ import { usePlaceStation } from '@Hooks/usePlaceStation';
 import { useUnits } from '@Hooks/useUnits';
 import type { AviationReport } from '@Types/aviation';
 import type { Place } from '@Types/place';
-import { formatReportAge, joinDetails } from '@Utils/aviationFormat';
+import { formatReportAge } from '@Utils/aviationFormat';
 import { computeStationDistanceM } from '@Utils/stations';
+import { joinDetails } from '@Utils/text';
 import { formatDistance, formatTemperature, formatWind, formatWindSpeed } from '@Utils/unitFormat';
 
 const SKELETON_HEIGHT = 170;

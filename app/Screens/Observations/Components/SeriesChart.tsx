@@ -5,18 +5,19 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '@Components/AppText';
 import { useChartSelection } from '@Components/Chart/useChartSelection';
+import { STEP_ACTIONS } from '@Constants/accessibility';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
 import { useUnits } from '@Hooks/useUnits';
-import { formatZuluDayAndTime, joinDetails } from '@Utils/aviationFormat';
+import { formatZuluDayAndTime } from '@Utils/aviationFormat';
+import { joinDetails } from '@Utils/text';
 
 import { type ChartData, computeSeriesGeometry } from '../seriesGeometry';
 import { formatLongCell } from '../valueFormat';
 import { SeriesPlot } from './SeriesPlot';
 
 const CURSOR_SIZE = 18;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The cursor is on the newest report until the user taps or drags. */
 export function SeriesChart({ series, entries, field }: ChartData): ReactNode {
@@ -49,7 +50,7 @@ export function SeriesChart({ series, entries, field }: ChartData): ReactNode {
           accessibilityRole="adjustable"
           aria-label={t('chart.label', { name: t(`fields.${field}`) })}
           aria-valuetext={readout}
-          accessibilityActions={ADJUST_ACTIONS}
+          accessibilityActions={STEP_ACTIONS}
           onAccessibilityAction={({ nativeEvent: { actionName } }) =>
             selectIndex(points.indexOf(point) + (actionName === 'increment' ? 1 : -1))
           }

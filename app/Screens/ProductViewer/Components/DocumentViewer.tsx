@@ -1,16 +1,15 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { AppText } from '@Components/AppText';
+import { WrapRow } from '@Components/Aviation/WrapRow';
 import { Card } from '@Components/Card';
 import { IconButton } from '@Components/IconButton';
 import { PlaceSwitcher } from '@Components/PlaceSwitcher';
 import { ProductContent } from '@Components/Products/ProductContent';
 import { ProductData } from '@Components/Products/ProductData';
 import { ProductTimes } from '@Components/Products/ProductTimes';
-import { useProductStyles } from '@Components/Products/styles';
 import { Screen } from '@Components/Screen';
 import { OutdatedPositionNotice } from '@Components/States/OutdatedPositionNotice';
 import { SourceFooter } from '@Components/States/SourceFooter';
@@ -33,7 +32,6 @@ export function DocumentViewer(props: ViewerProps): ReactNode {
   const { t } = useTranslation(['common', 'products']);
   const { share } = useServices();
   const { isMotionReduced, isLargeText } = useTheme();
-  const { wrappingRow } = useProductStyles();
   const place = useSelectedPlace();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const sectionOffsetsRef = useRef(new Map<number, number>());
@@ -100,9 +98,9 @@ export function DocumentViewer(props: ViewerProps): ReactNode {
       )}
       <SeriesSelector {...props} />
       {summary.isLocal && (
-        <View style={wrappingRow}>
+        <WrapRow>
           <PlaceSwitcher />
-        </View>
+        </WrapRow>
       )}
       <ProductTimes query={query} />
       {summary.isLocal && place && <OutdatedPositionNotice place={place} />}

@@ -6,6 +6,7 @@ import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
 import { ProductContent } from '@Components/Products/ProductContent';
 import { EmptyState } from '@Components/States/EmptyState';
+import { joinDetails } from '@Utils/text';
 
 import type { ViewerProps } from '../viewerProps';
 import { FullScreenFrame } from './FullScreenFrame';
@@ -23,7 +24,7 @@ export function ImageViewer(props: ViewerProps): ReactNode {
   useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   const seriesIndex = summary.series.findIndex(({ id }) => id === productId);
-  const title = [summary.title, summary.series[seriesIndex]?.label].filter(Boolean).join(' · ');
+  const title = joinDetails([summary.title, summary.series[seriesIndex]?.label]);
 
   function selectAdjacentProduct(step: number): void {
     const adjacentItem = summary.series[seriesIndex + step];

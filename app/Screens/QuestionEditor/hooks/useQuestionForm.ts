@@ -11,7 +11,7 @@ import { i18n } from '@Locales/i18n';
 import type { Question } from '@Types/quiz';
 import { NO_ANSWER, removeEmptyChoices } from '@Utils/Quiz/choices';
 import { findBrokenRules } from '@Utils/Quiz/quizRules';
-import { normalizeText } from '@Utils/Quiz/text';
+import { normalizeText } from '@Utils/text';
 
 type SavedValues = Omit<Question, 'id'>;
 

@@ -9,7 +9,7 @@ import { ChoiceLine } from '@Components/Learning/ChoiceLine';
 import { SPACING } from '@Constants/layout';
 import { MAX_QUESTION_TEXT_LENGTH } from '@Constants/learningLimits';
 import type { ImportEntry } from '@Types/quiz';
-import { truncateText } from '@Utils/Quiz/text';
+import { truncateText } from '@Utils/text';
 
 import { isEntryReady, lacksOnlyAnswer } from '../entryStatus';
 

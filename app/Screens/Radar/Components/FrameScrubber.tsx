@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
+import { STEP_ACTIONS } from '@Constants/accessibility';
 import { MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
 import { useServices } from '@Contexts/ServicesContext';
 import { createStyles } from '@Contexts/ThemeContext';
@@ -10,8 +11,6 @@ import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
 import { clampNumber } from '@Utils/numbers';
 
 import type { FrameLoop } from '../hooks/useFrameLoop';
-
-const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface FrameScrubberProps {
   loop: FrameLoop;

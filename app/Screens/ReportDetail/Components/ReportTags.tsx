@@ -8,8 +8,9 @@ import { WrapRow } from '@Components/Aviation/WrapRow';
 import { Badge } from '@Components/Badge';
 import { useNow } from '@Contexts/NowContext';
 import type { AviationReport } from '@Types/aviation';
-import { formatReportAge, formatZuluTime, joinDetails } from '@Utils/aviationFormat';
+import { formatReportAge, formatZuluTime } from '@Utils/aviationFormat';
 import { getTafStatus } from '@Utils/tafTimeline';
+import { joinDetails } from '@Utils/text';
 
 import { isObservation } from '../reportTypes';
 

@@ -8,7 +8,8 @@ import { TafTimeline } from '@Components/Aviation/TafTimeline';
 import { WrapRow } from '@Components/Aviation/WrapRow';
 import { Card } from '@Components/Card';
 import type { AviationReport, TafPeriod } from '@Types/aviation';
-import { formatZuluDayAndTime, formatZuluTime, joinDetails } from '@Utils/aviationFormat';
+import { formatZuluDayAndTime, formatZuluTime } from '@Utils/aviationFormat';
+import { joinDetails } from '@Utils/text';
 
 import { buildGroupRows, buildPeriodRows } from '../reportRows';
 import { ReportSection } from './ReportSection';

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { IconButton } from '@Components/IconButton';
+import { STEP_ACTIONS } from '@Constants/accessibility';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { MAX_TEXT_SCALE, MIN_TEXT_SCALE } from '@Constants/limits';
 import { useServices } from '@Contexts/ServicesContext';
@@ -46,7 +47,7 @@ export function TextScaleStepper({ value, onChange }: TextScaleStepperProps): Re
         accessibilityRole="adjustable"
         aria-label={t('textSize.title')}
         aria-valuetext={valueText}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        accessibilityActions={STEP_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
           selectScale(nativeEvent.actionName === 'increment' ? largerScale : smallerScale)
         }

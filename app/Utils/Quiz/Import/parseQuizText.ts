@@ -1,7 +1,7 @@
 import { MAX_QUESTION_COUNT, MAX_QUIZ_TITLE_LENGTH } from '@Constants/learningLimits';
 import type { ImportedQuiz } from '@Types/quiz';
 
-import { normalizeText, truncateText } from '../text';
+import { normalizeText, truncateText } from '../../text';
 import { parseQuestionList } from './parseQuestionList';
 import { parseTableWithHeader, parseTableWithoutHeader } from './parseTable';
 import { resolveAnswers } from './resolveAnswers';

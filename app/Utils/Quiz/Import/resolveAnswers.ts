@@ -1,8 +1,8 @@
 import type { ImportProblem, QuestionContent, QuestionDraft } from '@Types/quiz';
 
+import { foldText } from '../../text';
 import { NO_ANSWER, parseChoiceLabel, removeEmptyChoices } from '../choices';
 import { findBrokenRules } from '../quizRules';
-import { foldText } from '../text';
 
 const COLUMN_NAME_PATTERN = /^choice ([a-f])$/;
 const LABEL_PATTERN = /^(?:(?:choice|option|answer)[ _]?)?\(?([a-f1-6])(?:[.):](?: .*)?)?$/;

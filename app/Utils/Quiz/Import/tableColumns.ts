@@ -1,5 +1,5 @@
+import { foldText } from '../../text';
 import { parseChoiceLabel } from '../choices';
-import { foldText } from '../text';
 
 /** A number is a choice index. A term is the prompt of a table without a prompt column. */
 export type ColumnRole =

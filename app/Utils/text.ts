@@ -34,3 +34,8 @@ export function foldText(text: string): string {
 export function normalizeText(text: string): string {
   return text.replace(/\r\n?|[\f\u2028\u2029]/g, '\n').normalize();
 }
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
