@@ -1,5 +1,7 @@
+import { buildQuiz } from '@Dev/testing/quizFixtures';
+
 import type { AppDriver } from './support/AppDriver';
-import { submitStationIds } from './support/aviationActions';
+import { submitReportText, submitStationIds } from './support/aviationActions';
 import { expect, test } from './support/fixtures';
 import { pressNearPlace, waitForFrames, waitForTiles } from './support/radar';
 
@@ -37,6 +39,50 @@ async function visitAviation(app: AppDriver) {
   await app.pressControl('Back');
   await pressAndAwaitResponse(app, /^Crosswind/, /\/aviation\/runways/);
   await app.pressControl('Back');
+}
+
+async function decodeReports(app: AppDriver) {
+  await app.pressControl(/^Decode SPECI/);
+  await app.pressControl('Quiz me on this report');
+  await expect(app.getText('1 of 10')).toBeVisible();
+  await app.pressControl('Close quiz');
+  await app.pressControl('Back');
+  await app.pressControl('Decode');
+  await submitReportText(app, 'TAF EGLL 141700Z 1418/1524 24010KT 9999 SCT030');
+  await expect(app.page.getByRole('heading', { name: 'EGLL forecast' })).toBeVisible();
+  await app.restartApp();
+}
+
+async function visitQuizzes(app: AppDriver) {
+  await app.openFromMenu('Quizzes');
+  await app.pressControl(/^Report codes/);
+  await app.pressControl('Add a question');
+  await app.pressControl('Camera');
+  await app.pressControl('Split into choices');
+  await app.pressControl('Choice B is correct', 'radio');
+  await app.pressControl('Save question');
+  await app.pressControl('Start quiz');
+  await app.pressControl('SCT020');
+  await app.pressControl('Ask AI');
+  await expect(app.getText(/left today/)).toBeVisible();
+  await pressAndAwaitResponse(app, 'Ask AI', /\/ai$/);
+  await app.restartApp();
+}
+
+async function visitSettings(app: AppDriver) {
+  await app.openFromMenu('Settings');
+  await app.pressControl(/^Units/);
+  await app.pressControl('kt', 'radio');
+  await app.pressControl('Back');
+  await app.pressControl(/^About Echotop/);
+  for (const name of [/^What leaves your phone/, /^Data sources/, /^Licenses/]) {
+    await app.pressControl(name);
+    await app.pressControl('Back');
+  }
+  await app.pressControl('Back');
+  await app.pressControl(/^Delete all local data/);
+  await app.pressControl('Delete everything');
+  await expect(app.getText('Welcome to Echotop')).toBeVisible();
 }
 
 async function visitProviderContent(app: AppDriver) {
@@ -92,6 +138,7 @@ async function addPlacesAndZoomRadar(app: AppDriver) {
   await app.pressControl('Add a place');
   await page.getByLabel('Town or postal code').fill('Harbor');
   await pressAndAwaitResponse(app, /Harbor.*Oregon/, /\/forecast\?grid=42/);
+  await app.pressControl('Back');
 }
 
 test('no request, link or web view has a coordinate finer than 0.1°', async ({
@@ -110,16 +157,21 @@ test('no request, link or web view has a coordinate finer than 0.1°', async ({
   await app.configureDevice(({ location }) => {
     location.position = { lat: 39.098765, lon: -94.576543, accuracyM: 5 };
   });
+  await app.seedStore('quizzes', { quizzes: [buildQuiz()] });
   await app.launchFreshInstall({ reduceMotion: true });
   await app.pressControl('I understand');
   await app.pressControl('Use my location');
 
-  await visitForecastAndAlerts(app);
+  // A restart clears the recorded links, so the steps that restart precede those that open one.
   await visitAviation(app);
+  await decodeReports(app);
+  await visitQuizzes(app);
+  await visitForecastAndAlerts(app);
   await visitProviderContent(app);
   await askAi(app);
   await addTravelWidget(app);
   await addPlacesAndZoomRadar(app);
+  await visitSettings(app);
 
   const linkUrls = await page.evaluate(() => {
     const { system, webView } = window.services;
