@@ -26,10 +26,14 @@ export function useStationSearchQuery(
   return useServerQuery(createSearchQuery({ query }), options);
 }
 
+/** Makes no request without a `place`. */
 export function useNearestStationsQuery(
-  place: Coordinates,
-  options?: { isEnabled: boolean },
+  place: Coordinates | undefined,
+  { isEnabled = true }: { isEnabled?: boolean } = {},
 ): QueryResult<StationSearch> {
-  const query = createSearchQuery({ grid: roundToGridPoint(place).key });
-  return useServerQuery({ ...query, maxPersistedCount: 2 * MAX_PLACE_COUNT }, options);
+  const query = createSearchQuery({ grid: place ? roundToGridPoint(place).key : '' });
+  return useServerQuery(
+    { ...query, maxPersistedCount: 2 * MAX_PLACE_COUNT },
+    { isEnabled: isEnabled && place !== undefined },
+  );
 }

@@ -8,8 +8,6 @@ import { truncateText } from '../text';
 import { escapeCell } from './cellEscaping';
 import { getChoiceLetter } from './choices';
 
-// Without it, Excel reads the file in the system's legacy encoding.
-const BYTE_ORDER_MARK = '\ufeff';
 // A file name has at most 255 bytes, and a character has at most 4.
 const MAX_BASE_NAME_LENGTH = 60;
 
@@ -37,6 +35,7 @@ export function exportQuiz({ title, questions }: QuizContent): CsvFile {
   );
   return {
     name: buildFileName(title),
-    text: BYTE_ORDER_MARK + Papa.unparse([COLUMNS, ...rows], { quotes: true }),
+    // Excel reads UTF-8 only after a byte order mark.
+    text: Papa.BYTE_ORDER_MARK + Papa.unparse([COLUMNS, ...rows], { quotes: true }),
   };
 }

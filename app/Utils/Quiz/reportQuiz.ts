@@ -7,7 +7,7 @@ import { findBrokenRules } from './quizRules';
 import { buildValueQuestions } from './reportValueQuestions';
 
 const MAX_REPORT_QUESTION_COUNT = 10;
-/** Their decoded text repeats the group, which would give the answer away. */
+/** Their decoded text repeats the group, which would reveal the answer. */
 const SELF_EVIDENT_KINDS = ['report_type', 'station', 'aircraft', 'location'];
 
 function buildGroupQuestions({ groups, raw }: AviationReport): QuestionContent[] {

@@ -7,8 +7,6 @@ import { useStoreState } from '@Stores/useStore';
 import type { ObservationSeries } from '@Types/observations';
 import { roundToGridPoint } from '@Utils/grid';
 
-const DISABLED_QUERY_POSITION = { lat: 0, lon: 0 };
-
 interface SeriesSelection {
   stationId: string | null;
   hours: SpanHours;
@@ -25,9 +23,7 @@ export function useSeriesSelection(routeStationId: string | undefined): SeriesSe
   const chosenId = routeStationId ?? storedId;
   const place = chosenId === null ? selectedPlace : undefined;
 
-  const nearestQuery = useNearestStationsQuery(place ?? DISABLED_QUERY_POSITION, {
-    isEnabled: Boolean(place),
-  });
+  const nearestQuery = useNearestStationsQuery(place);
   const stationId = place ? (nearestQuery.data?.stations[0]?.icao ?? null) : chosenId;
   const query = useObservationsQuery(
     stationId,
