@@ -1,7 +1,7 @@
 import gc
 import sys
 
-THREAD_SWITCH_INTERVAL_SECONDS = 0.00005
+THREAD_SWITCH_INTERVAL_SECONDS = 0.00001
 
 
 def configure_interpreter() -> None:

@@ -11,4 +11,4 @@ class ImagerySettings(BaseSettings):
     gibs_url: str = "https://gibs.earthdata.nasa.gov/wmts/epsg3857/best"
     # Per provider and process.
     max_concurrency: int = Field(default=12, ge=1)
-    tile_cache_max_bytes: int = Field(default=128 * 1024 * 1024, ge=0)
+    tile_cache_max_bytes: int = Field(default=64 * 1024 * 1024, ge=0)
