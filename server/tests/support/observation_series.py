@@ -27,7 +27,9 @@ def build_received_report(hours_ago, report_type="METAR", delay_minutes=3, **gro
 
 
 def check_reports(reports, hours=6, fetched_at=START_TIME):
-    history = StationHistory(source="Test", fetched_at=fetched_at, station_id="KMCI", reports=reports)
+    history = StationHistory(
+        source="Test", fetched_at=fetched_at, station_id="KMCI", reports=reports
+    )
     return build_series(history, hours)
 
 
