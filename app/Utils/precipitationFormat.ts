@@ -4,6 +4,8 @@ import type { HourlyPoint } from '@Types/forecast';
 
 import { formatPrecipitation, formatSnowfall, MISSING_VALUE } from './unitFormat';
 
+export const MIN_DISPLAYED_CHANCE_PCT = 15;
+
 /** "Rain · 0.22 in". Snow is stated as snowfall, not as its liquid equivalent. */
 export function formatHourlyPrecipitation(hour: HourlyPoint, units: Units): string {
   if (hour.precipType === null) return MISSING_VALUE;

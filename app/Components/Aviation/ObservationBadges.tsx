@@ -6,8 +6,8 @@ import type { AviationReport } from '@Types/aviation';
 import { isObservationStale } from '@Utils/flightCategory';
 
 import { Badge } from '../Badge';
+import { WrapRow } from '../WrapRow';
 import { CategoryBadge } from './CategoryBadge';
-import { WrapRow } from './WrapRow';
 
 interface ObservationBadgesProps {
   metar: Pick<AviationReport, 'category' | 'observedAt'> & { isCorrection?: boolean };

@@ -12,11 +12,11 @@ import { joinDetails } from '@Utils/text';
 
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
+import { WrapRow } from '../WrapRow';
 import { MetarMetrics } from './MetarMetrics';
 import { ObservationBadges } from './ObservationBadges';
 import { TafFeedCaution } from './TafFeedCaution';
 import { TafTimeline } from './TafTimeline';
-import { WrapRow } from './WrapRow';
 
 interface StationOverviewProps {
   station: StationReports;

@@ -6,6 +6,7 @@ import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useUnits } from '@Hooks/useUnits';
 import type { DailyPoint } from '@Types/forecast';
+import { MIN_DISPLAYED_CHANCE_PCT } from '@Utils/precipitationFormat';
 import { formatWeekday } from '@Utils/timeFormat';
 import { formatPercent, formatTemperature } from '@Utils/unitFormat';
 import { formatCondition } from '@Utils/weatherConditions';
@@ -14,8 +15,6 @@ import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 import { TemperatureRangeBar } from './TemperatureRangeBar';
 import { WeatherIcon } from './WeatherIcon';
-
-const MIN_DISPLAYED_CHANCE_PCT = 15;
 
 interface DailyRowProps {
   day: DailyPoint;

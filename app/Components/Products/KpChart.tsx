@@ -13,8 +13,8 @@ import { formatWeekday } from '@Utils/timeFormat';
 import { formatNumber } from '@Utils/unitFormat';
 
 import { AppText } from '../AppText';
-import { WrapRow } from '../Aviation/WrapRow';
 import { Badge } from '../Badge';
+import { WrapRow } from '../WrapRow';
 import { formatLevelName, getLevelHue } from './scaleLevels';
 
 const INTERVAL_MS = 3 * HOUR_MS;

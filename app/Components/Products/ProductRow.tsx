@@ -8,10 +8,10 @@ import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { ProductSummary } from '@Types/product';
 
 import { AppText } from '../AppText';
-import { WrapRow } from '../Aviation/WrapRow';
 import { Badge } from '../Badge';
 import { ServerThumbnail } from '../ServerThumbnail';
 import { Touchable } from '../Touchable';
+import { WrapRow } from '../WrapRow';
 import { IssueTime } from './IssueTime';
 import { getTopicAppearance } from './topicAppearance';
 import { type ProductPreview, useProductPreview } from './useProduct';

@@ -6,9 +6,9 @@ import type { QueryResult } from '@Api/useServerQuery';
 import { useNow } from '@Contexts/NowContext';
 import type { Product } from '@Types/product';
 
-import { WrapRow } from '../Aviation/WrapRow';
 import { Notice } from '../Notice';
 import { UpdateStatus } from '../States/UpdateStatus';
+import { WrapRow } from '../WrapRow';
 import { isOverdue, IssueTime } from './IssueTime';
 
 /** When the provider issued a product, and when the server last checked for a newer one. */

@@ -8,12 +8,12 @@ import { formatDayAndTime } from '@Utils/timeFormat';
 import { formatPressure } from '@Utils/unitFormat';
 
 import { AppText } from '../AppText';
-import { WrapRow } from '../Aviation/WrapRow';
 import { Badge } from '../Badge';
 import { Chip } from '../Chip';
 import { Divider } from '../Divider';
 import { Metric, MetricRow } from '../Metric';
 import { EmptyState } from '../States/EmptyState';
+import { WrapRow } from '../WrapRow';
 import {
   describeStormClass,
   formatStormMovement,

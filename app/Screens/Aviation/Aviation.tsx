@@ -4,12 +4,12 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { useStationQuery } from '@Api/stationQuery';
 import { NearestStations } from '@Components/Aviation/NearestStations';
-import { WrapRow } from '@Components/Aviation/WrapRow';
 import { ListSection } from '@Components/ListSection';
 import { Screen } from '@Components/Screen';
 import { EmptyState } from '@Components/States/EmptyState';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { WrapRow } from '@Components/WrapRow';
 import { MAX_LOOKUP_STATION_COUNT } from '@Constants/aviation';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useSelectedPlace } from '@Hooks/usePlaces';

@@ -2,6 +2,7 @@ import { i18n } from '@Locales/i18n';
 import type { DailyPoint, HourlyPoint } from '@Types/forecast';
 import type { WidgetNode } from '@Types/widget';
 import { selectToday, selectUpcomingDays, selectUpcomingHours } from '@Utils/forecastSelection';
+import { MIN_DISPLAYED_CHANCE_PCT } from '@Utils/precipitationFormat';
 import { formatHour, formatWeekday } from '@Utils/timeFormat';
 import { formatPercent, formatTemperature } from '@Utils/unitFormat';
 import { formatCondition } from '@Utils/weatherConditions';
@@ -15,7 +16,6 @@ const ROW_HEIGHT = 21;
 const ROW_ICON_SIZE = 20;
 /** The width of a wide day row without its range bar. */
 const DAY_LABELS_WIDTH = 192;
-const MIN_DISPLAYED_CHANCE_PCT = 15;
 const VALUE_COLUMN = { isFlexible: true, alignItems: 'flex-end' } as const;
 
 interface Item {

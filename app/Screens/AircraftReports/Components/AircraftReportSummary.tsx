@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { CautionText } from '@Components/Aviation/CautionText';
-import { WrapRow } from '@Components/Aviation/WrapRow';
 import { Badge } from '@Components/Badge';
+import { WrapRow } from '@Components/WrapRow';
 import { useNow } from '@Contexts/NowContext';
 import { i18n } from '@Locales/i18n';
 import type { ApiSchemas } from '@Types/api';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { WrapRow } from '@Components/Aviation/WrapRow';
 import { Chip } from '@Components/Chip';
 import { IconButton } from '@Components/IconButton';
+import { WrapRow } from '@Components/WrapRow';
 import { aviationStore } from '@Stores/aviationStore';
 import { useStore, useStoreState } from '@Stores/useStore';
 

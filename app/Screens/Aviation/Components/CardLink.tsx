@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { AppText } from '@Components/AppText';
-import { WrapRow } from '@Components/Aviation/WrapRow';
 import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
+import { WrapRow } from '@Components/WrapRow';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 

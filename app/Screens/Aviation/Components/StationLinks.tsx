@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { WrapRow } from '@Components/Aviation/WrapRow';
 import { Chip } from '@Components/Chip';
+import { WrapRow } from '@Components/WrapRow';
 import type { StationReports } from '@Types/aviation';
 import { getStationCoordinates } from '@Utils/stations';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { WrapRow } from '@Components/Aviation/WrapRow';
 import { ChipGroup } from '@Components/ChipGroup';
+import { WrapRow } from '@Components/WrapRow';
 import { useUnits } from '@Hooks/useUnits';
 
 import { type Entry, ENTRY_FILTERS, type EntryFilter, FIELDS, filterEntries } from '../entries';

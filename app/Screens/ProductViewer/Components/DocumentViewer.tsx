@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { AppText } from '@Components/AppText';
-import { WrapRow } from '@Components/Aviation/WrapRow';
 import { Card } from '@Components/Card';
 import { IconButton } from '@Components/IconButton';
 import { PlaceSwitcher } from '@Components/PlaceSwitcher';
@@ -13,6 +12,7 @@ import { ProductTimes } from '@Components/Products/ProductTimes';
 import { Screen } from '@Components/Screen';
 import { OutdatedPositionNotice } from '@Components/States/OutdatedPositionNotice';
 import { SourceFooter } from '@Components/States/SourceFooter';
+import { WrapRow } from '@Components/WrapRow';
 import { useServices } from '@Contexts/ServicesContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useSelectedPlace } from '@Hooks/usePlaces';

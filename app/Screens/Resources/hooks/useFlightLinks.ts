@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useNearestStationsQuery } from '@Api/stationSearchQuery';
 import type { ApiSchemas } from '@Types/api';
 import type { Place } from '@Types/place';
+import { joinDetails } from '@Utils/text';
 
 import type { ProviderLink } from '../Components/ProviderLinkRow';
 
@@ -26,7 +27,7 @@ export function useFlightLinks(
   if (airportLink && airport) {
     links.push({
       title: t('flights.airport', { icao: airport.icao }),
-      subtitle: [airport.name, airportLink.provider].filter(Boolean).join(' · '),
+      subtitle: joinDetails([airport.name, airportLink.provider]),
       icon: 'airplane',
       url: airportLink.urlTemplate.replace('{icao}', airport.icao),
     });

@@ -4,12 +4,12 @@ import { ScrollView, View } from 'react-native';
 
 import type { QueryResult } from '@Api/useServerQuery';
 import { AppText } from '@Components/AppText';
-import { WrapRow } from '@Components/Aviation/WrapRow';
 import { Notice } from '@Components/Notice';
 import { useContentStyle } from '@Components/Screen';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { TextLink } from '@Components/TextLink';
+import { WrapRow } from '@Components/WrapRow';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { ApiSchemas } from '@Types/api';
