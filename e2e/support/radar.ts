@@ -3,7 +3,9 @@ import { expect, type Page } from '@playwright/test';
 import type { AppDriver } from './AppDriver';
 
 export async function waitForTiles(page: Page) {
-  await expect(page.getByText(/^Loading (images|radar)/).filter({ visible: true })).toHaveCount(0);
+  // An inactive screen pauses its queries, so the Dashboard's card can stay in its loading state.
+  const activeElements = page.locator(':visible:not([inert] *, [aria-hidden=true] *)');
+  await expect(page.getByText(/^Loading (images|radar)/).and(activeElements)).toHaveCount(0);
   await page.waitForFunction(() => {
     const tiles = [...document.querySelectorAll<HTMLImageElement>('img.leaflet-tile')];
     return tiles.length > 0 && tiles.every((tile) => tile.complete);
