@@ -2,6 +2,7 @@ import gc
 import sys
 
 THREAD_SWITCH_INTERVAL_SECONDS = 0.00001
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def configure_interpreter() -> None:
@@ -11,3 +12,5 @@ def configure_interpreter() -> None:
     sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
     # Parsing triggers full collections, which would otherwise scan every imported module.
     gc.freeze()
+    # One feed allocates tens of thousands of objects; the default threshold is 700.
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)

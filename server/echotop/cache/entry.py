@@ -19,4 +19,4 @@ def create_cache_entry(body: BaseModel, expires_at: datetime) -> CacheEntry:
     json_body = body.model_dump_json().encode()
     digest = hashlib.blake2b(json_body, digest_size=12).hexdigest()
     # The ETag is weak because the gzip and identity encodings share it.
-    return CacheEntry(gzip.compress(json_body, compresslevel=6), f'W/"{digest}"', expires_at)
+    return CacheEntry(gzip.compress(json_body, compresslevel=4), f'W/"{digest}"', expires_at)
