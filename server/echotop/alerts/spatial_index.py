@@ -70,7 +70,7 @@ class AlertIndex:
         for zone_id in zone_ids:
             for matching_id in (zone_id, get_statewide_zone_id(zone_id)):
                 indexes.update(self._entry_indexes_by_missing_zone.get(matching_id, []))
-        entries = (self._entries[index] for index in sorted(indexes))
+        entries = [self._entries[index] for index in sorted(indexes)]
         return [entry for entry in entries if entry.alert.expires > now]
 
     def _create_entry(self, message: AlertMessage, zones: Mapping[str, Zone]) -> IndexedAlert:
