@@ -85,6 +85,9 @@ export class AppDriver {
   }
 
   async dragElement(element: Locator, offset: { x?: number; y?: number }) {
+    // A sortable list ignores a drag until it has measured its rows.
+    await element.waitFor();
+    await this.page.waitForTimeout(ANIMATION_DURATION_MS);
     await element.hover();
     const { x, y, width, height } = (await element.boundingBox())!;
     await this.page.mouse.down();
