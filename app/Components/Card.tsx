@@ -5,6 +5,7 @@ import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 
 import { AppText } from './AppText';
+import { Heading } from './Heading';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -24,11 +25,7 @@ export function Card({ title, onTitlePress, style, children, ...viewProps }: Car
           <Icon name="chevron-forward" size={18} color="textSecondary" />
         </Touchable>
       )}
-      {!onTitlePress && title !== undefined && (
-        <AppText role="heading" variant="heading">
-          {title}
-        </AppText>
-      )}
+      {!onTitlePress && title !== undefined && <Heading>{title}</Heading>}
       {children}
     </View>
   );

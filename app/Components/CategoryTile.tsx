@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -22,6 +22,7 @@ interface CategoryTileProps {
   onPress: () => void;
 }
 
+/** Takes half of a `WrapRow`, or all of it when the text is large. */
 export function CategoryTile({
   title,
   subtitle,
@@ -55,14 +56,7 @@ export function CategoryTile({
   );
 }
 
-/** Two columns, or one when the text is large. */
-export function CategoryGrid({ children }: PropsWithChildren): ReactNode {
-  const styles = useStyles();
-  return <View style={styles.grid}>{children}</View>;
-}
-
 const useStyles = createStyles(({ isLargeText }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   tile: {
     flexGrow: 1,
     flexBasis: isLargeText ? '100%' : '40%',

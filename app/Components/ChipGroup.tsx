@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-
-import { SPACING } from '@Constants/layout';
-import { createStyles } from '@Contexts/ThemeContext';
 
 import { Chip } from './Chip';
 import type { OptionGroupProps } from './SegmentedControl';
+import { WrapRow } from './WrapRow';
 
 export function ChipGroup<Value extends string | number>({
   label,
@@ -14,9 +11,8 @@ export function ChipGroup<Value extends string | number>({
   getOptionLabel,
   onChange,
 }: OptionGroupProps<Value>): ReactNode {
-  const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <WrapRow variant="chips" role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <Chip
           key={option}
@@ -25,10 +21,6 @@ export function ChipGroup<Value extends string | number>({
           onPress={() => onChange(option)}
         />
       ))}
-    </View>
+    </WrapRow>
   );
 }
-
-const useStyles = createStyles(() => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-}));

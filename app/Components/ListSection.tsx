@@ -5,6 +5,7 @@ import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 
 import { AppText } from './AppText';
+import { Heading } from './Heading';
 
 interface ListSectionProps extends PropsWithChildren {
   title?: string;
@@ -15,11 +16,7 @@ export function ListSection({ title, hint, children }: ListSectionProps): ReactN
   const styles = useStyles();
   return (
     <View style={styles.section}>
-      {title !== undefined && (
-        <AppText role="heading" variant="heading">
-          {title}
-        </AppText>
-      )}
+      {title !== undefined && <Heading>{title}</Heading>}
       {hint !== undefined && (
         <AppText variant="caption" color="textSecondary" style={styles.hint}>
           {hint}

@@ -5,7 +5,7 @@ import { type HostInstance, View } from 'react-native';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 
-import { AppText } from './AppText';
+import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 
 interface OverlayHeaderProps {
@@ -19,9 +19,9 @@ export function OverlayHeader({ title, titleRef, onClose }: OverlayHeaderProps):
   const styles = useStyles();
   return (
     <View style={styles.header}>
-      <AppText ref={titleRef} accessible role="heading" variant="title" style={styles.title}>
+      <Heading ref={titleRef} accessible variant="title" style={styles.title}>
         {title}
-      </AppText>
+      </Heading>
       <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
     </View>
   );

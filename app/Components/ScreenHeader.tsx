@@ -6,7 +6,7 @@ import { CONTENT_COLUMN, MIN_TOUCH_SIZE, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useIsTabScreen } from '@Hooks/useBottomInset';
 
-import { AppText } from './AppText';
+import { Heading } from './Heading';
 import { NavigationButton } from './NavigationButton';
 
 const TITLE_WIDTH = 120;
@@ -26,13 +26,12 @@ export function ScreenHeader({ title, headerActions }: ScreenHeaderProps): React
     <View style={[styles.header, { paddingTop: top + SPACING.sm }]}>
       <View style={styles.titleRow}>
         <NavigationButton />
-        <AppText
-          role="heading"
+        <Heading
           variant={isTabScreen ? 'title' : 'navigationTitle'}
           style={!isTabScreen && styles.centeredTitle}
         >
           {title}
-        </AppText>
+        </Heading>
       </View>
       <View style={styles.actions}>{headerActions}</View>
     </View>

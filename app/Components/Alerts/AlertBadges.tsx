@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { SPACING } from '@Constants/layout';
-import { createStyles } from '@Contexts/ThemeContext';
 import type { AlertRelation } from '@Types/alert';
 import { formatSeverity } from '@Utils/alertFormat';
 import { getSeverityHue } from '@Utils/alertSelection';
 
 import { Badge } from '../Badge';
 import type { IconName } from '../Icon';
+import { WrapRow } from '../WrapRow';
 
 const RELATION_ICONS: Record<AlertRelation, IconName> = {
   includes: 'location',
@@ -24,10 +22,9 @@ interface AlertBadgesProps {
 
 export function AlertBadges({ severity, relation }: AlertBadgesProps): ReactNode {
   const { t } = useTranslation('alerts');
-  const styles = useStyles();
   const hue = getSeverityHue(severity);
   return (
-    <View style={styles.badges}>
+    <WrapRow>
       <Badge hue={hue} label={formatSeverity(severity)} />
       {relation && (
         <Badge
@@ -37,10 +34,6 @@ export function AlertBadges({ severity, relation }: AlertBadgesProps): ReactNode
           label={t(`relation.${relation}`)}
         />
       )}
-    </View>
+    </WrapRow>
   );
 }
-
-const useStyles = createStyles(() => ({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-}));

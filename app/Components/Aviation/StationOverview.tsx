@@ -34,7 +34,7 @@ export function StationOverview({ station, lookup }: StationOverviewProps): Reac
 
   const header = (
     <View>
-      <WrapRow isJustified>
+      <WrapRow variant="justified">
         <AppText variant="heading">{station.icao}</AppText>
         {metar && <ObservationBadges metar={metar} />}
       </WrapRow>

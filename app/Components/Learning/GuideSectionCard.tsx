@@ -7,7 +7,7 @@ import type { GuideSection } from '@Types/guide';
 
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { ChipRow } from './ChipRow';
+import { WrapRow } from '../WrapRow';
 
 /** `children` are chips that follow the text. */
 export function GuideSectionCard({
@@ -37,7 +37,7 @@ export function GuideSectionCard({
           ))}
         </View>
       )}
-      <ChipRow>{children}</ChipRow>
+      <WrapRow variant="chips">{children}</WrapRow>
     </Card>
   );
 }

@@ -6,14 +6,14 @@ import type { QuestionContent } from '@Types/quiz';
 import { formatQuestionForAi } from '@Utils/Quiz/questionFormat';
 
 import { Chip } from '../Chip';
-import { ChipRow } from './ChipRow';
+import { WrapRow } from '../WrapRow';
 
 export function QuestionHelp({ question }: { question: QuestionContent }): ReactNode {
   const { t } = useTranslation(['guide', 'askAi']);
   const navigation = useNavigation();
   const lookup = { text: [question.prompt, ...question.choices].join('\n') };
   return (
-    <ChipRow>
+    <WrapRow variant="chips">
       <Chip
         icon="book-outline"
         label={t('lookUp')}
@@ -24,6 +24,6 @@ export function QuestionHelp({ question }: { question: QuestionContent }): React
         label={t('askAi:title')}
         onPress={() => navigation.navigate('AskAi', { text: formatQuestionForAi(question) })}
       />
-    </ChipRow>
+    </WrapRow>
   );
 }

@@ -10,6 +10,7 @@ import { rateScore } from '@Utils/Quiz/score';
 
 import { AppText } from '../AppText';
 import { IconSquare } from '../IconSquare';
+import { WrapRow } from '../WrapRow';
 
 /** The title, question count and last score of a quiz. */
 export function QuizSummary({ quiz }: { quiz: Quiz }): ReactNode {
@@ -21,7 +22,7 @@ export function QuizSummary({ quiz }: { quiz: Quiz }): ReactNode {
       {!isNarrowLayout && <IconSquare icon="school" hue="purple" />}
       <View style={styles.text}>
         <AppText variant="heading">{quiz.title}</AppText>
-        <View style={styles.details}>
+        <WrapRow>
           <AppText variant="caption" color="textSecondary">
             {t('quiz.questionCount', { count: quiz.questions.length })}
           </AppText>
@@ -30,7 +31,7 @@ export function QuizSummary({ quiz }: { quiz: Quiz }): ReactNode {
               {t('quiz.lastScore', { ...quiz.lastScore })}
             </AppText>
           )}
-        </View>
+        </WrapRow>
       </View>
     </View>
   );
@@ -39,5 +40,4 @@ export function QuizSummary({ quiz }: { quiz: Quiz }): ReactNode {
 const useStyles = createStyles(() => ({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1, gap: 2 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 }));

@@ -6,19 +6,19 @@ import type { ReportGroup } from '@Types/aviation';
 import { getGroupSectionId } from '@Utils/Guide/reportGroupSections';
 
 import { Chip } from '../Chip';
-import { ChipRow } from './ChipRow';
+import { WrapRow } from '../WrapRow';
 
 export function ReportGroupGuideLink({ group }: { group: ReportGroup }): ReactNode {
   const { t } = useTranslation('guide');
   const navigation = useNavigation();
   const lookup = { text: group.text, sectionId: getGroupSectionId(group) };
   return (
-    <ChipRow>
+    <WrapRow variant="chips">
       <Chip
         icon="book-outline"
         label={t('lookUp')}
         onPress={() => navigation.navigate('Guide', { lookup })}
       />
-    </ChipRow>
+    </WrapRow>
   );
 }

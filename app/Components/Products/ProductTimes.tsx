@@ -19,7 +19,7 @@ export function ProductTimes({ query }: { query: QueryResult<Product> }): ReactN
   if (!query.data) return null;
   return (
     <>
-      <WrapRow isJustified>
+      <WrapRow variant="justified">
         <IssueTime product={query.data} hasBadge={false} />
         <View style={{ flexShrink: 1 }}>
           <UpdateStatus query={query} />

@@ -7,6 +7,7 @@ import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { ApiSchemas } from '@Types/api';
 
 import { AppText } from '../AppText';
+import { WrapRow } from '../WrapRow';
 import { ScaleForecast } from './ScaleForecast';
 import { formatLevelName, getLevelHue } from './scaleLevels';
 
@@ -26,10 +27,10 @@ function ScaleRow({ scale, level }: { scale: 'R' | 'S' | 'G'; level: number | nu
         </AppText>
       </View>
       <View style={styles.details}>
-        <View style={styles.names}>
+        <WrapRow variant="justified">
           <AppText variant="label">{name}</AppText>
           <AppText color="textSecondary">{formatLevelName(level)}</AppText>
-        </View>
+        </WrapRow>
         <View style={styles.meter}>
           {LEVELS.map((step) => (
             <View key={step} style={[styles.step, step <= (level ?? 0) && fill]} />
@@ -69,12 +70,6 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
     borderRadius: RADIUS.input,
   },
   details: { flex: isLargeText ? undefined : 1, gap: SPACING.sm },
-  names: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
   meter: { flexDirection: 'row', gap: SPACING.xs },
   step: { flex: 1, height: 6, borderRadius: 3, backgroundColor: colors.surfaceRaised },
 }));

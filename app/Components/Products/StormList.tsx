@@ -11,6 +11,7 @@ import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Chip } from '../Chip';
 import { Divider } from '../Divider';
+import { Heading } from '../Heading';
 import { Metric, MetricRow } from '../Metric';
 import { EmptyState } from '../States/EmptyState';
 import { WrapRow } from '../WrapRow';
@@ -34,10 +35,8 @@ function StormDetails({ storm }: { storm: Storm }): ReactNode {
 
   return (
     <>
-      <WrapRow isJustified>
-        <AppText role="heading" variant="title">
-          {storm.name}
-        </AppText>
+      <WrapRow variant="justified">
+        <Heading variant="title">{storm.name}</Heading>
         <Badge {...describeStormClass(storm)} />
       </WrapRow>
       <MetricRow>
@@ -45,7 +44,7 @@ function StormDetails({ storm }: { storm: Storm }): ReactNode {
         <Metric label={t('storms.movement')} value={formatStormMovement(storm, units)} />
         <Metric label={t('storms.pressure')} value={formatPressure(storm.pressureHpa, units)} />
       </MetricRow>
-      <WrapRow isJustified>
+      <WrapRow variant="justified">
         <AppText variant="caption" color="textSecondary">
           {formatStormPosition(storm)}
         </AppText>

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { QueryResult } from '@Api/useServerQuery';
-import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useTimeFormat } from '@Hooks/useUnits';
@@ -12,6 +10,7 @@ import { formatAge, formatDayAndTime } from '@Utils/timeFormat';
 
 import { AppText, type ContentColor } from '../AppText';
 import { Badge } from '../Badge';
+import { WrapRow } from '../WrapRow';
 
 interface UpdateStatusProps {
   query: Pick<QueryResult<Pick<SourcedData, 'fetchedAt'>>, 'data' | 'isOffline' | 'isOld'>;
@@ -39,7 +38,7 @@ export function UpdateStatus({
     });
 
   return (
-    <View style={styles.row}>
+    <WrapRow style={styles.row}>
       {isOffline && (
         <Badge
           variant="tinted"
@@ -56,17 +55,10 @@ export function UpdateStatus({
           {label}
         </AppText>
       )}
-    </View>
+    </WrapRow>
   );
 }
 
 const useStyles = createStyles(({ text }) => ({
-  row: {
-    minHeight: text.caption.lineHeight,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.sm,
-    rowGap: SPACING.xs,
-  },
+  row: { minHeight: text.caption.lineHeight },
 }));

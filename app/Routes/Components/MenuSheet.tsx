@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CategoryGrid, CategoryTile } from '@Components/CategoryTile';
+import { CategoryTile } from '@Components/CategoryTile';
 import { ListRow } from '@Components/ListRow';
 import { Sheet, type SheetVisibility } from '@Components/Sheet';
+import { WrapRow } from '@Components/WrapRow';
 import type { Destination } from '@Hooks/useDestinations';
 
 interface MenuSheetProps extends SheetVisibility {
@@ -38,7 +39,7 @@ export function MenuSheet({ destinations, onSelect, ...visibility }: MenuSheetPr
 
   return (
     <Sheet title={t('actions.menu')} {...visibility}>
-      <CategoryGrid>{destinations.filter(({ hue }) => hue).map(renderItem)}</CategoryGrid>
+      <WrapRow variant="tiles">{destinations.filter(({ hue }) => hue).map(renderItem)}</WrapRow>
       {destinations.filter(({ hue }) => !hue).map(renderItem)}
     </Sheet>
   );

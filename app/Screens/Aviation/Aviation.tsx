@@ -56,7 +56,7 @@ export function Aviation(): ReactNode {
       scrollRef={scrollRef}
     >
       <StationLookupForm />
-      <WrapRow isJustified>
+      <WrapRow variant="justified">
         <AviationToolbar hasStations={firstId !== null} />
         <UpdateStatus query={firstQuery} />
       </WrapRow>

@@ -2,7 +2,6 @@ import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 
 export const useStyles = createStyles(({ textScale }) => ({
-  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   result: { flexGrow: 1, flexShrink: 1, flexBasis: 120 * textScale, alignItems: 'center' },
   centeredText: { textAlign: 'center' },
   // The row scrolls under the screen margins.

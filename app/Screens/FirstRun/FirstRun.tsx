@@ -9,6 +9,7 @@ import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Disclaimer } from '@Components/Disclaimer';
 import { WeatherIcon } from '@Components/Forecast/WeatherIcon';
+import { Heading } from '@Components/Heading';
 import { Icon } from '@Components/Icon';
 import { RadarIllustration } from '@Components/States/RadarIllustration';
 import { useTheme } from '@Contexts/ThemeContext';
@@ -46,9 +47,7 @@ export function FirstRun(): ReactNode {
               )}
             </RadarIllustration>
           </View>
-          <AppText role="heading" variant="display">
-            {t(isAccepted ? 'placeTitle' : 'welcome')}
-          </AppText>
+          <Heading variant="display">{t(isAccepted ? 'placeTitle' : 'welcome')}</Heading>
           {isAccepted ? <AppText color="textSecondary">{t('placeBody')}</AppText> : <Disclaimer />}
           <View style={styles.actions}>
             {isAccepted ? (

@@ -2,8 +2,8 @@ import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
-import { CardList } from '@Components/Learning/CardList';
 import { ScreenFrame } from '@Components/Screen';
+import { ScreenList } from '@Components/ScreenList';
 import { SearchField } from '@Components/SearchField';
 import { SegmentedControl } from '@Components/SegmentedControl';
 import { EmptyState } from '@Components/States/EmptyState';
@@ -34,7 +34,7 @@ export function Guide({ route }: ScreenProps<'Guide'>): ReactNode {
 
   return (
     <ScreenFrame title={t('title')}>
-      <CardList<GlossaryEntry | GuideSection>
+      <ScreenList<GlossaryEntry | GuideSection>
         data={results ?? (view === 'glossary' ? content.glossary : [])}
         keyExtractor={(item) => ('term' in item ? item.term : item.id)}
         getItemType={(item) => ('term' in item ? 'term' : 'section')}

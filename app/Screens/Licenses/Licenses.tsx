@@ -1,14 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { ListRow } from '@Components/ListRow';
-import { ScreenFrame, useContentStyle } from '@Components/Screen';
+import { ScreenFrame } from '@Components/Screen';
+import { ScreenList } from '@Components/ScreenList';
 import { Sheet } from '@Components/Sheet';
-import { SPACING } from '@Constants/layout';
 import { useServices } from '@Contexts/ServicesContext';
 
 import { NATIVE_LIBRARIES } from './nativeLibraries';
@@ -18,14 +16,9 @@ type Notice = (typeof notices.packages)[number];
 
 const LIBRARIES = [...NATIVE_LIBRARIES, ...notices.packages];
 
-function RowSeparator(): ReactNode {
-  return <View style={{ height: SPACING.sm }} />;
-}
-
 export function Licenses(): ReactNode {
   const { t } = useTranslation('about');
   const { system } = useServices();
-  const contentStyle = useContentStyle();
   // Outlives `isOpen`, so that the sheet keeps its content while it closes.
   const [notice, setNotice] = useState<Notice>();
   const [isOpen, setIsOpen] = useState(false);
@@ -37,11 +30,9 @@ export function Licenses(): ReactNode {
 
   return (
     <ScreenFrame title={t('licenses.title')}>
-      <FlashList
+      <ScreenList
         data={LIBRARIES}
         keyExtractor={({ name }) => name}
-        contentContainerStyle={contentStyle}
-        ItemSeparatorComponent={RowSeparator}
         renderItem={({ item }) => (
           <ListRow
             title={item.name}

@@ -23,7 +23,7 @@ function MetarSummary({ metar }: { metar: AviationReport }): ReactNode {
   const now = useNow();
   return (
     <>
-      <WrapRow isJustified>
+      <WrapRow variant="justified">
         <WrapRow>
           <AppText variant="heading">
             {metar.observedAt && formatZuluTime(metar.observedAt)}

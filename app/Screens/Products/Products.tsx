@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProductCatalogQuery } from '@Api/productQueries';
-import { AppText } from '@Components/AppText';
-import { CategoryGrid, CategoryTile } from '@Components/CategoryTile';
+import { CategoryTile } from '@Components/CategoryTile';
+import { Heading } from '@Components/Heading';
 import { ProductList } from '@Components/Products/ProductList';
 import { ProductRow } from '@Components/Products/ProductRow';
 import { getTopicAppearance } from '@Components/Products/topicAppearance';
@@ -11,6 +11,7 @@ import { ScreenFrame } from '@Components/Screen';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { WrapRow } from '@Components/WrapRow';
 import { pinnedProductsStore } from '@Stores/pinnedProductsStore';
 import { useStoreState } from '@Stores/useStore';
 import type { ScreenProps } from '@Types/navigation';
@@ -26,11 +27,7 @@ export function Products({ navigation }: ScreenProps<'Products'>): ReactNode {
 
   function renderHeading(title: string): ReactNode {
     if (pinnedItems.length === 0) return null;
-    return (
-      <AppText role="heading" variant="heading">
-        {title}
-      </AppText>
-    );
+    return <Heading>{title}</Heading>;
   }
 
   return (
@@ -49,7 +46,7 @@ export function Products({ navigation }: ScreenProps<'Products'>): ReactNode {
             {({ topics, source }) => (
               <>
                 {renderHeading(t('topics'))}
-                <CategoryGrid>
+                <WrapRow variant="tiles">
                   {topics.map(({ id, title, description }) => (
                     <CategoryTile
                       key={id}
@@ -59,7 +56,7 @@ export function Products({ navigation }: ScreenProps<'Products'>): ReactNode {
                       onPress={() => navigation.navigate('ProductTopic', { topicId: id })}
                     />
                   ))}
-                </CategoryGrid>
+                </WrapRow>
                 <SourceFooter source={source} />
               </>
             )}

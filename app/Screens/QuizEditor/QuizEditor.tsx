@@ -4,8 +4,8 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
-import { CardList } from '@Components/Learning/CardList';
 import { Screen, ScreenFrame } from '@Components/Screen';
+import { ScreenList } from '@Components/ScreenList';
 import { SortableList } from '@Components/SortableList';
 import { useQuiz, useQuizActions } from '@Hooks/useQuizzes';
 import type { ScreenProps } from '@Types/navigation';
@@ -71,7 +71,7 @@ export function QuizEditor({ navigation, route }: ScreenProps<'QuizEditor'>): Re
     <>
       {questions.length > MAX_DRAGGABLE_COUNT ? (
         <ScreenFrame {...frameProps}>
-          <CardList
+          <ScreenList
             hasFooter
             data={questions}
             keyExtractor={getQuestionId}

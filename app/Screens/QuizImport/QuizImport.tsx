@@ -2,11 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@Components/Button';
-import { CardList } from '@Components/Learning/CardList';
 import { QuizFormGuard } from '@Components/Learning/QuizFormGuard';
 import { QuizTitleField } from '@Components/Learning/QuizTitleField';
 import { Notice } from '@Components/Notice';
 import { ScreenFrame } from '@Components/Screen';
+import { ScreenList } from '@Components/ScreenList';
 import { MAX_QUESTION_COUNT } from '@Constants/learningLimits';
 import { useQuiz, useQuizActions } from '@Hooks/useQuizzes';
 import type { ScreenProps } from '@Types/navigation';
@@ -51,7 +51,7 @@ export function QuizImport({ route }: ScreenProps<'QuizImport'>): ReactNode {
         />
       }
     >
-      <CardList
+      <ScreenList
         hasFooter
         // Rows with a problem come first, so that a long file does not hide them.
         data={[

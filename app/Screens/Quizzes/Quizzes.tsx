@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@Components/Button';
 import { IconButton } from '@Components/IconButton';
-import { CardList } from '@Components/Learning/CardList';
 import { FileFailureNotice } from '@Components/Learning/FileFailureNotice';
 import { Screen, ScreenFrame } from '@Components/Screen';
+import { ScreenList } from '@Components/ScreenList';
 import { SearchField } from '@Components/SearchField';
 import { EmptyState } from '@Components/States/EmptyState';
 import { useQuizActions } from '@Hooks/useQuizzes';
@@ -75,7 +75,7 @@ export function Quizzes({ navigation }: ScreenProps<'Quizzes'>): ReactNode {
 
   return (
     <ScreenFrame {...frameProps}>
-      <CardList
+      <ScreenList
         hasFooter
         data={searchQuizzes(quizzes, query)}
         keyExtractor={(quiz) => quiz.id}

@@ -61,7 +61,7 @@ export function AircraftReportSummary({
   return (
     <>
       <View>
-        <WrapRow isJustified>
+        <WrapRow variant="justified">
           <AppText variant="heading">
             {joinDetails([
               `${formatNauticalMiles(report.distanceNm)} ${formatCompassPoint(bearingDeg)}`,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AlertBadges } from '@Components/Alerts/AlertBadges';
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
+import { Heading } from '@Components/Heading';
 import { useNow } from '@Contexts/NowContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { Alert, AlertRelation } from '@Types/alert';
@@ -31,9 +32,7 @@ export function AlertSummary({
   return (
     <Card style={isActive && { backgroundColor: tint }}>
       {isActive && <AlertBadges severity={alert.severity} relation={relation} />}
-      <AppText role="heading" variant="title">
-        {alert.event}
-      </AppText>
+      <Heading variant="title">{alert.event}</Heading>
       {isActive && (
         <AppText variant="label" color={hue}>
           {t('inEffect', { period: formatAlertPeriod(alert, now, timeFormat) })}

@@ -6,8 +6,8 @@ import { AppText } from '@Components/AppText';
 import { Badge } from '@Components/Badge';
 import { Card } from '@Components/Card';
 import { Divider } from '@Components/Divider';
-import { ChipRow } from '@Components/Learning/ChipRow';
 import { Notice } from '@Components/Notice';
+import { WrapRow } from '@Components/WrapRow';
 
 export function AiResultView({ result }: { result: AiResult }): ReactNode {
   const { t } = useTranslation('askAi');
@@ -17,9 +17,9 @@ export function AiResultView({ result }: { result: AiResult }): ReactNode {
   }
   return (
     <Card>
-      <ChipRow>
+      <WrapRow variant="chips">
         <Badge variant="tinted" hue="orange" icon="sparkles" label={t('unverified')} />
-      </ChipRow>
+      </WrapRow>
       <AppText selectable aria-live="polite">
         {result.answer}
       </AppText>

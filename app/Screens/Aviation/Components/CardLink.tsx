@@ -17,7 +17,7 @@ export function CardLink({ title, onPress, children }: CardLinkProps): ReactNode
   const styles = useStyles();
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
-      <WrapRow isJustified>
+      <WrapRow variant="justified">
         <AppText variant="label">{title}</AppText>
         <AppText variant="caption" color="textSecondary">
           {children}

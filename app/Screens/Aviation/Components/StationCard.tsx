@@ -10,6 +10,7 @@ import { MissingStationNotice } from '@Components/Aviation/MissingStationNotice'
 import { ObservationBadges } from '@Components/Aviation/ObservationBadges';
 import { StationOverview } from '@Components/Aviation/StationOverview';
 import { Card } from '@Components/Card';
+import { Heading } from '@Components/Heading';
 import { Notice } from '@Components/Notice';
 import { Skeleton } from '@Components/States/Skeleton';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
@@ -92,11 +93,9 @@ export const StationCard = memo(function StationCard({
   return (
     <Card testID={`station-card-${stationId}`}>
       <View style={styles.header}>
-        <WrapRow isJustified>
+        <WrapRow variant="justified">
           <View style={styles.title}>
-            <AppText role="heading" variant="title">
-              {stationId}
-            </AppText>
+            <Heading variant="title">{stationId}</Heading>
             <FavouriteButton stationId={stationId} name={station?.name ?? null} />
           </View>
           {metar && <ObservationBadges metar={metar} />}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+
+import { WrapRow } from '@Components/WrapRow';
 
 import { computeWindComponents, type WindComponents } from '../formulas';
 import type { CalculatorForm } from '../hooks/useCalculatorForm';
-import { useStyles } from '../styles';
 import { ResultValue } from './ResultValue';
 
 /** A smaller component is displayed as 0 and has no direction. */
@@ -17,7 +17,6 @@ interface CrosswindResultProps extends Pick<CalculatorForm, 'inputs'> {
 
 export function CrosswindResult({ inputs, isWindVariable }: CrosswindResultProps): ReactNode {
   const { t } = useTranslation('calculators');
-  const styles = useStyles();
   const { runwayHeading, windDirection, windSpeed, gust } = inputs;
 
   function resolveWind(speedKt: number | undefined): WindComponents | undefined {
@@ -51,14 +50,14 @@ export function CrosswindResult({ inputs, isWindVariable }: CrosswindResultProps
 
   if (isWindVariable) {
     return (
-      <View style={styles.wrappingRow}>
+      <WrapRow variant="tiles">
         {renderComponent('crosswindKt', t('crosswind.maxCrosswind'))}
         {renderComponent('headwindKt', t('crosswind.maxTailwind'), isTailwind)}
-      </View>
+      </WrapRow>
     );
   }
   return (
-    <View style={styles.wrappingRow}>
+    <WrapRow variant="tiles">
       {renderComponent(
         'crosswindKt',
         t(Math.abs(crosswindKt) < MIN_COMPONENT_KT ? 'names.crosswind' : `crosswind.${side}`),
@@ -68,6 +67,6 @@ export function CrosswindResult({ inputs, isWindVariable }: CrosswindResultProps
         t(isTailwind ? 'crosswind.tailwind' : 'crosswind.headwind'),
         isTailwind,
       )}
-    </View>
+    </WrapRow>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+
+import { WrapRow } from '@Components/WrapRow';
 
 import { type FieldName, getAltimeterUnit } from '../fields';
 import type { CalculatorForm } from '../hooks/useCalculatorForm';
-import { useStyles } from '../styles';
 import { NumberField } from './NumberField';
 
 const SIGNED_FIELDS: FieldName[] = ['elevation', 'temperature', 'dewPoint'];
@@ -22,7 +22,6 @@ export function FieldGrid({
   names: FieldName[];
 }): ReactNode {
   const { t } = useTranslation('calculators');
-  const styles = useStyles();
   const units = {
     runwayHeading: form.north,
     windDirection: form.north,
@@ -35,7 +34,7 @@ export function FieldGrid({
   } as const;
 
   return (
-    <View style={styles.wrappingRow}>
+    <WrapRow variant="tiles">
       {names.map((name) => (
         <NumberField
           key={name}
@@ -48,6 +47,6 @@ export function FieldGrid({
           onChangeText={(text) => form.setTexts({ [name]: text })}
         />
       ))}
-    </View>
+    </WrapRow>
   );
 }

@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { Icon, type IconName } from '@Components/Icon';
 import { RadarIllustration } from '@Components/States/RadarIllustration';
+import { WrapRow } from '@Components/WrapRow';
 import type { Hue } from '@Constants/colors';
 import { useTheme } from '@Contexts/ThemeContext';
 
@@ -24,7 +24,7 @@ export function ResultCard({ icon, hue, explanation, children }: ResultCardProps
       <RadarIllustration size={96} color={hues[hue].text}>
         <Icon name={icon} size={36} color={hue} />
       </RadarIllustration>
-      <View style={styles.wrappingRow}>{children}</View>
+      <WrapRow variant="tiles">{children}</WrapRow>
       <AppText variant="caption" color="textSecondary" style={styles.centeredText}>
         {explanation}
       </AppText>

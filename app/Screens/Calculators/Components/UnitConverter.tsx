@@ -1,13 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@Components/Card';
 import { ChipGroup } from '@Components/ChipGroup';
 import { SegmentedControl } from '@Components/SegmentedControl';
+import { WrapRow } from '@Components/WrapRow';
 
 import { parseNumberInput } from '../numberInput';
-import { useStyles } from '../styles';
 import {
   type ConversionUnit,
   convertValue,
@@ -22,7 +21,6 @@ const MAX_VALUE = 1_000_000;
 
 export function UnitConverter(): ReactNode {
   const { t } = useTranslation('calculators');
-  const styles = useStyles();
   const [quantity, setQuantity] = useState<QuantityName>('speed');
   const [sourceName, setSourceName] = useState<ConversionUnit['name']>();
   const [text, setText] = useState('');
@@ -55,7 +53,7 @@ export function UnitConverter(): ReactNode {
         getOptionLabel={(name) => t(`units.${name}`)}
         onChange={setSourceName}
       />
-      <View style={styles.wrappingRow}>
+      <WrapRow variant="tiles">
         <NumberField
           label={t('converter.value')}
           unit={t(`units.${source.name}`)}
@@ -64,19 +62,21 @@ export function UnitConverter(): ReactNode {
           isSigned={min < 0}
           onChangeText={setText}
         />
-      </View>
-      <Card style={styles.wrappingRow}>
-        {units
-          .filter((target) => target !== source)
-          .map((target) => (
-            <ResultValue
-              key={target.name}
-              label={t(`unitNames.${target.name}`)}
-              value={value === undefined ? undefined : convertValue(value, source, target)}
-              unit={t(`units.${target.name}`)}
-              maxDecimalCount={target.decimalCount}
-            />
-          ))}
+      </WrapRow>
+      <Card>
+        <WrapRow variant="tiles">
+          {units
+            .filter((target) => target !== source)
+            .map((target) => (
+              <ResultValue
+                key={target.name}
+                label={t(`unitNames.${target.name}`)}
+                value={value === undefined ? undefined : convertValue(value, source, target)}
+                unit={t(`units.${target.name}`)}
+                maxDecimalCount={target.decimalCount}
+              />
+            ))}
+        </WrapRow>
       </Card>
     </>
   );

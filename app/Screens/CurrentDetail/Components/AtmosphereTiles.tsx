@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@Components/Card';
 import { IconSquare } from '@Components/IconSquare';
 import { Metric } from '@Components/Metric';
+import { WrapRow } from '@Components/WrapRow';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useUnits } from '@Hooks/useUnits';
@@ -40,18 +40,17 @@ export function AtmosphereTiles({ current }: { current: CurrentObs }): ReactNode
   ] as const;
 
   return (
-    <View style={styles.grid}>
+    <WrapRow variant="tiles">
       {tiles.map(({ icon, hue, label, value }) => (
         <Card key={label} style={styles.tile}>
           <IconSquare icon={icon} hue={hue} />
           <Metric label={label} value={value} />
         </Card>
       ))}
-    </View>
+    </WrapRow>
   );
 }
 
 const useStyles = createStyles(({ textScale }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   tile: { flexGrow: 1, flexBasis: 130 * textScale, gap: SPACING.sm },
 }));

@@ -80,7 +80,7 @@ export function NearestObservationCard({ place }: { place: Place }): ReactNode {
     <ReportCardButton report={metar} origin={lookup}>
       <View>
         <View style={styles.title}>
-          <WrapRow isJustified>
+          <WrapRow variant="justified">
             <AppText variant="heading">
               {t('observation.title', { stationId: station.icao })}
             </AppText>

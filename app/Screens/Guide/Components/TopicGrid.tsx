@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CategoryGrid, CategoryTile } from '@Components/CategoryTile';
+import { CategoryTile } from '@Components/CategoryTile';
+import { WrapRow } from '@Components/WrapRow';
 import { GUIDE_PAGES } from '@Constants/guidePages';
 
 export function TopicGrid(): ReactNode {
   const { t } = useTranslation('guide');
   const navigation = useNavigation();
   return (
-    <CategoryGrid>
+    <WrapRow variant="tiles">
       {GUIDE_PAGES.map(({ id, icon, hue }) => (
         <CategoryTile
           key={id}
@@ -20,6 +21,6 @@ export function TopicGrid(): ReactNode {
           onPress={() => navigation.navigate('GuidePage', { pageId: id })}
         />
       ))}
-    </CategoryGrid>
+    </WrapRow>
   );
 }

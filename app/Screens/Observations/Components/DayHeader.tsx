@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
+import { Heading } from '@Components/Heading';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { formatMonthAndDay } from '@Utils/timeFormat';
@@ -17,9 +18,9 @@ export function DayHeader({ date }: { date: string }): ReactNode {
   const isStacked = useIsStackedLayout();
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="captionStrong" style={{ flex: COLUMN_FLEX.time }}>
+      <Heading variant="captionStrong" style={{ flex: COLUMN_FLEX.time }}>
         {formatMonthAndDay(date)}
-      </AppText>
+      </Heading>
       {!isStacked &&
         FIELDS.map((field) => (
           <AppText

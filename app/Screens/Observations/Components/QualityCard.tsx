@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
+import { Heading } from '@Components/Heading';
 import { SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { ObservationField, QcSummary } from '@Types/observations';
@@ -29,9 +30,7 @@ export function QualityCard({
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <AppText role="heading" variant="heading" style={styles.title}>
-          {t('summary.title')}
-        </AppText>
+        <Heading style={styles.title}>{t('summary.title')}</Heading>
         {!isStacked &&
           COUNT_COLUMNS.map(({ status, width }) => (
             <AppText

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import {
   type PropsWithChildren,
   type ReactElement,
@@ -6,12 +5,11 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useContentStyle } from '@Components/Screen';
+import { ScreenList } from '@Components/ScreenList';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { SPACING } from '@Constants/layout';
-import { usePullToRefresh } from '@Hooks/usePullToRefresh';
 import type { ObservationSeries } from '@Types/observations';
 
 import { buildEntries, type EntryFilter, filterEntries, getUtcDate } from '../entries';
@@ -31,8 +29,6 @@ interface SeriesListProps extends PropsWithChildren {
 /** `children` are the controls. A station can have 900 reports, so the rows are virtualized. */
 export function SeriesList({ series, emptyState, children }: SeriesListProps): ReactNode {
   const styles = useTableStyles();
-  const contentStyle = useContentStyle();
-  const refreshProps = usePullToRefresh();
   const [filter, setFilter] = useState<EntryFilter>('all');
   const [expandedKey, setExpandedKey] = useState<string>();
 
@@ -41,21 +37,22 @@ export function SeriesList({ series, emptyState, children }: SeriesListProps): R
   const hasReports = series !== undefined && entries.length > 0;
 
   return (
-    <FlashList
+    <ScreenList
       data={listedEntries}
       keyExtractor={({ key }) => key}
-      // The default scrolls to keep a row in place when the span or the filter changes.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={<RefreshControl {...refreshProps} />}
-      contentContainerStyle={contentStyle}
+      isRefreshable
+      // The table's title, rows and end form one card, so nothing separates them.
+      ItemSeparatorComponent={null}
+      ListHeaderComponentStyle={{ gap: SPACING.md, paddingTop: SPACING.xs }}
+      ListFooterComponentStyle={null}
       ListHeaderComponent={
-        <View style={{ gap: SPACING.md, paddingTop: SPACING.xs }}>
+        <>
           {children}
           {hasReports ? <SeriesOverview series={series} entries={entries} /> : emptyState}
           {hasReports && (
             <TableTitle entries={entries} filter={filter} onFilterChange={setFilter} />
           )}
-        </View>
+        </>
       }
       renderItem={({ item: entry, index }) => {
         const newerEntry = listedEntries[index - 1];

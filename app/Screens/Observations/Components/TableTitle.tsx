@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { ChipGroup } from '@Components/ChipGroup';
+import { Heading } from '@Components/Heading';
 import { WrapRow } from '@Components/WrapRow';
 import { useUnits } from '@Hooks/useUnits';
 
@@ -26,10 +27,8 @@ export function TableTitle({ entries, filter, onFilterChange }: TableTitleProps)
 
   return (
     <View style={styles.cardTop}>
-      <WrapRow isJustified>
-        <AppText role="heading" variant="heading">
-          {t('table.title')}
-        </AppText>
+      <WrapRow variant="justified">
+        <Heading>{t('table.title')}</Heading>
         <AppText variant="caption" color="textSecondary">
           {t('table.units', { units: [...symbols].join(', ') })}
         </AppText>

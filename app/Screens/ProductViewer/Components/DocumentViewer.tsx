@@ -2,8 +2,8 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
-import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
+import { Heading } from '@Components/Heading';
 import { IconButton } from '@Components/IconButton';
 import { PlaceSwitcher } from '@Components/PlaceSwitcher';
 import { ProductContent } from '@Components/Products/ProductContent';
@@ -91,11 +91,7 @@ export function DocumentViewer(props: ViewerProps): ReactNode {
         )
       }
     >
-      {isLargeText && (
-        <AppText role="heading" variant="title">
-          {summary.title}
-        </AppText>
-      )}
+      {isLargeText && <Heading variant="title">{summary.title}</Heading>}
       <SeriesSelector {...props} />
       {summary.isLocal && (
         <WrapRow>

@@ -5,6 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@Components/AppText';
+import { Heading } from '@Components/Heading';
 import { IssueTime } from '@Components/Products/IssueTime';
 import { SystemBarStyle } from '@Components/SystemBarStyle';
 import { SPACING } from '@Constants/layout';
@@ -35,9 +36,9 @@ export function FullScreenFrame({
       <SystemBarStyle statusBar="light" navigationBar="light" />
       {product ? children : <ActivityIndicator color="white" style={styles.frame} />}
       <View style={styles.caption}>
-        <AppText role="heading" variant="label" color="onAccent">
+        <Heading variant="label" color="onAccent">
           {title}
-        </AppText>
+        </Heading>
         {product && <IssueTime product={product} color="onAccent" />}
         <AppText variant="caption" color="onTabBarInactive">
           {t('states.unofficialSource', { source })}

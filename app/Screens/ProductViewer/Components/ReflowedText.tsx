@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { Divider } from '@Components/Divider';
+import { Heading } from '@Components/Heading';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { ApiSchemas } from '@Types/api';
@@ -32,11 +33,7 @@ function TextBlock({ kind, text }: ApiSchemas['ProductTextBlock']): ReactNode {
         </View>
       );
     case 'subheading':
-      return (
-        <AppText role="heading" variant="heading">
-          {text}
-        </AppText>
-      );
+      return <Heading>{text}</Heading>;
     case 'note':
       return (
         <AppText selectable variant="caption" color="textSecondary">
@@ -75,11 +72,7 @@ export function ReflowedText({ text, onSectionLayout }: ReflowedTextProps): Reac
           onLayout={({ nativeEvent }) => onSectionLayout(index, nativeEvent.layout.y)}
         >
           <Divider />
-          {title !== null && (
-            <AppText role="heading" variant="heading" color="teal">
-              {formatSectionTitle(title)}
-            </AppText>
-          )}
+          {title !== null && <Heading color="teal">{formatSectionTitle(title)}</Heading>}
           {blocks.map((block, blockIndex) => (
             <TextBlock key={blockIndex} {...block} />
           ))}

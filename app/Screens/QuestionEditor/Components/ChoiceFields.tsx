@@ -4,11 +4,12 @@ import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { Chip } from '@Components/Chip';
+import { Heading } from '@Components/Heading';
 import { Icon } from '@Components/Icon';
 import { IconButton } from '@Components/IconButton';
-import { ChipRow } from '@Components/Learning/ChipRow';
 import { TextField } from '@Components/TextField';
 import { Touchable } from '@Components/Touchable';
+import { WrapRow } from '@Components/WrapRow';
 import { MIN_TOUCH_SIZE, SPACING } from '@Constants/layout';
 import { MAX_CHOICE_COUNT, MIN_CHOICE_COUNT } from '@Constants/learningLimits';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
@@ -88,9 +89,7 @@ export function ChoiceFields({ form }: { form: QuestionForm }): ReactNode {
   return (
     <View role="radiogroup" aria-label={t('question.choices')} style={styles.group}>
       <View>
-        <AppText role="heading" variant="heading">
-          {t('question.choices')}
-        </AppText>
+        <Heading>{t('question.choices')}</Heading>
         <AppText
           aria-live="polite"
           variant="caption"
@@ -103,13 +102,13 @@ export function ChoiceFields({ form }: { form: QuestionForm }): ReactNode {
         <ChoiceField key={index} form={form} index={index} />
       ))}
       {choices.length < MAX_CHOICE_COUNT && (
-        <ChipRow>
+        <WrapRow variant="chips">
           <Chip
             icon="add"
             label={t('question.addChoice')}
             onPress={() => form.changeValues({ choices: [...choices, ''] })}
           />
-        </ChipRow>
+        </WrapRow>
       )}
     </View>
   );

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
 import { Chip } from '@Components/Chip';
-import { ChipRow } from '@Components/Learning/ChipRow';
 import { ChoiceLine } from '@Components/Learning/ChoiceLine';
+import { WrapRow } from '@Components/WrapRow';
 import { SPACING } from '@Constants/layout';
 import { MAX_QUESTION_TEXT_LENGTH } from '@Constants/learningLimits';
 import type { ImportEntry } from '@Types/quiz';
@@ -44,7 +44,7 @@ export function EntryCard({ entry, onChooseAnswer }: EntryCardProps): ReactNode 
         </AppText>
       )}
       {lacksOnlyAnswer(entry) && (
-        <ChipRow>
+        <WrapRow variant="chips">
           {choices.map((choice, index) => (
             <Chip
               key={index}
@@ -53,7 +53,7 @@ export function EntryCard({ entry, onChooseAnswer }: EntryCardProps): ReactNode 
               onPress={() => onChooseAnswer(index)}
             />
           ))}
-        </ChipRow>
+        </WrapRow>
       )}
       {!problem &&
         choices.map((choice, index) => (

@@ -5,6 +5,7 @@ import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
 import { Card } from '@Components/Card';
+import { Heading } from '@Components/Heading';
 import type { ChoiceMark } from '@Components/Learning/ChoiceLine';
 import { QuestionHelp } from '@Components/Learning/QuestionHelp';
 import { CONTENT_COLUMN, SPACING } from '@Constants/layout';
@@ -68,9 +69,7 @@ export function QuestionView({
           attempt && scrollRef.current?.scrollToEnd({ animated: !isMotionReduced })
         }
       >
-        <AppText role="heading" variant={text.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
-          {text}
-        </AppText>
+        <Heading variant={text.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>{text}</Heading>
         {codedText !== '' && (
           <Card>
             <AppText variant="mono">{codedText}</AppText>

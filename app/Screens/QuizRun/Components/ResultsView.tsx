@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
+import { Heading } from '@Components/Heading';
 import { IconButton } from '@Components/IconButton';
-import { CardList } from '@Components/Learning/CardList';
 import { ScreenFrame } from '@Components/Screen';
+import { ScreenList } from '@Components/ScreenList';
 import type { QuestionContent } from '@Types/quiz';
 
 import { type Attempt, computeScore, isCorrect } from '../hooks/useQuizRun';
@@ -31,7 +31,7 @@ export function ResultsView({ attempts, onRetry, onRestart, onSave }: ResultsVie
       headerActions={<IconButton icon="refresh" label={t('results.restart')} onPress={onRestart} />}
       footer={<Button label={t('results.done')} onPress={navigation.goBack} />}
     >
-      <CardList
+      <ScreenList
         hasFooter
         data={[...missedAttempts, ...attempts.filter(isCorrect)]}
         renderItem={({ item }) => <AttemptCard attempt={item} />}
@@ -54,9 +54,7 @@ export function ResultsView({ attempts, onRetry, onRestart, onSave }: ResultsVie
                 onPress={onSave}
               />
             )}
-            <AppText role="heading" variant="heading">
-              {t('results.review')}
-            </AppText>
+            <Heading>{t('results.review')}</Heading>
           </>
         }
       />

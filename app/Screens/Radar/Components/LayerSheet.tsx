@@ -2,13 +2,14 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@Components/AppText';
 import { Chip } from '@Components/Chip';
+import { Heading } from '@Components/Heading';
 import type { IconName } from '@Components/Icon';
 import { ListRow } from '@Components/ListRow';
 import { SegmentedControl } from '@Components/SegmentedControl';
 import { Sheet, type SheetVisibility } from '@Components/Sheet';
 import { SwitchRow } from '@Components/SwitchRow';
+import { WrapRow } from '@Components/WrapRow';
 import { LAYER_OPACITIES, PRODUCTS_BY_KIND } from '@Constants/imagery';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
@@ -44,9 +45,9 @@ function Section({ title, children }: PropsWithChildren<{ title: string }>): Rea
   const styles = useStyles();
   return (
     <View style={styles.section}>
-      <AppText role="heading" variant="captionStrong" color="textSecondary">
+      <Heading variant="captionStrong" color="textSecondary">
         {title}
-      </AppText>
+      </Heading>
       {children}
     </View>
   );
@@ -60,7 +61,6 @@ export function LayerSheet({
   ...visibility
 }: LayerSheetProps): ReactNode {
   const { t } = useTranslation('radar');
-  const styles = useStyles();
   const store = useStore(radarStore);
   const settings = useStoreState(radarStore, (state) => state);
   const sourceNames = new Map(imagery.sourceLayers.map((layer) => [layer.sourceId, layer.source]));
@@ -69,7 +69,7 @@ export function LayerSheet({
     <Sheet title={t('picker.title')} {...visibility}>
       {PRODUCT_GROUPS.map(({ name, products }) => (
         <Section key={name} title={t(`picker.${name}`)}>
-          <View role="radiogroup" aria-label={t(`picker.${name}`)} style={styles.chips}>
+          <WrapRow variant="chips" role="radiogroup" aria-label={t(`picker.${name}`)}>
             {products.map((option) => (
               <Chip
                 key={option}
@@ -79,7 +79,7 @@ export function LayerSheet({
                 onPress={() => onChoose({ product: option, sourceId: undefined })}
               />
             ))}
-          </View>
+          </WrapRow>
         </Section>
       ))}
       {imagery.layer && (
@@ -123,5 +123,4 @@ export function LayerSheet({
 
 const useStyles = createStyles(() => ({
   section: { gap: SPACING.xs, paddingBottom: SPACING.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 }));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { WrapRow } from '@Components/WrapRow';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
@@ -52,7 +53,7 @@ export function LoopPanel({ imagery, loop, timeZone }: LoopPanelProps): ReactNod
       <FrameScrubber loop={loop} frameDescription={t('loop.frame', { time, age })} />
       {/* With large text, the legend and the update time are only in the legend sheet. */}
       {layer && !isLargeText && <CompactLegend layer={layer} />}
-      <View style={styles.footer}>
+      <WrapRow variant="justified" style={styles.footer}>
         {layer && (
           <AppText variant={detailVariant} color="textSecondary">
             {t('common:states.unofficialSource', { source: layer.source })}
@@ -61,7 +62,7 @@ export function LoopPanel({ imagery, loop, timeZone }: LoopPanelProps): ReactNod
         {framesQuery.data && !isLargeText && (
           <UpdateStatus query={framesQuery} timeZone={timeZone} />
         )}
-      </View>
+      </WrapRow>
     </View>
   );
 }
@@ -82,13 +83,5 @@ const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
   frameTime: isLargeText
     ? { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' }
     : { flex: 1 },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-    rowGap: SPACING.xs,
-    paddingTop: isLargeText ? 0 : SPACING.sm,
-  },
+  footer: { paddingTop: isLargeText ? 0 : SPACING.sm },
 }));

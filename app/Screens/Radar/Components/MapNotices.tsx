@@ -7,6 +7,7 @@ import type { IconName } from '@Components/Icon';
 import { Notice } from '@Components/Notice';
 import { OutdatedPositionNotice } from '@Components/States/OutdatedPositionNotice';
 import { TextLink } from '@Components/TextLink';
+import { WrapRow } from '@Components/WrapRow';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
@@ -85,7 +86,7 @@ export function MapNotices({
         </Notice>
       )}
       <OutdatedPositionNotice place={place} />
-      <View style={styles.badges}>
+      <WrapRow>
         {isLoading && <Badge variant="tinted" hue="indigo" label={t('status.loading')} />}
         {isChecking && <Badge variant="tinted" hue="indigo" label={t('alerts.checking')} />}
         {alerts.isPlaceOutsideCoverage && (
@@ -94,7 +95,7 @@ export function MapNotices({
         {alerts.status === 'hidden' && (
           <Badge variant="tinted" hue="orange" icon="eye-off" label={t('alerts.hidden')} />
         )}
-      </View>
+      </WrapRow>
     </ScrollView>
   );
 }
@@ -103,5 +104,4 @@ const useStyles = createStyles(() => ({
   scrollView: { flexGrow: 0 },
   list: { gap: SPACING.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', columnGap: SPACING.lg },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 }));

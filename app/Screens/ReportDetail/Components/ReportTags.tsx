@@ -28,7 +28,7 @@ export function ReportTags({ report }: { report: AviationReport }): ReactNode {
   ] as const;
 
   return (
-    <WrapRow isJustified>
+    <WrapRow variant="justified">
       <WrapRow>
         {isObservation(report) ? (
           <>

@@ -6,6 +6,7 @@ import { AppText } from '@Components/AppText';
 import { CategoryBadge } from '@Components/Aviation/CategoryBadge';
 import { TafTimeline } from '@Components/Aviation/TafTimeline';
 import { Card } from '@Components/Card';
+import { Heading } from '@Components/Heading';
 import { WrapRow } from '@Components/WrapRow';
 import type { AviationReport, TafPeriod } from '@Types/aviation';
 import { formatZuluDayAndTime, formatZuluTime } from '@Utils/aviationFormat';
@@ -27,13 +28,13 @@ function PeriodHeader({ period }: { period: TafPeriod }): ReactNode {
 
   return (
     <View>
-      <WrapRow isJustified>
-        <AppText role="heading" variant="heading">
+      <WrapRow variant="justified">
+        <Heading>
           {joinDetails([
             t([`periods.${period.changeIndicator}`, 'periods.other']),
             probabilityPct !== null && t('periods.probability', { percent: probabilityPct }),
           ])}
-        </AppText>
+        </Heading>
         <CategoryBadge category={period.category} />
       </WrapRow>
       <AppText variant="caption" color="textSecondary">

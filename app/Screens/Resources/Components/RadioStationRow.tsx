@@ -8,6 +8,7 @@ import { Badge } from '@Components/Badge';
 import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
+import { WrapRow } from '@Components/WrapRow';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useUnits } from '@Hooks/useUnits';
@@ -55,7 +56,7 @@ export function RadioStationRow({ station, isOld }: RadioStationRowProps): React
             <AppText variant="caption" color="textSecondary">
               {`${station.callSign} · ${formatGridDistance(station.distanceM, units)}`}
             </AppText>
-            <View style={styles.badges}>
+            <WrapRow style={styles.badges}>
               <Badge
                 variant="tinted"
                 hue={STATUS_HUES[status]}
@@ -64,7 +65,7 @@ export function RadioStationRow({ station, isOld }: RadioStationRowProps): React
               {station.isAssigned && (
                 <Badge variant="tinted" hue="indigo" label={t('radio.assigned')} />
               )}
-            </View>
+            </WrapRow>
           </View>
         </View>
         <Icon name="chevron-forward" size={18} color="textSecondary" />
@@ -80,5 +81,5 @@ const useStyles = createStyles(({ isLargeText }) => ({
     ? { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm }
     : { minWidth: 72, alignItems: 'center', justifyContent: 'center' },
   details: { flexShrink: 1 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingTop: SPACING.xs },
+  badges: { paddingTop: SPACING.xs },
 }));

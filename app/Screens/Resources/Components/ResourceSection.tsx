@@ -2,8 +2,9 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@Components/AppText';
 import { Badge } from '@Components/Badge';
+import { Heading } from '@Components/Heading';
+import { WrapRow } from '@Components/WrapRow';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 
@@ -15,12 +16,10 @@ export function ResourceSection({
   const styles = useStyles();
   return (
     <View style={styles.section}>
-      <View style={styles.header}>
-        <AppText role="heading" variant="heading">
-          {title}
-        </AppText>
+      <WrapRow variant="justified" style={styles.header}>
+        <Heading>{title}</Heading>
         <Badge variant="outlined" hue="gray" label={t('providerContent')} />
-      </View>
+      </WrapRow>
       {children}
     </View>
   );
@@ -28,12 +27,5 @@ export function ResourceSection({
 
 const useStyles = createStyles(() => ({
   section: { gap: SPACING.sm, paddingTop: SPACING.sm },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-    paddingBottom: SPACING.xs,
-  },
+  header: { paddingBottom: SPACING.xs },
 }));

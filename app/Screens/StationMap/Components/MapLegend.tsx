@@ -39,7 +39,7 @@ export function MapLegend({ query }: { query: QueryResult<StationMap> }): ReactN
           <TextLink label={t('common:actions.retry')} onPress={query.refetch} />
         </Notice>
       )}
-      <WrapRow isJustified>
+      <WrapRow variant="justified">
         <UpdateStatus query={query} />
         {!query.isOffline && (
           <AppText variant="captionStrong">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
+import { Heading } from '@Components/Heading';
 import { ListRow } from '@Components/ListRow';
 import { SPACING } from '@Constants/layout';
 import { usePlaces } from '@Hooks/usePlaces';
@@ -18,9 +19,7 @@ export function PlaceOptions({ placeId, onChange, onAddPlace }: PlaceOptionsProp
   const places = usePlaces();
   return (
     <View style={{ gap: SPACING.sm }}>
-      <AppText role="heading" variant="heading">
-        {t('setup.place')}
-      </AppText>
+      <Heading>{t('setup.place')}</Heading>
       {!places.some(({ id }) => id === placeId) && (
         <AppText color="textSecondary">{t('setup.placeRequired')}</AppText>
       )}
