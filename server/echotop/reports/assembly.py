@@ -4,8 +4,9 @@ from datetime import datetime
 from hashlib import blake2s
 from typing import NamedTuple
 
+from echotop.reports.conditions import ConditionFields
 from echotop.reports.rules import Group
-from echotop.reports.schemas import AviationReport, Conditions, ReportGroup, ReportType, Section
+from echotop.reports.schemas import AviationReport, ReportGroup, ReportType, Section
 
 # Keyed by the first two letters, so that CC covers CCA, CCB and so on.
 MODIFIER_FLAGS = {
@@ -30,13 +31,13 @@ def build_report(
     raw: str,
     parts: list[ReportPart],
     observed_at: datetime | None,
-    conditions: Conditions,
+    conditions: ConditionFields,
     **type_specific_fields: object,
 ) -> AviationReport:
     groups = [
-        ReportGroup(text, section, kind, decoded_text, period_index)
+        ReportGroup(group.text, section, group.kind, group.decoded_text, period_index)
         for section, part_groups, period_index in parts
-        for text, kind, decoded_text, _ in part_groups
+        for group in part_groups
     ]
     fields = {
         "id": _compute_id(raw, observed_at),
@@ -45,7 +46,7 @@ def build_report(
         "groups": groups,
         "observed_at": observed_at,
         **_collect_header_fields(parts),
-        **vars(conditions),
+        **conditions,
         **type_specific_fields,
     }
     return AviationReport.model_validate(fields, by_alias=False, by_name=True)

@@ -1,5 +1,6 @@
 """Ceiling and flight category."""
 
+from functools import cache
 from math import inf, nextafter
 from typing import NamedTuple
 
@@ -21,9 +22,10 @@ def compute_ceiling(layers: list[CloudLayer]) -> Ceiling:
         for layer in layers
         if layer.cover in CEILING_COVERS and layer.base_ft is not None
     ]
-    return Ceiling(min(heights_ft, default=None), _is_ceiling_known(layers))
+    return Ceiling(min(heights_ft) if heights_ft else None, _is_ceiling_known(layers))
 
 
+@cache
 def combine_categories(
     by_ceiling: FlightCategory, by_visibility: FlightCategory
 ) -> tuple[FlightCategory, CategoryReason]:

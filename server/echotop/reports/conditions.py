@@ -1,6 +1,7 @@
 """Wind, visibility, weather and sky: the elements that METAR and TAF share."""
 
 import re
+from typing import TypedDict
 
 from echotop.reports.category import (
     Ceiling,
@@ -19,8 +20,10 @@ from echotop.reports.elements.weather import WEATHER_RULES
 from echotop.reports.elements.wind import WIND_RULES, WindVariation
 from echotop.reports.rules import Group, filter_values, find_value
 from echotop.reports.schemas import (
+    CategoryReason,
     CloudLayer,
     Conditions,
+    FlightCategory,
     ReportVisibility,
     ReportWeather,
     ReportWind,
@@ -34,9 +37,28 @@ _CEILING_COVER = re.compile("BKN|BNK|[O0]VC|OCV|VV")
 _VISIBILITY_SHAPE = re.compile(r"\S*\dSM|\d{3}M?")
 
 
-def build_conditions(groups: list[Group], inherited: Conditions = UNKNOWN_CONDITIONS) -> Conditions:
+class ConditionFields(TypedDict, total=False):
+    """The fields of Conditions. The report or period that receives them validates them."""
+
+    wind: ReportWind | None
+    visibility: ReportVisibility | None
+    weather: list[ReportWeather]
+    cloud_layers: list[CloudLayer]
+    ceiling_ft: int | None
+    is_ceiling_known: bool
+    vis_sm: float | None
+    ceiling_category: FlightCategory
+    visibility_category: FlightCategory
+    category: FlightCategory
+    category_reason: CategoryReason
+
+
+def build_conditions(
+    groups: list[Group], inherited: Conditions = UNKNOWN_CONDITIONS
+) -> ConditionFields:
     """Take each element from `groups`, or from `inherited` when `groups` do not state it."""
-    texts = {group.text for group in groups}
+    texts = [group.text for group in groups]
+    has_unknown_group = "unknown" in [group.kind for group in groups]
     visibility = _find_visibility(groups)
     layers = filter_values(groups, CloudLayer)
     weather = filter_values(groups, ReportWeather)
@@ -47,27 +69,28 @@ def build_conditions(groups: list[Group], inherited: Conditions = UNKNOWN_CONDIT
         weather = weather or inherited.weather
     if visibility is None and not _has_malformed_visibility(groups):
         visibility = inherited.visibility
-    ceiling = Ceiling(inherited.ceiling_ft, inherited.is_ceiling_known)
     if layers:
         ceiling = compute_ceiling(layers)
-    if _has_malformed_ceiling(groups):
+    else:
+        ceiling = Ceiling(inherited.ceiling_ft, inherited.is_ceiling_known)
+    if has_unknown_group and _has_malformed_ceiling(groups):
         ceiling = ceiling._replace(is_known=False)
     ceiling_category = categorize_ceiling(ceiling)
     visibility_category = categorize_visibility(visibility)
     category, category_reason = combine_categories(ceiling_category, visibility_category)
-    return Conditions(
-        wind=_find_wind(groups) or inherited.wind,
-        visibility=visibility,
-        weather=weather,
-        cloud_layers=layers or inherited.cloud_layers,
-        ceiling_ft=ceiling.height_ft,
-        is_ceiling_known=ceiling.is_known,
-        vis_sm=visibility.distance_sm if visibility else None,
-        ceiling_category=ceiling_category,
-        visibility_category=visibility_category,
-        category=category,
-        category_reason=category_reason,
-    )
+    return {
+        "wind": _find_wind(groups) or inherited.wind,
+        "visibility": visibility,
+        "weather": weather,
+        "cloud_layers": layers or inherited.cloud_layers,
+        "ceiling_ft": ceiling.height_ft,
+        "is_ceiling_known": ceiling.is_known,
+        "vis_sm": visibility.distance_sm if visibility else None,
+        "ceiling_category": ceiling_category,
+        "visibility_category": visibility_category,
+        "category": category,
+        "category_reason": category_reason,
+    }
 
 
 def _has_malformed_ceiling(groups: list[Group]) -> bool:

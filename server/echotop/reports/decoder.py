@@ -1,6 +1,7 @@
 """Entry point of the report decoder."""
 
 import re
+from collections.abc import Callable
 from datetime import UTC, datetime
 
 from echotop.reports.aircraft.airep import AIREP_START, decode_airep
@@ -25,8 +26,7 @@ def decode_report(raw: str, reference_time: datetime) -> AviationReport:
     """
     text = _normalize_text(raw)
     first_text, further_text = _split_reports(text)
-    decode = next((decode for start, decode in DECODERS if start.match(text)), decode_metar)
-    report = decode(first_text, reference_time.astimezone(UTC))
+    report = _select_decoder(text)(first_text, reference_time.astimezone(UTC))
     if further_text:
         report.raw = text
         report.groups.append(
@@ -40,8 +40,16 @@ def decode_report(raw: str, reference_time: datetime) -> AviationReport:
     return report
 
 
+def _select_decoder(text: str) -> Callable[[str, datetime], AviationReport]:
+    if text.startswith(("METAR ", "SPECI ")):
+        return decode_metar
+    return next((decode for start, decode in DECODERS if start.match(text)), decode_metar)
+
+
 def _split_reports(text: str) -> tuple[str, str]:
     """Return the first report and the rest, whose values must not mix with the first's."""
+    if text.count("Z ") < 2:
+        return text, ""
     times = list(_REPORT_TIME.finditer(text))
     header = _HEADER_END.search(text, times[0].end(), times[1].start()) if len(times) > 1 else None
     if header is None:
@@ -50,5 +58,6 @@ def _split_reports(text: str) -> tuple[str, str]:
 
 
 def _normalize_text(raw: str) -> str:
-    text = _INVISIBLE_CHARACTER.sub(" ", raw.upper()).replace("–", "-").replace("−", "-")
+    text = raw if raw.isprintable() else _INVISIBLE_CHARACTER.sub(" ", raw)
+    text = text.upper().replace("–", "-").replace("−", "-")
     return " ".join(text.replace("= ", " ").split()).strip("=; ")

@@ -14,6 +14,8 @@ _FRAGMENT_WORDS = AMBIGUOUS_WORDS | LABEL_WORDS
 
 def merge_undecoded_groups(groups: list[Group]) -> list[Group]:
     """Join consecutive undecoded groups, which in remarks are usually one free-text sentence."""
+    if None not in [group.decoded_text for group in groups]:
+        return groups
     merged: list[Group] = []
     for is_fragment, run in groupby(groups, _is_fragment):
         run_groups = list(run)

@@ -1,6 +1,7 @@
 """Groups whose meaning depends on the country of the station."""
 
 import re
+from dataclasses import replace
 from typing import NamedTuple
 
 from echotop.reports.elements.supplementary import QFE_LABEL
@@ -23,9 +24,12 @@ NATIONAL_RULES = [
     # Mexican precipitation groups are metric, unlike the US groups of the same shape.
     NationalRule(("MM",), re.compile(r"[67]\d{4}"), None),
 ]
+_STATION_PREFIXES = tuple(prefix for rule in NATIONAL_RULES for prefix in rule.station_prefixes)
 
 
 def apply_national_rules(groups: list[Group], station_icao: str) -> list[Group]:
+    if not station_icao.startswith(_STATION_PREFIXES):
+        return groups
     for rule in NATIONAL_RULES:
         if station_icao.startswith(rule.station_prefixes):
             groups = [_apply_rule(rule, group) for group in groups]
@@ -38,4 +42,4 @@ def _apply_rule(rule: NationalRule, group: Group) -> Group:
         return group
     if rule.template is None:
         return Group(group.text)
-    return group._replace(decoded_text=rule.template.format(*match.groups()))
+    return replace(group, decoded_text=rule.template.format(*match.groups()))

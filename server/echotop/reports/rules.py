@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Callable, Iterable
+from dataclasses import dataclass
 from typing import NamedTuple, Protocol, TypeVar
 
 from echotop.reports.schemas import GroupKind
@@ -35,24 +36,29 @@ class Rule(NamedTuple):
     meaning: Meaning
 
 
-class Group(NamedTuple):
+# Slots are read faster than the fields of a NamedTuple.
+@dataclass(slots=True)
+class Group:
+    """Reports share memoized instances, so a Group must not be modified."""
+
     text: str
     kind: GroupKind = "unknown"
     decoded_text: str | None = None
     value: DescribedValue | None = None
 
 
-# Most groups (`10SM`, `A2992`, `AO2`) recur in many reports. Keyed by table, rule and text.
-GROUP_CACHE: dict[tuple["RuleTable", int, str], Group] = {}
+# Most groups (`9999`, `LTG DSNT W`) recur in many reports. Keyed by table, rule and text.
+GROUP_CACHE: dict[tuple["RuleTable", int | None, str], Group] = {}
 
 
 class RuleTable:
     """Rules compiled into one alternation. The first rule that matches wins."""
 
     def __init__(self, *rules: Rule, end_pattern: str = r"(?!\S)") -> None:
-        self._rules = [
-            (rule, re.compile(f"(?:{rule.pattern}){end_pattern}", re.ASCII)) for rule in rules
-        ]
+        self._rules: dict[int | None, tuple[Rule, re.Pattern[str]]] = {
+            number: (rule, re.compile(f"(?:{rule.pattern}){end_pattern}", re.ASCII))
+            for number, rule in enumerate(rules, start=1)
+        }
         # The only capture group of an alternative is at its end, so `lastindex` selects the rule.
         alternatives = (f"(?:{remove_captures(rule.pattern)}){end_pattern}()" for rule in rules)
         self._selector = re.compile("|".join(alternatives), re.ASCII)
@@ -60,19 +66,15 @@ class RuleTable:
     def match_group(self, text: str, offset: int = 0) -> Group:
         """Decode the group at `offset`. A token that no rule matches is an undecoded group."""
         selection = self._selector.match(text, offset)
-        if selection is None or (rule_number := selection.lastindex) is None:
+        if selection is None:
             end = text.find(" ", offset)
             return Group(text[offset:] if end < 0 else text[offset:end])
-        key = (self, rule_number, selection[0])
+        key = (self, selection.lastindex, selection[0])
         if group := GROUP_CACHE.get(key):
             return group
-
-        rule, pattern = self._rules[rule_number - 1]
-        match = pattern.match(text, offset)
-        group = _apply_rule(rule, match) if match else Group(selection[0])
         if len(GROUP_CACHE) >= MAX_CACHED_GROUP_COUNT:
             GROUP_CACHE.clear()
-        GROUP_CACHE[key] = group
+        group = GROUP_CACHE[key] = self._decode_selection(selection)
         return group
 
     def scan_groups(self, text: str) -> list[Group]:
@@ -85,6 +87,11 @@ class RuleTable:
             groups.append(group)
             offset += len(group.text) + 1
         return groups
+
+    def _decode_selection(self, selection: re.Match[str]) -> Group:
+        rule, pattern = self._rules[selection.lastindex]
+        match = pattern.match(selection.string, selection.pos)
+        return _apply_rule(rule, match) if match else Group(selection[0])
 
 
 def _apply_rule(rule: Rule, match: re.Match[str]) -> Group:

@@ -4,6 +4,9 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from echotop.reports.decoder import decode_report
+from echotop.reports.metar import METAR_TABLE
+from echotop.reports.remarks.scanner import REMARK_TABLE
+from echotop.reports.rules import RuleTable
 from tests.support.reports import decode_metar_body, decode_text
 
 # With derandomize, each test has a fixed seed.
@@ -75,6 +78,14 @@ def test_later_sections_never_change_the_observation(separator, tokens):
 
     assert (report.type, report.vis_sm, report.ceiling_ft) == ("METAR", 4, 1200)
     assert (report.weather, report.temp_c, report.altimeter) == ([], None, None)
+
+
+@seeded
+@given(st.sampled_from([METAR_TABLE, REMARK_TABLE]), st.lists(st.sampled_from(SAMPLE_TOKENS)))
+def test_standalone_token_has_the_same_meaning_in_any_context(table, tokens):
+    text = " ".join(tokens)
+
+    assert table.scan_groups(text) == RuleTable.scan_groups(table, text)
 
 
 @seeded

@@ -1,5 +1,6 @@
 """The labelled fields of a PIREP, some of which an AIREP also uses."""
 
+from dataclasses import replace
 from typing import NamedTuple
 
 from echotop.reports.aircraft.facilities import FACILITY_RULES
@@ -106,4 +107,4 @@ def _scan_field(label: str, value: str) -> list[Group]:
     if not value.strip():
         return [Group(label.strip(), kind, f"{name} not reported")]
     first, *rest = merge_undecoded_groups(table.scan_groups(value))
-    return [first._replace(text=label + first.text), *rest]
+    return [replace(first, text=label + first.text), *rest]

@@ -4,12 +4,12 @@ from datetime import datetime
 from typing import NamedTuple
 
 from echotop.reports.assembly import ReportPart, build_report
-from echotop.reports.conditions import build_conditions
+from echotop.reports.conditions import ConditionFields, build_conditions
 from echotop.reports.elements.temperature import Temperatures, parse_degrees
 from echotop.reports.formatting import format_height, format_time
 from echotop.reports.header import ReportTime
 from echotop.reports.rules import Group, find_value
-from echotop.reports.schemas import AviationReport, Conditions, ReportType
+from echotop.reports.schemas import AviationReport, ReportType
 from echotop.reports.times import resolve_time_of_day
 
 URGENT_TYPE_CODES = {"UUA", "ARS"}
@@ -69,13 +69,13 @@ def _starts_remarks(group: Group) -> bool:
     return group.text.lstrip("/ ").partition(" ")[0] == "RM"
 
 
-def _build_conditions_aloft(groups: list[Group]) -> Conditions:
+def _build_conditions_aloft(groups: list[Group]) -> ConditionFields:
     """Heights above sea level give no ceiling, and therefore no flight category."""
     conditions = build_conditions(groups)
-    return Conditions(
-        wind=conditions.wind,
-        visibility=conditions.visibility,
-        vis_sm=conditions.vis_sm,
-        weather=conditions.weather,
-        cloud_layers=conditions.cloud_layers,
-    )
+    return {
+        "wind": conditions["wind"],
+        "visibility": conditions["visibility"],
+        "vis_sm": conditions["vis_sm"],
+        "weather": conditions["weather"],
+        "cloud_layers": conditions["cloud_layers"],
+    }

@@ -23,15 +23,22 @@ class SeaLevelPressure(NamedTuple):
     pressure_hpa: float
 
 
-def resolve_sea_level_pressure(group: Group, altimeter_hpa: float) -> Group:
+def resolve_sea_level_pressures(groups: list[Group], altimeter_hpa: float) -> list[Group]:
     """Select the value nearest to `altimeter_hpa`: SLP490 is either 949.0 or 1049.0 hPa."""
-    if not isinstance(group.value, SeaLevelPressure):
-        return group
-    offset_hpa = round(altimeter_hpa - group.value.pressure_hpa, -2)
-    pressure_hpa = group.value.pressure_hpa + offset_hpa
+    return [
+        _resolve_group(group, group.value.pressure_hpa, altimeter_hpa)
+        if type(group.value) is SeaLevelPressure
+        else group
+        for group in groups
+    ]
+
+
+def _resolve_group(group: Group, assumed_hpa: float, altimeter_hpa: float) -> Group:
+    offset_hpa = round((altimeter_hpa - assumed_hpa) / 100) * 100
+    pressure_hpa = assumed_hpa + offset_hpa
     if offset_hpa and MIN_SEA_LEVEL_PRESSURE_HPA <= pressure_hpa <= MAX_SEA_LEVEL_PRESSURE_HPA:
         value = _create_sea_level(round(pressure_hpa, 1))
-        return group._replace(decoded_text=value.description, value=value)
+        return Group(group.text, group.kind, value.description, value)
     return group
 
 

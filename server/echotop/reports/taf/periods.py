@@ -53,7 +53,7 @@ def build_periods(segments: list[Segment], issue_time: datetime) -> list[TafPeri
             valid_to=end,
             transition_end=end if change.indicator == "BECMG" else None,
             probability_pct=change.probability_pct,
-            **vars(build_conditions(groups, inherited)),
+            **build_conditions(groups, inherited),
         )
         periods.append(period)
         if change.indicator in PREVAILING_INDICATORS and (start or not prevailing):
