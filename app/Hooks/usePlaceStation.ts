@@ -1,26 +1,47 @@
-import { useStationQuery } from '@Api/stationQuery';
+import type { ServerQuery } from '@Api/serverQuery';
+import { createStationQuery } from '@Api/stationQuery';
 import { useNearestStationsQuery } from '@Api/stationSearchQuery';
-import type { QueryResult } from '@Api/useServerQuery';
+import { type QueryResult, useServerQuery } from '@Api/useServerQuery';
 import type { StationLookup } from '@Types/aviation';
 import type { Place } from '@Types/place';
 import { roundToGridPoint } from '@Utils/grid';
 
-interface PlaceStation {
+interface StationResource<Data> {
   /** Also reflects the search for the nearest station, while that has no result. */
-  query: QueryResult<StationLookup>;
+  query: QueryResult<Data>;
   stationId: string | null;
+  /** No station is chosen, and there is no place or no station near it. */
   hasNoNearbyStation: boolean;
 }
 
-/** Returns the reports of `chosenId`, or of the station nearest to `place` when that is null. */
-export function usePlaceStation(place: Place, chosenId: string | null = null): PlaceStation {
-  const isNearest = chosenId === null;
-  const nearestQuery = useNearestStationsQuery(place, { isEnabled: isNearest });
+/**
+ * Queries a resource of `chosenId`, or of the station nearest to `place` when that is null.
+ * `createQuery` receives `grid` only for a station that was derived from `place`.
+ */
+export function useStationResource<Data>(
+  createQuery: (stationId: string, grid?: string) => ServerQuery<Data>,
+  place: Place | undefined,
+  chosenId: string | null,
+): StationResource<Data> {
+  const origin = chosenId === null ? place : undefined;
+  const nearestQuery = useNearestStationsQuery(origin);
   const stationId = chosenId ?? nearestQuery.data?.stations[0]?.icao ?? null;
-  const query = useStationQuery(stationId, isNearest ? roundToGridPoint(place).key : undefined);
+  const grid = origin && roundToGridPoint(origin).key;
+  const query = useServerQuery(createQuery(stationId ?? '', grid), {
+    isEnabled: stationId !== null,
+  });
+  const isSearching = origin !== undefined && nearestQuery.data === undefined;
   return {
-    query: stationId === null ? { ...nearestQuery, data: undefined } : query,
+    query: isSearching ? { ...nearestQuery, data: undefined } : query,
     stationId,
-    hasNoNearbyStation: stationId === null && nearestQuery.data !== undefined,
+    hasNoNearbyStation: stationId === null && !isSearching,
   };
+}
+
+/** Returns the reports of `chosenId`, or of the station nearest to `place` when that is null. */
+export function usePlaceStation(
+  place: Place,
+  chosenId: string | null = null,
+): StationResource<StationLookup> {
+  return useStationResource(createStationQuery, place, chosenId);
 }
