@@ -8,7 +8,6 @@ from pydantic import BaseModel
 
 from dev.fake_providers.sample_places import find_nearest_place
 from dev.fake_providers.weather_model import DAY, HOUR, WeatherModel
-from dev.fake_providers.weather_scenarios import SCENARIOS
 from echotop.clock import Clock
 
 Row = dict[str, float]
@@ -67,7 +66,7 @@ def _build_body(params: ForecastParams, now: datetime) -> dict[str, object]:
     current_hour = local_now.replace(minute=0, second=0, microsecond=0)
     current_quarter = current_hour + QUARTER_HOUR * (local_now.minute // 15)
     midnight = current_hour.replace(hour=0)
-    model = WeatherModel(SCENARIOS[place.scenario], params.latitude, params.longitude, current_hour)
+    model = WeatherModel(place.get_scenario(now), params.latitude, params.longitude, current_hour)
 
     day_count = params.forecast_days
     hours = [model.compute_variables(midnight + HOUR * index) for index in range(day_count * 24)]

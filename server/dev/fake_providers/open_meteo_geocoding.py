@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query
 from dev.fake_providers.sample_places import SAMPLE_PLACES, SamplePlace
 
 MIN_PREFIX_LENGTH = 3
+INTERNAL_FIELDS = {"admin1_code", "postcode", "january_temp_c", "july_temp_c", "scenario"}
 
 
 def create_geocoding_router() -> APIRouter:
@@ -18,7 +19,7 @@ def create_geocoding_router() -> APIRouter:
         country_code: Annotated[str | None, Query(alias="countryCode")] = None,
     ) -> dict[str, object]:
         results = [
-            place.model_dump(exclude={"admin1_code", "postcode", "scenario"})
+            place.model_dump(exclude=INTERNAL_FIELDS)
             for place in SAMPLE_PLACES
             if _matches_query(place, name) and country_code in (None, place.country_code)
         ]

@@ -4,7 +4,9 @@ import math
 from bisect import bisect_right
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import cached_property
 
+from dev.fake_providers.sample_places import find_nearest_place
 from dev.fake_providers.weather_scenarios import Scenario
 from echotop.forecast.weather_codes import SNOW_CODES, SNOWFALL_CM_PER_WATER_MM
 
@@ -12,6 +14,11 @@ HOUR = timedelta(hours=1)
 DAY = timedelta(days=1)
 # Cloud cover at which weather codes 1, 2 and 3 begin.
 CLOUD_CODE_THRESHOLDS_PCT = (20, 50, 80)
+SNOW_CODES_BY_RAIN_CODE = {51: 71, 53: 71, 61: 73, 63: 75, 80: 85}
+# Time constants of an air mass's arrival, and of the changes behind its front.
+AIR_MASS_ARRIVAL_HOURS = 60
+TEMPERATURE_CHANGE_HOURS = 16
+WIND_SHIFT_HOURS = 1
 
 
 @dataclass(frozen=True)
@@ -26,13 +33,20 @@ class WeatherModel:
         scenario = self.scenario
         hour_offset = (time - self.current_hour) / HOUR
         amount_mm, precipitation_code = self.get_precipitation(math.ceil(hour_offset) - 1)
-        probability_pct = self._compute_probability_pct(hour_offset - 0.5)
-        diurnal_factor = math.cos((self._get_solar_hour(time) - 15) * math.pi / 12)
-        mean_temp_c = self._interpolate_mean_temp_c(hour_offset) - probability_pct / 40
-        temp_c = mean_temp_c + diurnal_factor * scenario.diurnal_range_c / 2
+        probability_pct = self._compute_probability_pct(math.floor(hour_offset) - 0.5)
+        diurnal_factor = self._compute_diurnal_factor(time)
+        mean_temp_c = self._compute_mean_temp_c(hour_offset) - probability_pct / 40
+        # Precipitation damps the daily cycle.
+        amplitude_c = scenario.diurnal_range_c / 2 * (1 - probability_pct / 150)
+        temp_c = mean_temp_c + diurnal_factor * amplitude_c
+        if temp_c < 0 and precipitation_code in SNOW_CODES_BY_RAIN_CODE:
+            precipitation_code = SNOW_CODES_BY_RAIN_CODE[precipitation_code]
+        front_progress = self._compute_front_progress(hour_offset, WIND_SHIFT_HOURS)
+        wind_shift_deg = scenario.air_mass.wind_shift_deg * front_progress
         unbounded_cloud_pct = scenario.cloud_pct + 28 * math.sin(hour_offset / 13) + probability_pct
         cloud_pct = round(min(100, max(0, unbounded_cloud_pct)))
         wind_kt = scenario.wind_kt * (1 + 0.25 * diurnal_factor + 0.2 * math.sin(hour_offset / 7))
+        pressure_rise_hpa = 9 * front_progress
         sun_height = self._compute_sun_height(time)
         is_snow = precipitation_code in SNOW_CODES
         sky_code = bisect_right(CLOUD_CODE_THRESHOLDS_PCT, cloud_pct)
@@ -44,7 +58,8 @@ class WeatherModel:
             ),
             "wind_speed_10m": round(wind_kt + amount_mm * 0.8, 1),
             "wind_direction_10m": round(
-                scenario.wind_direction_deg + 25 * math.sin(hour_offset / 9)
+                (scenario.wind_direction_deg + wind_shift_deg + 15 * math.sin(hour_offset / 9))
+                % 360
             ),
             "wind_gusts_10m": round(wind_kt * 1.6 + amount_mm * 2.2, 1),
             "precipitation": amount_mm,
@@ -54,9 +69,9 @@ class WeatherModel:
             "precipitation_probability": probability_pct,
             "weather_code": precipitation_code or sky_code,
             "cloud_cover": cloud_pct,
-            "pressure_msl": round(1017 - cloud_pct / 8, 1),
+            "pressure_msl": round(1016 - cloud_pct / 8 + pressure_rise_hpa, 1),
             "visibility": round(16100 / (1 + amount_mm * (6 if is_snow else 0.6)), -1),
-            "uv_index": round(max(0, sun_height) * (10 - cloud_pct / 16), 1),
+            "uv_index": round(math.pow(max(0, sun_height), 2.4) * (12 - cloud_pct**2 / 1200), 1),
             "is_day": int(sun_height > 0),
         }
 
@@ -86,8 +101,32 @@ class WeatherModel:
             probability_pct += event.peak_probability_pct * math.exp(-(distance**4))
         return round(probability_pct)
 
-    def _interpolate_mean_temp_c(self, hour_offset: float) -> float:
-        temps_c = self.scenario.mean_temps_c
+    @cached_property
+    def _normal_temp_c(self) -> float:
+        place = find_nearest_place(self.latitude, self.longitude)
+        return place.compute_normal_temp_c(self.current_hour)
+
+    def _compute_front_progress(self, hour_offset: float, time_constant_hours: float) -> float:
+        """Return 0 until the front passes, and then a value that approaches 1."""
+        air_mass = self.scenario.air_mass
+        return 1 - math.exp(-max(0, hour_offset - air_mass.front_hour) / time_constant_hours)
+
+    def _compute_mean_temp_c(self, hour_offset: float) -> float:
+        air_mass = self.scenario.air_mass
+        arrival_progress = math.exp(-((min(0, hour_offset) / AIR_MASS_ARRIVAL_HOURS) ** 2))
+        front_progress = self._compute_front_progress(hour_offset, TEMPERATURE_CHANGE_HOURS)
+        weight = air_mass.weight * arrival_progress * (1 - front_progress)
+        base_temp_c = self._normal_temp_c + (air_mass.temp_c - self._normal_temp_c) * weight
+        return base_temp_c + self._interpolate_anomaly_c(hour_offset)
+
+    def _compute_diurnal_factor(self, time: datetime) -> float:
+        """Return a value from -1 to 1 that peaks at 15:00 and is 0 throughout a polar night."""
+        noon_sun_height = math.cos(math.radians(self.latitude) - _compute_declination_rad(time))
+        phase = (self._get_solar_hour(time) - 15) * math.pi / 12
+        return math.cos(phase) * math.sqrt(max(0, noon_sun_height))
+
+    def _interpolate_anomaly_c(self, hour_offset: float) -> float:
+        temps_c = self.scenario.temp_anomalies_c
         day_offset = min(max(hour_offset / 24, 0), len(temps_c) - 1)
         start_c, end_c = temps_c[math.floor(day_offset)], temps_c[math.ceil(day_offset)]
         return start_c + (end_c - start_c) * (day_offset % 1)
