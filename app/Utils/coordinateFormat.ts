@@ -1,13 +1,14 @@
 import { i18n } from '@Locales/i18n';
 import type { Coordinates } from '@Types/place';
-import { formatCompassPoint } from '@Utils/unitFormat';
+
+import { formatCompassPoint } from './unitFormat';
 
 /** "39.10° N, 94.58° W". */
-export function formatCoordinates({ lat, lon }: Coordinates): string {
-  return i18n.t('radar:placeOnMap.coordinates', {
-    lat: Math.abs(lat).toFixed(2),
+export function formatCoordinates({ lat, lon }: Coordinates, decimalCount = 2): string {
+  return i18n.t('coordinates', {
+    lat: Math.abs(lat).toFixed(decimalCount),
     latHemisphere: formatCompassPoint(lat < 0 ? 180 : 0),
-    lon: Math.abs(lon).toFixed(2),
+    lon: Math.abs(lon).toFixed(decimalCount),
     lonHemisphere: formatCompassPoint(lon < 0 ? 270 : 90),
   });
 }

@@ -7,16 +7,18 @@ import { resolveTimeZone } from './timeZones';
 const CHICAGO = { timeZone: 'America/Chicago', hourCycle: 'h12' } as const;
 
 it.each([
-  ['Asia/Tokyo', '3:41 AM'],
-  ['Asia/Kolkata', '12:11 AM'],
-  ['Asia/Kathmandu', '12:26 AM'],
-  ['America/St_Johns', '4:11 PM'],
+  ['Asia/Tokyo', '3:41\u00a0AM'],
+  ['Asia/Kolkata', '12:11\u00a0AM'],
+  ['Asia/Kathmandu', '12:26\u00a0AM'],
+  ['America/St_Johns', '4:11\u00a0PM'],
 ])('formats a time in %s', (timeZone, expectedText) => {
   expect(formatTime(TEST_TIME, { timeZone, hourCycle: 'h12' })).toBe(expectedText);
 });
 
 it('labels a whole local hour in a half-hour zone without minutes', () => {
-  expect(formatHour('2027-05-14T09:30:00Z', { ...CHICAGO, timeZone: 'Asia/Kolkata' })).toBe('3 PM');
+  expect(formatHour('2027-05-14T09:30:00Z', { ...CHICAGO, timeZone: 'Asia/Kolkata' })).toBe(
+    '3\u00a0PM',
+  );
 });
 
 it('writes midnight as 00:00 on a 24-hour clock', () => {
@@ -24,18 +26,18 @@ it('writes midnight as 00:00 on a 24-hour clock', () => {
 });
 
 it.each([
-  ['2027-03-14T07:00:00Z', '1 AM'],
-  ['2027-03-14T08:00:00Z', '3 AM'],
-  ['2027-11-07T06:00:00Z', '1 AM'],
-  ['2027-11-07T07:00:00Z', '1 AM'],
+  ['2027-03-14T07:00:00Z', '1\u00a0AM'],
+  ['2027-03-14T08:00:00Z', '3\u00a0AM'],
+  ['2027-11-07T06:00:00Z', '1\u00a0AM'],
+  ['2027-11-07T07:00:00Z', '1\u00a0AM'],
 ])('applies the offset in effect at %s during a DST change', (instant, expectedText) => {
   expect(formatHour(instant, CHICAGO)).toBe(expectedText);
 });
 
 it.each([
-  [0, '1:41 PM'],
-  [1, 'Thu 1:41 PM'],
-  [7, 'May 7 1:41 PM'],
+  [0, '1:41\u00a0PM'],
+  [1, 'Thu 1:41\u00a0PM'],
+  [7, 'May 7 1:41\u00a0PM'],
 ])('identifies the day of a time %d days ago', (dayCount, expectedText) => {
   expect(formatDayAndTime(TEST_TIME - dayCount * DAY_MS, TEST_TIME, CHICAGO)).toBe(expectedText);
 });

@@ -37,7 +37,7 @@ it('steps through the hours with accessibility actions', async () => {
   await fireEvent(getChart(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 
   expect(getChart()).toHaveAccessibilityValue({
-    text: 'Fri 2 PM · Thunderstorm, 68°, Precipitation Rain · 0.22 in, Chance 80%, Wind S 6 mph, Gusts 38 mph, Cloud cover 90%',
+    text: 'Fri 2\u00a0PM · Thunderstorm, 68°, Precipitation Rain · 0.22 in, Chance 80%, Wind S 6 mph, Gusts 38 mph, Cloud cover 90%',
   });
 });
 

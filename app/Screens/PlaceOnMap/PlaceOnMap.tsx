@@ -16,15 +16,14 @@ import { settingsStore } from '@Stores/settingsStore';
 import { useStoreState } from '@Stores/useStore';
 import type { ScreenProps } from '@Types/navigation';
 import type { Coordinates } from '@Types/place';
+import { formatCoordinates } from '@Utils/coordinateFormat';
 import { getBoundsCenter } from '@Utils/mapBounds';
 import { createPlaceCamera } from '@Utils/placeCamera';
-
-import { formatCoordinates } from './formatCoordinates';
 
 const INITIAL_ZOOM = 8;
 
 export function PlaceOnMap({ route }: ScreenProps<'PlaceOnMap'>): ReactNode {
-  const { t } = useTranslation('radar', { keyPrefix: 'placeOnMap' });
+  const { t } = useTranslation('places', { keyPrefix: 'map' });
   const styles = useStyles();
   const { system } = useServices();
   const addPlace = useAddPlace();
