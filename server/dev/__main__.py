@@ -8,7 +8,12 @@ import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev.databases import create_temporary_database, get_database_url, prepare_database
+from dev.databases import (
+    create_temporary_database,
+    get_database_url,
+    prepare_database,
+    set_data_source,
+)
 from dev.fake_providers.server import serve_fake_providers
 from dev.fake_providers.transport import FakeProviderTransport
 from dev.faults import add_fault_injection
@@ -54,6 +59,7 @@ def main() -> None:
         else:
             database_url = get_database_url()
             prepare_database(database_url)
+            set_data_source(database_url, "live" if arguments.live else "sample")
         if not arguments.live:
             stack.enter_context(serve_fake_providers(arguments.fake_provider_port))
         app = create_dev_app(database_url, arguments)

@@ -5,14 +5,16 @@ import uuid
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from pathlib import Path
+from typing import Literal
 
 import psycopg
 from alembic import command
 from alembic.config import Config
 from psycopg import sql
-from sqlalchemy import make_url
+from sqlalchemy import NullPool, create_engine, inspect, make_url, text
+from sqlmodel import SQLModel
 
-from echotop.database import CONNECT_TIMEOUT_SECONDS
+from echotop.database import CONNECT_TIMEOUT_SECONDS, build_driver_url
 from echotop.errors import DatabaseUnavailableError
 
 DEFAULT_DATABASE_URL = "postgresql://localhost/echotop"
@@ -33,6 +35,17 @@ def prepare_database(database_url: str) -> None:
     with suppress(psycopg.errors.DuplicateDatabase, psycopg.errors.InsufficientPrivilege):
         _execute_database_statement(database_url, sql.SQL("CREATE DATABASE {}"))
     command.upgrade(create_alembic_config(database_url), "head")
+
+
+def set_data_source(database_url: str, data_source: Literal["live", "sample"]) -> None:
+    """Delete every row when `data_source` changes, so that sample data is never served as live."""
+    with create_engine(build_driver_url(database_url), poolclass=NullPool).begin() as connection:
+        # A table comment records the source without adding to the production schema.
+        if inspect(connection).get_table_comment("alembic_version")["text"] == data_source:
+            return
+        for table in reversed(SQLModel.metadata.sorted_tables):
+            connection.execute(table.delete())
+        connection.execute(text(f"COMMENT ON TABLE alembic_version IS '{data_source}'"))
 
 
 @contextmanager
