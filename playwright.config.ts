@@ -27,8 +27,6 @@ const SCREENSHOT_VARIANTS = {
 };
 
 export default defineConfig<{ settings: object; apiUrl: string }>({
-  // Injected faults affect the whole dev server.
-  workers: 1,
   // The report lists a test that passes only on a retry as flaky.
   retries: process.env.CI ? 2 : 0,
   timeout: 120_000,

@@ -11,8 +11,7 @@ export class AppDriver {
 
   constructor(
     readonly page: Page,
-    private readonly settings: object,
-    private readonly apiUrl: string,
+    private readonly options: { settings: object; apiUrl: string; userAgent?: string },
   ) {}
 
   /** `configureServices` runs in the page before each start, so it cannot use outer variables. */
@@ -33,7 +32,7 @@ export class AppDriver {
   }
 
   async launchFreshInstall(settings = {}) {
-    const storedSettings: { navStyle?: string } = { ...this.settings, ...settings };
+    const storedSettings: { navStyle?: string } = { ...this.options.settings, ...settings };
     this.isDrawerStyle = storedSettings.navStyle === 'drawer';
     await this.seedStore('settings', storedSettings);
     const session = await this.page.context().newCDPSession(this.page);
@@ -62,7 +61,8 @@ export class AppDriver {
   }
 
   async injectApiFault(fault: { mode: string; pathPrefix?: string; delaySeconds?: number }) {
-    await this.page.request.put(`${this.apiUrl}/dev/faults`, { data: fault });
+    const { apiUrl, userAgent } = this.options;
+    await this.page.request.put(`${apiUrl}/dev/faults`, { data: { ...fault, userAgent } });
   }
 
   /** Inactive screens stay in the document, so text is matched only where it is visible. */

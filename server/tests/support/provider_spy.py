@@ -27,7 +27,7 @@ class ProviderSpy(httpx.AsyncBaseTransport):
         self._stubs.clear()
 
     def inject_fault(self, mode, **options):
-        self._app.state.fault = Fault(mode=mode, **options)
+        self._app.state.faults_by_user_agent[None] = Fault(mode=mode, **options)
 
     def count_requests(self, url_part=""):
         return sum(url_part in str(request.url) for request in self.requests)
