@@ -54,6 +54,8 @@ export async function restartApp(services: FakeServices): Promise<void> {
 
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   await userEvent.press(await screen.findByRole(role, { name }));
+  // A sheet mounts in an animation frame during the press, and its effects must run inside `act`.
+  await advanceTime(0);
 }
 
 export async function openFromMenu(title: string): Promise<void> {
