@@ -11,7 +11,7 @@ import { Icon, type IconName } from './Icon';
 
 type TextFieldProps = ComponentProps<typeof TextInput> & {
   label: string;
-  /** Screen readers still read the label. */
+  /** Hides the label while the placeholder can replace it. Screen readers still read it. */
   isLabelHidden?: boolean;
   errorMessage?: string;
   icon?: IconName;
@@ -42,7 +42,7 @@ export function TextField({
 
   return (
     <View style={styles.container}>
-      {!isLabelHidden && (
+      {(!isLabelHidden || isNarrowLayout) && (
         <AppText aria-hidden variant="caption" color="textSecondary">
           {label}
         </AppText>
