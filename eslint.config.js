@@ -26,6 +26,16 @@ const screenZones = readdirSync(`${__dirname}/app/Screens`).map((screenName) => 
   except: [`./${screenName}`],
 }));
 
+// TypeScript, Jest and the preview accept these, and a phone throws.
+const PROPERTIES_MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Promise', property: 'try' },
+  ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((entry) => ({ ...entry, message: 'Hermes does not implement it.' }));
+
 module.exports = defineConfig([
   globalIgnores(['android', 'ios', 'server', 'test-results', '**/.expo', 'app/Api/schema.d.ts']),
   expoConfig,
@@ -74,6 +84,7 @@ module.exports = defineConfig([
         },
       ],
       'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage'],
+      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
     },
   },
   {
