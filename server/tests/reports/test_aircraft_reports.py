@@ -84,10 +84,23 @@ def test_attached_center_signature_does_not_hide_the_last_field():
 
 @pytest.mark.parametrize(
     ("field", "expected"),
-    [("RM LLWS -10KT AT 300", "AT 300"), ("SK BKN 500 FT", "500 FT"), ("SK OVC 800", "800")],
+    [
+        ("RM LLWS -10KT AT 300", "AT 300"),
+        ("SK BKN 500 FT", "500 FT"),
+        ("SK OVC 800", "800"),
+        ("RM BASES 400", "400"),
+        ("RM DURC OVC 400", "OVC 400"),
+        ("RM BASES 300-400", "300-400"),
+    ],
 )
 def test_height_in_feet_is_not_decoded_as_a_flight_level(field, expected):
     assert list_undecoded_texts(decode_text(f"MCI UA /OV MCI/{field}")) == [expected]
+
+
+def test_only_the_station_of_the_report_is_recognized_in_remarks():
+    report = decode_text("MCI UA /OV MCI/RM DURC KMCI DURD FAST")
+
+    assert list_undecoded_texts(report) == ["FAST"]
 
 
 def test_english_word_is_not_a_cloud_type():

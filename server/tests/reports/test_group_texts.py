@@ -96,6 +96,20 @@ PIREP_TEXTS = {
     "/RM NOT VMC": "Not in visual conditions",
     "/RM NO TURB": "No turbulence",
     "/RM NEG ICE": "No icing",
+    "/RM LLWS +15/-10KTS": "Low-level wind shear with a gain of 15 kt and loss of 10 kt",
+    "/RM WIND SHEAR 20KT LOSS": "Wind shear with a loss of 20 kt",
+    "/RM LOSS OF 10 KNOTS 004-SFC": "Airspeed loss of 10 kt from 400 ft to the surface",
+    "/WV +/- 10 KTS": "Airspeed gain and loss of 10 kt",
+    "/RM MTW +/-500FPM": "Mountain wave with a gain and loss of 500 ft per minute",
+    "/RM DURD ILS RY1": "During descent on the ILS approach to runway 1",
+    "/RM DURD JHAWK8 ARR": "During descent on the JHAWK8 arrival",
+    "/RM BROKE OUT 008 2NM FINAL": "Broke out of the clouds at 800 ft on a 2 nm final",
+    "/RM BA MEDIUM TO POOR RWY 19L": "Braking action medium to poor at runway 19L",
+    "/RM RWY 9 IN SIGHT": "Runway 9 in sight",
+    "/RM BASES OVC011 MSL": "Overcast, base 1,100 ft above sea level",
+    "/RM TOPS FL300": "Cloud tops at 30,000 ft",
+    "/RM MOD TURB 300-340": "Moderate turbulence from 30,000 ft to 34,000 ft",
+    "/RM MCI ATCT": "Relayed by the MCI control tower",
 }
 
 

@@ -2,8 +2,8 @@ import re
 from datetime import datetime
 
 from echotop.reports.aircraft.fields import scan_fields
-from echotop.reports.aircraft.hazards import PILOT_REMARK_RULE
 from echotop.reports.aircraft.location import COORDINATES, format_point
+from echotop.reports.aircraft.remarks import PILOT_REMARK_RULE
 from echotop.reports.aircraft.values import (
     Aircraft,
     build_aircraft_report,

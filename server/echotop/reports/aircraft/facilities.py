@@ -31,9 +31,11 @@ CENTER = build_alternation(CENTER_NAMES)
 FACILITY_RULES = [
     Rule(
         "remark",
-        rf"[-/]?K?({CENTER})/?(?:FDCS|FD|CWSU|WC)?(?:[- ]?\d\d)?/?",
+        rf"[-/]?K?({CENTER})(?:[/ ]?(?:FDCS?|FD|CWSU|WC))?(?:[- ]?\d\d|-\d)?/?",
         lambda code: f"Relayed by {CENTER_NAMES[code]} Center",
     ),
     Rule("remark", "/?AKFSS/?", "Relayed by Alaska Flight Service"),
+    Rule("remark", "([A-Z]{3}) ATCT", "Relayed by the {} control tower"),
+    Rule("remark", "PRODUCED BY SKYPATH", "Produced by SkyPath, a turbulence reporting service"),
     Rule("remark", "AWC-WEB/?", "Filed through the Aviation Weather Center website"),
 ]

@@ -4,14 +4,10 @@ from dataclasses import replace
 from typing import NamedTuple
 
 from echotop.reports.aircraft.facilities import FACILITY_RULES
-from echotop.reports.aircraft.hazards import (
-    ICING_RULE,
-    LOW_LEVEL_REMARK_RULE,
-    PILOT_REMARK_RULE,
-    TURBULENCE_RULE,
-)
+from echotop.reports.aircraft.hazards import ICING_RULE, TURBULENCE_RULE
 from echotop.reports.aircraft.location import LOCATION_RULE
-from echotop.reports.aircraft.sky import SKY_RULES
+from echotop.reports.aircraft.remarks import LOW_LEVEL_REMARK_RULE, PILOT_REMARK_RULE
+from echotop.reports.aircraft.sky import SKY_REMARK_RULES, SKY_RULES
 from echotop.reports.aircraft.values import (
     Aircraft,
     decode_air_temperature,
@@ -78,7 +74,13 @@ _SKY_TABLE = RuleTable(*SKY_RULES, PILOT_REMARK_RULE._replace(kind="cloud"), *FA
 _TURBULENCE_TABLE = RuleTable(TURBULENCE_RULE, *FACILITY_RULES)
 _ICING_TABLE = RuleTable(ICING_RULE, *FACILITY_RULES)
 _REMARK_TABLE = RuleTable(
-    LOW_LEVEL_REMARK_RULE, PILOT_REMARK_RULE, *FACILITY_RULES, *PLAIN_LANGUAGE_RULES
+    *SKY_REMARK_RULES,
+    LOW_LEVEL_REMARK_RULE,
+    PILOT_REMARK_RULE,
+    *FACILITY_RULES,
+    Rule("visibility", f"(?:FV|VIS) ?([MP]?)({MILES}) ?SM", _decode_flight_visibility),
+    Rule("remark", r"(?:AT )?FL ?([0-5]\d\d)(?:-(?:FL)?([0-5]\d\d))?", decode_altitude),
+    *PLAIN_LANGUAGE_RULES,
 )
 
 FIELDS = {

@@ -44,3 +44,13 @@ SKY_RULES = [
     ),
     Rule("cloud", f"{_TOP_LABEL}(?: AT)? ?{_HEIGHT}", lambda top: _decode_without_cover("", top)),
 ]
+# In prose, FEW is also a word, B350 is an aircraft type and `OVC 400` is in feet.
+SKY_REMARK_RULES = [
+    Rule(
+        "cloud",
+        rf"(?:(?:CLOUD )?BASES? )?({COVER})(?:-({COVER}))? ?(?=[01]){_HEIGHT}{_TOP}(?: MSL)?",
+        _decode_layer,
+    ),
+    Rule("cloud", f"BASES?(?=[01]){_HEIGHT}{_TOP}(?: MSL)?", _decode_without_cover),
+    Rule("cloud", f"TOPS?{_HEIGHT}(?: MSL)?", lambda top: _decode_without_cover("", top)),
+]

@@ -39,7 +39,7 @@ WEATHER_SUBJECTS = {
     "FOG": "fog",
     "SMOKE": "smoke",
     "DROPS": "raindrops",
-    "PCPN|PRECIP": "precipitation",
+    "PCPN|PRECIP|PRECIPITATION": "precipitation",
     "WX": "weather",
     "FROIN": "frost on the ice indicator",
     "ICE ON INDICATOR": "ice on the ice indicator",
