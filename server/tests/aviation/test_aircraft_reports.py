@@ -12,7 +12,7 @@ async def test_report_has_distance_bearing_altitude_and_time(client):
     report = (await get_reports(client, "KMCI", 50))[0]
 
     assert (round(report["distanceNm"]), report["bearingDeg"]) == (20, 239)
-    assert (report["altitudeFt"], report["observedAt"]) == (8000, "2027-05-14T18:31:00Z")
+    assert (report["altitudeFt"], report["observedAt"]) == (2800, "2027-05-14T18:31:00Z")
 
 
 async def test_urgent_report_precedes_nearer_reports(client):

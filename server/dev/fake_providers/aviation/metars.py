@@ -31,12 +31,12 @@ class SampleReport(NamedTuple):
 
 def generate_metars(station: SampleStation, now: datetime) -> Iterator[SampleReport]:
     """Yield the station's reports without end, newest first."""
+    model = station.create_weather_model(now)
     end_time = now - OUTAGE_DURATION if station.situation == "outage" else now
     if station.situation in SITUATIONS:
         end_time = now.replace(second=0) - timedelta(minutes=now.minute % 10 + 11)
-        yield SampleReport(_format_speci(station, end_time), end_time)
+        yield SampleReport(_format_speci(station, model, end_time), end_time)
 
-    model = station.create_weather_model(now)
     minutes_since_routine = (end_time.minute - ROUTINE_MINUTE) % 60
     newest_time = end_time.replace(second=0) - timedelta(minutes=minutes_since_routine)
     for report_index in count():
@@ -46,9 +46,14 @@ def generate_metars(station: SampleStation, now: datetime) -> Iterator[SampleRep
             yield SampleReport(_format_metar(station, model, time, fault), time)
 
 
-def _format_speci(station: SampleStation, time: datetime) -> str:
+def _format_speci(station: SampleStation, model: WeatherModel, time: datetime) -> str:
     modifier = "COR " if station.icao == CORRECTED_STATION_ID else ""
-    body = SITUATIONS[station.situation].speci.format(peak=f"{time - timedelta(minutes=11):%H%M}")
+    situation = SITUATIONS[station.situation]
+    temp_c = model.compute_variables(time)["temperature_2m"] + situation.temp_offset_c
+    body = situation.speci.format(
+        temps=report_groups.format_temperatures((temp_c, temp_c - situation.dew_point_spread_c)),
+        peak=f"{time - timedelta(minutes=11):%H%M}",
+    )
     return f"SPECI {station.icao} {time:%d%H%M}Z {modifier}{body}"
 
 

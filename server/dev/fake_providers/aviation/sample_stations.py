@@ -8,7 +8,6 @@ from pydantic import BaseModel
 
 from dev.fake_providers.sample_places import find_nearest_place
 from dev.fake_providers.weather_model import WeatherModel
-from dev.fake_providers.weather_scenarios import SCENARIOS
 
 
 class SampleStation(BaseModel):
@@ -31,7 +30,7 @@ class SampleStation(BaseModel):
         return self.country in ("US", "PR", "GU")
 
     def create_weather_model(self, now: datetime) -> WeatherModel:
-        scenario = SCENARIOS[find_nearest_place(self.lat, self.lon).scenario]
+        scenario = find_nearest_place(self.lat, self.lon).get_scenario(now)
         return WeatherModel(scenario, self.lat, self.lon, now.replace(minute=0, second=0))
 
 
