@@ -19,4 +19,11 @@ test('calculators', async ({ app, page }) => {
   await app.pressControl('Units', 'radio');
   await page.getByRole('textbox').fill('12,5');
   await app.captureScreenshot('calculators-units');
+
+  await app.pressControl('Crosswind', 'radio');
+  await app.injectApiFault({ mode: 'error', pathPrefix: '/aviation' });
+  await app.pressControl('Change', 'link');
+  await page.getByRole('dialog').getByText(/KLXT/).click();
+  await expect(app.getText(/couldn’t be loaded/)).toBeVisible();
+  await app.captureScreenshot('calculators-fill-failed');
 });

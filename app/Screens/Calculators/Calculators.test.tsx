@@ -32,8 +32,8 @@ function stubStation(
   }));
 }
 
-async function fillFromStation() {
-  await pressControl('Fill from station');
+async function fillFromStation(controlName = 'Fill from station', role = 'button') {
+  await pressControl(controlName, role);
   await fireEvent.changeText(
     await screen.findByLabelText(i18n.t('aviation:picker.searchLabel')),
     'kmci',
@@ -112,11 +112,21 @@ it('marks a fill as edited after a value is typed', async () => {
   expect(screen.getByText(/^Filled from KMCI .* edited$/)).toBeOnTheScreen();
 });
 
+it('replaces edited values when a station is chosen again', async () => {
+  stubStation(await openCalculators());
+  await fillFromStation();
+  await typeInto('Wind speed', '5');
+
+  await fillFromStation('Change', 'link');
+
+  expect(screen.getByLabelText('Wind speed')).toHaveDisplayValue('14');
+});
+
 it('converts both filled directions when the reference changes', async () => {
   stubStation(await openCalculators());
   await fillFromStation();
 
-  await pressControl('Magnetic', 'radio');
+  await pressControl('Magnetic north', 'radio');
 
   expect(screen.getByLabelText('Runway heading')).toHaveDisplayValue('188');
   expect(screen.getByLabelText('Wind direction')).toHaveDisplayValue('218');

@@ -4,12 +4,12 @@ import { ScrollView } from 'react-native';
 
 import { ChipGroup } from '@Components/ChipGroup';
 import { Screen } from '@Components/Screen';
+import { SourceFooter } from '@Components/States/SourceFooter';
 import type { ScreenProps } from '@Types/navigation';
 
 import { CloudBaseCalculator } from './Components/CloudBaseCalculator';
 import { CrosswindCalculator } from './Components/CrosswindCalculator';
 import { DensityAltitudeCalculator } from './Components/DensityAltitudeCalculator';
-import { FillStatus } from './Components/FillStatus';
 import { HumidityCalculator } from './Components/HumidityCalculator';
 import { StationFillSection } from './Components/StationFillSection';
 import { UnitConverter } from './Components/UnitConverter';
@@ -57,8 +57,6 @@ export function Calculators({ navigation, route }: ScreenProps<'Calculators'>): 
           onChange={setName}
         />
       </ScrollView>
-      {usesForm && form.fill && <FillStatus fill={form.fill} isEdited={form.isFillEdited} />}
-      <Calculator form={form} />
       {usesForm && (
         <StationFillSection
           form={form}
@@ -66,6 +64,8 @@ export function Calculators({ navigation, route }: ScreenProps<'Calculators'>): 
           onRequestStation={(stationId) => navigation.setParams({ stationId })}
         />
       )}
+      <Calculator form={form} />
+      {usesForm && form.fill && <SourceFooter source={form.fill.source} />}
     </Screen>
   );
 }

@@ -4,6 +4,13 @@ import { createStyles } from '@Contexts/ThemeContext';
 export const useStyles = createStyles(({ textScale }) => ({
   result: { flexGrow: 1, flexShrink: 1, flexBasis: 120 * textScale, alignItems: 'center' },
   centeredText: { textAlign: 'center' },
+  fillRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginVertical: -SPACING.sm,
+  },
+  fillStatus: { flex: 1, paddingVertical: SPACING.sm },
   // The row scrolls under the screen margins.
   selector: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   selectorContent: { paddingHorizontal: SPACING.lg },

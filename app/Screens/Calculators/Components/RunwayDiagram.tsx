@@ -5,7 +5,7 @@ import { G, Line, Path, Rect, Text } from 'react-native-svg';
 import { CompassRose } from '@Components/CompassRose';
 import { useTheme } from '@Contexts/ThemeContext';
 
-const SIZE = 248;
+const SIZE = 208;
 const RUNWAY_COLOR = '#4A4E51';
 
 interface RunwayDiagramProps {

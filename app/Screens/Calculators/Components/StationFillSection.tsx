@@ -1,13 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { StationPickerSheet } from '@Components/Aviation/StationPickerSheet';
 import { Button } from '@Components/Button';
 import { Notice } from '@Components/Notice';
-import { SourceFooter } from '@Components/States/SourceFooter';
+import { TextLink } from '@Components/TextLink';
 
 import type { CalculatorForm } from '../hooks/useCalculatorForm';
 import type { StationFill } from '../stationFill';
+import { useStyles } from '../styles';
+import { FillStatus } from './FillStatus';
 import { type FillFailure, StationFillRequest } from './StationFillRequest';
 
 interface StationFillSectionProps {
@@ -22,6 +25,7 @@ export function StationFillSection({
   onRequestStation,
 }: StationFillSectionProps): ReactNode {
   const { t } = useTranslation('calculators');
+  const styles = useStyles();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [failureMessage, setFailureMessage] = useState<string>();
 
@@ -46,13 +50,21 @@ export function StationFillSection({
       ) : (
         failureMessage !== undefined && <Notice message={failureMessage} />
       )}
-      <Button
-        variant="secondary"
-        icon="download-outline"
-        label={t('fill.choose')}
-        onPress={() => setIsPickerOpen(true)}
-      />
-      {form.fill && <SourceFooter source={form.fill.source} />}
+      {form.fill ? (
+        <View style={styles.fillRow}>
+          <View style={styles.fillStatus}>
+            <FillStatus fill={form.fill} isEdited={form.isFillEdited} />
+          </View>
+          <TextLink label={t('fill.change')} onPress={() => setIsPickerOpen(true)} />
+        </View>
+      ) : (
+        <Button
+          variant="secondary"
+          icon="download-outline"
+          label={t('fill.choose')}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      )}
       <StationPickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
