@@ -1,6 +1,11 @@
 import { buildMetar } from '@Dev/testing/aviationFixtures';
 
-import { formatCeiling, formatReportWind, formatVisibility } from './aviationFormat';
+import {
+  formatCeiling,
+  formatReportWind,
+  formatVisibility,
+  preventUnitWrap,
+} from './aviationFormat';
 
 const { visibility, wind } = buildMetar();
 
@@ -33,4 +38,8 @@ it.each([
   [{ speedKt: null }, 'Unknown'],
 ])('formats the wind %j as %s', (overrides, expectedText) => {
   expect(formatReportWind({ ...wind, ...overrides })).toBe(expectedText);
+});
+
+it('joins a number to a unit symbol, and not to a word', () => {
+  expect(preventUnitWrap('31 kt at 18 min past')).toBe('31\u00a0kt at 18 min past');
 });

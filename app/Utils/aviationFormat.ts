@@ -91,3 +91,8 @@ export function formatReportWind(wind: ReportWind | null): string {
 export function formatBearing(bearingDeg: number): string {
   return `${formatNumber(bearingDeg).padStart(3, '0')}°`;
 }
+
+/** Joins each number of a decoded text to its unit with a no-break space. */
+export function preventUnitWrap(text: string): string {
+  return text.replace(/(\d) (?=(?:ft|kt|nm|k?m|hPa|inHg|UTC|°C)\b)/g, '$1\u00a0');
+}

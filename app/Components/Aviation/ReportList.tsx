@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { QueryResult } from '@Api/useServerQuery';
-import { SPACING } from '@Constants/layout';
-import { createStyles } from '@Contexts/ThemeContext';
 import type { SourcedData } from '@Types/api';
 import type { AviationReport } from '@Types/aviation';
 
@@ -28,7 +25,6 @@ export function ReportList<Report extends AviationReport>({
   emptyState,
   renderSummary,
 }: ReportListProps<Report>): ReactNode {
-  const styles = useStyles();
   const { data } = query;
 
   return (
@@ -38,7 +34,7 @@ export function ReportList<Report extends AviationReport>({
       isRefreshable
       ListHeaderComponent={
         <>
-          <View style={styles.filter}>{filterControl}</View>
+          {filterControl}
           <UpdateStatus query={query} />
         </>
       }
@@ -59,7 +55,3 @@ export function ReportList<Report extends AviationReport>({
     />
   );
 }
-
-const useStyles = createStyles(() => ({
-  filter: { gap: SPACING.xs },
-}));

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAircraftReportsQuery } from '@Api/aircraftReportsQuery';
-import { AppText } from '@Components/AppText';
 import { ReportList } from '@Components/Aviation/ReportList';
 import { Button } from '@Components/Button';
 import { ScreenFrame } from '@Components/Screen';
@@ -29,18 +28,13 @@ export function AircraftReports({ route }: ScreenProps<'AircraftReports'>): Reac
       <ReportList
         query={query}
         filterControl={
-          <>
-            <AppText aria-hidden variant="caption" color="textSecondary">
-              {t('pireps.radius')}
-            </AppText>
-            <SegmentedControl
-              label={t('pireps.radius')}
-              options={RADIUS_OPTIONS_NM}
-              value={radiusNm}
-              getOptionLabel={String}
-              onChange={(option) => store.setState({ radiusNm: option })}
-            />
-          </>
+          <SegmentedControl
+            label={t('pireps.radius')}
+            options={RADIUS_OPTIONS_NM}
+            value={radiusNm}
+            getOptionLabel={formatNauticalMiles}
+            onChange={(option) => store.setState({ radiusNm: option })}
+          />
         }
         emptyState={
           <EmptyState

@@ -15,6 +15,7 @@ import {
   formatFeet,
   formatNauticalMiles,
   formatReportAge,
+  preventUnitWrap,
 } from '@Utils/aviationFormat';
 import { joinDetails } from '@Utils/text';
 import { formatCompassPoint } from '@Utils/unitFormat';
@@ -32,9 +33,9 @@ const FINDING_KINDS: ReportGroup['kind'][] = [
   'temperature',
 ];
 
-function listFindings(groups: ReportGroup[]): (string | null)[] {
+function listFindings(groups: ReportGroup[]): string[] {
   return FINDING_KINDS.flatMap((kind) =>
-    groups.filter((group) => group.kind === kind).map((group) => group.decodedText),
+    groups.filter((group) => group.kind === kind).flatMap((group) => group.decodedText ?? []),
   );
 }
 
@@ -53,7 +54,7 @@ export function AircraftReportSummary({
   const { t } = useTranslation('aviation');
   const now = useNow();
   const { bearingDeg, groups } = report;
-  const findings = joinDetails(listFindings(groups));
+  const findings = preventUnitWrap(listFindings(groups).join('\n'));
   const undecodedText = joinDetails(
     groups.map(({ text, decodedText }) => decodedText === null && text),
   );

@@ -5,6 +5,7 @@ import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
+import { preventUnitWrap } from '@Utils/aviationFormat';
 
 import type { ReportRow } from '../reportRows';
 import type { GroupSelectionProps } from './GroupChips';
@@ -30,7 +31,7 @@ function TableRow({
             {lines.join(' ')}
           </AppText>
         ) : (
-          lines.map((line, index) => <AppText key={index}>{line}</AppText>)
+          lines.map((line, index) => <AppText key={index}>{preventUnitWrap(line)}</AppText>)
         )}
       </View>
     </>

@@ -7,6 +7,7 @@ import { ReportGroupGuideLink } from '@Components/Learning/ReportGroupGuideLink'
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { ReportGroup } from '@Types/aviation';
+import { preventUnitWrap } from '@Utils/aviationFormat';
 
 interface GroupExplanationProps {
   group: ReportGroup;
@@ -19,7 +20,9 @@ export function GroupExplanation({ group, note }: GroupExplanationProps): ReactN
   const detail = group.decodedText === null ? t('groups.notDecodedDetail') : note;
   return (
     <View testID="group-explanation" aria-live="polite" style={styles.box}>
-      <AppText variant="heading">{group.decodedText ?? t('groups.notDecoded')}</AppText>
+      <AppText variant="heading">
+        {preventUnitWrap(group.decodedText ?? t('groups.notDecoded'))}
+      </AppText>
       {detail ? <AppText color="textSecondary">{detail}</AppText> : null}
       <ReportGroupGuideLink group={group} />
     </View>
