@@ -1,4 +1,7 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
 import { MAX_PLACE_COUNT } from '@Constants/limits';
+import { useSession } from '@Contexts/SessionContext';
 import type { ApiSchemas } from '@Types/api';
 import type { Coordinates } from '@Types/place';
 import { roundToGridPoint } from '@Utils/grid';
@@ -24,6 +27,14 @@ export function useStationSearchQuery(
   options?: { isEnabled: boolean },
 ): QueryResult<StationSearch> {
   return useServerQuery(createSearchQuery({ query }), options);
+}
+
+/** One search, for an event handler that needs the result. */
+export function useStationSearchMutation(): UseMutationResult<StationSearch, Error, string> {
+  const { api } = useSession();
+  return useMutation({
+    mutationFn: (query: string) => api.sendRequest(createSearchQuery({ query }).request),
+  });
 }
 
 /** Makes no request without a `place`. */

@@ -7,7 +7,7 @@ import {
 } from '@Dev/testing/aviationFixtures';
 
 import { formatZuluHour } from './aviationFormat';
-import { listForecastHazards, listObservedWeather } from './aviationHazards';
+import { findWorstHazard, listForecastHazards, listObservedWeather } from './aviationHazards';
 
 const buildWeather = (code) => ({ weather: [{ code, description: code }] });
 
@@ -67,4 +67,12 @@ it('finds forecast wind shear in the groups of a period', () => {
   ]);
 
   expect(describeHazards(reportText)).toEqual(['WS 19Z-22Z']);
+});
+
+it.each([
+  [['FZFG', '-TSRA'], 'TS'],
+  [['-RA', 'WS'], 'WS'],
+  [['SGRA', 'BR'], undefined],
+])('finds the worst hazard of %j', (weatherCodes, expectedCode) => {
+  expect(findWorstHazard(weatherCodes)).toBe(expectedCode);
 });

@@ -3,8 +3,7 @@ import type { AviationReport, ReportGroup, TafPeriod } from '@Types/aviation';
 import { createPeriodSegments, type TimeRange } from './tafTimeline';
 
 /** Weather codes that are dangerous in any flight category, most severe first. */
-const HAZARDOUS_WEATHER_CODES = ['FC', 'TS', 'GR', 'SQ', 'FZ', 'PL', 'VA', 'SS', 'DS'] as const;
-const HAZARD_CODES = [...HAZARDOUS_WEATHER_CODES, 'WS'] as const;
+const HAZARD_CODES = ['FC', 'TS', 'GR', 'SQ', 'FZ', 'PL', 'VA', 'SS', 'DS', 'WS'] as const;
 
 type HazardCode = (typeof HAZARD_CODES)[number];
 
@@ -20,7 +19,12 @@ interface ObservedWeather {
 /** Compares letter pairs, because a substring test would find GR (hail) in SGRA. */
 function parseHazardCodes(weatherCode: string): HazardCode[] {
   const letterPairs: string[] = weatherCode.match(/[A-Z]{2}/g) ?? [];
-  return HAZARDOUS_WEATHER_CODES.filter((code) => letterPairs.includes(code));
+  return HAZARD_CODES.filter((code) => letterPairs.includes(code));
+}
+
+/** A response that an earlier version stored has no `weatherCodes`. */
+export function findWorstHazard(weatherCodes: string[] = []): HazardCode | undefined {
+  return parseHazardCodes(weatherCodes.join(' '))[0];
 }
 
 function isWindShear({ kind }: ReportGroup): boolean {

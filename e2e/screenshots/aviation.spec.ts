@@ -10,16 +10,15 @@ test('aviation stations and reports', async ({ app, page }) => {
   await app.pressControl('Change station');
   await app.captureScreenshot('aviation-picker');
   await app.pressControl('Close');
-  await page.getByTestId('current-card').click();
-  await page.getByTestId('report-card').scrollIntoViewIfNeeded();
-  await app.captureScreenshot('aviation-current-detail');
-  await app.pressControl('Back');
 
   await app.pressControl('Aviation', 'tab');
   await app.captureScreenshot('aviation-empty');
-  await submitStationIds(app, 'JFK');
-  await expect(app.getText('KJFK')).toBeVisible();
+  await submitStationIds(app, 'reno');
+  await expect(app.getText('KRNO')).toBeVisible();
   await app.captureScreenshot('aviation-search');
+  await submitStationIds(app, 'kmci kst');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await app.captureScreenshot('aviation-invalid-id');
   await submitStationIds(app, 'kmci, kstl');
   await expect(page.getByTestId('station-card-KMCI')).toContainText('urgent');
   await app.captureScreenshot('aviation');
@@ -52,6 +51,18 @@ test('aviation with missing, pasted and old data', async ({ app, page }) => {
   await app.pressControl('Remove EGLL');
   await app.captureScreenshot('aviation-missing-data', { pageCount: 2 });
 
+  await app.pressControl(/^Pilot reports 0 within/);
+  await app.captureScreenshot('aviation-pireps-empty');
+  await app.injectApiFault({ mode: 'delay', pathPrefix: '/aviation', delaySeconds: 5 });
+  await app.pressControl(/^Search within/);
+  await app.captureScreenshot('aviation-pireps-loading');
+  await app.pressControl('Back');
+  await page.getByRole('textbox').fill('KDEN');
+  await app.pressControl('Look up KDEN');
+  await app.captureScreenshot('aviation-loading');
+  await app.injectApiFault({ mode: 'none' });
+  await app.pressControl('Remove KDEN');
+
   await app.pressControl('Decode');
   await submitReportText(app, '');
   await app.captureScreenshot('aviation-paste');
@@ -69,6 +80,12 @@ test('aviation with missing, pasted and old data', async ({ app, page }) => {
   await app.pressControl('Remove KCDJ');
   await submitStationIds(app, 'KLAX');
   await app.captureScreenshot('aviation-offline', { pageCount: 2 });
+  await app.pressControl('Earlier reports');
+  await app.captureScreenshot('aviation-history-offline');
+  await app.pressControl('Back');
   await app.pressControl('Map');
   await app.captureScreenshot('aviation-map-offline');
+  await app.pressControl('Back');
+  await app.pressControl('Remove EGLL from favourites');
+  await app.captureScreenshot('aviation-favourite-removed');
 });

@@ -41,7 +41,7 @@ export function NearestStations({
         <StationRow
           key={station.icao}
           station={station}
-          detail={formatNauticalMiles(distanceM / METERS_PER_NAUTICAL_MILE)}
+          distance={formatNauticalMiles(distanceM / METERS_PER_NAUTICAL_MILE)}
           {...selectionProps}
         />
       ))}

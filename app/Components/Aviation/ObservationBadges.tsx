@@ -8,9 +8,12 @@ import { isObservationStale } from '@Utils/flightCategory';
 import { Badge } from '../Badge';
 import { WrapRow } from '../WrapRow';
 import { CategoryBadge } from './CategoryBadge';
+import { HazardBadge } from './HazardBadge';
 
 interface ObservationBadgesProps {
   metar: Pick<AviationReport, 'category' | 'observedAt'> & { isCorrection?: boolean };
+  /** Given where no text states the weather. */
+  weatherCodes?: string[];
 }
 
 /** Renders nothing while the observation is current. */
@@ -20,12 +23,13 @@ export function StaleBadge({ observedAt }: { observedAt: string | null }): React
   return isStale && <Badge variant="outlined" hue="orange" label={t('stale')} />;
 }
 
-export function ObservationBadges({ metar }: ObservationBadgesProps): ReactNode {
+export function ObservationBadges({ metar, weatherCodes }: ObservationBadgesProps): ReactNode {
   const { t } = useTranslation('aviation');
   return (
-    <WrapRow>
+    <WrapRow style={{ justifyContent: 'flex-end' }}>
       <StaleBadge observedAt={metar.observedAt} />
       {metar.isCorrection && <Badge variant="outlined" hue="gray" label={t('correctionMark')} />}
+      <HazardBadge weatherCodes={weatherCodes} />
       <CategoryBadge category={metar.category} observedAt={metar.observedAt} />
     </WrapRow>
   );

@@ -28,7 +28,7 @@ function MatchList({ text, isOptional, ...selectionProps }: StationMatchesProps)
           <StationRow
             key={station.icao}
             station={station}
-            detail={station.region}
+            region={station.region}
             {...selectionProps}
           />
         ))}

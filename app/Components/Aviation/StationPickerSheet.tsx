@@ -4,6 +4,7 @@ import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@Constants/layout';
 import { useSelectedPlace } from '@Hooks/usePlaces';
+import { useStationNameCheck } from '@Hooks/useStationNameCheck';
 import { aviationStore } from '@Stores/aviationStore';
 import { useStoreState } from '@Stores/useStore';
 import { isStationId } from '@Utils/stationIds';
@@ -38,15 +39,27 @@ function StationSuggestions({ children, ...selectionProps }: StationPickerProps)
   );
 }
 
-function StationPicker({ children, ...selectionProps }: StationPickerProps): ReactNode {
+function StationPicker({ children, selectedId, onSelect }: StationPickerProps): ReactNode {
   const { t } = useTranslation('aviation');
   const { height } = useWindowDimensions();
   const [text, setText] = useState('');
+  const { checkText, cancelCheck } = useStationNameCheck();
   const typedId = text.trim().toUpperCase();
   const isSearching = typedId !== '';
+  const selectionProps = { selectedId, onSelect: selectStation };
+
+  function changeText(nextText: string): void {
+    cancelCheck();
+    setText(nextText);
+  }
+
+  function selectStation(stationId: string): void {
+    cancelCheck();
+    onSelect(stationId);
+  }
 
   function selectTypedId(): void {
-    if (isStationId(typedId)) selectionProps.onSelect(typedId);
+    if (isStationId(typedId)) selectStation(typedId);
   }
 
   return (
@@ -56,8 +69,8 @@ function StationPicker({ children, ...selectionProps }: StationPickerProps): Rea
         label={t('picker.searchLabel')}
         placeholder={t('search.placeholder')}
         value={text}
-        onChangeText={setText}
-        onSubmitEditing={selectTypedId}
+        onChangeText={changeText}
+        onSubmitEditing={() => checkText(text, selectTypedId)}
       />
       {isStationId(typedId) && (
         <ListRow

@@ -14,17 +14,28 @@ export interface StationSelectionProps {
 
 interface StationRowProps extends StationSelectionProps {
   station: Pick<StationSummary, 'icao' | 'name'> & Partial<StationSummary>;
-  detail?: string | null;
+  distance?: string;
+  region?: string | null;
 }
 
-export function StationRow({ station, detail, selectedId, onSelect }: StationRowProps): ReactNode {
-  const { icao, name, category, observedAt = null } = station;
+export function StationRow({
+  station,
+  distance,
+  region,
+  selectedId,
+  onSelect,
+}: StationRowProps): ReactNode {
+  const { icao, name, category, observedAt = null, weatherCodes } = station;
   return (
     <ListRow
-      title={icao}
-      subtitle={joinDetails([name, detail])}
+      title={joinDetails([icao, distance])}
+      subtitle={joinDetails([name, region])}
       isSelected={selectedId === undefined ? undefined : selectedId === icao}
-      accessory={category && <ObservationBadges metar={{ category, observedAt }} />}
+      accessory={
+        category && (
+          <ObservationBadges metar={{ category, observedAt }} weatherCodes={weatherCodes} />
+        )
+      }
       onPress={() => onSelect(icao)}
     />
   );

@@ -25,6 +25,11 @@ const buildStationIds = (length) => Array.from({ length }, (_, index) => `K${100
 async function submitText(text) {
   await fireEvent.changeText(getField(), text);
   await fireEvent(getField(), 'submitEditing');
+  await advanceTime(0);
+}
+
+function stubMatches({ http }, stations) {
+  http.stubRoute('/aviation/stations', () => buildAviationResponse({ stations }));
 }
 
 describe('lookup', () => {
@@ -52,13 +57,66 @@ describe('lookup', () => {
     ['an error for a mistyped list', 'kjfk kmc', 1],
   ])('shows %s that has matches', async (_, text, expectedErrorCount) => {
     const services = await openAviation(undefined, []);
-    const stations = [{ icao: 'KJFK', name: 'New York/JF Kennedy Intl' }];
-    services.http.stubRoute('/aviation/stations', () => buildAviationResponse({ stations }));
+    stubMatches(services, [{ icao: 'KJFK', name: 'New York/JF Kennedy Intl' }]);
 
     await submitText(text);
 
     expect(await screen.findByRole('button', { name: /^KJFK/ })).toBeOnTheScreen();
     expect(screen.queryAllByRole('alert')).toHaveLength(expectedErrorCount);
+  });
+
+  it.each([
+    ['reno', 'KRNO'],
+    ['salt lake city', 'KSLC'],
+  ])('searches %s as a name, although each word has 4 letters', async (text, icao) => {
+    const services = await openAviation(undefined, []);
+    stubMatches(services, [{ icao, name: text }]);
+
+    await submitText(text);
+    await pressControl(new RegExp(`^${icao}`));
+
+    expect(readStore(services, aviationStore).lookupIds).toEqual([icao]);
+  });
+
+  it('hides the cards while a search is typed', async () => {
+    await openAviation();
+
+    await fireEvent.changeText(getField(), 'jfk');
+    expect(screen.queryByTestId('station-card-KMCI')).toBeNull();
+
+    await fireEvent.changeText(getField(), '');
+    expect(await screen.findByTestId('station-card-KMCI')).toBeOnTheScreen();
+  });
+
+  it('looks an ID up when the name search fails', async () => {
+    const services = await openAviation(undefined, []);
+    services.http.stubRoute('/aviation/stations', () => Promise.reject(new Error('Unreachable')));
+
+    await submitText('kjfk');
+
+    expect(readStore(services, aviationStore).lookupIds).toEqual(['KJFK']);
+  });
+
+  it('discards a submission whose text changes during the name search', async () => {
+    const services = await openAviation(undefined, []);
+    services.http.stubRoute('/aviation/stations', () => new Promise(() => {}));
+    await submitText('kjfk');
+
+    await fireEvent.changeText(getField(), 'denver');
+    await advanceTime(MINUTE_MS);
+
+    expect(readStore(services, aviationStore).lookupIds).toEqual([]);
+    expect(getField()).toHaveDisplayValue('denver');
+  });
+
+  it('marks a VFR match that has a thunderstorm', async () => {
+    const services = await openAviation(undefined, []);
+    stubMatches(services, [{ icao: 'KMKC', category: 'VFR', weatherCodes: ['VCTS'] }]);
+
+    await submitText('wheeler');
+
+    const row = within(await screen.findByRole('button', { name: /^KMKC/ }));
+    expect(row.getByLabelText('Thunderstorms')).toBeOnTheScreen();
   });
 
   it('names the invalid ID of a list, and keeps the text', async () => {
@@ -92,7 +150,7 @@ describe('lookup', () => {
   it('suggests the nearest station, and sends only the grid point', async () => {
     const { http } = await openAviation(undefined, []);
 
-    expect(await screen.findByText('Kansas City Intl · 14 nm')).toBeOnTheScreen();
+    expect(await screen.findByText('KMCI · 14 nm')).toBeOnTheScreen();
     expect(http.getRequestUrls('/aviation/stations')[0].search).toBe('?grid=39.1%2C-94.6');
   });
 });
@@ -138,6 +196,15 @@ describe('station card', () => {
     await advanceTime(0);
 
     expect(http.getRequestUrls(pathname)[0].searchParams.get('stationId')).toBe('KJFK');
+  });
+
+  it('does not repeat the Offline chip of the screen', async () => {
+    const services = await openAviation(undefined, ['KMCI', 'KJFK']);
+
+    await act(() => services.connectivity.setOnline(false));
+
+    expect(screen.getAllByText('Offline')).toHaveLength(1);
+    expect((await findCard('KJFK')).getByText(/^Updated/)).toBeOnTheScreen();
   });
 
   it('refetches every 5 minutes', async () => {
@@ -192,6 +259,12 @@ describe('favourites', () => {
     await pressControl('Crosswind');
 
     expect(await screen.findByDisplayValue('193')).toBeOnTheScreen();
+  });
+
+  it('cannot be added from an unknown ID', async () => {
+    await openAviation(undefined, ['ZZZZ']);
+
+    expect((await findCard('ZZZZ')).queryByRole('button')).toBeNull();
   });
 
   it('return to their index on undo', async () => {

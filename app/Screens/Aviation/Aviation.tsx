@@ -44,7 +44,12 @@ export function Aviation(): ReactNode {
 
   function renderCard(stationId: string): ReactNode {
     return (
-      <StationCard key={stationId} stationId={stationId} hasOwnStatus={stationId !== firstId} />
+      <StationCard
+        key={stationId}
+        stationId={stationId}
+        hasOwnStatus={stationId !== firstId}
+        isScreenOffline={firstQuery.isOffline}
+      />
     );
   }
 
@@ -55,25 +60,26 @@ export function Aviation(): ReactNode {
       headerActions={<HeaderActions />}
       scrollRef={scrollRef}
     >
-      <StationLookupForm />
-      <WrapRow variant="justified">
-        <AviationToolbar hasStations={firstId !== null} />
-        <UpdateStatus query={firstQuery} />
-      </WrapRow>
-      {lookupIds.map(renderCard)}
-      {favouriteIds.length > 0 && (
-        <ListSection title={t('favourites.title')}>{favouriteIds.map(renderCard)}</ListSection>
-      )}
-      {firstId === null && (
-        <EmptyState
-          isCompact={place !== undefined}
-          icon="airplane"
-          hue="green"
-          message={t('empty.message')}
-          detail={t('empty.detail', { max: MAX_LOOKUP_STATION_COUNT })}
-        />
-      )}
-      {place && <NearestStations place={place} excludedIds={shownIds} onSelect={addSuggestion} />}
+      <StationLookupForm>
+        <WrapRow variant="justified">
+          <AviationToolbar hasStations={firstId !== null} />
+          <UpdateStatus query={firstQuery} />
+        </WrapRow>
+        {lookupIds.map(renderCard)}
+        {favouriteIds.length > 0 && (
+          <ListSection title={t('favourites.title')}>{favouriteIds.map(renderCard)}</ListSection>
+        )}
+        {firstId === null && (
+          <EmptyState
+            isCompact={place !== undefined}
+            icon="airplane"
+            hue="green"
+            message={t('empty.message')}
+            detail={t('empty.detail', { max: MAX_LOOKUP_STATION_COUNT })}
+          />
+        )}
+        {place && <NearestStations place={place} excludedIds={shownIds} onSelect={addSuggestion} />}
+      </StationLookupForm>
       <SourceFooter source={firstQuery.data?.source ?? t('report:source')} />
     </Screen>
   );

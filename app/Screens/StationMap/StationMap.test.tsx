@@ -9,10 +9,19 @@ import {
 } from '@Dev/testing/aviationServices';
 import { advanceTime, pressControl } from '@Dev/testing/renderApp';
 
-async function openMap(overrides = {}) {
+async function openMap({ weatherCodes = [], ...overrides } = {}) {
   const services = createAviationServices();
   const { raw, observedAt, category, wind } = buildMetar(overrides);
-  const station = { icao: 'KMCI', lat: 39.3, lon: -94.73, raw, observedAt, category, wind };
+  const station = {
+    icao: 'KMCI',
+    lat: 39.3,
+    lon: -94.73,
+    raw,
+    observedAt,
+    category,
+    wind,
+    weatherCodes,
+  };
   services.http.stubRoute('/aviation/map', () =>
     buildAviationResponse({ stations: [station], totalCount: 9 }),
   );
@@ -29,6 +38,12 @@ it('opens the report of a tapped station', async () => {
   await pressControl('KMCI, IFR, wind 220° 14G24 kt');
 
   expect(await screen.findByText('KMCI routine report')).toBeOnTheScreen();
+});
+
+it('marks a VFR station that has a thunderstorm', async () => {
+  await openMap({ category: 'VFR', weatherCodes: ['VCTS'] });
+
+  expect(screen.getByRole('button', { name: /^KMCI, VFR, .*, Thunderstorms$/ })).toBeOnTheScreen();
 });
 
 it('removes the category when a report becomes stale', async () => {

@@ -24,6 +24,12 @@ def decode_raw_report(raw_report: RawReport) -> AviationReport:
     return report
 
 
+def list_weather_codes(metar: AviationReport) -> list[str]:
+    codes = [weather.code for weather in metar.weather]
+    body_kinds = [group.kind for group in metar.groups if group.section == "body"]
+    return [*codes, "WS"] if "wind_shear" in body_kinds else codes
+
+
 def has_report_since(reports: ReportsByStation, station_id: str, cutoff: datetime) -> bool:
     return station_id in reports and reports[station_id].time >= cutoff
 

@@ -3,7 +3,12 @@ from datetime import datetime, timedelta
 from cachetools import LRUCache
 
 from echotop.aviation.feeds import FEED_RESPONSE_TTL, AviationFeeds
-from echotop.aviation.latest_reports import RawReport, decode_raw_report, has_report_since
+from echotop.aviation.latest_reports import (
+    RawReport,
+    decode_raw_report,
+    has_report_since,
+    list_weather_codes,
+)
 from echotop.aviation.map_thinning import thin_stations
 from echotop.aviation.schemas import MapStation, StationMap
 from echotop.bbox import Bbox
@@ -76,4 +81,5 @@ def _build_map_station(station_id: str, position: LatLon, raw_report: RawReport)
         observed_at=report.observed_at or raw_report.time,
         category=report.category,
         wind=report.wind,
+        weather_codes=list_weather_codes(report),
     )

@@ -1,10 +1,14 @@
 from datetime import datetime
-from typing import Literal
+from typing import Annotated, Literal
 
 from pydantic import Field
 
 from echotop.reports.schemas import AviationReport, FlightCategory, ReportWind
 from echotop.schemas import ApiModel, SourcedResponse
+
+WeatherCodes = Annotated[
+    list[str], Field(description="Present weather, such as `VCTS`, and `WS` for wind shear.")
+]
 
 
 class Station(ApiModel):
@@ -36,6 +40,7 @@ class StationSummary(Station):
     iata: str | None = Field(description="Null for a small airfield or a non-airport station.")
     category: FlightCategory | None = Field(description="Null without a METAR.")
     observed_at: datetime | None
+    weather_codes: WeatherCodes
 
 
 class StationSearch(SourcedResponse):
@@ -50,6 +55,7 @@ class MapStation(ApiModel):
     observed_at: datetime
     category: FlightCategory
     wind: ReportWind | None
+    weather_codes: WeatherCodes
 
 
 class StationMap(SourcedResponse):

@@ -3,7 +3,12 @@ from datetime import timedelta
 
 from echotop.aviation.directory import DirectoryEntry, StationDirectory
 from echotop.aviation.feeds import FEED_RESPONSE_TTL, AviationFeeds
-from echotop.aviation.latest_reports import ReportsByStation, decode_raw_report, has_report_since
+from echotop.aviation.latest_reports import (
+    ReportsByStation,
+    decode_raw_report,
+    has_report_since,
+    list_weather_codes,
+)
 from echotop.aviation.schemas import StationSearch, StationSummary
 from echotop.aviation.station_search import find_matching_stations, find_nearest_stations
 from echotop.cache.entry import CacheEntry, create_cache_entry
@@ -73,8 +78,14 @@ class SearchService:
 def _summarize_station(entry: DirectoryEntry, metars: ReportsByStation) -> StationSummary:
     station = entry.station
     if station.icao not in metars:
-        return StationSummary(**vars(station), iata=entry.iata_id, category=None, observed_at=None)
+        return StationSummary(
+            **vars(station), iata=entry.iata_id, category=None, observed_at=None, weather_codes=[]
+        )
     metar = decode_raw_report(metars[station.icao])
     return StationSummary(
-        **vars(station), iata=entry.iata_id, category=metar.category, observed_at=metar.observed_at
+        **vars(station),
+        iata=entry.iata_id,
+        category=metar.category,
+        observed_at=metar.observed_at,
+        weather_codes=list_weather_codes(metar),
     )

@@ -19,6 +19,13 @@ async def test_map_has_category_and_wind(client):
     assert station_map["totalCount"] == len(stations)
 
 
+async def test_vfr_station_has_its_weather_codes(client):
+    stations = (await get_map(client, "-95,39,-94,40", 10))["stations"]
+
+    station = next(station for station in stations if station["icao"] == "KMKC")
+    assert (station["category"], station["weatherCodes"]) == ("VFR", ["VCTS"])
+
+
 async def test_low_zoom_keeps_the_major_airport(client):
     station_map = await get_map(client, "-96,38,-93,40", 5)
 

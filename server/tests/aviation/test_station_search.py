@@ -51,6 +51,12 @@ async def test_station_has_its_iata_code(client, station_id, expected_iata):
     assert response.json()["stations"][0]["iata"] == expected_iata
 
 
+async def test_station_has_its_weather_codes(client):
+    response = await client.get("/aviation/stations", params={"query": "KMCI"})
+
+    assert response.json()["stations"][0]["weatherCodes"] == ["-TSRA", "BR"]
+
+
 async def test_open_ocean_has_no_nearest_station(client):
     assert await search_ids(client, grid="0.0,-140.0") == []
 

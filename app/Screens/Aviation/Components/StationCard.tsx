@@ -16,7 +16,7 @@ import { Skeleton } from '@Components/States/Skeleton';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { TextLink } from '@Components/TextLink';
 import { WrapRow } from '@Components/WrapRow';
-import { SPACING } from '@Constants/layout';
+import { MIN_TOUCH_SIZE, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import { aviationStore } from '@Stores/aviationStore';
@@ -37,6 +37,8 @@ interface StationCardProps {
   stationId: string;
   /** False when the screen already shows the update status of this station. */
   hasOwnStatus: boolean;
+  /** The Offline chip of the screen applies to every card. */
+  isScreenOffline: boolean;
 }
 
 function StationContent({ lookup }: { lookup: StationLookup }): ReactNode {
@@ -62,6 +64,7 @@ function StationContent({ lookup }: { lookup: StationLookup }): ReactNode {
 export const StationCard = memo(function StationCard({
   stationId,
   hasOwnStatus,
+  isScreenOffline,
 }: StationCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -79,7 +82,9 @@ export const StationCard = memo(function StationCard({
 
   const station = query.data?.stations[0];
   const isOutdated = query.data !== undefined && (query.isOffline || query.isOld);
-  const status = hasOwnStatus && isOutdated && <UpdateStatus query={query} />;
+  const status = hasOwnStatus && isOutdated && (
+    <UpdateStatus query={{ ...query, isOffline: query.isOffline && !isScreenOffline }} />
+  );
   if (isCompact && query.data && station) {
     return (
       <Card testID={`station-card-${stationId}`}>
@@ -90,13 +95,16 @@ export const StationCard = memo(function StationCard({
   }
 
   const metar = station?.metar;
+  const isNotFound = !station && query.data?.unavailableIds.length === 0;
   return (
     <Card testID={`station-card-${stationId}`}>
       <View style={styles.header}>
         <WrapRow variant="justified">
           <View style={styles.title}>
             <Heading variant="title">{stationId}</Heading>
-            <FavouriteButton stationId={stationId} name={station?.name ?? null} />
+            {(isFavourite || !isNotFound) && (
+              <FavouriteButton stationId={stationId} name={station?.name ?? null} />
+            )}
           </View>
           {metar && <ObservationBadges metar={metar} />}
         </WrapRow>
@@ -121,5 +129,10 @@ export const StationCard = memo(function StationCard({
 const useStyles = createStyles(() => ({
   // Offsets the empty part of the favourite button's touch area.
   header: { marginTop: -SPACING.sm },
-  title: { flexDirection: 'row', alignItems: 'center', marginBottom: -SPACING.xs },
+  title: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: -SPACING.xs,
+  },
 }));

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -6,25 +6,26 @@ import { StationMatches } from '@Components/Aviation/StationMatches';
 import { ListRow } from '@Components/ListRow';
 import { TextField } from '@Components/TextField';
 import { MAX_LOOKUP_STATION_COUNT } from '@Constants/aviation';
+import { MIN_SEARCH_LENGTH } from '@Constants/limits';
+import { useStationNameCheck } from '@Hooks/useStationNameCheck';
 import { parseStationIds } from '@Utils/stationIds';
 
-import { useInvalidIdMessage } from '../hooks/useInvalidIdMessage';
 import { useStationLookup } from '../hooks/useStationLookup';
 import { StationToken } from './StationToken';
 
-export function StationLookupForm(): ReactNode {
+/** The search results replace `children` while text is typed. */
+export function StationLookupForm({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation('aviation');
   const { lookupIds, addStations, removeStation } = useStationLookup();
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
-  const [submittedText, setSubmittedText] = useState('');
-  const invalidIdMessage = useInvalidIdMessage(submittedText);
+  const { checkText, cancelCheck } = useStationNameCheck();
   const { stationIds, invalidTokens } = parseStationIds(text);
   const isIdList = invalidTokens.length === 0 && stationIds.length > 0;
 
   function changeText(nextText: string): void {
     setText(nextText);
-    setSubmittedText('');
+    cancelCheck();
     setErrorMessage(undefined);
   }
 
@@ -37,9 +38,12 @@ export function StationLookupForm(): ReactNode {
   }
 
   function submitText(): void {
-    if (invalidTokens.length === 0) return submitIds(stationIds);
-    setSubmittedText(text.trim());
+    const [token] = invalidTokens;
     Keyboard.dismiss();
+    checkText(text, () => {
+      if (token === undefined) submitIds(stationIds);
+      else setErrorMessage(t('lookup.invalidId', { token }));
+    });
   }
 
   return (
@@ -64,7 +68,7 @@ export function StationLookupForm(): ReactNode {
           />
         ))}
         value={text}
-        errorMessage={errorMessage ?? invalidIdMessage}
+        errorMessage={errorMessage}
         onChangeText={changeText}
         onSubmitEditing={submitText}
       />
@@ -72,7 +76,7 @@ export function StationLookupForm(): ReactNode {
         <ListRow
           icon="search"
           title={t('lookup.submit', { stationIds: stationIds.join(', ') })}
-          onPress={submitText}
+          onPress={() => submitIds(stationIds)}
         />
       )}
       {/* "Salt Lake City" is also a list of three IDs, so the name search always runs. */}
@@ -81,6 +85,7 @@ export function StationLookupForm(): ReactNode {
         isOptional={isIdList}
         onSelect={(stationId) => submitIds([stationId])}
       />
+      {text.trim().length < MIN_SEARCH_LENGTH && children}
     </>
   );
 }

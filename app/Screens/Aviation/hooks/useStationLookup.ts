@@ -23,12 +23,13 @@ export function useStationLookup(): StationLookupControls {
   function addStations(stationIds: string[]): string | undefined {
     const max = MAX_LOOKUP_STATION_COUNT;
     if (stationIds.length > max) return t('lookup.tooMany', { max, total: stationIds.length });
-    const allIds = [...new Set([...stationIds, ...lookupIds])];
+    const previousIds = store.getState().lookupIds;
+    const allIds = [...new Set([...stationIds, ...previousIds])];
     store.setState({ lookupIds: allIds.slice(0, max) });
     if (allIds.length > max) {
       showToast(t('lookup.evicted', { stationIds: allIds.slice(max).join(', ') }), {
         label: t('common:actions.undo'),
-        onPress: () => store.setState({ lookupIds }),
+        onPress: () => store.setState({ lookupIds: previousIds }),
       });
     }
     return undefined;

@@ -16,6 +16,7 @@ import type { ApiSchemas } from '@Types/api';
 import { formatCategory } from '@Utils/flightCategory';
 
 import { CategoryDot } from './CategoryDot';
+import { HazardMark } from './HazardMark';
 
 type StationMap = ApiSchemas['StationMap'];
 
@@ -56,6 +57,10 @@ export function MapLegend({ query }: { query: QueryResult<StationMap> }): ReactN
             </AppText>
           </View>
         ))}
+        <View style={styles.item}>
+          <HazardMark />
+          <AppText variant="axis">{t('map.hazardLegend')}</AppText>
+        </View>
       </WrapRow>
       <AppText variant="caption" color="textSecondary">
         {t('map.windLegend')}
@@ -68,5 +73,5 @@ export function MapLegend({ query }: { query: QueryResult<StationMap> }): ReactN
 const useStyles = createStyles(() => ({
   panel: { flexGrow: 0, maxHeight: '40%' },
   content: { gap: SPACING.sm, paddingTop: SPACING.md },
-  item: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  item: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
 }));

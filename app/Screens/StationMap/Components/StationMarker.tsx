@@ -7,12 +7,14 @@ import type { ApiSchemas } from '@Types/api';
 
 import { buildWindBarbPath } from '../windBarb';
 import { CategoryDot } from './CategoryDot';
+import { HazardMark } from './HazardMark';
 
 type MapStation = ApiSchemas['MapStation'];
 
 const MARKER_SIZE = 74;
 const RING_RADIUS = 14;
 const LABEL_INSET = 8;
+const HAZARD_INSET = 10;
 
 function WindSymbol({ station: { wind, lat } }: { station: MapStation }): ReactNode {
   const color = useTheme().colors.textPrimary;
@@ -37,23 +39,32 @@ function WindSymbol({ station: { wind, lat } }: { station: MapStation }): ReactN
 interface StationMarkerProps {
   station: MapStation;
   isStale: boolean;
+  hasHazard: boolean;
 }
 
-export function StationMarker({ station, isStale }: StationMarkerProps): ReactNode {
+export function StationMarker({ station, isStale, hasHazard }: StationMarkerProps): ReactNode {
   const styles = useStyles();
   const directionDeg = station.wind?.directionDeg ?? 0;
   const isBarbBelow = directionDeg > 90 && directionDeg < 270;
+  const isBarbLeft = directionDeg > 180;
   return (
     <View style={styles.marker}>
       <Svg
         width={MARKER_SIZE}
         height={MARKER_SIZE}
         viewBox={`${-MARKER_SIZE / 2} ${-MARKER_SIZE / 2} ${MARKER_SIZE} ${MARKER_SIZE}`}
-        style={styles.wind}
+        style={styles.overlay}
       >
         {!isStale && <WindSymbol station={station} />}
       </Svg>
       <CategoryDot category={isStale ? 'stale' : station.category} />
+      {hasHazard && (
+        <View
+          style={[styles.overlay, isBarbLeft ? { right: HAZARD_INSET } : { left: HAZARD_INSET }]}
+        >
+          <HazardMark />
+        </View>
+      )}
       <Text
         allowFontScaling={false}
         style={[styles.label, isBarbBelow ? { top: LABEL_INSET } : { bottom: LABEL_INSET }]}
@@ -71,7 +82,7 @@ const useStyles = createStyles(({ colors, text }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  wind: { position: 'absolute' },
+  overlay: { position: 'absolute' },
   label: {
     position: 'absolute',
     paddingHorizontal: 3,

@@ -6,6 +6,7 @@ import { useNow } from '@Contexts/NowContext';
 import type { MapMarker } from '@Services/MapService';
 import type { ApiSchemas } from '@Types/api';
 import { formatReportWind } from '@Utils/aviationFormat';
+import { findWorstHazard } from '@Utils/aviationHazards';
 import { formatCategory, isObservationStale } from '@Utils/flightCategory';
 
 import { StationMarker } from '../Components/StationMarker';
@@ -26,15 +27,19 @@ export function useStationMarkers(stationMap: ApiSchemas['StationMap'] | undefin
     return stationMap.stations.map((station) => {
       const { icao, lat, lon, raw, observedAt } = station;
       const isStale = joinedStaleIds.includes(icao);
+      const hazardCode = findWorstHazard(station.weatherCodes);
       return {
         id: icao,
         coordinates: { lat, lon },
-        label: t('map.marker', {
+        label: t(hazardCode ? 'map.hazardMarker' : 'map.marker', {
           stationId: icao,
           category: isStale ? t('stale') : formatCategory(station.category),
+          hazard: hazardCode && t(`hazards.${hazardCode}`),
           wind: formatReportWind(station.wind),
         }),
-        content: <StationMarker station={station} isStale={isStale} />,
+        content: (
+          <StationMarker station={station} isStale={isStale} hasHazard={Boolean(hazardCode)} />
+        ),
         onPress: () =>
           navigation.navigate('ReportDetail', { raw, referenceTime: observedAt, origin }),
       };
