@@ -122,9 +122,9 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
+    // expo-image-picker needs WRITE_EXTERNAL_STORAGE for the camera on Android 9 and earlier.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.ACCESS_WIFI_STATE',
     ],
@@ -164,6 +164,9 @@ const config: ExpoConfig = {
       { logo: './assets/logo.svg', logoWidth: 128, background: BRAND_COLOR },
     ],
     ['expo-quick-actions', { androidIcons: QUICK_ACTION_ICONS }],
+    // A right-to-left system language would mirror the views, but not the charts or their gestures.
+    ['expo-localization', { supportsRTL: false }],
+    './plugins/withBackupRules.ts',
     './plugins/withProguardRules.ts',
     './plugins/withWidgetActivityConfigChanges.ts',
     ['react-native-android-widget', { fonts: WIDGET_FONTS, widgets: ANDROID_WIDGETS }],

@@ -20,6 +20,7 @@ const EXPECTED_PERMISSIONS = [
   'INTERNET',
   'RECEIVE_BOOT_COMPLETED',
   'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
 ];
 
 function checkGradleFiles(appDirectory: string): void {
@@ -28,9 +29,20 @@ function checkGradleFiles(appDirectory: string): void {
   assert.match(readFileSync(join(appDirectory, 'proguard-rules.pro'), 'utf8'), /RoomDatabase/);
 }
 
+function checkBackupRules(
+  appDirectory: string,
+  attributes: Record<string, string | undefined>,
+): void {
+  for (const name of ['android:fullBackupContent', 'android:dataExtractionRules']) {
+    const rulesPath = join(appDirectory, `src/main/res/${attributes[name]?.slice(1)}.xml`);
+    assert.match(readFileSync(rulesPath, 'utf8'), /<include domain="file" path="mmkv\/"/);
+  }
+}
+
 export async function checkAndroidProject(projectDirectory: string): Promise<void> {
-  checkGradleFiles(join(projectDirectory, 'android/app'));
-  const manifestPath = join(projectDirectory, 'android/app/src/main/AndroidManifest.xml');
+  const appDirectory = join(projectDirectory, 'android/app');
+  checkGradleFiles(appDirectory);
+  const manifestPath = join(appDirectory, 'src/main/AndroidManifest.xml');
   const document = await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath);
 
   const libraryManifests = await readLibraryManifests();
@@ -42,6 +54,9 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
   const attributes = AndroidConfig.Manifest.getMainApplicationOrThrow(document).$;
   assert.notEqual(attributes['android:usesCleartextTraffic'], 'true');
   assert.equal(attributes['android:networkSecurityConfig'], undefined);
+
+  assert.equal(attributes['android:supportsRtl'], 'false');
+  checkBackupRules(appDirectory, attributes);
 
   assert.equal(
     AndroidConfig.Manifest.getMainApplicationMetaDataValue(
