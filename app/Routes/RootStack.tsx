@@ -21,7 +21,12 @@ export function RootStack(): ReactNode {
 
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'none' : 'default',
+        // From iOS 26 a swipe anywhere navigates back, which competes with chart and map gestures.
+        fullScreenGestureEnabled: false,
+      }}
     >
       {isFirstRunComplete ? (
         <Stack.Screen name="Main" component={MainTabs} />
