@@ -1,5 +1,4 @@
-import type { Forecast } from '@Types/forecast';
-import type { InstalledWidget, WidgetKind, WidgetView } from '@Types/widget';
+import type { InstalledWidget, TravelData, WidgetKind, WidgetView } from '@Types/widget';
 
 interface BaseWidgetService {
   /** Erases the snapshot and redraws the widgets. */
@@ -20,7 +19,8 @@ export interface IosWidgetService extends BaseWidgetService {
   platform: 'ios';
   /** Also deletes each file of the extensions that is not in `retainedFileNames`. */
   writeSnapshot: (snapshotText: string, retainedFileNames: string[]) => void;
-  readTravelForecast: () => Forecast | null;
+  /** Returns the result of the travel extension's latest refresh. */
+  readTravelData: () => TravelData;
 }
 
 export type WidgetService = AndroidWidgetService | IosWidgetService;

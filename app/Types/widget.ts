@@ -1,6 +1,8 @@
 import type { SkyGradient } from '@Constants/weatherColors';
 import type { WIDGET_FONTS, WIDGET_KINDS, WIDGET_TEXT_STYLES } from '@Constants/widgets';
 
+import type { Forecast } from './forecast';
+
 export type WidgetKind = (typeof WIDGET_KINDS)[number];
 
 export interface WidgetSize {
@@ -12,6 +14,12 @@ export interface WidgetSize {
 export interface InstalledWidget extends WidgetSize {
   widgetId: number;
   kind: WidgetKind;
+}
+
+export interface TravelData {
+  forecast: Forecast | null;
+  /** The latest refresh failed, so `forecast` can describe an area that the user has left. */
+  isOutdated: boolean;
 }
 
 /** Rows and columns alternate. A row is as wide as its column. Both center vertically. */

@@ -22,9 +22,7 @@ function readContent(
   { kind, mode, placeId }: WidgetConfig,
   isLocationAllowed: boolean,
 ): WidgetContent {
-  if (mode === 'travel') {
-    return getTravelContent(kind, { ...readTravelState(storage), isLocationAllowed });
-  }
+  if (mode === 'travel') return getTravelContent(kind, readTravelState(storage), isLocationAllowed);
   const place = readPlaces(storage).find(({ id }) => id === placeId);
   return getFixedContent(kind, place, place ? readForecast(storage, place) : null);
 }

@@ -18,7 +18,6 @@ const schema = z.object({
   /** When the position was last requested, with or without a result. */
   lastRefresh: z.nullable(z.string()),
   forecast: z.nullable(z.custom<Forecast>()),
-  /** The latest refresh failed, so `forecast` can describe an area that the user has left. */
   isOutdated: z.boolean(),
 });
 

@@ -2,7 +2,7 @@ import { i18n } from '@Locales/i18n';
 import { CURRENT_LOCATION_ID } from '@Stores/placesStore';
 import type { Forecast } from '@Types/forecast';
 import type { Place } from '@Types/place';
-import type { WidgetKind } from '@Types/widget';
+import type { TravelData, WidgetKind } from '@Types/widget';
 import { resolveTimeZone } from '@Utils/timeZones';
 
 const SETUP_URL = 'echotop://widgets';
@@ -18,12 +18,6 @@ export interface WidgetContent {
   /** Shown when there is neither a forecast nor a notice. */
   emptyMessage: string;
   url: string;
-}
-
-export interface TravelData {
-  forecast: Forecast | null;
-  isOutdated: boolean;
-  isLocationAllowed: boolean;
 }
 
 function buildForecastUrl(kind: WidgetKind, placeId: string): string {
@@ -53,7 +47,8 @@ export function getFixedContent(
 
 export function getTravelContent(
   kind: WidgetKind,
-  { forecast, isOutdated, isLocationAllowed }: TravelData,
+  { forecast, isOutdated }: TravelData,
+  isLocationAllowed: boolean,
 ): WidgetContent {
   return {
     kind,

@@ -1,6 +1,5 @@
 import type { AndroidWidgetService, IosWidgetService } from '@Services/WidgetService';
-import type { Forecast } from '@Types/forecast';
-import type { InstalledWidget, WidgetView } from '@Types/widget';
+import type { InstalledWidget, TravelData, WidgetView } from '@Types/widget';
 
 /** Implements both platforms. `platform` selects the one that the app sees. */
 export interface FakeWidget
@@ -8,7 +7,7 @@ export interface FakeWidget
   platform: 'android' | 'ios';
   snapshotText: string | null;
   retainedFileNames: string[];
-  travelForecast: Forecast | null;
+  travelData: TravelData;
   installedWidgets: InstalledWidget[];
   viewsByWidgetId: Map<number, WidgetView>;
   isPinSupported: boolean;
@@ -19,13 +18,13 @@ export function createFakeWidget(): FakeWidget {
     platform: 'ios',
     snapshotText: null,
     retainedFileNames: [],
-    travelForecast: null,
+    travelData: { forecast: null, isOutdated: false },
     installedWidgets: [],
     viewsByWidgetId: new Map(),
     isPinSupported: true,
     writeSnapshot: (snapshotText, retainedFileNames) =>
       void Object.assign(fake, { snapshotText, retainedFileNames }),
-    readTravelForecast: () => fake.travelForecast,
+    readTravelData: () => fake.travelData,
     getInstalledWidgets: async () => fake.installedWidgets,
     drawWidget: async ({ widgetId }, view) => void fake.viewsByWidgetId.set(widgetId, view),
     requestPin: async (kind) => {
@@ -36,7 +35,7 @@ export function createFakeWidget(): FakeWidget {
     },
     clearData: async () => {
       fake.snapshotText = null;
-      fake.travelForecast = null;
+      fake.travelData = { forecast: null, isOutdated: false };
       fake.viewsByWidgetId.clear();
     },
   };

@@ -44,4 +44,22 @@ test('widget problem states', async ({ app, page }) => {
   await app.captureScreenshot('widgets-problems', { pageCount: 2 });
   await app.pressControl(/^Current · Near you/);
   await app.captureScreenshot('widget-setup-location-off');
+  await app.pressControl('Delete widget');
+  await app.captureScreenshot('widgets-deleted');
+});
+
+test('Android widgets without data', async ({ app, page }) => {
+  await app.configureDevice(({ launch, widget }) => {
+    launch.initialUrl = 'echotop://widgets';
+    widget.platform = 'android';
+  });
+  // The request stays pending until its timeout.
+  await page.route('**/forecast?*', () => undefined);
+  await app.launchApp();
+  await expect(app.getText('New widget')).toBeVisible();
+  await app.captureScreenshot('widgets-empty-android');
+  await app.pressControl('New widget');
+  await app.captureScreenshot('widget-setup-loading');
+  await expect(page.getByTestId('widget-preview')).toContainText('No data yet');
+  await app.captureScreenshot('widget-setup-no-data');
 });

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { buildForecast } from '@Dev/testing/forecastFixtures';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import {
   advanceTime,
@@ -86,6 +87,16 @@ it('erases the travel files on a switch to a fixed place', async () => {
   await pressControl('Save widget');
 
   expect(widget.retainedFileNames).toEqual(['forecast_39.1_-94.6_300.json']);
+});
+
+it('titles an iOS travel preview Last location after a failed refresh', async () => {
+  const device = createIosDevice(TRAVEL_WIDGET);
+  Object.assign(device.location, { permission: 'granted', backgroundPermission: 'granted' });
+  device.widget.travelData = { forecast: buildForecast(), isOutdated: true };
+
+  await openWidgets(device);
+
+  expect(screen.getByRole('img', { name: /^Last location/ })).toBeOnTheScreen();
 });
 
 it('restores a deleted iOS widget with Undo', async () => {

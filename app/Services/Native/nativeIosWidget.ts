@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { APP_GROUP_FILES, APP_GROUP_ID } from '@Constants/widgets';
 import type { Forecast } from '@Types/forecast';
+import type { TravelData } from '@Types/widget';
 import { parseJson } from '@Utils/json';
 
 import type { IosWidgetService } from '../WidgetService';
@@ -27,6 +28,12 @@ function retainFiles(fileNames: string[]): void {
   }
 }
 
+function readTravelData(): TravelData {
+  const forecast = parseJson(readFile(APP_GROUP_FILES.travelForecast)) as Forecast | undefined;
+  const state = parseJson(readFile(APP_GROUP_FILES.travelState)) as Partial<TravelData> | undefined;
+  return { forecast: forecast ?? null, isOutdated: state?.isOutdated ?? false };
+}
+
 export function createIosWidget(): IosWidgetService {
   return {
     platform: 'ios',
@@ -36,8 +43,7 @@ export function createIosWidget(): IosWidgetService {
       retainFiles([APP_GROUP_FILES.snapshot, ...retainedFileNames]);
       ExtensionStorage.reloadWidget();
     },
-    readTravelForecast: () =>
-      (parseJson(readFile(APP_GROUP_FILES.travelForecast)) as Forecast | undefined) ?? null,
+    readTravelData,
     clearData: async () => {
       retainFiles([]);
       ExtensionStorage.reloadWidget();

@@ -27,7 +27,7 @@ export interface TravelPreviewProps {
 function ExampleCanvas({ kind, size, place }: CanvasProps & { place: Place }): ReactNode {
   const { t } = useTranslation('widgets');
   const forecast = useForecastQuery(place).data ?? null;
-  const content = getTravelContent(kind, { forecast, isOutdated: false, isLocationAllowed: true });
+  const content = getTravelContent(kind, { forecast, isOutdated: false }, true);
   return (
     <>
       <WidgetCanvas size={size} content={content} />
@@ -51,14 +51,11 @@ export function TravelCanvas({
   const selectedPlace = useSelectedPlace();
   // A refresh does not notify the app, so its result is read again on each clock update.
   useNow();
-  const travel =
-    widget.platform === 'android'
-      ? readTravelState(storage)
-      : { forecast: widget.readTravelForecast(), isOutdated: false };
+  const travel = widget.platform === 'android' ? readTravelState(storage) : widget.readTravelData();
 
   if (showsExample && isLocationAllowed && selectedPlace && !travel.forecast) {
     return <ExampleCanvas kind={kind} size={size} place={selectedPlace} />;
   }
-  const content = getTravelContent(kind, { ...travel, isLocationAllowed });
+  const content = getTravelContent(kind, travel, isLocationAllowed);
   return <WidgetCanvas size={size} content={content} />;
 }

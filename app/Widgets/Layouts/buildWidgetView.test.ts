@@ -10,7 +10,7 @@ import { buildWidgetView } from './buildWidgetView';
 const LINE_HEIGHT_RATIO = 1.33;
 
 function buildView(kind, { elapsedMs = 0, forecast = buildForecast(), ...options } = {}) {
-  const content = getTravelContent(kind, { forecast, isOutdated: false, isLocationAllowed: true });
+  const content = getTravelContent(kind, { forecast, isOutdated: false }, true);
   return buildWidgetView(content, {
     size: WIDGET_SIZE,
     now: TEST_TIME + elapsedMs,
