@@ -49,7 +49,7 @@ it('passes a labelled, clickable view tree to the native module', async () => {
     clickAction: 'OPEN_URI',
     clickActionData: { uri: 'echotop://forecast?placeId=current-location' },
   });
-  expect(listTexts(tree)).toEqual(expect.arrayContaining(['Today', 'Sat', 'Updated 1:41 PM']));
+  expect(listTexts(tree)).toEqual(expect.arrayContaining(['Today', 'Sat', 'Updated 1:41\u00a0PM']));
 });
 
 it('loads no route, screen or unused service', async () => {

@@ -119,7 +119,7 @@ it('uses the time zone of the grid point', async () => {
 
   await device.runTask('WIDGET_UPDATE');
 
-  expect(device.getWidgetLabel()).toContain('Updated 2:41 PM. 3 PM');
+  expect(device.getWidgetLabel()).toContain('Updated 2:41\u00a0PM. 3\u00a0PM');
 });
 
 it('links to My location although that place is not saved', async () => {
@@ -165,7 +165,7 @@ it.each([
 
   await runLaterUpdate(device);
 
-  expect(device.getWidgetLabel()).toMatch(/^Last location\. 84°.*Updated 1:41 PM/);
+  expect(device.getWidgetLabel()).toMatch(/^Last location\. 84°.*Updated 1:41\u00a0PM/);
 });
 
 it('erases the grid point on a switch to a fixed place', async () => {

@@ -69,7 +69,7 @@ it('finishes with the last data when the request times out', async () => {
   ]);
 
   expect(device.http.requests).toHaveLength(2);
-  expect(device.getWidgetLabel()).toContain('Updated 1:41 PM');
+  expect(device.getWidgetLabel()).toContain('Updated 1:41\u00a0PM');
 });
 
 it('draws a new widget from stored data without a request', async () => {
