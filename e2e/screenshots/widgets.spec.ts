@@ -43,7 +43,7 @@ test('widget problem states', async ({ app, page }) => {
   await expect(app.getText('Background location is off')).toBeVisible();
   await app.captureScreenshot('widgets-problems', { pageCount: 2 });
   await app.pressControl(/^Current · Near you/);
-  await app.captureScreenshot('widget-setup-location-off');
+  await app.captureScreenshot('widget-setup-location-off', { pageCount: 2 });
   await app.pressControl('Delete widget');
   await app.captureScreenshot('widgets-deleted');
 });

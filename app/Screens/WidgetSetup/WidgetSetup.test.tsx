@@ -99,6 +99,31 @@ it('titles an iOS travel preview Last location after a failed refresh', async ()
   expect(screen.getByRole('img', { name: /^Last location/ })).toBeOnTheScreen();
 });
 
+it('lists a widget that needs setup first', async () => {
+  await openWidgets(createIosDevice(FIXED_WIDGET, TRAVEL_WIDGET));
+
+  expect(screen.getAllByTestId('widget-preview')[0]).toHaveAccessibleName(/Location off/);
+});
+
+it('offers the places after a tap on a Location off preview', async () => {
+  const device = await openWidgets(createIosDevice(TRAVEL_WIDGET));
+
+  await pressControl(/Location off – tap to choose a place/, 'img');
+  await pressControl(/Harbor/, 'radio');
+  await pressControl('Save widget');
+
+  expect(readConfigs(device)).toMatchObject([{ mode: 'fixed', placeId: HARBOR.id }]);
+});
+
+it('states the delay of the first travel update on Android', async () => {
+  await openWidgets(createAndroidDevice());
+  await pressControl('New widget');
+
+  await pressControl(TRAVEL_TOGGLE, 'switch');
+
+  expect(await screen.findByText(/The first update can take 30 minutes/)).toBeOnTheScreen();
+});
+
 it('restores a deleted iOS widget with Undo', async () => {
   const device = await openWidgets(createIosDevice(FIXED_WIDGET));
   await pressControl(/Hourly · Kansas City/);

@@ -6,9 +6,9 @@ import { Button } from '@Components/Button';
 import { Screen } from '@Components/Screen';
 import { EmptyState } from '@Components/States/EmptyState';
 import { useServices } from '@Contexts/ServicesContext';
-import { useSelectedPlace } from '@Hooks/usePlaces';
+import { usePlaces, useSelectedPlace } from '@Hooks/usePlaces';
 import { useUncachedState } from '@Stores/useUncachedState';
-import { hasTravelWidget, widgetsStore } from '@Stores/widgetsStore';
+import { hasTravelWidget, type WidgetConfig, widgetsStore } from '@Stores/widgetsStore';
 import type { ScreenProps } from '@Types/navigation';
 import { WidgetSourceFooter } from '@Widgets/Components/WidgetSourceFooter';
 import { useBackgroundPermission } from '@Widgets/hooks/useBackgroundPermission';
@@ -16,13 +16,22 @@ import { syncWidgets } from '@Widgets/syncWidgets';
 
 import { InstructionsCard } from './Components/InstructionsCard';
 import { WidgetCard } from './Components/WidgetCard';
+import { getWidgetStatus } from './widgetStatus';
 
 export function Widgets({ navigation }: ScreenProps<'Widgets'>): ReactNode {
   const { t } = useTranslation('widgets');
   const services = useServices();
   const { configs } = useUncachedState(widgetsStore);
   const selectedPlace = useSelectedPlace();
-  const isLocationAllowed = useBackgroundPermission(hasTravelWidget({ configs }));
+  const places = usePlaces();
+  const isLocationAllowed = useBackgroundPermission(hasTravelWidget({ configs })) ?? true;
+
+  // A tap on a widget that needs setup opens this screen, so those widgets are listed first.
+  const needsSetup = (config: WidgetConfig): boolean =>
+    ['noPlace', 'locationOff'].includes(getWidgetStatus(config, places, isLocationAllowed));
+  const sortedConfigs = [...configs].sort(
+    (first, second) => Number(needsSetup(second)) - Number(needsSetup(first)),
+  );
 
   // Android can delay the task that reports an added or removed widget.
   useFocusEffect(useCallback(() => void syncWidgets(services), [services]));
@@ -41,11 +50,11 @@ export function Widgets({ navigation }: ScreenProps<'Widgets'>): ReactNode {
       {configs.length === 0 && (
         <EmptyState icon="apps" message={t('list.empty')} detail={t('list.emptyDetail')} />
       )}
-      {configs.map((config) => (
+      {sortedConfigs.map((config) => (
         <WidgetCard
           key={config.widgetId}
           config={config}
-          isLocationAllowed={isLocationAllowed ?? true}
+          isLocationAllowed={isLocationAllowed}
           onPress={() => navigation.navigate('WidgetSetup', { widgetId: config.widgetId })}
         />
       ))}

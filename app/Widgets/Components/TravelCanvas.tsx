@@ -26,6 +26,7 @@ export interface TravelPreviewProps {
 
 function ExampleCanvas({ kind, size, place }: CanvasProps & { place: Place }): ReactNode {
   const { t } = useTranslation('widgets');
+  const { platform } = useServices().widget;
   const forecast = useForecastQuery(place).data ?? null;
   const content = getTravelContent(kind, { forecast, isOutdated: false }, true);
   return (
@@ -33,7 +34,7 @@ function ExampleCanvas({ kind, size, place }: CanvasProps & { place: Place }): R
       <WidgetCanvas size={size} content={content} />
       {forecast && (
         <AppText variant="caption" style={{ textAlign: 'center' }}>
-          {t('setup.example', { name: place.name })}
+          {t(`setup.example.${platform}`, { name: place.name })}
         </AppText>
       )}
     </>

@@ -10,19 +10,24 @@ import { usePlaces } from '@Hooks/usePlaces';
 
 interface PlaceOptionsProps {
   placeId: string | null;
+  /** Shown while no place is selected. */
+  hint: string;
   onChange: (placeId: string) => void;
   onAddPlace: () => void;
 }
 
-export function PlaceOptions({ placeId, onChange, onAddPlace }: PlaceOptionsProps): ReactNode {
+export function PlaceOptions({
+  placeId,
+  hint,
+  onChange,
+  onAddPlace,
+}: PlaceOptionsProps): ReactNode {
   const { t } = useTranslation(['widgets', 'places']);
   const places = usePlaces();
   return (
     <View style={{ gap: SPACING.sm }}>
       <Heading>{t('setup.place')}</Heading>
-      {!places.some(({ id }) => id === placeId) && (
-        <AppText color="textSecondary">{t('setup.placeRequired')}</AppText>
-      )}
+      {!places.some(({ id }) => id === placeId) && <AppText color="textSecondary">{hint}</AppText>}
       <View role="radiogroup" aria-label={t('setup.place')} style={{ gap: SPACING.sm }}>
         {places.map((place) => (
           <ListRow

@@ -44,6 +44,11 @@ export function WidgetForm({
     ? { kind, mode: 'travel', placeId: null }
     : { kind, mode: 'fixed', placeId };
 
+  function selectPlace(id: string): void {
+    setChosenPlaceId(id);
+    setIsTravel(false);
+  }
+
   function submitOptions(): void {
     setIsSubmitting(true);
     void onSubmit(options).finally(() => setIsSubmitting(false));
@@ -73,10 +78,11 @@ export function WidgetForm({
       {isTravel && isLocationAllowed !== undefined && (
         <PermissionStatus isAllowed={isLocationAllowed} />
       )}
-      {!isTravel && (
+      {(!isTravel || isLocationAllowed === false) && (
         <PlaceOptions
-          placeId={placeId}
-          onChange={setChosenPlaceId}
+          placeId={options.placeId}
+          hint={t(isTravel ? 'setup.placeAlternative' : 'setup.placeRequired')}
+          onChange={selectPlace}
           onAddPlace={() => onAddPlace(options)}
         />
       )}

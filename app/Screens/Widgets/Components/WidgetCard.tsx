@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListRow } from '@Components/ListRow';
+import { Touchable } from '@Components/Touchable';
 import { RADIUS } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { usePlaces } from '@Hooks/usePlaces';
 import type { WidgetConfig } from '@Stores/widgetsStore';
 import { WidgetPreview } from '@Widgets/Components/WidgetPreview';
+
+import { getWidgetStatus } from '../widgetStatus';
 
 const STATUS_ICONS = {
   fixed: { icon: 'location', hue: 'blue' },
@@ -25,14 +28,16 @@ interface WidgetCardProps {
 export function WidgetCard({ config, isLocationAllowed, onPress }: WidgetCardProps): ReactNode {
   const { t } = useTranslation('widgets');
   const styles = useStyles();
-  const place = usePlaces().find(({ id }) => id === config.placeId);
-  const [subject, status]: [string, keyof typeof STATUS_ICONS] =
-    config.mode === 'travel'
-      ? [t('nearYou'), isLocationAllowed ? 'travel' : 'locationOff']
-      : [place?.name ?? t('states.choosePlace'), place ? 'fixed' : 'noPlace'];
+  const places = usePlaces();
+  const status = getWidgetStatus(config, places, isLocationAllowed);
+  const placeName = places.find(({ id }) => id === config.placeId)?.name;
+  const subject = config.mode === 'travel' ? t('nearYou') : (placeName ?? t('states.choosePlace'));
   return (
     <View style={styles.card}>
-      <WidgetPreview options={config} isLocationAllowed={isLocationAllowed} />
+      {/* Screen readers and keyboards use the row, which has the same action. */}
+      <Touchable accessible={false} role="none" tabIndex={-1} onPress={onPress}>
+        <WidgetPreview options={config} isLocationAllowed={isLocationAllowed} />
+      </Touchable>
       <ListRow
         {...STATUS_ICONS[status]}
         title={t('list.itemTitle', { kind: t(`kinds.${config.kind}`), subject })}
