@@ -42,6 +42,7 @@ def build_forecast(rows: ForecastRows, fetched_at: datetime) -> Forecast:
     rows_by_date = {(row.time + rows.utc_offset).date(): row for row in rows.daily}
     today = rows.current.time.astimezone(rows.time_zone).date()
     dates = [local_date for local_date in rows_by_date if local_date >= today][:DAY_COUNT]
+    days = [_build_day(day, rows_by_date[day], hours_by_date[day]) for day in dates]
 
     return Forecast(
         source=FORECAST_SOURCE,
@@ -51,7 +52,10 @@ def build_forecast(rows: ForecastRows, fetched_at: datetime) -> Forecast:
         elevation_m=rows.elevation_m,
         current=_build_current(rows.current),
         hourly=[hour for day in dates for hour in hours_by_date[day]],
-        daily=[_build_day(day, rows_by_date[day], hours_by_date[day]) for day in dates],
+        daily=[
+            _include_temperature(day, rows.current.temperature_2m) if day.date == today else day
+            for day in days
+        ],
         quarter_hourly=[
             QuarterHourPoint(time=row.time - QUARTER_HOUR, precip_mm=row.precipitation)
             for row in rows.quarter_hourly
@@ -134,6 +138,13 @@ def _build_day(local_date: date, row: DailyRow, hours: list[HourlyPoint]) -> Dai
         sunrise=row.sunrise if daylight == "normal" else None,
         sunset=row.sunset if daylight == "normal" else None,
     )
+
+
+def _include_temperature(day: DailyPoint, temp_c: float | None) -> DailyPoint:
+    """The daily extremes are of whole hours, so the current 15-minute value can exceed them."""
+    if temp_c is None or day.min_c is None or day.max_c is None:
+        return day
+    return day.model_copy(update={"min_c": min(day.min_c, temp_c), "max_c": max(day.max_c, temp_c)})
 
 
 def _classify_daylight(row: DailyRow) -> Daylight:

@@ -53,6 +53,16 @@ def test_current_precipitation_marks_its_hour_as_wet():
     assert [hour.precip_type for hour in forecast.hourly] == ["rain", "none"]
 
 
+@pytest.mark.parametrize(("temp_c", "expected_range"), [(4, (4, 9)), (7, (5, 9)), (10, (5, 10))])
+def test_range_of_today_includes_current_temperature(temp_c, expected_range):
+    today = build_from_payload(
+        current={"time": TIMES[0], "temperature_2m": temp_c},
+        daily={"time": TIMES[:1], "temperature_2m_min": [5], "temperature_2m_max": [9]},
+    ).daily[0]
+
+    assert (today.min_c, today.max_c) == expected_range
+
+
 def test_snowfall_is_reported_in_centimeters():
     forecast = build_from_payload(
         hourly={"time": TIMES, "snowfall": [0, 0.07, 0]}, hourly_units={"snowfall": "cm"}
