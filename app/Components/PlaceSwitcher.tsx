@@ -3,17 +3,19 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RADIUS, SPACING } from '@Constants/layout';
+import { MAX_PLACE_COUNT } from '@Constants/limits';
 import { createStyles } from '@Contexts/ThemeContext';
-import { usePlaces, useSelectedPlace } from '@Hooks/usePlaces';
+import { usePlaceDescription, usePlaces, useSelectedPlace } from '@Hooks/usePlaces';
 import { placesStore } from '@Stores/placesStore';
 import { useStore } from '@Stores/useStore';
 
 import { AppText, type ContentColor } from './AppText';
-import { Button } from './Button';
+import { Chip } from './Chip';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
+import { WrapRow } from './WrapRow';
 
 interface PlaceSwitcherProps {
   variant?: 'pill' | 'title';
@@ -28,6 +30,7 @@ export function PlaceSwitcher({ variant = 'pill', color }: PlaceSwitcherProps): 
   const store = useStore(placesStore);
   const places = usePlaces();
   const selectedPlace = useSelectedPlace();
+  const describePlace = usePlaceDescription();
   const [isOpen, setIsOpen] = useState(false);
   if (!selectedPlace) return null;
 
@@ -55,19 +58,23 @@ export function PlaceSwitcher({ variant = 'pill', color }: PlaceSwitcherProps): 
         <Icon name="chevron-down" size={18} color={color} />
       </Touchable>
       <Sheet title={t('switchTitle')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <WrapRow variant="chips">
+          {places.length < MAX_PLACE_COUNT && (
+            <Chip icon="add" label={t('add')} onPress={() => openScreen('PlaceSearch')} />
+          )}
+          <Chip icon="create-outline" label={t('manage')} onPress={() => openScreen('Places')} />
+        </WrapRow>
         {places.map((place) => (
           <ListRow
             key={place.id}
             title={place.name}
-            subtitle={place.region ?? undefined}
+            subtitle={describePlace(place)}
             icon={place.isCurrentLocation ? 'navigate' : 'location'}
             hue="blue"
             isSelected={place.id === selectedPlace.id}
             onPress={() => selectPlace(place.id)}
           />
         ))}
-        <Button icon="add" label={t('add')} onPress={() => openScreen('PlaceSearch')} />
-        <Button variant="secondary" label={t('manage')} onPress={() => openScreen('Places')} />
       </Sheet>
     </>
   );

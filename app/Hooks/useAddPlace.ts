@@ -5,6 +5,7 @@ import { useServices } from '@Contexts/ServicesContext';
 import { canAddPlace, insertPlace, type PlaceRecord, placesStore } from '@Stores/placesStore';
 import { settingsStore } from '@Stores/settingsStore';
 import { useStore } from '@Stores/useStore';
+import { truncateText } from '@Utils/text';
 import { showToast } from '@Utils/toast';
 
 type NewPlace = Pick<PlaceRecord, 'id' | 'name' | 'coordinates'> & Partial<PlaceRecord>;
@@ -32,7 +33,7 @@ export function useAddPlace(): (place: NewPlace, options?: AddOptions) => boolea
       elevationM: null,
       timeZone: null,
       ...place,
-      name: [...place.name].slice(0, MAX_PLACE_NAME_LENGTH).join('').trim(),
+      name: truncateText(place.name, MAX_PLACE_NAME_LENGTH).trim(),
     };
     places.setState((state) => ({
       ...insertPlace(state, record, index),

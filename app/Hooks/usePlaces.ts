@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { placesStore, resolvePlaces } from '@Stores/placesStore';
 import { positionStore } from '@Stores/positionStore';
@@ -15,4 +16,14 @@ export function useSelectedPlace(): Place | undefined {
   const places = usePlaces();
   const selectedId = useStoreState(placesStore, (state) => state.selectedId);
   return places.find((place) => place.id === selectedId) ?? places[0];
+}
+
+/** The returned function gives a place's region, or states whether it follows the device. */
+export function usePlaceDescription(): (place: Place) => string | undefined {
+  const { t } = useTranslation('places');
+  const isOutdated = useStoreState(positionStore, (state) => state.isOutdated);
+  return (place) =>
+    place.isCurrentLocation
+      ? t(isOutdated ? 'lastKnownPosition' : 'followsDevice')
+      : (place.region ?? undefined);
 }

@@ -1,3 +1,5 @@
+import { HOUR_MS } from '@Constants/durations';
+import { MAX_PLACE_COUNT } from '@Constants/limits';
 import { HARBOR, KANSAS_CITY, UTQIAGVIK } from '@Dev/testing/placeFixtures';
 
 import { expect, test } from '../support/fixtures';
@@ -14,6 +16,18 @@ test('first run with location denied', async ({ app, page }) => {
   await page.getByRole('textbox').fill('Austin');
   await expect(app.getText('Texas, United States')).toBeVisible();
   await app.captureScreenshot('search-results');
+  await app.injectApiFault({ mode: 'error', pathPrefix: '/places' });
+  await page.getByRole('textbox').fill('Ostin');
+  await expect(app.getText('Try again')).toBeVisible();
+  await app.captureScreenshot('search-failed');
+  await app.injectApiFault({ mode: 'none' });
+  await app.pressControl('Try again');
+  await expect(app.getText(/^No places match/)).toBeVisible();
+  await app.captureScreenshot('search-empty');
+  await app.pressControl('Choose on the map');
+  await app.captureScreenshot('place-on-map');
+  await app.pressControl('Use map center');
+  await app.captureScreenshot('place-on-map-pin');
 });
 
 test('places', async ({ app, page }) => {
@@ -28,4 +42,25 @@ test('places', async ({ app, page }) => {
   await app.captureScreenshot('place-editor-invalid');
   await app.pressControl('Delete place');
   await app.captureScreenshot('places-undo');
+  for (const { name } of [KANSAS_CITY, UTQIAGVIK]) {
+    await app.pressControl(`Edit ${name}`);
+    await app.pressControl('Delete place');
+  }
+  await app.captureScreenshot('places-empty');
+});
+
+test('the maximum number of places, offline', async ({ app, page }) => {
+  const uncachedPlaces = Array.from({ length: MAX_PLACE_COUNT - 1 }, (_, index) => ({
+    ...HARBOR,
+    id: `campsite-${index}`,
+    name: `Campsite ${index + 1}`,
+  }));
+  await app.launchApp({ places: [KANSAS_CITY, ...uncachedPlaces] });
+  await expect(page.getByTestId('current-card')).toBeVisible();
+  await app.configureDevice(({ connectivity }) => connectivity.setOnline(false));
+  await app.restartApp({ elapsedMs: 2 * HOUR_MS });
+  await app.pressControl('Kansas City, change place');
+  await app.captureScreenshot('place-switcher-full');
+  await app.pressControl('Manage places');
+  await app.captureScreenshot('places-full-offline');
 });

@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
+import { Card } from '@Components/Card';
 import { DiscardGuard } from '@Components/DiscardGuard';
+import { RowLabel } from '@Components/RowLabel';
 import { Screen } from '@Components/Screen';
 import { TextField } from '@Components/TextField';
 import { usePlaceNameForm } from '@Hooks/usePlaceNameForm';
-import { usePlaces } from '@Hooks/usePlaces';
+import { usePlaceDescription, usePlaces } from '@Hooks/usePlaces';
 import { placesStore, renamePlace } from '@Stores/placesStore';
 import { useStore } from '@Stores/useStore';
 import type { ScreenProps } from '@Types/navigation';
@@ -19,6 +20,7 @@ export function PlaceEditor({ route }: ScreenProps<'PlaceEditor'>): ReactNode {
   const { t } = useTranslation(['places', 'common']);
   const store = useStore(placesStore);
   const place = usePlaces().find(({ id }) => id === placeId);
+  const describePlace = usePlaceDescription();
   const deletePlace = useDeletePlace();
   const [isFinished, setIsFinished] = useState(false);
   const { fieldProps, hasChanges, submitForm } = usePlaceNameForm(place?.name ?? '', (name) => {
@@ -36,10 +38,17 @@ export function PlaceEditor({ route }: ScreenProps<'PlaceEditor'>): ReactNode {
       title={t('editor.title')}
       footer={<Button label={t('common:actions.save')} onPress={submitForm} />}
     >
+      {place && (
+        <Card style={{ flexDirection: 'row' }}>
+          <RowLabel
+            title={place.name}
+            subtitle={describePlace(place)}
+            icon={place.isCurrentLocation ? 'navigate' : 'location'}
+            hue="blue"
+          />
+        </Card>
+      )}
       <TextField {...fieldProps} />
-      <AppText variant="caption" color="textSecondary">
-        {place?.isCurrentLocation ? t('followsDevice') : place?.region}
-      </AppText>
       <Button
         variant="destructive"
         icon="trash-outline"

@@ -21,6 +21,11 @@ const AUSTIN = {
   timeZone: 'America/Chicago',
 };
 
+const MAXIMUM_PLACES = [
+  KANSAS_CITY,
+  ...Array.from({ length: 19 }, (_, index) => ({ ...HARBOR, id: `harbor-${index}` })),
+];
+
 const getSavedNames = (services) =>
   readStore(services, placesStore).records.map(({ name }) => name);
 
@@ -46,10 +51,12 @@ async function editName(name) {
   await fireEvent.changeText(screen.getByLabelText('Name'), name);
 }
 
-it('shows the local time and temperature of a place', async () => {
+it('shows the temperature, local time and condition of a place', async () => {
   await openPlaces();
 
-  expect(await screen.findByRole('button', { name: /Harbor.*11:41 AM.*84°/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /Harbor.*84°.*11:41 AM · Partly cloudy/ }),
+  ).toBeOnTheScreen();
 });
 
 it('saves a search result once', async () => {
@@ -61,16 +68,33 @@ it('saves a search result once', async () => {
   expect(getSavedNames(services)).toEqual(['Home']);
 });
 
-it('refuses a 21st place', async () => {
-  const services = await openPlaces(
-    Array.from({ length: 20 }, (_, index) => ({ ...HARBOR, id: String(index) })),
-  );
+it('states the limit instead of offering a 21st place', async () => {
+  await openPlaces(MAXIMUM_PLACES);
 
+  expect(screen.getByText(/up to 20 places/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add a place' })).toBeNull();
+});
+
+it('does not restore a deleted place as the 21st', async () => {
+  const services = await openPlaces(MAXIMUM_PLACES);
+  await pressControl('Edit Kansas City');
+  await pressControl('Delete place');
   await searchPlaces('Austin');
   await pressControl(/Austin/);
 
-  expect(screen.getByText(/up to 20 places/)).toBeOnTheScreen();
-  expect(getSavedNames(services)).not.toContain('Austin');
+  await pressControl('Undo');
+
+  expect(getSavedNames(services)).toEqual([...Array(19).fill('Harbor'), 'Austin']);
+});
+
+it('says that a place has no data when its forecast fails', async () => {
+  const services = createSeededServices();
+  services.connectivity.setOnline(false);
+  await renderApp(services);
+
+  await openFromMenu('Places');
+
+  expect(screen.getByTestId('place-row')).toHaveTextContent(/No data yet – connect to load/);
 });
 
 it('refuses search text over 100 characters without a request', async () => {

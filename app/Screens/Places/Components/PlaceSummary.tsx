@@ -1,0 +1,101 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useForecastQuery } from '@Api/forecastQuery';
+import { AppText } from '@Components/AppText';
+import { Badge } from '@Components/Badge';
+import { WeatherIcon } from '@Components/Forecast/WeatherIcon';
+import { Icon } from '@Components/Icon';
+import { WrapRow } from '@Components/WrapRow';
+import { SPACING } from '@Constants/layout';
+import { useNow } from '@Contexts/NowContext';
+import { createStyles } from '@Contexts/ThemeContext';
+import { usePlaceDescription } from '@Hooks/usePlaces';
+import { useSkyGradient } from '@Hooks/useSkyGradient';
+import { useTimeFormat, useUnits } from '@Hooks/useUnits';
+import type { Place } from '@Types/place';
+import { isDaytime, selectToday } from '@Utils/forecastSelection';
+import { joinDetails } from '@Utils/text';
+import { formatAge, formatTime } from '@Utils/timeFormat';
+import { formatTemperature } from '@Utils/unitFormat';
+import { formatCondition } from '@Utils/weatherConditions';
+
+const ICON_SIZE = 44;
+
+/** A place's name, local time and current weather, on its sky gradient. */
+export function PlaceSummary({
+  place,
+  isSelected,
+}: {
+  place: Place;
+  isSelected: boolean;
+}): ReactNode {
+  const { t } = useTranslation(['weather', 'common']);
+  const styles = useStyles();
+  const units = useUnits();
+  const now = useNow();
+  const describePlace = usePlaceDescription();
+  const { data: forecast, isOld, isOffline } = useForecastQuery(place);
+  const timeFormat = useTimeFormat(forecast?.timeZone);
+  const today = forecast && selectToday(forecast, now);
+
+  return (
+    <LinearGradient colors={useSkyGradient(forecast)} style={styles.sky}>
+      <WrapRow variant="justified">
+        <View style={styles.text}>
+          <View style={styles.group}>
+            {isSelected && <Icon name="checkmark-circle" size={18} color="onAccent" />}
+            <AppText variant="heading" color="onAccent">
+              {place.name}
+            </AppText>
+          </View>
+          <AppText variant="caption" color="onAccent">
+            {describePlace(place)}
+          </AppText>
+        </View>
+        {forecast && (
+          <View style={styles.group}>
+            <WeatherIcon
+              isOnDark
+              weatherCode={forecast.current.weatherCode}
+              isDay={isDaytime(forecast, now)}
+              size={ICON_SIZE}
+            />
+            <AppText variant="display" color="onAccent">
+              {formatTemperature(forecast.current.tempC, units)}
+            </AppText>
+          </View>
+        )}
+      </WrapRow>
+      <WrapRow variant="justified">
+        <AppText variant="captionStrong" color="onAccent">
+          {forecast
+            ? joinDetails([
+                formatTime(now, timeFormat),
+                formatCondition(forecast.current.weatherCode),
+              ])
+            : t(isOffline ? 'common:states.noData' : 'common:states.loading')}
+        </AppText>
+        {today && (
+          <AppText variant="caption" color="onAccent">
+            {t('highAndLow', {
+              high: formatTemperature(today.maxC, units),
+              low: formatTemperature(today.minC, units),
+            })}
+          </AppText>
+        )}
+        {forecast && isOld && (
+          <Badge hue="orange" icon="time-outline" label={formatAge(forecast.fetchedAt, now)} />
+        )}
+      </WrapRow>
+    </LinearGradient>
+  );
+}
+
+const useStyles = createStyles(({ textScale }) => ({
+  sky: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.sm, padding: SPACING.md },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 100 * textScale, minHeight: ICON_SIZE },
+  group: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+}));

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+
+import { useForecastQuery } from '@Api/forecastQuery';
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Button';
+import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
+import { ChooseOnMapButton } from '@Components/Map/ChooseOnMapButton';
+import { Notice } from '@Components/Notice';
+import { Screen } from '@Components/Screen';
+import { SortableList } from '@Components/SortableList';
+import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { WrapRow } from '@Components/WrapRow';
+import { MAX_PLACE_COUNT } from '@Constants/limits';
+import { useAddCurrentLocation } from '@Hooks/useAddCurrentLocation';
+import { usePlaces } from '@Hooks/usePlaces';
+import { placesStore, reorderPlaces } from '@Stores/placesStore';
+import { useStore } from '@Stores/useStore';
+import type { Place } from '@Types/place';
+
+import { PlaceRow } from './PlaceRow';
+
+const getPlaceId = (place: Place): string => place.id;
+
+export function SavedPlaces({ selectedPlace }: { selectedPlace: Place }): ReactNode {
+  const { t } = useTranslation('places');
+  const navigation = useNavigation();
+  const store = useStore(placesStore);
+  const places = usePlaces();
+  const query = useForecastQuery(selectedPlace);
+  const { isLocating, addCurrentLocation } = useAddCurrentLocation();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const isAtLimit = places.length >= MAX_PLACE_COUNT;
+
+  function selectPlace(selectedId: string): void {
+    store.setState({ selectedId });
+    if (navigation.canGoBack()) navigation.goBack();
+  }
+
+  return (
+    <Screen
+      isRefreshable
+      title={t('title')}
+      scrollRef={scrollRef}
+      footer={
+        !isAtLimit && (
+          <Button icon="add" label={t('add')} onPress={() => navigation.navigate('PlaceSearch')} />
+        )
+      }
+    >
+      <WrapRow variant="justified">
+        <UpdateStatus query={query} timeZone={query.data?.timeZone} />
+        <AppText variant="caption" color="textSecondary">
+          {t('capacity', { count: places.length, max: MAX_PLACE_COUNT })}
+        </AppText>
+      </WrapRow>
+      {isAtLimit && <Notice hue="indigo" message={t('limitReached', { max: MAX_PLACE_COUNT })} />}
+      <SortableList
+        items={places}
+        scrollRef={scrollRef}
+        getKey={getPlaceId}
+        getLabel={(place) => place.name}
+        onReorder={(orderedPlaces) =>
+          store.setState((state) => reorderPlaces(state, orderedPlaces.map(getPlaceId)))
+        }
+        renderItem={(place, dragHandle) => (
+          <PlaceRow
+            place={place}
+            isSelected={place.id === selectedPlace.id}
+            dragHandle={dragHandle}
+            onSelect={() => selectPlace(place.id)}
+            onEdit={() => navigation.navigate('PlaceEditor', { placeId: place.id })}
+          />
+        )}
+      />
+      {!isAtLimit && !places.some((place) => place.isCurrentLocation) && (
+        <Button
+          variant="secondary"
+          icon="navigate"
+          label={t('useMyLocation')}
+          isBusy={isLocating}
+          onPress={addCurrentLocation}
+        />
+      )}
+      {!isAtLimit && <ChooseOnMapButton />}
+      {query.data && <ForecastFooter source={query.data.source} />}
+    </Screen>
+  );
+}
