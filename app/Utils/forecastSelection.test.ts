@@ -4,6 +4,7 @@ import { TEST_TIME } from '@Dev/testing/testTime';
 
 import {
   isDaytime,
+  selectChartHours,
   selectHoursOfDate,
   selectUpcomingDays,
   selectUpcomingHours,
@@ -35,6 +36,15 @@ it.each([
   const forecast = buildForecast({ hourly: buildHoursFrom(`${date}T00:00:00Z`) });
 
   expect(selectHoursOfDate(forecast, date)).toHaveLength(expectedHourCount);
+});
+
+it.each([
+  [0, 29],
+  [1, 20],
+])('%d hours after the estimate, starts the chart at %d °C', (hourCount, expectedTempC) => {
+  const hours = selectChartHours(buildForecast(), TEST_TIME + hourCount * HOUR_MS, 1);
+
+  expect(hours.map((hour) => hour.tempC)).toEqual([expectedTempC, 20]);
 });
 
 it('is night after sunset although the forecast was fetched by day', () => {

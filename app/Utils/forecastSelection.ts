@@ -10,6 +10,11 @@ export function isCurrentHour(hour: HourlyPoint, now: number): boolean {
   return elapsedMs >= 0 && elapsedMs < HOUR_MS;
 }
 
+/** An older estimate is not presented as the current weather. */
+export function isEstimateRecent({ current }: Forecast, now: number): boolean {
+  return now - Date.parse(current.time) <= HOUR_MS;
+}
+
 /** Starts with the hour that contains `now`. */
 export function selectUpcomingHours(forecast: Forecast, now: number, count: number): HourlyPoint[] {
   return (
@@ -20,6 +25,21 @@ export function selectUpcomingHours(forecast: Forecast, now: number, count: numb
       .map((hour) =>
         isCurrentHour(hour, now) ? { ...hour, isDay: isDaytime(forecast, now) } : hour,
       )
+  );
+}
+
+/**
+ * Returns `hourCount` hours and the point that closes the last. The hour that contains the current
+ * estimate takes its temperature, so that "Now" agrees with the current conditions.
+ */
+export function selectChartHours(
+  forecast: Forecast,
+  now: number,
+  hourCount: number,
+): HourlyPoint[] {
+  const { time, tempC } = forecast.current;
+  return selectUpcomingHours(forecast, now, hourCount + 1).map((hour) =>
+    isCurrentHour(hour, Date.parse(time)) ? { ...hour, tempC: tempC ?? hour.tempC } : hour,
   );
 }
 

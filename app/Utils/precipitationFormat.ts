@@ -2,16 +2,32 @@ import type { Units } from '@Constants/units';
 import { i18n } from '@Locales/i18n';
 import type { HourlyPoint } from '@Types/forecast';
 
-import { formatPrecipitation, formatSnowfall, MISSING_VALUE } from './unitFormat';
+import { joinDetails } from './text';
+import { formatPercent, formatPrecipitation, formatSnowfall, MISSING_VALUE } from './unitFormat';
 
 export const MIN_DISPLAYED_CHANCE_PCT = 15;
 
-/** "Rain · 0.22 in". Snow is stated as snowfall, not as its liquid equivalent. */
-export function formatHourlyPrecipitation(hour: HourlyPoint, units: Units): string {
+function formatAmount(hour: HourlyPoint, units: Units): string {
+  if (hour.precipType === 'none') return i18n.t('weather:precipTypes.none');
+  if (hour.precipType === 'snow' && hour.snowfallCm) return formatSnowfall(hour.snowfallCm, units);
   if (hour.precipType === null) return MISSING_VALUE;
-  const type = i18n.t(`weather:precipTypes.${hour.precipType}`, i18n.t('weather:precipitation'));
-  if (hour.precipType === 'snow') {
-    return hour.snowfallCm ? `${type} · ${formatSnowfall(hour.snowfallCm, units)}` : type;
-  }
-  return hour.precipMm ? `${type} · ${formatPrecipitation(hour.precipMm, units)}` : type;
+  return hour.precipMm === 0 ? i18n.t('weather:trace') : formatPrecipitation(hour.precipMm, units);
+}
+
+/** "Rain · 80%" and "0.22 in". Snow is stated as snowfall, not as its liquid equivalent. */
+export function describeHourlyPrecipitation(
+  hour: HourlyPoint,
+  units: Units,
+): { label: string; value: string } {
+  const { precipType, precipProbPct } = hour;
+  const genericName = i18n.t('weather:precipitation');
+  const name =
+    precipType === null || precipType === 'none'
+      ? genericName
+      : i18n.t(`weather:precipTypes.${precipType}`, genericName);
+  const hasChance = (precipProbPct ?? 0) >= MIN_DISPLAYED_CHANCE_PCT;
+  return {
+    label: joinDetails([name, hasChance && formatPercent(precipProbPct)]),
+    value: formatAmount(hour, units),
+  };
 }

@@ -15,7 +15,7 @@ test('dashboard, current detail and forecast', async ({ app, page }) => {
   await app.pressControl('Forecast', 'tab');
   await app.captureScreenshot('forecast');
   await app.pressControl('10 days', 'radio');
-  await app.pressControl('Precip', 'radio');
+  await app.pressControl(/^(Rain|Snow)$/, 'radio');
   await app.captureScreenshot('forecast-precipitation', { pageCount: 2 });
   await app.pressControl('Wind', 'radio');
   await app.captureScreenshot('forecast-wind');
@@ -23,22 +23,44 @@ test('dashboard, current detail and forecast', async ({ app, page }) => {
   await app.captureScreenshot('menu');
 });
 
-test('dashboard offline with a long place name', async ({ app, page }) => {
+test('offline with a cache and a long place name', async ({ app, page }) => {
   await app.launchApp({ places: [UTQIAGVIK] });
   await expect(page.getByTestId('current-card')).toBeVisible();
   await app.configureDevice(({ connectivity }) => connectivity.setOnline(false));
   await app.restartApp({ elapsedMs: 2 * HOUR_MS });
-  await expect(page.getByTestId('current-card')).toBeVisible();
+  await expect(app.getText('Now').first()).toBeVisible();
   await app.captureScreenshot('dashboard-offline');
+  await page.getByTestId('current-card').click();
+  await app.captureScreenshot('current-detail-offline', { pageCount: 2 });
+  await app.pressControl('Back');
+  await app.pressControl('Forecast', 'tab');
+  await app.captureScreenshot('forecast-offline');
 });
 
-test('dashboard and forecast without data', async ({ app, page }) => {
+test('loading and without data', async ({ app, page }) => {
   await app.injectApiFault({ mode: 'delay' });
   await app.launchApp();
   await expect(page.getByLabel('Loading').first()).toBeVisible();
   await app.captureScreenshot('dashboard-loading');
-  await expect(app.getText('No data yet – connect to load').first()).toBeVisible();
-  await app.captureScreenshot('dashboard-no-data');
   await app.pressControl('Forecast', 'tab');
+  await app.captureScreenshot('forecast-loading');
+  await expect(app.getText('No data yet – connect to load').first()).toBeVisible();
   await app.captureScreenshot('forecast-no-data');
+  await app.pressControl('Dashboard', 'tab');
+  await app.captureScreenshot('dashboard-no-data');
+});
+
+test('one failed card, the editor and an empty dashboard', async ({ app, page }) => {
+  const hideButtons = page.getByRole('button', { name: /^Hide / });
+  await app.injectApiFault({ mode: 'error', pathPrefix: '/forecast' });
+  await app.launchApp();
+  await expect(app.getText('No data yet – connect to load')).toBeVisible();
+  await app.captureScreenshot('dashboard-card-failed');
+  await app.pressControl('Edit Dashboard');
+  await app.captureScreenshot('dashboard-editor');
+  await app.pressControl('Hide Alerts banner');
+  await app.captureScreenshot('dashboard-editor-hidden', { pageCount: 2 });
+  while ((await hideButtons.count()) > 0) await hideButtons.first().click();
+  await app.pressControl('Done');
+  await app.captureScreenshot('dashboard-empty');
 });

@@ -5,7 +5,7 @@ import { getTemperatureColor } from '@Constants/weatherColors';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { HourlyPoint } from '@Types/forecast';
 
-import { type ChartGeometry, ICON_SIZE } from './chartGeometry';
+import type { ChartGeometry } from './chartGeometry';
 
 const DOT_SIZE = 14;
 
@@ -18,19 +18,20 @@ export function ChartCursor({
 }): ReactNode {
   const styles = useStyles();
   const { hues } = useTheme();
-  const { hours, view, getX, getY, plotBottom } = geometry;
+  const { hours, view, getX, getY, plotTop, plotBottom } = geometry;
   const left = getX(hours.indexOf(hour));
   const value = view.getValue(hour);
+  const top = value === null ? plotTop : getY(value);
   return (
     <>
-      <View style={[styles.line, { left, height: plotBottom - ICON_SIZE }]} />
+      <View style={[styles.line, { left, top, height: plotBottom - top }]} />
       {value !== null && (
         <View
           style={[
             styles.dot,
             {
               left,
-              top: getY(value),
+              top,
               backgroundColor: view.hue ? hues[view.hue].fill : getTemperatureColor(value),
             },
           ]}
@@ -43,7 +44,6 @@ export function ChartCursor({
 const useStyles = createStyles(({ colors }) => ({
   line: {
     position: 'absolute',
-    top: ICON_SIZE,
     width: 2,
     marginLeft: -1,
     backgroundColor: colors.textPrimary,

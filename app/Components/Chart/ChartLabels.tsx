@@ -13,6 +13,8 @@ import { WeatherIcon } from '../Forecast/WeatherIcon';
 import { type ChartGeometry, ICON_SIZE } from './chartGeometry';
 
 const COLUMN_WIDTH = 48;
+/** A value label clears the line over this distance on each side, also on a steep slope. */
+const VALUE_HALF_WIDTH = 14;
 
 export const ChartLabels = memo(function ChartLabels({
   geometry,
@@ -28,10 +30,17 @@ export const ChartLabels = memo(function ChartLabels({
   const timeFormat = useTimeFormat(timeZone);
   const { hours, view, labelStep, getX, getY, plotBottom, valueLabelHeight } = geometry;
 
+  const lineYs = hours.map((hour) => {
+    const value = view.getDashedValue?.(hour) ?? view.getValue(hour);
+    return value === null ? plotBottom : getY(value);
+  });
+
   return hours.map((hour, index) => {
     if (index % labelStep !== 0) return null;
-    const value = view.getDashedValue?.(hour) ?? view.getValue(hour);
-    const top = (value === null ? plotBottom : getY(value)) - valueLabelHeight;
+    const coveredYs = lineYs.filter(
+      (_, other) => Math.abs(getX(other) - getX(index)) <= VALUE_HALF_WIDTH,
+    );
+    const top = Math.min(...coveredYs) - valueLabelHeight;
     return (
       <View key={hour.time} style={[styles.column, { left: getX(index) }]}>
         <WeatherIcon weatherCode={hour.weatherCode} isDay={hour.isDay ?? true} size={ICON_SIZE} />

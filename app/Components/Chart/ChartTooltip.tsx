@@ -9,7 +9,7 @@ import { Metric } from '../Metric';
 import type { HourDetails } from './useHourDetails';
 
 /** One per metric. Fixed widths keep the tooltip's height constant during a drag. */
-const COLUMN_WIDTHS = [200, 76, 114, 86, 76];
+const COLUMN_WIDTHS = [124, 76, 76];
 
 export function ChartTooltip({ details }: { details: HourDetails }): ReactNode {
   const styles = useStyles();
@@ -17,7 +17,12 @@ export function ChartTooltip({ details }: { details: HourDetails }): ReactNode {
   return (
     <View testID="chart-tooltip" style={styles.tooltip}>
       <View style={styles.titleRow}>
-        <AppText variant="label">{details.title}</AppText>
+        <View style={styles.title}>
+          <AppText variant="label">{details.title}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {details.wind}
+          </AppText>
+        </View>
         <AppText variant="title" style={styles.temperature}>
           {details.temperature}
         </AppText>
@@ -40,10 +45,10 @@ export function ChartTooltip({ details }: { details: HourDetails }): ReactNode {
 
 const useStyles = createStyles(({ colors }) => ({
   tooltip: {
-    gap: SPACING.xs,
+    gap: SPACING.sm,
     marginHorizontal: -SPACING.xs,
-    padding: SPACING.md,
-    paddingTop: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.input,
     backgroundColor: colors.surfaceRaised,
   },
@@ -53,6 +58,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
+  title: { flex: 1 },
   temperature: { flexShrink: 0 },
   metrics: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
 }));

@@ -6,11 +6,12 @@ import type { Theme } from '@Utils/theme';
 import type { ChartView } from './chartViews';
 
 export const ICON_SIZE = 36;
-const PLOT_HEIGHT = 84;
+const MIN_PLOT_HEIGHT = 84;
+const MAX_PLOT_ASPECT_RATIO = 5;
 const MIN_LABEL_WIDTH = 37;
 const LABEL_STEPS = [1, 2, 3, 4, 6, 8];
 const MAX_LABEL_STEP = 12;
-const LABEL_GAP = 4;
+const LABEL_GAP = 6;
 
 export interface ChartGeometry {
   hours: HourlyPoint[];
@@ -37,7 +38,7 @@ export function computeChartGeometry({
   const labelWidth = MIN_LABEL_WIDTH * theme.textScale;
   const valueLabelHeight = theme.text.label.lineHeight + LABEL_GAP;
   const plotTop = ICON_SIZE + valueLabelHeight;
-  const plotBottom = plotTop + PLOT_HEIGHT;
+  const plotBottom = plotTop + Math.max(MIN_PLOT_HEIGHT, width / MAX_PLOT_ASPECT_RATIO);
   const domain = view.getDomain(hours);
   const getX = scaleLinear(
     [0, Math.max(1, hours.length - 1)],

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
 import type { HourlyPoint } from '@Types/forecast';
-import { formatHourlyPrecipitation } from '@Utils/precipitationFormat';
+import { describeHourlyPrecipitation } from '@Utils/precipitationFormat';
+import { joinDetails } from '@Utils/text';
 import { formatHour, formatWeekday } from '@Utils/timeFormat';
 import { getLocalDate } from '@Utils/timeZones';
 import { formatPercent, formatTemperature, formatWind, formatWindSpeed } from '@Utils/unitFormat';
@@ -11,6 +12,7 @@ import { formatCondition } from '@Utils/weatherConditions';
 export interface HourDetails {
   title: string;
   temperature: string;
+  wind: string;
   metrics: { label: string; value: string }[];
   /** All of the above in one sentence, for screen readers. */
   summary: string;
@@ -26,12 +28,14 @@ export function useHourDetails(
   if (!hour) return undefined;
 
   const weekday = formatWeekday(getLocalDate(hour.time, timeZone));
-  const title = `${weekday} ${formatHour(hour.time, timeFormat)} · ${formatCondition(hour.weatherCode)}`;
+  const title = joinDetails([
+    `${weekday} ${formatHour(hour.time, timeFormat)}`,
+    formatCondition(hour.weatherCode),
+  ]);
   const temperature = formatTemperature(hour.tempC, units);
+  const wind = t('windValue', { wind: formatWind(hour, units) });
   const metrics = [
-    { label: t('precipitation'), value: formatHourlyPrecipitation(hour, units) },
-    { label: t('chance'), value: formatPercent(hour.precipProbPct) },
-    { label: t('wind'), value: formatWind(hour, units) },
+    describeHourlyPrecipitation(hour, units),
     { label: t('gusts'), value: formatWindSpeed(hour.gustKt, units) },
     { label: t('cloudCover'), value: formatPercent(hour.cloudPct) },
   ];
@@ -39,7 +43,8 @@ export function useHourDetails(
   return {
     title,
     temperature,
+    wind,
     metrics,
-    summary: [title, temperature, ...spokenMetrics].join(', '),
+    summary: [title, temperature, wind, ...spokenMetrics].join(', '),
   };
 }

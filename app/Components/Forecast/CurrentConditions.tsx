@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SKY_OVERLAY } from '@Constants/colors';
-import { HOUR_MS } from '@Constants/durations';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
 import type { Forecast } from '@Types/forecast';
-import { isDaytime, selectToday } from '@Utils/forecastSelection';
+import { isDaytime, isEstimateRecent, selectToday } from '@Utils/forecastSelection';
+import { joinDetails } from '@Utils/text';
 import { formatDayAndTime } from '@Utils/timeFormat';
 import { formatPercent, formatTemperature, formatWind } from '@Utils/unitFormat';
 import { formatCondition } from '@Utils/weatherConditions';
@@ -33,7 +33,7 @@ export function CurrentConditions({ forecast }: { forecast: Forecast }): ReactNo
   const { current } = forecast;
   const today = selectToday(forecast, now);
   const condition = formatCondition(current.weatherCode);
-  const isOutdated = now - Date.parse(current.time) > HOUR_MS;
+  const isOutdated = !isEstimateRecent(forecast, now);
   const temperatures = [
     t('feelsLike', { temperature: formatTemperature(current.feelsLikeC, units) }),
     t('highAndLow', {
@@ -67,7 +67,7 @@ export function CurrentConditions({ forecast }: { forecast: Forecast }): ReactNo
           ? t('conditionAsOf', { condition, time: formatDayAndTime(current.time, now, timeFormat) })
           : condition}
       </AppText>
-      <AppText color="onAccent">{temperatures.join(' · ')}</AppText>
+      <AppText color="onAccent">{joinDetails(temperatures)}</AppText>
       <View style={styles.metrics}>
         {metrics.map((metric) => (
           <Metric

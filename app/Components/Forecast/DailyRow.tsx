@@ -20,6 +20,7 @@ interface DailyRowProps {
   day: DailyPoint;
   domainC: [number, number];
   markerC: number | null;
+  hasConditionLabel: boolean;
   isToday: boolean;
   isSelected: boolean;
   onPress: () => void;
@@ -29,6 +30,7 @@ export function DailyRow({
   day,
   domainC,
   markerC,
+  hasConditionLabel,
   isToday,
   isSelected,
   onPress,
@@ -66,6 +68,7 @@ export function DailyRow({
         <AppText variant="captionStrong" color="precipitation" style={styles.chance}>
           {isChanceLow ? '' : labels.chance}
         </AppText>
+        {hasConditionLabel && <AppText style={styles.condition}>{labels.condition}</AppText>}
       </View>
       <View style={[styles.group, styles.range]}>
         <AppText color="textSecondary" style={styles.temperature}>
@@ -95,6 +98,7 @@ const useStyles = createStyles(({ colors, textScale }) => ({
   range: { flexGrow: 1, flexBasis: 116 * textScale },
   day: { minWidth: 48 * textScale },
   chance: { minWidth: 40 * textScale },
+  condition: { width: 180 * textScale },
   temperature: { minWidth: 34 * textScale },
   high: { textAlign: 'right' },
 }));

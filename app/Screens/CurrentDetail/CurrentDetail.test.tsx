@@ -35,6 +35,12 @@ it('says that the values are a model estimate, with source and time', async () =
   expect(screen.getByText(/^Model estimate for 1:41 PM from Open-Meteo/)).toBeOnTheScreen();
 });
 
+it('states the daylight duration and the peak UV index', async () => {
+  await openCurrentDetail({ daily: [buildDay(0, { uvIndexMax: 7.6 })] });
+
+  expect(screen.getByText('14 h 0 min of daylight · UV up to 8')).toBeOnTheScreen();
+});
+
 it('explains polar night instead of showing sun times', async () => {
   await openCurrentDetail({
     daily: [buildDay(0, { daylight: 'polar_night', sunrise: null, sunset: null })],

@@ -2,14 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useForecastQuery } from '@Api/forecastQuery';
+import { AppText } from '@Components/AppText';
 import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
 import { SkyCard } from '@Components/Forecast/SkyCard';
-import { Notice } from '@Components/Notice';
+import { GridCell } from '@Components/GridCell';
 import { Screen } from '@Components/Screen';
 import { NoPlaceState } from '@Components/States/NoPlaceState';
 import { OutdatedPositionNotice } from '@Components/States/OutdatedPositionNotice';
 import { QueryContent } from '@Components/States/QueryContent';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { WrapRow } from '@Components/WrapRow';
 import { useNow } from '@Contexts/NowContext';
 import { useSelectedPlace } from '@Hooks/usePlaces';
 import { useTimeFormat } from '@Hooks/useUnits';
@@ -32,22 +34,27 @@ function PlaceConditions({ place }: { place: Place }): ReactNode {
     <>
       <UpdateStatus query={query} timeZone={query.data?.timeZone} />
       <OutdatedPositionNotice place={place} />
-      <QueryContent query={query} skeletonHeights={[249, 66, 210]}>
+      <QueryContent query={query} skeletonHeights={[249, 210, 210]}>
         {(forecast) => (
           <>
             <SkyCard forecast={forecast} />
-            <Notice
-              hue="indigo"
-              message={t('estimate', {
+            <AppText variant="caption" color="textSecondary">
+              {t('estimate', {
                 source: forecast.current.source,
                 time: formatDayAndTime(forecast.current.time, now, timeFormat),
               })}
-            />
+            </AppText>
             <NearestObservationCard place={place} />
             <NearTermPrecipitationCard forecast={forecast} />
-            <WindCard current={forecast.current} />
+            <WrapRow variant="tiles">
+              <GridCell>
+                <WindCard current={forecast.current} />
+              </GridCell>
+              <GridCell>
+                <SunCard forecast={forecast} />
+              </GridCell>
+            </WrapRow>
             <AtmosphereTiles current={forecast.current} />
-            <SunCard forecast={forecast} />
             <ForecastFooter source={forecast.source} />
           </>
         )}

@@ -7,10 +7,11 @@ export const useStyles = createStyles(() => ({
     ...CONTENT_COLUMN,
     maxWidth: 520,
     flexGrow: 1,
+    justifyContent: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.md,
   },
-  illustration: { flexGrow: 1, justifyContent: 'center' },
+  illustration: { flexGrow: 1, maxHeight: 460, justifyContent: 'center' },
   actions: { gap: SPACING.sm, marginTop: SPACING.md },
 }));

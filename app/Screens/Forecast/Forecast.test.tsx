@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { CHART_VIEWS } from '@Components/Chart/chartViews';
@@ -16,10 +16,10 @@ const STORM_HOUR = buildHour(14, {
 
 const getChart = () => screen.getByRole('adjustable', { name: /Hourly chart/ });
 
-async function openForecast() {
+async function openForecast(hour = STORM_HOUR) {
   const services = createSeededServices();
   services.http.stubRoute('/forecast', () =>
-    buildForecast({ hourly: buildForecast().hourly.with(14, STORM_HOUR) }),
+    buildForecast({ hourly: buildForecast().hourly.with(14, hour) }),
   );
   await renderApp(services);
   await pressControl('Forecast', 'tab');
@@ -37,7 +37,7 @@ it('steps through the hours with accessibility actions', async () => {
   await fireEvent(getChart(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 
   expect(getChart()).toHaveAccessibilityValue({
-    text: 'Fri 2\u00a0PM · Thunderstorm, 68°, Precipitation Rain · 0.22 in, Chance 80%, Wind S 6 mph, Gusts 38 mph, Cloud cover 90%',
+    text: 'Fri 2\u00a0PM · Thunderstorm, 68°, Wind S 6 mph, Rain · 80% 0.22 in, Gusts 38 mph, Cloud cover 90%',
   });
 });
 
@@ -84,3 +84,27 @@ it('labels the cloud view with cloud cover', async () => {
 
   expect(getChart()).toHaveTextContent(/^10%Now/);
 });
+
+it.each([
+  ['rain', 'Rain'],
+  ['snow', 'Snow'],
+])('names the precipitation view after the type %s', async (precipType, expectedName) => {
+  await openForecast(buildHour(14, { precipType }));
+
+  expect(screen.getByRole('radio', { name: expectedName })).toBeOnTheScreen();
+});
+
+it.each([
+  [326, 0],
+  [1100, 5],
+])(
+  'at a width of %d points, names the condition in %d daily rows',
+  async (width, expectedCount) => {
+    await openForecast();
+    const outlook = screen.getByTestId('daily-outlook');
+
+    await fireEvent(outlook, 'layout', { nativeEvent: { layout: { width } } });
+
+    expect(within(outlook).queryAllByText(/clear|cloudy/i)).toHaveLength(expectedCount);
+  },
+);

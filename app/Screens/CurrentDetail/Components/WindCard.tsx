@@ -24,7 +24,7 @@ export function WindCard({ current }: { current: CurrentObs }): ReactNode {
       : t('directionValue', { point: formatCompassPoint(windDirDeg), degrees: windDirDeg });
 
   return (
-    <Card title={t('weather:wind')}>
+    <Card title={t('weather:wind')} style={styles.card}>
       <View style={styles.content}>
         <View style={styles.metrics}>
           <Metric label={t('speed')} value={formatWindSpeed(current.windKt, units)} />
@@ -48,7 +48,10 @@ export function WindCard({ current }: { current: CurrentObs }): ReactNode {
 }
 
 const useStyles = createStyles(() => ({
+  card: { flexGrow: 1 },
   content: {
+    flexGrow: 1,
+    alignContent: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -8,7 +8,7 @@ import { HourlyChart } from '@Components/Chart/HourlyChart';
 import { QueryContent } from '@Components/States/QueryContent';
 import { useNow } from '@Contexts/NowContext';
 import { useTimeFormat } from '@Hooks/useUnits';
-import { selectUpcomingHours } from '@Utils/forecastSelection';
+import { selectChartHours, selectUpcomingHours } from '@Utils/forecastSelection';
 import { summarizeHours } from '@Utils/forecastSummary';
 
 import type { DashboardCardProps } from '../cardProps';
@@ -26,17 +26,16 @@ export function HourlyCard({ place }: DashboardCardProps): ReactNode {
     <QueryContent
       query={query}
       cardTitle={t('nextHours', { count: HOUR_COUNT })}
-      skeletonHeights={[230]}
+      skeletonHeights={[234]}
     >
       {(forecast) => (
         <Card
           title={summarizeHours(selectUpcomingHours(forecast, now, HOUR_COUNT), timeFormat)}
           onTitlePress={() => navigation.navigate('Forecast', { date: undefined })}
         >
-          {/* One more point closes the last hour. */}
           <HourlyChart
             key={place.id}
-            hours={selectUpcomingHours(forecast, now, HOUR_COUNT + 1)}
+            hours={selectChartHours(forecast, now, HOUR_COUNT)}
             timeZone={forecast.timeZone}
           />
         </Card>

@@ -4,8 +4,10 @@ import { RefreshControl, ScrollView, View } from 'react-native';
 
 import { useForecastQuery } from '@Api/forecastQuery';
 import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
+import { GridCell } from '@Components/GridCell';
 import { useContentStyle } from '@Components/Screen';
 import { OutdatedPositionNotice } from '@Components/States/OutdatedPositionNotice';
+import { WrapRow } from '@Components/WrapRow';
 import { useTheme } from '@Contexts/ThemeContext';
 import { usePullToRefresh } from '@Hooks/usePullToRefresh';
 import { useSkyGradient } from '@Hooks/useSkyGradient';
@@ -33,6 +35,7 @@ const CARDS: Record<CardType, ComponentType<DashboardCardProps>> = {
 };
 
 const FORECAST_CARD_TYPES: CardType[] = ['current', 'hourly', 'daily'];
+const COLUMN_CARD_TYPES: CardType[] = ['daily', 'radar'];
 
 /** The forecast cards share one request, so only the first of them reports its failure. */
 function omitRepeatedFailures(cardTypes: CardType[]): CardType[] {
@@ -84,10 +87,16 @@ export function PlaceDashboard({ place }: DashboardCardProps): ReactNode {
           )}
           <View style={styles.cards}>
             <OutdatedPositionNotice place={place} />
-            {cardTypes.slice(hasHero ? 1 : 0).map((type) => {
-              const DashboardCard = CARDS[type];
-              return <DashboardCard key={type} place={place} />;
-            })}
+            <WrapRow variant="tiles">
+              {cardTypes.slice(hasHero ? 1 : 0).map((type) => {
+                const DashboardCard = CARDS[type];
+                return (
+                  <GridCell key={type} isFullWidth={!COLUMN_CARD_TYPES.includes(type)}>
+                    <DashboardCard place={place} />
+                  </GridCell>
+                );
+              })}
+            </WrapRow>
             <EditPrompt isEmpty={cardTypes.length === 0} />
           </View>
         </View>

@@ -6,15 +6,16 @@ import { Card } from '@Components/Card';
 import { CHART_VIEW_NAMES, type ChartViewName } from '@Components/Chart/chartViews';
 import { HourlyChart } from '@Components/Chart/HourlyChart';
 import { ChipGroup } from '@Components/ChipGroup';
+import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { useUnits } from '@Hooks/useUnits';
 import type { DailyPoint, Forecast } from '@Types/forecast';
-import { selectHoursOfDate, selectToday, selectUpcomingHours } from '@Utils/forecastSelection';
+import { selectChartHours, selectHoursOfDate, selectToday } from '@Utils/forecastSelection';
+import { joinDetails } from '@Utils/text';
 import { formatMonthAndDay, formatWeekday } from '@Utils/timeFormat';
 import { formatPrecipitation, formatSnowfall } from '@Utils/unitFormat';
 
-/** From now to the same hour tomorrow, inclusive. */
-const TODAY_POINT_COUNT = 25;
+const TODAY_HOUR_COUNT = 24;
 
 /** Shows a later day from midnight to midnight, and today as the next 24 hours. */
 export function HourlyChartCard({
@@ -31,34 +32,37 @@ export function HourlyChartCard({
 
   const isToday = day === selectToday(forecast, now);
   const hours = isToday
-    ? selectUpcomingHours(forecast, now, TODAY_POINT_COUNT)
+    ? selectChartHours(forecast, now, TODAY_HOUR_COUNT)
     : selectHoursOfDate(forecast, day.date);
-
-  function formatDayTitle(): string {
-    const title = t('dayTitle', {
-      weekday: formatWeekday(day.date),
-      date: formatMonthAndDay(day.date),
-    });
-    if (day.snowfallCm)
-      return `${title} · ${t('snowfallTotal', { amount: formatSnowfall(day.snowfallCm, units) })}`;
-    if (day.precipMm)
-      return `${title} · ${t('precipitationTotal', { amount: formatPrecipitation(day.precipMm, units) })}`;
-    return title;
-  }
+  const hasSnow = hours.some((hour) => hour.precipType === 'snow');
+  const dayTotal = day.snowfallCm
+    ? t('snowfallTotal', { amount: formatSnowfall(day.snowfallCm, units) })
+    : t('precipitationTotal', { amount: formatPrecipitation(day.precipMm, units) });
+  const dayTitle = joinDetails([
+    t('dayTitle', { weekday: formatWeekday(day.date), date: formatMonthAndDay(day.date) }),
+    Boolean(day.snowfallCm || day.precipMm) && dayTotal,
+  ]);
 
   return (
-    <Card title={isToday ? t('nextHours', { count: hours.length - 1 }) : formatDayTitle()}>
+    <Card
+      title={isToday ? t('nextHours', { count: hours.length - 1 }) : dayTitle}
+      style={{ gap: SPACING.sm, paddingBottom: SPACING.md }}
+    >
       <HourlyChart isTooltipPinned hours={hours} timeZone={forecast.timeZone} viewName={viewName} />
       <ChipGroup
         label={t('chart.viewLabel')}
         options={CHART_VIEW_NAMES}
         value={viewName}
-        getOptionLabel={(name) => t(`chart.views.${name}`)}
+        getOptionLabel={(name) =>
+          t(`chart.views.${name === 'precipitation' && hasSnow ? 'snow' : name}`)
+        }
         onChange={setViewName}
       />
-      <AppText variant="axis" color="textSecondary">
-        {t(`chart.legends.${viewName}`, { windUnit: t(`common:units.${units.wind}`) })}
-      </AppText>
+      {(viewName === 'precipitation' || viewName === 'wind') && (
+        <AppText variant="axis" color="textSecondary">
+          {t(`chart.legends.${viewName}`, { windUnit: t(`common:units.${units.wind}`) })}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -49,7 +49,7 @@ export function PlaceForecast({
         getOptionLabel={(count) => t('dayCount', { count })}
         onChange={(outlookDays) => settings.setState({ outlookDays })}
       />
-      <QueryContent query={query} skeletonHeights={[468, 240]}>
+      <QueryContent query={query} skeletonHeights={[392, 240]}>
         {(forecast) => (
           <>
             {selectedDay && <HourlyChartCard forecast={forecast} day={selectedDay} />}
