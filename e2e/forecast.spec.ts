@@ -89,3 +89,13 @@ test('the retry button loads the forecast after a server failure', async ({ app,
 
   await expect(page.getByTestId('current-card')).toBeVisible();
 });
+
+test('a tablet shows the daily outlook beside the radar', async ({ app, page }) => {
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await app.launchApp();
+
+  const outlookBox = await page.getByTestId('daily-outlook').boundingBox();
+  const radarTitleBox = await app.getText(/^Radar · /).boundingBox();
+
+  expect(radarTitleBox.x).toBeGreaterThan(outlookBox.x + outlookBox.width);
+});

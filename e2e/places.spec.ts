@@ -13,3 +13,11 @@ test('a dragged place keeps its index after a restart', async ({ app, page }) =>
 
   await expect(page.getByTestId('place-row')).toContainText(['Harbor', 'Kansas City']);
 });
+
+test('a small phone shows the first run’s button without scrolling', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+
+  await app.launchFreshInstall();
+
+  await expect(page.getByRole('button', { name: 'I understand' })).toBeInViewport({ ratio: 1 });
+});

@@ -15,7 +15,7 @@ interface CurrentLocationAction {
 }
 
 /** Asks for permission and saves the place that follows the device. A failure opens the search. */
-export function useAddCurrentLocation(): CurrentLocationAction {
+export function useAddCurrentLocation(onAdded?: () => void): CurrentLocationAction {
   const { t } = useTranslation('places');
   const { location } = useServices();
   const navigation = useNavigation();
@@ -31,7 +31,9 @@ export function useAddCurrentLocation(): CurrentLocationAction {
     if (!position) return navigation.navigate('PlaceSearch', { locationFailure: 'unavailable' });
 
     const place = { id: CURRENT_LOCATION_ID, name: t('currentLocationName'), coordinates: null };
-    if (addPlace(place, { index: 0 })) store.setState({ position, isOutdated: false });
+    if (!addPlace(place, { index: 0 })) return;
+    store.setState({ position, isOutdated: false });
+    onAdded?.();
   }
 
   return {

@@ -10,7 +10,7 @@ test('dashboard, current detail and forecast', async ({ app, page }) => {
   await page.getByTestId('dashboard-scroll').evaluate((element) => element.scrollBy(0, 520));
   await app.captureScreenshot('dashboard-scrolled');
   await page.getByTestId('current-card').click();
-  await app.captureScreenshot('current-detail', { pageCount: 2 });
+  await app.captureScreenshot('current-detail', { pageCount: 3 });
   await app.pressControl('Back');
   await app.pressControl('Forecast', 'tab');
   await app.captureScreenshot('forecast');

@@ -62,5 +62,6 @@ test('the maximum number of places, offline', async ({ app, page }) => {
   await app.pressControl('Kansas City, change place');
   await app.captureScreenshot('place-switcher-full');
   await app.pressControl('Manage places');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await app.captureScreenshot('places-full-offline');
 });

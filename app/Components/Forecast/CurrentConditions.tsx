@@ -88,7 +88,8 @@ const useStyles = createStyles(({ colors, outline, text }) => ({
   icon: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', marginRight: -SPACING.sm },
   metrics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.md },
   metric: {
-    paddingHorizontal: SPACING.md,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.input,
     backgroundColor: SKY_OVERLAY,

@@ -47,3 +47,13 @@ it('opens the search when no position is available', async () => {
 
   expect(await screen.findByText(/couldn’t find its location/)).toBeOnTheScreen();
 });
+
+it('uses the location from the search after it is allowed in the system settings', async () => {
+  const { location } = await requestLocation({ promptResult: 'denied' });
+  await screen.findByText(/Location is off for Echotop/);
+
+  location.permission = 'granted';
+  await pressControl('Use my location');
+
+  expect(await screen.findByText('My location')).toBeOnTheScreen();
+});

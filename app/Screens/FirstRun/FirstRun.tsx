@@ -15,17 +15,25 @@ import { RadarIllustration } from '@Components/States/RadarIllustration';
 import { useTheme } from '@Contexts/ThemeContext';
 import { settingsStore } from '@Stores/settingsStore';
 import { useStore, useStoreState } from '@Stores/useStore';
+import { clampNumber } from '@Utils/numbers';
 import { PARTLY_CLOUDY_CODE } from '@Utils/weatherConditions';
 
 import { useStyles } from './styles';
 
-const ILLUSTRATION_WINDOW_FRACTION = 0.32;
+/** The illustration takes the height that the disclaimer and its button leave. */
+const DISCLAIMER_HEIGHT = 570;
+const MIN_ILLUSTRATION_SIZE = 112;
+const MAX_ILLUSTRATION_SIZE = 320;
 
 export function FirstRun(): ReactNode {
   const { t } = useTranslation('firstRun');
   const styles = useStyles();
   const { colors } = useTheme();
-  const size = useWindowDimensions().height * ILLUSTRATION_WINDOW_FRACTION;
+  const size = clampNumber(
+    useWindowDimensions().height - DISCLAIMER_HEIGHT,
+    MIN_ILLUSTRATION_SIZE,
+    MAX_ILLUSTRATION_SIZE,
+  );
   const settings = useStore(settingsStore);
   const isAccepted = useStoreState(settingsStore, (state) => state.disclaimerAccepted);
 
@@ -37,7 +45,11 @@ export function FirstRun(): ReactNode {
     >
       <SafeAreaView style={styles.screen}>
         {/* The key resets the scroll offset for the second page. */}
-        <ScrollView key={String(isAccepted)} contentContainerStyle={styles.content}>
+        <ScrollView
+          key={String(isAccepted)}
+          style={styles.page}
+          contentContainerStyle={styles.content}
+        >
           <View style={styles.illustration}>
             <RadarIllustration size={size} color={colors.accentText}>
               {isAccepted ? (
@@ -49,17 +61,17 @@ export function FirstRun(): ReactNode {
           </View>
           <Heading variant="display">{t(isAccepted ? 'placeTitle' : 'welcome')}</Heading>
           {isAccepted ? <AppText color="textSecondary">{t('placeBody')}</AppText> : <Disclaimer />}
-          <View style={styles.actions}>
-            {isAccepted ? (
-              <AddPlaceButtons />
-            ) : (
-              <Button
-                label={t('accept')}
-                onPress={() => settings.setState({ disclaimerAccepted: true })}
-              />
-            )}
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          {isAccepted ? (
+            <AddPlaceButtons />
+          ) : (
+            <Button
+              label={t('accept')}
+              onPress={() => settings.setState({ disclaimerAccepted: true })}
+            />
+          )}
+        </View>
       </SafeAreaView>
     </LinearGradient>
   );

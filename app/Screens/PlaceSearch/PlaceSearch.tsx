@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CurrentLocationButton } from '@Components/CurrentLocationButton';
 import { ChooseOnMapButton } from '@Components/Map/ChooseOnMapButton';
 import { Notice } from '@Components/Notice';
 import { Screen } from '@Components/Screen';
@@ -10,6 +11,8 @@ import { TextLink } from '@Components/TextLink';
 import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH } from '@Constants/limits';
 import { useServices } from '@Contexts/ServicesContext';
 import { useDebouncedValue } from '@Hooks/useDebouncedValue';
+import { settingsStore } from '@Stores/settingsStore';
+import { useStoreState } from '@Stores/useStore';
 import type { ScreenProps } from '@Types/navigation';
 
 import { SearchResults } from './Components/SearchResults';
@@ -18,13 +21,20 @@ function isSearchable(text: string): boolean {
   return text.replace(/[\s,]/g, '').length >= MIN_SEARCH_LENGTH && text.length <= MAX_SEARCH_LENGTH;
 }
 
-export function PlaceSearch({ route }: ScreenProps<'PlaceSearch'>): ReactNode {
+export function PlaceSearch({ navigation, route }: ScreenProps<'PlaceSearch'>): ReactNode {
   const { t } = useTranslation(['places', 'common']);
   const { system } = useServices();
   const [text, setText] = useState('');
   const searchText = useDebouncedValue(text.trim());
   const isTooLong = text.trim().length > MAX_SEARCH_LENGTH;
   const locationFailure = route.params?.locationFailure;
+  const isFirstRunComplete = useStoreState(settingsStore, (state) => state.isFirstRunComplete);
+
+  function closeScreen(): void {
+    // During first run, the navigator replaces this screen with the Dashboard. A position can also
+    // arrive after the user has left.
+    if (isFirstRunComplete && navigation.isFocused()) navigation.goBack();
+  }
 
   return (
     <Screen title={t('add')}>
@@ -42,9 +52,10 @@ export function PlaceSearch({ route }: ScreenProps<'PlaceSearch'>): ReactNode {
         onChangeText={setText}
       />
       {isSearchable(searchText) ? (
-        <SearchResults searchText={searchText} />
+        <SearchResults searchText={searchText} onAdded={closeScreen} />
       ) : (
-        <EmptyState icon="earth" hue="blue" message={t('search.prompt')}>
+        <EmptyState isCompact icon="earth" hue="blue" message={t('search.prompt')}>
+          <CurrentLocationButton variant="secondary" onAdded={closeScreen} />
           <ChooseOnMapButton shouldReplaceScreen />
         </EmptyState>
       )}

@@ -68,6 +68,15 @@ it('saves a search result once', async () => {
   expect(getSavedNames(services)).toEqual(['Home']);
 });
 
+it('closes the search after adding the current location', async () => {
+  await openPlaces();
+  await pressControl('Add a place');
+
+  await pressControl('Use my location');
+
+  expect(await screen.findByRole('button', { name: 'Edit My location' })).toBeOnTheScreen();
+});
+
 it('states the limit instead of offering a 21st place', async () => {
   await openPlaces(MAXIMUM_PLACES);
 

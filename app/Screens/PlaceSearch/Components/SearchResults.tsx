@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,25 +11,26 @@ import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { useAddPlace } from '@Hooks/useAddPlace';
 import { usePlaces } from '@Hooks/usePlaces';
-import { settingsStore } from '@Stores/settingsStore';
-import { useStoreState } from '@Stores/useStore';
 import type { ApiSchemas } from '@Types/api';
 
 import { formatRegion } from '../formatRegion';
 
-export function SearchResults({ searchText }: { searchText: string }): ReactNode {
+export function SearchResults({
+  searchText,
+  onAdded,
+}: {
+  searchText: string;
+  onAdded: () => void;
+}): ReactNode {
   const { t } = useTranslation('places');
-  const navigation = useNavigation();
   const query = usePlaceSearchQuery(searchText);
   const savedIds = usePlaces().map((place) => place.id);
   const addPlace = useAddPlace();
-  const isFirstRunComplete = useStoreState(settingsStore, (state) => state.isFirstRunComplete);
 
   function selectResult(result: ApiSchemas['PlaceResult'], region: string): void {
     const { id, name, lat, lon, elevationM, timeZone } = result;
     const isAdded = addPlace({ id, name, coordinates: { lat, lon }, region, elevationM, timeZone });
-    // During first run, the navigator replaces this screen with the Dashboard.
-    if (isAdded && isFirstRunComplete) navigation.goBack();
+    if (isAdded) onAdded();
   }
 
   return (

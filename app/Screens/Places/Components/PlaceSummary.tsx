@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useForecastQuery } from '@Api/forecastQuery';
 import { AppText } from '@Components/AppText';
@@ -23,6 +23,8 @@ import { formatTemperature } from '@Utils/unitFormat';
 import { formatCondition } from '@Utils/weatherConditions';
 
 const ICON_SIZE = 44;
+/** In a narrower window, the icon would wrap most names. */
+const ICON_MIN_WINDOW_WIDTH = 360;
 
 /** A place's name, local time and current weather, on its sky gradient. */
 export function PlaceSummary({
@@ -39,6 +41,7 @@ export function PlaceSummary({
   const describePlace = usePlaceDescription();
   const { data: forecast, isOld, isOffline } = useForecastQuery(place);
   const timeFormat = useTimeFormat(forecast?.timeZone);
+  const hasIcon = useWindowDimensions().width >= ICON_MIN_WINDOW_WIDTH;
   const today = forecast && selectToday(forecast, now);
 
   return (
@@ -57,12 +60,14 @@ export function PlaceSummary({
         </View>
         {forecast && (
           <View style={styles.group}>
-            <WeatherIcon
-              isOnDark
-              weatherCode={forecast.current.weatherCode}
-              isDay={isDaytime(forecast, now)}
-              size={ICON_SIZE}
-            />
+            {hasIcon && (
+              <WeatherIcon
+                isOnDark
+                weatherCode={forecast.current.weatherCode}
+                isDay={isDaytime(forecast, now)}
+                size={ICON_SIZE}
+              />
+            )}
             <AppText variant="display" color="onAccent">
               {formatTemperature(forecast.current.tempC, units)}
             </AppText>

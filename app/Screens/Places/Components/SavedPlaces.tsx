@@ -6,6 +6,7 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useForecastQuery } from '@Api/forecastQuery';
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Button';
+import { CurrentLocationButton } from '@Components/CurrentLocationButton';
 import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
 import { ChooseOnMapButton } from '@Components/Map/ChooseOnMapButton';
 import { Notice } from '@Components/Notice';
@@ -14,7 +15,6 @@ import { SortableList } from '@Components/SortableList';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { WrapRow } from '@Components/WrapRow';
 import { MAX_PLACE_COUNT } from '@Constants/limits';
-import { useAddCurrentLocation } from '@Hooks/useAddCurrentLocation';
 import { usePlaces } from '@Hooks/usePlaces';
 import { placesStore, reorderPlaces } from '@Stores/placesStore';
 import { useStore } from '@Stores/useStore';
@@ -30,7 +30,6 @@ export function SavedPlaces({ selectedPlace }: { selectedPlace: Place }): ReactN
   const store = useStore(placesStore);
   const places = usePlaces();
   const query = useForecastQuery(selectedPlace);
-  const { isLocating, addCurrentLocation } = useAddCurrentLocation();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const isAtLimit = places.length >= MAX_PLACE_COUNT;
 
@@ -75,15 +74,7 @@ export function SavedPlaces({ selectedPlace }: { selectedPlace: Place }): ReactN
           />
         )}
       />
-      {!isAtLimit && !places.some((place) => place.isCurrentLocation) && (
-        <Button
-          variant="secondary"
-          icon="navigate"
-          label={t('useMyLocation')}
-          isBusy={isLocating}
-          onPress={addCurrentLocation}
-        />
-      )}
+      {!isAtLimit && <CurrentLocationButton variant="secondary" />}
       {!isAtLimit && <ChooseOnMapButton />}
       {query.data && <ForecastFooter source={query.data.source} />}
     </Screen>

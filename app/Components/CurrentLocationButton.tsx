@@ -1,0 +1,28 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAddCurrentLocation } from '@Hooks/useAddCurrentLocation';
+import { usePlaces } from '@Hooks/usePlaces';
+
+import { Button } from './Button';
+
+interface CurrentLocationButtonProps extends Pick<ComponentProps<typeof Button>, 'variant'> {
+  onAdded?: () => void;
+}
+
+/** Renders nothing when a saved place already follows the device. */
+export function CurrentLocationButton({ variant, onAdded }: CurrentLocationButtonProps): ReactNode {
+  const { t } = useTranslation('places');
+  const places = usePlaces();
+  const { isLocating, addCurrentLocation } = useAddCurrentLocation(onAdded);
+  if (places.some((place) => place.isCurrentLocation)) return null;
+  return (
+    <Button
+      variant={variant}
+      icon="navigate"
+      label={t('useMyLocation')}
+      isBusy={isLocating}
+      onPress={addCurrentLocation}
+    />
+  );
+}
