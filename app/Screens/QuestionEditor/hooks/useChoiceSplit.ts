@@ -9,7 +9,7 @@ import { showToast } from '@Utils/toast';
 
 import type { QuestionForm } from './useQuestionForm';
 
-/** Returns a function that moves the prompt's lettered options to the choices, if it has any. */
+/** Returns a function that moves the options in the prompt to the choices, if it has any. */
 export function useChoiceSplit({ values, changeValues }: QuestionForm): (() => void) | null {
   const { t } = useTranslation(['quizzes', 'common']);
   const { head, tail } = splitFirstQuestion(values.prompt);

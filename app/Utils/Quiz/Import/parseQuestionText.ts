@@ -8,21 +8,26 @@ export const NUMBER_PATTERN =
 const ANSWER_FIELD_PATTERN = /^(?:correct answer|answer|ans|correct|solution) ?[:=] ?(.*)$/;
 /** "The correct answer is B", "Ans. B" or "Answer (B) is correct." */
 const ANSWER_SENTENCE_PATTERN =
-  /^(?:the )?(?:correct )?ans(?:wer)?(?: is:?|\.| [-–—])? \(?([a-f])\)?(?: is correct\.?|\.?$)/;
-const ANSWER_PATTERN = new RegExp(
+  /^(?:the )?(?:correct )?ans(?:wer)?(?: is:?|\.| [-–—])? \(?([a-f1-6])\)?(?: is correct\.?|\.?$)/;
+export const ANSWER_PATTERN = new RegExp(
   `${ANSWER_FIELD_PATTERN.source}|${ANSWER_SENTENCE_PATTERN.source}`,
   'im',
 );
-const EXPLANATION_PATTERN = /^(?:explanation|rationale|feedback) ?:/im;
+export const EXPLANATION_PATTERN = /^(?:explanation|rationale|feedback) ?:/im;
 const MARKDOWN_STRUCTURE_PATTERN = /^(?:#{1,6} |---|```)/;
 export const ANSWER_KEY_PATTERN = /^(?:answers|answer key|solutions)(?::?$|: \d)/i;
 const CORRECT_MARK_PATTERN = /^[*✓✔] ?(?!.*\*)|(?: \*|[✓✔]|\(correct\))$/i;
 
 /** Ways to introduce a choice, from the most to the least specific. */
 const CHOICE_PATTERNS = [
-  /^(?:[-*•] )?(?<mark>\*)?\(?(?<letter>[a-z])(?:\) ?| ?[–—]| - |[.:](?:\s|(?=[^.]{2})))/gim,
-  /(?:^|\s)(?<mark>\*)?\(?(?<letter>[a-z])[.)] /gi,
+  /^(?:[-*•] )?(?<mark>\*)?\(?(?<label>[a-z])(?:\) ?| ?[–—]| - |[.:](?:\s|(?=[^.]{2})))/gim,
+  /(?:^|\s)(?<mark>\*)?\(?(?<label>[a-z])[.)] /gi,
   /^[-*•] (?:\[(?:(?<mark>x)| )\] )?/gim,
+];
+/** Tried last, because numbered lines above other choices are statements in the prompt. */
+const NUMBERED_CHOICE_PATTERNS = [
+  /^(?<mark>\*)?\(?(?<label>\d)(?:\) ?|\. )/gm,
+  /(?:^|\s)(?<mark>\*)?\(?(?<label>\d)\) /g,
 ];
 
 /** Removes repeated spaces and Markdown, including headings that are not questions or the key. */
@@ -51,12 +56,12 @@ function findChoicesEnd(block: string, lastChoiceIndex: number): number {
   return lastChoiceIndex + Math.min(...offsets);
 }
 
-/** Letters must run A, B, C, so that "Class C. " inside a sentence does not start a choice. */
+/** Labels must be consecutive, so that "Class C. " inside a sentence does not start a choice. */
 function findChoiceMarkers(text: string): RegExpExecArray[] {
-  const candidates = CHOICE_PATTERNS.map((pattern) => {
+  const candidates = [...CHOICE_PATTERNS, ...NUMBERED_CHOICE_PATTERNS].map((pattern) => {
     let markers: RegExpExecArray[] = [];
     for (const match of text.matchAll(pattern)) {
-      const index = match.groups?.letter ? parseChoiceLabel(match.groups.letter) : markers.length;
+      const index = match.groups?.label ? parseChoiceLabel(match.groups.label) : markers.length;
       if (index === markers.length) markers.push(match);
       else if (index === 0 && markers.length === 1) markers = [match];
       else if (index === 0) break;
@@ -81,11 +86,11 @@ export function parseBlock(numberedBlock: string): QuestionDraft {
   const markedIndexes = choices.flatMap((choice, index) =>
     markers[index]?.groups?.mark || CORRECT_MARK_PATTERN.test(choice) ? [index] : [],
   );
-  const [, answerText, answerLetter] = ANSWER_PATTERN.exec(block) ?? [];
+  const [, answerText, answerLabel] = ANSWER_PATTERN.exec(block) ?? [];
   return {
     prompt: block.slice(0, markers[0]?.index).replace(ANSWER_PATTERN, '').trim(),
     choices: choices.map((choice) => choice.replace(CORRECT_MARK_PATTERN, '').trim()),
-    answerText: answerText ?? answerLetter ?? '',
+    answerText: answerText ?? answerLabel ?? '',
     explanation: block
       .slice(endIndex)
       .replace(ANSWER_PATTERN, '')
@@ -95,7 +100,7 @@ export function parseBlock(numberedBlock: string): QuestionDraft {
   };
 }
 
-/** Splits one question, such as the text of a photo, into its prompt and lettered choices. */
+/** Splits one question, such as the text of a photo, into its prompt and choices. */
 export function parseQuestionText(text: string): QuestionDraft {
   return parseBlock(text.trim().split('\n').map(cleanLine).join('\n'));
 }

@@ -22,6 +22,14 @@ describe('table', () => {
     ['unlabeled choice columns', TABLE.replace('A,B', 'Choice,Choice')],
     ['a Q column of numbers', `Q,${TABLE.replaceAll('What', '1,What')}`],
     ['no header', TABLE.replace(/.*\n/, '')],
+    ['row numbers and no header', '1,What is BR?,Mist,Rain,A\n2,What is GR?,Snow,Hail,B'],
+    [
+      'notes in the header',
+      TABLE.replace(
+        /.*/,
+        'Question - max 120 characters,Option - A,Option - B,Answer(s) - one only',
+      ),
+    ],
     ['semicolons, a title and no header', TABLE.replace(/.*/, 'Codes').replaceAll(',', ';')],
     ['answers as text', TABLE.replace(',A\n', ',mist\n').replace(',B\n', ',Hail\n')],
     ['answers as numbers', TABLE.replace(',A\n', ',1\n').replace(',B\n', ',2\n')],
@@ -67,6 +75,22 @@ describe('table', () => {
     expect(entry.choices).toEqual(['Hail', 'Mist']);
   });
 
+  it.each(['', '#separator:tab\n#html:false\n'])(
+    'reads a text file of flashcards after %j',
+    (prefix) => {
+      const [entry] = parseEntries(`${prefix}BR\tMist\nGR\tHail\n`, 'cards.txt');
+
+      expect(entry).toMatchObject({ prompt: 'BR', choices: ['Hail', 'Mist'], answerIndex: 1 });
+    },
+  );
+
+  it('keeps consecutive numbers that are the prompts of flashcards', () => {
+    expect(parseEntries('1,Light air\n2,Light breeze')).toMatchObject([
+      { prompt: '1' },
+      { prompt: '2' },
+    ]);
+  });
+
   it('keeps the answer when an earlier choice is empty', () => {
     expect(parseAnswers('Question,A,B,C,Answer\nBR?,Rain,,Mist,C')).toEqual(['Mist']);
   });
@@ -105,7 +129,7 @@ describe('table', () => {
   });
 });
 
-describe('numbered list', () => {
+describe('question list', () => {
   it.each([
     [
       'answer lines',
@@ -130,6 +154,30 @@ describe('numbered list', () => {
     [
       'an answer key on one line',
       '1. What is BR?\nA. Mist\nB. Rain\n2. What is GR?\nA. Snow\nB. Hail\nAnswers: 1. A 2. B',
+    ],
+    [
+      'numbered choices',
+      '1. What is BR?\n1) Mist\n2) Rain\nAnswer: 1\n\n2. What is GR?\n1) Snow\n*2) Hail',
+    ],
+    [
+      'inline numbered choices',
+      'Q1. What is BR?\n(1) Mist (2) Rain\nAns. (1)\nQ2. What is GR? (1) Snow (2) Hail\nAns: 2',
+    ],
+    [
+      'choices numbered in the style of the questions',
+      '2) What is BR?\n1) Mist *\n2) Rain\n3) What is GR?\n\n1) Snow\n2) Hail *',
+    ],
+    [
+      'an answer key of numbers',
+      '1. What is BR?\n1) Mist\n2) Rain\n2. What is GR?\n1) Snow\n2) Hail\nAnswers\n1. 1, 2. (2)',
+    ],
+    [
+      'questions without numbers',
+      'What is BR?\nA. Mist\nB. Rain\nANSWER: A\nExplanation: Brume\n\nWhat is GR?\nA. Snow\nB. Hail\nANSWER: B',
+    ],
+    [
+      'answers with a letter and its text',
+      '1. What is BR?\nA. Mist\nB. Rain\nAnswer: A - Mist\n2. What is GR?\nA. Snow\nB. Hail\nAnswer: B (Hail)',
     ],
     [
       'Markdown',
@@ -170,9 +218,17 @@ describe('numbered list', () => {
     expect(parseEntries(text, 'quiz.txt').at(-1)).toMatchObject(QUESTIONS[1]);
   });
 
-  it('treats numbered notes without choices as text', () => {
-    const text = '1. Check the METAR.\n2. Check the TAF.';
+  it.each(['2 miles', '1.2'])('does not read the key entry %j as a choice number', (answer) => {
+    const text = `1. How far?\nA. ${answer}\nB. Farther\nAnswers\n1. ${answer}`;
 
+    expect(parseEntries(text, 'quiz.txt')).toMatchObject([{ problem: 'missingAnswer' }, {}]);
+  });
+
+  it.each([
+    '1. Check the METAR.\n2. Check the TAF.',
+    '1.\tCheck the METAR.\n2.\tCheck the TAF.',
+    'Before\n1. METAR\n2. TAF\nAfter\n1. PIREP\n2. Logbook',
+  ])('treats the numbered notes %j as text', (text) => {
     expect(parseQuizText(text, 'Notes.txt')).toEqual({ kind: 'text', title: 'Notes', text });
   });
 });

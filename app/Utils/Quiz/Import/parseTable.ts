@@ -74,6 +74,16 @@ export function parseTableWithHeader(text: string): Table | null {
 
 const hasSeveralCells = ({ cells }: TableRow): boolean => cells.filter(Boolean).length > 1;
 
+/** Drops a first column that numbers the rows. The first row can be an unrecognized header. */
+function dropNumberColumn(rows: TableRow[]): TableRow[] {
+  const isNumbered = [0, 1].some((offset) =>
+    rows.every(({ cells }, index) => index === 0 || Number(cells[0]) === index + offset),
+  );
+  const shortenedRows = rows.map((row) => ({ ...row, cells: row.cells.slice(1) }));
+  // With only one other column, the numbers are the prompts of flashcards.
+  return isNumbered && shortenedRows.slice(1).some(hasSeveralCells) ? shortenedRows : rows;
+}
+
 /** Uses the delimiter that splits the most rows. Unsplit rows above the table are its title. */
 export function parseTableWithoutHeader(text: string): Table | null {
   const [best] = DELIMITERS.map((delimiter) => ({
@@ -82,5 +92,8 @@ export function parseTableWithoutHeader(text: string): Table | null {
   })).sort((first, second) => second.splitRows.length - first.splitRows.length);
   const firstRow = best?.splitRows[0];
   if (!firstRow) return null;
-  return { roles: null, rows: parseRows(text, best.delimiter, firstRow.rowNumber) };
+  return {
+    roles: null,
+    rows: dropNumberColumn(parseRows(text, best.delimiter, firstRow.rowNumber)),
+  };
 }

@@ -5,7 +5,8 @@ import { NO_ANSWER, parseChoiceLabel, removeEmptyChoices } from '../choices';
 import { findBrokenRules } from '../quizRules';
 
 const COLUMN_NAME_PATTERN = /^choice ([a-f])$/;
-const LABEL_PATTERN = /^(?:(?:choice|option|answer)[ _]?)?\(?([a-f1-6])(?:[.):](?: .*)?)?$/;
+const LABEL_PATTERN =
+  /^(?:(?:choice|option|answer)[ _]?)?\(?([a-f1-6])(?:[.):](?: .*)?| [-–—] \D.*| \(.*)?$/;
 
 /** The choice that an answer denotes when it is read as text, and when it is read as a label. */
 interface AnswerMatch {

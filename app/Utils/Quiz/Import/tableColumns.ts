@@ -15,9 +15,11 @@ const HEADER_PATTERNS: [ColumnRole, RegExp][] = [
   ['distractor', /^(?:(?:incorrect|wrong)(?:answer|choice|option)?|distractor)[a-j1-9]?$/],
   ['answer', /^(?:(?:correct|right)(?:answer|choice|option)?|answers?(?:key)?|key|solution)$/],
   ['answer', /^(?:definition|meaning|back)$/],
-  ['explanation', /^(?:explanations?|rationale|feedback|notes?)$/],
+  ['explanation', /^(?:(?:answer)?explanations?|rationale|feedback|notes?)$/],
   ['title', /^quiztitle$/],
 ];
+/** Punctuation, and notes such as "(optional)" or "- max 120 characters". */
+const IGNORED_HEADER_TEXT_PATTERN = /\([^()]*\)| [-–—] \S+ .*|[^a-z\d#]/g;
 const CHOICE_HEADER_PATTERN = /^(?:choice|option|answer)?([a-j1-9])$/;
 const UNLABELED_CHOICE_HEADER_PATTERN = /^(?:choice|option)s?$/;
 
@@ -30,7 +32,7 @@ function findRole(key: string): ColumnRole | undefined {
 function findRoles(headerNames: string[]): ColumnRoles {
   let choiceIndex = 0;
   const roles = headerNames.map((name) => {
-    const key = foldText(name).replace(/\([^()]*\)|[^a-z\d#]/g, '');
+    const key = foldText(name).replace(IGNORED_HEADER_TEXT_PATTERN, '');
     return UNLABELED_CHOICE_HEADER_PATTERN.test(key) ? choiceIndex++ : findRole(key);
   });
   if (roles.includes('prompt')) return roles;
