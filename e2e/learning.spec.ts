@@ -94,3 +94,15 @@ test('a photographed page becomes one question per save', async ({ app, page }) 
 
   await expect(app.getText('Question 4 · from a photo')).toBeVisible();
 });
+
+test('saving scrolls to an invalid field that is off the screen', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await app.pressControl(/^Report codes/);
+  await app.pressControl('Add a question');
+  await page.getByRole('textbox', { name: 'Explanation' }).click();
+  await expect(page.getByRole('textbox', { name: 'Question' })).not.toBeInViewport();
+
+  await app.pressControl('Save question');
+
+  await expect(app.getText('Enter a question.')).toBeInViewport();
+});

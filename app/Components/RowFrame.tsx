@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 interface RowFrameProps extends RowLabelProps, Omit<PressableProps, 'style' | 'children'> {
   isHighlighted?: boolean;
   /** Rendered after the text. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The layout that `ListRow` and `SwitchRow` share. */

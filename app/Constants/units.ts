@@ -9,6 +9,8 @@ export const UNIT_OPTIONS = {
 
 export type Units = { [Kind in keyof typeof UNIT_OPTIONS]: (typeof UNIT_OPTIONS)[Kind][number] };
 
+export const UNIT_KINDS = Object.keys(UNIT_OPTIONS) as (keyof Units)[];
+
 export const METERS_PER_FOOT = 0.3048;
 export const METERS_PER_MILE = 1609.344;
 export const METERS_PER_NAUTICAL_MILE = 1852;

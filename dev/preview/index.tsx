@@ -21,4 +21,9 @@ window.configureServices?.(services);
 // A phone's window does not scroll, also when a view extends beyond it.
 document.getElementById('root')?.style.setProperty('overflow', 'clip');
 
+// A phone's multiline input grows with its text.
+const styleSheet = new CSSStyleSheet();
+styleSheet.replaceSync('textarea { field-sizing: content }');
+document.adoptedStyleSheets.push(styleSheet);
+
 registerRootComponent(() => <App services={services} />);

@@ -2,7 +2,7 @@ import { buildQuestions, buildQuiz } from '@Dev/testing/quizFixtures';
 
 import { expect, test } from '../support/fixtures';
 
-test('starter quiz and Ask AI', async ({ app }) => {
+test('starter quiz and Ask AI', async ({ app, page }) => {
   await app.launchApp({ places: [] });
   await app.openFromMenu('Quizzes');
   await app.captureScreenshot('quiz-library-empty');
@@ -15,13 +15,20 @@ test('starter quiz and Ask AI', async ({ app }) => {
 
   await app.pressControl('Ask AI');
   await app.captureScreenshot('ask-ai');
+  await app.injectApiFault({ mode: 'delay', pathPrefix: '/ai', delaySeconds: 2 });
   await app.pressControl('Ask AI');
+  await app.captureScreenshot('ask-ai-loading');
   await expect(app.getText('Unverified study help')).toBeVisible();
   await app.captureScreenshot('ask-ai-answer');
   await app.injectApiFault({ mode: 'error', pathPrefix: '/ai' });
   await app.pressControl('Ask AI');
   await expect(app.getText(/couldn’t answer/)).toBeVisible();
   await app.captureScreenshot('ask-ai-failure');
+  await page.evaluate('services.connectivity.setOnline(false)');
+  await app.pressControl('Ask AI');
+  await expect(app.getText(/Check your connection/)).toBeVisible();
+  await app.captureScreenshot('ask-ai-offline');
+  await page.evaluate('services.connectivity.setOnline(true)');
   await app.injectApiFault({ mode: 'rate_limit', pathPrefix: '/ai' });
   await app.pressControl('Ask AI');
   await expect(app.getText('Limit reached')).toBeVisible();
@@ -29,9 +36,12 @@ test('starter quiz and Ask AI', async ({ app }) => {
   await app.pressControl('Back');
   await app.pressControl('Look it up');
   await app.captureScreenshot('guide-lookup');
+  await app.pressControl('Back');
+  await app.pressControl('Close quiz');
+  await app.captureScreenshot('quiz-run-leave');
 });
 
-test('quiz library, results and editor', async ({ app }) => {
+test('quiz library, results and editor', async ({ app, page }) => {
   const longQuiz = buildQuiz({
     id: 'long',
     title: 'Private pilot written test: weather theory and weather services',
@@ -57,6 +67,19 @@ test('quiz library, results and editor', async ({ app }) => {
   await app.captureScreenshot('quiz-menu');
   await app.pressControl('Rename quiz');
   await app.captureScreenshot('quiz-rename');
+  await page.getByRole('textbox', { name: 'Quiz title' }).clear();
+  await app.captureScreenshot('quiz-rename-invalid');
+  for (const name of ['Back', 'Discard', 'Quiz options', 'Delete quiz']) {
+    await app.pressControl(name);
+  }
+  await app.captureScreenshot('quiz-deleted');
+  await app.pressControl('Undo');
+  await page.getByRole('textbox').fill('zeppelin');
+  await app.captureScreenshot('quiz-search-empty');
+  await page.getByRole('textbox').clear();
+  await page.evaluate('services.document.file = { name: "Clouds.xlsx" }');
+  await app.pressControl('Import a quiz from a file');
+  await app.captureScreenshot('quiz-import-failure');
 });
 
 test('question editor and import', async ({ app, page }) => {

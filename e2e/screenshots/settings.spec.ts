@@ -1,7 +1,8 @@
 import { expect, test } from '../support/fixtures';
 
 test('settings', async ({ app, page }) => {
-  await app.launchApp();
+  await app.configureDevice(({ location }) => (location.permission = 'denied'));
+  await app.launchApp({ places: [] });
   await app.openFromMenu('Settings');
   await app.captureScreenshot('settings', { pageCount: 2 });
   await app.pressControl(/^Units/);
@@ -14,6 +15,9 @@ test('settings', async ({ app, page }) => {
   await app.pressControl(/^Text size/);
   await app.captureScreenshot('settings-text-size');
   await app.pressControl('Back');
+  await app.pressControl(/^Clear cache/);
+  await app.captureScreenshot('settings-clear-cache');
+  await app.pressControl('Cancel');
   await app.pressControl(/^Delete all local data/);
   await app.captureScreenshot('settings-delete-all');
   await app.pressControl('Cancel');
@@ -60,6 +64,9 @@ test('chosen tabs', async ({ app }) => {
   await app.launchApp({ settings: { tabOrder: ['Calculators', 'Observations', 'Settings'] } });
   await app.pressControl('Settings', 'tab');
   await app.captureScreenshot('chosen-tabs');
+  await app.pressControl('Menu');
+  await app.captureScreenshot('chosen-tabs-menu');
+  await app.pressControl('Close');
   await app.openFromMenu('Dashboard');
   await app.captureScreenshot('dashboard-pushed');
 });
@@ -70,7 +77,7 @@ test('recovery', async ({ app }) => {
       throw new Error('Injected render error');
     };
   });
-  await app.launchApp();
+  await app.launchApp({ places: [] });
   await app.openFromMenu('Settings');
   await app.pressControl(/^About Echotop/);
   await expect(app.getText('Something went wrong')).toBeVisible();

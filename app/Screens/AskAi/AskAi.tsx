@@ -95,7 +95,7 @@ export function AskAi({ route }: ScreenProps<'AskAi'>): ReactNode {
 }
 
 const useStyles = createStyles(({ text }) => ({
-  input: { minHeight: 240, fontSize: text.body.fontSize },
+  input: { fontSize: text.body.fontSize },
   characterCount: { textAlign: 'right' },
   quota: { textAlign: 'center' },
 }));

@@ -2,6 +2,7 @@ import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
+import { GuideDisclaimer } from '@Components/Learning/GuideDisclaimer';
 import { ScreenFrame } from '@Components/Screen';
 import { ScreenList } from '@Components/ScreenList';
 import { SearchField } from '@Components/SearchField';
@@ -41,6 +42,7 @@ export function Guide({ route }: ScreenProps<'Guide'>): ReactNode {
         renderItem={({ item }) =>
           'term' in item ? <GlossaryCard entry={item} /> : <SectionResult section={item} />
         }
+        ListFooterComponent={results?.length === 0 ? null : <GuideDisclaimer />}
         ListHeaderComponent={
           <>
             <SearchField

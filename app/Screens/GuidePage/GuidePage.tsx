@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
 import { Chip } from '@Components/Chip';
+import { GuideDisclaimer } from '@Components/Learning/GuideDisclaimer';
 import { GuideSectionCard } from '@Components/Learning/GuideSectionCard';
 import { Screen } from '@Components/Screen';
 import type { GuideSection } from '@Types/guide';
@@ -31,9 +32,7 @@ export function GuidePage({ navigation, route }: ScreenProps<'GuidePage'>): Reac
           />
         </GuideSectionCard>
       ))}
-      <AppText variant="caption" color="textSecondary">
-        {t('disclaimer')}
-      </AppText>
+      <GuideDisclaimer />
     </Screen>
   );
 }

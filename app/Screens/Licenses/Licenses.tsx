@@ -32,6 +32,7 @@ export function Licenses(): ReactNode {
     <ScreenFrame title={t('licenses.title')}>
       <ScreenList
         data={LIBRARIES}
+        ListHeaderComponent={<AppText color="textSecondary">{t('licenses.summary')}</AppText>}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => (
           <ListRow

@@ -55,14 +55,16 @@ export function NavigationSettings(): ReactNode {
 
   return (
     <Screen title={t('title')} scrollRef={scrollRef}>
-      <SegmentedControl
-        label={t('style')}
-        options={NAV_STYLE_OPTIONS}
-        value={navStyle}
-        getOptionLabel={(style) => t(`${style}.name`)}
-        getOptionIcon={(style) => STYLE_ICONS[style]}
-        onChange={(style) => store.setState({ navStyle: style })}
-      />
+      <ListSection>
+        <SegmentedControl
+          label={t('style')}
+          options={NAV_STYLE_OPTIONS}
+          value={navStyle}
+          getOptionLabel={(style) => t(`${style}.name`)}
+          getOptionIcon={(style) => STYLE_ICONS[style]}
+          onChange={(style) => store.setState({ navStyle: style })}
+        />
+      </ListSection>
       <ListSection title={t(`${navStyle}.chosen`)} hint={t('hint', TAB_LIMITS)}>
         <SortableList
           items={tabs}

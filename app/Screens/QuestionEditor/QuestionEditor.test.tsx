@@ -78,9 +78,12 @@ it('appends recognized text without a request, and deletes the photo', async () 
   expect(photo.temporaryCopyCount).toBe(0);
 });
 
-it('splits lettered options into choices', async () => {
+it.each([
+  ['lettered', '7. What is FU?\nA. Fog\nB. Smoke\nC. Funnel cloud'],
+  ['numbered', 'What is FU?\n1) Fog\n2) Smoke\n3) Funnel cloud'],
+])('splits %s options into choices', async (_, recognizedText) => {
   const services = await openEditor();
-  services.textRecognition.text = '7. What is FU?\nA. Fog\nB. Smoke\nC. Funnel cloud';
+  services.textRecognition.text = recognizedText;
 
   await pressControl(/Photos/);
   await pressControl('Split into choices');

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Button } from '@Components/Button';
 import { DiscardGuard } from '@Components/DiscardGuard';
@@ -12,12 +12,12 @@ import { MAX_QUESTION_TEXT_LENGTH } from '@Constants/learningLimits';
 import { useQuiz, useQuizActions } from '@Hooks/useQuizzes';
 import type { ScreenProps } from '@Types/navigation';
 import { splitAtLength } from '@Utils/text';
-import { showToast } from '@Utils/toast';
 
 import { AttachmentRow } from './Components/AttachmentRow';
 import { ChoiceFields } from './Components/ChoiceFields';
 import { QuestionTextField } from './Components/QuestionTextField';
 import { useChoiceSplit } from './hooks/useChoiceSplit';
+import { useErrorScroll } from './hooks/useErrorScroll';
 import { useQuestionForm } from './hooks/useQuestionForm';
 import { useTextSources } from './hooks/useTextSources';
 
@@ -37,6 +37,7 @@ export function QuestionEditor({ navigation, route }: ScreenProps<'QuestionEdito
     source ? { ...fitPrompt(source.text), sourceKind: source.kind } : question,
   );
   const splitChoices = useChoiceSplit(form);
+  const { scrollRef, recordLayout, scrollToError } = useErrorScroll();
   const hasChanges = form.isDirty || source !== undefined;
   const { remainingText, sourceKind } = form.values;
   const hasRemainingText = remainingText !== '';
@@ -68,15 +69,11 @@ export function QuestionEditor({ navigation, route }: ScreenProps<'QuestionEdito
 
   function saveAndClose(): void {
     Keyboard.dismiss();
-    void form.handleSubmit(
-      (values) => {
-        if (question) replaceQuestion(quizId, { ...question, ...values });
-        else addQuestions(quizId, [values], values.sourceKind);
-        setIsFinished(true);
-      },
-      // The invalid field can be off the screen.
-      () => showToast(t('question.invalid')),
-    )();
+    void form.handleSubmit((values) => {
+      if (question) replaceQuestion(quizId, { ...question, ...values });
+      else addQuestions(quizId, [values], values.sourceKind);
+      setIsFinished(true);
+    }, scrollToError)();
   }
 
   function deleteAndClose(): void {
@@ -87,6 +84,7 @@ export function QuestionEditor({ navigation, route }: ScreenProps<'QuestionEdito
   return (
     <Screen
       title={t(questionId ? 'question.edit' : 'question.new')}
+      scrollRef={scrollRef}
       headerActions={
         question && (
           <IconButton icon="trash-outline" label={t('question.delete')} onPress={deleteAndClose} />
@@ -101,7 +99,9 @@ export function QuestionEditor({ navigation, route }: ScreenProps<'QuestionEdito
       }
     >
       <AttachmentRow {...textSources} />
-      <QuestionTextField form={form} name="prompt" />
+      <View onLayout={(event) => recordLayout('prompt', event)}>
+        <QuestionTextField form={form} name="prompt" />
+      </View>
       {hasRemainingText && <Notice hue="indigo" message={t('sources.remainingText')} />}
       {splitChoices && (
         <Button
@@ -111,8 +111,12 @@ export function QuestionEditor({ navigation, route }: ScreenProps<'QuestionEdito
           onPress={splitChoices}
         />
       )}
-      <ChoiceFields form={form} />
-      <QuestionTextField form={form} name="explanation" />
+      <View onLayout={(event) => recordLayout('choices', event)}>
+        <ChoiceFields form={form} />
+      </View>
+      <View onLayout={(event) => recordLayout('explanation', event)}>
+        <QuestionTextField form={form} name="explanation" />
+      </View>
       {form.values.prompt.trim() !== '' && <QuestionHelp question={form.values} />}
       <DiscardGuard
         hasChanges={hasChanges && !isFinished}

@@ -11,6 +11,7 @@ import { useQuiz, useQuizActions } from '@Hooks/useQuizzes';
 import type { ScreenProps } from '@Types/navigation';
 import type { Question } from '@Types/quiz';
 
+import { AddQuestionButton } from './Components/AddQuestionButton';
 import { QuestionMenu } from './Components/QuestionMenu';
 import { QuestionRow } from './Components/QuestionRow';
 import { QuizMenu } from './Components/QuizMenu';
@@ -42,13 +43,16 @@ export function QuizEditor({ navigation, route }: ScreenProps<'QuizEditor'>): Re
         onPress={() => setOpenMenu('quiz')}
       />
     ),
-    footer: questions.length > 0 && (
-      <Button
-        icon="play"
-        label={t('quiz.start')}
-        onPress={() => navigation.navigate('QuizRun', { quizId })}
-      />
-    ),
+    footer:
+      questions.length === 0 ? (
+        <AddQuestionButton quiz={quiz} />
+      ) : (
+        <Button
+          icon="play"
+          label={t('quiz.start')}
+          onPress={() => navigation.navigate('QuizRun', { quizId })}
+        />
+      ),
   };
 
   function renderQuestion(question: Question, dragHandle?: ReactNode): ReactElement {

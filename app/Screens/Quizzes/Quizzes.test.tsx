@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildQuiz } from '@Dev/testing/quizFixtures';
+import { buildQuestions, buildQuiz } from '@Dev/testing/quizFixtures';
 import { openQuizLibrary, readQuizzes } from '@Dev/testing/quizScreens';
 import { createSeededServices, pressControl, renderApp } from '@Dev/testing/renderApp';
 
@@ -86,6 +86,15 @@ it('restores a deleted question at its index on undo', async () => {
   await pressControl('Undo');
 
   expect(readQuizzes(services)).toEqual([buildQuiz()]);
+});
+
+it('states the limit instead of offering to add to a full quiz', async () => {
+  await openQuizLibrary([buildQuiz({ questions: buildQuestions(2000) })]);
+
+  await pressControl(/Report codes.*questions/);
+
+  expect(screen.getByText(/holds up to 2,000 questions/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add a question' })).toBeNull();
 });
 
 it('moves a question', async () => {

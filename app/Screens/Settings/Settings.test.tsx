@@ -58,7 +58,7 @@ it('follows a change of the system reduce-motion setting', async () => {
 
 describe('units', () => {
   it('keeps every unit after a restart', async () => {
-    const unitLabels = ['°C', 'mm', 'kt', 'km', 'hPa', '24-hour'];
+    const unitLabels = ['°C', 'kt', 'mm', 'km', 'hPa', '24-hour'];
     const services = await openSettings();
     await pressControl(/Units/);
 

@@ -91,7 +91,7 @@ describe('Delete all local data', () => {
     expect(widget.snapshotText).toBeNull();
   });
 
-  it('deletes nothing when the confirmation is cancelled', async () => {
+  it('deletes nothing when the confirmation is canceled', async () => {
     const services = await renderApp();
     await pressControl('Settings');
     await pressControl(/Delete all local data/);

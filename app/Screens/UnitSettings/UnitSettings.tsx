@@ -6,12 +6,10 @@ import { ListSection } from '@Components/ListSection';
 import { Notice } from '@Components/Notice';
 import { Screen } from '@Components/Screen';
 import { SegmentedControl } from '@Components/SegmentedControl';
-import { UNIT_OPTIONS, type Units } from '@Constants/units';
+import { UNIT_KINDS, UNIT_OPTIONS } from '@Constants/units';
 import { useUnits } from '@Hooks/useUnits';
 import { settingsStore } from '@Stores/settingsStore';
 import { useStore, useStoreState } from '@Stores/useStore';
-
-const UNIT_KINDS = Object.keys(UNIT_OPTIONS) as (keyof Units)[];
 
 export function UnitSettings(): ReactNode {
   const { t } = useTranslation('settings');

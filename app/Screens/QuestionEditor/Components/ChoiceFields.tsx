@@ -12,20 +12,16 @@ import { Touchable } from '@Components/Touchable';
 import { WrapRow } from '@Components/WrapRow';
 import { MIN_TOUCH_SIZE, SPACING } from '@Constants/layout';
 import { MAX_CHOICE_COUNT, MIN_CHOICE_COUNT } from '@Constants/learningLimits';
-import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { createStyles } from '@Contexts/ThemeContext';
+import { useIosAnnouncement } from '@Hooks/useIosAnnouncement';
 import { getChoiceLetter, shiftAnswerIndex } from '@Utils/Quiz/choices';
 
 import type { QuestionForm } from '../hooks/useQuestionForm';
-
-/** An estimate, by which a field starts at one row and grows with a long choice. */
-const CHARACTERS_PER_ROW = 22;
 
 function ChoiceField({ form, index }: { form: QuestionForm; index: number }): ReactNode {
   const { t } = useTranslation('quizzes');
   const styles = useStyles();
   const { choices, answerIndex } = form.values;
-  const { textScale } = useTheme();
-  const text = choices[index] ?? '';
   const letter = getChoiceLetter(index);
   const isAnswer = index === answerIndex;
 
@@ -45,12 +41,11 @@ function ChoiceField({ form, index }: { form: QuestionForm; index: number }): Re
   return (
     <TextField
       multiline
-      rows={Math.max(1, Math.ceil((text.length * textScale) / CHARACTERS_PER_ROW))}
       submitBehavior="blurAndSubmit"
       returnKeyType="done"
       style={styles.input}
       label={t('question.choice', { letter })}
-      value={text}
+      value={choices[index]}
       onChangeText={changeText}
       accessory={
         <View style={styles.controls}>
@@ -86,6 +81,7 @@ export function ChoiceFields({ form }: { form: QuestionForm }): ReactNode {
   const styles = useStyles();
   const { choices } = form.values;
   const errorMessage = (form.errors.choices ?? form.errors.answerIndex)?.message;
+  useIosAnnouncement(errorMessage);
   return (
     <View role="radiogroup" aria-label={t('question.choices')} style={styles.group}>
       <View>

@@ -6,7 +6,7 @@ import { TextField } from '@Components/TextField';
 import type { QuestionForm } from '../hooks/useQuestionForm';
 
 // A page of recognized text would otherwise push the choices far off the screen.
-const INPUT_STYLE = { minHeight: 140, maxHeight: 280 };
+const INPUT_STYLE = { minHeight: 88, maxHeight: 280 };
 
 interface QuestionTextFieldProps {
   form: QuestionForm;

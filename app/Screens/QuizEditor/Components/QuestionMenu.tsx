@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@Components/Button';
+import { RowFrame } from '@Components/RowFrame';
 import { Sheet, type SheetVisibility } from '@Components/Sheet';
 import { useQuizActions } from '@Hooks/useQuizzes';
 import type { Quiz } from '@Types/quiz';
@@ -33,7 +34,7 @@ export function QuestionMenu({ quiz, index, isOpen, onClose }: QuestionMenuProps
     if (question) deleteQuestion(quiz, question);
   }
 
-  // The buttons are disabled while the sheet closes, when `index` is already another question's.
+  // The controls are disabled while the sheet closes, when `index` is already another question's.
   return (
     <Sheet
       title={t('question.numberBySource.text', { number: index + 1 })}
@@ -43,12 +44,12 @@ export function QuestionMenu({ quiz, index, isOpen, onClose }: QuestionMenuProps
       {moves
         .filter(({ toIndex }) => toIndex !== index && quiz.questions[toIndex])
         .map(({ label, icon, toIndex }) => (
-          <Button
+          <RowFrame
             key={icon}
-            variant="secondary"
             icon={icon}
-            label={label}
-            isDisabled={!isOpen}
+            title={label}
+            aria-label={label}
+            disabled={!isOpen}
             onPress={() => moveAndClose(toIndex)}
           />
         ))}

@@ -4,22 +4,25 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@Components/ListRow';
 import { ListSection } from '@Components/ListSection';
+import { UNIT_KINDS } from '@Constants/units';
 import { useUnits } from '@Hooks/useUnits';
 import { settingsStore } from '@Stores/settingsStore';
 import { useStoreState } from '@Stores/useStore';
+import { joinDetails } from '@Utils/text';
 
 export function PersonalizeSection(): ReactNode {
   const { t } = useTranslation(['settings', 'dashboard']);
   const navigation = useNavigation();
   const navStyle = useStoreState(settingsStore, (settings) => settings.navStyle);
-  const unitLabels = Object.values(useUnits()).map((unit) => t(`units.options.${unit}`));
+  const units = useUnits();
+  const unitLabels = UNIT_KINDS.map((kind) => t(`units.options.${units[kind]}`));
   return (
     <ListSection title={t('sections.personalize')}>
       <ListRow
         icon="thermometer"
         hue="orange"
         title={t('units.title')}
-        subtitle={unitLabels.join(' · ')}
+        subtitle={joinDetails(unitLabels)}
         onPress={() => navigation.navigate('UnitSettings')}
       />
       <ListRow

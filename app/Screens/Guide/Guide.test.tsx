@@ -1,0 +1,28 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  createSeededServices,
+  openFromMenu,
+  pressControl,
+  renderApp,
+} from '@Dev/testing/renderApp';
+
+async function searchGuide(query) {
+  await renderApp(createSeededServices([]));
+  await openFromMenu('Guide');
+  await fireEvent.changeText(screen.getByLabelText('Search the Guide'), query);
+}
+
+it('labels search results as written by a model', async () => {
+  await searchGuide('virga');
+
+  expect(screen.getByText(/^An AI model wrote the Guide/)).toBeOnTheScreen();
+});
+
+it('opens the page of a matching section', async () => {
+  await searchGuide('magnus');
+
+  await pressControl(/Open “Formulas”/);
+
+  expect(screen.getByRole('heading', { name: 'Cloud base' })).toBeOnTheScreen();
+});

@@ -1,0 +1,39 @@
+import { useRef } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import Animated, { type AnimatedRef, useAnimatedRef } from 'react-native-reanimated';
+
+import { useTheme } from '@Contexts/ThemeContext';
+
+import type { QuestionForm } from './useQuestionForm';
+
+type SectionName = 'prompt' | 'choices' | 'explanation';
+
+interface ErrorScroll {
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+  /** The section must be a direct child of the scroll view. */
+  recordLayout: (sectionName: SectionName, event: LayoutChangeEvent) => void;
+  scrollToError: (errors: QuestionForm['errors']) => void;
+}
+
+function findInvalidSection(errors: QuestionForm['errors']): SectionName {
+  if (errors.prompt) return 'prompt';
+  return errors.choices || errors.answerIndex ? 'choices' : 'explanation';
+}
+
+/** Shows the first invalid section of the form, which can be off the screen. */
+export function useErrorScroll(): ErrorScroll {
+  const { isMotionReduced } = useTheme();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const offsetsRef = useRef({ prompt: 0, choices: 0, explanation: 0 });
+  return {
+    scrollRef,
+    recordLayout: (sectionName, { nativeEvent }) => {
+      offsetsRef.current[sectionName] = nativeEvent.layout.y;
+    },
+    scrollToError: (errors) =>
+      scrollRef.current?.scrollTo({
+        y: offsetsRef.current[findInvalidSection(errors)],
+        animated: !isMotionReduced,
+      }),
+  };
+}
