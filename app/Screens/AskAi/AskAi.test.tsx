@@ -95,6 +95,14 @@ it('is disabled after a 429 until Retry-After has passed', async () => {
   expect(screen.getByRole('button', { name: 'Ask AI' })).toBeEnabled();
 });
 
+it('says when the limit resets after a 429', async () => {
+  await openAskAi(() => createErrorResponse(429, 'rate_limited'));
+
+  await pressControl('Ask AI');
+
+  expect(await screen.findByText(/^No AI answers are left until .*12:00 AM/)).toBeOnTheScreen();
+});
+
 it.each([
   [/^AI help is unavailable/, () => createErrorResponse(503, 'ai_not_configured')],
   [/didn’t count toward your limit/, () => createErrorResponse(503, 'provider_unavailable')],

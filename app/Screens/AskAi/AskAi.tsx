@@ -49,11 +49,7 @@ export function AskAi({ route }: ScreenProps<'AskAi'>): ReactNode {
       footer={
         <>
           <AppText aria-live="polite" variant="caption" color="textSecondary" style={styles.quota}>
-            {t(isLimitReached ? 'noneRemaining' : 'remaining', {
-              remainingCount,
-              limit: AI_DAILY_LIMIT,
-              resetTime,
-            })}
+            {t('remaining', { remainingCount, limit: AI_DAILY_LIMIT })}
           </AppText>
           <Button
             icon={isLimitReached ? 'hourglass-outline' : 'sparkles'}
@@ -86,7 +82,10 @@ export function AskAi({ route }: ScreenProps<'AskAi'>): ReactNode {
           <AiResultView result={result} />
         </View>
       )}
-      {!isSending && !result && (
+      {isLimitReached && (
+        <Notice icon="hourglass-outline" message={t('limitDetail', { resetTime })} />
+      )}
+      {!isLimitReached && !isSending && !result && (
         <Notice hue="indigo" icon="lock-closed-outline" message={t('privacy')} />
       )}
       <DiscardGuard hasChanges={text !== route.params.text && !isTextAnswered} isFinished={false} />

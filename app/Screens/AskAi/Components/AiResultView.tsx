@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AiResult } from '@Api/aiRequest';
 import { AppText } from '@Components/AppText';
 import { Badge } from '@Components/Badge';
 import { Card } from '@Components/Card';
@@ -9,9 +8,10 @@ import { Divider } from '@Components/Divider';
 import { Notice } from '@Components/Notice';
 import { WrapRow } from '@Components/WrapRow';
 
-export function AiResultView({ result }: { result: AiResult }): ReactNode {
+import type { VisibleAiResult } from '../hooks/useAskAi';
+
+export function AiResultView({ result }: { result: VisibleAiResult }): ReactNode {
   const { t } = useTranslation('askAi');
-  if (result.status === 'limitReached') return null;
   if (result.status !== 'answered') {
     return <Notice icon="cloud-offline-outline" message={t(`failures.${result.status}`)} />;
   }

@@ -7,8 +7,11 @@ import { useSession } from '@Contexts/SessionContext';
 import { aiUsageStore, getRemainingCount } from '@Stores/aiUsageStore';
 import { useStore, useStoreState } from '@Stores/useStore';
 
+/** A 429 is not among these: it sets `remainingCount` to 0 until `resetTimeMs`. */
+export type VisibleAiResult = Exclude<AiResult, { status: 'limitReached' }>;
+
 interface AskAiState {
-  result: AiResult | null;
+  result: VisibleAiResult | null;
   isSending: boolean;
   remainingCount: number;
   resetTimeMs: number;
@@ -21,7 +24,7 @@ export function useAskAi(): AskAiState {
   const store = useStore(aiUsageStore);
   const usage = useStoreState(aiUsageStore, (state) => state);
   const remainingCount = getRemainingCount(usage, useNow());
-  const [result, setResult] = useState<AiResult | null>(null);
+  const [result, setResult] = useState<VisibleAiResult | null>(null);
   const [isSending, setIsSending] = useState(false);
 
   function recordUsage(newResult: AiResult): void {
@@ -44,7 +47,7 @@ export function useAskAi(): AskAiState {
     setIsSending(true);
     const newResult = await sendAiRequest(api, text, deviceId);
     recordUsage(newResult);
-    setResult(newResult);
+    if (newResult.status !== 'limitReached') setResult(newResult);
     setIsSending(false);
   }
 

@@ -17,7 +17,7 @@ ANSWERS_BY_KEYWORD = {
     "ceiling": (
         "The ceiling is the lowest layer reported as broken (BKN) or overcast (OVC), or the "
         "vertical visibility (VV) when the sky is hidden. FEW and SCT layers leave at least half "
-        "of the sky open, so they don’t count. Add two zeros to the number: BKN040 is 4,000 ft."
+        "of the sky open, so they don’t count. Add two zeros to the number: BKN045 is 4,500 ft."
     ),
     "wind": (
         "The first three digits of a wind group are the direction that the wind blows from, in "
