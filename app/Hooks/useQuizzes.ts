@@ -70,9 +70,7 @@ export function useQuizActions(): QuizActions {
     deleteQuiz: (quiz) => {
       const { quizzes } = store.getState();
       store.setState({ quizzes: quizzes.filter(({ id }) => id !== quiz.id) });
-      offerUndo(t('quiz.deleted', { title: quiz.title }), () =>
-        insertQuiz(quiz, quizzes.indexOf(quiz)),
-      );
+      offerUndo(t('quiz.deleted'), () => insertQuiz(quiz, quizzes.indexOf(quiz)));
     },
     deleteQuestion: (quiz, question) => {
       updateQuiz(quiz.id, ({ questions }) => ({

@@ -91,13 +91,14 @@ test('question editor and import', async ({ app, page }) => {
   await app.captureScreenshot('quiz-editor-empty');
   await app.pressControl('Add a question');
   await app.pressControl('Camera');
-  await app.pressControl('Save question');
-  await app.captureScreenshot('question-denied-and-invalid');
+  await app.captureScreenshot('question-camera-denied');
   await page.evaluate('services.photo.outcome = "picked"');
   await page.evaluate('services.textRecognition.text += "\\n13. What is virga?"');
   await app.pressControl('Camera');
   await app.captureScreenshot('question-photo');
   await app.pressControl('Split into choices');
+  await app.pressControl('Save and continue');
+  await app.captureScreenshot('question-invalid');
   await app.pressControl('Choice B is correct', 'radio');
   await app.captureScreenshot('question-split');
   await app.pressControl('File');

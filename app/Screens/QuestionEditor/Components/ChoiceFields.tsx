@@ -14,6 +14,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@Constants/layout';
 import { MAX_CHOICE_COUNT, MIN_CHOICE_COUNT } from '@Constants/learningLimits';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useIosAnnouncement } from '@Hooks/useIosAnnouncement';
+import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import { getChoiceLetter, shiftAnswerIndex } from '@Utils/Quiz/choices';
 
 import type { QuestionForm } from '../hooks/useQuestionForm';
@@ -21,6 +22,7 @@ import type { QuestionForm } from '../hooks/useQuestionForm';
 function ChoiceField({ form, index }: { form: QuestionForm; index: number }): ReactNode {
   const { t } = useTranslation('quizzes');
   const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
   const { choices, answerIndex } = form.values;
   const letter = getChoiceLetter(index);
   const isAnswer = index === answerIndex;
@@ -43,12 +45,12 @@ function ChoiceField({ form, index }: { form: QuestionForm; index: number }): Re
       multiline
       submitBehavior="blurAndSubmit"
       returnKeyType="done"
-      style={styles.input}
+      style={[styles.input, isNarrowLayout && styles.narrowInput]}
       label={t('question.choice', { letter })}
       value={choices[index]}
       onChangeText={changeText}
       accessory={
-        <View style={styles.controls}>
+        <View style={[styles.controls, isNarrowLayout && styles.stackedControls]}>
           <Touchable
             role="radio"
             aria-label={t('question.markCorrect', { letter })}
@@ -110,9 +112,11 @@ export function ChoiceFields({ form }: { form: QuestionForm }): ReactNode {
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createStyles(({ text }) => ({
   group: { gap: SPACING.sm },
   input: { minHeight: MIN_TOUCH_SIZE },
+  narrowInput: { fontSize: text.body.fontSize },
   controls: { flexDirection: 'row', marginRight: -SPACING.sm },
+  stackedControls: { flexDirection: 'column' },
   radio: { alignItems: 'center', justifyContent: 'center' },
 }));
