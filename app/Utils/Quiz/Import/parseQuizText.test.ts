@@ -218,6 +218,12 @@ describe('question list', () => {
     expect(parseEntries(text, 'quiz.txt').at(-1)).toMatchObject(QUESTIONS[1]);
   });
 
+  it('does not count numbered choices toward the question limit', () => {
+    const text = '1. What is BR?\n1) Mist *\n2) Rain\n'.repeat(2000);
+
+    expect(parseEntries(text, 'quiz.txt')).toHaveLength(2000);
+  });
+
   it.each(['2 miles', '1.2'])('does not read the key entry %j as a choice number', (answer) => {
     const text = `1. How far?\nA. ${answer}\nB. Farther\nAnswers\n1. ${answer}`;
 
@@ -237,6 +243,7 @@ it.each([
   ['emptyFile', ' \n'],
   ['emptyFile', 'Question,A,B,Answer\n'],
   ['tooManyQuestions', TABLE + 'BR?,Mist,Rain,A\n'.repeat(1999)],
+  ['tooManyQuestions', '1. BR?\nA) Mist *\nB) Rain\n'.repeat(2001)],
 ])('fails with %s', (failure, text) => {
   expect(parseQuizText(text, 'quiz.csv')).toEqual({ kind: 'failure', failure });
 });
