@@ -57,3 +57,11 @@ for (const navStyle of ['tabs', 'drawer']) {
     await expect(page.getByRole('switch', { name: 'Reduce motion' })).toBeChecked();
   });
 }
+
+test('the menu shows its sixth destination without scrolling at 200% text', async ({ app }) => {
+  await app.launchApp({ places: [], settings: { textScale: 2 } });
+
+  await app.pressControl('Menu');
+
+  await expect(app.getText('Resources')).toBeInViewport();
+});
