@@ -8,13 +8,15 @@ const POLL_INTERVAL_MS = 5 * MINUTE_MS;
 /** Longer than the server's cache lifetime plus one poll interval. */
 const MAX_AGE_MS = 15 * MINUTE_MS;
 
+/** The longest span includes the others, so a change of span needs no request and works offline. */
+const LONGEST_SPAN_HOURS = 72;
+
 /** `grid` is required when the station was derived from a place. */
 export function useObservationsQuery(
   stationId: string | null,
-  hours: number,
   grid?: string,
 ): QueryResult<ObservationSeries> {
-  const query = { stationId: stationId ?? '', hours };
+  const query = { stationId: stationId ?? '', hours: LONGEST_SPAN_HOURS };
   return useServerQuery<ObservationSeries>(
     {
       identity: { resource: 'observations', version: 1, grid, ...query },

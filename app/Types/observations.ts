@@ -6,4 +6,3 @@ export type ObservationRow = ApiSchemas['ObservationRow'];
 export type ObservationField = ObservationRow['field'];
 export type QcStatus = ObservationRow['qc'];
 export type QcReason = ApiSchemas['QcReason'];
-export type QcSummary = ApiSchemas['QcSummary'];

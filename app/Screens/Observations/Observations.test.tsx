@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import {
   buildObservationSeries,
@@ -20,6 +20,7 @@ const SPIKE = buildSuspectRow(35, {
   comparedTime: '2027-05-14T15:53:00Z',
 });
 const SERIES = buildObservationSeries([{ raw: null }, {}, { rows: { dew_point: SPIKE } }, {}]);
+const SERIES_WITH_OLD_GAP = buildObservationSeries([{ raw: null }, ...Array(7).fill({})]);
 
 function createServices(series = SERIES) {
   const services = createSeededServices([]);
@@ -86,7 +87,7 @@ it('starts with the station nearest to the selected place', async () => {
   await openObservations(services);
 
   expect(await screen.findByRole('button', { name: 'Change station, KMKC' })).toBeOnTheScreen();
-  expect(getLastQuery(services)).toBe('?stationId=KMKC&hours=24');
+  expect(getLastQuery(services)).toBe('?stationId=KMKC&hours=72');
 });
 
 it('asks for a station when there is no place', async () => {
@@ -96,7 +97,7 @@ it('asks for a station when there is no place', async () => {
   await userEvent.paste(await screen.findByLabelText('Station ID or airport name'), 'kstl');
   await pressControl(/Use KSTL/);
 
-  expect(getLastQuery(services)).toBe('?stationId=KSTL&hours=24');
+  expect(getLastQuery(services)).toBe('?stationId=KSTL&hours=72');
 });
 
 it('shows the last span offline after a restart', async () => {
@@ -111,6 +112,25 @@ it('shows the last span offline after a restart', async () => {
   expect(await screen.findByRole('radio', { name: '72 h' })).toBeChecked();
   expect(screen.getByText('Quality checks')).toBeOnTheScreen();
   expect(screen.getByText('Offline')).toBeOnTheScreen();
+});
+
+it('changes the span while offline', async () => {
+  const services = await openObservations(createServices(SERIES_WITH_OLD_GAP));
+  await screen.findByRole('radio', { name: 'Wind: 7 pass, 0 suspect, 1 missing' });
+  await act(() => services.connectivity.setOnline(false));
+
+  await pressControl('6 h', 'radio');
+
+  expect(screen.getByLabelText('Wind: 6 pass, 0 suspect, 0 missing')).toBeOnTheScreen();
+});
+
+it('keeps the charted field when the span changes', async () => {
+  await openObservations();
+  await pressControl(/^Wind:/, 'radio');
+
+  await pressControl('72 h', 'radio');
+
+  expect(screen.getByRole('adjustable', { name: 'Wind chart' })).toBeOnTheScreen();
 });
 
 it('shows no counts or export for a station without reports', async () => {
@@ -129,6 +149,15 @@ it('shares a CSV file', async () => {
   expect(services.share.sharedFiles.map(({ name }) => name)).toEqual([
     'KMCI-observations-2027-05-14T1841Z.csv',
   ]);
+});
+
+it('exports only the selected span', async () => {
+  const services = await openObservations(createServices(SERIES_WITH_OLD_GAP));
+  await pressControl('6 h', 'radio');
+
+  await pressControl('Share as CSV');
+
+  expect(services.share.sharedFiles[0].text.match(/^KMCI,/gm)).toHaveLength(6);
 });
 
 it('reports a failure to share', async () => {

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StationPickerSheet } from '@Components/Aviation/StationPickerSheet';
@@ -14,12 +14,14 @@ import type { ScreenProps } from '@Types/navigation';
 import { ExportButton } from './Components/ExportButton';
 import { SeriesControls } from './Components/SeriesControls';
 import { SeriesList } from './Components/SeriesList';
+import { selectSpan } from './entries';
 import { useSeriesSelection } from './hooks/useSeriesSelection';
 
 export function Observations({ navigation, route }: ScreenProps<'Observations'>): ReactNode {
   const { t } = useTranslation('observations');
   const store = useStore(observationsStore);
   const { stationId, hours, query, needsStation } = useSeriesSelection(route.params?.stationId);
+  const span = useMemo(() => query.data && selectSpan(query.data, hours), [query.data, hours]);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function selectStation(selectedId: string): void {
@@ -53,8 +55,8 @@ export function Observations({ navigation, route }: ScreenProps<'Observations'>)
   );
 
   return (
-    <ScreenFrame title={t('title')} headerActions={<ExportButton series={query.data} />}>
-      <SeriesList series={query.data} emptyState={emptyState}>
+    <ScreenFrame title={t('title')} headerActions={<ExportButton span={span} />}>
+      <SeriesList span={span} emptyState={emptyState}>
         {!needsStation && (
           <SeriesControls
             stationId={stationId}

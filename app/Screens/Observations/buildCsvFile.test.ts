@@ -7,9 +7,11 @@ import {
 } from '@Dev/testing/observationFixtures';
 
 import { buildCsvFile } from './buildCsvFile';
+import { selectSpan } from './entries';
 
 function exportRecord(report) {
-  return parse(buildCsvFile(buildObservationSeries([report])).text, { header: true }).data[0];
+  const span = selectSpan(buildObservationSeries([report]), 24);
+  return parse(buildCsvFile(span).text, { header: true }).data[0];
 }
 
 it('writes values in fixed units, each with its status', () => {

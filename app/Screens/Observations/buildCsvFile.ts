@@ -1,9 +1,9 @@
 import { BYTE_ORDER_MARK, unparse } from 'papaparse';
 
 import type { CsvFile } from '@Services/ShareService';
-import type { ObservationField, ObservationSeries } from '@Types/observations';
+import type { ObservationField } from '@Types/observations';
 
-import { buildEntries, type Entry, FIELDS, getCell } from './entries';
+import { type Entry, FIELDS, getCell, type Span } from './entries';
 import { listEntryReasons } from './formatReasons';
 import type { FieldUnits } from './valueFormat';
 
@@ -37,11 +37,11 @@ function buildRecord(stationId: string, entry: Entry): object {
   };
 }
 
-export function buildCsvFile(series: ObservationSeries): CsvFile {
-  const records = buildEntries(series).map((entry) => buildRecord(series.stationId, entry));
-  const endTime = series.to.slice(0, 16).replace(':', '');
+export function buildCsvFile({ stationId, to, entries }: Span): CsvFile {
+  const records = entries.map((entry) => buildRecord(stationId, entry));
+  const endTime = to.slice(0, 16).replace(':', '');
   return {
-    name: `${series.stationId}-observations-${endTime}Z.csv`,
+    name: `${stationId}-observations-${endTime}Z.csv`,
     // Excel reads UTF-8 only after a byte order mark.
     text: BYTE_ORDER_MARK + unparse(records, { escapeFormulae: true }),
   };

@@ -1,8 +1,10 @@
+import { HOUR_MS } from '@Constants/durations';
 import type {
   ObservationField,
   ObservationReport,
   ObservationRow,
   ObservationSeries,
+  QcStatus,
 } from '@Types/observations';
 
 export const FIELDS: readonly ObservationField[] = [
@@ -29,7 +31,12 @@ export interface Entry extends ObservationReport {
   rows: ObservationRow[];
 }
 
-/** Returns the oldest first. */
+/** The last hours of a series. */
+export interface Span extends Omit<ObservationSeries, 'reports' | 'rows' | 'summary'> {
+  /** Oldest first. */
+  entries: Entry[];
+}
+
 export function buildEntries({ reports, rows }: ObservationSeries): Entry[] {
   const entries = reports.map<Entry>((report) => ({
     ...report,
@@ -40,10 +47,25 @@ export function buildEntries({ reports, rows }: ObservationSeries): Entry[] {
   return entries;
 }
 
+export function selectSpan(series: ObservationSeries, hours: number): Span {
+  const startTime = Date.parse(series.to) - hours * HOUR_MS;
+  return {
+    ...series,
+    from: new Date(startTime).toISOString(),
+    entries: buildEntries(series).filter(({ time }) => Date.parse(time) >= startTime),
+  };
+}
+
 export function getCell(entry: Entry, field: ObservationField): Cell {
   const cell = entry.rows.find((row) => row.field === field) ?? MISSING_CELL;
   // A status from a newer server must not look like a pass.
   return cell.qc in QC_HUES ? cell : { ...cell, qc: 'suspect' };
+}
+
+export function countValues(entries: Entry[], field: ObservationField): Record<QcStatus, number> {
+  const counts = { pass: 0, suspect: 0, missing: 0 };
+  for (const entry of entries) counts[getCell(entry, field).qc] += 1;
+  return counts;
 }
 
 export function filterEntries(entries: Entry[], filter: EntryFilter): Entry[] {

@@ -1,14 +1,14 @@
 import { buildObservationSeries } from '@Dev/testing/observationFixtures';
 import { createTheme } from '@Utils/theme';
 
-import { buildEntries, FIELDS } from './entries';
+import { FIELDS, selectSpan } from './entries';
 import { computeSeriesGeometry } from './seriesGeometry';
 
-const SERIES = buildObservationSeries([{}, { raw: null }, {}]);
+const SPAN = selectSpan(buildObservationSeries([{}, { raw: null }, {}]), 24);
 
 function computeGeometry(field, textScale = 1) {
   return computeSeriesGeometry(
-    { series: SERIES, entries: buildEntries(SERIES), field },
+    { span: SPAN, field },
     {
       width: 326,
       units: { temp: 'C', distance: 'km', pressure: 'hPa' },

@@ -1,13 +1,13 @@
 import { type ScaleLinear, scaleLinear } from 'd3-scale';
 
 import { HOUR_MS } from '@Constants/durations';
-import type { ObservationField, ObservationSeries, QcStatus } from '@Types/observations';
+import type { ObservationField, QcStatus } from '@Types/observations';
 import { formatZuluHour } from '@Utils/aviationFormat';
 import { getExtent } from '@Utils/numbers';
 import type { Theme } from '@Utils/theme';
 import { formatWeekday } from '@Utils/timeFormat';
 
-import { type Entry, getCell } from './entries';
+import { type Entry, getCell, type Span } from './entries';
 import { type FieldUnits, getDisplayUnit } from './valueFormat';
 
 export const TIME_LABEL_WIDTH = 40;
@@ -46,8 +46,7 @@ export interface SeriesGeometry {
 }
 
 export interface ChartData {
-  series: Pick<ObservationSeries, 'from' | 'to'>;
-  entries: Entry[];
+  span: Span;
   field: ObservationField;
 }
 
@@ -66,7 +65,7 @@ function computeTimeTicks(getTimeX: ScaleLinear<number, number>, labelWidth: num
 }
 
 export function computeSeriesGeometry(
-  { series, entries, field }: ChartData,
+  { span: { from, to, entries }, field }: ChartData,
   { width, units, theme }: { width: number; units: FieldUnits; theme: Theme },
 ): SeriesGeometry {
   const { convertValue, formatValue } = getDisplayUnit(field, units);
@@ -86,7 +85,7 @@ export function computeSeriesGeometry(
   const labelLength = Math.max(0, ...valueTicks.map(({ label }) => label.length));
   const plotLeft = labelLength * DIGIT_WIDTH * theme.textScale + PLOT_MARGIN;
   const plotRight = width - PLOT_MARGIN * theme.textScale;
-  const timeRange = [Date.parse(series.from), Date.parse(series.to)];
+  const timeRange = [Date.parse(from), Date.parse(to)];
   const getTimeX = scaleLinear(timeRange, [plotLeft, plotRight]).clamp(true);
 
   const points = entries.map((entry) => {

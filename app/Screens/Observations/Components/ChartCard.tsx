@@ -7,7 +7,7 @@ import { SPACING } from '@Constants/layout';
 import { useUnits } from '@Hooks/useUnits';
 import { formatZuluDayAndTime } from '@Utils/aviationFormat';
 
-import { getCell } from '../entries';
+import { countValues, getCell } from '../entries';
 import { formatReasons } from '../formatReasons';
 import type { ChartData } from '../seriesGeometry';
 import { QcNote } from './QcNote';
@@ -15,12 +15,13 @@ import { SeriesChart } from './SeriesChart';
 
 const MAX_REASON_COUNT = 3;
 
-export function ChartCard({ series, entries, field }: ChartData): ReactNode {
+export function ChartCard({ span, field }: ChartData): ReactNode {
   const { t } = useTranslation('observations');
   const units = useUnits();
 
+  const { entries } = span;
   const hasValues = entries.some((entry) => getCell(entry, field).value !== null);
-  const missingCount = entries.filter((entry) => getCell(entry, field).qc === 'missing').length;
+  const missingCount = countValues(entries, field).missing;
   const suspectEntries = entries.filter((entry) => getCell(entry, field).qc === 'suspect');
   const listedEntries = suspectEntries.slice(-MAX_REASON_COUNT).reverse();
   const unlistedCount = suspectEntries.length - listedEntries.length;
@@ -28,7 +29,7 @@ export function ChartCard({ series, entries, field }: ChartData): ReactNode {
   return (
     <Card title={t(`fields.${field}`)} style={{ gap: SPACING.sm }}>
       {hasValues ? (
-        <SeriesChart series={series} entries={entries} field={field} />
+        <SeriesChart span={span} field={field} />
       ) : (
         <AppText color="textSecondary">{t('chart.noValues')}</AppText>
       )}

@@ -7,19 +7,20 @@ import { Card } from '@Components/Card';
 import { Heading } from '@Components/Heading';
 import { SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
-import type { ObservationField, QcSummary } from '@Types/observations';
+import type { ObservationField } from '@Types/observations';
 
+import { countValues, type Entry, FIELDS } from '../entries';
 import { useIsStackedLayout } from '../tableStyles';
 import { COUNT_COLUMNS, QualityRow } from './QualityRow';
 
 interface QualityCardProps {
-  summaries: QcSummary[];
+  entries: Entry[];
   selectedField: ObservationField;
   onSelectField: (field: ObservationField) => void;
 }
 
 export function QualityCard({
-  summaries,
+  entries,
   selectedField,
   onSelectField,
 }: QualityCardProps): ReactNode {
@@ -45,12 +46,13 @@ export function QualityCard({
           ))}
       </View>
       <View role="radiogroup" aria-label={t('summary.groupLabel')}>
-        {summaries.map((summary) => (
+        {FIELDS.map((field) => (
           <QualityRow
-            key={summary.field}
-            summary={summary}
-            isSelected={summary.field === selectedField}
-            onPress={() => onSelectField(summary.field)}
+            key={field}
+            field={field}
+            counts={countValues(entries, field)}
+            isSelected={field === selectedField}
+            onPress={() => onSelectField(field)}
           />
         ))}
       </View>

@@ -6,7 +6,7 @@ import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
-import type { QcSummary } from '@Types/observations';
+import type { ObservationField, QcStatus } from '@Types/observations';
 
 import { QC_HUES } from '../entries';
 import { useIsStackedLayout } from '../tableStyles';
@@ -18,27 +18,25 @@ export const COUNT_COLUMNS = [
 ] as const;
 
 interface QualityRowProps {
-  summary: QcSummary;
+  field: ObservationField;
+  counts: Record<QcStatus, number>;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function QualityRow({ summary, isSelected, onPress }: QualityRowProps): ReactNode {
+export function QualityRow({ field, counts, isSelected, onPress }: QualityRowProps): ReactNode {
   const { t } = useTranslation('observations');
   const { hues, textScale } = useTheme();
   const styles = useStyles();
   const isStacked = useIsStackedLayout();
-  const name = t(`fields.${summary.field}`);
-  const columns = COUNT_COLUMNS.map((column) => ({
-    ...column,
-    count: summary[`${column.status}Count`],
-  }));
+  const name = t(`fields.${field}`);
+  const columns = COUNT_COLUMNS.map((column) => ({ ...column, count: counts[column.status] }));
 
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={t('summary.rowLabel', { ...summary, name })}
+      aria-label={t('summary.rowLabel', { ...counts, name })}
       onPress={onPress}
       style={[styles.row, isStacked && styles.stackedRow, isSelected && styles.selectedRow]}
     >

@@ -20,15 +20,15 @@ import { SeriesPlot } from './SeriesPlot';
 const CURSOR_SIZE = 18;
 
 /** The cursor is on the newest report until the user taps or drags. */
-export function SeriesChart({ series, entries, field }: ChartData): ReactNode {
+export function SeriesChart({ span, field }: ChartData): ReactNode {
   const { t } = useTranslation('observations');
   const styles = useStyles();
   const units = useUnits();
   const theme = useTheme();
   const [width, handleLayout] = useMeasuredWidth();
   const geometry = useMemo(
-    () => computeSeriesGeometry({ series, entries, field }, { width, units, theme }),
-    [series, entries, field, width, units, theme],
+    () => computeSeriesGeometry({ span, field }, { width, units, theme }),
+    [span, field, width, units, theme],
   );
   const { points, getX } = geometry;
   const { selectedHour, selectIndex, gesture } = useChartSelection({ hours: points, getX });

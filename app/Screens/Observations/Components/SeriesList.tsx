@@ -10,9 +10,8 @@ import { View } from 'react-native';
 import { ScreenList } from '@Components/ScreenList';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { SPACING } from '@Constants/layout';
-import type { ObservationSeries } from '@Types/observations';
 
-import { buildEntries, type EntryFilter, filterEntries, getUtcDate } from '../entries';
+import { type EntryFilter, filterEntries, getUtcDate, type Span } from '../entries';
 import { useTableStyles } from '../tableStyles';
 import { DayHeader } from './DayHeader';
 import { EntryDetail } from './EntryDetail';
@@ -21,20 +20,22 @@ import { SeriesOverview } from './SeriesOverview';
 import { TableTitle } from './TableTitle';
 
 interface SeriesListProps extends PropsWithChildren {
-  series: ObservationSeries | undefined;
-  /** Shown while `series` is absent or has no reports. */
+  span: Span | undefined;
+  /** Shown while `span` is absent or has no reports. */
   emptyState: ReactElement;
 }
 
 /** `children` are the controls. A station can have 900 reports, so the rows are virtualized. */
-export function SeriesList({ series, emptyState, children }: SeriesListProps): ReactNode {
+export function SeriesList({ span, emptyState, children }: SeriesListProps): ReactNode {
   const styles = useTableStyles();
   const [filter, setFilter] = useState<EntryFilter>('all');
   const [expandedKey, setExpandedKey] = useState<string>();
 
-  const entries = useMemo(() => (series ? buildEntries(series) : []), [series]);
-  const listedEntries = useMemo(() => filterEntries(entries, filter).reverse(), [entries, filter]);
-  const hasReports = series !== undefined && entries.length > 0;
+  const listedEntries = useMemo(
+    () => filterEntries(span?.entries ?? [], filter).reverse(),
+    [span, filter],
+  );
+  const hasReports = span !== undefined && span.entries.length > 0;
 
   return (
     <ScreenList
@@ -48,9 +49,9 @@ export function SeriesList({ series, emptyState, children }: SeriesListProps): R
       ListHeaderComponent={
         <>
           {children}
-          {hasReports ? <SeriesOverview series={series} entries={entries} /> : emptyState}
+          {hasReports ? <SeriesOverview span={span} /> : emptyState}
           {hasReports && (
-            <TableTitle entries={entries} filter={filter} onFilterChange={setFilter} />
+            <TableTitle entries={span.entries} filter={filter} onFilterChange={setFilter} />
           )}
         </>
       }
@@ -66,14 +67,14 @@ export function SeriesList({ series, emptyState, children }: SeriesListProps): R
               isExpanded={isExpanded}
               onPress={() => setExpandedKey(isExpanded ? undefined : entry.key)}
             />
-            {isExpanded && series && <EntryDetail entry={entry} origin={series} />}
+            {isExpanded && span && <EntryDetail entry={entry} origin={span} />}
           </View>
         );
       }}
       ListFooterComponent={
         <>
           {hasReports && <View style={styles.cardBottom} />}
-          {series && <SourceFooter source={series.source} />}
+          {span && <SourceFooter source={span.source} />}
         </>
       }
     />

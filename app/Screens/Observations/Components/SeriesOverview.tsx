@@ -1,29 +1,21 @@
 import { memo, type ReactNode, useState } from 'react';
 
-import type { ObservationField, ObservationSeries } from '@Types/observations';
+import type { ObservationField } from '@Types/observations';
 
-import { type Entry, FIELDS } from '../entries';
+import { countValues, FIELDS, type Span } from '../entries';
 import { ChartCard } from './ChartCard';
 import { QualityCard } from './QualityCard';
 
-interface SeriesOverviewProps {
-  series: ObservationSeries;
-  entries: Entry[];
-}
-
 /** Charts the first field that has a suspect value, until the user selects one. */
-export const SeriesOverview = memo(function SeriesOverview({
-  series,
-  entries,
-}: SeriesOverviewProps): ReactNode {
+export const SeriesOverview = memo(function SeriesOverview({ span }: { span: Span }): ReactNode {
+  const { entries } = span;
   const [selectedField, setSelectedField] = useState<ObservationField>();
-  const summaries = series.summary.filter((summary) => FIELDS.includes(summary.field));
-  const suspectField = summaries.find(({ suspectCount }) => suspectCount > 0)?.field;
+  const suspectField = FIELDS.find((option) => countValues(entries, option).suspect > 0);
   const field = selectedField ?? suspectField ?? 'temperature';
   return (
     <>
-      <QualityCard summaries={summaries} selectedField={field} onSelectField={setSelectedField} />
-      <ChartCard series={series} entries={entries} field={field} />
+      <QualityCard entries={entries} selectedField={field} onSelectField={setSelectedField} />
+      <ChartCard span={span} field={field} />
     </>
   );
 });

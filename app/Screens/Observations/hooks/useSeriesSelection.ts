@@ -25,11 +25,7 @@ export function useSeriesSelection(routeStationId: string | undefined): SeriesSe
 
   const nearestQuery = useNearestStationsQuery(place);
   const stationId = place ? (nearestQuery.data?.stations[0]?.icao ?? null) : chosenId;
-  const query = useObservationsQuery(
-    stationId,
-    hours,
-    place ? roundToGridPoint(place).key : undefined,
-  );
+  const query = useObservationsQuery(stationId, place ? roundToGridPoint(place).key : undefined);
 
   const isSearching = Boolean(place) && nearestQuery.data === undefined;
   return {
