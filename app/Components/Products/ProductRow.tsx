@@ -21,18 +21,13 @@ export interface ProductRowProps {
   topicId: string;
 }
 
-function PreviewStatus({
-  product,
-  isOffline,
-  isStored,
-  isPlaceMissing,
-}: ProductPreview): ReactNode {
+function PreviewStatus({ product, isOffline, isPlaceMissing }: ProductPreview): ReactNode {
   const { t } = useTranslation('products');
   if (product?.status === 'issued') {
     return (
       <>
         <IssueTime product={product} />
-        {isOffline && isStored && (
+        {isOffline && (
           <Badge variant="tinted" hue="gray" icon="download-outline" label={t('row.saved')} />
         )}
       </>

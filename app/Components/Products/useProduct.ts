@@ -11,7 +11,6 @@ import { roundToGridPoint } from '@Utils/grid';
 export interface ProductPreview {
   product: Product | undefined;
   isOffline: boolean;
-  isStored: boolean;
   isPlaceMissing: boolean;
 }
 
@@ -36,9 +35,8 @@ export function useProductPreview(summary: ProductSummary): ProductPreview {
   const stored = useServerQuery(createProductQuery(request), { isEnabled: false }).data;
   return {
     // Offline, the row must describe the issuance that a tap will open.
-    product: isOffline ? (stored ?? data) : (data ?? stored),
+    product: isOffline ? stored : (data ?? stored),
     isOffline,
-    isStored: stored?.status === 'issued',
     isPlaceMissing: !isEnabled,
   };
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildProduct, createProductServices, openTopic } from '@Dev/testing/productFixtures';
 import { renderApp } from '@Dev/testing/renderApp';
@@ -67,6 +67,16 @@ it('summarizes the Kp chart for screen readers', async () => {
   });
 
   expect(await screen.findByRole('img', { name: /Latest 3.0, highest .* 5.7/ })).toBeOnTheScreen();
+});
+
+it('shows no issue time offline for a product that is not stored', async () => {
+  const { connectivity } = await renderApp(createProductServices());
+  await openTopic();
+  await screen.findAllByText(/^Issued/);
+
+  await act(() => connectivity.setOnline(false));
+
+  expect(screen.queryByText(/^Issued/)).toBeNull();
 });
 
 it('does not store the products that a topic only lists', async () => {
