@@ -6,17 +6,25 @@ import { createStyles } from '@Contexts/ThemeContext';
 
 import { AppText } from './AppText';
 import { Heading } from './Heading';
+import { WrapRow } from './WrapRow';
 
 interface ListSectionProps extends PropsWithChildren {
   title?: string;
+  /** Shown opposite `title`. */
+  accessory?: ReactNode;
   hint?: string;
 }
 
-export function ListSection({ title, hint, children }: ListSectionProps): ReactNode {
+export function ListSection({ title, accessory, hint, children }: ListSectionProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.section}>
-      {title !== undefined && <Heading>{title}</Heading>}
+      {title !== undefined && (
+        <WrapRow variant="justified">
+          <Heading>{title}</Heading>
+          {accessory}
+        </WrapRow>
+      )}
       {hint !== undefined && (
         <AppText variant="caption" color="textSecondary" style={styles.hint}>
           {hint}
