@@ -6,14 +6,26 @@ import { expect, test } from '../support/fixtures';
 async function selectStation(app: AppDriver, stationId: string) {
   await app.pressControl(/^(Change station|Choose a station)/);
   await app.page.getByLabel('Station ID or airport name').fill(stationId);
-  await app.pressControl(`Use ${stationId}`);
+  await app.page.keyboard.press('Enter');
   await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
-test('observation review', async ({ app }) => {
-  await app.seedStore('observations', { stationId: 'KMCI' });
-  await app.launchApp();
+test('observation review', async ({ app, page }) => {
+  await app.launchApp({ places: [] });
   await app.openFromMenu('Observations');
+  await app.captureScreenshot('observations-no-station');
+  await selectStation(app, 'ZZZZ');
+  await expect(app.getText('No report found')).toBeVisible();
+  await app.captureScreenshot('observations-not-found');
+  // A route without a response keeps the request pending.
+  await page.route(/observations\?stationId=KSTL/, () => {});
+  await selectStation(app, 'KSTL');
+  await app.captureScreenshot('observations-loading');
+  await selectStation(app, 'KGPH');
+  await expect(app.getText('Quality checks')).toBeVisible();
+  await app.captureScreenshot('observations-outage');
+
+  await selectStation(app, 'KMCI');
   await expect(app.getText('Quality checks')).toBeVisible();
   await app.captureScreenshot('observations', { pageCount: 2 });
   await app.pressControl('72 h', 'radio');
@@ -25,22 +37,11 @@ test('observation review', async ({ app }) => {
   await app.pressControl(/^Suspect \d/, 'radio');
   await app.pressControl(/°F, suspect/);
   await app.captureScreenshot('observations-suspect', { pageCount: 2 });
-});
 
-test('observation review without data and offline', async ({ app }) => {
-  await app.launchApp({ places: [] });
-  await app.openFromMenu('Observations');
-  await app.captureScreenshot('observations-no-station');
-  await selectStation(app, 'ZZZZ');
-  await expect(app.getText('No report found')).toBeVisible();
-  await app.captureScreenshot('observations-not-found');
-  await selectStation(app, 'KGPH');
-  await expect(app.getText('Quality checks')).toBeVisible();
-  await app.captureScreenshot('observations-outage');
   await app.configureDevice(({ connectivity }) => connectivity.setOnline(false));
   await app.restartApp({ elapsedMs: 2 * HOUR_MS });
   await app.openFromMenu('Observations');
   await app.captureScreenshot('observations-offline');
-  await app.pressControl('6 h', 'radio');
+  await selectStation(app, 'KDEN');
   await app.captureScreenshot('observations-no-data');
 });

@@ -1,9 +1,21 @@
 import { HOUR_MS } from '@Constants/durations';
-import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
 
+import { LONDON } from '../support/alertPlaces';
 import { expect, test } from '../support/fixtures';
 
-const LONDON = { ...KANSAS_CITY, id: '20', name: 'London', coordinates: { lat: 51.5, lon: -0.1 } };
+const STORM = {
+  id: 'ep022027',
+  name: 'Blanca',
+  classification: 'HU',
+  category: 3,
+  windKt: 100,
+  pressureHpa: 958,
+  lat: 16.8,
+  lon: -117.5,
+  movementDirDeg: 295,
+  movementKt: 8,
+  advisory: {},
+};
 
 async function captureWhenLoaded(app, name, options = {}) {
   await expect(app.getText('Checking…')).toHaveCount(0);
@@ -11,7 +23,12 @@ async function captureWhenLoaded(app, name, options = {}) {
   await app.captureScreenshot(name, options);
 }
 
-test('topics and viewers', async ({ app }) => {
+test('topics and viewers', async ({ app, page }) => {
+  // The sample data has no storm outside the hurricane season.
+  await page.route('**/products/active-storms', async (route) => {
+    const product = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...product, storms: [STORM] } });
+  });
   await app.seedStore('pinnedProducts', { productIds: ['storm-map-day1'] });
   await app.launchApp();
   await app.openFromMenu('Products');
@@ -24,11 +41,14 @@ test('topics and viewers', async ({ app }) => {
   await app.pressControl('Exit full screen');
   await app.pressControl('Back');
 
-  for (const topic of ['Tropical', 'Lightning', 'Winter', 'Space weather']) {
+  for (const topic of ['Tropical', 'Lightning', 'Winter']) {
     await app.pressControl(new RegExp(`^${topic}`));
-    await captureWhenLoaded(app, `products-topic-${topic.toLowerCase().replace(' ', '-')}`);
+    await captureWhenLoaded(app, `products-topic-${topic.toLowerCase()}`);
     await app.pressControl('Back');
   }
+  await app.pressControl(/^Space weather/);
+  await captureWhenLoaded(app, 'products-topic-space-weather', { pageCount: 2 });
+  await app.pressControl('Back');
 
   await app.pressControl(/^Discussions/);
   await captureWhenLoaded(app, 'products-topic-discussions');
@@ -41,16 +61,40 @@ test('topics and viewers', async ({ app }) => {
   await app.captureScreenshot('products-text-table');
   await app.getText(/^(Show o|O)riginal$/).click();
   await app.captureScreenshot('products-text-original');
+
+  await app.configureDevice(({ connectivity }) => connectivity.setOnline(false));
+  await app.restartApp({ elapsedMs: 2 * HOUR_MS });
+  await app.openFromMenu('Products');
+  await captureWhenLoaded(app, 'products-offline');
+  await app.pressControl(/^Discussions/);
+  await captureWhenLoaded(app, 'products-topic-offline');
+  await app.pressControl(/Local forecast discussion/);
+  await captureWhenLoaded(app, 'products-text-offline');
 });
 
 test('product states', async ({ app, page }) => {
-  const productIds = ['local-discussion', 'alaska-discussion', 'winter-discussion', 'kp-index'];
+  const productIds = [
+    'local-discussion',
+    'alaska-discussion',
+    'storm-map-day1',
+    'winter-discussion',
+  ];
   await app.seedStore('pinnedProducts', { productIds });
-  await page.route('**/products/alaska-discussion', (route) =>
+  const catalogRoute = new Promise((resolve) => page.route('**/products', resolve, { times: 1 }));
+  await page.route(/\/products\/(alaska-discussion|space-weather-scales)/, (route) =>
     route.fulfill({ status: 503, json: { code: 'provider_unavailable' } }),
   );
+  await page.route(/storm-map-day1\/image/, (route) => route.abort());
+  await page.route('**/products/winter-discussion', async (route) => {
+    const product = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...product, status: 'not_issued', text: null } });
+  });
   await app.launchApp({ places: [LONDON] });
   await app.openFromMenu('Products');
+  await app.captureScreenshot('products-loading');
+  await (await catalogRoute).abort();
+  await captureWhenLoaded(app, 'products-no-data');
+  await app.pressControl('Try again');
 
   async function openPinnedProduct(title: RegExp) {
     // The list mounts the next row only when this one is near the top.
@@ -59,46 +103,19 @@ test('product states', async ({ app, page }) => {
   }
 
   await openPinnedProduct(/Local forecast discussion/);
-  await captureWhenLoaded(app, 'products-state-not-offered');
+  await captureWhenLoaded(app, 'products-text-not-offered');
   await app.pressControl('Back');
   await openPinnedProduct(/Alaska and Hawaii/);
-  await captureWhenLoaded(app, 'products-state-provider-failure');
+  await captureWhenLoaded(app, 'products-text-provider-failure');
   await app.pressControl('Hawaii', 'radio');
-  await captureWhenLoaded(app, 'products-state-overdue');
+  await captureWhenLoaded(app, 'products-text-overdue');
+  await app.pressControl('Back');
+  await openPinnedProduct(/Severe storm risk/);
+  await captureWhenLoaded(app, 'products-image-failed');
   await app.pressControl('Back');
   await openPinnedProduct(/Snow and ice discussion/);
-  await captureWhenLoaded(app, 'products-state-not-issued');
+  await captureWhenLoaded(app, 'products-text-not-issued');
   await app.pressControl('Back');
-  await openPinnedProduct(/Kp index/);
-  await captureWhenLoaded(app, 'products-kp-index');
-
-  await app.configureDevice(({ connectivity }) => connectivity.setOnline(false));
-  await app.restartApp({ elapsedMs: 2 * HOUR_MS });
-  await app.openFromMenu('Products');
-  await captureWhenLoaded(app, 'products-state-offline');
-});
-
-test('resources and a provider page', async ({ app, page }) => {
-  await app.launchApp({ places: [KANSAS_CITY, LONDON] });
-  await app.openFromMenu('Resources');
-  await expect(app.getText(/^Flights at/)).toBeVisible();
-  await app.captureScreenshot('resources');
-  await app.getText('Live cameras').evaluate((heading) => heading.scrollIntoView());
-  await app.captureScreenshot('resources-cameras');
-  await app.pressControl(/KID77/);
-  await app.captureScreenshot('resources-page');
-  await app.pressControl('Back');
-  await page.evaluate(() => (window.services.webView.outcome = 'failed'));
-  await app.pressControl(/KID77/);
-  await app.captureScreenshot('resources-page-failed');
-  await app.pressControl('Back');
-
-  await page.route('**/resources?*', async (route) => {
-    const resources = await (await route.fetch()).json();
-    await route.fulfill({ json: { ...resources, flightLinks: [], airportLink: null } });
-  });
-  await page.getByRole('button', { name: /place/i }).first().click();
-  await app.pressControl(/London/, 'radio');
-  await expect(app.getText('No resources near this place')).toBeVisible();
-  await app.captureScreenshot('resources-empty');
+  await app.pressControl(/^Space weather/);
+  await captureWhenLoaded(app, 'products-topic-card-failed');
 });
