@@ -44,6 +44,14 @@ async def test_strongest_storm_is_first(client):
     assert [(row["name"], row["category"]) for row in storms] == [("Blanca", 3), ("Ana", None)]
 
 
+async def test_empty_storm_list_has_request_time_as_issue_time(client, clock):
+    clock.advance_time(days=240)
+
+    product = (await client.get("/products/active-storms")).json()
+
+    assert (product["storms"], product["issuedAt"]) == ([], "2028-01-09T18:41:00Z")
+
+
 async def test_storm_links_to_its_advisory(client):
     storm = (await client.get("/products/active-storms")).json()["storms"][0]
 

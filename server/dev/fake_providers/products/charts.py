@@ -21,7 +21,7 @@ from dev.fake_providers.products.canvas import (
 COLD_COLOR, WARM_COLOR = "#1544d6", "#d61f26"
 FLASH_LEGEND = [("1", "#2b5cff"), ("8", "#27d3e6"), ("32", "#f5e642"), ("128 flashes", "#ff4d2e")]
 PRESSURE_CENTERS = [
-    ("L", 996, Area(-95, 44, 10, 7, 30)),
+    ("L", 996, Area(-95.5, 42, 10, 7, 30)),
     ("H", 1026, Area(-114, 42, 9, 7)),
     ("H", 1022, Area(-74, 32, 10, 7, 20)),
 ]
@@ -50,7 +50,7 @@ def draw_anomalies(title: str, legend: Legend, below_lon: float) -> Image.Image:
 def draw_surface_chart(title: str, lon_offset: float = 0) -> Image.Image:
     canvas = MapCanvas()
     legend = [("Rain", "#8fd694"), ("Thunderstorms", "#f2a65a")]
-    _draw_contours(canvas, Area(-94.8 + lon_offset, 39, 8, 2.6, 62), legend)
+    _draw_contours(canvas, Area(-95 + lon_offset, 38, 5.5, 2.4, 62), legend)
     _draw_contours(canvas, Area(-123.5, 45, 4, 2, 80), legend[:1])
     canvas.draw_borders()
     for symbol, pressure_hpa, area in PRESSURE_CENTERS:
@@ -62,8 +62,8 @@ def draw_surface_chart(title: str, lon_offset: float = 0) -> Image.Image:
         canvas.draw_label((x, y - 10), symbol, color, 84)
         canvas.draw_label((x - 8, y - 62), str(pressure_hpa), color)
     steps = [index / 14 for index in range(15)]
-    cold_front = [(-95 + lon_offset - 2 * t - 7 * t**3, 43 - 13 * t) for t in steps]
-    warm_front = [(-94 + lon_offset + 14 * t, 43.6 - 3 * t**2) for t in steps]
+    cold_front = [(-95.7 + lon_offset - 2 * t - 7 * t**3, 41 - 11 * t) for t in steps]
+    warm_front = [(-94.5 + lon_offset + 14 * t, 41.4 - 4 * t**2) for t in steps]
     _draw_front(canvas, cold_front, COLD_COLOR)
     _draw_front(canvas, warm_front, WARM_COLOR)
     return canvas.finish_chart(

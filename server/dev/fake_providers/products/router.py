@@ -7,9 +7,16 @@ from fastapi.responses import JSONResponse, PlainTextResponse
 
 from dev.fake_providers.products import sample_json, sample_texts
 from dev.fake_providers.products.sample_images import CHARTS, render_chart
+from dev.fake_providers.products.seasons import is_product_in_season
 from echotop.clock import Clock
 
-IMAGE_AGE = timedelta(minutes=12)
+DEFAULT_IMAGE_AGE = timedelta(minutes=12)
+IMAGE_AGES_BY_HOST = {
+    "www.spc.noaa.gov": timedelta(minutes=47),
+    "www.wpc.ncep.noaa.gov": timedelta(minutes=135),
+    "www.cpc.ncep.noaa.gov": timedelta(hours=15),
+    "droughtmonitor.unl.edu": timedelta(hours=51),
+}
 
 
 def create_products_router(clock: Clock) -> APIRouter:
@@ -18,7 +25,7 @@ def create_products_router(clock: Clock) -> APIRouter:
     @router.get("/api.weather.gov/products/types/{type_code}/locations/{location_code}/latest")
     async def get_latest_product(type_code: str, location_code: str) -> JSONResponse:
         address = f"{type_code}/{location_code}"
-        if address not in sample_texts.NWS_PRODUCTS:
+        if address not in sample_texts.NWS_PRODUCTS or not is_product_in_season(address, clock()):
             raise HTTPException(404)
         product = sample_texts.build_nws_product(address, clock())
         return JSONResponse(product, media_type="application/ld+json")
@@ -43,10 +50,13 @@ def create_products_router(clock: Clock) -> APIRouter:
 
     def get_chart(request: Request) -> Response:
         address = request.scope["path"].removeprefix("/")
+        if not is_product_in_season(address, clock()):
+            raise HTTPException(404)
+        age = IMAGE_AGES_BY_HOST.get(address.partition("/")[0], DEFAULT_IMAGE_AGE)
         return Response(
             render_chart(address),
             media_type=mimetypes.guess_type(address)[0],
-            headers={"Last-Modified": format_datetime(clock() - IMAGE_AGE, usegmt=True)},
+            headers={"Last-Modified": format_datetime(clock() - age, usegmt=True)},
         )
 
     for address in CHARTS:

@@ -33,16 +33,16 @@ ANOMALIES = {
 }
 ANOMALY_LABELS = ["Leaning below", "Likely below", "Leaning above", "Likely above"]
 
-SQUALL_LINE = Area(-95.2, 38.8, 7, 2.6, 60)
+SQUALL_LINE = Area(-95.2, 38.2, 5, 2.4, 60)
 FLORIDA = Area(-81.6, 28.4, 3, 1.6, 110)
 NORTHWEST = Area(-122.6, 45, 3.6, 1.8, 85)
 SOUTHWEST = Area(-106.5, 33.8, 5.5, 2.6, 15)
-MAINE = Area(-70, 44.8, 3, 1.5, 35)
+MAINE = Area(-70.4, 44.3, 2.6, 1.5, 35)
 
 
 def _create_daily_charts(day: int) -> Charts:
-    storm_area = Area(-101.5 + 7 * day, 40.5 - 2 * day, 11.5 - day, 6.5 - day, 52)
-    snow_area = Area(-103 + 6 * day, 46.4, 5.5, 2, 5)
+    storm_area = Area(-101.8 + 7 * day, 40.4 - 2 * day, 9 - day, 4.6 - day / 2, 38)
+    snow_area = Area(-99 + 6 * day, 44.4, 5.5, 2, 5)
     rain_code = (94, 98, 99)[day - 1]
     return {
         f"{SPC}/outlook/day{day}otlk.png": partial(
@@ -83,7 +83,7 @@ OUTLOOKS = {
     f"{WPC}/wwd/wssi/images/WSSI_Overall_Day1_CONUS_Day1.png": (
         "Winter Storm Severity Index",
         IMPACT,
-        [Area(-97, 46.4, 5.5, 2, 5), MAINE],
+        [Area(-93, 44.4, 5.5, 2, 5), MAINE],
     ),
     f"{SPC}/fire_wx/day1otlk_fire.png": ("Day 1 Fire Weather Outlook", FIRE, [SOUTHWEST]),
     f"{SPC}/fire_wx/day2otlk_fire.png": ("Day 2 Fire Weather Outlook", FIRE[:1], [SOUTHWEST]),

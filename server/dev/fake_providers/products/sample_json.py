@@ -3,11 +3,14 @@
 from datetime import datetime, timedelta
 
 from dev.fake_providers.products.sample_texts import get_issue_time
+from dev.fake_providers.products.seasons import TROPICAL_MONTHS
 
 KP_THIRDS = [5, 4, 6, 7, 5, 3, 4, 6, 7, 8, 6, 7, 9, 10, 8, 11, 13, 16, 18, 15, 12, 11, 13, 15]
 
 
 def build_active_storms(now: datetime) -> dict[str, object]:
+    if now.month not in TROPICAL_MONTHS:
+        return {"activeStorms": []}
     columns = {
         "id": (f"al01{now.year}", f"ep02{now.year}"),
         "binNumber": ("AT1", "EP2"),

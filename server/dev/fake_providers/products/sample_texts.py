@@ -5,6 +5,7 @@ from pathlib import Path
 from zoneinfo import ZoneInfo
 
 from dev.fake_providers.alerts.sample_zones import OFFICES_BY_PLACE_ID
+from dev.fake_providers.products.point_forecast import compute_periods, format_point_table
 from dev.fake_providers.sample_places import SAMPLE_PLACES
 
 TEXT_DIRECTORY = Path(__file__).with_name("texts")
@@ -15,8 +16,7 @@ NHC = "NWS National Hurricane Center Miami FL"
 CPC = "NWS Climate Prediction Center College Park MD"
 EAX = "National Weather Service Kansas City/Pleasant Hill MO"
 
-# The body file, product name and issuer of each `<type>/<location>`. Hawaii's discussion is old,
-# and the snow and ice discussion is absent, so that the preview shows those states.
+# The body file, product name and issuer of each `<type>/<location>`.
 NWS_PRODUCTS = {
     **{
         f"AFD/{OFFICES_BY_PLACE_ID[place.id][0]}": (
@@ -40,19 +40,21 @@ NWS_PRODUCTS = {
     "SWO/DY3": ("storm_outlook_later", "Day 3 Convective Outlook", SPC),
     "SWO/D48": ("extended_range", "Day 4-8 Convective Outlook", SPC),
     "QPF/ERD": ("rainfall", "Excessive Rainfall Discussion", WPC),
+    "QPF/HSD": ("winter_discussion", "Heavy Snow and Icing Discussion", WPC),
     "FWD/DY1": ("fire_outlook", "Day 1 Fire Weather Outlook", SPC),
     "FWD/DY2": ("fire_outlook", "Day 2 Fire Weather Outlook", SPC),
     "FWD/D38": ("fire_outlook", "Day 3-8 Fire Weather Outlook", SPC),
     "TWO/AT": ("tropical_outlook", "Tropical Weather Outlook", NHC),
     "TWO/EP": ("tropical_outlook", "Tropical Weather Outlook", NHC),
-    "TWD/AT": ("tropical_outlook", "Tropical Weather Discussion", NHC),
-    "TWD/EP": ("tropical_outlook", "Tropical Weather Discussion", NHC),
+    "TWD/AT": ("tropical_discussion", "Tropical Weather Discussion", NHC),
+    "TWD/EP": ("tropical_discussion", "Tropical Weather Discussion", NHC),
     "TCP/AT1": ("cyclone", "Tropical Storm Ana Advisory Number 5", NHC),
     "TCD/AT1": ("cyclone", "Tropical Storm Ana Discussion Number 5", NHC),
     "TCP/EP2": ("cyclone", "Hurricane Blanca Advisory Number 14", NHC),
     "TCD/EP2": ("cyclone", "Hurricane Blanca Discussion Number 14", NHC),
 }
-EXTRA_AGES = {"PMD/HI": timedelta(days=3)}
+# Hawaii's discussion is overdue, so that the preview shows that state.
+EXTRA_AGES_HOURS = {"PMD/EPD": 5, "PMD/AK": 9, "PMD/HI": 72, "PMD/MRD": 14, "SWO/D48": 7}
 SWPC_PRODUCTS = {
     "3-day-forecast": ("space_forecast", "3-Day Forecast"),
     "discussion": ("space_discussion", "Forecast Discussion"),
@@ -65,14 +67,14 @@ def get_issue_time(now: datetime) -> datetime:
 
 def build_nws_product(address: str, now: datetime) -> dict[str, str]:
     file_stem, name, issuer = NWS_PRODUCTS[address]
-    issued_at = get_issue_time(now) - EXTRA_AGES.get(address, timedelta())
+    issued_at = get_issue_time(now) - timedelta(hours=EXTRA_AGES_HOURS.get(address, 0))
     header = f"000\nFXUS63 KWBC {issued_at:%d%H%M}\n{address.replace('/', '')}"
     masthead = f"{name}\n{issuer}\n{_format_local_time(issued_at)}"
     return {
         "issuanceTime": issued_at.isoformat(),
         "productCode": address[:3],
         "productName": name,
-        "productText": f"\n{header}\n\n{masthead}\n\n{_render_body(file_stem, issued_at)}",
+        "productText": f"\n{header}\n\n{masthead}\n\n{_render_body(file_stem, issued_at, now)}",
     }
 
 
@@ -80,13 +82,19 @@ def build_swpc_text(product_name: str, now: datetime) -> str:
     file_stem, name = SWPC_PRODUCTS[product_name]
     issued_at = get_issue_time(now)
     header = f":Product: {name}\n:Issued: {issued_at:%Y %b %d %H%M} UTC\n# Sample data\n#\n"
-    return header + _render_body(file_stem, issued_at)
+    return header + _render_body(file_stem, issued_at, now)
 
 
-def _render_body(file_stem: str, issued_at: datetime) -> str:
+def _render_body(file_stem: str, issued_at: datetime, now: datetime) -> str:
     template = (TEXT_DIRECTORY / f"{file_stem}.txt").read_text()
     days = [issued_at + timedelta(days=index) for index in range(3)]
-    return template.format(local_time=_format_local_time(issued_at), days=days)
+    periods = compute_periods(now)
+    return template.format(
+        local_time=_format_local_time(issued_at),
+        days=days,
+        periods=periods,
+        point_table=format_point_table(periods),
+    )
 
 
 def _format_local_time(time: datetime) -> str:

@@ -53,5 +53,5 @@ def _draw_banks(draw: ImageDraw.ImageDraw, random: Random) -> None:
         x = random.uniform(0, WIDTH)
         extent = 6 + abs(x - vanishing_x) * (0.24 + 0.03 * math.sin(x / 19))
         y = HORIZON_Y + random.uniform(-0.8, 1) * extent
-        color = random.choice(["#23391f", "#2f4a27", "#3f5c2f", "#52703a"])
+        color = random.choice(["#2b3528", "#3c4632", "#55503d", "#6b6149"])
         draw.circle((x, y), 2 + extent * random.uniform(0.04, 0.12), color)
