@@ -14,7 +14,7 @@ interface ScreenFrameProps extends ScreenHeaderProps, PropsWithChildren {
   footer?: ReactNode;
 }
 
-interface ScreenProps extends ScreenFrameProps {
+interface ScrollProps extends PropsWithChildren {
   isRefreshable?: boolean;
   scrollRef?: AnimatedRef<Animated.ScrollView>;
 }
@@ -25,7 +25,7 @@ export function useContentStyle({ hasFooter = false } = {}): ViewStyle {
   return { ...CONTENT_COLUMN, paddingBottom: SPACING.lg + (hasFooter ? 0 : bottomInset) };
 }
 
-/** A screen whose child does its own scrolling, such as a FlashList with `useContentStyle`. */
+/** A screen whose child does its own scrolling, such as `ScreenList` or `ScreenScrollView`. */
 export function ScreenFrame({ children, footer, ...headerProps }: ScreenFrameProps): ReactNode {
   const styles = useStyles();
   const bottomInset = useBottomInset();
@@ -43,25 +43,43 @@ export function ScreenFrame({ children, footer, ...headerProps }: ScreenFramePro
   );
 }
 
+/** Fills a `ScreenFrame`. Unlike a `ScreenList`, it lets an empty state center itself. */
+export function ScreenScrollView({
+  children,
+  hasFooter,
+  isRefreshable,
+  scrollRef,
+}: ScrollProps & { hasFooter?: boolean }): ReactNode {
+  const styles = useStyles();
+  const contentStyle = useContentStyle({ hasFooter });
+  const refreshProps = usePullToRefresh();
+  return (
+    <Animated.ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[contentStyle, styles.content]}
+      refreshControl={isRefreshable ? <RefreshControl {...refreshProps} /> : undefined}
+    >
+      {children}
+    </Animated.ScrollView>
+  );
+}
+
 export function Screen({
   children,
   isRefreshable,
   scrollRef,
   ...frameProps
-}: ScreenProps): ReactNode {
-  const styles = useStyles();
-  const contentStyle = useContentStyle({ hasFooter: Boolean(frameProps.footer) });
-  const refreshProps = usePullToRefresh();
+}: ScreenFrameProps & ScrollProps): ReactNode {
   return (
     <ScreenFrame {...frameProps}>
-      <Animated.ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[contentStyle, styles.content]}
-        refreshControl={isRefreshable ? <RefreshControl {...refreshProps} /> : undefined}
+      <ScreenScrollView
+        hasFooter={Boolean(frameProps.footer)}
+        isRefreshable={isRefreshable}
+        scrollRef={scrollRef}
       >
         {children}
-      </Animated.ScrollView>
+      </ScreenScrollView>
     </ScreenFrame>
   );
 }

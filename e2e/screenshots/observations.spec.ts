@@ -6,7 +6,7 @@ import { expect, test } from '../support/fixtures';
 async function selectStation(app: AppDriver, stationId: string) {
   await app.pressControl(/^(Change station|Choose a station)/);
   await app.page.getByLabel('Station ID or airport name').fill(stationId);
-  await app.page.keyboard.press('Enter');
+  await app.pressControl(`Use ${stationId}`);
   await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 

@@ -1,27 +1,36 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createObservationsQuery } from '@Api/observationsQuery';
 import { StationPickerSheet } from '@Components/Aviation/StationPickerSheet';
 import { Button } from '@Components/Button';
-import { ScreenFrame } from '@Components/Screen';
+import { ScreenFrame, ScreenScrollView } from '@Components/Screen';
 import { EmptyState } from '@Components/States/EmptyState';
 import { QueryContent } from '@Components/States/QueryContent';
+import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { useSelectedPlace } from '@Hooks/usePlaces';
+import { useStationResource } from '@Hooks/usePlaceStation';
 import { observationsStore } from '@Stores/observationsStore';
-import { useStore } from '@Stores/useStore';
+import { useStore, useStoreState } from '@Stores/useStore';
 import type { ScreenProps } from '@Types/navigation';
 
 import { ExportButton } from './Components/ExportButton';
 import { SeriesControls } from './Components/SeriesControls';
 import { SeriesList } from './Components/SeriesList';
 import { selectSpan } from './entries';
-import { useSeriesSelection } from './hooks/useSeriesSelection';
 
 export function Observations({ navigation, route }: ScreenProps<'Observations'>): ReactNode {
   const { t } = useTranslation('observations');
   const store = useStore(observationsStore);
-  const { stationId, hours, query, needsStation } = useSeriesSelection(route.params?.stationId);
+  const { stationId: storedId, hours } = useStoreState(observationsStore, (state) => state);
+  const { stationId, query, hasNoNearbyStation } = useStationResource(
+    createObservationsQuery,
+    useSelectedPlace(),
+    route.params?.stationId ?? storedId,
+  );
   const span = useMemo(() => query.data && selectSpan(query.data, hours), [query.data, hours]);
+  const hasReports = span !== undefined && span.entries.length > 0;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function selectStation(selectedId: string): void {
@@ -30,7 +39,7 @@ export function Observations({ navigation, route }: ScreenProps<'Observations'>)
   }
 
   const pickerButton = <Button label={t('station.choose')} onPress={() => setIsPickerOpen(true)} />;
-  const emptyState = needsStation ? (
+  const emptyState = hasNoNearbyStation ? (
     <EmptyState
       icon="analytics"
       hue="green"
@@ -40,7 +49,7 @@ export function Observations({ navigation, route }: ScreenProps<'Observations'>)
       {pickerButton}
     </EmptyState>
   ) : (
-    <QueryContent query={query} skeletonHeights={[290, 250, 300]}>
+    <QueryContent query={query} skeletonHeights={[274, 302, 300]}>
       {() => (
         <EmptyState
           icon="search"
@@ -54,19 +63,29 @@ export function Observations({ navigation, route }: ScreenProps<'Observations'>)
     </QueryContent>
   );
 
+  const header = !hasNoNearbyStation && (
+    <>
+      <SeriesControls
+        stationId={stationId}
+        hours={hours}
+        onStationPress={() => setIsPickerOpen(true)}
+        onHoursChange={(selectedHours) => store.setState({ hours: selectedHours })}
+      />
+      <UpdateStatus query={query} />
+    </>
+  );
+
   return (
-    <ScreenFrame title={t('title')} headerActions={<ExportButton span={span} />}>
-      <SeriesList span={span} emptyState={emptyState}>
-        {!needsStation && (
-          <SeriesControls
-            stationId={stationId}
-            hours={hours}
-            onStationPress={() => setIsPickerOpen(true)}
-            onHoursChange={(selectedHours) => store.setState({ hours: selectedHours })}
-          />
-        )}
-        <UpdateStatus query={query} />
-      </SeriesList>
+    <ScreenFrame title={t('title')} headerActions={hasReports && <ExportButton span={span} />}>
+      {hasReports ? (
+        <SeriesList span={span} header={header} />
+      ) : (
+        <ScreenScrollView isRefreshable>
+          {header}
+          {emptyState}
+          {span && <SourceFooter source={span.source} />}
+        </ScreenScrollView>
+      )}
       <StationPickerSheet
         isOpen={isPickerOpen}
         selectedId={stationId}

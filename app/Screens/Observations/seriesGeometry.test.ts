@@ -4,7 +4,8 @@ import { createTheme } from '@Utils/theme';
 import { FIELDS, selectSpan } from './entries';
 import { computeSeriesGeometry } from './seriesGeometry';
 
-const SPAN = selectSpan(buildObservationSeries([{}, { raw: null }, {}]), 24);
+const REPORT = { rows: { wind: { value: 14 } } };
+const SPAN = selectSpan(buildObservationSeries([REPORT, { raw: null }, REPORT]), 24);
 
 function computeGeometry(field, textScale = 1) {
   return computeSeriesGeometry(
@@ -22,6 +23,12 @@ it.each(FIELDS)('gives a constant %s series distinct axis labels', (field) => {
 
   expect(labels.length).toBeGreaterThan(1);
   expect(new Set(labels).size).toBe(labels.length);
+});
+
+it('has a tick above the highest value', () => {
+  const { points, valueTicks } = computeGeometry('wind');
+
+  expect(valueTicks.at(-1).position).toBeLessThan(points[0].y);
 });
 
 it('places a missing value below zero', () => {

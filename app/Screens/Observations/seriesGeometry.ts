@@ -12,8 +12,9 @@ import { type FieldUnits, getDisplayUnit } from './valueFormat';
 
 export const TIME_LABEL_WIDTH = 40;
 const DIGIT_WIDTH = 7.5;
-const PLOT_HEIGHT = 110;
+const PLOT_HEIGHT = 128;
 const PLOT_MARGIN = 12;
+const VALUE_TICK_COUNT = 4;
 const TICK_STEPS_HOURS = [1, 2, 3, 6, 12];
 const MAX_TICK_STEP_HOURS = 24;
 /** In the server's units. The margin keeps the axis of a constant series readable. */
@@ -77,9 +78,9 @@ export function computeSeriesGeometry(
 
   const plotTop = theme.text.axis.lineHeight / 2;
   const plotBottom = plotTop + PLOT_HEIGHT * theme.textScale;
-  const getY = scaleLinear(domain.map(convertValue), [plotBottom, plotTop]);
+  const getY = scaleLinear(domain.map(convertValue), [plotBottom, plotTop]).nice(VALUE_TICK_COUNT);
   const valueTicks = getY
-    .ticks(3)
+    .ticks(VALUE_TICK_COUNT)
     .map((value) => ({ position: getY(value), label: formatValue(value) }));
 
   const labelLength = Math.max(0, ...valueTicks.map(({ label }) => label.length));

@@ -3,8 +3,8 @@ import { useWindowDimensions } from 'react-native';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 
-const MIN_COLUMN_LAYOUT_WIDTH = 320;
-const MIN_BODY_TEXT_LAYOUT_WIDTH = 375;
+const MIN_COMPACT_LAYOUT_WIDTH = 320;
+const MIN_REGULAR_LAYOUT_WIDTH = 375;
 
 /** The relative width of each column. */
 export const COLUMN_FLEX = {
@@ -16,17 +16,13 @@ export const COLUMN_FLEX = {
   altimeter: 49,
 } as const;
 
-/** True when the text is too large for columns, so that each value needs its own label. */
-export function useIsStackedLayout(): boolean {
-  return useWindowDimensions().width / useTheme().textScale < MIN_COLUMN_LAYOUT_WIDTH;
-}
+export const CELL_TEXT_VARIANTS = { stacked: 'body', compact: 'caption', regular: 'body' } as const;
 
-/** Six columns fit a small phone only in the smaller size. */
-export function useCellVariant(): 'body' | 'caption' {
+/** `stacked` has no columns, so each value needs a label. `compact` has narrow columns. */
+export function useTableLayout(): 'stacked' | 'compact' | 'regular' {
   const width = useWindowDimensions().width / useTheme().textScale;
-  return width >= MIN_COLUMN_LAYOUT_WIDTH && width < MIN_BODY_TEXT_LAYOUT_WIDTH
-    ? 'caption'
-    : 'body';
+  if (width < MIN_COMPACT_LAYOUT_WIDTH) return 'stacked';
+  return width < MIN_REGULAR_LAYOUT_WIDTH ? 'compact' : 'regular';
 }
 
 /** The table is one card, which the list renders in three parts. */

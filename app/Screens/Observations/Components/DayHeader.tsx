@@ -9,13 +9,13 @@ import { createStyles } from '@Contexts/ThemeContext';
 import { formatMonthAndDay } from '@Utils/timeFormat';
 
 import { FIELDS } from '../entries';
-import { COLUMN_FLEX, useIsStackedLayout } from '../tableStyles';
+import { COLUMN_FLEX, useTableLayout } from '../tableStyles';
 
 /** Screen readers skip the column names, because each row's label includes them. */
 export function DayHeader({ date }: { date: string }): ReactNode {
   const { t } = useTranslation('observations');
   const styles = useStyles();
-  const isStacked = useIsStackedLayout();
+  const isStacked = useTableLayout() === 'stacked';
   return (
     <View style={styles.header}>
       <Heading variant="captionStrong" style={{ flex: COLUMN_FLEX.time }}>

@@ -10,7 +10,7 @@ import { useUnits } from '@Hooks/useUnits';
 import { formatZuluDayAndTime, formatZuluTime } from '@Utils/aviationFormat';
 
 import { type Entry, FIELDS } from '../entries';
-import { COLUMN_FLEX, useCellVariant, useIsStackedLayout } from '../tableStyles';
+import { CELL_TEXT_VARIANTS, COLUMN_FLEX, useTableLayout } from '../tableStyles';
 import { formatLongCell } from '../valueFormat';
 import { ValueCell } from './ValueCell';
 
@@ -24,8 +24,8 @@ export function EntryRow({ entry, isExpanded, onPress }: EntryRowProps): ReactNo
   const { t } = useTranslation('observations');
   const styles = useStyles();
   const units = useUnits();
-  const cellVariant = useCellVariant();
-  const isStacked = useIsStackedLayout();
+  const layout = useTableLayout();
+  const isStacked = layout === 'stacked';
 
   const isMissed = entry.raw === null;
   const marks = [
@@ -44,9 +44,11 @@ export function EntryRow({ entry, isExpanded, onPress }: EntryRowProps): ReactNo
       style={[styles.row, isStacked && styles.stackedRow]}
     >
       <View style={isStacked ? styles.stackedTime : { flex: COLUMN_FLEX.time }}>
-        <AppText variant={isStacked ? 'label' : cellVariant}>{formatZuluTime(entry.time)}</AppText>
+        <AppText variant={isStacked ? 'label' : CELL_TEXT_VARIANTS[layout]}>
+          {formatZuluTime(entry.time)}
+        </AppText>
         {marks.length > 0 && (
-          <AppText variant="axis" color="textSecondary">
+          <AppText variant="axis" color="textSecondary" style={!isStacked && styles.marks}>
             {marks.join(' ')}
           </AppText>
         )}
@@ -54,22 +56,21 @@ export function EntryRow({ entry, isExpanded, onPress }: EntryRowProps): ReactNo
       {isMissed ? (
         <AppText color="textSecondary">{t('table.missedReport')}</AppText>
       ) : (
-        FIELDS.map((field) => (
-          <ValueCell key={field} entry={entry} field={field} units={units} isLabeled={isStacked} />
-        ))
+        FIELDS.map((field) => <ValueCell key={field} entry={entry} field={field} units={units} />)
       )}
     </Touchable>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, textScale }) => ({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.md - 1,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  stackedRow: { flexWrap: 'wrap', columnGap: SPACING.lg, paddingVertical: SPACING.md },
+  // "SPECI COR" is wider than the time column, and continues below the temperature.
+  marks: { marginRight: -SPACING.xxl * textScale },
+  stackedRow: { flexWrap: 'wrap', columnGap: SPACING.lg },
   stackedTime: { width: '100%', flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
 }));

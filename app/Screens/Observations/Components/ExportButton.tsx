@@ -8,10 +8,9 @@ import { showToast } from '@Utils/toast';
 import { buildCsvFile } from '../buildCsvFile';
 import type { Span } from '../entries';
 
-export function ExportButton({ span }: { span: Span | undefined }): ReactNode {
+export function ExportButton({ span }: { span: Span }): ReactNode {
   const { t } = useTranslation('observations');
   const { share } = useServices();
-  if (!span?.entries.length) return null;
   return (
     <IconButton
       icon="share-outline"

@@ -10,7 +10,7 @@ import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { ObservationField } from '@Types/observations';
 
 import { countValues, type Entry, FIELDS } from '../entries';
-import { useIsStackedLayout } from '../tableStyles';
+import { useTableLayout } from '../tableStyles';
 import { COUNT_COLUMNS, QualityRow } from './QualityRow';
 
 interface QualityCardProps {
@@ -27,7 +27,7 @@ export function QualityCard({
   const { t } = useTranslation('observations');
   const { textScale } = useTheme();
   const styles = useStyles();
-  const isStacked = useIsStackedLayout();
+  const isStacked = useTableLayout() === 'stacked';
   return (
     <Card style={styles.card}>
       <View style={styles.header}>

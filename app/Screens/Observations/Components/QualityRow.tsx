@@ -9,7 +9,7 @@ import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { ObservationField, QcStatus } from '@Types/observations';
 
 import { QC_HUES } from '../entries';
-import { useIsStackedLayout } from '../tableStyles';
+import { useTableLayout } from '../tableStyles';
 
 export const COUNT_COLUMNS = [
   { status: 'pass', width: 34, color: 'textPrimary' },
@@ -28,9 +28,12 @@ export function QualityRow({ field, counts, isSelected, onPress }: QualityRowPro
   const { t } = useTranslation('observations');
   const { hues, textScale } = useTheme();
   const styles = useStyles();
-  const isStacked = useIsStackedLayout();
+  const layout = useTableLayout();
+  const isStacked = layout === 'stacked';
   const name = t(`fields.${field}`);
   const columns = COUNT_COLUMNS.map((column) => ({ ...column, count: counts[column.status] }));
+  // A compact row leaves too little width for the segments to be in proportion.
+  const segments = layout === 'compact' ? [] : columns.filter(({ count }) => count > 0);
 
   return (
     <Touchable
@@ -42,14 +45,12 @@ export function QualityRow({ field, counts, isSelected, onPress }: QualityRowPro
     >
       <AppText style={isStacked ? styles.fullWidth : styles.name}>{name}</AppText>
       <View style={[styles.bar, isStacked ? styles.fullWidth : styles.flexibleWidth]}>
-        {columns
-          .filter(({ count }) => count > 0)
-          .map(({ status, count }) => (
-            <View
-              key={status}
-              style={[styles.segment, { flex: count, backgroundColor: hues[QC_HUES[status]].fill }]}
-            />
-          ))}
+        {segments.map(({ status, count }) => (
+          <View
+            key={status}
+            style={[styles.segment, { flex: count, backgroundColor: hues[QC_HUES[status]].fill }]}
+          />
+        ))}
       </View>
       {columns.map(({ status, count, width, color }) => (
         <AppText

@@ -51,6 +51,8 @@ export function SeriesControls({
 const useStyles = createStyles(({ colors, outline }) => ({
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   stationButton: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
@@ -59,5 +61,6 @@ const useStyles = createStyles(({ colors, outline }) => ({
     borderRadius: RADIUS.pill,
     ...outline,
   },
-  spanControl: { flexGrow: 1, maxWidth: '100%' },
+  // The station button grows only when it is alone on its line.
+  spanControl: { flexGrow: 1000, maxWidth: '100%' },
 }));

@@ -1,10 +1,4 @@
-import {
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-  useMemo,
-  useState,
-} from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { ScreenList } from '@Components/ScreenList';
@@ -19,23 +13,14 @@ import { EntryRow } from './EntryRow';
 import { SeriesOverview } from './SeriesOverview';
 import { TableTitle } from './TableTitle';
 
-interface SeriesListProps extends PropsWithChildren {
-  span: Span | undefined;
-  /** Shown while `span` is absent or has no reports. */
-  emptyState: ReactElement;
-}
-
-/** `children` are the controls. A station can have 900 reports, so the rows are virtualized. */
-export function SeriesList({ span, emptyState, children }: SeriesListProps): ReactNode {
+/** A station can have 900 reports, so the rows are virtualized. */
+export function SeriesList({ span, header }: { span: Span; header: ReactNode }): ReactNode {
+  const { entries } = span;
   const styles = useTableStyles();
   const [filter, setFilter] = useState<EntryFilter>('all');
   const [expandedKey, setExpandedKey] = useState<string>();
 
-  const listedEntries = useMemo(
-    () => filterEntries(span?.entries ?? [], filter).reverse(),
-    [span, filter],
-  );
-  const hasReports = span !== undefined && span.entries.length > 0;
+  const listedEntries = useMemo(() => filterEntries(entries, filter).reverse(), [entries, filter]);
 
   return (
     <ScreenList
@@ -48,11 +33,9 @@ export function SeriesList({ span, emptyState, children }: SeriesListProps): Rea
       ListFooterComponentStyle={null}
       ListHeaderComponent={
         <>
-          {children}
-          {hasReports ? <SeriesOverview span={span} /> : emptyState}
-          {hasReports && (
-            <TableTitle entries={span.entries} filter={filter} onFilterChange={setFilter} />
-          )}
+          {header}
+          <SeriesOverview span={span} />
+          <TableTitle entries={entries} filter={filter} onFilterChange={setFilter} />
         </>
       }
       renderItem={({ item: entry, index }) => {
@@ -67,14 +50,14 @@ export function SeriesList({ span, emptyState, children }: SeriesListProps): Rea
               isExpanded={isExpanded}
               onPress={() => setExpandedKey(isExpanded ? undefined : entry.key)}
             />
-            {isExpanded && span && <EntryDetail entry={entry} origin={span} />}
+            {isExpanded && <EntryDetail entry={entry} origin={span} />}
           </View>
         );
       }}
       ListFooterComponent={
         <>
-          {hasReports && <View style={styles.cardBottom} />}
-          {span && <SourceFooter source={span.source} />}
+          <View style={styles.cardBottom} />
+          <SourceFooter source={span.source} />
         </>
       }
     />

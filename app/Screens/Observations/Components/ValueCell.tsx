@@ -9,7 +9,7 @@ import type { ObservationField } from '@Types/observations';
 import { formatNumber } from '@Utils/unitFormat';
 
 import { type Entry, getCell } from '../entries';
-import { COLUMN_FLEX, useCellVariant } from '../tableStyles';
+import { CELL_TEXT_VARIANTS, COLUMN_FLEX, useTableLayout } from '../tableStyles';
 import { type FieldUnits, formatShortCell } from '../valueFormat';
 
 const VALUE_COLORS = { pass: 'textPrimary', suspect: 'onFill', missing: 'textSecondary' } as const;
@@ -18,14 +18,13 @@ interface ValueCellProps {
   entry: Entry;
   field: ObservationField;
   units: FieldUnits;
-  /** Shows the column name before the value. */
-  isLabeled: boolean;
 }
 
-export function ValueCell({ entry, field, units, isLabeled }: ValueCellProps): ReactNode {
+export function ValueCell({ entry, field, units }: ValueCellProps): ReactNode {
   const { t } = useTranslation('observations');
   const styles = useStyles();
-  const variant = useCellVariant();
+  const layout = useTableLayout();
+  const isLabeled = layout === 'stacked';
   const { qc } = getCell(entry, field);
   return (
     <View style={isLabeled ? styles.labeledCell : [styles.column, { flex: COLUMN_FLEX[field] }]}>
@@ -35,7 +34,7 @@ export function ValueCell({ entry, field, units, isLabeled }: ValueCellProps): R
         </AppText>
       )}
       <View style={qc === 'suspect' && styles.suspect}>
-        <AppText variant={variant} color={VALUE_COLORS[qc]}>
+        <AppText variant={CELL_TEXT_VARIANTS[layout]} color={VALUE_COLORS[qc]}>
           {formatShortCell(entry, field, units)}
         </AppText>
       </View>
