@@ -91,8 +91,8 @@ async function visitProviderContent(app: AppDriver) {
   await app.pressControl('Back');
   await app.pressControl('Back');
   await app.openFromMenu('Resources');
-  await expect(app.getText(/^Flights at/)).toBeVisible();
-  const links = app.page.getByRole('button', { name: /About \d|Live map|Flights at|^FAA/ });
+  await expect(app.getText('FlightAware')).toBeVisible();
+  const links = app.page.getByRole('button', { name: /About \d|Live map|^FlightAware|^FAA/ });
   for (const link of await links.all()) {
     await link.click();
     await app.pressControl('Open in browser');

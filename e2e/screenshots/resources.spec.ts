@@ -26,7 +26,7 @@ test('resources and a provider page', async ({ app, page }) => {
   await app.captureScreenshot('resources-empty');
 
   await selectPlace(app, /Kansas City/);
-  await expect(app.getText(/^Flights at/)).toBeVisible();
+  await expect(app.getText('FlightAware')).toBeVisible();
   await app.captureScreenshot('resources');
   await app.getText('Live cameras').evaluate((heading) => heading.scrollIntoView());
   await app.captureScreenshot('resources-cameras');

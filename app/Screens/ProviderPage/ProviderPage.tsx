@@ -1,14 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { Badge } from '@Components/Badge';
 import { Button } from '@Components/Button';
 import { Icon } from '@Components/Icon';
 import { IconButton } from '@Components/IconButton';
-import { ScreenFrame } from '@Components/Screen';
+import { Screen, ScreenFrame, ScreenScrollView } from '@Components/Screen';
 import { EmptyState } from '@Components/States/EmptyState';
+import { WrapRow } from '@Components/WrapRow';
 import { useServices } from '@Contexts/ServicesContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { ScreenProps } from '@Types/navigation';
@@ -27,9 +28,9 @@ export function ProviderPage({ route }: ScreenProps<'ProviderPage'>): ReactNode 
 
   if (getHttpsHost(url) === null) {
     return (
-      <ScreenFrame title={title}>
+      <Screen title={title}>
         <EmptyState icon="lock-open-outline" hue="orange" message={t('page.insecure')} />
-      </ScreenFrame>
+      </Screen>
     );
   }
 
@@ -53,7 +54,7 @@ export function ProviderPage({ route }: ScreenProps<'ProviderPage'>): ReactNode 
         )
       }
     >
-      <View style={styles.addressBar}>
+      <WrapRow variant="justified" style={styles.addressBar}>
         <View style={styles.address}>
           {status === 'loading' ? (
             <ActivityIndicator aria-label={t('page.loading')} color={colors.textSecondary} />
@@ -65,14 +66,14 @@ export function ProviderPage({ route }: ScreenProps<'ProviderPage'>): ReactNode 
           </AppText>
         </View>
         <Badge variant="outlined" hue="gray" label={t('providerContent')} />
-      </View>
+      </WrapRow>
       {status === 'failed' ? (
-        <ScrollView contentContainerStyle={styles.failure}>
+        <ScreenScrollView hasFooter={!isLargeText}>
           <EmptyState icon="cloud-offline-outline" hue="orange" message={t('page.failed')}>
             <Button label={t('common:actions.retry')} onPress={() => setStatus('loading')} />
             <Button variant="secondary" {...browserAction} />
           </EmptyState>
-        </ScrollView>
+        </ScreenScrollView>
       ) : (
         <webView.PageView url={url} onLoad={handleLoad} onError={() => setStatus('failed')} />
       )}

@@ -89,7 +89,7 @@ it('links to an airport instead of a nearer station without an IATA code', async
     { icao: 'KLGA', iata: 'LGA' },
   ]);
 
-  await pressControl(/Flights at KLGA/);
+  await pressControl(/departures at KLGA/);
 
   expect(webView.requestedUrls).toEqual(['https://flights.test/KLGA']);
 });
@@ -97,7 +97,7 @@ it('links to an airport instead of a nearer station without an IATA code', async
 it('links to the nearest station when none has an IATA code', async () => {
   await openResources({ airportLink: AIRPORT_LINK }, [{ icao: 'K13K', iata: null }]);
 
-  expect(await screen.findByText('Flights at K13K')).toBeOnTheScreen();
+  expect(await screen.findByText('Arrivals and departures at K13K')).toBeOnTheScreen();
 });
 
 it('loads no page before a tap', async () => {

@@ -7,6 +7,7 @@ import { AppText } from '@Components/AppText';
 import { Badge } from '@Components/Badge';
 import { ServerThumbnail } from '@Components/ServerThumbnail';
 import { Touchable } from '@Components/Touchable';
+import { WrapRow } from '@Components/WrapRow';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
@@ -60,11 +61,11 @@ export function CameraSection({ resources }: { resources: ApiSchemas['Resources'
   return (
     <ResourceSection title={t('cameras.title')}>
       {cameras.length > 0 && (
-        <View style={styles.grid}>
+        <WrapRow variant="tiles" style={styles.grid}>
           {cameras.map((camera) => (
             <CameraTile key={camera.id} camera={camera} />
           ))}
-        </View>
+        </WrapRow>
       )}
       {faaCameraUrl !== null && (
         <ProviderLinkRow
@@ -79,14 +80,11 @@ export function CameraSection({ resources }: { resources: ApiSchemas['Resources'
 }
 
 const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: SPACING.sm,
-  },
+  grid: { gap: SPACING.sm },
   tile: {
-    width: isLargeText ? '100%' : '49%',
+    flexGrow: 1,
+    flexBasis: isLargeText ? '100%' : '40%',
+    maxWidth: isLargeText ? '100%' : '50%',
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
     overflow: 'hidden',

@@ -35,7 +35,6 @@ function ResourceList({ place, resources, isOld }: ResourceListProps): ReactNode
   }
   return (
     <>
-      {hasItems && <Notice hue="gray" message={t('providerNote')} />}
       {unavailableSections.includes('radio') && <Notice message={t('radio.unavailable')} />}
       {radioStations.length > 0 && (
         <ResourceSection title={t('radio.title')}>
@@ -53,6 +52,7 @@ function ResourceList({ place, resources, isOld }: ResourceListProps): ReactNode
       )}
       {hasCameras && <CameraSection resources={resources} />}
       {unavailableSections.includes('cameras') && <Notice message={t('cameras.unavailable')} />}
+      {hasItems && <Notice hue="gray" message={t('providerNote')} />}
     </>
   );
 }

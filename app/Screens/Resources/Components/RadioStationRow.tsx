@@ -13,6 +13,7 @@ import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useUnits } from '@Hooks/useUnits';
 import type { ApiSchemas } from '@Types/api';
+import { joinDetails } from '@Utils/text';
 import { formatNumber } from '@Utils/unitFormat';
 
 import { formatGridDistance } from '../formatGridDistance';
@@ -54,7 +55,7 @@ export function RadioStationRow({ station, isOld }: RadioStationRowProps): React
           <View style={styles.details}>
             <AppText variant="label">{`${station.siteName}, ${station.state}`}</AppText>
             <AppText variant="caption" color="textSecondary">
-              {`${station.callSign} · ${formatGridDistance(station.distanceM, units)}`}
+              {joinDetails([station.callSign, formatGridDistance(station.distanceM, units)])}
             </AppText>
             <WrapRow style={styles.badges}>
               <Badge

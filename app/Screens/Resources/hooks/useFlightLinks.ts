@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useNearestStationsQuery } from '@Api/stationSearchQuery';
 import type { ApiSchemas } from '@Types/api';
 import type { Place } from '@Types/place';
-import { joinDetails } from '@Utils/text';
 
 import type { ProviderLink } from '../Components/ProviderLinkRow';
 
@@ -26,8 +25,8 @@ export function useFlightLinks(
   }));
   if (airportLink && airport) {
     links.push({
-      title: t('flights.airport', { icao: airport.icao }),
-      subtitle: joinDetails([airport.name, airportLink.provider]),
+      title: airportLink.provider,
+      subtitle: t('flights.airport', { icao: airport.icao }),
       icon: 'airplane',
       url: airportLink.urlTemplate.replace('{icao}', airport.icao),
     });
