@@ -17,18 +17,20 @@ const STORM = {
   advisory: {},
 };
 
-async function captureWhenLoaded(app, name, options = {}) {
+async function captureWhenLoaded(app, name) {
   await expect(app.getText('Checking…')).toHaveCount(0);
   await expect(app.page.getByRole('progressbar')).toHaveCount(0);
-  await app.captureScreenshot(name, options);
+  await app.captureScreenshot(name);
 }
 
-test('topics and viewers', async ({ app, page }) => {
-  // The sample data has no storm outside the hurricane season.
-  await page.route('**/products/active-storms', async (route) => {
+async function overrideProduct(page, productId, fields) {
+  await page.route(`**/products/${productId}`, async (route) => {
     const product = await (await route.fetch()).json();
-    await route.fulfill({ json: { ...product, storms: [STORM] } });
+    await route.fulfill({ json: { ...product, ...fields } });
   });
+}
+
+test('topics and viewers', async ({ app }) => {
   await app.seedStore('pinnedProducts', { productIds: ['storm-map-day1'] });
   await app.launchApp();
   await app.openFromMenu('Products');
@@ -41,14 +43,11 @@ test('topics and viewers', async ({ app, page }) => {
   await app.pressControl('Exit full screen');
   await app.pressControl('Back');
 
-  for (const topic of ['Tropical', 'Lightning', 'Winter']) {
+  for (const topic of ['Tropical', 'Lightning', 'Winter', 'Space weather']) {
     await app.pressControl(new RegExp(`^${topic}`));
-    await captureWhenLoaded(app, `products-topic-${topic.toLowerCase()}`);
+    await captureWhenLoaded(app, `products-topic-${topic.toLowerCase().replace(' ', '-')}`);
     await app.pressControl('Back');
   }
-  await app.pressControl(/^Space weather/);
-  await captureWhenLoaded(app, 'products-topic-space-weather', { pageCount: 2 });
-  await app.pressControl('Back');
 
   await app.pressControl(/^Discussions/);
   await captureWhenLoaded(app, 'products-topic-discussions');
@@ -78,6 +77,7 @@ test('product states', async ({ app, page }) => {
     'alaska-discussion',
     'storm-map-day1',
     'winter-discussion',
+    'active-storms',
   ];
   await app.seedStore('pinnedProducts', { productIds });
   const catalogRoute = new Promise((resolve) => page.route('**/products', resolve, { times: 1 }));
@@ -85,10 +85,9 @@ test('product states', async ({ app, page }) => {
     route.fulfill({ status: 503, json: { code: 'provider_unavailable' } }),
   );
   await page.route(/storm-map-day1\/image/, (route) => route.abort());
-  await page.route('**/products/winter-discussion', async (route) => {
-    const product = await (await route.fetch()).json();
-    await route.fulfill({ json: { ...product, status: 'not_issued', text: null } });
-  });
+  // The sample data has these two states only in some seasons.
+  await overrideProduct(page, 'winter-discussion', { status: 'not_issued', text: null });
+  await overrideProduct(page, 'active-storms', { storms: [STORM] });
   await app.launchApp({ places: [LONDON] });
   await app.openFromMenu('Products');
   await app.captureScreenshot('products-loading');
@@ -115,6 +114,9 @@ test('product states', async ({ app, page }) => {
   await app.pressControl('Back');
   await openPinnedProduct(/Snow and ice discussion/);
   await captureWhenLoaded(app, 'products-text-not-issued');
+  await app.pressControl('Back');
+  await openPinnedProduct(/Active storms/);
+  await captureWhenLoaded(app, 'products-active-storm');
   await app.pressControl('Back');
   await app.pressControl(/^Space weather/);
   await captureWhenLoaded(app, 'products-topic-card-failed');

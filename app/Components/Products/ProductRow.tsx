@@ -9,12 +9,19 @@ import type { ProductSummary } from '@Types/product';
 
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
+import type { IconName } from '../Icon';
 import { ServerThumbnail } from '../ServerThumbnail';
 import { Touchable } from '../Touchable';
 import { WrapRow } from '../WrapRow';
 import { IssueTime } from './IssueTime';
+import { OverdueBadge } from './OverdueBadge';
 import { getTopicAppearance } from './topicAppearance';
 import { type ProductPreview, useProductPreview } from './useProduct';
+
+const KIND_ICONS: Partial<Record<ProductSummary['kind'], IconName>> = {
+  text: 'document-text',
+  image: 'image',
+};
 
 export interface ProductRowProps {
   summary: ProductSummary;
@@ -22,13 +29,14 @@ export interface ProductRowProps {
 }
 
 function PreviewStatus({ product, isOffline, isPlaceMissing }: ProductPreview): ReactNode {
-  const { t } = useTranslation('products');
+  const { t } = useTranslation(['products', 'common']);
   if (product?.status === 'issued') {
     return (
       <>
-        <IssueTime product={product} />
+        <IssueTime product={product} format="age" color="textSecondary" />
+        <OverdueBadge product={product} />
         {isOffline && (
-          <Badge variant="tinted" hue="gray" icon="download-outline" label={t('row.saved')} />
+          <Badge variant="tinted" hue="indigo" icon="download-outline" label={t('row.saved')} />
         )}
       </>
     );
@@ -38,11 +46,11 @@ function PreviewStatus({ product, isOffline, isPlaceMissing }: ProductPreview): 
     if (isPlaceMissing) return t('row.needsPlace');
     if (product?.status === 'not_offered') return t('states.notOffered');
     if (product) return t('states.notIssued');
-    return t(isOffline ? 'row.failed' : 'row.loading');
+    return t(isOffline ? 'common:states.noData' : 'row.loading');
   }
 
   return (
-    <AppText variant="captionStrong" color={isOffline ? 'orange' : 'textSecondary'}>
+    <AppText variant="captionStrong" color="textSecondary">
       {getLabel()}
     </AppText>
   );
@@ -59,7 +67,7 @@ export function ProductRow({ summary, topicId }: ProductRowProps): ReactNode {
       {(summary.kind === 'image' || !isLargeText) && (
         <ServerThumbnail
           path={preview.product?.image?.thumbnailPath}
-          icon={summary.kind === 'text' ? 'document-text' : icon}
+          icon={KIND_ICONS[summary.kind] ?? icon}
           hue={hue}
           style={styles.thumbnail}
         />
@@ -86,6 +94,9 @@ const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
     backgroundColor: colors.surface,
     ...outline,
   },
-  thumbnail: { width: 72, height: 72, borderRadius: RADIUS.input },
+  thumbnail: {
+    ...(isLargeText ? { width: '100%', aspectRatio: 2 } : { width: 72, height: 72 }),
+    borderRadius: RADIUS.input,
+  },
   text: { flex: isLargeText ? undefined : 1, justifyContent: 'center', gap: SPACING.xs },
 }));

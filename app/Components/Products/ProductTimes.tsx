@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { QueryResult } from '@Api/useServerQuery';
 import { useNow } from '@Contexts/NowContext';
@@ -9,7 +8,8 @@ import type { Product } from '@Types/product';
 import { Notice } from '../Notice';
 import { UpdateStatus } from '../States/UpdateStatus';
 import { WrapRow } from '../WrapRow';
-import { isOverdue, IssueTime } from './IssueTime';
+import { isOverdue } from './isOverdue';
+import { IssueTime } from './IssueTime';
 
 /** When the provider issued a product, and when the server last checked for a newer one. */
 export function ProductTimes({ query }: { query: QueryResult<Product> }): ReactNode {
@@ -20,10 +20,8 @@ export function ProductTimes({ query }: { query: QueryResult<Product> }): ReactN
   return (
     <>
       <WrapRow variant="justified">
-        <IssueTime product={query.data} hasBadge={false} />
-        <View style={{ flexShrink: 1 }}>
-          <UpdateStatus query={query} />
-        </View>
+        <IssueTime product={query.data} />
+        <UpdateStatus query={query} />
       </WrapRow>
       {isOverdue(query.data, now) && <Notice icon="time" message={t('issue.overdueDetail')} />}
     </>

@@ -53,6 +53,6 @@ export function ScaleForecast({ days }: { days: ForecastDay[] }): ReactNode {
 const useStyles = createStyles(({ isLargeText }) => ({
   table: { gap: SPACING.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap' },
-  label: isLargeText ? { width: '100%' } : { flex: 4 },
+  label: isLargeText ? { width: '100%' } : { flex: 3.5 },
   value: { flex: 1, textAlign: isLargeText ? 'left' : 'right' },
 }));

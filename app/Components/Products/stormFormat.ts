@@ -2,8 +2,9 @@ import type { Hue } from '@Constants/colors';
 import type { Units } from '@Constants/units';
 import { i18n } from '@Locales/i18n';
 import type { ApiSchemas } from '@Types/api';
+import { formatCoordinates } from '@Utils/coordinateFormat';
 import { joinDetails } from '@Utils/text';
-import { formatNumber, formatWind, MISSING_VALUE } from '@Utils/unitFormat';
+import { formatWind, MISSING_VALUE } from '@Utils/unitFormat';
 import { convertWindSpeed } from '@Utils/units';
 
 export type Storm = ApiSchemas['TropicalStorm'];
@@ -42,10 +43,8 @@ export function formatStormMovement({ movementKt, movementDirDeg }: Storm, units
     : formatWind({ windKt: movementKt, windDirDeg: movementDirDeg }, units);
 }
 
-/** "Atlantic · 29.4°N 58.2°W". A storm's ID starts with the code of the basin where it formed. */
+/** "Atlantic · 29.4° N, 58.2° W". A storm's ID starts with the code of its basin. */
 export function formatStormPosition({ id, lat, lon }: Storm): string {
   const basins: Record<string, string> = i18n.t('products:storms.basins', { returnObjects: true });
-  const latitude = `${formatNumber(Math.abs(lat), 1)}°${lat < 0 ? 'S' : 'N'}`;
-  const longitude = `${formatNumber(Math.abs(lon), 1)}°${lon < 0 ? 'W' : 'E'}`;
-  return joinDetails([basins[id.slice(0, 2)], `${latitude} ${longitude}`]);
+  return joinDetails([basins[id.slice(0, 2)], formatCoordinates({ lat, lon }, 1)]);
 }

@@ -69,14 +69,25 @@ it('summarizes the Kp chart for screen readers', async () => {
   expect(await screen.findByRole('img', { name: /Latest 3.0, highest .* 5.7/ })).toBeOnTheScreen();
 });
 
-it('shows no issue time offline for a product that is not stored', async () => {
+it('marks the row of an overdue product', async () => {
+  const services = createProductServices();
+  const overdueAt = '2027-05-14T18:30:00Z';
+  services.http.stubRoute('/products/local', () => buildProduct({ overdueAt }));
+  await renderApp(services);
+
+  await openTopic();
+
+  expect(await screen.findByText('Older than usual')).toBeOnTheScreen();
+});
+
+it('shows no data offline for a product that is not stored', async () => {
   const { connectivity } = await renderApp(createProductServices());
   await openTopic();
   await screen.findAllByText(/^Issued/);
 
   await act(() => connectivity.setOnline(false));
 
-  expect(screen.queryByText(/^Issued/)).toBeNull();
+  expect(screen.getAllByText('No data yet – connect to load')).toHaveLength(2);
 });
 
 it('does not store the products that a topic only lists', async () => {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useProductCatalogQuery } from '@Api/productQueries';
 import { PlaceSwitcher } from '@Components/PlaceSwitcher';
 import { ProductList } from '@Components/Products/ProductList';
-import { ScreenFrame } from '@Components/Screen';
+import { Screen, ScreenFrame } from '@Components/Screen';
 import { EmptyState } from '@Components/States/EmptyState';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
@@ -19,34 +19,33 @@ export function ProductTopic({ route }: ScreenProps<'ProductTopic'>): ReactNode 
   const { topicId } = route.params;
   const query = useProductCatalogQuery();
   const topic = query.data?.topics.find(({ id }) => id === topicId);
-  const summaries = topic?.products ?? [];
-  const sources = [...new Set(summaries.map(({ source }) => source))];
 
+  if (!topic) {
+    return (
+      <Screen title={t('title')}>
+        <QueryContent query={query} skeletonHeights={[96, 96, 96]}>
+          {() => <EmptyState icon="newspaper-outline" message={t('states.topicRemoved')} />}
+        </QueryContent>
+      </Screen>
+    );
+  }
+
+  const sources = [...new Set(topic.products.map(({ source }) => source))];
   return (
     <ScreenFrame
-      title={topic?.title ?? t('title')}
-      headerActions={summaries.some(({ isLocal }) => isLocal) && <PlaceSwitcher />}
+      title={topic.title}
+      headerActions={topic.products.some(({ isLocal }) => isLocal) && <PlaceSwitcher />}
     >
       <ProductList
-        items={summaries.map((summary) => ({ summary, topicId }))}
+        items={topic.products.map((summary) => ({ summary, topicId }))}
         Item={TopicItem}
         header={
           <>
             <UpdateStatus query={query} />
-            {topic && <MapLayerLink topic={topic} />}
+            <MapLayerLink topic={topic} />
           </>
         }
-        footer={
-          <QueryContent query={query} skeletonHeights={[112, 112, 112]}>
-            {() =>
-              topic ? (
-                <SourceFooter source={sources.join(', ')} />
-              ) : (
-                <EmptyState icon="newspaper-outline" message={t('states.topicRemoved')} />
-              )
-            }
-          </QueryContent>
-        }
+        footer={<SourceFooter source={sources.join(', ')} />}
       />
     </ScreenFrame>
   );

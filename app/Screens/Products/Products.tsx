@@ -7,7 +7,7 @@ import { Heading } from '@Components/Heading';
 import { ProductList } from '@Components/Products/ProductList';
 import { ProductRow } from '@Components/Products/ProductRow';
 import { getTopicAppearance } from '@Components/Products/topicAppearance';
-import { ScreenFrame } from '@Components/Screen';
+import { ScreenFrame, ScreenScrollView } from '@Components/Screen';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
@@ -25,44 +25,52 @@ export function Products({ navigation }: ScreenProps<'Products'>): ReactNode {
     .flatMap((topic) => topic.products.map((summary) => ({ summary, topicId: topic.id })))
     .filter(({ summary }) => pinnedIds.includes(summary.id));
 
-  function renderHeading(title: string): ReactNode {
-    if (pinnedItems.length === 0) return null;
-    return <Heading>{title}</Heading>;
-  }
+  const topicTiles = (
+    <QueryContent query={query} skeletonHeights={[120, 120, 120, 120, 120]}>
+      {({ topics, source }) => (
+        <>
+          <WrapRow variant="tiles">
+            {topics.map(({ id, title, description }) => (
+              <CategoryTile
+                key={id}
+                title={title}
+                subtitle={description}
+                {...getTopicAppearance(id)}
+                onPress={() => navigation.navigate('ProductTopic', { topicId: id })}
+              />
+            ))}
+          </WrapRow>
+          <SourceFooter source={source} />
+        </>
+      )}
+    </QueryContent>
+  );
 
   return (
     <ScreenFrame title={t('title')}>
-      <ProductList
-        items={pinnedItems}
-        Item={ProductRow}
-        header={
-          <>
-            <UpdateStatus query={query} />
-            {renderHeading(t('pins.title'))}
-          </>
-        }
-        footer={
-          <QueryContent query={query} skeletonHeights={[120, 120, 120, 120, 120]}>
-            {({ topics, source }) => (
-              <>
-                {renderHeading(t('topics'))}
-                <WrapRow variant="tiles">
-                  {topics.map(({ id, title, description }) => (
-                    <CategoryTile
-                      key={id}
-                      title={title}
-                      subtitle={description}
-                      {...getTopicAppearance(id)}
-                      onPress={() => navigation.navigate('ProductTopic', { topicId: id })}
-                    />
-                  ))}
-                </WrapRow>
-                <SourceFooter source={source} />
-              </>
-            )}
-          </QueryContent>
-        }
-      />
+      {pinnedItems.length === 0 ? (
+        <ScreenScrollView isRefreshable>
+          <UpdateStatus query={query} />
+          {topicTiles}
+        </ScreenScrollView>
+      ) : (
+        <ProductList
+          items={pinnedItems}
+          Item={ProductRow}
+          header={
+            <>
+              <UpdateStatus query={query} />
+              <Heading>{t('pins.title')}</Heading>
+            </>
+          }
+          footer={
+            <>
+              <Heading>{t('topics')}</Heading>
+              {topicTiles}
+            </>
+          }
+        />
+      )}
     </ScreenFrame>
   );
 }

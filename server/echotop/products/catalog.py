@@ -88,7 +88,7 @@ class CatalogTopic(_CatalogModel):
 def create_storm_entry(storm_bin: str, title: str = "Tropical cyclone") -> CatalogEntry:
     return CatalogEntry(
         title=title,
-        description="The storm’s position, warnings and forecast.",
+        description="Position, warnings and forecast",
         source="National Hurricane Center",
         format="nws_text",
         cadence_hours=6,

@@ -7,6 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '@Components/AppText';
 import { Heading } from '@Components/Heading';
 import { IssueTime } from '@Components/Products/IssueTime';
+import { OverdueBadge } from '@Components/Products/OverdueBadge';
 import { SystemBarStyle } from '@Components/SystemBarStyle';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
@@ -40,6 +41,7 @@ export function FullScreenFrame({
           {title}
         </Heading>
         {product && <IssueTime product={product} color="onAccent" />}
+        {product && <OverdueBadge product={product} />}
         <AppText variant="caption" color="onTabBarInactive">
           {t('states.unofficialSource', { source })}
         </AppText>

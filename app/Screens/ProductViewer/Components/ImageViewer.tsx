@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@Components/Button';
@@ -16,12 +15,8 @@ import { ZoomableImage } from './ZoomableImage';
 export function ImageViewer(props: ViewerProps): ReactNode {
   const { summary, productId, query, onSelectProduct } = props;
   const { t } = useTranslation(['products', 'common']);
-  const navigation = useNavigation();
   const [isFullScreen, setIsFullScreen] = useState(false);
   const [failedPath, setFailedPath] = useState<string>();
-
-  // From iOS 26 a swipe anywhere goes back, which would take over paging and panning.
-  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   const seriesIndex = summary.series.findIndex(({ id }) => id === productId);
   const title = joinDetails([summary.title, summary.series[seriesIndex]?.label]);
