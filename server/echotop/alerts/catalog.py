@@ -75,8 +75,8 @@ class AlertCatalog:
             await self._zone_store.load_stored_zones(feed.data.list_zone_ids())
         zones, zone_version = dict(self._zone_store.zones), self._zone_store.version
         ids_without_geometry = frozenset(self._zone_store.ids_without_geometry)
-        outlines = self._snapshot.index.outlines if self._snapshot else {}
-        index = await asyncio.to_thread(AlertIndex, feed.data.messages, zones, outlines)
+        zone_unions = self._snapshot.index.zone_unions if self._snapshot else {}
+        index = await asyncio.to_thread(AlertIndex, feed.data.messages, zones, zone_unions)
         self._snapshot = CatalogSnapshot(
             index,
             feed.fetched_at,

@@ -3,12 +3,11 @@
 from collections.abc import Sequence
 
 import shapely
-from pydantic import TypeAdapter
 from shapely.errors import ShapelyError
 from shapely.geometry import shape
 from shapely.geometry.base import BaseGeometry
 
-from echotop.alerts.schemas import AreaGeometry
+from echotop.alerts.schemas import AreaGeometry, GeoJsonMultiPolygon, GeoJsonPolygon
 from echotop.bbox import Bbox
 from echotop.grid import GridPoint
 
@@ -19,7 +18,6 @@ MAX_OUTLINE_VERTEX_COUNT = 200
 OUTLINE_TOLERANCES_DEG = (0.002, 0.004, 0.008, 0.016, 0.032, 0.064)
 
 WORLD_BOX = shapely.box(-180, -90, 180, 90)
-AREA_ADAPTER: TypeAdapter[AreaGeometry] = TypeAdapter(AreaGeometry)
 
 
 def parse_area(geojson: object) -> BaseGeometry | None:
@@ -49,8 +47,8 @@ def simplify_outward(area: BaseGeometry, tolerance_deg: float) -> BaseGeometry:
     return buffered_area.simplify(tolerance_deg)
 
 
-def build_outline(areas: Sequence[BaseGeometry]) -> AreaGeometry:
-    outline = area = merge_areas(areas)
+def build_outline(area: BaseGeometry) -> AreaGeometry:
+    outline = area
     for tolerance_deg in OUTLINE_TOLERANCES_DEG:
         if shapely.get_num_coordinates(outline) <= MAX_OUTLINE_VERTEX_COUNT:
             break
@@ -73,5 +71,12 @@ def build_bbox_area(bbox: Bbox) -> BaseGeometry:
 
 
 def convert_to_geojson(area: BaseGeometry) -> AreaGeometry:
-    rounded_area = shapely.transform(area, lambda points: points.round(COORDINATE_DECIMALS))
-    return AREA_ADAPTER.validate_json(shapely.to_geojson(rounded_area))
+    if isinstance(area, shapely.Polygon):
+        return GeoJsonPolygon(type="Polygon", coordinates=_list_rounded_rings(area))
+    polygons = [_list_rounded_rings(part) for part in shapely.get_parts(area)]
+    return GeoJsonMultiPolygon(type="MultiPolygon", coordinates=polygons)
+
+
+def _list_rounded_rings(polygon: shapely.Polygon) -> list[list[list[float]]]:
+    rings = shapely.get_rings(polygon)
+    return [shapely.get_coordinates(ring).round(COORDINATE_DECIMALS).tolist() for ring in rings]

@@ -1,8 +1,6 @@
 from collections.abc import Callable
 from datetime import timedelta
-from itertools import compress
 
-import shapely
 from shapely.geometry.base import BaseGeometry
 
 from echotop.alerts.catalog import AlertCatalog
@@ -112,7 +110,6 @@ class AlertsService:
 
 def _build_cell_alerts(matches: list[IndexedAlert], point: GridPoint) -> list[CellAlert]:
     clip_box = build_cell_box(point, LOCAL_AREA_MARGIN_DEG)
-    shapely.prepare(clip_box)
     return [
         CellAlert(**vars(match.alert), local_area=_build_local_area(match, clip_box))
         for match in matches
@@ -120,8 +117,7 @@ def _build_cell_alerts(matches: list[IndexedAlert], point: GridPoint) -> list[Ce
 
 
 def _build_local_area(match: IndexedAlert, clip_box: BaseGeometry) -> LocalArea | None:
-    local_areas = compress(match.areas, shapely.intersects(clip_box, match.areas))
-    area = merge_areas([local_area.intersection(clip_box) for local_area in local_areas])
+    area = merge_areas([match.area.intersection(clip_box)])
     if area.is_empty:
         return None
     return LocalArea(

@@ -1,3 +1,4 @@
+from array import array
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from datetime import datetime
@@ -5,20 +6,27 @@ from datetime import datetime
 from shapely import STRtree
 from shapely.geometry.base import BaseGeometry
 
-from echotop.alerts.geometry import build_outline
+from echotop.alerts.geometry import build_outline, merge_areas
 from echotop.alerts.messages import AlertMessage
 from echotop.alerts.schemas import Alert, AreaGeometry
 from echotop.alerts.zone_regions import can_zones_intersect, get_statewide_zone_id
 from echotop.alerts.zone_store import ZONE_TOLERANCE_M, Zone
 
-Outlines = Mapping[tuple[Zone, ...], AreaGeometry]
+
+@dataclass(frozen=True)
+class ZoneUnion:
+    area: BaseGeometry
+    outline: AreaGeometry | None
+
+
+ZoneUnions = Mapping[tuple[Zone, ...], ZoneUnion]
 
 
 @dataclass(frozen=True)
 class IndexedAlert:
     alert: Alert
-    # The alert's own polygon, or the areas of those of its zones that have arrived.
-    areas: list[BaseGeometry]
+    # The alert's own polygon, or the union of those of its zones that have arrived.
+    area: BaseGeometry
     tolerance_m: int
     missing_zone_ids: list[str]
 
@@ -27,19 +35,27 @@ class AlertIndex:
     """Finds alerts by area, and by zone ID for the zones whose geometry is missing."""
 
     def __init__(
-        self, messages: list[AlertMessage], zones: Mapping[str, Zone], earlier_outlines: Outlines
+        self, messages: list[AlertMessage], zones: Mapping[str, Zone], earlier_unions: ZoneUnions
     ) -> None:
-        """Reuse `earlier_outlines`, because merging zones is the slow part of a rebuild."""
-        self.outlines: Outlines = {
-            group: earlier_outlines.get(group) or build_outline([zone.area for zone in group])
-            for message in messages
-            if (group := _get_known_zones(message, zones))
+        """Reuse `earlier_unions`, because merging zones is the slow part of a rebuild."""
+        zone_groups = [_get_known_zones(message, zones) for message in messages]
+        self.zone_unions: ZoneUnions = {
+            group: earlier_unions.get(group) or _merge_zones(group) for group in set(zone_groups)
         }
         self._entries = [self._create_entry(message, zones) for message in messages]
-        self._tree = STRtree([area for entry in self._entries for area in entry.areas])
-        self._entry_indexes_by_area = [
-            index for index, entry in enumerate(self._entries) for _ in entry.areas
+        # The tree holds single zones, whose intersection test is faster than that of a union.
+        areas_by_entry = [
+            [message.area] if message.area else [zone.area for zone in group]
+            for message, group in zip(messages, zone_groups, strict=True)
         ]
+        self._tree = STRtree([area for areas in areas_by_entry for area in areas])
+        # Contiguous arrays, because CPU cache misses dominate a match in a long list.
+        self._entry_indexes_by_area = array(
+            "i", (index for index, areas in enumerate(areas_by_entry) for _ in areas)
+        )
+        self._expiry_timestamps = array(
+            "d", (message.alert.expires.timestamp() for message in messages)
+        )
         self._entry_indexes_by_missing_zone: dict[str, list[int]] = {}
         for index, entry in enumerate(self._entries):
             for zone_id in entry.missing_zone_ids:
@@ -70,16 +86,20 @@ class AlertIndex:
         for zone_id in zone_ids:
             for matching_id in (zone_id, get_statewide_zone_id(zone_id)):
                 indexes.update(self._entry_indexes_by_missing_zone.get(matching_id, []))
-        entries = [self._entries[index] for index in sorted(indexes)]
-        return [entry for entry in entries if entry.alert.expires > now]
+        now_timestamp = now.timestamp()
+        return [
+            self._entries[index]
+            for index in sorted(indexes)
+            if self._expiry_timestamps[index] > now_timestamp
+        ]
 
     def _create_entry(self, message: AlertMessage, zones: Mapping[str, Zone]) -> IndexedAlert:
         if message.area is not None:
-            return IndexedAlert(message.alert, [message.area], tolerance_m=0, missing_zone_ids=[])
-        known_zones = _get_known_zones(message, zones)
+            return IndexedAlert(message.alert, message.area, tolerance_m=0, missing_zone_ids=[])
+        union = self.zone_unions[_get_known_zones(message, zones)]
         return IndexedAlert(
-            alert=message.alert.model_copy(update={"polygon": self.outlines.get(known_zones)}),
-            areas=[zone.area for zone in known_zones],
+            alert=message.alert.model_copy(update={"polygon": union.outline}),
+            area=union.area,
             tolerance_m=ZONE_TOLERANCE_M,
             missing_zone_ids=[zone_id for zone_id in message.zone_ids if zone_id not in zones],
         )
@@ -87,3 +107,8 @@ class AlertIndex:
 
 def _get_known_zones(message: AlertMessage, zones: Mapping[str, Zone]) -> tuple[Zone, ...]:
     return tuple(zones[zone_id] for zone_id in message.zone_ids if zone_id in zones)
+
+
+def _merge_zones(zones: tuple[Zone, ...]) -> ZoneUnion:
+    area = merge_areas([zone.area for zone in zones])
+    return ZoneUnion(area, outline=build_outline(area) if zones else None)

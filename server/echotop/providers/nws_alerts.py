@@ -125,7 +125,7 @@ def _convert_feature(feature: AlertFeature, fetched_at: datetime) -> AlertMessag
         effective=effective,
         onset=properties.onset or effective,
         expires=expires,
-        polygon=build_outline([area]) if area else None,
+        polygon=build_outline(area) if area else None,
     )
     return AlertMessage(alert, area, zone_ids=() if area else _list_zone_ids(properties))
 
