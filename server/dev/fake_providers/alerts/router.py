@@ -28,7 +28,11 @@ def create_alerts_router(clock: Clock) -> APIRouter:
         if dict(request.query_params) not in ({}, {"status": "actual"}):
             return _create_problem_response(400, "BadRequest")
         now = clock()
-        features = [build_alert_feature(sample, now) for sample in SAMPLE_ALERTS]
+        features = [
+            build_alert_feature(sample, now)
+            for sample in SAMPLE_ALERTS
+            if sample.place.is_scenario_in_season(now)
+        ]
         return GeoJsonResponse(
             {"type": "FeatureCollection", "features": features, "updated": now.isoformat()}
         )

@@ -8,7 +8,7 @@ from zoneinfo import ZoneInfo
 from pydantic import BaseModel
 
 from dev.fake_providers.alerts.sample_zones import SampleZone
-from dev.fake_providers.sample_places import SAMPLE_PLACES
+from dev.fake_providers.sample_places import SAMPLE_PLACES, SamplePlace
 
 
 class SampleAlert(BaseModel):
@@ -26,13 +26,17 @@ class SampleAlert(BaseModel):
     ring: list[tuple[float, float]] | None = None
     zone_rows: list[tuple[int, int, int]] = [(0, 0, 0)]
 
+    @property
+    def place(self) -> SamplePlace:
+        return next(place for place in SAMPLE_PLACES if place.id == self.place_id)
+
 
 with Path(__file__).with_suffix(".toml").open("rb") as toml_file:
     SAMPLE_ALERTS = [SampleAlert.model_validate(row) for row in tomllib.load(toml_file)["alerts"]]
 
 
 def build_alert_feature(sample: SampleAlert, now: datetime) -> dict[str, object]:
-    place = next(place for place in SAMPLE_PLACES if place.id == sample.place_id)
+    place = sample.place
     quarter_hour = now.replace(minute=now.minute // 15 * 15, second=0, microsecond=0)
     effective, onset, ends = (
         (quarter_hour + timedelta(minutes=minutes)).astimezone(ZoneInfo(place.timezone))
