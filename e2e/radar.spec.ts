@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { openRadar, pressNearPlace, waitForFrames } from './support/radar';
+import { invalidateOldestFrame, openRadar, pressNearPlace, waitForFrames } from './support/radar';
 
 test('a fresh install leads from the radar to the local warning', async ({ app, page }) => {
   await app.launchFreshInstall();
@@ -56,6 +56,16 @@ test('failed tiles lead to the other source with one tap', async ({ app, page })
 
   expect((await tileResponse).ok()).toBe(true);
   await expect(app.getText('Iowa Mesonet · Unofficial view').last()).toBeVisible();
+});
+
+test('a failed older frame is reported and drawn as a placeholder', async ({ app, page }) => {
+  await invalidateOldestFrame(page);
+  const tileResponse = page.waitForResponse(/20000101T000000Z.*placeholder/);
+
+  await openRadar(app);
+
+  await expect(app.getText('Layer unavailable from provider')).toBeVisible();
+  expect(await (await tileResponse).headerValue('Content-Type')).toBe('image/png');
 });
 
 test('a tap on overlapping polygons leads to the chosen alert', async ({ app, page }) => {

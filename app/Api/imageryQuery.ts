@@ -3,16 +3,13 @@ import { useServices } from '@Contexts/ServicesContext';
 import type { ApiSchemas } from '@Types/api';
 import type { ImageryFrames } from '@Types/imagery';
 
+import { ApiError } from './client';
 import { isYoungerThan } from './serverQuery';
 import { type QueryResult, useServerQuery } from './useServerQuery';
 
 const FRAMES_MAX_AGE_MS = 5 * MINUTE_MS;
 
 type ImageryLayers = ApiSchemas['ImageryLayers'];
-
-export interface TileProbe {
-  isAvailable: boolean;
-}
 
 export function useImageryLayersQuery(): QueryResult<ImageryLayers> {
   return useServerQuery<ImageryLayers>({
@@ -40,21 +37,24 @@ export function useImageryFramesQuery(layerId: string | undefined): QueryResult<
   );
 }
 
-/** Requests `tilePaths`, because Google Maps has no event for a tile that fails to load. */
-export function useTileProbeQuery(tilePaths: string[]): QueryResult<TileProbe> {
+/** Fails with the first of `tilePaths` that fails. Google Maps has no event for a failed tile. */
+export function useTileProbeQuery(tilePaths: string[]): QueryResult<true> {
   const { http } = useServices();
-  return useServerQuery<TileProbe>(
+
+  async function fetchTile(path: string, signal: AbortSignal): Promise<void> {
+    const response = await http.fetch(new Request(http.baseUrl + path, { signal }));
+    if (!response.ok) throw new ApiError(response.status, undefined);
+  }
+
+  return useServerQuery<true>(
     {
       identity: { resource: 'tileProbe', version: 1, tilePaths },
       request: async (_client, signal) => {
-        const responses = await Promise.all(
-          tilePaths.map((path) => http.fetch(new Request(`${http.baseUrl}${path}`, { signal }))),
-        );
-        // The first failure, or else the last success.
-        const response = responses.reduce((result, next) => (result.ok ? next : result));
-        return { data: { isAvailable: response.ok }, response };
+        await Promise.all(tilePaths.map((path) => fetchTile(path, signal)));
+        return { data: true, response: new Response() };
       },
-      isFresh: (probe) => probe.isAvailable,
+      // A tile never changes.
+      isFresh: () => true,
     },
     { isEnabled: tilePaths.length > 0 },
   );

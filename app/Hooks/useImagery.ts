@@ -1,12 +1,7 @@
 import { useState } from 'react';
 
 import { ApiError } from '@Api/client';
-import {
-  type TileProbe,
-  useImageryFramesQuery,
-  useImageryLayersQuery,
-  useTileProbeQuery,
-} from '@Api/imageryQuery';
+import { useImageryFramesQuery, useImageryLayersQuery, useTileProbeQuery } from '@Api/imageryQuery';
 import type { QueryResult } from '@Api/useServerQuery';
 import { MINUTE_MS } from '@Constants/durations';
 import { useNow } from '@Contexts/NowContext';
@@ -33,7 +28,7 @@ export interface Imagery extends LayerSelection {
 interface ImageryState extends LayerSelection {
   layersQuery: QueryResult<unknown>;
   framesQuery: QueryResult<ImageryFrames>;
-  probeQuery: QueryResult<TileProbe>;
+  probeQuery: QueryResult<true>;
 }
 
 function getMissingDataStatus(query: QueryResult<unknown>): ImageryStatus {
@@ -45,14 +40,25 @@ function getStatus(state: ImageryState, now: number): ImageryStatus {
   if (!layersQuery.data) return getMissingDataStatus(layersQuery);
   if (!layer) return 'unavailable';
   if (!state.isInCoverage) return 'outsideCoverage';
-  if (framesQuery.error instanceof ApiError) return 'unavailable';
+  if ([framesQuery, probeQuery].some(({ error }) => error instanceof ApiError))
+    return 'unavailable';
   const newestFrame = framesQuery.data?.frames.at(-1);
   if (!newestFrame) return getMissingDataStatus(framesQuery);
-  if (framesQuery.isOffline || probeQuery.isOffline) return 'offline';
+  if (framesQuery.isOffline || probeQuery.error) return 'offline';
   if (!probeQuery.data) return 'loading';
-  if (!probeQuery.data.isAvailable) return 'unavailable';
   const ageMs = now - Date.parse(newestFrame.time);
   return ageMs > layer.maxDelayMinutes * MINUTE_MS ? 'delayed' : 'ready';
+}
+
+/** Returns every visible tile of the newest frame and the center tile of each older frame. */
+function listProbePaths(frames: ImageryFrame[], viewport: MapViewport): string[] {
+  const { lat, lon } = getBoundsCenter(viewport.bounds);
+  const center = { ...viewport, bounds: { west: lon, south: lat, east: lon, north: lat } };
+  return frames
+    .toReversed()
+    .flatMap((frame, index) =>
+      listTileUrls(frame.tileUrlTemplate, index === 0 ? viewport : center),
+    );
 }
 
 function useRecoveryCount(status: ImageryStatus): number {
@@ -66,32 +72,33 @@ function useRecoveryCount(status: ImageryStatus): number {
 }
 
 /** Returns the frames of the chosen product for the visible map area, and their status. */
-export function useImagery(choice: LayerChoice, viewport: MapViewport): Imagery {
+export function useImagery(
+  choice: LayerChoice,
+  viewport: MapViewport,
+  { maxFrameCount = Infinity } = {},
+): Imagery {
   const { http } = useServices();
   const layersQuery = useImageryLayersQuery();
   const center = getBoundsCenter(viewport.bounds);
   const selection = selectLayer(layersQuery.data?.layers ?? [], choice, center);
   const framesQuery = useImageryFramesQuery(selection.layer?.id);
-  const frames = framesQuery.data?.frames ?? [];
-  const newestFrame = frames.at(-1);
-  const probeQuery = useTileProbeQuery(
-    newestFrame ? listTileUrls(newestFrame.tileUrlTemplate, viewport) : [],
-  );
+  const frames = framesQuery.data?.frames.slice(-maxFrameCount) ?? [];
+  const probeQuery = useTileProbeQuery(listProbePaths(frames, viewport));
   const status = getStatus({ ...selection, layersQuery, framesQuery, probeQuery }, useNow());
   const recoveryCount = useRecoveryCount(status);
-  // A map view does not request a failed tile again until its URL changes.
-  const reloadSuffix = recoveryCount > 0 ? `?reload=${recoveryCount}` : '';
+  // A map view does not request a tile again until its URL changes.
+  const tileQuery = `?placeholder=true&reload=${recoveryCount}`;
 
   return {
     ...selection,
     status,
     framesQuery,
     frames,
-    getUrlTemplate: (frame) => http.baseUrl + frame.tileUrlTemplate + reloadSuffix,
+    getUrlTemplate: (frame) => http.baseUrl + frame.tileUrlTemplate + tileQuery,
     retryRequests: () => {
       void layersQuery.refetch();
       if (selection.layer) void framesQuery.refetch();
-      if (newestFrame) void probeQuery.refetch();
+      if (frames.length > 0) void probeQuery.refetch();
     },
   };
 }

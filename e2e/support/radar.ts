@@ -35,3 +35,12 @@ export async function pressNearPlace(page: Page, placeName: string, { durationMs
   const marker = (await page.getByRole('img', { name: placeName }).last().boundingBox())!;
   await page.mouse.click(marker.x - 10, marker.y, { delay: durationMs });
 }
+
+/** Gives the oldest frame an ID that the provider does not list, so that its tiles fail. */
+export async function invalidateOldestFrame(page: Page) {
+  await page.route('**/frames', async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace(/\d{8}T\d{6}Z/, '20000101T000000Z');
+    await route.fulfill({ response, body });
+  });
+}

@@ -82,7 +82,9 @@ describe('Radar loop', () => {
       nativeEvent: { actionName: 'decrement' },
     });
 
-    expect(screen.getByLabelText('Frame')).toHaveAccessibilityValue({ text: '1:34 PM, 7 min ago' });
+    expect(screen.getByLabelText('Frame')).toHaveAccessibilityValue({
+      text: '1:34\u00a0PM, 7 min ago',
+    });
   });
 
   it('stops in the background and resumes in the foreground', async () => {

@@ -16,6 +16,8 @@ HATCH_SPACING = 16
 HATCH_BACKGROUND = (128, 132, 136, 40)
 HATCH_LINE = (128, 132, 136, 110)
 TRANSPARENT = (0, 0, 0, 0)
+PLACEHOLDER_LABEL = "No image"
+PLACEHOLDER_FONT_SIZE = 18
 
 
 def enlarge_ancestor(ancestor_png: bytes, ancestor_zoom: int, tile: TileIndex) -> bytes:
@@ -46,6 +48,21 @@ def hatch_outside_coverage(png: bytes, coverage: BaseGeometry, tile: TileIndex) 
 @cache
 def get_hatched_tile() -> bytes:
     return encode_png(_draw_hatch())
+
+
+@cache
+def get_placeholder_tile() -> bytes:
+    image = _draw_hatch()
+    ImageDraw.Draw(image).text(
+        (TILE_SIZE / 2, TILE_SIZE / 2),
+        PLACEHOLDER_LABEL,
+        anchor="mm",
+        font_size=PLACEHOLDER_FONT_SIZE,
+        fill="white",
+        stroke_width=2,
+        stroke_fill="dimgray",
+    )
+    return encode_png(image)
 
 
 def _draw_hatch() -> Image.Image:

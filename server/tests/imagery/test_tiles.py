@@ -17,6 +17,10 @@ from tests.support.imagery import (
 GREEN = (0, 200, 0, 255)
 
 
+def get_min_alpha(response):
+    return decode_png(response).getchannel("A").getextrema()[0]
+
+
 async def test_tile_inside_coverage_is_unchanged_and_immutable(client, providers):
     providers.stub_response("GetMap", content=build_png())
 
@@ -53,8 +57,7 @@ async def test_tile_beyond_native_zoom_is_a_part_of_its_ancestor(client, provide
 async def test_tile_outside_bounds_is_hatched_without_a_provider_call(client, providers):
     response = await client.get(await get_tile_url(client, tile=find_tile(-0.1, 51.5, zoom=7)))
 
-    min_alpha, _ = decode_png(response).getchannel("A").getextrema()
-    assert min_alpha > 0
+    assert get_min_alpha(response) > 0
     assert providers.count_requests("GetMap") == 0
 
 
@@ -120,6 +123,30 @@ async def test_invalid_tile_is_a_failure_and_is_not_cached(client, providers, bo
     providers.clear_stubs()
 
     assert (failure.status_code, (await client.get(url)).status_code) == (503, 200)
+
+
+async def test_placeholder_replaces_a_failed_tile_and_is_not_cached(client, providers):
+    providers.stub_response("GetMap", 500)
+
+    response = await client.get(await get_tile_url(client), params={"placeholder": True})
+
+    assert (response.status_code, response.headers["Cache-Control"]) == (200, "no-store")
+    assert get_min_alpha(response) > 0
+
+
+async def test_placeholder_replaces_a_tile_past_the_provider_retention(client, clock):
+    url = await get_tile_url(client)
+    clock.advance_time(hours=2)
+
+    assert get_min_alpha(await client.get(url, params={"placeholder": True})) > 0
+
+
+async def test_placeholder_does_not_replace_a_dry_tile(client, providers):
+    providers.stub_response("GetMap", content=build_png())
+
+    response = await client.get(await get_tile_url(client), params={"placeholder": True})
+
+    assert response.content == build_png()
 
 
 async def test_iem_error_image_is_a_failure(client, providers):

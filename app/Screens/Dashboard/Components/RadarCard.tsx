@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { Badge } from '@Components/Badge';
-import { Icon } from '@Components/Icon';
 import { AppMap } from '@Components/Map/AppMap';
-import { Touchable } from '@Components/Touchable';
+import { MapCard } from '@Components/Map/MapCard';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
@@ -39,10 +38,11 @@ export function RadarCard({ place }: DashboardCardProps): ReactNode {
   const { layer, status, frames, getUrlTemplate } = useImagery(
     { product: 'reflectivity', sourceId: sourceIdsByProduct.reflectivity },
     { bounds, zoom: ZOOM },
+    { maxFrameCount: 1 },
   );
   const alerts = useMapAlerts(padBounds(bounds, ALERT_MARGIN_FRACTION), place);
 
-  const frame = frames.at(-1);
+  const [frame] = frames;
   const title = frame
     ? t('card.title', { time: formatDayAndTime(frame.time, now, timeFormat) })
     : t('title');
@@ -51,56 +51,36 @@ export function RadarCard({ place }: DashboardCardProps): ReactNode {
   const alertMessage = alerts.status === 'failed' ? t('card.alertsFailed') : null;
 
   return (
-    <Touchable
-      aria-label={[t('card.open'), frame && title, statusMessage, alertMessage]
+    <MapCard
+      label={[t('card.open'), frame && title, statusMessage, alertMessage]
         .filter(Boolean)
         .join('. ')}
+      caption={
+        layer ? t('common:states.unofficialSource', { source: layer.source }) : t('card.open')
+      }
       onPress={() => navigation.navigate('Radar', { layerKind: 'radar' })}
-      style={styles.card}
     >
-      <View style={styles.mapArea}>
-        <AppMap
-          isInteractive={false}
-          label={t('mapLabel')}
-          camera={camera}
-          place={place}
-          tileOverlays={frame && [{ urlTemplate: getUrlTemplate(frame), opacity }]}
-          polygons={alerts.polygons}
-          style={StyleSheet.absoluteFill}
-        />
-        <View style={styles.title}>
-          <AppText variant="label">{title}</AppText>
-        </View>
-        {statusMessage !== null && (
-          <Badge hue={status === 'loading' ? 'gray' : 'orange'} label={statusMessage} />
-        )}
-        {alertMessage !== null && <Badge hue="orange" label={alertMessage} />}
+      <AppMap
+        isInteractive={false}
+        label={t('mapLabel')}
+        camera={camera}
+        place={place}
+        tileOverlays={frame && [{ urlTemplate: getUrlTemplate(frame), opacity }]}
+        polygons={alerts.polygons}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.title}>
+        <AppText variant="label">{title}</AppText>
       </View>
-      <View style={styles.footer}>
-        <AppText variant="caption" color="textSecondary">
-          {layer ? t('common:states.unofficialSource', { source: layer.source }) : t('card.open')}
-        </AppText>
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
-      </View>
-    </Touchable>
+      {statusMessage !== null && (
+        <Badge hue={status === 'loading' ? 'gray' : 'orange'} label={statusMessage} />
+      )}
+      {alertMessage !== null && <Badge hue="orange" label={alertMessage} />}
+    </MapCard>
   );
 }
 
 const useStyles = createStyles(({ colors, outline }) => ({
-  card: {
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
-    overflow: 'hidden',
-    ...outline,
-  },
-  mapArea: {
-    minHeight: 220,
-    alignItems: 'flex-start',
-    gap: SPACING.sm,
-    padding: SPACING.md,
-    // Leaves the Google logo uncovered.
-    paddingBottom: SPACING.xxl,
-  },
   title: {
     maxWidth: '100%',
     paddingHorizontal: SPACING.md,
@@ -108,12 +88,5 @@ const useStyles = createStyles(({ colors, outline }) => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.background,
     ...outline,
-  },
-  footer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm + 2,
   },
 }));

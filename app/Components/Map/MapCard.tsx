@@ -1,0 +1,58 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RADIUS, SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+
+interface MapCardProps extends PropsWithChildren {
+  /** Read by screen readers. */
+  label: string;
+  caption: string;
+  onPress: () => void;
+}
+
+/** A map thumbnail as one button. `children` are an absolutely positioned map and its labels. */
+export function MapCard({ label, caption, onPress, children }: MapCardProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.card}>
+      <View style={styles.mapArea}>{children}</View>
+      <View style={styles.footer}>
+        <AppText variant="caption" color="textSecondary">
+          {caption}
+        </AppText>
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, outline }) => ({
+  card: {
+    flexGrow: 1,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+    ...outline,
+  },
+  mapArea: {
+    flexGrow: 1,
+    minHeight: 220,
+    alignItems: 'flex-start',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    // Leaves the Google logo uncovered.
+    paddingBottom: SPACING.xxl,
+  },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm + 2,
+  },
+}));
