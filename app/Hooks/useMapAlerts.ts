@@ -7,42 +7,19 @@ import type { MapPolygon } from '@Services/MapService';
 import type { Alert, AlertCheckStatus } from '@Types/alert';
 import type { MapBounds } from '@Types/map';
 import type { Coordinates } from '@Types/place';
-import { createAlertPolygon } from '@Utils/alertGeometry';
-import { filterActiveAlerts, getSeverityHue, sortAlerts } from '@Utils/alertSelection';
+import { createAlertPolygons } from '@Utils/alertGeometry';
+import { filterActiveAlerts } from '@Utils/alertSelection';
 import { formatBbox } from '@Utils/mapBounds';
-import type { Theme } from '@Utils/theme';
-
-const IMMEDIATE_APPEARANCE = { strokeWidth: 3, fillAlphaHex: '24' };
-// A watch can span the whole map, so a stronger fill would change the colors of the imagery.
-const BACKGROUND_APPEARANCE = { strokeWidth: 1, fillAlphaHex: '0D' };
 
 export interface MapAlerts {
   status: AlertCheckStatus | 'hidden';
   /** The provider issues no alerts for the place, so the map around it has no polygons. */
   isPlaceOutsideCoverage: boolean;
-  /** Those that need immediate action first, then by severity. */
   alerts: Alert[];
-  /** The first alert is on top. */
   polygons: MapPolygon[];
   /** The parameter of the request that returned `alerts`. */
   bbox: string;
   retryRequest: () => void;
-}
-
-function sortByUrgency(alerts: Alert[]): Alert[] {
-  const sortedAlerts = sortAlerts(alerts);
-  return [
-    ...sortedAlerts.filter(({ isImmediate }) => isImmediate),
-    ...sortedAlerts.filter(({ isImmediate }) => !isImmediate),
-  ];
-}
-
-function createOverlayPolygon(alert: Alert, hues: Theme['hues']): MapPolygon {
-  const { strokeWidth, fillAlphaHex } = alert.isImmediate
-    ? IMMEDIATE_APPEARANCE
-    : BACKGROUND_APPEARANCE;
-  const fillColor = hues[getSeverityHue(alert.severity)].fill + fillAlphaHex;
-  return { ...createAlertPolygon(alert, hues), strokeWidth, fillColor };
 }
 
 export function useMapAlerts(
@@ -62,14 +39,8 @@ export function useMapAlerts(
   if (query.data && query.data !== shown.data) setShown({ bbox, data: query.data });
 
   const shownAlerts = isEnabled ? (shown.data ?? cellAlerts)?.alerts : undefined;
-  const alerts = useMemo(
-    () => sortByUrgency(filterActiveAlerts(shownAlerts ?? [], now)),
-    [shownAlerts, now],
-  );
-  const polygons = useMemo(
-    () => alerts.map((alert) => createOverlayPolygon(alert, hues)).reverse(),
-    [alerts, hues],
-  );
+  const alerts = useMemo(() => filterActiveAlerts(shownAlerts ?? [], now), [shownAlerts, now]);
+  const polygons = useMemo(() => createAlertPolygons(alerts, hues), [alerts, hues]);
 
   return {
     status: isEnabled ? getCheckStatus(query) : 'hidden',

@@ -4,7 +4,7 @@ import type { Alert, AlertRelation, CellAlert } from '@Types/alert';
 import type { PolygonRings } from '@Types/map';
 import type { Coordinates, Position } from '@Types/place';
 
-import { getSeverityHue } from './alertSelection';
+import { getSeverityHue, sortAlertsByUrgency } from './alertSelection';
 import { clampNumber } from './numbers';
 import { isPointInPolygon } from './pointInPolygon';
 import type { Theme } from './theme';
@@ -12,22 +12,25 @@ import type { Theme } from './theme';
 const METERS_PER_DEGREE = 111_195;
 /** The radius of an approximate position on iOS, which is coarser than Android's. */
 const UNKNOWN_ACCURACY_M = 5000;
-const FILL_ALPHA_HEX = '33';
+const IMMEDIATE_APPEARANCE = { strokeWidth: 3, fillAlphaHex: '24' };
+// A watch can span the whole map, so a stronger fill would change the colors of the imagery.
+const DEFAULT_APPEARANCE = { strokeWidth: 1, fillAlphaHex: '14' };
 
 function getPolygonParts(polygon: Alert['polygon']): PolygonRings[] {
   if (polygon?.type === 'Polygon') return [polygon.coordinates];
   return polygon?.type === 'MultiPolygon' ? polygon.coordinates : [];
 }
 
-export function createAlertPolygon(alert: Alert, hues: Theme['hues']): MapPolygon {
-  const { fill, text } = hues[getSeverityHue(alert.severity)];
-  return {
-    id: alert.id,
-    parts: getPolygonParts(alert.polygon),
-    strokeColor: text,
-    strokeWidth: 2,
-    fillColor: fill + FILL_ALPHA_HEX,
-  };
+/** Returns the polygons in drawing order: the most urgent alert is last. */
+export function createAlertPolygons(alerts: readonly Alert[], hues: Theme['hues']): MapPolygon[] {
+  return sortAlertsByUrgency(alerts)
+    .reverse()
+    .map(({ id, polygon, severity, isImmediate }) => {
+      const { fill, text } = hues[getSeverityHue(severity)];
+      const { strokeWidth, fillAlphaHex } = isImmediate ? IMMEDIATE_APPEARANCE : DEFAULT_APPEARANCE;
+      const parts = getPolygonParts(polygon);
+      return { id, parts, strokeColor: text, strokeWidth, fillColor: fill + fillAlphaHex };
+    });
 }
 
 /** Uses a flat projection around `origin`, which is accurate at the size of a grid cell. */

@@ -43,12 +43,18 @@ export function sortAlerts<Item extends Alert>(alerts: readonly Item[]): Item[] 
   );
 }
 
-/** Returns the first severe or extreme alert that can include the place and needs action now. */
-export function findUrgentAlert(sortedAlerts: readonly PlaceAlert[]): PlaceAlert | undefined {
-  return sortedAlerts.find(
-    ({ relation, isImmediate, severity }) =>
-      relation !== 'nearby' && isImmediate && (severity === 'Extreme' || severity === 'Severe'),
-  );
+/** Sorts the alerts that need immediate action first, and each group as `sortAlerts` does. */
+export function sortAlertsByUrgency(alerts: readonly Alert[]): Alert[] {
+  const sortedAlerts = sortAlerts(alerts);
+  return [
+    ...sortedAlerts.filter(({ isImmediate }) => isImmediate),
+    ...sortedAlerts.filter(({ isImmediate }) => !isImmediate),
+  ];
+}
+
+/** An urgent alert is severe or extreme, can include the place and needs immediate action. */
+export function isAlertUrgent({ relation, isImmediate, severity }: PlaceAlert): boolean {
+  return relation !== 'nearby' && isImmediate && (severity === 'Extreme' || severity === 'Severe');
 }
 
 /**
@@ -57,5 +63,5 @@ export function findUrgentAlert(sortedAlerts: readonly PlaceAlert[]): PlaceAlert
  */
 export function selectBannerAlert(sortedAlerts: readonly PlaceAlert[]): PlaceAlert | undefined {
   const localAlert = sortedAlerts.find((alert) => alert.relation !== 'nearby');
-  return findUrgentAlert(sortedAlerts) ?? localAlert ?? sortedAlerts[0];
+  return sortedAlerts.find(isAlertUrgent) ?? localAlert ?? sortedAlerts[0];
 }

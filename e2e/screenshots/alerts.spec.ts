@@ -43,8 +43,11 @@ test('alerts without a list', async ({ app, page }) => {
   await expect(app.getText('No active alerts for this place.')).toBeVisible();
   await app.captureScreenshot('alerts-none');
 
+  await app.injectApiFault({ mode: 'delay', pathPrefix: '/alerts', delaySeconds: 4 });
   await app.pressControl(/Harbor/);
   await app.pressControl(/London/, 'radio');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await app.captureScreenshot('alerts-loading');
+  await expect(app.getText(/^Echotop has alerts for/)).toBeVisible();
   await app.captureScreenshot('alerts-not-offered');
 });

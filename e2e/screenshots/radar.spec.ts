@@ -1,20 +1,27 @@
+import type { Page } from '@playwright/test';
+
 import { UTQIAGVIK } from '@Dev/testing/placeFixtures';
 
 import { expect, test } from '../support/fixtures';
 import {
   chooseLayerOption,
+  invalidateOldestFrame,
   openRadar,
   pressNearPlace,
   waitForFrames,
   waitForTiles,
 } from '../support/radar';
 
-test('radar layers', async ({ app, page }) => {
-  await app.launchApp({ settings: { reduceMotion: true } });
-  await waitForTiles(page);
+async function scrollToRadarCard(page: Page) {
   await page
     .getByRole('button', { name: /Open the radar map/ })
     .evaluate((card) => card.scrollIntoView({ block: 'center' }));
+}
+
+test('radar layers', async ({ app, page }) => {
+  await app.launchApp({ settings: { reduceMotion: true } });
+  await waitForTiles(page);
+  await scrollToRadarCard(page);
   await app.captureScreenshot('radar-card');
   await app.pressControl(/Open the radar map/);
   await waitForFrames(page);
@@ -36,27 +43,48 @@ test('radar layers', async ({ app, page }) => {
   }
 });
 
-test('radar gestures and failures', async ({ app, page }) => {
-  await openRadar(app);
+test('radar alert choice and failures', async ({ app, page }) => {
+  await openRadar(app, { settings: { reduceMotion: true } });
   await pressNearPlace(page, 'Kansas City');
   await app.captureScreenshot('radar-alert-choice');
   await app.pressControl('Close');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
-  await pressNearPlace(page, 'Kansas City', { durationMs: 700 });
-  await app.captureScreenshot('radar-add-place');
-  await app.pressControl('Back');
-  await app.injectApiFault({ mode: 'error', pathPrefix: '/imagery/tiles' });
-  await chooseLayerOption(app, 'Composite');
-  await expect(app.getText('Switch to Iowa Mesonet')).toBeVisible();
-  await app.captureScreenshot('radar-unavailable');
   await page.context().setOffline(true);
   await app.captureScreenshot('radar-offline');
+  await page.context().setOffline(false);
+
+  await invalidateOldestFrame(page);
+  await chooseLayerOption(app, 'Precipitation type');
+  await app.pressControl('Next frame');
+  await expect(app.getText('Switch to Iowa Mesonet')).toBeVisible();
+  await waitForTiles(page);
+  await app.captureScreenshot('radar-unavailable');
+});
+
+test('radar without frames', async ({ app, page }) => {
+  await app.injectApiFault({ mode: 'delay', pathPrefix: '/imagery/layers/', delaySeconds: 11 });
+  await app.launchApp();
+  await app.pressControl('Radar', 'tab');
+  await expect(app.getText('Loading images…')).toBeVisible();
+  await app.captureScreenshot('radar-loading');
+  await expect(app.getText('No data yet – connect to load')).toBeVisible();
+  await app.captureScreenshot('radar-no-data');
+
+  await app.injectApiFault({ mode: 'error', pathPrefix: '/imagery/layers/' });
+  await app.pressControl('Dashboard', 'tab');
+  await scrollToRadarCard(page);
+  await app.captureScreenshot('radar-card-failed');
 });
 
 test('radar outside coverage', async ({ app }) => {
   await openRadar(app, { places: [UTQIAGVIK] });
   await app.captureScreenshot('radar-outside-coverage');
-  await app.openFromMenu('Places');
-  await app.pressControl('Choose on the map');
-  await app.captureScreenshot('radar-choose-place');
+});
+
+test('radar and alerts without a place', async ({ app }) => {
+  await app.launchApp({ places: [] });
+  await app.pressControl('Radar', 'tab');
+  await app.captureScreenshot('radar-no-place');
+  await app.openFromMenu('Alerts');
+  await app.captureScreenshot('alerts-no-place');
 });

@@ -1,44 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { RADIUS } from '@Constants/layout';
-import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { useTheme } from '@Contexts/ThemeContext';
 import type { Alert } from '@Types/alert';
 import type { Place } from '@Types/place';
-import { createAlertPolygon } from '@Utils/alertGeometry';
+import { createAlertPolygons } from '@Utils/alertGeometry';
 import { getPolygonBounds } from '@Utils/mapBounds';
 
 import { AppMap } from '../Map/AppMap';
+import { MapCard } from '../Map/MapCard';
 
 interface AlertAreaMapProps {
-  /** The first alert is drawn on top. */
   alerts: readonly Alert[];
-  place: Place | undefined;
+  place: Place;
+  /** The previous screen already shows the area on the radar. */
+  isOpenedFromRadar?: boolean;
 }
 
 /** Renders nothing while none of the alerts has a polygon. */
-export function AlertAreaMap({ alerts, place }: AlertAreaMapProps): ReactNode {
-  const { t } = useTranslation('alerts');
-  const styles = useStyles();
+export function AlertAreaMap({ alerts, place, isOpenedFromRadar }: AlertAreaMapProps): ReactNode {
+  const { t } = useTranslation(['alerts', 'radar']);
+  const navigation = useNavigation();
   const { hues } = useTheme();
-  const polygons = useMemo(
-    () => alerts.map((alert) => createAlertPolygon(alert, hues)).reverse(),
-    [alerts, hues],
-  );
+  const polygons = useMemo(() => createAlertPolygons(alerts, hues), [alerts, hues]);
   const bounds = getPolygonBounds(polygons.flatMap((polygon) => polygon.parts));
   if (!bounds) return null;
+
+  function openRadar(): void {
+    if (isOpenedFromRadar) navigation.goBack();
+    else navigation.navigate('Radar', { layerKind: 'radar' }, { pop: true });
+  }
+
+  const mapLabel = t('mapLabel', { events: alerts.map((alert) => alert.event).join(', ') });
+  const caption = t('radar:card.open');
   return (
-    <AppMap
-      isInteractive={false}
-      label={t('mapLabel', { events: alerts.map((alert) => alert.event).join(', ') })}
-      camera={{ bounds }}
-      place={place}
-      polygons={polygons}
-      style={styles.map}
-    />
+    <MapCard label={`${mapLabel}. ${caption}`} caption={caption} onPress={openRadar}>
+      <AppMap
+        isInteractive={false}
+        label={mapLabel}
+        camera={{ bounds }}
+        place={place}
+        polygons={polygons}
+        style={StyleSheet.absoluteFill}
+      />
+    </MapCard>
   );
 }
-
-const useStyles = createStyles(({ outline }) => ({
-  map: { height: 220, borderRadius: RADIUS.card, ...outline },
-}));

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
-import { createStyles } from '@Contexts/ThemeContext';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useTimeFormat } from '@Hooks/useUnits';
 import type { Alert, AlertRelation } from '@Types/alert';
 import { formatAlertPeriod } from '@Utils/alertFormat';
+import { getSeverityHue, isAlertUrgent } from '@Utils/alertSelection';
 
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
@@ -25,16 +26,28 @@ export function AlertRow({ alert, relation, timeZone, onPress }: AlertRowProps):
   const { t } = useTranslation('alerts');
   const styles = useStyles();
   const period = formatAlertPeriod(alert, useNow(), useTimeFormat(timeZone));
+  const hue = getSeverityHue(alert.severity);
+  const { tint } = useTheme().hues[hue];
+  // The sort order puts a watch above its warning, so the warning needs the emphasis.
+  const isUrgent = relation !== undefined && isAlertUrgent({ ...alert, relation });
   return (
-    <Touchable testID="alert-row" onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      testID="alert-row"
+      onPress={() => onPress()}
+      style={[styles.row, isUrgent && { backgroundColor: tint }]}
+    >
       <AlertHeading
         alert={alert}
         subtitle={t('inEffect', { period })}
-        subtitleColor="textSecondary"
+        subtitleColor={isUrgent ? hue : 'textSecondary'}
       />
       <AlertBadges severity={alert.severity} relation={relation} />
       {alert.areaDescription !== null && (
-        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+        <AppText
+          variant="caption"
+          color={isUrgent ? 'textPrimary' : 'textSecondary'}
+          numberOfLines={2}
+        >
           {alert.areaDescription}
         </AppText>
       )}

@@ -10,14 +10,14 @@ interface ChooseOnMapButtonProps {
 }
 
 export function ChooseOnMapButton({ shouldReplaceScreen }: ChooseOnMapButtonProps): ReactNode {
-  const { t } = useTranslation('radar');
+  const { t } = useTranslation('places');
   const navigation = useNavigation();
   const createAction = shouldReplaceScreen ? StackActions.replace : StackActions.push;
   return (
     <Button
       variant="secondary"
       icon="map"
-      label={t('placeOnMap.title')}
+      label={t('map.title')}
       onPress={() => navigation.dispatch(createAction('PlaceOnMap'))}
     />
   );

@@ -25,6 +25,14 @@ it('shows the text, times, issuer and area of an alert', async () => {
   expect(map.getLatestMap().polygons[0].parts).toEqual([buildAlert().polygon.coordinates]);
 });
 
+it('opens the radar from the area map', async () => {
+  await openAlertDetail();
+
+  await pressControl(/^Map of the area.*Open the radar map/);
+
+  expect(await screen.findByLabelText('Reflectivity, change layer')).toBeOnTheScreen();
+});
+
 it('shows an alert that has only the required fields', async () => {
   const emptyFields = { polygon: null, instruction: null, issuer: null, areaDescription: null };
 
@@ -46,7 +54,7 @@ it('shares reflowed text with the date and time zone of the expiry', async () =>
     'A line of storms is moving east.',
     'Hazard: 70 mph gusts.',
     'Go indoors now.',
-    'Expires May 14, 2:41 PM (America/Chicago)',
+    'Expires May 14, 2:41\u00a0PM (America/Chicago)',
     'Issued by NWS Pleasant Hill MO',
     'Shared from Echotop, an unofficial view. Confirm at weather.gov.',
   ]);

@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Screen } from '@Components/Screen';
+import { NoPlaceState } from '@Components/States/NoPlaceState';
 import { useSelectedPlace } from '@Hooks/usePlaces';
-import { usePlaceTimeZone } from '@Hooks/usePlaceTimeZone';
-import type { RouteParams, ScreenProps } from '@Types/navigation';
-import type { Place } from '@Types/place';
+import type { ScreenProps } from '@Types/navigation';
 
 import { AlertDetailContent } from './Components/AlertDetailContent';
 
-function PlaceAlertDetail(props: { params: RouteParams['AlertDetail']; place: Place }): ReactNode {
-  const timeZone = usePlaceTimeZone(props.place);
-  return <AlertDetailContent {...props} timeZone={timeZone} />;
-}
-
 export function AlertDetail({ route: { params } }: ScreenProps<'AlertDetail'>): ReactNode {
+  const { t } = useTranslation('alerts');
   const place = useSelectedPlace();
-  // The map shows alerts also before the user has added a place.
-  if (!place) return <AlertDetailContent key={params.alertId} params={params} />;
-  return <PlaceAlertDetail key={params.alertId} params={params} place={place} />;
+  if (place) return <AlertDetailContent key={params.alertId} params={params} place={place} />;
+  return (
+    <Screen title={t('detail.title')}>
+      <NoPlaceState />
+    </Screen>
+  );
 }

@@ -13,8 +13,8 @@ import { AlertDetail } from './AlertDetail';
 const Stack = createNativeStackNavigator();
 const PARAMS = { alertId: 'warning', bbox: '-97,37,-92,41' };
 
-async function renderAlertDetail(places, mapHandler) {
-  const services = createSeededServices(places);
+async function renderAlertDetail(mapHandler) {
+  const services = createSeededServices([HARBOR]);
   services.http.stubRoute('/alerts', () => buildAlertsResponse());
   services.http.stubRoute('/alerts/map', mapHandler);
   await render(
@@ -29,24 +29,21 @@ async function renderAlertDetail(places, mapHandler) {
   await advanceTime(0);
 }
 
-it.each([
-  ['outside the selected place', [HARBOR]],
-  ['without a place', []],
-])('shows a map alert %s', async (_, places) => {
-  await renderAlertDetail(places, () => buildAlertsResponse([buildAlert()]));
+it('shows a map alert outside the selected place', async () => {
+  await renderAlertDetail(() => buildAlertsResponse([buildAlert()]));
 
   expect(await screen.findByText('Go indoors now.')).toBeOnTheScreen();
   expect(screen.queryByText(/this place|Nearby|no longer/)).toBeNull();
 });
 
 it('does not report a failed request as an ended alert', async () => {
-  await renderAlertDetail([HARBOR], createUnavailableResponse);
+  await renderAlertDetail(createUnavailableResponse);
 
   expect(await screen.findByText('No data yet – connect to load')).toBeOnTheScreen();
 });
 
 it('reports an alert that the map no longer has', async () => {
-  await renderAlertDetail([HARBOR], () => buildAlertsResponse());
+  await renderAlertDetail(() => buildAlertsResponse());
 
   expect(await screen.findByText('This alert is no longer active.')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { MINUTE_MS } from '@Constants/durations';
 import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
@@ -20,6 +21,7 @@ import { TEST_TIME } from '@Dev/testing/testTime';
 
 const NO_ALERTS = 'No active alerts for this place.';
 const CHECK_FAILED = 'Alerts could not be checked.';
+const WATCH = buildAlert({ id: 'watch', isImmediate: false, onset: formatTestTime(-90) });
 
 async function renderWithAlerts(handler) {
   const services = createSeededServices();
@@ -43,6 +45,26 @@ it('lists alerts by severity, each with its relation to the place', async () => 
   expect(rows[0]).toHaveTextContent(/until 2:41 PM.*Severe.*Includes this place/);
   expect(rows[1]).toHaveTextContent(/2:00 PM to 2:41 PM.*Minor.*Nearby/);
   expect(rows[2]).toHaveTextContent(/Severity not given.*May include this place/);
+});
+
+it('tints only the row of a warning that is sorted after its watch', async () => {
+  const advisory = buildAlert({ id: 'advisory', severity: 'Minor' });
+  await renderWithAlerts(() => buildAlertsResponse([WATCH, buildAlert(), advisory]));
+
+  await openFromMenu('Alerts');
+
+  const [watchRow, warningRow, advisoryRow] = screen.getAllByTestId('alert-row');
+  const { backgroundColor } = StyleSheet.flatten(advisoryRow.props.style);
+  expect(watchRow).toHaveStyle({ backgroundColor });
+  expect(warningRow).not.toHaveStyle({ backgroundColor });
+});
+
+it('draws a warning above its watch', async () => {
+  const { map } = await renderWithAlerts(() => buildAlertsResponse([WATCH, buildAlert()]));
+
+  await openFromMenu('Alerts');
+
+  expect(map.getLatestMap().polygons.map(({ id }) => id)).toEqual(['watch', 'warning']);
 });
 
 it('sends only the grid point', async () => {

@@ -49,6 +49,17 @@ describe('Radar alert polygons', () => {
     expect(await screen.findByText('Review your shelter plan.')).toBeOnTheScreen();
   });
 
+  it('returns from the area map of Alert detail to the same camera', async () => {
+    const services = await openRadarWithAlerts();
+    const expectedCamera = { center: { lat: 38.2, lon: -96 }, zoom: 9 };
+    await act(() => services.map.getLatestMap().moveCamera(expectedCamera));
+    await act(() => services.map.getLatestMap().onPress(expectedCamera.center));
+
+    await pressControl(/^Map of the area/);
+
+    expect(services.map.getLatestMap().camera).toEqual(expectedCamera);
+  });
+
   it('offers a choice where polygons overlap', async () => {
     const services = await openRadarWithAlerts();
 

@@ -14,6 +14,7 @@ import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { TextLink } from '@Components/TextLink';
 import { useNow } from '@Contexts/NowContext';
 import { useServices } from '@Contexts/ServicesContext';
+import { usePlaceTimeZone } from '@Hooks/usePlaceTimeZone';
 import { useTimeFormat } from '@Hooks/useUnits';
 import type { RouteParams } from '@Types/navigation';
 import type { Place } from '@Types/place';
@@ -27,19 +28,15 @@ import { AlertTextCard } from './AlertTextCard';
 
 interface AlertDetailContentProps {
   params: RouteParams['AlertDetail'];
-  place?: Place;
-  timeZone?: string;
+  place: Place;
 }
 
-export function AlertDetailContent({
-  params,
-  place,
-  timeZone,
-}: AlertDetailContentProps): ReactNode {
+export function AlertDetailContent({ params, place }: AlertDetailContentProps): ReactNode {
   const { t } = useTranslation(['alerts', 'common']);
   const navigation = useNavigation();
   const { share } = useServices();
   const now = useNow();
+  const timeZone = usePlaceTimeZone(place);
   const timeFormat = useTimeFormat(timeZone);
   const { alert, relation, isListed, query } = useAlertDetail(params, place);
   const mapAlerts = useMemo(() => (alert ? [alert] : []), [alert]);
@@ -84,7 +81,13 @@ export function AlertDetailContent({
       )}
       <AlertSummary alert={alert} relation={relation} isActive={isActive} timeFormat={timeFormat} />
       <AlertTextCard title={t('detail.instruction')} text={alert.instruction} />
-      {isActive && <AlertAreaMap alerts={mapAlerts} place={place} />}
+      {isActive && (
+        <AlertAreaMap
+          alerts={mapAlerts}
+          place={place}
+          isOpenedFromRadar={params.bbox !== undefined}
+        />
+      )}
       {isActive && !alert.polygon && (
         <Notice icon="map-outline" hue="gray" message={t('detail.noMap')} />
       )}
@@ -92,7 +95,7 @@ export function AlertDetailContent({
       <AlertFactsCard
         alert={alert}
         timeFormat={timeFormat}
-        placeName={timeZone === undefined ? undefined : place?.name}
+        placeName={timeZone === undefined ? undefined : place.name}
       />
       {query.data && <SourceFooter source={query.data.source} />}
     </Screen>

@@ -38,7 +38,11 @@ export function AlertSummary({
           {t('inEffect', { period: formatAlertPeriod(alert, now, timeFormat) })}
         </AppText>
       )}
-      {alert.headline !== alert.event && <AppText selectable>{alert.headline}</AppText>}
+      {alert.headline !== alert.event && (
+        <AppText selectable variant="caption">
+          {alert.headline}
+        </AppText>
+      )}
     </Card>
   );
 }

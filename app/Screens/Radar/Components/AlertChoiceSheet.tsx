@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AlertRow } from '@Components/Alerts/AlertRow';
 import { Sheet, type SheetVisibility } from '@Components/Sheet';
 import type { Alert } from '@Types/alert';
+import { sortAlertsByUrgency } from '@Utils/alertSelection';
 
 interface AlertChoiceSheetProps extends SheetVisibility {
   alerts: Alert[];
@@ -20,7 +21,7 @@ export function AlertChoiceSheet({
   const { t } = useTranslation('radar');
   return (
     <Sheet title={t('alerts.choiceTitle', { count: alerts.length })} {...visibility}>
-      {alerts.map((alert) => (
+      {sortAlertsByUrgency(alerts).map((alert) => (
         <AlertRow
           key={alert.id}
           alert={alert}

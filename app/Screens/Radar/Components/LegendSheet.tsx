@@ -1,16 +1,24 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Card';
+import { Icon } from '@Components/Icon';
 import { Sheet, type SheetVisibility } from '@Components/Sheet';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
 import type { Imagery } from '@Hooks/useImagery';
 
 import { DetailedLegend } from './Legend';
 
-const HINTS = ['coverage', 'alerts', 'addPlace'] as const;
+const HINTS = [
+  { name: 'coverage', icon: 'eye-off-outline' },
+  { name: 'alerts', icon: 'warning-outline' },
+  { name: 'addPlace', icon: 'location-outline' },
+] as const;
 
 interface LegendSheetProps extends SheetVisibility {
   imagery: Imagery;
@@ -19,6 +27,7 @@ interface LegendSheetProps extends SheetVisibility {
 
 export function LegendSheet({ imagery, timeZone, ...visibility }: LegendSheetProps): ReactNode {
   const { t } = useTranslation('radar');
+  const styles = useStyles();
   const { layer, framesQuery } = imagery;
   return (
     <Sheet title={t('legend.title')} {...visibility}>
@@ -30,13 +39,16 @@ export function LegendSheet({ imagery, timeZone, ...visibility }: LegendSheetPro
         </Card>
       )}
       <Card title={t('legend.hintsTitle')}>
-        {HINTS.map((hint) => (
-          <AppText key={hint} color="textSecondary">
-            {t(`legend.hints.${hint}`)}
-          </AppText>
+        {HINTS.map(({ name, icon }) => (
+          <View key={name} style={styles.hint}>
+            <Icon name={icon} color="textSecondary" />
+            <AppText color="textSecondary">{t(`legend.hints.${name}`)}</AppText>
+          </View>
         ))}
       </Card>
       {layer && <SourceFooter source={layer.attribution} />}
     </Sheet>
   );
 }
+
+const useStyles = createStyles(() => ({ hint: { flexDirection: 'row', gap: SPACING.md } }));

@@ -14,7 +14,7 @@ import { formatAge, formatTime } from '@Utils/timeFormat';
 import { MISSING_VALUE } from '@Utils/unitFormat';
 
 import type { FrameLoop } from '../hooks/useFrameLoop';
-import { FLOATING_SHADOW } from '../styles';
+import { FLOATING_SHADOW, MAX_PANEL_WIDTH } from '../styles';
 import { FrameScrubber } from './FrameScrubber';
 import { CompactLegend } from './Legend';
 import { PlaybackButtons } from './PlaybackButtons';
@@ -70,7 +70,7 @@ export function LoopPanel({ imagery, loop, timeZone }: LoopPanelProps): ReactNod
 const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
   panel: {
     width: '100%',
-    maxWidth: 520,
+    maxWidth: MAX_PANEL_WIDTH,
     alignSelf: 'center',
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,

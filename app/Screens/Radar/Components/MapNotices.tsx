@@ -18,6 +18,7 @@ import type { LayerChoice } from '@Types/imagery';
 import type { Place } from '@Types/place';
 import { formatAge } from '@Utils/timeFormat';
 
+import { MAX_PANEL_WIDTH } from '../styles';
 import { UrgentAlertButton } from './UrgentAlertButton';
 
 const STATUS_ICONS: Record<Exclude<ImageryStatus, 'loading' | 'ready'>, IconName> = {
@@ -101,7 +102,7 @@ export function MapNotices({
 }
 
 const useStyles = createStyles(() => ({
-  scrollView: { flexGrow: 0 },
+  scrollView: { flexGrow: 0, maxWidth: MAX_PANEL_WIDTH },
   list: { gap: SPACING.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', columnGap: SPACING.lg },
 }));

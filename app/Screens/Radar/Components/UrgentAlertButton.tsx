@@ -2,30 +2,50 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@Components/Badge';
+import { AppText } from '@Components/AppText';
+import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
-import { createStyles } from '@Contexts/ThemeContext';
+import { RADIUS, SPACING } from '@Constants/layout';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import { usePlaceAlerts } from '@Hooks/usePlaceAlerts';
 import type { Place } from '@Types/place';
-import { findUrgentAlert, getSeverityHue } from '@Utils/alertSelection';
+import { getSeverityHue, isAlertUrgent } from '@Utils/alertSelection';
 
 /** Names a warning for `place`, whose polygon can be out of view, hidden or not yet available. */
 export function UrgentAlertButton({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation('alerts');
   const styles = useStyles();
   const navigation = useNavigation();
-  const alert = findUrgentAlert(usePlaceAlerts(place).alerts);
+  const { hues, isLargeText } = useTheme();
+  const isNarrowLayout = useIsNarrowLayout();
+  const alert = usePlaceAlerts(place).alerts.find(isAlertUrgent);
   if (!alert) return null;
   return (
     <Touchable
       aria-label={`${alert.event}, ${t(`relation.${alert.relation}`)}`}
       aria-live="polite"
       onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
-      style={styles.button}
+      style={[styles.button, { backgroundColor: hues[getSeverityHue(alert.severity)].fill }]}
     >
-      <Badge icon="warning" hue={getSeverityHue(alert.severity)} label={alert.event} />
+      {!isNarrowLayout && <Icon name="warning" size={18} color="onFill" />}
+      <AppText variant={isLargeText ? 'captionStrong' : 'label'} color="onFill">
+        {alert.event}
+      </AppText>
+      <Icon name="chevron-forward" size={18} color="onFill" />
     </Touchable>
   );
 }
 
-const useStyles = createStyles(() => ({ button: { alignSelf: 'flex-start', maxWidth: '100%' } }));
+const useStyles = createStyles(({ outline }) => ({
+  button: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs + 2,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.sheet,
+    ...outline,
+  },
+}));
