@@ -33,7 +33,7 @@ def parse_area(geojson: object) -> BaseGeometry | None:
 
 def merge_areas(geometries: Sequence[BaseGeometry]) -> BaseGeometry:
     """Return the union without the points and lines that repair and clipping can produce."""
-    if len(geometries) == 1 and isinstance(geometries[0], shapely.Polygon):
+    if len(geometries) == 1 and isinstance(geometries[0], shapely.Polygon | shapely.MultiPolygon):
         return geometries[0]
     return shapely.union_all([part for part in shapely.get_parts(geometries) if part.area > 0])
 
@@ -78,5 +78,5 @@ def convert_to_geojson(area: BaseGeometry) -> AreaGeometry:
 
 
 def _list_rounded_rings(polygon: shapely.Polygon) -> list[list[list[float]]]:
-    rings = shapely.get_rings(polygon)
+    rings = [polygon.exterior, *polygon.interiors]
     return [shapely.get_coordinates(ring).round(COORDINATE_DECIMALS).tolist() for ring in rings]

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Literal
 
-from pydantic import Field
+from pydantic import Field, SerializeAsAny
 
 from echotop.schemas import ApiModel, SourcedResponse
 
@@ -27,7 +27,8 @@ class GeoJsonMultiPolygon(ApiModel):
     coordinates: list[list[list[list[float]]]]
 
 
-AreaGeometry = GeoJsonPolygon | GeoJsonMultiPolygon
+# Serialization by runtime type is faster than trying each member of the union.
+AreaGeometry = SerializeAsAny[GeoJsonPolygon | GeoJsonMultiPolygon]
 
 
 class Alert(ApiModel):
