@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { StationSummary } from '@Types/aviation';
 import { joinDetails } from '@Utils/text';
@@ -33,7 +34,9 @@ export function StationRow({
       isSelected={selectedId === undefined ? undefined : selectedId === icao}
       accessory={
         category && (
-          <ObservationBadges metar={{ category, observedAt }} weatherCodes={weatherCodes} />
+          <View style={{ maxWidth: '45%' }}>
+            <ObservationBadges metar={{ category, observedAt }} weatherCodes={weatherCodes} />
+          </View>
         )
       }
       onPress={() => onSelect(icao)}

@@ -32,7 +32,10 @@ export function AircraftReports({ route }: ScreenProps<'AircraftReports'>): Reac
             label={t('pireps.radius')}
             options={RADIUS_OPTIONS_NM}
             value={radiusNm}
-            getOptionLabel={formatNauticalMiles}
+            // Four labels with a unit do not fit a small phone.
+            getOptionLabel={(option) =>
+              option === radiusNm ? formatNauticalMiles(option) : String(option)
+            }
             onChange={(option) => store.setState({ radiusNm: option })}
           />
         }

@@ -41,7 +41,7 @@ function listFindings(groups: ReportGroup[]): string[] {
 
 /** In place of a number, the altitude group can have a phase of flight, such as `/FLDURD`. */
 function formatAltitude({ altitudeFt, groups }: AviationReport): string {
-  if (altitudeFt !== null) return formatFeet(altitudeFt);
+  if (altitudeFt !== null) return preventUnitWrap(formatFeet(altitudeFt));
   const altitudeGroup = groups.find(({ kind }) => kind === 'altitude');
   return altitudeGroup?.decodedText ?? i18n.t('aviation:pireps.altitudeUnknown');
 }

@@ -48,23 +48,20 @@ export function CrosswindResult({ inputs, isWindVariable }: CrosswindResultProps
     );
   }
 
-  if (isWindVariable) {
-    return (
-      <WrapRow variant="tiles">
-        {renderComponent('crosswindKt', t('crosswind.maxCrosswind'))}
-        {renderComponent('headwindKt', t('crosswind.maxTailwind'), isTailwind)}
-      </WrapRow>
-    );
-  }
+  const crosswindLabel = t(
+    Math.abs(crosswindKt) < MIN_COMPONENT_KT ? 'names.crosswind' : `crosswind.${side}`,
+  );
+  const headwindLabel = t(isTailwind ? 'crosswind.tailwind' : 'crosswind.headwind');
   return (
-    <WrapRow variant="tiles">
+    // The values stay level when one label wraps.
+    <WrapRow variant="tiles" style={{ alignItems: 'flex-end' }}>
       {renderComponent(
         'crosswindKt',
-        t(Math.abs(crosswindKt) < MIN_COMPONENT_KT ? 'names.crosswind' : `crosswind.${side}`),
+        isWindVariable ? t('crosswind.maxCrosswind') : crosswindLabel,
       )}
       {renderComponent(
         'headwindKt',
-        t(isTailwind ? 'crosswind.tailwind' : 'crosswind.headwind'),
+        isWindVariable ? t('crosswind.maxTailwind') : headwindLabel,
         isTailwind,
       )}
     </WrapRow>
