@@ -62,11 +62,12 @@ export function ProductRow({ summary, topicId }: ProductRowProps): ReactNode {
   const preview = useProductPreview(summary);
   const { icon, hue } = getTopicAppearance(topicId);
   const { isLargeText } = useTheme();
+  const thumbnailPath = preview.product?.image?.thumbnailPath;
   return (
     <Touchable style={styles.row} onPress={() => navigation.navigate('ProductViewer', { summary })}>
-      {(summary.kind === 'image' || !isLargeText) && (
+      {(thumbnailPath !== undefined || !isLargeText) && (
         <ServerThumbnail
-          path={preview.product?.image?.thumbnailPath}
+          path={thumbnailPath}
           icon={KIND_ICONS[summary.kind] ?? icon}
           hue={hue}
           style={styles.thumbnail}

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
+import { ChipGroup } from '@Components/ChipGroup';
 import { Icon } from '@Components/Icon';
 import { SegmentedControl } from '@Components/SegmentedControl';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS, SPACING } from '@Constants/layout';
-import { createStyles } from '@Contexts/ThemeContext';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { SPAN_OPTIONS_HOURS, type SpanHours } from '@Stores/observationsStore';
 
 interface SeriesControlsProps {
@@ -25,6 +26,7 @@ export function SeriesControls({
 }: SeriesControlsProps): ReactNode {
   const { t } = useTranslation('observations');
   const styles = useStyles();
+  const SpanControl = useTheme().isLargeText ? ChipGroup : SegmentedControl;
   return (
     <View style={styles.controls}>
       <Touchable
@@ -36,7 +38,7 @@ export function SeriesControls({
         <Icon name="chevron-down" size={16} />
       </Touchable>
       <View style={styles.spanControl}>
-        <SegmentedControl
+        <SpanControl
           label={t('span.label')}
           options={SPAN_OPTIONS_HOURS}
           value={hours}
