@@ -3,7 +3,15 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { buildMetar, buildTaf, buildTafPeriod, getTafTime } from '@Dev/testing/aviationFixtures';
 import { buildAviationResponse, createAviationServices } from '@Dev/testing/aviationServices';
 import { HARBOR } from '@Dev/testing/placeFixtures';
-import { pressControl, renderApp, restartApp, seedStore } from '@Dev/testing/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  readStore,
+  renderApp,
+  restartApp,
+  seedStore,
+} from '@Dev/testing/renderApp';
+import { aviationStore } from '@Stores/aviationStore';
 import { placesStore } from '@Stores/placesStore';
 
 const THUNDERSTORM = { weather: [{ code: 'VCTS', description: 'Thunderstorm in the vicinity' }] };
@@ -34,6 +42,23 @@ it.each([
   await renderApp(createAviationServices(stationOverrides, lookupOverrides));
 
   expect((await findCard()).getByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each([
+  ['reno', 'KRNO', null],
+  ['kjfk', 'KJFK', 'KJFK'],
+])('for the submitted text %s with the match %s, chooses %s', async (text, icao, expectedId) => {
+  const services = await renderApp(createAviationServices());
+  const search = buildAviationResponse({ stations: [{ icao }] });
+  await pressControl('Change station');
+  services.http.stubRoute('/aviation/stations', () => search);
+  const field = await screen.findByLabelText('Station ID or airport name');
+
+  await fireEvent.changeText(field, text);
+  await fireEvent(field, 'submitEditing');
+  await advanceTime(1000);
+
+  expect(readStore(services, aviationStore).dashboardStationId).toBe(expectedId);
 });
 
 it('keeps a chosen station after a restart', async () => {
