@@ -30,8 +30,9 @@ export function formatZuluDayAndTime(instant: Instant): string {
 /** Stations can stamp a report some minutes ahead, which still counts as "just now". */
 export function formatReportAge(observedAt: string | null, now: number): string {
   if (observedAt === null) return i18n.t('aviation:values.timeUnknown');
-  const isInFuture = Date.parse(observedAt) - now > HOUR_MS;
-  return isInFuture ? i18n.t('aviation:values.timeInFuture') : formatAge(observedAt, now);
+  if (Date.parse(observedAt) - now > HOUR_MS) return i18n.t('aviation:values.timeInFuture');
+  // The age follows a station name, and must wrap as one phrase.
+  return formatAge(observedAt, now).replace(/ /g, '\u00a0');
 }
 
 export function formatFeet(heightFt: number): string {
