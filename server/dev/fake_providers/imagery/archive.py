@@ -40,4 +40,4 @@ class Archive:
 
     def render_response(self, layer: Layer, time: datetime, extent_m: Extent) -> Response:
         hours = (time - self._start_time) / timedelta(hours=1)
-        return Response(render_tile(layer, extent_m, hours), media_type="image/png")
+        return Response(render_tile(layer, extent_m, time, hours), media_type="image/png")

@@ -1,5 +1,7 @@
 """Draws the sample weather in each product's colors."""
 
+from datetime import datetime
+
 import numpy as np
 from PIL import Image, ImageColor
 
@@ -16,14 +18,14 @@ COLOR_COUNT = 61
 TRANSPARENT_INDEX = COLOR_COUNT
 
 
-def render_tile(layer: Layer, extent_m: Extent, hours: float) -> bytes:
+def render_tile(layer: Layer, extent_m: Extent, time: datetime, hours: float) -> bytes:
     min_x, min_y, max_x, max_y = extent_m
     fractions = (np.arange(TILE_SIZE) + 0.5) / TILE_SIZE
     xs, ys = min_x + fractions * (max_x - min_x), max_y - fractions * (max_y - min_y)
     coordinates = np.array(list(map(convert_to_lon_lat, xs, ys)))
     if layer.kind == "lightning":
         coordinates = np.round(coordinates / LIGHTNING_CELL_DEG) * LIGHTNING_CELL_DEG
-    scene = Scene(coordinates[:, 0], coordinates[:, 1], hours)
+    scene = Scene(coordinates[:, 0], coordinates[:, 1], time, hours)
     return _apply_legend(_compute_levels(layer, scene), layer.legend)
 
 

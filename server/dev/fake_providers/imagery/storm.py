@@ -1,6 +1,7 @@
 """The sample weather as fields over longitude and latitude: a squall line near Kansas City."""
 
 from dataclasses import dataclass
+from datetime import datetime
 
 import numpy as np
 import shapely
@@ -44,6 +45,7 @@ class Scene:
 
     lons: Field
     lats: Field
+    time: datetime
     # The line reaches its sample position at hour 0 and stays under the sample warning, while
     # its cells keep moving through it.
     hours: float
@@ -103,5 +105,7 @@ class Scene:
     def _compute_wet_places(self) -> Field:
         wetness = np.zeros((len(self.lats), len(self.lons)))
         for place in WET_PLACES:
-            wetness = np.maximum(wetness, self._compute_spot(place.longitude, place.latitude, 1))
+            if place.is_scenario_in_season(self.time):
+                spot = self._compute_spot(place.longitude, place.latitude, 1)
+                wetness = np.maximum(wetness, spot)
         return wetness
