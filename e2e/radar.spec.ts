@@ -46,6 +46,17 @@ test('a tap on the scrubber pauses at that frame', async ({ app, page }) => {
   await expect(page.getByTestId('frame-time')).toContainText(/[67]\d min ago/);
 });
 
+test('a small phone has the color scale only in the legend sheet', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openRadar(app);
+  const colorScale = page.getByRole('img', { name: /^Color scale/ });
+  await expect(colorScale).toBeHidden();
+
+  await app.pressControl('Legend');
+
+  await expect(colorScale).toBeVisible();
+});
+
 test('failed tiles lead to the other source with one tap', async ({ app, page }) => {
   await app.injectApiFault({ mode: 'error', pathPrefix: '/imagery/tiles/ncep' });
   await openRadar(app);

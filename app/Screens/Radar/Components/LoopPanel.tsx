@@ -14,6 +14,7 @@ import { formatAge, formatTime } from '@Utils/timeFormat';
 import { MISSING_VALUE } from '@Utils/unitFormat';
 
 import type { FrameLoop } from '../hooks/useFrameLoop';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { FLOATING_SHADOW, MAX_PANEL_WIDTH } from '../styles';
 import { FrameScrubber } from './FrameScrubber';
 import { CompactLegend } from './Legend';
@@ -29,6 +30,7 @@ export function LoopPanel({ imagery, loop, timeZone }: LoopPanelProps): ReactNod
   const { t } = useTranslation(['radar', 'common']);
   const styles = useStyles();
   const { isLargeText } = useTheme();
+  const isCompact = useIsCompactLayout();
   const now = useNow();
   const timeFormat = useTimeFormat(timeZone);
   const detailVariant = isLargeText ? 'axis' : 'caption';
@@ -51,17 +53,15 @@ export function LoopPanel({ imagery, loop, timeZone }: LoopPanelProps): ReactNod
         <PlaybackButtons loop={loop} />
       </View>
       <FrameScrubber loop={loop} frameDescription={t('loop.frame', { time, age })} />
-      {/* With large text, the legend and the update time are only in the legend sheet. */}
-      {layer && !isLargeText && <CompactLegend layer={layer} />}
-      <WrapRow variant="justified" style={styles.footer}>
+      {/* In the compact layout, the legend and the update time are only in the legend sheet. */}
+      {layer && !isCompact && <CompactLegend layer={layer} />}
+      <WrapRow variant="justified" style={!isCompact && styles.footer}>
         {layer && (
           <AppText variant={detailVariant} color="textSecondary">
             {t('common:states.unofficialSource', { source: layer.source })}
           </AppText>
         )}
-        {framesQuery.data && !isLargeText && (
-          <UpdateStatus query={framesQuery} timeZone={timeZone} />
-        )}
+        {framesQuery.data && !isCompact && <UpdateStatus query={framesQuery} timeZone={timeZone} />}
       </WrapRow>
     </View>
   );
@@ -83,5 +83,5 @@ const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
   frameTime: isLargeText
     ? { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' }
     : { flex: 1 },
-  footer: { paddingTop: isLargeText ? 0 : SPACING.sm },
+  footer: { paddingTop: SPACING.sm },
 }));

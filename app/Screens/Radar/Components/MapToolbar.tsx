@@ -9,10 +9,11 @@ import { NavigationButton } from '@Components/NavigationButton';
 import { PlaceSwitcher } from '@Components/PlaceSwitcher';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS, SPACING } from '@Constants/layout';
-import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { createStyles } from '@Contexts/ThemeContext';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import type { ImageryProduct } from '@Types/imagery';
 
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { FLOATING_SHADOW } from '../styles';
 
 interface MapToolbarProps {
@@ -26,7 +27,7 @@ interface MapToolbarProps {
 export function MapToolbar({ product, source, ...actions }: MapToolbarProps): ReactNode {
   const { t } = useTranslation('radar');
   const styles = useStyles();
-  const { isLargeText } = useTheme();
+  const isCompact = useIsCompactLayout();
   const isNarrow = useIsNarrowLayout();
   const name = t(`products.${product}.name`);
 
@@ -41,7 +42,7 @@ export function MapToolbar({ product, source, ...actions }: MapToolbarProps): Re
         >
           <AppText variant="label" numberOfLines={1}>
             {name}
-            {source !== undefined && !isLargeText && (
+            {source !== undefined && !isCompact && (
               <AppText color="textSecondary">{t('picker.sourceSuffix', { source })}</AppText>
             )}
           </AppText>
