@@ -70,7 +70,7 @@ export function QuizImport({ route }: ScreenProps<'QuizImport'>): ReactNode {
             <Notice
               hue={skippedCount > 0 ? 'orange' : 'green'}
               icon={skippedCount > 0 ? 'alert-circle' : 'checkmark-circle'}
-              message={`${t('import.ready', { count: questions.length })} ${t('import.skipped', { count: skippedCount })}`}
+              message={`${t('import.ready', { count: questions.length })}\n${t('import.skipped', { count: skippedCount })}`}
             />
             {questions.length === 0 && <Notice hue="indigo" message={t('import.formatHint')} />}
             {isOverLimit && (
