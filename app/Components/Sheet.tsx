@@ -61,6 +61,11 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
     isPresentedRef.current = isOpen;
   }, [isOpen]);
 
+  // The library ignores `dismiss` until the sheet has started to move.
+  function handleIndexChange(index: number): void {
+    if (index >= 0 && !isPresentedRef.current) modalRef.current?.dismiss();
+  }
+
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
@@ -76,6 +81,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       topInset={insets.top + SPACING.sm}
+      onChange={handleIndexChange}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
