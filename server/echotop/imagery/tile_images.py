@@ -14,7 +14,7 @@ TILE_DIMENSIONS = (TILE_SIZE, TILE_SIZE)
 HATCH_SPACING = 16
 # Medium gray is visible on both the dark and the light base map.
 HATCH_BACKGROUND = (128, 132, 136, 40)
-HATCH_LINE = (128, 132, 136, 110)
+HATCH_LINE = (128, 132, 136, 170)
 TRANSPARENT = (0, 0, 0, 0)
 PLACEHOLDER_LABEL = "No image"
 PLACEHOLDER_FONT_SIZE = 18

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { Touchable } from '@Components/Touchable';
-import { RADIUS, SPACING } from '@Constants/layout';
+import { MIN_TOUCH_SIZE, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import { usePlaceAlerts } from '@Hooks/usePlaceAlerts';
@@ -45,7 +45,8 @@ const useStyles = createStyles(({ outline }) => ({
     alignItems: 'center',
     gap: SPACING.xs + 2,
     paddingHorizontal: SPACING.md,
-    borderRadius: RADIUS.sheet,
+    paddingVertical: SPACING.xs,
+    borderRadius: MIN_TOUCH_SIZE / 2,
     ...outline,
   },
 }));
