@@ -30,7 +30,7 @@ test('alerts are labeled by position and open their detail', async ({ app, page 
   await app.pressControl(/^Flood Advisory/);
 
   await expect(app.getText('Do not drive or walk through water on a road.')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Map of the area of Flood' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Map of the affected area' })).toBeVisible();
 });
 
 test('a failed check, no alerts and no coverage are distinct', async ({ app }) => {

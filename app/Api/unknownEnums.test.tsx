@@ -74,7 +74,7 @@ const PRODUCT_CONTROLS = [/Storm outlooks/, /Local discussion/];
 it.each([
   ['dashboard', [], [], createAlertServices, /^Precipitation for the next/],
   ['forecast', [], [], createAlertServices, 'Next 24 hours'],
-  ['alerts', [/^Severe Thunderstorm/], [], createAlertServices, 'Go indoors now.'],
+  ['alerts', [/Severe Thunderstorm/], [], createAlertServices, 'Go indoors now.'],
   ['radar', [], [], createAlertServices, 'Layer unavailable from provider'],
   ['radar', [/legend/i], LAYER_FIELDS, createAlertServices, /NOAA/],
   ['current', [], [], createStationServices, /KMCI/],

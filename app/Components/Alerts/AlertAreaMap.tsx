@@ -33,7 +33,7 @@ export function AlertAreaMap({ alerts, place, isOpenedFromRadar }: AlertAreaMapP
     else navigation.navigate('Radar', { layerKind: 'radar' }, { pop: true });
   }
 
-  const mapLabel = t('mapLabel', { events: alerts.map((alert) => alert.event).join(', ') });
+  const mapLabel = t('mapLabel');
   const caption = t('radar:card.open');
   return (
     <MapCard label={`${mapLabel}. ${caption}`} caption={caption} onPress={openRadar}>

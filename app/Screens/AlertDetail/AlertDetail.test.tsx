@@ -28,7 +28,7 @@ it('shows the text, times, issuer and area of an alert', async () => {
 it('opens the radar from the area map', async () => {
   await openAlertDetail();
 
-  await pressControl(/^Map of the area.*Open the radar map/);
+  await pressControl(/^Map of the affected area.*Open the radar map/);
 
   expect(await screen.findByLabelText('Reflectivity, change layer')).toBeOnTheScreen();
 });

@@ -55,7 +55,7 @@ describe('Radar alert polygons', () => {
     await act(() => services.map.getLatestMap().moveCamera(expectedCamera));
     await act(() => services.map.getLatestMap().onPress(expectedCamera.center));
 
-    await pressControl(/^Map of the area/);
+    await pressControl(/^Map of the affected area/);
 
     expect(services.map.getLatestMap().camera).toEqual(expectedCamera);
   });
