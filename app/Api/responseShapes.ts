@@ -69,7 +69,6 @@ export const RESPONSE_SHAPES: Record<string, z.ZodMiniType> = {
   '/observations': createSourcedShape({
     reports: z.array(timedObject),
     rows: objects,
-    summary: objects,
   }),
   '/places': createSourcedShape({
     places: z.array(z.object({ name: z.string(), lat: z.number(), lon: z.number() })),

@@ -5,10 +5,14 @@ import { useSession } from '@Contexts/SessionContext';
 import type { ApiSchemas } from '@Types/api';
 import type { Coordinates } from '@Types/place';
 import { roundToGridPoint } from '@Utils/grid';
+import { runWithTimeout } from '@Utils/timeout';
 
 import { REPORT_FRESHNESS } from './reportFreshness';
 import type { ServerQuery } from './serverQuery';
 import { type QueryResult, useServerQuery } from './useServerQuery';
+
+/** A slow search must not delay the lookup that waits for it. */
+const SUBMIT_TIMEOUT_MS = 1000;
 
 type StationSearch = ApiSchemas['StationSearch'];
 
@@ -33,7 +37,11 @@ export function useStationSearchQuery(
 export function useStationSearchMutation(): UseMutationResult<StationSearch, Error, string> {
   const { api } = useSession();
   return useMutation({
-    mutationFn: (query: string) => api.sendRequest(createSearchQuery({ query }).request),
+    mutationFn: (query: string) =>
+      runWithTimeout(
+        () => api.sendRequest(createSearchQuery({ query }).request),
+        SUBMIT_TIMEOUT_MS,
+      ),
   });
 }
 

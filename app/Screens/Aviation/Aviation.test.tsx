@@ -97,6 +97,16 @@ describe('lookup', () => {
     expect(readStore(services, aviationStore).lookupIds).toEqual(['KJFK']);
   });
 
+  it('looks an ID up when the name search takes a second', async () => {
+    const services = await openAviation(undefined, []);
+    services.http.stubRoute('/aviation/stations', () => new Promise(() => {}));
+    await submitText('kjfk');
+
+    await advanceTime(1000);
+
+    expect(readStore(services, aviationStore).lookupIds).toEqual(['KJFK']);
+  });
+
   it('discards a submission whose text changes during the name search', async () => {
     const services = await openAviation(undefined, []);
     services.http.stubRoute('/aviation/stations', () => new Promise(() => {}));
