@@ -41,9 +41,10 @@ export const ChartLabels = memo(function ChartLabels({
       (_, other) => Math.abs(getX(other) - getX(index)) <= VALUE_HALF_WIDTH,
     );
     const top = Math.min(...coveredYs) - valueLabelHeight;
+    const { weatherCode, isDay } = selectIconHour(hours, index, labelStep) ?? hour;
     return (
       <View key={hour.time} style={[styles.column, { left: getX(index) }]}>
-        <WeatherIcon weatherCode={hour.weatherCode} isDay={hour.isDay ?? true} size={ICON_SIZE} />
+        <WeatherIcon weatherCode={weatherCode} isDay={isDay ?? true} size={ICON_SIZE} />
         <AppText variant={view.hue ? 'captionStrong' : 'label'} style={[styles.value, { top }]}>
           {view.formatLabel(hour, units)}
         </AppText>
