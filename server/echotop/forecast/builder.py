@@ -52,10 +52,7 @@ def build_forecast(rows: ForecastRows, fetched_at: datetime) -> Forecast:
         elevation_m=rows.elevation_m,
         current=_build_current(rows.current),
         hourly=[hour for day in dates for hour in hours_by_date[day]],
-        daily=[
-            _include_temperature(day, rows.current.temperature_2m) if day.date == today else day
-            for day in days
-        ],
+        daily=[_include_current(day, rows.current) if day.date == today else day for day in days],
         quarter_hourly=[
             QuarterHourPoint(time=row.time - QUARTER_HOUR, precip_mm=row.precipitation)
             for row in rows.quarter_hourly
@@ -140,11 +137,15 @@ def _build_day(local_date: date, row: DailyRow, hours: list[HourlyPoint]) -> Dai
     )
 
 
-def _include_temperature(day: DailyPoint, temp_c: float | None) -> DailyPoint:
-    """The daily extremes are of whole hours, so the current 15-minute value can exceed them."""
-    if temp_c is None or day.min_c is None or day.max_c is None:
-        return day
-    return day.model_copy(update={"min_c": min(day.min_c, temp_c), "max_c": max(day.max_c, temp_c)})
+def _include_current(day: DailyPoint, row: CurrentRow) -> DailyPoint:
+    """The daily extremes are of whole hours, so the current 15-minute values can exceed them."""
+    extremes = {}
+    if row.temperature_2m is not None and day.min_c is not None and day.max_c is not None:
+        extremes["min_c"] = min(day.min_c, row.temperature_2m)
+        extremes["max_c"] = max(day.max_c, row.temperature_2m)
+    if row.uv_index is not None and day.uv_index_max is not None:
+        extremes["uv_index_max"] = max(day.uv_index_max, row.uv_index)
+    return day.model_copy(update=extremes)
 
 
 def _classify_daylight(row: DailyRow) -> Daylight:

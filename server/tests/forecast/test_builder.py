@@ -63,6 +63,15 @@ def test_range_of_today_includes_current_temperature(temp_c, expected_range):
     assert (today.min_c, today.max_c) == expected_range
 
 
+def test_uv_maximum_of_today_includes_current_index():
+    today = build_from_payload(
+        current={"time": TIMES[0], "uv_index": 1.6},
+        daily={"time": TIMES[:1], "uv_index_max": [1.4]},
+    ).daily[0]
+
+    assert today.uv_index_max == 1.6
+
+
 def test_snowfall_is_reported_in_centimeters():
     forecast = build_from_payload(
         hourly={"time": TIMES, "snowfall": [0, 0.07, 0]}, hourly_units={"snowfall": "cm"}
