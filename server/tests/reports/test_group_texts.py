@@ -20,7 +20,7 @@ BODY_TEXTS = {
     "RETS": "Recent thunderstorm",
     "SCT025TCU": "Scattered clouds at 2,500 ft, towering cumulus",
     "M05/": "Temperature -5 °C, dew point not reported",
-    "Q0998": "Altimeter (QNH) 998 hPa (29.47 inHg)",
+    "Q0998": "Altimeter QNH 998 hPa (29.47 inHg)",
     "WS R27": "Wind shear on runway 27",
     "R24/451293": "Runway 24: dry snow, 26–50% covered, 12 mm deep, braking action medium",
     "R88/CLRD62": "All runways: contamination cleared, friction coefficient 0.62",

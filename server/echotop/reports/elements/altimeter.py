@@ -19,7 +19,7 @@ def _decode_hectopascals(digits: str) -> ReportAltimeter:
     pressure_hpa = float(digits)
     pressure_in_hg = round(pressure_hpa / HPA_PER_IN_HG, 2)
     return ReportAltimeter(
-        description=f"Altimeter (QNH) {pressure_hpa:g} hPa ({pressure_in_hg:.2f} inHg)",
+        description=f"Altimeter QNH {pressure_hpa:g} hPa ({pressure_in_hg:.2f} inHg)",
         pressure_hpa=pressure_hpa,
         pressure_in_hg=pressure_in_hg,
         unit="hPa",

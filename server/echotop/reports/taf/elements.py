@@ -62,7 +62,7 @@ def _describe_temperature_series(values: str) -> str:
 
 
 def _describe_pressure_series(values: str) -> str:
-    return f"Altimeter (QNH) at 3-hour intervals: {join_phrases(values.split())} hPa"
+    return f"Altimeter QNH at 3-hour intervals: {join_phrases(values.split())} hPa"
 
 
 FORECAST_RULES = [
