@@ -6,11 +6,11 @@ import type { QueryResult } from '@Api/useServerQuery';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { EmptyState } from './EmptyState';
-import { Skeleton } from './Skeleton';
+import { Skeleton, type SkeletonHeights } from './Skeleton';
 
 interface QueryContentProps<Data> {
   query: QueryResult<Data>;
-  skeletonHeights: number[];
+  skeletonHeights: SkeletonHeights;
   /** Shows a failure as a card with this title, on a screen that has other content. */
   cardTitle?: string;
   failureMessage?: string;

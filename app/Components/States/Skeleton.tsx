@@ -5,16 +5,34 @@ import { View } from 'react-native';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 
-/** One card-shaped placeholder per entry of `heights`. */
-export function Skeleton({ heights }: { heights: number[] }): ReactNode {
+const BLOCK_HEIGHT = 110;
+
+/** One entry per row: the height of a card, or the heights of tiles that share the row. */
+export type SkeletonHeights = (number | number[])[];
+
+function SkeletonCard({ height }: { height: number }): ReactNode {
+  const styles = useStyles();
+  const blockCount = Math.max(1, Math.floor(height / BLOCK_HEIGHT));
+  return (
+    <View style={[styles.card, { height }]}>
+      <View style={styles.title} />
+      {Array.from({ length: blockCount }, (_, index) => (
+        <View key={index} style={styles.block} />
+      ))}
+    </View>
+  );
+}
+
+export function Skeleton({ heights }: { heights: SkeletonHeights }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View accessible role="progressbar" aria-label={t('states.loading')} style={styles.list}>
-      {heights.map((height, index) => (
-        <View key={index} style={[styles.card, { height }]}>
-          <View style={styles.title} />
-          <View style={styles.body} />
+      {heights.map((row, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {[row].flat().map((height, columnIndex) => (
+            <SkeletonCard key={columnIndex} height={height} />
+          ))}
         </View>
       ))}
     </View>
@@ -23,7 +41,9 @@ export function Skeleton({ heights }: { heights: number[] }): ReactNode {
 
 const useStyles = createStyles(({ colors, outline }) => ({
   list: { gap: SPACING.md },
+  row: { flexDirection: 'row', gap: SPACING.md },
   card: {
+    flex: 1,
     gap: SPACING.md,
     padding: SPACING.lg,
     borderRadius: RADIUS.card,
@@ -37,7 +57,7 @@ const useStyles = createStyles(({ colors, outline }) => ({
     borderRadius: RADIUS.badge,
     backgroundColor: colors.surfaceRaised,
   },
-  body: {
+  block: {
     flex: 1,
     borderRadius: RADIUS.badge,
     backgroundColor: colors.surfaceRaised,

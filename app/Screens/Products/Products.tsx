@@ -16,6 +16,8 @@ import { pinnedProductsStore } from '@Stores/pinnedProductsStore';
 import { useStoreState } from '@Stores/useStore';
 import type { ScreenProps } from '@Types/navigation';
 
+const TOPIC_SKELETON_HEIGHTS = Array.from({ length: 5 }, () => [120, 120]);
+
 export function Products({ navigation }: ScreenProps<'Products'>): ReactNode {
   const { t } = useTranslation('products');
   const query = useProductCatalogQuery();
@@ -26,7 +28,7 @@ export function Products({ navigation }: ScreenProps<'Products'>): ReactNode {
     .filter(({ summary }) => pinnedIds.includes(summary.id));
 
   const topicTiles = (
-    <QueryContent query={query} skeletonHeights={[120, 120, 120, 120, 120]}>
+    <QueryContent query={query} skeletonHeights={TOPIC_SKELETON_HEIGHTS}>
       {({ topics, source }) => (
         <>
           <WrapRow variant="tiles">

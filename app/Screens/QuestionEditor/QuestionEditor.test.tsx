@@ -159,7 +159,7 @@ it('links to the system settings when camera access is denied', async () => {
   photo.outcome = 'denied';
 
   await pressControl(/Camera/);
-  await pressControl('Open system settings');
+  await pressControl('Open system settings', 'link');
 
   expect(system.openedUrls).toEqual(['app-settings:']);
 });

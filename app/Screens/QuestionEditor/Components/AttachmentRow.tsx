@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { Chip } from '@Components/Chip';
 import { Icon } from '@Components/Icon';
 import { FileFailureNotice } from '@Components/Learning/FileFailureNotice';
 import { Notice } from '@Components/Notice';
+import { TextLink } from '@Components/TextLink';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useServices } from '@Contexts/ServicesContext';
@@ -49,7 +49,7 @@ export function AttachmentRow({ activeSource, error, readSource }: TextSources):
       {error?.kind === 'photoFailure' && (
         <Notice icon="camera-outline" message={t(`photoFailures.${error.failure}`)}>
           {error.failure === 'denied' && (
-            <Chip label={t('common:actions.openSettings')} onPress={system.openAppSettings} />
+            <TextLink label={t('common:actions.openSettings')} onPress={system.openAppSettings} />
           )}
         </Notice>
       )}
