@@ -11,6 +11,7 @@ import { formatHour } from '@Utils/timeFormat';
 import { AppText } from '../AppText';
 import { WeatherIcon } from '../Forecast/WeatherIcon';
 import { type ChartGeometry, ICON_SIZE } from './chartGeometry';
+import { selectIconHour } from './selectIconHour';
 
 const COLUMN_WIDTH = 48;
 /** A value label clears the line over this distance on each side, also on a steep slope. */
