@@ -5,6 +5,8 @@ import {
   NUMBER_PATTERN,
 } from './parseQuestionText';
 
+const FIRST_CHOICE_PATTERN = /^\(?a[.)] /i;
+
 interface NumberedLine {
   lineIndex: number;
   number: number;
@@ -51,16 +53,27 @@ function findNumberedStartIndexes(lines: string[]): number[] {
   return startIndexes;
 }
 
-/** Without question numbers, as in the Aiken format, an answer line ends each question. */
+/**
+ * Without question numbers, as in the Aiken format, a question ends at its answer line, or before
+ * the text that leads to another choice A.
+ */
 function findUnnumberedStartIndexes(lines: string[]): number[] {
+  if (!lines.some((line) => ANSWER_PATTERN.test(line))) return [];
   const startIndexes: number[] = [];
-  let startIndex: number | undefined;
+  let promptIndex: number | undefined;
+  let hasChoices = false;
   for (const [index, line] of lines.entries()) {
-    if (ANSWER_PATTERN.test(line)) {
-      if (startIndex !== undefined) startIndexes.push(startIndex);
-      startIndex = undefined;
+    const isAnswer = ANSWER_PATTERN.test(line);
+    const isFirstChoice = FIRST_CHOICE_PATTERN.test(line);
+    if (isAnswer || isFirstChoice) {
+      if (promptIndex !== undefined && (isFirstChoice || !hasChoices))
+        startIndexes.push(promptIndex);
+      promptIndex = undefined;
+      hasChoices = isFirstChoice;
+    } else if (hasChoices && hasChoiceMarker(line)) {
+      promptIndex = undefined;
     } else if (line !== '' && !EXPLANATION_PATTERN.test(line)) {
-      startIndex ??= index;
+      promptIndex ??= index;
     }
   }
   return startIndexes;

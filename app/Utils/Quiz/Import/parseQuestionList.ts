@@ -25,7 +25,7 @@ export function parseQuestionList(text: string): NumberedDraft[] {
   const lines = text.split('\n').map(cleanLine);
   const keyIndex = lines.findLastIndex((line) => ANSWER_KEY_PATTERN.test(line));
   const keyText = keyIndex < 0 ? '' : lines.slice(keyIndex).join('\n');
-  const isKeyLast = parseBlock(keyText).choices.length === 0;
+  const isKeyLast = parseBlock(keyText.replace(KEY_ENTRY_PATTERN, '')).choices.length === 0;
   const keyEntries = isKeyLast ? [...keyText.matchAll(KEY_ENTRY_PATTERN)] : [];
   const keyAnswers = new Map(keyEntries.map(([, number, label]) => [number, label]));
 

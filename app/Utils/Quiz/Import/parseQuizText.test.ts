@@ -91,6 +91,10 @@ describe('table', () => {
     ]);
   });
 
+  it('does not take one numeric prompt for a column of row numbers', () => {
+    expect(parseAnswers('What is BR?,Mist,Fog,A\n1,One,Two,A')).toEqual(['Mist', 'One']);
+  });
+
   it('keeps the answer when an earlier choice is empty', () => {
     expect(parseAnswers('Question,A,B,C,Answer\nBR?,Rain,,Mist,C')).toEqual(['Mist']);
   });
@@ -210,6 +214,33 @@ describe('question list', () => {
     const text = '1. BR?\nA. Mist\nB. Rain\n\nGR?\nA. Snow\nB. Hail\nC. Sleet';
 
     expect(parseEntries(text, 'quiz.txt')).toMatchObject([{ choices: ['Mist', 'Rain'] }]);
+  });
+
+  it.each(['Answers\n1. A\n2. B', 'Answer key\n1) A\n2) B', 'Answers: 1) A 2) B'])(
+    'does not read the key %j as numbered choices',
+    (key) => {
+      const text = `1. What is BR?\nA. Mist\nB. Rain\n2. What is GR?\nA. Snow\nB. Hail\n${key}`;
+
+      expect(parseEntries(text, 'quiz.txt')).toMatchObject(QUESTIONS);
+    },
+  );
+
+  it.each(['The answer is 3.', 'Answer: 3 (statute miles)'])(
+    'does not guess whether %j is a quantity or a choice number',
+    (answerLine) => {
+      const text = `1. How far?\nA) 3 miles\nB) 1 mile\nC) 5 miles\n${answerLine}`;
+
+      expect(parseEntries(text, 'quiz.txt')).toMatchObject([{ problem: 'ambiguousAnswer' }]);
+    },
+  );
+
+  it('does not give an unnumbered question the answer of the next one', () => {
+    const text = 'What is BR?\nA. Mist\nB. Rain\n\nWhat is GR?\nA. Snow\nB. Hail\nANSWER: B';
+
+    expect(parseEntries(text, 'quiz.txt')).toMatchObject([
+      { problem: 'missingAnswer' },
+      QUESTIONS[1],
+    ]);
   });
 
   it('keeps the questions that follow an answer key', () => {

@@ -76,9 +76,10 @@ const hasSeveralCells = ({ cells }: TableRow): boolean => cells.filter(Boolean).
 
 /** Drops a first column that numbers the rows. The first row can be an unrecognized header. */
 function dropNumberColumn(rows: TableRow[]): TableRow[] {
-  const isNumbered = [0, 1].some((offset) =>
-    rows.every(({ cells }, index) => index === 0 || Number(cells[0]) === index + offset),
-  );
+  const isNumbered = [0, 1].some((offset) => {
+    const matches = rows.map(({ cells }, index) => Number(cells[0]) === index + offset);
+    return matches.slice(1).every(Boolean) && matches.filter(Boolean).length > 1;
+  });
   const shortenedRows = rows.map((row) => ({ ...row, cells: row.cells.slice(1) }));
   // With only one other column, the numbers are the prompts of flashcards.
   return isNumbered && shortenedRows.slice(1).some(hasSeveralCells) ? shortenedRows : rows;

@@ -21,6 +21,12 @@ function findTextIndex({ choices, answerText }: QuestionDraft): number | undefin
   return index >= 0 ? index : undefined;
 }
 
+/** The answer "3" can denote the choice "3 miles" as well as the third choice. */
+function findQuantityIndex(choices: string[], label: string): number | undefined {
+  const index = choices.findIndex((choice) => /^\d[\d.,/]*/.exec(choice)?.[0] === label);
+  return index >= 0 ? index : undefined;
+}
+
 function matchAnswer(draft: QuestionDraft, acceptsNumbers: boolean): AnswerMatch {
   const answer = foldText(draft.answerText);
   const columnLetter = COLUMN_NAME_PATTERN.exec(answer)?.[1];
@@ -31,7 +37,10 @@ function matchAnswer(draft: QuestionDraft, acceptsNumbers: boolean): AnswerMatch
   const label = LABEL_PATTERN.exec(answer)?.[1];
   if (!label || (/\d/.test(label) && !acceptsNumbers)) return { textIndex };
   const labelIndex = parseChoiceLabel(label);
-  return { textIndex, labelIndex: draft.choices[labelIndex] ? labelIndex : undefined };
+  return {
+    textIndex: textIndex ?? findQuantityIndex(draft.choices, label),
+    labelIndex: draft.choices[labelIndex] ? labelIndex : undefined,
+  };
 }
 
 /** Returns the reading that the unambiguous answers of a file share, if there is one. */
