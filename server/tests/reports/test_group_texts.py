@@ -109,6 +109,9 @@ PIREP_TEXTS = {
     "/RM BASES OVC011 MSL": "Overcast, base 1,100 ft above sea level",
     "/RM TOPS FL300": "Cloud tops at 30,000 ft",
     "/RM MOD TURB 300-340": "Moderate turbulence from 30,000 ft to 34,000 ft",
+    "/RM LLWS 10KT GAIN OR LOSS": "Low-level wind shear with a gain and loss of 10 kt",
+    "/RM LLWS + OR - 10KT": "Low-level wind shear with a gain and loss of 10 kt",
+    "/RM NEVER BROKE OUT": "Never broke out of the clouds",
     "/RM MCI ATCT": "Relayed by the MCI control tower",
 }
 
@@ -141,3 +144,14 @@ def test_unknown_remark_has_no_text(text):
     group = get_group(decode_metar_body(f"RMK {text}"), text)
 
     assert (group.kind, group.decoded_text) == ("unknown", None)
+
+
+@pytest.mark.parametrize(
+    ("subject", "value"),
+    [("TAILWIND", "- 40KT"), ("WIND", "20 -25KT"), ("ON DEPARTURE", "250 KTS")],
+)
+def test_speed_in_pirep_remark_is_neither_a_loss_nor_a_height(subject, value):
+    groups = decode_text(f"MCI UA /RM {subject} {value}").groups
+
+    words = {word for group in groups for word in (group.decoded_text or "").split()}
+    assert words.isdisjoint({"loss", "ft"})

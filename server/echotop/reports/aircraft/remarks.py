@@ -34,7 +34,9 @@ LOW_LEVEL_SUBJECTS = {
 }
 
 _BRAKING_ACTION = "(?:GOOD|MEDIUM|FAIR|POOR|NIL)"
-_PREFIXES = Vocabulary(create_word_term({"NO|NEG": "no"}), *STRENGTH_TERMS)
+_PREFIXES = Vocabulary(
+    create_word_term({"NO|NEG": "no", "NOT": "not", "NEVER": "never"}), *STRENGTH_TERMS
+)
 
 PILOT_REMARK_RULE = create_phrase_rule(
     "remark",
