@@ -14,6 +14,8 @@ from echotop.providers.imagery.client import ImageryClient
 MAX_FRAME_COUNT = 12
 TIME_LIST_TTL = timedelta(minutes=1)
 MAX_CLOCK_SKEW = timedelta(minutes=5)
+# A client keeps a frame list for some minutes, during which its tiles must stay available.
+MIN_REMAINING_LIFETIME = timedelta(minutes=5)
 
 
 class TimeList(BaseModel):
@@ -84,7 +86,10 @@ class FrameService:
 
     def _build_frames(self, layer: Layer, time_list: TimeList) -> CacheEntry:
         listed_times = time_list.times_by_frame_id.values()
-        times = [time for time in listed_times if self._is_available(layer, time)]
+        cutoff = self._clock() - layer.source.max_frame_age + MIN_REMAINING_LIFETIME
+        times = [
+            time for time in listed_times if time >= cutoff and self._is_available(layer, time)
+        ]
         if not times:
             raise ProviderError(f"{layer.source.name} has no recent frame for layer {layer.id}")
         frames = [

@@ -1,8 +1,9 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from itertools import pairwise
 
 import pytest
 
+from echotop.imagery.sources import NCEP
 from tests.support.imagery import GIBS_LAYER, IEM_LAYER, NCEP_LAYER, get_frames
 
 NCEP_FRAMES_URL = f"/imagery/layers/{NCEP_LAYER}/frames"
@@ -81,6 +82,14 @@ async def test_wms_layer_matches_with_or_without_workspace(client, providers, na
 )
 async def test_unusable_capabilities_are_a_provider_failure(client, providers, body):
     providers.stub_response("GetCapabilities", text=body)
+
+    assert (await client.get(NCEP_FRAMES_URL)).status_code == 503
+
+
+async def test_frame_that_is_about_to_expire_is_omitted(client, clock, providers):
+    time = clock.now - NCEP.max_frame_age + timedelta(minutes=1)
+    capabilities = build_capabilities("conus_bref_qcd", time.isoformat())
+    providers.stub_response("GetCapabilities", text=capabilities)
 
     assert (await client.get(NCEP_FRAMES_URL)).status_code == 503
 
