@@ -10,7 +10,13 @@ import { buildAlertsResponse } from '@Dev/testing/alertFixtures';
 import { buildObservationSeries } from '@Dev/testing/observationFixtures';
 import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import { createRadarServices } from '@Dev/testing/radarScreen';
-import { advanceTime, openDeepLink, renderApp, seedStore } from '@Dev/testing/renderApp';
+import {
+  advanceTime,
+  openDeepLink,
+  pressControl,
+  renderApp,
+  seedStore,
+} from '@Dev/testing/renderApp';
 import { FRAME_DURATION_MS, NEWEST_FRAME_DURATION_MS } from '@Screens/Radar/hooks/useFrameLoop';
 import { observationsStore } from '@Stores/observationsStore';
 
@@ -88,6 +94,7 @@ async function measureInteractions(placeCount) {
   const radarPlayback = await countRenders(() => advanceTime(FRAME_DURATION_MS));
 
   await openDeepLink(services, 'observations');
+  await pressControl('72 h', 'radio');
   const list = findScrollView(await screen.findByLabelText(/^Temperature: 72 pass/));
   const listScroll = await countRenders((step) => scrollTo(list, step * 300));
 
