@@ -16,6 +16,7 @@ it.each([
   ['Rain for the next 2 hours', [RAIN, RAIN]],
   ['Rain from 3\u00a0PM', [DRY, RAIN, MISSING]],
   ['Storms from 3\u00a0PM', [DRY, { weatherCode: 95 }]],
+  ['Rain from 3\u00a0PM, storms from 4\u00a0PM', [DRY, RAIN, { weatherCode: 95 }]],
   ['Rain now, freezing rain from 3\u00a0PM', [RAIN, { precipType: 'freezing' }]],
   ['Precipitation from 3\u00a0PM', [DRY, { precipType: 'future_value' }]],
   ['70% chance of precipitation around 3\u00a0PM', [DRY, LIKELY, DRY]],

@@ -55,19 +55,20 @@ export function summarizeHours(hours: HourlyPoint[], format: TimeFormat): string
     start: formatHour(firstWetHour.time, format),
     end: firstDryHour && formatHour(firstDryHour.time, format),
   };
-  if (firstWetHour !== hours[0]) {
-    return i18n.t(firstDryHour ? 'weather:summary.laterUntil' : 'weather:summary.later', values);
-  }
-
+  const isWetNow = firstWetHour === hours[0];
   const onsetHour = hours.find(
     (_, index) => formatSubject(hours.slice(0, index + 1)) === values.subject,
   );
   if (onsetHour && onsetHour !== firstWetHour) {
-    return i18n.t('weather:summary.nowThen', {
+    return i18n.t(isWetNow ? 'weather:summary.nowThen' : 'weather:summary.laterThen', {
       subject: formatSubject([firstWetHour]),
       nextSubject: values.subject.toLowerCase(),
-      start: formatHour(onsetHour.time, format),
+      start: values.start,
+      nextStart: formatHour(onsetHour.time, format),
     });
+  }
+  if (!isWetNow) {
+    return i18n.t(firstDryHour ? 'weather:summary.laterUntil' : 'weather:summary.later', values);
   }
   if (hours.every(isWet))
     return i18n.t('weather:summary.throughout', { ...values, count: hours.length });

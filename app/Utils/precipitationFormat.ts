@@ -28,6 +28,7 @@ export function describeHourlyPrecipitation(
   const hasChance = (precipProbPct ?? 0) >= MIN_DISPLAYED_CHANCE_PCT;
   return {
     label: joinDetails([name, hasChance && formatPercent(precipProbPct)]),
-    value: formatAmount(hour, units),
+    value:
+      hasChance && precipType === 'none' ? i18n.t('weather:possible') : formatAmount(hour, units),
   };
 }

@@ -1,9 +1,10 @@
+import { scaleLinear } from 'd3-scale';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNow } from '@Contexts/NowContext';
-import { createStyles } from '@Contexts/ThemeContext';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
 import { isCurrentHour } from '@Utils/forecastSelection';
 import { formatHour } from '@Utils/timeFormat';
@@ -11,11 +12,10 @@ import { formatHour } from '@Utils/timeFormat';
 import { AppText } from '../AppText';
 import { WeatherIcon } from '../Forecast/WeatherIcon';
 import { type ChartGeometry, ICON_SIZE } from './chartGeometry';
-import { selectIconHour } from './selectIconHour';
+import { findMostSignificantHour, selectNearestHours } from './labelHours';
 
 const COLUMN_WIDTH = 48;
-/** A value label clears the line over this distance on each side, also on a steep slope. */
-const VALUE_HALF_WIDTH = 14;
+const CHARACTER_WIDTH = 7.5;
 
 export const ChartLabels = memo(function ChartLabels({
   geometry,
@@ -26,6 +26,7 @@ export const ChartLabels = memo(function ChartLabels({
 }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { textScale } = useTheme();
   const units = useUnits();
   const now = useNow();
   const timeFormat = useTimeFormat(timeZone);
@@ -36,18 +37,30 @@ export const ChartLabels = memo(function ChartLabels({
     return value === null ? plotBottom : getY(value);
   });
 
+  const xs = hours.map((_, index) => getX(index));
+  const getLineY = scaleLinear(xs, lineYs).clamp(true);
+
+  /** Clears the line over the whole width of `label`, also on a steep slope. */
+  function computeLabelTop(index: number, label: string): number {
+    const halfWidth = (label.length * CHARACTER_WIDTH * textScale) / 2;
+    const [left, right] = [getX(index) - halfWidth, getX(index) + halfWidth];
+    const edgeYs = hours.length > 1 ? [getLineY(left), getLineY(right)] : [];
+    const innerYs = lineYs.filter((_, other) => getX(other) > left && getX(other) < right);
+    return Math.min(...edgeYs, ...innerYs) - valueLabelHeight;
+  }
+
   return hours.map((hour, index) => {
     if (index % labelStep !== 0) return null;
-    const coveredYs = lineYs.filter(
-      (_, other) => Math.abs(getX(other) - getX(index)) <= VALUE_HALF_WIDTH,
-    );
-    const top = Math.min(...coveredYs) - valueLabelHeight;
-    const { weatherCode, isDay } = selectIconHour(hours, index, labelStep) ?? hour;
+    // A short storm or a peak gust between two labels must still be visible.
+    const nearestHours = selectNearestHours(hours, index, labelStep);
+    const { weatherCode, isDay } = findMostSignificantHour(nearestHours) ?? hour;
+    const label = view.formatLabel(view.findLabelHour?.(nearestHours) ?? hour, units);
+    const top = computeLabelTop(index, label);
     return (
       <View key={hour.time} style={[styles.column, { left: getX(index) }]}>
         <WeatherIcon weatherCode={weatherCode} isDay={isDay ?? true} size={ICON_SIZE} />
         <AppText variant={view.hue ? 'captionStrong' : 'label'} style={[styles.value, { top }]}>
-          {view.formatLabel(hour, units)}
+          {label}
         </AppText>
         <AppText variant="axis" color="textSecondary">
           {isCurrentHour(hour, now) ? t('time.now') : formatHour(hour.time, timeFormat)}

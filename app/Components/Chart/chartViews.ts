@@ -5,6 +5,8 @@ import { getExtent } from '@Utils/numbers';
 import { formatNumber, formatPercent, formatTemperature, MISSING_VALUE } from '@Utils/unitFormat';
 import { convertWindSpeed } from '@Utils/units';
 
+import { findPeakGustHour } from './labelHours';
+
 export const CHART_VIEW_NAMES = ['temperature', 'precipitation', 'wind', 'cloud'] as const;
 
 export type ChartViewName = (typeof CHART_VIEW_NAMES)[number];
@@ -14,6 +16,8 @@ export interface ChartView {
   getDashedValue?: (hour: HourlyPoint) => number | null;
   getDomain: (hours: HourlyPoint[]) => [number, number];
   formatLabel: (hour: HourlyPoint, units: Units) => string;
+  /** Chooses among the hours nearest to a label. The default is the label's own hour. */
+  findLabelHour?: (hours: HourlyPoint[]) => HourlyPoint | undefined;
   /** Without a hue, the line takes the temperature colors. */
   hue?: Hue;
   hasPrecipitationBars?: boolean;
@@ -55,6 +59,7 @@ export const CHART_VIEWS: Record<ChartViewName, ChartView> = {
     ],
     formatLabel: (hour, units) =>
       `${formatBareSpeed(hour.windKt, units)}/${formatBareSpeed(hour.gustKt, units)}`,
+    findLabelHour: findPeakGustHour,
     hue: 'teal',
   },
   cloud: {

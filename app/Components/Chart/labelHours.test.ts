@@ -1,6 +1,6 @@
 import { buildHour } from '@Dev/testing/forecastFixtures';
 
-import { selectIconHour } from './selectIconHour';
+import { findMostSignificantHour, findPeakGustHour, selectNearestHours } from './labelHours';
 
 const LABEL_STEP = 4;
 
@@ -11,7 +11,15 @@ it.each([
 ])('selects %s', (_, weatherCodes, expectedCodes) => {
   const hours = weatherCodes.map((weatherCode, index) => buildHour(index, { weatherCode }));
 
-  const codes = [0, 4].map((index) => selectIconHour(hours, index, LABEL_STEP)?.weatherCode);
+  const codes = [0, 4].map(
+    (index) => findMostSignificantHour(selectNearestHours(hours, index, LABEL_STEP))?.weatherCode,
+  );
 
   expect(codes).toEqual(expectedCodes);
+});
+
+it('finds the peak gust among hours with missing values', () => {
+  const hours = [20, null, 36, 24].map((gustKt, index) => buildHour(index, { gustKt }));
+
+  expect(findPeakGustHour(hours)).toBe(hours[2]);
 });
