@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import {
   advanceTime,
@@ -177,4 +178,17 @@ it('reorders places with an accessibility action', async () => {
   });
 
   expect(getSavedNames(services)).toEqual(['Harbor', 'Kansas City']);
+});
+
+it.each([
+  ['Severe Thunderstorm Warning', () => buildAlertsResponse([buildAlert()])],
+  ['Alerts not checked', () => Promise.reject(new Error('Unreachable'))],
+])('shows "%s" on the row of a place', async (expectedText, getAlerts) => {
+  const services = createSeededServices();
+  services.http.stubRoute('/alerts', getAlerts);
+  await renderApp(services);
+
+  await openFromMenu('Places');
+
+  expect(await screen.findByTestId('place-row')).toHaveTextContent(expectedText, { exact: false });
 });

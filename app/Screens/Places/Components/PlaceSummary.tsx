@@ -22,6 +22,8 @@ import { formatAge, formatTime } from '@Utils/timeFormat';
 import { formatTemperature } from '@Utils/unitFormat';
 import { formatCondition } from '@Utils/weatherConditions';
 
+import { PlaceAlertBadge } from './PlaceAlertBadge';
+
 const ICON_SIZE = 44;
 /** In a narrower window, the icon would wrap most names. */
 const ICON_MIN_WINDOW_WIDTH = 360;
@@ -95,6 +97,7 @@ export function PlaceSummary({
           <Badge hue="orange" icon="time-outline" label={formatAge(forecast.fetchedAt, now)} />
         )}
       </WrapRow>
+      <PlaceAlertBadge place={place} />
     </LinearGradient>
   );
 }

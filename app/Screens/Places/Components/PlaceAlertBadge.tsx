@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@Components/Badge';
+import { WrapRow } from '@Components/WrapRow';
+import { usePlaceAlerts } from '@Hooks/usePlaceAlerts';
+import type { Place } from '@Types/place';
+import { getSeverityHue, selectBannerAlert } from '@Utils/alertSelection';
+
+/** Names the alert of the place's Dashboard banner, or a failed check. */
+export function PlaceAlertBadge({ place }: { place: Place }): ReactNode {
+  const { t } = useTranslation('alerts');
+  const { alerts, status } = usePlaceAlerts(place);
+  const alert = selectBannerAlert(alerts);
+  if (!alert && status !== 'failed') return null;
+
+  return (
+    <WrapRow>
+      {alert && (
+        <Badge
+          icon="warning"
+          hue={getSeverityHue(alert.severity)}
+          label={
+            alert.relation === 'nearby' ? t('nearbyEvent', { event: alert.event }) : alert.event
+          }
+        />
+      )}
+      {status === 'failed' && <Badge icon="alert-circle" hue="gray" label={t('unchecked')} />}
+    </WrapRow>
+  );
+}
