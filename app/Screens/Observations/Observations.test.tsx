@@ -168,3 +168,11 @@ it('reports a failure to share', async () => {
 
   expect(await screen.findByText(/The CSV file couldn’t be shared/)).toBeOnTheScreen();
 });
+
+it('warns of a station that has stopped reporting', async () => {
+  await openObservations(createServices(buildObservationSeries([{}, { raw: null }])));
+
+  expect(
+    await screen.findByText('This station hasn’t reported since Fri 1653Z.'),
+  ).toBeOnTheScreen();
+});

@@ -4,7 +4,7 @@ import { createTheme } from '@Utils/theme';
 import { FIELDS, selectSpan } from './entries';
 import { computeSeriesGeometry } from './seriesGeometry';
 
-const REPORT = { rows: { wind: { value: 14 } } };
+const REPORT = { gustKt: 24, rows: { wind: { value: 14 } } };
 const SPAN = selectSpan(buildObservationSeries([REPORT, { raw: null }, REPORT]), 24);
 
 function computeGeometry(field, textScale = 1) {
@@ -29,6 +29,12 @@ it('has a tick above the highest value', () => {
   const { points, valueTicks } = computeGeometry('wind');
 
   expect(valueTicks.at(-1).position).toBeLessThan(points[0].y);
+});
+
+it('includes gusts in the wind axis', () => {
+  const { gustPoints, valueTicks } = computeGeometry('wind');
+
+  expect(valueTicks.at(-1).position).toBeLessThan(gustPoints[0].y);
 });
 
 it('places a missing value below zero', () => {

@@ -40,6 +40,8 @@ export interface SeriesGeometry {
   height: number;
   plotLeft: number;
   points: ChartPoint[];
+  /** Empty for every field but wind. */
+  gustPoints: ChartPoint[];
   /** Maps an index of `points` to an x coordinate. */
   getX: ScaleLinear<number, number>;
   valueTicks: Tick[];
@@ -70,7 +72,9 @@ export function computeSeriesGeometry(
   { width, units, theme }: { width: number; units: FieldUnits; theme: Theme },
 ): SeriesGeometry {
   const { convertValue, formatValue } = getDisplayUnit(field, units);
-  const [low, high] = getExtent(entries.map((entry) => getCell(entry, field).value)) ?? [0, 0];
+  const getGustKt = (entry: Entry): number | null => (field === 'wind' ? entry.gustKt : null);
+  const values = entries.flatMap((entry) => [getCell(entry, field).value, getGustKt(entry)]);
+  const [low, high] = getExtent(values) ?? [0, 0];
   const startsAtZero = field === 'wind' || field === 'visibility';
   const domain = startsAtZero
     ? [0, Math.max(high, 2 * DOMAIN_MARGIN)]
@@ -99,6 +103,10 @@ export function computeSeriesGeometry(
     height: plotBottom + 2 * PLOT_MARGIN + theme.text.axis.lineHeight,
     plotLeft,
     points,
+    gustPoints: points.flatMap((point) => {
+      const gustKt = getGustKt(point.entry);
+      return gustKt === null ? [] : [{ ...point, y: getY(convertValue(gustKt)) }];
+    }),
     getX: scaleLinear(
       points.keys(),
       points.map(({ x }) => x),

@@ -33,6 +33,11 @@ export function ChartCard({ span, field }: ChartData): ReactNode {
       ) : (
         <AppText color="textSecondary">{t('chart.noValues')}</AppText>
       )}
+      {field === 'wind' && entries.some(({ gustKt }) => gustKt !== null) && (
+        <AppText variant="caption" color="textSecondary">
+          {t('chart.windLegend')}
+        </AppText>
+      )}
       {listedEntries.map((entry) => (
         <QcNote
           key={entry.key}

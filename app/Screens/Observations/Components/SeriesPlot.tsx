@@ -21,7 +21,7 @@ function needsMarker(point: ChartPoint, index: number, points: ChartPoint[]): bo
 }
 
 export const SeriesPlot = memo(function SeriesPlot({
-  geometry: { width, height, plotLeft, points, valueTicks, timeTicks },
+  geometry: { width, height, plotLeft, points, gustPoints, valueTicks, timeTicks },
 }: {
   geometry: SeriesGeometry;
 }): ReactNode {
@@ -46,6 +46,17 @@ export const SeriesPlot = memo(function SeriesPlot({
           strokeWidth={2.5}
           strokeLinecap="round"
         />
+        {gustPoints.map(({ entry, x, y }) => (
+          <Line
+            key={entry.key}
+            x1={x - 4}
+            x2={x + 4}
+            y1={y}
+            y2={y}
+            stroke={hues.teal.text}
+            strokeWidth={2.5}
+          />
+        ))}
         {points.filter(needsMarker).map(({ entry, qc, x, y }) => (
           <Circle key={entry.key} cx={x} cy={y} {...markerProps[qc]} />
         ))}
