@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { StaleBadge } from '@Components/Aviation/ObservationBadges';
 import { ReportCardButton } from '@Components/Aviation/ReportCardButton';
+import { WeatherSummary } from '@Components/Aviation/WeatherSummary';
 import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
 import { Metric, MetricRow } from '@Components/Metric';
@@ -28,12 +29,11 @@ function ObservedValues({ metar }: { metar: AviationReport }): ReactNode {
   const { t } = useTranslation(['aviation', 'report']);
   const units = useUnits();
   const { speedKt = null, directionDeg = null, gustKt = null } = metar.wind ?? {};
-  const elements = metar.weather.length > 0 ? metar.weather : metar.cloudLayers.slice(-1);
+  const highestLayer = metar.cloudLayers.at(-1);
   return (
     <>
-      {elements.length > 0 && (
-        <AppText>{joinDetails(elements.map(({ description }) => description))}</AppText>
-      )}
+      {highestLayer && <AppText>{highestLayer.description}</AppText>}
+      <WeatherSummary metar={metar} />
       <MetricRow>
         <Metric
           label={t('observation.temperature')}

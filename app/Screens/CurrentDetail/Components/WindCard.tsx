@@ -32,7 +32,7 @@ export function WindCard({ current }: { current: CurrentObs }): ReactNode {
           <Metric label={t('direction')} value={direction} />
         </View>
         <View aria-hidden>
-          <CompassRose size={128}>
+          <CompassRose size={116}>
             {windDirDeg !== null && (
               // Drawn for a north wind: the arrow points where the air moves.
               <G transform={`rotate(${windDirDeg})`} fill={colors.accentText}>
