@@ -66,7 +66,7 @@ test('acceptance 7: a 2-hour-old cache shows offline with its update time', asyn
 
   await expect(page.getByTestId('current-card')).toContainText(/Feels like \d+°/);
   await expect(app.getText('Offline').first()).toBeVisible();
-  await expect(app.getText(/^Updated .*\d:\d\d\s[AP]M · 2 h ago$/).first()).toBeVisible();
+  await expect(app.getText(/^Updated .*\d:\d\d\s[AP]M · 2\sh\sago$/).first()).toBeVisible();
 });
 
 test('dragging across the chart selects a later hour', async ({ app, page }) => {

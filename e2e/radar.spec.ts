@@ -43,7 +43,7 @@ test('a tap on the scrubber pauses at that frame', async ({ app, page }) => {
   await page.getByRole('slider', { name: 'Frame' }).click({ position: { x: 5, y: 20 } });
 
   await expect(page.getByRole('button', { name: 'Play', exact: true })).toBeVisible();
-  await expect(page.getByTestId('frame-time')).toContainText(/[67]\d min ago/);
+  await expect(page.getByTestId('frame-time')).toContainText(/[67]\d\smin\sago/);
 });
 
 test('a small phone has the color scale only in the legend sheet', async ({ app, page }) => {

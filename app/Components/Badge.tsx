@@ -21,7 +21,7 @@ export function Badge({ label, hue, variant = 'filled', icon }: BadgeProps): Rea
   const color = variant === 'filled' ? 'onFill' : hue;
   const variantStyles = {
     filled: { backgroundColor: fill },
-    tinted: { backgroundColor: tint, borderRadius: RADIUS.pill },
+    tinted: { backgroundColor: tint, borderRadius: RADIUS.card },
     outlined: { borderColor: text },
   };
   return (

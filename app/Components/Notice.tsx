@@ -16,6 +16,8 @@ interface NoticeProps extends PropsWithChildren {
   message: string;
   icon?: IconName;
   hue?: Hue;
+  /** For use over a map that has little room. */
+  isCompact?: boolean;
 }
 
 /** An inline message. `children` are its actions. */
@@ -23,6 +25,7 @@ export function Notice({
   message,
   icon = 'information-circle',
   hue = 'orange',
+  isCompact,
   children,
 }: NoticeProps): ReactNode {
   const styles = useStyles();
@@ -30,10 +33,12 @@ export function Notice({
   const { hues } = useTheme();
   useIosAnnouncement(WARNING_HUES.includes(hue) ? message : undefined);
   return (
-    <View style={[styles.notice, { backgroundColor: hues[hue].tint }]}>
-      {!isNarrowLayout && <Icon name={icon} color={hue} />}
+    <View style={[styles.notice, isCompact && styles.compact, { backgroundColor: hues[hue].tint }]}>
+      {!isNarrowLayout && !isCompact && <Icon name={icon} color={hue} />}
       <View style={styles.content}>
-        <AppText aria-live="polite">{message}</AppText>
+        <AppText aria-live="polite" variant={isCompact ? 'captionStrong' : 'body'}>
+          {message}
+        </AppText>
         {children}
       </View>
     </View>
@@ -48,5 +53,6 @@ const useStyles = createStyles(({ outline }) => ({
     borderRadius: RADIUS.card,
     ...outline,
   },
+  compact: { paddingVertical: SPACING.xs },
   content: { flex: 1, alignItems: 'flex-start' },
 }));

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { RADIUS, SPACING } from '@Constants/layout';
 import { MAX_PLACE_COUNT } from '@Constants/limits';
-import { createStyles } from '@Contexts/ThemeContext';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { usePlaceDescription, usePlaces, useSelectedPlace } from '@Hooks/usePlaces';
 import { placesStore } from '@Stores/placesStore';
 import { useStore } from '@Stores/useStore';
@@ -26,6 +27,8 @@ interface PlaceSwitcherProps {
 export function PlaceSwitcher({ variant = 'pill', color }: PlaceSwitcherProps): ReactNode {
   const { t } = useTranslation('places');
   const styles = useStyles();
+  const { textScale } = useTheme();
+  const maxWidth = Math.max(160 * textScale, useWindowDimensions().width * 0.4);
   const navigation = useNavigation();
   const store = useStore(placesStore);
   const places = usePlaces();
@@ -49,7 +52,7 @@ export function PlaceSwitcher({ variant = 'pill', color }: PlaceSwitcherProps): 
       <Touchable
         aria-label={t('switchLabel', { name: selectedPlace.name })}
         onPress={() => setIsOpen(true)}
-        style={[styles.button, variant === 'pill' && styles.pill]}
+        style={[styles.button, variant === 'pill' && [styles.pill, { maxWidth }]]}
       >
         {selectedPlace.isCurrentLocation && <Icon name="navigate" size={16} color={color} />}
         <AppText numberOfLines={1} variant={variant === 'pill' ? 'label' : 'title'} color={color}>
@@ -80,10 +83,9 @@ export function PlaceSwitcher({ variant = 'pill', color }: PlaceSwitcherProps): 
   );
 }
 
-const useStyles = createStyles(({ colors, outline, textScale }) => ({
+const useStyles = createStyles(({ colors, outline }) => ({
   button: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
   pill: {
-    maxWidth: 160 * textScale,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surface,

@@ -6,7 +6,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_COLUMN, RADIUS, SPACING } from '@Constants/layout';
@@ -16,6 +16,7 @@ import { useOverlay } from '@Hooks/useOverlay';
 import { OverlayHeader } from './OverlayHeader';
 
 const ANIMATION_CONFIG = { duration: 250 };
+const MAX_WIDTH = 600;
 
 export interface SheetVisibility {
   isOpen: boolean;
@@ -47,6 +48,7 @@ function SheetHandle(): ReactNode {
 export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const marginHorizontal = Math.max(0, (useWindowDimensions().width - MAX_WIDTH) / 2);
   const titleRef = useOverlay(isOpen, onClose);
   const modalRef = useRef<BottomSheetModal>(null);
   // After `dismiss` on a modal that is not presented, the library ignores `present`.
@@ -81,6 +83,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       topInset={insets.top + SPACING.sm}
+      style={{ marginHorizontal }}
       onChange={handleIndexChange}
       onDismiss={handleDismiss}
     >

@@ -62,7 +62,9 @@ export function TextField({
           allowFontScaling={false}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           // A single line would clip the placeholder, and `label` already names the field.
-          placeholder={isNarrowLayout && !inputProps.multiline ? undefined : placeholder}
+          placeholder={
+            isNarrowLayout && !hasTokens && !inputProps.multiline ? undefined : placeholder
+          }
           placeholderTextColor={colors.textSecondary}
           {...inputProps}
           onFocus={(event) => {

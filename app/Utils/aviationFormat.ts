@@ -31,8 +31,7 @@ export function formatZuluDayAndTime(instant: Instant): string {
 export function formatReportAge(observedAt: string | null, now: number): string {
   if (observedAt === null) return i18n.t('aviation:values.timeUnknown');
   if (Date.parse(observedAt) - now > HOUR_MS) return i18n.t('aviation:values.timeInFuture');
-  // The age follows a station name, and must wrap as one phrase.
-  return formatAge(observedAt, now).replace(/ /g, '\u00a0');
+  return formatAge(observedAt, now);
 }
 
 export function formatFeet(heightFt: number): string {

@@ -43,10 +43,10 @@ it.each([
 });
 
 it.each([
-  [-5000, 'just now'],
-  [95 * MINUTE_MS, '95 min ago'],
-  [2 * HOUR_MS, '2 h ago'],
-  [DAY_MS, '1 day ago'],
+  [-5000, 'just\u00a0now'],
+  [95 * MINUTE_MS, '95\u00a0min\u00a0ago'],
+  [2 * HOUR_MS, '2\u00a0h\u00a0ago'],
+  [DAY_MS, '1\u00a0day\u00a0ago'],
 ])('formats an age of %d ms', (ageMs, expectedText) => {
   expect(formatAge(TEST_TIME - ageMs, TEST_TIME)).toBe(expectedText);
 });

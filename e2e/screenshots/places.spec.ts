@@ -60,6 +60,7 @@ test('the maximum number of places, offline', async ({ app, page }) => {
   await app.configureDevice(({ connectivity }) => connectivity.setOnline(false));
   await app.restartApp({ elapsedMs: 2 * HOUR_MS });
   await app.pressControl('Kansas City, change place');
+  await expect(app.getText('Choose a place')).toBeInViewport();
   await app.captureScreenshot('place-switcher-full');
   await app.pressControl('Manage places');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });

@@ -13,7 +13,7 @@ export async function waitForTiles(page: Page) {
 }
 
 export async function waitForFrames(page: Page) {
-  await expect(page.getByTestId('frame-time')).toContainText(/ago|just now/);
+  await expect(page.getByTestId('frame-time')).toContainText(/ago|just\snow/);
   await waitForTiles(page);
 }
 

@@ -21,18 +21,21 @@ interface AlertHeadingProps {
 export function AlertHeading({ alert, subtitle, subtitleColor }: AlertHeadingProps): ReactNode {
   const styles = useStyles();
   const isNarrowLayout = useIsNarrowLayout();
+  const hue = getSeverityHue(alert.severity);
   return (
     <View style={styles.heading}>
-      {!isNarrowLayout && (
-        <IconSquare isFilled icon="warning" hue={getSeverityHue(alert.severity)} />
-      )}
+      {!isNarrowLayout && <IconSquare isFilled icon="warning" hue={hue} />}
       <View style={styles.text}>
         <AppText variant="label">{alert.event}</AppText>
         <AppText variant="caption" color={subtitleColor}>
           {subtitle}
         </AppText>
       </View>
-      <Icon name="chevron-forward" size={18} color="textSecondary" />
+      {isNarrowLayout ? (
+        <Icon name="warning" size={24} color={hue} />
+      ) : (
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
+      )}
     </View>
   );
 }

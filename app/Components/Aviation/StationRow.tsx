@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useTheme } from '@Contexts/ThemeContext';
 import type { StationSummary } from '@Types/aviation';
 import { joinDetails } from '@Utils/text';
 
@@ -26,6 +27,7 @@ export function StationRow({
   selectedId,
   onSelect,
 }: StationRowProps): ReactNode {
+  const { isLargeText } = useTheme();
   const { icao, name, category, observedAt = null, weatherCodes } = station;
   return (
     <ListRow
@@ -34,7 +36,7 @@ export function StationRow({
       isSelected={selectedId === undefined ? undefined : selectedId === icao}
       accessory={
         category && (
-          <View style={{ maxWidth: '45%' }}>
+          <View style={{ maxWidth: isLargeText ? '36%' : '45%' }}>
             <ObservationBadges metar={{ category, observedAt }} weatherCodes={weatherCodes} />
           </View>
         )

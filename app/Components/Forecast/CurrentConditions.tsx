@@ -84,7 +84,7 @@ export function CurrentConditions({ forecast }: { forecast: Forecast }): ReactNo
 }
 
 const useStyles = createStyles(({ colors, outline, text }) => ({
-  headline: { height: text.hero.lineHeight, flexDirection: 'row' },
+  headline: { height: text.hero.lineHeight, flexDirection: 'row', gap: SPACING.xs },
   icon: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', marginRight: -SPACING.sm },
   metrics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.md },
   metric: {

@@ -53,7 +53,7 @@ export function TabButton({ destination, isSelected, onPress }: TabButtonProps):
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ isDark, colors }) => ({
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingTop: 6 },
   indicator: {
     position: 'absolute',
@@ -62,6 +62,7 @@ const useStyles = createStyles(({ colors }) => ({
     height: 4,
     borderBottomLeftRadius: 4,
     borderBottomRightRadius: 4,
-    backgroundColor: colors.onAccent,
+    // White would merge with a light screen above the bar.
+    backgroundColor: isDark ? colors.onAccent : colors.accent,
   },
 }));

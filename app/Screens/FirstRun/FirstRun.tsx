@@ -28,12 +28,9 @@ const MAX_ILLUSTRATION_SIZE = 320;
 export function FirstRun(): ReactNode {
   const { t } = useTranslation('firstRun');
   const styles = useStyles();
-  const { colors } = useTheme();
-  const size = clampNumber(
-    useWindowDimensions().height - DISCLAIMER_HEIGHT,
-    MIN_ILLUSTRATION_SIZE,
-    MAX_ILLUSTRATION_SIZE,
-  );
+  const { colors, textScale } = useTheme();
+  const freeHeight = useWindowDimensions().height - DISCLAIMER_HEIGHT * textScale;
+  const size = clampNumber(freeHeight, MIN_ILLUSTRATION_SIZE, MAX_ILLUSTRATION_SIZE);
   const settings = useStore(settingsStore);
   const isAccepted = useStoreState(settingsStore, (state) => state.disclaimerAccepted);
 
@@ -50,15 +47,17 @@ export function FirstRun(): ReactNode {
           style={styles.page}
           contentContainerStyle={styles.content}
         >
-          <View style={styles.illustration}>
-            <RadarIllustration size={size} color={colors.accentText}>
-              {isAccepted ? (
-                <Icon name="location" size={size * 0.3} color="accentText" />
-              ) : (
-                <WeatherIcon isDay weatherCode={PARTLY_CLOUDY_CODE} size={size * 0.6} />
-              )}
-            </RadarIllustration>
-          </View>
+          {(isAccepted || freeHeight >= MIN_ILLUSTRATION_SIZE) && (
+            <View style={styles.illustration}>
+              <RadarIllustration size={size} color={colors.accentText}>
+                {isAccepted ? (
+                  <Icon name="location" size={size * 0.3} color="accentText" />
+                ) : (
+                  <WeatherIcon isDay weatherCode={PARTLY_CLOUDY_CODE} size={size * 0.6} />
+                )}
+              </RadarIllustration>
+            </View>
+          )}
           <Heading variant="display">{t(isAccepted ? 'placeTitle' : 'welcome')}</Heading>
           {isAccepted ? <AppText color="textSecondary">{t('placeBody')}</AppText> : <Disclaimer />}
         </ScrollView>

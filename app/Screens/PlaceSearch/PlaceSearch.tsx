@@ -38,11 +38,6 @@ export function PlaceSearch({ navigation, route }: ScreenProps<'PlaceSearch'>): 
 
   return (
     <Screen title={t('add')}>
-      {locationFailure && (
-        <Notice icon="navigate" message={t(`location.${locationFailure}`)}>
-          <TextLink label={t('common:actions.openSettings')} onPress={system.openAppSettings} />
-        </Notice>
-      )}
       <SearchField
         autoFocus
         label={t('search.label')}
@@ -51,6 +46,11 @@ export function PlaceSearch({ navigation, route }: ScreenProps<'PlaceSearch'>): 
         value={text}
         onChangeText={setText}
       />
+      {locationFailure && text === '' && (
+        <Notice icon="navigate" message={t(`location.${locationFailure}`)}>
+          <TextLink label={t('common:actions.openSettings')} onPress={system.openAppSettings} />
+        </Notice>
+      )}
       {isSearchable(searchText) ? (
         <SearchResults searchText={searchText} onAdded={closeScreen} />
       ) : (

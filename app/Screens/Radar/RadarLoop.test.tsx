@@ -83,7 +83,7 @@ describe('Radar loop', () => {
     });
 
     expect(screen.getByLabelText('Frame')).toHaveAccessibilityValue({
-      text: '1:34\u00a0PM, 7 min ago',
+      text: '1:34\u00a0PM, 7\u00a0min\u00a0ago',
     });
   });
 

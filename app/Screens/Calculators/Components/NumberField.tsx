@@ -38,7 +38,7 @@ export function NumberField({
   const toggleSign = (): void => onChangeText(/^[-−–]/.test(text) ? text.slice(1) : `-${text}`);
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, isSigned && styles.signedField]}>
       <TextField
         label={label}
         accessibilityHint={unit}
@@ -73,6 +73,7 @@ export function NumberField({
 }
 
 const useStyles = createStyles(({ textScale }) => ({
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * textScale },
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: 130 * textScale },
+  signedField: { flexBasis: 150 * textScale },
   signButton: { alignItems: 'center', justifyContent: 'center', marginRight: -SPACING.sm },
 }));

@@ -8,6 +8,7 @@ import { WrapRow } from '@Components/WrapRow';
 import type { Hue } from '@Constants/colors';
 import { useTheme } from '@Contexts/ThemeContext';
 
+import { useIsShortLayout } from '../hooks/useIsShortLayout';
 import { useStyles } from '../styles';
 
 interface ResultCardProps extends PropsWithChildren {
@@ -19,11 +20,14 @@ interface ResultCardProps extends PropsWithChildren {
 export function ResultCard({ icon, hue, explanation, children }: ResultCardProps): ReactNode {
   const styles = useStyles();
   const { hues } = useTheme();
+  const isShortLayout = useIsShortLayout();
   return (
     <Card>
-      <RadarIllustration size={96} color={hues[hue].text}>
-        <Icon name={icon} size={36} color={hue} />
-      </RadarIllustration>
+      {!isShortLayout && (
+        <RadarIllustration size={96} color={hues[hue].text}>
+          <Icon name={icon} size={36} color={hue} />
+        </RadarIllustration>
+      )}
       <WrapRow variant="tiles">{children}</WrapRow>
       <AppText variant="caption" color="textSecondary" style={styles.centeredText}>
         {explanation}

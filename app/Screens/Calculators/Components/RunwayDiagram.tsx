@@ -5,7 +5,10 @@ import { G, Line, Path, Rect, Text } from 'react-native-svg';
 import { CompassRose } from '@Components/CompassRose';
 import { useTheme } from '@Contexts/ThemeContext';
 
+import { useIsShortLayout } from '../hooks/useIsShortLayout';
+
 const SIZE = 208;
+const SMALL_SIZE = 128;
 const RUNWAY_COLOR = '#4A4E51';
 
 interface RunwayDiagramProps {
@@ -22,9 +25,10 @@ export function RunwayDiagram({
   runwayId,
 }: RunwayDiagramProps): ReactNode {
   const { colors, text } = useTheme();
+  const size = useIsShortLayout() ? SMALL_SIZE : SIZE;
   return (
     <View aria-hidden style={{ alignSelf: 'center' }}>
-      <CompassRose size={SIZE}>
+      <CompassRose size={size}>
         <G transform={`rotate(${headingDeg ?? 0})`} opacity={headingDeg === undefined ? 0.3 : 1}>
           <Rect x={-13} y={-62} width={26} height={124} rx={3} fill={RUNWAY_COLOR} />
           <Line y1={38} y2={-40} stroke={colors.onAccent} strokeWidth={1.5} strokeDasharray="8 6" />

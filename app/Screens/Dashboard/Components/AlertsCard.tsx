@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CHECK_STATUS_SYMBOLS } from '@Components/Alerts/checkStatusSymbols';
+import { Icon } from '@Components/Icon';
 import { ListRow } from '@Components/ListRow';
 import { useNow } from '@Contexts/NowContext';
+import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import { usePlaceAlerts } from '@Hooks/usePlaceAlerts';
 import { usePlaceTimeZone } from '@Hooks/usePlaceTimeZone';
 import { useTimeFormat } from '@Hooks/useUnits';
@@ -18,15 +20,19 @@ export function AlertsCard({ place }: DashboardCardProps): ReactNode {
   const { t } = useTranslation('alerts');
   const navigation = useNavigation();
   const now = useNow();
+  const isNarrowLayout = useIsNarrowLayout();
   const timeFormat = useTimeFormat(usePlaceTimeZone(place));
   const { alerts, status, query } = usePlaceAlerts(place);
   const bannerAlert = selectBannerAlert(alerts);
   const time = query.data && formatDayAndTime(query.data.fetchedAt, now, timeFormat);
 
   if (!bannerAlert) {
+    const symbol = CHECK_STATUS_SYMBOLS[status];
     return (
       <ListRow
-        {...CHECK_STATUS_SYMBOLS[status]}
+        {...symbol}
+        // A narrow row omits its leading icon, which here carries the status.
+        accessory={isNarrowLayout && <Icon name={symbol.icon} size={24} color={symbol.hue} />}
         title={t(`status.${status}`)}
         subtitle={t(`statusHint.${status}`, { time })}
         onPress={() => navigation.navigate('Alerts')}

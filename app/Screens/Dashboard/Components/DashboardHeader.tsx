@@ -51,7 +51,9 @@ export function DashboardHeader({ query, skyColor, isCollapsed }: DashboardHeade
           )}
           {!isCollapsed && !isNarrowLayout && <DashboardActions />}
         </View>
-        <UpdateStatus query={query} timeZone={query.data?.timeZone} color={color} />
+        {!isNarrowLayout && (
+          <UpdateStatus query={query} timeZone={query.data?.timeZone} color={color} />
+        )}
       </View>
     </Animated.View>
   );

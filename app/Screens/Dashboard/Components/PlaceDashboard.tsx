@@ -7,8 +7,11 @@ import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
 import { GridCell } from '@Components/GridCell';
 import { useContentStyle } from '@Components/Screen';
 import { OutdatedPositionNotice } from '@Components/States/OutdatedPositionNotice';
+import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { WrapRow } from '@Components/WrapRow';
+import { CONTENT_COLUMN } from '@Constants/layout';
 import { useTheme } from '@Contexts/ThemeContext';
+import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import { usePullToRefresh } from '@Hooks/usePullToRefresh';
 import { useSkyGradient } from '@Hooks/useSkyGradient';
 import { type CardType, dashboardStore, listVisibleCardTypes } from '@Stores/dashboardStore';
@@ -46,6 +49,7 @@ function omitRepeatedFailures(cardTypes: CardType[]): CardType[] {
 export function PlaceDashboard({ place }: DashboardCardProps): ReactNode {
   const styles = useStyles();
   const { colors, isHighContrast } = useTheme();
+  const isNarrowLayout = useIsNarrowLayout();
   const footerStyle = useContentStyle();
   const refreshProps = usePullToRefresh();
   const query = useForecastQuery(place);
@@ -70,6 +74,12 @@ export function PlaceDashboard({ place }: DashboardCardProps): ReactNode {
         onScroll={({ nativeEvent }) => setIsCollapsed(nativeEvent.contentOffset.y > heroHeight)}
       >
         <View onLayout={({ nativeEvent }) => setHeroHeight(nativeEvent.layout.height)}>
+          {/* In the fixed header, the status would take a quarter of a narrow screen. */}
+          {isNarrowLayout && (
+            <View style={[CONTENT_COLUMN, { backgroundColor: skyTop }]}>
+              <UpdateStatus query={query} timeZone={query.data?.timeZone} color="onAccent" />
+            </View>
+          )}
           {hasHero && (
             <LinearGradient colors={[skyTop, skyBottom]}>
               <View style={styles.hero}>

@@ -23,7 +23,7 @@ export function useDeletePlace(): (placeId: string) => void {
     places.setState((state) => removePlace(state, placeId));
     if (isCurrentLocation) position.setState({ position: null });
 
-    showToast(t('deleted', { name: record.name }), {
+    showToast(t('deleted'), {
       label: t('common:actions.undo'),
       onPress: () => {
         const isRestored = addPlace(record, {

@@ -18,6 +18,7 @@ import type { LayerChoice } from '@Types/imagery';
 import type { Place } from '@Types/place';
 import { formatAge } from '@Utils/timeFormat';
 
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { MAX_PANEL_WIDTH } from '../styles';
 import { UrgentAlertButton } from './UrgentAlertButton';
 
@@ -38,13 +39,18 @@ function ImageryNotice({ imagery, onChoose }: ImageryNoticeProps): ReactNode {
   const { t } = useTranslation(['radar', 'common']);
   const styles = useStyles();
   const now = useNow();
+  const isCompact = useIsCompactLayout();
   const { status, alternative, frames } = imagery;
   if (status === 'loading' || status === 'ready') return null;
 
   const isOffline = status === 'noData' || status === 'offline';
   const age = formatAge(frames.at(-1)?.time ?? now, now);
   return (
-    <Notice icon={STATUS_ICONS[status]} message={t(`status.${status}`, { age })}>
+    <Notice
+      isCompact={isCompact}
+      icon={STATUS_ICONS[status]}
+      message={t(`status.${status}`, { age })}
+    >
       <View style={styles.actions}>
         {alternative && !isOffline && (
           <TextLink

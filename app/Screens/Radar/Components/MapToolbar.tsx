@@ -10,7 +10,6 @@ import { PlaceSwitcher } from '@Components/PlaceSwitcher';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
-import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import type { ImageryProduct } from '@Types/imagery';
 
 import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
@@ -28,7 +27,6 @@ export function MapToolbar({ product, source, ...actions }: MapToolbarProps): Re
   const { t } = useTranslation('radar');
   const styles = useStyles();
   const isCompact = useIsCompactLayout();
-  const isNarrow = useIsNarrowLayout();
   const name = t(`products.${product}.name`);
 
   return (
@@ -46,7 +44,7 @@ export function MapToolbar({ product, source, ...actions }: MapToolbarProps): Re
               <AppText color="textSecondary">{t('picker.sourceSuffix', { source })}</AppText>
             )}
           </AppText>
-          {!isNarrow && <Icon name="chevron-down" size={18} />}
+          <Icon name="chevron-down" size={18} />
         </Touchable>
         <IconButton
           icon="information-circle-outline"
