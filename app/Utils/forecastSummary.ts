@@ -57,7 +57,7 @@ export function summarizeHours(hours: HourlyPoint[], format: TimeFormat): string
   };
   const isWetNow = firstWetHour === hours[0];
   const onsetHour = hours.find(
-    (_, index) => formatSubject(hours.slice(0, index + 1)) === values.subject,
+    (hour, index) => isWet(hour) && formatSubject(hours.slice(0, index + 1)) === values.subject,
   );
   if (onsetHour && onsetHour !== firstWetHour) {
     return i18n.t(isWetNow ? 'weather:summary.nowThen' : 'weather:summary.laterThen', {

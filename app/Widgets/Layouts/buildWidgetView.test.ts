@@ -64,7 +64,9 @@ it('shows missing values and an unknown weather code as unavailable', () => {
 
   const view = buildView('daily', { forecast: buildForecast({ current, daily }) });
 
-  expect(view.accessibilityLabel).toContain('—, Conditions unavailable. High — · Low —');
+  expect(view.accessibilityLabel).toContain(
+    '—, Conditions unavailable. High\u00a0—\u00a0· Low\u00a0—',
+  );
   expect(JSON.stringify(view)).not.toContain('NaN');
 });
 
