@@ -13,7 +13,8 @@ import { useStoreState } from '@Stores/useStore';
 import { useFrameLoop } from '../hooks/useFrameLoop';
 import { LoopPanel } from './LoopPanel';
 
-const TOOLBAR_HEIGHT = 2 * MIN_TOUCH_SIZE + SPACING.sm;
+/** Two rows of controls and the urgent alert's button. */
+const TOOLBAR_HEIGHT = 3 * MIN_TOUCH_SIZE + 2 * SPACING.sm;
 const ESTIMATED_PANEL_HEIGHT = 160;
 
 interface LoopMapProps extends PropsWithChildren, Omit<ComponentProps<typeof AppMap>, 'style'> {

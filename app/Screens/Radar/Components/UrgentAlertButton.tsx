@@ -28,9 +28,10 @@ export function UrgentAlertButton({ place }: { place: Place }): ReactNode {
       onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
       style={[styles.button, { backgroundColor: hues[getSeverityHue(alert.severity)].fill }]}
     >
-      {!isNarrowLayout && <Icon name="warning" size={18} color="onFill" />}
+      <Icon name="warning" size={18} color="onFill" />
       <AppText variant={isLargeText ? 'captionStrong' : 'label'} color="onFill">
-        {alert.event}
+        {/* The name would wrap over most of a narrow map. */}
+        {isNarrowLayout ? t('urgent') : alert.event}
       </AppText>
       <Icon name="chevron-forward" size={18} color="onFill" />
     </Touchable>
