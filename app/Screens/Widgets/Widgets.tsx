@@ -3,10 +3,8 @@ import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@Components/Button';
-import { GridCell } from '@Components/GridCell';
 import { Screen } from '@Components/Screen';
 import { EmptyState } from '@Components/States/EmptyState';
-import { WrapRow } from '@Components/WrapRow';
 import { useServices } from '@Contexts/ServicesContext';
 import { usePlaces, useSelectedPlace } from '@Hooks/usePlaces';
 import { useUncachedState } from '@Stores/useUncachedState';
@@ -49,21 +47,17 @@ export function Widgets({ navigation }: ScreenProps<'Widgets'>): ReactNode {
         />
       }
     >
-      {configs.length === 0 ? (
+      {configs.length === 0 && (
         <EmptyState icon="apps" message={t('list.empty')} detail={t('list.emptyDetail')} />
-      ) : (
-        <WrapRow variant="tiles">
-          {sortedConfigs.map((config) => (
-            <GridCell key={config.widgetId}>
-              <WidgetCard
-                config={config}
-                isLocationAllowed={isLocationAllowed}
-                onPress={() => navigation.navigate('WidgetSetup', { widgetId: config.widgetId })}
-              />
-            </GridCell>
-          ))}
-        </WrapRow>
       )}
+      {sortedConfigs.map((config) => (
+        <WidgetCard
+          key={config.widgetId}
+          config={config}
+          isLocationAllowed={isLocationAllowed}
+          onPress={() => navigation.navigate('WidgetSetup', { widgetId: config.widgetId })}
+        />
+      ))}
       <InstructionsCard />
       {configs.length > 0 && selectedPlace && <WidgetSourceFooter place={selectedPlace} />}
     </Screen>
