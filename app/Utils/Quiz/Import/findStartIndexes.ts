@@ -3,9 +3,8 @@ import {
   EXPLANATION_PATTERN,
   hasChoiceMarker,
   NUMBER_PATTERN,
+  startsWithChoiceA,
 } from './parseQuestionText';
-
-const FIRST_CHOICE_PATTERN = /^\(?a[.)] /i;
 
 interface NumberedLine {
   lineIndex: number;
@@ -64,7 +63,9 @@ function findUnnumberedStartIndexes(lines: string[]): number[] {
   let hasChoices = false;
   for (const [index, line] of lines.entries()) {
     const isAnswer = ANSWER_PATTERN.test(line);
-    const isFirstChoice = FIRST_CHOICE_PATTERN.test(line);
+    // A prompt can start with the initial "A.".
+    const isFirstChoice =
+      startsWithChoiceA(line) && !startsWithChoiceA(lines[index + 1] || lines[index + 2]);
     if (isAnswer || isFirstChoice) {
       if (promptIndex !== undefined && (isFirstChoice || !hasChoices))
         startIndexes.push(promptIndex);

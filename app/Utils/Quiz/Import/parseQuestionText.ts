@@ -18,9 +18,11 @@ const MARKDOWN_STRUCTURE_PATTERN = /^(?:#{1,6} |---|```)/;
 export const ANSWER_KEY_PATTERN = /^(?:answers|answer key|solutions)(?::?$|: \d)/i;
 const CORRECT_MARK_PATTERN = /^[*✓✔] ?(?!.*\*)|(?: \*|[✓✔]|\(correct\))$/i;
 
+const LETTERED_LINE_PATTERN =
+  /^(?:[-*•] )?(?<mark>\*)?\(?(?<label>[a-z])(?:\) ?| ?[–—]| - |[.:](?:\s|(?=[^.]{2})))/gim;
 /** Ways to introduce a choice, from the most to the least specific. */
 const CHOICE_PATTERNS = [
-  /^(?:[-*•] )?(?<mark>\*)?\(?(?<label>[a-z])(?:\) ?| ?[–—]| - |[.:](?:\s|(?=[^.]{2})))/gim,
+  LETTERED_LINE_PATTERN,
   /(?:^|\s)(?<mark>\*)?\(?(?<label>[a-z])[.)] /gi,
   /^[-*•] (?:\[(?:(?<mark>x)| )\] )?/gim,
 ];
@@ -41,6 +43,11 @@ export function cleanLine(line: string): string {
     NUMBER_PATTERN.test(text) ||
     ANSWER_KEY_PATTERN.test(text);
   return isContent ? text : '';
+}
+
+export function startsWithChoiceA(line = ''): boolean {
+  const [match] = line.matchAll(LETTERED_LINE_PATTERN);
+  return match?.groups?.label?.toLowerCase() === 'a';
 }
 
 export function hasChoiceMarker(line: string): boolean {

@@ -243,6 +243,32 @@ describe('question list', () => {
     ]);
   });
 
+  it.each([
+    [
+      'a number beside lettered answers',
+      '1. BR?\nA) Rain\nB) Mist\nAnswer: B\n2. How far?\nA) 3 miles\nB) 1 mile\nC) 5 miles\nAnswer: 3',
+      [undefined, 'ambiguousAnswer'],
+    ],
+    [
+      'a number that starts two choices',
+      '1. How far?\nA) 5 km\nB) 5 miles\nAnswer: 5',
+      ['unknownAnswer'],
+    ],
+    [
+      'an unnumbered question with colons and no answer',
+      'BR?\nA: Mist\nB: Rain\n\nGR?\nA: Snow\nB: Hail\nANSWER: B',
+      ['missingAnswer', undefined],
+    ],
+  ])('reports %s', (_, text, expectedProblems) => {
+    expect(parseEntries(text, 'quiz.txt').map(({ problem }) => problem)).toEqual(expectedProblems);
+  });
+
+  it('keeps an unnumbered prompt that starts with the initial A', () => {
+    const text = 'A. Celsius was born in?\nA. 1701\nB. 1801\nANSWER: A';
+
+    expect(parseEntries(text, 'quiz.txt')).toMatchObject([{ prompt: 'A. Celsius was born in?' }]);
+  });
+
   it('keeps the questions that follow an answer key', () => {
     const text = 'Answers\n1. B\n\n2. What is GR?\nA. Snow\nB. Hail\nAnswer: B';
 

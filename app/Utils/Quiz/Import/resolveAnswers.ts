@@ -23,8 +23,10 @@ function findTextIndex({ choices, answerText }: QuestionDraft): number | undefin
 
 /** The answer "3" can denote the choice "3 miles" as well as the third choice. */
 function findQuantityIndex(choices: string[], label: string): number | undefined {
-  const index = choices.findIndex((choice) => /^\d[\d.,/]*/.exec(choice)?.[0] === label);
-  return index >= 0 ? index : undefined;
+  const quantities = choices.map((choice) => /^\d[\d.,/]*/.exec(choice)?.[0]);
+  const index = quantities.indexOf(label);
+  if (index < 0) return undefined;
+  return index === quantities.lastIndexOf(label) ? index : NO_ANSWER;
 }
 
 function matchAnswer(draft: QuestionDraft, acceptsNumbers: boolean): AnswerMatch {
@@ -41,6 +43,10 @@ function matchAnswer(draft: QuestionDraft, acceptsNumbers: boolean): AnswerMatch
     textIndex: textIndex ?? findQuantityIndex(draft.choices, label),
     labelIndex: draft.choices[labelIndex] ? labelIndex : undefined,
   };
+}
+
+function hasNumericAnswer(draft: QuestionDraft | undefined): boolean {
+  return /^\(?\d/.test(draft?.answerText ?? '');
 }
 
 /** Returns the reading that the unambiguous answers of a file share, if there is one. */
@@ -63,11 +69,18 @@ export function resolveAnswers<Draft extends QuestionDraft>(
     (draft) => draft.answerText === '0' && findTextIndex(draft) === undefined,
   );
   const matches = drafts.map((draft) => matchAnswer(draft, acceptsNumbers));
-  const convention = findConvention(matches);
+  const fileConvention = findConvention(matches);
+  // An answer that is a letter does not show whether a number is a label or a quantity.
+  const numberConvention = findConvention(
+    matches.filter(
+      ({ labelIndex }, index) => labelIndex === undefined || hasNumericAnswer(drafts[index]),
+    ),
+  );
 
   return drafts.map((draft, index) => {
     const match = matches[index] ?? {};
     const { textIndex = match.labelIndex, labelIndex = match.textIndex } = match;
+    const convention = hasNumericAnswer(draft) ? numberConvention : fileConvention;
     const isAmbiguous = textIndex !== labelIndex;
     const answerIndex = (isAmbiguous ? convention && match[convention] : textIndex) ?? NO_ANSWER;
     const question = { ...draft, ...removeEmptyChoices({ choices: draft.choices, answerIndex }) };
