@@ -148,7 +148,12 @@ def test_unknown_remark_has_no_text(text):
 
 @pytest.mark.parametrize(
     ("subject", "value"),
-    [("TAILWIND", "- 40KT"), ("WIND", "20 -25KT"), ("ON DEPARTURE", "250 KTS")],
+    [
+        ("TAILWIND", "- 40KT"),
+        ("WIND", "20 -25KT"),
+        ("ON DEPARTURE", "250 KTS"),
+        ("ON DEPARTURE", "230 TO 250KTS"),
+    ],
 )
 def test_speed_in_pirep_remark_is_neither_a_loss_nor_a_height(subject, value):
     groups = decode_text(f"MCI UA /RM {subject} {value}").groups

@@ -17,7 +17,7 @@ LOW_LEVEL = r"(?:FL ?)?(0\d\d)"
 
 _FEET = r"([1-9]\d{1,4})"
 _FEET_UNIT = "(?: ?(?:FT|FEET|')|(?= AGL))"
-_NO_OTHER_UNIT = r"(?! (?:KN?TS?|KNOTS?|KIAS|DEG|DEGREES|NM|FPM)\b)"
+_NO_OTHER_UNIT = r"(?!(?:(?:-| TO )\d+)? ?(?:KN?TS?|KNOTS?|KIAS|DEG|DEGREES|NM|FPM)\b)"
 _BOTH_SIGNS = r"\+ ?/? ?-|\+ OR -|-/?\+"
 _SIGN = f"({_BOTH_SIGNS}|[-+]) ?"
 _CHANGE_WORDS = "(GAIN(?:/| AND | OR )LOSS|LOSS(?:/| AND | OR )GAIN|GAIN|LOSS)"
