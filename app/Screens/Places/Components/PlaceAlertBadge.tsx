@@ -7,12 +7,13 @@ import { usePlaceAlerts } from '@Hooks/usePlaceAlerts';
 import type { Place } from '@Types/place';
 import { getSeverityHue, selectBannerAlert } from '@Utils/alertSelection';
 
-/** Names the alert of the place's Dashboard banner, or a failed check. */
+/** Names the alert of the place's Dashboard banner, or says that there was no check. */
 export function PlaceAlertBadge({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation('alerts');
   const { alerts, status } = usePlaceAlerts(place);
   const alert = selectBannerAlert(alerts);
-  if (!alert && status !== 'failed') return null;
+  const isUnchecked = status === 'failed' || status === 'notOffered';
+  if (!alert && !isUnchecked) return null;
 
   return (
     <WrapRow>
@@ -25,7 +26,7 @@ export function PlaceAlertBadge({ place }: { place: Place }): ReactNode {
           }
         />
       )}
-      {status === 'failed' && <Badge icon="alert-circle" hue="gray" label={t('unchecked')} />}
+      {isUnchecked && <Badge icon="alert-circle" hue="gray" label={t('unchecked')} />}
     </WrapRow>
   );
 }
