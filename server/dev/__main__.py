@@ -1,6 +1,7 @@
 """Dev entry point: migrates the database and serves the API with fault injection."""
 
 import argparse
+import signal
 from contextlib import ExitStack, suppress
 
 import httpx
@@ -63,6 +64,8 @@ def main() -> None:
         if not arguments.live:
             stack.enter_context(serve_fake_providers(arguments.fake_provider_port))
         app = create_dev_app(database_url, arguments)
+        # Uvicorn handles SIGINT while it serves. `npm run dev` sends a second one during cleanup.
+        signal.signal(signal.SIGINT, signal.SIG_IGN)
         uvicorn.run(
             app,
             host=arguments.host,
