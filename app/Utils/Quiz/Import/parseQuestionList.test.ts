@@ -1,0 +1,169 @@
+import { parseQuizText } from './parseQuizText';
+
+const QUESTIONS = [
+  { prompt: 'What is BR?', choices: ['Mist', 'Rain'], answerIndex: 0, problem: undefined },
+  { prompt: 'What is GR?', choices: ['Snow', 'Hail'], answerIndex: 1, problem: undefined },
+];
+
+const parseEntries = (text, fileName) => parseQuizText(text, fileName).entries;
+
+it.each([
+  [
+    'answer lines',
+    'Codes\n\n1. What is BR?\nA. Mist\nB. Rain\nAnswer: A\n\n2) What is GR?\n a) Snow\n b) Hail\nANSWER: hail',
+  ],
+  [
+    'numbers without a space',
+    '1.What is BR?\nA)Mist\nB)Rain\nAns. A\n2.What is GR?\nA)Snow\nB)Hail\nAnswer - B',
+  ],
+  [
+    'dashes and answer sentences',
+    '3495. What is BR?\nA—Mist\nB— Rain\nAnswer (A) is correct. See brume.\n3501. What is GR?\nA - Snow\nB - Hail\nThe correct answer is B.',
+  ],
+  [
+    'marked choices',
+    'Q1: What is BR?\n*A) Mist\nB) Rain\nQuestion 2\nWhat is GR?\nA) Snow\nB) Hail (correct)',
+  ],
+  [
+    'inline choices and an answer key',
+    '1. What is BR? (a) Mist (b) Rain\n2. What is GR? (a) Snow (b) Hail\nAnswer key\n1. a, 2. b',
+  ],
+  [
+    'an answer key on one line',
+    '1. What is BR?\nA. Mist\nB. Rain\n2. What is GR?\nA. Snow\nB. Hail\nAnswers: 1. A 2. B',
+  ],
+  [
+    'numbered choices',
+    '1. What is BR?\n1) Mist\n2) Rain\nAnswer: 1\n\n2. What is GR?\n1) Snow\n*2) Hail',
+  ],
+  [
+    'inline numbered choices',
+    'Q1. What is BR?\n(1) Mist (2) Rain\nAns. (1)\nQ2. What is GR? (1) Snow (2) Hail\nAns: 2',
+  ],
+  [
+    'choices numbered in the style of the questions',
+    '2) What is BR?\n1) Mist *\n2) Rain\n3) What is GR?\n\n1) Snow\n2) Hail *',
+  ],
+  [
+    'an answer key of numbers',
+    '1. What is BR?\n1) Mist\n2) Rain\n2. What is GR?\n1) Snow\n2) Hail\nAnswers\n1. 1, 2. (2)',
+  ],
+  [
+    'questions without numbers',
+    'What is BR?\nA. Mist\nB. Rain\nANSWER: A\nExplanation: Brume\n\nWhat is GR?\nA. Snow\nB. Hail\nANSWER: B',
+  ],
+  [
+    'answers with a letter and its text',
+    '1. What is BR?\nA. Mist\nB. Rain\nAnswer: A - Mist\n2. What is GR?\nA. Snow\nB. Hail\nAnswer: B (Hail)',
+  ],
+  [
+    'Markdown',
+    '## 1. What is BR?\n- [x] Mist\n- [ ] Rain\n\n**2. What is GR?**\n- A) Snow\n- B) Hail\n\n**Answer:** B',
+  ],
+  [
+    'headings and rules between questions',
+    '1. What is BR?\nA. Mist\nB. Rain\nAnswer: A\n\n---\n## Part two\n2. What is GR?\nA. Snow\nB. Hail\nAnswer: B\nPage 1',
+  ],
+])('reads %s', (_, text) => {
+  expect(parseEntries(text, 'quiz.md')).toMatchObject(QUESTIONS);
+});
+
+it('joins a wrapped choice and reads the explanation', () => {
+  const text =
+    '1. Where?\nA. In Class B. It is\nbusy\nB. Elsewhere\nAnswer: A\nExplanation: Big airports.';
+
+  expect(parseEntries(text, 'quiz.txt')).toMatchObject([
+    { choices: ['In Class B. It is busy', 'Elsewhere'], explanation: 'Big airports.' },
+  ]);
+});
+
+it('keeps numbered statements in the prompt', () => {
+  const prompt = 'Which are true?\n1) Fog is cloud\n2) Hail is ice';
+
+  expect(parseEntries(`1. ${prompt}\nA. One\nB. Both`, 'quiz.txt')).toMatchObject([{ prompt }]);
+});
+
+it('does not take a choice from a following question without a number', () => {
+  const text = '1. BR?\nA. Mist\nB. Rain\n\nGR?\nA. Snow\nB. Hail\nC. Sleet';
+
+  expect(parseEntries(text, 'quiz.txt')).toMatchObject([{ choices: ['Mist', 'Rain'] }]);
+});
+
+it.each(['Answers\n1. A\n2. B', 'Answer key\n1) A\n2) B', 'Answers: 1) A 2) B'])(
+  'does not read the key %j as numbered choices',
+  (key) => {
+    const text = `1. What is BR?\nA. Mist\nB. Rain\n2. What is GR?\nA. Snow\nB. Hail\n${key}`;
+
+    expect(parseEntries(text, 'quiz.txt')).toMatchObject(QUESTIONS);
+  },
+);
+
+it.each(['The answer is 3.', 'Answer: 3 (statute miles)'])(
+  'does not guess whether %j is a quantity or a choice number',
+  (answerLine) => {
+    const text = `1. How far?\nA) 3 miles\nB) 1 mile\nC) 5 miles\n${answerLine}`;
+
+    expect(parseEntries(text, 'quiz.txt')).toMatchObject([{ problem: 'ambiguousAnswer' }]);
+  },
+);
+
+it('does not give an unnumbered question the answer of the next one', () => {
+  const text = 'What is BR?\nA. Mist\nB. Rain\n\nWhat is GR?\nA. Snow\nB. Hail\nANSWER: B';
+
+  expect(parseEntries(text, 'quiz.txt')).toMatchObject([
+    { problem: 'missingAnswer' },
+    QUESTIONS[1],
+  ]);
+});
+
+it.each([
+  [
+    'a number beside lettered answers',
+    '1. BR?\nA) Rain\nB) Mist\nAnswer: B\n2. How far?\nA) 3 miles\nB) 1 mile\nC) 5 miles\nAnswer: 3',
+    [undefined, 'ambiguousAnswer'],
+  ],
+  [
+    'a number that starts two choices',
+    '1. How far?\nA) 5 km\nB) 5 miles\nAnswer: 5',
+    ['unknownAnswer'],
+  ],
+  [
+    'an unnumbered question with colons and no answer',
+    'BR?\nA: Mist\nB: Rain\n\nGR?\nA: Snow\nB: Hail\nANSWER: B',
+    ['missingAnswer', undefined],
+  ],
+])('reports %s', (_, text, expectedProblems) => {
+  expect(parseEntries(text, 'quiz.txt').map(({ problem }) => problem)).toEqual(expectedProblems);
+});
+
+it('keeps an unnumbered prompt that starts with the initial A', () => {
+  const text = 'A. Celsius was born in?\nA. 1701\nB. 1801\nANSWER: A';
+
+  expect(parseEntries(text, 'quiz.txt')).toMatchObject([{ prompt: 'A. Celsius was born in?' }]);
+});
+
+it('keeps the questions that follow an answer key', () => {
+  const text = 'Answers\n1. B\n\n2. What is GR?\nA. Snow\nB. Hail\nAnswer: B';
+
+  expect(parseEntries(text, 'quiz.txt').at(-1)).toMatchObject(QUESTIONS[1]);
+});
+
+it('does not count numbered choices toward the question limit', () => {
+  const text = '1. What is BR?\n1) Mist *\n2) Rain\n'.repeat(2000);
+
+  expect(parseEntries(text, 'quiz.txt')).toHaveLength(2000);
+});
+
+it.each(['2 miles', '1.2'])('does not read the key entry %j as a choice number', (answer) => {
+  const text = `1. How far?\nA. ${answer}\nB. Farther\nAnswers\n1. ${answer}`;
+
+  expect(parseEntries(text, 'quiz.txt')).toMatchObject([{ problem: 'missingAnswer' }, {}]);
+});
+
+it.each([
+  '1. Check the METAR.\n2. Check the TAF.',
+  '1.\tCheck the METAR.\n2.\tCheck the TAF.',
+  'Before\n1. METAR\n2. TAF\nAfter\n1. PIREP\n2. Logbook',
+])('treats the numbered notes %j as text', (text) => {
+  expect(parseQuizText(text, 'Notes.txt')).toEqual({ kind: 'text', title: 'Notes', text });
+});
