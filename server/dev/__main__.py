@@ -19,8 +19,7 @@ from dev.fake_providers.server import serve_fake_providers
 from dev.fake_providers.transport import FakeProviderTransport
 from dev.faults import add_fault_injection
 from dev.settings import create_fake_provider_settings
-from echotop.config import Settings
-from echotop.context import create_context
+from echotop.core.settings import Settings
 from echotop.main import create_app
 
 
@@ -36,11 +35,10 @@ def parse_arguments() -> argparse.Namespace:
 
 def create_dev_app(database_url: str, arguments: argparse.Namespace) -> FastAPI:
     if arguments.live:
-        context = create_context(Settings(database_url=database_url))
+        app = create_app(Settings(database_url=database_url))
     else:
         transport = FakeProviderTransport(httpx.AsyncHTTPTransport(), arguments.fake_provider_port)
-        context = create_context(create_fake_provider_settings(database_url), transport)
-    app = create_app(context)
+        app = create_app(create_fake_provider_settings(database_url), transport)
     add_fault_injection(app)
     # Only the browser preview needs CORS.
     app.add_middleware(
@@ -48,6 +46,7 @@ def create_dev_app(database_url: str, arguments: argparse.Namespace) -> FastAPI:
         allow_origin_regex=r"http://(localhost|127\.0\.0\.1)(:\d+)?",
         allow_methods=["*"],
         allow_headers=["*"],
+        expose_headers=["Retry-After"],
     )
     return app
 

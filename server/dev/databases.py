@@ -14,8 +14,8 @@ from psycopg import sql
 from sqlalchemy import NullPool, create_engine, inspect, make_url, text
 from sqlmodel import SQLModel
 
-from echotop.database import CONNECT_TIMEOUT_SECONDS, build_driver_url
-from echotop.errors import DatabaseUnavailableError
+from echotop.core.database import CONNECT_TIMEOUT_SECONDS, build_driver_url
+from echotop.core.errors import DatabaseUnavailableError
 
 DEFAULT_DATABASE_URL = "postgresql://localhost/echotop"
 

@@ -4,12 +4,11 @@ import json
 from pathlib import Path
 
 from dev.databases import get_database_url
-from echotop.config import Settings
-from echotop.context import create_context
+from echotop.core.settings import Settings
 from echotop.main import create_app
 
 OUTPUT_PATH = Path(__file__).parents[1] / "openapi.json"
 
 if __name__ == "__main__":
-    app = create_app(create_context(Settings(database_url=get_database_url())))
+    app = create_app(Settings(database_url=get_database_url()))
     OUTPUT_PATH.write_text(json.dumps(app.openapi(), indent=2) + "\n")

@@ -8,9 +8,9 @@ from pydantic import Field
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Receive, Scope, Send
 
-from echotop.error_handlers import create_error_response
-from echotop.errors import ProviderError, RateLimitError
-from echotop.schemas import ApiModel
+from echotop.core.error_handlers import create_error_response
+from echotop.core.errors import ProviderError, RateLimitError
+from echotop.core.schemas import ApiModel
 
 CONTROL_PATH = "/dev/faults"
 

@@ -1,8 +1,8 @@
 from pydantic import SecretStr
 
 from dev.fake_providers.ai.router import FAKE_AI_HOST, FAKE_AI_KEY, FAKE_AI_MODEL
-from echotop.config import Settings
-from echotop.config.ai import AiSettings
+from echotop.core.settings import Settings
+from echotop.core.settings.ai import AiSettings
 
 
 def create_fake_provider_settings(database_url: str) -> Settings:

@@ -2,30 +2,55 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from datetime import timedelta
 
+import httpx
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 
-from echotop.access_log import AccessLogMiddleware, configure_logging
-from echotop.body_limit import BodyLimitMiddleware
-from echotop.cache.http_cache import HttpCacheMiddleware
-from echotop.client_address import ClientAddressMiddleware
-from echotop.config import Settings
-from echotop.context import AppContext, create_context
-from echotop.error_handlers import ERROR_RESPONSES, add_error_handlers
-from echotop.interpreter import configure_interpreter
-from echotop.routers import ROUTER_FACTORIES
+from echotop.ai.router import router as ai_router
+from echotop.alerts.router import router as alerts_router
+from echotop.aviation.router import router as aviation_router
+from echotop.core.clock import Clock, get_system_time
+from echotop.core.error_handlers import ERROR_RESPONSES, add_error_handlers
+from echotop.core.middleware.access_log import AccessLogMiddleware, configure_logging
+from echotop.core.middleware.body_limit import BodyLimitMiddleware
+from echotop.core.middleware.etag import ETagMiddleware
+from echotop.core.scheduler import schedule_jobs
+from echotop.core.settings import Settings
+from echotop.forecast.router import router as forecast_router
+from echotop.health.router import router as health_router
+from echotop.imagery.router import router as imagery_router
+from echotop.jobs import list_jobs
+from echotop.observations.router import router as observations_router
+from echotop.places.router import router as places_router
+from echotop.products.router import router as products_router
+from echotop.resources.router import router as resources_router
+from echotop.services import Services, open_services
 
-CACHE_PRUNE_INTERVAL = timedelta(hours=1)
+ROUTERS = [
+    health_router,
+    forecast_router,
+    places_router,
+    alerts_router,
+    imagery_router,
+    aviation_router,
+    observations_router,
+    products_router,
+    resources_router,
+    ai_router,
+]
 
 
-def create_app(context: AppContext) -> FastAPI:
+def create_app(
+    settings: Settings,
+    provider_transport: httpx.AsyncBaseTransport | None = None,
+    clock: Clock = get_system_time,
+) -> FastAPI:
     @asynccontextmanager
-    async def lifespan(_: FastAPI) -> AsyncIterator[None]:
-        context.scheduler.start_jobs()
-        yield
-        context.scheduler.stop_jobs()
-        await context.close_connections()
+    async def lifespan(_: FastAPI) -> AsyncIterator[dict[str, Services]]:
+        async with open_services(settings, provider_transport, clock) as services:
+            with schedule_jobs(list_jobs(services)):
+                yield {"services": services}
 
     configure_logging()
     app = FastAPI(
@@ -37,18 +62,13 @@ def create_app(context: AppContext) -> FastAPI:
     )
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
-    app.add_middleware(ClientAddressMiddleware)
-    app.add_middleware(
-        HttpCacheMiddleware, clock=context.clock, max_bytes=context.settings.http_cache_max_bytes
-    )
+    app.add_middleware(ETagMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(AccessLogMiddleware)
-    for create_router in ROUTER_FACTORIES:
-        app.include_router(create_router(context))
-    context.scheduler.add_job(context.cache.prune_entries, CACHE_PRUNE_INTERVAL)
+    for router in ROUTERS:
+        app.include_router(router)
     return app
 
 
 def create_production_app() -> FastAPI:
-    app = create_app(create_context(Settings()))
-    configure_interpreter()
-    return app
+    return create_app(Settings())

@@ -8,8 +8,8 @@ from sqlalchemy.exc import OperationalError
 from sqlmodel import SQLModel
 
 import echotop
-from echotop.database import build_driver_url
-from echotop.errors import DatabaseUnavailableError
+from echotop.core.database import build_driver_url
+from echotop.core.errors import DatabaseUnavailableError
 
 # Importing a feature's `models` module registers its tables in SQLModel.metadata.
 for module in pkgutil.walk_packages(echotop.__path__, "echotop."):

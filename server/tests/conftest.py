@@ -7,8 +7,8 @@ from sqlmodel import SQLModel
 from dev.databases import create_temporary_database
 from dev.fake_providers.app import create_fake_provider_app
 from dev.settings import create_fake_provider_settings
-from echotop.context import create_context
-from echotop.database import build_driver_url
+from echotop.core.database import build_driver_url
+from echotop.services import open_services
 from tests.support.api_client import create_api_client
 from tests.support.fake_clock import START_TIME, FakeClock
 from tests.support.provider_spy import ProviderSpy
@@ -62,38 +62,37 @@ def providers(fake_provider_app, clock):
 
 @pytest.fixture
 def settings(database_url):
-    # The HTTP cache would hide the behavior of the caches behind it.
-    return create_fake_provider_settings(database_url).model_copy(
-        update={"http_cache_max_bytes": 0}
-    )
+    return create_fake_provider_settings(database_url)
 
 
 @pytest.fixture
-async def create_app_context(settings, providers, clock):
-    """Each call stands for a separate API process on the same database."""
+async def create_services(settings, providers, clock):
+    """Each call represents a separate API process on the same database."""
     async with AsyncExitStack() as stack:
 
-        def create_closing_context(**setting_overrides):
-            context = create_context(
-                settings.model_copy(update=setting_overrides), providers, clock
+        async def open_process_services(**setting_overrides):
+            process_settings = settings.model_copy(update=setting_overrides)
+            return await stack.enter_async_context(
+                open_services(process_settings, providers, clock)
             )
-            stack.push_async_callback(context.close_connections)
-            return context
 
-        yield create_closing_context
+        yield open_process_services
 
 
 @pytest.fixture
-def create_client(create_app_context):
-    return lambda **setting_overrides: create_api_client(create_app_context(**setting_overrides))
+def create_client(create_services):
+    async def create_process_client(**setting_overrides):
+        return create_api_client(await create_services(**setting_overrides))
+
+    return create_process_client
 
 
 @pytest.fixture
-def context(create_app_context):
-    return create_app_context()
+async def services(create_services):
+    return await create_services()
 
 
 @pytest.fixture
-def client(context):
-    """Scheduled jobs run only through `context.scheduler.run_jobs_once`."""
-    return create_api_client(context)
+def client(services):
+    """Scheduled jobs run only through `run_jobs`."""
+    return create_api_client(services)

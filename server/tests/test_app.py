@@ -7,7 +7,7 @@ import pytest
 from alembic import command
 
 from dev.databases import create_alembic_config, prepare_database
-from echotop.scheduler import Scheduler
+from echotop.core.scheduler import Job, schedule_jobs
 
 
 @pytest.fixture
@@ -20,7 +20,7 @@ async def test_health_returns_200_when_database_answers(client):
 
 
 async def test_health_returns_503_naming_database_url(create_client, unreachable_database_url):
-    response = await create_client(database_url=unreachable_database_url).get("/health")
+    response = await (await create_client(database_url=unreachable_database_url)).get("/health")
 
     assert response.status_code == 503
     assert "DATABASE_URL" in response.json()["message"]
@@ -68,9 +68,5 @@ async def test_scheduler_runs_job_at_start():
     async def set_event():
         job_event.set()
 
-    scheduler = Scheduler()
-    scheduler.add_job(set_event, timedelta(hours=1))
-    scheduler.start_jobs()
-
-    assert await asyncio.wait_for(job_event.wait(), timeout=5)
-    scheduler.stop_jobs()
+    with schedule_jobs([Job("example", set_event, timedelta(hours=1))]):
+        assert await asyncio.wait_for(job_event.wait(), timeout=5)

@@ -2,7 +2,7 @@ import pytest
 from sqlmodel import Session, select
 
 from dev.databases import set_data_source
-from echotop.feeds.models import FeedBody
+from echotop.core.feeds.models import FeedBody
 
 
 @pytest.mark.parametrize(("next_source", "expected_names"), [("live", []), ("sample", ["alerts"])])

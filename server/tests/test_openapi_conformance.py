@@ -1,6 +1,7 @@
 """Generated valid and invalid requests: no 500, and no response outside `openapi.json`."""
 
 import asyncio
+from contextlib import AsyncExitStack
 
 import pytest
 import schemathesis
@@ -9,10 +10,10 @@ from dev.databases import create_temporary_database
 from dev.export_openapi import OUTPUT_PATH
 from dev.fake_providers.app import create_fake_provider_app
 from dev.settings import create_fake_provider_settings
-from echotop.context import create_context
 from echotop.imagery.catalog import LAYERS
-from echotop.main import create_app
 from echotop.products.catalog import DEFINITIONS
+from echotop.services import open_services
+from tests.support.api_client import bind_services
 from tests.support.fake_clock import FakeClock
 from tests.support.provider_spy import ProviderSpy
 
@@ -48,25 +49,19 @@ CONFIG = {
 schema = schemathesis.openapi.from_path(OUTPUT_PATH, config=schemathesis.Config.from_dict(CONFIG))
 
 
-def ignore_lifespan(app):
-    """Schemathesis would otherwise start and shut down the app for each operation."""
-
-    async def handle_request(scope, receive, send):
-        if scope["type"] == "http":
-            await app(scope, receive, send)
-
-    return handle_request
-
-
 @pytest.fixture(scope="module")
 def app():
     with create_temporary_database() as database_url:
         clock = FakeClock()
         providers = ProviderSpy(create_fake_provider_app(clock))
         settings = create_fake_provider_settings(database_url)
-        context = create_context(settings, providers, clock)
-        yield ignore_lifespan(create_app(context))
-        asyncio.run(context.close_connections())
+        stack = AsyncExitStack()
+        with asyncio.Runner() as runner:
+            services = runner.run(
+                stack.enter_async_context(open_services(settings, providers, clock))
+            )
+            yield bind_services(services)
+            runner.run(stack.aclose())
 
 
 @schema.parametrize()

@@ -1,6 +1,6 @@
 import httpx
 
-from echotop.config.ai import AiSettings
+from echotop.core.settings.ai import AiSettings
 from echotop.provider_check.command import check_providers
 
 
@@ -10,19 +10,19 @@ def list_configured_hosts(settings):
     return {httpx.URL(url).host for url in urls}
 
 
-async def test_check_passes_and_calls_every_configured_host(context, providers, capsys):
-    assert await check_providers(context) == 0, capsys.readouterr().out
+async def test_check_passes_and_calls_every_configured_host(settings, providers, clock, capsys):
+    assert await check_providers(settings, providers, clock) == 0, capsys.readouterr().out
 
     called_hosts = {request.url.host for request in providers.requests}
-    assert called_hosts == list_configured_hosts(context.settings)
+    assert called_hosts == list_configured_hosts(settings)
 
 
-async def test_check_names_each_failure(context, providers, capsys):
+async def test_check_names_each_failure(settings, providers, clock, capsys):
     providers.stub_response("day1otlk.png", 404)
     providers.stub_response("/PMD/locations/SPD/", 404)
     providers.stub_response("/v1/forecast", html="<html>Moved</html>")
 
-    exit_status = await check_providers(context)
+    exit_status = await check_providers(settings, providers, clock)
 
     lines = capsys.readouterr().out.splitlines()
     assert exit_status == 1
@@ -33,9 +33,9 @@ async def test_check_names_each_failure(context, providers, capsys):
     ]
 
 
-async def test_unconfigured_ai_is_warning(create_app_context, providers, capsys):
+async def test_unconfigured_ai_is_warning(settings, providers, clock, capsys):
     providers.inject_fault("error")
 
-    await check_providers(create_app_context(ai=AiSettings()))
+    await check_providers(settings.model_copy(update={"ai": AiSettings()}), providers, clock)
 
     assert "warning ai  Not called" in capsys.readouterr().out

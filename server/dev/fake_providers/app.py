@@ -11,7 +11,7 @@ from dev.fake_providers.open_meteo_geocoding import create_geocoding_router
 from dev.fake_providers.products.router import create_products_router
 from dev.fake_providers.resources.router import create_resources_router
 from dev.faults import add_fault_injection
-from echotop.clock import Clock
+from echotop.core.clock import Clock
 
 
 def create_fake_provider_app(clock: Clock) -> FastAPI:

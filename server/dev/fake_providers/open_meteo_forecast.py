@@ -8,7 +8,7 @@ from pydantic import BaseModel
 
 from dev.fake_providers.sample_places import find_nearest_place
 from dev.fake_providers.weather_model import DAY, HOUR, WeatherModel
-from echotop.clock import Clock
+from echotop.core.clock import Clock
 
 Row = dict[str, float]
 

@@ -6,7 +6,7 @@ from contextlib import contextmanager, suppress
 import uvicorn
 
 from dev.fake_providers.app import create_fake_provider_app
-from echotop.clock import get_system_time
+from echotop.core.clock import get_system_time
 
 
 @contextmanager

@@ -3,11 +3,12 @@
 import hashlib
 import hmac
 from dataclasses import dataclass
-from datetime import UTC, datetime, time, timedelta, tzinfo
+from datetime import UTC, datetime, tzinfo
 from typing import Literal
 from uuid import UUID
 
-from echotop.config.ai import AiSettings
+from echotop.core.clock import compute_next_midnight
+from echotop.core.settings.ai import AiSettings
 
 DEVICE_DAILY_LIMIT = 20
 
@@ -35,18 +36,13 @@ def build_quotas(caller: Caller, settings: AiSettings, now: datetime) -> list[Qu
     """Return the device quota first. Rows are locked in this order, which prevents deadlocks."""
     device_digest = hashlib.sha256(caller.device_id.bytes).hexdigest()
     address_digest = _compute_address_digest(caller.address, settings, now)
-    local_midnight = _compute_next_midnight(now, caller.time_zone)
-    utc_midnight = _compute_next_midnight(now, UTC)
+    local_midnight = compute_next_midnight(now, caller.time_zone)
+    utc_midnight = compute_next_midnight(now, UTC)
     return [
         Quota("device", device_digest, DEVICE_DAILY_LIMIT, local_midnight),
         Quota("address", address_digest, settings.address_daily_limit, utc_midnight),
         Quota("global", "", settings.global_daily_limit, utc_midnight),
     ]
-
-
-def _compute_next_midnight(now: datetime, time_zone: tzinfo) -> datetime:
-    next_date = now.astimezone(time_zone).date() + timedelta(days=1)
-    return datetime.combine(next_date, time.min, time_zone).astimezone(UTC)
 
 
 def _compute_address_digest(address: str, settings: AiSettings, now: datetime) -> str:

@@ -2,7 +2,7 @@ from datetime import datetime
 
 from pydantic import Field
 
-from echotop.schemas import ApiModel
+from echotop.core.schemas import ApiModel
 
 MAX_TEXT_LENGTH = 4000
 

@@ -1,13 +1,18 @@
 import logging
 import math
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
 
+from echotop.ai import repository
 from echotop.ai.models import AiUsage
 from echotop.ai.quotas import DEVICE_DAILY_LIMIT, Caller, build_quotas
-from echotop.ai.repository import decrement_usage, delete_expired_usage, increment_usage
 from echotop.ai.schemas import AiAnswer
-from echotop.context import AppContext
-from echotop.errors import ApiError, ProviderError, RateLimitError
-from echotop.providers.chat_completions import ChatCompletionsClient
+from echotop.core.clock import Clock
+from echotop.core.database import Database
+from echotop.core.errors import ApiError, ProviderBusyError, ProviderError, RateLimitError
+from echotop.core.provider_http.response import ProviderStatusError
+from echotop.core.settings.ai import AiSettings
+from echotop.providers.chat.client import ChatCompletionsClient
 
 logger = logging.getLogger(__name__)
 
@@ -24,25 +29,31 @@ class AiNotConfiguredError(ApiError):
     code = "ai_not_configured"
 
 
+@dataclass
 class AiService:
-    def __init__(self, context: AppContext) -> None:
-        self._context = context
-        self._client = ChatCompletionsClient(context)
+    database: Database
+    client: ChatCompletionsClient
+    clock: Clock
+    settings: AiSettings
 
-    async def fetch_answer(self, text: str, caller: Caller) -> AiAnswer:
-        if not self._context.settings.ai.is_configured:
+    async def fetch_answer(
+        self, text: str, caller: Caller, is_disconnected: Callable[[], Awaitable[bool]]
+    ) -> AiAnswer:
+        if not self.settings.is_configured:
             raise AiNotConfiguredError("AI_BASE_URL, AI_API_KEY and AI_MODEL must all be set")
 
         # Counting first prevents concurrent requests from exceeding a limit.
         usages = await self._count_request(caller)
+        device_usage = usages[0]
         try:
-            completion = await self._client.fetch_completion(SYSTEM_PROMPT, text)
+            completion = await self.client.fetch_completion(SYSTEM_PROMPT, text)
         except ProviderError as error:
             logger.warning("%s", error)
-            await self._refund_request(usages)
+            await self._refund_request([device_usage] if _can_be_billed(error) else usages)
             raise
+        if await is_disconnected():
+            await self._refund_request([device_usage])
 
-        device_usage = usages[0]
         return AiAnswer(
             answer=completion.text,
             is_truncated=completion.is_truncated,
@@ -51,16 +62,16 @@ class AiService:
         )
 
     async def prune_usage(self) -> None:
-        async with self._context.database.begin_session() as session:
-            await delete_expired_usage(session, self._context.clock())
+        async with self.database.begin_session() as session:
+            await repository.delete_expired_usage(session, self.clock())
 
     async def _count_request(self, caller: Caller) -> list[AiUsage]:
         """Increment every count, or none: RateLimitError rolls the transaction back."""
-        now = self._context.clock()
+        now = self.clock()
         usages = []
-        async with self._context.database.begin_session() as session:
-            for quota in build_quotas(caller, self._context.settings.ai, now):
-                usage = await increment_usage(session, quota, now)
+        async with self.database.begin_session() as session:
+            for quota in build_quotas(caller, self.settings, now):
+                usage = await repository.increment_usage(session, quota, now)
                 if usage.request_count > quota.daily_limit:
                     raise RateLimitError(
                         f"The {quota.scope} limit of {quota.daily_limit} requests a day is reached",
@@ -70,6 +81,12 @@ class AiService:
         return usages
 
     async def _refund_request(self, usages: list[AiUsage]) -> None:
-        async with self._context.database.begin_session() as session:
+        async with self.database.begin_session() as session:
             for usage in usages:
-                await decrement_usage(session, usage)
+                await repository.decrement_usage(session, usage)
+
+
+def _can_be_billed(error: ProviderError) -> bool:
+    """Return False if the provider rejected the request or never received it."""
+    is_rejected = isinstance(error, ProviderStatusError) and error.response.status_code < 500
+    return not (is_rejected or isinstance(error, ProviderBusyError))

@@ -7,17 +7,16 @@ from datetime import datetime, timedelta
 
 from shapely.geometry.base import BaseGeometry
 
+from echotop.alerts.list_parser import LIST_POLL_INTERVAL, AlertListParser
 from echotop.alerts.messages import AlertList, AlertMessage
 from echotop.alerts.spatial_index import AlertIndex, IndexedAlert
 from echotop.alerts.zone_regions import can_zones_intersect
 from echotop.alerts.zone_store import ZoneStore
-from echotop.cache.single_flight import SingleFlight
-from echotop.context import AppContext
-from echotop.errors import ApiError, DatabaseUnavailableError
-from echotop.feeds.polled_feed import FeedDefinition, FeedSnapshot, PolledFeed
-from echotop.providers.nws_alerts import LIST_POLL_INTERVAL, NwsAlertsClient
+from echotop.core.errors import ApiError, DatabaseUnavailableError
+from echotop.core.feeds.polled_feed import FeedDefinition, FeedEnvironment, FeedSnapshot, PolledFeed
+from echotop.core.single_flight import SingleFlight
+from echotop.providers.nws.client import NwsClient
 
-ZONE_FETCH_INTERVAL = timedelta(seconds=10)
 MAX_FETCH_AGE = timedelta(minutes=5)
 # The provider's own timestamp lags by minutes even when its list is current.
 MAX_UPDATE_AGE = timedelta(hours=1)
@@ -48,19 +47,17 @@ class CatalogSnapshot:
 
 
 class AlertCatalog:
-    def __init__(self, context: AppContext) -> None:
-        client = NwsAlertsClient(context)
+    def __init__(self, environment: FeedEnvironment, client: NwsClient) -> None:
         definition = FeedDefinition(
-            "nws_alerts", LIST_POLL_INTERVAL, client.fetch_list_body, client.parse_list_body
+            "nws_alerts", LIST_POLL_INTERVAL, client.fetch_alert_list, AlertListParser().parse_body
         )
-        self._feed = PolledFeed(context, definition)
-        self._zone_store = ZoneStore(context)
+        self.feed = PolledFeed(environment, definition)
+        self._zone_store = ZoneStore(environment.database, client, environment.clock)
         self._snapshot: CatalogSnapshot | None = None
         self._single_flight: SingleFlight[CatalogSnapshot] = SingleFlight()
-        context.scheduler.add_job(self._fetch_zones, ZONE_FETCH_INTERVAL)
 
     async def get_snapshot(self) -> CatalogSnapshot:
-        feed = await self._feed.get_snapshot()
+        feed = await self.feed.get_snapshot()
         if (
             self._snapshot is not None
             and self._snapshot.fetched_at == feed.fetched_at
@@ -87,12 +84,12 @@ class AlertCatalog:
         )
         return self._snapshot
 
-    async def _fetch_zones(self) -> None:
+    async def fetch_zones(self) -> None:
         # Joins a due poll, because responses are incomplete until its new zones have arrived.
         # The feed's own job logs a failure.
         with suppress(ApiError):
-            await self._feed.refresh_snapshot()
-        feed = await self._feed.get_snapshot()
+            await self.feed.refresh_snapshot()
+        feed = await self.feed.get_snapshot()
         await self._zone_store.fetch_due_zones(feed.data.list_zone_ids())
         # Rebuilds the index now, so that the next request does not wait for it.
         await self.get_snapshot()

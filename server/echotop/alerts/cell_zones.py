@@ -1,17 +1,18 @@
 """The zones of a grid cell, sampled at its center and corners."""
 
 import asyncio
-import gzip
-from datetime import timedelta
+from dataclasses import dataclass
+from datetime import datetime, timedelta
 
 from pydantic import BaseModel
 
-from echotop.alerts.geometry import CELL_RADIUS_DEG
-from echotop.cache.entry import CacheEntry, create_cache_entry
-from echotop.context import AppContext
-from echotop.errors import ApiError, ProviderError
-from echotop.grid import GridPoint
-from echotop.providers.nws_points import NwsPoint, NwsPointsClient
+from echotop.core.cache.provider_cache import ProviderCache
+from echotop.core.clock import Clock
+from echotop.core.errors import ApiError, ProviderError
+from echotop.geo.areas import CELL_RADIUS_DEG
+from echotop.geo.grid import GridPoint
+from echotop.providers.nws.client import NwsClient
+from echotop.providers.nws.point_payloads import NwsPoint
 
 SAMPLE_DIRECTIONS = ((0, 0), (-1, -1), (-1, 1), (1, -1), (1, 1))
 COMPLETE_TTL = timedelta(days=7)
@@ -25,25 +26,26 @@ class CellZones(BaseModel):
     is_complete: bool
 
 
+@dataclass
 class CellZoneLookup:
-    def __init__(self, context: AppContext) -> None:
-        self._cache = context.cache
-        self._clock = context.clock
-        self._client = NwsPointsClient(context)
+    cache: ProviderCache
+    client: NwsClient
+    clock: Clock
 
     async def get_zones(self, point: GridPoint, timeout_seconds: float | None) -> CellZones:
         """A timeout gives an incomplete result; the lookup continues and fills the cache."""
         key = f"alert-cell:v1:{point.key}"
         try:
             async with asyncio.timeout(timeout_seconds):
-                entry = await self._cache.get_or_load(key, lambda: self._load_zones(point))
+                return await self.cache.get_or_load(
+                    key, CellZones, lambda: self._load_zones(point), quota=None
+                )
         except (ApiError, TimeoutError):
             return CellZones(zone_ids=[], has_covered_sample=False, is_complete=False)
-        return CellZones.model_validate_json(gzip.decompress(entry.gzip_body))
 
-    async def _load_zones(self, point: GridPoint) -> CacheEntry:
+    async def _load_zones(self, point: GridPoint) -> tuple[CellZones, datetime]:
         requests = [
-            self._client.fetch_point(
+            self.client.fetch_point(
                 point.lat + north * CELL_RADIUS_DEG, point.lon + east * CELL_RADIUS_DEG
             )
             for north, east in SAMPLE_DIRECTIONS
@@ -59,4 +61,4 @@ class CellZoneLookup:
             has_covered_sample=bool(samples),
             is_complete=not errors,
         )
-        return create_cache_entry(zones, self._clock() + (PARTIAL_TTL if errors else COMPLETE_TTL))
+        return zones, self.clock() + (PARTIAL_TTL if errors else COMPLETE_TTL)

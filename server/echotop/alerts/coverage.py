@@ -1,5 +1,5 @@
-from echotop.bbox import Bbox
-from echotop.grid import GridPoint
+from echotop.geo.bbox import Bbox
+from echotop.geo.grid import GridPoint
 
 # Generous bounds of the provider's land and marine zones. Within them, a point lookup decides.
 COVERAGE_BOUNDS = {

@@ -5,8 +5,9 @@ from datetime import datetime
 
 from shapely.geometry.base import BaseGeometry
 
-from echotop.alerts.schemas import Alert, AlertSeverity
+from echotop.alerts.schemas import Alert
 from echotop.alerts.zone_regions import can_zones_intersect
+from echotop.providers.nws.alert_payloads import AlertSeverity
 
 
 @dataclass(frozen=True)

@@ -1,27 +1,22 @@
-from fastapi import APIRouter, Request, Response
+from fastapi import APIRouter
 
+from echotop.alerts.dependencies import AlertsServiceDep
 from echotop.alerts.schemas import AlertMap, CellAlerts
-from echotop.alerts.service import AlertsService
-from echotop.bbox import BboxQuery, parse_bbox
-from echotop.cache.responses import create_cached_response
-from echotop.context import AppContext
-from echotop.grid import GridQuery, parse_grid_point
+from echotop.core.dependencies import allow_caching
+from echotop.geo.bbox import BboxQuery, parse_bbox
+from echotop.geo.grid import GridQuery, parse_grid_point
+
+# The cache lifetime adds to the delay of a new warning.
+router = APIRouter(tags=["alerts"], dependencies=[allow_caching(seconds=5)])
 
 
-def create_alerts_router(context: AppContext) -> APIRouter:
-    router = APIRouter(tags=["alerts"])
-    service = AlertsService(context)
+@router.get("/alerts")
+async def get_alerts(service: AlertsServiceDep, grid: GridQuery) -> CellAlerts:
+    """Return the active alerts that intersect a grid cell, by severity and then onset."""
+    return await service.get_cell_alerts(parse_grid_point(grid))
 
-    @router.get("/alerts", response_model=CellAlerts)
-    async def get_alerts(request: Request, grid: GridQuery) -> Response:
-        """Return the active alerts that intersect a grid cell, by severity and then onset."""
-        entry = await service.get_cell_alerts(parse_grid_point(grid))
-        return create_cached_response(request, entry, context.clock())
 
-    @router.get("/alerts/map", response_model=AlertMap)
-    async def get_alert_map(request: Request, bbox: BboxQuery) -> Response:
-        """Return the active alerts whose polygons intersect a map area."""
-        entry = await service.get_alert_map(parse_bbox(bbox))
-        return create_cached_response(request, entry, context.clock())
-
-    return router
+@router.get("/alerts/map")
+async def get_alert_map(service: AlertsServiceDep, bbox: BboxQuery) -> AlertMap:
+    """Return the active alerts whose polygons intersect a map area."""
+    return await service.get_alert_map(parse_bbox(bbox))

@@ -1,34 +1,10 @@
 from datetime import datetime
-from enum import StrEnum
-from typing import Literal
 
-from pydantic import Field, SerializeAsAny
+from pydantic import Field
 
-from echotop.schemas import ApiModel, SourcedResponse
-
-
-class AlertSeverity(StrEnum):
-    """In descending order."""
-
-    EXTREME = "Extreme"
-    SEVERE = "Severe"
-    MODERATE = "Moderate"
-    MINOR = "Minor"
-    UNKNOWN = "Unknown"
-
-
-class GeoJsonPolygon(ApiModel):
-    type: Literal["Polygon"]
-    coordinates: list[list[list[float]]]
-
-
-class GeoJsonMultiPolygon(ApiModel):
-    type: Literal["MultiPolygon"]
-    coordinates: list[list[list[list[float]]]]
-
-
-# Serialization by runtime type is faster than trying each member of the union.
-AreaGeometry = SerializeAsAny[GeoJsonPolygon | GeoJsonMultiPolygon]
+from echotop.core.schemas import ApiModel, SourcedResponse
+from echotop.geo.geojson import AreaGeometry
+from echotop.providers.nws.alert_payloads import AlertSeverity
 
 
 class Alert(ApiModel):

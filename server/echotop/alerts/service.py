@@ -1,23 +1,19 @@
-from collections.abc import Callable
-from datetime import timedelta
+from dataclasses import dataclass
 
 from shapely.geometry.base import BaseGeometry
 
 from echotop.alerts.catalog import AlertCatalog
 from echotop.alerts.cell_zones import CellZoneLookup
 from echotop.alerts.coverage import is_within_coverage_bounds
-from echotop.alerts.geometry import build_bbox_area, build_cell_box, convert_to_geojson, merge_areas
-from echotop.alerts.schemas import AlertMap, AlertsResponse, CellAlert, CellAlerts, LocalArea
+from echotop.alerts.schemas import AlertMap, CellAlert, CellAlerts, LocalArea
 from echotop.alerts.spatial_index import IndexedAlert
-from echotop.bbox import Bbox
-from echotop.cache.entry import CacheEntry, create_cache_entry
-from echotop.context import AppContext
-from echotop.errors import ProviderError
-from echotop.grid import GridPoint
-from echotop.providers.nws_endpoint import NWS_SOURCE
+from echotop.core.clock import Clock
+from echotop.core.errors import ProviderError
+from echotop.geo.areas import build_bbox_area, build_cell_box, convert_to_geojson, merge_areas
+from echotop.geo.bbox import Bbox
+from echotop.geo.grid import GridPoint
+from echotop.providers.nws.client import NWS_SOURCE
 
-# Short, because it adds to the delay of a new warning.
-RESPONSE_TTL = timedelta(seconds=5)
 # How long an alert that has already matched waits for the zones of its cell.
 ZONE_LOOKUP_TIMEOUT_SECONDS = 2
 # Absorbs the floating-point error of a position on the edge of its cell.
@@ -26,19 +22,18 @@ MATCH_MARGIN_DEG = 1e-6
 LOCAL_AREA_MARGIN_DEG = 0.1
 
 
+@dataclass
 class AlertsService:
-    def __init__(self, context: AppContext) -> None:
-        self._cache = context.cache
-        self._clock = context.clock
-        self._catalog = AlertCatalog(context)
-        self._zone_lookup = CellZoneLookup(context)
+    catalog: AlertCatalog
+    zone_lookup: CellZoneLookup
+    clock: Clock
 
-    async def get_cell_alerts(self, point: GridPoint) -> CacheEntry:
+    async def get_cell_alerts(self, point: GridPoint) -> CellAlerts:
         """Raise ProviderError instead of returning an empty list after an incomplete check."""
         if not is_within_coverage_bounds(point):
-            return self._get_outside_coverage_entry()
-        snapshot = await self._catalog.get_snapshot()
-        index, now = snapshot.index, self._clock()
+            return self._build_outside_coverage()
+        snapshot = await self.catalog.get_snapshot()
+        index, now = snapshot.index, self.clock()
         cell = build_cell_box(point, MATCH_MARGIN_DEG)
         matches = index.find_active_alerts(cell, now)
         is_complete = snapshot.is_current(now) and not snapshot.has_dropped_alert_near(cell, now)
@@ -46,7 +41,7 @@ class AlertsService:
         has_missing_zones = index.has_missing_zones_near(cell)
         if has_missing_zones or not matches:
             timeout_seconds = ZONE_LOOKUP_TIMEOUT_SECONDS if matches else None
-            zones = await self._zone_lookup.get_zones(point, timeout_seconds)
+            zones = await self.zone_lookup.get_zones(point, timeout_seconds)
             if has_missing_zones:
                 matches = index.find_active_alerts(cell, now, zones.zone_ids)
                 # A zone that lies between the cell's samples matches only by its geometry.
@@ -57,54 +52,38 @@ class AlertsService:
                 is_complete = is_complete and zones.is_complete and not has_pending_zone
             if not matches and not zones.has_covered_sample:
                 if zones.is_complete:
-                    return self._get_outside_coverage_entry()
+                    return self._build_outside_coverage()
                 is_complete = False
 
         if not matches and not is_complete:
             raise ProviderError("The alert list is outdated or incomplete for the grid cell")
-        return self._get_or_build_entry(
-            f"alerts:{point.key}",
-            lambda: CellAlerts(
-                source=NWS_SOURCE,
-                fetched_at=snapshot.fetched_at,
-                is_complete=is_complete,
-                is_in_coverage_area=True,
-                alerts=_build_cell_alerts(matches, point),
-            ),
+        return CellAlerts(
+            source=NWS_SOURCE,
+            fetched_at=snapshot.fetched_at,
+            is_complete=is_complete,
+            is_in_coverage_area=True,
+            alerts=_build_cell_alerts(matches, point),
         )
 
-    async def get_alert_map(self, bbox: Bbox) -> CacheEntry:
-        snapshot = await self._catalog.get_snapshot()
-
-        def build_map() -> AlertMap:
-            index, now = snapshot.index, self._clock()
-            area = build_bbox_area(bbox)
-            return AlertMap(
-                source=NWS_SOURCE,
-                fetched_at=snapshot.fetched_at,
-                is_complete=snapshot.is_current(now)
-                and not index.has_missing_zones_near(area)
-                and not snapshot.has_dropped_alert_near(area, now),
-                alerts=[match.alert for match in index.find_active_alerts(area, now)],
-            )
-
-        return self._get_or_build_entry(f"alert-map:{bbox}", build_map)
-
-    def _get_outside_coverage_entry(self) -> CacheEntry:
-        return self._get_or_build_entry(
-            "alerts:outside-coverage",
-            lambda: CellAlerts(
-                source=NWS_SOURCE,
-                fetched_at=self._clock(),
-                is_complete=True,
-                is_in_coverage_area=False,
-                alerts=[],
-            ),
+    async def get_alert_map(self, bbox: Bbox) -> AlertMap:
+        snapshot = await self.catalog.get_snapshot()
+        index, now, area = snapshot.index, self.clock(), build_bbox_area(bbox)
+        return AlertMap(
+            source=NWS_SOURCE,
+            fetched_at=snapshot.fetched_at,
+            is_complete=snapshot.is_current(now)
+            and not index.has_missing_zones_near(area)
+            and not snapshot.has_dropped_alert_near(area, now),
+            alerts=[match.alert for match in index.find_active_alerts(area, now)],
         )
 
-    def _get_or_build_entry(self, key: str, build_body: Callable[[], AlertsResponse]) -> CacheEntry:
-        return self._cache.get_or_build(
-            key, lambda: create_cache_entry(build_body(), self._clock() + RESPONSE_TTL)
+    def _build_outside_coverage(self) -> CellAlerts:
+        return CellAlerts(
+            source=NWS_SOURCE,
+            fetched_at=self.clock(),
+            is_complete=True,
+            is_in_coverage_area=False,
+            alerts=[],
         )
 
 

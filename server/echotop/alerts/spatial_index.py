@@ -6,11 +6,12 @@ from datetime import datetime
 from shapely import STRtree
 from shapely.geometry.base import BaseGeometry
 
-from echotop.alerts.geometry import build_outline, merge_areas
 from echotop.alerts.messages import AlertMessage
-from echotop.alerts.schemas import Alert, AreaGeometry
+from echotop.alerts.schemas import Alert
 from echotop.alerts.zone_regions import can_zones_intersect, get_statewide_zone_id
 from echotop.alerts.zone_store import ZONE_TOLERANCE_M, Zone
+from echotop.geo.areas import build_outline, merge_areas
+from echotop.geo.geojson import AreaGeometry
 
 
 @dataclass(frozen=True)

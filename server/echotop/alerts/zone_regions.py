@@ -9,8 +9,8 @@ from pathlib import Path
 
 from shapely.geometry.base import BaseGeometry
 
-from echotop.alerts.geometry import WORLD_BOX, build_bbox_area
-from echotop.bbox import Bbox
+from echotop.geo.areas import WORLD_BOX, build_bbox_area
+from echotop.geo.bbox import Bbox
 
 # Some fire zones extend into the neighboring state.
 REGION_MARGIN_DEG = 2

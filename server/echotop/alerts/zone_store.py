@@ -6,12 +6,13 @@ from datetime import datetime, timedelta
 import shapely
 from shapely.geometry.base import BaseGeometry
 
-from echotop.alerts.geometry import simplify_outward
+from echotop.alerts import repository
 from echotop.alerts.models import AlertZone
-from echotop.alerts.repository import ZoneRepository
-from echotop.context import AppContext
-from echotop.errors import ProviderError
-from echotop.providers.nws_zones import NwsZonesClient
+from echotop.core.clock import Clock
+from echotop.core.database import Database
+from echotop.core.errors import ProviderError
+from echotop.geo.areas import parse_area, simplify_outward
+from echotop.providers.nws.client import NwsClient
 
 logger = logging.getLogger(__name__)
 
@@ -35,21 +36,23 @@ class Zone:
 class ZoneStore:
     """Simplified zone areas in memory, backed by PostgreSQL and filled from the provider."""
 
-    def __init__(self, context: AppContext) -> None:
+    def __init__(self, database: Database, client: NwsClient, clock: Clock) -> None:
         self.zones: dict[str, Zone] = {}
         # The provider has answered that it has no polygon for these zones.
         self.ids_without_geometry: set[str] = set()
         # Incremented on each change of `zones` or `ids_without_geometry`.
         self.version = 0
-        self._clock = context.clock
-        self._client = NwsZonesClient(context)
-        self._repository = ZoneRepository(context.database)
+        self._database = database
+        self._client = client
+        self._clock = clock
         self._retry_times: dict[str, datetime] = {}
 
     async def load_stored_zones(self, zone_ids: list[str]) -> None:
         if due_ids := self._filter_due_ids(zone_ids):
-            for row in await self._repository.list_by_ids(due_ids):
-                self._adopt_row(row)
+            async with self._database.begin_session() as session:
+                rows = await repository.list_zones_by_ids(session, due_ids)
+            for row in rows:
+                self._load_row(row)
 
     async def fetch_due_zones(self, zone_ids: list[str]) -> None:
         await self.load_stored_zones(zone_ids)
@@ -67,18 +70,19 @@ class ZoneStore:
 
     async def _try_fetch_zone(self, zone_id: str) -> bool:
         try:
-            exact_area = await self._client.fetch_zone_area(zone_id)
+            geometry = await self._client.fetch_zone_geometry(zone_id)
         except ProviderError as error:
             logger.warning("Fetching zone %s failed: %s", zone_id, error)
             self._retry_times[zone_id] = self._clock() + RETRY_DELAY
             return False
-        if exact_area is None:
+        if (exact_area := await asyncio.to_thread(parse_area, geometry)) is None:
             self._record_zone_without_geometry(zone_id)
             return True
         area = await asyncio.to_thread(simplify_outward, exact_area, ZONE_TOLERANCE_DEG)
         row = AlertZone(id=zone_id, area_wkb=area.wkb, fetched_at=self._clock())
-        self._adopt_row(row)
-        await self._repository.upsert_zone(row)
+        self._load_row(row)
+        async with self._database.begin_session() as session:
+            await repository.upsert_zone(session, row)
         return True
 
     def _record_zone_without_geometry(self, zone_id: str) -> None:
@@ -96,7 +100,7 @@ class ZoneStore:
             if zone_id not in self.zones or self.zones[zone_id].fetched_at < cutoff
         ]
 
-    def _adopt_row(self, row: AlertZone) -> None:
+    def _load_row(self, row: AlertZone) -> None:
         if row.id not in self.zones or self.zones[row.id].fetched_at < row.fetched_at:
             self.zones[row.id] = Zone(shapely.from_wkb(row.area_wkb), row.fetched_at)
             self.version += 1

@@ -1,11 +1,12 @@
-"""The provider's station list, indexed by ID."""
+"""The provider's station list, indexed by ID and by position."""
 
 from dataclasses import dataclass
 
 from echotop.aviation.schemas import Station
 from echotop.aviation.search_text import build_search_text
 from echotop.aviation.station_ids import STATION_ID_PATTERN
-from echotop.geodesy import LatLon
+from echotop.geo.geodesy import LatLon
+from echotop.geo.point_index import PointIndex
 from echotop.providers.aviation_weather.payloads import StationPayload
 
 LOWEST_PRIORITY = 9
@@ -26,14 +27,18 @@ class DirectoryEntry:
     issues_reports: bool
 
 
-# Iterates from the most important station to the least important.
-StationDirectory = dict[str, DirectoryEntry]
+@dataclass(frozen=True)
+class StationDirectory:
+    # By ID, in ascending order of `priority`.
+    entries: dict[str, DirectoryEntry]
+    index: PointIndex[DirectoryEntry]
 
 
 def build_directory(payloads: list[StationPayload]) -> StationDirectory:
     entries = [_build_entry(row) for row in payloads if STATION_ID_PATTERN.fullmatch(row.icao_id)]
     entries.sort(key=lambda entry: entry.priority)
-    return {entry.station.icao: entry for entry in entries}
+    index = PointIndex((entry.position, entry) for entry in entries if entry.position)
+    return StationDirectory({entry.station.icao: entry for entry in entries}, index)
 
 
 def _build_entry(row: StationPayload) -> DirectoryEntry:

@@ -3,23 +3,22 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import partial
 from typing import Generic, TypeVar
 
 from echotop.aviation.directory import build_directory
 from echotop.aviation.latest_reports import LatestReports, RawReport, ReportsByStation
-from echotop.context import AppContext
-from echotop.feeds.polled_feed import FeedDefinition, PolledFeed
-from echotop.feeds.shrink_guard import ShrinkGuard
+from echotop.core.feeds.polled_feed import FeedDefinition, FeedEnvironment, PolledFeed
+from echotop.core.feeds.shrink_guard import ShrinkGuard
+from echotop.geo.point_index import PointIndex
 from echotop.providers.aviation_weather import cache_files
-from echotop.providers.aviation_weather.endpoint import create_http_client
+from echotop.providers.aviation_weather.client import AviationWeatherClient
 from echotop.providers.aviation_weather.payloads import AircraftReportRow, MetarRow, TafRow
 
 Data = TypeVar("Data")
 Row = TypeVar("Row")
 
 MINUTE = timedelta(minutes=1)
-# For responses that are built from the feeds. Their cache keys contain the feed's fetch time.
-FEED_RESPONSE_TTL = timedelta(seconds=30)
 
 
 @dataclass(frozen=True)
@@ -41,14 +40,14 @@ STATION_FILE = CacheFile(
 
 
 class AviationFeeds:
-    def __init__(self, context: AppContext) -> None:
-        self._context = context
-        self._http = create_http_client(context)
+    def __init__(self, environment: FeedEnvironment, client: AviationWeatherClient) -> None:
+        self._environment = environment
+        self._client = client
         self._latest_metars = LatestReports()
         self._latest_tafs = LatestReports()
         self.metars = self._create_feed(METAR_FILE, self._merge_metars)
         self.tafs = self._create_feed(TAF_FILE, self._merge_tafs)
-        self.aircraft_reports = self._create_feed(AIRCRAFT_REPORT_FILE, _remove_duplicates)
+        self.aircraft_reports = self._create_feed(AIRCRAFT_REPORT_FILE, _index_reports)
         self.directory = self._create_feed(STATION_FILE, lambda rows, _: build_directory(rows))
 
     def _create_feed(
@@ -56,9 +55,7 @@ class AviationFeeds:
     ) -> PolledFeed[Data]:
         name = f"aviation:{file.name}"
         shrink_guard = ShrinkGuard(name, file.poll_interval)
-
-        async def fetch_body() -> bytes:
-            return (await self._http.fetch_response(f"/data/cache/{file.name}")).body
+        fetch_body = partial(self._client.fetch_cache_file, file.name)
 
         def parse_body(body: bytes, fetched_at: datetime) -> Data:
             rows = file.parse_rows(body)
@@ -66,7 +63,7 @@ class AviationFeeds:
             return convert_rows(rows, fetched_at)
 
         definition = FeedDefinition(name, file.poll_interval, fetch_body, parse_body)
-        return PolledFeed(self._context, definition)
+        return PolledFeed(self._environment, definition)
 
     def _merge_metars(self, rows: list[MetarRow], fetched_at: datetime) -> ReportsByStation:
         reports = ((row.station_id, RawReport(row.raw_text, row.observation_time)) for row in rows)
@@ -77,6 +74,9 @@ class AviationFeeds:
         return self._latest_tafs.merge_reports(reports, fetched_at)
 
 
-def _remove_duplicates(rows: list[AircraftReportRow], _: datetime) -> list[AircraftReportRow]:
+def _index_reports(rows: list[AircraftReportRow], _: datetime) -> PointIndex[AircraftReportRow]:
     # Several collecting centers can relay the same report.
-    return list(dict.fromkeys(rows))
+    unique_rows = dict.fromkeys(rows)
+    return PointIndex(
+        ((row.latitude, row.longitude), row) for row in unique_rows if row.latitude is not None
+    )

@@ -1,40 +1,34 @@
 import asyncio
 from contextlib import suppress
-from typing import TypeVar
+from dataclasses import dataclass
 
-from echotop.aviation.directory import StationDirectory
-from echotop.aviation.feeds import FEED_RESPONSE_TTL, AviationFeeds
+from echotop.aviation.directory import DirectoryEntry
+from echotop.aviation.feeds import AviationFeeds
 from echotop.aviation.history_service import HistoryService
 from echotop.aviation.latest_reports import RawReport, decode_raw_report
 from echotop.aviation.schemas import Station, StationLookup, StationReports
-from echotop.cache.entry import CacheEntry, create_cache_entry
-from echotop.context import AppContext
-from echotop.errors import DatabaseUnavailableError, ProviderError, RateLimitError
-from echotop.feeds.polled_feed import FeedSnapshot, PolledFeed
-from echotop.providers.aviation_weather.endpoint import AVIATION_SOURCE
+from echotop.core.errors import DatabaseUnavailableError, ProviderError, RateLimitError
+from echotop.core.limits.miss_limiter import ClientQuota
+from echotop.providers.aviation_weather.client import AVIATION_SOURCE
 from echotop.reports.schemas import AviationReport
 
-Data = TypeVar("Data")
 
-
+@dataclass
 class LookupService:
-    """Current reports by station ID. Only the METAR feed is required for an answer."""
+    """Current reports by station ID. Only the METAR feed is required for a response."""
 
-    def __init__(self, context: AppContext, feeds: AviationFeeds, history: HistoryService) -> None:
-        self._cache = context.cache
-        self._clock = context.clock
-        self._feeds = feeds
-        self._history = history
+    feeds: AviationFeeds
+    history: HistoryService
 
-    async def get_reports(self, station_ids: list[str]) -> CacheEntry:
+    async def get_reports(self, station_ids: list[str], quota: ClientQuota) -> StationLookup:
         metars, tafs, directory_snapshot = await asyncio.gather(
-            self._feeds.metars.get_snapshot(),
-            _get_optional_snapshot(self._feeds.tafs),
-            _get_optional_snapshot(self._feeds.directory),
+            self.feeds.metars.get_snapshot(),
+            self.feeds.tafs.find_snapshot(),
+            self.feeds.directory.find_snapshot(),
         )
-        directory = directory_snapshot.data if directory_snapshot else {}
+        directory = directory_snapshot.data.entries if directory_snapshot else {}
         absent_ids = [station_id for station_id in station_ids if station_id not in metars.data]
-        last_metars, unavailable_ids = await self._find_last_metars(absent_ids, directory)
+        last_metars, unavailable_ids = await self._find_last_metars(absent_ids, directory, quota)
 
         def build_station(station_id: str) -> StationReports:
             entry = directory.get(station_id)
@@ -44,24 +38,19 @@ class LookupService:
                 taf=_decode_optional(tafs.data.get(station_id) if tafs else None),
             )
 
-        def build_entry() -> CacheEntry:
-            stations = [item for item in map(build_station, station_ids) if item.metar or item.taf]
-            known_ids = [*(station.icao for station in stations), *unavailable_ids]
-            lookup = StationLookup(
-                source=AVIATION_SOURCE,
-                fetched_at=metars.fetched_at,
-                taf_fetched_at=tafs.fetched_at if tafs else None,
-                stations=stations,
-                not_found_ids=[item for item in station_ids if item not in known_ids],
-                unavailable_ids=unavailable_ids,
-            )
-            return create_cache_entry(lookup, self._clock() + FEED_RESPONSE_TTL)
-
-        key = f"aviation:{metars.fetched_at}:{station_ids}:{unavailable_ids}"
-        return self._cache.get_or_build(key, build_entry)
+        stations = [item for item in map(build_station, station_ids) if item.metar or item.taf]
+        known_ids = [*(station.icao for station in stations), *unavailable_ids]
+        return StationLookup(
+            source=AVIATION_SOURCE,
+            fetched_at=metars.fetched_at,
+            taf_fetched_at=tafs.fetched_at if tafs else None,
+            stations=stations,
+            not_found_ids=[item for item in station_ids if item not in known_ids],
+            unavailable_ids=unavailable_ids,
+        )
 
     async def _find_last_metars(
-        self, station_ids: list[str], directory: StationDirectory
+        self, station_ids: list[str], directory: dict[str, DirectoryEntry], quota: ClientQuota
     ) -> tuple[dict[str, AviationReport | None], list[str]]:
         """Return reports that predate this process, and the IDs whose lookup failed."""
         # A mistyped ID must not use up the provider's rate limit.
@@ -74,17 +63,10 @@ class LookupService:
 
         async def store_last_metar(station_id: str) -> None:
             with suppress(ProviderError, RateLimitError, DatabaseUnavailableError):
-                last_metars[station_id] = await self._history.find_last_metar(station_id)
+                last_metars[station_id] = await self.history.find_last_metar(station_id, quota)
 
         await asyncio.gather(*map(store_last_metar, reporting_ids))
         return last_metars, [item for item in reporting_ids if item not in last_metars]
-
-
-async def _get_optional_snapshot(feed: PolledFeed[Data]) -> FeedSnapshot[Data] | None:
-    try:
-        return await feed.get_snapshot()
-    except ProviderError:
-        return None
 
 
 def _decode_optional(raw_report: RawReport | None) -> AviationReport | None:

@@ -5,7 +5,7 @@ from collections import defaultdict
 from collections.abc import Mapping
 from itertools import product
 
-from echotop.geodesy import LatLon
+from echotop.geo.geodesy import LatLon
 
 # The width of the world at zoom 0.
 WORLD_SIZE_POINTS = 256

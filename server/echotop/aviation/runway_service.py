@@ -1,32 +1,31 @@
-from datetime import timedelta
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from functools import partial
 
 from echotop.aviation.runways import build_runways, parse_magnetic_variation_deg
 from echotop.aviation.schemas import StationRunways
-from echotop.cache.entry import CacheEntry, create_cache_entry
-from echotop.context import AppContext
-from echotop.providers.aviation_weather.api_client import AviationWeatherApiClient
-from echotop.providers.aviation_weather.endpoint import AVIATION_SOURCE
+from echotop.core.cache.provider_cache import ProviderCache
+from echotop.core.clock import Clock
+from echotop.core.limits.miss_limiter import ClientQuota
+from echotop.providers.aviation_weather.client import AVIATION_SOURCE, AviationWeatherClient
 from echotop.providers.aviation_weather.payloads import AirportPayload
 
 RUNWAYS_TTL = timedelta(days=1)
 
 
+@dataclass
 class RunwayService:
-    def __init__(self, context: AppContext) -> None:
-        self._cache = context.cache
-        self._clock = context.clock
-        self._miss_limit = context.settings.miss_limits.aviation
-        self._client = AviationWeatherApiClient(context)
+    cache: ProviderCache
+    client: AviationWeatherClient
+    clock: Clock
 
-    async def get_runways(self, station_id: str) -> CacheEntry:
-        key = f"runways:v1:{station_id}"
-        return await self._cache.get_or_load(
-            key, lambda: self._load_runways(station_id), self._miss_limit
-        )
+    async def get_runways(self, station_id: str, quota: ClientQuota) -> StationRunways:
+        load = partial(self._load_runways, station_id)
+        return await self.cache.get_or_load(f"runways:v1:{station_id}", StationRunways, load, quota)
 
-    async def _load_runways(self, station_id: str) -> CacheEntry:
-        airport = await self._client.fetch_airport(station_id) or AirportPayload()
-        now = self._clock()
+    async def _load_runways(self, station_id: str) -> tuple[StationRunways, datetime]:
+        airport = await self.client.fetch_airport(station_id) or AirportPayload()
+        now = self.clock()
         runways = StationRunways(
             source=AVIATION_SOURCE,
             fetched_at=now,
@@ -35,4 +34,4 @@ class RunwayService:
             magnetic_variation_deg=parse_magnetic_variation_deg(airport.magdec),
             runways=build_runways(airport),
         )
-        return create_cache_entry(runways, now + RUNWAYS_TTL)
+        return runways, now + RUNWAYS_TTL

@@ -1,14 +1,26 @@
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Annotated, Literal
 
-from pydantic import Field
+from pydantic import AwareDatetime, Field
 
+from echotop.core.schemas import ApiModel, SourcedResponse
 from echotop.reports.schemas import AviationReport, FlightCategory, ReportWind
-from echotop.schemas import ApiModel, SourcedResponse
+
+MAX_REPORT_LENGTH = 4000
 
 WeatherCodes = Annotated[
     list[str], Field(description="Present weather, such as `VCTS`, and `WS` for wind shear.")
 ]
+
+
+class DecodeRequest(ApiModel):
+    raw: str = Field(max_length=MAX_REPORT_LENGTH, pattern=r"\S")
+    reference_time: AwareDatetime | None = Field(
+        default=None,
+        ge=datetime(1900, 1, 1, tzinfo=UTC),
+        lt=datetime(3000, 1, 1, tzinfo=UTC),
+        description="Supplies the month and year. The default is the current time.",
+    )
 
 
 class Station(ApiModel):

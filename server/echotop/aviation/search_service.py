@@ -1,8 +1,8 @@
-from collections.abc import Callable
+from dataclasses import dataclass
 from datetime import timedelta
 
-from echotop.aviation.directory import DirectoryEntry, StationDirectory
-from echotop.aviation.feeds import FEED_RESPONSE_TTL, AviationFeeds
+from echotop.aviation.directory import DirectoryEntry
+from echotop.aviation.feeds import AviationFeeds
 from echotop.aviation.latest_reports import (
     ReportsByStation,
     decode_raw_report,
@@ -10,69 +10,49 @@ from echotop.aviation.latest_reports import (
     list_weather_codes,
 )
 from echotop.aviation.schemas import StationSearch, StationSummary
-from echotop.aviation.station_search import find_matching_stations, find_nearest_stations
-from echotop.cache.entry import CacheEntry, create_cache_entry
-from echotop.context import AppContext
-from echotop.feeds.polled_feed import FeedSnapshot
-from echotop.grid import GridPoint
-from echotop.providers.aviation_weather.endpoint import AVIATION_SOURCE
-
-MetarSnapshot = FeedSnapshot[ReportsByStation]
-EntrySelector = Callable[[StationDirectory, MetarSnapshot], list[DirectoryEntry]]
+from echotop.aviation.station_search import find_matching_stations
+from echotop.core.feeds.polled_feed import FeedSnapshot
+from echotop.geo.grid import GridPoint
+from echotop.providers.aviation_weather.client import AVIATION_SOURCE
 
 STALE_METAR_AGE = timedelta(minutes=90)
+MAX_NEAREST_COUNT = 6
+NEAREST_RADIUS_NM = 150
 
 
+@dataclass
 class SearchService:
-    def __init__(self, context: AppContext, feeds: AviationFeeds) -> None:
-        self._cache = context.cache
-        self._clock = context.clock
-        self._feeds = feeds
+    feeds: AviationFeeds
 
-    async def search_by_text(self, query: str) -> CacheEntry:
-        def select_entries(
-            directory: StationDirectory, metars: MetarSnapshot
-        ) -> list[DirectoryEntry]:
-            # Some stations report although the directory says that they do not.
-            entries = (
-                entry
-                for station_id, entry in directory.items()
-                if entry.issues_reports or station_id in metars.data
-            )
-            return find_matching_stations(entries, query)
+    async def search_by_text(self, query: str) -> StationSearch:
+        metars = await self.feeds.metars.get_snapshot()
+        directory = (await self.feeds.directory.get_snapshot()).data
+        # Some stations have a METAR although `issues_reports` is false.
+        entries = (
+            entry
+            for station_id, entry in directory.entries.items()
+            if entry.issues_reports or station_id in metars.data
+        )
+        return _build_search(find_matching_stations(entries, query), metars)
 
-        return await self._get_stations(f"query:{query}", select_entries)
-
-    async def search_near_point(self, point: GridPoint) -> CacheEntry:
+    async def search_near_point(self, point: GridPoint) -> StationSearch:
         """Return the nearest stations whose METAR is not stale."""
+        metars = await self.feeds.metars.get_snapshot()
+        index = (await self.feeds.directory.get_snapshot()).data.index
+        cutoff = metars.fetched_at - STALE_METAR_AGE
+        entries = [
+            neighbor.item
+            for neighbor in index.list_within_radius((point.lat, point.lon), NEAREST_RADIUS_NM)
+            if has_report_since(metars.data, neighbor.item.station.icao, cutoff)
+        ]
+        return _build_search(entries[:MAX_NEAREST_COUNT], metars)
 
-        def select_entries(
-            directory: StationDirectory, metars: MetarSnapshot
-        ) -> list[DirectoryEntry]:
-            cutoff = metars.fetched_at - STALE_METAR_AGE
-            entries = (
-                entry
-                for station_id, entry in directory.items()
-                if has_report_since(metars.data, station_id, cutoff)
-            )
-            return find_nearest_stations(entries, (point.lat, point.lon))
 
-        return await self._get_stations(f"grid:{point.key}", select_entries)
-
-    async def _get_stations(self, key: str, select_entries: EntrySelector) -> CacheEntry:
-        metars = await self._feeds.metars.get_snapshot()
-        directory = await self._feeds.directory.get_snapshot()
-
-        def build_entry() -> CacheEntry:
-            entries = select_entries(directory.data, metars)
-            search = StationSearch(
-                source=AVIATION_SOURCE,
-                fetched_at=metars.fetched_at,
-                stations=[_summarize_station(entry, metars.data) for entry in entries],
-            )
-            return create_cache_entry(search, self._clock() + FEED_RESPONSE_TTL)
-
-        return self._cache.get_or_build(f"aviation-search:{metars.fetched_at}:{key}", build_entry)
+def _build_search(
+    entries: list[DirectoryEntry], metars: FeedSnapshot[ReportsByStation]
+) -> StationSearch:
+    stations = [_summarize_station(entry, metars.data) for entry in entries]
+    return StationSearch(source=AVIATION_SOURCE, fetched_at=metars.fetched_at, stations=stations)
 
 
 def _summarize_station(entry: DirectoryEntry, metars: ReportsByStation) -> StationSummary:

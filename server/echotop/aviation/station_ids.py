@@ -3,7 +3,7 @@ from typing import Annotated
 
 from fastapi import Query
 
-from echotop.errors import InvalidInputError
+from echotop.core.errors import InvalidInputError
 
 MAX_STATION_COUNT = 10
 STATION_ID_PATTERN = re.compile(r"[A-Za-z0-9]{4}")

@@ -1,15 +1,9 @@
-"""Selection of stations by text or by distance."""
-
 from collections.abc import Iterable
 
 from echotop.aviation.directory import DirectoryEntry
-from echotop.aviation.distances import list_within_radius
 from echotop.aviation.search_text import split_search_words
-from echotop.geodesy import LatLon
 
 MAX_MATCH_COUNT = 12
-MAX_NEAREST_COUNT = 6
-NEAREST_RADIUS_NM = 150
 
 
 def find_matching_stations(entries: Iterable[DirectoryEntry], query: str) -> list[DirectoryEntry]:
@@ -25,14 +19,6 @@ def find_matching_stations(entries: Iterable[DirectoryEntry], query: str) -> lis
         key=lambda entry: (entry.station.icao != code, entry.iata_id != code, entry.faa_id != code)
     )
     return matches[:MAX_MATCH_COUNT]
-
-
-def find_nearest_stations(
-    entries: Iterable[DirectoryEntry], origin: LatLon
-) -> list[DirectoryEntry]:
-    candidates = ((entry.position, entry) for entry in entries if entry.position)
-    neighbors = list_within_radius(candidates, origin, NEAREST_RADIUS_NM)
-    return [neighbor.item for neighbor in neighbors[:MAX_NEAREST_COUNT]]
 
 
 def _filter_by_words(entries: Iterable[DirectoryEntry], words: list[str]) -> list[DirectoryEntry]:

@@ -4,7 +4,8 @@ from collections import defaultdict
 from datetime import date, datetime, timedelta
 from itertools import pairwise
 
-from echotop.errors import ProviderError
+from echotop.core.errors import ProviderError
+from echotop.forecast.meteorology import compute_feels_like_c, compute_relative_humidity_pct
 from echotop.forecast.schemas import (
     CurrentObs,
     DailyPoint,
@@ -18,9 +19,13 @@ from echotop.forecast.weather_codes import (
     classify_precipitation,
     derive_daily_weather_code,
 )
-from echotop.meteorology import compute_feels_like_c, compute_relative_humidity_pct
-from echotop.providers.open_meteo_forecast import FORECAST_SOURCE
-from echotop.providers.open_meteo_payloads import CurrentRow, DailyRow, ForecastRows, HourlyRow
+from echotop.providers.open_meteo.client import FORECAST_SOURCE
+from echotop.providers.open_meteo.forecast_payloads import (
+    CurrentRow,
+    DailyRow,
+    ForecastRows,
+    HourlyRow,
+)
 
 DAY_COUNT = 10
 QUARTER_HOUR = timedelta(minutes=15)

@@ -1,35 +1,23 @@
-from typing import Annotated
+from fastapi import APIRouter, Response
 
-from fastapi import APIRouter, Query, Request, Response
-
-from echotop.cache.responses import create_cached_response
-from echotop.context import AppContext
+from echotop.core.dependencies import set_max_age
+from echotop.forecast.dependencies import ElevationQuery, ForecastQuotaDep, ForecastServiceDep
 from echotop.forecast.schemas import Forecast
-from echotop.forecast.service import ForecastService
-from echotop.grid import GridQuery, parse_grid_point
+from echotop.forecast.service import compute_expiry
+from echotop.geo.grid import GridQuery, parse_grid_point
 
-ElevationQuery = Annotated[
-    int | None,
-    Query(
-        alias="elevationM",
-        ge=-500,
-        le=9000,
-        multiple_of=100,
-        description="Elevation of the place. The default is the grid point's own elevation.",
-    ),
-]
+router = APIRouter(tags=["forecast"])
 
 
-def create_forecast_router(context: AppContext) -> APIRouter:
-    router = APIRouter(tags=["forecast"])
-    service = ForecastService(context)
-
-    @router.get("/forecast", response_model=Forecast)
-    async def get_forecast(
-        request: Request, grid: GridQuery, elevation_m: ElevationQuery = None
-    ) -> Response:
-        """Return current conditions and the 10-day forecast for a grid point."""
-        entry = await service.get_forecast(parse_grid_point(grid), elevation_m)
-        return create_cached_response(request, entry, context.clock())
-
-    return router
+@router.get("/forecast")
+async def get_forecast(
+    service: ForecastServiceDep,
+    quota: ForecastQuotaDep,
+    response: Response,
+    grid: GridQuery,
+    elevation_m: ElevationQuery = None,
+) -> Forecast:
+    """Return current conditions and the 10-day forecast for a grid point."""
+    forecast = await service.get_forecast(parse_grid_point(grid), elevation_m, quota)
+    set_max_age(response, compute_expiry(forecast) - service.clock())
+    return forecast

@@ -1,35 +1,36 @@
-from datetime import datetime, time, timedelta
+from dataclasses import dataclass
+from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from echotop.cache.entry import CacheEntry, create_cache_entry
-from echotop.context import AppContext
+from echotop.core.cache.provider_cache import ProviderCache
+from echotop.core.clock import Clock, compute_next_midnight
+from echotop.core.limits.miss_limiter import ClientQuota
 from echotop.forecast.builder import build_forecast
-from echotop.grid import GridPoint
-from echotop.providers.open_meteo_forecast import OpenMeteoForecastClient
+from echotop.forecast.schemas import Forecast
+from echotop.geo.grid import GridPoint
+from echotop.providers.open_meteo.client import OpenMeteoClient
 
 FORECAST_TTL = timedelta(minutes=15)
 
 
+@dataclass
 class ForecastService:
-    def __init__(self, context: AppContext) -> None:
-        self._cache = context.cache
-        self._clock = context.clock
-        self._miss_limit = context.settings.miss_limits.forecast
-        self._client = OpenMeteoForecastClient(context)
+    cache: ProviderCache
+    client: OpenMeteoClient
+    clock: Clock
 
-    async def get_forecast(self, point: GridPoint, elevation_m: int | None) -> CacheEntry:
+    async def get_forecast(
+        self, point: GridPoint, elevation_m: int | None, quota: ClientQuota
+    ) -> Forecast:
+        async def load_forecast() -> tuple[Forecast, datetime]:
+            rows = await self.client.fetch_forecast(point, elevation_m, quota.address)
+            forecast = build_forecast(rows, self.clock())
+            return forecast, compute_expiry(forecast)
+
         key = f"forecast:v1:{point.key}:{elevation_m}"
-        return await self._cache.get_or_load(
-            key, lambda: self._load_forecast(point, elevation_m), self._miss_limit
-        )
-
-    async def _load_forecast(self, point: GridPoint, elevation_m: int | None) -> CacheEntry:
-        rows = await self._client.fetch_forecast(point, elevation_m)
-        now = self._clock()
-        expires_at = min(now + FORECAST_TTL, _get_next_midnight(now, rows.time_zone))
-        return create_cache_entry(build_forecast(rows, now), expires_at)
+        return await self.cache.get_or_load(key, Forecast, load_forecast, quota)
 
 
-def _get_next_midnight(now: datetime, time_zone: ZoneInfo) -> datetime:
-    tomorrow = now.astimezone(time_zone).date() + timedelta(days=1)
-    return datetime.combine(tomorrow, time.min, time_zone)
+def compute_expiry(forecast: Forecast) -> datetime:
+    midnight = compute_next_midnight(forecast.fetched_at, ZoneInfo(forecast.time_zone))
+    return min(forecast.fetched_at + FORECAST_TTL, midnight)

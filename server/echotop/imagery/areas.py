@@ -13,7 +13,8 @@ import shapely
 from shapely.affinity import scale
 from shapely.geometry.base import BaseGeometry
 
-from echotop.bbox import Bbox
+from echotop.geo.areas import build_bbox_area
+from echotop.geo.bbox import Bbox
 
 # About 230 km. Farther away, the beam passes above most precipitation.
 RADAR_RANGE_DEG = 2.1
@@ -28,10 +29,6 @@ class Area:
     name: str
     bounds: Bbox
     coverage: BaseGeometry
-
-
-def convert_to_geometry(bounds: Bbox) -> BaseGeometry:
-    return shapely.union_all([shapely.box(*part) for part in bounds.split_at_antimeridian()])
 
 
 def _build_radar_range(lon: float, lat: float) -> BaseGeometry:
@@ -49,7 +46,7 @@ def _build_radar_area(name: str, bounds: Bbox) -> Area:
 
 
 def _build_rectangular_area(name: str, bounds: Bbox, coverage: Bbox | None = None) -> Area:
-    return Area(name, bounds, convert_to_geometry(coverage or bounds))
+    return Area(name, bounds, build_bbox_area(coverage or bounds))
 
 
 CONUS = _build_radar_area("conus", Bbox(-130, 20, -60, 55))

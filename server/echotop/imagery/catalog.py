@@ -2,11 +2,13 @@
 
 from collections.abc import Iterator
 from dataclasses import replace
+from functools import cache
 
-from echotop.errors import NotFoundError
-from echotop.imagery import areas, legends, sources
+from echotop.core.errors import NotFoundError
+from echotop.imagery import areas, legends
 from echotop.imagery.layer import Layer
-from echotop.imagery.schemas import ImageryLegend, ImageryProduct
+from echotop.imagery.schemas import ImageryLayers, ImageryLegend, ImageryProduct
+from echotop.providers.imagery import sources
 
 NCEP_PRODUCTS: list[tuple[ImageryProduct, str, ImageryLegend]] = [
     ("reflectivity", "bref_qcd", legends.NCEP_REFLECTIVITY),
@@ -111,6 +113,11 @@ LIGHTNING_LAYER = Layer(
 LAYERS = {
     layer.id: layer for layer in (*_list_radar_layers(), *_list_satellite_layers(), LIGHTNING_LAYER)
 }
+
+
+@cache
+def build_layer_list() -> ImageryLayers:
+    return ImageryLayers(layers=[layer.convert_to_schema() for layer in LAYERS.values()])
 
 
 def get_layer(layer_id: str) -> Layer:

@@ -1,15 +1,14 @@
-import gzip
 from datetime import datetime, timedelta
 
 from pydantic import BaseModel
 
-from echotop.cache.entry import CacheEntry, create_cache_entry
-from echotop.context import AppContext
-from echotop.errors import NotFoundError, ProviderError
+from echotop.core.cache.provider_cache import ProviderCache
+from echotop.core.clock import Clock
+from echotop.core.errors import NotFoundError, ProviderError
 from echotop.imagery.layer import Layer
 from echotop.imagery.schemas import ImageryFrame, ImageryFrames
-from echotop.imagery.sources import Source
 from echotop.providers.imagery.client import ImageryClient
+from echotop.providers.imagery.sources import Source
 
 MAX_FRAME_COUNT = 12
 TIME_LIST_TTL = timedelta(minutes=1)
@@ -45,17 +44,16 @@ def select_frame_times(times: list[datetime], interval_minutes: int) -> list[dat
 
 
 class FrameService:
-    def __init__(self, context: AppContext, clients: dict[Source, ImageryClient]) -> None:
-        self._cache = context.cache
-        self._clock = context.clock
-        self._miss_limit = context.settings.miss_limits.tiles
+    def __init__(
+        self, cache: ProviderCache, clients: dict[Source, ImageryClient], clock: Clock
+    ) -> None:
+        self._cache = cache
+        self._clock = clock
         self._clients = clients
         self._latest_lists: dict[str, TimeList] = {}
 
-    async def get_frames(self, layer: Layer) -> CacheEntry:
-        time_list = await self._get_time_list(layer)
-        key = f"imagery-frames:v1:{layer.id}:{time_list.fetched_at}"
-        return self._cache.get_or_build(key, lambda: self._build_frames(layer, time_list))
+    async def get_frames(self, layer: Layer) -> ImageryFrames:
+        return self._build_frames(layer, await self._get_time_list(layer))
 
     async def get_frame_time(self, layer: Layer, frame_id: str) -> datetime:
         """Accept every time that the provider lists, because a client's frames can be older."""
@@ -70,21 +68,20 @@ class FrameService:
 
     async def _get_time_list(self, layer: Layer) -> TimeList:
         key = f"imagery-times:v1:{layer.id}"
-        entry = await self._cache.get_or_load(
-            key, lambda: self._load_time_list(layer), self._miss_limit
+        # The layer count bounds these provider calls, so they need no quota.
+        time_list = await self._cache.get_or_load(
+            key, TimeList, lambda: self._load_time_list(layer), quota=None
         )
-        time_list = TimeList.model_validate_json(gzip.decompress(entry.gzip_body))
         self._latest_lists[layer.id] = time_list
         return time_list
 
-    async def _load_time_list(self, layer: Layer) -> CacheEntry:
+    async def _load_time_list(self, layer: Layer) -> tuple[TimeList, datetime]:
         times = await self._clients[layer.source].fetch_times(layer.provider_layer_name)
         now = self._clock()
         times_by_frame_id = {format_frame_id(time): time for time in times}
-        time_list = TimeList(fetched_at=now, times_by_frame_id=times_by_frame_id)
-        return create_cache_entry(time_list, now + TIME_LIST_TTL)
+        return TimeList(fetched_at=now, times_by_frame_id=times_by_frame_id), now + TIME_LIST_TTL
 
-    def _build_frames(self, layer: Layer, time_list: TimeList) -> CacheEntry:
+    def _build_frames(self, layer: Layer, time_list: TimeList) -> ImageryFrames:
         listed_times = time_list.times_by_frame_id.values()
         cutoff = self._clock() - layer.source.max_frame_age + MIN_REMAINING_LIFETIME
         times = [
@@ -97,8 +94,7 @@ class FrameService:
             for time in select_frame_times(times, layer.frame_interval_minutes)
         ]
         fetched_at = time_list.fetched_at
-        body = ImageryFrames(source=layer.source.name, fetched_at=fetched_at, frames=frames)
-        return create_cache_entry(body, fetched_at + TIME_LIST_TTL)
+        return ImageryFrames(source=layer.source.name, fetched_at=fetched_at, frames=frames)
 
     def _is_available(self, layer: Layer, time: datetime) -> bool:
         return -MAX_CLOCK_SKEW <= self._clock() - time <= layer.source.max_frame_age

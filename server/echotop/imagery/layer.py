@@ -10,7 +10,7 @@ from echotop.imagery.schemas import (
     ImageryProduct,
     LayerKind,
 )
-from echotop.imagery.sources import Source
+from echotop.providers.imagery.sources import Source
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -3,7 +3,7 @@ from typing import Literal
 
 from pydantic import Field
 
-from echotop.schemas import ApiModel, SourcedResponse
+from echotop.core.schemas import ApiModel, SourcedResponse
 
 LayerKind = Literal["radar", "satellite", "lightning"]
 ImageryProduct = Literal[

@@ -7,7 +7,7 @@ import shapely
 from PIL import Image, ImageDraw
 from shapely.geometry.base import BaseGeometry
 
-from echotop.tiles import TILE_SIZE, TileIndex
+from echotop.geo.tiles import TILE_SIZE, TileIndex
 
 TILE_DIMENSIONS = (TILE_SIZE, TILE_SIZE)
 # A divisor of TILE_SIZE, so that the lines continue across tiles.

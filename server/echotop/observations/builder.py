@@ -2,6 +2,7 @@ from collections import Counter
 from datetime import timedelta
 from typing import get_args
 
+from echotop.core.schemas import SourcedResponse
 from echotop.observations.observation import Observation
 from echotop.observations.report_checks import apply_report_checks
 from echotop.observations.schemas import (
@@ -14,7 +15,6 @@ from echotop.observations.schemas import (
 )
 from echotop.observations.step_checks import apply_step_checks
 from echotop.observations.timeline import ReceivedReport, decode_observations, find_missed_times
-from echotop.schemas import SourcedResponse
 
 FIELDS: tuple[ObservationField, ...] = get_args(ObservationField)
 

@@ -3,8 +3,8 @@ from typing import Literal
 
 from pydantic import Field
 
+from echotop.core.schemas import ApiModel, SourcedResponse
 from echotop.reports.schemas import Bound
-from echotop.schemas import ApiModel, SourcedResponse
 
 ObservationField = Literal["temperature", "dew_point", "wind", "visibility", "altimeter"]
 QcStatus = Literal["pass", "suspect", "missing"]

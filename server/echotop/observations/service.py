@@ -1,12 +1,14 @@
-import gzip
-from datetime import timedelta
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from functools import partial
 
-from echotop.cache.entry import CacheEntry, create_cache_entry
-from echotop.context import AppContext
+from echotop.core.cache.provider_cache import ProviderCache
+from echotop.core.clock import Clock
+from echotop.core.limits.miss_limiter import ClientQuota
 from echotop.observations.builder import StationHistory, build_series
+from echotop.observations.schemas import ObservationSeries
 from echotop.observations.timeline import ReceivedReport
-from echotop.providers.aviation_weather.api_client import AviationWeatherApiClient
-from echotop.providers.aviation_weather.endpoint import AVIATION_SOURCE
+from echotop.providers.aviation_weather.client import AVIATION_SOURCE, AviationWeatherClient
 
 MIN_HOURS = 6
 MAX_HOURS = 72
@@ -15,31 +17,23 @@ EXTRA_HISTORY_HOURS = 3
 HISTORY_TTL = timedelta(minutes=5)
 
 
+@dataclass
 class ObservationService:
     """One provider call per station serves every value of `hours`."""
 
-    def __init__(self, context: AppContext) -> None:
-        self._cache = context.cache
-        self._clock = context.clock
-        self._miss_limit = context.settings.miss_limits.aviation
-        self._client = AviationWeatherApiClient(context)
+    cache: ProviderCache
+    client: AviationWeatherClient
+    clock: Clock
 
-    async def get_series(self, station_id: str, hours: int) -> CacheEntry:
-        history_entry = await self._cache.get_or_load(
-            f"observation-history:v1:{station_id}",
-            lambda: self._load_history(station_id),
-            self._miss_limit,
-        )
+    async def get_series(
+        self, station_id: str, hours: int, quota: ClientQuota
+    ) -> ObservationSeries:
+        key, load = f"observation-history:v1:{station_id}", partial(self._load_history, station_id)
+        return build_series(await self.cache.get_or_load(key, StationHistory, load, quota), hours)
 
-        def build_entry() -> CacheEntry:
-            history = StationHistory.model_validate_json(gzip.decompress(history_entry.gzip_body))
-            return create_cache_entry(build_series(history, hours), history_entry.expires_at)
-
-        return self._cache.get_or_build(f"observations:v1:{station_id}:{hours}", build_entry)
-
-    async def _load_history(self, station_id: str) -> CacheEntry:
-        rows = await self._client.fetch_metar_history(station_id, MAX_HOURS + EXTRA_HISTORY_HOURS)
-        now = self._clock()
+    async def _load_history(self, station_id: str) -> tuple[StationHistory, datetime]:
+        rows = await self.client.fetch_metar_history(station_id, MAX_HOURS + EXTRA_HISTORY_HOURS)
+        now = self.clock()
         reports = [
             ReceivedReport(raw=row.raw_ob, time=row.obs_time, received_at=row.receipt_time)
             for row in rows
@@ -47,4 +41,4 @@ class ObservationService:
         history = StationHistory(
             source=AVIATION_SOURCE, fetched_at=now, station_id=station_id, reports=reports
         )
-        return create_cache_entry(history, now + HISTORY_TTL)
+        return history, now + HISTORY_TTL

@@ -4,9 +4,9 @@ from collections.abc import Iterator
 from datetime import datetime, timedelta
 from statistics import mode
 
+from echotop.core.schemas import ApiModel
 from echotop.observations.observation import Observation, create_observation, has_time_mismatch
 from echotop.reports.decoder import decode_report
-from echotop.schemas import ApiModel
 
 HOUR = timedelta(hours=1)
 # A report reaches the provider some minutes after its observation time.

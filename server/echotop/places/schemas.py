@@ -1,6 +1,6 @@
 from pydantic import Field
 
-from echotop.schemas import ApiModel, SourcedResponse
+from echotop.core.schemas import ApiModel, SourcedResponse
 
 
 class PlaceResult(ApiModel):

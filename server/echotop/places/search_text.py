@@ -4,7 +4,7 @@ import re
 import unicodedata
 from typing import NamedTuple
 
-from echotop.errors import InvalidInputError
+from echotop.core.errors import InvalidInputError
 
 MIN_QUERY_LENGTH = 2
 ZIP_CODE_PATTERN = re.compile(r"(\d{5})(?:[- ]\d{4})?", re.ASCII)

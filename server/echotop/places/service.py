@@ -1,35 +1,51 @@
 import hashlib
-from datetime import timedelta
+from dataclasses import dataclass
+from datetime import datetime, timedelta
 
-from echotop.cache.entry import CacheEntry, create_cache_entry
-from echotop.context import AppContext
+from echotop.core.cache.provider_cache import ProviderCache
+from echotop.core.clock import Clock
+from echotop.core.limits.miss_limiter import ClientQuota
 from echotop.places.schemas import PlaceResult, PlaceSearch
 from echotop.places.search_text import list_search_attempts, normalize_query
-from echotop.providers.open_meteo_geocoding import GEOCODING_SOURCE, OpenMeteoGeocodingClient
+from echotop.providers.open_meteo.client import GEOCODING_SOURCE, OpenMeteoClient
+from echotop.providers.open_meteo.geocoding_payloads import GeocodingResult
 
 SEARCH_TTL = timedelta(days=1)
 
 
+@dataclass
 class PlacesService:
-    def __init__(self, context: AppContext) -> None:
-        self._cache = context.cache
-        self._clock = context.clock
-        self._client = OpenMeteoGeocodingClient(context)
+    cache: ProviderCache
+    client: OpenMeteoClient
+    clock: Clock
 
-    async def search_places(self, query: str) -> CacheEntry:
-        normalized_query = normalize_query(query)
-        # Users can type a street address, so the table holds a digest and not the text.
-        key = f"places:v1:{hashlib.sha256(normalized_query.encode()).hexdigest()}"
-        return await self._cache.get_or_load(key, lambda: self._load_search(normalized_query))
+    async def search_places(self, query: str, quota: ClientQuota) -> PlaceSearch:
+        text = normalize_query(query)
+        # `query` can be a street address, so the table holds only its digest.
+        key = f"places:v1:{hashlib.sha256(text.encode()).hexdigest()}"
+        return await self.cache.get_or_load(
+            key, PlaceSearch, lambda: self._load_search(text), quota
+        )
 
-    async def _load_search(self, normalized_query: str) -> CacheEntry:
-        places = await self._find_places(normalized_query)
-        now = self._clock()
-        body = PlaceSearch(source=GEOCODING_SOURCE, fetched_at=now, places=places)
-        return create_cache_entry(body, now + SEARCH_TTL)
-
-    async def _find_places(self, normalized_query: str) -> list[PlaceResult]:
+    async def _load_search(self, normalized_query: str) -> tuple[PlaceSearch, datetime]:
         for attempt in list_search_attempts(normalized_query):
-            if places := await self._client.search_places(attempt.name, attempt.country_code):
-                return places
-        return []
+            if results := await self.client.search_places(attempt.name, attempt.country_code):
+                break
+        now, places = self.clock(), [_convert_result(result) for result in results]
+        return PlaceSearch(source=GEOCODING_SOURCE, fetched_at=now, places=places), now + SEARCH_TTL
+
+
+def _convert_result(result: GeocodingResult) -> PlaceResult:
+    # GeoNames marks an unknown elevation with ±9999.
+    has_elevation = result.elevation is not None and -500 <= result.elevation <= 9000
+    return PlaceResult(
+        id=str(result.id),
+        name=result.name,
+        lat=result.latitude,
+        lon=result.longitude,
+        elevation_m=result.elevation if has_elevation else None,
+        time_zone=result.timezone,
+        district=result.admin2,
+        region=result.admin1,
+        country=result.country,
+    )

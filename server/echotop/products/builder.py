@@ -2,7 +2,6 @@
 
 from datetime import datetime
 
-from echotop.cache.image_cache import CachedImage
 from echotop.products.catalog import TOPICS, CatalogEntry, ProductDefinition, ProductFormat
 from echotop.products.schemas import (
     Product,
@@ -14,6 +13,7 @@ from echotop.products.schemas import (
     ProductSummary,
     ProductTopic,
 )
+from echotop.providers.images.cache import CachedImage
 
 
 def build_catalog(now: datetime) -> ProductCatalog:

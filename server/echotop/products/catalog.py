@@ -7,8 +7,8 @@ from typing import Literal
 
 from pydantic import BaseModel, ConfigDict
 
-from echotop.config.products import ProductHost
-from echotop.errors import NotFoundError
+from echotop.core.errors import NotFoundError
+from echotop.core.settings.products import ProductHost
 from echotop.products.schemas import TopicMapLayer
 
 ProductFormat = Literal["nws_text", "swpc_text", "image", "storms", "kp_index", "scales"]

@@ -3,7 +3,7 @@ from typing import Literal
 
 from pydantic import Field
 
-from echotop.schemas import ApiModel, SourcedResponse
+from echotop.core.schemas import ApiModel, SourcedResponse
 
 ProductKind = Literal["text", "image", "storms", "kp_index", "scales"]
 ProductStatus = Literal["issued", "not_issued", "not_offered"]

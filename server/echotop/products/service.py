@@ -1,73 +1,67 @@
-from datetime import timedelta
+from dataclasses import dataclass
+from datetime import datetime, timedelta
 
-from echotop.cache.entry import CacheEntry, create_cache_entry
-from echotop.cache.image_cache import CachedImage, ImageCache
-from echotop.cache.point_cache import PointCache
-from echotop.context import AppContext
-from echotop.errors import InvalidInputError, NotFoundError
-from echotop.grid import GridPoint
-from echotop.products.builder import build_catalog, build_image_content, build_product
+from echotop.core.cache.provider_cache import ProviderCache
+from echotop.core.clock import Clock
+from echotop.core.errors import InvalidInputError, NotFoundError
+from echotop.core.limits.miss_limiter import ClientQuota
+from echotop.geo.grid import GridPoint
+from echotop.products.builder import build_image_content, build_product
 from echotop.products.catalog import ProductDefinition
 from echotop.products.fetcher import ProductFetcher
 from echotop.products.schemas import Product, ProductContent
+from echotop.providers.images.cache import CachedImage, create_cached_image
+from echotop.providers.nws.point_cache import PointCache
 
 PRODUCT_TTL = timedelta(minutes=5)
 
 
+@dataclass
 class ProductService:
-    def __init__(self, context: AppContext) -> None:
-        self._cache = context.cache
-        self._clock = context.clock
-        self._fetcher = ProductFetcher(context)
-        self._images = ImageCache(context, PRODUCT_TTL)
-        self._points = PointCache(context)
-
-    def get_catalog(self) -> CacheEntry:
-        now = self._clock()
-        return self._cache.get_or_build(
-            "product-catalog", lambda: create_cache_entry(build_catalog(now), now + PRODUCT_TTL)
-        )
+    cache: ProviderCache
+    fetcher: ProductFetcher
+    points: PointCache
+    clock: Clock
 
     async def get_product(
-        self, definition: ProductDefinition, point: GridPoint | None
-    ) -> CacheEntry:
+        self, definition: ProductDefinition, point: GridPoint | None, quota: ClientQuota
+    ) -> Product:
         if definition.is_local:
-            office_id = await self._find_office_id(definition, point)
-            if office_id is None:
-                content = ProductContent(status="not_offered")
-                return _create_entry(build_product(definition, content, self._clock()))
-            definition = definition.bind_office(office_id)
+            if point is None:
+                raise InvalidInputError(f"grid is required for {definition.id}", parameter="grid")
+            nws_point = await self.points.get_point(point, quota)
+            if nws_point is None or nws_point.cwa is None:
+                return build_product(definition, ProductContent(status="not_offered"), self.clock())
+            definition = definition.bind_office(nws_point.cwa)
+
+        async def load_product() -> tuple[Product, datetime]:
+            product = await self._fetch_product(definition)
+            return product, product.fetched_at + PRODUCT_TTL
+
         # The key names the office instead of the grid point, so its whole area shares one entry.
         key = f"product:v1:{definition.id}:{definition.address}"
-        return await self._cache.get_or_load(key, lambda: self._load_product(definition))
+        return await self.cache.get_or_load(key, Product, load_product, quota)
 
-    async def get_image(self, definition: ProductDefinition) -> CachedImage:
+    async def get_image(
+        self, definition: ProductDefinition, quota: ClientQuota | None
+    ) -> CachedImage:
         if definition.format != "image":
             raise NotFoundError(f"Product {definition.id} has no image", parameter="productId")
+
+        async def load_image() -> tuple[CachedImage, datetime]:
+            image = await self.fetcher.fetch_image(definition)
+            return create_cached_image(image, self.clock()), self.clock() + PRODUCT_TTL
+
         key = f"product-image:v1:{definition.id}"
-        return await self._images.get_or_load(key, lambda: self._fetcher.fetch_image(definition))
+        return await self.cache.get_or_load(key, CachedImage, load_image, quota)
 
-    async def _find_office_id(
-        self, definition: ProductDefinition, point: GridPoint | None
-    ) -> str | None:
-        if point is None:
-            raise InvalidInputError(f"grid is required for {definition.id}", parameter="grid")
-        nws_point = await self._points.get_point(point)
-        return nws_point.cwa if nws_point else None
-
-    async def _load_product(self, definition: ProductDefinition) -> CacheEntry:
-        if definition.format == "image":
-            return _create_entry(await self._load_image_product(definition))
-        content = await self._fetcher.fetch_content(definition)
-        return _create_entry(build_product(definition, content, self._clock()))
-
-    async def _load_image_product(self, definition: ProductDefinition) -> Product:
+    async def _fetch_product(self, definition: ProductDefinition) -> Product:
+        if definition.format != "image":
+            content = await self.fetcher.fetch_content(definition)
+            return build_product(definition, content, self.clock())
         try:
-            cached = await self.get_image(definition)
+            # `get_product` has already consumed the token for this call.
+            cached = await self.get_image(definition, quota=None)
         except NotFoundError:
-            return build_product(definition, ProductContent(status="not_issued"), self._clock())
+            return build_product(definition, ProductContent(status="not_issued"), self.clock())
         return build_product(definition, build_image_content(definition, cached), cached.fetched_at)
-
-
-def _create_entry(product: Product) -> CacheEntry:
-    return create_cache_entry(product, product.fetched_at + PRODUCT_TTL)

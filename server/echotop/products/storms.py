@@ -3,7 +3,7 @@ from bisect import bisect_right
 from echotop.products.builder import build_summary
 from echotop.products.catalog import STORM_BINS, create_storm_entry
 from echotop.products.schemas import ProductSummary, TropicalStorm
-from echotop.providers.nhc import ActiveStorm
+from echotop.providers.nhc.client import ActiveStorm
 
 KNOTS_PER_MPH = 0.868976
 # The lowest sustained wind of Saffir-Simpson categories 1 to 5.

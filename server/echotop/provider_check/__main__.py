@@ -3,9 +3,8 @@
 import asyncio
 import sys
 
-from echotop.config import Settings
-from echotop.context import create_context
+from echotop.core.settings import Settings
 from echotop.provider_check.command import check_providers
 
 if __name__ == "__main__":
-    sys.exit(asyncio.run(check_providers(create_context(Settings()))))
+    sys.exit(asyncio.run(check_providers(Settings())))

@@ -1,20 +1,27 @@
 from collections import Counter
 
-from echotop.context import AppContext
+import httpx
+
+from echotop.core.clock import Clock, get_system_time
+from echotop.core.settings import Settings
 from echotop.provider_check.client_checks import list_client_checks
 from echotop.provider_check.product_checks import list_product_checks, list_resource_checks
 from echotop.provider_check.runner import run_checks
+from echotop.services import open_services
 
 
-async def check_providers(context: AppContext) -> int:
+async def check_providers(
+    settings: Settings,
+    transport: httpx.AsyncBaseTransport | None = None,
+    clock: Clock = get_system_time,
+) -> int:
     """Print one line per check, failures last, and return the exit status."""
-    checks = {
-        **list_client_checks(context),
-        **list_product_checks(context),
-        **list_resource_checks(context),
-    }
-    results = await run_checks(checks)
-    await context.close_connections()
+    async with open_services(settings, transport, clock) as services:
+        results = await run_checks(
+            list_client_checks(services.providers, settings.ai, clock)
+            | list_product_checks(services.product_fetcher, clock)
+            | list_resource_checks(services.providers)
+        )
 
     for outcome in ("ok", "warning", "FAILED"):
         for result in results:

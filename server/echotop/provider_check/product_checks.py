@@ -3,20 +3,19 @@
 from datetime import datetime
 from functools import partial
 
-from echotop.context import AppContext
-from echotop.errors import NotFoundError
+from echotop.core.clock import Clock
+from echotop.core.errors import NotFoundError
 from echotop.products.catalog import TOPICS, ProductDefinition
 from echotop.products.fetcher import ProductFetcher
 from echotop.provider_check.runner import Checks, CheckWarning, require_items
-from echotop.providers.cameras import CameraClient, create_camera_clients
-from echotop.providers.weather_radio import WeatherRadioClient, parse_transmitters
+from echotop.providers.cameras.client import CameraClient
+from echotop.providers.clients import ProviderClients
+from echotop.providers.weather_radio.client import parse_transmitters
 
 SAMPLE_OFFICE_ID = "EAX"
 
 
-def list_product_checks(context: AppContext) -> Checks:
-    fetcher = ProductFetcher(context)
-
+def list_product_checks(fetcher: ProductFetcher, clock: Clock) -> Checks:
     async def check_product(definition: ProductDefinition) -> None:
         try:
             issued_at = await _fetch_issue_time(fetcher, definition)
@@ -27,7 +26,7 @@ def list_product_checks(context: AppContext) -> Checks:
         if issued_at is None:
             raise CheckWarning("The provider sent no issue time")
         # An obsolete address can keep serving its last image.
-        if context.clock() - issued_at > definition.max_age:
+        if clock() - issued_at > definition.max_age:
             raise CheckWarning(f"Overdue; last issued at {issued_at:%Y-%m-%d %H:%M %Z}")
 
     return {
@@ -38,13 +37,13 @@ def list_product_checks(context: AppContext) -> Checks:
     }
 
 
-def list_resource_checks(context: AppContext) -> Checks:
+def list_resource_checks(providers: ProviderClients) -> Checks:
     async def check_radio() -> None:
-        parse_transmitters(await WeatherRadioClient(context).fetch_list())
+        parse_transmitters(await providers.radio.fetch_list())
 
     camera_checks: Checks = {
         f"resources/{client.source_id}-cameras": partial(_check_cameras, client)
-        for client in create_camera_clients(context)
+        for client in providers.cameras
     }
     return {"resources/weather-radio": check_radio, **camera_checks}
 

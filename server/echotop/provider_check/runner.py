@@ -3,7 +3,7 @@ from collections.abc import Awaitable, Callable, Sized
 from dataclasses import dataclass
 from typing import Literal
 
-from echotop.errors import ProviderError
+from echotop.core.errors import ProviderError
 
 Check = Callable[[], Awaitable[object]]
 Checks = dict[str, Check]

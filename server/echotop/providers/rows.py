@@ -4,12 +4,10 @@ from contextlib import suppress
 
 from pydantic import JsonValue, RootModel, ValidationError
 
-from echotop.errors import ProviderError
-from echotop.providers.http import Payload
+from echotop.core.errors import ProviderError
+from echotop.core.provider_http.response import Payload
 
-
-class RowList(RootModel[list[JsonValue]]):
-    pass
+RowList = RootModel[list[JsonValue]]
 
 
 def parse_document(body: bytes, payload_type: type[Payload]) -> Payload:

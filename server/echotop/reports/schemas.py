@@ -4,7 +4,7 @@ from typing import Annotated, Literal
 
 from pydantic import ConfigDict, Field, with_config
 
-from echotop.schemas import ApiModel
+from echotop.core.schemas import ApiModel
 
 ReportType = Literal["METAR", "SPECI", "TAF", "PIREP", "AIREP"]
 FlightCategory = Literal["VFR", "MVFR", "IFR", "LIFR", "Unknown"]

@@ -1,11 +1,11 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from echotop.feeds.polled_feed import Data, FeedSnapshot
-from echotop.grid import GridPoint
-from echotop.providers.camera_payloads import Camera
-from echotop.providers.nws_points import NwsPoint
-from echotop.providers.weather_radio import Transmitter
+from echotop.core.feeds.polled_feed import Data, FeedSnapshot
+from echotop.geo.grid import GridPoint
+from echotop.providers.cameras.payloads import Camera
+from echotop.providers.nws.point_payloads import NwsPoint
+from echotop.providers.weather_radio.client import Transmitter
 from echotop.resources import links, nearby
 from echotop.resources.schemas import RadioStation, Resources, ResourceSection
 
@@ -19,20 +19,14 @@ class ResourceInputs:
 
     point: GridPoint
     nws_point: NwsPoint | None
-    radio: FeedSnapshot[list[Transmitter]] | None
-    cameras: list[FeedSnapshot[dict[str, Camera]] | None]
+    radio: FeedSnapshot[nearby.SiteList[Transmitter]] | None
+    cameras: list[FeedSnapshot[nearby.SiteList[Camera]] | None]
 
 
 def build_resources(inputs: ResourceInputs, now: datetime, *, has_flight_links: bool) -> Resources:
-    camera_snapshots = [snapshot for snapshot in inputs.cameras if snapshot]
-    cameras_by_id = {
-        camera_id: camera
-        for snapshot in camera_snapshots
-        for camera_id, camera in snapshot.data.items()
-    }
-    fetch_times = [snapshot.fetched_at for snapshot in camera_snapshots]
-    if inputs.radio:
-        fetch_times.append(inputs.radio.fetched_at)
+    camera_lists = [snapshot.data for snapshot in inputs.cameras if snapshot]
+    fetch_times = [snapshot.fetched_at for snapshot in inputs.cameras if snapshot]
+    fetch_times += [inputs.radio.fetched_at] if inputs.radio else []
     radio_stations = _list_radio_stations(inputs, now)
     # A nearby transmitter also indicates a US place, for when the point lookup has failed.
     is_us_place = inputs.nws_point is not None or bool(radio_stations)
@@ -42,7 +36,7 @@ def build_resources(inputs: ResourceInputs, now: datetime, *, has_flight_links: 
         radio_stations=radio_stations,
         flight_links=links.list_area_flight_links(inputs.point) if has_flight_links else [],
         airport_link=links.AIRPORT_LINK if has_flight_links else None,
-        cameras=nearby.list_cameras(cameras_by_id, inputs.point, now),
+        cameras=nearby.list_cameras(camera_lists, inputs.point, now),
         faa_camera_url=links.build_faa_camera_url(inputs.point) if is_us_place else None,
         unavailable_sections=_list_unavailable_sections(inputs, now),
     )

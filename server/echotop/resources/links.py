@@ -1,6 +1,6 @@
 """Links to provider pages. The only location in a link is the grid point or an airport."""
 
-from echotop.grid import GridPoint
+from echotop.geo.grid import GridPoint
 from echotop.resources.schemas import AirportLink, FlightLink
 
 FLIGHT_MAP_ZOOM = 9

@@ -1,68 +1,82 @@
 """Selects the transmitters and cameras near a grid point."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from datetime import datetime, timedelta
+from typing import Generic, TypeVar
 
-from echotop.geodesy import compute_distance_m
-from echotop.grid import GridPoint
-from echotop.providers.camera_payloads import Camera
-from echotop.providers.weather_radio import Transmitter
+from echotop.geo.geodesy import compute_distance_m
+from echotop.geo.grid import GridPoint
+from echotop.geo.point_index import PointIndex
+from echotop.providers.cameras.payloads import Camera
+from echotop.providers.weather_radio.client import Transmitter
 from echotop.resources.schemas import NearbyCamera, RadioStation
 
-# A transmitter reaches about 65 km over level ground, and farther from a mountain.
-MAX_RADIO_DISTANCE_M = 120_000
+Site = TypeVar("Site", Transmitter, Camera)
+
+# A transmitter reaches about 35 nm over level ground, and farther from a mountain.
+MAX_RADIO_DISTANCE_NM = 65
 MAX_RADIO_COUNT = 4
-MAX_CAMERA_DISTANCE_M = 160_000
+MAX_CAMERA_DISTANCE_NM = 86
 MAX_CAMERA_COUNT = 12
-# Many cameras work only in daylight, so a shorter limit would hide them every night.
+# Daylight-only cameras publish no image for up to 16 hours.
 MAX_CAMERA_IMAGE_AGE = timedelta(hours=24)
 
 
+class SiteList(Generic[Site]):
+    def __init__(self, sites_by_id: Mapping[str, Site]) -> None:
+        self.sites_by_id: Mapping[str, Site] = sites_by_id
+        self._index = PointIndex(((site.lat, site.lon), key) for key, site in sites_by_id.items())
+
+    def list_ids_near(self, point: GridPoint, radius_nm: float) -> list[str]:
+        neighbors = self._index.list_within_radius((point.lat, point.lon), radius_nm)
+        return [neighbor.item for neighbor in neighbors]
+
+
 def list_radio_stations(
-    transmitters: list[Transmitter], point: GridPoint, assigned_call_sign: str | None
+    transmitters: SiteList[Transmitter], point: GridPoint, assigned_call_sign: str | None
 ) -> list[RadioStation]:
     """Return the assigned transmitter, at any distance, and then the nearest ones."""
-    stations = []
-    for transmitter in transmitters:
-        distance_m = _measure_distance_m(point, transmitter)
-        is_assigned = transmitter.call_sign == assigned_call_sign
-        if is_assigned or distance_m <= MAX_RADIO_DISTANCE_M:
-            stations.append(
-                RadioStation(
-                    call_sign=transmitter.call_sign,
-                    site_name=transmitter.site_name,
-                    state=transmitter.state,
-                    frequency_mhz=transmitter.frequency_mhz,
-                    status=transmitter.status,
-                    distance_m=distance_m,
-                    is_assigned=is_assigned,
-                    page_url=transmitter.page_url,
-                )
-            )
-    stations.sort(key=lambda station: (not station.is_assigned, station.distance_m))
+    call_signs = [
+        assigned_call_sign or "",
+        *transmitters.list_ids_near(point, MAX_RADIO_DISTANCE_NM),
+    ]
+    stations = [
+        RadioStation(
+            **transmitter.model_dump(include={"call_sign", "site_name", "state", "frequency_mhz"}),
+            status=transmitter.status,
+            distance_m=_measure_distance_m(point, transmitter),
+            is_assigned=call_sign == assigned_call_sign,
+            page_url=transmitter.page_url,
+        )
+        for call_sign in dict.fromkeys(call_signs)
+        if (transmitter := transmitters.sites_by_id.get(call_sign))
+    ]
     return stations[:MAX_RADIO_COUNT]
 
 
 def list_cameras(
-    cameras_by_id: Mapping[str, Camera], point: GridPoint, now: datetime
+    camera_lists: Iterable[SiteList[Camera]], point: GridPoint, now: datetime
 ) -> list[NearbyCamera]:
-    cameras = []
-    for camera_id, camera in cameras_by_id.items():
-        distance_m = _measure_distance_m(point, camera)
-        if distance_m <= MAX_CAMERA_DISTANCE_M and now - camera.captured_at <= MAX_CAMERA_IMAGE_AGE:
-            version = int(camera.captured_at.timestamp())
-            cameras.append(
-                NearbyCamera(
-                    id=camera_id,
-                    name=camera.name,
-                    source=camera.source,
-                    distance_m=distance_m,
-                    captured_at=camera.captured_at,
-                    thumbnail_path=f"/resources/cameras/{camera_id}/thumbnail?version={version}",
-                    page_url=camera.page_url,
-                )
-            )
+    cameras = [
+        _build_camera(camera_id, camera_list.sites_by_id[camera_id], point)
+        for camera_list in camera_lists
+        for camera_id in camera_list.list_ids_near(point, MAX_CAMERA_DISTANCE_NM)
+        if now - camera_list.sites_by_id[camera_id].captured_at <= MAX_CAMERA_IMAGE_AGE
+    ]
     return sorted(cameras, key=lambda camera: camera.distance_m)[:MAX_CAMERA_COUNT]
+
+
+def _build_camera(camera_id: str, camera: Camera, point: GridPoint) -> NearbyCamera:
+    version = int(camera.captured_at.timestamp())
+    return NearbyCamera(
+        id=camera_id,
+        name=camera.name,
+        source=camera.source,
+        distance_m=_measure_distance_m(point, camera),
+        captured_at=camera.captured_at,
+        thumbnail_path=f"/resources/cameras/{camera_id}/thumbnail?version={version}",
+        page_url=camera.page_url,
+    )
 
 
 def _measure_distance_m(point: GridPoint, site: Transmitter | Camera) -> int:

@@ -3,9 +3,9 @@ from typing import Literal
 
 from pydantic import Field
 
-from echotop.schemas import ApiModel, SourcedResponse
+from echotop.core.schemas import ApiModel, SourcedResponse
+from echotop.providers.weather_radio.client import RadioStatus
 
-RadioStatus = Literal["normal", "degraded", "out_of_service", "unknown"]
 ResourceSection = Literal["radio", "cameras"]
 
 

@@ -7,8 +7,8 @@ import httpx
 import pytest
 
 from echotop.ai.quotas import Caller, build_quotas
-from echotop.ai.router import create_ai_router
 from tests.support.ai_requests import ask_ai, read_usage_rows
+from tests.support.jobs import run_jobs
 
 CHICAGO_MIDNIGHT = datetime(2027, 5, 15, 5, tzinfo=UTC)
 
@@ -28,7 +28,7 @@ async def test_request_21_is_429_until_local_midnight(client, clock):
 
 
 async def test_40_concurrent_requests_to_two_processes_give_20_answers(create_client, providers):
-    clients = [create_client(), create_client()]
+    clients = [await create_client(), await create_client()]
 
     responses = await asyncio.gather(*(ask_ai(client) for client in clients * 20))
 
@@ -71,14 +71,14 @@ async def test_time_zone_near_midnight_does_not_shorten_next_period(client, cloc
 
 
 @pytest.mark.parametrize("scope", ["address", "global"])
-async def test_shared_limit_applies_across_device_ids(create_client, settings, context, scope):
-    client = create_client(ai=settings.ai.model_copy(update={f"{scope}_daily_limit": 2}))
+async def test_shared_limit_applies_across_device_ids(create_client, settings, services, scope):
+    client = await create_client(ai=settings.ai.model_copy(update={f"{scope}_daily_limit": 2}))
 
     responses = [await ask_ai(client, device_id=uuid4()) for _ in range(3)]
 
     assert [response.status_code for response in responses] == [200, 200, 429]
     assert f"{scope} limit of 2" in responses[-1].json()["message"]
-    assert sorted(row.request_count for row in await read_usage_rows(context)) == [1, 1, 2, 2]
+    assert sorted(row.request_count for row in await read_usage_rows(services)) == [1, 1, 2, 2]
 
 
 def test_each_address_has_its_own_quota(settings, clock):
@@ -104,13 +104,11 @@ async def test_refund_after_midnight_does_not_change_new_count(client, clock, pr
 
 @pytest.mark.parametrize(("elapsed_hours", "expected_row_count"), [(1, 3), (48, 0)])
 async def test_scheduled_job_deletes_only_old_counts(
-    client, create_app_context, clock, elapsed_hours, expected_row_count
+    client, services, clock, elapsed_hours, expected_row_count
 ):
     await ask_ai(client)
     clock.advance_time(hours=elapsed_hours)
-    context = create_app_context()
-    create_ai_router(context)
 
-    await context.scheduler.run_jobs_once()
+    await run_jobs(services, "ai")
 
-    assert len(await read_usage_rows(context)) == expected_row_count
+    assert len(await read_usage_rows(services)) == expected_row_count

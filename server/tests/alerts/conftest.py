@@ -1,25 +1,11 @@
 import pytest
 
-from echotop.alerts.router import create_alerts_router
-from tests.support.api_client import create_feature_client
-
 
 @pytest.fixture
 def stub_alert_list(providers):
     return lambda *features, **fields: providers.stub_response(
         "/alerts/active", json={"features": features, **fields}
     )
-
-
-@pytest.fixture
-def client(context):
-    """Has only the alert routes, so that `run_jobs_once` polls no other feature's feed."""
-    return create_feature_client(context, create_alerts_router)
-
-
-@pytest.fixture
-def create_client(create_app_context):
-    return lambda: create_feature_client(create_app_context(), create_alerts_router)
 
 
 @pytest.fixture

@@ -2,14 +2,15 @@ import pytest
 from shapely import box
 
 from tests.support.alert_features import build_feature, build_zone_feature
+from tests.support.jobs import run_jobs
 
 
 async def fetch_map(client, bbox="-97,37,-92,41"):
     return (await client.get("/alerts/map", params={"bbox": bbox})).json()
 
 
-async def test_map_has_polygon_and_zone_alerts_of_its_area(client, context):
-    await context.scheduler.run_jobs_once()
+async def test_map_has_polygon_and_zone_alerts_of_its_area(client, services):
+    await run_jobs(services, "alerts")
 
     body = await fetch_map(client)
 

@@ -4,6 +4,7 @@ import pytest
 from shapely import box
 
 from tests.support.alert_features import KANSAS_CITY_ZONE, build_feature, format_time
+from tests.support.jobs import run_jobs
 
 
 async def test_sample_place_has_sorted_alerts(fetch_alerts):
@@ -46,24 +47,24 @@ async def test_alert_expires_between_polls(stub_alert_list, fetch_alert_ids, clo
     assert await fetch_alert_ids() == []
 
 
-async def test_poll_replaces_the_list(stub_alert_list, fetch_alert_ids, context, clock):
+async def test_poll_replaces_the_list(stub_alert_list, fetch_alert_ids, services, clock):
     stub_alert_list(build_feature("a"))
     await fetch_alert_ids()
     stub_alert_list(build_feature("b"))
 
     clock.advance_time(minutes=1)
-    await context.scheduler.run_jobs_once()
+    await run_jobs(services, "alerts")
 
     assert await fetch_alert_ids() == ["b"]
 
 
-async def test_older_copy_of_the_list_is_ignored(stub_alert_list, fetch_alert_ids, context, clock):
+async def test_older_copy_of_the_list_is_ignored(stub_alert_list, fetch_alert_ids, services, clock):
     stub_alert_list(build_feature(), updated=format_time())
     await fetch_alert_ids()
     stub_alert_list(updated=format_time(minutes=-2))
 
     clock.advance_time(minutes=1)
-    await context.scheduler.run_jobs_once()
+    await run_jobs(services, "alerts")
 
     assert await fetch_alert_ids() == ["a"]
 

@@ -11,6 +11,7 @@ from tests.support.alert_features import (
     build_zone_feature,
     format_time,
 )
+from tests.support.jobs import run_jobs
 
 DENVER = "39.7,-105.0"
 
@@ -34,9 +35,9 @@ async def test_cell_across_the_border_is_outside_coverage(fetch_alerts, provider
 
 @pytest.mark.parametrize("status_code", [404, 500])
 async def test_cell_is_covered_when_only_its_corners_are(
-    fetch_alerts, context, providers, status_code
+    fetch_alerts, services, providers, status_code
 ):
-    await context.scheduler.run_jobs_once()
+    await run_jobs(services, "alerts")
     providers.stub_response("/points/39.7,-105", status_code)
 
     assert (await fetch_alerts(DENVER))["isInCoverageArea"] is True
@@ -52,11 +53,11 @@ async def test_provider_failure_is_not_an_empty_list(client, providers, failing_
 
 
 @pytest.fixture
-async def stalled_feed(client, context, providers, clock):
-    await context.scheduler.run_jobs_once()
+async def stalled_feed(client, services, providers, clock):
+    await run_jobs(services, "alerts")
     providers.stub_response("/alerts/active", 500)
     clock.advance_time(minutes=5)
-    await context.scheduler.run_jobs_once()
+    await run_jobs(services, "alerts")
 
 
 @pytest.mark.usefixtures("stalled_feed")

@@ -8,6 +8,7 @@ from tests.support.alert_features import (
     build_zone_feature,
     format_time,
 )
+from tests.support.jobs import run_jobs
 
 UNSAMPLED_ZONE = "forecast/KSZ104"
 
@@ -38,11 +39,11 @@ async def test_list_is_incomplete_only_if_the_pending_zone_can_add_an_alert(
 
 @pytest.mark.parametrize(("status_code", "is_complete"), [(500, False), (404, True), (200, True)])
 async def test_zone_is_pending_until_the_provider_answers_that_it_has_no_polygon(
-    stub_alert_list, fetch_alerts, context, providers, status_code, is_complete
+    stub_alert_list, fetch_alerts, services, providers, status_code, is_complete
 ):
     stub_alert_list(build_feature("polygon"), build_zone_feature(UNSAMPLED_ZONE))
     providers.stub_response("/zones/", status_code, json={"geometry": None})
 
-    await context.scheduler.run_jobs_once()
+    await run_jobs(services, "alerts")
 
     assert (await fetch_alerts())["isComplete"] is is_complete

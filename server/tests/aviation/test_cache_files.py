@@ -6,7 +6,7 @@ import pytest
 
 from echotop.aviation.directory import build_directory
 from echotop.aviation.latest_reports import LatestReports, RawReport
-from echotop.errors import ProviderError
+from echotop.core.errors import ProviderError
 from echotop.providers.aviation_weather import cache_files
 from tests.support.fake_clock import START_TIME
 

@@ -2,8 +2,6 @@ from datetime import timedelta
 
 import httpx
 
-from echotop.providers.aviation_weather.api_client import AviationWeatherApiClient
-
 
 def build_row(time, body="18010KT 10SM CLR", receipt_delay_minutes=3):
     return {
@@ -46,7 +44,7 @@ async def test_report_from_another_day_replaces_nothing(client, providers, clock
     assert [report["raw"] for report in await get_reports(client)] == [row["rawOb"] for row in rows]
 
 
-async def test_truncated_result_is_continued_with_date(context, providers, clock):
+async def test_truncated_result_is_continued_with_date(services, providers, clock):
     times = [clock.now - timedelta(minutes=5 * index) for index in range(1000)]
 
     def respond_with_page(request):
@@ -56,6 +54,6 @@ async def test_truncated_result_is_continued_with_date(context, providers, clock
 
     providers.stub_handler("/api/data/metar", respond_with_page)
 
-    rows = await AviationWeatherApiClient(context).fetch_metar_history("KMCI", 72)
+    rows = await services.providers.aviation_weather.fetch_metar_history("KMCI", 72)
 
     assert [row.obs_time for row in rows] == times[: 72 * 12 + 1]

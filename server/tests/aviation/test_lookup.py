@@ -3,6 +3,8 @@ import gzip
 
 import pytest
 
+from tests.support.jobs import run_jobs
+
 METAR_HEADER = "raw_text,station_id,observation_time\n"
 
 
@@ -59,12 +61,12 @@ async def test_provider_calls_do_not_depend_on_request_count(client, providers):
 
 
 async def test_station_that_leaves_the_cache_file_keeps_its_last_report(
-    client, context, providers, clock
+    client, services, providers, clock
 ):
     [expected_station] = (await get_lookup(client, "KLXT"))["stations"]
     stub_metar_file(providers, "METAR KJFK 142051Z 10SM CLR,KJFK,2027-05-14T20:51:00.000Z")
     clock.advance_time(hours=3)
-    await context.scheduler.run_jobs_once()
+    await run_jobs(services, "aviation")
 
     lookup = await get_lookup(client, "KLXT")
 
@@ -117,12 +119,12 @@ async def test_metar_is_served_when_the_other_files_fail(client, providers):
 
 
 async def test_provider_outage_keeps_reports_and_their_fetch_time(
-    client, context, providers, clock
+    client, services, providers, clock
 ):
     expected_lookup = await get_lookup(client, "KMCI")
     providers.inject_fault("error")
     clock.advance_time(minutes=30)
-    await context.scheduler.run_jobs_once()
+    await run_jobs(services, "aviation")
 
     assert await get_lookup(client, "KMCI") == expected_lookup
 

@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from echotop.config.aviation_weather import AviationWeatherSettings
+from echotop.core.settings.aviation_weather import AviationWeatherSettings
 
 MAX_CALL_COUNT = 5
 
@@ -22,8 +22,8 @@ async def get_status_codes(client, route, station_count):
 
 async def test_processes_and_routes_share_one_limit(create_limited_client, providers):
     runway_codes, history_codes = await asyncio.gather(
-        get_status_codes(create_limited_client(), "runways", 6),
-        get_status_codes(create_limited_client(), "history", 6),
+        get_status_codes(await create_limited_client(), "runways", 6),
+        get_status_codes(await create_limited_client(), "history", 6),
     )
 
     assert providers.count_requests("/api/data/") == MAX_CALL_COUNT
@@ -31,7 +31,7 @@ async def test_processes_and_routes_share_one_limit(create_limited_client, provi
 
 
 async def test_limit_resets_in_the_next_minute(create_limited_client, clock):
-    client = create_limited_client()
+    client = await create_limited_client()
     await get_status_codes(client, "runways", MAX_CALL_COUNT + 1)
     clock.advance_time(minutes=1)
 
@@ -39,7 +39,7 @@ async def test_limit_resets_in_the_next_minute(create_limited_client, clock):
 
 
 async def test_current_reports_are_served_at_the_limit(create_limited_client):
-    client = create_limited_client()
+    client = await create_limited_client()
     await get_status_codes(client, "runways", MAX_CALL_COUNT + 1)
 
     assert (await client.get("/aviation?ids=KMCI")).status_code == 200

@@ -3,13 +3,13 @@ import asyncio
 import pytest
 from sqlmodel import literal, select
 
-from echotop.alerts.router import create_alerts_router
-from echotop.errors import DatabaseUnavailableError
+from echotop.core.errors import DatabaseUnavailableError
 from tests.support.ai_requests import ask_ai
 from tests.support.alert_features import build_feature
-from tests.support.api_client import create_feature_client
+from tests.support.api_client import create_api_client
 from tests.support.database_proxy import DatabaseProxy
 from tests.support.imagery import get_tile_url
+from tests.support.jobs import run_jobs
 
 FORECAST_URL = "/forecast?grid=39.1,-94.6"
 ALERTS_URL = "/alerts?grid=39.1,-94.6"
@@ -26,14 +26,14 @@ async def proxy(database_url):
 
 
 @pytest.fixture
-def context(proxy, create_app_context):
-    return create_app_context(database_url=proxy.url)
+async def services(proxy, create_services):
+    return await create_services(database_url=proxy.url)
 
 
 @pytest.fixture(params=[DatabaseProxy.refuse_connections, DatabaseProxy.stop_forwarding])
-def start_outage(request, proxy, context, monkeypatch):
+def start_outage(request, proxy, services, monkeypatch):
     def fail_database():
-        monkeypatch.setattr(context.database, "timeout_seconds", 0.02)
+        monkeypatch.setattr(services.database, "timeout_seconds", 0.02)
         request.param(proxy)
 
     return fail_database
@@ -93,25 +93,25 @@ async def test_api_recovers_without_a_restart(client, start_outage, end_outage):
     assert (await client.get(FORECAST_URL)).status_code == 200
 
 
-async def test_outage_before_a_commit_fails_quickly(context, start_outage):
+async def test_outage_before_a_commit_fails_quickly(services, start_outage):
     async def commit_during_outage():
-        async with context.database.begin_session() as session:
+        async with services.database.begin_session() as session:
             await session.exec(select(literal(1)))
             start_outage()
 
-    context.database.timeout_seconds = 0.5
+    services.database.timeout_seconds = 0.5
 
     with pytest.raises(DatabaseUnavailableError):
         await asyncio.wait_for(commit_during_outage(), MAX_FAILURE_SECONDS)
 
 
-async def test_new_warning_arrives(context, providers, clock, start_outage):
-    client = create_feature_client(context, create_alerts_router)
+async def test_new_warning_arrives(services, providers, clock, start_outage):
+    client = create_api_client(services)
     await client.get(ALERTS_URL)
     start_outage()
     providers.stub_response("/alerts/active", json={"features": [build_feature("new")]})
     clock.advance_time(minutes=1)
 
-    await context.scheduler.run_jobs_once()
+    await run_jobs(services, "alerts")
 
     assert [alert["id"] for alert in (await client.get(ALERTS_URL)).json()["alerts"]] == ["new"]

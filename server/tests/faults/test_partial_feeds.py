@@ -6,8 +6,9 @@ import pytest
 from dev.fake_providers.aviation.cache_files import FILE_BUILDERS
 from dev.fake_providers.resources.sample_lists import list_transmitters
 from tests.support.alert_features import build_feature
-from tests.support.api_client import create_feature_client
+from tests.support.api_client import create_api_client
 from tests.support.fake_clock import START_TIME
+from tests.support.jobs import run_jobs
 from tests.support.provider_probes import PROBES
 
 
@@ -34,15 +35,15 @@ ONE_TRANSMITTER = {
     ],
 )
 async def test_partial_body_is_logged_and_does_not_replace_the_previous_one(
-    context, providers, clock, caplog, monkeypatch, probe_name, interval_minutes, response_options
+    services, providers, clock, caplog, monkeypatch, probe_name, interval_minutes, response_options
 ):
     # The sample feeds are far shorter than the real ones.
-    monkeypatch.setattr("echotop.feeds.shrink_guard.MIN_GUARDED_ITEM_COUNT", 3)
+    monkeypatch.setattr("echotop.core.feeds.shrink_guard.MIN_GUARDED_ITEM_COUNT", 3)
     probe = PROBES[probe_name]
-    client = create_feature_client(context, probe.create_router)
+    client = create_api_client(services)
 
     async def poll_and_count_items():
-        await context.scheduler.run_jobs_once()
+        await run_jobs(services, probe.feature)
         body = (await client.get(probe.request)).raise_for_status().json()
         return {name: len(value) for name, value in body.items() if isinstance(value, list)}
 

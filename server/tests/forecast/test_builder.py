@@ -2,9 +2,9 @@ from datetime import UTC, datetime
 
 import pytest
 
-from echotop.errors import ProviderError
+from echotop.core.errors import ProviderError
 from echotop.forecast.builder import build_forecast
-from echotop.providers.open_meteo_payloads import ForecastPayload
+from echotop.providers.open_meteo.forecast_payloads import ForecastPayload
 
 MIDNIGHT = datetime(2027, 1, 8, tzinfo=UTC)
 TIMES = [int(MIDNIGHT.timestamp()) + 3600 * index for index in range(3)]

@@ -3,7 +3,7 @@ from itertools import pairwise
 
 import pytest
 
-from echotop.imagery.sources import NCEP
+from echotop.providers.imagery.sources import NCEP
 from tests.support.imagery import GIBS_LAYER, IEM_LAYER, NCEP_LAYER, get_frames
 
 NCEP_FRAMES_URL = f"/imagery/layers/{NCEP_LAYER}/frames"
@@ -41,8 +41,8 @@ async def test_refresh_keeps_the_earlier_frames(client, clock):
 
 
 async def test_processes_share_one_time_list_request(create_client, providers):
-    await get_frames(create_client())
-    await get_frames(create_client())
+    await get_frames(await create_client())
+    await get_frames(await create_client())
 
     assert providers.count_requests("GetCapabilities") == 1
 

@@ -2,10 +2,10 @@ import asyncio
 
 import httpx
 
-from echotop.cache.response_cache import ENTRY_OVERHEAD_BYTES
-from echotop.config.imagery import ImagerySettings
-from echotop.config.miss_limits import MissLimit, MissLimitSettings
-from echotop.tiles import TileIndex
+from echotop.core.cache.provider_cache import ENTRY_OVERHEAD_BYTES
+from echotop.core.settings.imagery import ImagerySettings
+from echotop.core.settings.miss_limits import MissLimit, MissLimitSettings
+from echotop.geo.tiles import TileIndex
 from tests.support.imagery import build_png, get_tile_url
 
 
@@ -32,7 +32,7 @@ async def test_enlarged_tiles_share_the_provider_call_of_their_ancestor(client, 
 
 async def test_byte_limit_evicts_the_least_recently_used_tile(create_client, providers):
     max_bytes = 2 * (len(build_png()) + ENTRY_OVERHEAD_BYTES)
-    client = create_client(imagery=ImagerySettings(tile_cache_max_bytes=max_bytes))
+    client = await create_client(imagery=ImagerySettings(tile_cache_max_bytes=max_bytes))
     providers.stub_response("GetMap", content=build_png())
     first, second, third = await list_tile_urls(client, [(7, x, 48) for x in (28, 29, 30)])
 
@@ -43,13 +43,13 @@ async def test_byte_limit_evicts_the_least_recently_used_tile(create_client, pro
 
 
 async def test_tile_larger_than_the_cache_is_served(create_client):
-    client = create_client(imagery=ImagerySettings(tile_cache_max_bytes=1))
+    client = await create_client(imagery=ImagerySettings(tile_cache_max_bytes=1))
 
     assert (await client.get(await get_tile_url(client))).status_code == 200
 
 
 async def test_provider_calls_stay_within_max_concurrency(create_client, providers):
-    client = create_client(imagery=ImagerySettings(max_concurrency=3))
+    client = await create_client(imagery=ImagerySettings(max_concurrency=3))
     active_counts = [0]
 
     async def answer_slowly(_):
@@ -67,9 +67,8 @@ async def test_provider_calls_stay_within_max_concurrency(create_client, provide
 
 
 async def test_miss_limit_applies_only_to_uncached_tiles(create_client):
-    tile_limit = MissLimit(name="tiles", burst=2, per_hour=1)
-    client = create_client(miss_limits=MissLimitSettings(tiles=tile_limit))
-    # The time list is the first miss.
+    tile_limit = MissLimit(burst=1, per_hour=1)
+    client = await create_client(miss_limits=MissLimitSettings(tiles=tile_limit))
     first, second = await list_tile_urls(client, [(7, 29, 48), (7, 30, 48)])
 
     status_codes = [(await client.get(url)).status_code for url in (first, second, first)]
@@ -78,8 +77,8 @@ async def test_miss_limit_applies_only_to_uncached_tiles(create_client):
 
 
 async def test_retries_of_a_failing_tile_are_bounded_and_refunded(create_client, providers):
-    tile_limit = MissLimit(name="tiles", burst=2, per_hour=1)
-    client = create_client(miss_limits=MissLimitSettings(tiles=tile_limit))
+    tile_limit = MissLimit(burst=1, per_hour=1)
+    client = await create_client(miss_limits=MissLimitSettings(tiles=tile_limit))
     url = await get_tile_url(client)
     providers.stub_response("GetMap", 500)
 

@@ -1,8 +1,8 @@
 import pytest
 from PIL import Image
 
+from echotop.geo.tiles import TileIndex
 from echotop.imagery.tile_images import encode_png
-from echotop.tiles import TileIndex
 from tests.support.imagery import (
     GIBS_LAYER,
     IEM_LAYER,
@@ -106,9 +106,9 @@ async def test_time_past_the_provider_retention_is_not_found(client, clock):
 
 
 async def test_other_process_serves_a_listed_tile(create_client):
-    url = await get_tile_url(create_client())
+    url = await get_tile_url(await create_client())
 
-    assert (await create_client().get(url)).status_code == 200
+    assert (await (await create_client()).get(url)).status_code == 200
 
 
 @pytest.mark.parametrize(

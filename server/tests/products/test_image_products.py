@@ -29,8 +29,8 @@ async def test_image_passes_through_unchanged(client, providers):
 async def test_product_image_and_thumbnail_share_one_call_across_processes(
     create_client, providers
 ):
-    image = await fetch_image_fields(create_client())
-    other_client = create_client()
+    image = await fetch_image_fields(await create_client())
+    other_client = await create_client()
 
     await other_client.get(image["path"])
     thumbnail = await other_client.get(image["thumbnailPath"])

@@ -3,9 +3,9 @@ import json
 import pytest
 
 from dev.fake_providers.resources import sample_lists
-from echotop.errors import ProviderError
-from echotop.providers import camera_payloads
-from echotop.providers.weather_radio import parse_transmitters
+from echotop.core.errors import ProviderError
+from echotop.providers.cameras import payloads
+from echotop.providers.weather_radio.client import parse_transmitters
 from tests.support.fake_clock import START_TIME
 
 TRANSMITTER = sample_lists.list_transmitters()[0]
@@ -37,7 +37,7 @@ def test_list_without_valid_transmitter_is_rejected(rows):
 def test_buoy_without_image_is_excluded():
     body = json.dumps(sample_lists.list_buoy_cameras(START_TIME)).encode()
 
-    assert [camera.code for camera in camera_payloads.parse_buoy_cameras(body)] == ["46027"]
+    assert [camera.code for camera in payloads.parse_buoy_cameras(body)] == ["46027"]
 
 
 @pytest.mark.parametrize(
@@ -54,11 +54,11 @@ def test_buoy_without_image_is_excluded():
 def test_unusable_river_camera_is_excluded(overrides):
     body = json.dumps([RIVER_CAMERA, {**RIVER_CAMERA, **overrides}]).encode()
 
-    assert len(camera_payloads.parse_river_cameras(body)) == 1
+    assert len(payloads.parse_river_cameras(body)) == 1
 
 
 @pytest.mark.parametrize("overrides", [{"faaInd": "Y"}, {"externalUrl": "https://ski.test/a.jpg"}])
 def test_third_party_volcano_camera_is_excluded(overrides):
     body = json.dumps({"webcams": [VOLCANO_CAMERA, {**VOLCANO_CAMERA, **overrides}]}).encode()
 
-    assert len(camera_payloads.parse_volcano_cameras(body)) == 1
+    assert len(payloads.parse_volcano_cameras(body)) == 1

@@ -1,7 +1,7 @@
 import pytest
 
 from dev.fake_providers.resources.sample_lists import list_river_cameras
-from echotop.config.resources import ResourcesSettings
+from echotop.core.settings.resources import ResourcesSettings
 
 KANSAS_CITY, HARBOR, ANCHORAGE, LONDON = "39.1,-94.6", "42.1,-124.3", "61.2,-149.9", "51.5,-0.1"
 
@@ -35,7 +35,7 @@ async def test_links_contain_only_grid_point(client):
 
 
 async def test_setting_removes_flight_links(create_client):
-    client = create_client(resources=ResourcesSettings(has_flight_links=False))
+    client = await create_client(resources=ResourcesSettings(has_flight_links=False))
 
     resources = await fetch_resources(client)
 

@@ -11,6 +11,6 @@ async def ask_ai(client, text=QUESTION, device_id=DEVICE_ID, time_zone="America/
     return await client.post("/ai", json={"text": text}, headers=headers)
 
 
-async def read_usage_rows(context):
-    async with context.database.begin_session() as session:
+async def read_usage_rows(services):
+    async with services.database.begin_session() as session:
         return (await session.exec(select(AiUsage))).all()

@@ -1,21 +1,30 @@
-import httpx
-from fastapi import FastAPI
+from functools import cache
 
-from echotop.error_handlers import add_error_handlers
+import httpx
+
+from dev.databases import get_database_url
+from echotop.core.settings import Settings
 from echotop.main import create_app
 
-
-def create_api_client(context):
-    return _create_client(create_app(context))
+CLIENT_ADDRESS = "203.0.113.77"
 
 
-def create_feature_client(context, create_router):
-    """Serve one feature, so that `run_jobs_once` polls no other feature's feed."""
-    app = FastAPI()
-    add_error_handlers(app)
-    app.include_router(create_router(context))
-    return _create_client(app)
+@cache
+def get_app():
+    """Routes get every service from the request state, so all tests can share one app."""
+    return create_app(Settings(database_url=get_database_url()))
 
 
-def _create_client(app):
-    return httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://api.test")
+def bind_services(services):
+    """Return an ASGI app whose requests get `services` instead of those of the lifespan."""
+
+    async def handle_request(scope, receive, send):
+        if scope["type"] == "http":
+            await get_app()({**scope, "state": {"services": services}}, receive, send)
+
+    return handle_request
+
+
+def create_api_client(services, address=CLIENT_ADDRESS):
+    transport = httpx.ASGITransport(bind_services(services), client=(address, 50000))
+    return httpx.AsyncClient(transport=transport, base_url="http://api.test")

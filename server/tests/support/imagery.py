@@ -2,8 +2,8 @@ from io import BytesIO
 
 from PIL import Image
 
+from echotop.geo.tiles import TILE_SIZE, TileIndex
 from echotop.imagery.tile_images import encode_png
-from echotop.tiles import TILE_SIZE, TileIndex
 
 NCEP_LAYER = "ncep-reflectivity-conus"
 IEM_LAYER = "iem-reflectivity-us"

@@ -3,7 +3,6 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 
-from echotop import routers
 from echotop.products.catalog import DEFINITIONS
 from tests.support.ai_requests import ask_ai
 from tests.support.imagery import GIBS_LAYER, IEM_LAYER, NCEP_LAYER, get_tile_url
@@ -14,7 +13,7 @@ KANSAS_CITY = "39.1,-94.6"
 
 @dataclass(frozen=True)
 class Probe:
-    create_router: Callable
+    feature: str
     provider_url_part: str
     # A path, or a function that sends the request with a given client.
     request: str | Callable
@@ -30,8 +29,8 @@ class Probe:
         return False
 
 
-def build_probes(create_router, rows):
-    return {name: Probe(create_router, *row) for name, row in rows.items()}
+def build_probes(feature, rows):
+    return {name: Probe(feature, *row) for name, row in rows.items()}
 
 
 def build_imagery_probes(layer_id, times_url_part, tile_url_part):
@@ -42,7 +41,7 @@ def build_imagery_probes(layer_id, times_url_part, tile_url_part):
         f"{layer_id} times": (times_url_part, f"/imagery/layers/{layer_id}/frames"),
         f"{layer_id} tile": (tile_url_part, request_tile),
     }
-    return build_probes(routers.create_imagery_router, rows)
+    return build_probes("imagery", rows)
 
 
 def build_camera_probes(source_id, grid, list_url_part, image_url_part):
@@ -58,7 +57,7 @@ def build_camera_probes(source_id, grid, list_url_part, image_url_part):
         f"{source_id} cameras": (list_url_part, path, list_cameras),
         f"{source_id} image": (image_url_part, request_thumbnail),
     }
-    return build_probes(routers.create_resources_router, rows)
+    return build_probes("resources", rows)
 
 
 ALERT_ROWS = {
@@ -88,17 +87,17 @@ PRODUCT_ROWS = {
 }
 
 PROBES = {
-    "forecast": Probe(routers.create_forecast_router, "/v1/forecast", "/forecast?grid=40.7,-74.0"),
-    "geocoding": Probe(routers.create_places_router, "/v1/search", "/places?query=harbor"),
-    **build_probes(routers.create_alerts_router, ALERT_ROWS),
-    **build_probes(routers.create_aviation_router, AVIATION_ROWS),
+    "forecast": Probe("forecast", "/v1/forecast", "/forecast?grid=40.7,-74.0"),
+    "geocoding": Probe("places", "/v1/search", "/places?query=harbor"),
+    **build_probes("alerts", ALERT_ROWS),
+    **build_probes("aviation", AVIATION_ROWS),
     **build_imagery_probes(NCEP_LAYER, "GetCapabilities", "GetMap"),
     **build_imagery_probes(NOWCOAST_LAYER, "GetCapabilities", "GetMap"),
     **build_imagery_probes(IEM_LAYER, "radar.py", "tile.py"),
     **build_imagery_probes(GIBS_LAYER, ".xml", "/6/24/15.png"),
-    **build_probes(routers.create_products_router, PRODUCT_ROWS),
+    **build_probes("products", PRODUCT_ROWS),
     "radio": Probe(
-        routers.create_resources_router,
+        "resources",
         "ccl-data.js",
         f"/resources?grid={KANSAS_CITY}",
         lambda body: "radio" not in body["unavailableSections"],
@@ -106,5 +105,5 @@ PROBES = {
     **build_camera_probes("buoy", "42.0,-124.3", "buoycams.php", "/images/buoycam/"),
     **build_camera_probes("river", KANSAS_CITY, "/nims/v0/cameras", "usgs-nims-images"),
     **build_camera_probes("volcano", "61.2,-152.1", "/webcamApi/", "/images/webcams/"),
-    "AI": Probe(routers.create_ai_router, "/chat/completions", ask_ai),
+    "AI": Probe("ai", "/chat/completions", ask_ai),
 }

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Header
 from fastapi.responses import JSONResponse
 from pydantic import BaseModel, ConfigDict, Field
 
-from echotop.clock import Clock
+from echotop.core.clock import Clock
 
 FAKE_AI_HOST = "ai.example"
 FAKE_AI_KEY = "fake-ai-key"

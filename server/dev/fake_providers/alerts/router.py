@@ -7,7 +7,7 @@ from dev.fake_providers.alerts.sample_zones import (
     SAMPLE_ZONES,
     find_nearest_zone,
 )
-from echotop.clock import Clock
+from echotop.core.clock import Clock
 
 ZONES_BY_URL = {
     zone.build_url(zone_type): zone

@@ -9,7 +9,7 @@ from dev.fake_providers.aviation.airports import build_airport
 from dev.fake_providers.aviation.cache_files import FILE_BUILDERS, format_instant
 from dev.fake_providers.aviation.metars import generate_metars
 from dev.fake_providers.aviation.sample_stations import SAMPLE_STATIONS, SampleStation
-from echotop.clock import Clock
+from echotop.core.clock import Clock
 
 MAX_ROW_COUNT = 400
 RECEIPT_DELAY = timedelta(minutes=3)

@@ -6,10 +6,10 @@ from typing import NamedTuple
 from fastapi import Response
 
 from dev.fake_providers.imagery.rendering import render_tile
-from echotop.clock import Clock
+from echotop.core.clock import Clock
+from echotop.geo.tiles import Extent
 from echotop.imagery.catalog import LAYERS
 from echotop.imagery.layer import Layer
-from echotop.tiles import Extent
 
 EPOCH = datetime.fromtimestamp(0, UTC)
 

@@ -3,7 +3,7 @@ from datetime import datetime
 from fastapi import APIRouter, Response
 
 from dev.fake_providers.imagery.archive import Archive, Schedule, list_layers
-from echotop.tiles import TileIndex
+from echotop.geo.tiles import TileIndex
 
 SCHEDULE = Schedule(cadence_minutes=10, latency_minutes=20, frame_count=30)
 

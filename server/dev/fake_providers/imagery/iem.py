@@ -5,7 +5,7 @@ from fastapi.responses import PlainTextResponse
 from pydantic import AwareDatetime
 
 from dev.fake_providers.imagery.archive import Archive, Schedule, list_layers
-from echotop.tiles import TileIndex
+from echotop.geo.tiles import TileIndex
 
 SCHEDULE = Schedule(cadence_minutes=5, latency_minutes=1, frame_count=48)
 

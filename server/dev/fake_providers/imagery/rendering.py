@@ -6,10 +6,10 @@ import numpy as np
 from PIL import Image, ImageColor
 
 from dev.fake_providers.imagery.storm import Field, Scene
+from echotop.geo.tiles import TILE_SIZE, Extent, convert_to_lon_lat
 from echotop.imagery.layer import Layer
 from echotop.imagery.schemas import ImageryLegend
 from echotop.imagery.tile_images import encode_png
-from echotop.tiles import TILE_SIZE, Extent, convert_to_lon_lat
 
 MIN_ECHO_DBZ = 10
 SNOW_LINE_LAT = 42.5

@@ -4,7 +4,7 @@ from dev.fake_providers.imagery.archive import Archive
 from dev.fake_providers.imagery.gibs import create_gibs_router
 from dev.fake_providers.imagery.iem import create_iem_router
 from dev.fake_providers.imagery.wms import create_wms_router
-from echotop.clock import Clock
+from echotop.core.clock import Clock
 
 WMS_PATHS = {
     "ncep": "/opengeo.ncep.noaa.gov/geoserver/{workspace}/ows",

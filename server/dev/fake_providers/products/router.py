@@ -8,7 +8,7 @@ from fastapi.responses import JSONResponse, PlainTextResponse
 from dev.fake_providers.products import sample_json, sample_texts
 from dev.fake_providers.products.sample_images import CHARTS, render_chart
 from dev.fake_providers.products.seasons import is_product_in_season
-from echotop.clock import Clock
+from echotop.core.clock import Clock
 
 DEFAULT_IMAGE_AGE = timedelta(minutes=12)
 IMAGE_AGES_BY_HOST = {

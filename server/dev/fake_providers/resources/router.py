@@ -5,7 +5,7 @@ from fastapi.responses import JSONResponse
 
 from dev.fake_providers.resources import sample_lists
 from dev.fake_providers.resources.camera_images import render_camera_image
-from echotop.clock import Clock
+from echotop.core.clock import Clock
 
 
 class JpegResponse(Response):

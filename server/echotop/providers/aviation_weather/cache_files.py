@@ -17,7 +17,7 @@ from xml.etree import ElementTree
 
 from pydantic import TypeAdapter, ValidationError
 
-from echotop.errors import ProviderError
+from echotop.core.errors import ProviderError
 from echotop.providers.aviation_weather.payloads import (
     AircraftReportRow,
     MetarRow,

@@ -9,8 +9,9 @@ from xml.etree.ElementTree import ParseError
 
 from PIL import Image
 
-from echotop.errors import ProviderError
-from echotop.tiles import TileIndex
+from echotop.core.errors import ProviderError
+from echotop.core.provider_http.response import ProviderResponse
+from echotop.geo.tiles import TileIndex
 
 
 class ImageryClient(Protocol):
@@ -21,13 +22,13 @@ class ImageryClient(Protocol):
         """Return a valid PNG image."""
 
 
-def validate_png(provider_name: str, body: bytes) -> bytes:
-    """Return `body`. Providers also send XML exceptions and error pages with HTTP 200."""
+def validate_png(response: ProviderResponse) -> bytes:
+    """Return the body. Providers also send XML exceptions and error pages with HTTP 200."""
     try:
-        Image.open(BytesIO(body), formats=["PNG"]).verify()
+        Image.open(BytesIO(response.body), formats=["PNG"]).verify()
     except (OSError, SyntaxError, Image.DecompressionBombError) as error:
-        raise ProviderError(f"{provider_name} sent a tile that is not a valid PNG") from error
-    return body
+        raise ProviderError(f"{response.provider_name} sent an invalid PNG tile") from error
+    return response.body
 
 
 @contextmanager

@@ -1,28 +1,30 @@
 """NASA's Global Imagery Browse Services."""
 
 import re
+from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
 from xml.etree import ElementTree
 
-from echotop.context import AppContext
-from echotop.errors import ProviderError
-from echotop.providers.http import ProviderEndpoint, ProviderHttpClient, ProviderStatusError
+from echotop.core.clock import Clock
+from echotop.core.errors import ProviderError
+from echotop.core.provider_http.client import ProviderHttpClient
+from echotop.core.provider_http.response import ProviderStatusError
+from echotop.geo.tiles import TileIndex
 from echotop.providers.imagery.client import convert_time_list_errors, validate_png
-from echotop.tiles import TileIndex
 
 HISTORY = timedelta(hours=6)
 MAX_PROBE_COUNT = 5
 PERIOD_PATTERN = re.compile(r"PT([1-9]\d*)M")
 
 
+@dataclass
 class GibsClient:
     """A `layer_name` has the form `<layer>/<matrix set>`."""
 
-    def __init__(self, context: AppContext, endpoint: ProviderEndpoint) -> None:
-        self._provider_name = endpoint.name
-        self._clock = context.clock
-        self._http = ProviderHttpClient(context, endpoint)
+    http: ProviderHttpClient
+    base_url: str
+    clock: Clock
 
     async def fetch_times(self, layer_name: str) -> list[datetime]:
         times = await self._fetch_listed_times(layer_name)
@@ -32,23 +34,23 @@ class GibsClient:
                 return times
             times.pop()
         raise ProviderError(
-            f"{self._provider_name} has no imagery for its {MAX_PROBE_COUNT} newest times"
+            f"{self.http.provider.name} has no imagery for its {MAX_PROBE_COUNT} newest times"
         )
 
     async def fetch_tile(self, layer_name: str, time: datetime, tile: TileIndex) -> bytes:
         layer, matrix_set = layer_name.split("/")
         path = f"/{layer}/default/{_format_time(time)}/{matrix_set}/{tile.z}/{tile.y}/{tile.x}.png"
-        return validate_png(self._provider_name, (await self._http.fetch_response(path)).body)
+        return validate_png(await self.http.fetch_response(self.base_url, path))
 
     async def _fetch_listed_times(self, layer_name: str) -> list[datetime]:
         layer, matrix_set = layer_name.split("/")
-        end = self._clock().replace(second=0)
+        end = self.clock().replace(second=0)
         # A start on the hour is also on the layer's 10-minute period.
         start = (end - HISTORY).replace(minute=0)
         time_range = f"{_format_time(start)}--{_format_time(end)}"
         path = f"/1.0.0/{layer}/default/{matrix_set}/all/{time_range}.xml"
-        response = await self._http.fetch_response(path)
-        with convert_time_list_errors(self._provider_name):
+        response = await self.http.fetch_response(self.base_url, path)
+        with convert_time_list_errors(self.http.provider.name):
             domain = ElementTree.fromstring(response.body).findtext("DimensionDomain/Domain", "")
             return sorted(time for part in domain.split(",") for time in _expand_interval(part))
 
@@ -56,7 +58,7 @@ class GibsClient:
         try:
             await self.fetch_tile(layer_name, time, TileIndex(0, 0, 0))
         except ProviderStatusError as error:
-            if error.provider_status_code == HTTPStatus.NOT_FOUND:
+            if error.response.status_code == HTTPStatus.NOT_FOUND:
                 return False
             raise
         return True

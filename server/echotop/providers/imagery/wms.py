@@ -1,26 +1,27 @@
 """GeoServer WMS, which NCEP and nowCOAST both run."""
 
+from dataclasses import dataclass
 from datetime import datetime
 from xml.etree import ElementTree
 
-from echotop.context import AppContext
-from echotop.providers.http import ProviderEndpoint, ProviderHttpClient, QueryParams
+from echotop.core.provider_http.client import ProviderHttpClient, QueryParams
+from echotop.core.provider_http.response import ProviderResponse
+from echotop.geo.tiles import TILE_SIZE, TileIndex
 from echotop.providers.imagery.client import convert_time_list_errors, validate_png
-from echotop.tiles import TILE_SIZE, TileIndex
 
 
+@dataclass
 class WmsClient:
     """A `layer_name` has the form `<workspace>:<layer>`."""
 
-    def __init__(self, context: AppContext, endpoint: ProviderEndpoint, service_path: str) -> None:
-        self._provider_name = endpoint.name
-        self._service_path = service_path
-        self._http = ProviderHttpClient(context, endpoint)
+    http: ProviderHttpClient
+    base_url: str
+    service_path: str
 
     async def fetch_times(self, layer_name: str) -> list[datetime]:
-        body = await self._fetch_body(layer_name, {"request": "GetCapabilities"})
-        with convert_time_list_errors(self._provider_name):
-            return _parse_times(body, layer_name)
+        response = await self._send_request(layer_name, {"request": "GetCapabilities"})
+        with convert_time_list_errors(self.http.provider.name):
+            return _parse_times(response.body, layer_name)
 
     async def fetch_tile(self, layer_name: str, time: datetime, tile: TileIndex) -> bytes:
         params: QueryParams = {
@@ -35,12 +36,12 @@ class WmsClient:
             "transparent": "true",
             "time": time.isoformat(timespec="milliseconds").replace("+00:00", "Z"),
         }
-        return validate_png(self._provider_name, await self._fetch_body(layer_name, params))
+        return validate_png(await self._send_request(layer_name, params))
 
-    async def _fetch_body(self, layer_name: str, params: QueryParams) -> bytes:
-        path = f"/{layer_name.partition(':')[0]}/{self._service_path}"
+    async def _send_request(self, layer_name: str, params: QueryParams) -> ProviderResponse:
+        path = f"/{layer_name.partition(':')[0]}/{self.service_path}"
         all_params = {"service": "WMS", "version": "1.3.0", **params}
-        return (await self._http.fetch_response(path, all_params)).body
+        return await self.http.fetch_response(self.base_url, path, all_params)
 
 
 def _remove_workspace(layer_name: str) -> str:

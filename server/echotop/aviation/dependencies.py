@@ -1,0 +1,32 @@
+from typing import Annotated
+
+from fastapi import Depends, Query
+
+from echotop.aviation.aircraft_report_service import AircraftReportService
+from echotop.aviation.history_service import HistoryService
+from echotop.aviation.lookup_service import LookupService
+from echotop.aviation.map_service import MAX_MAP_ZOOM, MapService
+from echotop.aviation.runway_service import RunwayService
+from echotop.aviation.search_service import SearchService
+from echotop.core.dependencies import provide_quota, provide_service
+from echotop.core.limits.miss_limiter import ClientQuota
+
+AircraftReportsDep = Annotated[AircraftReportService, Depends(provide_service("aircraft_reports"))]
+HistoryServiceDep = Annotated[HistoryService, Depends(provide_service("metar_history"))]
+LookupServiceDep = Annotated[LookupService, Depends(provide_service("station_lookup"))]
+MapServiceDep = Annotated[MapService, Depends(provide_service("station_map"))]
+RunwayServiceDep = Annotated[RunwayService, Depends(provide_service("runways"))]
+SearchServiceDep = Annotated[SearchService, Depends(provide_service("station_search"))]
+AviationQuotaDep = Annotated[ClientQuota, Depends(provide_quota("aviation"))]
+
+SearchTextQuery = Annotated[
+    str | None, Query(max_length=100, description="A name, or an ICAO, IATA or FAA code.")
+]
+NearGridQuery = Annotated[
+    str | None, Query(max_length=64, description="`lat,lon`, each with at most one decimal.")
+]
+RadiusQuery = Annotated[int, Query(alias="radiusNm", ge=50, le=300)]
+HoursQuery = Annotated[int, Query(ge=1, le=72)]
+ZoomQuery = Annotated[
+    int, Query(ge=0, le=MAX_MAP_ZOOM, description="Map zoom at which markers must not overlap.")
+]

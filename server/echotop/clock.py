@@ -1,8 +1,0 @@
-from collections.abc import Callable
-from datetime import UTC, datetime
-
-Clock = Callable[[], datetime]
-
-
-def get_system_time() -> datetime:
-    return datetime.now(UTC).replace(microsecond=0)

@@ -1,0 +1,49 @@
+"""FastAPI dependencies that every feature can use."""
+
+from collections.abc import Awaitable, Callable
+from datetime import timedelta
+from typing import Annotated
+
+from fastapi import Depends, Request, Response, params
+
+from echotop.core.client_address import get_client_address
+from echotop.core.clock import Clock
+from echotop.core.limits.miss_limiter import ClientQuota, MissLimiter
+from echotop.core.settings.miss_limits import MissLimitName
+
+
+def provide_service(name: str) -> Callable[[Request], Awaitable[object]]:
+    """Return a dependency for the attribute `name` of the lifespan's `Services`."""
+
+    async def get_service(request: Request) -> object:
+        return getattr(request.state.services, name)
+
+    return get_service
+
+
+ClockDep = Annotated[Clock, Depends(provide_service("clock"))]
+ClientAddressDep = Annotated[str, Depends(get_client_address)]
+MissLimiterDep = Annotated[MissLimiter, Depends(provide_service("miss_limiter"))]
+
+
+def provide_quota(limit_name: MissLimitName) -> Callable[..., Awaitable[ClientQuota]]:
+    async def get_quota(limiter: MissLimiterDep, address: ClientAddressDep) -> ClientQuota:
+        return ClientQuota(limiter, limit_name, address)
+
+    return get_quota
+
+
+OtherQuotaDep = Annotated[ClientQuota, Depends(provide_quota("other"))]
+
+
+def set_max_age(response: Response, max_age: timedelta) -> None:
+    response.headers["Cache-Control"] = f"public, max-age={max(0, int(max_age.total_seconds()))}"
+
+
+def allow_caching(*, seconds: int) -> params.Depends:
+    """Return a route dependency that sets `Cache-Control` on a successful response."""
+
+    async def set_header(response: Response) -> None:
+        set_max_age(response, timedelta(seconds=seconds))
+
+    return params.Depends(set_header)

@@ -1,0 +1,29 @@
+import logging
+from datetime import UTC, datetime, timedelta
+
+from echotop.core.errors import ProviderError
+
+logger = logging.getLogger(__name__)
+
+# A shorter list can halve, or become empty, for ordinary reasons.
+MIN_GUARDED_ITEM_COUNT = 20
+CONFIRMATION_INTERVAL_COUNT = 3
+
+
+class ShrinkGuard:
+    """Detects a well-formed feed body that lacks most of its items."""
+
+    def __init__(self, feed_name: str, poll_interval: timedelta) -> None:
+        self._feed_name = feed_name
+        self._confirmation_delay = poll_interval * CONFIRMATION_INTERVAL_COUNT
+        self._accepted_count = 0
+        self._accepted_at = datetime.min.replace(tzinfo=UTC)
+
+    def check_item_count(self, item_count: int, fetched_at: datetime) -> None:
+        """Reject an empty body always, and one of under half the items until that persists."""
+        if self._accepted_count >= MIN_GUARDED_ITEM_COUNT and item_count < self._accepted_count / 2:
+            message = f"Feed {self._feed_name} shrank from {self._accepted_count} to {item_count}"
+            if item_count == 0 or fetched_at - self._accepted_at < self._confirmation_delay:
+                raise ProviderError(f"{message} items; the previous body is kept")
+            logger.warning("%s items; the new body is accepted", message)
+        self._accepted_count, self._accepted_at = item_count, fetched_at

@@ -1,0 +1,147 @@
+"""The HTTP rules that every provider client shares."""
+
+import asyncio
+import math
+from collections import defaultdict
+from collections.abc import Callable, Mapping
+from contextlib import aclosing, nullcontext
+from dataclasses import dataclass, field
+from datetime import UTC, datetime, timedelta
+from email.utils import parsedate_to_datetime
+
+import httpx
+
+from echotop.core.clock import Clock
+from echotop.core.errors import ProviderBusyError, ProviderError
+from echotop.core.provider_http.call_queue import CallQueue
+from echotop.core.provider_http.response import ProviderResponse, ProviderStatusError
+from echotop.core.settings import Settings
+
+QueryParams = Mapping[str, str | int | float]
+
+MEBIBYTE = 1024 * 1024
+MAX_REDIRECT_COUNT = 3
+# One wrong Retry-After header must not disable a provider until the next restart.
+MAX_PAUSE_SECONDS = 3600
+# The fraction of the timeout that a call can spend in the queue.
+MAX_WAIT_FRACTION = 0.375
+
+
+@dataclass(frozen=True)
+class Provider:
+    name: str
+    headers: Mapping[str, str] = field(default_factory=dict)
+    # Per host.
+    max_concurrency: int = 8
+    # Applies after a 429 without a valid Retry-After header.
+    default_pause_seconds: int = 10
+    # The provider's other hosts. A redirect elsewhere fails, so `headers` reach no third party.
+    redirect_hosts: tuple[str, ...] = ()
+
+
+def create_connection_pool(
+    settings: Settings, transport: httpx.AsyncBaseTransport | None
+) -> httpx.AsyncClient:
+    return httpx.AsyncClient(
+        transport=transport,
+        headers={"User-Agent": settings.provider_user_agent},
+        timeout=settings.provider_timeout_seconds,
+        # Each provider has its own limit. Hanging providers could exhaust a shared one.
+        limits=httpx.Limits(max_connections=None, max_keepalive_connections=50),
+    )
+
+
+class ProviderHttpClient:
+    """Bounds the duration, concurrency and size of calls to one provider.
+
+    Every failure is a ProviderError whose message omits the URL, which can contain a location.
+    """
+
+    def __init__(
+        self, provider: Provider, pool: httpx.AsyncClient, clock: Clock, timeout_seconds: float
+    ) -> None:
+        self.provider = provider
+        self._pool = pool
+        self._clock = clock
+        self._timeout_seconds = timeout_seconds
+        self._paused_until = datetime.min.replace(tzinfo=UTC)
+        max_wait_seconds = timeout_seconds * MAX_WAIT_FRACTION
+        self._queues_by_host: dict[str, CallQueue] = defaultdict(
+            lambda: CallQueue(provider.name, provider.max_concurrency, max_wait_seconds)
+        )
+
+    async def fetch_response(
+        self,
+        base_url: str,
+        path: str,
+        params: QueryParams | None = None,
+        *,
+        headers: Mapping[str, str] | None = None,
+        json_body: object = None,
+        max_bytes: int = 4 * MEBIBYTE,
+        is_poll: bool = False,
+    ) -> ProviderResponse:
+        """Send a GET request, or a POST request when `json_body` is given.
+
+        `is_poll` bypasses the queue, so that client requests cannot delay a feed.
+        """
+        request = self._pool.build_request(
+            "GET" if json_body is None else "POST",
+            base_url.rstrip("/") + path,
+            params=params,
+            headers={**self.provider.headers, **(headers or {})},
+            json=json_body,
+        )
+        slot = nullcontext() if is_poll else self._queues_by_host[request.url.host].acquire_slot()
+        try:
+            async with asyncio.timeout(self._timeout_seconds), slot:
+                return await self._send_request(request, max_bytes)
+        except (TimeoutError, httpx.HTTPError) as error:
+            message = f"{self.provider.name} request failed with {type(error).__name__}"
+            raise ProviderError(message) from error
+
+    async def _send_request(self, request: httpx.Request, max_bytes: int) -> ProviderResponse:
+        name, own_hosts = self.provider.name, (request.url.host, *self.provider.redirect_hosts)
+        if (pause_seconds := math.ceil((self._paused_until - self._clock()).total_seconds())) > 0:
+            message = f"{name} is rate limited until {self._paused_until.isoformat()}"
+            raise ProviderBusyError(message, retry_after_seconds=pause_seconds)
+        for _ in range(MAX_REDIRECT_COUNT + 1):
+            async with aclosing(await self._pool.send(request, stream=True)) as response:
+                if response.is_success:
+                    body = await self._read_body(response, max_bytes)
+                    return ProviderResponse(name, response.status_code, response.headers, body)
+            redirect = response.next_request
+            if not (redirect and redirect.url.scheme == "https" and redirect.url.host in own_hosts):
+                break
+            request = redirect
+        self._pause_calls(response)
+        raise ProviderStatusError(ProviderResponse(name, response.status_code, response.headers))
+
+    def _pause_calls(self, response: httpx.Response) -> None:
+        now = self._clock()
+        try:
+            pause_seconds = _parse_retry_after(response.headers.get("Retry-After", ""), now)
+        except ValueError:
+            pause_seconds = (
+                self.provider.default_pause_seconds if response.status_code == 429 else 0
+            )
+        pause = timedelta(seconds=min(pause_seconds, MAX_PAUSE_SECONDS))
+        self._paused_until = max(self._paused_until, now + pause)
+
+    async def _read_body(self, response: httpx.Response, max_bytes: int) -> bytes:
+        body = bytearray()
+        async for chunk in response.aiter_bytes():
+            body += chunk
+            if len(body) > max_bytes:
+                raise ProviderError(f"{self.provider.name} sent more than {max_bytes} bytes")
+        return bytes(body)
+
+
+HttpClientFactory = Callable[[Provider], ProviderHttpClient]
+
+
+def _parse_retry_after(value: str, now: datetime) -> float:
+    """Return seconds. Raise ValueError unless `value` is an integer or an HTTP date."""
+    if value.isdecimal():
+        return int(value)
+    return (parsedate_to_datetime(value).replace(tzinfo=UTC) - now).total_seconds()

@@ -1,0 +1,49 @@
+import math
+from collections.abc import Iterable
+from dataclasses import dataclass
+from typing import Generic, TypeVar
+
+import shapely
+
+from echotop.geo.geodesy import METERS_PER_NAUTICAL_MILE, LatLon, compute_distance_m
+
+Item = TypeVar("Item")
+
+NM_PER_LATITUDE_DEG = 60
+
+
+@dataclass(frozen=True)
+class Neighbor(Generic[Item]):
+    item: Item
+    position: LatLon
+    distance_nm: float
+
+
+class PointIndex(Generic[Item]):
+    """An R-tree of items by position."""
+
+    def __init__(self, entries: Iterable[tuple[LatLon, Item]]) -> None:
+        self._entries = list(entries)
+        self._tree = shapely.STRtree([shapely.Point(lon, lat) for (lat, lon), _ in self._entries])
+
+    def list_within_radius(self, origin: LatLon, radius_nm: float) -> list[Neighbor[Item]]:
+        """Return the items within a great-circle distance of `origin`, nearest first."""
+        _, indexes = self._tree.query(_list_search_boxes(origin, radius_nm))
+        neighbors = []
+        for index in sorted(set(indexes.tolist())):
+            position, item = self._entries[index]
+            distance_nm = compute_distance_m(origin, position) / METERS_PER_NAUTICAL_MILE
+            if distance_nm <= radius_nm:
+                neighbors.append(Neighbor(item, position, distance_nm))
+        return sorted(neighbors, key=lambda neighbor: neighbor.distance_nm)
+
+
+def _list_search_boxes(origin: LatLon, radius_nm: float) -> list[shapely.Polygon]:
+    """Return the bounds of the circle, repeated at ±360° for the antimeridian."""
+    lat, lon = origin
+    lat_radius = radius_nm / NM_PER_LATITUDE_DEG
+    lon_radius = min(180, lat_radius / math.cos(math.radians(min(90, abs(lat) + lat_radius))))
+    return [
+        shapely.box(center - lon_radius, lat - lat_radius, center + lon_radius, lat + lat_radius)
+        for center in (lon - 360, lon, lon + 360)
+    ]

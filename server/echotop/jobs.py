@@ -1,0 +1,23 @@
+"""Every scheduled job of an API process, and its interval."""
+
+from datetime import timedelta
+
+from echotop.core.scheduler import Job
+from echotop.services import Services
+
+
+def list_jobs(services: Services) -> list[Job]:
+    aviation, resources = services.aviation_feeds, services.resource_feeds
+    return [
+        services.alert_catalog.feed.create_job("alerts.list"),
+        Job("alerts.zones", services.alert_catalog.fetch_zones, timedelta(seconds=10)),
+        aviation.metars.create_job("aviation.metars"),
+        aviation.tafs.create_job("aviation.tafs"),
+        aviation.aircraft_reports.create_job("aviation.aircraft_reports"),
+        aviation.directory.create_job("aviation.directory"),
+        resources.radio.create_job("resources.radio"),
+        *(feed.create_job(f"resources.{key}_cameras") for key, feed in resources.cameras.items()),
+        Job("ai.prune", services.ai.prune_usage, timedelta(hours=1)),
+        Job("cache.prune", services.cache.prune_entries, timedelta(hours=1)),
+        Job("budget.prune", services.providers.budget.prune_windows, timedelta(hours=1)),
+    ]

@@ -1,0 +1,71 @@
+"""Client of api.weather.gov."""
+
+from http import HTTPStatus
+
+from pydantic import AwareDatetime, BaseModel, Field
+
+from echotop.core.provider_http.client import MEBIBYTE, HttpClientFactory, Provider
+from echotop.core.provider_http.response import ProviderResponse, ProviderStatusError
+from echotop.providers.nws.point_payloads import NwsPoint, PointPayload
+
+NWS_SOURCE = "National Weather Service"
+# A list of 400 alerts has 1.6 MB, and a severe weather outbreak multiplies that.
+MAX_ALERT_LIST_BYTES = 64 * MEBIBYTE
+# A single bay has 780 KB, and Alaskan zones have far longer coastlines.
+MAX_ZONE_BYTES = 32 * MEBIBYTE
+GEOJSON_MEDIA_TYPE = "application/geo+json"
+
+
+class ZonePayload(BaseModel):
+    geometry: object
+
+
+class TextProductPayload(BaseModel):
+    issued_at: AwareDatetime | None = Field(default=None, alias="issuanceTime")
+    text: str | None = Field(default=None, alias="productText")
+
+
+class NwsClient:
+    def __init__(self, create_http: HttpClientFactory, base_url: str) -> None:
+        # The provider's rate limit clears within seconds, and a pause delays new warnings.
+        provider = Provider(NWS_SOURCE, {"Accept": GEOJSON_MEDIA_TYPE}, default_pause_seconds=5)
+        self._http = create_http(provider)
+        self._base_url = base_url
+
+    async def fetch_alert_list(self) -> bytes:
+        path, params = "/alerts/active", {"status": "actual"}
+        response = await self._http.fetch_response(
+            self._base_url, path, params, max_bytes=MAX_ALERT_LIST_BYTES, is_poll=True
+        )
+        return response.body
+
+    async def fetch_point(self, lat: float, lon: float) -> NwsPoint | None:
+        """Return None for a point outside the provider's coverage."""
+        # The provider redirects more than 4 decimals to the form without trailing zeros.
+        response = await self._fetch_optional(f"/points/{round(lat, 4):z.7g},{round(lon, 4):z.7g}")
+        return response.parse_json(PointPayload).properties.convert_to_point() if response else None
+
+    async def fetch_zone_geometry(self, zone_id: str) -> object:
+        """Return GeoJSON, or None if the provider has no geometry for `zone_id`."""
+        response = await self._fetch_optional(f"/zones/{zone_id}", max_bytes=MAX_ZONE_BYTES)
+        return response.parse_json(ZonePayload).geometry if response else None
+
+    async def fetch_latest_product(self, type_code: str, location_code: str) -> TextProductPayload:
+        """`text` is None if nothing was issued within the provider's 7-day retention."""
+        path = f"/products/types/{type_code}/locations/{location_code}/latest"
+        if response := await self._fetch_optional(path, "application/ld+json"):
+            return response.require_media_type().parse_json(TextProductPayload)
+        return TextProductPayload()
+
+    async def _fetch_optional(
+        self, path: str, media_type: str = GEOJSON_MEDIA_TYPE, max_bytes: int = MEBIBYTE // 2
+    ) -> ProviderResponse | None:
+        """Return None for status 404."""
+        try:
+            return await self._http.fetch_response(
+                self._base_url, path, headers={"Accept": media_type}, max_bytes=max_bytes
+            )
+        except ProviderStatusError as error:
+            if error.response.status_code == HTTPStatus.NOT_FOUND:
+                return None
+            raise

@@ -1,0 +1,96 @@
+import hashlib
+from datetime import timedelta
+
+from pydantic import BaseModel
+
+from echotop.core.errors import ProviderError, RateLimitError
+from echotop.core.limits.call_budget import CallBudget, CallLimit
+from echotop.core.provider_http.client import HttpClientFactory, Provider
+from echotop.core.settings.open_meteo import FREE_DAILY_QUOTA, OpenMeteoSettings
+from echotop.geo.grid import GridPoint
+from echotop.providers.open_meteo.forecast_payloads import (
+    CurrentRow,
+    DailyRow,
+    ForecastPayload,
+    ForecastRows,
+    HourlyRow,
+    QuarterHourRow,
+)
+from echotop.providers.open_meteo.geocoding_payloads import GeocodingPayload, GeocodingResult
+
+FORECAST_SOURCE = "Open-Meteo"
+GEOCODING_SOURCE = "Open-Meteo and GeoNames"
+GEOCODING_RESULT_COUNT = 15
+# The provider counts ten variables as one call, so the budget counts variables.
+VARIABLES_PER_CALL = 10
+FORECAST_VARIABLE_COUNT = sum(
+    len(row.model_fields) - 1 for row in (CurrentRow, HourlyRow, DailyRow, QuarterHourRow)
+)
+
+
+def _join_variable_names(row_type: type[BaseModel]) -> str:
+    return ",".join(name for name in row_type.model_fields if name != "time")
+
+
+FIXED_PARAMS: dict[str, str | int | float] = {
+    "current": _join_variable_names(CurrentRow),
+    "hourly": _join_variable_names(HourlyRow),
+    "daily": _join_variable_names(DailyRow),
+    "minutely_15": _join_variable_names(QuarterHourRow),
+    "forecast_minutely_15": 12,
+    # The precipitation of the tenth day's last hour is in the eleventh day's first row.
+    "forecast_days": 11,
+    "wind_speed_unit": "kn",
+    "timezone": "auto",
+    "timeformat": "unixtime",
+}
+
+
+class OpenMeteoClient:
+    def __init__(
+        self, create_http: HttpClientFactory, settings: OpenMeteoSettings, budget: CallBudget
+    ) -> None:
+        headers = {"X-Api-Key": settings.api_key.get_secret_value()} if settings.api_key else {}
+        self._http = create_http(Provider(FORECAST_SOURCE, headers, settings.max_concurrency))
+        self._settings = settings
+        self._budget = budget
+
+    async def fetch_forecast(
+        self, point: GridPoint, elevation_m: int | None, client_address: str
+    ) -> ForecastRows:
+        params = {**FIXED_PARAMS, "latitude": point.lat, "longitude": point.lon}
+        if elevation_m is not None:
+            params["elevation"] = elevation_m
+        base_url, limits = self._settings.forecast_url, self._list_limits(client_address)
+        await self._budget.add_calls(limits, FORECAST_VARIABLE_COUNT)
+        try:
+            response = await self._http.fetch_response(base_url, "/v1/forecast", params)
+        except ProviderError:
+            await self._budget.add_calls(limits, -FORECAST_VARIABLE_COUNT)
+            raise
+        try:
+            return response.parse_json(ForecastPayload).convert_to_rows()
+        except ValueError as error:
+            raise ProviderError(f"{FORECAST_SOURCE} sent malformed forecast columns") from error
+
+    async def search_places(self, name: str, country_code: str | None) -> list[GeocodingResult]:
+        params: dict[str, str | int] = {"name": name, "count": GEOCODING_RESULT_COUNT}
+        if country_code:
+            params["countryCode"] = country_code
+        if self._settings.api_key:
+            params["apikey"] = self._settings.api_key.get_secret_value()
+        response = await self._http.fetch_response(
+            self._settings.geocoding_url, "/v1/search", params
+        )
+        return [result for result in response.parse_json(GeocodingPayload).results if result.name]
+
+    def _list_limits(self, client_address: str) -> list[CallLimit]:
+        day, daily_quota = timedelta(days=1), self._settings.daily_quota
+        max_count = (daily_quota or FREE_DAILY_QUOTA) * VARIABLES_PER_CALL
+        # 4,096 IPv4 addresses share each 20-bit digest, so a stored key identifies none of them.
+        key = f"{FORECAST_SOURCE}:{hashlib.sha256(client_address.encode()).hexdigest()[:5]}"
+        share_count = int(max_count * self._settings.address_share)
+        limits = [CallLimit(key, day, share_count, "OPEN_METEO_ADDRESS_SHARE", RateLimitError)]
+        if daily_quota:
+            limits.append(CallLimit(FORECAST_SOURCE, day, max_count, "OPEN_METEO_DAILY_QUOTA"))
+        return limits

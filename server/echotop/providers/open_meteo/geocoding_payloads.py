@@ -1,0 +1,21 @@
+from pydantic import BaseModel
+
+
+class GeocodingResult(BaseModel):
+    """The provider omits empty and zero values, including a coordinate of 0."""
+
+    id: int
+    name: str = ""
+    latitude: float = 0
+    longitude: float = 0
+    elevation: float | None = None
+    timezone: str | None = None
+    country: str | None = None
+    admin1: str | None = None
+    admin2: str | None = None
+
+
+class GeocodingPayload(BaseModel):
+    # Required, because a search without matches has no other key and `{}` is not an answer.
+    generationtime_ms: float
+    results: list[GeocodingResult] = []

@@ -1,0 +1,73 @@
+import hashlib
+import logging
+from datetime import datetime, timedelta
+from http import HTTPStatus
+
+from echotop.core.feeds.polled_feed import FeedDefinition, FeedEnvironment, PolledFeed
+from echotop.core.feeds.shrink_guard import ShrinkGuard
+from echotop.core.provider_http.response import ProviderStatusError
+from echotop.providers.cameras.client import CameraClient
+from echotop.providers.cameras.payloads import Camera
+from echotop.providers.weather_radio.client import (
+    Transmitter,
+    WeatherRadioClient,
+    parse_transmitters,
+)
+from echotop.resources.nearby import SiteList
+
+logger = logging.getLogger(__name__)
+
+LIST_INTERVAL = timedelta(hours=1)
+REFUSAL_STATUSES = (HTTPStatus.UNAUTHORIZED, HTTPStatus.FORBIDDEN, HTTPStatus.TOO_MANY_REQUESTS)
+# Stored in place of a refused list, so that the provider is not called again for an interval.
+REFUSED_LIST_BODY = b"refused"
+
+
+class CameraFeed(PolledFeed[SiteList[Camera]]):
+    """One provider's cameras by ID. The feed is empty while the provider refuses access."""
+
+    def __init__(self, environment: FeedEnvironment, client: CameraClient) -> None:
+        self.client = client
+        name = f"{client.source_id}-cameras"
+        self._shrink_guard = ShrinkGuard(name, LIST_INTERVAL)
+        super().__init__(
+            environment, FeedDefinition(name, LIST_INTERVAL, self._fetch_list, self._parse_list)
+        )
+
+    async def _fetch_list(self) -> bytes:
+        try:
+            return await self.client.fetch_list()
+        except ProviderStatusError as error:
+            if error.response.status_code not in REFUSAL_STATUSES:
+                raise
+            logger.warning("Hiding a camera source: %s", error)
+            return REFUSED_LIST_BODY
+
+    def _parse_list(self, body: bytes, fetched_at: datetime) -> SiteList[Camera]:
+        if body == REFUSED_LIST_BODY:
+            return SiteList({})
+        cameras = self.client.parse_list(body)
+        self._shrink_guard.check_item_count(len(cameras), fetched_at)
+        return SiteList({self._create_camera_id(camera): camera for camera in cameras})
+
+    def _create_camera_id(self, camera: Camera) -> str:
+        # Provider codes contain characters that are not safe in a path.
+        digest = hashlib.blake2b(camera.code.encode(), digest_size=6).hexdigest()
+        return f"{self.client.source_id}-{digest}"
+
+
+class ResourceFeeds:
+    def __init__(
+        self, environment: FeedEnvironment, radio: WeatherRadioClient, cameras: list[CameraClient]
+    ) -> None:
+        name = "weather-radio"
+        shrink_guard = ShrinkGuard(name, LIST_INTERVAL)
+
+        def parse_list(body: bytes, fetched_at: datetime) -> SiteList[Transmitter]:
+            transmitters = parse_transmitters(body)
+            shrink_guard.check_item_count(len(transmitters), fetched_at)
+            return SiteList({transmitter.call_sign: transmitter for transmitter in transmitters})
+
+        definition = FeedDefinition(name, LIST_INTERVAL, radio.fetch_list, parse_list)
+        self.radio = PolledFeed(environment, definition)
+        self.cameras = {client.source_id: CameraFeed(environment, client) for client in cameras}

@@ -1,0 +1,96 @@
+"""Builds the objects that all requests of a process share."""
+
+from collections.abc import AsyncIterator
+from contextlib import aclosing, asynccontextmanager
+
+import httpx
+
+from echotop.ai.service import AiService
+from echotop.alerts.catalog import AlertCatalog
+from echotop.alerts.cell_zones import CellZoneLookup
+from echotop.alerts.service import AlertsService
+from echotop.aviation.aircraft_report_service import AircraftReportService
+from echotop.aviation.feeds import AviationFeeds
+from echotop.aviation.history_service import HistoryService
+from echotop.aviation.lookup_service import LookupService
+from echotop.aviation.map_service import MapService
+from echotop.aviation.runway_service import RunwayService
+from echotop.aviation.search_service import SearchService
+from echotop.core.cache.provider_cache import ProviderCache
+from echotop.core.clock import Clock
+from echotop.core.database import Database
+from echotop.core.feeds.polled_feed import FeedEnvironment
+from echotop.core.limits.call_budget import CallBudget
+from echotop.core.limits.miss_limiter import MissLimiter
+from echotop.core.provider_http.client import create_connection_pool
+from echotop.core.settings import Settings
+from echotop.forecast.service import ForecastService
+from echotop.imagery.frame_service import FrameService
+from echotop.imagery.tile_service import TileService
+from echotop.observations.service import ObservationService
+from echotop.places.service import PlacesService
+from echotop.products.fetcher import ProductFetcher
+from echotop.products.service import ProductService
+from echotop.providers.clients import ProviderClients
+from echotop.providers.nws.point_cache import PointCache
+from echotop.resources.feeds import ResourceFeeds
+from echotop.resources.service import ResourceService
+
+
+class Services:
+    """Routes receive single attributes through `provide_service`."""
+
+    def __init__(
+        self, settings: Settings, clock: Clock, database: Database, providers: ProviderClients
+    ) -> None:
+        timeout_seconds = settings.provider_timeout_seconds
+        cache = ProviderCache(database, clock, settings.memory_cache_max_bytes, timeout_seconds)
+        feed_environment = FeedEnvironment(database, clock, timeout_seconds)
+        points = PointCache(cache, providers.nws, clock)
+
+        self.clock = clock
+        self.database = database
+        self.providers = providers
+        self.cache = cache
+        self.miss_limiter = MissLimiter(settings.miss_limits, clock)
+
+        self.forecast = ForecastService(cache, providers.open_meteo, clock)
+        self.places = PlacesService(cache, providers.open_meteo, clock)
+
+        self.alert_catalog = AlertCatalog(feed_environment, providers.nws)
+        zone_lookup = CellZoneLookup(cache, providers.nws, clock)
+        self.alerts = AlertsService(self.alert_catalog, zone_lookup, clock)
+
+        self.frames = FrameService(cache, providers.imagery, clock)
+        self.tiles = TileService(providers.imagery, clock, settings.imagery.tile_cache_max_bytes)
+
+        self.aviation_feeds = AviationFeeds(feed_environment, providers.aviation_weather)
+        self.metar_history = HistoryService(cache, providers.aviation_weather, clock)
+        self.station_lookup = LookupService(self.aviation_feeds, self.metar_history)
+        self.station_search = SearchService(self.aviation_feeds)
+        self.station_map = MapService(self.aviation_feeds)
+        self.aircraft_reports = AircraftReportService(self.aviation_feeds)
+        self.runways = RunwayService(cache, providers.aviation_weather, clock)
+        self.observations = ObservationService(cache, providers.aviation_weather, clock)
+
+        self.product_fetcher = ProductFetcher(
+            providers.nws, providers.nhc, providers.swpc, providers.product_images, clock
+        )
+        self.products = ProductService(cache, self.product_fetcher, points, clock)
+
+        self.resource_feeds = ResourceFeeds(feed_environment, providers.radio, providers.cameras)
+        self.resources = ResourceService(
+            cache, self.resource_feeds, points, clock, settings.resources
+        )
+
+        self.ai = AiService(database, providers.chat, clock, settings.ai)
+
+
+@asynccontextmanager
+async def open_services(
+    settings: Settings, provider_transport: httpx.AsyncBaseTransport | None, clock: Clock
+) -> AsyncIterator[Services]:
+    database = Database(settings.database_url, settings.database_timeout_seconds)
+    async with aclosing(database), create_connection_pool(settings, provider_transport) as pool:
+        providers = ProviderClients(settings, pool, CallBudget(database, clock), clock)
+        yield Services(settings, clock, database, providers)

@@ -1,0 +1,69 @@
+import pytest
+
+from echotop.core.settings.open_meteo import OpenMeteoSettings
+from tests.support.api_client import create_api_client
+
+# Enough for two forecasts in total, and one per address.
+SMALL_QUOTA = OpenMeteoSettings(daily_quota=9, address_share=0.5)
+
+
+@pytest.fixture
+def get_status(create_services):
+    """Request a forecast from a new process."""
+
+    async def request_forecast(lat, address):
+        client = create_api_client(await create_services(open_meteo=SMALL_QUOTA), address)
+        return (await client.get(f"/forecast?grid={lat},0")).status_code
+
+    return request_forecast
+
+
+async def test_address_share_applies_across_processes(get_status):
+    assert [await get_status(lat, "192.0.2.1") for lat in (1, 2)] == [200, 429]
+
+
+async def test_daily_quota_applies_across_addresses(get_status):
+    assert [await get_status(lat, f"192.0.2.{lat}") for lat in (1, 2, 3)] == [200, 200, 503]
+
+
+async def test_quota_resets_on_the_next_day(get_status, clock):
+    await get_status(1, "192.0.2.1")
+    clock.advance_time(days=1)
+
+    assert await get_status(2, "192.0.2.1") == 200
+
+
+async def test_failed_call_is_not_counted(get_status, providers):
+    providers.inject_fault("error")
+    await get_status(1, "192.0.2.1")
+    providers.inject_fault("none")
+
+    assert await get_status(1, "192.0.2.1") == 200
+
+
+async def test_log_names_the_exceeded_setting(get_status, caplog):
+    await get_status(1, "192.0.2.1")
+    await get_status(2, "192.0.2.1")
+
+    assert "OPEN_METEO_ADDRESS_SHARE" in caplog.text
+
+
+async def test_429_without_retry_after_pauses_every_key(client, providers):
+    providers.stub_response("/v1/forecast", 429)
+
+    for lat in range(5):
+        await client.get(f"/forecast?grid={lat},0")
+
+    assert providers.count_requests() == 1
+
+
+def test_api_key_selects_the_customer_hosts():
+    settings = OpenMeteoSettings(api_key="key")
+
+    assert settings.forecast_url == "https://customer-api.open-meteo.com"
+    assert settings.geocoding_url == "https://customer-geocoding-api.open-meteo.com"
+
+
+@pytest.mark.parametrize("values", [{"api_key": "key"}, {"forecast_url": "https://own.test"}])
+def test_only_the_free_host_has_a_default_quota(values):
+    assert OpenMeteoSettings(**values).daily_quota is None
