@@ -67,7 +67,7 @@ def test_placeholder_station_values_become_null():
 
     payloads = cache_files.parse_station_file(gzip.compress(json.dumps(rows).encode()))
 
-    [entry] = build_directory(payloads).values()
+    [entry] = build_directory(payloads).entries.values()
     assert entry.station.model_dump(exclude_none=True) == {"icao": "KAAA"}
 
 
