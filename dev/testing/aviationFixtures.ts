@@ -86,6 +86,7 @@ export function buildMetar(overrides: Partial<AviationReport> = {}): AviationRep
     isUrgent: false,
     tempC: 24,
     dewPointC: 22,
+    validationErrors: [],
     preciseTempC: null,
     preciseDewPointC: null,
     altimeter: null,
@@ -115,6 +116,7 @@ export function buildTafPeriod(
     validFrom: getTafTime(startHour),
     validTo: getTafTime(endHour),
     transitionEnd: null,
+    continuedPeriodIndex: null,
     probabilityPct: null,
     ...overrides,
   };

@@ -13,8 +13,8 @@ from echotop.core.dependencies import ClockDep, allow_caching
 from echotop.core.errors import InvalidInputError
 from echotop.geo.bbox import BboxQuery, parse_bbox
 from echotop.geo.grid import parse_grid_point
-from echotop.reports.decoder import decode_report
-from echotop.reports.schemas import AviationReport
+from echotop.reports.decoder import decode_pasted_text
+from echotop.reports.schemas import DecodeResponse
 
 FEED_CACHING = [allow_caching(seconds=30)]
 
@@ -79,6 +79,6 @@ async def get_station_map(
 
 
 @router.post("/decode")
-async def decode_aviation_report(clock: ClockDep, body: schemas.DecodeRequest) -> AviationReport:
-    """Decode a METAR, SPECI, TAF, PIREP or AIREP."""
-    return decode_report(body.raw, body.reference_time or clock())
+async def decode_aviation_report(clock: ClockDep, body: schemas.DecodeRequest) -> DecodeResponse:
+    """Decode and validate each METAR, SPECI, TAF, PIREP and AIREP in a text."""
+    return decode_pasted_text(body.raw, body.reference_time or clock())

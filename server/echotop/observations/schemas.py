@@ -14,6 +14,8 @@ QcReasonCode = Literal[
     "step",
     "dew_point_above_temperature",
     "gust_below_wind",
+    "implausible_gust",
+    "weather_visibility_mismatch",
     "remark_mismatch",
     "malformed_group",
     "time_mismatch",

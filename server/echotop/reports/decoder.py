@@ -7,7 +7,7 @@ from datetime import UTC, datetime
 from echotop.reports.aircraft.airep import AIREP_START, decode_airep
 from echotop.reports.aircraft.pirep import PIREP_START, decode_pirep
 from echotop.reports.metar import decode_metar
-from echotop.reports.schemas import AviationReport, ReportGroup
+from echotop.reports.schemas import AviationReport, DecodeResponse, ReportGroup
 from echotop.reports.taf.decoder import TAF_START, decode_taf
 
 DECODERS = [(TAF_START, decode_taf), (PIREP_START, decode_pirep), (AIREP_START, decode_airep)]
@@ -17,6 +17,11 @@ FURTHER_REPORT_MESSAGE = "This is a second report. Paste it on its own to decode
 _INVISIBLE_CHARACTER = re.compile(r"[\x00-\x1f\u200b-\u200f\u2060\ufeff\ud800-\udfff]")
 _REPORT_TIME = re.compile(r" \d{6}Z (?:AUTO|COR|\d{4}/\d{4}|(?:\d{3}|VRB)\d\d)")
 _HEADER_END = re.compile(r" (?:(?:METAR|SPECI|TAF|AMD|COR) ){0,2}[A-Z][A-Z0-9]{3}$")
+
+
+def decode_pasted_text(raw: str, reference_time: datetime) -> DecodeResponse:
+    report = decode_report(raw, reference_time)
+    return DecodeResponse(**vars(report), reports=[report])
 
 
 def decode_report(raw: str, reference_time: datetime) -> AviationReport:

@@ -50,6 +50,27 @@ GroupKind = Literal[
     "remark",
     "unknown",
 ]
+ValidationCode = Literal[
+    "out_of_range",
+    "gust_below_wind",
+    "implausible_gust",
+    "dew_point_above_temperature",
+    "invalid_wind",
+    "invalid_weather",
+    "unreportable_value",
+    "malformed_group",
+    "missing_group",
+    "duplicate_group",
+    "group_order",
+    "cloud_order",
+    "sky_conflict",
+    "weather_visibility_mismatch",
+    "weather_sky_mismatch",
+    "weather_temperature_mismatch",
+    "remark_mismatch",
+    "invalid_period",
+    "period_outside_validity",
+]
 
 
 # A dataclass is several times cheaper to construct than a model, and a report has many groups.
@@ -63,6 +84,12 @@ class ReportGroup:
     kind: GroupKind
     decoded_text: Annotated[str | None, Field(description="Null when the group is not understood.")]
     period_index: Annotated[int | None, Field(description="Index into a TAF's `periods`.")] = None
+
+
+class ReportValidationError(ApiModel):
+    code: ValidationCode
+    group_indexes: list[int] = Field(description="Into `groups`. Empty for a missing group.")
+    message: str = Field(description="For display, in English.")
 
 
 class ReportElement(ApiModel):
@@ -138,6 +165,11 @@ class TafPeriod(Conditions):
     valid_to: datetime | None
     transition_end: datetime | None = Field(description="When a BECMG change is complete.")
     probability_pct: int | None
+    continued_period_index: int | None = Field(
+        default=None,
+        description="A TEMPO or PROB is split where a value that it inherits changes. "
+        "Each later part has the index of the first part, to which the groups refer.",
+    )
 
 
 class AviationReport(Conditions):
@@ -166,3 +198,15 @@ class AviationReport(Conditions):
     periods: list[TafPeriod] = Field(default_factory=list)
     altitude_ft: int | None = None
     aircraft: str | None = Field(default=None, description="PIREP type or AIREP call sign.")
+    validation_errors: list[ReportValidationError] = Field(default_factory=list)
+
+
+class DecodeResponse(AviationReport):
+    """The top level is the first report of the text."""
+
+    reports: list[AviationReport] = Field(
+        default_factory=list, description="Every report in order, including the first."
+    )
+    ignored_texts: list[str] = Field(
+        default_factory=list, description="The parts of the text that belong to no report."
+    )
