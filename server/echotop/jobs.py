@@ -1,5 +1,3 @@
-"""Every scheduled job of an API process, and its interval."""
-
 from datetime import timedelta
 
 from echotop.core.scheduler import Job

@@ -1,5 +1,3 @@
-"""Builds the objects that all requests of a process share."""
-
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 
@@ -38,7 +36,7 @@ from echotop.resources.service import ResourceService
 
 
 class Services:
-    """Routes receive single attributes through `provide_service`."""
+    """The singletons of a process. Routes receive attributes through `provide_service`."""
 
     def __init__(
         self, settings: Settings, clock: Clock, database: Database, providers: ProviderClients

@@ -37,7 +37,7 @@ def session_clock():
 
 @pytest.fixture(scope="session")
 def fake_provider_app(session_clock):
-    """Built once, because that takes longer than most tests."""
+    """Session-scoped, because route registration takes longer than most tests."""
     return create_fake_provider_app(session_clock)
 
 

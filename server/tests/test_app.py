@@ -15,7 +15,7 @@ def unreachable_database_url(tmp_path):
     return f"postgresql:///echotop?host={tmp_path}"
 
 
-async def test_health_returns_200_when_database_answers(client):
+async def test_health_returns_200_when_database_is_reachable(client):
     assert (await client.get("/health")).json() == {"status": "ok"}
 
 

@@ -6,7 +6,7 @@ from echotop.core.feeds.models import FeedBody
 
 
 @pytest.mark.parametrize(("next_source", "expected_names"), [("live", []), ("sample", ["alerts"])])
-def test_sample_rows_survive_only_a_restart_with_sample_data(
+def test_rows_are_deleted_when_the_data_source_changes(
     database_url, database_engine, clock, next_source, expected_names
 ):
     set_data_source(database_url, "sample")

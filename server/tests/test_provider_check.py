@@ -17,7 +17,7 @@ async def test_check_passes_and_calls_every_configured_host(settings, providers,
     assert called_hosts == list_configured_hosts(settings)
 
 
-async def test_check_names_each_failure(settings, providers, clock, capsys):
+async def test_check_prints_each_failure(settings, providers, clock, capsys):
     providers.stub_response("day1otlk.png", 404)
     providers.stub_response("/PMD/locations/SPD/", 404)
     providers.stub_response("/v1/forecast", html="<html>Moved</html>")

@@ -1,4 +1,4 @@
-"""One FastAPI app that speaks every provider's wire format, under `/<provider host>/`."""
+"""One FastAPI app that implements every provider's wire format, under `/<provider host>/`."""
 
 from fastapi import FastAPI
 

@@ -1,4 +1,4 @@
-"""The places that the fake geocoder knows, each with its climate and weather scenario."""
+"""The places of the fake geocoder, each with its climate and weather scenario."""
 
 import csv
 import math

@@ -1,5 +1,3 @@
-"""The three daily limits that apply to a request."""
-
 import hashlib
 import hmac
 from dataclasses import dataclass

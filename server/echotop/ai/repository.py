@@ -7,13 +7,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from echotop.ai.models import AiUsage
 from echotop.ai.quotas import Quota
 
-# The length of the day on which DST starts. Without this minimum, a client could name a zone that
-# is about to reach midnight after every reset.
+# The length of the day on which DST starts. Prevents early resets through X-Time-Zone changes.
 MIN_RESET_INTERVAL = timedelta(hours=23)
 
 
 async def increment_usage(session: AsyncSession, quota: Quota, now: datetime) -> AiUsage:
-    """Count one request in one statement. The row stays locked until the transaction ends."""
+    """Increment `request_count` atomically. The row stays locked until the transaction ends."""
     has_expired = col(AiUsage.resets_at) <= now
     next_reset = func.greatest(quota.next_midnight, col(AiUsage.resets_at) + MIN_RESET_INTERVAL)
     statement = (

@@ -42,17 +42,17 @@ class AiService:
         if not self.settings.is_configured:
             raise AiNotConfiguredError("AI_BASE_URL, AI_API_KEY and AI_MODEL must all be set")
 
-        # Counting first prevents concurrent requests from exceeding a limit.
-        usages = await self._count_request(caller)
+        # Incrementing before the call prevents concurrent requests from exceeding a limit.
+        usages = await self._increment_usages(caller)
         device_usage = usages[0]
         try:
             completion = await self.client.fetch_completion(SYSTEM_PROMPT, text)
         except ProviderError as error:
             logger.warning("%s", error)
-            await self._refund_request([device_usage] if _can_be_billed(error) else usages)
+            await self._decrement_usages([device_usage] if _can_be_billed(error) else usages)
             raise
         if await is_disconnected():
-            await self._refund_request([device_usage])
+            await self._decrement_usages([device_usage])
 
         return AiAnswer(
             answer=completion.text,
@@ -65,7 +65,7 @@ class AiService:
         async with self.database.begin_session() as session:
             await repository.delete_expired_usage(session, self.clock())
 
-    async def _count_request(self, caller: Caller) -> list[AiUsage]:
+    async def _increment_usages(self, caller: Caller) -> list[AiUsage]:
         """Increment every count, or none: RateLimitError rolls the transaction back."""
         now = self.clock()
         usages = []
@@ -80,7 +80,7 @@ class AiService:
                 usages.append(usage)
         return usages
 
-    async def _refund_request(self, usages: list[AiUsage]) -> None:
+    async def _decrement_usages(self, usages: list[AiUsage]) -> None:
         async with self.database.begin_session() as session:
             for usage in usages:
                 await repository.decrement_usage(session, usage)

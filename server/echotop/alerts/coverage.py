@@ -1,7 +1,7 @@
 from echotop.geo.bbox import Bbox
 from echotop.geo.grid import GridPoint
 
-# Generous bounds of the provider's land and marine zones. Within them, a point lookup decides.
+# Outer bounds of the provider's zones. Inside them, a point lookup determines coverage.
 COVERAGE_BOUNDS = {
     "Contiguous states": Bbox(-132, 22, -63, 51),
     "Alaska": Bbox(-180, 47, -128, 77),
@@ -14,7 +14,4 @@ COVERAGE_BOUNDS = {
 
 
 def is_within_coverage_bounds(point: GridPoint) -> bool:
-    return any(
-        box.west <= point.lon <= box.east and box.south <= point.lat <= box.north
-        for box in COVERAGE_BOUNDS.values()
-    )
+    return any(box.contains_point(point.lat, point.lon) for box in COVERAGE_BOUNDS.values())

@@ -1,5 +1,3 @@
-"""The provider's station list, indexed by ID and by position."""
-
 from dataclasses import dataclass
 
 from echotop.aviation.schemas import Station
@@ -11,7 +9,7 @@ from echotop.providers.aviation_weather.payloads import StationPayload
 
 LOWEST_PRIORITY = 9
 UNKNOWN_NAME = "UNK"
-# Elsewhere, the provider's `state` is not a code that users know.
+# In other countries, `state` is a provider-internal code.
 COUNTRIES_WITH_STATE_CODES = ("US", "CA")
 
 
@@ -19,7 +17,7 @@ COUNTRIES_WITH_STATE_CODES = ("US", "CA")
 class DirectoryEntry:
     station: Station
     position: LatLon | None
-    # 0 is the most important.
+    # 0 is the highest.
     priority: int
     iata_id: str | None
     faa_id: str | None

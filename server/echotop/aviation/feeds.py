@@ -1,4 +1,4 @@
-"""The polled cache files. Reports stay undecoded until a request needs them."""
+"""The polled cache files. Reports are decoded on demand."""
 
 from collections.abc import Callable
 from dataclasses import dataclass

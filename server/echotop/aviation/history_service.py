@@ -43,7 +43,7 @@ class HistoryService:
         return history, history.fetched_at + ttl
 
     async def _fetch_reports(self, station_id: str, hours: int) -> list[AviationReport]:
-        """Return the newest first. The version received last replaces others of the same time."""
+        """Return reports newest first. For equal times, the latest `receipt_time` is kept."""
         rows = await self.client.fetch_metar_history(station_id, hours)
         reports_by_times: dict[tuple[datetime, datetime], AviationReport] = {}
         for row in sorted(rows, key=lambda row: row.receipt_time):

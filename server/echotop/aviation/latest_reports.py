@@ -35,7 +35,7 @@ def has_report_since(reports: ReportsByStation, station_id: str, cutoff: datetim
 
 
 class LatestReports:
-    """Remembers a station's last report after the provider drops it from its cache file."""
+    """Retains a station's last report for RETENTION_HOURS after it leaves the cache file."""
 
     def __init__(self) -> None:
         self._reports: ReportsByStation = {}

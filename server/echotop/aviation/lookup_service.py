@@ -53,7 +53,7 @@ class LookupService:
         self, station_ids: list[str], directory: dict[str, DirectoryEntry], quota: ClientQuota
     ) -> tuple[dict[str, AviationReport | None], list[str]]:
         """Return reports that predate this process, and the IDs whose lookup failed."""
-        # A mistyped ID must not use up the provider's rate limit.
+        # An unknown station ID must not consume the provider's rate limit.
         reporting_ids = [
             station_id
             for station_id in station_ids

@@ -39,7 +39,7 @@ class MapService:
         if thinning_key not in self._thinned_ids:
             self._thinned_ids[thinning_key] = thin_stations(positions, zoom)
         thinned_ids = self._thinned_ids[thinning_key]
-        ids_in_bbox = _list_ids_in_bbox(positions, bbox)
+        ids_in_bbox = [key for key, position in positions.items() if bbox.contains_point(*position)]
         shown_ids = [station_id for station_id in ids_in_bbox if station_id in thinned_ids]
         return StationMap(
             source=AVIATION_SOURCE,
@@ -50,15 +50,6 @@ class MapService:
                 for key in shown_ids[:MAX_MAP_STATION_COUNT]
             ],
         )
-
-
-def _list_ids_in_bbox(positions: dict[str, LatLon], bbox: Bbox) -> list[str]:
-    boxes = bbox.split_at_antimeridian()
-    return [
-        station_id
-        for station_id, (lat, lon) in positions.items()
-        if bbox.south <= lat <= bbox.north and any(box.west <= lon <= box.east for box in boxes)
-    ]
 
 
 def _build_map_station(station_id: str, position: LatLon, raw_report: RawReport) -> MapStation:

@@ -1,14 +1,10 @@
-"""Selection of stations whose map markers do not overlap."""
-
-import math
 from collections import defaultdict
 from collections.abc import Mapping
 from itertools import product
 
 from echotop.geo.geodesy import LatLon
+from echotop.geo.tiles import TileIndex
 
-# The width of the world at zoom 0.
-WORLD_SIZE_POINTS = 256
 MARKER_SPACING_POINTS = 50
 MAX_MERCATOR_LAT = 85
 
@@ -16,7 +12,7 @@ Point = tuple[float, float]
 
 
 def thin_stations(positions: Mapping[str, LatLon], zoom: int) -> set[str]:
-    """Return the IDs to show at `zoom`. Of two stations that collide, the earlier one is kept."""
+    """Return the IDs to show at `zoom`. On overlap, the first in `positions` is kept."""
     points_by_cell: defaultdict[tuple[int, int], list[Point]] = defaultdict(list)
     station_ids: set[str] = set()
     for station_id, position in positions.items():
@@ -32,6 +28,6 @@ def thin_stations(positions: Mapping[str, LatLon], zoom: int) -> set[str]:
 
 def _project_position(position: LatLon, zoom: int) -> Point:
     """Return Web Mercator coordinates in units of the marker spacing."""
-    lat = math.radians(max(-MAX_MERCATOR_LAT, min(MAX_MERCATOR_LAT, position[0])))
-    scale = WORLD_SIZE_POINTS * 2**zoom / MARKER_SPACING_POINTS
-    return (position[1] / 360 + 0.5) * scale, (0.5 - math.asinh(math.tan(lat)) / math.tau) * scale
+    lat = max(-MAX_MERCATOR_LAT, min(MAX_MERCATOR_LAT, position[0]))
+    x, y = TileIndex(zoom, 0, 0).convert_to_pixel(position[1], lat)
+    return x / MARKER_SPACING_POINTS, y / MARKER_SPACING_POINTS

@@ -1,5 +1,3 @@
-"""Conversion of the provider's airport record to runway ends with a stated north reference."""
-
 import re
 
 from echotop.aviation.schemas import Runway, RunwayEnd
@@ -8,7 +6,7 @@ from echotop.providers.aviation_weather.payloads import AirportPayload, RunwayPa
 DESIGNATOR_PATTERN = re.compile(r"(?P<number>0?[1-9]|[12]\d|3[0-6])(?P<suffix>[A-Z]{0,2})")
 DIMENSION_PATTERN = re.compile(r"(\d+)x(\d+)")
 VARIATION_PATTERN = re.compile(r"(\d+(?:\.\d+)?)([EW])")
-# The provider does not document the reference of `alignment`. Its FAA records fit true north.
+# The provider does not document the reference of `alignment`. FAA values match true north.
 TRUE_ALIGNMENT_SOURCE = "FAA"
 
 
@@ -43,14 +41,11 @@ def _build_runway(payload: RunwayPayload, is_alignment_true: bool) -> Runway:
 
 
 def _build_end(designator: re.Match[str], true_heading_deg: float | None) -> RunwayEnd:
-    if true_heading_deg is not None:
-        heading_deg = round(true_heading_deg) % 360 or 360
-        return RunwayEnd(
-            designator=designator[0], heading_deg=heading_deg, heading_reference="true"
-        )
+    heading_deg = int(designator["number"]) * 10 if true_heading_deg is None else true_heading_deg
+    # Near the magnetic pole, runways are numbered from true north and marked with T.
+    is_true = true_heading_deg is not None or designator["suffix"].endswith("T")
     return RunwayEnd(
         designator=designator[0],
-        heading_deg=int(designator["number"]) * 10,
-        # Near the magnetic pole, runways are numbered from true north and marked with T.
-        heading_reference="true" if designator["suffix"].endswith("T") else "magnetic",
+        heading_deg=round(heading_deg) % 360 or 360,
+        heading_reference="true" if is_true else "magnetic",
     )

@@ -56,16 +56,12 @@ def _build_search(
 
 
 def _summarize_station(entry: DirectoryEntry, metars: ReportsByStation) -> StationSummary:
-    station = entry.station
-    if station.icao not in metars:
-        return StationSummary(
-            **vars(station), iata=entry.iata_id, category=None, observed_at=None, weather_codes=[]
-        )
-    metar = decode_raw_report(metars[station.icao])
+    raw_report = metars.get(entry.station.icao)
+    metar = decode_raw_report(raw_report) if raw_report else None
     return StationSummary(
-        **vars(station),
+        **vars(entry.station),
         iata=entry.iata_id,
-        category=metar.category,
-        observed_at=metar.observed_at,
-        weather_codes=list_weather_codes(metar),
+        category=metar.category if metar else None,
+        observed_at=metar.observed_at if metar else None,
+        weather_codes=list_weather_codes(metar) if metar else [],
     )

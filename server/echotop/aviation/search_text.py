@@ -1,5 +1,3 @@
-"""The form in which station names and typed text are compared."""
-
 import re
 import unicodedata
 from itertools import pairwise
@@ -17,7 +15,7 @@ ABBREVIATIONS = {
     "MT": "MOUNT",
 }
 SYNONYMS = ABBREVIATIONS | {word: abbreviation for abbreviation, word in ABBREVIATIONS.items()}
-# Users type these, but most names omit them.
+# Common in queries, but absent from most station names.
 STOP_WORDS = {"AIRPORT"}
 
 
@@ -29,7 +27,7 @@ def split_search_words(text: str) -> list[str]:
 
 
 def build_search_text(text: str) -> str:
-    """Put a space before each word, so that a substring test finds a word prefix."""
+    """Prefix each word with a space, so that a substring test matches only word prefixes."""
     words = split_search_words(text)
     synonyms = [SYNONYMS[word] for word in words if word in SYNONYMS]
     # The provider writes "La Guardia" where users type "LaGuardia".

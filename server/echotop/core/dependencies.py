@@ -1,12 +1,10 @@
-"""FastAPI dependencies that every feature can use."""
-
 from collections.abc import Awaitable, Callable
 from datetime import timedelta
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import Depends, Request, Response, params
 
-from echotop.core.client_address import get_client_address
 from echotop.core.clock import Clock
 from echotop.core.limits.miss_limiter import ClientQuota, MissLimiter
 from echotop.core.settings.miss_limits import MissLimitName
@@ -19,6 +17,17 @@ def provide_service(name: str) -> Callable[[Request], Awaitable[object]]:
         return getattr(request.state.services, name)
 
     return get_service
+
+
+async def get_client_address(request: Request) -> str:
+    """Return the IPv4 address or the IPv6 /64 network that per-client limits count against."""
+    # Uvicorn has already applied X-Forwarded-For if the peer is in FORWARDED_ALLOW_IPS.
+    host = request.client.host if request.client else "unknown"
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
 
 
 ClockDep = Annotated[Clock, Depends(provide_service("clock"))]

@@ -1,5 +1,3 @@
-"""Conversion of every failure to one response body."""
-
 from http import HTTPStatus
 from typing import Any
 

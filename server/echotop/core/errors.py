@@ -1,6 +1,3 @@
-"""Domain errors. `error_handlers` converts each to the common error body."""
-
-
 class ApiError(Exception):
     status_code = 500
     code = "internal_error"

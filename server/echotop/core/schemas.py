@@ -1,5 +1,3 @@
-"""Base classes of every request and response body."""
-
 from datetime import datetime
 
 from pydantic import BaseModel, ConfigDict, Field

@@ -1,5 +1,3 @@
-"""Conversion of provider rows to the API's forecast."""
-
 from collections import defaultdict
 from datetime import date, datetime, timedelta
 from itertools import pairwise
@@ -57,7 +55,7 @@ def build_forecast(rows: ForecastRows, fetched_at: datetime) -> Forecast:
         elevation_m=rows.elevation_m,
         current=_build_current(rows.current),
         hourly=[hour for day in dates for hour in hours_by_date[day]],
-        daily=[_include_current(day, rows.current) if day.date == today else day for day in days],
+        daily=[_extend_extremes(day, rows.current) if day.date == today else day for day in days],
         quarter_hourly=[
             QuarterHourPoint(time=row.time - QUARTER_HOUR, precip_mm=row.precipitation)
             for row in rows.quarter_hourly
@@ -91,7 +89,7 @@ def _build_current(row: CurrentRow) -> CurrentObs:
 
 
 def _build_hour(start_row: HourlyRow, end_row: HourlyRow) -> HourlyPoint:
-    """Take period values from `end_row`; otherwise rain would be announced an hour late."""
+    """Read period values from `end_row`, because the provider labels a period by its end."""
     has_period_code = any(row.weather_code in PRECIPITATION_CODES for row in (start_row, end_row))
     snowfall_cm = _convert_mm_to_cm(end_row.snowfall)
     return HourlyPoint(
@@ -116,7 +114,7 @@ def _build_hour(start_row: HourlyRow, end_row: HourlyRow) -> HourlyPoint:
 
 
 def _include_current_precipitation(hour: HourlyPoint, current_code: int | None) -> HourlyPoint:
-    """The current and hourly sections can disagree; an hour must not read as dry while it rains."""
+    """Override a dry `hour.weather_code` when `current_code` reports precipitation."""
     if current_code not in PRECIPITATION_CODES or hour.weather_code in PRECIPITATION_CODES:
         return hour
     precip_type = classify_precipitation(
@@ -142,8 +140,8 @@ def _build_day(local_date: date, row: DailyRow, hours: list[HourlyPoint]) -> Dai
     )
 
 
-def _include_current(day: DailyPoint, row: CurrentRow) -> DailyPoint:
-    """The daily extremes are of whole hours, so the current 15-minute values can exceed them."""
+def _extend_extremes(day: DailyPoint, row: CurrentRow) -> DailyPoint:
+    """Extend the hourly-based extremes of `day` to include the 15-minute values of `row`."""
     extremes = {}
     if row.temperature_2m is not None and day.min_c is not None and day.max_c is not None:
         extremes["min_c"] = min(day.min_c, row.temperature_2m)

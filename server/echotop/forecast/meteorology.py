@@ -1,5 +1,3 @@
-"""Humidity and feels-like formulas."""
-
 import math
 
 MAGNUS_A = 17.625
@@ -20,7 +18,7 @@ def compute_relative_humidity_pct(temp_c: float, dew_point_c: float) -> float:
 def compute_feels_like_c(
     temp_c: float, humidity_pct: float | None, wind_kt: float | None
 ) -> float | None:
-    """Return None when the input that decides the result at `temp_c` is missing."""
+    """Return None if the formula for `temp_c` requires an argument that is None."""
     if temp_c >= HEAT_INDEX_MIN_TEMP_C:
         if humidity_pct is None:
             return None

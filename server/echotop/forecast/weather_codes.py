@@ -1,4 +1,4 @@
-"""Rules over WMO weather codes: precipitation type and the code that represents a day."""
+"""Classification and daily aggregation of WMO weather codes."""
 
 from collections.abc import Sequence
 from statistics import mean
@@ -41,7 +41,7 @@ def classify_precipitation(
 
 
 def derive_daily_weather_code(hours: Sequence[HourlyPoint]) -> int | None:
-    """Replace the provider's daily code, a numeric maximum in which one foggy hour wins."""
+    """Aggregate `hours`. The provider's daily code is a maximum, which one hour determines."""
     codes = [hour.weather_code for hour in hours if hour.weather_code is not None]
     if not codes:
         return None

@@ -41,7 +41,7 @@ def merge_areas(geometries: Sequence[BaseGeometry]) -> BaseGeometry:
 def simplify_outward(area: BaseGeometry, tolerance_deg: float) -> BaseGeometry:
     """Return a simpler area that contains `area` and is at most 3 × `tolerance_deg` larger.
 
-    Plain simplification would cut off land and open gaps between adjacent zones.
+    `simplify` alone would exclude parts of `area` and create gaps between adjacent zones.
     """
     buffered_area = area.simplify(tolerance_deg / 4).buffer(tolerance_deg * 1.6, quad_segs=3)
     return buffered_area.simplify(tolerance_deg)

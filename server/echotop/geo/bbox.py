@@ -25,6 +25,10 @@ class Bbox(NamedTuple):
     east: int
     north: int
 
+    def contains_point(self, lat: float, lon: float) -> bool:
+        boxes = self.split_at_antimeridian()
+        return self.south <= lat <= self.north and any(box.west <= lon <= box.east for box in boxes)
+
     def split_at_antimeridian(self) -> list["Bbox"]:
         if self.west <= self.east:
             return [self]

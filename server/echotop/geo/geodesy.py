@@ -1,5 +1,3 @@
-"""Great-circle distance and bearing between (lat, lon) pairs in degrees."""
-
 from math import asin, atan2, cos, degrees, radians, sin, sqrt
 
 LatLon = tuple[float, float]

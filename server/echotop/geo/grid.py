@@ -31,7 +31,7 @@ class GridPoint:
 
 
 def parse_grid_point(grid: str) -> GridPoint:
-    """Reject a finer position instead of rounding it, so that a client bug is noticed."""
+    """Reject more than one decimal instead of rounding, which would hide a client bug."""
     match = GRID_PATTERN.fullmatch(grid)
     if match is None:
         raise InvalidInputError(

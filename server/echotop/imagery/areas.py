@@ -1,8 +1,4 @@
-"""Where each layer observes the weather.
-
-A radar mosaic's image extends far beyond the range of its radars and is transparent there, exactly
-as in dry weather. Each area therefore has an approximate coverage inside its bounds.
-"""
+"""Layer extents. Outside `coverage`, a transparent pixel means no data, not no precipitation."""
 
 import csv
 from dataclasses import dataclass

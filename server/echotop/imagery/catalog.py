@@ -1,5 +1,3 @@
-"""Every layer that the server offers, in order of preference."""
-
 from collections.abc import Iterator
 from dataclasses import replace
 from functools import cache
@@ -110,6 +108,7 @@ LIGHTNING_LAYER = Layer(
     max_delay_minutes=60,
 )
 
+# In order of preference.
 LAYERS = {
     layer.id: layer for layer in (*_list_radar_layers(), *_list_satellite_layers(), LIGHTNING_LAYER)
 }

@@ -13,7 +13,7 @@ from echotop.providers.imagery.sources import Source
 MAX_FRAME_COUNT = 12
 TIME_LIST_TTL = timedelta(minutes=1)
 MAX_CLOCK_SKEW = timedelta(minutes=5)
-# A client keeps a frame list for some minutes, during which its tiles must stay available.
+# A frame's tiles must remain available while clients cache the frame list.
 MIN_REMAINING_LIFETIME = timedelta(minutes=5)
 
 
@@ -27,9 +27,9 @@ def format_frame_id(time: datetime) -> str:
 
 
 def select_frame_times(times: list[datetime], interval_minutes: int) -> list[datetime]:
-    """Return the newest time, after the time nearest to each earlier multiple of the interval.
+    """Return the time nearest to each multiple of `interval_minutes`, and the newest time last.
 
-    The multiples are fixed, so a refresh keeps the earlier frames and their cached tiles.
+    The multiples are fixed, so the earlier frames and their cached tiles remain valid.
     """
     candidates_by_step: dict[int, list[tuple[float, datetime]]] = {}
     for time in times:

@@ -23,7 +23,7 @@ class Layer:
     area: Area
     legend: ImageryLegend
     provider_layer_name: str
-    # The data has no more detail at deeper levels, so their tiles are enlarged from this level.
+    # Tiles of a higher zoom level are upscaled from this level.
     native_zoom: int
     frame_interval_minutes: int
     max_delay_minutes: int

@@ -52,6 +52,6 @@ async def get_imagery_tile(
     except ApiError:
         if not placeholder:
             raise
-        # A map view draws nothing for an error status, which looks like dry weather.
+        # Map views render a failed tile as transparent, the same as no precipitation.
         return Response(get_placeholder_tile(), headers=PLACEHOLDER_HEADERS, media_type="image/png")
     return Response(png, headers=TILE_HEADERS, media_type="image/png")

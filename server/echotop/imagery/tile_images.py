@@ -1,5 +1,3 @@
-"""Pixel operations on PNG tiles."""
-
 from functools import cache
 from io import BytesIO
 

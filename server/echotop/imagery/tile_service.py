@@ -26,7 +26,7 @@ def _measure_entry(png: bytes) -> int:
 
 
 class TileService:
-    """A tile never changes, so it stays in memory until the byte limit evicts it."""
+    """Tiles are immutable, so the LRU cache has no TTL."""
 
     def __init__(self, clients: dict[Source, ImageryClient], clock: Clock, max_bytes: int) -> None:
         self._clients = clients

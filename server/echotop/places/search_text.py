@@ -1,5 +1,3 @@
-"""Translation of typed search text to the forms that the geocoder understands."""
-
 import re
 import unicodedata
 from typing import NamedTuple
@@ -36,7 +34,7 @@ def list_search_attempts(normalized_query: str) -> list[SearchAttempt]:
 
     attempts = [SearchAttempt(normalized_query)]
     if "," not in normalized_query:
-        # The geocoder reads a state or country only after a comma.
+        # The geocoder parses a state or country only after a comma.
         words = normalized_query.split()
         for word_count in range(1, min(MAX_QUALIFIER_WORD_COUNT + 1, len(words))):
             name, qualifier = " ".join(words[:-word_count]), " ".join(words[-word_count:])

@@ -1,5 +1,3 @@
-"""Converts catalog entries and provider content to response bodies."""
-
 from datetime import datetime
 
 from echotop.products.catalog import TOPICS, CatalogEntry, ProductDefinition, ProductFormat
@@ -69,8 +67,4 @@ def build_image_content(definition: ProductDefinition, cached: CachedImage) -> P
 
 
 def _get_kind(product_format: ProductFormat) -> ProductKind:
-    match product_format:
-        case "nws_text" | "swpc_text":
-            return "text"
-        case _:
-            return product_format
+    return "text" if product_format in ("nws_text", "swpc_text") else product_format

@@ -14,11 +14,11 @@ from echotop.products.schemas import TopicMapLayer
 ProductFormat = Literal["nws_text", "swpc_text", "image", "storms", "kp_index", "scales"]
 
 OFFICE_PLACEHOLDER = "{office}"
-# Issuances are often somewhat late, and the server and the app each cache for some minutes.
+# Allows for late issuance and for the cache TTLs of the server and the app.
 CADENCE_TOLERANCE_FACTOR = 1.25
 CADENCE_TOLERANCE = timedelta(minutes=30)
 
-# The National Hurricane Center files each storm's texts under one of 15 rotating bins.
+# The National Hurricane Center assigns each storm's texts to one of 15 rotating bins.
 STORM_BINS = [f"{basin}{number}" for basin in ("AT", "EP", "CP") for number in range(1, 6)]
 STORM_TEXT_TYPES = {"Advisory": "TCP", "Discussion": "TCD"}
 

@@ -1,5 +1,3 @@
-"""Makes the one provider call that a product definition describes, without a cache."""
-
 from dataclasses import dataclass
 from http import HTTPStatus
 
@@ -61,6 +59,6 @@ class ProductFetcher:
 
     async def _fetch_storms(self) -> ProductContent:
         storms = build_storms(await self.nhc.fetch_active_storms())
-        # An empty list has no time of its own; it describes the moment of the request.
+        # An empty list has no timestamp, so it gets the fetch time.
         issued_at = max((storm.updated_at for storm in storms), default=self.clock())
         return ProductContent(issued_at=issued_at, storms=storms)

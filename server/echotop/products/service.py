@@ -38,7 +38,7 @@ class ProductService:
             product = await self._fetch_product(definition)
             return product, product.fetched_at + PRODUCT_TTL
 
-        # The key names the office instead of the grid point, so its whole area shares one entry.
+        # `address` contains the office ID, so all grid points of an office share one entry.
         key = f"product:v1:{definition.id}:{definition.address}"
         return await self.cache.get_or_load(key, Product, load_product, quota)
 

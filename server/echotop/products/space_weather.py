@@ -10,7 +10,11 @@ KP_HISTORY = timedelta(days=3)
 
 def build_kp_content(rows: list[KpRow], now: datetime) -> ProductContent:
     readings = [
-        KpReading(time=row.time_tag.replace(tzinfo=UTC), kp=row.kp, storm_level=_get_level(row.kp))
+        KpReading(
+            time=row.time_tag.replace(tzinfo=UTC),
+            kp=row.kp,
+            storm_level=_compute_storm_level(row.kp),
+        )
         for row in rows
         if row.kp is not None and 0 <= row.kp <= 9
     ]
@@ -36,7 +40,7 @@ def build_scales_content(payload: ScalesPayload) -> ProductContent:
     return ProductContent(issued_at=issued_at, scales=scales)
 
 
-def _get_level(kp: float) -> int:
+def _compute_storm_level(kp: float) -> int:
     """Kp has steps of one third. G1 starts at 5− (4.67), and 9− (8.67) is still G4."""
     return 5 if kp == 9 else min(4, max(0, round(kp) - 4))
 

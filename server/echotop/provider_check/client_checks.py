@@ -1,5 +1,3 @@
-"""Checks of the forecast, geocoding, alert, imagery, aviation and AI clients."""
-
 from functools import partial
 from typing import Any
 
@@ -11,7 +9,6 @@ from echotop.core.settings.ai import AiSettings
 from echotop.geo.grid import GridPoint
 from echotop.geo.tiles import TileIndex
 from echotop.imagery.catalog import LAYERS
-from echotop.imagery.layer import Layer
 from echotop.provider_check.runner import Checks, CheckWarning, require_items
 from echotop.providers.clients import ProviderClients
 
@@ -28,9 +25,7 @@ def list_client_checks(providers: ProviderClients, ai: AiSettings, clock: Clock)
         "geocoding": partial(_check_geocoding, providers),
         "alerts/list": partial(_check_alert_list, providers, clock),
         "alerts/point-and-zone": partial(_check_point_and_zone, providers),
-        **{
-            f"imagery/{key}": partial(_check_layer, providers, clock, LAYERS[key]) for key in LAYERS
-        },
+        **{f"imagery/{key}": partial(_check_layer, providers, clock, key) for key in LAYERS},
         **{f"aviation/{file.name}": partial(_check_cache_file, providers, file) for file in files},
         "aviation/api": partial(_check_aviation_api, providers),
         "ai": partial(_check_ai, providers, ai),
@@ -53,7 +48,8 @@ async def _check_point_and_zone(providers: ProviderClients) -> None:
     await providers.nws.fetch_zone_geometry(point.zone_ids[0])
 
 
-async def _check_layer(providers: ProviderClients, clock: Clock, layer: Layer) -> None:
+async def _check_layer(providers: ProviderClients, clock: Clock, layer_id: str) -> None:
+    layer = LAYERS[layer_id]
     client = providers.imagery[layer.source]
     times = await client.fetch_times(layer.provider_layer_name)
     require_items(times, "frame time")

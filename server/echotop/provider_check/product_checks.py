@@ -1,5 +1,3 @@
-"""Checks of the product catalog and the resource lists."""
-
 from datetime import datetime
 from functools import partial
 

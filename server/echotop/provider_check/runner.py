@@ -1,7 +1,6 @@
 import asyncio
 from collections.abc import Awaitable, Callable, Sized
-from dataclasses import dataclass
-from typing import Literal
+from typing import Literal, NamedTuple
 
 from echotop.core.errors import ProviderError
 
@@ -13,11 +12,10 @@ MAX_CONCURRENCY = 4
 
 
 class CheckWarning(Warning):
-    """The provider answered in the expected format, but the result needs a review."""
+    """The response is valid, but needs manual review."""
 
 
-@dataclass(frozen=True)
-class CheckResult:
+class CheckResult(NamedTuple):
     name: str
     outcome: Literal["ok", "warning", "FAILED"]
     detail: str = ""

@@ -1,5 +1,3 @@
-"""Parsing of provider lists in which single rows are often malformed."""
-
 from contextlib import suppress
 
 from pydantic import JsonValue, RootModel, ValidationError

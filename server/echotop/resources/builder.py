@@ -25,11 +25,10 @@ class ResourceInputs:
 
 def build_resources(inputs: ResourceInputs, now: datetime, *, has_flight_links: bool) -> Resources:
     camera_lists = [snapshot.data for snapshot in inputs.cameras if snapshot]
-    fetch_times = [snapshot.fetched_at for snapshot in inputs.cameras if snapshot]
-    fetch_times += [inputs.radio.fetched_at] if inputs.radio else []
+    fetch_times = [snapshot.fetched_at for snapshot in (inputs.radio, *inputs.cameras) if snapshot]
     radio_stations = _list_radio_stations(inputs, now)
-    # A nearby transmitter also indicates a US place, for when the point lookup has failed.
-    is_us_place = inputs.nws_point is not None or bool(radio_stations)
+    # A nearby transmitter identifies a US location when the point lookup fails.
+    is_us_location = inputs.nws_point is not None or bool(radio_stations)
     return Resources(
         source=RESOURCES_SOURCE,
         fetched_at=min((time for time in fetch_times if now - time <= MAX_LIST_AGE), default=now),
@@ -37,7 +36,7 @@ def build_resources(inputs: ResourceInputs, now: datetime, *, has_flight_links: 
         flight_links=links.list_area_flight_links(inputs.point) if has_flight_links else [],
         airport_link=links.AIRPORT_LINK if has_flight_links else None,
         cameras=nearby.list_cameras(camera_lists, inputs.point, now),
-        faa_camera_url=links.build_faa_camera_url(inputs.point) if is_us_place else None,
+        faa_camera_url=links.build_faa_camera_url(inputs.point) if is_us_location else None,
         unavailable_sections=_list_unavailable_sections(inputs, now),
     )
 
@@ -49,7 +48,7 @@ def _list_radio_stations(inputs: ResourceInputs, now: datetime) -> list[RadioSta
     stations = nearby.list_radio_stations(inputs.radio.data, inputs.point, assigned_call_sign)
     if _is_current(inputs.radio, now):
         return stations
-    # Frequencies rarely change, but an old "normal" status must not be shown as current.
+    # Frequencies rarely change, but the `status` of a stale list is unreliable.
     return [station.model_copy(update={"status": "unknown"}) for station in stations]
 
 

@@ -19,7 +19,7 @@ logger = logging.getLogger(__name__)
 
 LIST_INTERVAL = timedelta(hours=1)
 REFUSAL_STATUSES = (HTTPStatus.UNAUTHORIZED, HTTPStatus.FORBIDDEN, HTTPStatus.TOO_MANY_REQUESTS)
-# Stored in place of a refused list, so that the provider is not called again for an interval.
+# A sentinel body for REFUSAL_STATUSES, which delays the next call by LIST_INTERVAL.
 REFUSED_LIST_BODY = b"refused"
 
 
@@ -40,7 +40,7 @@ class CameraFeed(PolledFeed[SiteList[Camera]]):
         except ProviderStatusError as error:
             if error.response.status_code not in REFUSAL_STATUSES:
                 raise
-            logger.warning("Hiding a camera source: %s", error)
+            logger.warning("Disabled a camera feed until the next poll: %s", error)
             return REFUSED_LIST_BODY
 
     def _parse_list(self, body: bytes, fetched_at: datetime) -> SiteList[Camera]:

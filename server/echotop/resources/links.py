@@ -4,7 +4,7 @@ from echotop.geo.grid import GridPoint
 from echotop.resources.schemas import AirportLink, FlightLink
 
 FLIGHT_MAP_ZOOM = 9
-# The trackers' Web Mercator maps end here.
+# The latitude limit of Web Mercator.
 MAX_FLIGHT_MAP_LAT = 85
 FAA_MAP_MARGIN_DEG = 1.5
 

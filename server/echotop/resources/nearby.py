@@ -1,5 +1,3 @@
-"""Selects the transmitters and cameras near a grid point."""
-
 from collections.abc import Iterable, Mapping
 from datetime import datetime, timedelta
 from typing import Generic, TypeVar
@@ -13,7 +11,7 @@ from echotop.resources.schemas import NearbyCamera, RadioStation
 
 Site = TypeVar("Site", Transmitter, Camera)
 
-# A transmitter reaches about 35 nm over level ground, and farther from a mountain.
+# Transmitter range is about 35 nm over flat terrain, and more from a high site.
 MAX_RADIO_DISTANCE_NM = 65
 MAX_RADIO_COUNT = 4
 MAX_CAMERA_DISTANCE_NM = 86

@@ -27,7 +27,7 @@ class ResourceService:
     settings: ResourcesSettings
 
     async def get_resources(self, point: GridPoint, quota: ClientQuota) -> Resources:
-        # The inputs load concurrently and fail separately, so one outage hides only its section.
+        # A failed input is None and affects only its own section.
         nws_point, radio, cameras = await asyncio.gather(
             self._find_point(point, quota),
             self.feeds.radio.find_snapshot(),
@@ -50,7 +50,7 @@ class ResourceService:
             image = replace(await feed.client.fetch_image(camera), body=b"")
             return create_cached_image(image, self.clock()), self.clock() + THUMBNAIL_TTL
 
-        # The capture time is in the key, so that the image is never older than its label.
+        # A new `captured_at` invalidates the entry.
         key = f"camera-thumbnail:v1:{camera_id}:{camera.captured_at}"
         return await self.cache.get_or_load(key, CachedImage, load_thumbnail, quota)
 

@@ -27,7 +27,7 @@ async def test_request_21_is_429_until_local_midnight(client, clock):
     assert int(response.headers["Retry-After"]) == (CHICAGO_MIDNIGHT - clock.now).total_seconds()
 
 
-async def test_40_concurrent_requests_to_two_processes_give_20_answers(create_client, providers):
+async def test_20_of_40_concurrent_requests_to_two_processes_succeed(create_client, providers):
     clients = [await create_client(), await create_client()]
 
     responses = await asyncio.gather(*(ask_ai(client) for client in clients * 20))
@@ -103,7 +103,7 @@ async def test_refund_after_midnight_does_not_change_new_count(client, clock, pr
 
 
 @pytest.mark.parametrize(("elapsed_hours", "expected_row_count"), [(1, 3), (48, 0)])
-async def test_scheduled_job_deletes_only_old_counts(
+async def test_prune_job_deletes_only_expired_usage_rows(
     client, services, clock, elapsed_hours, expected_row_count
 ):
     await ask_ai(client)

@@ -89,7 +89,7 @@ async def test_provider_failure_is_503_and_not_counted(client, providers, status
     assert providers.count_requests() == 1
 
 
-async def test_missing_provider_settings_have_their_own_error_code(create_client):
+async def test_missing_provider_settings_return_ai_not_configured(create_client):
     response = await ask_ai(await create_client(ai=AiSettings(base_url="")))
 
     assert (response.status_code, response.json()["code"]) == (503, "ai_not_configured")

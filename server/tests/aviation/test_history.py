@@ -35,7 +35,7 @@ async def test_correction_replaces_its_original(client, providers, clock):
     assert [report["isCorrection"] for report in await get_reports(client)] == [True]
 
 
-async def test_report_from_another_day_replaces_nothing(client, providers, clock):
+async def test_reports_of_different_days_with_equal_obs_time_are_kept(client, providers, clock):
     time = clock.now - timedelta(hours=1)
     misdated_text = build_row(time - timedelta(days=1))["rawOb"]
     rows = [build_row(time), build_row(time, receipt_delay_minutes=40) | {"rawOb": misdated_text}]
@@ -44,7 +44,7 @@ async def test_report_from_another_day_replaces_nothing(client, providers, clock
     assert [report["raw"] for report in await get_reports(client)] == [row["rawOb"] for row in rows]
 
 
-async def test_truncated_result_is_continued_with_date(services, providers, clock):
+async def test_truncated_result_is_paginated_with_date(services, providers, clock):
     times = [clock.now - timedelta(minutes=5 * index) for index in range(1000)]
 
     def respond_with_page(request):

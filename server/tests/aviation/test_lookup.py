@@ -46,7 +46,7 @@ async def test_invalid_ids_are_rejected_without_a_provider_call(client, provider
     assert providers.count_requests() == 0
 
 
-async def test_unknown_id_does_not_hide_other_stations(client):
+async def test_unknown_id_does_not_exclude_other_stations(client):
     lookup = await get_lookup(client, "ZZZZ,K13K")
 
     assert [station["icao"] for station in lookup["stations"]] == ["K13K"]
@@ -75,7 +75,7 @@ async def test_station_that_leaves_the_cache_file_keeps_its_last_report(
     assert providers.count_requests("/api/data/") == 0
 
 
-async def test_report_that_predates_the_process_comes_from_one_history_call(client, providers):
+async def test_station_absent_from_feed_makes_one_history_call(client, providers):
     await get_lookup(client, "KGPH,KMCI")
     [station] = (await get_lookup(client, "KGPH"))["stations"]
 
@@ -135,7 +135,7 @@ async def test_provider_outage_without_data_is_503(client, providers):
     assert (await client.get("/aviation?ids=KMCI")).status_code == 503
 
 
-async def test_report_without_time_group_takes_the_provider_time(client, providers):
+async def test_observed_at_defaults_to_the_provider_time(client, providers):
     stub_metar_file(providers, "METAR KJFK 18010KT 10SM CLR,KJFK,2027-05-14T17:51:00.000Z")
 
     [station] = (await get_lookup(client, "KJFK"))["stations"]

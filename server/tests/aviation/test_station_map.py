@@ -33,7 +33,7 @@ async def test_low_zoom_keeps_the_major_airport(client):
     assert station_map["totalCount"] > 10
 
 
-async def test_panning_does_not_change_the_selection(client):
+async def test_thinning_is_independent_of_bbox(client):
     wide_ids = get_ids(await get_map(client, "-98,36,-91,42", 7))
     southern_ids = get_ids(await get_map(client, "-98,36,-91,39", 7))
 

@@ -45,7 +45,7 @@ async def test_second_instance_reads_entry_from_database(create_client, provider
     assert providers.count_requests() == 1
 
 
-async def test_provider_failure_returns_last_good_entry(create_client, clock, fail_provider):
+async def test_provider_failure_returns_stale_entry(create_client, clock, fail_provider):
     expected_body = (await (await create_client()).get(FORECAST_URL)).json()
     clock.advance_time(hours=2)
     fail_provider()

@@ -16,7 +16,7 @@ def check_counts(first_count, second_count, interval_count=1):
 
 
 @pytest.mark.parametrize(("first_count", "second_count"), [(100, 50), (19, 0)])
-def test_ordinary_decrease_is_accepted_silently(caplog, first_count, second_count):
+def test_small_decrease_is_accepted_without_a_warning(caplog, first_count, second_count):
     check_counts(first_count, second_count)
 
     assert caplog.text == ""

@@ -27,12 +27,12 @@ async def test_cancelled_request_does_not_fail_other_waiters(
     url = await get_url(client)
     call_event, release_event = asyncio.Event(), asyncio.Event()
 
-    async def answer_after_release(request):
+    async def respond_after_release(request):
         call_event.set()
         await release_event.wait()
         return await providers.send_to_fake(request)
 
-    providers.stub_handler(provider_url_part, answer_after_release)
+    providers.stub_handler(provider_url_part, respond_after_release)
     first_request, second_request = (asyncio.create_task(client.get(url)) for _ in range(2))
     await call_event.wait()
 

@@ -70,7 +70,7 @@ async def test_expired_entry_in_memory_is_refreshed(client, clock, start_outage)
     assert (await client.get(FORECAST_URL)).json()["fetchedAt"] == "2027-05-14T19:41:00Z"
 
 
-async def test_other_requests_get_a_quick_503(client, providers, start_outage):
+async def test_uncached_requests_return_503_within_the_timeout(client, providers, start_outage):
     await client.get("/health")
     start_outage()
 
@@ -93,7 +93,7 @@ async def test_api_recovers_without_a_restart(client, start_outage, end_outage):
     assert (await client.get(FORECAST_URL)).status_code == 200
 
 
-async def test_outage_before_a_commit_fails_quickly(services, start_outage):
+async def test_commit_during_an_outage_times_out(services, start_outage):
     async def commit_during_outage():
         async with services.database.begin_session() as session:
             await session.exec(select(literal(1)))
@@ -105,7 +105,7 @@ async def test_outage_before_a_commit_fails_quickly(services, start_outage):
         await asyncio.wait_for(commit_during_outage(), MAX_FAILURE_SECONDS)
 
 
-async def test_new_warning_arrives(services, providers, clock, start_outage):
+async def test_alert_feed_is_still_polled(services, providers, clock, start_outage):
     client = create_api_client(services)
     await client.get(ALERTS_URL)
     start_outage()

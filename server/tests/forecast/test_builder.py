@@ -44,7 +44,7 @@ def test_precipitation_is_assigned_to_start_of_its_hour():
     assert [(hour.precip_mm, hour.weather_code) for hour in hours] == [(2.5, 63), (0, 3)]
 
 
-def test_current_precipitation_marks_its_hour_as_wet():
+def test_current_precipitation_code_overrides_hourly_code():
     forecast = build_from_payload(
         current={"time": TIMES[0] + 900, "weather_code": 51},
         hourly={"time": TIMES, "precipitation": [0] * 3, "weather_code": [0] * 3},

@@ -36,5 +36,5 @@ def test_wind_chill_applies_up_to_10_c_and_above_4_8_kmh(temp_c, wind_kmh, expec
 
 
 @pytest.mark.parametrize(("temp_c", "expected_c"), [(30, None), (0, None), (18, 18)])
-def test_feels_like_is_null_only_when_deciding_input_is_missing(temp_c, expected_c):
+def test_feels_like_is_null_only_when_required_input_is_missing(temp_c, expected_c):
     assert compute_feels_like_c(temp_c, None, None) == expected_c

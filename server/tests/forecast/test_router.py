@@ -12,7 +12,7 @@ async def test_forecast_has_ten_days_of_hours(client):
     assert (len(forecast["daily"]), len(forecast["hourly"])) == (10, 240)
 
 
-async def test_forecast_names_source_fetch_time_and_time_zone(client):
+async def test_forecast_has_source_fetch_time_and_time_zone(client):
     forecast = (await client.get(NEW_YORK_URL)).json()
 
     assert forecast["source"] == "Open-Meteo"
@@ -56,7 +56,7 @@ async def test_elevation_is_part_of_cache_key(client):
     assert (await client.get(f"{NEW_YORK_URL}&elevationM=0")).json()["elevationM"] == 0
 
 
-async def test_equivalent_grid_spellings_share_cache_entry(client, providers):
+async def test_equivalent_grid_strings_share_cache_entry(client, providers):
     await client.get("/forecast?grid=51.5,-0.0")
     await client.get("/forecast?grid=51.5,0")
 

@@ -86,7 +86,7 @@ async def test_unusable_capabilities_are_a_provider_failure(client, providers, b
     assert (await client.get(NCEP_FRAMES_URL)).status_code == 503
 
 
-async def test_frame_that_is_about_to_expire_is_omitted(client, clock, providers):
+async def test_frame_below_min_remaining_lifetime_is_omitted(client, clock, providers):
     time = clock.now - NCEP.max_frame_age + timedelta(minutes=1)
     capabilities = build_capabilities("conus_bref_qcd", time.isoformat())
     providers.stub_response("GetCapabilities", text=capabilities)
@@ -95,7 +95,7 @@ async def test_frame_that_is_about_to_expire_is_omitted(client, clock, providers
 
 
 async def test_gibs_time_without_imagery_is_omitted(client):
-    # The fake lists 18:20 and answers 404 for its tiles.
+    # The fake lists 18:20 and returns 404 for its tiles.
     assert (await get_frames(client, GIBS_LAYER))[-1]["time"] == "2027-05-14T18:10:00Z"
 
 

@@ -52,7 +52,7 @@ async def test_reflectivity_has_two_sources_in_each_region(client, name):
 
 
 @pytest.mark.parametrize("name", PLACES_BEYOND_RADAR_RANGE)
-async def test_radar_coverage_excludes_places_beyond_radar_range(client, name):
+async def test_radar_coverage_excludes_points_beyond_radar_range(client, name):
     layers = await list_covering_layers(client, PLACES_BEYOND_RADAR_RANGE[name])
 
     assert {layer["kind"] for layer in layers} == {"satellite", "lightning"}

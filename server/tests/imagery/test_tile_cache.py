@@ -52,13 +52,13 @@ async def test_provider_calls_stay_within_max_concurrency(create_client, provide
     client = await create_client(imagery=ImagerySettings(max_concurrency=3))
     active_counts = [0]
 
-    async def answer_slowly(_):
+    async def respond_after_delay(_):
         active_counts.append(active_counts[-1] + 1)
         await asyncio.sleep(0.02)
         active_counts.append(active_counts[-1] - 1)
         return httpx.Response(200, content=build_png())
 
-    providers.stub_handler("GetMap", answer_slowly)
+    providers.stub_handler("GetMap", respond_after_delay)
     urls = await list_tile_urls(client, [(7, x, 48) for x in range(24, 34)])
 
     await asyncio.gather(*map(client.get, urls))

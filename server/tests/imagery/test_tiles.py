@@ -61,7 +61,7 @@ async def test_tile_outside_bounds_is_hatched_without_a_provider_call(client, pr
     assert providers.count_requests("GetMap") == 0
 
 
-async def test_dry_tile_is_hatched_only_outside_coverage(client, providers):
+async def test_transparent_tile_is_hatched_only_outside_coverage(client, providers):
     providers.stub_response("GetMap", content=build_png())
     tile = TileIndex(2, 0, 1)
 
@@ -141,7 +141,7 @@ async def test_placeholder_replaces_a_tile_past_the_provider_retention(client, c
     assert get_min_alpha(await client.get(url, params={"placeholder": True})) > 0
 
 
-async def test_placeholder_does_not_replace_a_dry_tile(client, providers):
+async def test_placeholder_does_not_replace_a_transparent_tile(client, providers):
     providers.stub_response("GetMap", content=build_png())
 
     response = await client.get(await get_tile_url(client), params={"placeholder": True})

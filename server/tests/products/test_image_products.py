@@ -17,7 +17,7 @@ async def fetch_image_fields(client):
     return (await client.get(PRODUCT_URL)).json()["image"]
 
 
-async def test_image_passes_through_unchanged(client, providers):
+async def test_image_is_proxied_unchanged(client, providers):
     expected_body = stub_png(providers)
 
     response = await client.get((await fetch_image_fields(client))["path"])

@@ -33,7 +33,7 @@ def test_header_is_not_part_of_body():
     assert list_blocks("Dry.") == [("paragraph", "Dry.")]
 
 
-def test_byline_names_product_and_office():
+def test_byline_contains_product_and_office():
     expected_byline = "Area Forecast Discussion · National Weather Service Kansas City MO"
 
     assert parse_product_text(f"{HEADER}Dry.").byline == expected_byline

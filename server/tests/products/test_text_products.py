@@ -13,20 +13,20 @@ async def test_unknown_product_is_404(client, providers, product_id):
     assert (response.status_code, providers.requests) == (404, [])
 
 
-async def test_product_names_source_and_issue_time(client):
+async def test_product_has_source_and_issue_time(client):
     product = (await client.get(NATIONAL_URL)).json()
 
     assert product["source"] == "Weather Prediction Center"
     assert product["issuedAt"] == "2027-05-14T18:20:00Z"
 
 
-async def test_concurrent_users_cause_one_provider_call(client, providers):
+async def test_concurrent_requests_make_one_provider_call(client, providers):
     await asyncio.gather(*(client.get(NATIONAL_URL) for _ in range(20)))
 
     assert providers.count_requests() == 1
 
 
-async def test_places_of_one_office_share_local_product(client, providers):
+async def test_grid_points_of_one_office_share_local_product(client, providers):
     await client.get(f"{LOCAL_URL}?grid=39.1,-94.6")
     await client.get(f"{LOCAL_URL}?grid=39.3,-94.7")
 

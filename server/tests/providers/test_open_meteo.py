@@ -41,7 +41,7 @@ async def test_failed_call_is_not_counted(get_status, providers):
     assert await get_status(1, "192.0.2.1") == 200
 
 
-async def test_log_names_the_exceeded_setting(get_status, caplog):
+async def test_log_contains_the_exceeded_setting(get_status, caplog):
     await get_status(1, "192.0.2.1")
     await get_status(2, "192.0.2.1")
 

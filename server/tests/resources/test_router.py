@@ -42,21 +42,21 @@ async def test_setting_removes_flight_links(create_client):
     assert (resources["flightLinks"], resources["airportLink"]) == ([], None)
 
 
-async def test_place_outside_coverage_has_no_radio_or_cameras(client):
+async def test_grid_point_outside_coverage_has_no_radio_or_cameras(client):
     resources = await fetch_resources(client, LONDON)
 
     assert resources["radioStations"] == resources["cameras"] == []
     assert (resources["faaCameraUrl"], resources["unavailableSections"]) == (None, [])
 
 
-async def test_places_share_one_call_per_list(client, providers):
+async def test_grid_points_share_one_call_per_list(client, providers):
     await fetch_resources(client, KANSAS_CITY)
     await fetch_resources(client, HARBOR)
 
     assert providers.count_requests("ccl-data") == providers.count_requests("/nims/") == 1
 
 
-async def test_failed_radio_list_leaves_cameras(client, providers):
+async def test_radio_list_failure_does_not_affect_cameras(client, providers):
     providers.stub_response("ccl-data", html="<html>[]</html>")
 
     resources = await fetch_resources(client)
@@ -64,7 +64,7 @@ async def test_failed_radio_list_leaves_cameras(client, providers):
     assert (resources["unavailableSections"], len(resources["cameras"])) == (["radio"], 4)
 
 
-async def test_failed_point_lookup_leaves_faa_link(client, providers):
+async def test_point_lookup_failure_does_not_affect_faa_link(client, providers):
     providers.stub_response("/points/", 503)
 
     assert (await fetch_resources(client))["faaCameraUrl"] is not None
@@ -76,7 +76,7 @@ async def test_html_camera_list_marks_cameras_unavailable(client, providers):
     assert (await fetch_resources(client))["unavailableSections"] == ["cameras"]
 
 
-async def test_old_radio_list_has_unknown_status(client, clock):
+async def test_stale_radio_list_has_unknown_status(client, clock):
     await fetch_resources(client)
     clock.advance_time(hours=7)
 
@@ -86,7 +86,7 @@ async def test_old_radio_list_has_unknown_status(client, clock):
 
 
 @pytest.mark.parametrize("status_code", [401, 403, 429])
-async def test_refused_camera_list_is_hidden_and_not_retried(client, providers, clock, status_code):
+async def test_refused_camera_list_is_empty_and_not_retried(client, providers, clock, status_code):
     providers.stub_response("/nims/", status_code)
     await fetch_resources(client)
     clock.advance_time(minutes=30)
@@ -97,7 +97,7 @@ async def test_refused_camera_list_is_hidden_and_not_retried(client, providers, 
     assert providers.count_requests("/nims/") == 1
 
 
-async def test_camera_with_old_image_is_excluded(client, clock):
+async def test_camera_with_stale_image_is_excluded(client, clock):
     await fetch_resources(client)
     clock.advance_time(hours=25)
 
@@ -105,7 +105,7 @@ async def test_camera_with_old_image_is_excluded(client, clock):
 
 
 @pytest.mark.parametrize("grid", [KANSAS_CITY, HARBOR, ANCHORAGE])
-async def test_thumbnail_passes_through_server(client, grid):
+async def test_thumbnail_is_proxied(client, grid):
     camera = (await fetch_resources(client, grid))["cameras"][-1]
 
     response = await client.get(camera["thumbnailPath"])

@@ -17,7 +17,7 @@ class Probe:
     provider_url_part: str
     # A path, or a function that sends the request with a given client.
     request: str | Callable
-    # For a route that answers without this provider and reports the gap in its body.
+    # Checks the body of a route that returns 200 without this provider.
     has_provider_data: Callable | None = None
 
     async def check_availability(self, client):

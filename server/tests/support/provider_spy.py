@@ -7,7 +7,7 @@ from dev.faults import Fault
 
 
 class ProviderSpy(httpx.AsyncBaseTransport):
-    """Records provider requests and answers them from the fake providers or from a stub."""
+    """Records provider requests and routes them to a stub or to the fake providers."""
 
     def __init__(self, fake_provider_app):
         self.requests = []
@@ -20,7 +20,7 @@ class ProviderSpy(httpx.AsyncBaseTransport):
         self.stub_handler(url_part, lambda _: httpx.Response(status_code, **response_options))
 
     def stub_handler(self, url_part, handler):
-        """Answer requests whose URL contains `url_part` with `handler`, which can be async."""
+        """Handle requests whose URL contains `url_part` with `handler`, which can be async."""
         self._stubs[url_part] = handler
 
     def clear_stubs(self):

@@ -30,7 +30,7 @@ class SampleReport(NamedTuple):
 
 
 def generate_metars(station: SampleStation, now: datetime) -> Iterator[SampleReport]:
-    """Yield the station's reports without end, newest first."""
+    """Yield the station's reports indefinitely, newest first."""
     model = station.create_weather_model(now)
     end_time = now - OUTAGE_DURATION if station.situation == "outage" else now
     if station.situation in SITUATIONS:

@@ -1,4 +1,4 @@
-"""The stations that the fake Aviation Weather Center knows."""
+"""The stations of the fake Aviation Weather Center."""
 
 import csv
 from datetime import datetime

@@ -1,4 +1,4 @@
-"""The frames that the fake imagery providers hold."""
+"""The frames of the fake imagery providers."""
 
 from datetime import UTC, datetime, timedelta
 from typing import NamedTuple

@@ -31,7 +31,7 @@ def create_wms_router(archive: Archive, source_id: str, path: str) -> APIRouter:
         return f'<Layer><Name>{name}</Name><Dimension name="time">{times}</Dimension></Layer>'
 
     @router.get(path)
-    def answer_request(
+    def handle_request(
         workspace: str,
         service: Literal["WMS"],
         version: Literal["1.3.0"],

@@ -13,7 +13,7 @@ MAX_KEY_COUNT = 10_000
 
 
 class FailureBackoff:
-    """Keeps the calls to a failing provider from growing with the number of users."""
+    """A circuit breaker per key, which opens after MAX_CONSECUTIVE_FAILURE_COUNT failures."""
 
     def __init__(self, clock: Clock) -> None:
         self._clock = clock

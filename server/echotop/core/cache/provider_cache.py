@@ -98,7 +98,7 @@ class ProviderCache:
             async with self._database.begin_session() as session:
                 return await repository.get_entry_by_key(session, key) or fallback
         except DatabaseUnavailableError:
-            # Keys in memory, such as the radar's frame lists, keep refreshing during an outage.
+            # Keys in the memory cache are still refreshed during a database outage.
             if fallback is None:
                 raise
             return fallback

@@ -1,5 +1,3 @@
-"""A provider document that all users share and that is polled on a schedule."""
-
 import asyncio
 import logging
 from collections.abc import Awaitable, Callable
@@ -51,7 +49,7 @@ class FeedSnapshot(Generic[Data]):
 
 
 class PolledFeed(Generic[Data]):
-    """All processes on one database make one provider call per interval between them."""
+    """A provider document that one of the processes on a database fetches per `interval`."""
 
     def __init__(self, environment: FeedEnvironment, definition: FeedDefinition[Data]) -> None:
         self._database = environment.database
@@ -94,8 +92,8 @@ class PolledFeed(Generic[Data]):
             await self._load_stored_body(row)
             return self._get_fresh_snapshot() or await self._poll_with_lock()
         except DatabaseUnavailableError as error:
-            # New warnings must still arrive, at the cost of one provider call per process.
-            logger.warning("Feed %s is not shared: %s", self._definition.name, error)
+            # Without the database, each process polls the provider itself.
+            logger.warning("Polling feed %s without the database: %s", self._definition.name, error)
             return self._get_fresh_snapshot() or await self._load_body(await self._fetch_body())
 
     async def _poll_with_lock(self) -> FeedSnapshot[Data]:
@@ -136,6 +134,5 @@ class PolledFeed(Generic[Data]):
         snapshot, interval = self._snapshot, self._definition.interval
         # Without this tolerance, the duration of a poll would delay the next one by a check.
         tolerance = interval / CHECKS_PER_INTERVAL / 2
-        if snapshot and self._clock() - snapshot.fetched_at < interval - tolerance:
-            return snapshot
-        return None
+        is_fresh = snapshot and self._clock() - snapshot.fetched_at < interval - tolerance
+        return snapshot if is_fresh else None

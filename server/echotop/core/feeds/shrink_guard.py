@@ -5,7 +5,7 @@ from echotop.core.errors import ProviderError
 
 logger = logging.getLogger(__name__)
 
-# A shorter list can halve, or become empty, for ordinary reasons.
+# Below this item count, a decrease of 50% or more is normal variation.
 MIN_GUARDED_ITEM_COUNT = 20
 CONFIRMATION_INTERVAL_COUNT = 3
 
@@ -20,7 +20,7 @@ class ShrinkGuard:
         self._accepted_at = datetime.min.replace(tzinfo=UTC)
 
     def check_item_count(self, item_count: int, fetched_at: datetime) -> None:
-        """Reject an empty body always, and one of under half the items until that persists."""
+        """Raise ProviderError if `item_count` is 0, or halved within the confirmation delay."""
         if self._accepted_count >= MIN_GUARDED_ITEM_COUNT and item_count < self._accepted_count / 2:
             message = f"Feed {self._feed_name} shrank from {self._accepted_count} to {item_count}"
             if item_count == 0 or fetched_at - self._accepted_at < self._confirmation_delay:

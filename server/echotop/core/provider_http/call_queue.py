@@ -24,9 +24,7 @@ class CallQueue:
     @asynccontextmanager
     async def acquire_slot(self) -> AsyncIterator[None]:
         if not await self._try_acquire_semaphore():
-            message = (
-                f"The queue for {self._provider_name} exceeds {self._max_wait_seconds} seconds"
-            )
+            message = f"The {self._provider_name} queue exceeds {self._max_wait_seconds} seconds"
             raise ProviderBusyError(message, retry_after_seconds=5)
         start_seconds = time.monotonic()
         try:

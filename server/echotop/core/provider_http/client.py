@@ -1,5 +1,3 @@
-"""The HTTP rules that every provider client shares."""
-
 import asyncio
 import math
 from collections import defaultdict
@@ -21,7 +19,7 @@ QueryParams = Mapping[str, str | int | float]
 
 MEBIBYTE = 1024 * 1024
 MAX_REDIRECT_COUNT = 3
-# One wrong Retry-After header must not disable a provider until the next restart.
+# Caps Retry-After, so that an erroneous value cannot pause a provider indefinitely.
 MAX_PAUSE_SECONDS = 3600
 # The fraction of the timeout that a call can spend in the queue.
 MAX_WAIT_FRACTION = 0.375
@@ -122,9 +120,8 @@ class ProviderHttpClient:
         try:
             pause_seconds = _parse_retry_after(response.headers.get("Retry-After", ""), now)
         except ValueError:
-            pause_seconds = (
-                self.provider.default_pause_seconds if response.status_code == 429 else 0
-            )
+            is_rate_limited = response.status_code == 429
+            pause_seconds = self.provider.default_pause_seconds if is_rate_limited else 0
         pause = timedelta(seconds=min(pause_seconds, MAX_PAUSE_SECONDS))
         self._paused_until = max(self._paused_until, now + pause)
 

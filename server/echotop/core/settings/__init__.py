@@ -1,5 +1,3 @@
-"""Server settings, read from environment variables."""
-
 from pydantic import Field
 from pydantic_settings import BaseSettings
 
@@ -19,7 +17,7 @@ class Settings(BaseSettings):
     database_timeout_seconds: float = 2
     # The National Weather Service asks for a contact address in the User-Agent header.
     provider_user_agent: str = "Echotop/1.0"
-    # Below the app's 10-second timeout, so that the last good entry still reaches the app.
+    # Below the app's 10-second timeout, so that the stale fallback is sent in time.
     provider_timeout_seconds: float = 8
     memory_cache_max_bytes: int = 32 * 1024 * 1024
 

@@ -13,7 +13,7 @@ class OpenMeteoSettings(BaseSettings):
     forecast_url: str = ""
     geocoding_url: str = ""
     api_key: SecretStr | None = None
-    # The free hosts answer 429 to more than 5 pending requests from one address.
+    # The free hosts return 429 for more than 5 pending requests from one address.
     max_concurrency: PositiveInt = 4
     # In the provider's weighted calls. None is unlimited.
     daily_quota: PositiveInt | None = None
@@ -22,7 +22,7 @@ class OpenMeteoSettings(BaseSettings):
 
     @model_validator(mode="after")
     def apply_plan_defaults(self) -> Self:
-        # The free hosts answer 303 to a request with a key.
+        # The free hosts return 303 for a request with a key.
         prefix = "https://customer-" if self.api_key else "https://"
         self.forecast_url = self.forecast_url or f"{prefix}api.open-meteo.com"
         self.geocoding_url = self.geocoding_url or f"{prefix}geocoding-api.open-meteo.com"

@@ -9,5 +9,5 @@ class ResourcesSettings(BaseSettings):
     river_cameras_url: str = "https://api.waterdata.usgs.gov"
     river_images_url: str = "https://usgs-nims-images.s3.amazonaws.com"
     volcano_cameras_url: str = "https://volcview.wr.usgs.gov"
-    # The trackers are private sites, whose terms can rule out links from a commercial app.
+    # The trackers are private sites, whose terms can prohibit links from a commercial app.
     has_flight_links: bool = True

@@ -4,11 +4,11 @@ import re
 
 from echotop.products.schemas import ProductTextBlock
 
-# Products wrap at 65 to 80 columns. A line that had room for the next word ended on purpose.
+# Products wrap at 65 to 80 columns. A shorter line ends with an explicit line break.
 MIN_WRAP_WIDTH = 58
 
 BULLET = re.compile(r" *[-*] +(?=\S)")
-# Starts an item of its own, as in "MO...None.", "LOCATION...20.3N" and "2) Cooler air".
+# Starts a new item, as in "MO...None.", "LOCATION...20.3N" and "2) Cooler air".
 ITEM_LABEL = re.compile(r"[A-Z][A-Z /]+\.{3}\S|\d\d?[.)] [A-Z]|ABOUT \d+ MI\.{3}")
 # A state's second and later hazards are indented under its label.
 HAZARD_ITEM = re.compile(r" {5,}([A-Z]\w+ )+(Warning|Watch|Advisory|Statement|Risk) ")
@@ -39,7 +39,7 @@ def _is_table(lines: list[str]) -> bool:
     row_count = sum(
         bool(WIDE_GAP.search(line)) or len(NARROW_GAP.findall(line)) >= 3 for line in lines
     )
-    # One accidental gap must not turn a long paragraph into a table.
+    # A paragraph can contain a single wide gap.
     return row_count > 0 and row_count * 3 > len(lines)
 
 

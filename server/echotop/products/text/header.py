@@ -1,5 +1,3 @@
-"""Separates the transmission header and the masthead of a text product from its body."""
-
 import re
 
 ZONE_CODES_PATTERN = r"[A-Z]{2}[CZ]\d{3}[->][A-Z\d>\n-]{0,2000}?(?<!\d)\d{6}-$"

@@ -1,5 +1,3 @@
-"""Divides a fixed-width text product into titled sections of reflowed blocks."""
-
 import re
 
 from echotop.products.schemas import ProductText, ProductTextBlock, ProductTextSection
@@ -20,7 +18,7 @@ NAMED_GROUP = re.compile(
     r"(Day \d( and Day \d)?|Solar Activity|Energetic Particle|Solar Wind|Geospace)(?=\Z|\nValid )"
 )
 HEADLINE = re.compile(r"\.{3}(?P<text>\w(?:(?!\.{3}\n).){1,400}?)\.{3}(?=\Z|\n\.{3})", re.DOTALL)
-# A tropical discussion types its titles like headlines, and by hand, so the dot count varies.
+# Tropical discussion titles use the headline syntax, with a variable dot count.
 TROPICAL_TITLE = re.compile(
     r" *\.* ?(?P<title>(THE )?(SPECIAL FEATURES?|TROPICAL WAVES?|GULF OF \w+|CARIBBEAN SEA"
     r"|ATLANTIC OCEAN|REMAINDER OF THE AREA"
@@ -34,7 +32,7 @@ TITLES = [
     re.compile(r"(?P<title>[A-C]\. NOAA .*)"),
     re.compile(r" *(?P<title>\d+-\d+ DAY OUTLOOK .*|FORECAST POSITIONS AND MAX WINDS)"),
 ]
-# Lines that date or sign a section.
+# Timestamp and signature lines.
 NOTE = re.compile(
     r"(\s*(\(.*\)|(Issued|Updated) (at )?\d.*(\d{4}|Z)\.*|As of \d.*day\.{3}|Valid \d.*"
     r"|\d\d/\d{3,4}( [AP]M|Z)\.?|\.\.\w.*\.\. [\d/]+)$)+",
@@ -46,7 +44,8 @@ def parse_product_text(original: str) -> ProductText:
     byline, body = split_header(original)
     sections: list[ProductTextSection] = []
     segments = SEGMENT_END.split(body)
-    signature = segments.pop().strip() if len(segments) > 1 and _is_signature(segments[-1]) else ""
+    has_signature = len(segments) > 1 and len(segments[-1]) <= MAX_SIGNATURE_LENGTH
+    signature = segments.pop().strip() if has_signature else ""
     for segment in segments:
         parser = _SegmentParser()
         for chunk in CHUNK_BOUNDARY.split(segment):
@@ -56,10 +55,6 @@ def parse_product_text(original: str) -> ProductText:
         note = ProductTextBlock(kind="note", text=signature)
         sections.append(ProductTextSection(title=None, blocks=[note]))
     return ProductText(byline=byline, sections=sections, original=original.strip("\r\n"))
-
-
-def _is_signature(last_segment: str) -> bool:
-    return len(last_segment) <= MAX_SIGNATURE_LENGTH
 
 
 class _SegmentParser:

@@ -1,8 +1,4 @@
-"""Parsers of the Aviation Weather Center's worldwide cache files.
-
-They run in a worker thread and work row by row. One long call into C, such as building the tree of
-the 5 MB TAF document, would hold the GIL and stall every request.
-"""
+"""Streaming parsers: one long C call, such as parsing the 5 MB TAF tree, would hold the GIL."""
 
 import csv
 import gzip

@@ -1,5 +1,3 @@
-"""Client of the Aviation Weather Center's cache files and data API."""
-
 from datetime import timedelta
 from typing import TypeVar
 

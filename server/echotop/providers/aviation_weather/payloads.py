@@ -1,5 +1,3 @@
-"""The fields that the server reads from Aviation Weather Center responses and cache files."""
-
 from typing import Annotated
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict
@@ -44,7 +42,6 @@ class StationPayload(JsonPayload):
     elev: ElevationM = None
     state: str | None = None
     country: str | None = None
-    # 0 is the most important.
     priority: int | None = None
     site_type: tuple[str, ...] = ()
 

@@ -1,5 +1,3 @@
-"""Clients of the keyless government camera lists and their images."""
-
 import re
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -43,7 +41,7 @@ class CameraClient:
         return [camera for camera in cameras if HTTPS_ORIGIN.match(camera.image_url)]
 
     async def fetch_image(self, camera: Camera) -> ProviderImage:
-        """Take only the path from the list, so that a row cannot choose the host."""
+        """Use only the path of `image_url`, so that provider data cannot select the host."""
         path = HTTPS_ORIGIN.sub("", camera.image_url)
         return await self._images.fetch_image(quote(path, safe="/%"))
 

@@ -1,5 +1,3 @@
-"""The interface and the response checks that the imagery clients share."""
-
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import datetime

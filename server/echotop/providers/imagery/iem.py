@@ -1,5 +1,3 @@
-"""The radar mosaic of the Iowa Environmental Mesonet."""
-
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 

@@ -15,7 +15,7 @@ class Source:
     id: str
     name: str
     attribution: str
-    # Below the provider's retention: a WMS draws an expired frame exactly like dry weather.
+    # Below the provider's retention: WMS returns a transparent tile for an expired time.
     max_frame_age: timedelta
 
 

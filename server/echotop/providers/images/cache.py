@@ -1,5 +1,3 @@
-"""The form in which ProviderCache stores an image, so that all processes share one download."""
-
 import hashlib
 from datetime import datetime
 

@@ -1,5 +1,3 @@
-"""Downloads and validates a provider's still image."""
-
 import asyncio
 from dataclasses import dataclass
 from datetime import UTC, datetime
@@ -9,11 +7,11 @@ from io import BytesIO
 from PIL import Image, ImageOps
 
 from echotop.core.errors import ProviderError
-from echotop.core.provider_http.client import ProviderHttpClient
+from echotop.core.provider_http.client import MEBIBYTE, ProviderHttpClient
 from echotop.core.provider_http.response import ProviderResponse
 
 MEDIA_TYPES_BY_FORMAT = {"PNG": "image/png", "GIF": "image/gif", "JPEG": "image/jpeg"}
-MAX_IMAGE_BYTES = 8 * 1024 * 1024
+MAX_IMAGE_BYTES = 8 * MEBIBYTE
 MAX_PIXEL_COUNT = 40_000_000
 THUMBNAIL_SIZE = (480, 360)
 THUMBNAIL_MEDIA_TYPE = "image/jpeg"

@@ -1,5 +1,3 @@
-"""Client of the National Hurricane Center's list of active storms."""
-
 from pydantic import AwareDatetime, BaseModel, Field
 
 from echotop.core.provider_http.client import HttpClientFactory, Provider

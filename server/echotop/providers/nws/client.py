@@ -1,5 +1,3 @@
-"""Client of api.weather.gov."""
-
 from http import HTTPStatus
 
 from pydantic import AwareDatetime, BaseModel, Field

@@ -1,5 +1,3 @@
-"""Caches the National Weather Service's description of each grid point."""
-
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 

@@ -8,7 +8,7 @@ from pydantic import BaseModel, FiniteFloat
 
 Value = FiniteFloat | str | None
 
-# Values are converted by their declared unit, so a host with other defaults cannot mislabel them.
+# Keyed by the unit that the response declares, because a self-hosted default can differ.
 UNIT_CONVERTERS: dict[str, Callable[[float], float]] = {
     "°F": lambda fahrenheit: (fahrenheit - 32) / 1.8,
     "km/h": lambda speed: speed / 1.852,

@@ -16,6 +16,6 @@ class GeocodingResult(BaseModel):
 
 
 class GeocodingPayload(BaseModel):
-    # Required, because a search without matches has no other key and `{}` is not an answer.
+    # The only key of an empty result; requiring it rejects the body `{}`.
     generationtime_ms: float
     results: list[GeocodingResult] = []
