@@ -51,10 +51,21 @@ def set_data_source(database_url: str, data_source: Literal["live", "sample"]) -
 @contextmanager
 def create_temporary_database() -> Iterator[str]:
     """Yield the URL of a new, migrated database, and drop it on exit."""
+    with create_empty_database() as database_url:
+        command.upgrade(create_alembic_config(database_url), "head")
+        yield database_url
+
+
+@contextmanager
+def create_empty_database() -> Iterator[str]:
     url = make_url(get_database_url()).set(database=f"echotop_test_{uuid.uuid4().hex[:12]}")
     database_url = url.render_as_string(hide_password=False)
-    prepare_database(database_url)
+    _execute_database_statement(database_url, sql.SQL("CREATE DATABASE {}"))
     try:
+        # The data is temporary, so a commit need not wait for the disk.
+        _execute_database_statement(
+            database_url, sql.SQL("ALTER DATABASE {} SET synchronous_commit = off")
+        )
         yield database_url
     finally:
         _execute_database_statement(database_url, sql.SQL("DROP DATABASE {} WITH (FORCE)"))
