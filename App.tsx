@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 
-import { ErrorBoundary } from '@Components/ErrorBoundary';
 import { AppProviders } from '@Contexts/AppProviders';
+import { usePendingLink } from '@Routes/hooks/usePendingLink';
 import { NavigationRoot } from '@Routes/NavigationRoot';
-import { usePendingLink } from '@Routes/usePendingLink';
 import { Recovery } from '@Screens/Recovery/Recovery';
 import type { Services } from '@Services/Services';
 
@@ -11,7 +11,7 @@ export function App({ services }: { services: Services }): ReactNode {
   const pendingLink = usePendingLink(services.launch);
   return (
     <AppProviders services={services}>
-      <ErrorBoundary renderFallback={(onRetry) => <Recovery onRetry={onRetry} />}>
+      <ErrorBoundary FallbackComponent={Recovery}>
         <NavigationRoot pendingLink={pendingLink} />
       </ErrorBoundary>
     </AppProviders>

@@ -8,9 +8,13 @@ const simpleImportSort = require('eslint-plugin-simple-import-sort');
 const LAYERS = [
   ['Routes'],
   ['Screens'],
-  ['Components', 'Hooks', 'Widgets'],
-  ['Api', 'Stores', 'Contexts'],
-  ['Services', 'Utils', 'Constants', 'Types', 'Locales'],
+  ['Widgets'],
+  ['Components'],
+  ['Hooks'],
+  ['Api', 'Contexts'],
+  ['Stores'],
+  ['Services', 'Utils'],
+  ['Constants', 'Types', 'Locales'],
 ];
 
 const getLayerPaths = (directories) => directories.map((directory) => `./app/${directory}`);
@@ -19,6 +23,12 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: getLayerPaths(layer),
   from: getLayerPaths(LAYERS.slice(0, index + 1).flat()),
 }));
+
+// The session builds on `Api/Client`, and the query hooks in the rest of `Api` read the session.
+const apiZones = [
+  { target: './app/Contexts', from: './app/Api', except: ['./Client'] },
+  { target: './app/Api/Client', from: './app/Contexts' },
+];
 
 const screenZones = readdirSync(`${__dirname}/app/Screens`).map((screenName) => ({
   target: `./app/Screens/${screenName}`,
@@ -37,7 +47,7 @@ const PROPERTIES_MISSING_IN_HERMES = [
 ].map((entry) => ({ ...entry, message: 'Hermes does not implement it.' }));
 
 module.exports = defineConfig([
-  globalIgnores(['android', 'ios', 'server', 'test-results', '**/.expo', 'app/Api/schema.d.ts']),
+  globalIgnores(['android', 'ios', 'server', 'test-results', '**/.expo', 'app/Types/schema.d.ts']),
   expoConfig,
   {
     plugins: { 'simple-import-sort': simpleImportSort },
@@ -61,18 +71,26 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       'max-lines-per-function': ['error', 110],
     },
   },
   {
     files: ['app/**', 'App.tsx'],
-    // Types/api.ts re-exports the generated schema for the lowest layer.
-    ignores: ['**/*.test.*', 'app/Types/api.ts'],
+    ignores: ['**/*.test.*'],
     rules: {
       'import/no-restricted-paths': [
         'error',
         {
-          zones: [...layerZones, ...screenZones, { target: ['./app', './App.tsx'], from: './dev' }],
+          zones: [
+            ...layerZones,
+            ...apiZones,
+            ...screenZones,
+            { target: ['./app', './App.tsx'], from: './dev' },
+          ],
         },
       ],
       'no-restricted-imports': [

@@ -15,13 +15,16 @@ import { createNativeWidget } from '@Services/Native/nativeWidget';
 import type { Services } from '@Services/Services';
 import { createWidgetTaskHandler } from '@Widgets/widgetTaskHandler';
 
+// `getStore` shares its instances per storage, so the widget task notifies the app's subscribers.
+const storage = createNativeStorage();
+
 // Android also runs this file for each widget update while the app is closed. The screens and the
 // other services are imported lazily, so that only an activity evaluates them.
 let appServices: Services | undefined;
 
 async function loadServices(): Promise<Services> {
   const { createNativeServices } = await import('@Services/Native/createNativeServices');
-  appServices ??= createNativeServices();
+  appServices ??= createNativeServices(storage);
   return appServices;
 }
 
@@ -50,7 +53,7 @@ if (Platform.OS === 'android') {
       clock: { getTime: () => Date.now() },
       http: createNativeHttp(),
       location: createNativeLocation(),
-      storage: createNativeStorage(),
+      storage,
       system: createNativeSystem(),
       widget: createNativeWidget(),
     }),

@@ -7,7 +7,7 @@ import { useNow } from '@Contexts/NowContext';
 import { useServices } from '@Contexts/ServicesContext';
 import { useSession } from '@Contexts/SessionContext';
 
-import type { ServerQuery } from './serverQuery';
+import type { ServerQuery } from './Client/serverQuery';
 
 const RETRY_INTERVAL_MS = MINUTE_MS;
 
@@ -18,7 +18,7 @@ export interface QueryResult<Data> {
   /** The device has no connection, or the latest request failed. */
   isOffline: boolean;
   /** `data` is past its freshness period, even if the server has just returned it. */
-  isOld: boolean;
+  isStale: boolean;
   isFetching: boolean;
   refetch: () => Promise<void>;
 }
@@ -63,13 +63,13 @@ export function useServerQuery<Data>(
     await refetchQuery({ cancelRefetch: false });
   }, [refetchQuery]);
 
-  const isOld = data !== undefined && !query.isFresh(data, now);
-  const isOldWhileVisible = isOld && isEnabled && isFocused;
+  const isStale = data !== undefined && !query.isFresh(data, now);
+  const isStaleWhileVisible = isStale && isEnabled && isFocused;
   useEffect(() => {
-    if (isOldWhileVisible && focusManager.isFocused()) void refetch();
-  }, [isOldWhileVisible, refetch]);
+    if (isStaleWhileVisible && focusManager.isFocused()) void refetch();
+  }, [isStaleWhileVisible, refetch]);
 
   // A query without data clears its error when a retry starts.
   const hasFailed = error !== null || (data === undefined && errorUpdateCount > 0);
-  return { data, error, isOffline: !isOnline || hasFailed, isOld, isFetching, refetch };
+  return { data, error, isOffline: !isOnline || hasFailed, isStale, isFetching, refetch };
 }

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import type { Hue } from '@Constants/colors';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import type { IconName } from '@Types/icon';
 
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 interface BadgeProps {
   label: string;

@@ -2,10 +2,9 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 
 import { useTheme } from '@Contexts/ThemeContext';
+import type { IconName } from '@Types/icon';
 
 import { type ContentColor, getContentColor } from './AppText';
-
-export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface IconProps {
   name: IconName;

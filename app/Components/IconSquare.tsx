@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import type { Hue } from '@Constants/colors';
 import { RADIUS } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import type { IconName } from '@Types/icon';
 
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 interface IconSquareProps {
   icon: IconName;

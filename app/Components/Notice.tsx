@@ -6,9 +6,10 @@ import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useIosAnnouncement } from '@Hooks/useIosAnnouncement';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
+import type { IconName } from '@Types/icon';
 
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 const WARNING_HUES: Hue[] = ['orange', 'red'];
 

@@ -5,8 +5,9 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Hue } from '@Constants/colors';
 import { useServices } from '@Contexts/ServicesContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import type { IconName } from '@Types/icon';
 
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 interface ServerThumbnailProps extends Pick<ImageProps, 'cachePolicy'> {
   /** Relative to the server's address. */

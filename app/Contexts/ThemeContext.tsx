@@ -12,12 +12,12 @@ import { ReducedMotionConfig, ReduceMotion, useReducedMotion } from 'react-nativ
 
 import { MAX_TEXT_SCALE, MIN_TEXT_SCALE } from '@Constants/limits';
 import { settingsStore } from '@Stores/settingsStore';
-import { useStoreState } from '@Stores/useStore';
 import { clampNumber } from '@Utils/numbers';
 import { createTheme, type Theme } from '@Utils/theme';
 
 import { createRequiredContext } from './createRequiredContext';
 import { useServices } from './ServicesContext';
+import { useStoreState } from './useStore';
 
 const [ThemeContext, useTheme] = createRequiredContext<Theme>('ThemeContext');
 

@@ -1,12 +1,12 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { type ApiClient, createApiClient } from '@Api/client';
-import { createQueryClient } from '@Api/queryCache';
-import { createResponseStorage, type ResponseStorage } from '@Api/responseStorage';
+import { type ApiClient, createApiClient } from '@Api/Client/client';
+import { createQueryClient } from '@Api/Client/queryCache';
+import { createResponseStorage, type ResponseStorage } from '@Api/Client/responseStorage';
 import { i18n } from '@Locales/i18n';
 import type { Services } from '@Services/Services';
-import type { KeyValueStorage } from '@Services/StorageService';
-import { createStoreRegistry, type StoreRegistry } from '@Stores/storeRegistry';
+import { getStore, type Store } from '@Stores/Core/store';
+import type { StoreDefinition } from '@Stores/Core/storeDefinition';
 import { showToast } from '@Utils/toast';
 
 /** All state that the app holds in memory on top of the device services. */
@@ -14,40 +14,43 @@ export interface Session {
   api: ApiClient;
   queryClient: QueryClient;
   responses: ResponseStorage;
-  stores: StoreRegistry;
-  /** Drops the queries and makes storage read-only, so that unfinished work writes nothing. */
+  /** The store's `setState` shows a toast when a write to `userData` fails. */
+  getStore: <State extends object>(definition: StoreDefinition<State>) => Store<State>;
+  /** Drops the queries and ignores later writes, so that pending work stores nothing. */
   closeSession: () => void;
 }
 
 export function createSession({ http, storage }: Pick<Services, 'http' | 'storage'>): Session {
   let isClosed = false;
 
-  /** After a failed write the value stays in memory, and the next write of its key includes it. */
-  function guardWrites(area: KeyValueStorage, onError?: () => void): KeyValueStorage {
+  function getSessionStore<State extends object>(definition: StoreDefinition<State>): Store<State> {
+    const store = getStore(storage, definition);
     return {
-      ...area,
-      setItem: (key, value) => {
-        try {
-          if (!isClosed) area.setItem(key, value);
-        } catch {
-          onError?.();
-        }
+      ...store,
+      setState: (update) => {
+        if (isClosed) return false;
+        const isSaved = store.setState(update);
+        if (!isSaved && definition.area === 'userData') showToast(i18n.t('states.saveFailed'));
+        return isSaved;
       },
     };
   }
 
-  const cache = guardWrites(storage.cache);
-  const responses = createResponseStorage(cache);
+  function setCacheItem(key: string, value: string): void {
+    try {
+      if (!isClosed) storage.cache.setItem(key, value);
+    } catch {
+      // The response remains in `queryClient`.
+    }
+  }
+
+  const responses = createResponseStorage({ ...storage.cache, setItem: setCacheItem });
   const queryClient = createQueryClient(responses);
   return {
     api: createApiClient(http),
     queryClient,
     responses,
-    stores: createStoreRegistry({
-      cache,
-      location: guardWrites(storage.location),
-      userData: guardWrites(storage.userData, () => showToast(i18n.t('states.saveFailed'))),
-    }),
+    getStore: getSessionStore,
     closeSession: () => {
       isClosed = true;
       queryClient.clear();

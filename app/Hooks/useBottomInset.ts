@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsDrawerStyle } from './useDestinations';
+import { useIsDrawerStyle } from './Navigation/useDestinations';
 
 export function useIsTabScreen(): boolean {
   return useContext(BottomTabBarHeightContext) !== undefined;

@@ -2,8 +2,8 @@ import { NavigationContext } from '@react-navigation/native';
 import { render } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
+import { TextField } from '@Components/Forms/TextField';
 import { Notice } from '@Components/Notice';
-import { TextField } from '@Components/TextField';
 import { AppProviders } from '@Contexts/AppProviders';
 import { createSeededServices } from '@Dev/testing/renderApp';
 

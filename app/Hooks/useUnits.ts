@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 
 import type { Units } from '@Constants/units';
 import { useServices } from '@Contexts/ServicesContext';
+import { useStoreState } from '@Contexts/useStore';
 import { settingsStore } from '@Stores/settingsStore';
-import { useStoreState } from '@Stores/useStore';
 import type { TimeFormat } from '@Utils/timeFormat';
 import { getDeviceTimeZone } from '@Utils/timeZones';
 import { resolveUnits } from '@Utils/units';

@@ -9,6 +9,7 @@ import dashboard from './en/dashboard.json';
 import firstRun from './en/firstRun.json';
 import forecast from './en/forecast.json';
 import guide from './en/guide.json';
+import navigation from './en/navigation.json';
 import observations from './en/observations.json';
 import places from './en/places.json';
 import products from './en/products.json';
@@ -33,6 +34,7 @@ export const ENGLISH_RESOURCES = {
   firstRun,
   forecast,
   guide,
+  navigation,
   observations,
   places,
   products,

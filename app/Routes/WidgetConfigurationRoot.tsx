@@ -9,8 +9,8 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { BackHandler } from 'react-native';
 
-import { OverlayBackground } from '@Components/OverlayBackground';
-import { ToastHost } from '@Components/ToastHost';
+import { OverlayBackground } from '@Components/Overlays/OverlayBackground';
+import { ToastHost } from '@Components/Overlays/ToastHost';
 import { AppProviders } from '@Contexts/AppProviders';
 import { useTheme } from '@Contexts/ThemeContext';
 import {

@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 
+import { DESTINATIONS } from '@Constants/destinations';
 import { installBackButton } from '@Dev/testing/backButton';
 import {
   advanceTime,
@@ -10,8 +11,6 @@ import {
   seedStore,
 } from '@Dev/testing/renderApp';
 import { settingsStore } from '@Stores/settingsStore';
-
-import { DESTINATIONS } from './routeRegistry';
 
 function renderWithSettings(settings) {
   const services = createSeededServices();
@@ -89,7 +88,7 @@ describe('drawer', () => {
     await pressControl('Menu');
 
     const drawer = within(screen.getByTestId('drawer'));
-    for (const { getTitle } of DESTINATIONS) expect(drawer.getByText(getTitle())).toBeOnTheScreen();
+    for (const { name } of DESTINATIONS) expect(drawer.getByText(name)).toBeOnTheScreen();
   });
 
   it.each(['Forecast', 'Settings'])('opens %s and closes', async (title) => {

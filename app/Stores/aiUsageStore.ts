@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 import { AI_DAILY_LIMIT } from '@Constants/learningLimits';
 
-import type { StoreDefinition } from './storeDefinition';
+import type { StoreDefinition } from './Core/storeDefinition';
 
 const schema = z.object({
   /** Created for the first request, and sent only to `/ai`. */

@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 
 import { RADIUS_OPTIONS_NM } from '@Constants/aviation';
-import { isStationId } from '@Utils/stationIds';
+import { isStationId } from '@Utils/Aviation/stationIds';
 
-import { createRecordListSchema, type StoreDefinition } from './storeDefinition';
+import { createRecordListSchema, type StoreDefinition } from './Core/storeDefinition';
 
 const stationIdSchema = z.string().check(z.refine(isStationId));
 

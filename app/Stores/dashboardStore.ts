@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { createRecordListSchema, type StoreDefinition } from './storeDefinition';
+import { createRecordListSchema, type StoreDefinition } from './Core/storeDefinition';
 
 /** In default order. */
 export const CARD_TYPES = ['current', 'alerts', 'hourly', 'daily', 'radar', 'aviation'] as const;

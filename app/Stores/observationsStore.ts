@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
 
-import { isStationId } from '@Utils/stationIds';
+import { isStationId } from '@Utils/Aviation/stationIds';
 
-import type { StoreDefinition } from './storeDefinition';
+import type { StoreDefinition } from './Core/storeDefinition';
 
 export const SPAN_OPTIONS_HOURS = [6, 12, 24, 48, 72] as const;
 

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { createRecordListSchema, type StoreDefinition } from './storeDefinition';
+import { createRecordListSchema, type StoreDefinition } from './Core/storeDefinition';
 
 const schema = z.object({ productIds: createRecordListSchema(z.string()) });
 

@@ -5,8 +5,8 @@ import type { Place, Position } from '@Types/place';
 import { insertItem } from '@Utils/arrays';
 import { countCharacters } from '@Utils/text';
 
+import { createRecordListSchema, type StoreDefinition } from './Core/storeDefinition';
 import { coordinatesSchema } from './positionStore';
-import { createRecordListSchema, type StoreDefinition } from './storeDefinition';
 
 export const CURRENT_LOCATION_ID = 'current-location';
 

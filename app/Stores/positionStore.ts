@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import type { StoreDefinition } from './storeDefinition';
+import type { StoreDefinition } from './Core/storeDefinition';
 
 export const coordinatesSchema = z.object({
   lat: z.number().check(z.gte(-90), z.lte(90)),

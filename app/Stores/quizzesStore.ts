@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 
 import type { Quiz } from '@Types/quiz';
-import { findBrokenRules, quizTitleSchema } from '@Utils/Quiz/quizRules';
+import { listValidationErrors, quizTitleSchema } from '@Utils/Learning/Quiz/quizRules';
 
-import { createRecordListSchema, type StoreDefinition } from './storeDefinition';
+import { createRecordListSchema, type StoreDefinition } from './Core/storeDefinition';
 
 const questionSchema = z
   .object({
@@ -14,7 +14,7 @@ const questionSchema = z
     explanation: z.catch(z.string(), ''),
     sourceKind: z.catch(z.enum(['text', 'photo', 'file']), 'text'),
   })
-  .check(z.refine((question) => findBrokenRules(question).length === 0));
+  .check(z.refine((question) => listValidationErrors(question).length === 0));
 
 const scoreSchema = z.object({
   correctCount: z.number(),

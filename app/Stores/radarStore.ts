@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 import { LAYER_OPACITIES, LOOP_SPEEDS, PRODUCTS_BY_KIND } from '@Constants/imagery';
 
-import type { StoreDefinition } from './storeDefinition';
+import type { StoreDefinition } from './Core/storeDefinition';
 
 const schema = z.object({
   product: z.catch(z.enum(Object.values(PRODUCTS_BY_KIND).flat()), 'reflectivity'),

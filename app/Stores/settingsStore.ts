@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { MAX_TEXT_SCALE, MIN_TEXT_SCALE } from '@Constants/limits';
 import { UNIT_OPTIONS } from '@Constants/units';
 
-import { createRecordListSchema, type StoreDefinition } from './storeDefinition';
+import { createRecordListSchema, type StoreDefinition } from './Core/storeDefinition';
 
 export const OUTLOOK_DAY_OPTIONS = [5, 7, 10] as const;
 export const THEME_OPTIONS = ['system', 'light', 'dark'] as const;

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { WIDGET_KINDS } from '@Constants/widgets';
 import type { InstalledWidget } from '@Types/widget';
 
-import { createRecordListSchema, type StoreDefinition } from './storeDefinition';
+import { createRecordListSchema, type StoreDefinition } from './Core/storeDefinition';
 
 const optionsSchema = z.object({
   kind: z.catch(z.enum(WIDGET_KINDS), 'current'),
@@ -23,7 +23,6 @@ export type WidgetOptions = z.infer<typeof optionsSchema>;
 export type WidgetConfig = z.infer<typeof configSchema>;
 export type WidgetsState = z.infer<typeof schema>;
 
-/** Has several writers, so it is accessed through `uncachedStore` and never through `useStore`. */
 export const widgetsStore: StoreDefinition<WidgetsState> = {
   key: 'widgets',
   area: 'userData',

@@ -1,6 +1,5 @@
-import type { components } from '@Api/schema';
+import type { components } from './schema';
 
-/** The generated request and response bodies, for layers that cannot import `Api`. */
 export type ApiSchemas = components['schemas'];
 
 export interface SourcedData {

@@ -1,8 +1,110 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-/** Each module in `Routes/Features` adds its routes to `ReactNavigation.RootParamList`. */
-export type RouteName = keyof ReactNavigation.RootParamList;
+import type { DecodedReportParams, RawReportParams } from './aviation';
+import type { GuideLookup, GuidePageId } from './guide';
+import type { LayerKind } from './imagery';
+import type { Coordinates } from './place';
+import type { ProductSummary } from './product';
+import type { ImportedQuiz, QuizContent, SourceKind } from './quiz';
 
-export type RouteParams = Pick<ReactNavigation.RootParamList, RouteName>;
+/** The params of every screen that `Routes` registers. */
+export type ScreenParamList = {
+  CurrentDetail: undefined;
+  Dashboard: undefined;
+  Forecast: { date: string | undefined } | undefined;
 
-export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;
+  PlaceOnMap: { coordinates: Coordinates } | undefined;
+  Radar: { layerKind: LayerKind | undefined } | undefined;
+
+  AircraftReports: { stationId: string };
+  Aviation: undefined;
+  MetarHistory: { stationId: string };
+  ReportDetail: DecodedReportParams | RawReportParams;
+  ReportInput: undefined;
+  StationMap: { center: Coordinates } | undefined;
+
+  /** `bbox` names the map query of an alert that can be outside the selected place's cell. */
+  AlertDetail: { alertId: string; bbox?: string };
+  Alerts: undefined;
+
+  PlaceEditor: { placeId: string };
+  Places: undefined;
+  PlaceSearch: { locationFailure: 'denied' | 'unavailable' } | undefined;
+
+  Products: undefined;
+  ProductTopic: { topicId: string };
+  ProductViewer: { summary: ProductSummary; productId?: string };
+
+  Observations: { stationId: string | undefined } | undefined;
+
+  /** The screen fills its fields from `stationId`, then clears the param. */
+  Calculators: { stationId: string } | undefined;
+
+  ProviderPage: { title: string; url: string };
+  Resources: undefined;
+
+  AskAi: { text: string };
+  Guide: { lookup: GuideLookup } | undefined;
+  GuidePage: { pageId: GuidePageId };
+  QuestionEditor: {
+    quizId: string;
+    questionId?: string;
+    source?: { text: string; kind: SourceKind };
+  };
+  QuizEditor: { quizId: string };
+  /** Without `quizId`, the questions become a new quiz. */
+  QuizImport: { importedQuiz: ImportedQuiz; quizId?: string };
+  QuizRun: { quizId: string; unsavedQuiz?: never } | { quizId?: never; unsavedQuiz: QuizContent };
+  /** Without `quizId`, creates a quiz. */
+  QuizTitleEditor: { quizId: string } | undefined;
+  Quizzes: undefined;
+
+  Widgets: undefined;
+  WidgetSetup: { widgetId: number } | undefined;
+
+  About: undefined;
+  DashboardEditor: undefined;
+  DataSources: undefined;
+  Licenses: undefined;
+  NavigationSettings: undefined;
+  Privacy: undefined;
+  Settings: undefined;
+  TextSizeSettings: undefined;
+  UnitSettings: undefined;
+};
+
+/** The screens of the tab bar, the menu and the drawer. Their params must be optional. */
+export type DestinationName =
+  | 'Dashboard'
+  | 'Forecast'
+  | 'Radar'
+  | 'Aviation'
+  | 'Alerts'
+  | 'Places'
+  | 'Products'
+  | 'Observations'
+  | 'Calculators'
+  | 'Resources'
+  | 'Quizzes'
+  | 'Guide'
+  | 'Widgets'
+  | 'Settings';
+
+export type TabParamList = Pick<ScreenParamList, DestinationName>;
+
+export type RootStackParamList = ScreenParamList & {
+  FirstRun: undefined;
+  Main: NavigatorScreenParams<TabParamList> | undefined;
+};
+
+export type RouteName = keyof ScreenParamList;
+
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootStackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // Gives `useNavigation` its route names and params.
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -17,8 +17,8 @@ jest.mock('@Services/Native/nativeStorage', () => ({
 }));
 jest.mock('@Services/Native/nativeSystem', () => ({ createNativeSystem: () => mockDevice.system }));
 jest.mock('@Services/Native/createNativeServices', () => mockLoadModule('createNativeServices'));
-jest.mock('@Routes/routeRegistry', () => mockLoadModule('routeRegistry'));
-jest.mock('@Components/Screen', () => mockLoadModule('Screen'));
+jest.mock('@Routes/Routes', () => mockLoadModule('Routes'));
+jest.mock('@Components/Layout/Screen', () => mockLoadModule('Screen'));
 
 const widgetInfo = buildWidgetInfo(1, 'daily');
 const drawWidgetById = jest.fn();

@@ -1,13 +1,13 @@
 import { hashKey } from '@tanstack/react-query';
 
-import { createApiClient } from '@Api/client';
-import { createForecastQuery } from '@Api/forecastQuery';
-import { createResponseStorage } from '@Api/responseStorage';
-import { isYoungerThan, type ServerQuery } from '@Api/serverQuery';
+import { createApiClient } from '@Api/Client/client';
+import { createResponseStorage } from '@Api/Client/responseStorage';
+import { isWithinMaxAge, type ServerQuery } from '@Api/Client/serverQuery';
+import { createForecastQuery } from '@Api/Forecast/forecastQuery';
 import { MINUTE_MS } from '@Constants/durations';
 import type { Forecast } from '@Types/forecast';
 import type { GridPoint, Place } from '@Types/place';
-import { roundToGridPoint } from '@Utils/grid';
+import { roundToGridPoint } from '@Utils/Geo/grid';
 
 import { readForecast, readWidgetPlaces } from './storedData';
 import { canReadLocation, readTravelState, updateTravelState } from './travelState';
@@ -36,7 +36,7 @@ export async function refreshPlace(
 ): Promise<Forecast | null> {
   const { clock, storage } = services;
   const stored = readForecast(storage, place);
-  if (stored && isYoungerThan(stored, MIN_REFRESH_INTERVAL_MS, clock.getTime())) return stored;
+  if (stored && isWithinMaxAge(stored, MIN_REFRESH_INTERVAL_MS, clock.getTime())) return stored;
 
   const query = createForecastQuery(place);
   const forecast = await fetchForecast(services, query);

@@ -1,13 +1,13 @@
-import { createForecastQuery } from '@Api/forecastQuery';
+import { createForecastQuery } from '@Api/Forecast/forecastQuery';
 import type { Units } from '@Constants/units';
 import { APP_GROUP_FILES } from '@Constants/widgets';
+import { getStore } from '@Stores/Core/store';
 import { CURRENT_LOCATION_ID } from '@Stores/placesStore';
-import { readUncachedState } from '@Stores/uncachedStore';
 import { hasTravelWidget, type WidgetConfig, widgetsStore } from '@Stores/widgetsStore';
 import type { CurrentObs, DailyPoint, Forecast, HourlyPoint } from '@Types/forecast';
 import type { Place } from '@Types/place';
-import { selectUpcomingHours } from '@Utils/forecastSelection';
-import { roundToGridPoint } from '@Utils/grid';
+import { selectUpcomingHours } from '@Utils/Forecast/forecastSelection';
+import { roundToGridPoint } from '@Utils/Geo/grid';
 
 import { readForecast, readPlaces, readPreferences } from './storedData';
 import type { WidgetServices } from './widgetServices';
@@ -77,7 +77,7 @@ function buildSnapshotPlace(place: Place, forecast: Forecast | null): SnapshotPl
 
 export function buildSnapshot(services: WidgetServices, isLocationAllowed: boolean): Snapshot {
   const { storage, http } = services;
-  const { configs } = readUncachedState(storage, widgetsStore);
+  const { configs } = getStore(storage, widgetsStore).getState();
   const { units, isHighContrast } = readPreferences(services);
   // A widget that is added before any config exists shows the first place.
   const places = readPlaces(storage).filter(

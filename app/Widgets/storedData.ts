@@ -1,13 +1,13 @@
 /** Reads what the app has stored, without a session. */
 
-import { createForecastQuery } from '@Api/forecastQuery';
-import { createResponseStorage } from '@Api/responseStorage';
+import { createResponseStorage } from '@Api/Client/responseStorage';
+import { createForecastQuery } from '@Api/Forecast/forecastQuery';
 import type { Units } from '@Constants/units';
 import type { StorageService } from '@Services/StorageService';
+import { getStore } from '@Stores/Core/store';
 import { placesStore, resolvePlaces } from '@Stores/placesStore';
 import { positionStore } from '@Stores/positionStore';
 import { settingsStore } from '@Stores/settingsStore';
-import { readUncachedState } from '@Stores/uncachedStore';
 import { widgetsStore } from '@Stores/widgetsStore';
 import type { Forecast } from '@Types/forecast';
 import type { Place } from '@Types/place';
@@ -22,7 +22,7 @@ export interface WidgetPreferences {
 }
 
 export function readPreferences({ storage, system }: WidgetServices): WidgetPreferences {
-  const { units, highContrast, textScale } = readUncachedState(storage, settingsStore);
+  const { units, highContrast, textScale } = getStore(storage, settingsStore).getState();
   return {
     units: resolveUnits(units, system.getLocalePreferences()),
     isHighContrast: highContrast,
@@ -31,13 +31,13 @@ export function readPreferences({ storage, system }: WidgetServices): WidgetPref
 }
 
 export function readPlaces(storage: StorageService): Place[] {
-  const { records } = readUncachedState(storage, placesStore);
-  return resolvePlaces(records, readUncachedState(storage, positionStore).position);
+  const { records } = getStore(storage, placesStore).getState();
+  return resolvePlaces(records, getStore(storage, positionStore).getState().position);
 }
 
 /** Returns the places that fixed widgets show. */
 export function readWidgetPlaces(storage: StorageService): Place[] {
-  const { configs } = readUncachedState(storage, widgetsStore);
+  const { configs } = getStore(storage, widgetsStore).getState();
   return readPlaces(storage).filter((place) =>
     configs.some(({ mode, placeId }) => mode === 'fixed' && placeId === place.id),
   );

@@ -7,7 +7,7 @@ import { SKY_GRADIENTS } from '@Constants/weatherColors';
 import { APP_GROUP_FILES, APP_GROUP_ID, WIDGET_KINDS } from '@Constants/widgets';
 import { createAndroidDevice, FIXED_WIDGET } from '@Dev/testing/widgetDevice';
 import { i18n } from '@Locales/i18n';
-import { formatCondition, getCondition } from '@Utils/weatherConditions';
+import { formatCondition, getCondition } from '@Utils/Forecast/weatherConditions';
 
 import openApi from '../../server/openapi.json';
 import { buildSnapshot } from './snapshot';

@@ -2,7 +2,7 @@ import { PixelRatio } from 'react-native';
 
 import type { StorageService } from '@Services/StorageService';
 import type { AndroidWidgetService } from '@Services/WidgetService';
-import { readUncachedState, updateUncachedState } from '@Stores/uncachedStore';
+import { getStore } from '@Stores/Core/store';
 import {
   findConfig,
   reconcileConfigs,
@@ -33,13 +33,13 @@ async function syncAndroidWidgets(
 ): Promise<void> {
   const { clock, storage, widget } = services;
   const installedWidgets = await widget.getInstalledWidgets();
-  updateUncachedState(storage, widgetsStore, (state) =>
+  getStore(storage, widgetsStore).setState((state) =>
     reconcileConfigs(state, installedWidgets, readPlaces(storage)[0]?.id ?? null),
   );
   eraseUnusedTravelState(storage);
 
   const isLocationAllowed = await canReadLocation(services);
-  const state = readUncachedState(storage, widgetsStore);
+  const state = getStore(storage, widgetsStore).getState();
   const preferences = readPreferences(services);
   const textScale = preferences.textScale * PixelRatio.getFontScale();
   await Promise.all(

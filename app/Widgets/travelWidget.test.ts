@@ -7,7 +7,7 @@ import {
   TRAVEL_WIDGET,
   WIDGET_SIZE,
 } from '@Dev/testing/widgetDevice';
-import { updateUncachedState } from '@Stores/uncachedStore';
+import { getStore } from '@Stores/Core/store';
 import { upsertConfig, widgetsStore } from '@Stores/widgetsStore';
 
 import { syncWidgets } from './syncWidgets';
@@ -21,7 +21,7 @@ async function runLaterUpdate(device, elapsedMs = 30 * MINUTE_MS) {
 }
 
 async function switchToFixedPlace(device) {
-  updateUncachedState(device.storage, widgetsStore, (state) =>
+  getStore(device.storage, widgetsStore).setState((state) =>
     upsertConfig(state, { ...FIXED_WIDGET, widgetId: 1 }),
   );
   await syncWidgets(device);

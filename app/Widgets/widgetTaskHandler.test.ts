@@ -8,14 +8,14 @@ import {
   TRAVEL_WIDGET,
   WIDGET_SIZE,
 } from '@Dev/testing/widgetDevice';
+import { getStore } from '@Stores/Core/store';
 import { placesStore, removePlace } from '@Stores/placesStore';
-import { readUncachedState, updateUncachedState } from '@Stores/uncachedStore';
 import { widgetsStore } from '@Stores/widgetsStore';
 
-const readConfigs = ({ storage }) => readUncachedState(storage, widgetsStore).configs;
+const readConfigs = ({ storage }) => getStore(storage, widgetsStore).getState().configs;
 
 function deleteKansasCity({ storage }) {
-  updateUncachedState(storage, placesStore, (state) => removePlace(state, KANSAS_CITY.id));
+  getStore(storage, placesStore).setState((state) => removePlace(state, KANSAS_CITY.id));
 }
 
 it('calls no location API for a fixed widget', async () => {

@@ -10,7 +10,7 @@ import { Pressable, View } from 'react-native';
 
 import type { MapHandle, MapService, MapViewProps } from '@Services/MapService';
 import type { MapCamera } from '@Types/map';
-import { estimateCameraBounds } from '@Utils/mapBounds';
+import { estimateCameraBounds } from '@Utils/Map/mapBounds';
 
 type MountedMap = Omit<MapViewProps, 'ref'> & MapHandle & { camera: MapCamera };
 

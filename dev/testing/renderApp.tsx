@@ -1,10 +1,10 @@
 import { act, render, screen, userEvent, within } from '@testing-library/react-native';
 
 import { createFakeServices, type FakeServices } from '@Dev/fakes/createFakeServices';
+import { getStore } from '@Stores/Core/store';
+import type { StoreDefinition } from '@Stores/Core/storeDefinition';
 import { type PlaceRecord, placesStore } from '@Stores/placesStore';
 import { settingsStore } from '@Stores/settingsStore';
-import type { StoreDefinition } from '@Stores/storeDefinition';
-import { createStoreRegistry } from '@Stores/storeRegistry';
 
 import { App } from '../../App';
 import { buildForecast } from './forecastFixtures';
@@ -13,19 +13,19 @@ import { KANSAS_CITY } from './placeFixtures';
 export const REQUEST_CHAIN_DURATION_MS = 10;
 
 /** Writes to storage, for the next `renderApp` or `restartApp`. */
-export function seedStore<State>(
+export function seedStore<State extends object>(
   services: FakeServices,
   definition: StoreDefinition<State>,
   state: Partial<State>,
 ): void {
-  createStoreRegistry(services.storage).getStore(definition).setState(state);
+  getStore(services.storage, definition).setState(state);
 }
 
-export function readStore<State>(
+export function readStore<State extends object>(
   services: FakeServices,
   definition: StoreDefinition<State>,
 ): State {
-  return createStoreRegistry(services.storage).getStore(definition).getState();
+  return getStore(services.storage, definition).getState();
 }
 
 /** A device after first run, whose server answers `/forecast`. */

@@ -2,8 +2,8 @@ import type { WidgetInfo, WidgetTaskHandlerProps } from 'react-native-android-wi
 
 import { ANDROID_WIDGET_NAMES } from '@Constants/widgets';
 import { createFakeServices, type FakeServices } from '@Dev/fakes/createFakeServices';
+import { getStore } from '@Stores/Core/store';
 import { placesStore } from '@Stores/placesStore';
-import { createStoreRegistry } from '@Stores/storeRegistry';
 import { type WidgetOptions, widgetsStore } from '@Stores/widgetsStore';
 import type { WidgetKind } from '@Types/widget';
 import { createWidgetTaskHandler } from '@Widgets/widgetTaskHandler';
@@ -37,9 +37,8 @@ export function createAndroidDevice(...widgets: WidgetOptions[]): AndroidDevice 
   const services = createFakeServices();
   const { http, location, storage, widget } = services;
   const configs = widgets.map((options, index) => ({ ...options, widgetId: index + 1 }));
-  const stores = createStoreRegistry(storage);
-  stores.getStore(placesStore).setState({ records: [KANSAS_CITY, HARBOR] });
-  stores.getStore(widgetsStore).setState({ configs });
+  getStore(storage, placesStore).setState({ records: [KANSAS_CITY, HARBOR] });
+  getStore(storage, widgetsStore).setState({ configs });
   http.stubRoute('/forecast', () => buildForecast());
   location.permission = 'granted';
   location.backgroundPermission = 'granted';

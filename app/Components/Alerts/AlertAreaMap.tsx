@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { Alert } from '@Types/alert';
 import type { Place } from '@Types/place';
-import { createAlertPolygons } from '@Utils/alertGeometry';
-import { getPolygonBounds } from '@Utils/mapBounds';
+import { createAlertPolygons } from '@Utils/Alerts/alertGeometry';
+import { getPolygonBounds } from '@Utils/Map/mapBounds';
 
 import { AppMap } from '../Map/AppMap';
 import { MapCard } from '../Map/MapCard';

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WrapRow } from '@Components/Layout/WrapRow';
 import type { AlertRelation } from '@Types/alert';
-import { formatSeverity } from '@Utils/alertFormat';
-import { getSeverityHue } from '@Utils/alertSelection';
+import type { IconName } from '@Types/icon';
+import { formatSeverity } from '@Utils/Alerts/alertFormat';
+import { getSeverityHue } from '@Utils/Alerts/alertSelection';
 
 import { Badge } from '../Badge';
-import type { IconName } from '../Icon';
-import { WrapRow } from '../WrapRow';
 
 const RELATION_ICONS: Record<AlertRelation, IconName> = {
   includes: 'location',

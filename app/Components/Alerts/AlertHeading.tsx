@@ -5,7 +5,7 @@ import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import type { Alert } from '@Types/alert';
-import { getSeverityHue } from '@Utils/alertSelection';
+import { getSeverityHue } from '@Utils/Alerts/alertSelection';
 
 import { AppText, type ContentColor } from '../AppText';
 import { Icon } from '../Icon';

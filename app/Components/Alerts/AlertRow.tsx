@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Touchable } from '@Components/Controls/Touchable';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useTimeFormat } from '@Hooks/useUnits';
 import type { Alert, AlertRelation } from '@Types/alert';
-import { formatAlertPeriod } from '@Utils/alertFormat';
-import { getSeverityHue, isAlertUrgent } from '@Utils/alertSelection';
+import { formatAlertPeriod } from '@Utils/Alerts/alertFormat';
+import { getSeverityHue, isAlertUrgent } from '@Utils/Alerts/alertSelection';
 
 import { AppText } from '../AppText';
-import { Touchable } from '../Touchable';
 import { AlertBadges } from './AlertBadges';
 import { AlertHeading } from './AlertHeading';
 

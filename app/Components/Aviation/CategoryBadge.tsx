@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useNow } from '@Contexts/NowContext';
 import type { FlightCategory } from '@Types/aviation';
-import { formatCategory, getCategoryHue, isObservationStale } from '@Utils/flightCategory';
+import { formatCategory, getCategoryHue, isObservationStale } from '@Utils/Aviation/flightCategory';
 
 import { Badge } from '../Badge';
 

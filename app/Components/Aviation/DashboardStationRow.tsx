@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListRow } from '@Components/Lists/ListRow';
+import { useStoreState } from '@Contexts/useStore';
 import { aviationStore } from '@Stores/aviationStore';
-import { useStoreState } from '@Stores/useStore';
 
-import { ListRow } from '../ListRow';
 import { DashboardStationSheet } from './DashboardStationSheet';
 
 /** Shows and changes the station of the Dashboard's aviation card. */

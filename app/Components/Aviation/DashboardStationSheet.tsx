@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListRow } from '@Components/Lists/ListRow';
+import type { SheetVisibility } from '@Components/Overlays/Sheet';
+import { useStore, useStoreState } from '@Contexts/useStore';
 import { aviationStore } from '@Stores/aviationStore';
-import { useStore, useStoreState } from '@Stores/useStore';
 
-import { ListRow } from '../ListRow';
-import type { SheetVisibility } from '../Sheet';
 import { StationPickerSheet } from './StationPickerSheet';
 
 export function DashboardStationSheet({ isOpen, onClose }: SheetVisibility): ReactNode {

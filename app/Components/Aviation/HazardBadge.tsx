@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { findWorstHazard } from '@Utils/aviationHazards';
+import { findWorstHazard } from '@Utils/Aviation/aviationHazards';
 
 import { Badge } from '../Badge';
 

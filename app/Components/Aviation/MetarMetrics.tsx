@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AviationReport, FlightCategory } from '@Types/aviation';
-import { formatCeiling, formatReportWind, formatVisibility } from '@Utils/aviationFormat';
-import { getCategoryHue } from '@Utils/flightCategory';
+import { formatCeiling, formatReportWind, formatVisibility } from '@Utils/Aviation/aviationFormat';
+import { getCategoryHue } from '@Utils/Aviation/flightCategory';
 
 import type { ContentColor } from '../AppText';
 import { Metric, MetricRow } from '../Metric';

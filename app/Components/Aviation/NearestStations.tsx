@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useNearestStationsQuery } from '@Api/stationSearchQuery';
+import { useNearestStationsQuery } from '@Api/Aviation/stationSearchQuery';
+import { ListSection } from '@Components/Lists/ListSection';
 import { METERS_PER_NAUTICAL_MILE } from '@Constants/units';
 import type { Place } from '@Types/place';
-import { formatNauticalMiles } from '@Utils/aviationFormat';
-import { computeStationDistanceM } from '@Utils/stations';
+import { formatNauticalMiles } from '@Utils/Aviation/aviationFormat';
+import { computeStationDistanceM } from '@Utils/Aviation/stations';
 
 import { AppText } from '../AppText';
-import { ListSection } from '../ListSection';
 import { Skeleton } from '../States/Skeleton';
 import { StationRow, type StationSelectionProps } from './StationRow';
 

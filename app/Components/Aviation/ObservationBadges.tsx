@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { useNow } from '@Contexts/NowContext';
 import type { AviationReport } from '@Types/aviation';
-import { isObservationStale } from '@Utils/flightCategory';
+import { isObservationStale } from '@Utils/Aviation/flightCategory';
 
 import { Badge } from '../Badge';
-import { WrapRow } from '../WrapRow';
 import { CategoryBadge } from './CategoryBadge';
 import { HazardBadge } from './HazardBadge';
 

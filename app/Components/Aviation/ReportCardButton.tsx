@@ -1,12 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { Touchable } from '@Components/Controls/Touchable';
+import { Card } from '@Components/Layout/Card';
 import { SPACING } from '@Constants/layout';
-import { useOpenReport } from '@Hooks/useOpenReport';
+import { useOpenReport } from '@Hooks/Aviation/useOpenReport';
 import type { SourcedData } from '@Types/api';
 import type { AviationReport } from '@Types/aviation';
-
-import { Card } from '../Card';
-import { Touchable } from '../Touchable';
 
 interface ReportCardButtonProps extends PropsWithChildren {
   report: AviationReport;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import type { QueryResult } from '@Api/useServerQuery';
+import { ScreenList } from '@Components/Layout/ScreenList';
 import type { SourcedData } from '@Types/api';
 import type { AviationReport } from '@Types/aviation';
 
-import { ScreenList } from '../ScreenList';
 import { QueryContent } from '../States/QueryContent';
 import { SourceFooter } from '../States/SourceFooter';
 import { UpdateStatus } from '../States/UpdateStatus';

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStationSearchQuery } from '@Api/stationSearchQuery';
+import { useStationSearchQuery } from '@Api/Aviation/stationSearchQuery';
+import { TextLink } from '@Components/Controls/TextLink';
+import { ListSection } from '@Components/Lists/ListSection';
 import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH } from '@Constants/limits';
 import { useDebouncedValue } from '@Hooks/useDebouncedValue';
 
-import { ListSection } from '../ListSection';
 import { Notice } from '../Notice';
 import { Skeleton } from '../States/Skeleton';
-import { TextLink } from '../TextLink';
 import { StationRow, type StationSelectionProps } from './StationRow';
 
 interface StationMatchesProps extends StationSelectionProps {

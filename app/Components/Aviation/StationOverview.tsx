@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Touchable } from '@Components/Controls/Touchable';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
-import { useOpenReport } from '@Hooks/useOpenReport';
+import { useOpenReport } from '@Hooks/Aviation/useOpenReport';
 import type { StationLookup, StationReports } from '@Types/aviation';
-import { formatReportAge } from '@Utils/aviationFormat';
+import { formatReportAge } from '@Utils/Aviation/aviationFormat';
 import { joinDetails } from '@Utils/text';
 
 import { AppText } from '../AppText';
-import { Touchable } from '../Touchable';
-import { WrapRow } from '../WrapRow';
 import { MetarMetrics } from './MetarMetrics';
 import { ObservationBadges } from './ObservationBadges';
 import { TafFeedCaution } from './TafFeedCaution';

@@ -2,17 +2,17 @@ import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 
+import { SearchField } from '@Components/Forms/SearchField';
+import { ListRow } from '@Components/Lists/ListRow';
+import { ListSection } from '@Components/Lists/ListSection';
+import { Sheet, type SheetVisibility } from '@Components/Overlays/Sheet';
 import { SPACING } from '@Constants/layout';
-import { useSelectedPlace } from '@Hooks/usePlaces';
-import { useStationNameCheck } from '@Hooks/useStationNameCheck';
+import { useStoreState } from '@Contexts/useStore';
+import { useStationNameCheck } from '@Hooks/Aviation/useStationNameCheck';
+import { useSelectedPlace } from '@Hooks/Places/usePlaces';
 import { aviationStore } from '@Stores/aviationStore';
-import { useStoreState } from '@Stores/useStore';
-import { isStationId } from '@Utils/stationIds';
+import { isStationId } from '@Utils/Aviation/stationIds';
 
-import { ListRow } from '../ListRow';
-import { ListSection } from '../ListSection';
-import { SearchField } from '../SearchField';
-import { Sheet, type SheetVisibility } from '../Sheet';
 import { NearestStations } from './NearestStations';
 import { StationMatches } from './StationMatches';
 import { StationRow, type StationSelectionProps } from './StationRow';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ListRow } from '@Components/Lists/ListRow';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { StationSummary } from '@Types/aviation';
 import { joinDetails } from '@Utils/text';
 
-import { ListRow } from '../ListRow';
 import { ObservationBadges } from './ObservationBadges';
 
 export interface StationSelectionProps {

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { HOUR_MS } from '@Constants/durations';
 import { useNow } from '@Contexts/NowContext';
 import type { AviationReport } from '@Types/aviation';
-import { formatZuluDayAndTime } from '@Utils/aviationFormat';
-import { listForecastHazards } from '@Utils/aviationHazards';
-import type { Timeline } from '@Utils/tafTimeline';
+import { formatZuluDayAndTime } from '@Utils/Aviation/aviationFormat';
+import { listForecastHazards } from '@Utils/Aviation/aviationHazards';
+import type { Timeline } from '@Utils/Aviation/tafTimeline';
 
 import { CautionText } from './CautionText';
 

@@ -10,10 +10,10 @@ import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
 import { i18n } from '@Locales/i18n';
 import type { AviationReport } from '@Types/aviation';
-import { formatZuluHour, formatZuluTime } from '@Utils/aviationFormat';
-import { formatCategory } from '@Utils/flightCategory';
+import { formatZuluHour, formatZuluTime } from '@Utils/Aviation/aviationFormat';
+import { formatCategory } from '@Utils/Aviation/flightCategory';
+import { buildTafTimeline, getTafStatus, type Timeline } from '@Utils/Aviation/tafTimeline';
 import { clampNumber } from '@Utils/numbers';
-import { buildTafTimeline, getTafStatus, type Timeline } from '@Utils/tafTimeline';
 
 import { AppText } from '../AppText';
 import { TafCautions } from './TafCautions';

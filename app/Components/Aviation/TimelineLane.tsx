@@ -2,8 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
-import { formatCategory, formatCategoryInitial, getCategoryHue } from '@Utils/flightCategory';
-import type { TimelineSegment } from '@Utils/tafTimeline';
+import {
+  formatCategory,
+  formatCategoryInitial,
+  getCategoryHue,
+} from '@Utils/Aviation/flightCategory';
+import type { TimelineSegment } from '@Utils/Aviation/tafTimeline';
 
 import { AppText } from '../AppText';
 

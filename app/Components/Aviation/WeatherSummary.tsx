@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { AviationReport } from '@Types/aviation';
-import { listObservedWeather } from '@Utils/aviationHazards';
+import { listObservedWeather } from '@Utils/Aviation/aviationHazards';
 import { joinDetails } from '@Utils/text';
 
 import { AppText } from '../AppText';

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
-import { isCurrentHour } from '@Utils/forecastSelection';
+import { isCurrentHour } from '@Utils/Forecast/forecastSelection';
 import { formatHour } from '@Utils/timeFormat';
 
 import { AppText } from '../AppText';

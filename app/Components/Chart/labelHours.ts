@@ -1,6 +1,6 @@
 import type { HourlyPoint } from '@Types/forecast';
+import { getCondition } from '@Utils/Forecast/weatherConditions';
 import { getExtent } from '@Utils/numbers';
-import { getCondition } from '@Utils/weatherConditions';
 
 /** Most significant first. */
 const SIGNIFICANT_ICONS = ['thunderstorm', 'sleet', 'snow', 'rain', 'showers'];

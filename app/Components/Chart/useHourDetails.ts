@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
 import type { HourlyPoint } from '@Types/forecast';
-import { describeHourlyPrecipitation } from '@Utils/precipitationFormat';
+import { describeHourlyPrecipitation } from '@Utils/Forecast/precipitationFormat';
+import { formatCondition } from '@Utils/Forecast/weatherConditions';
 import { joinDetails } from '@Utils/text';
 import { formatHour, formatWeekday } from '@Utils/timeFormat';
 import { getLocalDate } from '@Utils/timeZones';
 import { formatPercent, formatTemperature, formatWind, formatWindSpeed } from '@Utils/unitFormat';
-import { formatCondition } from '@Utils/weatherConditions';
 
 export interface HourDetails {
   title: string;

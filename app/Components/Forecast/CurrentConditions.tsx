@@ -9,11 +9,11 @@ import { createStyles } from '@Contexts/ThemeContext';
 import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
 import type { Forecast } from '@Types/forecast';
-import { isDaytime, isEstimateRecent, selectToday } from '@Utils/forecastSelection';
+import { isDaytime, isEstimateRecent, selectToday } from '@Utils/Forecast/forecastSelection';
+import { formatCondition } from '@Utils/Forecast/weatherConditions';
 import { joinDetails } from '@Utils/text';
 import { formatDayAndTime } from '@Utils/timeFormat';
 import { formatPercent, formatTemperature, formatWind } from '@Utils/unitFormat';
-import { formatCondition } from '@Utils/weatherConditions';
 
 import { AppText } from '../AppText';
 import { Metric } from '../Metric';

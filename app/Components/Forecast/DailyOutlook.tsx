@@ -1,14 +1,18 @@
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Divider } from '@Components/Layout/Divider';
 import { useNow } from '@Contexts/NowContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
 import type { Forecast } from '@Types/forecast';
-import { isEstimateRecent, selectToday, selectUpcomingDays } from '@Utils/forecastSelection';
+import {
+  isEstimateRecent,
+  selectToday,
+  selectUpcomingDays,
+} from '@Utils/Forecast/forecastSelection';
 import { getExtent } from '@Utils/numbers';
 
-import { Divider } from '../Divider';
 import { DailyRow } from './DailyRow';
 import { ExpiredForecastNotice } from './ExpiredForecastNotice';
 

@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Touchable } from '@Components/Controls/Touchable';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useUnits } from '@Hooks/useUnits';
 import type { DailyPoint } from '@Types/forecast';
-import { MIN_DISPLAYED_CHANCE_PCT } from '@Utils/precipitationFormat';
+import { MIN_DISPLAYED_CHANCE_PCT } from '@Utils/Forecast/precipitationFormat';
+import { formatCondition } from '@Utils/Forecast/weatherConditions';
 import { formatWeekday } from '@Utils/timeFormat';
 import { formatPercent, formatTemperature } from '@Utils/unitFormat';
-import { formatCondition } from '@Utils/weatherConditions';
 
 import { AppText } from '../AppText';
-import { Touchable } from '../Touchable';
 import { TemperatureRangeBar } from './TemperatureRangeBar';
 import { WeatherIcon } from './WeatherIcon';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TextLink } from '@Components/Controls/TextLink';
 import { useServices } from '@Contexts/ServicesContext';
 
 import { SourceFooter } from '../States/SourceFooter';
-import { TextLink } from '../TextLink';
 
 const PROVIDER_URL = 'https://open-meteo.com/';
 const LICENSE_URL = 'https://creativecommons.org/licenses/by/4.0/';

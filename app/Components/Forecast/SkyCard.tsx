@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
-import { useSkyGradient } from '@Hooks/useSkyGradient';
+import { useSkyGradient } from '@Hooks/Forecast/useSkyGradient';
 import type { Forecast } from '@Types/forecast';
 
 import { CurrentConditions } from './CurrentConditions';

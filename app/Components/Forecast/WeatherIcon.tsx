@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { useTheme } from '@Contexts/ThemeContext';
-import { getWeatherIconXml } from '@Utils/weatherIconXml';
+import { getWeatherIconXml } from '@Utils/Forecast/weatherIconXml';
 
 import { Icon } from '../Icon';
 

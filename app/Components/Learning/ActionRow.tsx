@@ -1,10 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { Touchable } from '@Components/Controls/Touchable';
+import { Card } from '@Components/Layout/Card';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
-
-import { Card } from '../Card';
-import { Touchable } from '../Touchable';
 
 interface ActionRowProps extends PropsWithChildren {
   onPress: () => void;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_QUESTION_COUNT } from '@Constants/learningLimits';
-import type { QuizFileFailure } from '@Utils/Quiz/Import/pickQuizFile';
+import type { QuizFileFailure } from '@Utils/Learning/Import/pickQuizFile';
 
 import { Notice } from '../Notice';
 

@@ -1,13 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Card } from '@Components/Layout/Card';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { GuideSection } from '@Types/guide';
 
 import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { WrapRow } from '../WrapRow';
 
 /** `children` are chips that follow the text. */
 export function GuideSectionCard({

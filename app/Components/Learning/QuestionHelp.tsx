@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Chip } from '@Components/Controls/Chip';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import type { QuestionContent } from '@Types/quiz';
-import { formatQuestionForAi } from '@Utils/Quiz/questionFormat';
-
-import { Chip } from '../Chip';
-import { WrapRow } from '../WrapRow';
+import { formatQuestionForAi } from '@Utils/Learning/Quiz/questionFormat';
 
 export function QuestionHelp({ question }: { question: QuestionContent }): ReactNode {
   const { t } = useTranslation(['guide', 'askAi']);

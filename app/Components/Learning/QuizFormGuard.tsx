@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 
-import { DiscardGuard } from '../DiscardGuard';
+import { DiscardGuard } from '@Components/Forms/DiscardGuard';
 
 interface QuizFormGuardProps {
   hasChanges: boolean;

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@Components/Controls/Button';
 import type { AviationReport } from '@Types/aviation';
-import { buildReportQuiz } from '@Utils/Quiz/reportQuiz';
-
-import { Button } from '../Button';
+import { buildReportQuiz } from '@Utils/Learning/Quiz/reportQuiz';
 
 /** Renders nothing when too little of the report is decoded to make a question. */
 export function QuizFromReportButton({ report }: { report: AviationReport }): ReactNode {

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import type { Quiz } from '@Types/quiz';
-import { rateScore } from '@Utils/Quiz/score';
+import { rateScore } from '@Utils/Learning/Quiz/score';
 
 import { AppText } from '../AppText';
 import { IconSquare } from '../IconSquare';
-import { WrapRow } from '../WrapRow';
 
 /** The title, question count and last score of a quiz. */
 export function QuizSummary({ quiz }: { quiz: Quiz }): ReactNode {

@@ -1,9 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TextField } from '@Components/Forms/TextField';
 import { MAX_QUIZ_TITLE_LENGTH } from '@Constants/learningLimits';
-
-import { TextField } from '../TextField';
 
 type QuizTitleFieldProps = Omit<ComponentProps<typeof TextField>, 'label'> & { isInvalid: boolean };
 

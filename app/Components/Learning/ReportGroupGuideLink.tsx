@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Chip } from '@Components/Controls/Chip';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import type { ReportGroup } from '@Types/aviation';
-import { getGroupSectionId } from '@Utils/Guide/reportGroupSections';
-
-import { Chip } from '../Chip';
-import { WrapRow } from '../WrapRow';
+import { getGroupSectionId } from '@Utils/Learning/Guide/reportGroupSections';
 
 export function ReportGroupGuideLink({ group }: { group: ReportGroup }): ReactNode {
   const { t } = useTranslation('guide');

@@ -15,8 +15,8 @@ import { useTheme } from '@Contexts/ThemeContext';
 import type { MapHandle, MapMarker, MapViewProps } from '@Services/MapService';
 import type { MapCamera } from '@Types/map';
 import type { Coordinates, Place } from '@Types/place';
-import { padBounds } from '@Utils/mapBounds';
-import { isPointInPolygon } from '@Utils/pointInPolygon';
+import { isPointInPolygon } from '@Utils/Geo/pointInPolygon';
+import { padBounds } from '@Utils/Map/mapBounds';
 import type { Theme } from '@Utils/theme';
 
 import { PlaceDot } from './PlaceDot';

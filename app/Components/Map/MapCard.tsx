@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Touchable } from '@Components/Controls/Touchable';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
 
 interface MapCardProps extends PropsWithChildren {
   /** Read by screen readers. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { G, Line, Rect, Text } from 'react-native-svg';
 
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { DAY_MS, HOUR_MS } from '@Constants/durations';
 import { SPACING } from '@Constants/layout';
 import { useTheme } from '@Contexts/ThemeContext';
@@ -14,7 +15,6 @@ import { formatNumber } from '@Utils/unitFormat';
 
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
-import { WrapRow } from '../WrapRow';
 import { formatLevelName, getLevelHue } from './scaleLevels';
 
 const INTERVAL_MS = 3 * HOUR_MS;

@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '@Api/client';
+import { ApiError } from '@Api/Client/client';
 import type { QueryResult } from '@Api/useServerQuery';
-import { useSelectedPlace } from '@Hooks/usePlaces';
+import { NoPlaceState } from '@Components/Places/NoPlaceState';
+import { useSelectedPlace } from '@Hooks/Places/usePlaces';
 import type { Product, ProductSummary } from '@Types/product';
 
 import { EmptyState } from '../States/EmptyState';
-import { NoPlaceState } from '../States/NoPlaceState';
 import { QueryContent } from '../States/QueryContent';
 
 interface ProductContentProps {

@@ -1,6 +1,7 @@
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 
-import { ScreenList } from '../ScreenList';
+import { ScreenList } from '@Components/Layout/ScreenList';
+
 import type { ProductRowProps } from './ProductRow';
 
 interface ProductListProps {

@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Touchable } from '@Components/Controls/Touchable';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import type { IconName } from '@Types/icon';
 import type { ProductSummary } from '@Types/product';
 
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
-import type { IconName } from '../Icon';
 import { ServerThumbnail } from '../ServerThumbnail';
-import { Touchable } from '../Touchable';
-import { WrapRow } from '../WrapRow';
 import { IssueTime } from './IssueTime';
 import { OverdueBadge } from './OverdueBadge';
 import { getTopicAppearance } from './topicAppearance';

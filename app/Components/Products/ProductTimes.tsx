@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QueryResult } from '@Api/useServerQuery';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { useNow } from '@Contexts/NowContext';
 import type { Product } from '@Types/product';
 
 import { Notice } from '../Notice';
 import { UpdateStatus } from '../States/UpdateStatus';
-import { WrapRow } from '../WrapRow';
 import { isOverdue } from './isOverdue';
 import { IssueTime } from './IssueTime';
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Divider } from '@Components/Layout/Divider';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { ApiSchemas } from '@Types/api';
@@ -9,7 +10,6 @@ import { formatWeekday } from '@Utils/timeFormat';
 import { formatPercent, MISSING_VALUE } from '@Utils/unitFormat';
 
 import { AppText } from '../AppText';
-import { Divider } from '../Divider';
 
 type ForecastDay = ApiSchemas['SpaceWeatherDay'];
 

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { ApiSchemas } from '@Types/api';
 
 import { AppText } from '../AppText';
-import { WrapRow } from '../WrapRow';
 import { ScaleForecast } from './ScaleForecast';
 import { formatLevelName, getLevelHue } from './scaleLevels';
 

@@ -2,6 +2,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Chip } from '@Components/Controls/Chip';
+import { Divider } from '@Components/Layout/Divider';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { useNow } from '@Contexts/NowContext';
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
 import { formatDayAndTime } from '@Utils/timeFormat';
@@ -9,12 +12,9 @@ import { formatPressure } from '@Utils/unitFormat';
 
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
-import { Chip } from '../Chip';
-import { Divider } from '../Divider';
 import { Heading } from '../Heading';
 import { Metric, MetricRow } from '../Metric';
 import { EmptyState } from '../States/EmptyState';
-import { WrapRow } from '../WrapRow';
 import {
   describeStormClass,
   formatStormMovement,

@@ -2,7 +2,7 @@ import type { Hue } from '@Constants/colors';
 import type { Units } from '@Constants/units';
 import { i18n } from '@Locales/i18n';
 import type { ApiSchemas } from '@Types/api';
-import { formatCoordinates } from '@Utils/coordinateFormat';
+import { formatCoordinates } from '@Utils/Geo/coordinateFormat';
 import { joinDetails } from '@Utils/text';
 import { formatWind, MISSING_VALUE } from '@Utils/unitFormat';
 import { convertWindSpeed } from '@Utils/units';

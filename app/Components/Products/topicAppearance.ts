@@ -1,6 +1,5 @@
 import type { Hue } from '@Constants/colors';
-
-import type { IconName } from '../Icon';
+import type { IconName } from '@Types/icon';
 
 interface TopicAppearance {
   icon: IconName;

@@ -2,11 +2,11 @@ import {
   createProductPreviewQuery,
   createProductQuery,
   type ProductRequest,
-} from '@Api/productQueries';
+} from '@Api/Products/productQueries';
 import { type QueryResult, useServerQuery } from '@Api/useServerQuery';
-import { useSelectedPlace } from '@Hooks/usePlaces';
+import { useSelectedPlace } from '@Hooks/Places/usePlaces';
 import type { Product, ProductSummary } from '@Types/product';
-import { roundToGridPoint } from '@Utils/grid';
+import { roundToGridPoint } from '@Utils/Geo/grid';
 
 export interface ProductPreview {
   product: Product | undefined;

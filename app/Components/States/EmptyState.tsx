@@ -5,9 +5,10 @@ import type { Hue } from '@Constants/colors';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
+import type { IconName } from '@Types/icon';
 
 import { AppText } from '../AppText';
-import { Icon, type IconName } from '../Icon';
+import { Icon } from '../Icon';
 import { RadarIllustration } from './RadarIllustration';
 
 interface EmptyStateProps extends PropsWithChildren {

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QueryResult } from '@Api/useServerQuery';
+import { Button } from '@Components/Controls/Button';
+import { Card } from '@Components/Layout/Card';
 
-import { Button } from '../Button';
-import { Card } from '../Card';
 import { EmptyState } from './EmptyState';
 import { Skeleton, type SkeletonHeights } from './Skeleton';
 

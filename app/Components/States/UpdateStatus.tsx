@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QueryResult } from '@Api/useServerQuery';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useTimeFormat } from '@Hooks/useUnits';
@@ -10,10 +11,9 @@ import { formatAge, formatDayAndTime } from '@Utils/timeFormat';
 
 import { AppText, type ContentColor } from '../AppText';
 import { Badge } from '../Badge';
-import { WrapRow } from '../WrapRow';
 
 interface UpdateStatusProps {
-  query: Pick<QueryResult<Pick<SourcedData, 'fetchedAt'>>, 'data' | 'isOffline' | 'isOld'>;
+  query: Pick<QueryResult<Pick<SourcedData, 'fetchedAt'>>, 'data' | 'isOffline' | 'isStale'>;
   /** The default is the device's time zone. */
   timeZone?: string;
   color?: ContentColor;
@@ -21,7 +21,7 @@ interface UpdateStatusProps {
 
 /** "Updated hh:mm", with the age and the Offline chip when the data may not be current. */
 export function UpdateStatus({
-  query: { data, isOffline, isOld },
+  query: { data, isOffline, isStale },
   timeZone,
   color = 'textSecondary',
 }: UpdateStatusProps): ReactNode {
@@ -32,7 +32,7 @@ export function UpdateStatus({
 
   const label =
     data &&
-    t(isOld || isOffline ? 'states.updatedWithAge' : 'states.updated', {
+    t(isStale || isOffline ? 'states.updatedWithAge' : 'states.updated', {
       time: formatDayAndTime(data.fetchedAt, now, timeFormat),
       age: formatAge(data.fetchedAt, now),
     });
@@ -47,10 +47,10 @@ export function UpdateStatus({
           label={t('states.offline')}
         />
       )}
-      {label !== undefined && isOld && (
+      {label !== undefined && isStale && (
         <Badge variant="tinted" hue="orange" icon="time-outline" label={label} />
       )}
-      {label !== undefined && !isOld && (
+      {label !== undefined && !isStale && (
         <AppText variant="caption" color={color}>
           {label}
         </AppText>

@@ -6,14 +6,14 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OverlayHeader } from '@Components/OverlayHeader';
+import { OverlayHeader } from '@Components/Overlays/OverlayHeader';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useDrawer } from '@Contexts/DrawerContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useOverlay } from '@Hooks/useOverlay';
+import { useDrawerTransition } from '@Routes/hooks/useDrawerTransition';
 
 import { DrawerItems } from './DrawerItems';
-import { useDrawerTransition } from './useDrawerTransition';
 
 const BASE_WIDTH = 312;
 

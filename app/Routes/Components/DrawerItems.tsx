@@ -1,24 +1,26 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { type ReactNode, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { Divider } from '@Components/Divider';
+import { Touchable } from '@Components/Controls/Touchable';
 import { IconSquare } from '@Components/IconSquare';
-import { Touchable } from '@Components/Touchable';
+import { Divider } from '@Components/Layout/Divider';
+import type { Destination } from '@Constants/destinations';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
-import { type Destination, useDestinations } from '@Hooks/useDestinations';
-
-import { useOpenRoute } from '../useOpenRoute';
+import { useDestinations } from '@Hooks/Navigation/useDestinations';
+import { useOpenRoute } from '@Routes/hooks/useOpenRoute';
 
 export function DrawerItems(): ReactNode {
+  const { t } = useTranslation('navigation');
   const styles = useStyles();
   const openRoute = useOpenRoute();
   const { tabs, otherDestinations } = useDestinations();
   const currentRoute = useContext(NavigationContainerRefContext)?.getCurrentRoute();
 
-  function renderItem({ name, icon, hue = 'gray', getTitle }: Destination): ReactNode {
+  function renderItem({ name, icon, hue = 'gray' }: Destination): ReactNode {
     const isSelected = name === currentRoute?.name;
     return (
       <Touchable
@@ -28,7 +30,7 @@ export function DrawerItems(): ReactNode {
         style={[styles.item, isSelected && styles.selected]}
       >
         <IconSquare icon={icon} hue={hue} isFilled={isSelected} />
-        <AppText variant="label">{getTitle()}</AppText>
+        <AppText variant="label">{t(`${name}.title`)}</AppText>
       </Touchable>
     );
   }

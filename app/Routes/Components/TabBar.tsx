@@ -8,11 +8,12 @@ import { type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View, type ViewProps } from 'react-native';
 
-import { IconButton } from '@Components/IconButton';
-import { SystemBarStyle } from '@Components/SystemBarStyle';
+import { IconButton } from '@Components/Controls/IconButton';
+import { SystemBarStyle } from '@Components/Layout/SystemBarStyle';
+import type { Destination } from '@Constants/destinations';
 import { CONTENT_COLUMN, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
-import { type Destination, useDestinations } from '@Hooks/useDestinations';
+import { useDestinations } from '@Hooks/Navigation/useDestinations';
 
 import { MenuSheet } from './MenuSheet';
 import { TabBarBackground } from './TabBarBackground';

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
+import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
-import { Touchable } from '@Components/Touchable';
+import type { Destination } from '@Constants/destinations';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
-import type { Destination } from '@Hooks/useDestinations';
 
 /** The largest label size, per point of window width, at which four tabs fit. */
 const FONT_SIZE_PER_WINDOW_WIDTH = 1 / 30;
@@ -18,12 +19,13 @@ interface TabButtonProps {
 }
 
 export function TabButton({ destination, isSelected, onPress }: TabButtonProps): ReactNode {
+  const { t } = useTranslation('navigation');
   const styles = useStyles();
   const { text } = useTheme();
   const { width } = useWindowDimensions();
   const fontSize = Math.min(text.axis.fontSize, width * FONT_SIZE_PER_WINDOW_WIDTH, MAX_FONT_SIZE);
   const color = isSelected ? 'onAccent' : 'onTabBarInactive';
-  const title = destination.getTitle();
+  const title = t(`${destination.name}.title`);
   return (
     <Touchable
       role="tab"

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
-import { Disclaimer } from '@Components/Disclaimer';
 import { WeatherIcon } from '@Components/Forecast/WeatherIcon';
-import { ListRow } from '@Components/ListRow';
-import { ListSection } from '@Components/ListSection';
-import { Screen } from '@Components/Screen';
+import { Card } from '@Components/Layout/Card';
+import { Screen } from '@Components/Layout/Screen';
+import { ListRow } from '@Components/Lists/ListRow';
+import { ListSection } from '@Components/Lists/ListSection';
+import { Disclaimer } from '@Components/Settings/Disclaimer';
 import { RadarIllustration } from '@Components/States/RadarIllustration';
 import { useServices } from '@Contexts/ServicesContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { ScreenProps } from '@Types/navigation';
-import { PARTLY_CLOUDY_CODE } from '@Utils/weatherConditions';
+import { PARTLY_CLOUDY_CODE } from '@Utils/Forecast/weatherConditions';
 
 const PAGES = [
   { routeName: 'Privacy', key: 'privacy', icon: 'lock-closed', hue: 'green' },

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAircraftReportsQuery } from '@Api/aircraftReportsQuery';
+import { useAircraftReportsQuery } from '@Api/Aviation/aircraftReportsQuery';
 import { ReportList } from '@Components/Aviation/ReportList';
-import { Button } from '@Components/Button';
-import { ScreenFrame } from '@Components/Screen';
-import { SegmentedControl } from '@Components/SegmentedControl';
+import { Button } from '@Components/Controls/Button';
+import { SegmentedControl } from '@Components/Controls/SegmentedControl';
+import { ScreenFrame } from '@Components/Layout/Screen';
 import { EmptyState } from '@Components/States/EmptyState';
 import { RADIUS_OPTIONS_NM } from '@Constants/aviation';
+import { useStore, useStoreState } from '@Contexts/useStore';
 import { aviationStore } from '@Stores/aviationStore';
-import { useStore, useStoreState } from '@Stores/useStore';
 import type { ScreenProps } from '@Types/navigation';
-import { formatNauticalMiles } from '@Utils/aviationFormat';
+import { formatNauticalMiles } from '@Utils/Aviation/aviationFormat';
 
 import { AircraftReportSummary } from './Components/AircraftReportSummary';
 

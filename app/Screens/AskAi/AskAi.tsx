@@ -4,12 +4,12 @@ import { Keyboard, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { AppText } from '@Components/AppText';
-import { Button } from '@Components/Button';
-import { DiscardGuard } from '@Components/DiscardGuard';
+import { Button } from '@Components/Controls/Button';
+import { DiscardGuard } from '@Components/Forms/DiscardGuard';
+import { TextField } from '@Components/Forms/TextField';
+import { Screen } from '@Components/Layout/Screen';
 import { Notice } from '@Components/Notice';
-import { Screen } from '@Components/Screen';
 import { Skeleton } from '@Components/States/Skeleton';
-import { TextField } from '@Components/TextField';
 import { AI_DAILY_LIMIT, MAX_AI_TEXT_LENGTH } from '@Constants/learningLimits';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';

@@ -2,19 +2,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
-import { useStationQuery } from '@Api/stationQuery';
+import { useStationQuery } from '@Api/Aviation/stationQuery';
 import { NearestStations } from '@Components/Aviation/NearestStations';
-import { ListSection } from '@Components/ListSection';
-import { Screen } from '@Components/Screen';
+import { Screen } from '@Components/Layout/Screen';
+import { WrapRow } from '@Components/Layout/WrapRow';
+import { ListSection } from '@Components/Lists/ListSection';
 import { EmptyState } from '@Components/States/EmptyState';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
-import { WrapRow } from '@Components/WrapRow';
 import { MAX_LOOKUP_STATION_COUNT } from '@Constants/aviation';
 import { useTheme } from '@Contexts/ThemeContext';
-import { useSelectedPlace } from '@Hooks/usePlaces';
+import { useStoreState } from '@Contexts/useStore';
+import { useSelectedPlace } from '@Hooks/Places/usePlaces';
 import { aviationStore } from '@Stores/aviationStore';
-import { useStoreState } from '@Stores/useStore';
 import { showToast } from '@Utils/toast';
 
 import { AviationToolbar } from './Components/AviationToolbar';

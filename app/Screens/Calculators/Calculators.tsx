@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { ChipGroup } from '@Components/ChipGroup';
-import { Screen } from '@Components/Screen';
+import { ChipGroup } from '@Components/Controls/ChipGroup';
+import { Screen } from '@Components/Layout/Screen';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import type { ScreenProps } from '@Types/navigation';
 

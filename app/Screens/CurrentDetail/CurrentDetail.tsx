@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useForecastQuery } from '@Api/forecastQuery';
+import { useForecastQuery } from '@Api/Forecast/forecastQuery';
 import { AppText } from '@Components/AppText';
 import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
 import { SkyCard } from '@Components/Forecast/SkyCard';
-import { GridCell } from '@Components/GridCell';
-import { Screen } from '@Components/Screen';
-import { NoPlaceState } from '@Components/States/NoPlaceState';
-import { OutdatedPositionNotice } from '@Components/States/OutdatedPositionNotice';
+import { GridCell } from '@Components/Layout/GridCell';
+import { Screen } from '@Components/Layout/Screen';
+import { WrapRow } from '@Components/Layout/WrapRow';
+import { NoPlaceState } from '@Components/Places/NoPlaceState';
+import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
 import { QueryContent } from '@Components/States/QueryContent';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
-import { WrapRow } from '@Components/WrapRow';
 import { useNow } from '@Contexts/NowContext';
-import { useSelectedPlace } from '@Hooks/usePlaces';
+import { useSelectedPlace } from '@Hooks/Places/usePlaces';
 import { useTimeFormat } from '@Hooks/useUnits';
 import type { Place } from '@Types/place';
 import { formatDayAndTime } from '@Utils/timeFormat';

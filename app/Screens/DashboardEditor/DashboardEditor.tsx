@@ -4,11 +4,12 @@ import { AccessibilityInfo } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { DashboardStationRow } from '@Components/Aviation/DashboardStationRow';
-import { Button } from '@Components/Button';
-import { ListSection } from '@Components/ListSection';
+import { Button } from '@Components/Controls/Button';
+import { Screen } from '@Components/Layout/Screen';
+import { ListSection } from '@Components/Lists/ListSection';
+import { SortableList } from '@Components/Lists/SortableList';
 import { Notice } from '@Components/Notice';
-import { Screen } from '@Components/Screen';
-import { SortableList } from '@Components/SortableList';
+import { useStore, useStoreState } from '@Contexts/useStore';
 import {
   CARD_TYPES,
   type CardType,
@@ -17,7 +18,6 @@ import {
   listHiddenCardTypes,
   listVisibleCardTypes,
 } from '@Stores/dashboardStore';
-import { useStore, useStoreState } from '@Stores/useStore';
 import type { ScreenProps } from '@Types/navigation';
 import { showToast } from '@Utils/toast';
 

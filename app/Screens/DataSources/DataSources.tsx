@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
-import { Screen } from '@Components/Screen';
-import { TextLink } from '@Components/TextLink';
+import { TextLink } from '@Components/Controls/TextLink';
+import { Card } from '@Components/Layout/Card';
+import { Screen } from '@Components/Layout/Screen';
 import { SPACING } from '@Constants/layout';
 import { useServices } from '@Contexts/ServicesContext';
 import { createStyles } from '@Contexts/ThemeContext';

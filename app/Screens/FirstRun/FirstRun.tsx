@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { AddPlaceButtons } from '@Components/AddPlaceButtons';
 import { AppText } from '@Components/AppText';
-import { Button } from '@Components/Button';
-import { Disclaimer } from '@Components/Disclaimer';
+import { Button } from '@Components/Controls/Button';
 import { WeatherIcon } from '@Components/Forecast/WeatherIcon';
 import { Heading } from '@Components/Heading';
 import { Icon } from '@Components/Icon';
+import { AddPlaceButtons } from '@Components/Places/AddPlaceButtons';
+import { Disclaimer } from '@Components/Settings/Disclaimer';
 import { RadarIllustration } from '@Components/States/RadarIllustration';
 import { useTheme } from '@Contexts/ThemeContext';
+import { useStore, useStoreState } from '@Contexts/useStore';
 import { settingsStore } from '@Stores/settingsStore';
-import { useStore, useStoreState } from '@Stores/useStore';
+import { PARTLY_CLOUDY_CODE } from '@Utils/Forecast/weatherConditions';
 import { clampNumber } from '@Utils/numbers';
-import { PARTLY_CLOUDY_CODE } from '@Utils/weatherConditions';
 
 import { useStyles } from './styles';
 

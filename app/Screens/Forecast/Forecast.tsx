@@ -2,11 +2,11 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
-import { PlaceSwitcher } from '@Components/PlaceSwitcher';
-import { Screen } from '@Components/Screen';
-import { NoPlaceState } from '@Components/States/NoPlaceState';
+import { Screen } from '@Components/Layout/Screen';
+import { NoPlaceState } from '@Components/Places/NoPlaceState';
+import { PlaceSwitcher } from '@Components/Places/PlaceSwitcher';
 import { useTheme } from '@Contexts/ThemeContext';
-import { useSelectedPlace } from '@Hooks/usePlaces';
+import { useSelectedPlace } from '@Hooks/Places/usePlaces';
 import type { ScreenProps } from '@Types/navigation';
 
 import { PlaceForecast } from './Components/PlaceForecast';

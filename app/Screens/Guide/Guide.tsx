@@ -2,17 +2,17 @@ import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
+import { SegmentedControl } from '@Components/Controls/SegmentedControl';
+import { SearchField } from '@Components/Forms/SearchField';
+import { ScreenFrame } from '@Components/Layout/Screen';
+import { ScreenList } from '@Components/Layout/ScreenList';
 import { GuideDisclaimer } from '@Components/Learning/GuideDisclaimer';
-import { ScreenFrame } from '@Components/Screen';
-import { ScreenList } from '@Components/ScreenList';
-import { SearchField } from '@Components/SearchField';
-import { SegmentedControl } from '@Components/SegmentedControl';
 import { EmptyState } from '@Components/States/EmptyState';
 import { MAX_SEARCH_LENGTH } from '@Constants/limits';
 import type { GlossaryEntry, GuideSection } from '@Types/guide';
 import type { ScreenProps } from '@Types/navigation';
-import { getGuideContent } from '@Utils/Guide/guideContent';
-import { lookUpText, searchGuide } from '@Utils/Guide/guideSearch';
+import { getGuideContent } from '@Utils/Learning/Guide/guideContent';
+import { lookUpText, searchGuide } from '@Utils/Learning/Guide/guideSearch';
 
 import { GlossaryCard } from './Components/GlossaryCard';
 import { SectionResult } from './Components/SectionResult';

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
-import { Chip } from '@Components/Chip';
+import { Chip } from '@Components/Controls/Chip';
+import { Screen } from '@Components/Layout/Screen';
 import { GuideDisclaimer } from '@Components/Learning/GuideDisclaimer';
 import { GuideSectionCard } from '@Components/Learning/GuideSectionCard';
-import { Screen } from '@Components/Screen';
 import type { GuideSection } from '@Types/guide';
 import type { ScreenProps } from '@Types/navigation';
-import { formatSection, getPageSections } from '@Utils/Guide/guideContent';
+import { formatSection, getPageSections } from '@Utils/Learning/Guide/guideContent';
 
 export function GuidePage({ navigation, route }: ScreenProps<'GuidePage'>): ReactNode {
   const { pageId } = route.params;

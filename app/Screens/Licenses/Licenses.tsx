@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
-import { ListRow } from '@Components/ListRow';
-import { ScreenFrame } from '@Components/Screen';
-import { ScreenList } from '@Components/ScreenList';
-import { Sheet } from '@Components/Sheet';
+import { ScreenFrame } from '@Components/Layout/Screen';
+import { ScreenList } from '@Components/Layout/ScreenList';
+import { ListRow } from '@Components/Lists/ListRow';
+import { Sheet } from '@Components/Overlays/Sheet';
 import { useServices } from '@Contexts/ServicesContext';
 
 import { NATIVE_LIBRARIES } from './nativeLibraries';

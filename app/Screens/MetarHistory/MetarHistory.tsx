@@ -1,20 +1,20 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMetarHistoryQuery } from '@Api/metarHistoryQuery';
+import { useMetarHistoryQuery } from '@Api/Aviation/metarHistoryQuery';
 import { AppText } from '@Components/AppText';
 import { CategoryBadge } from '@Components/Aviation/CategoryBadge';
 import { MetarMetrics } from '@Components/Aviation/MetarMetrics';
 import { ReportList } from '@Components/Aviation/ReportList';
 import { Badge } from '@Components/Badge';
-import { ScreenFrame } from '@Components/Screen';
-import { SegmentedControl } from '@Components/SegmentedControl';
+import { SegmentedControl } from '@Components/Controls/SegmentedControl';
+import { ScreenFrame } from '@Components/Layout/Screen';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { EmptyState } from '@Components/States/EmptyState';
-import { WrapRow } from '@Components/WrapRow';
 import { useNow } from '@Contexts/NowContext';
 import type { AviationReport } from '@Types/aviation';
 import type { ScreenProps } from '@Types/navigation';
-import { formatReportAge, formatZuluTime } from '@Utils/aviationFormat';
+import { formatReportAge, formatZuluTime } from '@Utils/Aviation/aviationFormat';
 
 const HOUR_OPTIONS = [6, 12, 24, 48] as const;
 

@@ -3,27 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
-import { Button } from '@Components/Button';
-import { EditableRow } from '@Components/EditableRow';
-import { ListSection } from '@Components/ListSection';
-import type { RowLabelProps } from '@Components/RowLabel';
-import { Screen } from '@Components/Screen';
-import { SegmentedControl } from '@Components/SegmentedControl';
-import { SortableList } from '@Components/SortableList';
-import { type Destination, useDestinations } from '@Hooks/useDestinations';
+import { Button } from '@Components/Controls/Button';
+import { SegmentedControl } from '@Components/Controls/SegmentedControl';
+import { Screen } from '@Components/Layout/Screen';
+import { EditableRow } from '@Components/Lists/EditableRow';
+import { ListSection } from '@Components/Lists/ListSection';
+import type { RowLabelProps } from '@Components/Lists/RowLabel';
+import { SortableList } from '@Components/Lists/SortableList';
+import type { Destination } from '@Constants/destinations';
+import { useStore, useStoreState } from '@Contexts/useStore';
+import { useDestinations } from '@Hooks/Navigation/useDestinations';
 import { NAV_STYLE_OPTIONS, settingsStore } from '@Stores/settingsStore';
-import { useStore, useStoreState } from '@Stores/useStore';
-import { MAX_TAB_COUNT, MIN_TAB_COUNT } from '@Utils/tabOrder';
+import { MAX_TAB_COUNT, MIN_TAB_COUNT } from '@Utils/Navigation/tabOrder';
 import { showToast } from '@Utils/toast';
 
 const STYLE_ICONS = { tabs: 'grid', drawer: 'menu' } as const;
 const TAB_LIMITS = { min: MIN_TAB_COUNT, max: MAX_TAB_COUNT };
 
 const getName = (destination: Destination): string => destination.name;
-
-function getLabelProps({ getTitle, icon, hue = 'gray' }: Destination): RowLabelProps {
-  return { title: getTitle(), icon, hue };
-}
 
 export function NavigationSettings(): ReactNode {
   const { t, i18n } = useTranslation('settings', { keyPrefix: 'navigation' });
@@ -32,6 +29,14 @@ export function NavigationSettings(): ReactNode {
   const navStyle = useStoreState(settingsStore, (settings) => settings.navStyle);
   const { tabs, otherDestinations } = useDestinations();
 
+  function getTitle({ name }: Destination): string {
+    return i18n.t(`navigation:${name}.title`);
+  }
+
+  function getLabelProps(destination: Destination): RowLabelProps {
+    return { title: getTitle(destination), icon: destination.icon, hue: destination.hue ?? 'gray' };
+  }
+
   function saveTabs(newTabs: Destination[]): void {
     store.setState({ tabOrder: newTabs.map(getName) });
   }
@@ -39,13 +44,13 @@ export function NavigationSettings(): ReactNode {
   function addTab(destination: Destination): void {
     if (tabs.length >= MAX_TAB_COUNT) return showToast(t('maxReached', TAB_LIMITS));
     saveTabs([...tabs, destination]);
-    AccessibilityInfo.announceForAccessibility(t('added', { name: destination.getTitle() }));
+    AccessibilityInfo.announceForAccessibility(t('added', { name: getTitle(destination) }));
   }
 
   function removeTab(tab: Destination): void {
     if (tabs.length <= MIN_TAB_COUNT) return showToast(t('minReached', TAB_LIMITS));
     saveTabs(tabs.filter((other) => other !== tab));
-    AccessibilityInfo.announceForAccessibility(t('removed', { name: tab.getTitle() }));
+    AccessibilityInfo.announceForAccessibility(t('removed', { name: getTitle(tab) }));
   }
 
   function resetTabs(): void {
@@ -70,13 +75,13 @@ export function NavigationSettings(): ReactNode {
           items={tabs}
           scrollRef={scrollRef}
           getKey={getName}
-          getLabel={(tab) => tab.getTitle()}
+          getLabel={(tab) => getTitle(tab)}
           onReorder={saveTabs}
           renderItem={(tab, dragHandle) => (
             <EditableRow
               {...getLabelProps(tab)}
               action="remove"
-              actionLabel={t('remove', { name: tab.getTitle() })}
+              actionLabel={t('remove', { name: getTitle(tab) })}
               dragHandle={dragHandle}
               onAction={() => removeTab(tab)}
             />
@@ -89,7 +94,7 @@ export function NavigationSettings(): ReactNode {
             key={destination.name}
             {...getLabelProps(destination)}
             action="add"
-            actionLabel={t('add', { name: destination.getTitle() })}
+            actionLabel={t('add', { name: getTitle(destination) })}
             onAction={() => addTab(destination)}
           />
         ))}

@@ -1,18 +1,18 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createObservationsQuery } from '@Api/observationsQuery';
+import { createObservationsQuery } from '@Api/Observations/observationsQuery';
 import { StationPickerSheet } from '@Components/Aviation/StationPickerSheet';
-import { Button } from '@Components/Button';
-import { ScreenFrame, ScreenScrollView } from '@Components/Screen';
+import { Button } from '@Components/Controls/Button';
+import { ScreenFrame, ScreenScrollView } from '@Components/Layout/Screen';
 import { EmptyState } from '@Components/States/EmptyState';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
-import { useSelectedPlace } from '@Hooks/usePlaces';
-import { useStationResource } from '@Hooks/usePlaceStation';
+import { useStore, useStoreState } from '@Contexts/useStore';
+import { useStationResource } from '@Hooks/Aviation/usePlaceStation';
+import { useSelectedPlace } from '@Hooks/Places/usePlaces';
 import { observationsStore } from '@Stores/observationsStore';
-import { useStore, useStoreState } from '@Stores/useStore';
 import type { ScreenProps } from '@Types/navigation';
 
 import { ExportButton } from './Components/ExportButton';

@@ -2,7 +2,7 @@ import { type ScaleLinear, scaleLinear } from 'd3-scale';
 
 import { HOUR_MS } from '@Constants/durations';
 import type { ObservationField, QcStatus } from '@Types/observations';
-import { formatZuluHour } from '@Utils/aviationFormat';
+import { formatZuluHour } from '@Utils/Aviation/aviationFormat';
 import { getExtent } from '@Utils/numbers';
 import type { Theme } from '@Utils/theme';
 import { formatWeekday } from '@Utils/timeFormat';

@@ -1,7 +1,7 @@
 import { HPA_PER_INHG, METERS_PER_MILE, type Units } from '@Constants/units';
 import { i18n } from '@Locales/i18n';
 import type { ObservationField } from '@Types/observations';
-import { formatBearing } from '@Utils/aviationFormat';
+import { formatBearing } from '@Utils/Aviation/aviationFormat';
 import { formatNumber, MISSING_VALUE } from '@Utils/unitFormat';
 import { convertTemperature } from '@Utils/units';
 

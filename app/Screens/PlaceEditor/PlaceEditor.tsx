@@ -1,16 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@Components/Button';
-import { Card } from '@Components/Card';
-import { DiscardGuard } from '@Components/DiscardGuard';
-import { RowLabel } from '@Components/RowLabel';
-import { Screen } from '@Components/Screen';
-import { TextField } from '@Components/TextField';
-import { usePlaceNameForm } from '@Hooks/usePlaceNameForm';
-import { usePlaceDescription, usePlaces } from '@Hooks/usePlaces';
+import { Button } from '@Components/Controls/Button';
+import { DiscardGuard } from '@Components/Forms/DiscardGuard';
+import { TextField } from '@Components/Forms/TextField';
+import { Card } from '@Components/Layout/Card';
+import { Screen } from '@Components/Layout/Screen';
+import { RowLabel } from '@Components/Lists/RowLabel';
+import { useStore } from '@Contexts/useStore';
+import { usePlaceNameForm } from '@Hooks/Places/usePlaceNameForm';
+import { usePlaceDescription, usePlaces } from '@Hooks/Places/usePlaces';
 import { placesStore, renamePlace } from '@Stores/placesStore';
-import { useStore } from '@Stores/useStore';
 import type { ScreenProps } from '@Types/navigation';
 
 import { useDeletePlace } from './hooks/useDeletePlace';

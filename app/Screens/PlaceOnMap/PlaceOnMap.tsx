@@ -2,23 +2,23 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
-import { Button } from '@Components/Button';
-import { DiscardGuard } from '@Components/DiscardGuard';
+import { Button } from '@Components/Controls/Button';
+import { DiscardGuard } from '@Components/Forms/DiscardGuard';
+import { TextField } from '@Components/Forms/TextField';
+import { ScreenFrame } from '@Components/Layout/Screen';
 import { AppMap } from '@Components/Map/AppMap';
-import { ScreenFrame } from '@Components/Screen';
-import { TextField } from '@Components/TextField';
 import { useServices } from '@Contexts/ServicesContext';
 import { createStyles } from '@Contexts/ThemeContext';
-import { useAddPlace } from '@Hooks/useAddPlace';
-import { usePlaceNameForm } from '@Hooks/usePlaceNameForm';
-import { useSelectedPlace } from '@Hooks/usePlaces';
+import { useStoreState } from '@Contexts/useStore';
+import { useAddPlace } from '@Hooks/Places/useAddPlace';
+import { usePlaceNameForm } from '@Hooks/Places/usePlaceNameForm';
+import { useSelectedPlace } from '@Hooks/Places/usePlaces';
 import { settingsStore } from '@Stores/settingsStore';
-import { useStoreState } from '@Stores/useStore';
 import type { ScreenProps } from '@Types/navigation';
 import type { Coordinates } from '@Types/place';
-import { formatCoordinates } from '@Utils/coordinateFormat';
-import { getBoundsCenter } from '@Utils/mapBounds';
-import { createPlaceCamera } from '@Utils/placeCamera';
+import { formatCoordinates } from '@Utils/Geo/coordinateFormat';
+import { getBoundsCenter } from '@Utils/Map/mapBounds';
+import { createPlaceCamera } from '@Utils/Map/placeCamera';
 
 const INITIAL_ZOOM = 8;
 

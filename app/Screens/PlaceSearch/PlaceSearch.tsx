@@ -1,18 +1,18 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CurrentLocationButton } from '@Components/CurrentLocationButton';
-import { ChooseOnMapButton } from '@Components/Map/ChooseOnMapButton';
+import { TextLink } from '@Components/Controls/TextLink';
+import { SearchField } from '@Components/Forms/SearchField';
+import { Screen } from '@Components/Layout/Screen';
 import { Notice } from '@Components/Notice';
-import { Screen } from '@Components/Screen';
-import { SearchField } from '@Components/SearchField';
+import { ChooseOnMapButton } from '@Components/Places/ChooseOnMapButton';
+import { CurrentLocationButton } from '@Components/Places/CurrentLocationButton';
 import { EmptyState } from '@Components/States/EmptyState';
-import { TextLink } from '@Components/TextLink';
 import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH } from '@Constants/limits';
 import { useServices } from '@Contexts/ServicesContext';
+import { useStoreState } from '@Contexts/useStore';
 import { useDebouncedValue } from '@Hooks/useDebouncedValue';
 import { settingsStore } from '@Stores/settingsStore';
-import { useStoreState } from '@Stores/useStore';
 import type { ScreenProps } from '@Types/navigation';
 
 import { SearchResults } from './Components/SearchResults';

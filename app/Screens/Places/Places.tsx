@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@Components/Screen';
-import { NoPlaceState } from '@Components/States/NoPlaceState';
-import { useSelectedPlace } from '@Hooks/usePlaces';
+import { Screen } from '@Components/Layout/Screen';
+import { NoPlaceState } from '@Components/Places/NoPlaceState';
+import { useSelectedPlace } from '@Hooks/Places/usePlaces';
 
 import { SavedPlaces } from './Components/SavedPlaces';
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
-import { Divider } from '@Components/Divider';
+import { Card } from '@Components/Layout/Card';
+import { Divider } from '@Components/Layout/Divider';
+import { Screen } from '@Components/Layout/Screen';
 import { Notice } from '@Components/Notice';
-import { Screen } from '@Components/Screen';
 
 export function Privacy(): ReactNode {
   const { t } = useTranslation('about');

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useProductCatalogQuery } from '@Api/productQueries';
-import { PlaceSwitcher } from '@Components/PlaceSwitcher';
+import { useProductCatalogQuery } from '@Api/Products/productQueries';
+import { Screen, ScreenFrame } from '@Components/Layout/Screen';
+import { PlaceSwitcher } from '@Components/Places/PlaceSwitcher';
 import { ProductList } from '@Components/Products/ProductList';
-import { Screen, ScreenFrame } from '@Components/Screen';
 import { EmptyState } from '@Components/States/EmptyState';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useProductCatalogQuery } from '@Api/productQueries';
-import { CategoryTile } from '@Components/CategoryTile';
+import { useProductCatalogQuery } from '@Api/Products/productQueries';
+import { CategoryTile } from '@Components/Controls/CategoryTile';
 import { Heading } from '@Components/Heading';
+import { ScreenFrame, ScreenScrollView } from '@Components/Layout/Screen';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { ProductList } from '@Components/Products/ProductList';
 import { ProductRow } from '@Components/Products/ProductRow';
 import { getTopicAppearance } from '@Components/Products/topicAppearance';
-import { ScreenFrame, ScreenScrollView } from '@Components/Screen';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
-import { WrapRow } from '@Components/WrapRow';
+import { useStoreState } from '@Contexts/useStore';
 import { pinnedProductsStore } from '@Stores/pinnedProductsStore';
-import { useStoreState } from '@Stores/useStore';
 import type { ScreenProps } from '@Types/navigation';
 
 const TOPIC_SKELETON_HEIGHTS = Array.from({ length: 5 }, () => [120, 120]);

@@ -4,12 +4,12 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { Badge } from '@Components/Badge';
-import { Button } from '@Components/Button';
+import { Button } from '@Components/Controls/Button';
+import { IconButton } from '@Components/Controls/IconButton';
 import { Icon } from '@Components/Icon';
-import { IconButton } from '@Components/IconButton';
-import { Screen, ScreenFrame, ScreenScrollView } from '@Components/Screen';
+import { Screen, ScreenFrame, ScreenScrollView } from '@Components/Layout/Screen';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { EmptyState } from '@Components/States/EmptyState';
-import { WrapRow } from '@Components/WrapRow';
 import { useServices } from '@Contexts/ServicesContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { ScreenProps } from '@Types/navigation';

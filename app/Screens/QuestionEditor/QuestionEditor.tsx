@@ -2,14 +2,14 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { Button } from '@Components/Button';
-import { DiscardGuard } from '@Components/DiscardGuard';
-import { IconButton } from '@Components/IconButton';
+import { Button } from '@Components/Controls/Button';
+import { IconButton } from '@Components/Controls/IconButton';
+import { DiscardGuard } from '@Components/Forms/DiscardGuard';
+import { Screen } from '@Components/Layout/Screen';
 import { QuestionHelp } from '@Components/Learning/QuestionHelp';
 import { Notice } from '@Components/Notice';
-import { Screen } from '@Components/Screen';
 import { MAX_QUESTION_TEXT_LENGTH } from '@Constants/learningLimits';
-import { useQuiz, useQuizActions } from '@Hooks/useQuizzes';
+import { useQuiz, useQuizActions } from '@Hooks/Learning/useQuizzes';
 import type { ScreenProps } from '@Types/navigation';
 import { splitAtLength } from '@Utils/text';
 

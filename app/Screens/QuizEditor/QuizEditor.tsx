@@ -2,12 +2,12 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
-import { Button } from '@Components/Button';
-import { IconButton } from '@Components/IconButton';
-import { Screen, ScreenFrame } from '@Components/Screen';
-import { ScreenList } from '@Components/ScreenList';
-import { SortableList } from '@Components/SortableList';
-import { useQuiz, useQuizActions } from '@Hooks/useQuizzes';
+import { Button } from '@Components/Controls/Button';
+import { IconButton } from '@Components/Controls/IconButton';
+import { Screen, ScreenFrame } from '@Components/Layout/Screen';
+import { ScreenList } from '@Components/Layout/ScreenList';
+import { SortableList } from '@Components/Lists/SortableList';
+import { useQuiz, useQuizActions } from '@Hooks/Learning/useQuizzes';
 import type { ScreenProps } from '@Types/navigation';
 import type { Question } from '@Types/quiz';
 

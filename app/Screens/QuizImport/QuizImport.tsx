@@ -1,17 +1,17 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@Components/Button';
+import { Button } from '@Components/Controls/Button';
+import { ScreenFrame } from '@Components/Layout/Screen';
+import { ScreenList } from '@Components/Layout/ScreenList';
 import { QuizFormGuard } from '@Components/Learning/QuizFormGuard';
 import { QuizTitleField } from '@Components/Learning/QuizTitleField';
 import { Notice } from '@Components/Notice';
-import { ScreenFrame } from '@Components/Screen';
-import { ScreenList } from '@Components/ScreenList';
 import { MAX_QUESTION_COUNT } from '@Constants/learningLimits';
-import { useQuiz, useQuizActions } from '@Hooks/useQuizzes';
+import { useQuiz, useQuizActions } from '@Hooks/Learning/useQuizzes';
 import type { ScreenProps } from '@Types/navigation';
 import type { ImportEntry } from '@Types/quiz';
-import { quizTitleSchema } from '@Utils/Quiz/quizRules';
+import { quizTitleSchema } from '@Utils/Learning/Quiz/quizRules';
 
 import { EntryCard } from './Components/EntryCard';
 import { isEntryReady } from './entryStatus';

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DiscardGuard } from '@Components/DiscardGuard';
-import { useQuiz, useQuizActions } from '@Hooks/useQuizzes';
+import { DiscardGuard } from '@Components/Forms/DiscardGuard';
+import { useStoreState } from '@Contexts/useStore';
+import { useQuiz, useQuizActions } from '@Hooks/Learning/useQuizzes';
 import { quizzesStore } from '@Stores/quizzesStore';
-import { useStoreState } from '@Stores/useStore';
 import type { ScreenProps } from '@Types/navigation';
 import type { QuizContent, QuizScore } from '@Types/quiz';
 import { showToast } from '@Utils/toast';

@@ -4,13 +4,13 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { Button } from '@Components/Button';
+import { Button } from '@Components/Controls/Button';
+import { Screen } from '@Components/Layout/Screen';
 import { QuizFormGuard } from '@Components/Learning/QuizFormGuard';
 import { QuizTitleField } from '@Components/Learning/QuizTitleField';
-import { Screen } from '@Components/Screen';
-import { useQuiz, useQuizActions } from '@Hooks/useQuizzes';
+import { useQuiz, useQuizActions } from '@Hooks/Learning/useQuizzes';
 import type { ScreenProps } from '@Types/navigation';
-import { quizTitleSchema } from '@Utils/Quiz/quizRules';
+import { quizTitleSchema } from '@Utils/Learning/Quiz/quizRules';
 
 const resolver = zodResolver(z.object({ title: quizTitleSchema }));
 

@@ -1,16 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@Components/Button';
-import { IconButton } from '@Components/IconButton';
+import { Button } from '@Components/Controls/Button';
+import { IconButton } from '@Components/Controls/IconButton';
+import { SearchField } from '@Components/Forms/SearchField';
+import { Screen, ScreenFrame } from '@Components/Layout/Screen';
+import { ScreenList } from '@Components/Layout/ScreenList';
 import { FileFailureNotice } from '@Components/Learning/FileFailureNotice';
-import { Screen, ScreenFrame } from '@Components/Screen';
-import { ScreenList } from '@Components/ScreenList';
-import { SearchField } from '@Components/SearchField';
 import { EmptyState } from '@Components/States/EmptyState';
-import { useQuizActions } from '@Hooks/useQuizzes';
+import { useStoreState } from '@Contexts/useStore';
+import { useQuizActions } from '@Hooks/Learning/useQuizzes';
 import { quizzesStore } from '@Stores/quizzesStore';
-import { useStoreState } from '@Stores/useStore';
 import type { ScreenProps } from '@Types/navigation';
 
 import { QuizRow } from './Components/QuizRow';

@@ -1,18 +1,19 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Button } from '@Components/Button';
+import { Button } from '@Components/Controls/Button';
 import { EmptyState } from '@Components/States/EmptyState';
 import { CONTENT_COLUMN } from '@Constants/layout';
 import { useServices } from '@Contexts/ServicesContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
-import { useLocalData } from '@Hooks/useLocalData';
+import { useLocalData } from '@Hooks/Settings/useLocalData';
 
 /** Replaces the navigators after a render error, so it cannot use navigation. */
-export function Recovery({ onRetry }: { onRetry: () => void }): ReactNode {
+export function Recovery({ resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isDark } = useTheme();
@@ -24,7 +25,7 @@ export function Recovery({ onRetry }: { onRetry: () => void }): ReactNode {
   // A malformed cached response would otherwise cause the same error on every start.
   function clearCacheAndRetry(): void {
     void clearCache();
-    onRetry();
+    resetErrorBoundary();
   }
 
   return (
@@ -37,7 +38,7 @@ export function Recovery({ onRetry }: { onRetry: () => void }): ReactNode {
           message={t('recovery.title')}
           detail={t('recovery.message')}
         >
-          <Button label={t('actions.retry')} onPress={onRetry} />
+          <Button label={t('actions.retry')} onPress={resetErrorBoundary} />
           <Button
             variant="secondary"
             label={t('recovery.clearCache')}

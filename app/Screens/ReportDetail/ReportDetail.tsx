@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDecodeQuery } from '@Api/decodeQuery';
-import { Screen } from '@Components/Screen';
+import { useDecodeQuery } from '@Api/Aviation/decodeQuery';
+import { Screen } from '@Components/Layout/Screen';
 import { QueryContent } from '@Components/States/QueryContent';
 import type { RawReportParams } from '@Types/aviation';
 import type { ScreenProps } from '@Types/navigation';

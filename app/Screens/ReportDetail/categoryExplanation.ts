@@ -1,7 +1,7 @@
 import { i18n } from '@Locales/i18n';
 import type { Conditions, ReportGroup } from '@Types/aviation';
-import { formatVisibility } from '@Utils/aviationFormat';
-import { formatCategory, normalizeCategory } from '@Utils/flightCategory';
+import { formatVisibility } from '@Utils/Aviation/aviationFormat';
+import { formatCategory, normalizeCategory } from '@Utils/Aviation/flightCategory';
 import { formatNumber } from '@Utils/unitFormat';
 
 const ELEMENTS = ['ceiling', 'visibility'] as const;

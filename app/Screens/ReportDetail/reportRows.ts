@@ -1,6 +1,6 @@
 import { i18n } from '@Locales/i18n';
 import type { AviationReport, Conditions, ReportGroup, TafPeriod } from '@Types/aviation';
-import { formatCeiling } from '@Utils/aviationFormat';
+import { formatCeiling } from '@Utils/Aviation/aviationFormat';
 
 import { explainCategory } from './categoryExplanation';
 

@@ -7,11 +7,11 @@ import { Keyboard } from 'react-native';
 import * as z from 'zod/mini';
 
 import { AppText } from '@Components/AppText';
-import { Button } from '@Components/Button';
-import { DiscardGuard } from '@Components/DiscardGuard';
-import { IconButton } from '@Components/IconButton';
-import { Screen } from '@Components/Screen';
-import { TextField } from '@Components/TextField';
+import { Button } from '@Components/Controls/Button';
+import { IconButton } from '@Components/Controls/IconButton';
+import { DiscardGuard } from '@Components/Forms/DiscardGuard';
+import { TextField } from '@Components/Forms/TextField';
+import { Screen } from '@Components/Layout/Screen';
 import { MAX_REPORT_LENGTH } from '@Constants/aviation';
 import { useServices } from '@Contexts/ServicesContext';
 import { createStyles } from '@Contexts/ThemeContext';

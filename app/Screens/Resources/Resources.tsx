@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PlaceSwitcher } from '@Components/PlaceSwitcher';
-import { Screen } from '@Components/Screen';
-import { NoPlaceState } from '@Components/States/NoPlaceState';
-import { useSelectedPlace } from '@Hooks/usePlaces';
+import { Screen } from '@Components/Layout/Screen';
+import { NoPlaceState } from '@Components/Places/NoPlaceState';
+import { PlaceSwitcher } from '@Components/Places/PlaceSwitcher';
+import { useSelectedPlace } from '@Hooks/Places/usePlaces';
 
 import { PlaceResources } from './Components/PlaceResources';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@Components/ListRow';
-import { Screen } from '@Components/Screen';
+import { Screen } from '@Components/Layout/Screen';
+import { ListRow } from '@Components/Lists/ListRow';
 import type { ScreenProps } from '@Types/navigation';
 
 import { AccessibilitySection } from './Components/AccessibilitySection';

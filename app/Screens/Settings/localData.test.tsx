@@ -114,10 +114,10 @@ describe('Delete all local data', () => {
 
   it('discards a write to a store of the closed session', () => {
     const services = createSeededServices([]);
-    const { closeSession, stores } = createSession(services);
+    const { closeSession, getStore } = createSession(services);
     closeSession();
 
-    stores.getStore(placesStore).setState({ records: [HARBOR] });
+    getStore(placesStore).setState({ records: [HARBOR] });
 
     expect(readStore(services, placesStore).records).toEqual([]);
   });

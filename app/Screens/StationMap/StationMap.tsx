@@ -2,15 +2,15 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { IconButton } from '@Components/IconButton';
+import { IconButton } from '@Components/Controls/IconButton';
+import { ScreenFrame } from '@Components/Layout/Screen';
 import { AppMap, type AppMapHandle } from '@Components/Map/AppMap';
-import { ScreenFrame } from '@Components/Screen';
 import { MAX_MAP_ZOOM } from '@Constants/mapStyles';
-import { useSelectedPlace } from '@Hooks/usePlaces';
+import { useSelectedPlace } from '@Hooks/Places/usePlaces';
 import type { MapBounds, MapCamera } from '@Types/map';
 import type { ScreenProps } from '@Types/navigation';
 import type { Coordinates } from '@Types/place';
-import { createPlaceCamera } from '@Utils/placeCamera';
+import { createPlaceCamera } from '@Utils/Map/placeCamera';
 
 import { MapLegend } from './Components/MapLegend';
 import { useMapStations } from './hooks/useMapStations';

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
+import { Card } from '@Components/Layout/Card';
+import { Screen } from '@Components/Layout/Screen';
 import { Notice } from '@Components/Notice';
-import { Screen } from '@Components/Screen';
 import { MAX_TEXT_SCALE } from '@Constants/limits';
 import { useTheme } from '@Contexts/ThemeContext';
+import { useStore, useStoreState } from '@Contexts/useStore';
 import { settingsStore } from '@Stores/settingsStore';
-import { useStore, useStoreState } from '@Stores/useStore';
 import { formatPercent } from '@Utils/unitFormat';
 
 import { TextScaleStepper } from './Components/TextScaleStepper';

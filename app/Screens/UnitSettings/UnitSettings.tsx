@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@Components/Button';
-import { ListSection } from '@Components/ListSection';
+import { Button } from '@Components/Controls/Button';
+import { SegmentedControl } from '@Components/Controls/SegmentedControl';
+import { Screen } from '@Components/Layout/Screen';
+import { ListSection } from '@Components/Lists/ListSection';
 import { Notice } from '@Components/Notice';
-import { Screen } from '@Components/Screen';
-import { SegmentedControl } from '@Components/SegmentedControl';
 import { UNIT_KINDS, UNIT_OPTIONS } from '@Constants/units';
+import { useStore, useStoreState } from '@Contexts/useStore';
 import { useUnits } from '@Hooks/useUnits';
 import { settingsStore } from '@Stores/settingsStore';
-import { useStore, useStoreState } from '@Stores/useStore';
 
 export function UnitSettings(): ReactNode {
   const { t } = useTranslation('settings');

@@ -4,8 +4,8 @@ import type { WidgetConfigurationScreenProps } from 'react-native-android-widget
 
 import { ANDROID_WIDGET_NAMES, WIDGET_KINDS } from '@Constants/widgets';
 import { useServices } from '@Contexts/ServicesContext';
-import { usePlaces } from '@Hooks/usePlaces';
-import { useUncachedState } from '@Stores/useUncachedState';
+import { useStoreState } from '@Contexts/useStore';
+import { usePlaces } from '@Hooks/Places/usePlaces';
 import { findConfig, type WidgetOptions, widgetsStore } from '@Stores/widgetsStore';
 import { refreshPlace } from '@Widgets/refreshWidgetData';
 import { syncWidgets } from '@Widgets/syncWidgets';
@@ -24,7 +24,10 @@ export function LauncherWidgetSetup({
   const services = useServices();
   const places = usePlaces();
   const { saveWidget } = useWidgetActions();
-  const config = findConfig(useUncachedState(widgetsStore), widgetId);
+  const config = findConfig(
+    useStoreState(widgetsStore, (state) => state),
+    widgetId,
+  );
   const kind = WIDGET_KINDS.find((option) => ANDROID_WIDGET_NAMES[option] === widgetName);
 
   async function saveAndClose(options: WidgetOptions): Promise<void> {

@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
-import { Button } from '@Components/Button';
+import { Button } from '@Components/Controls/Button';
 import { useServices } from '@Contexts/ServicesContext';
-import { readUncachedState } from '@Stores/uncachedStore';
+import { getStore } from '@Stores/Core/store';
 import { findConfig, type WidgetOptions, widgetsStore } from '@Stores/widgetsStore';
 import type { ScreenProps } from '@Types/navigation';
 
@@ -18,7 +18,7 @@ export function WidgetSetup({ navigation, route }: ScreenProps<'WidgetSetup'>): 
   const { storage, widget } = useServices();
   const { addWidget, saveWidget, deleteWidget } = useWidgetActions();
   const [config] = useState(() =>
-    findConfig(readUncachedState(storage, widgetsStore), route.params?.widgetId),
+    findConfig(getStore(storage, widgetsStore).getState(), route.params?.widgetId),
   );
   const isAndroid = widget.platform === 'android';
 

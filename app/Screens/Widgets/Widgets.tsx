@@ -2,12 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@Components/Button';
-import { Screen } from '@Components/Screen';
+import { Button } from '@Components/Controls/Button';
+import { Screen } from '@Components/Layout/Screen';
 import { EmptyState } from '@Components/States/EmptyState';
 import { useServices } from '@Contexts/ServicesContext';
-import { usePlaces, useSelectedPlace } from '@Hooks/usePlaces';
-import { useUncachedState } from '@Stores/useUncachedState';
+import { useStoreState } from '@Contexts/useStore';
+import { usePlaces, useSelectedPlace } from '@Hooks/Places/usePlaces';
 import { hasTravelWidget, type WidgetConfig, widgetsStore } from '@Stores/widgetsStore';
 import type { ScreenProps } from '@Types/navigation';
 import { WidgetSourceFooter } from '@Widgets/Components/WidgetSourceFooter';
@@ -21,7 +21,7 @@ import { getWidgetStatus } from './widgetStatus';
 export function Widgets({ navigation }: ScreenProps<'Widgets'>): ReactNode {
   const { t } = useTranslation('widgets');
   const services = useServices();
-  const { configs } = useUncachedState(widgetsStore);
+  const { configs } = useStoreState(widgetsStore, (state) => state);
   const selectedPlace = useSelectedPlace();
   const places = usePlaces();
   const isLocationAllowed = useBackgroundPermission(hasTravelWidget({ configs })) ?? true;

@@ -1,4 +1,5 @@
 import type { Services } from '../Services';
+import type { StorageService } from '../StorageService';
 import { createNativeAccessibility } from './nativeAccessibility';
 import { createNativeAppData } from './nativeAppData';
 import { createNativeConnectivity } from './nativeConnectivity';
@@ -9,13 +10,12 @@ import { createNativeLocation } from './nativeLocation';
 import { createNativeMap } from './nativeMap';
 import { createNativePhoto } from './nativePhoto';
 import { createNativeShare } from './nativeShare';
-import { createNativeStorage } from './nativeStorage';
 import { createNativeSystem } from './nativeSystem';
 import { createNativeTextRecognition } from './nativeTextRecognition';
 import { createNativeWebView } from './nativeWebView';
 import { createNativeWidget } from './nativeWidget';
 
-export function createNativeServices(): Services {
+export function createNativeServices(storage: StorageService): Services {
   return {
     clock: { getTime: Date.now },
     connectivity: createNativeConnectivity(),
@@ -31,7 +31,7 @@ export function createNativeServices(): Services {
     photo: createNativePhoto(),
     textRecognition: createNativeTextRecognition(),
     document: createNativeDocument(),
-    storage: createNativeStorage(),
+    storage,
     system: createNativeSystem(),
   };
 }

@@ -2,7 +2,7 @@ import type { Camera, LatLng, Region } from 'react-native-maps';
 
 import type { CenteredCamera, MapBounds } from '@Types/map';
 import type { Coordinates } from '@Types/place';
-import { getBoundsCenter } from '@Utils/mapBounds';
+import { getBoundsCenter } from '@Utils/Map/mapBounds';
 
 export function convertToLatLng({ lat, lon }: Coordinates): LatLng {
   return { latitude: lat, longitude: lon };

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useForecastQuery } from '@Api/forecastQuery';
+import { useForecastQuery } from '@Api/Forecast/forecastQuery';
 import { AppText } from '@Components/AppText';
 import { useNow } from '@Contexts/NowContext';
 import { useServices } from '@Contexts/ServicesContext';
-import { useSelectedPlace } from '@Hooks/usePlaces';
+import { useSelectedPlace } from '@Hooks/Places/usePlaces';
 import type { Place } from '@Types/place';
 import type { WidgetKind, WidgetSize } from '@Types/widget';
 

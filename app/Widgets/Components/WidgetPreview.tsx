@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { useForecastQuery } from '@Api/forecastQuery';
+import { useForecastQuery } from '@Api/Forecast/forecastQuery';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
-import { usePlaces } from '@Hooks/usePlaces';
+import { usePlaces } from '@Hooks/Places/usePlaces';
 import type { WidgetOptions } from '@Stores/widgetsStore';
 import type { Place } from '@Types/place';
 import type { WidgetKind, WidgetSize } from '@Types/widget';

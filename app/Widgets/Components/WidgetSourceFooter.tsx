@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useForecastQuery } from '@Api/forecastQuery';
+import { useForecastQuery } from '@Api/Forecast/forecastQuery';
 import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
 import type { Place } from '@Types/place';

@@ -2,8 +2,8 @@ import { MAX_TEXT_SCALE, MIN_TEXT_SCALE } from '@Constants/limits';
 import { HIGH_CONTRAST_SKY, SKY_GRADIENTS, type SkyGradient } from '@Constants/weatherColors';
 import { i18n } from '@Locales/i18n';
 import type { WidgetKind, WidgetNode, WidgetSize, WidgetView } from '@Types/widget';
+import { getCondition } from '@Utils/Forecast/weatherConditions';
 import { clampNumber } from '@Utils/numbers';
-import { getCondition } from '@Utils/weatherConditions';
 
 import type { WidgetPreferences } from '../storedData';
 import type { WidgetContent } from '../widgetContent';

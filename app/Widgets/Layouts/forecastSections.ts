@@ -1,11 +1,15 @@
 import { i18n } from '@Locales/i18n';
 import type { DailyPoint, HourlyPoint } from '@Types/forecast';
 import type { WidgetNode } from '@Types/widget';
-import { selectToday, selectUpcomingDays, selectUpcomingHours } from '@Utils/forecastSelection';
-import { MIN_DISPLAYED_CHANCE_PCT } from '@Utils/precipitationFormat';
+import {
+  selectToday,
+  selectUpcomingDays,
+  selectUpcomingHours,
+} from '@Utils/Forecast/forecastSelection';
+import { MIN_DISPLAYED_CHANCE_PCT } from '@Utils/Forecast/precipitationFormat';
+import { formatCondition } from '@Utils/Forecast/weatherConditions';
 import { formatHour, formatWeekday } from '@Utils/timeFormat';
 import { formatPercent, formatTemperature } from '@Utils/unitFormat';
-import { formatCondition } from '@Utils/weatherConditions';
 
 import { createRangeBar, createWeatherIcon } from './graphics';
 import { createColumn, createRow, createText } from './nodes';

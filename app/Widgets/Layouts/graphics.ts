@@ -3,7 +3,7 @@ import { scaleLinear } from 'd3-scale';
 import { getTemperatureColor } from '@Constants/weatherColors';
 import type { DailyPoint } from '@Types/forecast';
 import type { SvgNode } from '@Types/widget';
-import { getWeatherIconXml } from '@Utils/weatherIconXml';
+import { getWeatherIconXml } from '@Utils/Forecast/weatherIconXml';
 
 const BAR_HEIGHT = 5;
 

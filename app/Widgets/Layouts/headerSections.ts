@@ -11,8 +11,8 @@ const FLEXIBLE = { isFlexible: true };
 const RIGHT_ALIGNED = { isFlexible: true, alignItems: 'flex-end' } as const;
 const EMPHASIZED = { fontSize: 13, weight: 'semibold' } as const;
 
-function createUpdateText({ text, isOld }: UpdateSummary): TextNode {
-  return createText(text, { fontSize: 11, tone: isOld ? 'warning' : 'normal' });
+function createUpdateText({ text, isStale }: UpdateSummary): TextNode {
+  return createText(text, { fontSize: 11, tone: isStale ? 'warning' : 'normal' });
 }
 
 function createTitleRow(content: WidgetContent, accessory: WidgetNode | null = null): WidgetNode {

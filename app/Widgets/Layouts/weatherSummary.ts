@@ -1,12 +1,12 @@
-import { isYoungerThan } from '@Api/serverQuery';
+import { isWithinMaxAge } from '@Api/Client/serverQuery';
 import { HOUR_MS, MINUTE_MS } from '@Constants/durations';
 import type { Units } from '@Constants/units';
 import { i18n } from '@Locales/i18n';
 import type { CurrentObs, Forecast } from '@Types/forecast';
-import { isCurrentHour, isDaytime, selectToday } from '@Utils/forecastSelection';
+import { isCurrentHour, isDaytime, selectToday } from '@Utils/Forecast/forecastSelection';
+import { formatCondition } from '@Utils/Forecast/weatherConditions';
 import { formatDayAndTime } from '@Utils/timeFormat';
 import { formatPercent, formatTemperature, formatWindSpeed } from '@Utils/unitFormat';
-import { formatCondition } from '@Utils/weatherConditions';
 
 /** Longer than two update periods plus the server's cache time, so one late update is not marked. */
 const OLD_DATA_AGE_MS = 90 * MINUTE_MS;
@@ -22,7 +22,7 @@ export interface WeatherSummary {
 
 export interface UpdateSummary {
   text: string;
-  isOld: boolean;
+  isStale: boolean;
 }
 
 function formatDetails({ feelsLikeC, windKt, humidityPct }: CurrentObs, units: Units): string[] {
@@ -59,8 +59,8 @@ export function summarizeWeather(
 }
 
 export function summarizeUpdate(forecast: Forecast, now: number, units: Units): UpdateSummary {
-  const isOld = !isYoungerThan(forecast, OLD_DATA_AGE_MS, now);
+  const isStale = !isWithinMaxAge(forecast, OLD_DATA_AGE_MS, now);
   const format = { timeZone: forecast.timeZone, hourCycle: units.time };
   const time = formatDayAndTime(forecast.fetchedAt, now, format);
-  return { isOld, text: i18n.t(isOld ? 'widgets:states.old' : 'states.updated', { time }) };
+  return { isStale, text: i18n.t(isStale ? 'widgets:states.old' : 'states.updated', { time }) };
 }

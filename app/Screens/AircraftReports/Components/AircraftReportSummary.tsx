@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { CautionText } from '@Components/Aviation/CautionText';
 import { Badge } from '@Components/Badge';
-import { WrapRow } from '@Components/WrapRow';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { useNow } from '@Contexts/NowContext';
 import { i18n } from '@Locales/i18n';
 import type { ApiSchemas } from '@Types/api';
@@ -16,7 +16,7 @@ import {
   formatNauticalMiles,
   formatReportAge,
   preventUnitWrap,
-} from '@Utils/aviationFormat';
+} from '@Utils/Aviation/aviationFormat';
 import { joinDetails } from '@Utils/text';
 import { formatCompassPoint } from '@Utils/unitFormat';
 

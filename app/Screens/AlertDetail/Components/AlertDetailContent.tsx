@@ -3,22 +3,22 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AlertAreaMap } from '@Components/Alerts/AlertAreaMap';
-import { Button } from '@Components/Button';
-import { IconButton } from '@Components/IconButton';
+import { Button } from '@Components/Controls/Button';
+import { IconButton } from '@Components/Controls/IconButton';
+import { TextLink } from '@Components/Controls/TextLink';
+import { Screen } from '@Components/Layout/Screen';
 import { Notice } from '@Components/Notice';
-import { Screen } from '@Components/Screen';
 import { EmptyState } from '@Components/States/EmptyState';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
-import { TextLink } from '@Components/TextLink';
 import { useNow } from '@Contexts/NowContext';
 import { useServices } from '@Contexts/ServicesContext';
-import { usePlaceTimeZone } from '@Hooks/usePlaceTimeZone';
+import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
 import { useTimeFormat } from '@Hooks/useUnits';
-import type { RouteParams } from '@Types/navigation';
+import type { ScreenParamList } from '@Types/navigation';
 import type { Place } from '@Types/place';
-import { isAlertActive } from '@Utils/alertSelection';
+import { isAlertActive } from '@Utils/Alerts/alertSelection';
 
 import { formatShareText } from '../alertText';
 import { useAlertDetail } from '../hooks/useAlertDetail';
@@ -27,7 +27,7 @@ import { AlertSummary } from './AlertSummary';
 import { AlertTextCard } from './AlertTextCard';
 
 interface AlertDetailContentProps {
-  params: RouteParams['AlertDetail'];
+  params: ScreenParamList['AlertDetail'];
   place: Place;
 }
 

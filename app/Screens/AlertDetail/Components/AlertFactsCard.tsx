@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
-import { Divider } from '@Components/Divider';
+import { Card } from '@Components/Layout/Card';
+import { Divider } from '@Components/Layout/Divider';
 import { Metric, MetricRow } from '@Components/Metric';
 import { useNow } from '@Contexts/NowContext';
 import type { Alert } from '@Types/alert';

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { AlertBadges } from '@Components/Alerts/AlertBadges';
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
 import { Heading } from '@Components/Heading';
+import { Card } from '@Components/Layout/Card';
 import { useNow } from '@Contexts/NowContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { Alert, AlertRelation } from '@Types/alert';
-import { formatAlertPeriod } from '@Utils/alertFormat';
-import { getSeverityHue } from '@Utils/alertSelection';
+import { formatAlertPeriod } from '@Utils/Alerts/alertFormat';
+import { getSeverityHue } from '@Utils/Alerts/alertSelection';
 import type { TimeFormat } from '@Utils/timeFormat';
 
 interface AlertSummaryProps {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { useAlertMapQuery } from '@Api/alertsQuery';
+import { useAlertMapQuery } from '@Api/Alerts/alertsQuery';
 import type { QueryResult } from '@Api/useServerQuery';
-import { usePlaceAlerts } from '@Hooks/usePlaceAlerts';
+import { usePlaceAlerts } from '@Hooks/Alerts/usePlaceAlerts';
 import type { Alert, AlertRelation } from '@Types/alert';
 import type { SourcedData } from '@Types/api';
-import type { RouteParams } from '@Types/navigation';
+import type { ScreenParamList } from '@Types/navigation';
 import type { Place } from '@Types/place';
 
 interface AlertDetailState {
@@ -18,7 +18,7 @@ interface AlertDetailState {
 
 /** Follows an alert through its updates, each of which has a new ID. */
 export function useAlertDetail(
-  { alertId, bbox }: RouteParams['AlertDetail'],
+  { alertId, bbox }: ScreenParamList['AlertDetail'],
   place: Place | undefined,
 ): AlertDetailState {
   const placeAlerts = usePlaceAlerts(place);

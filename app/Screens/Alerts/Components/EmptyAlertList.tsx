@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { QueryResult } from '@Api/useServerQuery';
 import { CHECK_STATUS_SYMBOLS } from '@Components/Alerts/checkStatusSymbols';
-import { Button } from '@Components/Button';
+import { Button } from '@Components/Controls/Button';
 import { Notice } from '@Components/Notice';
 import { EmptyState } from '@Components/States/EmptyState';
 import { Skeleton } from '@Components/States/Skeleton';

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { AlertAreaMap } from '@Components/Alerts/AlertAreaMap';
 import { AlertRow } from '@Components/Alerts/AlertRow';
+import { TextLink } from '@Components/Controls/TextLink';
 import { Notice } from '@Components/Notice';
-import { OutdatedPositionNotice } from '@Components/States/OutdatedPositionNotice';
+import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
-import { TextLink } from '@Components/TextLink';
-import { usePlaceAlerts } from '@Hooks/usePlaceAlerts';
-import { usePlaceTimeZone } from '@Hooks/usePlaceTimeZone';
+import { usePlaceAlerts } from '@Hooks/Alerts/usePlaceAlerts';
+import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
 import type { Place } from '@Types/place';
 
 import { EmptyAlertList } from './EmptyAlertList';

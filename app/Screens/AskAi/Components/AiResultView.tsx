@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
 import { Badge } from '@Components/Badge';
-import { Card } from '@Components/Card';
-import { Divider } from '@Components/Divider';
+import { Card } from '@Components/Layout/Card';
+import { Divider } from '@Components/Layout/Divider';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { Notice } from '@Components/Notice';
-import { WrapRow } from '@Components/WrapRow';
 
 import type { VisibleAiResult } from '../hooks/useAskAi';
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { type AiResult, sendAiRequest } from '@Api/aiRequest';
+import { type AiResult, sendAiRequest } from '@Api/Learning/aiRequest';
 import { useNow } from '@Contexts/NowContext';
 import { useServices } from '@Contexts/ServicesContext';
 import { useSession } from '@Contexts/SessionContext';
+import { useStore, useStoreState } from '@Contexts/useStore';
 import { aiUsageStore, getRemainingCount } from '@Stores/aiUsageStore';
-import { useStore, useStoreState } from '@Stores/useStore';
 
 /** A 429 is not among these: it sets `remainingCount` to 0 until `resetTimeMs`. */
 export type VisibleAiResult = Exclude<AiResult, { status: 'limitReached' }>;

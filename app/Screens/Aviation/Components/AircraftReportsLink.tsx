@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAircraftReportsQuery } from '@Api/aircraftReportsQuery';
+import { useAircraftReportsQuery } from '@Api/Aviation/aircraftReportsQuery';
 import { AppText } from '@Components/AppText';
 import { useNow } from '@Contexts/NowContext';
+import { useStoreState } from '@Contexts/useStore';
 import { aviationStore } from '@Stores/aviationStore';
-import { useStoreState } from '@Stores/useStore';
-import { formatNauticalMiles } from '@Utils/aviationFormat';
+import { formatNauticalMiles } from '@Utils/Aviation/aviationFormat';
 import { joinDetails } from '@Utils/text';
 import { formatAge } from '@Utils/timeFormat';
 
@@ -18,7 +18,7 @@ export function AircraftReportsLink({ stationId }: { stationId: string }): React
   const navigation = useNavigation();
   const now = useNow();
   const radiusNm = useStoreState(aviationStore, (state) => state.radiusNm);
-  const { data, isOffline, isOld } = useAircraftReportsQuery(stationId, radiusNm);
+  const { data, isOffline, isStale } = useAircraftReportsQuery(stationId, radiusNm);
   const urgentCount = data?.reports.filter((report) => report.isUrgent).length ?? 0;
   const radius = formatNauticalMiles(radiusNm);
 
@@ -35,7 +35,7 @@ export function AircraftReportsLink({ stationId }: { stationId: string }): React
       {data &&
         joinDetails([
           t('pireps.countWithin', { count: data.reports.length, radius }),
-          isOld && t('pireps.outdated', { age: formatAge(data.fetchedAt, now) }),
+          isStale && t('pireps.outdated', { age: formatAge(data.fetchedAt, now) }),
         ])}
       {!data && isOffline && t('pireps.unavailable')}
     </CardLink>

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@Components/Chip';
-import { IconButton } from '@Components/IconButton';
-import { WrapRow } from '@Components/WrapRow';
+import { Chip } from '@Components/Controls/Chip';
+import { IconButton } from '@Components/Controls/IconButton';
+import { WrapRow } from '@Components/Layout/WrapRow';
+import { useStore, useStoreState } from '@Contexts/useStore';
 import { aviationStore } from '@Stores/aviationStore';
-import { useStore, useStoreState } from '@Stores/useStore';
 
 export function AviationToolbar({ hasStations }: { hasStations: boolean }): ReactNode {
   const { t } = useTranslation('aviation');

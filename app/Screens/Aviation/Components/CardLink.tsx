@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { AppText } from '@Components/AppText';
+import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
-import { Touchable } from '@Components/Touchable';
-import { WrapRow } from '@Components/WrapRow';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@Components/IconButton';
+import { IconButton } from '@Components/Controls/IconButton';
 import { MAX_FAVOURITE_STATION_COUNT } from '@Constants/aviation';
+import { useStore, useStoreState } from '@Contexts/useStore';
 import { aviationStore } from '@Stores/aviationStore';
-import { useStore, useStoreState } from '@Stores/useStore';
 import { insertItem } from '@Utils/arrays';
 import { showToast } from '@Utils/toast';
 

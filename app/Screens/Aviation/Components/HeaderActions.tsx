@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
-import { IconButton } from '@Components/IconButton';
+import { IconButton } from '@Components/Controls/IconButton';
 import { useNow } from '@Contexts/NowContext';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import { formatTime } from '@Utils/timeFormat';

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RawReportText } from '@Components/Aviation/RawReportText';
-import { Touchable } from '@Components/Touchable';
-import { useOpenReport } from '@Hooks/useOpenReport';
+import { Touchable } from '@Components/Controls/Touchable';
+import { useOpenReport } from '@Hooks/Aviation/useOpenReport';
 import type { SourcedData } from '@Types/api';
 import type { AviationReport } from '@Types/aviation';
 

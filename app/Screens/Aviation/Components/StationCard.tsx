@@ -2,27 +2,27 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useRunwaysQuery } from '@Api/runwaysQuery';
-import { useStationQuery } from '@Api/stationQuery';
+import { useRunwaysQuery } from '@Api/Aviation/runwaysQuery';
+import { useStationQuery } from '@Api/Aviation/stationQuery';
 import { AppText } from '@Components/AppText';
 import { MetarMetrics } from '@Components/Aviation/MetarMetrics';
 import { MissingStationNotice } from '@Components/Aviation/MissingStationNotice';
 import { ObservationBadges } from '@Components/Aviation/ObservationBadges';
 import { StationOverview } from '@Components/Aviation/StationOverview';
-import { Card } from '@Components/Card';
+import { TextLink } from '@Components/Controls/TextLink';
 import { Heading } from '@Components/Heading';
+import { Card } from '@Components/Layout/Card';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { Notice } from '@Components/Notice';
 import { Skeleton } from '@Components/States/Skeleton';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
-import { TextLink } from '@Components/TextLink';
-import { WrapRow } from '@Components/WrapRow';
 import { MIN_TOUCH_SIZE, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
+import { useStoreState } from '@Contexts/useStore';
 import { aviationStore } from '@Stores/aviationStore';
-import { useStoreState } from '@Stores/useStore';
 import type { StationLookup } from '@Types/aviation';
-import { formatReportAge } from '@Utils/aviationFormat';
+import { formatReportAge } from '@Utils/Aviation/aviationFormat';
 import { joinDetails } from '@Utils/text';
 
 import { FavouriteButton } from './FavouriteButton';
@@ -81,7 +81,7 @@ export const StationCard = memo(function StationCard({
   }
 
   const station = query.data?.stations[0];
-  const isOutdated = query.data !== undefined && (query.isOffline || query.isOld);
+  const isOutdated = query.data !== undefined && (query.isOffline || query.isStale);
   const status = hasOwnStatus && isOutdated && (
     <UpdateStatus query={{ ...query, isOffline: query.isOffline && !isScreenOffline }} />
   );

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip } from '@Components/Chip';
-import { WrapRow } from '@Components/WrapRow';
+import { Chip } from '@Components/Controls/Chip';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import type { StationReports } from '@Types/aviation';
-import { getStationCoordinates } from '@Utils/stations';
+import { getStationCoordinates } from '@Utils/Aviation/stations';
 
 import { AircraftReportsLink } from './AircraftReportsLink';
 import { CardLink } from './CardLink';

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { StationMatches } from '@Components/Aviation/StationMatches';
-import { ListRow } from '@Components/ListRow';
-import { TextField } from '@Components/TextField';
+import { TextField } from '@Components/Forms/TextField';
+import { ListRow } from '@Components/Lists/ListRow';
 import { MAX_LOOKUP_STATION_COUNT } from '@Constants/aviation';
 import { MIN_SEARCH_LENGTH } from '@Constants/limits';
-import { useStationNameCheck } from '@Hooks/useStationNameCheck';
-import { parseStationIds } from '@Utils/stationIds';
+import { useStationNameCheck } from '@Hooks/Aviation/useStationNameCheck';
+import { parseStationIds } from '@Utils/Aviation/stationIds';
 
 import { useStationLookup } from '../hooks/useStationLookup';
 import { StationToken } from './StationToken';

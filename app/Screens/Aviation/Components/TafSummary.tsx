@@ -7,9 +7,9 @@ import { TafFeedCaution } from '@Components/Aviation/TafFeedCaution';
 import { TafTimeline } from '@Components/Aviation/TafTimeline';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
-import { useOpenReport } from '@Hooks/useOpenReport';
+import { useOpenReport } from '@Hooks/Aviation/useOpenReport';
 import type { AviationReport, StationLookup } from '@Types/aviation';
-import { formatZuluTime } from '@Utils/aviationFormat';
+import { formatZuluTime } from '@Utils/Aviation/aviationFormat';
 
 import { CardLink } from './CardLink';
 import { RawReportButton } from './RawReportButton';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { MAX_LOOKUP_STATION_COUNT } from '@Constants/aviation';
+import { useStore, useStoreState } from '@Contexts/useStore';
 import { aviationStore } from '@Stores/aviationStore';
-import { useStore, useStoreState } from '@Stores/useStore';
 import { showToast } from '@Utils/toast';
 
 interface StationLookupControls {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
-import { ChipGroup } from '@Components/ChipGroup';
-import { SegmentedControl } from '@Components/SegmentedControl';
+import { ChipGroup } from '@Components/Controls/ChipGroup';
+import { SegmentedControl } from '@Components/Controls/SegmentedControl';
+import { Card } from '@Components/Layout/Card';
 
 import { type CalculatorForm, NORTH_REFERENCES } from '../hooks/useCalculatorForm';
 import { CrosswindResult } from './CrosswindResult';

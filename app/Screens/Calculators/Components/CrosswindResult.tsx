@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { WrapRow } from '@Components/WrapRow';
+import { WrapRow } from '@Components/Layout/WrapRow';
 
 import { computeWindComponents, type WindComponents } from '../formulas';
 import type { CalculatorForm } from '../hooks/useCalculatorForm';

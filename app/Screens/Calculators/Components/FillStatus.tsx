@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@Components/AppText';
 import { Notice } from '@Components/Notice';
 import { useNow } from '@Contexts/NowContext';
-import { formatReportAge, formatZuluTime } from '@Utils/aviationFormat';
-import { isObservationStale } from '@Utils/flightCategory';
+import { formatReportAge, formatZuluTime } from '@Utils/Aviation/aviationFormat';
+import { isObservationStale } from '@Utils/Aviation/flightCategory';
 import { joinDetails } from '@Utils/text';
 
 import type { StationFill } from '../stationFill';

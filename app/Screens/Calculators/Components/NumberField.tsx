@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { TextField } from '@Components/TextField';
-import { Touchable } from '@Components/Touchable';
+import { Touchable } from '@Components/Controls/Touchable';
+import { TextField } from '@Components/Forms/TextField';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 

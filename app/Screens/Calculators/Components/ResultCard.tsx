@@ -1,12 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
-import { Icon, type IconName } from '@Components/Icon';
+import { Icon } from '@Components/Icon';
+import { Card } from '@Components/Layout/Card';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { RadarIllustration } from '@Components/States/RadarIllustration';
-import { WrapRow } from '@Components/WrapRow';
 import type { Hue } from '@Constants/colors';
 import { useTheme } from '@Contexts/ThemeContext';
+import type { IconName } from '@Types/icon';
 
 import { useIsShortLayout } from '../hooks/useIsShortLayout';
 import { useStyles } from '../styles';

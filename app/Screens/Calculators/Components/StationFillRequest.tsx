@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRunwaysQuery } from '@Api/runwaysQuery';
-import { useStationQuery } from '@Api/stationQuery';
+import { useRunwaysQuery } from '@Api/Aviation/runwaysQuery';
+import { useStationQuery } from '@Api/Aviation/stationQuery';
 import { Notice } from '@Components/Notice';
 
 import { listRunwayOptions, type StationFill } from '../stationFill';

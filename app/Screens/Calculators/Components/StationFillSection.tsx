@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StationPickerSheet } from '@Components/Aviation/StationPickerSheet';
-import { Button } from '@Components/Button';
+import { Button } from '@Components/Controls/Button';
+import { TextLink } from '@Components/Controls/TextLink';
 import { Notice } from '@Components/Notice';
-import { TextLink } from '@Components/TextLink';
 
 import type { CalculatorForm } from '../hooks/useCalculatorForm';
 import type { StationFill } from '../stationFill';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@Components/Notice';
 import type { ReportWind } from '@Types/aviation';
-import { formatBearing } from '@Utils/aviationFormat';
+import { formatBearing } from '@Utils/Aviation/aviationFormat';
 
 import { computeMaxCrosswindKt } from '../formulas';
 import type { StationFill } from '../stationFill';

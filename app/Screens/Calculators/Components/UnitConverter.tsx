@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@Components/Card';
-import { ChipGroup } from '@Components/ChipGroup';
-import { SegmentedControl } from '@Components/SegmentedControl';
-import { WrapRow } from '@Components/WrapRow';
+import { ChipGroup } from '@Components/Controls/ChipGroup';
+import { SegmentedControl } from '@Components/Controls/SegmentedControl';
+import { Card } from '@Components/Layout/Card';
+import { WrapRow } from '@Components/Layout/WrapRow';
 
 import { parseNumberInput } from '../numberInput';
 import {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
+import { Card } from '@Components/Layout/Card';
 import { MINUTE_MS } from '@Constants/durations';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
+import { Card } from '@Components/Layout/Card';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { Metric } from '@Components/Metric';
-import { WrapRow } from '@Components/WrapRow';
 import { MINUTE_MS } from '@Constants/durations';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useTimeFormat } from '@Hooks/useUnits';
 import type { Forecast } from '@Types/forecast';
-import { selectToday } from '@Utils/forecastSelection';
+import { selectToday } from '@Utils/Forecast/forecastSelection';
 import { joinDetails } from '@Utils/text';
 import { formatTime } from '@Utils/timeFormat';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Circle, G, Path } from 'react-native-svg';
 
-import { Card } from '@Components/Card';
 import { CompassRose } from '@Components/CompassRose';
+import { Card } from '@Components/Layout/Card';
 import { Metric } from '@Components/Metric';
 import { SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';

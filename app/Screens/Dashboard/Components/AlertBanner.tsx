@@ -5,14 +5,14 @@ import { View } from 'react-native';
 
 import { AlertHeading } from '@Components/Alerts/AlertHeading';
 import { AppText } from '@Components/AppText';
+import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
-import { Touchable } from '@Components/Touchable';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { PlaceAlert } from '@Types/alert';
-import { formatAlertPeriod } from '@Utils/alertFormat';
-import { getSeverityHue } from '@Utils/alertSelection';
+import { formatAlertPeriod } from '@Utils/Alerts/alertFormat';
+import { getSeverityHue } from '@Utils/Alerts/alertSelection';
 import type { TimeFormat } from '@Utils/timeFormat';
 
 const DIVIDER_ALPHA_HEX = '40';

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { CHECK_STATUS_SYMBOLS } from '@Components/Alerts/checkStatusSymbols';
 import { Icon } from '@Components/Icon';
-import { ListRow } from '@Components/ListRow';
+import { ListRow } from '@Components/Lists/ListRow';
 import { useNow } from '@Contexts/NowContext';
+import { usePlaceAlerts } from '@Hooks/Alerts/usePlaceAlerts';
+import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
-import { usePlaceAlerts } from '@Hooks/usePlaceAlerts';
-import { usePlaceTimeZone } from '@Hooks/usePlaceTimeZone';
 import { useTimeFormat } from '@Hooks/useUnits';
-import { selectBannerAlert } from '@Utils/alertSelection';
+import { selectBannerAlert } from '@Utils/Alerts/alertSelection';
 import { formatDayAndTime } from '@Utils/timeFormat';
 
 import type { DashboardCardProps } from '../cardProps';

@@ -2,22 +2,22 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useForecastQuery } from '@Api/forecastQuery';
+import { useForecastQuery } from '@Api/Forecast/forecastQuery';
 import { AppText } from '@Components/AppText';
 import { DashboardStationSheet } from '@Components/Aviation/DashboardStationSheet';
 import { MissingStationNotice } from '@Components/Aviation/MissingStationNotice';
 import { StationOverview } from '@Components/Aviation/StationOverview';
-import { Card } from '@Components/Card';
-import { IconButton } from '@Components/IconButton';
+import { IconButton } from '@Components/Controls/IconButton';
+import { TextLink } from '@Components/Controls/TextLink';
+import { Card } from '@Components/Layout/Card';
 import { Notice } from '@Components/Notice';
 import { Skeleton } from '@Components/States/Skeleton';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
-import { TextLink } from '@Components/TextLink';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
-import { usePlaceStation } from '@Hooks/usePlaceStation';
+import { useStoreState } from '@Contexts/useStore';
+import { usePlaceStation } from '@Hooks/Aviation/usePlaceStation';
 import { aviationStore } from '@Stores/aviationStore';
-import { useStoreState } from '@Stores/useStore';
 
 import type { DashboardCardProps } from '../cardProps';
 
@@ -35,7 +35,7 @@ export function AviationCard({ place }: DashboardCardProps): ReactNode {
   const station = lookup?.stations[0];
   const hasResult = lookup !== undefined || hasNoNearbyStation;
   // An Offline chip in the Dashboard header applies to every card.
-  const hasOwnStatus = !forecastQuery.isOffline && (query.isOffline || query.isOld);
+  const hasOwnStatus = !forecastQuery.isOffline && (query.isOffline || query.isStale);
   return (
     <>
       {hasResult || query.isOffline ? (

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useForecastQuery } from '@Api/forecastQuery';
+import { useForecastQuery } from '@Api/Forecast/forecastQuery';
+import { Touchable } from '@Components/Controls/Touchable';
 import { CurrentConditions } from '@Components/Forecast/CurrentConditions';
 import { SkyCard } from '@Components/Forecast/SkyCard';
 import { QueryContent } from '@Components/States/QueryContent';
-import { Touchable } from '@Components/Touchable';
 
 import type { DashboardCardProps } from '../cardProps';
 

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useForecastQuery } from '@Api/forecastQuery';
-import { Card } from '@Components/Card';
+import { useForecastQuery } from '@Api/Forecast/forecastQuery';
 import { DailyOutlook } from '@Components/Forecast/DailyOutlook';
+import { Card } from '@Components/Layout/Card';
 import { QueryContent } from '@Components/States/QueryContent';
+import { useStoreState } from '@Contexts/useStore';
 import { settingsStore } from '@Stores/settingsStore';
-import { useStoreState } from '@Stores/useStore';
 
 import type { DashboardCardProps } from '../cardProps';
 

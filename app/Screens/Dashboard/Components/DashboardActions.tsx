@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton } from '@Components/IconButton';
+import { IconButton } from '@Components/Controls/IconButton';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
+import { useIsDrawerStyle } from '@Hooks/Navigation/useDestinations';
 import { useIsTabScreen } from '@Hooks/useBottomInset';
-import { useIsDrawerStyle } from '@Hooks/useDestinations';
 
 export function DashboardActions(): ReactNode {
   const { t } = useTranslation(['dashboard', 'settings']);

@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { QueryResult } from '@Api/useServerQuery';
 import { AppText } from '@Components/AppText';
-import { NavigationButton } from '@Components/NavigationButton';
-import { PlaceSwitcher } from '@Components/PlaceSwitcher';
+import { NavigationButton } from '@Components/Layout/NavigationButton';
+import { SystemBarStyle } from '@Components/Layout/SystemBarStyle';
+import { PlaceSwitcher } from '@Components/Places/PlaceSwitcher';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
-import { SystemBarStyle } from '@Components/SystemBarStyle';
 import { CONTENT_COLUMN, SPACING, TRANSITION_DURATION_MS } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@Components/Button';
-import { Card } from '@Components/Card';
+import { Button } from '@Components/Controls/Button';
+import { Card } from '@Components/Layout/Card';
 import { EmptyState } from '@Components/States/EmptyState';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 

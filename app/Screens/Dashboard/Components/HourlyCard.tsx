@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useForecastQuery } from '@Api/forecastQuery';
-import { Card } from '@Components/Card';
+import { useForecastQuery } from '@Api/Forecast/forecastQuery';
 import { HourlyChart } from '@Components/Chart/HourlyChart';
+import { Card } from '@Components/Layout/Card';
 import { QueryContent } from '@Components/States/QueryContent';
 import { useNow } from '@Contexts/NowContext';
 import { useTimeFormat } from '@Hooks/useUnits';
-import { selectChartHours, selectUpcomingHours } from '@Utils/forecastSelection';
-import { summarizeHours } from '@Utils/forecastSummary';
+import { selectChartHours, selectUpcomingHours } from '@Utils/Forecast/forecastSelection';
+import { summarizeHours } from '@Utils/Forecast/forecastSummary';
 
 import type { DashboardCardProps } from '../cardProps';
 

@@ -2,20 +2,20 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { type ComponentType, memo, type ReactNode, useState } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 
-import { useForecastQuery } from '@Api/forecastQuery';
+import { useForecastQuery } from '@Api/Forecast/forecastQuery';
 import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
-import { GridCell } from '@Components/GridCell';
-import { useContentStyle } from '@Components/Screen';
-import { OutdatedPositionNotice } from '@Components/States/OutdatedPositionNotice';
+import { GridCell } from '@Components/Layout/GridCell';
+import { useContentStyle } from '@Components/Layout/Screen';
+import { WrapRow } from '@Components/Layout/WrapRow';
+import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
-import { WrapRow } from '@Components/WrapRow';
 import { CONTENT_COLUMN } from '@Constants/layout';
 import { useTheme } from '@Contexts/ThemeContext';
+import { useStoreState } from '@Contexts/useStore';
+import { useSkyGradient } from '@Hooks/Forecast/useSkyGradient';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import { usePullToRefresh } from '@Hooks/usePullToRefresh';
-import { useSkyGradient } from '@Hooks/useSkyGradient';
 import { type CardType, dashboardStore, listVisibleCardTypes } from '@Stores/dashboardStore';
-import { useStoreState } from '@Stores/useStore';
 
 import type { DashboardCardProps } from '../cardProps';
 import { useStyles } from '../styles';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EditableRow } from '@Components/EditableRow';
-import type { IconName } from '@Components/Icon';
+import { EditableRow } from '@Components/Lists/EditableRow';
 import type { Hue } from '@Constants/colors';
 import type { CardType } from '@Stores/dashboardStore';
+import type { IconName } from '@Types/icon';
 
 const CARD_ICONS: Record<CardType, { icon: IconName; hue: Hue }> = {
   current: { icon: 'partly-sunny', hue: 'yellow' },

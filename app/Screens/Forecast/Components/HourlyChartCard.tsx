@@ -2,15 +2,19 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
 import { CHART_VIEW_NAMES, type ChartViewName } from '@Components/Chart/chartViews';
 import { HourlyChart } from '@Components/Chart/HourlyChart';
-import { ChipGroup } from '@Components/ChipGroup';
+import { ChipGroup } from '@Components/Controls/ChipGroup';
+import { Card } from '@Components/Layout/Card';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { useUnits } from '@Hooks/useUnits';
 import type { DailyPoint, Forecast } from '@Types/forecast';
-import { selectChartHours, selectHoursOfDate, selectToday } from '@Utils/forecastSelection';
+import {
+  selectChartHours,
+  selectHoursOfDate,
+  selectToday,
+} from '@Utils/Forecast/forecastSelection';
 import { joinDetails } from '@Utils/text';
 import { formatMonthAndDay, formatWeekday } from '@Utils/timeFormat';
 import { formatPrecipitation, formatSnowfall } from '@Utils/unitFormat';

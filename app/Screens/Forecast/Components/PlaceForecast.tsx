@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useForecastQuery } from '@Api/forecastQuery';
-import { Card } from '@Components/Card';
+import { useForecastQuery } from '@Api/Forecast/forecastQuery';
+import { SegmentedControl } from '@Components/Controls/SegmentedControl';
 import { DailyOutlook } from '@Components/Forecast/DailyOutlook';
 import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
-import { SegmentedControl } from '@Components/SegmentedControl';
-import { OutdatedPositionNotice } from '@Components/States/OutdatedPositionNotice';
+import { Card } from '@Components/Layout/Card';
+import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
 import { QueryContent } from '@Components/States/QueryContent';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
+import { useStore, useStoreState } from '@Contexts/useStore';
 import { OUTLOOK_DAY_OPTIONS, settingsStore } from '@Stores/settingsStore';
-import { useStore, useStoreState } from '@Stores/useStore';
 import type { Place } from '@Types/place';
-import { selectUpcomingDays } from '@Utils/forecastSelection';
+import { selectUpcomingDays } from '@Utils/Forecast/forecastSelection';
 
 import { HourlyChartCard } from './HourlyChartCard';
 

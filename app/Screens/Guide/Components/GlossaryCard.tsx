@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@Components/AppText';
 import { Badge } from '@Components/Badge';
-import { Card } from '@Components/Card';
-import { WrapRow } from '@Components/WrapRow';
+import { Card } from '@Components/Layout/Card';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { GlossaryEntry } from '@Types/guide';

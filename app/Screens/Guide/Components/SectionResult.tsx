@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@Components/Chip';
+import { Chip } from '@Components/Controls/Chip';
 import { GuideSectionCard } from '@Components/Learning/GuideSectionCard';
 import type { GuideSection } from '@Types/guide';
 

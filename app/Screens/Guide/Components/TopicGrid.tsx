@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CategoryTile } from '@Components/CategoryTile';
-import { WrapRow } from '@Components/WrapRow';
+import { CategoryTile } from '@Components/Controls/CategoryTile';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { GUIDE_PAGES } from '@Constants/guidePages';
 
 export function TopicGrid(): ReactNode {

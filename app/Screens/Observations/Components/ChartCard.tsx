@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
+import { Card } from '@Components/Layout/Card';
 import { SPACING } from '@Constants/layout';
 import { useUnits } from '@Hooks/useUnits';
-import { formatZuluDayAndTime } from '@Utils/aviationFormat';
+import { formatZuluDayAndTime } from '@Utils/Aviation/aviationFormat';
 
 import { countValues, getCell } from '../entries';
 import { formatReasons } from '../formatReasons';

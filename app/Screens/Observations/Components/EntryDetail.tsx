@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RawReportText } from '@Components/Aviation/RawReportText';
-import { TextLink } from '@Components/TextLink';
+import { TextLink } from '@Components/Controls/TextLink';
 import { SPACING } from '@Constants/layout';
 import { useUnits } from '@Hooks/useUnits';
 import type { SourcedData } from '@Types/api';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { Touchable } from '@Components/Touchable';
+import { Touchable } from '@Components/Controls/Touchable';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useUnits } from '@Hooks/useUnits';
-import { formatZuluDayAndTime, formatZuluTime } from '@Utils/aviationFormat';
+import { formatZuluDayAndTime, formatZuluTime } from '@Utils/Aviation/aviationFormat';
 
 import { type Entry, FIELDS } from '../entries';
 import { CELL_TEXT_VARIANTS, COLUMN_FLEX, useTableLayout } from '../tableStyles';

@@ -10,7 +10,7 @@ import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
 import { useUnits } from '@Hooks/useUnits';
-import { formatZuluDayAndTime } from '@Utils/aviationFormat';
+import { formatZuluDayAndTime } from '@Utils/Aviation/aviationFormat';
 import { joinDetails } from '@Utils/text';
 
 import { type ChartData, computeSeriesGeometry } from '../seriesGeometry';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { ChipGroup } from '@Components/ChipGroup';
+import { ChipGroup } from '@Components/Controls/ChipGroup';
+import { SegmentedControl } from '@Components/Controls/SegmentedControl';
+import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
-import { SegmentedControl } from '@Components/SegmentedControl';
-import { Touchable } from '@Components/Touchable';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { SPAN_OPTIONS_HOURS, type SpanHours } from '@Stores/observationsStore';

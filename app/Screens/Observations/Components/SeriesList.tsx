@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { ScreenList } from '@Components/ScreenList';
+import { ScreenList } from '@Components/Layout/ScreenList';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { SPACING } from '@Constants/layout';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@Components/Notice';
 import type { ObservationField } from '@Types/observations';
-import { formatZuluDayAndTime } from '@Utils/aviationFormat';
-import { isObservationStale } from '@Utils/flightCategory';
+import { formatZuluDayAndTime } from '@Utils/Aviation/aviationFormat';
+import { isObservationStale } from '@Utils/Aviation/flightCategory';
 
 import { countValues, FIELDS, type Span } from '../entries';
 import { ChartCard } from './ChartCard';

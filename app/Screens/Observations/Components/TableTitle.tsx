@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { ChipGroup } from '@Components/ChipGroup';
+import { ChipGroup } from '@Components/Controls/ChipGroup';
 import { Heading } from '@Components/Heading';
-import { WrapRow } from '@Components/WrapRow';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { useUnits } from '@Hooks/useUnits';
 
 import { type Entry, ENTRY_FILTERS, type EntryFilter, FIELDS, filterEntries } from '../entries';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAddPlace } from '@Hooks/useAddPlace';
+import { useStore } from '@Contexts/useStore';
+import { useAddPlace } from '@Hooks/Places/useAddPlace';
 import { CURRENT_LOCATION_ID, placesStore, removePlace } from '@Stores/placesStore';
 import { positionStore } from '@Stores/positionStore';
-import { useStore } from '@Stores/useStore';
 import { showToast } from '@Utils/toast';
 
 /** The returned function deletes a place and offers to restore it at the same index. */

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePlaceSearchQuery } from '@Api/placeSearchQuery';
+import { usePlaceSearchQuery } from '@Api/Places/placeSearchQuery';
 import { Badge } from '@Components/Badge';
 import { Icon } from '@Components/Icon';
-import { ListRow } from '@Components/ListRow';
-import { ChooseOnMapButton } from '@Components/Map/ChooseOnMapButton';
+import { ListRow } from '@Components/Lists/ListRow';
+import { ChooseOnMapButton } from '@Components/Places/ChooseOnMapButton';
 import { EmptyState } from '@Components/States/EmptyState';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
-import { useAddPlace } from '@Hooks/useAddPlace';
-import { usePlaces } from '@Hooks/usePlaces';
+import { useAddPlace } from '@Hooks/Places/useAddPlace';
+import { usePlaces } from '@Hooks/Places/usePlaces';
 import type { ApiSchemas } from '@Types/api';
 
 import { formatRegion } from '../formatRegion';

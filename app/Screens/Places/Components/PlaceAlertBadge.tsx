@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@Components/Badge';
-import { WrapRow } from '@Components/WrapRow';
-import { usePlaceAlerts } from '@Hooks/usePlaceAlerts';
+import { WrapRow } from '@Components/Layout/WrapRow';
+import { usePlaceAlerts } from '@Hooks/Alerts/usePlaceAlerts';
 import type { Place } from '@Types/place';
-import { getSeverityHue, selectBannerAlert } from '@Utils/alertSelection';
+import { getSeverityHue, selectBannerAlert } from '@Utils/Alerts/alertSelection';
 
 /** Names the alert of the place's Dashboard banner, or says that there was no check. */
 export function PlaceAlertBadge({ place }: { place: Place }): ReactNode {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton } from '@Components/IconButton';
-import { Touchable } from '@Components/Touchable';
+import { IconButton } from '@Components/Controls/IconButton';
+import { Touchable } from '@Components/Controls/Touchable';
 import { RADIUS } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { Place } from '@Types/place';

@@ -3,24 +3,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useForecastQuery } from '@Api/forecastQuery';
+import { useForecastQuery } from '@Api/Forecast/forecastQuery';
 import { AppText } from '@Components/AppText';
 import { Badge } from '@Components/Badge';
 import { WeatherIcon } from '@Components/Forecast/WeatherIcon';
 import { Icon } from '@Components/Icon';
-import { WrapRow } from '@Components/WrapRow';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
-import { usePlaceDescription } from '@Hooks/usePlaces';
-import { useSkyGradient } from '@Hooks/useSkyGradient';
+import { useSkyGradient } from '@Hooks/Forecast/useSkyGradient';
+import { usePlaceDescription } from '@Hooks/Places/usePlaces';
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
 import type { Place } from '@Types/place';
-import { isDaytime, selectToday } from '@Utils/forecastSelection';
+import { isDaytime, selectToday } from '@Utils/Forecast/forecastSelection';
+import { formatCondition } from '@Utils/Forecast/weatherConditions';
 import { joinDetails } from '@Utils/text';
 import { formatAge, formatTime } from '@Utils/timeFormat';
 import { formatTemperature } from '@Utils/unitFormat';
-import { formatCondition } from '@Utils/weatherConditions';
 
 import { PlaceAlertBadge } from './PlaceAlertBadge';
 
@@ -41,7 +41,7 @@ export function PlaceSummary({
   const units = useUnits();
   const now = useNow();
   const describePlace = usePlaceDescription();
-  const { data: forecast, isOld, isOffline } = useForecastQuery(place);
+  const { data: forecast, isStale, isOffline } = useForecastQuery(place);
   const timeFormat = useTimeFormat(forecast?.timeZone);
   const hasIcon = useWindowDimensions().width >= ICON_MIN_WINDOW_WIDTH;
   const today = forecast && selectToday(forecast, now);
@@ -93,7 +93,7 @@ export function PlaceSummary({
             })}
           </AppText>
         )}
-        {forecast && isOld && (
+        {forecast && isStale && (
           <Badge hue="orange" icon="time-outline" label={formatAge(forecast.fetchedAt, now)} />
         )}
       </WrapRow>

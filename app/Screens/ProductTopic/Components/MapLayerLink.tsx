@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@Components/ListRow';
+import { ListRow } from '@Components/Lists/ListRow';
 import { getTopicAppearance } from '@Components/Products/topicAppearance';
 import type { ApiSchemas } from '@Types/api';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Card } from '@Components/Card';
-import { Divider } from '@Components/Divider';
+import { Card } from '@Components/Layout/Card';
+import { Divider } from '@Components/Layout/Divider';
 import { ProductContent } from '@Components/Products/ProductContent';
 import { ProductData } from '@Components/Products/ProductData';
 import { ProductRow, type ProductRowProps } from '@Components/Products/ProductRow';

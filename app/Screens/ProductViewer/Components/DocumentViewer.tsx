@@ -2,20 +2,20 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
-import { Card } from '@Components/Card';
+import { IconButton } from '@Components/Controls/IconButton';
 import { Heading } from '@Components/Heading';
-import { IconButton } from '@Components/IconButton';
-import { PlaceSwitcher } from '@Components/PlaceSwitcher';
+import { Card } from '@Components/Layout/Card';
+import { Screen } from '@Components/Layout/Screen';
+import { WrapRow } from '@Components/Layout/WrapRow';
+import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
+import { PlaceSwitcher } from '@Components/Places/PlaceSwitcher';
 import { ProductContent } from '@Components/Products/ProductContent';
 import { ProductData } from '@Components/Products/ProductData';
 import { ProductTimes } from '@Components/Products/ProductTimes';
-import { Screen } from '@Components/Screen';
-import { OutdatedPositionNotice } from '@Components/States/OutdatedPositionNotice';
 import { SourceFooter } from '@Components/States/SourceFooter';
-import { WrapRow } from '@Components/WrapRow';
 import { useServices } from '@Contexts/ServicesContext';
 import { useTheme } from '@Contexts/ThemeContext';
-import { useSelectedPlace } from '@Hooks/usePlaces';
+import { useSelectedPlace } from '@Hooks/Places/usePlaces';
 import type { Product } from '@Types/product';
 
 import { formatSharedText } from '../formatSharedText';

@@ -6,9 +6,9 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@Components/AppText';
 import { Heading } from '@Components/Heading';
+import { SystemBarStyle } from '@Components/Layout/SystemBarStyle';
 import { IssueTime } from '@Components/Products/IssueTime';
 import { OverdueBadge } from '@Components/Products/OverdueBadge';
-import { SystemBarStyle } from '@Components/SystemBarStyle';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { Product } from '@Types/product';

@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
+import { ScreenFrame, useContentStyle } from '@Components/Layout/Screen';
 import { ProductTimes } from '@Components/Products/ProductTimes';
-import { ScreenFrame, useContentStyle } from '@Components/Screen';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { CONTENT_COLUMN, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@Components/Button';
-import { IconButton } from '@Components/IconButton';
+import { Button } from '@Components/Controls/Button';
+import { IconButton } from '@Components/Controls/IconButton';
 import { ProductContent } from '@Components/Products/ProductContent';
 import { EmptyState } from '@Components/States/EmptyState';
 import { joinDetails } from '@Utils/text';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useProductCatalogQuery } from '@Api/productQueries';
-import { IconButton } from '@Components/IconButton';
+import { useProductCatalogQuery } from '@Api/Products/productQueries';
+import { IconButton } from '@Components/Controls/IconButton';
 import { useServices } from '@Contexts/ServicesContext';
+import { useStore, useStoreState } from '@Contexts/useStore';
 import { pinnedProductsStore } from '@Stores/pinnedProductsStore';
-import { useStore, useStoreState } from '@Stores/useStore';
 import type { ProductSummary } from '@Types/product';
 import { showToast } from '@Utils/toast';
 

@@ -2,11 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip } from '@Components/Chip';
-import { IconButton } from '@Components/IconButton';
-import { ListRow } from '@Components/ListRow';
-import { SegmentedControl } from '@Components/SegmentedControl';
-import { Sheet } from '@Components/Sheet';
+import { Chip } from '@Components/Controls/Chip';
+import { IconButton } from '@Components/Controls/IconButton';
+import { SegmentedControl } from '@Components/Controls/SegmentedControl';
+import { ListRow } from '@Components/Lists/ListRow';
+import { Sheet } from '@Components/Overlays/Sheet';
 import { SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { ProductText } from '@Types/product';

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { Divider } from '@Components/Divider';
 import { Heading } from '@Components/Heading';
+import { Divider } from '@Components/Layout/Divider';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { ApiSchemas } from '@Types/api';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { SegmentedControl } from '@Components/SegmentedControl';
+import { SegmentedControl } from '@Components/Controls/SegmentedControl';
 
 import type { ViewerProps } from '../viewerProps';
 

@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { IconButton } from '@Components/IconButton';
+import { IconButton } from '@Components/Controls/IconButton';
 import { SPACING } from '@Constants/layout';
 import { useServices } from '@Contexts/ServicesContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';

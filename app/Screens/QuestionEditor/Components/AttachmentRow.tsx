@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
+import { TextLink } from '@Components/Controls/TextLink';
+import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
 import { FileFailureNotice } from '@Components/Learning/FileFailureNotice';
 import { Notice } from '@Components/Notice';
-import { TextLink } from '@Components/TextLink';
-import { Touchable } from '@Components/Touchable';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useServices } from '@Contexts/ServicesContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';

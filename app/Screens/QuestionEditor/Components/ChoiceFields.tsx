@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { Chip } from '@Components/Chip';
+import { Chip } from '@Components/Controls/Chip';
+import { IconButton } from '@Components/Controls/IconButton';
+import { Touchable } from '@Components/Controls/Touchable';
+import { TextField } from '@Components/Forms/TextField';
 import { Heading } from '@Components/Heading';
 import { Icon } from '@Components/Icon';
-import { IconButton } from '@Components/IconButton';
-import { TextField } from '@Components/TextField';
-import { Touchable } from '@Components/Touchable';
-import { WrapRow } from '@Components/WrapRow';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { MIN_TOUCH_SIZE, SPACING } from '@Constants/layout';
 import { MAX_CHOICE_COUNT, MIN_CHOICE_COUNT } from '@Constants/learningLimits';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useIosAnnouncement } from '@Hooks/useIosAnnouncement';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
-import { getChoiceLetter, shiftAnswerIndex } from '@Utils/Quiz/choices';
+import { getChoiceLetter, shiftAnswerIndex } from '@Utils/Learning/Quiz/choices';
 
 import type { QuestionForm } from '../hooks/useQuestionForm';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '@Components/TextField';
+import { TextField } from '@Components/Forms/TextField';
 
 import type { QuestionForm } from '../hooks/useQuestionForm';
 

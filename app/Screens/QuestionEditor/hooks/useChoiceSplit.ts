@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { MAX_CHOICE_COUNT, MIN_CHOICE_COUNT } from '@Constants/learningLimits';
-import { NO_ANSWER } from '@Utils/Quiz/choices';
-import { splitFirstQuestion } from '@Utils/Quiz/Import/parseQuestionList';
-import { parseQuestionText } from '@Utils/Quiz/Import/parseQuestionText';
-import { resolveAnswers } from '@Utils/Quiz/Import/resolveAnswers';
+import { splitFirstQuestion } from '@Utils/Learning/Import/parseQuestionList';
+import { parseQuestionText } from '@Utils/Learning/Import/parseQuestionText';
+import { resolveAnswers } from '@Utils/Learning/Import/resolveAnswers';
+import { NO_ANSWER } from '@Utils/Learning/Quiz/choices';
 import { showToast } from '@Utils/toast';
 
 import type { QuestionForm } from './useQuestionForm';

@@ -9,8 +9,8 @@ import {
 import { MAX_QUESTION_TEXT_LENGTH } from '@Constants/learningLimits';
 import { i18n } from '@Locales/i18n';
 import type { Question } from '@Types/quiz';
-import { NO_ANSWER, removeEmptyChoices } from '@Utils/Quiz/choices';
-import { findBrokenRules } from '@Utils/Quiz/quizRules';
+import { NO_ANSWER, removeEmptyChoices } from '@Utils/Learning/Quiz/choices';
+import { listValidationErrors } from '@Utils/Learning/Quiz/quizRules';
 import { normalizeText } from '@Utils/text';
 
 type SavedValues = Omit<Question, 'id'>;
@@ -50,7 +50,7 @@ const resolver: Resolver<QuestionValues, unknown, SavedValues> = (input) => {
     explanation: cleanText(input.explanation),
     sourceKind: input.sourceKind,
   };
-  const errorEntries = findBrokenRules(values).map(({ field, problem }) => [
+  const errorEntries = listValidationErrors(values).map(({ field, problem }) => [
     field,
     {
       type: problem,

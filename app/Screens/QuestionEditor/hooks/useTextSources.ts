@@ -4,7 +4,7 @@ import { useServices } from '@Contexts/ServicesContext';
 import type { PhotoSource } from '@Services/PhotoService';
 import type { Services } from '@Services/Services';
 import type { ImportedQuiz, SourceKind } from '@Types/quiz';
-import { pickQuizFile, type QuizFileResult } from '@Utils/Quiz/Import/pickQuizFile';
+import { pickQuizFile, type QuizFileResult } from '@Utils/Learning/Import/pickQuizFile';
 
 export type TextSource = PhotoSource | 'file';
 

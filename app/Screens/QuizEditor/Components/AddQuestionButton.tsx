@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@Components/Button';
+import { Button } from '@Components/Controls/Button';
 import { Notice } from '@Components/Notice';
 import { MAX_QUESTION_COUNT } from '@Constants/learningLimits';
 import type { Quiz } from '@Types/quiz';

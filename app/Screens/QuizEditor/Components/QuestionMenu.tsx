@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@Components/Button';
-import { RowFrame } from '@Components/RowFrame';
-import { Sheet, type SheetVisibility } from '@Components/Sheet';
-import { useQuizActions } from '@Hooks/useQuizzes';
+import { Button } from '@Components/Controls/Button';
+import { RowFrame } from '@Components/Lists/RowFrame';
+import { Sheet, type SheetVisibility } from '@Components/Overlays/Sheet';
+import { useQuizActions } from '@Hooks/Learning/useQuizzes';
 import type { Quiz } from '@Types/quiz';
 import { moveItem } from '@Utils/arrays';
 

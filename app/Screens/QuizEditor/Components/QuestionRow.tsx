@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
-import { IconButton } from '@Components/IconButton';
+import { IconButton } from '@Components/Controls/IconButton';
 import { ActionRow } from '@Components/Learning/ActionRow';
 import type { Question } from '@Types/quiz';
-import { splitPrompt } from '@Utils/Quiz/questionFormat';
+import { splitPrompt } from '@Utils/Learning/Quiz/questionFormat';
 
 interface QuestionRowProps {
   question: Question;

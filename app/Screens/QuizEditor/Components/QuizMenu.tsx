@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@Components/Button';
-import { ListRow } from '@Components/ListRow';
-import { Sheet, type SheetVisibility } from '@Components/Sheet';
+import { Button } from '@Components/Controls/Button';
+import { ListRow } from '@Components/Lists/ListRow';
+import { Sheet, type SheetVisibility } from '@Components/Overlays/Sheet';
 import { useServices } from '@Contexts/ServicesContext';
-import { useQuizActions } from '@Hooks/useQuizzes';
+import { useQuizActions } from '@Hooks/Learning/useQuizzes';
 import type { Quiz } from '@Types/quiz';
-import { exportQuiz } from '@Utils/Quiz/exportQuiz';
+import { exportQuiz } from '@Utils/Learning/Quiz/exportQuiz';
 import { showToast } from '@Utils/toast';
 
 export function QuizMenu({ quiz, isOpen, onClose }: SheetVisibility & { quiz: Quiz }): ReactNode {

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@Components/Card';
+import { Card } from '@Components/Layout/Card';
 import { QuizSummary } from '@Components/Learning/QuizSummary';
+import { SwitchRow } from '@Components/Lists/SwitchRow';
 import { EmptyState } from '@Components/States/EmptyState';
-import { SwitchRow } from '@Components/SwitchRow';
 import { SPACING } from '@Constants/layout';
+import { useStore, useStoreState } from '@Contexts/useStore';
 import { quizzesStore } from '@Stores/quizzesStore';
-import { useStore, useStoreState } from '@Stores/useStore';
 import type { Quiz } from '@Types/quiz';
 
 import { AddQuestionButton } from './AddQuestionButton';

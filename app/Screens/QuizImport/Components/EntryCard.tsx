@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
-import { Chip } from '@Components/Chip';
+import { Chip } from '@Components/Controls/Chip';
+import { Card } from '@Components/Layout/Card';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { ChoiceLine } from '@Components/Learning/ChoiceLine';
-import { WrapRow } from '@Components/WrapRow';
 import { SPACING } from '@Constants/layout';
 import { MAX_QUESTION_TEXT_LENGTH } from '@Constants/learningLimits';
 import type { ImportEntry } from '@Types/quiz';
 import { truncateText } from '@Utils/text';
 
-import { isEntryReady, lacksOnlyAnswer } from '../entryStatus';
+import { isEntryReady, isOnlyAnswerMissing } from '../entryStatus';
 
 // After an unclosed quote, one cell holds the rest of the file.
 const MAX_EXCERPT_LENGTH = 120;
@@ -25,7 +25,7 @@ export function EntryCard({ entry, onChooseAnswer }: EntryCardProps): ReactNode 
   const { rowNumber, problem, choices, answerIndex } = entry;
   const { t } = useTranslation('quizzes');
   const isReady = isEntryReady(entry);
-  const isUsable = isReady || lacksOnlyAnswer(entry);
+  const isUsable = isReady || isOnlyAnswerMissing(entry);
   const answerText = truncateText(entry.answerText, MAX_EXCERPT_LENGTH);
 
   return (
@@ -43,7 +43,7 @@ export function EntryCard({ entry, onChooseAnswer }: EntryCardProps): ReactNode 
           {t(`import.problems.${problem}`, { answerText, max: MAX_QUESTION_TEXT_LENGTH })}
         </AppText>
       )}
-      {lacksOnlyAnswer(entry) && (
+      {isOnlyAnswerMissing(entry) && (
         <WrapRow variant="chips">
           {choices.map((choice, index) => (
             <Chip

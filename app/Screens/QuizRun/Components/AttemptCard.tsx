@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
+import { Card } from '@Components/Layout/Card';
 import { ChoiceLine } from '@Components/Learning/ChoiceLine';
 import { QuestionHelp } from '@Components/Learning/QuestionHelp';
 import { SPACING } from '@Constants/layout';
-import { splitPrompt } from '@Utils/Quiz/questionFormat';
+import { splitPrompt } from '@Utils/Learning/Quiz/questionFormat';
 
 import { type Attempt, isCorrect } from '../hooks/useQuizRun';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
+import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
 import { CHOICE_MARKS, type ChoiceMark } from '@Components/Learning/ChoiceLine';
-import { Touchable } from '@Components/Touchable';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 

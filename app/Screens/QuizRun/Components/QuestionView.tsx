@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { Button } from '@Components/Button';
-import { Card } from '@Components/Card';
+import { Button } from '@Components/Controls/Button';
 import { Heading } from '@Components/Heading';
+import { Card } from '@Components/Layout/Card';
 import type { ChoiceMark } from '@Components/Learning/ChoiceLine';
 import { QuestionHelp } from '@Components/Learning/QuestionHelp';
 import { CONTENT_COLUMN, SPACING } from '@Constants/layout';
@@ -13,7 +13,7 @@ import { useServices } from '@Contexts/ServicesContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import type { QuestionContent } from '@Types/quiz';
-import { splitPrompt } from '@Utils/Quiz/questionFormat';
+import { splitPrompt } from '@Utils/Learning/Quiz/questionFormat';
 
 import { type Attempt, isCorrect } from '../hooks/useQuizRun';
 import { ChoiceButton } from './ChoiceButton';

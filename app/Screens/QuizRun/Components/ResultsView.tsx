@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@Components/Button';
+import { Button } from '@Components/Controls/Button';
+import { IconButton } from '@Components/Controls/IconButton';
 import { Heading } from '@Components/Heading';
-import { IconButton } from '@Components/IconButton';
-import { ScreenFrame } from '@Components/Screen';
-import { ScreenList } from '@Components/ScreenList';
+import { ScreenFrame } from '@Components/Layout/Screen';
+import { ScreenList } from '@Components/Layout/ScreenList';
 import type { QuestionContent } from '@Types/quiz';
 
 import { type Attempt, computeScore, isCorrect } from '../hooks/useQuizRun';

@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@Components/AppText';
-import { IconButton } from '@Components/IconButton';
+import { IconButton } from '@Components/Controls/IconButton';
 import { CONTENT_COLUMN, RADIUS, SPACING, TRANSITION_DURATION_MS } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 

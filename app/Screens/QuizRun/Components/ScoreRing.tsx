@@ -7,7 +7,7 @@ import { AppText } from '@Components/AppText';
 import { SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { QuizScore } from '@Types/quiz';
-import { computeScorePct, rateScore } from '@Utils/Quiz/score';
+import { computeScorePct, rateScore } from '@Utils/Learning/Quiz/score';
 
 const SIZE = 160;
 const STROKE_WIDTH = 12;

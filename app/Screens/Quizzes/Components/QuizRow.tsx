@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@Components/IconButton';
+import { IconButton } from '@Components/Controls/IconButton';
 import { ActionRow } from '@Components/Learning/ActionRow';
 import { QuizSummary } from '@Components/Learning/QuizSummary';
 import { SPACING } from '@Constants/layout';

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@Contexts/ServicesContext';
-import { useQuizActions } from '@Hooks/useQuizzes';
-import { pickQuizFile, type QuizFileFailure } from '@Utils/Quiz/Import/pickQuizFile';
+import { useQuizActions } from '@Hooks/Learning/useQuizzes';
+import { pickQuizFile, type QuizFileFailure } from '@Utils/Learning/Import/pickQuizFile';
 
 interface LibraryImport {
   isReading: boolean;

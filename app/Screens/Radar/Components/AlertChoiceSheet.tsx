@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AlertRow } from '@Components/Alerts/AlertRow';
-import { Sheet, type SheetVisibility } from '@Components/Sheet';
+import { Sheet, type SheetVisibility } from '@Components/Overlays/Sheet';
 import type { Alert } from '@Types/alert';
-import { sortAlertsByUrgency } from '@Utils/alertSelection';
+import { sortAlertsByUrgency } from '@Utils/Alerts/alertSelection';
 
 interface AlertChoiceSheetProps extends SheetVisibility {
   alerts: Alert[];

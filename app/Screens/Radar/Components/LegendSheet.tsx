@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
 import { Icon } from '@Components/Icon';
-import { Sheet, type SheetVisibility } from '@Components/Sheet';
+import { Card } from '@Components/Layout/Card';
+import { Sheet, type SheetVisibility } from '@Components/Overlays/Sheet';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
-import type { Imagery } from '@Hooks/useImagery';
+import type { Imagery } from '@Hooks/Radar/useImagery';
 
 import { DetailedLegend } from './Legend';
 

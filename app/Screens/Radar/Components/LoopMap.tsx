@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppMap } from '@Components/Map/AppMap';
 import { MIN_TOUCH_SIZE, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
+import { useStoreState } from '@Contexts/useStore';
+import type { Imagery } from '@Hooks/Radar/useImagery';
 import { useBottomInset } from '@Hooks/useBottomInset';
-import type { Imagery } from '@Hooks/useImagery';
 import { radarStore } from '@Stores/radarStore';
-import { useStoreState } from '@Stores/useStore';
 
 import { useFrameLoop } from '../hooks/useFrameLoop';
 import { LoopPanel } from './LoopPanel';

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
-import { WrapRow } from '@Components/WrapRow';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
-import type { Imagery } from '@Hooks/useImagery';
+import type { Imagery } from '@Hooks/Radar/useImagery';
 import { useTimeFormat } from '@Hooks/useUnits';
 import { formatAge, formatTime } from '@Utils/timeFormat';
 import { MISSING_VALUE } from '@Utils/unitFormat';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
+import { IconButton } from '@Components/Controls/IconButton';
+import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
-import { IconButton } from '@Components/IconButton';
-import { NavigationButton } from '@Components/NavigationButton';
-import { PlaceSwitcher } from '@Components/PlaceSwitcher';
-import { Touchable } from '@Components/Touchable';
+import { NavigationButton } from '@Components/Layout/NavigationButton';
+import { PlaceSwitcher } from '@Components/Places/PlaceSwitcher';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { ImageryProduct } from '@Types/imagery';

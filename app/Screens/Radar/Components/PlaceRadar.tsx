@@ -2,16 +2,16 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AppMapHandle } from '@Components/Map/AppMap';
-import type { SheetVisibility } from '@Components/Sheet';
+import type { SheetVisibility } from '@Components/Overlays/Sheet';
 import { useServices } from '@Contexts/ServicesContext';
-import { useImagery } from '@Hooks/useImagery';
-import { useMapAlerts } from '@Hooks/useMapAlerts';
-import { usePlaceTimeZone } from '@Hooks/usePlaceTimeZone';
+import { useStoreState } from '@Contexts/useStore';
+import { useMapAlerts } from '@Hooks/Alerts/useMapAlerts';
+import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
+import { useImagery } from '@Hooks/Radar/useImagery';
 import { radarStore } from '@Stores/radarStore';
-import { useStoreState } from '@Stores/useStore';
 import type { ScreenProps } from '@Types/navigation';
 import type { Coordinates, Place } from '@Types/place';
-import { padBounds } from '@Utils/mapBounds';
+import { padBounds } from '@Utils/Map/mapBounds';
 
 import { useLayerChoice } from '../hooks/useLayerChoice';
 import { usePlaceViewport } from '../hooks/usePlaceViewport';

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { IconButton } from '@Components/IconButton';
-import { Touchable } from '@Components/Touchable';
+import { IconButton } from '@Components/Controls/IconButton';
+import { Touchable } from '@Components/Controls/Touchable';
 import { LOOP_SPEEDS } from '@Constants/imagery';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
+import { useStore, useStoreState } from '@Contexts/useStore';
 import { radarStore } from '@Stores/radarStore';
-import { useStore, useStoreState } from '@Stores/useStore';
 
 import type { FrameLoop } from '../hooks/useFrameLoop';
 

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
+import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
-import { Touchable } from '@Components/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { usePlaceAlerts } from '@Hooks/Alerts/usePlaceAlerts';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
-import { usePlaceAlerts } from '@Hooks/usePlaceAlerts';
 import type { Place } from '@Types/place';
-import { getSeverityHue, isAlertUrgent } from '@Utils/alertSelection';
+import { getSeverityHue, isAlertUrgent } from '@Utils/Alerts/alertSelection';
 
 /** Names a warning for `place`, whose polygon can be out of view, hidden or not yet available. */
 export function UrgentAlertButton({ place }: { place: Place }): ReactNode {

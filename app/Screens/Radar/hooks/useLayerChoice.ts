@@ -1,6 +1,6 @@
 import { PRODUCTS_BY_KIND } from '@Constants/imagery';
+import { useStore, useStoreState } from '@Contexts/useStore';
 import { radarStore } from '@Stores/radarStore';
-import { useStore, useStoreState } from '@Stores/useStore';
 import type { LayerChoice } from '@Types/imagery';
 import type { ScreenProps } from '@Types/navigation';
 

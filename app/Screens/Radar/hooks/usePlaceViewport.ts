@@ -3,10 +3,10 @@ import { useWindowDimensions } from 'react-native';
 
 import type { CenteredCamera, MapBounds, MapViewport } from '@Types/map';
 import type { Place } from '@Types/place';
-import { roundToGridPoint } from '@Utils/grid';
-import { estimateCameraBounds } from '@Utils/mapBounds';
-import { computeTileZoom } from '@Utils/mapTiles';
-import { createPlaceCamera } from '@Utils/placeCamera';
+import { roundToGridPoint } from '@Utils/Geo/grid';
+import { estimateCameraBounds } from '@Utils/Map/mapBounds';
+import { computeTileZoom } from '@Utils/Map/mapTiles';
+import { createPlaceCamera } from '@Utils/Map/placeCamera';
 
 const INITIAL_ZOOM = 7;
 

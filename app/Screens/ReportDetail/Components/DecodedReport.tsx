@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { REPORT_FRESHNESS } from '@Api/reportFreshness';
-import { IconButton } from '@Components/IconButton';
+import { REPORT_FRESHNESS } from '@Api/Aviation/reportFreshness';
+import { IconButton } from '@Components/Controls/IconButton';
+import { Screen } from '@Components/Layout/Screen';
 import { QuizFromReportButton } from '@Components/Learning/QuizFromReportButton';
 import { Notice } from '@Components/Notice';
-import { Screen } from '@Components/Screen';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { useNow } from '@Contexts/NowContext';
@@ -68,7 +68,7 @@ export function DecodedReport({ report, origin, isUserText }: DecodedReportParam
           query={{
             data: origin,
             isOffline: false,
-            isOld: !REPORT_FRESHNESS.isFresh(origin, now),
+            isStale: !REPORT_FRESHNESS.isFresh(origin, now),
           }}
         />
       )}

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { Touchable } from '@Components/Touchable';
+import { Touchable } from '@Components/Controls/Touchable';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
-import { preventUnitWrap } from '@Utils/aviationFormat';
+import { preventUnitWrap } from '@Utils/Aviation/aviationFormat';
 
 import type { ReportRow } from '../reportRows';
 import type { GroupSelectionProps } from './GroupChips';

@@ -7,7 +7,7 @@ import { ReportGroupGuideLink } from '@Components/Learning/ReportGroupGuideLink'
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { ReportGroup } from '@Types/aviation';
-import { preventUnitWrap } from '@Utils/aviationFormat';
+import { preventUnitWrap } from '@Utils/Aviation/aviationFormat';
 
 interface GroupExplanationProps {
   group: ReportGroup;

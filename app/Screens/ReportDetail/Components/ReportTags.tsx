@@ -5,11 +5,11 @@ import { AppText } from '@Components/AppText';
 import { CategoryBadge } from '@Components/Aviation/CategoryBadge';
 import { StaleBadge } from '@Components/Aviation/ObservationBadges';
 import { Badge } from '@Components/Badge';
-import { WrapRow } from '@Components/WrapRow';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { useNow } from '@Contexts/NowContext';
 import type { AviationReport } from '@Types/aviation';
-import { formatReportAge, formatZuluTime } from '@Utils/aviationFormat';
-import { getTafStatus } from '@Utils/tafTimeline';
+import { formatReportAge, formatZuluTime } from '@Utils/Aviation/aviationFormat';
+import { getTafStatus } from '@Utils/Aviation/tafTimeline';
 import { joinDetails } from '@Utils/text';
 
 import { isObservation } from '../reportTypes';

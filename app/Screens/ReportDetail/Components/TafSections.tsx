@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { AppText } from '@Components/AppText';
 import { CategoryBadge } from '@Components/Aviation/CategoryBadge';
 import { TafTimeline } from '@Components/Aviation/TafTimeline';
-import { Card } from '@Components/Card';
 import { Heading } from '@Components/Heading';
-import { WrapRow } from '@Components/WrapRow';
+import { Card } from '@Components/Layout/Card';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import type { AviationReport, TafPeriod } from '@Types/aviation';
-import { formatZuluDayAndTime, formatZuluTime } from '@Utils/aviationFormat';
+import { formatZuluDayAndTime, formatZuluTime } from '@Utils/Aviation/aviationFormat';
 import { joinDetails } from '@Utils/text';
 
 import { buildGroupRows, buildPeriodRows } from '../reportRows';

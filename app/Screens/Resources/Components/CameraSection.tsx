@@ -5,9 +5,9 @@ import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { Badge } from '@Components/Badge';
+import { Touchable } from '@Components/Controls/Touchable';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { ServerThumbnail } from '@Components/ServerThumbnail';
-import { Touchable } from '@Components/Touchable';
-import { WrapRow } from '@Components/WrapRow';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';

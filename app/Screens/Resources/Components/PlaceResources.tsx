@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useResourcesQuery } from '@Api/resourcesQuery';
+import { useResourcesQuery } from '@Api/Resources/resourcesQuery';
 import { Notice } from '@Components/Notice';
+import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
 import { EmptyState } from '@Components/States/EmptyState';
-import { OutdatedPositionNotice } from '@Components/States/OutdatedPositionNotice';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
@@ -20,10 +20,10 @@ import { ResourceSection } from './ResourceSection';
 interface ResourceListProps {
   place: Place;
   resources: ApiSchemas['Resources'];
-  isOld: boolean;
+  isStale: boolean;
 }
 
-function ResourceList({ place, resources, isOld }: ResourceListProps): ReactNode {
+function ResourceList({ place, resources, isStale }: ResourceListProps): ReactNode {
   const { t } = useTranslation('resources');
   const { radioStations, unavailableSections } = resources;
   const flightLinks = useFlightLinks(place, resources);
@@ -39,7 +39,7 @@ function ResourceList({ place, resources, isOld }: ResourceListProps): ReactNode
       {radioStations.length > 0 && (
         <ResourceSection title={t('radio.title')}>
           {radioStations.map((station) => (
-            <RadioStationRow key={station.callSign} station={station} isOld={isOld} />
+            <RadioStationRow key={station.callSign} station={station} isStale={isStale} />
           ))}
         </ResourceSection>
       )}
@@ -66,7 +66,7 @@ export function PlaceResources({ place }: { place: Place }): ReactNode {
       <QueryContent query={query} skeletonHeights={[88, 320, 200]}>
         {(resources) => (
           <>
-            <ResourceList place={place} resources={resources} isOld={query.isOld} />
+            <ResourceList place={place} resources={resources} isStale={query.isStale} />
             <SourceFooter source={resources.source} />
           </>
         )}

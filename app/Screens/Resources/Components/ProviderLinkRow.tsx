@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import type { IconName } from '@Components/Icon';
-import { ListRow } from '@Components/ListRow';
+import { ListRow } from '@Components/Lists/ListRow';
+import type { IconName } from '@Types/icon';
 
 export interface ProviderLink {
   title: string;

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { Badge } from '@Components/Badge';
-import { Card } from '@Components/Card';
+import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
-import { Touchable } from '@Components/Touchable';
-import { WrapRow } from '@Components/WrapRow';
+import { Card } from '@Components/Layout/Card';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useUnits } from '@Hooks/useUnits';
@@ -28,15 +28,15 @@ const STATUS_HUES = {
 interface RadioStationRowProps {
   station: ApiSchemas['RadioStation'];
   /** An old list must not report a transmitter as on the air. */
-  isOld: boolean;
+  isStale: boolean;
 }
 
-export function RadioStationRow({ station, isOld }: RadioStationRowProps): ReactNode {
+export function RadioStationRow({ station, isStale }: RadioStationRowProps): ReactNode {
   const { t } = useTranslation('resources');
   const styles = useStyles();
   const navigation = useNavigation();
   const units = useUnits();
-  const status = !isOld && station.status in STATUS_HUES ? station.status : 'unknown';
+  const status = !isStale && station.status in STATUS_HUES ? station.status : 'unknown';
 
   function openPage(): void {
     navigation.navigate('ProviderPage', { title: station.callSign, url: station.pageUrl });

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@Components/Badge';
-import { ListSection } from '@Components/ListSection';
+import { ListSection } from '@Components/Lists/ListSection';
 
 export function ResourceSection(sectionProps: PropsWithChildren<{ title: string }>): ReactNode {
   const { t } = useTranslation('resources');

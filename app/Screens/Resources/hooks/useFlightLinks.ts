@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useNearestStationsQuery } from '@Api/stationSearchQuery';
+import { useNearestStationsQuery } from '@Api/Aviation/stationSearchQuery';
 import type { ApiSchemas } from '@Types/api';
 import type { Place } from '@Types/place';
 

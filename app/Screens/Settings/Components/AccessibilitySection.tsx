@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@Components/ListRow';
-import { ListSection } from '@Components/ListSection';
-import { SwitchRow } from '@Components/SwitchRow';
+import { ListRow } from '@Components/Lists/ListRow';
+import { ListSection } from '@Components/Lists/ListSection';
+import { SwitchRow } from '@Components/Lists/SwitchRow';
 import { useSystemReduceMotion } from '@Contexts/ThemeContext';
+import { useStore, useStoreState } from '@Contexts/useStore';
 import { settingsStore } from '@Stores/settingsStore';
-import { useStore, useStoreState } from '@Stores/useStore';
 import { formatPercent } from '@Utils/unitFormat';
 
 export function AccessibilitySection(): ReactNode {

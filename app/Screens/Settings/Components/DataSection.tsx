@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@Components/ConfirmSheet';
-import { ListRow } from '@Components/ListRow';
-import { ListSection } from '@Components/ListSection';
-import type { RowLabelProps } from '@Components/RowLabel';
-import { useLocalData } from '@Hooks/useLocalData';
+import { ListRow } from '@Components/Lists/ListRow';
+import { ListSection } from '@Components/Lists/ListSection';
+import type { RowLabelProps } from '@Components/Lists/RowLabel';
+import { ConfirmSheet } from '@Components/Overlays/ConfirmSheet';
+import { useLocalData } from '@Hooks/Settings/useLocalData';
 
 import { LocationRow } from './LocationRow';
 

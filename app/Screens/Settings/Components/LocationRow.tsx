@@ -3,7 +3,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@Components/Icon';
-import { ListRow } from '@Components/ListRow';
+import { ListRow } from '@Components/Lists/ListRow';
 import { useServices } from '@Contexts/ServicesContext';
 import type { PermissionStatus } from '@Services/LocationService';
 import { useBackgroundPermission } from '@Widgets/hooks/useBackgroundPermission';

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@Components/ListRow';
-import { ListSection } from '@Components/ListSection';
+import { ListRow } from '@Components/Lists/ListRow';
+import { ListSection } from '@Components/Lists/ListSection';
 import { UNIT_KINDS } from '@Constants/units';
+import { useStoreState } from '@Contexts/useStore';
 import { useUnits } from '@Hooks/useUnits';
 import { settingsStore } from '@Stores/settingsStore';
-import { useStoreState } from '@Stores/useStore';
 import { joinDetails } from '@Utils/text';
 
 export function PersonalizeSection(): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListSection } from '@Components/ListSection';
-import { SegmentedControl } from '@Components/SegmentedControl';
+import { SegmentedControl } from '@Components/Controls/SegmentedControl';
+import { ListSection } from '@Components/Lists/ListSection';
+import { useStore, useStoreState } from '@Contexts/useStore';
 import { settingsStore, THEME_OPTIONS } from '@Stores/settingsStore';
-import { useStore, useStoreState } from '@Stores/useStore';
 
 const THEME_ICONS = { system: 'phone-portrait-outline', light: 'sunny', dark: 'moon' } as const;
 

@@ -5,7 +5,7 @@ import { Icon } from '@Components/Icon';
 import { RADIUS } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { FlightCategory } from '@Types/aviation';
-import { formatCategoryInitial, getCategoryHue } from '@Utils/flightCategory';
+import { formatCategoryInitial, getCategoryHue } from '@Utils/Aviation/flightCategory';
 
 /** Has a fixed size, because the server spaces markers in points. */
 export function CategoryDot({ category }: { category: FlightCategory | 'stale' }): ReactNode {

@@ -4,16 +4,16 @@ import { ScrollView, View } from 'react-native';
 
 import type { QueryResult } from '@Api/useServerQuery';
 import { AppText } from '@Components/AppText';
+import { TextLink } from '@Components/Controls/TextLink';
+import { useContentStyle } from '@Components/Layout/Screen';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { Notice } from '@Components/Notice';
-import { useContentStyle } from '@Components/Screen';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
-import { TextLink } from '@Components/TextLink';
-import { WrapRow } from '@Components/WrapRow';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { ApiSchemas } from '@Types/api';
-import { formatCategory } from '@Utils/flightCategory';
+import { formatCategory } from '@Utils/Aviation/flightCategory';
 
 import { CategoryDot } from './CategoryDot';
 import { HazardMark } from './HazardMark';

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import { REPORT_FRESHNESS } from '@Api/reportFreshness';
-import { useStationMapQuery } from '@Api/stationMapQuery';
+import { REPORT_FRESHNESS } from '@Api/Aviation/reportFreshness';
+import { useStationMapQuery } from '@Api/Aviation/stationMapQuery';
 import type { QueryResult } from '@Api/useServerQuery';
 import { MAX_MAP_ZOOM } from '@Constants/mapStyles';
 import { useNow } from '@Contexts/NowContext';
 import type { ApiSchemas } from '@Types/api';
 import type { MapBounds } from '@Types/map';
-import { formatBbox } from '@Utils/mapBounds';
+import { formatBbox } from '@Utils/Map/mapBounds';
 import { clampNumber } from '@Utils/numbers';
 
 const WORLD_WIDTH_AT_ZOOM_0 = 256;
@@ -29,5 +29,5 @@ export function useMapStations(
   const query = useStationMapQuery(area ?? { bbox: '', zoom: 0 }, { isEnabled: area !== null });
   const [data, setData] = useState(query.data);
   if (query.data && query.data !== data) setData(query.data);
-  return { ...query, data, isOld: data !== undefined && !REPORT_FRESHNESS.isFresh(data, now) };
+  return { ...query, data, isStale: data !== undefined && !REPORT_FRESHNESS.isFresh(data, now) };
 }

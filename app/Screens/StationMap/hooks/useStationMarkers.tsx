@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '@Contexts/NowContext';
 import type { MapMarker } from '@Services/MapService';
 import type { ApiSchemas } from '@Types/api';
-import { formatReportWind } from '@Utils/aviationFormat';
-import { findWorstHazard } from '@Utils/aviationHazards';
-import { formatCategory, isObservationStale } from '@Utils/flightCategory';
+import { formatReportWind } from '@Utils/Aviation/aviationFormat';
+import { findWorstHazard } from '@Utils/Aviation/aviationHazards';
+import { formatCategory, isObservationStale } from '@Utils/Aviation/flightCategory';
 
 import { StationMarker } from '../Components/StationMarker';
 

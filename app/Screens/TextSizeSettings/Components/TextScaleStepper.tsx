@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
-import { IconButton } from '@Components/IconButton';
+import { IconButton } from '@Components/Controls/IconButton';
+import { Card } from '@Components/Layout/Card';
 import { STEP_ACTIONS } from '@Constants/accessibility';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { MAX_TEXT_SCALE, MIN_TEXT_SCALE } from '@Constants/limits';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@Components/ListRow';
+import { TextLink } from '@Components/Controls/TextLink';
+import { ListRow } from '@Components/Lists/ListRow';
 import { Notice } from '@Components/Notice';
-import { TextLink } from '@Components/TextLink';
 import { useServices } from '@Contexts/ServicesContext';
 
 export function PermissionStatus({ isAllowed }: { isAllowed: boolean }): ReactNode {

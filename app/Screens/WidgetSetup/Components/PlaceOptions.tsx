@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { Heading } from '@Components/Heading';
-import { ListRow } from '@Components/ListRow';
+import { ListRow } from '@Components/Lists/ListRow';
 import { SPACING } from '@Constants/layout';
-import { usePlaces } from '@Hooks/usePlaces';
+import { usePlaces } from '@Hooks/Places/usePlaces';
 
 interface PlaceOptionsProps {
   placeId: string | null;

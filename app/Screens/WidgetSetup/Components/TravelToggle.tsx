@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { Button } from '@Components/Button';
-import { Divider } from '@Components/Divider';
-import { Sheet } from '@Components/Sheet';
-import { SwitchRow } from '@Components/SwitchRow';
+import { Button } from '@Components/Controls/Button';
+import { Divider } from '@Components/Layout/Divider';
+import { SwitchRow } from '@Components/Lists/SwitchRow';
+import { Sheet } from '@Components/Overlays/Sheet';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useServices } from '@Contexts/ServicesContext';
 import { createStyles } from '@Contexts/ThemeContext';

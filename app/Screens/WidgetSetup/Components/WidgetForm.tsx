@@ -1,11 +1,11 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@Components/Button';
-import { Screen } from '@Components/Screen';
-import { SegmentedControl } from '@Components/SegmentedControl';
+import { Button } from '@Components/Controls/Button';
+import { SegmentedControl } from '@Components/Controls/SegmentedControl';
+import { Screen } from '@Components/Layout/Screen';
 import { WIDGET_KINDS } from '@Constants/widgets';
-import { usePlaces, useSelectedPlace } from '@Hooks/usePlaces';
+import { usePlaces, useSelectedPlace } from '@Hooks/Places/usePlaces';
 import type { WidgetOptions } from '@Stores/widgetsStore';
 import { WidgetPreview } from '@Widgets/Components/WidgetPreview';
 import { WidgetSourceFooter } from '@Widgets/Components/WidgetSourceFooter';

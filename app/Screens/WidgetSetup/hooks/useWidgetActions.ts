@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@Contexts/ServicesContext';
-import { readUncachedState, updateUncachedState } from '@Stores/uncachedStore';
+import { useStore } from '@Contexts/useStore';
 import {
   removeConfig,
   upsertConfig,
@@ -23,13 +23,14 @@ interface WidgetActions {
 export function useWidgetActions(): WidgetActions {
   const { t } = useTranslation(['widgets', 'common']);
   const services = useServices();
-  const { clock, storage, widget } = services;
+  const { clock, widget } = services;
+  const store = useStore(widgetsStore);
 
   async function updateWidgets(
     getNextState: (state: WidgetsState) => WidgetsState,
   ): Promise<boolean> {
+    if (!store.setState(getNextState)) return false;
     try {
-      updateUncachedState(storage, widgetsStore, getNextState);
       await syncWidgets(services);
       return true;
     } catch {
@@ -43,10 +44,12 @@ export function useWidgetActions(): WidgetActions {
   }
 
   async function addIosWidget(options: WidgetOptions): Promise<boolean> {
-    const equalConfig = readUncachedState(storage, widgetsStore).configs.find(
-      ({ kind, mode, placeId }) =>
-        kind === options.kind && mode === options.mode && placeId === options.placeId,
-    );
+    const equalConfig = store
+      .getState()
+      .configs.find(
+        ({ kind, mode, placeId }) =>
+          kind === options.kind && mode === options.mode && placeId === options.placeId,
+      );
     // The time is an ID that no widget can still hold from a deleted config.
     const isSaved = await saveWidget(equalConfig ?? { ...options, widgetId: clock.getTime() });
     if (isSaved) showToast(t(`setup.savedForIos.${options.mode}`));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { Card } from '@Components/Card';
+import { Card } from '@Components/Layout/Card';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useServices } from '@Contexts/ServicesContext';
 import { createStyles } from '@Contexts/ThemeContext';

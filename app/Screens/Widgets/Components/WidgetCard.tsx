@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListRow } from '@Components/ListRow';
-import { Touchable } from '@Components/Touchable';
+import { Touchable } from '@Components/Controls/Touchable';
+import { ListRow } from '@Components/Lists/ListRow';
 import { RADIUS } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
-import { usePlaces } from '@Hooks/usePlaces';
+import { usePlaces } from '@Hooks/Places/usePlaces';
 import type { WidgetConfig } from '@Stores/widgetsStore';
 import { WidgetPreview } from '@Widgets/Components/WidgetPreview';
 

@@ -1,0 +1,53 @@
+import { isWithinMaxAge } from '@Api/Client/serverQuery';
+import { type QueryResult, useServerQuery } from '@Api/useServerQuery';
+import { MINUTE_MS } from '@Constants/durations';
+import { MAX_PLACE_COUNT } from '@Constants/limits';
+import type { AlertCheckStatus, AlertMap, CellAlerts } from '@Types/alert';
+import type { SourcedData } from '@Types/api';
+import type { Coordinates } from '@Types/place';
+import { roundToGridPoint } from '@Utils/Geo/grid';
+
+const ALERTS_MAX_AGE_MS = 5 * MINUTE_MS;
+
+const REFRESH_RULES = {
+  isFresh: (data: SourcedData, now: number) => isWithinMaxAge(data, ALERTS_MAX_AGE_MS, now),
+  pollIntervalMs: MINUTE_MS,
+};
+
+export function getCheckStatus(query: QueryResult<AlertMap | CellAlerts>): AlertCheckStatus {
+  const { data, isOffline, isStale, isFetching } = query;
+  if (data && 'isInCoverageArea' in data && !data.isInCoverageArea) return 'notOffered';
+  if (isOffline) return 'failed';
+  if (!data || (isStale && isFetching)) return 'checking';
+  return isStale || !data.isComplete ? 'failed' : 'checked';
+}
+
+/** Makes no request without a `place`. */
+export function useAlertsQuery(place: Coordinates | undefined): QueryResult<CellAlerts> {
+  const query = { grid: place ? roundToGridPoint(place).key : '' };
+  return useServerQuery<CellAlerts>(
+    {
+      ...REFRESH_RULES,
+      identity: { resource: 'alerts', version: 1, ...query },
+      request: (client, signal) => client.GET('/alerts', { params: { query }, signal }),
+      maxPersistedCount: 2 * MAX_PLACE_COUNT,
+    },
+    { isEnabled: place !== undefined },
+  );
+}
+
+/** Responses are not stored, because an earlier `bbox` would record an earlier position. */
+export function useAlertMapQuery(
+  bbox: string,
+  options?: { isEnabled?: boolean },
+): QueryResult<AlertMap> {
+  const query = { bbox };
+  return useServerQuery<AlertMap>(
+    {
+      ...REFRESH_RULES,
+      identity: { resource: 'alertMap', version: 1, ...query },
+      request: (client, signal) => client.GET('/alerts/map', { params: { query }, signal }),
+    },
+    options,
+  );
+}

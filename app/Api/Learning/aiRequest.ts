@@ -1,0 +1,30 @@
+import { type ApiClient, ApiError } from '@Api/Client/client';
+import type { ApiSchemas } from '@Types/api';
+import { getDeviceTimeZone } from '@Utils/timeZones';
+
+export type AiResult =
+  | ({ status: 'answered' } & ApiSchemas['AiAnswer'])
+  | { status: 'limitReached'; retryAfterSeconds: number | null }
+  | { status: 'notConfigured' | 'serverFailed' | 'unreachable' };
+
+/** Sends one request and never repeats it. */
+export async function sendAiRequest(
+  api: ApiClient,
+  text: string,
+  deviceId: string,
+): Promise<AiResult> {
+  const header = { 'X-Device-Id': deviceId, 'X-Time-Zone': getDeviceTimeZone() };
+  let retryAfterSeconds: number | null = null;
+  try {
+    const answer = await api.sendRequest(async (client, signal) => {
+      const result = await client.POST('/ai', { params: { header }, body: { text }, signal });
+      retryAfterSeconds = Number(result.response.headers.get('Retry-After')) || null;
+      return result;
+    });
+    return { status: 'answered', ...answer };
+  } catch (error) {
+    if (!(error instanceof ApiError)) return { status: 'unreachable' };
+    if (error.status === 429) return { status: 'limitReached', retryAfterSeconds };
+    return { status: error.code === 'ai_not_configured' ? 'notConfigured' : 'serverFailed' };
+  }
+}

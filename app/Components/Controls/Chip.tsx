@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { Icon } from '@Components/Icon';
+import { RADIUS, SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+import type { IconName } from '@Types/icon';
+
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  /** When defined, the chip is one option of a radio group. */
+  isSelected?: boolean;
+}
+
+export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactNode {
+  const styles = useStyles();
+  const color = isSelected ? 'onAccent' : 'textPrimary';
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={styles.touchArea}
+    >
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <AppText variant="captionStrong" color={color}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, outline }) => ({
+  touchArea: { maxWidth: '100%', justifyContent: 'center', paddingVertical: SPACING.xs },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.surfaceRaised,
+    ...outline,
+  },
+  selected: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { Icon } from '@Components/Icon';
+import { RADIUS, SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+import type { IconName } from '@Types/icon';
+
+import { Touchable } from './Touchable';
+
+export interface OptionGroupProps<Value> {
+  /** Read by screen readers. */
+  label: string;
+  options: readonly Value[];
+  value: Value;
+  getOptionLabel: (option: Value) => string;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  getOptionLabel,
+  getOptionIcon,
+  onChange,
+}: OptionGroupProps<Value> & { getOptionIcon?: (option: Value) => IconName }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option === value;
+        const color = isSelected ? 'onAccent' : 'textPrimary';
+        return (
+          <Touchable
+            key={option}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option)}
+            style={styles.touchArea}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              {getOptionIcon && <Icon name={getOptionIcon(option)} size={18} color={color} />}
+              <AppText variant="label" color={color}>
+                {getOptionLabel(option)}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, outline }) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+    ...outline,
+  },
+  touchArea: { maxWidth: '100%', flexGrow: 1, padding: SPACING.xs },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    gap: SPACING.xs + 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.pill,
+    overflow: 'hidden',
+  },
+  selected: { backgroundColor: colors.accent, ...outline },
+}));

@@ -1,0 +1,31 @@
+import type { IconName } from '@Types/icon';
+import type { DestinationName } from '@Types/navigation';
+
+import type { Hue } from './colors';
+
+/** The `navigation` namespace has the title and subtitle for each `name`. */
+export interface Destination {
+  name: DestinationName;
+  icon: IconName;
+  inactiveIcon: IconName;
+  /** Without `hue`, `MenuSheet` renders a row instead of a tile. */
+  hue?: Hue;
+}
+
+/** In menu order. */
+export const DESTINATIONS: Destination[] = [
+  { name: 'Dashboard', icon: 'home', inactiveIcon: 'home-outline', hue: 'indigo' },
+  { name: 'Forecast', icon: 'partly-sunny', inactiveIcon: 'partly-sunny-outline', hue: 'yellow' },
+  { name: 'Radar', icon: 'map', inactiveIcon: 'map-outline', hue: 'green' },
+  { name: 'Aviation', icon: 'airplane', inactiveIcon: 'airplane-outline', hue: 'green' },
+  { name: 'Alerts', icon: 'warning', inactiveIcon: 'warning-outline', hue: 'orange' },
+  { name: 'Places', icon: 'location', inactiveIcon: 'location-outline', hue: 'blue' },
+  { name: 'Products', icon: 'newspaper', inactiveIcon: 'newspaper-outline', hue: 'teal' },
+  { name: 'Observations', icon: 'analytics', inactiveIcon: 'analytics-outline', hue: 'green' },
+  { name: 'Calculators', icon: 'calculator', inactiveIcon: 'calculator-outline', hue: 'yellow' },
+  { name: 'Resources', icon: 'radio', inactiveIcon: 'radio-outline', hue: 'pink' },
+  { name: 'Quizzes', icon: 'school', inactiveIcon: 'school-outline', hue: 'purple' },
+  { name: 'Guide', icon: 'book', inactiveIcon: 'book-outline', hue: 'indigo' },
+  { name: 'Widgets', icon: 'apps', inactiveIcon: 'apps-outline' },
+  { name: 'Settings', icon: 'settings', inactiveIcon: 'settings-outline' },
+];

@@ -1,0 +1,40 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { TextInputProps } from 'react-native';
+import * as z from 'zod/mini';
+
+import { MAX_PLACE_NAME_LENGTH } from '@Constants/limits';
+import { placeNameSchema } from '@Stores/placesStore';
+
+const resolver = zodResolver(z.object({ name: placeNameSchema }));
+
+interface PlaceNameForm {
+  fieldProps: TextInputProps & { label: string; errorMessage: string | undefined };
+  hasChanges: boolean;
+  submitForm: () => void;
+}
+
+/** `onSubmit` receives a valid, trimmed name. */
+export function usePlaceNameForm(
+  initialName: string,
+  onSubmit: (name: string) => void,
+): PlaceNameForm {
+  const { t } = useTranslation('places');
+  const form = useForm({ resolver, mode: 'onChange', defaultValues: { name: initialName } });
+  const { field, fieldState } = useController({ control: form.control, name: 'name' });
+  const submitForm = (): void => void form.handleSubmit(({ name }) => onSubmit(name))();
+
+  return {
+    fieldProps: {
+      label: t('editor.name'),
+      returnKeyType: 'done',
+      errorMessage: fieldState.error && t('editor.invalidName', { max: MAX_PLACE_NAME_LENGTH }),
+      value: field.value,
+      onChangeText: field.onChange,
+      onSubmitEditing: submitForm,
+    },
+    hasChanges: fieldState.isDirty,
+    submitForm,
+  };
+}

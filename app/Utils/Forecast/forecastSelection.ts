@@ -1,0 +1,64 @@
+/** Selection of forecast rows by the clock, because a cached forecast outlives its first rows. */
+
+import { HOUR_MS } from '@Constants/durations';
+import type { DailyPoint, Forecast, HourlyPoint } from '@Types/forecast';
+import { getLocalDate } from '@Utils/timeZones';
+
+export function isCurrentHour(hour: HourlyPoint, now: number): boolean {
+  const elapsedMs = now - Date.parse(hour.time);
+  return elapsedMs >= 0 && elapsedMs < HOUR_MS;
+}
+
+/** An older estimate is not presented as the current weather. */
+export function isEstimateRecent({ current }: Forecast, now: number): boolean {
+  return now - Date.parse(current.time) <= HOUR_MS;
+}
+
+/** Starts with the hour that contains `now`. */
+export function selectUpcomingHours(forecast: Forecast, now: number, count: number): HourlyPoint[] {
+  return (
+    forecast.hourly
+      .filter((hour) => Date.parse(hour.time) + HOUR_MS > now)
+      .slice(0, count)
+      // The sun can have risen or set since the current hour began.
+      .map((hour) =>
+        isCurrentHour(hour, now) ? { ...hour, isDay: isDaytime(forecast, now) } : hour,
+      )
+  );
+}
+
+/**
+ * Returns `hourCount` hours and the point that closes the last. The hour that contains the current
+ * estimate takes its temperature, so that "Now" agrees with the current conditions.
+ */
+export function selectChartHours(
+  forecast: Forecast,
+  now: number,
+  hourCount: number,
+): HourlyPoint[] {
+  const { time, tempC } = forecast.current;
+  return selectUpcomingHours(forecast, now, hourCount + 1).map((hour) =>
+    isCurrentHour(hour, Date.parse(time)) ? { ...hour, tempC: tempC ?? hour.tempC } : hour,
+  );
+}
+
+export function selectHoursOfDate(forecast: Forecast, date: string): HourlyPoint[] {
+  return forecast.hourly.filter((hour) => getLocalDate(hour.time, forecast.timeZone) === date);
+}
+
+export function selectUpcomingDays(forecast: Forecast, now: number, count: number): DailyPoint[] {
+  const today = getLocalDate(now, forecast.timeZone);
+  return forecast.daily.filter((day) => day.date >= today).slice(0, count);
+}
+
+export function selectToday(forecast: Forecast, now: number): DailyPoint | undefined {
+  const today = getLocalDate(now, forecast.timeZone);
+  return forecast.daily.find((day) => day.date === today);
+}
+
+/** `current.isDay` describes the time of the fetch, so it applies only to that hour. */
+export function isDaytime(forecast: Forecast, now: number): boolean {
+  const hour = forecast.hourly.find((candidate) => isCurrentHour(candidate, now));
+  const isEstimateCurrent = !hour || isCurrentHour(hour, Date.parse(forecast.current.time));
+  return (isEstimateCurrent ? forecast.current.isDay : hour.isDay) ?? true;
+}

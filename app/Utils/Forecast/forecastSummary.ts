@@ -1,0 +1,76 @@
+import { i18n } from '@Locales/i18n';
+import type { HourlyPoint } from '@Types/forecast';
+import { formatHour, type TimeFormat } from '@Utils/timeFormat';
+
+import { getCondition } from './weatherConditions';
+
+/** The chance comes from other models than the amount, so an hour with no amount can reach it. */
+const NOTABLE_CHANCE_PCT = 30;
+
+const isStormy = (hour: HourlyPoint): boolean => getCondition(hour.weatherCode).sky === 'storm';
+
+const isWet = (hour: HourlyPoint): boolean =>
+  isStormy(hour) || (hour.precipType !== null && hour.precipType !== 'none');
+
+const getChancePct = (hour: HourlyPoint): number => hour.precipProbPct ?? 0;
+
+const isDry = (hour: HourlyPoint): boolean =>
+  hour.precipType === 'none' && !isStormy(hour) && getChancePct(hour) < NOTABLE_CHANCE_PCT;
+
+/** Names the most hazardous kind of precipitation in `hours`. */
+function formatSubject(hours: HourlyPoint[]): string {
+  if (hours.some(isStormy)) return i18n.t('weather:summary.storms');
+  const types = new Set(hours.map((hour) => hour.precipType));
+  if (types.has('freezing')) return i18n.t('weather:precipTypes.freezing');
+  if (types.has('mixed') || (types.has('snow') && types.has('rain'))) {
+    return i18n.t('weather:precipTypes.mixed');
+  }
+  if (types.has('snow')) return i18n.t('weather:precipTypes.snow');
+  return i18n.t(types.has('rain') ? 'weather:precipTypes.rain' : 'weather:precipitation');
+}
+
+function summarizeWithoutPrecipitation(hours: HourlyPoint[], format: TimeFormat): string {
+  if (hours.length === 0 || hours.some((hour) => hour.precipType === null)) {
+    return i18n.t('weather:summary.unknown');
+  }
+  if (hours.every(isDry)) return i18n.t('weather:summary.dry', { count: hours.length });
+  const peakHour = hours.reduce((peak, hour) =>
+    getChancePct(hour) > getChancePct(peak) ? hour : peak,
+  );
+  return i18n.t('weather:summary.chance', {
+    percent: getChancePct(peakHour),
+    time: formatHour(peakHour.time, format),
+  });
+}
+
+/** Describes `hours`, which start with the current hour, in one sentence. */
+export function summarizeHours(hours: HourlyPoint[], format: TimeFormat): string {
+  const firstWetHour = hours.find(isWet);
+  if (!firstWetHour) return summarizeWithoutPrecipitation(hours, format);
+
+  // "Dry by" requires every later hour to be known and dry.
+  const firstDryHour = hours.find((_, index) => hours.slice(index).every(isDry));
+  const values = {
+    subject: formatSubject(hours),
+    start: formatHour(firstWetHour.time, format),
+    end: firstDryHour && formatHour(firstDryHour.time, format),
+  };
+  const isWetNow = firstWetHour === hours[0];
+  const onsetHour = hours.find(
+    (hour, index) => isWet(hour) && formatSubject(hours.slice(0, index + 1)) === values.subject,
+  );
+  if (onsetHour && onsetHour !== firstWetHour) {
+    return i18n.t(isWetNow ? 'weather:summary.nowThen' : 'weather:summary.laterThen', {
+      subject: formatSubject([firstWetHour]),
+      nextSubject: values.subject.toLowerCase(),
+      start: values.start,
+      nextStart: formatHour(onsetHour.time, format),
+    });
+  }
+  if (!isWetNow) {
+    return i18n.t(firstDryHour ? 'weather:summary.laterUntil' : 'weather:summary.later', values);
+  }
+  if (hours.every(isWet))
+    return i18n.t('weather:summary.throughout', { ...values, count: hours.length });
+  return i18n.t(firstDryHour ? 'weather:summary.nowUntil' : 'weather:summary.now', values);
+}
