@@ -1,6 +1,6 @@
 import type { Units } from '@Constants/units';
 import { i18n } from '@Locales/i18n';
-import type { HourlyPoint } from '@Types/forecast';
+import type { DailyPoint, HourlyPoint } from '@Types/forecast';
 import { joinDetails } from '@Utils/text';
 import {
   formatPercent,
@@ -35,4 +35,24 @@ export function describeHourlyPrecipitation(
     value:
       hasChance && precipType === 'none' ? i18n.t('weather:possible') : formatAmount(hour, units),
   };
+}
+
+/** Names the total of `day` after the types in `hours`. Returns null for a day without an amount. */
+export function describeDailyPrecipitation(
+  day: DailyPoint,
+  hours: HourlyPoint[],
+  units: Units,
+): string | null {
+  if (!day.precipMm && !day.snowfallCm) return null;
+  const types = hours.flatMap(({ precipType }) =>
+    precipType && precipType !== 'none' ? [precipType] : [],
+  );
+  const onlyType = (['rain', 'snow', 'freezing'] as const).find((type) =>
+    types.every((other) => other === type),
+  );
+  const kind = onlyType ?? (types.includes('freezing') ? 'partlyFreezing' : 'mixed');
+  return i18n.t(`forecast:dayTotal.${kind}`, {
+    amount: formatPrecipitation(day.precipMm, units),
+    snowfall: formatSnowfall(day.snowfallCm, units),
+  });
 }

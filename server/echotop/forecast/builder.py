@@ -125,19 +125,28 @@ def _include_current_precipitation(hour: HourlyPoint, current_code: int | None) 
 
 def _build_day(local_date: date, row: DailyRow, hours: list[HourlyPoint]) -> DailyPoint:
     daylight = _classify_daylight(row)
+    # After a DST change, the provider's extremes are for a day that is offset by one hour.
+    temps_c = [hour.temp_c for hour in hours if hour.temp_c is not None]
+    chances_pct = [hour.precip_prob_pct for hour in hours if hour.precip_prob_pct is not None]
+    # The provider's daily totals cover 23:00 to 23:00, so they disagree with `hours`.
     return DailyPoint(
         date=local_date,
-        min_c=row.temperature_2m_min,
-        max_c=row.temperature_2m_max,
-        precip_prob_pct=row.precipitation_probability_max,
-        precip_mm=row.precipitation_sum,
-        snowfall_cm=_convert_mm_to_cm(row.snowfall_sum),
+        min_c=None if row.temperature_2m_min is None else min([row.temperature_2m_min, *temps_c]),
+        max_c=None if row.temperature_2m_max is None else max([row.temperature_2m_max, *temps_c]),
+        precip_prob_pct=max(chances_pct, default=None),
+        precip_mm=_sum_amounts([hour.precip_mm for hour in hours]),
+        snowfall_cm=_sum_amounts([hour.snowfall_cm for hour in hours]),
         uv_index_max=row.uv_index_max,
         weather_code=derive_daily_weather_code(hours),
         daylight=daylight,
         sunrise=row.sunrise if daylight == "normal" else None,
         sunset=row.sunset if daylight == "normal" else None,
     )
+
+
+def _sum_amounts(amounts: list[float | None]) -> float | None:
+    """Return None if an amount is missing, because a partial total would understate the day."""
+    return None if not amounts or None in amounts else round(sum(filter(None, amounts)), 2)
 
 
 def _extend_extremes(day: DailyPoint, row: CurrentRow) -> DailyPoint:

@@ -44,6 +44,38 @@ def test_precipitation_is_assigned_to_start_of_its_hour():
     assert [(hour.precip_mm, hour.weather_code) for hour in hours] == [(2.5, 63), (0, 3)]
 
 
+@pytest.mark.parametrize(
+    ("variable", "field", "expected_values"),
+    [
+        ("precipitation", "precip_mm", [20, 0]),
+        ("snowfall", "snowfall_cm", [2, 0]),
+        ("precipitation_probability", "precip_prob_pct", [20, 0]),
+    ],
+)
+def test_last_hour_of_a_day_counts_toward_that_day(variable, field, expected_values):
+    times = [TIMES[0] + 3600 * index for index in range(49)]
+    hourly = {"time": times, variable: [20 if index == 24 else 0 for index in range(49)]}
+
+    days = build_from_payload(hourly=hourly, daily={"time": [times[0], times[24]]}).daily
+
+    assert [getattr(day, field) for day in days] == expected_values
+
+
+def test_daily_total_is_null_when_an_hour_is_missing():
+    hourly = {"time": TIMES, "precipitation": [0, 0, None]}
+
+    assert build_from_payload(hourly=hourly).daily[0].precip_mm is None
+
+
+def test_daily_range_includes_every_hour():
+    day = build_from_payload(
+        hourly={"time": TIMES, "temperature_2m": [4, 10, 7]},
+        daily={"time": TIMES[:1], "temperature_2m_min": [5], "temperature_2m_max": [9]},
+    ).daily[0]
+
+    assert (day.min_c, day.max_c) == (4, 10)
+
+
 def test_current_precipitation_code_overrides_hourly_code():
     forecast = build_from_payload(
         current={"time": TIMES[0] + 900, "weather_code": 51},

@@ -1,10 +1,13 @@
 import pytest
 
 from echotop.core.settings.open_meteo import OpenMeteoSettings
+from echotop.providers.open_meteo.client import FORECAST_VARIABLE_COUNT, VARIABLES_PER_CALL
 from tests.support.api_client import create_api_client
 
 # Enough for two forecasts in total, and one per address.
-SMALL_QUOTA = OpenMeteoSettings(daily_quota=9, address_share=0.5)
+SMALL_QUOTA = OpenMeteoSettings(
+    daily_quota=2 * FORECAST_VARIABLE_COUNT // VARIABLES_PER_CALL + 1, address_share=0.5
+)
 
 
 @pytest.fixture

@@ -15,9 +15,9 @@ import {
   selectHoursOfDate,
   selectToday,
 } from '@Utils/Forecast/forecastSelection';
+import { describeDailyPrecipitation } from '@Utils/Forecast/precipitationFormat';
 import { joinDetails } from '@Utils/text';
 import { formatMonthAndDay, formatWeekday } from '@Utils/timeFormat';
-import { formatPrecipitation, formatSnowfall } from '@Utils/unitFormat';
 
 const TODAY_HOUR_COUNT = 24;
 
@@ -39,12 +39,9 @@ export function HourlyChartCard({
     ? selectChartHours(forecast, now, TODAY_HOUR_COUNT)
     : selectHoursOfDate(forecast, day.date);
   const hasSnow = hours.some((hour) => hour.precipType === 'snow');
-  const dayTotal = day.snowfallCm
-    ? t('snowfallTotal', { amount: formatSnowfall(day.snowfallCm, units) })
-    : t('precipitationTotal', { amount: formatPrecipitation(day.precipMm, units) });
   const dayTitle = joinDetails([
     t('dayTitle', { weekday: formatWeekday(day.date), date: formatMonthAndDay(day.date) }),
-    Boolean(day.snowfallCm || day.precipMm) && dayTotal,
+    describeDailyPrecipitation(day, hours, units),
   ]);
 
   return (

@@ -54,9 +54,6 @@ class DailyRow(BaseModel):
     time: datetime
     temperature_2m_max: float | None = None
     temperature_2m_min: float | None = None
-    precipitation_sum: float | None = None
-    snowfall_sum: float | None = None
-    precipitation_probability_max: int | None = None
     uv_index_max: float | None = None
     sunrise: datetime | None = None
     sunset: datetime | None = None
