@@ -33,6 +33,23 @@ def test_header_is_not_part_of_body():
     assert list_blocks("Dry.") == [("paragraph", "Dry.")]
 
 
+@pytest.mark.parametrize("line", [".25 inches...so", ".10 TO .25 INCH...WITH", '.5"...or more'])
+def test_decimal_at_line_start_is_not_a_title(line):
+    assert list_blocks(f"{FULL_LINE}\n{line}") == [("paragraph", f"{FULL_LINE} {line}")]
+
+
+@pytest.mark.parametrize("title", ["18Z TAFS", "6-10 DAY OUTLOOK"])
+def test_title_can_start_with_a_time_or_a_range(title):
+    assert list_titles(f".{title}...\nDry.") == [title]
+
+
+@pytest.mark.parametrize("separator", ["\n", "\n\n"])
+def test_numbered_key_message_stays_in_its_section(separator):
+    body = f".DISCUSSION...{separator}.KEY MESSAGE 1...\nSnow.\n\n.KEY MESSAGE 2...\nThaw."
+
+    assert list_titles(body) == ["DISCUSSION"]
+
+
 def test_byline_contains_product_and_office():
     expected_byline = "Area Forecast Discussion · National Weather Service Kansas City MO"
 

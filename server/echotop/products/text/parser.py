@@ -7,9 +7,11 @@ from echotop.products.text.header import ZONE_CODES_PATTERN, split_header
 MAX_SIGNATURE_LENGTH = 200
 MIN_HEADLINE_WORD_COUNT = 9
 
+# Matches the period of ".UPDATE", ".18Z" and ".6-10 DAY", but not the decimal point of ".25 inch".
+TITLE_START = r"\.(?=[^\W\d]|\d+(?:Z|-\d+ DAY|[- ](?:DAY|HOUR))\b)"
 SEGMENT_END = re.compile(r"^\$\$$", re.MULTILINE)
 # A blank line, the "&&" that ends a section, or the position before a ".TITLE..." line.
-CHUNK_BOUNDARY = re.compile(r"\n\n+|^ *&&$|\n(?=\.\w.*\.{3})", re.MULTILINE)
+CHUNK_BOUNDARY = re.compile(rf"\n\n+|^ *&&$|\n(?={TITLE_START}.*\.{{3}})", re.MULTILINE)
 
 # A group is the text for one set of zones, one day or one space weather subject. Every group
 # repeats the same titles, so the group is the section and its titles are subheadings.
@@ -26,12 +28,14 @@ TROPICAL_TITLE = re.compile(
 )
 TITLES = [
     TROPICAL_TITLE,
-    re.compile(r"\.(?P<title>\w.{0,80}?(\n.{1,80}?)??)(\.{3,}|, (?=Issued \d))"),
+    re.compile(TITLE_START + r"(?P<title>\w.{0,80}?(\n.{1,80}?)??)(\.{3,}|, (?=Issued \d))"),
     re.compile(r"\.{3}(?P<title>\w.{0,80}?(\n.{1,80}?)??)\.{3}$", re.MULTILINE),
     re.compile(r"(?P<title>(?!.*   )\w.*)\n-{4,}$", re.MULTILINE),
     re.compile(r"(?P<title>[A-C]\. NOAA .*)"),
     re.compile(r" *(?P<title>\d+-\d+ DAY OUTLOOK .*|FORECAST POSITIONS AND MAX WINDS)"),
 ]
+# A part of the section that precedes it.
+SUBTITLE = re.compile(r"KEY MESSAGES? #?\d", re.IGNORECASE)
 # Timestamp and signature lines.
 NOTE = re.compile(
     r"(\s*(\(.*\)|(Issued|Updated) (at )?\d.*(\d{4}|Z)\.*|As of \d.*day\.{3}|Valid \d.*"
@@ -106,7 +110,7 @@ class _SegmentParser:
         if match is None:
             return chunk
         title = _join_lines(match["title"])
-        if self._is_in_group:
+        if self._is_in_group or (SUBTITLE.match(title) and self._sections[-1].title):
             self._add_block(ProductTextBlock(kind="subheading", text=title))
         else:
             self._sections.append(ProductTextSection(title=title, blocks=[]))
