@@ -33,7 +33,7 @@ def list_client_checks(providers: ProviderClients, ai: AiSettings, clock: Clock)
 
 
 async def _check_geocoding(providers: ProviderClients) -> None:
-    places = await providers.open_meteo.search_places(SAMPLE_PLACE_NAME, None)
+    places = await providers.open_meteo.search_places(SAMPLE_PLACE_NAME, None, count=1)
     require_items(places, f"result for {SAMPLE_PLACE_NAME}")
 
 

@@ -7,7 +7,22 @@ async def search_places(client, query):
 
 @pytest.mark.parametrize(
     "query",
-    ["Austin TX", "austin, tx", "  AUSTIN ,TX ", "Austin Texas", "78701", "78701-1234"],
+    [
+        "Austin TX",
+        "austin, tx",
+        "  AUSTIN ,TX ",
+        "Austin Texas",
+        "78701",
+        "78701-1234",
+        "Austin, TX 78701",
+        "Austin TX 78701-1234",
+        "Austin, TX, 78701, USA",
+        "1 Main St, Austin, TX 78701",
+        "Austin, Tex",
+        "Austin Tex.",
+        "Austin, TX.",
+        "Austin, T.X.",
+    ],
 )
 async def test_search_finds_austin_texas(client, query):
     places = await search_places(client, query)
@@ -22,6 +37,14 @@ async def test_search_ignores_diacritics_and_unicode_form(client, query):
 
 async def test_search_accepts_two_word_qualifier(client):
     assert (await search_places(client, "London United Kingdom"))[0]["name"] == "London"
+
+
+async def test_search_accepts_contracted_qualifier(client):
+    assert (await search_places(client, "Miami, Fla."))[0]["region"] == "Florida"
+
+
+async def test_qualifier_of_another_region_matches_nothing(client):
+    assert await search_places(client, "Austin, Calif") == []
 
 
 async def test_same_named_towns_have_their_regions(client):

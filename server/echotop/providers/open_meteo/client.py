@@ -20,7 +20,6 @@ from echotop.providers.open_meteo.geocoding_payloads import GeocodingPayload, Ge
 
 FORECAST_SOURCE = "Open-Meteo"
 GEOCODING_SOURCE = "Open-Meteo and GeoNames"
-GEOCODING_RESULT_COUNT = 15
 # The provider counts ten variables as one call, so the budget counts variables.
 VARIABLES_PER_CALL = 10
 FORECAST_VARIABLE_COUNT = sum(
@@ -73,8 +72,10 @@ class OpenMeteoClient:
         except ValueError as error:
             raise ProviderError(f"{FORECAST_SOURCE} sent malformed forecast columns") from error
 
-    async def search_places(self, name: str, country_code: str | None) -> list[GeocodingResult]:
-        params: dict[str, str | int] = {"name": name, "count": GEOCODING_RESULT_COUNT}
+    async def search_places(
+        self, name: str, country_code: str | None, count: int
+    ) -> list[GeocodingResult]:
+        params: dict[str, str | int] = {"name": name, "count": count}
         if country_code:
             params["countryCode"] = country_code
         if self._settings.api_key:
