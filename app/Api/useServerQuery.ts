@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager, onlineManager, useQuery } from '@tanstack/react-query';
+import { focusManager, onlineManager, type QueryState, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 
 import { MINUTE_MS } from '@Constants/durations';
@@ -38,8 +38,12 @@ export function useServerQuery<Data>(
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
 
-  function isUpToDate(state: { data: Data | undefined; error: Error | null }): boolean {
-    return state.data !== undefined && !state.error && query.isFresh(state.data, clock.getTime());
+  /** Returns 0 for data that is missing, failed or not fresh, and Infinity without polling. */
+  function getStaleTimeMs({ data, error }: QueryState<Data>): number {
+    if (data === undefined || error || !query.isFresh(data, clock.getTime())) return 0;
+    const { pollIntervalMs } = query;
+    const intervalMs = typeof pollIntervalMs === 'function' ? pollIntervalMs(data) : pollIntervalMs;
+    return intervalMs ?? Infinity;
   }
 
   const {
@@ -50,14 +54,15 @@ export function useServerQuery<Data>(
     refetch: refetchQuery,
   } = useQuery({
     queryKey: [query.identity],
-    queryFn: () => api.sendRequest(query.request),
+    // Reading `context.signal` makes TanStack Query cancel a request that has lost its observers.
+    queryFn: (context) =>
+      api.sendRequest(query.request, query.maxPersistedCount ? undefined : context.signal),
     meta: { maxPersistedCount: query.maxPersistedCount },
     initialData: () => responses.readResponse(query.identity) as Data | undefined,
     initialDataUpdatedAt: 0,
     enabled: isEnabled && isFocused,
-    staleTime: ({ state }) => (isUpToDate(state) ? (query.pollIntervalMs ?? Infinity) : 0),
-    refetchInterval: ({ state }) =>
-      isUpToDate(state) ? (query.pollIntervalMs ?? false) : RETRY_INTERVAL_MS,
+    staleTime: ({ state }) => getStaleTimeMs(state),
+    refetchInterval: ({ state }) => getStaleTimeMs(state) || RETRY_INTERVAL_MS,
   });
   const refetch = useCallback(async () => {
     await refetchQuery({ cancelRefetch: false });

@@ -39,7 +39,7 @@ export function useStationSearchMutation(): UseMutationResult<StationSearch, Err
   return useMutation({
     mutationFn: (query: string) =>
       runWithTimeout(
-        () => api.sendRequest(createSearchQuery({ query }).request),
+        (signal) => api.sendRequest(createSearchQuery({ query }).request, signal),
         SUBMIT_TIMEOUT_MS,
       ),
   });

@@ -20,7 +20,7 @@ export interface ApiClient {
    * Rejects with ApiError for an error status, and with Error for a timeout, a network failure or
    * a body that does not have the shape of its route.
    */
-  sendRequest: <Data>(request: ApiRequest<Data>) => Promise<Data>;
+  sendRequest: <Data>(request: ApiRequest<Data>, callerSignal?: AbortSignal) => Promise<Data>;
 }
 
 export class ApiError extends Error {
@@ -41,10 +41,11 @@ export function createApiClient(http: HttpService): ApiClient {
     onResponse: ({ response, schemaPath }) => void schemaPaths.set(response, schemaPath),
   });
   return {
-    sendRequest: async (request) => {
+    sendRequest: async (request, callerSignal) => {
       const { data, error, response } = await runWithTimeout(
         (signal) => request(client, signal),
         REQUEST_TIMEOUT_MS,
+        callerSignal,
       );
       if (data === undefined) throw new ApiError(response.status, error);
 

@@ -21,8 +21,11 @@ export interface ServerQuery<Data> {
   /** Data that is not fresh is refetched and marked as old. */
   isFresh: (data: Data, now: number) => boolean;
   /** Refetches at this interval while visible, also when the data is fresh. */
-  pollIntervalMs?: number;
-  /** How many responses of this resource survive a restart. The default is none. */
+  pollIntervalMs?: number | ((data: Data) => number | undefined);
+  /**
+   * How many responses of this resource survive a restart. Without it, a request is aborted when
+   * its last observer unmounts or changes its `identity`.
+   */
   maxPersistedCount?: number;
 }
 
