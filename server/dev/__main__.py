@@ -4,7 +4,6 @@ import argparse
 import signal
 from contextlib import ExitStack, suppress
 
-import httpx
 import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -19,6 +18,7 @@ from dev.fake_providers.server import serve_fake_providers
 from dev.fake_providers.transport import FakeProviderTransport
 from dev.faults import add_fault_injection
 from dev.settings import create_fake_provider_settings
+from echotop.core.provider_http.client import create_network_transport
 from echotop.core.settings import Settings
 from echotop.main import create_app
 
@@ -37,7 +37,7 @@ def create_dev_app(database_url: str, arguments: argparse.Namespace) -> FastAPI:
     if arguments.live:
         app = create_app(Settings(database_url=database_url))
     else:
-        transport = FakeProviderTransport(httpx.AsyncHTTPTransport(), arguments.fake_provider_port)
+        transport = FakeProviderTransport(create_network_transport(), arguments.fake_provider_port)
         app = create_app(create_fake_provider_settings(database_url), transport)
     add_fault_injection(app)
     # Only the browser preview needs CORS.

@@ -4,7 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 import httpx
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from echotop.ai.router import router as ai_router
@@ -15,6 +15,7 @@ from echotop.core.error_handlers import ERROR_RESPONSES, add_error_handlers
 from echotop.core.middleware.access_log import AccessLogMiddleware, configure_logging
 from echotop.core.middleware.body_limit import BodyLimitMiddleware
 from echotop.core.middleware.etag import ETagMiddleware
+from echotop.core.request_queue import admit_request
 from echotop.core.scheduler import schedule_jobs
 from echotop.core.settings import Settings
 from echotop.forecast.router import router as forecast_router
@@ -57,6 +58,7 @@ def create_app(
         title="Echotop API",
         version="1.0.0",
         lifespan=lifespan,
+        dependencies=[Depends(admit_request)],
         responses=ERROR_RESPONSES,
         generate_unique_id_function=lambda route: route.name,
     )

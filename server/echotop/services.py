@@ -21,6 +21,7 @@ from echotop.core.feeds.polled_feed import FeedEnvironment
 from echotop.core.limits.call_budget import CallBudget
 from echotop.core.limits.miss_limiter import MissLimiter
 from echotop.core.provider_http.client import create_connection_pool
+from echotop.core.request_queue import RequestQueue
 from echotop.core.settings import Settings
 from echotop.forecast.service import ForecastService
 from echotop.imagery.frame_service import FrameService
@@ -51,6 +52,7 @@ class Services:
         self.providers = providers
         self.cache = cache
         self.miss_limiter = MissLimiter(settings.miss_limits, clock)
+        self.request_queue = RequestQueue()
 
         self.forecast = ForecastService(cache, providers.open_meteo, clock)
         self.places = PlacesService(cache, providers.open_meteo, clock)

@@ -60,9 +60,17 @@ def providers(fake_provider_app, clock):
     return ProviderSpy(fake_provider_app)
 
 
+@pytest.fixture(scope="session")
+def default_settings(migrated_database_url):
+    settings = create_fake_provider_settings(migrated_database_url)
+    # Neither a loaded machine nor `advance_loop_time` must expire a transaction.
+    settings.database_timeout_seconds = 3600
+    return settings
+
+
 @pytest.fixture
-def settings(database_url):
-    return create_fake_provider_settings(database_url)
+def settings(database_url, default_settings):
+    return default_settings.model_copy(deep=True)
 
 
 @pytest.fixture

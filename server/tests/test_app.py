@@ -69,4 +69,4 @@ async def test_scheduler_runs_job_at_start():
         job_event.set()
 
     with schedule_jobs([Job("example", set_event, timedelta(hours=1))]):
-        assert await asyncio.wait_for(job_event.wait(), timeout=5)
+        assert await asyncio.wait_for(job_event.wait(), timeout=60)

@@ -6,7 +6,7 @@ from typing import Annotated
 from fastapi import Depends, Request, Response, params
 
 from echotop.core.clock import Clock
-from echotop.core.limits.miss_limiter import ClientQuota, MissLimiter
+from echotop.core.limits.miss_limiter import ClientQuota
 from echotop.core.settings.miss_limits import MissLimitName
 
 
@@ -32,12 +32,11 @@ async def get_client_address(request: Request) -> str:
 
 ClockDep = Annotated[Clock, Depends(provide_service("clock"))]
 ClientAddressDep = Annotated[str, Depends(get_client_address)]
-MissLimiterDep = Annotated[MissLimiter, Depends(provide_service("miss_limiter"))]
 
 
 def provide_quota(limit_name: MissLimitName) -> Callable[..., Awaitable[ClientQuota]]:
-    async def get_quota(limiter: MissLimiterDep, address: ClientAddressDep) -> ClientQuota:
-        return ClientQuota(limiter, limit_name, address)
+    async def get_quota(request: Request, address: ClientAddressDep) -> ClientQuota:
+        return ClientQuota(request.state.services.miss_limiter, limit_name, address)
 
     return get_quota
 

@@ -1,7 +1,7 @@
 """Classification and daily aggregation of WMO weather codes."""
 
 from collections.abc import Sequence
-from statistics import mean
+from statistics import fmean
 
 from echotop.forecast.schemas import HourlyPoint, PrecipType
 
@@ -68,4 +68,4 @@ def _derive_sky_code(codes: Sequence[int]) -> int:
     fog_hour_count = sum(code in FOG_CODES for code in codes)
     if fog_hour_count * 2 >= len(codes):
         return FOG_CODES[0]
-    return round(mean(min(code, OVERCAST_CODE) for code in codes))
+    return round(fmean(min(code, OVERCAST_CODE) for code in codes))

@@ -1,7 +1,6 @@
 import math
 from collections.abc import Iterable
-from dataclasses import dataclass
-from typing import Generic, TypeVar
+from typing import Generic, NamedTuple, TypeVar
 
 import shapely
 
@@ -12,8 +11,7 @@ Item = TypeVar("Item")
 NM_PER_LATITUDE_DEG = 60
 
 
-@dataclass(frozen=True)
-class Neighbor(Generic[Item]):
+class Neighbor(NamedTuple, Generic[Item]):
     item: Item
     position: LatLon
     distance_nm: float

@@ -4,7 +4,7 @@ import httpx
 import pytest
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
-from echotop.core.settings.miss_limits import MissLimitSettings
+from echotop.core.settings.miss_limits import MissLimit, MissLimitSettings
 from tests.support.api_client import bind_services
 
 CLIENT_ADDRESS = "192.0.2.1"
@@ -36,6 +36,16 @@ async def test_miss_succeeds_after_retry_after(get_forecast, clock):
     clock.advance_time(seconds=60)
 
     assert (await get_forecast(2)).status_code == 200
+
+
+async def test_alert_checks_are_not_limited(create_client):
+    limit = MissLimit(burst=1)
+    limits = MissLimitSettings(forecast=limit, aviation=limit, tiles=limit, other=limit)
+    client = await create_client(miss_limits=limits)
+
+    responses = [await client.get(f"/alerts?grid=39.{digit},-105.0") for digit in range(3)]
+
+    assert [response.status_code for response in responses] == [200, 200, 200]
 
 
 async def test_hit_is_not_limited(get_forecast):

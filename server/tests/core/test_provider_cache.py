@@ -8,7 +8,7 @@ from echotop.core.cache.entry import CacheEntry
 FORECAST_URL = "/forecast?grid=40.7,-74.0"
 
 PROVIDER_FAILURES = {
-    "timeout": lambda providers: providers.inject_fault("delay"),
+    "timeout": lambda providers: providers.stub_hang("/v1/forecast"),
     "429": lambda providers: providers.inject_fault("rate_limit"),
     "503": lambda providers: providers.inject_fault("error"),
     "truncated 200": lambda providers: providers.stub_response("/v1/forecast", text='{"timez'),
@@ -50,7 +50,7 @@ async def test_provider_failure_returns_stale_entry(create_client, clock, fail_p
     clock.advance_time(hours=2)
     fail_provider()
 
-    response = await (await create_client(provider_timeout_seconds=0.2)).get(FORECAST_URL)
+    response = await (await create_client()).get(FORECAST_URL)
 
     assert response.json() == expected_body
     assert response.headers["Cache-Control"] == "public, max-age=0"
@@ -59,7 +59,7 @@ async def test_provider_failure_returns_stale_entry(create_client, clock, fail_p
 async def test_provider_failure_without_entry_returns_503(create_client, fail_provider):
     fail_provider()
 
-    response = await (await create_client(provider_timeout_seconds=0.2)).get(FORECAST_URL)
+    response = await (await create_client()).get(FORECAST_URL)
 
     assert (response.status_code, response.json()["code"]) == (503, "provider_unavailable")
 

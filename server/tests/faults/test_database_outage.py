@@ -115,3 +115,11 @@ async def test_alert_feed_is_still_polled(services, providers, clock, start_outa
     await run_jobs(services, "alerts")
 
     assert [alert["id"] for alert in (await client.get(ALERTS_URL)).json()["alerts"]] == ["new"]
+
+
+async def test_first_request_after_a_database_restart_succeeds(client, proxy):
+    await client.get("/places?query=harbor")
+    proxy.refuse_connections()
+    proxy.restore_service()
+
+    assert (await client.get("/places?query=austin")).status_code == 200

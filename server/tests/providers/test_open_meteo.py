@@ -29,6 +29,13 @@ async def test_daily_quota_applies_across_addresses(get_status):
     assert [await get_status(lat, f"192.0.2.{lat}") for lat in (1, 2, 3)] == [200, 200, 503]
 
 
+async def test_rejected_call_consumes_no_daily_quota(get_status):
+    for lat in range(3):
+        await get_status(lat, "192.0.2.1")
+
+    assert await get_status(4, "192.0.2.2") == 200
+
+
 async def test_quota_resets_on_the_next_day(get_status, clock):
     await get_status(1, "192.0.2.1")
     clock.advance_time(days=1)

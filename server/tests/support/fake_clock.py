@@ -1,3 +1,4 @@
+import asyncio
 from datetime import UTC, datetime, timedelta
 
 # Friday, 1:41 PM in Kansas City.
@@ -13,3 +14,10 @@ class FakeClock:
 
     def advance_time(self, **duration):
         self.now += timedelta(**duration)
+
+
+def advance_loop_time(seconds):
+    """Expire the event loop's timers of the next `seconds` without waiting for them."""
+    loop = asyncio.get_running_loop()
+    get_previous_time = loop.time
+    loop.time = lambda: get_previous_time() + seconds

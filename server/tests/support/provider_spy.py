@@ -1,9 +1,13 @@
+import asyncio
 import inspect
 
 import httpx
 
 from dev.fake_providers.transport import FakeProviderTransport
 from dev.faults import Fault
+from tests.support.fake_clock import advance_loop_time
+
+APP_TIMEOUT_SECONDS = 10
 
 
 class ProviderSpy(httpx.AsyncBaseTransport):
@@ -22,6 +26,15 @@ class ProviderSpy(httpx.AsyncBaseTransport):
     def stub_handler(self, url_part, handler):
         """Handle requests whose URL contains `url_part` with `handler`, which can be async."""
         self._stubs[url_part] = handler
+
+    def stub_hang(self, url_part):
+        """Never respond, and skip to the time at which the app would cancel its request."""
+
+        async def wait_forever(_request):
+            advance_loop_time(APP_TIMEOUT_SECONDS)
+            await asyncio.Event().wait()
+
+        self.stub_handler(url_part, wait_forever)
 
     def clear_stubs(self):
         self._stubs.clear()

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from cachetools import LRUCache
 
 from echotop.core.clock import Clock
-from echotop.core.errors import ProviderError
+from echotop.core.errors import ProviderBusyError, ProviderError
 
 MAX_CONSECUTIVE_FAILURE_COUNT = 5
 BACKOFF_DURATION = timedelta(seconds=10)
@@ -27,7 +27,8 @@ class FailureBackoff:
             raise ProviderError(f"The provider failed {failure_count} consecutive times")
         try:
             yield
-        except ProviderError:
-            self._failures[key] = (failure_count + 1, self._clock() + BACKOFF_DURATION)
+        except ProviderError as error:
+            if not isinstance(error, ProviderBusyError):
+                self._failures[key] = (failure_count + 1, self._clock() + BACKOFF_DURATION)
             raise
         self._failures.pop(key, None)

@@ -3,11 +3,12 @@ import logging
 from collections.abc import Awaitable, Callable
 from contextlib import nullcontext, suppress
 from datetime import datetime, timedelta
+from functools import partial
 
 from cachetools import LRUCache
 
 from echotop.core.cache import repository
-from echotop.core.cache.entry import CacheEntry, Model, encode_model
+from echotop.core.cache.entry import CacheEntry, EntryCodec, Model
 from echotop.core.cache.failure_backoff import FailureBackoff
 from echotop.core.clock import Clock
 from echotop.core.database import Database
@@ -36,6 +37,7 @@ class ProviderCache:
         self._database = database
         self._clock = clock
         self._load_timeout_seconds = load_timeout_seconds
+        self._codec = EntryCodec()
         self._backoff = FailureBackoff(clock)
         self._single_flight: SingleFlight[CacheEntry] = SingleFlight()
         self._memory: LRUCache[str, CacheEntry] = LRUCache(
@@ -61,7 +63,7 @@ class ProviderCache:
                     raise
                 # The exhausted quota belongs to the client that started the shared task.
                 return await self.get_or_load(key, model_type, load, quota)
-        return entry.decode_model(model_type)
+        return self._codec.decode_entry(entry, model_type)
 
     async def prune_entries(self) -> None:
         cutoff = self._clock() - STALE_RETENTION
@@ -82,8 +84,9 @@ class ProviderCache:
                     quota.reserve_call() if quota else nullcontext(),
                 ):
                     entry = await self._load_entry(load)
-                async with self._database.begin_session() as session:
-                    await repository.upsert_entry(session, key, entry)
+                await self._database.run_statement(
+                    partial(repository.upsert_entry, key=key, entry=entry)
+                )
         except (ProviderError, RateLimitError, DatabaseUnavailableError) as error:
             logger.warning("Cache refresh failed: %s", error)
             if entry is None:
@@ -94,9 +97,9 @@ class ProviderCache:
         return entry
 
     async def _read_stored_entry(self, key: str, fallback: CacheEntry | None) -> CacheEntry | None:
+        read_entry = partial(repository.get_entry_by_key, key=key)
         try:
-            async with self._database.begin_session() as session:
-                return await repository.get_entry_by_key(session, key) or fallback
+            return await self._database.run_statement(read_entry) or fallback
         except DatabaseUnavailableError:
             # Keys in the memory cache are still refreshed during a database outage.
             if fallback is None:
@@ -106,7 +109,8 @@ class ProviderCache:
     async def _load_entry(self, load: ModelLoader[Model]) -> CacheEntry:
         """Apply one deadline to `load`, which can make several provider calls."""
         try:
-            return encode_model(*await asyncio.wait_for(load(), self._load_timeout_seconds))
+            async with asyncio.timeout(self._load_timeout_seconds):
+                return self._codec.encode_model(*await load())
         except TimeoutError as error:
             message = f"The provider did not respond within {self._load_timeout_seconds} seconds"
             raise ProviderError(message) from error

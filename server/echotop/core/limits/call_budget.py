@@ -20,6 +20,9 @@ class CallLimit(NamedTuple):
     setting_name: str
     error_type: type[ApiError] = ProviderBusyError
 
+    def compute_window_start(self, now: datetime) -> datetime:
+        return now - (now - EPOCH) % self.window
+
 
 class CallBudget:
     """Fixed-window counters in PostgreSQL, because a provider's quota covers all processes."""
@@ -33,18 +36,23 @@ class CallBudget:
         now = self._clock()
         # During a database outage, ProviderCache refreshes only the keys that are in memory.
         with suppress(DatabaseUnavailableError):
-            async with self._database.begin_session() as session:
-                for limit in limits:
-                    elapsed = (now - EPOCH) % limit.window
-                    total = await repository.add_calls(
-                        session, limit.key, now - elapsed, call_count
+            for index, limit in enumerate(limits):
+                total_count = await self._add_to_counter(limit, call_count, now)
+                if call_count > 0 and total_count > limit.max_count:
+                    for incremented_limit in limits[: index + 1]:
+                        await self._add_to_counter(incremented_limit, -call_count, now)
+                    window_end = limit.compute_window_start(now) + limit.window
+                    raise limit.error_type(
+                        f"Provider calls have reached {limit.setting_name}",
+                        retry_after_seconds=math.ceil((window_end - now).total_seconds()),
                     )
-                    if call_count > 0 and total > limit.max_count:
-                        raise limit.error_type(
-                            f"Provider calls have reached {limit.setting_name}",
-                            retry_after_seconds=math.ceil((limit.window - elapsed).total_seconds()),
-                        )
 
     async def prune_windows(self) -> None:
         async with self._database.begin_session() as session:
             await repository.delete_windows_started_before(session, self._clock() - MAX_WINDOW)
+
+    async def _add_to_counter(self, limit: CallLimit, call_count: int, now: datetime) -> int:
+        started_at = limit.compute_window_start(now)
+        return await self._database.run_statement(
+            lambda session: repository.add_calls(session, limit.key, started_at, call_count)
+        )

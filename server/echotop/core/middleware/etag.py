@@ -31,7 +31,7 @@ class ETagMiddleware:
 def _apply_etag(request_headers: Headers, start_message: Message, body_message: Message) -> None:
     headers = MutableHeaders(scope=start_message)
     # The ETag is weak because the gzip and identity encodings share it.
-    headers["ETag"] = f'W/"{hashlib.blake2b(body_message["body"], digest_size=12).hexdigest()}"'
+    headers["ETag"] = f'W/"{hashlib.sha256(body_message["body"]).hexdigest()[:24]}"'
     if headers["ETag"] in request_headers.get("If-None-Match", ""):
         start_message["status"], body_message["body"] = 304, b""
         del headers["Content-Length"]

@@ -6,8 +6,11 @@ from contextlib import aclosing, nullcontext
 from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta
 from email.utils import parsedate_to_datetime
+from urllib.parse import urlencode
 
+import aiohttp
 import httpx
+from httpx_aiohttp import AiohttpTransport
 
 from echotop.core.clock import Clock
 from echotop.core.errors import ProviderBusyError, ProviderError
@@ -21,8 +24,6 @@ MEBIBYTE = 1024 * 1024
 MAX_REDIRECT_COUNT = 3
 # Caps Retry-After, so that an erroneous value cannot pause a provider indefinitely.
 MAX_PAUSE_SECONDS = 3600
-# The fraction of the timeout that a call can spend in the queue.
-MAX_WAIT_FRACTION = 0.375
 
 
 @dataclass(frozen=True)
@@ -37,15 +38,23 @@ class Provider:
     redirect_hosts: tuple[str, ...] = ()
 
 
+def create_network_transport(proxy_url: str | None = None) -> httpx.AsyncBaseTransport:
+    """Return an aiohttp transport, which takes less CPU time than the default one."""
+    return AiohttpTransport(
+        # Each provider has its own limit. Hanging providers could exhaust a shared one.
+        limits=httpx.Limits(max_connections=None),
+        proxy=httpx.Proxy(proxy_url) if proxy_url else None,
+    )
+
+
 def create_connection_pool(
     settings: Settings, transport: httpx.AsyncBaseTransport | None
 ) -> httpx.AsyncClient:
     return httpx.AsyncClient(
-        transport=transport,
+        transport=transport or create_network_transport(settings.provider_proxy_url),
         headers={"User-Agent": settings.provider_user_agent},
-        timeout=settings.provider_timeout_seconds,
-        # Each provider has its own limit. Hanging providers could exhaust a shared one.
-        limits=httpx.Limits(max_connections=None, max_keepalive_connections=50),
+        # ProviderHttpClient applies one timeout to the whole call.
+        timeout=None,
     )
 
 
@@ -60,12 +69,17 @@ class ProviderHttpClient:
     ) -> None:
         self.provider = provider
         self._pool = pool
+        self._headers = {
+            "Accept": "*/*",
+            "Accept-Encoding": "gzip",
+            "User-Agent": pool.headers["User-Agent"],
+            **provider.headers,
+        }
         self._clock = clock
         self._timeout_seconds = timeout_seconds
         self._paused_until = datetime.min.replace(tzinfo=UTC)
-        max_wait_seconds = timeout_seconds * MAX_WAIT_FRACTION
         self._queues_by_host: dict[str, CallQueue] = defaultdict(
-            lambda: CallQueue(provider.name, provider.max_concurrency, max_wait_seconds)
+            lambda: CallQueue(provider.name, provider.max_concurrency, timeout_seconds)
         )
 
     async def fetch_response(
@@ -83,18 +97,18 @@ class ProviderHttpClient:
 
         `is_poll` bypasses the queue, so that client requests cannot delay a feed.
         """
-        request = self._pool.build_request(
+        request = httpx.Request(
             "GET" if json_body is None else "POST",
-            base_url.rstrip("/") + path,
-            params=params,
-            headers={**self.provider.headers, **(headers or {})},
+            # With `params`, httpx would parse the URL twice.
+            base_url.rstrip("/") + path + (f"?{urlencode(params)}" if params else ""),
+            headers={**self._headers, **(headers or {})},
             json=json_body,
         )
         slot = nullcontext() if is_poll else self._queues_by_host[request.url.host].acquire_slot()
         try:
             async with asyncio.timeout(self._timeout_seconds), slot:
                 return await self._send_request(request, max_bytes)
-        except (TimeoutError, httpx.HTTPError) as error:
+        except (TimeoutError, httpx.HTTPError, aiohttp.ClientError) as error:
             message = f"{self.provider.name} request failed with {type(error).__name__}"
             raise ProviderError(message) from error
 

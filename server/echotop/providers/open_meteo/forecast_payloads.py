@@ -1,6 +1,6 @@
 """Open-Meteo's column-oriented forecast body and its conversion to typed rows."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from datetime import UTC, datetime, timedelta, timezone
 from zoneinfo import ZoneInfo
 
@@ -103,10 +103,15 @@ class ForecastPayload(BaseModel):
     def _convert_columns(
         self, columns: dict[str, list[Value]], units: dict[str, str]
     ) -> list[dict[str, object]]:
-        return [
-            self._convert_row(dict(zip(columns, values, strict=True)), units)
-            for values in zip(*columns.values(), strict=True)
+        converted = [
+            self._convert_column(values, units.get(name)) for name, values in columns.items()
         ]
+        return [dict(zip(columns, row, strict=True)) for row in zip(*converted, strict=True)]
+
+    def _convert_column(self, values: list[Value], unit: str | None) -> Sequence[object]:
+        if unit in UNIT_CONVERTERS or str in map(type, values):
+            return [self._convert_value(value, unit) for value in values]
+        return values
 
     def _convert_row(self, row: dict[str, Value], units: dict[str, str]) -> dict[str, object]:
         return {name: self._convert_value(value, units.get(name)) for name, value in row.items()}
