@@ -53,6 +53,6 @@ export function describeDailyPrecipitation(
   const kind = onlyType ?? (types.includes('freezing') ? 'partlyFreezing' : 'mixed');
   return i18n.t(`forecast:dayTotal.${kind}`, {
     amount: formatPrecipitation(day.precipMm, units),
-    snowfall: formatSnowfall(day.snowfallCm, units),
+    snowfall: day.snowfallCm === null ? MISSING_VALUE : formatSnowfall(day.snowfallCm, units),
   });
 }
