@@ -22,12 +22,12 @@ const aliases = Object.fromEntries(
   ]),
 );
 
-function createProject(platform, testPattern) {
+function createProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/app', '<rootDir>/dev'],
-    testMatch: [testPattern],
+    testMatch,
     resolver: 'react-native-reanimated/jest/resolver',
     moduleNameMapper: { ...aliases, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -42,8 +42,11 @@ function createProject(platform, testPattern) {
 }
 
 module.exports = {
-  // Tests that render (.tsx) run on both platforms; tests of plain functions (.ts) run once.
-  projects: [createProject('ios', '**/*.test.ts?(x)'), createProject('android', '**/*.test.tsx')],
+  projects: [
+    createProject('ios', ['**/*.test.ts?(x)']),
+    // Only native adapters and `.platform.test` files cover code that differs between platforms.
+    createProject('android', ['**/*.platform.test.ts?(x)', '**/Services/Native/*.test.ts?(x)']),
+  ],
   // The first screen test of a run includes the transform of a cold cache.
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1GB',

@@ -6,12 +6,15 @@ jest.mock(
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 // The test renderer has no native node handles, and the sheet's scroll view requires one.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+// The factory defers the setup to the first import, so that tests of plain functions skip it.
+jest.mock('react-native-reanimated', () => {
+  const reanimated = jest.requireActual('react-native-reanimated');
+  reanimated.setUpTests();
+  // @gorhom/bottom-sheet triggers a Reanimated warning about dependency arrays on every render.
+  reanimated.configureReanimatedLogger({ level: reanimated.ReanimatedLogLevel.error });
+  return reanimated;
+});
 
-const reanimated = require('react-native-reanimated');
 const { TEST_TIME } = require('./dev/testing/testTime');
-
-reanimated.setUpTests();
-// @gorhom/bottom-sheet triggers a Reanimated warning about dependency arrays on every render.
-reanimated.configureReanimatedLogger({ level: reanimated.ReanimatedLogLevel.error });
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_TIME }));

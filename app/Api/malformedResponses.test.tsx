@@ -2,13 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '@Constants/durations';
 import { buildForecast } from '@Dev/testing/forecastFixtures';
-import {
-  createSeededServices,
-  openDeepLink,
-  renderApp,
-  restartApp,
-  seedStore,
-} from '@Dev/testing/renderApp';
+import { openDeepLink } from '@Dev/testing/interactions';
+import { renderApp, restartApp } from '@Dev/testing/renderApp';
+import { createSeededServices, seedStore } from '@Dev/testing/seededServices';
 import { TEST_TIME } from '@Dev/testing/testTime';
 import { aviationStore } from '@Stores/aviationStore';
 import { observationsStore } from '@Stores/observationsStore';

@@ -3,17 +3,17 @@ import { screen } from '@testing-library/react-native';
 import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
 import { buildMetar } from '@Dev/testing/aviationFixtures';
 import { buildAviationResponse, createAviationServices } from '@Dev/testing/aviationServices';
-import { buildObservationSeries, buildSuspectRow } from '@Dev/testing/observationFixtures';
-import { createProductServices } from '@Dev/testing/productFixtures';
-import { createRadarServices } from '@Dev/testing/radarScreen';
 import {
   advanceTime,
   openDeepLink,
   pressControl,
-  renderApp,
   REQUEST_CHAIN_DURATION_MS,
-  seedStore,
-} from '@Dev/testing/renderApp';
+} from '@Dev/testing/interactions';
+import { buildObservationSeries, buildSuspectRow } from '@Dev/testing/observationFixtures';
+import { createProductServices } from '@Dev/testing/productFixtures';
+import { createRadarServices } from '@Dev/testing/radarScreen';
+import { renderApp } from '@Dev/testing/renderApp';
+import { seedStore } from '@Dev/testing/seededServices';
 import { injectUnknownEnums, UNKNOWN_ENUM_VALUE } from '@Dev/testing/unknownEnums';
 import { aviationStore } from '@Stores/aviationStore';
 

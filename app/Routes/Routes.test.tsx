@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createSeededServices, openFromMenu, renderApp } from '@Dev/testing/renderApp';
+import { openFromMenu } from '@Dev/testing/interactions';
+import { renderApp } from '@Dev/testing/renderApp';
+import { createSeededServices } from '@Dev/testing/seededServices';
 
 it('limits the back swipe to the screen edge', async () => {
   await renderApp(createSeededServices());

@@ -1,14 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@Dev/fakes/createFakeServices';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
-import {
-  advanceTime,
-  createSeededServices,
-  pressControl,
-  renderApp,
-  seedStore,
-} from '@Dev/testing/renderApp';
+import { renderApp } from '@Dev/testing/renderApp';
+import { createSeededServices, seedStore } from '@Dev/testing/seededServices';
 import { widgetsStore } from '@Stores/widgetsStore';
 
 async function openLink({ launch }, url) {

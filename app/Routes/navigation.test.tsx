@@ -2,14 +2,9 @@ import { fireEvent, screen, userEvent, within } from '@testing-library/react-nat
 
 import { DESTINATIONS } from '@Constants/destinations';
 import { installBackButton } from '@Dev/testing/backButton';
-import {
-  advanceTime,
-  createSeededServices,
-  pressControl,
-  renderApp,
-  restartApp,
-  seedStore,
-} from '@Dev/testing/renderApp';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
+import { renderApp, restartApp } from '@Dev/testing/renderApp';
+import { createSeededServices, seedStore } from '@Dev/testing/seededServices';
 import { settingsStore } from '@Stores/settingsStore';
 
 function renderWithSettings(settings) {

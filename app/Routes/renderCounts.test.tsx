@@ -7,16 +7,12 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import * as appTextModule from '@Components/AppText';
 import { MAX_PLACE_COUNT } from '@Constants/limits';
 import { buildAlertsResponse } from '@Dev/testing/alertFixtures';
+import { advanceTime, openDeepLink, pressControl } from '@Dev/testing/interactions';
 import { buildObservationSeries } from '@Dev/testing/observationFixtures';
 import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import { createRadarServices } from '@Dev/testing/radarScreen';
-import {
-  advanceTime,
-  openDeepLink,
-  pressControl,
-  renderApp,
-  seedStore,
-} from '@Dev/testing/renderApp';
+import { renderApp } from '@Dev/testing/renderApp';
+import { seedStore } from '@Dev/testing/seededServices';
 import { FRAME_DURATION_MS, NEWEST_FRAME_DURATION_MS } from '@Screens/Radar/hooks/useFrameLoop';
 import { observationsStore } from '@Stores/observationsStore';
 

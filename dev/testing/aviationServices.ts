@@ -4,7 +4,9 @@ import type { SourcedData } from '@Types/api';
 import type { StationLookup, StationReports } from '@Types/aviation';
 
 import { buildMetar, buildTaf } from './aviationFixtures';
-import { advanceTime, createSeededServices, pressControl, renderApp, seedStore } from './renderApp';
+import { advanceTime, pressControl } from './interactions';
+import { renderApp } from './renderApp';
+import { createSeededServices, seedStore } from './seededServices';
 
 const STATIONS = [
   { icao: 'KMCI', name: 'Kansas City Intl', region: 'MO, US', lat: 39.3, lon: -94.73 },

@@ -5,7 +5,8 @@ import { settingsStore } from '@Stores/settingsStore';
 import type { ApiSchemas } from '@Types/api';
 import type { Product, ProductSummary, ProductText } from '@Types/product';
 
-import { createSeededServices, pressControl, seedStore } from './renderApp';
+import { pressControl } from './interactions';
+import { createSeededServices, seedStore } from './seededServices';
 
 const formatFromNow = (offsetMs: number): string => new Date(Date.now() + offsetMs).toISOString();
 

@@ -2,8 +2,10 @@ import type { FakeServices } from '@Dev/fakes/createFakeServices';
 import { quizzesStore } from '@Stores/quizzesStore';
 import type { Quiz } from '@Types/quiz';
 
+import { openFromMenu } from './interactions';
 import { buildQuiz } from './quizFixtures';
-import { createSeededServices, openFromMenu, readStore, renderApp, seedStore } from './renderApp';
+import { renderApp } from './renderApp';
+import { createSeededServices, readStore, seedStore } from './seededServices';
 
 export async function openQuizLibrary(quizzes = [buildQuiz()]): Promise<FakeServices> {
   const services = createSeededServices([]);

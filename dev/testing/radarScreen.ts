@@ -3,13 +3,9 @@ import type { PlaceRecord } from '@Stores/placesStore';
 
 import { buildAlertsResponse } from './alertFixtures';
 import { stubImagery } from './imageryFixtures';
-import {
-  advanceTime,
-  createSeededServices,
-  pressControl,
-  renderApp,
-  REQUEST_CHAIN_DURATION_MS,
-} from './renderApp';
+import { advanceTime, pressControl, REQUEST_CHAIN_DURATION_MS } from './interactions';
+import { renderApp } from './renderApp';
+import { createSeededServices } from './seededServices';
 
 /** A device whose server answers for imagery and has no alerts. */
 export function createRadarServices(records?: PlaceRecord[]): FakeServices {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { installBackButton } from '@Dev/testing/backButton';
-import { advanceTime, pressControl, renderApp } from '@Dev/testing/renderApp';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
+import { renderApp } from '@Dev/testing/renderApp';
 
 const OPENER_LABEL = 'Kansas City, change place';
 

@@ -1,14 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@Constants/durations';
+import { advanceTime, openFromMenu, pressControl } from '@Dev/testing/interactions';
 import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
-import {
-  advanceTime,
-  createSeededServices,
-  openFromMenu,
-  pressControl,
-  renderApp,
-} from '@Dev/testing/renderApp';
+import { renderApp } from '@Dev/testing/renderApp';
+import { createSeededServices } from '@Dev/testing/seededServices';
 import { CURRENT_LOCATION_ID } from '@Stores/placesStore';
 
 async function renderWithCurrentLocation() {

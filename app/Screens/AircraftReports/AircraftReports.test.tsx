@@ -7,7 +7,7 @@ import {
   createAviationServices,
   openAviation,
 } from '@Dev/testing/aviationServices';
-import { pressControl } from '@Dev/testing/renderApp';
+import { pressControl } from '@Dev/testing/interactions';
 
 const URGENT_PIREP = {
   ...buildMetar({ type: 'PIREP', isUrgent: true, altitudeFt: 8000, aircraft: 'B737' }),

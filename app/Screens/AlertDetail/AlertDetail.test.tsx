@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@Constants/durations';
 import { buildAlert, buildAlertsResponse, formatTestTime } from '@Dev/testing/alertFixtures';
-import { advanceTime, createSeededServices, pressControl, renderApp } from '@Dev/testing/renderApp';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
+import { renderApp } from '@Dev/testing/renderApp';
+import { createSeededServices } from '@Dev/testing/seededServices';
 
 async function openAlertDetail(alert = buildAlert()) {
   const services = createSeededServices();

@@ -5,8 +5,9 @@ import { render, screen } from '@testing-library/react-native';
 import { AppProviders } from '@Contexts/AppProviders';
 import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
 import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
+import { advanceTime } from '@Dev/testing/interactions';
 import { HARBOR } from '@Dev/testing/placeFixtures';
-import { advanceTime, createSeededServices } from '@Dev/testing/renderApp';
+import { createSeededServices } from '@Dev/testing/seededServices';
 
 import { AlertDetail } from './AlertDetail';
 

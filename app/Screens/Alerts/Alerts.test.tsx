@@ -9,14 +9,9 @@ import {
   buildRectangle,
   formatTestTime,
 } from '@Dev/testing/alertFixtures';
-import {
-  advanceTime,
-  createSeededServices,
-  openFromMenu,
-  pressControl,
-  renderApp,
-  restartApp,
-} from '@Dev/testing/renderApp';
+import { advanceTime, openFromMenu, pressControl } from '@Dev/testing/interactions';
+import { renderApp, restartApp } from '@Dev/testing/renderApp';
+import { createSeededServices } from '@Dev/testing/seededServices';
 import { TEST_TIME } from '@Dev/testing/testTime';
 
 const NO_ALERTS = 'No active alerts for this place.';

@@ -1,14 +1,9 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@Constants/durations';
-import {
-  advanceTime,
-  createSeededServices,
-  openFromMenu,
-  pressControl,
-  renderApp,
-  restartApp,
-} from '@Dev/testing/renderApp';
+import { advanceTime, openFromMenu, pressControl } from '@Dev/testing/interactions';
+import { renderApp, restartApp } from '@Dev/testing/renderApp';
+import { createSeededServices } from '@Dev/testing/seededServices';
 
 const ANSWER = {
   answer: 'It is a forecast.',

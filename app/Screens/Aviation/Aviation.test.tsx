@@ -7,13 +7,9 @@ import {
   createAviationServices,
   openAviation,
 } from '@Dev/testing/aviationServices';
-import {
-  advanceTime,
-  pressControl,
-  readStore,
-  restartApp,
-  seedStore,
-} from '@Dev/testing/renderApp';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
+import { restartApp } from '@Dev/testing/renderApp';
+import { readStore, seedStore } from '@Dev/testing/seededServices';
 import { aviationStore } from '@Stores/aviationStore';
 
 const getField = () => screen.getByLabelText('Station IDs or airport name');

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, openFromMenu, pressControl, renderApp } from '@Dev/testing/renderApp';
+import { advanceTime, openFromMenu, pressControl } from '@Dev/testing/interactions';
+import { renderApp } from '@Dev/testing/renderApp';
 import { i18n } from '@Locales/i18n';
 
 const WIND = { directionDeg: 220, speedKt: 14, gustKt: 24, variableFromDeg: null };

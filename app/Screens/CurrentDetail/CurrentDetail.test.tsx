@@ -2,7 +2,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@Constants/durations';
 import { buildDay, buildForecast } from '@Dev/testing/forecastFixtures';
-import { advanceTime, createSeededServices, pressControl, renderApp } from '@Dev/testing/renderApp';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
+import { renderApp } from '@Dev/testing/renderApp';
+import { createSeededServices } from '@Dev/testing/seededServices';
 
 async function openCurrentDetail(overrides = {}) {
   const services = createSeededServices();

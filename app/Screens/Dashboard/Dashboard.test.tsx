@@ -2,15 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@Constants/durations';
 import { buildForecast } from '@Dev/testing/forecastFixtures';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
-import {
-  advanceTime,
-  createSeededServices,
-  pressControl,
-  renderApp,
-  restartApp,
-  seedStore,
-} from '@Dev/testing/renderApp';
+import { renderApp, restartApp } from '@Dev/testing/renderApp';
+import { createSeededServices, seedStore } from '@Dev/testing/seededServices';
 import { TEST_TIME } from '@Dev/testing/testTime';
 import { dashboardStore } from '@Stores/dashboardStore';
 

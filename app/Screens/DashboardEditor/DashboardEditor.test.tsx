@@ -2,15 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import * as dailyOutlook from '@Components/Forecast/DailyOutlook';
-import {
-  advanceTime,
-  createSeededServices,
-  pressControl,
-  readStore,
-  renderApp,
-  restartApp,
-  seedStore,
-} from '@Dev/testing/renderApp';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
+import { renderApp, restartApp } from '@Dev/testing/renderApp';
+import { createSeededServices, readStore, seedStore } from '@Dev/testing/seededServices';
 import {
   CARD_TYPES,
   createLayout,

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@Dev/fakes/createFakeServices';
-import { pressControl, renderApp, restartApp } from '@Dev/testing/renderApp';
+import { pressControl } from '@Dev/testing/interactions';
+import { renderApp, restartApp } from '@Dev/testing/renderApp';
 
 async function requestLocation(locationState) {
   const services = await renderApp(createFakeServices());

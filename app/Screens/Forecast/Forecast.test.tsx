@@ -3,7 +3,11 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { CHART_VIEWS } from '@Components/Chart/chartViews';
 import { buildForecast, buildHour } from '@Dev/testing/forecastFixtures';
-import { createSeededServices, pressControl, renderApp } from '@Dev/testing/renderApp';
+import { pressControl } from '@Dev/testing/interactions';
+import { renderScreen } from '@Dev/testing/renderScreen';
+import { createSeededServices } from '@Dev/testing/seededServices';
+
+import { Forecast } from './Forecast';
 
 const STORM_HOUR = buildHour(14, {
   weatherCode: 95,
@@ -21,8 +25,7 @@ async function openForecast(hour = STORM_HOUR) {
   services.http.stubRoute('/forecast', () =>
     buildForecast({ hourly: buildForecast().hourly.with(14, hour) }),
   );
-  await renderApp(services);
-  await pressControl('Forecast', 'tab');
+  await renderScreen({ Forecast }, { services });
   await fireEvent(getChart(), 'layout', { nativeEvent: { layout: { width: 326 } } });
   return services;
 }

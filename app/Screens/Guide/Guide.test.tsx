@@ -1,11 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  createSeededServices,
-  openFromMenu,
-  pressControl,
-  renderApp,
-} from '@Dev/testing/renderApp';
+import { openFromMenu, pressControl } from '@Dev/testing/interactions';
+import { renderApp } from '@Dev/testing/renderApp';
+import { createSeededServices } from '@Dev/testing/seededServices';
 
 async function searchGuide(query) {
   await renderApp(createSeededServices([]));

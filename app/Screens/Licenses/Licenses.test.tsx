@@ -1,4 +1,5 @@
-import { pressControl, renderApp } from '@Dev/testing/renderApp';
+import { pressControl } from '@Dev/testing/interactions';
+import { renderApp } from '@Dev/testing/renderApp';
 
 it('opens the terms of a native library', async () => {
   const { system } = await renderApp();

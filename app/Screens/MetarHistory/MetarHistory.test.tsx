@@ -6,7 +6,7 @@ import {
   createAviationServices,
   openAviation,
 } from '@Dev/testing/aviationServices';
-import { pressControl } from '@Dev/testing/renderApp';
+import { pressControl } from '@Dev/testing/interactions';
 
 it('requests earlier reports only on demand, for the chosen span', async () => {
   const services = createAviationServices();

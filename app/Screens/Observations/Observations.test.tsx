@@ -1,17 +1,13 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { openFromMenu, pressControl } from '@Dev/testing/interactions';
 import {
   buildObservationSeries,
   buildSuspectRow,
   OBSERVATION_RAW,
 } from '@Dev/testing/observationFixtures';
-import {
-  createSeededServices,
-  openFromMenu,
-  pressControl,
-  renderApp,
-  seedStore,
-} from '@Dev/testing/renderApp';
+import { renderApp } from '@Dev/testing/renderApp';
+import { createSeededServices, seedStore } from '@Dev/testing/seededServices';
 import { observationsStore } from '@Stores/observationsStore';
 
 const SPIKE = buildSuspectRow(35, {

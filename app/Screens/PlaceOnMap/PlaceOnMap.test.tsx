@@ -2,9 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MAX_PLACE_COUNT } from '@Constants/limits';
 import { createFakeServices } from '@Dev/fakes/createFakeServices';
+import { openFromMenu, pressControl } from '@Dev/testing/interactions';
 import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import { createRadarServices, openRadar } from '@Dev/testing/radarScreen';
-import { openFromMenu, pressControl, readStore, renderApp } from '@Dev/testing/renderApp';
+import { renderApp } from '@Dev/testing/renderApp';
+import { readStore } from '@Dev/testing/seededServices';
 import { placesStore } from '@Stores/placesStore';
 
 const PIN = { lat: 38.9717, lon: -95.2353 };

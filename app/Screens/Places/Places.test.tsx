@@ -1,15 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
+import { advanceTime, openFromMenu, pressControl } from '@Dev/testing/interactions';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
-import {
-  advanceTime,
-  createSeededServices,
-  openFromMenu,
-  pressControl,
-  readStore,
-  renderApp,
-} from '@Dev/testing/renderApp';
+import { renderApp } from '@Dev/testing/renderApp';
+import { createSeededServices, readStore } from '@Dev/testing/seededServices';
 import { placesStore } from '@Stores/placesStore';
 
 const AUSTIN = {

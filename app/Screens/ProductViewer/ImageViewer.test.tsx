@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { createProductServices, openTopic } from '@Dev/testing/productFixtures';
-import { advanceTime, pressControl, renderApp } from '@Dev/testing/renderApp';
+import { renderApp } from '@Dev/testing/renderApp';
 
 async function openImage() {
   await renderApp(createProductServices());

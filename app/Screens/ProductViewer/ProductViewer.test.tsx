@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '@Constants/durations';
+import { pressControl } from '@Dev/testing/interactions';
 import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import { buildProduct, createProductServices, openTopic } from '@Dev/testing/productFixtures';
-import { pressControl, renderApp, restartApp } from '@Dev/testing/renderApp';
+import { renderApp, restartApp } from '@Dev/testing/renderApp';
 import { CURRENT_LOCATION_ID } from '@Stores/placesStore';
 
 async function openDiscussion(services = createProductServices()) {

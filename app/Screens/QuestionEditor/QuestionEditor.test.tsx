@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressControl } from '@Dev/testing/interactions';
 import { CEILING_QUESTION } from '@Dev/testing/quizFixtures';
 import { openQuizLibrary, readQuizzes } from '@Dev/testing/quizScreens';
-import { pressControl } from '@Dev/testing/renderApp';
 
 const readQuestions = (services) => readQuizzes(services)[0].questions;
 const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);

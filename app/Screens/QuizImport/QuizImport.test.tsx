@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressControl } from '@Dev/testing/interactions';
 import { buildQuestions, buildQuiz } from '@Dev/testing/quizFixtures';
 import { openQuizLibrary, readQuizzes } from '@Dev/testing/quizScreens';
-import { pressControl } from '@Dev/testing/renderApp';
 
 const FILE = { name: 'Codes.csv', content: 'Question,A,B,Answer\nGR?,Hail,Snow,A\nFU?,Fog,Smoke,' };
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressControl } from '@Dev/testing/interactions';
 import { openQuizLibrary, readQuizzes } from '@Dev/testing/quizScreens';
-import { pressControl } from '@Dev/testing/renderApp';
 
 const RUN_WITH_ONE_MISTAKE = ['SCT020', 'Next question', 'Mist', 'See results'];
 

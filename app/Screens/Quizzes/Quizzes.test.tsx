@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressControl } from '@Dev/testing/interactions';
 import { buildQuestions, buildQuiz } from '@Dev/testing/quizFixtures';
 import { openQuizLibrary, readQuizzes } from '@Dev/testing/quizScreens';
-import { createSeededServices, pressControl, renderApp } from '@Dev/testing/renderApp';
+import { renderApp } from '@Dev/testing/renderApp';
+import { createSeededServices } from '@Dev/testing/seededServices';
 
 const typeTitle = (title) => fireEvent.changeText(screen.getByLabelText('Quiz title'), title);
 

@@ -8,8 +8,9 @@ import {
   buildRectangle,
   formatTestTime,
 } from '@Dev/testing/alertFixtures';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { createRadarServices, openRadar } from '@Dev/testing/radarScreen';
-import { advanceTime, pressControl, restartApp } from '@Dev/testing/renderApp';
+import { restartApp } from '@Dev/testing/renderApp';
 
 const WARNING = buildAlert({ expires: formatTestTime(1) });
 const WATCH = buildAlert({

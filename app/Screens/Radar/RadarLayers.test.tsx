@@ -1,14 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@Constants/durations';
+import { advanceTime, pressControl, REQUEST_CHAIN_DURATION_MS } from '@Dev/testing/interactions';
 import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import { createRadarServices, getVisibleTileUrls, openRadar } from '@Dev/testing/radarScreen';
-import {
-  advanceTime,
-  pressControl,
-  REQUEST_CHAIN_DURATION_MS,
-  restartApp,
-} from '@Dev/testing/renderApp';
+import { restartApp } from '@Dev/testing/renderApp';
 import { CURRENT_LOCATION_ID } from '@Stores/placesStore';
 
 const ANCHORAGE_CAMERA = { center: { lat: 61.2, lon: -149.9 }, zoom: 7 };

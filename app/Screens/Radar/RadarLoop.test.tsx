@@ -3,8 +3,9 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { MINUTE_MS } from '@Constants/durations';
 import { buildFrames } from '@Dev/testing/imageryFixtures';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { createRadarServices, getVisibleTileUrls, openRadar } from '@Dev/testing/radarScreen';
-import { advanceTime, pressControl, seedStore } from '@Dev/testing/renderApp';
+import { seedStore } from '@Dev/testing/seededServices';
 import { settingsStore } from '@Stores/settingsStore';
 
 import { FRAME_DURATION_MS, NEWEST_FRAME_DURATION_MS } from './hooks/useFrameLoop';

@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
 import { buildFrames } from '@Dev/testing/imageryFixtures';
+import { advanceTime, pressControl, REQUEST_CHAIN_DURATION_MS } from '@Dev/testing/interactions';
 import { UTQIAGVIK } from '@Dev/testing/placeFixtures';
 import { createRadarServices, getVisibleTileUrls, openRadar } from '@Dev/testing/radarScreen';
-import { advanceTime, pressControl, REQUEST_CHAIN_DURATION_MS } from '@Dev/testing/renderApp';
 
 const UNAVAILABLE = 'Layer unavailable from provider';
 

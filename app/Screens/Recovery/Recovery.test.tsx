@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildForecast } from '@Dev/testing/forecastFixtures';
-import { pressControl, renderApp, restartApp } from '@Dev/testing/renderApp';
+import { pressControl } from '@Dev/testing/interactions';
+import { renderApp, restartApp } from '@Dev/testing/renderApp';
 
 // React logs each error that a boundary catches.
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { buildMetar } from '@Dev/testing/aviationFixtures';
 import { createAviationServices, openAviation } from '@Dev/testing/aviationServices';
-import { pressControl } from '@Dev/testing/renderApp';
+import { pressControl } from '@Dev/testing/interactions';
 
 const getExplanation = () => screen.getByTestId('group-explanation');
 

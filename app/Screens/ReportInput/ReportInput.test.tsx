@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
 import { buildMetar, buildReportText } from '@Dev/testing/aviationFixtures';
 import { createAviationServices, openAviation } from '@Dev/testing/aviationServices';
-import { pressControl } from '@Dev/testing/renderApp';
+import { pressControl } from '@Dev/testing/interactions';
 
 const getField = () => screen.getByLabelText('METAR, SPECI, TAF, PIREP or AIREP');
 

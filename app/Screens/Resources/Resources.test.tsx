@@ -1,13 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '@Constants/durations';
-import {
-  createSeededServices,
-  openFromMenu,
-  pressControl,
-  renderApp,
-  restartApp,
-} from '@Dev/testing/renderApp';
+import { openFromMenu, pressControl } from '@Dev/testing/interactions';
+import { renderApp, restartApp } from '@Dev/testing/renderApp';
+import { createSeededServices } from '@Dev/testing/seededServices';
 
 const STATION = {
   callSign: 'KID77',

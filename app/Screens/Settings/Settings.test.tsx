@@ -2,13 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { DARK_COLORS } from '@Constants/colors';
-import {
-  advanceTime,
-  createSeededServices,
-  pressControl,
-  renderApp,
-  restartApp,
-} from '@Dev/testing/renderApp';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
+import { renderApp, restartApp } from '@Dev/testing/renderApp';
+import { createSeededServices } from '@Dev/testing/seededServices';
 
 async function openSettings(services = createSeededServices()) {
   await renderApp(services);

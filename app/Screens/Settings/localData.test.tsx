@@ -2,14 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { createSession } from '@Contexts/session';
 import { buildForecast } from '@Dev/testing/forecastFixtures';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
-import {
-  advanceTime,
-  createSeededServices,
-  pressControl,
-  readStore,
-  renderApp,
-} from '@Dev/testing/renderApp';
+import { renderApp } from '@Dev/testing/renderApp';
+import { createSeededServices, readStore } from '@Dev/testing/seededServices';
 import { placesStore } from '@Stores/placesStore';
 
 async function clearCache() {

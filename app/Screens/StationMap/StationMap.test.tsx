@@ -7,7 +7,7 @@ import {
   createAviationServices,
   openAviation,
 } from '@Dev/testing/aviationServices';
-import { advanceTime, pressControl } from '@Dev/testing/renderApp';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
 
 async function openMap({ weatherCodes = [], ...overrides } = {}) {
   const services = createAviationServices();

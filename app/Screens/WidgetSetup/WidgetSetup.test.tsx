@@ -1,16 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildForecast } from '@Dev/testing/forecastFixtures';
+import { advanceTime, openFromMenu, pressControl } from '@Dev/testing/interactions';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
-import {
-  advanceTime,
-  createSeededServices,
-  openFromMenu,
-  pressControl,
-  readStore,
-  renderApp,
-  seedStore,
-} from '@Dev/testing/renderApp';
+import { renderApp } from '@Dev/testing/renderApp';
+import { createSeededServices, readStore, seedStore } from '@Dev/testing/seededServices';
 import {
   createAndroidDevice,
   FIXED_WIDGET,

@@ -1,8 +1,10 @@
 import { act, renderHook } from '@testing-library/react-native';
 
 import { AppProviders } from '@Contexts/AppProviders';
+import { advanceTime } from '@Dev/testing/interactions';
 import { HARBOR, KANSAS_CITY, UTQIAGVIK } from '@Dev/testing/placeFixtures';
-import { advanceTime, createSeededServices, renderApp, seedStore } from '@Dev/testing/renderApp';
+import { renderApp } from '@Dev/testing/renderApp';
+import { createSeededServices, seedStore } from '@Dev/testing/seededServices';
 import { FIXED_WIDGET, TRAVEL_WIDGET } from '@Dev/testing/widgetDevice';
 import { placesStore } from '@Stores/placesStore';
 import { settingsStore } from '@Stores/settingsStore';

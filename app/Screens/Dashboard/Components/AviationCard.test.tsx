@@ -2,15 +2,10 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildMetar, buildTaf, buildTafPeriod, getTafTime } from '@Dev/testing/aviationFixtures';
 import { buildAviationResponse, createAviationServices } from '@Dev/testing/aviationServices';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { HARBOR } from '@Dev/testing/placeFixtures';
-import {
-  advanceTime,
-  pressControl,
-  readStore,
-  renderApp,
-  restartApp,
-  seedStore,
-} from '@Dev/testing/renderApp';
+import { renderApp, restartApp } from '@Dev/testing/renderApp';
+import { readStore, seedStore } from '@Dev/testing/seededServices';
 import { aviationStore } from '@Stores/aviationStore';
 import { placesStore } from '@Stores/placesStore';
 

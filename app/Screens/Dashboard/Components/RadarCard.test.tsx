@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressControl } from '@Dev/testing/interactions';
 import { UTQIAGVIK } from '@Dev/testing/placeFixtures';
 import { createRadarServices } from '@Dev/testing/radarScreen';
-import { pressControl, renderApp, seedStore } from '@Dev/testing/renderApp';
+import { renderApp } from '@Dev/testing/renderApp';
+import { seedStore } from '@Dev/testing/seededServices';
 import { radarStore } from '@Stores/radarStore';
 
 describe('Dashboard radar card', () => {

@@ -1,8 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { buildForecast } from '@Dev/testing/forecastFixtures';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { HARBOR } from '@Dev/testing/placeFixtures';
-import { advanceTime, pressControl, readStore } from '@Dev/testing/renderApp';
+import { readStore } from '@Dev/testing/seededServices';
 import { buildWidgetInfo, createAndroidDevice, WIDGET_SIZE } from '@Dev/testing/widgetDevice';
 import { widgetsStore } from '@Stores/widgetsStore';
 

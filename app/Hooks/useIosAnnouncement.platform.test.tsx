@@ -5,7 +5,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import { TextField } from '@Components/Forms/TextField';
 import { Notice } from '@Components/Notice';
 import { AppProviders } from '@Contexts/AppProviders';
-import { createSeededServices } from '@Dev/testing/renderApp';
+import { createSeededServices } from '@Dev/testing/seededServices';
 
 const announceMock = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions);
 
