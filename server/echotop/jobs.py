@@ -7,8 +7,9 @@ from echotop.services import Services
 def list_jobs(services: Services) -> list[Job]:
     aviation, resources = services.aviation_feeds, services.resource_feeds
     return [
-        services.alert_catalog.feed.create_job("alerts.list"),
+        Job("alerts.list", services.alert_catalog.refresh_list, timedelta(seconds=15)),
         Job("alerts.zones", services.alert_catalog.fetch_zones, timedelta(seconds=10)),
+        Job("zones.prefetch", services.zone_prefetcher.prefetch_zones, timedelta(seconds=10)),
         aviation.metars.create_job("aviation.metars"),
         aviation.tafs.create_job("aviation.tafs"),
         aviation.aircraft_reports.create_job("aviation.aircraft_reports"),

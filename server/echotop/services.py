@@ -7,6 +7,7 @@ from echotop.ai.service import AiService
 from echotop.alerts.catalog import AlertCatalog
 from echotop.alerts.cell_zones import CellZoneLookup
 from echotop.alerts.service import AlertsService
+from echotop.alerts.zone_prefetcher import ZonePrefetcher
 from echotop.aviation.aircraft_report_service import AircraftReportService
 from echotop.aviation.feeds import AviationFeeds
 from echotop.aviation.history_service import HistoryService
@@ -60,6 +61,7 @@ class Services:
         self.alert_catalog = AlertCatalog(feed_environment, providers.nws)
         zone_lookup = CellZoneLookup(cache, providers.nws, clock)
         self.alerts = AlertsService(self.alert_catalog, zone_lookup, clock)
+        self.zone_prefetcher = ZonePrefetcher(feed_environment, providers.nws)
 
         self.frames = FrameService(cache, providers.imagery, clock)
         self.tiles = TileService(providers.imagery, clock, settings.imagery.tile_cache_max_bytes)

@@ -1,95 +1,95 @@
 """The national alert list joined with the zone geometry that has arrived."""
 
 import asyncio
+from collections.abc import Mapping
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from shapely.geometry.base import BaseGeometry
-
-from echotop.alerts.list_parser import LIST_POLL_INTERVAL, AlertListParser
-from echotop.alerts.messages import AlertList, AlertMessage
-from echotop.alerts.spatial_index import AlertIndex, IndexedAlert
-from echotop.alerts.zone_regions import can_zones_intersect
-from echotop.alerts.zone_store import ZoneStore
+from echotop.alerts.gaps import GapIndex
+from echotop.alerts.list_history import AlertListHistory
+from echotop.alerts.messages import AlertList
+from echotop.alerts.spatial_index import AlertIndex, ZoneUnions
+from echotop.alerts.zone_downloader import ZoneDownloader
+from echotop.alerts.zone_store import Zone, ZoneStore
 from echotop.core.errors import ApiError, DatabaseUnavailableError
 from echotop.core.feeds.polled_feed import FeedDefinition, FeedEnvironment, FeedSnapshot, PolledFeed
-from echotop.core.single_flight import SingleFlight
 from echotop.providers.nws.client import NwsClient
 
+LIST_POLL_INTERVAL = timedelta(minutes=1)
 MAX_FETCH_AGE = timedelta(minutes=5)
 # The provider's own timestamp lags by minutes even when its list is current.
-MAX_UPDATE_AGE = timedelta(hours=1)
+MAX_UPDATE_AGE = timedelta(minutes=10)
 
 
 @dataclass(frozen=True)
-class CatalogSnapshot:
-    index: AlertIndex
-    fetched_at: datetime
-    updated_at: datetime
-    zone_version: int
+class CatalogInputs:
+    feed: FeedSnapshot[AlertList]
+    zones: Mapping[str, Zone]
     zone_ids_without_geometry: frozenset[str]
-    dropped_messages: list[AlertMessage]
 
-    def is_current(self, now: datetime) -> bool:
-        return now - self.fetched_at < MAX_FETCH_AGE and now - self.updated_at < MAX_UPDATE_AGE
 
-    def has_dropped_alert_near(self, area: BaseGeometry, now: datetime) -> bool:
-        return any(
-            message.alert.expires > now and message.can_affect_area(area)
-            for message in self.dropped_messages
-        )
+class CatalogSnapshot:
+    def __init__(self, inputs: CatalogInputs, earlier_unions: ZoneUnions) -> None:
+        self.inputs = inputs
+        self.fetched_at = inputs.feed.fetched_at
+        self.alerts = AlertIndex(inputs.feed.data.messages, inputs.zones, earlier_unions)
+        self.gaps = GapIndex(inputs.feed.data, inputs.zones, inputs.zone_ids_without_geometry)
 
-    def has_pending_zone_near(self, alert: IndexedAlert, area: BaseGeometry) -> bool:
-        """A zone without geometry is not pending: its state would stay incomplete for days."""
-        pending_ids = set(alert.missing_zone_ids) - self.zone_ids_without_geometry
-        return can_zones_intersect(pending_ids, area)
+    def find_list_defect(self, now: datetime) -> str | None:
+        """Return why every response is incomplete, or None."""
+        alert_list = self.inputs.feed.data
+        if now - self.fetched_at >= MAX_FETCH_AGE:
+            return f"no poll has succeeded since {self.fetched_at.isoformat()}"
+        if now - alert_list.updated_at >= MAX_UPDATE_AGE:
+            return f"the list has not been updated since {alert_list.updated_at.isoformat()}"
+        return alert_list.defect
 
 
 class AlertCatalog:
+    """Jobs replace the snapshot, so that a request reads only memory."""
+
     def __init__(self, environment: FeedEnvironment, client: NwsClient) -> None:
         definition = FeedDefinition(
-            "nws_alerts", LIST_POLL_INTERVAL, client.fetch_alert_list, AlertListParser().parse_body
+            "nws_alerts", LIST_POLL_INTERVAL, client.fetch_alert_list, AlertListHistory().add_body
         )
-        self.feed = PolledFeed(environment, definition)
-        self._zone_store = ZoneStore(environment.database, client, environment.clock)
+        self._feed = PolledFeed(environment, definition)
+        self._downloader = ZoneDownloader(environment, client)
+        self._zone_store = ZoneStore(environment, self._downloader)
         self._snapshot: CatalogSnapshot | None = None
-        self._single_flight: SingleFlight[CatalogSnapshot] = SingleFlight()
+        self._rebuild_lock = asyncio.Lock()
 
     async def get_snapshot(self) -> CatalogSnapshot:
-        feed = await self.feed.get_snapshot()
-        if (
-            self._snapshot is not None
-            and self._snapshot.fetched_at == feed.fetched_at
-            and self._snapshot.zone_version == self._zone_store.version
-        ):
-            return self._snapshot
-        return await self._single_flight.run_once("index", lambda: self._rebuild_snapshot(feed))
+        return self._snapshot or await self._update_snapshot()
 
-    async def _rebuild_snapshot(self, feed: FeedSnapshot[AlertList]) -> CatalogSnapshot:
-        # Without the database, the zones that are not in memory still match by ID.
-        with suppress(DatabaseUnavailableError):
-            await self._zone_store.load_stored_zones(feed.data.list_zone_ids())
-        zones, zone_version = dict(self._zone_store.zones), self._zone_store.version
-        ids_without_geometry = frozenset(self._zone_store.ids_without_geometry)
-        zone_unions = self._snapshot.index.zone_unions if self._snapshot else {}
-        index = await asyncio.to_thread(AlertIndex, feed.data.messages, zones, zone_unions)
-        self._snapshot = CatalogSnapshot(
-            index,
-            feed.fetched_at,
-            feed.data.updated_at,
-            zone_version,
-            ids_without_geometry,
-            feed.data.dropped_messages,
-        )
-        return self._snapshot
+    async def refresh_list(self) -> None:
+        try:
+            await self._feed.refresh_snapshot()
+        finally:
+            # A failed poll can still have loaded another process's list.
+            if await self._feed.find_snapshot():
+                await self._update_snapshot()
 
     async def fetch_zones(self) -> None:
-        # Joins a due poll, because responses are incomplete until its new zones have arrived.
-        # The feed's own job logs a failure.
+        # Joins a due poll, so that its new zones load in this run. The list job logs a failure.
         with suppress(ApiError):
-            await self.feed.refresh_snapshot()
-        feed = await self.feed.get_snapshot()
+            await self.refresh_list()
+        feed = await self._feed.get_snapshot()
         await self._zone_store.fetch_due_zones(feed.data.list_zone_ids())
-        # Rebuilds the index now, so that the next request does not wait for it.
-        await self.get_snapshot()
+        await self._update_snapshot()
+
+    async def _update_snapshot(self) -> CatalogSnapshot:
+        async with self._rebuild_lock:
+            feed, snapshot = await self._feed.get_snapshot(), self._snapshot
+            if snapshot is None or snapshot.inputs.feed is not feed:
+                # Without the database, `fetch_zones` loads the new zones from the provider.
+                with suppress(DatabaseUnavailableError):
+                    await self._zone_store.load_stored_zones(feed.data.list_zone_ids())
+            inputs = CatalogInputs(
+                feed, dict(self._zone_store.zones), frozenset(self._downloader.ids_without_geometry)
+            )
+            if snapshot is None or snapshot.inputs != inputs:
+                earlier_unions = snapshot.alerts.zone_unions if snapshot else {}
+                snapshot = await asyncio.to_thread(CatalogSnapshot, inputs, earlier_unions)
+                self._snapshot = snapshot
+            return snapshot

@@ -22,8 +22,8 @@ PARTIAL_TTL = timedelta(minutes=1)
 class CellZones(BaseModel):
     zone_ids: list[str]
     has_covered_sample: bool
-    # False when the lookup of a sample failed.
-    is_complete: bool
+    # Set when the lookup of a sample failed.
+    error_message: str | None
 
 
 @dataclass
@@ -34,14 +34,14 @@ class CellZoneLookup:
 
     async def get_zones(self, point: GridPoint, timeout_seconds: float | None) -> CellZones:
         """A timeout gives an incomplete result; the lookup continues and fills the cache."""
-        key = f"alert-cell:v1:{point.key}"
+        key = f"alert-cell:v2:{point.key}"
         try:
             async with asyncio.timeout(timeout_seconds):
                 return await self.cache.get_or_load(
                     key, CellZones, lambda: self._load_zones(point), quota=None
                 )
-        except (ApiError, TimeoutError):
-            return CellZones(zone_ids=[], has_covered_sample=False, is_complete=False)
+        except (ApiError, TimeoutError) as error:
+            return CellZones(zone_ids=[], has_covered_sample=False, error_message=repr(error))
 
     async def _load_zones(self, point: GridPoint) -> tuple[CellZones, datetime]:
         requests = [
@@ -59,6 +59,6 @@ class CellZoneLookup:
         zones = CellZones(
             zone_ids=sorted({zone_id for sample in samples for zone_id in sample.zone_ids}),
             has_covered_sample=bool(samples),
-            is_complete=not errors,
+            error_message=repr(errors[0]) if errors else None,
         )
         return zones, self.clock() + (PARTIAL_TTL if errors else COMPLETE_TTL)

@@ -1,22 +1,17 @@
 import logging
 from collections.abc import Iterator
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 from hashlib import sha256
 
 from pydantic import ValidationError
 
-from echotop.alerts.messages import AlertList, AlertMessage
+from echotop.alerts import parameters
+from echotop.alerts.messages import AlertMessage, ParsedList, sort_messages
 from echotop.alerts.schemas import Alert
-from echotop.alerts.zone_regions import convert_same_code
+from echotop.alerts.zone_bounds import list_bounded_county_ids, list_county_ids
 from echotop.core.errors import ProviderError
-from echotop.core.feeds.shrink_guard import ShrinkGuard
 from echotop.geo.areas import build_outline, parse_area
-from echotop.providers.nws.alert_payloads import (
-    AlertFeature,
-    AlertListPayload,
-    AlertProperties,
-    AlertSeverity,
-)
+from echotop.providers.nws.alert_payloads import AlertFeature, AlertListPayload, AlertProperties
 from echotop.providers.nws.client import NWS_SOURCE
 from echotop.providers.nws.point_payloads import parse_zone_id
 
@@ -24,33 +19,15 @@ logger = logging.getLogger(__name__)
 
 ParsedFeature = tuple[AlertProperties, AlertMessage]
 
-LIST_POLL_INTERVAL = timedelta(minutes=1)
 # Each poll renews it, so an alert without an end time stays active while it is listed.
 FALLBACK_LIFETIME = timedelta(hours=1)
+# The same for an open-ended hazard whose message is renewed late.
+MIN_OPEN_END_LIFETIME = timedelta(minutes=10)
 # Cancelled and upgraded.
 ENDING_VTEC_ACTIONS = {"CAN", "UPG"}
-SEVERITY_RANKS = {severity: rank for rank, severity in enumerate(AlertSeverity)}
 
 
-class AlertListParser:
-    def __init__(self) -> None:
-        self._shrink_guard = ShrinkGuard("nws_alerts", LIST_POLL_INTERVAL)
-        self._latest_updated_at = datetime.min.replace(tzinfo=UTC)
-
-    def parse_body(self, body: bytes, fetched_at: datetime) -> AlertList:
-        """Reject an outdated copy from the provider's cache, which lacks the newest warnings."""
-        alert_list = parse_alert_list(body, fetched_at)
-        if alert_list.updated_at < self._latest_updated_at:
-            raise ProviderError(
-                f"{NWS_SOURCE} sent the alert list of {alert_list.updated_at.isoformat()}"
-                f" after that of {self._latest_updated_at.isoformat()}"
-            )
-        self._shrink_guard.check_item_count(len(alert_list.messages), fetched_at)
-        self._latest_updated_at = alert_list.updated_at
-        return alert_list
-
-
-def parse_alert_list(body: bytes, fetched_at: datetime) -> AlertList:
+def parse_alert_list(body: bytes, fetched_at: datetime) -> ParsedList:
     try:
         payload = AlertListPayload.model_validate_json(body)
     except ValidationError as error:
@@ -58,15 +35,24 @@ def parse_alert_list(body: bytes, fetched_at: datetime) -> AlertList:
     parsed_features = list(_parse_features(payload.features, fetched_at))
     if payload.features and not any(properties.event for properties, _ in parsed_features):
         raise ProviderError(f"All {len(payload.features)} alerts from {NWS_SOURCE} are malformed")
-    messages = _filter_current_messages(parsed_features)
-    messages.sort(key=lambda message: (SEVERITY_RANKS[message.alert.severity], message.alert.onset))
+    actual_features = [feature for feature in parsed_features if feature[0].status == "Actual"]
+    superseded_ids = _list_superseded_ids(actual_features)
+    messages_by_id = {
+        message.alert.id: message
+        for properties, message in actual_features
+        if not _is_ending_message(properties) and message.alert.id not in superseded_ids
+    }
+    messages = sort_messages(list(messages_by_id.values()))
     dropped_messages = [message for message in messages if not message.is_readable]
     for message in dropped_messages:
         logger.warning("Dropped alert %s: its event or area is unreadable", message.alert.id)
-    return AlertList(
+    # A time in the future would make every later list appear outdated.
+    is_update_time_valid = payload.updated is not None and payload.updated <= fetched_at
+    return ParsedList(
         messages=[message for message in messages if message.is_readable],
         dropped_messages=dropped_messages,
-        updated_at=min(payload.updated or fetched_at, fetched_at),
+        superseded_ids=superseded_ids,
+        updated_at=payload.updated if is_update_time_valid else None,
     )
 
 
@@ -79,20 +65,14 @@ def _parse_features(items: list[object], fetched_at: datetime) -> Iterator[Parse
             logger.warning("Dropped the malformed alert at index %d: %s", index, error)
 
 
-def _filter_current_messages(parsed_features: list[ParsedFeature]) -> list[AlertMessage]:
-    messages_by_id: dict[str, AlertMessage] = {}
-    superseded_ids: set[str] = set()
-    for properties, message in parsed_features:
-        if properties.status != "Actual":
-            continue
-        is_ending = _is_ending_message(properties)
-        if message.is_readable or is_ending:
-            superseded_ids |= set(message.alert.replaced_ids) - {message.alert.id}
-        if not is_ending:
-            messages_by_id[message.alert.id] = message
-    return [
-        message for message in messages_by_id.values() if message.alert.id not in superseded_ids
-    ]
+def _list_superseded_ids(parsed_features: list[ParsedFeature]) -> frozenset[str]:
+    return frozenset(
+        replaced_id
+        for properties, message in parsed_features
+        if message.is_readable or _is_ending_message(properties)
+        for replaced_id in message.alert.replaced_ids
+        if replaced_id != message.alert.id
+    )
 
 
 def _is_ending_message(properties: AlertProperties) -> bool:
@@ -103,8 +83,6 @@ def _is_ending_message(properties: AlertProperties) -> bool:
 
 def _convert_feature(feature: AlertFeature, fetched_at: datetime) -> AlertMessage:
     properties = feature.properties
-    # The provider's `expires` is the message expiry, often hours before the hazard ends.
-    expires = properties.ends or properties.expires or fetched_at + FALLBACK_LIFETIME
     area = parse_area(feature.geometry)
     effective = properties.effective or fetched_at
     alert = Alert(
@@ -114,22 +92,45 @@ def _convert_feature(feature: AlertFeature, fetched_at: datetime) -> AlertMessag
         severity=properties.severity,
         is_immediate=properties.urgency == "Immediate",
         headline=properties.headline or properties.event,
+        subject=parameters.parse_subject(properties.parameters, properties.event),
         description=_remove_product_code(properties),
         instruction=properties.instruction or None,
         area_description=properties.area_desc or None,
         issuer=properties.sender_name or None,
         effective=effective,
         onset=properties.onset or effective,
-        expires=expires,
+        expires=_compute_expiry(properties, fetched_at),
+        is_until_further_notice=_is_until_further_notice(properties),
+        damage_threat=parameters.parse_damage_threat(properties.parameters),
+        tornado_detection=parameters.parse_tornado_detection(properties.parameters),
+        hail_size_in=parameters.parse_hail_size_in(properties.parameters),
+        wind_gust_kt=parameters.parse_wind_gust_kt(properties.parameters),
+        motion=parameters.parse_motion(properties.parameters),
         polygon=build_outline(area) if area else None,
     )
-    return AlertMessage(alert, area, zone_ids=() if area else _list_zone_ids(properties))
+    if area:
+        return AlertMessage(alert, area, zone_ids=(), county_ids=frozenset())
+    county_ids = list_bounded_county_ids(properties.same_codes)
+    return AlertMessage(alert, None, _list_zone_ids(properties), county_ids)
+
+
+def _is_until_further_notice(properties: AlertProperties) -> bool:
+    has_open_end = properties.expires is None or parameters.has_open_end(properties.parameters)
+    return properties.ends is None and has_open_end
+
+
+def _compute_expiry(properties: AlertProperties, fetched_at: datetime) -> datetime:
+    # The provider's `expires` is the message expiry, often hours before the hazard ends.
+    expires = properties.ends or properties.expires or fetched_at + FALLBACK_LIFETIME
+    if _is_until_further_notice(properties):
+        return max(expires, fetched_at + MIN_OPEN_END_LIFETIME)
+    return expires
 
 
 def _list_zone_ids(properties: AlertProperties) -> tuple[str, ...]:
     """A message from a civil authority can name its counties by SAME code only."""
     zone_ids = set(filter(None, map(parse_zone_id, properties.affected_zones)))
-    county_ids = set(filter(None, map(convert_same_code, properties.same_codes)))
+    county_ids = {zone_id for code in properties.same_codes for zone_id in list_county_ids(code)}
     return tuple(sorted(zone_ids or county_ids))
 
 

@@ -6,8 +6,9 @@ from datetime import datetime
 from shapely.geometry.base import BaseGeometry
 
 from echotop.alerts.schemas import Alert
-from echotop.alerts.zone_regions import can_zones_intersect
 from echotop.providers.nws.alert_payloads import AlertSeverity
+
+SEVERITY_RANKS = {severity: rank for rank, severity in enumerate(AlertSeverity)}
 
 
 @dataclass(frozen=True)
@@ -16,30 +17,49 @@ class AlertMessage:
     area: BaseGeometry | None
     # Empty when the message has its own `area`, which is smaller than the counties that it names.
     zone_ids: tuple[str, ...]
+    # The counties that contain the zones. Empty when they are unknown, as for marine zones.
+    county_ids: frozenset[str]
 
     @property
     def is_readable(self) -> bool:
         return bool(self.alert.event and (self.area or self.zone_ids))
 
-    def can_affect_area(self, area: BaseGeometry) -> bool:
-        if self.area:
-            return self.area.intersects(area)
-        if self.zone_ids:
-            return can_zones_intersect(self.zone_ids, area)
-        # The alert can be anywhere. A lesser one does not justify failing every check.
-        return self.alert.severity in (AlertSeverity.EXTREME, AlertSeverity.SEVERE)
+
+@dataclass(frozen=True)
+class ParsedList:
+    """One response of the provider."""
+
+    messages: list[AlertMessage]
+    # Without a readable event or area.
+    dropped_messages: list[AlertMessage]
+    # The messages that this list updates or cancels.
+    superseded_ids: frozenset[str]
+    # The provider's own time of the list.
+    updated_at: datetime | None
 
 
 @dataclass(frozen=True)
 class AlertList:
-    # Sorted by severity and then by onset.
+    """The latest response, reconciled with the previous ones."""
+
+    # Sorted by `sort_messages`.
     messages: list[AlertMessage]
-    # Without a readable event or area.
     dropped_messages: list[AlertMessage]
-    # The provider's own time of the list.
+    # Those of `messages` that the provider has omitted, with the time of the first omission.
+    omission_times_by_id: dict[str, datetime]
     updated_at: datetime
+    # Why the list can lack an alert anywhere.
+    defect: str | None
 
     def list_zone_ids(self) -> list[str]:
-        """Return each zone once, those of the most severe alerts first."""
-        zone_ids = (zone_id for message in self.messages for zone_id in message.zone_ids)
+        """Return each zone once, in fetch order: zones without county bounds, then by severity."""
+        messages = sorted(self.messages, key=lambda message: bool(message.county_ids))
+        zone_ids = (zone_id for message in messages for zone_id in message.zone_ids)
         return list(dict.fromkeys(zone_ids))
+
+
+def sort_messages(messages: list[AlertMessage]) -> list[AlertMessage]:
+    """Sort by descending severity and then by onset."""
+    return sorted(
+        messages, key=lambda message: (SEVERITY_RANKS[message.alert.severity], message.alert.onset)
+    )

@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from echotop.alerts.dependencies import AlertsServiceDep
 from echotop.alerts.schemas import AlertMap, CellAlerts
@@ -16,7 +16,8 @@ async def get_alerts(service: AlertsServiceDep, grid: GridQuery) -> CellAlerts:
     return await service.get_cell_alerts(parse_grid_point(grid))
 
 
-@router.get("/alerts/map")
-async def get_alert_map(service: AlertsServiceDep, bbox: BboxQuery) -> AlertMap:
+@router.get("/alerts/map", response_model=AlertMap)
+async def get_alert_map(service: AlertsServiceDep, bbox: BboxQuery, response: Response) -> Response:
     """Return the active alerts whose polygons intersect a map area."""
-    return await service.get_alert_map(parse_bbox(bbox))
+    result = await service.get_alert_map(parse_bbox(bbox))
+    return Response(result.encode_json(), media_type="application/json", headers=response.headers)

@@ -1,10 +1,37 @@
 from datetime import datetime
+from enum import StrEnum
 
 from pydantic import Field
 
 from echotop.core.schemas import ApiModel, SourcedResponse
 from echotop.geo.geojson import AreaGeometry
-from echotop.providers.nws.alert_payloads import AlertSeverity
+from echotop.providers.nws.alert_payloads import AlertSeverity, UtcDatetime
+
+
+class DamageThreat(StrEnum):
+    """In descending order. A catastrophic threat is a tornado or flash flood emergency."""
+
+    CATASTROPHIC = "catastrophic"
+    DESTRUCTIVE = "destructive"
+    CONSIDERABLE = "considerable"
+
+
+class TornadoDetection(StrEnum):
+    POSSIBLE = "possible"
+    RADAR_INDICATED = "radarIndicated"
+    OBSERVED = "observed"
+
+
+class AlertMotionPosition(ApiModel):
+    lat: float = Field(ge=-90, le=90)
+    lon: float = Field(ge=-180, le=180)
+
+
+class AlertMotion(ApiModel):
+    time: UtcDatetime = Field(description="Time at which the storm was at `positions`.")
+    toward_deg: int = Field(description="True direction of travel.")
+    speed_kt: int
+    positions: list[AlertMotionPosition] = Field(description="Several for a line of storms.")
 
 
 class Alert(ApiModel):
@@ -14,6 +41,9 @@ class Alert(ApiModel):
     severity: AlertSeverity
     is_immediate: bool = Field(description="The issuer asks for immediate action.")
     headline: str
+    subject: str | None = Field(
+        default=None, description="The forecaster's own headline, usually in upper case."
+    )
     description: str = Field(description="Hard-wrapped text; blank lines separate paragraphs.")
     instruction: str | None
     area_description: str | None
@@ -21,6 +51,14 @@ class Alert(ApiModel):
     effective: datetime
     onset: datetime
     expires: datetime = Field(description="End of the hazard, or else expiry of the message.")
+    is_until_further_notice: bool = Field(
+        default=False, description="The hazard has no end time, so `expires` is not its end."
+    )
+    damage_threat: DamageThreat | None = None
+    tornado_detection: TornadoDetection | None = None
+    hail_size_in: float | None = None
+    wind_gust_kt: float | None = None
+    motion: AlertMotion | None = None
     polygon: AreaGeometry | None = Field(description="The area, simplified for display.")
 
 
@@ -31,7 +69,7 @@ class LocalArea(ApiModel):
 
 
 class CellAlert(Alert):
-    local_area: LocalArea | None = Field(description="Null when only a zone ID matched.")
+    local_area: LocalArea | None = Field(description="Null when only a missing zone matched.")
 
 
 class AlertsResponse(SourcedResponse):

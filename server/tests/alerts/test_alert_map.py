@@ -1,6 +1,7 @@
 import pytest
 from shapely import box
 
+from echotop.alerts.schemas import AlertMap
 from tests.support.alert_features import build_feature, build_zone_feature
 from tests.support.jobs import run_jobs
 
@@ -52,3 +53,15 @@ async def test_map_area_without_width_is_accepted(client):
 
 async def test_fractional_bbox_is_rejected(client):
     assert (await fetch_map(client, "-94.6,39,-94,40"))["parameter"] == "bbox"
+
+
+async def test_body_equals_the_serialized_response_model(client):
+    response = await client.get("/alerts/map?bbox=-97,37,-92,41")
+
+    assert AlertMap.model_validate_json(response.text).model_dump_json() == response.text
+
+
+async def test_map_is_cacheable(client):
+    response = await client.get("/alerts/map?bbox=-97,37,-92,41")
+
+    assert response.headers["Cache-Control"] == "public, max-age=5"

@@ -15,7 +15,7 @@ async def test_alert_matches_by_zone_id_before_geometry_arrives(stub_alert_list,
 
 
 @pytest.mark.parametrize(
-    ("same_code", "is_match"), [("029049", True), ("029000", True), ("020049", False)]
+    ("same_code", "is_match"), [("029095", True), ("029000", True), ("020049", False)]
 )
 async def test_civil_alert_matches_by_same_code(
     stub_alert_list, fetch_alert_ids, same_code, is_match

@@ -5,7 +5,6 @@ import pytest
 
 from dev.fake_providers.aviation.cache_files import FILE_BUILDERS
 from dev.fake_providers.resources.sample_lists import list_transmitters
-from tests.support.alert_features import build_feature
 from tests.support.api_client import create_api_client
 from tests.support.fake_clock import START_TIME
 from tests.support.jobs import run_jobs
@@ -26,8 +25,6 @@ ONE_TRANSMITTER = {
 @pytest.mark.parametrize(
     ("probe_name", "interval_minutes", "response_options"),
     [
-        ("alert list", 1, {"json": {"features": []}}),
-        ("alert list", 1, {"json": {"features": [build_feature()]}}),
         ("METARs", 1, build_one_row_file("metars.cache.csv.gz")),
         ("aircraft reports", 1, build_one_row_file("aircraftreports.cache.csv.gz")),
         ("radio", 60, ONE_TRANSMITTER),

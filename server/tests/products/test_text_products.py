@@ -44,7 +44,10 @@ async def test_local_product_requires_grid_point(client, query):
     assert (response.status_code, response.json()["parameter"]) == (422, "grid")
 
 
-@pytest.mark.parametrize("response_options", [{"status_code": 404}, {"json": {}}])
+@pytest.mark.parametrize(
+    "response_options",
+    [{"status_code": 404, "headers": {"Content-Type": "application/problem+json"}}, {"json": {}}],
+)
 async def test_absent_text_is_not_issued(client, providers, response_options):
     providers.stub_response("/latest", **response_options)
 

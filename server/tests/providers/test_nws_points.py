@@ -22,8 +22,9 @@ async def test_point_outside_coverage_is_none(points_client):
     assert await points_client.fetch_point(51.5, -0.1) is None
 
 
-async def test_server_error_is_not_reported_as_outside_coverage(points_client, providers):
-    providers.stub_response("/points/", 500)
+@pytest.mark.parametrize("status_code", [404, 500])
+async def test_error_page_is_not_outside_coverage(points_client, providers, status_code):
+    providers.stub_response("/points/", status_code, html="<h1>Error</h1>")
 
     with pytest.raises(ProviderError):
         await points_client.fetch_point(39.1, -94.6)

@@ -8,6 +8,8 @@ from tests.support.fake_clock import START_TIME
 # The fake provider's forecast zone around the grid point 39.1,-94.6.
 KANSAS_CITY_ZONE = "forecast/MOZ049"
 KANSAS_CITY_AREA = box(-94.8, 38.9, -94.4, 39.3)
+JACKSON_COUNTY = {"SAME": ["029095"]}
+PROBLEM_HEADERS = {"Content-Type": "application/problem+json"}
 
 
 def format_time(**offset):
@@ -31,5 +33,5 @@ def build_feature(alert_id="a", area=KANSAS_CITY_AREA, zone_ids=(), **properties
     }
 
 
-def build_zone_feature(*zone_ids):
-    return build_feature(area=None, zone_ids=zone_ids)
+def build_zone_feature(*zone_ids, **properties):
+    return build_feature(area=None, zone_ids=zone_ids, **properties)

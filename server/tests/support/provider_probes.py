@@ -62,7 +62,7 @@ def build_camera_probes(source_id, grid, list_url_part, image_url_part):
 
 ALERT_ROWS = {
     "alert list": ("/alerts/active", f"/alerts?grid={KANSAS_CITY}"),
-    "points": ("/points/", "/alerts?grid=39.7,-105.0"),
+    "points": ("/points/", "/alerts?grid=42.3,-83.0"),
     "zones": ("/zones/", "/alerts/map?bbox=-96,38,-93,40", lambda body: body["isComplete"]),
 }
 AVIATION_ROWS = {

@@ -37,6 +37,11 @@ def create_alerts_router(clock: Clock) -> APIRouter:
             {"type": "FeatureCollection", "features": features, "updated": now.isoformat()}
         )
 
+    @router.get("/zones")
+    async def list_zones() -> JSONResponse:
+        features = [{"id": url, "type": "Feature", "geometry": None} for url in ZONES_BY_URL]
+        return GeoJsonResponse({"type": "FeatureCollection", "features": features})
+
     @router.get("/zones/{zone_type}/{code}")
     async def get_zone(zone_type: str, code: str) -> JSONResponse:
         zone = ZONES_BY_URL.get(f"https://api.weather.gov/zones/{zone_type}/{code}")

@@ -1,14 +1,19 @@
 """Sample alerts in the provider's format, shifted to the current time."""
 
+import math
 import tomllib
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from pathlib import Path
 from zoneinfo import ZoneInfo
 
+import numpy as np
 from pydantic import BaseModel
 
-from dev.fake_providers.alerts.sample_zones import SampleZone
+from dev.fake_providers.alerts.sample_zones import SampleZone, list_same_codes
+from dev.fake_providers.imagery.storm import LINE_LATS, LINE_LONS, VELOCITY_DEG_PER_HOUR
 from dev.fake_providers.sample_places import SAMPLE_PLACES, SamplePlace
+
+NAUTICAL_MILES_PER_DEGREE = 60
 
 
 class SampleAlert(BaseModel):
@@ -25,6 +30,8 @@ class SampleAlert(BaseModel):
     instruction: str | None = None
     ring: list[tuple[float, float]] | None = None
     zone_rows: list[tuple[int, int, int]] = [(0, 0, 0)]
+    storm_lats: list[float] = []
+    parameters: dict[str, str] = {}
 
     @property
     def place(self) -> SamplePlace:
@@ -42,16 +49,23 @@ def build_alert_feature(sample: SampleAlert, now: datetime) -> dict[str, object]
         (quarter_hour + timedelta(minutes=minutes)).astimezone(ZoneInfo(place.timezone))
         for minutes in (sample.effective_minutes, sample.onset_minutes, sample.end_minutes)
     )
+    zones = [
+        SampleZone(place, row, column)
+        for row, first_column, last_column in sample.zone_rows
+        for column in range(first_column, last_column + 1)
+    ]
+    parameters = dict(sample.parameters)
+    if sample.storm_lats:
+        parameters["eventMotionDescription"] = _format_motion(sample.storm_lats, now)
     return {
         "type": "Feature",
         "geometry": {"type": "Polygon", "coordinates": [sample.ring]} if sample.ring else None,
         "properties": {
             "id": f"urn:oid:2.49.0.1.840.0.sample.{SAMPLE_ALERTS.index(sample):03}.1",
             "areaDesc": sample.area_description,
+            "geocode": {"SAME": sorted({code for zone in zones for code in list_same_codes(zone)})},
             "affectedZones": [
-                SampleZone(place, row, column).build_url("county" if sample.ring else "forecast")
-                for row, first_column, last_column in sample.zone_rows
-                for column in range(first_column, last_column + 1)
+                zone.build_url("county" if sample.ring else "forecast") for zone in zones
             ],
             "references": [],
             "sent": effective.isoformat(),
@@ -71,9 +85,21 @@ def build_alert_feature(sample: SampleAlert, now: datetime) -> dict[str, object]
             ),
             "description": sample.description,
             "instruction": sample.instruction,
-            "parameters": {},
+            "parameters": {name: [value] for name, value in parameters.items()},
         },
     }
+
+
+def _format_motion(storm_lats: list[float], now: datetime) -> str:
+    """The sample line is at its sample position in the latest radar frame, whatever the time."""
+    east_deg, north_deg = VELOCITY_DEG_PER_HOUR
+    east_kt = east_deg * NAUTICAL_MILES_PER_DEGREE * math.cos(math.radians(storm_lats[0]))
+    north_kt = north_deg * NAUTICAL_MILES_PER_DEGREE
+    from_deg = round(math.degrees(math.atan2(-east_kt, -north_kt))) % 360
+    speed_kt = round(math.hypot(east_kt, north_kt))
+    positions = " ".join(f"{lat},{np.interp(lat, LINE_LATS, LINE_LONS):.2f}" for lat in storm_lats)
+    time = f"{now.astimezone(UTC):%Y-%m-%dT%H:%M}:00-00:00"
+    return f"{time}...storm...{from_deg:03}DEG...{speed_kt}KT...{positions}"
 
 
 def _format_time(time: datetime) -> str:

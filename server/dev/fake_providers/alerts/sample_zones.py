@@ -2,8 +2,10 @@
 
 import math
 from dataclasses import dataclass
+from functools import cache
 
 from dev.fake_providers.sample_places import SAMPLE_PLACES, SamplePlace, find_nearest_place
+from echotop.alerts.zone_bounds import BOXES_BY_COUNTY_ID, PREFIXES_BY_FIPS
 
 ZONE_HEIGHT_DEG = 0.42
 ZONE_WIDTH_DEG = 0.52
@@ -11,6 +13,7 @@ ZONE_WIDTH_DEG = 0.52
 BLOCK_RADIUS = 3
 BLOCK_OFFSETS = range(-BLOCK_RADIUS, BLOCK_RADIUS + 1)
 COVERAGE_RADIUS_DEG = 14
+FIPS_BY_PREFIX = {prefix: fips for fips, prefix in PREFIXES_BY_FIPS.items()}
 
 # The forecast office and weather radio transmitter of each covered place.
 OFFICES_BY_PLACE_ID = {
@@ -74,6 +77,23 @@ SAMPLE_ZONES = [
     for row in BLOCK_OFFSETS
     for column in BLOCK_OFFSETS
 ]
+
+
+def list_same_codes(zone: SampleZone) -> list[str]:
+    """Return the SAME codes of the real counties whose bounds intersect `zone`."""
+    southwest, _, northeast, *_ = zone.build_ring()
+    return _list_same_codes_in_box(*southwest, *northeast)
+
+
+@cache
+def _list_same_codes_in_box(west: float, south: float, east: float, north: float) -> list[str]:
+    county_codes = [
+        county_id.removeprefix("county/")
+        for county_id, boxes in BOXES_BY_COUNTY_ID.items()
+        for box_west, box_south, box_east, box_north in boxes
+        if box_west < east and west < box_east and box_south < north and south < box_north
+    ]
+    return [f"0{FIPS_BY_PREFIX[code[:2]]}{code[3:]}" for code in county_codes]
 
 
 def find_nearest_zone(lat: float, lon: float) -> SampleZone | None:

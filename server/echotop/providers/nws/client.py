@@ -1,21 +1,32 @@
 from http import HTTPStatus
 
-from pydantic import AwareDatetime, BaseModel, Field
+from pydantic import AwareDatetime, BaseModel, Field, OnErrorOmit
 
 from echotop.core.provider_http.client import MEBIBYTE, HttpClientFactory, Provider
 from echotop.core.provider_http.response import ProviderResponse, ProviderStatusError
-from echotop.providers.nws.point_payloads import NwsPoint, PointPayload
+from echotop.providers.nws.point_payloads import NwsPoint, PointPayload, parse_zone_id
 
 NWS_SOURCE = "National Weather Service"
 # A list of 400 alerts has 1.6 MB, and a severe weather outbreak multiplies that.
 MAX_ALERT_LIST_BYTES = 64 * MEBIBYTE
 # A single bay has 780 KB, and Alaskan zones have far longer coastlines.
 MAX_ZONE_BYTES = 32 * MEBIBYTE
+# Over 10,000 zones of about 2 KB each, without geometry.
+MAX_ZONE_LIST_BYTES = 64 * MEBIBYTE
 GEOJSON_MEDIA_TYPE = "application/geo+json"
+PROBLEM_MEDIA_TYPE = "application/problem+json"
 
 
 class ZonePayload(BaseModel):
     geometry: object
+
+
+class ZoneReference(BaseModel):
+    url: str = Field(alias="id")
+
+
+class ZoneListPayload(BaseModel):
+    features: list[OnErrorOmit[ZoneReference]]
 
 
 class TextProductPayload(BaseModel):
@@ -43,6 +54,13 @@ class NwsClient:
         response = await self._fetch_optional(f"/points/{round(lat, 4):z.7g},{round(lon, 4):z.7g}")
         return response.parse_json(PointPayload).properties.convert_to_point() if response else None
 
+    async def fetch_zone_ids(self) -> list[str]:
+        response = await self._http.fetch_response(
+            self._base_url, "/zones", max_bytes=MAX_ZONE_LIST_BYTES, is_poll=True
+        )
+        references = response.parse_json(ZoneListPayload).features
+        return [zone_id for reference in references if (zone_id := parse_zone_id(reference.url))]
+
     async def fetch_zone_geometry(self, zone_id: str) -> object:
         """Return GeoJSON, or None if the provider has no geometry for `zone_id`."""
         response = await self._fetch_optional(f"/zones/{zone_id}", max_bytes=MAX_ZONE_BYTES)
@@ -58,12 +76,13 @@ class NwsClient:
     async def _fetch_optional(
         self, path: str, media_type: str = GEOJSON_MEDIA_TYPE, max_bytes: int = MEBIBYTE // 2
     ) -> ProviderResponse | None:
-        """Return None for status 404."""
+        """Return None for the API's own 404. Any other 404 is a failure of its CDN or a proxy."""
         try:
             return await self._http.fetch_response(
                 self._base_url, path, headers={"Accept": media_type}, max_bytes=max_bytes
             )
         except ProviderStatusError as error:
-            if error.response.status_code == HTTPStatus.NOT_FOUND:
+            is_not_found = error.response.status_code == HTTPStatus.NOT_FOUND
+            if is_not_found and error.response.media_type == PROBLEM_MEDIA_TYPE:
                 return None
             raise

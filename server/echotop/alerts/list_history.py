@@ -1,0 +1,100 @@
+"""Compares each list with the previous ones, to detect an empty, truncated or outdated copy."""
+
+import logging
+from datetime import UTC, datetime, timedelta
+
+from echotop.alerts.list_parser import parse_alert_list
+from echotop.alerts.messages import AlertList, AlertMessage, sort_messages
+from echotop.core.errors import ProviderError
+
+logger = logging.getLogger(__name__)
+
+MIN_TIME = datetime.min.replace(tzinfo=UTC)
+# A cancelled alert leaves the list without a message, so a smaller net loss is normal.
+MIN_SUSPECT_LOSS_COUNT = 5
+# From this fraction of omitted alerts, the list can also lack new ones.
+MIN_TRUNCATED_FRACTION = 0.1
+# An omission that lasts this long is accepted as a cancellation.
+OMISSION_RETENTION = timedelta(minutes=15)
+
+
+class AlertListHistory:
+    def __init__(self) -> None:
+        self._previous = AlertList([], [], {}, updated_at=MIN_TIME, defect=None)
+        self._previous_superseded_ids: frozenset[str] = frozenset()
+        self._latest_provider_time = MIN_TIME
+
+    def add_body(self, body: bytes, fetched_at: datetime) -> AlertList:
+        """Return the alerts of `body`, plus the earlier alerts that a suspect body omits."""
+        parsed = parse_alert_list(body, fetched_at)
+        superseded_ids = parsed.superseded_ids | self._previous_superseded_ids
+        listed = [message for message in parsed.messages if message.alert.id not in superseded_ids]
+        new_messages = _exclude_messages(listed, _get_ids(self._previous.messages), fetched_at)
+
+        is_outdated = (parsed.updated_at or fetched_at) < self._latest_provider_time
+        if is_outdated and not new_messages:
+            raise ProviderError("The alert list is older than the previous one, which is kept")
+        is_empty = not (parsed.messages or parsed.dropped_messages or parsed.superseded_ids)
+
+        omitted = _exclude_messages(
+            self._previous.messages, _get_ids(listed) | superseded_ids, fetched_at
+        )
+        is_suspect = is_outdated or is_empty or self._is_loss_suspect(omitted, new_messages)
+        omission_times = self._track_omissions(omitted, fetched_at, is_suspect=is_suspect)
+        retained = [message for message in omitted if message.alert.id in omission_times]
+
+        defect = None
+        if is_outdated:
+            defect = "the list is older than the previous one"
+        elif is_empty:
+            defect = "the list is empty"
+        elif retained and len(retained) >= MIN_TRUNCATED_FRACTION * len(listed):
+            defect = f"the list omits {len(retained)} unexpired alerts"
+        if defect:
+            logger.warning("All alert checks are incomplete: %s", defect)
+
+        # Without the provider's time, only a new alert shows that the list is not frozen.
+        is_changed = bool(new_messages) or self._previous.updated_at == MIN_TIME
+        updated_at = parsed.updated_at or (fetched_at if is_changed else self._previous.updated_at)
+        messages = sort_messages(listed + retained)
+        self._previous = AlertList(
+            messages, parsed.dropped_messages, omission_times, updated_at, defect
+        )
+        self._previous_superseded_ids = parsed.superseded_ids
+        self._latest_provider_time = max(self._latest_provider_time, parsed.updated_at or MIN_TIME)
+        return self._previous
+
+    def _is_loss_suspect(
+        self, omitted: list[AlertMessage], new_messages: list[AlertMessage]
+    ) -> bool:
+        lost_count = len(_get_ids(omitted) - self._previous.omission_times_by_id.keys())
+        # Some offices reissue dozens of alerts without references to the earlier messages.
+        added_count = sum(not message.alert.replaced_ids for message in new_messages)
+        return lost_count - added_count >= MIN_SUSPECT_LOSS_COUNT
+
+    def _track_omissions(
+        self, omitted: list[AlertMessage], now: datetime, *, is_suspect: bool
+    ) -> dict[str, datetime]:
+        """Return the time of the first omission, by the ID of each alert that is retained."""
+        omitted_ids = _get_ids(omitted)
+        new_times = dict.fromkeys(omitted_ids, now) if is_suspect else {}
+        return {
+            alert_id: omitted_at
+            for alert_id, omitted_at in (new_times | self._previous.omission_times_by_id).items()
+            if alert_id in omitted_ids and now - omitted_at < OMISSION_RETENTION
+        }
+
+
+def _get_ids(messages: list[AlertMessage]) -> set[str]:
+    return {message.alert.id for message in messages}
+
+
+def _exclude_messages(
+    messages: list[AlertMessage], excluded_ids: set[str], now: datetime
+) -> list[AlertMessage]:
+    """Return `messages` without `excluded_ids` and without those that have expired at `now`."""
+    return [
+        message
+        for message in messages
+        if message.alert.id not in excluded_ids and message.alert.expires > now
+    ]
