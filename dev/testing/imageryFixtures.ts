@@ -48,7 +48,7 @@ export function buildFrames(layerId: string, newestOffsetMinutes = -2): ImageryF
   const frames = Array.from({ length: 12 }, (_, index) => {
     const time = formatTestTime(newestOffsetMinutes - 5 * (11 - index));
     // The index is in the query, so that one stub answers every tile of the layer.
-    return { time, tileUrlTemplate: `/tiles/${layerId}?time=${time}&index={z}/{x}/{y}` };
+    return { id: time, time, tileUrlTemplate: `/tiles/${layerId}?time=${time}&index={z}/{x}/{y}` };
   });
   return { source: 'NOAA MRMS', fetchedAt: new Date().toISOString(), frames };
 }

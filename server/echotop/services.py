@@ -25,7 +25,9 @@ from echotop.core.provider_http.client import create_connection_pool
 from echotop.core.request_queue import RequestQueue
 from echotop.core.settings import Settings
 from echotop.forecast.service import ForecastService
-from echotop.imagery.frame_service import FrameService
+from echotop.imagery.layer import LayerRegistry
+from echotop.imagery.readiness_service import ReadinessService
+from echotop.imagery.relay.layers import RelayedLayerCatalog
 from echotop.imagery.tile_service import TileService
 from echotop.observations.service import ObservationService
 from echotop.places.service import PlacesService
@@ -63,8 +65,9 @@ class Services:
         self.alerts = AlertsService(self.alert_catalog, zone_lookup, clock)
         self.zone_prefetcher = ZonePrefetcher(feed_environment, providers.nws)
 
-        self.frames = FrameService(cache, providers.imagery, clock)
-        self.tiles = TileService(providers.imagery, clock, settings.imagery.tile_cache_max_bytes)
+        self.layers = LayerRegistry([RelayedLayerCatalog(cache, providers.imagery, clock)])
+        self.tiles = TileService(clock, settings.imagery.tile_cache_max_bytes)
+        self.readiness = ReadinessService(self.tiles, clock, settings.imagery.max_concurrency)
 
         self.aviation_feeds = AviationFeeds(feed_environment, providers.aviation_weather)
         self.metar_history = HistoryService(cache, providers.aviation_weather, clock)

@@ -10,7 +10,7 @@ from dev.databases import create_temporary_database
 from dev.export_openapi import OUTPUT_PATH
 from dev.fake_providers.app import create_fake_provider_app
 from dev.settings import create_fake_provider_settings
-from echotop.imagery.catalog import LAYERS
+from echotop.imagery.relay.catalog import LAYERS
 from echotop.products.catalog import DEFINITIONS
 from echotop.services import open_services
 from tests.support.api_client import bind_services

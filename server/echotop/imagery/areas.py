@@ -2,8 +2,10 @@
 
 import csv
 from dataclasses import dataclass
+from functools import lru_cache
 from math import cos, radians
 from pathlib import Path
+from typing import Literal
 
 import shapely
 from shapely.affinity import scale
@@ -11,6 +13,7 @@ from shapely.geometry.base import BaseGeometry
 
 from echotop.geo.areas import build_bbox_area
 from echotop.geo.bbox import Bbox
+from echotop.geo.tiles import TileIndex
 
 # About 230 km. Farther away, the beam passes above most precipitation.
 RADAR_RANGE_DEG = 2.1
@@ -20,11 +23,20 @@ with Path(__file__).with_name("radar_sites.csv").open(encoding="utf-8") as csv_f
     RADAR_SITE_ROWS = list(csv.DictReader(csv_file))
 
 
-@dataclass(frozen=True)
+# Hashed by identity, because hashing `coverage` serializes it.
+@dataclass(frozen=True, eq=False)
 class Area:
     name: str
     bounds: Bbox
     coverage: BaseGeometry
+
+
+@lru_cache(maxsize=4096)
+def classify_tile(area: Area, tile: TileIndex) -> Literal["covered", "in_bounds", "outside_bounds"]:
+    extent = shapely.box(*tile.compute_extent_deg())
+    if not extent.intersects(build_bbox_area(area.bounds)):
+        return "outside_bounds"
+    return "covered" if area.coverage.covers(extent) else "in_bounds"
 
 
 def _build_radar_range(lon: float, lat: float) -> BaseGeometry:

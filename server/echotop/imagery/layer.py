@@ -1,48 +1,58 @@
-from dataclasses import dataclass
+"""The interfaces that the routes, the tile cache and the readiness check depend on."""
 
-import shapely
+from collections.abc import Sequence
+from datetime import datetime
+from typing import Protocol
 
-from echotop.imagery.areas import Area
-from echotop.imagery.schemas import (
-    ImageryBounds,
-    ImageryLayer,
-    ImageryLegend,
-    ImageryProduct,
-    LayerKind,
-)
-from echotop.providers.imagery.sources import Source
+from echotop.core.errors import NotFoundError
+from echotop.geo.tiles import TileIndex
+from echotop.imagery.schemas import ImageryFrame, ImageryFrames, ImageryLayer, ImageryLayers
+
+MAX_FRAME_COUNT = 12
 
 
-@dataclass(frozen=True, kw_only=True)
-class Layer:
-    """One product from one source in one area. Each area has its own frame times."""
-
-    kind: LayerKind
-    product: ImageryProduct
-    source: Source
-    area: Area
-    legend: ImageryLegend
-    provider_layer_name: str
-    # Tiles of a higher zoom level are upscaled from this level.
+class Layer(Protocol):
+    id: str
+    # Layers with the same `source_id` share one limit of concurrent preloads.
+    source_id: str
+    # `load_tile` is called up to this level. Deeper tiles are upscaled from it.
     native_zoom: int
-    frame_interval_minutes: int
-    max_delay_minutes: int
 
-    @property
-    def id(self) -> str:
-        return f"{self.source.id}-{self.product}-{self.area.name}"
+    async def list_frames(self) -> ImageryFrames:
+        """Tiles are cached as immutable, so a frame's ID must change when its image does."""
 
-    def convert_to_schema(self) -> ImageryLayer:
-        coverage = shapely.MultiPolygon(shapely.get_parts(self.area.coverage).tolist())
-        return ImageryLayer(
-            id=self.id,
-            kind=self.kind,
-            product=self.product,
-            source_id=self.source.id,
-            source=self.source.name,
-            attribution=self.source.attribution,
-            bounds=ImageryBounds(**self.area.bounds._asdict()),
-            coverage=shapely.geometry.mapping(coverage)["coordinates"],
-            legend=self.legend,
-            max_delay_minutes=self.max_delay_minutes,
+    async def load_tile(self, frame_id: str, tile: TileIndex) -> bytes:
+        """Return a square PNG of any size. Raise NotFoundError for an unknown `frame_id`."""
+
+
+class LayerCatalog(Protocol):
+    def describe_layers(self) -> list[ImageryLayer]:
+        """Return this catalog's part of `/imagery/layers`."""
+
+    def find_layer(self, layer_id: str) -> Layer | None:
+        """Can also resolve IDs that `describe_layers` omits."""
+
+
+class LayerRegistry:
+    def __init__(self, catalogs: Sequence[LayerCatalog]) -> None:
+        """`catalogs` is in order of preference."""
+        self._catalogs = catalogs
+        self.layer_list = ImageryLayers(
+            layers=[layer for catalog in catalogs for layer in catalog.describe_layers()]
         )
+
+    def get_layer(self, layer_id: str) -> Layer:
+        for catalog in self._catalogs:
+            if layer := catalog.find_layer(layer_id):
+                return layer
+        message = f"layerId must be listed by /imagery/layers, got {layer_id!r}"
+        raise NotFoundError(message, parameter="layerId")
+
+
+def format_frame_id(time: datetime) -> str:
+    return f"{time:%Y%m%dT%H%M%SZ}"
+
+
+def build_frame(layer_id: str, frame_id: str, time: datetime) -> ImageryFrame:
+    template = f"/imagery/tiles/{layer_id}/{frame_id}/{{z}}/{{x}}/{{y}}.png"
+    return ImageryFrame(id=frame_id, time=time, tile_url_template=template)

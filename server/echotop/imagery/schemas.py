@@ -16,6 +16,7 @@ ImageryProduct = Literal[
     "lightningDensity",
 ]
 LegendUnit = Literal["dbz", "kft", "celsius", "strikeDensity"]
+FrameState = Literal["ready", "loading", "failed"]
 
 
 class LegendStop(ApiModel):
@@ -59,9 +60,21 @@ class ImageryLayers(ApiModel):
 
 
 class ImageryFrame(ApiModel):
+    id: str
     time: datetime
     tile_url_template: str = Field(description="A path with `{z}`, `{x}` and `{y}`.")
 
 
 class ImageryFrames(SourcedResponse):
     frames: list[ImageryFrame] = Field(description="From 1 to 12 frames, the oldest first.")
+
+
+class FrameReadiness(ApiModel):
+    id: str
+    state: FrameState = Field(
+        description="`ready` when every tile of the view has loaded, `failed` when one has failed."
+    )
+
+
+class ImageryReadiness(ApiModel):
+    frames: list[FrameReadiness]

@@ -1,11 +1,11 @@
-from functools import cache
+from functools import cache, lru_cache
 from io import BytesIO
 
 import shapely
 from PIL import Image, ImageDraw
-from shapely.geometry.base import BaseGeometry
 
 from echotop.geo.tiles import TILE_SIZE, TileIndex
+from echotop.imagery.areas import Area
 
 TILE_DIMENSIONS = (TILE_SIZE, TILE_SIZE)
 # A divisor of TILE_SIZE, so that the lines continue across tiles.
@@ -19,27 +19,31 @@ PLACEHOLDER_FONT_SIZE = 18
 
 
 def enlarge_ancestor(ancestor_png: bytes, ancestor_zoom: int, tile: TileIndex) -> bytes:
-    """Return the part of an ancestor tile that `tile` covers."""
+    """Return the part of an ancestor tile that `tile` covers. A transparent one is reused."""
+    ancestor = _decode_png(ancestor_png)
+    if ancestor.getbbox() is None:
+        return ancestor_png
     tiles_per_side = 1 << (tile.z - ancestor_zoom)
-    size = TILE_SIZE / tiles_per_side
+    size = ancestor.width / tiles_per_side
     left, top = tile.x % tiles_per_side * size, tile.y % tiles_per_side * size
     crop_box = (left, top, left + size, top + size)
-    image = _decode_png(ancestor_png).resize(TILE_DIMENSIONS, Image.Resampling.BILINEAR, crop_box)
-    return encode_png(image)
+    return encode_png(ancestor.resize(ancestor.size, Image.Resampling.BILINEAR, crop_box))
 
 
-def hatch_outside_coverage(png: bytes, coverage: BaseGeometry, tile: TileIndex) -> bytes:
+# In dry weather, every frame of a tile has the same bytes.
+@lru_cache(maxsize=32)
+def hatch_outside_coverage(png: bytes, area: Area, tile: TileIndex) -> bytes:
     """Draw the hatch beneath the image, so that distant echoes stay visible."""
     coverage_mask = Image.new("1", TILE_DIMENSIONS)
     draw = ImageDraw.Draw(coverage_mask)
-    for polygon in shapely.get_parts(coverage):
+    for polygon in shapely.get_parts(area.coverage):
         for ring_index, ring in enumerate(shapely.get_rings(polygon)):
             outline = [tile.convert_to_pixel(lon, lat) for lon, lat in ring.coords]
             # Every ring after the first is a gap between radars.
             draw.polygon(outline, fill=1 if ring_index == 0 else 0)
     image = _draw_hatch()
     image.paste(TRANSPARENT, mask=coverage_mask)
-    image.alpha_composite(_decode_png(png))
+    image.alpha_composite(_decode_png(png).resize(TILE_DIMENSIONS))
     return encode_png(image)
 
 
@@ -72,7 +76,7 @@ def _draw_hatch() -> Image.Image:
 
 
 def _decode_png(png: bytes) -> Image.Image:
-    return Image.open(BytesIO(png)).convert("RGBA").resize(TILE_DIMENSIONS)
+    return Image.open(BytesIO(png)).convert("RGBA")
 
 
 def encode_png(image: Image.Image) -> bytes:

@@ -8,7 +8,7 @@ from echotop.core.errors import ProviderError
 from echotop.core.settings.ai import AiSettings
 from echotop.geo.grid import GridPoint
 from echotop.geo.tiles import TileIndex
-from echotop.imagery.catalog import LAYERS
+from echotop.imagery.relay.catalog import LAYERS
 from echotop.provider_check.runner import Checks, CheckWarning, require_items
 from echotop.providers.clients import ProviderClients
 

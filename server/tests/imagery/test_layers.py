@@ -1,7 +1,7 @@
 import pytest
 import shapely
 
-from echotop.imagery.catalog import LAYERS
+from echotop.imagery.relay.catalog import LAYERS
 from tests.support.imagery import decode_png, find_tile, get_tile_url
 
 PLACES = {

@@ -156,6 +156,14 @@ async def test_iem_error_image_is_a_failure(client, providers):
     assert (await client.get(await get_tile_url(client, IEM_LAYER))).status_code == 503
 
 
+async def test_iem_layer_loads_through_the_redirects(client, providers):
+    response = await client.get(await get_tile_url(client, IEM_LAYER))
+
+    hosts = [request.url.host for request in providers.requests]
+    assert hosts == ["mesonet.agron.iastate.edu", "iem.weather.im"] * 2
+    assert decode_png(response).getbbox() is not None
+
+
 async def test_sample_storm_is_west_of_kansas_city(client):
     alpha = decode_png(await client.get(await get_tile_url(client))).getchannel("A")
 

@@ -1,4 +1,5 @@
 from io import BytesIO
+from urllib.parse import urlencode
 
 from PIL import Image
 
@@ -26,6 +27,12 @@ def find_tile(lon, lat, zoom):
 
 async def get_frames(client, layer_id=NCEP_LAYER):
     return (await client.get(f"/imagery/layers/{layer_id}/frames")).json()["frames"]
+
+
+def build_readiness_url(frame_ids, layer_id=NCEP_LAYER, **view_overrides):
+    view = {**STORM_TILE._asdict(), "columnCount": 1, "rowCount": 1, **view_overrides}
+    query = urlencode({**view, "frameId": frame_ids}, doseq=True)
+    return f"/imagery/layers/{layer_id}/readiness?{query}"
 
 
 async def get_tile_url(client, layer_id=NCEP_LAYER, tile=STORM_TILE):

@@ -8,8 +8,8 @@ from fastapi import Response
 from dev.fake_providers.imagery.rendering import render_tile
 from echotop.core.clock import Clock
 from echotop.geo.tiles import Extent
-from echotop.imagery.catalog import LAYERS
-from echotop.imagery.layer import Layer
+from echotop.imagery.relay.catalog import LAYERS
+from echotop.imagery.relay.definition import LayerDefinition
 
 EPOCH = datetime.fromtimestamp(0, UTC)
 
@@ -20,7 +20,7 @@ class Schedule(NamedTuple):
     frame_count: int
 
 
-def list_layers(source_id: str) -> dict[str, Layer]:
+def list_layers(source_id: str) -> dict[str, LayerDefinition]:
     """Return the layers of a source by the provider's name for them."""
     layers = LAYERS.values()
     return {layer.provider_layer_name: layer for layer in layers if layer.source.id == source_id}
@@ -38,6 +38,6 @@ class Archive:
         newest_time = published_until - (published_until - EPOCH) % cadence
         return [newest_time - index * cadence for index in reversed(range(schedule.frame_count))]
 
-    def render_response(self, layer: Layer, time: datetime, extent_m: Extent) -> Response:
+    def render_response(self, layer: LayerDefinition, time: datetime, extent_m: Extent) -> Response:
         hours = (time - self._start_time) / timedelta(hours=1)
         return Response(render_tile(layer, extent_m, time, hours), media_type="image/png")

@@ -7,7 +7,7 @@ from PIL import Image, ImageColor
 
 from dev.fake_providers.imagery.storm import Field, Scene
 from echotop.geo.tiles import TILE_SIZE, Extent, convert_to_lon_lat
-from echotop.imagery.layer import Layer
+from echotop.imagery.relay.definition import LayerDefinition
 from echotop.imagery.schemas import ImageryLegend
 from echotop.imagery.tile_images import encode_png
 
@@ -18,7 +18,7 @@ COLOR_COUNT = 61
 TRANSPARENT_INDEX = COLOR_COUNT
 
 
-def render_tile(layer: Layer, extent_m: Extent, time: datetime, hours: float) -> bytes:
+def render_tile(layer: LayerDefinition, extent_m: Extent, time: datetime, hours: float) -> bytes:
     min_x, min_y, max_x, max_y = extent_m
     fractions = (np.arange(TILE_SIZE) + 0.5) / TILE_SIZE
     xs, ys = min_x + fractions * (max_x - min_x), max_y - fractions * (max_y - min_y)
@@ -29,7 +29,7 @@ def render_tile(layer: Layer, extent_m: Extent, time: datetime, hours: float) ->
     return _apply_legend(_compute_levels(layer, scene), layer.legend)
 
 
-def _compute_levels(layer: Layer, scene: Scene) -> Field:
+def _compute_levels(layer: LayerDefinition, scene: Scene) -> Field:
     """Return each pixel's position on the legend, from 0 to 1, or NaN where it is transparent."""
     if layer.kind == "satellite":
         return scene.compute_cloud_height()

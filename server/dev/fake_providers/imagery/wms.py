@@ -5,7 +5,7 @@ from fastapi import APIRouter, Response
 from PIL import Image
 
 from dev.fake_providers.imagery.archive import Archive, Schedule, list_layers
-from echotop.imagery.layer import Layer
+from echotop.imagery.relay.definition import LayerDefinition
 from echotop.imagery.tile_images import TILE_DIMENSIONS, encode_png
 
 RADAR_SCHEDULE = Schedule(cadence_minutes=2, latency_minutes=2, frame_count=60)
@@ -19,14 +19,14 @@ SCHEDULES_BY_AREA = {
 def create_wms_router(archive: Archive, source_id: str, path: str) -> APIRouter:
     router = APIRouter()
 
-    def list_times(layer: Layer) -> list[datetime]:
+    def list_times(layer: LayerDefinition) -> list[datetime]:
         if layer.kind != "radar":
             return archive.list_times(SCHEDULES_BY_AREA[layer.area.name])
         # Radar times are irregular, so a client cannot calculate them.
         times = archive.list_times(RADAR_SCHEDULE)
         return [time + timedelta(seconds=time.minute % 17) for time in times]
 
-    def describe_layer(name: str, layer: Layer) -> str:
+    def describe_layer(name: str, layer: LayerDefinition) -> str:
         times = ",".join(f"{time:%Y-%m-%dT%H:%M:%S}.000Z" for time in list_times(layer))
         return f'<Layer><Name>{name}</Name><Dimension name="time">{times}</Dimension></Layer>'
 

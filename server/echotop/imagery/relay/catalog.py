@@ -1,11 +1,9 @@
 from collections.abc import Iterator
 from dataclasses import replace
-from functools import cache
 
-from echotop.core.errors import NotFoundError
 from echotop.imagery import areas, legends
-from echotop.imagery.layer import Layer
-from echotop.imagery.schemas import ImageryLayers, ImageryLegend, ImageryProduct
+from echotop.imagery.relay.definition import LayerDefinition
+from echotop.imagery.schemas import ImageryLegend, ImageryProduct
 from echotop.providers.imagery import sources
 
 NCEP_PRODUCTS: list[tuple[ImageryProduct, str, ImageryLegend]] = [
@@ -28,10 +26,10 @@ GIBS_BANDS: list[tuple[ImageryProduct, areas.Area, str, int]] = [
 ]
 
 
-def _list_radar_layers() -> Iterator[Layer]:
+def _list_radar_layers() -> Iterator[LayerDefinition]:
     for product, suffix, legend in NCEP_PRODUCTS:
         for area in areas.RADAR_AREAS:
-            yield Layer(
+            yield LayerDefinition(
                 kind="radar",
                 product=product,
                 source=sources.NCEP,
@@ -43,7 +41,7 @@ def _list_radar_layers() -> Iterator[Layer]:
                 frame_interval_minutes=6,
                 max_delay_minutes=15,
             )
-    yield Layer(
+    yield LayerDefinition(
         kind="radar",
         product="reflectivity",
         source=sources.IEM,
@@ -56,11 +54,11 @@ def _list_radar_layers() -> Iterator[Layer]:
     )
 
 
-def _list_satellite_layers() -> Iterator[Layer]:
+def _list_satellite_layers() -> Iterator[LayerDefinition]:
     for product, band, native_zoom in NOWCOAST_BANDS:
         yield _build_nowcoast_layer(product, band, native_zoom)
     for product, area, name, native_zoom in GIBS_BANDS:
-        yield Layer(
+        yield LayerDefinition(
             kind="satellite",
             product=product,
             source=sources.GIBS,
@@ -82,8 +80,8 @@ def _list_satellite_layers() -> Iterator[Layer]:
         )
 
 
-def _build_nowcoast_layer(product: ImageryProduct, band: str, native_zoom: int) -> Layer:
-    return Layer(
+def _build_nowcoast_layer(product: ImageryProduct, band: str, native_zoom: int) -> LayerDefinition:
+    return LayerDefinition(
         kind="satellite",
         product=product,
         source=sources.NOWCOAST,
@@ -96,7 +94,7 @@ def _build_nowcoast_layer(product: ImageryProduct, band: str, native_zoom: int) 
     )
 
 
-LIGHTNING_LAYER = Layer(
+LIGHTNING_LAYER = LayerDefinition(
     kind="lightning",
     product="lightningDensity",
     source=sources.NOWCOAST,
@@ -112,15 +110,3 @@ LIGHTNING_LAYER = Layer(
 LAYERS = {
     layer.id: layer for layer in (*_list_radar_layers(), *_list_satellite_layers(), LIGHTNING_LAYER)
 }
-
-
-@cache
-def build_layer_list() -> ImageryLayers:
-    return ImageryLayers(layers=[layer.convert_to_schema() for layer in LAYERS.values()])
-
-
-def get_layer(layer_id: str) -> Layer:
-    if layer_id not in LAYERS:
-        message = f"layerId must be listed by /imagery/layers, got {layer_id!r}"
-        raise NotFoundError(message, parameter="layerId")
-    return LAYERS[layer_id]
