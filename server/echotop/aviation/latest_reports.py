@@ -1,5 +1,6 @@
 from collections.abc import Iterable
 from datetime import datetime, timedelta
+from functools import lru_cache
 from typing import NamedTuple
 
 from echotop.reports.decoder import decode_report
@@ -17,11 +18,12 @@ class RawReport(NamedTuple):
 ReportsByStation = dict[str, RawReport]
 
 
+# One station map request decodes up to 300 reports, most of them unchanged since the last.
+@lru_cache(maxsize=2048)
 def decode_raw_report(raw_report: RawReport) -> AviationReport:
     report = decode_report(raw_report.text, raw_report.time)
     # Military TAFs omit the issue time, and any time group can be malformed.
-    report.observed_at = report.observed_at or raw_report.time
-    return report
+    return report.model_copy(update={"observed_at": report.observed_at or raw_report.time})
 
 
 def list_weather_codes(metar: AviationReport) -> list[str]:

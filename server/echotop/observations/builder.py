@@ -6,7 +6,6 @@ from echotop.core.schemas import SourcedResponse
 from echotop.observations.observation import Observation
 from echotop.observations.report_checks import apply_report_checks
 from echotop.observations.schemas import (
-    ObservationField,
     ObservationReport,
     ObservationRow,
     ObservationSeries,
@@ -15,8 +14,9 @@ from echotop.observations.schemas import (
 )
 from echotop.observations.step_checks import apply_step_checks
 from echotop.observations.timeline import ReceivedReport, decode_observations, find_missed_times
+from echotop.reports.schemas import MeasuredField
 
-FIELDS: tuple[ObservationField, ...] = get_args(ObservationField)
+FIELDS: tuple[MeasuredField, ...] = get_args(MeasuredField)
 
 
 class StationHistory(SourcedResponse):
@@ -52,7 +52,7 @@ def build_series(history: StationHistory, hours: int) -> ObservationSeries:
     )
 
 
-def _build_row(observation: Observation, field: ObservationField, index: int) -> ObservationRow:
+def _build_row(observation: Observation, field: MeasuredField, index: int) -> ObservationRow:
     value, reasons = observation.values.get(field), observation.reasons[field]
     unflagged_status: QcStatus = "missing" if value is None else "pass"
     return ObservationRow(
@@ -81,7 +81,7 @@ def _build_report(observation: Observation) -> ObservationReport:
     )
 
 
-def _summarize_field(rows: list[ObservationRow], field: ObservationField) -> QcSummary:
+def _summarize_field(rows: list[ObservationRow], field: MeasuredField) -> QcSummary:
     counts = Counter(row.qc for row in rows if row.field == field)
     return QcSummary(
         field=field,

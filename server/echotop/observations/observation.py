@@ -4,13 +4,13 @@ from collections import defaultdict
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 
-from echotop.observations.schemas import ObservationField, QcReason
-from echotop.reports.schemas import AviationReport
+from echotop.observations.schemas import QcReason
+from echotop.reports.schemas import AviationReport, MeasuredField
+from echotop.reports.validation.values import is_in_range
 
-MAX_REMARK_DIFFERENCE_C = 1
 MAX_TIME_DIFFERENCE = timedelta(minutes=10)
 
-FieldValues = dict[ObservationField, float | None]
+FieldValues = dict[MeasuredField, float | None]
 
 
 @dataclass
@@ -20,7 +20,7 @@ class Observation:
     time: datetime
     report: AviationReport | None = None
     values: FieldValues = field(default_factory=dict)
-    reasons: defaultdict[ObservationField, list[QcReason]] = field(
+    reasons: defaultdict[MeasuredField, list[QcReason]] = field(
         default_factory=lambda: defaultdict(list)
     )
 
@@ -36,16 +36,11 @@ def create_observation(time: datetime, report: AviationReport) -> Observation:
     return Observation(time, report, values)
 
 
-def has_remark_mismatch(body_c: float | None, remark_c: float | None) -> bool:
-    if body_c is None or remark_c is None:
-        return False
-    return abs(body_c - remark_c) > MAX_REMARK_DIFFERENCE_C
-
-
 def has_time_mismatch(report: AviationReport, provider_time: datetime) -> bool:
     return abs((report.observed_at or provider_time) - provider_time) > MAX_TIME_DIFFERENCE
 
 
-def _select_temperature(body_c: float | None, remark_c: float | None) -> float | None:
-    """Prefer the remark, which has tenths of a degree, unless it contradicts the body."""
-    return body_c if remark_c is None or has_remark_mismatch(body_c, remark_c) else remark_c
+def _select_temperature(body_c: float | None, precise_c: float | None) -> float | None:
+    """Prefer `precise_c`, but keep an out-of-range `body_c`, which the checks refer to."""
+    is_body_invalid = body_c is not None and not is_in_range("temperature", body_c)
+    return body_c if precise_c is None or is_body_invalid else precise_c

@@ -4,9 +4,8 @@ from typing import Literal
 from pydantic import Field
 
 from echotop.core.schemas import ApiModel, SourcedResponse
-from echotop.reports.schemas import Bound
+from echotop.reports.schemas import Bound, MeasuredField
 
-ObservationField = Literal["temperature", "dew_point", "wind", "visibility", "altimeter"]
 QcStatus = Literal["pass", "suspect", "missing"]
 QcReasonCode = Literal[
     "out_of_range",
@@ -33,7 +32,7 @@ class QcReason(ApiModel):
 
 class ObservationRow(ApiModel):
     time: datetime
-    field: ObservationField
+    field: MeasuredField
     value: float | None = Field(description="°C, knots, statute miles or hPa.")
     qc: QcStatus
     reasons: list[QcReason]
@@ -52,7 +51,7 @@ class ObservationReport(ApiModel):
 
 
 class QcSummary(ApiModel):
-    field: ObservationField
+    field: MeasuredField
     pass_count: int
     suspect_count: int
     missing_count: int

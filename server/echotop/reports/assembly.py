@@ -1,12 +1,19 @@
 """Assembly of the fields that every report type has."""
 
+from collections.abc import Iterable
 from datetime import datetime
 from hashlib import blake2s
 from typing import NamedTuple
 
 from echotop.reports.conditions import ConditionFields
 from echotop.reports.rules import Group
-from echotop.reports.schemas import AviationReport, ReportGroup, ReportType, Section
+from echotop.reports.schemas import (
+    AviationReport,
+    ReportGroup,
+    ReportType,
+    ReportValidationError,
+    Section,
+)
 
 # Keyed by the first two letters, so that CC covers CCA, CCB and so on.
 MODIFIER_FLAGS = {
@@ -32,6 +39,7 @@ def build_report(
     parts: list[ReportPart],
     observed_at: datetime | None,
     conditions: ConditionFields,
+    errors: Iterable[ReportValidationError],
     **type_specific_fields: object,
 ) -> AviationReport:
     groups = [
@@ -45,6 +53,7 @@ def build_report(
         "raw": raw,
         "groups": groups,
         "observed_at": observed_at,
+        "validation_errors": sorted(errors, key=lambda error: error.group_indexes),
         **_collect_header_fields(parts),
         **conditions,
         **type_specific_fields,

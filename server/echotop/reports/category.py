@@ -8,6 +8,7 @@ from echotop.reports.schemas import CategoryReason, CloudLayer, FlightCategory, 
 
 CATEGORIES_WORST_FIRST: list[FlightCategory] = ["LIFR", "IFR", "MVFR", "Unknown", "VFR"]
 CEILING_COVERS = {"BKN", "OVC", "VV"}
+CLEAR_COVERS = {"SKC", "CLR", "NSC", "NCD"}
 MAX_MVFR_CEILING_FT = 3000
 
 

@@ -1,6 +1,5 @@
 """Wind, visibility, weather and sky: the elements that METAR and TAF share."""
 
-import re
 from typing import TypedDict
 
 from echotop.reports.category import (
@@ -28,13 +27,11 @@ from echotop.reports.schemas import (
     ReportWeather,
     ReportWind,
 )
+from echotop.reports.undecoded import has_undecoded_ceiling, has_undecoded_visibility
 
 CONDITION_RULES = [*WIND_RULES, *CLOUD_RULES, *VISIBILITY_RULES, *WEATHER_RULES]
 UNKNOWN_CONDITIONS = Conditions()
-
-# Includes transposed letters and a zero for the letter O.
-_CEILING_COVER = re.compile("BKN|BNK|[O0]VC|OCV|VV")
-_VISIBILITY_SHAPE = re.compile(r"\S*\dSM|\d{3}M?")
+INSTRUMENT_CATEGORIES = {"IFR", "LIFR"}
 
 
 class ConditionFields(TypedDict, total=False):
@@ -59,7 +56,9 @@ def build_conditions(
     """Take each element from `groups`, or from `inherited` when `groups` do not state it."""
     texts = [group.text for group in groups]
     has_unknown_group = "unknown" in [group.kind for group in groups]
-    visibility = _find_visibility(groups)
+    is_ceiling_undecoded = has_unknown_group and has_undecoded_ceiling(groups)
+    is_visibility_undecoded = has_unknown_group and has_undecoded_visibility(groups)
+    visibility = _find_visibility(groups) or inherited.visibility
     layers = filter_values(groups, CloudLayer)
     weather = filter_values(groups, ReportWeather)
     if "CAVOK" in texts:
@@ -67,22 +66,27 @@ def build_conditions(
         layers = [layer for layer in layers if layer.cover] or [decode_clear_sky("NSC")]
     elif "NSW" not in texts:
         weather = weather or inherited.weather
-    if visibility is None and not _has_malformed_visibility(groups):
-        visibility = inherited.visibility
+    if is_visibility_undecoded:
+        visibility = None
     if layers:
         ceiling = compute_ceiling(layers)
     else:
         ceiling = Ceiling(inherited.ceiling_ft, inherited.is_ceiling_known)
-    if has_unknown_group and _has_malformed_ceiling(groups):
-        ceiling = ceiling._replace(is_known=False)
+    if is_ceiling_undecoded:
+        is_low = categorize_ceiling(ceiling) in INSTRUMENT_CATEGORIES
+        ceiling = Ceiling(ceiling.height_ft if is_low else None, is_known=False)
     ceiling_category = categorize_ceiling(ceiling)
     visibility_category = categorize_visibility(visibility)
     category, category_reason = combine_categories(ceiling_category, visibility_category)
+    if category == "MVFR" and (is_ceiling_undecoded or is_visibility_undecoded):
+        # The undecoded group could state IFR conditions.
+        category = "Unknown"
+        category_reason = "ceiling_unknown" if is_ceiling_undecoded else "visibility_unknown"
     return {
         "wind": _find_wind(groups) or inherited.wind,
         "visibility": visibility,
         "weather": weather,
-        "cloud_layers": layers or inherited.cloud_layers,
+        "cloud_layers": layers if layers or is_ceiling_undecoded else inherited.cloud_layers,
         "ceiling_ft": ceiling.height_ft,
         "is_ceiling_known": ceiling.is_known,
         "vis_sm": visibility.distance_sm if visibility else None,
@@ -91,20 +95,6 @@ def build_conditions(
         "category": category,
         "category_reason": category_reason,
     }
-
-
-def _has_malformed_ceiling(groups: list[Group]) -> bool:
-    """Return whether an undecoded layer, such as `OVC08`, precedes every decoded ceiling."""
-    for group in groups:
-        if group.kind in ("cloud", "unknown") and _CEILING_COVER.search(group.text):
-            return group.kind == "unknown"
-    return False
-
-
-def _has_malformed_visibility(groups: list[Group]) -> bool:
-    return any(
-        group.kind == "unknown" and _VISIBILITY_SHAPE.fullmatch(group.text) for group in groups
-    )
 
 
 def _find_wind(groups: list[Group]) -> ReportWind | None:
@@ -117,7 +107,8 @@ def _find_wind(groups: list[Group]) -> ReportWind | None:
 
 def _find_visibility(groups: list[Group]) -> ReportVisibility | None:
     """A directional visibility applies only when there is no prevailing visibility."""
-    if prevailing := find_value(groups, ReportVisibility):
-        return prevailing
+    if prevailing := filter_values(groups, ReportVisibility):
+        # Beside a visibility in miles, four digits are more likely a time than meters.
+        return next((item for item in prevailing if item.unit == "sm"), prevailing[0])
     directional = find_value(groups, DirectionalVisibility)
     return directional.visibility if directional else None

@@ -1,68 +1,68 @@
-"""Entry point of the report decoder."""
+"""Entry points of the report decoder.
 
-import re
+`reference_time` is an aware time near the report's own; it supplies the month and year.
+"""
+
 from collections.abc import Callable
 from datetime import UTC, datetime
 
-from echotop.reports.aircraft.airep import AIREP_START, decode_airep
-from echotop.reports.aircraft.pirep import PIREP_START, decode_pirep
+from echotop.core.errors import InvalidInputError
+from echotop.reports.aircraft.airep import decode_airep
+from echotop.reports.aircraft.pirep import decode_pirep
+from echotop.reports.detection.boundaries import extract_report
+from echotop.reports.detection.headers import find_headers
+from echotop.reports.detection.normalization import normalize_characters, normalize_pasted_text
 from echotop.reports.metar import decode_metar
-from echotop.reports.schemas import AviationReport, DecodeResponse, ReportGroup
-from echotop.reports.taf.decoder import TAF_START, decode_taf
+from echotop.reports.schemas import AviationReport, DecodeResponse, ReportType
+from echotop.reports.taf.decoder import decode_taf
 
-DECODERS = [(TAF_START, decode_taf), (PIREP_START, decode_pirep), (AIREP_START, decode_airep)]
-FURTHER_REPORT_MESSAGE = "This is a second report. Paste it on its own to decode it."
+DECODERS: dict[ReportType, Callable[[str, datetime], AviationReport]] = {
+    "METAR": decode_metar,
+    "TAF": decode_taf,
+    "PIREP": decode_pirep,
+    "AIREP": decode_airep,
+}
+TYPES_BY_PREFIX: dict[str, ReportType] = {"TAF ": "TAF", "ARP ": "AIREP", "ARS ": "AIREP"}
 
-# Control characters, zero-width characters and unpaired surrogates.
-_INVISIBLE_CHARACTER = re.compile(r"[\x00-\x1f\u200b-\u200f\u2060\ufeff\ud800-\udfff]")
-_REPORT_TIME = re.compile(r" \d{6}Z (?:AUTO|COR|\d{4}/\d{4}|(?:\d{3}|VRB)\d\d)")
-_HEADER_END = re.compile(r" (?:(?:METAR|SPECI|TAF|AMD|COR) ){0,2}[A-Z][A-Z0-9]{3}$")
 
+class NoReportFoundError(InvalidInputError):
+    code = "no_report_found"
 
-def decode_pasted_text(raw: str, reference_time: datetime) -> DecodeResponse:
-    report = decode_report(raw, reference_time)
-    return DecodeResponse(**vars(report), reports=[report])
+    def __init__(self) -> None:
+        super().__init__(
+            "raw must contain a METAR, SPECI, TAF, PIREP or AIREP, "
+            "such as KMCI 141753Z 18005KT 10SM CLR 24/12 A2992",
+            parameter="raw",
+        )
 
 
 def decode_report(raw: str, reference_time: datetime) -> AviationReport:
-    """Decode a report of any type. No value of `raw` raises an exception.
+    """Decode one provider record, whose header can be malformed. No value of `raw` raises."""
+    text = " ".join(normalize_characters(raw).replace("=", " ").split())
+    headers = find_headers(text)
+    report_type = headers[0].report_type if headers else TYPES_BY_PREFIX.get(text[:4], "METAR")
+    if len(headers) > 1:
+        # A report without its `=` arrives joined to the next report of its bulletin.
+        text = text[: headers[1].start].rstrip()
+    return DECODERS[report_type](text, reference_time.astimezone(UTC))
 
-    `reference_time` is an aware time near the report's own; it supplies the month and year.
-    """
-    text = _normalize_text(raw)
-    first_text, further_text = _split_reports(text)
-    report = _select_decoder(text)(first_text, reference_time.astimezone(UTC))
-    if further_text:
-        report.raw = text
-        report.groups.append(
-            ReportGroup(
-                text=further_text,
-                section="remarks",
-                kind="remark",
-                decoded_text=FURTHER_REPORT_MESSAGE,
-            )
+
+def decode_pasted_text(raw: str, reference_time: datetime) -> DecodeResponse:
+    """Find and decode each report in `raw`. Raise NoReportFoundError when there is none."""
+    text = normalize_pasted_text(raw)
+    headers = find_headers(text)
+    if not headers:
+        raise NoReportFoundError
+    reports = []
+    remaining_texts = [text[: headers[0].start]]
+    end_offsets = [*(header.start for header in headers[1:]), len(text)]
+    for (start, header_end, report_type), end in zip(headers, end_offsets, strict=True):
+        report_text, remaining_text = extract_report(
+            text[start:end], report_type, header_end - start
         )
-    return report
-
-
-def _select_decoder(text: str) -> Callable[[str, datetime], AviationReport]:
-    if text.startswith(("METAR ", "SPECI ")):
-        return decode_metar
-    return next((decode for start, decode in DECODERS if start.match(text)), decode_metar)
-
-
-def _split_reports(text: str) -> tuple[str, str]:
-    """Return the first report and the rest, whose values must not mix with the first's."""
-    if text.count("Z ") < 2:
-        return text, ""
-    times = list(_REPORT_TIME.finditer(text))
-    header = _HEADER_END.search(text, times[0].end(), times[1].start()) if len(times) > 1 else None
-    if header is None:
-        return text, ""
-    return text[: header.start()], text[header.start() + 1 :]
-
-
-def _normalize_text(raw: str) -> str:
-    text = raw if raw.isprintable() else _INVISIBLE_CHARACTER.sub(" ", raw)
-    text = text.upper().replace("–", "-").replace("−", "-")
-    return " ".join(text.replace("= ", " ").split()).strip("=; ")
+        reports.append(DECODERS[report_type](report_text, reference_time.astimezone(UTC)))
+        remaining_texts.append(remaining_text)
+    ignored_texts = [
+        " ".join(text.split()) for text in remaining_texts if any(map(str.isalnum, text))
+    ]
+    return DecodeResponse(**vars(reports[0]), reports=reports, ignored_texts=ignored_texts)

@@ -21,8 +21,8 @@ MODIFIERS = {
 }
 
 _HEADER_PATTERN = re.compile(
-    r"(?P<prefix>(?:[\d/]{10} \d\d:\d\d )?(?:(?:METAR|SPECI|TAF|COR|AMD|RTD)(?: |$)){0,4})"
-    r"(?P<station>(?!AUTO)[A-Z][A-Z0-9]{3}(?= [\d/]| (?:VRB|AUTO|COR|AMD|NIL|CNL|TAF))"
+    r"(?P<prefix>(?:(?:METAR|SPECI|TAF|COR|AMD|RTD)(?: |$)){0,4})"
+    r"(?P<station>(?!AUTO)[A-Z][A-Z0-9]{3}(?= [\d/]| (?:VRB|AUTO|COR|AMD|NIL|CNL|TAF|METAR|SPECI))"
     r"|[A-Z0-9]{3,4}(?= \d{6}Z))?"
 )
 
@@ -39,6 +39,10 @@ def scan_with_header(text: str, table: RuleTable) -> list[Group]:
         return table.scan_groups(text)
     station = Group(match["station"], "station", f"Station {match['station']}")
     return [*table.scan_groups(match["prefix"]), station, *table.scan_groups(text[match.end() :])]
+
+
+def get_station_id(groups: list[Group]) -> str:
+    return next((group.text for group in groups if group.kind == "station"), "")
 
 
 def create_time_rule(verb: str) -> Rule:
@@ -58,6 +62,4 @@ HEADER_RULES = [
     create_lookup_rule("report_type", REPORT_TYPES),
     create_lookup_rule("modifier", MODIFIERS),
     Rule("modifier", "(CC|AA|RR)([A-Z])", _describe_sequence),
-    # Text files of reports have this line before each one.
-    Rule("time", r"(\d{4})/(\d\d)/(\d\d) (\d\d:\d\d)", "Filed on {}-{}-{} at {} UTC"),
 ]

@@ -1,7 +1,6 @@
 """Groups whose meaning depends on the country of the station."""
 
 import re
-from dataclasses import replace
 from typing import NamedTuple
 
 from echotop.reports.elements.supplementary import QFE_LABEL
@@ -42,4 +41,4 @@ def _apply_rule(rule: NationalRule, group: Group) -> Group:
         return group
     if rule.template is None:
         return Group(group.text)
-    return replace(group, decoded_text=rule.template.format(*match.groups()))
+    return group._replace(decoded_text=rule.template.format(*match.groups()))

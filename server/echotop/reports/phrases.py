@@ -2,8 +2,8 @@
 
 from echotop.reports.formatting import capitalize_first
 from echotop.reports.rules import (
+    GroupDecoder,
     InvalidGroupError,
-    Meaning,
     Rule,
     RuleTable,
     build_alternation,
@@ -11,8 +11,8 @@ from echotop.reports.rules import (
 )
 from echotop.reports.schemas import GroupKind
 
-# A pattern and its meaning, as in a Rule.
-Term = tuple[str, Meaning]
+# A pattern and its decoder, as in a Rule.
+Term = tuple[str, GroupDecoder]
 
 MAX_PREFIX_COUNT = 3
 MAX_DETAIL_COUNT = 16
@@ -37,9 +37,9 @@ class Vocabulary:
         return expansions
 
 
-def create_word_term(meanings: dict[str, str]) -> Term:
-    """Each key of `meanings` lists the spellings of one word, separated by `|`."""
-    by_spelling = {word: text for words, text in meanings.items() for word in words.split("|")}
+def create_word_term(descriptions: dict[str, str]) -> Term:
+    """Each key of `descriptions` lists the spellings of one word, separated by `|`."""
+    by_spelling = {word: text for words, text in descriptions.items() for word in words.split("|")}
     return f"({build_alternation(by_spelling)})", by_spelling.__getitem__
 
 

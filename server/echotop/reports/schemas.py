@@ -50,6 +50,7 @@ GroupKind = Literal[
     "remark",
     "unknown",
 ]
+MeasuredField = Literal["temperature", "dew_point", "wind", "visibility", "altimeter"]
 ValidationCode = Literal[
     "out_of_range",
     "gust_below_wind",
@@ -75,7 +76,7 @@ ValidationCode = Literal[
 
 # A dataclass is several times cheaper to construct than a model, and a report has many groups.
 @with_config(ApiModel.model_config)
-@dataclass(slots=True)
+@dataclass(frozen=True)
 class ReportGroup:
     """One or more tokens that have one meaning."""
 
@@ -86,16 +87,20 @@ class ReportGroup:
     period_index: Annotated[int | None, Field(description="Index into a TAF's `periods`.")] = None
 
 
-class ReportValidationError(ApiModel):
+class FrozenModel(ApiModel):
+    model_config = ConfigDict(frozen=True)
+
+
+class ReportValidationError(FrozenModel):
     code: ValidationCode
     group_indexes: list[int] = Field(description="Into `groups`. Empty for a missing group.")
     message: str = Field(description="For display, in English.")
+    # Observation review reads these two. They are not serialized.
+    suspect_fields: tuple[MeasuredField, ...] = Field(default=(), exclude=True)
+    compared_value: float | None = Field(default=None, exclude=True)
 
 
-class ReportElement(ApiModel):
-    # Reports share memoized instances.
-    model_config = ConfigDict(frozen=True)
-
+class ReportElement(FrozenModel):
     description: str = Field(description="The value in plain English.")
 
 
@@ -133,7 +138,7 @@ class ReportAltimeter(ReportElement):
     unit: Literal["hPa", "inHg"] = Field(description="The unit that the report uses.")
 
 
-class Conditions(ApiModel):
+class Conditions(FrozenModel):
     wind: ReportWind | None = None
     visibility: ReportVisibility | None = None
     weather: list[ReportWeather] = Field(default_factory=list)
@@ -189,7 +194,9 @@ class AviationReport(Conditions):
     is_urgent: bool = False
     temp_c: float | None = None
     dew_point_c: float | None = None
-    precise_temp_c: float | None = Field(default=None, description="From the remark T group.")
+    precise_temp_c: float | None = Field(
+        default=None, description="From the remark T group, unless it contradicts the body."
+    )
     precise_dew_point_c: float | None = None
     altimeter: ReportAltimeter | None = None
     sea_level_pressure_hpa: float | None = None

@@ -31,6 +31,12 @@ def resolve_time_of_day(digits: str, reference_time: datetime) -> datetime:
     return time if time <= limit else time - timedelta(days=1)
 
 
+def resolve_next_time(digits: str, earliest_time: datetime) -> datetime:
+    """Return the first `hh[mm]` that is not before `earliest_time`."""
+    time = earliest_time.replace(hour=int(digits[:2]) % 24, minute=int(digits[2:] or 0))
+    return time if time >= earliest_time else time + timedelta(days=1)
+
+
 def _build_time(digits: str, reference_time: datetime, month_offset: int) -> datetime | None:
     month_count = reference_time.year * 12 + reference_time.month - 1 + month_offset
     year, month, day = month_count // 12, month_count % 12 + 1, int(digits[:2])

@@ -19,9 +19,41 @@ async def test_reference_time_supplies_month_and_year(client):
 
 
 async def test_accepts_4000_characters(client):
-    response = await client.post("/aviation/decode", json={"raw": "X" * 4000})
+    response = await client.post("/aviation/decode", json={"raw": f"{RAW} ".ljust(4000, "X")})
 
-    assert (response.status_code, response.json()["category"]) == (200, "Unknown")
+    assert (response.status_code, response.json()["raw"]) == (200, RAW)
+
+
+async def test_lists_every_report_and_the_ignored_text(client):
+    raw = f"Weather for today\n{RAW}\nKSTL 141751Z 27010KT 10SM CLR 20/10 A3001"
+
+    body = (await client.post("/aviation/decode", json={"raw": raw})).json()
+
+    assert [report["stationIcao"] for report in [body, *body["reports"]]] == [
+        "KMCI",
+        "KMCI",
+        "KSTL",
+    ]
+    assert body["ignoredTexts"] == ["WEATHER FOR TODAY"]
+
+
+async def test_returns_validation_errors(client):
+    response = await client.post("/aviation/decode", json={"raw": RAW.replace("18/17", "14/18")})
+
+    assert response.json()["validationErrors"] == [
+        {
+            "code": "dew_point_above_temperature",
+            "groupIndexes": [8],
+            "message": "The dew point is above the temperature.",
+        }
+    ]
+
+
+async def test_text_without_a_report_is_rejected_with_the_accepted_types(client):
+    response = await client.post("/aviation/decode", json={"raw": "Lunch is at 1200"})
+
+    assert (response.status_code, response.json()["code"]) == (422, "no_report_found")
+    assert "METAR, SPECI, TAF, PIREP or AIREP" in response.json()["message"]
 
 
 @pytest.mark.parametrize(

@@ -108,3 +108,13 @@ def test_misdated_report_is_suspect_and_replaces_nothing():
 
     assert [row.qc for row in series.rows] == ["pass"] * 5 + ["suspect"] * 5
     assert series.rows[-1].reasons[0].group_text == "131753Z"
+
+
+def test_gust_far_above_the_wind_is_suspect():
+    assert list_failures(check_report(wind="27010G150KT")) == [("wind", 10, "implausible_gust")]
+
+
+def test_visibility_that_contradicts_the_weather_is_suspect():
+    series = check_report(visibility="10SM FG")
+
+    assert list_failures(series) == [("visibility", 10, "weather_visibility_mismatch")]

@@ -51,3 +51,16 @@ def test_limit_scales_with_intervals_above_one_hour_only(interval_hours, tempera
     earlier = build_received_report(interval_hours, temperatures=temperatures)
 
     assert list_failures(check_reports([earlier, build_received_report(0)])) == []
+
+
+@pytest.mark.parametrize("sample_count", [2, 4])
+def test_spike_of_several_samples_flags_each_and_neither_neighbor(sample_count):
+    series = check_hourly_groups("temperatures", ["10/00", *["35/00"] * sample_count, "10/00"])
+
+    assert list_failures(series) == [("temperature", 35, "spike")] * sample_count
+
+
+def test_step_with_a_gradual_return_is_not_a_spike():
+    series = check_hourly_groups("temperatures", ["30/00", "17/00", "18/00", "24/00", "30/00"])
+
+    assert list_failures(series) == [("temperature", 17, "step")]

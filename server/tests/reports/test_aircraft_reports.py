@@ -107,3 +107,34 @@ def test_english_word_is_not_a_cloud_type():
     report = decode_text("MCI UA /OV MCI/RM DURD BEGAN AS MOD CHOP")
 
     assert list_undecoded_texts(report) == ["BEGAN AS"]
+
+
+@pytest.mark.parametrize(
+    ("sky", "expected_bases_ft"),
+    [
+        ("SCT040/BKN080", [4000, 8000]),
+        ("SCT040 / BKN080", [4000, 8000]),
+        ("BKN020-TOP050/OVC070-TOP090/CLR ABV", [2000, 7000]),
+        ("020 BKN 050/070 OVC", [2000, 7000]),
+        ("SCT/BKN030", [3000]),
+    ],
+)
+def test_slash_separates_cloud_layers(sky, expected_bases_ft):
+    report = decode_text(f"MCI UA /OV MCI/SK {sky}/TA 05")
+
+    assert [layer.base_ft for layer in report.cloud_layers] == expected_bases_ft
+    assert list_undecoded_texts(report) == []
+
+
+@pytest.mark.parametrize(
+    "remark",
+    ["NO TURB OR LLWS", "NO TURB, LLWS", "NO SIG TURB", "LLWS NOT OBSERVED", "WITHOUT LLWS"],
+)
+def test_partly_decoded_negation_is_undecoded(remark):
+    assert list_undecoded_texts(decode_text(f"MCI UA /OV MCI/RM {remark}")) == [f"/RM {remark}"]
+
+
+def test_negation_ends_with_its_sentence():
+    report = decode_text("MCI UA /OV MCI/RM NO TURB OR LLWS. TOPS 080")
+
+    assert list_undecoded_texts(report) == ["/RM NO TURB OR LLWS."]

@@ -116,3 +116,34 @@ def test_ceiling_is_lowest_broken_overcast_or_obscured_layer(sky, expected_ft):
     report = decode_metar_body(f"10SM {sky}")
 
     assert (report.ceiling_ft, report.is_ceiling_known) == (expected_ft, True)
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        "10SM FEW004 BRK008",
+        "10SM FEW004 BROKEN",
+        "10SM FEW004 BKN 008",
+        "10SM B8N008 SCT100",
+        "10SM BRK008 OVC020",
+        "4SM BR FEW004 BRK008",
+        "1/2SN OVC020",
+        "1/ 4SM FG OVC040",
+    ],
+)
+def test_undecoded_group_in_ceiling_or_visibility_position_gives_unknown(body):
+    assert decode_metar_body(f"18005KT {body} 05/03 A3001").category == "Unknown"
+
+
+@pytest.mark.parametrize(
+    ("body", "expected"),
+    [
+        ("1805KT 10SM FEW040", "VFR"),
+        ("10SM TSSHRA FEW040CB", "VFR"),
+        ("10SM BKN040 BRK080", "VFR"),
+        ("10SM FEW040 05/03 A3001 XYZZY", "VFR"),
+        ("10SM BRK002 OVC008", "IFR"),
+    ],
+)
+def test_undecoded_group_that_cannot_hide_ifr_keeps_the_category(body, expected):
+    assert decode_metar_body(body).category == expected

@@ -112,3 +112,59 @@ def test_malformed_visibility_is_not_inherited(visibility):
     report = decode_taf_body(f"18010KT P6SM SKC TEMPO 1420/1422 {visibility} FG")
 
     assert (report.periods[1].vis_sm, report.periods[1].category) == (None, "Unknown")
+
+
+@pytest.mark.parametrize(
+    ("change", "expected_range"),
+    [
+        ("TEMPO 1822", "141800/142200"),
+        ("PROB30 2202", "142200/150200"),
+        ("TEMPO 1420 1422", "142000/142200"),
+        ("BECMG 0406", "150400/160000"),
+        ("FM0230", "150230/160000"),
+    ],
+)
+def test_four_digit_change_times_are_not_a_visibility(change, expected_range):
+    period = decode_taf_body(f"{BASE} {change} 1/2SM FG").periods[1]
+
+    assert (format_range(period), period.vis_sm) == (expected_range, 0.5)
+
+
+def test_six_digit_validity_ends_on_the_next_day():
+    assert format_range(decode_text(f"TAF KMCI 141720Z 141818 {BASE}")) == "141800/151800"
+
+
+def test_times_of_an_amendment_remark_start_no_period():
+    assert len(decode_taf_body(f"{BASE} AMD NOT SKED 1503/1511").periods) == 1
+
+
+def list_tempo_categories(body):
+    periods = decode_taf_body(body).periods
+    return [
+        (format_range(item), item.category) for item in periods if item.change_indicator == "TEMPO"
+    ]
+
+
+def test_tempo_inherits_a_deterioration_from_the_start_of_its_transition():
+    body = "18010KT P6SM SKC TEMPO 1420/1504 27025KT BECMG 1422/1424 BKN004"
+
+    assert list_tempo_categories(body) == [("142000/142200", "VFR"), ("142200/150400", "LIFR")]
+
+
+def test_tempo_inherits_an_improvement_from_the_end_of_its_transition():
+    body = "18010KT P6SM BKN004 TEMPO 1420/1504 27025KT BECMG 1422/1424 SKC"
+
+    assert list_tempo_categories(body) == [("142000/150000", "LIFR"), ("150000/150400", "VFR")]
+
+
+def test_tempo_is_not_split_at_a_change_that_it_overrides():
+    body = "18010KT P6SM SKC TEMPO 1420/1504 27025KT BECMG 1422/1424 09005KT"
+
+    assert list_tempo_categories(body) == [("142000/150400", "VFR")]
+
+
+def test_continuation_refers_to_the_period_that_has_the_groups():
+    report = decode_taf_body(f"{BASE} TEMPO 1420/1504 27025KT FM150000 09005KT P6SM SKC")
+
+    assert [period.continued_period_index for period in report.periods] == [None, None, 1, None]
+    assert [get_group(report, text).period_index for text in ("27025KT", "SKC")] == [1, 3]

@@ -1,9 +1,13 @@
-from echotop.reports.decoder import decode_report
+from echotop.reports.decoder import decode_pasted_text, decode_report
 from tests.support.fake_clock import START_TIME
 
 
 def decode_text(raw):
     return decode_report(raw, START_TIME)
+
+
+def decode_pasted(raw):
+    return decode_pasted_text(raw, START_TIME)
 
 
 def decode_metar_body(body):

@@ -13,14 +13,10 @@ from echotop.reports.aircraft.values import (
 )
 from echotop.reports.elements.wind import decode_wind
 from echotop.reports.formatting import format_day_time, format_time
-from echotop.reports.rules import Rule, RuleTable
+from echotop.reports.rules import Group, Rule, RuleTable
 from echotop.reports.schemas import AviationReport
 
-_POINT = f"(?:{COORDINATES}|[A-Z]{{3,5}})"
-
-AIREP_START = re.compile(
-    rf"(?:\S+ ){{0,5}}?(?:AIREP|AR[PS]) \w+ {_POINT} |AR[PS] |\w+ {_POINT} \d{{4}} FL?\d"
-)
+POINT = f"(?:{COORDINATES}|[A-Z]{{3,5}})"
 
 
 def _describe_route(point: str, time: str, later_point: str) -> str:
@@ -43,7 +39,7 @@ _BODY_TABLE = RuleTable(
     ),
     Rule(
         "location",
-        rf"({_POINT})(?= \d{{4}} FL?\d)",
+        rf"({POINT})(?= \d{{4}} FL?\d)",
         lambda point: f"Position {format_point(point)}",
     ),
     Rule("time", r"(\d{4})(?= FL?\d)", decode_time),
@@ -51,7 +47,7 @@ _BODY_TABLE = RuleTable(
     Rule("temperature", r"([MP]S?\d\d)", decode_air_temperature),
     Rule("wind", r"(\d{3})/(\d{1,3})(?: ?KTS?)?", decode_wind),
     Rule("wind", "KT", "Wind speed is in knots"),
-    Rule("location", rf"({_POINT}) (\d{{4}})(?: ({_POINT}))?", _describe_route),
+    Rule("location", rf"({POINT}) (\d{{4}})(?: ({POINT}))?", _describe_route),
     Rule("aircraft", "([A-Z0-9]{4,7})(?= (?:DDL|QX[ST]) )", "Aircraft registration {}"),
     Rule("remark", r"(?:DDL|QX[ST]) (\w{3,4}) (\d{6}) ([A-Z]\d\d[A-Z])", _describe_data_link),
     PILOT_REMARK_RULE,
@@ -59,10 +55,13 @@ _BODY_TABLE = RuleTable(
 
 
 def decode_airep(raw: str, reference_time: datetime) -> AviationReport:
+    return build_aircraft_report("AIREP", raw, scan_airep(raw), reference_time)
+
+
+def scan_airep(raw: str) -> list[Group]:
     # Labels have no slash here, so the same letters inside the remarks are ordinary words.
     text, remarks_label, remarks = raw.partition(" RM ")
     body, *field_parts = _LABEL.split(text)
     if remarks_label:
         field_parts += [remarks_label.lstrip(), remarks]
-    groups = _BODY_TABLE.scan_groups(body) + scan_fields(field_parts)
-    return build_aircraft_report("AIREP", raw, groups, reference_time)
+    return _BODY_TABLE.scan_groups(body) + scan_fields(field_parts)

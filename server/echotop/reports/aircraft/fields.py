@@ -1,13 +1,12 @@
 """The labelled fields of a PIREP, some of which an AIREP also uses."""
 
-from dataclasses import replace
 from typing import NamedTuple
 
 from echotop.reports.aircraft.facilities import FACILITY_RULES
 from echotop.reports.aircraft.hazards import ICING_RULE, TURBULENCE_RULE
 from echotop.reports.aircraft.location import LOCATION_RULE
 from echotop.reports.aircraft.remarks import LOW_LEVEL_REMARK_RULE, PILOT_REMARK_RULE
-from echotop.reports.aircraft.sky import SKY_REMARK_RULES, SKY_RULES
+from echotop.reports.aircraft.sky import LAYER_BOUNDARY, SKY_REMARK_RULES, SKY_RULES
 from echotop.reports.aircraft.values import (
     Aircraft,
     decode_air_temperature,
@@ -51,7 +50,8 @@ _AIRCRAFT_TABLE = RuleTable(
     Rule("aircraft", "UNKN?", "Aircraft type unknown"),
     Rule(
         "aircraft",
-        "^([-A-Z0-9]{2,6})(?:/[A-Z])?$",
+        # A word without a digit is a type only when it is the entire field.
+        r"^(?=\S*\d|\S+$)([-A-Z0-9]{2,6})(?:/[A-Z])?",
         lambda name: Aircraft(f"Aircraft type {name}", name),
     ),
 )
@@ -108,5 +108,15 @@ def _scan_field(label: str, value: str) -> list[Group]:
     kind, name, table = FIELDS[label.strip("/ ")]
     if not value.strip():
         return [Group(label.strip(), kind, f"{name} not reported")]
-    first, *rest = merge_undecoded_groups(table.scan_groups(value))
-    return [replace(first, text=label + first.text), *rest]
+    if kind == "cloud":
+        value = LAYER_BOUNDARY.sub(" ", value)
+    first, *rest = _discard_values_after_prose(merge_undecoded_groups(table.scan_groups(value)))
+    return [first._replace(text=label + first.text), *rest]
+
+
+def _discard_values_after_prose(groups: list[Group]) -> list[Group]:
+    """In `/WX HZ EXPECT RA LATER`, the rain is not an observed value."""
+    for index, group in enumerate(groups):
+        if group.kind == "unknown" and any(word.isalpha() for word in group.text.split()):
+            return [*groups[:index], *(item._replace(value=None) for item in groups[index:])]
+    return groups

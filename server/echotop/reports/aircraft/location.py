@@ -9,7 +9,7 @@ from echotop.reports.rules import InvalidGroupError, Rule, build_alternation
 
 DIRECTION_NAMES = COMPASS_POINTS | {name.upper(): name for name in COMPASS_POINTS.values()}
 
-COORDINATES = r"\d\d(?:\d\d)?[NS] ?\d{2,5}[EW]"
+COORDINATES = r"\d\d(?:\d\d)?[NS]\s?\d{2,5}[EW]"
 _COORDINATE_PATTERN = re.compile(r"(\d{2,3}?)(\d\d)?([NSEW])")
 _FIX = "(?:[A-Z]{3,5}|(?=\\d{0,2}[A-Z])[A-Z0-9]{3})"
 _DIRECTION = build_alternation(DIRECTION_NAMES)
@@ -45,7 +45,10 @@ _POINTS = Vocabulary(
     (f"{_RUNWAY} FINAL", "final approach to runway {}"),
     (f"({COORDINATES})", format_point),
     (f"{_DISTANCE}({_DIRECTION})(?: (?:OF )?({_FIX}))?", _describe_offset),
-    (f"({_FIX}) ?{_DISTANCE}({_DIRECTION})", lambda fix, nm, way: _describe_offset(nm, way, fix)),
+    (
+        f"({_FIX}) ?{_DISTANCE}({_DIRECTION})",
+        lambda fix, distance_nm, direction: _describe_offset(distance_nm, direction, fix),
+    ),
     (rf"(?:({_FIX})[- ]?)?(\d{{3}})(\d{{2,3}})", _describe_radial),
     (f"({_FIX})", "over {}"),
 )

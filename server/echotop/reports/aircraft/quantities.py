@@ -39,7 +39,7 @@ def create_quantity_terms(level_pattern: str) -> list[Term]:
 
 
 def create_airspeed_terms(prefix: str) -> list[Term]:
-    """Each meaning is `prefix` and a change, such as "gain of 15 kt"."""
+    """Each description is `prefix` and a change, such as "gain of 15 kt"."""
 
     def describe_one(sign: str, amount: str) -> str:
         return f"{prefix} {_describe_change(sign, amount)}"

@@ -1,5 +1,6 @@
 """The decoded values that PIREP and AIREP share."""
 
+from collections.abc import Iterable
 from datetime import datetime
 from typing import NamedTuple
 
@@ -9,7 +10,7 @@ from echotop.reports.elements.temperature import Temperatures, parse_degrees
 from echotop.reports.formatting import format_height, format_time
 from echotop.reports.header import ReportTime
 from echotop.reports.rules import Group, find_value
-from echotop.reports.schemas import AviationReport, ReportType
+from echotop.reports.schemas import AviationReport, ReportType, ReportValidationError
 from echotop.reports.times import resolve_time_of_day
 
 URGENT_TYPE_CODES = {"UUA", "ARS"}
@@ -40,7 +41,11 @@ def decode_air_temperature(degrees: str) -> Temperatures:
 
 
 def build_aircraft_report(
-    report_type: ReportType, raw: str, groups: list[Group], reference_time: datetime
+    report_type: ReportType,
+    raw: str,
+    groups: list[Group],
+    reference_time: datetime,
+    errors: Iterable[ReportValidationError] = (),
 ) -> AviationReport:
     remarks_index = next(
         (index for index, group in enumerate(groups) if _starts_remarks(group)), len(groups)
@@ -56,6 +61,7 @@ def build_aircraft_report(
         [ReportPart("body", body), ReportPart("remarks", remarks)],
         resolve_time_of_day(time.digits, reference_time) if time else None,
         _build_conditions_aloft(body),
+        errors,
         is_urgent=any(
             group.kind == "report_type" and group.text in URGENT_TYPE_CODES for group in body
         ),

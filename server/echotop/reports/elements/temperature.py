@@ -15,10 +15,13 @@ def parse_degrees(text: str) -> int:
     return -magnitude if text[0] in "M-" else magnitude
 
 
-def _decode_temperatures(temp: str, dew_point: str) -> Temperatures:
+def _decode_temperatures(temp: str, dew_point: str) -> Temperatures | str:
     temp_c = parse_degrees(temp) if temp else None
     dew_point_c = parse_degrees(dew_point) if dew_point else None
     description = f"Temperature {_format_degrees(temp_c)}, dew point {_format_degrees(dew_point_c)}"
+    if temp_c is None and dew_point_c is None:
+        # Stations also send these slashes for other elements, before the real temperature.
+        return description
     return Temperatures(description, temp_c, dew_point_c)
 
 

@@ -74,6 +74,8 @@ RECENT_WEATHER_RULE = Rule(
 )
 WEATHER_RULES = [
     Rule("weather", f"({WEATHER}(?:/{WEATHER})?)", decode_weather),
+    # Mexican forecasts have a space after VC.
+    Rule("weather", f"VC (?![-+V])({WEATHER})", lambda code: decode_weather(f"VC{code}")),
     RECENT_WEATHER_RULE,
     Rule("weather", "NSW", "No significant weather"),
     Rule("weather", "//", "Present weather not reported"),

@@ -37,7 +37,7 @@ def _describe_offset(distance: str, unit: str, directions: str) -> str:
 RUNWAY_TERM: Term = (f"(?:RWY|RY) ?({RUNWAY}(?:/{RUNWAY})?)", "at runway {}")
 WEATHER_TERM: Term = (f"({WEATHER})", describe_weather)
 
-_CLOUD_PATTERN, _CLOUD_MEANING = create_word_term(CLOUD_TYPES | glossary.CLOUD_SUBJECTS)
+_CLOUD_PATTERN, _CLOUD_DECODER = create_word_term(CLOUD_TYPES | glossary.CLOUD_SUBJECTS)
 _QUALIFIERS = Vocabulary(create_word_term(glossary.QUALIFIERS))
 _DETAILS = Vocabulary(
     create_word_term(glossary.DETAILS),
@@ -58,7 +58,7 @@ CONVECTION_RULES = [
     _create_rule(
         "lightning", (f"LTN?G({build_alternation(LIGHTNING_TYPES)}{{0,4}})", _describe_lightning)
     ),
-    _create_rule("cloud", (f"(?!AS OF){_CLOUD_PATTERN}", _CLOUD_MEANING)),
+    _create_rule("cloud", (f"(?!AS OF){_CLOUD_PATTERN}", _CLOUD_DECODER)),
 ]
 PLAIN_LANGUAGE_RULES = [
     *CONVECTION_RULES,

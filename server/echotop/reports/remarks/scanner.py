@@ -16,10 +16,10 @@ from echotop.reports.remarks.station import STATION_RULES
 from echotop.reports.remarks.temperature import TEMPERATURE_REMARK_RULES
 from echotop.reports.remarks.visibility import VISIBILITY_REMARK_RULES
 from echotop.reports.remarks.wind import WIND_REMARK_RULES
-from echotop.reports.rules import Group, Rule
-from echotop.reports.token_table import TokenTable
+from echotop.reports.rules import Group, Rule, RuleTable
 
-REMARK_TABLE = TokenTable(
+REMARK_LABELS = ("RMK", "RMKS")
+REMARK_TABLE = RuleTable(
     Rule("remark", "RMKS?", "Remarks follow"),
     *STATION_RULES,
     *TEMPERATURE_REMARK_RULES,
@@ -37,7 +37,6 @@ REMARK_TABLE = TokenTable(
     RECENT_WEATHER_RULE,
     Rule("sea_state", r"QUK (\d)", lambda state: f"Sea {SEA_STATES[int(state)]}"),
     *PLAIN_LANGUAGE_RULES,
-    standalone_pattern=r"RMK|A[O0][12]|\$|SLP\d{3}|T\d{8}|P\d{4}|[12][01]\d{3}|5[0-8]\d{3}",
 )
 
 _REMARKS_START = re.compile(r" RMKS?\b")

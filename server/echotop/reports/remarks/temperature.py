@@ -1,8 +1,16 @@
+from typing import NamedTuple
+
 from echotop.reports.elements.temperature import Temperatures
 from echotop.reports.rules import Rule
 
 # A sign digit and tenths of a degree.
 _TENTHS = r"([01]\d{3})"
+
+
+class SixHourExtreme(NamedTuple):
+    description: str
+    temp_c: float
+    is_maximum: bool
 
 
 def _parse_tenths(digits: str) -> float:
@@ -19,9 +27,11 @@ def _decode_precise(temp: str, dew_point: str) -> Temperatures:
     return Temperatures(f"{description}, dew point {dew_point_c} °C", temp_c, dew_point_c)
 
 
-def _describe_six_hour_extreme(code: str, digits: str) -> str:
-    extreme = "Highest" if code == "1" else "Lowest"
-    return f"{extreme} temperature in the last 6 hours {_parse_tenths(digits)} °C"
+def _decode_six_hour_extreme(code: str, digits: str) -> SixHourExtreme:
+    temp_c, is_maximum = _parse_tenths(digits), code == "1"
+    label = "Highest" if is_maximum else "Lowest"
+    description = f"{label} temperature in the last 6 hours {temp_c} °C"
+    return SixHourExtreme(description, temp_c, is_maximum)
 
 
 def _describe_daily_extremes(high: str, low: str) -> str:
@@ -30,7 +40,7 @@ def _describe_daily_extremes(high: str, low: str) -> str:
 
 TEMPERATURE_REMARK_RULES = [
     Rule("temperature", f"T{_TENTHS}(?:{_TENTHS}|////)?", _decode_precise),
-    Rule("temperature", f"([12]){_TENTHS}", _describe_six_hour_extreme),
+    Rule("temperature", f"([12]){_TENTHS}", _decode_six_hour_extreme),
     Rule("temperature", f"4{_TENTHS}{_TENTHS}", _describe_daily_extremes),
     Rule("temperature", "1////", "Highest temperature in the last 6 hours not available"),
     Rule("temperature", "2////", "Lowest temperature in the last 6 hours not available"),

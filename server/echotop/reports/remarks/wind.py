@@ -1,10 +1,18 @@
+from typing import NamedTuple
+
 from echotop.reports.elements.wind import WIND, describe_wind
 from echotop.reports.formatting import RUNWAY, format_time
 from echotop.reports.rules import Rule
 
 
-def _describe_peak(direction: str, speed: str, time: str) -> str:
-    return f"Peak wind {describe_wind(direction, speed, '', 'KT')}, at {format_time(time)}"
+class PeakWind(NamedTuple):
+    description: str
+    speed_kt: int
+
+
+def _decode_peak(direction: str, speed: str, time: str) -> PeakWind:
+    wind = describe_wind(direction, speed, "", "KT")
+    return PeakWind(f"Peak wind {wind}, at {format_time(time)}", int(speed))
 
 
 def _describe_shift(time: str, front: str) -> str:
@@ -20,7 +28,7 @@ def _describe_runway_wind(runway: str, *wind: str) -> str:
 
 
 WIND_REMARK_RULES = [
-    Rule("wind", r"PK WND (\d{3})(\d{2,3})/(\d{4}|\d\d)", _describe_peak),
+    Rule("wind", r"PK WND (\d{3})(\d{2,3})/(\d{4}|\d\d)", _decode_peak),
     Rule("wind", r"WSHFT (\d{4}|\d\d)Z?( FROPA)?", _describe_shift),
     Rule("wind", rf"WIND (\d{{3,4}}) ?FT {WIND}", _describe_wind_aloft),
     Rule("wind", f"(?:WI?ND )?(?:THR|RWY|R) ?({RUNWAY})?[ /]??{WIND}", _describe_runway_wind),

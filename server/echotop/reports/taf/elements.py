@@ -71,6 +71,7 @@ FORECAST_RULES = [
     Rule("icing", r"6(\d)(\d{3})(\d)", _describe_icing),
     Rule("turbulence", r"5([\dX])(\d{3})(\d)", _describe_turbulence),
     Rule("wind", rf"WND {WIND} AFT (\d{{4}})", _describe_later_wind),
+    Rule("wind", r"WND (\d{3})V(\d{3})", "Wind direction varies between {}° and {}°"),
     Rule("temperature", r"T((?: M?\d\d){2,4})", _describe_temperature_series),
     Rule("altimeter", r"Q((?: \d{4}){2,4})", _describe_pressure_series),
 ]
