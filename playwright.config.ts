@@ -1,9 +1,10 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+import type { AppOptions } from './e2e/support/AppDriver';
 import { createDevEnvironment } from './scripts/devEnvironment';
 
-// Other ports than those of `npm run dev`, so that both can run at once.
+// The ports differ from those of `npm run dev`, so that both can run concurrently.
 const environment = createDevEnvironment(8100);
 
 const PHONE = { width: 390, height: 844 };
@@ -26,7 +27,9 @@ const SCREENSHOT_VARIANTS = {
   tablet: { settings: { theme: 'dark' }, viewport: { width: 820, height: 1180 } },
 };
 
-export default defineConfig<{ settings: object; apiUrl: string }>({
+export default defineConfig<AppOptions>({
+  fullyParallel: true,
+  workers: '100%',
   // The report lists a test that passes only on a retry as flaky.
   retries: process.env.CI ? 2 : 0,
   timeout: 120_000,
@@ -40,11 +43,16 @@ export default defineConfig<{ settings: object; apiUrl: string }>({
     // Differs from every sample place, so that a time in the device's zone is noticed.
     timezoneId: 'Pacific/Auckland',
     launchOptions: {
+      // The headless shell is faster, because it starts no browser UI for each test.
       executablePath:
-        process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true }) ?? undefined,
+        process.env.CHROMIUM_PATH ??
+        which.sync('chromium-headless-shell', { nothrow: true }) ??
+        which.sync('chromium', { nothrow: true }) ??
+        undefined,
       args: [
         '--disable-background-networking',
         '--disable-component-update',
+        '--disable-gpu',
         '--disable-sync',
         '--no-first-run',
         '--font-render-hinting=none',
@@ -52,7 +60,13 @@ export default defineConfig<{ settings: object; apiUrl: string }>({
     },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**' },
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testIgnore: '**/screenshots/**',
+      // A test of an animation overrides this setting.
+      use: { settings: { reduceMotion: true }, hasBaseMap: false },
+    },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([name, use]) => ({
       name,
       use: { ...use, timezoneId: 'America/Chicago' },
@@ -63,13 +77,14 @@ export default defineConfig<{ settings: object; apiUrl: string }>({
     {
       command: `${environment.apiCommand} --temporary-database`,
       url: `${environment.apiUrl}/health`,
+      timeout: 120_000,
       gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
     },
     {
-      command: environment.previewCommand,
+      command: environment.exportedPreviewCommand,
       url: environment.previewUrl,
       env: environment.expoEnv,
-      timeout: 180_000,
+      timeout: 600_000,
     },
   ],
 });

@@ -1,12 +1,8 @@
 import { expect, test } from './support/fixtures';
 import { invalidateOldestFrame, openRadar, pressNearPlace, waitForFrames } from './support/radar';
 
-test('a fresh install leads from the radar to the local warning', async ({ app, page }) => {
-  await app.launchFreshInstall();
-  await app.pressControl('I understand');
-  await app.pressControl('Use my location');
-  await app.pressControl('Radar', 'tab');
-  await waitForFrames(page);
+test('the warning banner opens the alert detail', async ({ app }) => {
+  await openRadar(app);
 
   await app.pressControl('Severe Thunderstorm Warning, Includes this place');
 
@@ -20,25 +16,27 @@ test('a second pass of the loop makes no tile request', async ({ app, page }) =>
     frameList ??= await route.fetch();
     await route.fulfill({ response: frameList });
   });
-  await openRadar(app, { settings: { reduceMotion: true } });
+  await page.clock.install();
+  await openRadar(app);
+  await app.waitForIdle();
   const tileUrls: string[] = [];
   page.on('request', (request) => {
     if (request.resourceType() === 'image') tileUrls.push(request.url());
   });
   const frameTime = page.getByTestId('frame-time').getByText(/[AP]M/);
-  const shownTimes = [await frameTime.innerText()];
 
   await app.pressControl('Play');
-  while (shownTimes.length <= 24) {
-    await expect.poll(() => frameTime.innerText(), { intervals: [20] }).not.toBe(shownTimes.at(-1));
-    shownTimes.push(await frameTime.innerText());
+  for (let frameCount = 0; frameCount < 24; frameCount += 1) {
+    const previousTime = await frameTime.innerText();
+    await page.clock.fastForward(1500);
+    await expect(frameTime).not.toHaveText(previousTime);
   }
 
   expect(tileUrls).toEqual([]);
 });
 
 test('a tap on the scrubber pauses at that frame', async ({ app, page }) => {
-  await openRadar(app);
+  await openRadar(app, { settings: { reduceMotion: false } });
 
   await page.getByRole('slider', { name: 'Frame' }).click({ position: { x: 5, y: 20 } });
 
@@ -57,7 +55,7 @@ test('a small phone has the color scale only in the legend sheet', async ({ app,
   await expect(colorScale).toBeVisible();
 });
 
-test('failed tiles lead to the other source with one tap', async ({ app, page }) => {
+test('failed tiles show a link that switches the source', async ({ app, page }) => {
   await app.injectApiFault({ mode: 'error', pathPrefix: '/imagery/tiles/ncep' });
   await openRadar(app);
   await expect(app.getText('Layer unavailable from provider').last()).toBeVisible();
@@ -79,7 +77,7 @@ test('a failed older frame is reported and drawn as a placeholder', async ({ app
   expect(await (await tileResponse).headerValue('Content-Type')).toBe('image/png');
 });
 
-test('a tap on overlapping polygons leads to the chosen alert', async ({ app, page }) => {
+test('a tap on overlapping polygons opens the selected alert', async ({ app, page }) => {
   await openRadar(app);
   await expect(app.getText('Checking alerts…')).toBeHidden();
 

@@ -4,7 +4,7 @@ test('a sheet that is closed before it starts to open does not stay open', async
   app,
   page,
 }) => {
-  await app.launchApp();
+  await app.launchApp({ settings: { reduceMotion: false } });
   await expect(page.getByTestId('current-card')).toBeVisible();
   const closeOnMount = page.evaluate(
     () =>

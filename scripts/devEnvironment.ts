@@ -1,3 +1,5 @@
+import { PREVIEW_PORT_OFFSET } from '../dev/preview/ports';
+
 /** Set ECHOTOP_PORT_OFFSET to run several checkouts on one computer. */
 const PORT_OFFSET = Number(process.env.ECHOTOP_PORT_OFFSET ?? 0);
 
@@ -16,13 +18,16 @@ interface DevEnvironment {
   apiCommand: string;
   metroCommand: string;
   previewCommand: string;
+  exportedPreviewCommand: string;
   expoEnv: Record<string, string>;
 }
 
 /** The addresses and commands that `npm run dev` and the end-to-end tests share. */
 export function createDevEnvironment(basePort: number): DevEnvironment {
   const apiPort = basePort + PORT_OFFSET;
-  const [fakeProviderPort, metroPort, previewPort] = [apiPort + 1, apiPort + 81, apiPort + 82];
+  const fakeProviderPort = apiPort + 1;
+  const metroPort = apiPort + 81;
+  const previewPort = apiPort + PREVIEW_PORT_OFFSET;
   return {
     apiUrl: `http://127.0.0.1:${apiPort}`,
     fakeProviderUrl: `http://127.0.0.1:${fakeProviderPort}`,
@@ -31,6 +36,10 @@ export function createDevEnvironment(basePort: number): DevEnvironment {
     apiCommand: `poetry -C server run python -m dev --port ${apiPort} --fake-provider-port ${fakeProviderPort}`,
     metroCommand: `expo start --dev-client --port ${metroPort}`,
     previewCommand: `expo start dev/preview --web --localhost --port ${previewPort}`,
+    exportedPreviewCommand: [
+      'expo export --platform web --no-minify --output-dir .expo/export dev/preview',
+      `expo serve dev/preview/.expo/export --port ${previewPort}`,
+    ].join(' && '),
     expoEnv: {
       ...OFFLINE_EXPO_ENV,
       EXPO_UNSTABLE_HEADLESS: '1',

@@ -2,18 +2,24 @@ import { createFakeServices, type FakeServices } from '@Dev/fakes/createFakeServ
 
 import { createBrowserStorage } from './browserStorage';
 import { LeafletMapView } from './map/LeafletMapView';
+import { PREVIEW_PORT_OFFSET } from './ports';
 
 /** The fake device, connected to the dev server and to the browser's storage and network state. */
 export function createPreviewServices(): FakeServices {
   const services = createFakeServices();
-  const { connectivity, http, location, system } = services;
+  const { connectivity, http, launch, location, system } = services;
 
   services.map.MapView = LeafletMapView;
   services.storage = createBrowserStorage();
-  // A phone remembers the permission across restarts.
+  // A stored position implies that the permission was granted before the reload.
   if (services.storage.location.getKeys().length > 0) location.permission = 'granted';
 
-  http.baseUrl = `http://127.0.0.1:${process.env.EXPO_PUBLIC_DEV_API_PORT}`;
+  // `/?link=radar` starts the app as `echotop://radar` does.
+  const linkPath = new URLSearchParams(window.location.search).get('link');
+  if (linkPath) launch.initialUrl = `echotop://${linkPath}`;
+
+  // The port is derived at run time, because Metro caches inlined environment variables.
+  http.baseUrl = `http://127.0.0.1:${Number(window.location.port) - PREVIEW_PORT_OFFSET}`;
   http.fetch = async (request) => {
     if (!connectivity.isOnline()) throw new TypeError('Network request failed');
     return fetch(request, { cache: 'no-store' });

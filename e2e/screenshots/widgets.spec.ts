@@ -57,7 +57,7 @@ test('Android widgets without data', async ({ app, page }) => {
   await page.route('**/forecast?*', () => undefined);
   await app.launchApp();
   await expect(app.getText('New widget')).toBeVisible();
-  await app.captureScreenshot('widgets-empty-android');
+  await app.captureScreenshot('widgets-empty-android', { isLoading: true });
   await app.pressControl('New widget');
   await app.captureScreenshot('widget-setup-loading');
   await expect(page.getByTestId('widget-preview')).toContainText('No data yet');

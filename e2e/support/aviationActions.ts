@@ -7,8 +7,7 @@ export async function submitStationIds(app: AppDriver, text: string) {
 }
 
 export async function openStations(app: AppDriver, text: string) {
-  await app.launchApp();
-  await app.pressControl('Aviation', 'tab');
+  await app.launchApp({ link: 'aviation' });
   await submitStationIds(app, text);
 }
 

@@ -1,20 +1,21 @@
 import { test as base } from '@playwright/test';
 
-import { AppDriver } from './AppDriver';
+import { AppDriver, type AppOptions } from './AppDriver';
 
 export { expect } from '@playwright/test';
 
-export const test = base.extend<{ app: AppDriver; settings: object; apiUrl: string }>({
+export const test = base.extend<AppOptions & { app: AppDriver }>({
   settings: [{}, { option: true }],
+  hasBaseMap: [true, { option: true }],
   apiUrl: ['', { option: true }],
   // The dev server applies an injected fault only to the user agent that asked for it.
   userAgent: async ({ playwright }, runTest, { workerIndex }) => {
     await runTest(`${playwright.devices['Desktop Chrome'].userAgent} Worker/${workerIndex}`);
   },
-  app: async ({ page, settings, apiUrl, userAgent }, runTest) => {
+  app: async ({ page, settings, apiUrl, hasBaseMap, userAgent }, runTest) => {
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
-    const app = new AppDriver(page, { settings, apiUrl, userAgent });
+    const app = new AppDriver(page, { settings, apiUrl, hasBaseMap, userAgent });
 
     await runTest(app);
 

@@ -18,8 +18,7 @@ export async function waitForFrames(page: Page) {
 }
 
 export async function openRadar(app: AppDriver, options?: Parameters<AppDriver['launchApp']>[0]) {
-  await app.launchApp(options);
-  await app.pressControl('Radar', 'tab');
+  await app.launchApp({ ...options, link: 'radar' });
   await waitForFrames(app.page);
 }
 

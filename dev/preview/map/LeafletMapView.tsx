@@ -18,6 +18,9 @@ import { addBaseMap } from './baseMap';
 import { LeafletMarkers, LeafletPolygons, LeafletTiles } from './LeafletFeatures';
 import { listenForPresses } from './pressEvents';
 
+// End-to-end tests pass `?baseMap=false`, because decoding the atlases is slow.
+const HAS_BASE_MAP = new URLSearchParams(window.location.search).get('baseMap') !== 'false';
+
 function applyCamera(map: Leaflet.Map, camera: MapCamera, insets: MapViewProps['insets']): void {
   const corners: Leaflet.LatLngTuple[] =
     'bounds' in camera
@@ -88,7 +91,7 @@ export function LeafletMapView({ ref, palette, ...props }: MapViewProps): ReactN
     };
   }, []);
 
-  useEffect(() => map && addBaseMap(map, palette), [map, palette]);
+  useEffect(() => (map && HAS_BASE_MAP ? addBaseMap(map, palette) : undefined), [map, palette]);
 
   useImperativeHandle(ref, () => ({
     moveCamera: (camera) => {
