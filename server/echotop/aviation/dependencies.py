@@ -30,3 +30,6 @@ HoursQuery = Annotated[int, Query(ge=1, le=72)]
 ZoomQuery = Annotated[
     int, Query(ge=0, le=MAX_MAP_ZOOM, description="Map zoom at which markers must not overlap.")
 ]
+ThinningQuery = Annotated[
+    bool, Query(alias="isThinned", description="False ignores `zoom` and lists every station.")
+]

@@ -1,18 +1,17 @@
 from datetime import datetime, timedelta
 
-from cachetools import LRUCache
-
+from echotop.aviation.directory import StationDirectory
 from echotop.aviation.feeds import AviationFeeds
 from echotop.aviation.latest_reports import (
-    RawReport,
+    ReportsByStation,
     decode_raw_report,
     has_report_since,
     list_weather_codes,
 )
-from echotop.aviation.map_thinning import thin_stations
+from echotop.aviation.map_layout import MapLayout
 from echotop.aviation.schemas import MapStation, StationMap
+from echotop.core.feeds.polled_feed import FeedSnapshot
 from echotop.geo.bbox import Bbox
-from echotop.geo.geodesy import LatLon
 from echotop.providers.aviation_weather.client import AVIATION_SOURCE
 
 MAX_MAP_ZOOM = 10
@@ -23,44 +22,63 @@ MAX_REPORT_AGE = timedelta(hours=3)
 class MapService:
     def __init__(self, feeds: AviationFeeds) -> None:
         self._feeds = feeds
-        self._thinned_ids: LRUCache[tuple[datetime, int], set[str]] = LRUCache(MAX_MAP_ZOOM + 1)
+        self._layout = MapLayout({})
+        self._layout_key: tuple[datetime, datetime] | None = None
 
-    async def get_map(self, bbox: Bbox, zoom: int) -> StationMap:
+    async def get_map(self, bbox: Bbox, zoom: int, *, is_thinned: bool = True) -> StationMap:
         metars = await self._feeds.metars.get_snapshot()
-        directory = (await self._feeds.directory.get_snapshot()).data
-        cutoff = metars.fetched_at - MAX_REPORT_AGE
-        positions = {
-            station_id: entry.position
-            for station_id, entry in directory.entries.items()
-            if entry.position and has_report_since(metars.data, station_id, cutoff)
-        }
-        # Thinning covers the world, so that panning does not change which stations are shown.
-        thinning_key = (metars.fetched_at, zoom)
-        if thinning_key not in self._thinned_ids:
-            self._thinned_ids[thinning_key] = thin_stations(positions, zoom)
-        thinned_ids = self._thinned_ids[thinning_key]
-        ids_in_bbox = [key for key, position in positions.items() if bbox.contains_point(*position)]
-        shown_ids = [station_id for station_id in ids_in_bbox if station_id in thinned_ids]
+        directory = await self._feeds.directory.get_snapshot()
+        layout = self._get_layout(metars, directory)
+
+        def build_station(station_id: str, *overlapped_ids: str) -> MapStation:
+            raw_report = metars.data[station_id]
+            report = decode_raw_report(raw_report)
+            lat, lon = layout.positions[station_id]
+            return MapStation(
+                icao=station_id,
+                name=directory.data.entries[station_id].station.name,
+                lat=lat,
+                lon=lon,
+                raw=report.raw,
+                observed_at=report.observed_at or raw_report.time,
+                category=report.category,
+                wind=report.wind,
+                weather_codes=list_weather_codes(report),
+                overlapped_stations=[build_station(other_id) for other_id in overlapped_ids],
+            )
+
+        station_ids = layout.list_station_ids(bbox)
+        if is_thinned:
+            groups = _select_marker_groups(layout, station_ids, zoom)
+        else:
+            groups = [[station_id] for station_id in station_ids]
         return StationMap(
             source=AVIATION_SOURCE,
             fetched_at=metars.fetched_at,
-            total_count=len(ids_in_bbox),
-            stations=[
-                _build_map_station(key, positions[key], metars.data[key])
-                for key in shown_ids[:MAX_MAP_STATION_COUNT]
-            ],
+            total_count=len(station_ids),
+            stations=[build_station(*group) for group in groups[:MAX_MAP_STATION_COUNT]],
         )
 
+    def _get_layout(
+        self, metars: FeedSnapshot[ReportsByStation], directory: FeedSnapshot[StationDirectory]
+    ) -> MapLayout:
+        """Build the layout once per pair of snapshots."""
+        layout_key = (metars.fetched_at, directory.fetched_at)
+        if layout_key != self._layout_key:
+            cutoff = metars.fetched_at - MAX_REPORT_AGE
+            positions = {
+                station_id: entry.position
+                for station_id, entry in directory.data.entries.items()
+                if entry.position and has_report_since(metars.data, station_id, cutoff)
+            }
+            self._layout, self._layout_key = MapLayout(positions), layout_key
+        return self._layout
 
-def _build_map_station(station_id: str, position: LatLon, raw_report: RawReport) -> MapStation:
-    report = decode_raw_report(raw_report)
-    return MapStation(
-        icao=station_id,
-        lat=position[0],
-        lon=position[1],
-        raw=report.raw,
-        observed_at=report.observed_at or raw_report.time,
-        category=report.category,
-        wind=report.wind,
-        weather_codes=list_weather_codes(report),
-    )
+
+def _select_marker_groups(layout: MapLayout, station_ids: list[str], zoom: int) -> list[list[str]]:
+    groups = layout.get_groups(zoom)
+    if zoom < MAX_MAP_ZOOM:
+        return [[station_id] for station_id in station_ids if groups[station_id][0] == station_id]
+    # No higher zoom can reveal an overlapped station, so its marker includes it.
+    marker_ids = dict.fromkeys(groups[station_id][0] for station_id in station_ids)
+    return [groups[marker_id] for marker_id in marker_ids]

@@ -72,10 +72,13 @@ async def get_runways(
 
 @router.get("/map", dependencies=FEED_CACHING)
 async def get_station_map(
-    service: deps.MapServiceDep, bbox: BboxQuery, zoom: deps.ZoomQuery = MAX_MAP_ZOOM
+    service: deps.MapServiceDep,
+    bbox: BboxQuery,
+    zoom: deps.ZoomQuery = MAX_MAP_ZOOM,
+    is_thinned: deps.ThinningQuery = True,
 ) -> schemas.StationMap:
     """Return the observations in an area, thinned in favor of major airports."""
-    return await service.get_map(parse_bbox(bbox), zoom)
+    return await service.get_map(parse_bbox(bbox), zoom, is_thinned=is_thinned)
 
 
 @router.post("/decode")

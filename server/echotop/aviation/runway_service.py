@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import partial
 
-from echotop.aviation.runways import build_runways, parse_magnetic_variation_deg
+from echotop.aviation.runways import build_runways, find_magnetic_variation_deg
 from echotop.aviation.schemas import StationRunways
 from echotop.core.cache.provider_cache import ProviderCache
 from echotop.core.clock import Clock
@@ -21,7 +21,7 @@ class RunwayService:
 
     async def get_runways(self, station_id: str, quota: ClientQuota) -> StationRunways:
         load = partial(self._load_runways, station_id)
-        return await self.cache.get_or_load(f"runways:v1:{station_id}", StationRunways, load, quota)
+        return await self.cache.get_or_load(f"runways:v2:{station_id}", StationRunways, load, quota)
 
     async def _load_runways(self, station_id: str) -> tuple[StationRunways, datetime]:
         airport = await self.client.fetch_airport(station_id) or AirportPayload()
@@ -31,7 +31,7 @@ class RunwayService:
             fetched_at=now,
             station_id=station_id,
             elevation_m=airport.elev,
-            magnetic_variation_deg=parse_magnetic_variation_deg(airport.magdec),
+            magnetic_variation_deg=find_magnetic_variation_deg(airport),
             runways=build_runways(airport),
         )
         return runways, now + RUNWAYS_TTL

@@ -5,17 +5,35 @@ from echotop.providers.aviation_weather.payloads import AirportPayload, RunwayPa
 
 DESIGNATOR_PATTERN = re.compile(r"(?P<number>0?[1-9]|[12]\d|3[0-6])(?P<suffix>[A-Z]{0,2})")
 DIMENSION_PATTERN = re.compile(r"(\d+)x(\d+)")
-VARIATION_PATTERN = re.compile(r"(\d+(?:\.\d+)?)([EW])")
+VARIATION_PATTERN = re.compile(r"([EW]?) *(\d+(?:\.\d+)?) *([EW]?)")
+# A designator is the magnetic heading rounded to 10°.
+MAX_DESIGNATOR_ERROR_DEG = 10
 # The provider does not document the reference of `alignment`. FAA values match true north.
 TRUE_ALIGNMENT_SOURCE = "FAA"
 
 
 def parse_magnetic_variation_deg(text: str | None) -> float | None:
-    """Return 14 for `14E` and -1 for `01W`."""
-    match = VARIATION_PATTERN.fullmatch(text or "")
+    """Return 14 for `14E` and -1 for `01W`. Only zero is valid without a direction."""
+    match = VARIATION_PATTERN.fullmatch((text or "").strip().upper())
     if match is None:
         return None
-    return float(match[1]) if match[2] == "E" else -float(match[1])
+    magnitude_deg = float(match[2])
+    if magnitude_deg == 0:
+        return 0
+    return {"E": magnitude_deg, "W": -magnitude_deg}.get(match[1] + match[3])
+
+
+def find_magnetic_variation_deg(airport: AirportPayload) -> float | None:
+    """A zero `magdec` counts as missing if every runway's `alignment` contradicts it."""
+    variation_deg = parse_magnetic_variation_deg(airport.magdec)
+    errors_deg = [
+        abs((runway.alignment - int(designator["number"]) * 10 + 180) % 360 - 180)
+        for runway in airport.runways or []
+        if runway.alignment is not None
+        and (designator := DESIGNATOR_PATTERN.fullmatch(runway.id.split("/")[0]))
+    ]
+    is_contradicted = variation_deg == 0 and min(errors_deg, default=0) > MAX_DESIGNATOR_ERROR_DEG
+    return None if is_contradicted else variation_deg
 
 
 def build_runways(airport: AirportPayload) -> list[Runway]:

@@ -57,10 +57,15 @@ class StationSummary(Station):
 
 class StationSearch(SourcedResponse):
     stations: list[StationSummary]
+    station_ids_by_code: dict[str, str] = Field(
+        default_factory=dict,
+        description="The known codes of a `query` that lists codes, such as `JFK KLAX`.",
+    )
 
 
 class MapStation(ApiModel):
     icao: str
+    name: str | None = None
     lat: float
     lon: float
     raw: str
@@ -68,6 +73,10 @@ class MapStation(ApiModel):
     category: FlightCategory
     wind: ReportWind | None
     weather_codes: WeatherCodes
+    overlapped_stations: list["MapStation"] = Field(
+        default_factory=list,
+        description="At the highest zoom, the stations that this station's marker hides.",
+    )
 
 
 class StationMap(SourcedResponse):

@@ -10,7 +10,7 @@ from echotop.aviation.latest_reports import (
     list_weather_codes,
 )
 from echotop.aviation.schemas import StationSearch, StationSummary
-from echotop.aviation.station_search import find_matching_stations
+from echotop.aviation.station_search import SearchResult, StationSearcher
 from echotop.core.feeds.polled_feed import FeedSnapshot
 from echotop.geo.grid import GridPoint
 from echotop.providers.aviation_weather.client import AVIATION_SOURCE
@@ -27,13 +27,7 @@ class SearchService:
     async def search_by_text(self, query: str) -> StationSearch:
         metars = await self.feeds.metars.get_snapshot()
         directory = (await self.feeds.directory.get_snapshot()).data
-        # Some stations have a METAR although `issues_reports` is false.
-        entries = (
-            entry
-            for station_id, entry in directory.entries.items()
-            if entry.issues_reports or station_id in metars.data
-        )
-        return _build_search(find_matching_stations(entries, query), metars)
+        return _build_search(StationSearcher(directory, metars.data).search_text(query), metars)
 
     async def search_near_point(self, point: GridPoint) -> StationSearch:
         """Return the nearest stations whose METAR is not stale."""
@@ -45,14 +39,16 @@ class SearchService:
             for neighbor in index.list_within_radius((point.lat, point.lon), NEAREST_RADIUS_NM)
             if has_report_since(metars.data, neighbor.item.station.icao, cutoff)
         ]
-        return _build_search(entries[:MAX_NEAREST_COUNT], metars)
+        return _build_search(SearchResult(entries[:MAX_NEAREST_COUNT], {}), metars)
 
 
-def _build_search(
-    entries: list[DirectoryEntry], metars: FeedSnapshot[ReportsByStation]
-) -> StationSearch:
-    stations = [_summarize_station(entry, metars.data) for entry in entries]
-    return StationSearch(source=AVIATION_SOURCE, fetched_at=metars.fetched_at, stations=stations)
+def _build_search(result: SearchResult, metars: FeedSnapshot[ReportsByStation]) -> StationSearch:
+    return StationSearch(
+        source=AVIATION_SOURCE,
+        fetched_at=metars.fetched_at,
+        stations=[_summarize_station(entry, metars.data) for entry in result.entries],
+        station_ids_by_code=result.station_ids_by_code,
+    )
 
 
 def _summarize_station(entry: DirectoryEntry, metars: ReportsByStation) -> StationSummary:

@@ -1,6 +1,10 @@
 import pytest
 
-from echotop.aviation.runways import build_runways, parse_magnetic_variation_deg
+from echotop.aviation.runways import (
+    build_runways,
+    find_magnetic_variation_deg,
+    parse_magnetic_variation_deg,
+)
 from echotop.providers.aviation_weather.payloads import AirportPayload
 
 
@@ -25,10 +29,28 @@ def test_each_heading_states_its_reference(source, runway_id, alignment, expecte
 
 
 @pytest.mark.parametrize(
-    ("text", "expected_deg"), [("14E", 14), ("01W", -1), ("00E", 0), ("-", None), (None, None)]
+    ("text", "expected_deg"), [("14E", 14), ("01W", -1), (" 2.5 w", -2.5), ("E003", 3)]
 )
 def test_magnetic_variation_is_positive_to_the_east(text, expected_deg):
     assert parse_magnetic_variation_deg(text) == expected_deg
+
+
+@pytest.mark.parametrize("text", ["-", "", None, "14", "-14", "E14W"])
+def test_variation_without_one_direction_is_unknown(text):
+    assert parse_magnetic_variation_deg(text) is None
+
+
+@pytest.mark.parametrize("magdec", ["0", "00", "0.0", "00E", "00W", 0])
+def test_zero_variation_needs_no_direction(magdec):
+    airport = AirportPayload(magdec=magdec, runways=[{"id": "09L/27R", "alignment": 89}])
+
+    assert find_magnetic_variation_deg(airport) == 0
+
+
+def test_zero_variation_that_the_alignment_contradicts_is_unknown():
+    airport = AirportPayload(magdec="0", runways=[{"id": "08/26", "alignment": 100}])
+
+    assert find_magnetic_variation_deg(airport) is None
 
 
 async def test_runways_omit_helipads(client):

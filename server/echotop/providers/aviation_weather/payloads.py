@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 from pydantic.dataclasses import dataclass
 
@@ -28,7 +28,7 @@ class RunwayPayload(JsonPayload):
 class AirportPayload(JsonPayload):
     source: str | None = None
     elev: ElevationM = None
-    magdec: str | None = None
+    magdec: Annotated[str, Field(coerce_numbers_to_str=True)] | None = None
     runways: list[RunwayPayload] | None = None
 
 
