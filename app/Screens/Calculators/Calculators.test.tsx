@@ -104,6 +104,31 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+it.each([
+  [{ ...WIND, variableFromDeg: 180, variableToDeg: 250 }, /crosswind can reach/],
+  [{ ...WIND, directionDeg: null, isVariable: true }, /wind is variable/],
+  [{ ...WIND, directionDeg: null }, /wind is missing/],
+])('removes the notice about the wind %j when a direction is typed', async (wind, noticeText) => {
+  stubStation(await openCalculators(), { metar: { ...METAR, wind } });
+  await fillFromStation();
+  const notice = screen.getByText(noticeText);
+
+  await typeInto('Wind direction', '190');
+
+  expect(notice).not.toBeOnTheScreen();
+});
+
+it('keeps the value of the unit converter while another calculator is shown', async () => {
+  await openCalculators();
+  await pressControl('Units', 'radio');
+  await typeInto('Value', '120');
+
+  await pressControl('Humidity', 'radio');
+  await pressControl('Units', 'radio');
+
+  expect(screen.getByLabelText('Value')).toHaveDisplayValue('120');
+});
+
 it('marks a fill as edited after a value is typed', async () => {
   stubStation(await openCalculators());
   await fillFromStation();

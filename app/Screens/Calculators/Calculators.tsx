@@ -15,6 +15,7 @@ import { StationFillSection } from './Components/StationFillSection';
 import { UnitConverter } from './Components/UnitConverter';
 import { useCalculatorForm } from './hooks/useCalculatorForm';
 import { useStyles } from './styles';
+import { INITIAL_CONVERSION } from './unitConversion';
 
 const CALCULATOR_NAMES = [
   'crosswind',
@@ -24,21 +25,20 @@ const CALCULATOR_NAMES = [
   'converter',
 ] as const;
 
-const CALCULATORS = {
+const FORM_CALCULATORS = {
   crosswind: CrosswindCalculator,
   densityAltitude: DensityAltitudeCalculator,
   cloudBase: CloudBaseCalculator,
   humidity: HumidityCalculator,
-  converter: UnitConverter,
 };
 
 export function Calculators({ navigation, route }: ScreenProps<'Calculators'>): ReactNode {
   const { t } = useTranslation('calculators');
   const styles = useStyles();
-  const form = useCalculatorForm();
-  const [name, setName] = useState<keyof typeof CALCULATORS>('crosswind');
-  const Calculator = CALCULATORS[name];
-  const usesForm = name !== 'converter';
+  const form = useCalculatorForm(route.params?.stationId !== undefined);
+  const [name, setName] = useState<(typeof CALCULATOR_NAMES)[number]>('crosswind');
+  const [conversion, setConversion] = useState(INITIAL_CONVERSION);
+  const Calculator = name === 'converter' ? null : FORM_CALCULATORS[name];
 
   return (
     <Screen title={t('title')}>
@@ -57,15 +57,19 @@ export function Calculators({ navigation, route }: ScreenProps<'Calculators'>): 
           onChange={setName}
         />
       </ScrollView>
-      {usesForm && (
+      {Calculator && (
         <StationFillSection
           form={form}
           requestedStationId={route.params?.stationId}
           onRequestStation={(stationId) => navigation.setParams({ stationId })}
         />
       )}
-      <Calculator form={form} />
-      {usesForm && form.fill && <SourceFooter source={form.fill.source} />}
+      {Calculator ? (
+        <Calculator form={form} />
+      ) : (
+        <UnitConverter conversion={conversion} onChange={setConversion} />
+      )}
+      {Calculator && form.fill && <SourceFooter source={form.fill.source} />}
     </Screen>
   );
 }

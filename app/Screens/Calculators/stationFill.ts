@@ -8,9 +8,17 @@ import { computeWindComponents } from './formulas';
 
 const CALM_DIRECTION_TEXT = '000';
 
-export interface RunwayOption {
+export const NORTH_REFERENCES = ['magnetic', 'true'] as const;
+
+export type NorthReference = (typeof NORTH_REFERENCES)[number];
+
+interface Direction {
+  directionDeg: number | null;
+  north: NorthReference;
+}
+
+interface RunwayOption extends Direction {
   id: string;
-  trueHeadingDeg: number;
 }
 
 export interface StationFill {
@@ -23,32 +31,43 @@ export interface StationFill {
   runways: RunwayOption[];
 }
 
-/** "040", from "001" to "360". */
-export function formatDirection(directionDeg: number): string {
+/** Returns null without a direction, or when the conversion needs an unknown `variationDeg`. */
+export function convertDirection(
+  { directionDeg, north }: Direction,
+  targetNorth: NorthReference,
+  variationDeg: number | null,
+): number | null {
+  if (north === targetNorth) return directionDeg;
+  if (directionDeg === null || variationDeg === null) return null;
+  return targetNorth === 'true' ? directionDeg + variationDeg : directionDeg - variationDeg;
+}
+
+/** "001" to "360", or "" for null. */
+export function formatDirection(directionDeg: number | null): string {
+  if (directionDeg === null) return '';
   return String((Math.round(directionDeg) + 360) % 360 || 360).padStart(3, '0');
 }
 
-/** Omits a magnetic heading that cannot be converted, because the METAR wind is true. */
-export function listRunwayOptions({
-  runways,
-  magneticVariationDeg,
-}: ApiSchemas['StationRunways']): RunwayOption[] {
+export function listRunwayOptions({ runways }: ApiSchemas['StationRunways']): RunwayOption[] {
   return runways
     .flatMap((runway) => runway.ends)
-    .flatMap(({ designator, headingDeg, headingReference }) => {
-      const offsetDeg = headingReference === 'true' ? 0 : magneticVariationDeg;
-      return offsetDeg === null ? [] : [{ id: designator, trueHeadingDeg: headingDeg + offsetDeg }];
-    });
+    .map((end) => ({
+      id: end.designator,
+      directionDeg: end.headingDeg,
+      north: end.headingReference,
+    }));
 }
 
-export function findRunwayIntoWind({ runways, metar }: StationFill): RunwayOption | undefined {
-  const directionDeg = metar.wind?.directionDeg ?? null;
-  if (directionDeg === null) return undefined;
-  const getHeadwindFactor = (runway: RunwayOption): number =>
-    computeWindComponents(directionDeg - runway.trueHeadingDeg, 1).headwindKt;
-  return [...runways].sort(
-    (first, second) => getHeadwindFactor(second) - getHeadwindFactor(first),
-  )[0];
+/** Ignores a runway without a true heading, because the METAR wind is true. */
+export function findRunwayIntoWind(fill: StationFill): RunwayOption | undefined {
+  const windDirectionDeg = fill.metar.wind?.directionDeg ?? null;
+  if (windDirectionDeg === null) return undefined;
+  const candidates = fill.runways.flatMap((runway) => {
+    const headingDeg = convertDirection(runway, 'true', fill.variationDeg);
+    if (headingDeg === null) return [];
+    return { runway, ...computeWindComponents(windDirectionDeg - headingDeg, 1) };
+  });
+  return candidates.sort((first, second) => second.headwindKt - first.headwindKt)[0]?.runway;
 }
 
 function formatIfPresent(
@@ -59,14 +78,17 @@ function formatIfPresent(
 }
 
 /** A value that the report lacks empties its field, so that no earlier value remains. */
-export function createFieldTexts(fill: StationFill): FieldTexts {
+export function createFieldTexts(fill: StationFill, north: NorthReference): FieldTexts {
   const { wind, altimeter, tempC, dewPointC } = fill.metar;
+  const runway = findRunwayIntoWind(fill);
+  const formatConverted = (direction: Direction): string =>
+    formatDirection(convertDirection(direction, north, fill.variationDeg));
   return {
-    runwayHeading: formatIfPresent(findRunwayIntoWind(fill)?.trueHeadingDeg, formatDirection),
+    runwayHeading: runway ? formatConverted(runway) : '',
     windDirection:
       wind?.speedKt === 0
         ? CALM_DIRECTION_TEXT
-        : formatIfPresent(wind?.directionDeg, formatDirection),
+        : formatConverted({ directionDeg: wind?.directionDeg ?? null, north: 'true' }),
     windSpeed: formatIfPresent(wind?.speedKt),
     gust: formatIfPresent(wind?.gustKt),
     elevation: formatIfPresent(fill.elevationM, (meters) => formatNumber(meters / METERS_PER_FOOT)),

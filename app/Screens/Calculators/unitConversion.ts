@@ -46,6 +46,15 @@ export const QUANTITY_NAMES = [
 
 export type QuantityName = (typeof QUANTITY_NAMES)[number];
 
+/** The input of the unit converter. */
+export interface Conversion {
+  quantity: QuantityName;
+  sourceNames: Partial<Record<QuantityName, ConversionUnit['name']>>;
+  text: string;
+}
+
+export const INITIAL_CONVERSION: Conversion = { quantity: 'speed', sourceNames: {}, text: '' };
+
 export const QUANTITY_UNITS: Record<QuantityName, [ConversionUnit, ...ConversionUnit[]]> = {
   speed: [
     { name: 'kt', scale: METERS_PER_NAUTICAL_MILE, decimalCount: 1 },

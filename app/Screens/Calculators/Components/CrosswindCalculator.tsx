@@ -7,7 +7,8 @@ import { ChipGroup } from '@Components/Controls/ChipGroup';
 import { SegmentedControl } from '@Components/Controls/SegmentedControl';
 import { Card } from '@Components/Layout/Card';
 
-import { type CalculatorForm, NORTH_REFERENCES } from '../hooks/useCalculatorForm';
+import type { CalculatorForm } from '../hooks/useCalculatorForm';
+import { NORTH_REFERENCES } from '../stationFill';
 import { CrosswindResult } from './CrosswindResult';
 import { FieldGrid } from './FieldGrid';
 import { RunwayDiagram } from './RunwayDiagram';
@@ -15,9 +16,9 @@ import { StationWindNotices } from './StationWindNotices';
 
 export function CrosswindCalculator({ form }: { form: CalculatorForm }): ReactNode {
   const { t } = useTranslation('calculators');
-  const { inputs, runwayOptions, runwayId } = form;
-  const isWindVariable =
-    form.texts.windDirection === '' && Boolean(form.fill?.metar.wind?.isVariable);
+  const { inputs, fill, runwayId } = form;
+  const runwayOptions = fill?.runways ?? [];
+  const isWindVariable = form.texts.windDirection === '' && Boolean(fill?.metar.wind?.isVariable);
   return (
     <>
       <Card>
@@ -42,7 +43,7 @@ export function CrosswindCalculator({ form }: { form: CalculatorForm }): ReactNo
           </View>
         )}
       </Card>
-      {form.fill && <StationWindNotices fill={form.fill} trueHeadingDeg={form.trueHeadingDeg} />}
+      {fill && <StationWindNotices form={form} fill={fill} isWindVariable={isWindVariable} />}
       <SegmentedControl
         label={t('crosswind.north')}
         options={NORTH_REFERENCES}

@@ -44,7 +44,7 @@ export function FieldGrid({
           errorMessage={form.inputs[name].errorMessage}
           completeLength={COMPLETE_LENGTHS[name]}
           isSigned={SIGNED_FIELDS.includes(name)}
-          onChangeText={(text) => form.setTexts({ [name]: text })}
+          onChangeText={(text) => form.editField(name, text)}
         />
       ))}
     </WrapRow>

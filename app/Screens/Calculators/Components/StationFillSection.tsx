@@ -33,6 +33,7 @@ export function StationFillSection({
     onRequestStation(undefined);
     if (typeof result === 'string') {
       setFailureMessage(t(`fill.${result}`, { stationId: requestedStationId }));
+      form.cancelFill();
     } else {
       setFailureMessage(undefined);
       form.applyFill(result);
@@ -53,7 +54,10 @@ export function StationFillSection({
       {form.fill ? (
         <View style={styles.fillRow}>
           <View style={styles.fillStatus}>
-            <FillStatus fill={form.fill} isEdited={form.isFillEdited} />
+            <FillStatus
+              fill={form.fill}
+              isEdited={form.editedNames.some((name) => name !== 'runwayHeading')}
+            />
           </View>
           <TextLink label={t('fill.change')} onPress={() => setIsPickerOpen(true)} />
         </View>

@@ -2,53 +2,65 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@Components/Notice';
-import type { ReportWind } from '@Types/aviation';
+import { i18n } from '@Locales/i18n';
 import { formatBearing } from '@Utils/Aviation/aviationFormat';
 
 import { computeMaxCrosswindKt } from '../formulas';
-import type { StationFill } from '../stationFill';
+import type { CalculatorForm } from '../hooks/useCalculatorForm';
+import { convertDirection, type StationFill } from '../stationFill';
 
-interface RunwayHeadingProps {
-  trueHeadingDeg: number | undefined;
-}
+const WIND_FIELDS = ['windDirection', 'windSpeed', 'gust'] as const;
 
-function WindRangeNotice({
-  wind: { variableFromDeg, variableToDeg, speedKt, gustKt },
-  trueHeadingDeg,
-}: RunwayHeadingProps & { wind: ReportWind }): ReactNode {
-  const { t } = useTranslation('calculators');
+/** Returns null without a reported range, and once the form no longer has the reported wind. */
+function describeWindRange(form: CalculatorForm, fill: StationFill): string | null {
+  const { wind } = fill.metar;
+  if (!wind || WIND_FIELDS.some((name) => form.editedNames.includes(name))) return null;
+  const { variableFromDeg, variableToDeg, speedKt, gustKt } = wind;
   if (variableFromDeg === null || variableToDeg === null) return null;
+
   const range = { from: formatBearing(variableFromDeg), to: formatBearing(variableToDeg) };
-  if (trueHeadingDeg === undefined || speedKt === null) {
-    return <Notice message={t('crosswind.windRange', range)} />;
+  const heading = { directionDeg: form.inputs.runwayHeading.value ?? null, north: form.north };
+  const trueHeadingDeg = convertDirection(heading, 'true', fill.variationDeg);
+  if (trueHeadingDeg === null || speedKt === null) {
+    return i18n.t('calculators:crosswind.windRange', range);
   }
   const maxCrosswindKt = computeMaxCrosswindKt(
     variableFromDeg - trueHeadingDeg,
     variableToDeg - trueHeadingDeg,
     gustKt ?? speedKt,
   );
-  return (
-    <Notice
-      message={t('crosswind.windRangeMax', { ...range, speed: Math.round(maxCrosswindKt) })}
-    />
-  );
+  const speed = Math.round(maxCrosswindKt);
+  return i18n.t('calculators:crosswind.windRangeMax', { ...range, speed });
 }
 
-/** States what the filled fields cannot express about the station's wind and runways. */
+interface StationWindNoticesProps {
+  form: CalculatorForm;
+  fill: StationFill;
+  isWindVariable: boolean;
+}
+
+/** States what the fields cannot express about the station, while it applies to their values. */
 export function StationWindNotices({
-  fill: { stationId, metar, runways },
-  trueHeadingDeg,
-}: RunwayHeadingProps & { fill: StationFill }): ReactNode {
+  form,
+  fill,
+  isWindVariable,
+}: StationWindNoticesProps): ReactNode {
   const { t } = useTranslation('calculators');
-  const { wind } = metar;
-  const isIncomplete = !wind || wind.directionDeg === null || wind.speedKt === null;
-  return (
-    <>
-      {isIncomplete && (
-        <Notice message={t(wind?.isVariable ? 'crosswind.variableWind' : 'crosswind.noWind')} />
-      )}
-      {wind && <WindRangeNotice wind={wind} trueHeadingDeg={trueHeadingDeg} />}
-      {runways.length === 0 && <Notice message={t('crosswind.noRunways', { stationId })} />}
-    </>
-  );
+  const { stationId, runways, variationDeg } = fill;
+  const { wind } = fill.metar;
+  const { runwayHeading, windDirection, windSpeed } = form.texts;
+  const isWindIncomplete =
+    !wind || wind.speedKt === null || (wind.directionDeg === null && !wind.isVariable);
+  const needsVariation = variationDeg === null && runways.some(({ north }) => north !== 'true');
+
+  const messages = [
+    isWindVariable && t('crosswind.variableWind'),
+    isWindIncomplete && (windDirection === '' || windSpeed === '') && t('crosswind.noWind'),
+    describeWindRange(form, fill),
+    runways.length === 0 && runwayHeading === '' && t('crosswind.noRunways', { stationId }),
+    needsVariation &&
+      (runwayHeading === '' || windDirection === '') &&
+      t('crosswind.noVariation', { stationId }),
+  ];
+  return messages.map((message) => message && <Notice key={message} message={message} />);
 }

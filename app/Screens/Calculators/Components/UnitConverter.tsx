@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@Components/Controls/ChipGroup';
@@ -7,26 +7,22 @@ import { Card } from '@Components/Layout/Card';
 import { WrapRow } from '@Components/Layout/WrapRow';
 
 import { parseNumberInput } from '../numberInput';
-import {
-  type ConversionUnit,
-  convertValue,
-  QUANTITY_NAMES,
-  QUANTITY_UNITS,
-  type QuantityName,
-} from '../unitConversion';
+import { type Conversion, convertValue, QUANTITY_NAMES, QUANTITY_UNITS } from '../unitConversion';
 import { NumberField } from './NumberField';
 import { ResultValue } from './ResultValue';
 
 const MAX_VALUE = 1_000_000;
 
-export function UnitConverter(): ReactNode {
-  const { t } = useTranslation('calculators');
-  const [quantity, setQuantity] = useState<QuantityName>('speed');
-  const [sourceName, setSourceName] = useState<ConversionUnit['name']>();
-  const [text, setText] = useState('');
+interface UnitConverterProps {
+  conversion: Conversion;
+  onChange: (conversion: Conversion) => void;
+}
 
+export function UnitConverter({ conversion, onChange }: UnitConverterProps): ReactNode {
+  const { t } = useTranslation('calculators');
+  const { quantity, sourceNames, text } = conversion;
   const units = QUANTITY_UNITS[quantity];
-  const source = units.find(({ name }) => name === sourceName) ?? units[0];
+  const source = units.find(({ name }) => name === sourceNames[quantity]) ?? units[0];
   // Only an altitude can be below the zero of its base unit.
   const min = quantity === 'altitude' ? -MAX_VALUE : (source.minValue ?? 0);
   const { value, errorMessage } = parseNumberInput(text, {
@@ -43,7 +39,7 @@ export function UnitConverter(): ReactNode {
           options={QUANTITY_NAMES}
           value={quantity}
           getOptionLabel={(name) => t(`converter.quantities.${name}`)}
-          onChange={setQuantity}
+          onChange={(name) => onChange({ ...conversion, quantity: name })}
         />
       </Card>
       <SegmentedControl
@@ -51,7 +47,9 @@ export function UnitConverter(): ReactNode {
         options={units.map(({ name }) => name)}
         value={source.name}
         getOptionLabel={(name) => t(`units.${name}`)}
-        onChange={setSourceName}
+        onChange={(name) =>
+          onChange({ ...conversion, sourceNames: { ...sourceNames, [quantity]: name } })
+        }
       />
       <WrapRow variant="tiles">
         <NumberField
@@ -60,7 +58,7 @@ export function UnitConverter(): ReactNode {
           text={text}
           errorMessage={errorMessage}
           isSigned={min < 0}
-          onChangeText={setText}
+          onChangeText={(nextText) => onChange({ ...conversion, text: nextText })}
         />
       </WrapRow>
       <Card>
