@@ -143,7 +143,7 @@ it('shares a CSV file', async () => {
   await pressControl('Share as CSV');
 
   expect(services.share.sharedFiles.map(({ name }) => name)).toEqual([
-    'KMCI-observations-2027-05-14T1841Z.csv',
+    'KMCI-observations-24h-2027-05-14T1841Z.csv',
   ]);
 });
 

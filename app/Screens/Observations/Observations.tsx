@@ -18,7 +18,7 @@ import type { ScreenProps } from '@Types/navigation';
 import { ExportButton } from './Components/ExportButton';
 import { SeriesControls } from './Components/SeriesControls';
 import { SeriesList } from './Components/SeriesList';
-import { selectSpan } from './entries';
+import { type EntryFilter, selectSpan } from './entries';
 
 export function Observations({ navigation, route }: ScreenProps<'Observations'>): ReactNode {
   const { t } = useTranslation('observations');
@@ -31,6 +31,7 @@ export function Observations({ navigation, route }: ScreenProps<'Observations'>)
   );
   const span = useMemo(() => query.data && selectSpan(query.data, hours), [query.data, hours]);
   const hasReports = span !== undefined && span.entries.length > 0;
+  const [filter, setFilter] = useState<EntryFilter>('all');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function selectStation(selectedId: string): void {
@@ -76,9 +77,12 @@ export function Observations({ navigation, route }: ScreenProps<'Observations'>)
   );
 
   return (
-    <ScreenFrame title={t('title')} headerActions={hasReports && <ExportButton span={span} />}>
+    <ScreenFrame
+      title={t('title')}
+      headerActions={hasReports && <ExportButton span={span} filter={filter} />}
+    >
       {hasReports ? (
-        <SeriesList span={span} header={header} />
+        <SeriesList span={span} header={header} filter={filter} onFilterChange={setFilter} />
       ) : (
         <ScreenScrollView isRefreshable>
           {header}

@@ -33,6 +33,7 @@ export interface Entry extends ObservationReport {
 
 /** The last hours of a series. */
 export interface Span extends Omit<ObservationSeries, 'reports' | 'rows' | 'summary'> {
+  hours: number;
   /** Oldest first. */
   entries: Entry[];
 }
@@ -51,6 +52,7 @@ export function selectSpan(series: ObservationSeries, hours: number): Span {
   const startTime = Date.parse(series.to) - hours * HOUR_MS;
   return {
     ...series,
+    hours,
     from: new Date(startTime).toISOString(),
     entries: buildEntries(series).filter(({ time }) => Date.parse(time) >= startTime),
   };

@@ -13,11 +13,17 @@ import { EntryRow } from './EntryRow';
 import { SeriesOverview } from './SeriesOverview';
 import { TableTitle } from './TableTitle';
 
+interface SeriesListProps {
+  span: Span;
+  header: ReactNode;
+  filter: EntryFilter;
+  onFilterChange: (filter: EntryFilter) => void;
+}
+
 /** A station can have 900 reports, so the rows are virtualized. */
-export function SeriesList({ span, header }: { span: Span; header: ReactNode }): ReactNode {
+export function SeriesList({ span, header, filter, onFilterChange }: SeriesListProps): ReactNode {
   const { entries } = span;
   const styles = useTableStyles();
-  const [filter, setFilter] = useState<EntryFilter>('all');
   const [expandedKey, setExpandedKey] = useState<string>();
 
   const listedEntries = useMemo(() => filterEntries(entries, filter).reverse(), [entries, filter]);
@@ -35,7 +41,7 @@ export function SeriesList({ span, header }: { span: Span; header: ReactNode }):
         <>
           {header}
           <SeriesOverview span={span} />
-          <TableTitle entries={entries} filter={filter} onFilterChange={setFilter} />
+          <TableTitle entries={entries} filter={filter} onFilterChange={onFilterChange} />
         </>
       }
       renderItem={({ item: entry, index }) => {
