@@ -28,7 +28,7 @@ test('three airports and a crosswind are checked from a fresh install', async ({
   await app.pressControl(/^Harbor Oregon/);
   await app.pressControl('Aviation', 'tab');
 
-  await submitStationIds(app, 'kstl, egll kmci');
+  await submitStationIds(app, 'stl, lhr kmci');
 
   await expect(page.getByTestId(/^station-card-/)).toHaveCount(3);
   await expect(page.getByTestId('station-card-KMCI')).toContainText('Thunderstorm with light rain');
@@ -72,4 +72,22 @@ test('a station on the map opens its report', async ({ app, page }) => {
   await app.pressControl(/^KMCI, IFR, wind 220° 14G24 kt/);
 
   await expect(page.getByRole('heading', { name: 'KMCI special report' })).toBeVisible();
+});
+
+test('the touch areas of map markers do not overlap', async ({ app, page }) => {
+  await openStations(app, '');
+  await app.pressControl('Map');
+  const markers = page.getByRole('button', { name: /^K\w{3}, .*wind/ });
+  await expect(markers.nth(5)).toBeVisible();
+
+  const boxes = await markers.evaluateAll((elements) =>
+    elements.map((element) => element.getBoundingClientRect()),
+  );
+
+  const overlappingBoxes = boxes.filter((box, index) =>
+    boxes
+      .slice(0, index)
+      .some(({ x, y }) => Math.abs(box.x - x) < box.width && Math.abs(box.y - y) < box.height),
+  );
+  expect(overlappingBoxes).toEqual([]);
 });

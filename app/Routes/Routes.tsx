@@ -38,10 +38,12 @@ import { QuizRun } from '@Screens/QuizRun/QuizRun';
 import { QuizTitleEditor } from '@Screens/QuizTitleEditor/QuizTitleEditor';
 import { Quizzes } from '@Screens/Quizzes/Quizzes';
 import { Radar } from '@Screens/Radar/Radar';
+import { PastedReports } from '@Screens/ReportDetail/PastedReports';
 import { ReportDetail } from '@Screens/ReportDetail/ReportDetail';
 import { ReportInput } from '@Screens/ReportInput/ReportInput';
 import { Resources } from '@Screens/Resources/Resources';
 import { Settings } from '@Screens/Settings/Settings';
+import { StationList } from '@Screens/StationMap/StationList';
 import { StationMap } from '@Screens/StationMap/StationMap';
 import { TextSizeSettings } from '@Screens/TextSizeSettings/TextSizeSettings';
 import { UnitSettings } from '@Screens/UnitSettings/UnitSettings';
@@ -88,9 +90,12 @@ export function Routes(): ReactNode {
         <Stack.Screen name="AircraftReports" component={AircraftReports} />
         <Stack.Screen name="Aviation" component={Aviation} />
         <Stack.Screen name="MetarHistory" component={MetarHistory} />
+        <Stack.Screen name="PastedReports" component={PastedReports} />
         <Stack.Screen name="ReportDetail" component={ReportDetail} />
         <Stack.Screen name="ReportInput" component={ReportInput} />
+        <Stack.Screen name="StationList" component={StationList} />
         <Stack.Screen name="StationMap" component={StationMap} />
+        <Stack.Screen name="StationReport" component={ReportDetail} />
 
         <Stack.Screen name="AlertDetail" component={AlertDetail} />
         <Stack.Screen name="Alerts" component={Alerts} />

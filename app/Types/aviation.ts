@@ -7,6 +7,8 @@ export type ReportWind = ApiSchemas['ReportWind'];
 export type TafPeriod = ApiSchemas['TafPeriod'];
 export type StationLookup = ApiSchemas['StationLookup'];
 export type StationReports = ApiSchemas['StationReports'];
+export type MapStation = ApiSchemas['MapStation'];
+export type StationSearch = ApiSchemas['StationSearch'];
 export type StationSummary = ApiSchemas['StationSummary'];
 
 /** An observation, or one period of a forecast. */
@@ -15,12 +17,14 @@ export type Conditions = AviationReport | TafPeriod;
 interface ReportProvenance {
   /** The response that contained the report. */
   origin?: SourcedData;
-  isUserText?: boolean;
 }
 
 /** Needs no request, so it works offline. */
 export interface DecodedReportParams extends ReportProvenance {
   report: AviationReport;
+  isUserText?: boolean;
+  /** The parts of the user's text that belong to no report. */
+  ignoredTexts?: string[];
 }
 
 export interface RawReportParams extends ReportProvenance {
@@ -28,3 +32,10 @@ export interface RawReportParams extends ReportProvenance {
   /** An ISO time near the report's own, which supplies its month and year. */
   referenceTime?: string;
 }
+
+export interface StationReportParams extends RawReportParams {
+  /** Adds the station's name, TAF and favourite button to the report. */
+  station: Pick<MapStation, 'icao' | 'name'>;
+}
+
+export type PastedReportsParams = Pick<ApiSchemas['DecodeResponse'], 'reports' | 'ignoredTexts'>;

@@ -1,9 +1,15 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { DecodedReportParams, RawReportParams } from './aviation';
+import type {
+  DecodedReportParams,
+  PastedReportsParams,
+  RawReportParams,
+  StationReportParams,
+} from './aviation';
 import type { GuideLookup, GuidePageId } from './guide';
 import type { LayerKind } from './imagery';
+import type { MapBounds } from './map';
 import type { Coordinates } from './place';
 import type { ProductSummary } from './product';
 import type { ImportedQuiz, QuizContent, SourceKind } from './quiz';
@@ -20,9 +26,13 @@ export type ScreenParamList = {
   AircraftReports: { stationId: string };
   Aviation: undefined;
   MetarHistory: { stationId: string };
+  PastedReports: PastedReportsParams;
   ReportDetail: DecodedReportParams | RawReportParams;
   ReportInput: undefined;
+  StationList: { bounds: MapBounds };
   StationMap: { center: Coordinates } | undefined;
+  /** Separate from `ReportDetail`, so that opening the station's TAF pushes a screen. */
+  StationReport: StationReportParams;
 
   /** `bbox` names the map query of an alert that can be outside the selected place's cell. */
   AlertDetail: { alertId: string; bbox?: string };

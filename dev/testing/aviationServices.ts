@@ -40,6 +40,7 @@ export function createAviationServices(
     const matches = STATIONS.filter(({ icao }) => icao.includes(code));
     return buildAviationResponse({
       stations: matches.map((station) => ({ ...station, category, observedAt })),
+      stationIdsByCode: {},
     });
   });
   services.http.stubRoute('/aviation/pireps', () => buildAviationResponse({ reports: [] }));

@@ -31,7 +31,6 @@ test('aviation stations and reports', async ({ app, page }) => {
     [/^Decode SPECI KMCI/, 'aviation-report-metar', 2],
     [/^Decode TAF KMCI/, 'aviation-report-taf', 2],
     ['Earlier reports', 'aviation-history', 1],
-    ['Map', 'aviation-map', 1],
   ] as const;
   for (const [controlName, screenshotName, pageCount] of screens) {
     await app.pressControl(controlName);
@@ -88,4 +87,44 @@ test('aviation with missing, pasted and old data', async ({ app, page }) => {
   await app.pressControl('Back');
   await app.pressControl('Remove EGLL from favourites');
   await app.captureScreenshot('aviation-favourite-removed');
+});
+
+test('aviation pasted text', async ({ app, page }) => {
+  const invalidMetar = 'METAR KMKC 091254Z 21015G12KT 10SM FG OVC020 BKN010 14/18 A2979 RMK AO2';
+  await openStations(app, '');
+  await app.pressControl('Decode');
+  await submitReportText(app, 'Meet at the hangar at 1400');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await app.captureScreenshot('aviation-paste-no-report');
+
+  await submitReportText(app, invalidMetar);
+  await expect(app.getText('Check this report')).toBeVisible();
+  await app.captureScreenshot('aviation-report-problems');
+  await app.pressControl('Edit the report');
+
+  await submitReportText(
+    app,
+    `Weather for tonight:\n${invalidMetar}\nKSTL 091251Z 18008KT 10SM FEW004 BRK008 14/12 A2990`,
+  );
+  await expect(app.getText('2 reports')).toBeVisible();
+  await app.captureScreenshot('aviation-pasted-reports');
+});
+
+test('aviation stations that share a marker', async ({ app, page }) => {
+  await openStations(app, 'KLAX');
+  await app.pressControl('Map');
+  await expect(page.getByRole('button', { name: /^KMCI, IFR/ })).toBeVisible();
+  await app.captureScreenshot('aviation-map');
+  await app.pressControl('Show stations as a list');
+  await expect(app.getText(/^Nearest to the map/)).toBeVisible();
+  await app.captureScreenshot('aviation-map-list');
+  await app.pressControl('Back');
+  await app.pressControl('Back');
+
+  await app.pressControl('On map');
+  await app.pressControl(/^KLAX, .* and 1 more station$/);
+  await app.captureScreenshot('aviation-map-overlap');
+  await app.pressControl(/^KLAX Los Angeles/);
+  await expect(page.getByRole('heading', { name: 'Forecast' })).toBeAttached();
+  await app.captureScreenshot('aviation-map-report', { pageCount: 2 });
 });

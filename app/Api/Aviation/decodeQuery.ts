@@ -1,11 +1,30 @@
-import { type QueryResult, useServerQuery } from '@Api/useServerQuery';
-import type { ApiSchemas } from '@Types/api';
-import type { AviationReport } from '@Types/aviation';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-export function useDecodeQuery(body: ApiSchemas['DecodeRequest']): QueryResult<AviationReport> {
-  return useServerQuery<AviationReport>({
+import { ApiError, type ApiRequest } from '@Api/Client/client';
+import { type QueryResult, useServerQuery } from '@Api/useServerQuery';
+import { useSession } from '@Contexts/SessionContext';
+import type { ApiSchemas } from '@Types/api';
+
+type DecodeRequest = ApiSchemas['DecodeRequest'];
+type DecodeResponse = ApiSchemas['DecodeResponse'];
+
+function createDecodeRequest(body: DecodeRequest): ApiRequest<DecodeResponse> {
+  return (client, signal) => client.POST('/aviation/decode', { body, signal });
+}
+
+export function isNoReportError(error: Error | null): boolean {
+  return error instanceof ApiError && error.code === 'no_report_found';
+}
+
+export function useDecodeQuery(body: DecodeRequest): QueryResult<DecodeResponse> {
+  return useServerQuery<DecodeResponse>({
     identity: { resource: 'decodedReport', version: 1, ...body },
-    request: (client, signal) => client.POST('/aviation/decode', { body, signal }),
+    request: createDecodeRequest(body),
     isFresh: () => true,
   });
+}
+
+export function useDecodeMutation(): UseMutationResult<DecodeResponse, Error, DecodeRequest> {
+  const { api } = useSession();
+  return useMutation({ mutationFn: (body) => api.sendRequest(createDecodeRequest(body)) });
 }

@@ -7,8 +7,8 @@ type StationMap = ApiSchemas['StationMap'];
 
 /** Responses are not stored, because a series of map areas would be a route history. */
 export function useStationMapQuery(
-  query: { bbox: string; zoom: number },
-  options: { isEnabled: boolean },
+  query: { bbox: string; zoom: number } | { bbox: string; isThinned: false },
+  options?: { isEnabled: boolean },
 ): QueryResult<StationMap> {
   return useServerQuery<StationMap>(
     {

@@ -4,17 +4,17 @@ import type { ServerQuery } from '@Api/Client/serverQuery';
 import { type QueryResult, useServerQuery } from '@Api/useServerQuery';
 import { MAX_PLACE_COUNT } from '@Constants/limits';
 import { useSession } from '@Contexts/SessionContext';
-import type { ApiSchemas } from '@Types/api';
+import type { StationSearch } from '@Types/aviation';
 import type { Coordinates } from '@Types/place';
 import { roundToGridPoint } from '@Utils/Geo/grid';
 import { runWithTimeout } from '@Utils/timeout';
 
 import { REPORT_FRESHNESS } from './reportFreshness';
 
-/** A slow search must not delay the lookup that waits for it. */
-const SUBMIT_TIMEOUT_MS = 1000;
-
-type StationSearch = ApiSchemas['StationSearch'];
+interface SearchRequest {
+  query: string;
+  timeoutMs: number;
+}
 
 function createSearchQuery(
   query: { query: string } | { grid: string },
@@ -34,13 +34,13 @@ export function useStationSearchQuery(
 }
 
 /** One search, for an event handler that needs the result. */
-export function useStationSearchMutation(): UseMutationResult<StationSearch, Error, string> {
+export function useStationSearchMutation(): UseMutationResult<StationSearch, Error, SearchRequest> {
   const { api } = useSession();
   return useMutation({
-    mutationFn: (query: string) =>
+    mutationFn: ({ query, timeoutMs }) =>
       runWithTimeout(
         (signal) => api.sendRequest(createSearchQuery({ query }).request, signal),
-        SUBMIT_TIMEOUT_MS,
+        timeoutMs,
       ),
   });
 }

@@ -28,7 +28,7 @@ function MatchList({ text, isOptional, ...selectionProps }: StationMatchesProps)
           <StationRow
             key={station.icao}
             station={station}
-            region={station.region}
+            detail={station.region}
             {...selectionProps}
           />
         ))}

@@ -17,13 +17,13 @@ export interface StationSelectionProps {
 interface StationRowProps extends StationSelectionProps {
   station: Pick<StationSummary, 'icao' | 'name'> & Partial<StationSummary>;
   distance?: string;
-  region?: string | null;
+  detail?: string | null;
 }
 
 export function StationRow({
   station,
   distance,
-  region,
+  detail,
   selectedId,
   onSelect,
 }: StationRowProps): ReactNode {
@@ -32,7 +32,7 @@ export function StationRow({
   return (
     <ListRow
       title={joinDetails([icao, distance])}
-      subtitle={joinDetails([name, region])}
+      subtitle={joinDetails([name, detail])}
       isSelected={selectedId === undefined ? undefined : selectedId === icao}
       accessory={
         category && (

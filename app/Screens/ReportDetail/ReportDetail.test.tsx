@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { buildMetar } from '@Dev/testing/aviationFixtures';
+import { buildMetar, buildTaf, buildTafPeriod } from '@Dev/testing/aviationFixtures';
 import { createAviationServices, openAviation } from '@Dev/testing/aviationServices';
 import { pressControl } from '@Dev/testing/interactions';
 
@@ -65,4 +65,39 @@ it('shows a TAF period with the values that it inherits', async () => {
   expect(period.getByText('Fri 1900Z to Fri 2200Z')).toBeOnTheScreen();
   expect(period.getByLabelText('Clouds, Overcast at 800 ft')).toBeOnTheScreen();
   expect(period.getByText('LIFR, because visibility is below 1 sm')).toBeOnTheScreen();
+});
+
+it('shows the groups of a split TEMPO in each of its parts', async () => {
+  const continuation = buildTafPeriod('TEMPO', [4, 6], { continuedPeriodIndex: 1 });
+  const taf = buildTaf({ periods: [...buildTaf().periods, continuation] });
+  await openAviation(createAviationServices({ taf }));
+
+  await pressControl(/^Decode TAF/);
+
+  expect(screen.getAllByRole('radio', { name: '1/2SM' })).toHaveLength(2);
+});
+
+it('counts, marks and explains validation errors', async () => {
+  await openMetar({
+    validationErrors: [
+      { code: 'gust_below_wind', groupIndexes: [3], message: 'The gust is too low.' },
+      { code: 'missing_group', groupIndexes: [], message: 'The altimeter is missing.' },
+    ],
+  });
+
+  expect(screen.getByText('2 problems')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: '22014G24KT, has a problem' })).toBeOnTheScreen();
+  expect(screen.getByTestId('validation-card')).toHaveTextContent(/22014G24KTThe gust is too low/);
+});
+
+it('offers no editing of a provider’s report', async () => {
+  await openMetar();
+
+  expect(screen.queryByRole('button', { name: 'Edit the report' })).toBeNull();
+});
+
+it('opens a stored report that has no validationErrors', async () => {
+  await openMetar({ validationErrors: undefined });
+
+  expect(screen.getByRole('radio', { name: 'OVC008' })).toBeChecked();
 });

@@ -1,4 +1,4 @@
-import { buildMetar } from '@Dev/testing/aviationFixtures';
+import { buildMetar, buildReportText } from '@Dev/testing/aviationFixtures';
 
 import { explainCategory } from './categoryExplanation';
 
@@ -8,7 +8,7 @@ it.each([
     ['LIFR', 'LIFR', 'LIFR'],
     'LIFR, because the ceiling is below 500 ft and visibility is below 1 sm',
   ],
-  [['Unknown', 'VFR', 'Unknown'], 'Unknown, because visibility isn’t reported'],
+  [['Unknown', 'VFR', 'Unknown'], 'Unknown, because visibility isn’t known'],
   [
     ['MVFR', 'Unknown', 'MVFR'],
     'MVFR, because visibility is from 3 to 5 sm. It could be worse: the ceiling isn’t known',
@@ -18,7 +18,7 @@ it.each([
 
   const metar = buildMetar({ category, ceilingCategory, visibilityCategory });
 
-  expect(explainCategory(metar)).toBe(expectedText);
+  expect(explainCategory(metar, metar.groups)).toBe(expectedText);
 });
 
 it('converts a metric visibility to the unit of the category limits', () => {
@@ -28,7 +28,25 @@ it('converts a metric visibility to the unit of the category limits', () => {
     visibility: { unit: 'm', distanceM: 8000, distanceSm: 4.971, bound: null },
   });
 
-  expect(explainCategory(metar)).toBe(
+  expect(explainCategory(metar, metar.groups)).toBe(
     'MVFR, because visibility is from 3 to 5 sm (8,000 m is 4.97 sm)',
+  );
+});
+
+it('names only the undecoded group that could be the ceiling', () => {
+  const metar = buildMetar({
+    ...buildReportText([
+      ['FEW004', 'cloud', 'Few clouds at 400 ft'],
+      ['BRK008', 'unknown', null],
+      ['14/12', 'temperature', 'Temperature 14 °C, dew point 12 °C'],
+      ['XYZ', 'unknown', null],
+    ]),
+    category: 'Unknown',
+    ceilingCategory: 'Unknown',
+    isCeilingKnown: false,
+  });
+
+  expect(explainCategory(metar, metar.groups)).toBe(
+    'Unknown, because the ceiling isn’t known. “BRK008” wasn’t decoded, and may mean worse conditions',
   );
 });

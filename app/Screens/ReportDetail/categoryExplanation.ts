@@ -42,7 +42,7 @@ function describeCause(conditions: Conditions, element: Element): string {
 }
 
 /** "IFR, because the ceiling is from 500 to 999 ft". */
-export function explainCategory(conditions: Conditions): string {
+function describeCategory(conditions: Conditions): string {
   const category = normalizeCategory(conditions.category);
   if (category !== conditions.category) return formatCategory(category);
 
@@ -59,6 +59,28 @@ export function explainCategory(conditions: Conditions): string {
   if (!unknownElement || category === 'Unknown' || category === 'LIFR') return reason;
   const cause = i18n.t(`report:reasons.${unknownElement}.Unknown`);
   return i18n.t('report:reasons.partial', { reason, cause });
+}
+
+/** Returns the undecoded groups before the temperature, where they could state the conditions. */
+export function listUndecodedConditions(groups: ReportGroup[]): ReportGroup[] {
+  const conditionGroups = groups.filter(
+    ({ section, periodIndex }) => section === 'body' || periodIndex !== null,
+  );
+  const endIndex = conditionGroups.findIndex(
+    ({ kind }) => kind === 'temperature' || kind === 'altimeter',
+  );
+  return conditionGroups
+    .slice(0, endIndex < 0 ? undefined : endIndex)
+    .filter(({ decodedText }) => decodedText === null);
+}
+
+/** Also names the undecoded groups, if the ceiling or the visibility is not known. */
+export function explainCategory(conditions: Conditions, groups: ReportGroup[]): string {
+  const reason = describeCategory(conditions);
+  const texts = listUndecodedConditions(groups).map(({ text }) => text);
+  const isComplete = conditions.isCeilingKnown && conditions.visibility !== null;
+  if (isComplete || texts.length === 0 || conditions.category === 'LIFR') return reason;
+  return i18n.t('report:reasons.undecoded', { reason, text: texts.join(' ') });
 }
 
 export function findDecidingGroup(

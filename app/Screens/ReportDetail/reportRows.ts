@@ -2,7 +2,7 @@ import { i18n } from '@Locales/i18n';
 import type { AviationReport, Conditions, ReportGroup, TafPeriod } from '@Types/aviation';
 import { formatCeiling } from '@Utils/Aviation/aviationFormat';
 
-import { explainCategory } from './categoryExplanation';
+import { explainCategory, listUndecodedConditions } from './categoryExplanation';
 
 /** In table order. A key that is also a group kind collects the groups of that kind. */
 const ROW_KEYS = [
@@ -70,11 +70,18 @@ export function buildGroupRows(
   }).filter((row) => row.lines.length > 0);
 }
 
+/** An undecoded group can be the element that seems absent. */
+function describeAbsence(groups: ReportGroup[], key: 'notReported' | 'noneReported'): string {
+  return i18n.t(
+    `report:values.${listUndecodedConditions(groups).length > 0 ? 'noneDecoded' : key}`,
+  );
+}
+
 /** Values that have no group of their own: inherited from an earlier period, or part of CAVOK. */
-function describeConditions(conditions: Conditions): DefaultLines {
+function describeConditions(conditions: Conditions, groups: ReportGroup[]): DefaultLines {
   function describeElements(elements: ({ description: string } | null)[]): string[] {
     const lines = elements.flatMap((element) => (element ? [element.description] : []));
-    return lines.length > 0 ? lines : [i18n.t('report:values.notReported')];
+    return lines.length > 0 ? lines : [describeAbsence(groups, 'notReported')];
   }
 
   return {
@@ -83,19 +90,19 @@ function describeConditions(conditions: Conditions): DefaultLines {
     weather: conditions.weather.map(({ description }) => description),
     cloud: describeElements(conditions.cloudLayers),
     ceiling: [formatCeiling(conditions)],
-    category: [explainCategory(conditions)],
+    category: [explainCategory(conditions, groups)],
   };
 }
 
 export function buildObservationRows(metar: AviationReport): ReportRow[] {
   return buildGroupRows(metar.groups, {
-    ...describeConditions(metar),
-    weather: [i18n.t('report:values.noneReported')],
+    ...describeConditions(metar, metar.groups),
+    weather: [describeAbsence(metar.groups, 'noneReported')],
     temperature: [i18n.t('report:values.notReported')],
     altimeter: [i18n.t('report:values.notReported')],
   });
 }
 
 export function buildPeriodRows(period: TafPeriod, groups: ReportGroup[]): ReportRow[] {
-  return buildGroupRows(groups, describeConditions(period));
+  return buildGroupRows(groups, describeConditions(period, groups));
 }

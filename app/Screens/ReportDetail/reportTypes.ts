@@ -1,10 +1,10 @@
+import { i18n } from '@Locales/i18n';
 import type { AviationReport } from '@Types/aviation';
 
 export function isObservation({ type }: AviationReport): boolean {
   return type === 'METAR' || type === 'SPECI';
 }
 
-/** Any four-letter word decodes as a station, so that alone does not make text a report. */
-export function isRecognized({ groups }: AviationReport): boolean {
-  return groups.some(({ kind, decodedText }) => decodedText !== null && kind !== 'station');
+export function formatReportTitle({ type, stationIcao }: AviationReport): string {
+  return i18n.t([`report:titles.${type}`, 'report:title'], { stationId: stationIcao ?? type });
 }

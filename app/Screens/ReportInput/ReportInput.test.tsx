@@ -1,13 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
-import { buildMetar, buildReportText } from '@Dev/testing/aviationFixtures';
+import { buildMetar, buildTaf } from '@Dev/testing/aviationFixtures';
 import { createAviationServices, openAviation } from '@Dev/testing/aviationServices';
 import { pressControl } from '@Dev/testing/interactions';
 
 const getField = () => screen.getByLabelText('METAR, SPECI, TAF, PIREP or AIREP');
 
-async function submitReport(text, response = buildMetar()) {
+const buildResponse = (reports, ignoredTexts = []) => ({ ...reports[0], reports, ignoredTexts });
+
+async function submitReport(text, response = buildResponse([buildMetar()])) {
   const services = createAviationServices();
   services.http.stubRoute('/aviation/decode', () => response);
   await openAviation(services, []);
@@ -27,7 +29,7 @@ it('decodes pasted text, and does not credit it to the provider', async () => {
 
 it.each([
   ['Paste or type a report first.', ' \n'],
-  ['A report can have up to 4,000 characters. This text has 4,001.', 'A'.repeat(4001)],
+  ['You can decode up to 4,000 characters. This text has 4,001.', 'A'.repeat(4001)],
 ])('says "%s" without a request', async (expectedMessage, text) => {
   const { http } = await submitReport(text);
 
@@ -35,23 +37,30 @@ it.each([
   expect(http.getRequestUrls('/aviation/decode')).toEqual([]);
 });
 
-it('gives no category to text that is not a report', async () => {
-  const reportText = buildReportText([
-    ['NICE', 'station', 'Station NICE'],
-    ['DAY', 'unknown', null],
-  ]);
+it.each([
+  [
+    /^No report found in this text. Enter a METAR/,
+    Response.json({ code: 'no_report_found' }, { status: 422 }),
+  ],
+  [/^The text couldn’t be decoded right now/, createUnavailableResponse()],
+])('keeps the text and says %s at the field', async (expectedMessage, response) => {
+  await submitReport('nice day', response);
 
-  await submitReport('nice day', buildMetar(reportText));
-
-  expect(await screen.findByText(/^This doesn’t look like a METAR/)).toBeOnTheScreen();
-  expect(screen.queryByText('Category')).toBeNull();
+  expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+  expect(getField()).toHaveDisplayValue('nice day');
 });
 
-it('keeps the text when the server fails', async () => {
-  await submitReport('KMCI 4SM', createUnavailableResponse());
-  expect(await screen.findByText('Connect to decode this report')).toBeOnTheScreen();
+it('discloses ignored text', async () => {
+  await submitReport('elev 6160 ft KMCI', buildResponse([buildMetar()], ['ELEV 6160 FT']));
 
-  await pressControl('Back');
+  expect(await screen.findByText('ELEV 6160 FT')).toBeOnTheScreen();
+});
 
-  expect(getField()).toHaveDisplayValue('KMCI 4SM');
+it('returns to the text from one of several reports', async () => {
+  await submitReport('two reports', buildResponse([buildMetar(), buildTaf()]));
+  await pressControl(/KMCI forecast/);
+
+  await pressControl('Edit the report');
+
+  expect(getField()).toHaveDisplayValue('two reports');
 });

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import * as z from 'zod/mini';
 
+import { isNoReportError, useDecodeMutation } from '@Api/Aviation/decodeQuery';
+import { ApiError } from '@Api/Client/client';
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Controls/Button';
 import { IconButton } from '@Components/Controls/IconButton';
@@ -15,10 +17,16 @@ import { Screen } from '@Components/Layout/Screen';
 import { MAX_REPORT_LENGTH } from '@Constants/aviation';
 import { useServices } from '@Contexts/ServicesContext';
 import { createStyles } from '@Contexts/ThemeContext';
+import type { ApiSchemas } from '@Types/api';
 
 const resolver = zodResolver(
   z.object({ raw: z.string().check(z.trim(), z.minLength(1), z.maxLength(MAX_REPORT_LENGTH)) }),
 );
+
+function classifyFailure(error: Error): 'noReport' | 'failed' | 'offline' {
+  if (isNoReportError(error)) return 'noReport';
+  return error instanceof ApiError ? 'failed' : 'offline';
+}
 
 export function ReportInput(): ReactNode {
   const { t } = useTranslation(['report', 'common']);
@@ -28,16 +36,44 @@ export function ReportInput(): ReactNode {
   const { control, handleSubmit, reset } = useForm({ resolver, defaultValues: { raw: '' } });
   const { field, fieldState } = useController({ control, name: 'raw' });
   const { length } = field.value.trim();
-  const errorMessage =
+  const decoding = useDecodeMutation();
+  const failureMessage = decoding.error ? t(`paste.${classifyFailure(decoding.error)}`) : undefined;
+  const lengthMessage =
     length === 0 ? t('paste.empty') : t('paste.tooLong', { max: MAX_REPORT_LENGTH, length });
 
-  const decodeReport = handleSubmit(({ raw }) => {
-    // Decoded text no longer counts as unsaved input.
-    reset({ raw });
+  function openReports({ reports, ignoredTexts }: ApiSchemas['DecodeResponse']): void {
+    const [report] = reports;
+    if (report && reports.length === 1) {
+      navigation.navigate('ReportDetail', { report, ignoredTexts, isUserText: true });
+    } else {
+      navigation.navigate('PastedReports', { reports, ignoredTexts });
+    }
+  }
+
+  const decodeText = handleSubmit(({ raw }) => {
     Keyboard.dismiss();
     const referenceTime = new Date(clock.getTime()).toISOString();
-    navigation.navigate('ReportDetail', { raw, referenceTime, isUserText: true });
+    decoding.mutate(
+      { raw, referenceTime },
+      {
+        onSuccess: (response) => {
+          // Decoded text no longer counts as unsaved input.
+          reset({ raw });
+          openReports(response);
+        },
+      },
+    );
   });
+
+  function changeText(text: string): void {
+    decoding.reset();
+    field.onChange(text);
+  }
+
+  function clearText(): void {
+    decoding.reset();
+    reset({ raw: '' });
+  }
 
   return (
     <Screen
@@ -47,10 +83,10 @@ export function ReportInput(): ReactNode {
           icon="backspace-outline"
           label={t('common:actions.clear')}
           isDisabled={field.value === ''}
-          onPress={() => reset({ raw: '' })}
+          onPress={clearText}
         />
       }
-      footer={<Button label={t('paste.submit')} onPress={decodeReport} />}
+      footer={<Button label={t('paste.submit')} isBusy={decoding.isPending} onPress={decodeText} />}
     >
       <TextField
         autoFocus
@@ -60,9 +96,9 @@ export function ReportInput(): ReactNode {
         spellCheck={false}
         label={t('paste.label')}
         placeholder={t('paste.placeholder')}
-        errorMessage={fieldState.error && errorMessage}
+        errorMessage={fieldState.error ? lengthMessage : failureMessage}
         value={field.value}
-        onChangeText={field.onChange}
+        onChangeText={changeText}
         style={styles.input}
       />
       <AppText variant="caption" color="textSecondary">

@@ -9,11 +9,12 @@ import {
 } from '@Dev/testing/aviationServices';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 
-async function openMap({ weatherCodes = [], ...overrides } = {}) {
+async function openMap({ weatherCodes = [], overlappedIds = [], ...overrides } = {}) {
   const services = createAviationServices();
   const { raw, observedAt, category, wind } = buildMetar(overrides);
   const station = {
     icao: 'KMCI',
+    name: 'Kansas City Intl',
     lat: 39.3,
     lon: -94.73,
     raw,
@@ -22,9 +23,12 @@ async function openMap({ weatherCodes = [], ...overrides } = {}) {
     wind,
     weatherCodes,
   };
-  services.http.stubRoute('/aviation/map', () =>
-    buildAviationResponse({ stations: [station], totalCount: 9 }),
-  );
+  const overlappedStations = overlappedIds.map((icao) => ({ ...station, icao }));
+  services.http.stubRoute('/aviation/map', ({ searchParams }) => {
+    const isThinned = searchParams.get('isThinned') !== 'false';
+    const stations = [{ ...station, overlappedStations }, ...(isThinned ? [] : overlappedStations)];
+    return buildAviationResponse({ stations, totalCount: 9 });
+  });
   services.http.stubRoute('/aviation/decode', () => buildMetar());
   await openAviation(services, []);
   await pressControl(/Map$/);
@@ -32,12 +36,26 @@ async function openMap({ weatherCodes = [], ...overrides } = {}) {
   return services;
 }
 
-it('opens the report of a tapped station', async () => {
+it('opens the report of a tapped station with its name and TAF', async () => {
   await openMap();
 
   await pressControl('KMCI, IFR, wind 220° 14G24 kt');
 
   expect(await screen.findByText('KMCI routine report')).toBeOnTheScreen();
+  expect(screen.getByText('Kansas City Intl')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Decode TAF KMCI/ })).toBeOnTheScreen();
+});
+
+it.each([
+  ['the marker that overlaps it', /^KMCI, .* and 1 more station$/],
+  ['the list', 'Show stations as a list'],
+])('opens a station without a marker from %s', async (_, controlName) => {
+  await openMap({ overlappedIds: ['KMKC'] });
+  await pressControl(controlName);
+
+  await pressControl(/^KMKC/);
+
+  expect(await screen.findByRole('button', { name: 'Add KMKC to favourites' })).toBeOnTheScreen();
 });
 
 it('marks a VFR station that has a thunderstorm', async () => {

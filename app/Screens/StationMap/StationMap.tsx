@@ -1,19 +1,24 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { IconButton } from '@Components/Controls/IconButton';
 import { ScreenFrame } from '@Components/Layout/Screen';
 import { AppMap, type AppMapHandle } from '@Components/Map/AppMap';
+import { Sheet } from '@Components/Overlays/Sheet';
 import { MAX_MAP_ZOOM } from '@Constants/mapStyles';
 import { useSelectedPlace } from '@Hooks/Places/usePlaces';
+import type { MapStation } from '@Types/aviation';
 import type { MapBounds, MapCamera } from '@Types/map';
 import type { ScreenProps } from '@Types/navigation';
 import type { Coordinates } from '@Types/place';
+import { estimateCameraBounds } from '@Utils/Map/mapBounds';
 import { createPlaceCamera } from '@Utils/Map/placeCamera';
 
 import { MapLegend } from './Components/MapLegend';
+import { MapStationRow } from './Components/MapStationRow';
 import { useMapStations } from './hooks/useMapStations';
+import { useOpenMapStation } from './hooks/useOpenMapStation';
 import { useStationMarkers } from './hooks/useStationMarkers';
 
 const REGIONAL_ZOOM = 7;
@@ -24,35 +29,65 @@ function selectCamera(station: Coordinates | undefined, place: Coordinates | und
   return createPlaceCamera(place, REGIONAL_ZOOM);
 }
 
-export function StationMap({ route }: ScreenProps<'StationMap'>): ReactNode {
+export function StationMap({ navigation, route }: ScreenProps<'StationMap'>): ReactNode {
   const { t } = useTranslation('aviation');
   const place = useSelectedPlace();
   const mapRef = useRef<AppMapHandle>(null);
   const [bounds, setBounds] = useState<MapBounds | null>(null);
   const query = useMapStations(bounds, useWindowDimensions().width);
-  const markers = useStationMarkers(query.data);
+  const camera = selectCamera(route.params?.center, place);
+  const openStation = useOpenMapStation(query.data);
+  const [sheetStations, setSheetStations] = useState<MapStation[]>([]);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const handleMarkerPress = useCallback(
+    (station: MapStation) => {
+      if (station.overlappedStations.length === 0) return openStation(station);
+      setSheetStations([station, ...station.overlappedStations]);
+      setIsSheetOpen(true);
+    },
+    [openStation],
+  );
+  const markers = useStationMarkers(query.data, handleMarkerPress);
+
+  function selectSheetStation(station: MapStation): void {
+    setIsSheetOpen(false);
+    openStation(station);
+  }
+
+  function openList(): void {
+    navigation.navigate('StationList', { bounds: bounds ?? estimateCameraBounds(camera) });
+  }
 
   return (
     <ScreenFrame
       title={t('map.title')}
       headerActions={
-        <IconButton
-          icon="navigate-outline"
-          label={t('map.recenter')}
-          onPress={() => mapRef.current?.resetCamera()}
-        />
+        <>
+          <IconButton icon="list" label={t('map.showList')} onPress={openList} />
+          <IconButton
+            icon="navigate-outline"
+            label={t('map.recenter')}
+            onPress={() => mapRef.current?.resetCamera()}
+          />
+        </>
       }
     >
       <AppMap
         ref={mapRef}
         label={t('map.label')}
-        camera={selectCamera(route.params?.center, place)}
+        camera={camera}
         place={place}
         markers={markers}
         onRegionChange={setBounds}
         style={{ flex: 1 }}
       />
       <MapLegend query={query} />
+      <Sheet title={t('picker.title')} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+        {sheetStations.map((station) => (
+          <MapStationRow key={station.icao} station={station} onSelect={selectSheetStation} />
+        ))}
+      </Sheet>
     </ScreenFrame>
   );
 }

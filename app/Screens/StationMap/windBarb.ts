@@ -1,7 +1,7 @@
 const SHAFT_START = 10;
-const SHAFT_END = 32;
-const FEATHER_LENGTH = 10;
-const FEATHER_SPACING = 4;
+const SHAFT_END = 26;
+const FEATHER_LENGTH = 8;
+const FEATHER_SPACING = 3.5;
 const MAX_SPEED_KT = 145;
 
 /**

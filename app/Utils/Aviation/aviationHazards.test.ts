@@ -76,3 +76,18 @@ it.each([
 ])('finds the worst hazard of %j', (weatherCodes, expectedCode) => {
   expect(findWorstHazard(weatherCodes)).toBe(expectedCode);
 });
+
+it('extends wind shear over every part of a split TEMPO period', () => {
+  const taf = buildTaf({
+    ...buildReportText([['WS020/24045KT', 'wind_shear', 'Wind shear', { periodIndex: 1 }]]),
+    periods: [
+      buildTafPeriod('BASE', [0, 24]),
+      buildTafPeriod('TEMPO', [1, 3]),
+      buildTafPeriod('TEMPO', [3, 6], { continuedPeriodIndex: 1 }),
+    ],
+  });
+
+  const [hazard] = listForecastHazards(taf, Date.parse(getTafTime(0)));
+
+  expect(hazard.end).toBe(Date.parse(getTafTime(6)));
+});

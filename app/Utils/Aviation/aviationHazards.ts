@@ -1,6 +1,6 @@
 import type { AviationReport, ReportGroup, TafPeriod } from '@Types/aviation';
 
-import { createPeriodSegments, type TimeRange } from './tafTimeline';
+import { createPeriodSegments, listPeriodGroups, type TimeRange } from './tafTimeline';
 
 /** Weather codes that are dangerous in any flight category, most severe first. */
 const HAZARD_CODES = ['FC', 'TS', 'GR', 'SQ', 'FZ', 'PL', 'VA', 'SS', 'DS', 'WS'] as const;
@@ -48,8 +48,7 @@ function hasHazard(taf: AviationReport, period: TafPeriod, hazardCode: HazardCod
   if (hazardCode !== 'WS') {
     return period.weather.some(({ code }) => parseHazardCodes(code).includes(hazardCode));
   }
-  const periodIndex = taf.periods.indexOf(period);
-  return taf.groups.some((group) => group.periodIndex === periodIndex && isWindShear(group));
+  return listPeriodGroups(taf, period).some(isWindShear);
 }
 
 /** Returns one range per hazard, which spans all of its periods that end after `now`. */

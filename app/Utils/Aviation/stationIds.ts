@@ -1,3 +1,6 @@
+/** Accented Latin letters are included, so that a name such as "Zürich" stays one token. */
+const TOKEN_PATTERN = /[A-Z0-9\u00c0-\u024f]+/gi;
+
 interface ParsedStationIds {
   /** Distinct, in upper case and in input order. */
   stationIds: string[];
@@ -8,11 +11,18 @@ export function isStationId(text: string): boolean {
   return /^[A-Z0-9]{4}$/i.test(text);
 }
 
-export function parseStationIds(text: string): ParsedStationIds {
-  const tokens = text
-    .normalize('NFKC')
-    .split(/[\s,;]+/)
-    .filter((token) => token !== '');
+/** Matches the form of an IATA or FAA code, which only the server can resolve. */
+export function isAirportCode(text: string): boolean {
+  return /^[A-Z0-9]{3}$/i.test(text);
+}
+
+export function parseStationIds(
+  text: string,
+  stationIdsByCode: Record<string, string> = {},
+): ParsedStationIds {
+  const tokens = (text.normalize('NFKC').match(TOKEN_PATTERN) ?? []).map(
+    (token) => stationIdsByCode[token.toUpperCase()] ?? token,
+  );
   return {
     stationIds: [...new Set(tokens.filter(isStationId).map((token) => token.toUpperCase()))],
     invalidTokens: tokens.filter((token) => !isStationId(token)),

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@Constants/durations';
-import type { AviationReport, FlightCategory, TafPeriod } from '@Types/aviation';
+import type { AviationReport, FlightCategory, ReportGroup, TafPeriod } from '@Types/aviation';
 
 import { findWorstCategory } from './flightCategory';
 
@@ -29,6 +29,12 @@ export function getTafStatus(taf: AviationReport, now: number): TafStatus {
   const [validity] = createSegments(taf.validFrom, taf.validTo, 'Unknown');
   if (!validity) return 'noValidity';
   return validity.end <= now ? 'expired' : 'valid';
+}
+
+/** Every part of a split TEMPO or PROB period has the groups of its first part. */
+export function listPeriodGroups(taf: AviationReport, period: TafPeriod): ReportGroup[] {
+  const index = period.continuedPeriodIndex ?? taf.periods.indexOf(period);
+  return taf.groups.filter(({ periodIndex }) => periodIndex === index);
 }
 
 function isPrevailing({ changeIndicator }: TafPeriod): boolean {

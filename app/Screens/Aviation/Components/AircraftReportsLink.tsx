@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useAircraftReportsQuery } from '@Api/Aviation/aircraftReportsQuery';
 import { AppText } from '@Components/AppText';
+import { CardLink } from '@Components/Aviation/CardLink';
 import { useNow } from '@Contexts/NowContext';
 import { useStoreState } from '@Contexts/useStore';
 import { aviationStore } from '@Stores/aviationStore';
 import { formatNauticalMiles } from '@Utils/Aviation/aviationFormat';
 import { joinDetails } from '@Utils/text';
 import { formatAge } from '@Utils/timeFormat';
-
-import { CardLink } from './CardLink';
 
 export function AircraftReportsLink({ stationId }: { stationId: string }): ReactNode {
   const { t } = useTranslation('aviation');

@@ -5,10 +5,13 @@ import { View } from 'react-native';
 import { useRunwaysQuery } from '@Api/Aviation/runwaysQuery';
 import { useStationQuery } from '@Api/Aviation/stationQuery';
 import { AppText } from '@Components/AppText';
+import { FavouriteButton } from '@Components/Aviation/FavouriteButton';
 import { MetarMetrics } from '@Components/Aviation/MetarMetrics';
 import { MissingStationNotice } from '@Components/Aviation/MissingStationNotice';
 import { ObservationBadges } from '@Components/Aviation/ObservationBadges';
+import { RawReportButton } from '@Components/Aviation/RawReportButton';
 import { StationOverview } from '@Components/Aviation/StationOverview';
+import { TafSummary } from '@Components/Aviation/TafSummary';
 import { TextLink } from '@Components/Controls/TextLink';
 import { Heading } from '@Components/Heading';
 import { Card } from '@Components/Layout/Card';
@@ -25,10 +28,7 @@ import type { StationLookup } from '@Types/aviation';
 import { formatReportAge } from '@Utils/Aviation/aviationFormat';
 import { joinDetails } from '@Utils/text';
 
-import { FavouriteButton } from './FavouriteButton';
-import { RawReportButton } from './RawReportButton';
 import { StationLinks } from './StationLinks';
-import { TafSummary } from './TafSummary';
 
 const FULL_HEIGHT = 560;
 const COMPACT_HEIGHT = 190;

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CardLink } from '@Components/Aviation/CardLink';
 import { Chip } from '@Components/Controls/Chip';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import type { StationReports } from '@Types/aviation';
 import { getStationCoordinates } from '@Utils/Aviation/stations';
 
 import { AircraftReportsLink } from './AircraftReportsLink';
-import { CardLink } from './CardLink';
 
 export function StationLinks({ station }: { station: StationReports }): ReactNode {
   const { t } = useTranslation('aviation');

@@ -2,13 +2,16 @@ import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { useStationSearchQuery } from '@Api/Aviation/stationSearchQuery';
 import { StationMatches } from '@Components/Aviation/StationMatches';
 import { TextField } from '@Components/Forms/TextField';
 import { ListRow } from '@Components/Lists/ListRow';
 import { MAX_LOOKUP_STATION_COUNT } from '@Constants/aviation';
-import { MIN_SEARCH_LENGTH } from '@Constants/limits';
+import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH } from '@Constants/limits';
 import { useStationNameCheck } from '@Hooks/Aviation/useStationNameCheck';
-import { parseStationIds } from '@Utils/Aviation/stationIds';
+import { useDebouncedValue } from '@Hooks/useDebouncedValue';
+import type { StationSearch } from '@Types/aviation';
+import { isAirportCode, parseStationIds } from '@Utils/Aviation/stationIds';
 
 import { useStationLookup } from '../hooks/useStationLookup';
 import { StationToken } from './StationToken';
@@ -20,7 +23,11 @@ export function StationLookupForm({ children }: PropsWithChildren): ReactNode {
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const { checkText, cancelCheck } = useStationNameCheck();
-  const { stationIds, invalidTokens } = parseStationIds(text);
+  const searchText = useDebouncedValue(text.trim());
+  const { data: typedSearch } = useStationSearchQuery(searchText, {
+    isEnabled: searchText.length >= MIN_SEARCH_LENGTH && searchText.length <= MAX_SEARCH_LENGTH,
+  });
+  const { stationIds, invalidTokens } = parseStationIds(text, typedSearch?.stationIdsByCode);
   const isIdList = invalidTokens.length === 0 && stationIds.length > 0;
 
   function changeText(nextText: string): void {
@@ -37,13 +44,20 @@ export function StationLookupForm({ children }: PropsWithChildren): ReactNode {
     Keyboard.dismiss();
   }
 
+  function submitIdList(search?: StationSearch): void {
+    const parsed = parseStationIds(text, search?.stationIdsByCode);
+    const [token] = parsed.invalidTokens;
+    const total = parsed.stationIds.length + parsed.invalidTokens.length;
+    const max = MAX_LOOKUP_STATION_COUNT;
+    if (token === undefined) submitIds(parsed.stationIds);
+    else if (!isAirportCode(token)) setErrorMessage(t('lookup.invalidId', { token }));
+    else if (total > max) setErrorMessage(t('lookup.tooMany', { max, total }));
+    else setErrorMessage(t(search ? 'lookup.unknownCode' : 'lookup.unresolvedCode', { token }));
+  }
+
   function submitText(): void {
-    const [token] = invalidTokens;
     Keyboard.dismiss();
-    checkText(text, () => {
-      if (token === undefined) submitIds(stationIds);
-      else setErrorMessage(t('lookup.invalidId', { token }));
-    });
+    checkText(text, submitIdList);
   }
 
   return (

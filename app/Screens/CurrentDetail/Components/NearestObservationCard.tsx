@@ -18,6 +18,7 @@ import { useUnits } from '@Hooks/useUnits';
 import type { AviationReport } from '@Types/aviation';
 import type { Place } from '@Types/place';
 import { formatReportAge } from '@Utils/Aviation/aviationFormat';
+import { selectObservedTempC } from '@Utils/Aviation/observedTemperature';
 import { computeStationDistanceM } from '@Utils/Aviation/stations';
 import { joinDetails } from '@Utils/text';
 import { formatDistance, formatTemperature, formatWind, formatWindSpeed } from '@Utils/unitFormat';
@@ -37,11 +38,14 @@ function ObservedValues({ metar }: { metar: AviationReport }): ReactNode {
       <MetricRow>
         <Metric
           label={t('observation.temperature')}
-          value={formatTemperature(metar.preciseTempC ?? metar.tempC, units)}
+          value={formatTemperature(selectObservedTempC(metar.tempC, metar.preciseTempC), units)}
         />
         <Metric
           label={t('observation.dewPoint')}
-          value={formatTemperature(metar.preciseDewPointC ?? metar.dewPointC, units)}
+          value={formatTemperature(
+            selectObservedTempC(metar.dewPointC, metar.preciseDewPointC),
+            units,
+          )}
         />
         <Metric
           label={t('report:rows.wind')}

@@ -1,53 +1,79 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { REPORT_FRESHNESS } from '@Api/Aviation/reportFreshness';
+import { AppText } from '@Components/AppText';
+import { FavouriteButton } from '@Components/Aviation/FavouriteButton';
 import { IconButton } from '@Components/Controls/IconButton';
 import { Screen } from '@Components/Layout/Screen';
 import { QuizFromReportButton } from '@Components/Learning/QuizFromReportButton';
-import { Notice } from '@Components/Notice';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { useServices } from '@Contexts/ServicesContext';
-import type { AviationReport, DecodedReportParams } from '@Types/aviation';
+import { createStyles } from '@Contexts/ThemeContext';
+import type { AviationReport, DecodedReportParams, StationReportParams } from '@Types/aviation';
 import { showToast } from '@Utils/toast';
 
 import { findDecidingGroup } from '../categoryExplanation';
 import { buildGroupRows, buildObservationRows } from '../reportRows';
-import { isObservation, isRecognized } from '../reportTypes';
+import { formatReportTitle, isObservation } from '../reportTypes';
+import { listInvalidGroups, listValidationErrors } from '../validationErrors';
+import { EditReportButton } from './EditReportButton';
+import { IgnoredTextNotice } from './IgnoredTextNotice';
 import { ReportSection } from './ReportSection';
 import { ReportTags } from './ReportTags';
+import { StationTafCard } from './StationTafCard';
 import { TafSections } from './TafSections';
+import { ValidationCard } from './ValidationCard';
 
 function ReportBody({ report }: { report: AviationReport }): ReactNode {
   const { groups } = report;
-  if (report.type === 'TAF') return <TafSections taf={report} />;
-  if (!isObservation(report) || !isRecognized(report)) {
-    return <ReportSection hasHint groups={groups} rows={buildGroupRows(groups)} />;
+  const errors = listValidationErrors(report);
+  const validationCard = errors.length > 0 && <ValidationCard errors={errors} />;
+  if (report.type === 'TAF') {
+    return (
+      <>
+        {validationCard}
+        <TafSections taf={report} />
+      </>
+    );
+  }
+
+  const sectionProps = { groups, invalidGroups: listInvalidGroups(report), validationCard };
+  if (!isObservation(report)) {
+    return <ReportSection hasHint rows={buildGroupRows(groups)} {...sectionProps} />;
   }
   return (
     <ReportSection
-      hasHint
-      groups={groups}
+      hasHint={errors.length === 0}
       rows={buildObservationRows(report)}
       conditions={report}
-      initialGroup={findDecidingGroup(groups, report)}
+      initialGroup={errors.length === 0 ? findDecidingGroup(groups, report) : undefined}
+      {...sectionProps}
     />
   );
 }
 
-export function DecodedReport({ report, origin, isUserText }: DecodedReportParams): ReactNode {
+export function DecodedReport({
+  report,
+  origin,
+  isUserText,
+  ignoredTexts = [],
+  station,
+}: DecodedReportParams & { station?: StationReportParams['station'] }): ReactNode {
   const { t } = useTranslation(['report', 'common']);
+  const styles = useStyles();
   const { share } = useServices();
   const now = useNow();
-  const title = isRecognized(report)
-    ? t([`titles.${report.type}`, 'title'], { stationId: report.stationIcao ?? report.type })
-    : t('title');
+  const hasErrors = listValidationErrors(report).length > 0;
 
   return (
     <Screen
-      title={title}
+      title={formatReportTitle(report)}
+      footer={isUserText && <EditReportButton label={t('paste.edit')} isPrimary={hasErrors} />}
       headerActions={
         <IconButton
           icon="share-outline"
@@ -56,12 +82,16 @@ export function DecodedReport({ report, origin, isUserText }: DecodedReportParam
         />
       }
     >
-      {isRecognized(report) ? (
-        <ReportTags report={report} />
-      ) : (
-        <Notice message={t('unrecognized')} />
+      {station && (
+        <View style={styles.station}>
+          <AppText variant="heading">{station.name ?? station.icao}</AppText>
+          <FavouriteButton stationId={station.icao} name={station.name} />
+        </View>
       )}
+      <ReportTags report={report} isUserText={isUserText} />
+      {ignoredTexts.length > 0 && <IgnoredTextNotice texts={ignoredTexts} />}
       <ReportBody key={report.id} report={report} />
+      {station && <StationTafCard stationId={station.icao} />}
       <QuizFromReportButton report={report} />
       {origin && (
         <UpdateStatus
@@ -76,3 +106,12 @@ export function DecodedReport({ report, origin, isUserText }: DecodedReportParam
     </Screen>
   );
 }
+
+const useStyles = createStyles(() => ({
+  station: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: -SPACING.sm,
+  },
+}));

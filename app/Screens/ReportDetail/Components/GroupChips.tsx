@@ -15,9 +15,10 @@ export interface GroupSelectionProps {
 
 export function GroupChips({
   groups,
+  invalidGroups,
   selectedGroup,
   onSelect,
-}: GroupSelectionProps & { groups: ReportGroup[] }): ReactNode {
+}: GroupSelectionProps & { groups: ReportGroup[]; invalidGroups: ReportGroup[] }): ReactNode {
   const { t } = useTranslation('report');
   const styles = useStyles();
   return (
@@ -25,18 +26,25 @@ export function GroupChips({
       {groups.map((group, index) => {
         const isSelected = group === selectedGroup;
         const isDecoded = group.decodedText !== null;
+        const isInvalid = invalidGroups.includes(group);
+        const label = isDecoded ? group.text : t('groups.notDecodedLabel', { text: group.text });
         return (
           <Touchable
             key={index}
             role="radio"
             aria-checked={isSelected}
-            aria-label={isDecoded ? group.text : t('groups.notDecodedLabel', { text: group.text })}
+            aria-label={isInvalid ? t('groups.invalidLabel', { label }) : label}
             accessibilityHint={group.decodedText ?? undefined}
             onPress={() => onSelect(group)}
             style={styles.touchArea}
           >
             <View
-              style={[styles.chip, !isDecoded && styles.undecoded, isSelected && styles.selected]}
+              style={[
+                styles.chip,
+                !isDecoded && styles.undecoded,
+                isInvalid && isDecoded && styles.invalid,
+                isSelected && styles.selected,
+              ]}
             >
               <AppText variant="mono" color={isSelected ? 'onAccent' : 'textPrimary'}>
                 {group.text}
@@ -67,5 +75,6 @@ const useStyles = createStyles(({ colors, hues, outline }) => ({
     borderColor: hues.orange.text,
     backgroundColor: colors.surface,
   },
+  invalid: { paddingTop: 3, borderBottomWidth: 3, borderBottomColor: hues.orange.text },
   selected: { backgroundColor: colors.accent },
 }));

@@ -17,7 +17,10 @@ import { GroupExplanation } from './GroupExplanation';
 
 interface ReportSectionProps extends PropsWithChildren {
   groups: ReportGroup[];
+  invalidGroups: ReportGroup[];
   rows: ReportRow[];
+  /** Rendered between the groups and the table, which then are separate cards. */
+  validationCard?: ReactNode;
   /** Given when the groups determine a flight category. */
   conditions?: Conditions;
   initialGroup?: ReportGroup;
@@ -27,7 +30,9 @@ interface ReportSectionProps extends PropsWithChildren {
 /** Raw groups and their decoded table, with one selection. `children` are shown above them. */
 export function ReportSection({
   groups,
+  invalidGroups,
   rows,
+  validationCard,
   conditions,
   initialGroup,
   hasHint,
@@ -43,25 +48,37 @@ export function ReportSection({
     setSelectedGroup(group);
   }
 
+  const selectionProps = { selectedGroup, onSelect: selectGroup };
+  const table = <DecodedTable rows={rows} {...selectionProps} />;
   return (
-    <Card testID="report-section" style={styles.card}>
-      <View style={styles.groups}>
-        {children}
-        <GroupChips groups={groups} selectedGroup={selectedGroup} onSelect={selectGroup} />
-        {selectedGroup && (
-          <GroupExplanation
-            group={selectedGroup}
-            note={conditions && explainGroupEffect(selectedGroup, groups, conditions)}
-          />
-        )}
-        {!selectedGroup && hasHint && <AppText color="textSecondary">{t('groups.hint')}</AppText>}
-      </View>
-      <DecodedTable rows={rows} selectedGroup={selectedGroup} onSelect={selectGroup} />
-    </Card>
+    <>
+      <Card testID="report-section" style={styles.card}>
+        <View style={styles.groups}>
+          {children}
+          <GroupChips groups={groups} invalidGroups={invalidGroups} {...selectionProps} />
+          {selectedGroup && (
+            <GroupExplanation
+              group={selectedGroup}
+              note={conditions && explainGroupEffect(selectedGroup, groups, conditions)}
+            />
+          )}
+          {!selectedGroup && hasHint && <AppText color="textSecondary">{t('groups.hint')}</AppText>}
+        </View>
+        {!validationCard && table}
+      </Card>
+      {validationCard}
+      {validationCard && rows.length > 0 ? (
+        <Card style={styles.card}>
+          <View style={styles.separateTable}>{table}</View>
+        </Card>
+      ) : null}
+    </>
   );
 }
 
 const useStyles = createStyles(() => ({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
+  // Clips the top border of the first row.
+  separateTable: { marginTop: -1 },
   groups: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 }));

@@ -13,11 +13,18 @@ import { getTafStatus } from '@Utils/Aviation/tafTimeline';
 import { joinDetails } from '@Utils/text';
 
 import { isObservation } from '../reportTypes';
+import { listValidationErrors } from '../validationErrors';
 
-export function ReportTags({ report }: { report: AviationReport }): ReactNode {
+interface ReportTagsProps {
+  report: AviationReport;
+  isUserText?: boolean;
+}
+
+export function ReportTags({ report, isUserText }: ReportTagsProps): ReactNode {
   const { t } = useTranslation(['report', 'aviation']);
   const now = useNow();
   const { observedAt } = report;
+  const errorCount = listValidationErrors(report).length;
   const tags = [
     { key: 'correction', hue: 'gray', isShown: report.isCorrection },
     { key: 'amendment', hue: 'gray', isShown: report.isAmendment },
@@ -39,13 +46,19 @@ export function ReportTags({ report }: { report: AviationReport }): ReactNode {
           <Badge hue="indigo" label={report.type} />
         )}
         {report.isUrgent && <Badge hue="red" icon="warning" label={t('aviation:pireps.urgent')} />}
+        {errorCount > 0 && (
+          <Badge hue="orange" label={t('validation.count', { count: errorCount })} />
+        )}
         {tags.map(
           ({ key, hue, isShown }) =>
             isShown && <Badge key={key} variant="outlined" hue={hue} label={t(`tags.${key}`)} />,
         )}
       </WrapRow>
       <AppText color="textSecondary">
-        {joinDetails([observedAt && formatZuluTime(observedAt), formatReportAge(observedAt, now)])}
+        {joinDetails([
+          observedAt && formatZuluTime(observedAt),
+          isUserText ? t('paste.tag') : formatReportAge(observedAt, now),
+        ])}
       </AppText>
     </WrapRow>
   );

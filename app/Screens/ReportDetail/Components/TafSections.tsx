@@ -10,14 +10,17 @@ import { Card } from '@Components/Layout/Card';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import type { AviationReport, TafPeriod } from '@Types/aviation';
 import { formatZuluDayAndTime, formatZuluTime } from '@Utils/Aviation/aviationFormat';
+import { listPeriodGroups } from '@Utils/Aviation/tafTimeline';
 import { joinDetails } from '@Utils/text';
 
 import { buildGroupRows, buildPeriodRows } from '../reportRows';
+import { listInvalidGroups } from '../validationErrors';
 import { ReportSection } from './ReportSection';
 
 function PeriodHeader({ period }: { period: TafPeriod }): ReactNode {
   const { t } = useTranslation('report');
   const { validFrom, validTo, transitionEnd, probabilityPct } = period;
+  const isContinuation = typeof period.continuedPeriodIndex === 'number';
   const range =
     validFrom && validTo
       ? t('periods.range', {
@@ -43,6 +46,11 @@ function PeriodHeader({ period }: { period: TafPeriod }): ReactNode {
           transitionEnd && t('periods.transition', { time: formatZuluTime(transitionEnd) }),
         ])}
       </AppText>
+      {isContinuation && (
+        <AppText variant="caption" color="textSecondary">
+          {t('periods.continued')}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -52,24 +60,40 @@ export function TafSections({ taf }: { taf: AviationReport }): ReactNode {
   const otherGroups = taf.groups.filter(({ periodIndex }) => periodIndex === null);
   const headerGroups = otherGroups.filter(({ section }) => section !== 'remarks');
   const remarkGroups = otherGroups.filter(({ section }) => section === 'remarks');
+  const invalidGroups = listInvalidGroups(taf);
 
   return (
     <>
       <Card>
         <TafTimeline taf={taf} />
       </Card>
-      <ReportSection hasHint groups={headerGroups} rows={buildGroupRows(headerGroups)} />
+      <ReportSection
+        hasHint
+        groups={headerGroups}
+        invalidGroups={invalidGroups}
+        rows={buildGroupRows(headerGroups)}
+      />
       {taf.periods.map((period, index) => {
-        const groups = taf.groups.filter(({ periodIndex }) => periodIndex === index);
+        const groups = listPeriodGroups(taf, period);
         const rows = buildPeriodRows(period, groups);
         return (
-          <ReportSection key={index} groups={groups} rows={rows} conditions={period}>
+          <ReportSection
+            key={index}
+            groups={groups}
+            invalidGroups={invalidGroups}
+            rows={rows}
+            conditions={period}
+          >
             <PeriodHeader period={period} />
           </ReportSection>
         );
       })}
       {remarkGroups.length > 0 && (
-        <ReportSection groups={remarkGroups} rows={buildGroupRows(remarkGroups)} />
+        <ReportSection
+          groups={remarkGroups}
+          invalidGroups={invalidGroups}
+          rows={buildGroupRows(remarkGroups)}
+        />
       )}
     </>
   );

@@ -24,7 +24,8 @@ const LEGEND_ITEMS = ['VFR', 'MVFR', 'IFR', 'LIFR', 'Unknown', 'stale'] as const
 
 function getCoverage({ stations, totalCount }: StationMap): 'empty' | 'thinned' | 'complete' {
   if (totalCount === 0) return 'empty';
-  return stations.length < totalCount ? 'thinned' : 'complete';
+  const reachableStations = stations.flatMap((station) => [station, ...station.overlappedStations]);
+  return reachableStations.length < totalCount ? 'thinned' : 'complete';
 }
 
 export function MapLegend({ query }: { query: QueryResult<StationMap> }): ReactNode {

@@ -3,18 +3,17 @@ import { Text, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
-import type { ApiSchemas } from '@Types/api';
+import type { MapStation } from '@Types/aviation';
 
 import { buildWindBarbPath } from '../windBarb';
 import { CategoryDot } from './CategoryDot';
 import { HazardMark } from './HazardMark';
 
-type MapStation = ApiSchemas['MapStation'];
-
-const MARKER_SIZE = 74;
+/** The whole square takes taps, so it must stay below the server's `MARKER_SPACING_POINTS`. */
+const MARKER_SIZE = 60;
 const RING_RADIUS = 14;
-const LABEL_INSET = 8;
-const HAZARD_INSET = 10;
+const LABEL_INSET = 1;
+const HAZARD_INSET = 3;
 
 function WindSymbol({ station: { wind, lat } }: { station: MapStation }): ReactNode {
   const color = useTheme().colors.textPrimary;
@@ -46,6 +45,7 @@ export function StationMarker({ station, isStale, hasHazard }: StationMarkerProp
   const styles = useStyles();
   const directionDeg = station.wind?.directionDeg ?? 0;
   const isBarbBelow = directionDeg > 90 && directionDeg < 270;
+  const overlappedCount = station.overlappedStations.length;
   const isBarbLeft = directionDeg > 180;
   return (
     <View style={styles.marker}>
@@ -69,7 +69,7 @@ export function StationMarker({ station, isStale, hasHazard }: StationMarkerProp
         allowFontScaling={false}
         style={[styles.label, isBarbBelow ? { top: LABEL_INSET } : { bottom: LABEL_INSET }]}
       >
-        {station.icao}
+        {overlappedCount > 0 ? `${station.icao} +${overlappedCount}` : station.icao}
       </Text>
     </View>
   );

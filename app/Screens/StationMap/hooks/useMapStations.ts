@@ -11,8 +11,8 @@ import { formatBbox } from '@Utils/Map/mapBounds';
 import { clampNumber } from '@Utils/numbers';
 
 const WORLD_WIDTH_AT_ZOOM_0 = 256;
-/** A map at zoom 7 can report bounds that give 6.99. */
-const ZOOM_TOLERANCE = 0.15;
+/** A map at zoom 7 can report bounds that give 6.99. A larger tolerance lets markers overlap. */
+const ZOOM_TOLERANCE = 0.04;
 
 function computeZoom({ west, east }: MapBounds, mapWidth: number): number {
   const zoom = Math.log2((360 / (east - west)) * (mapWidth / WORLD_WIDTH_AT_ZOOM_0));

@@ -1,19 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '@Contexts/NowContext';
 import type { MapMarker } from '@Services/MapService';
 import type { ApiSchemas } from '@Types/api';
+import type { MapStation } from '@Types/aviation';
 import { formatReportWind } from '@Utils/Aviation/aviationFormat';
 import { findWorstHazard } from '@Utils/Aviation/aviationHazards';
 import { formatCategory, isObservationStale } from '@Utils/Aviation/flightCategory';
 
 import { StationMarker } from '../Components/StationMarker';
 
-export function useStationMarkers(stationMap: ApiSchemas['StationMap'] | undefined): MapMarker[] {
+export function useStationMarkers(
+  stationMap: ApiSchemas['StationMap'] | undefined,
+  onPress: (station: MapStation) => void,
+): MapMarker[] {
   const { t } = useTranslation('aviation');
-  const navigation = useNavigation();
   const now = useNow();
   // Depending on `now` would rebuild the markers, and redraw their bitmaps, every minute.
   const joinedStaleIds = (stationMap?.stations ?? [])
@@ -23,26 +25,26 @@ export function useStationMarkers(stationMap: ApiSchemas['StationMap'] | undefin
 
   return useMemo(() => {
     if (!stationMap) return [];
-    const origin = { source: stationMap.source, fetchedAt: stationMap.fetchedAt };
     return stationMap.stations.map((station) => {
-      const { icao, lat, lon, raw, observedAt } = station;
+      const { icao, lat, lon } = station;
+      const count = station.overlappedStations.length;
       const isStale = joinedStaleIds.includes(icao);
       const hazardCode = findWorstHazard(station.weatherCodes);
+      const label = t(hazardCode ? 'map.hazardMarker' : 'map.marker', {
+        stationId: icao,
+        category: isStale ? t('stale') : formatCategory(station.category),
+        hazard: hazardCode && t(`hazards.${hazardCode}`),
+        wind: formatReportWind(station.wind),
+      });
       return {
         id: icao,
         coordinates: { lat, lon },
-        label: t(hazardCode ? 'map.hazardMarker' : 'map.marker', {
-          stationId: icao,
-          category: isStale ? t('stale') : formatCategory(station.category),
-          hazard: hazardCode && t(`hazards.${hazardCode}`),
-          wind: formatReportWind(station.wind),
-        }),
+        label: count > 0 ? t('map.groupMarker', { marker: label, count }) : label,
         content: (
           <StationMarker station={station} isStale={isStale} hasHazard={Boolean(hazardCode)} />
         ),
-        onPress: () =>
-          navigation.navigate('ReportDetail', { raw, referenceTime: observedAt, origin }),
+        onPress: () => onPress(station),
       };
     });
-  }, [joinedStaleIds, navigation, stationMap, t]);
+  }, [joinedStaleIds, onPress, stationMap, t]);
 }

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RawReportText } from '@Components/Aviation/RawReportText';
 import { Touchable } from '@Components/Controls/Touchable';
 import { useOpenReport } from '@Hooks/Aviation/useOpenReport';
 import type { SourcedData } from '@Types/api';
 import type { AviationReport } from '@Types/aviation';
+
+import { RawReportText } from './RawReportText';
 
 interface RawReportButtonProps {
   report: AviationReport;

@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { TafFeedCaution } from '@Components/Aviation/TafFeedCaution';
-import { TafTimeline } from '@Components/Aviation/TafTimeline';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useOpenReport } from '@Hooks/Aviation/useOpenReport';
@@ -13,6 +11,8 @@ import { formatZuluTime } from '@Utils/Aviation/aviationFormat';
 
 import { CardLink } from './CardLink';
 import { RawReportButton } from './RawReportButton';
+import { TafFeedCaution } from './TafFeedCaution';
+import { TafTimeline } from './TafTimeline';
 
 function getIssueKind(taf: AviationReport): 'amended' | 'corrected' | 'issued' {
   if (taf.isAmendment) return 'amended';

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStationQuery } from '@Api/Aviation/stationQuery';
+import { TafSummary } from '@Components/Aviation/TafSummary';
+import { Card } from '@Components/Layout/Card';
+import { QueryContent } from '@Components/States/QueryContent';
+import { UpdateStatus } from '@Components/States/UpdateStatus';
+
+export function StationTafCard({ stationId }: { stationId: string }): ReactNode {
+  const { t } = useTranslation('aviation');
+  const query = useStationQuery(stationId);
+  const title = t('taf.forecast');
+  return (
+    <QueryContent query={query} skeletonHeights={[260]} cardTitle={title}>
+      {(lookup) => (
+        <Card title={title}>
+          {(query.isOffline || query.isStale) && <UpdateStatus query={query} />}
+          <TafSummary taf={lookup.stations[0]?.taf ?? null} lookup={lookup} />
+        </Card>
+      )}
+    </QueryContent>
+  );
+}
