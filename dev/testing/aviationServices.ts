@@ -1,11 +1,16 @@
 import type { FakeServices } from '@Dev/fakes/createFakeServices';
+import { AircraftReports } from '@Screens/AircraftReports/AircraftReports';
+import { Aviation } from '@Screens/Aviation/Aviation';
+import { Calculators } from '@Screens/Calculators/Calculators';
+import { MetarHistory } from '@Screens/MetarHistory/MetarHistory';
+import { Observations } from '@Screens/Observations/Observations';
+import { ReportDetail } from '@Screens/ReportDetail/ReportDetail';
 import { aviationStore } from '@Stores/aviationStore';
 import type { SourcedData } from '@Types/api';
 import type { StationLookup, StationReports } from '@Types/aviation';
 
 import { buildMetar, buildTaf } from './aviationFixtures';
-import { advanceTime, pressControl } from './interactions';
-import { renderApp } from './renderApp';
+import { renderScreen } from './renderScreen';
 import { createSeededServices, seedStore } from './seededServices';
 
 const STATIONS = [
@@ -47,13 +52,13 @@ export function createAviationServices(
   return services;
 }
 
-export async function openAviation(
+export function openAviation(
   services = createAviationServices(),
   lookupIds = ['KMCI'],
 ): Promise<FakeServices> {
   seedStore(services, aviationStore, { lookupIds });
-  await renderApp(services);
-  await pressControl('Aviation', 'tab');
-  await advanceTime(0);
-  return services;
+  return renderScreen(
+    { Aviation, AircraftReports, Calculators, MetarHistory, Observations, ReportDetail },
+    { services, isTab: true },
+  );
 }

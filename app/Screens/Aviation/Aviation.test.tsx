@@ -8,7 +8,7 @@ import {
   openAviation,
 } from '@Dev/testing/aviationServices';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
-import { restartApp } from '@Dev/testing/renderApp';
+import { restartScreen } from '@Dev/testing/renderScreen';
 import { readStore, seedStore } from '@Dev/testing/seededServices';
 import { aviationStore } from '@Stores/aviationStore';
 
@@ -97,8 +97,7 @@ describe('favourites', () => {
 
     await act(() => services.connectivity.setOnline(false));
     jest.setSystemTime(Date.now() + 2 * HOUR_MS);
-    await restartApp(services);
-    await pressControl('Aviation', 'tab');
+    await restartScreen();
 
     expect((await findCard('KJFK')).getByText('Stale')).toBeOnTheScreen();
     expect(screen.getByText('Offline')).toBeOnTheScreen();
@@ -114,8 +113,7 @@ describe('favourites', () => {
     await advanceTime(0);
 
     await act(() => services.connectivity.setOnline(false));
-    await restartApp(services);
-    await pressControl('Aviation', 'tab');
+    await restartScreen();
     await pressControl('Crosswind');
 
     expect(await screen.findByDisplayValue('193')).toBeOnTheScreen();

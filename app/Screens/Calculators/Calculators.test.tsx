@@ -1,19 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, openFromMenu, pressControl } from '@Dev/testing/interactions';
-import { renderApp } from '@Dev/testing/renderApp';
+import { buildMetar } from '@Dev/testing/aviationFixtures';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
+import { renderScreen } from '@Dev/testing/renderScreen';
 import { i18n } from '@Locales/i18n';
 
-const WIND = { directionDeg: 220, speedKt: 14, gustKt: 24, variableFromDeg: null };
-const METAR = { observedAt: '2027-05-14T18:29:00Z', wind: WIND, tempC: 24, dewPointC: 22 };
+import { Calculators } from './Calculators';
+
+const WIND = buildMetar().wind;
+const METAR = buildMetar();
 
 const typeInto = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
-async function openCalculators() {
-  const services = await renderApp();
-  await openFromMenu('Calculators');
-  return services;
-}
+const openCalculators = () => renderScreen({ Calculators });
 
 function stubStation(
   { http },
@@ -24,12 +23,18 @@ function stubStation(
     { designator: '01', headingDeg: 10, headingReference },
     { designator: '19', headingDeg: 190, headingReference },
   ];
-  http.stubRoute('/aviation', () => ({ ...sourced, stations: [{ metar }], unavailableIds: [] }));
+  http.stubRoute('/aviation', () => ({
+    ...sourced,
+    stations: [{ icao: 'KMCI', metar }],
+    notFoundIds: [],
+    unavailableIds: [],
+  }));
   http.stubRoute('/aviation/runways', () => ({
     ...sourced,
+    stationId: 'KMCI',
     elevationM: 313,
     magneticVariationDeg: variationDeg,
-    runways: [{ ends }],
+    runways: [{ id: '01/19', ends }],
   }));
 }
 

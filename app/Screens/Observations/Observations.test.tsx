@@ -1,14 +1,16 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { openFromMenu, pressControl } from '@Dev/testing/interactions';
+import { pressControl } from '@Dev/testing/interactions';
 import {
   buildObservationSeries,
   buildSuspectRow,
   OBSERVATION_RAW,
 } from '@Dev/testing/observationFixtures';
-import { renderApp } from '@Dev/testing/renderApp';
+import { renderScreen } from '@Dev/testing/renderScreen';
 import { createSeededServices, seedStore } from '@Dev/testing/seededServices';
 import { observationsStore } from '@Stores/observationsStore';
+
+import { Observations } from './Observations';
 
 const SPIKE = buildSuspectRow(35, {
   code: 'spike',
@@ -25,11 +27,8 @@ function createServices(series = SERIES) {
   return services;
 }
 
-async function openObservations(services = createServices()) {
-  await renderApp(services);
-  await openFromMenu('Observations');
-  return services;
-}
+const openObservations = (services = createServices()) =>
+  renderScreen({ Observations }, { services });
 
 const getLastQuery = (services) => services.http.getRequestUrls('/observations').at(-1).search;
 

@@ -2,8 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
 import { buildMetar, buildTaf } from '@Dev/testing/aviationFixtures';
-import { createAviationServices, openAviation } from '@Dev/testing/aviationServices';
+import { createAviationServices } from '@Dev/testing/aviationServices';
 import { pressControl } from '@Dev/testing/interactions';
+import { renderScreen } from '@Dev/testing/renderScreen';
+import { PastedReports } from '@Screens/ReportDetail/PastedReports';
+import { ReportDetail } from '@Screens/ReportDetail/ReportDetail';
+
+import { ReportInput } from './ReportInput';
 
 const getField = () => screen.getByLabelText('METAR, SPECI, TAF, PIREP or AIREP');
 
@@ -12,8 +17,7 @@ const buildResponse = (reports, ignoredTexts = []) => ({ ...reports[0], reports,
 async function submitReport(text, response = buildResponse([buildMetar()])) {
   const services = createAviationServices();
   services.http.stubRoute('/aviation/decode', () => response);
-  await openAviation(services, []);
-  await pressControl(/Decode$/);
+  await renderScreen({ ReportInput, PastedReports, ReportDetail }, { services });
   await fireEvent.changeText(getField(), text);
   await pressControl('Decode report');
   return services;

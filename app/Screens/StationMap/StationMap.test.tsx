@@ -2,12 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@Constants/durations';
 import { buildMetar } from '@Dev/testing/aviationFixtures';
-import {
-  buildAviationResponse,
-  createAviationServices,
-  openAviation,
-} from '@Dev/testing/aviationServices';
+import { buildAviationResponse, createAviationServices } from '@Dev/testing/aviationServices';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
+import { renderScreen } from '@Dev/testing/renderScreen';
+import { ReportDetail } from '@Screens/ReportDetail/ReportDetail';
+
+import { StationList } from './StationList';
+import { StationMap } from './StationMap';
 
 async function openMap({ weatherCodes = [], overlappedIds = [], ...overrides } = {}) {
   const services = createAviationServices();
@@ -30,8 +31,7 @@ async function openMap({ weatherCodes = [], overlappedIds = [], ...overrides } =
     return buildAviationResponse({ stations, totalCount: 9 });
   });
   services.http.stubRoute('/aviation/decode', () => buildMetar());
-  await openAviation(services, []);
-  await pressControl(/Map$/);
+  await renderScreen({ StationMap, StationList, StationReport: ReportDetail }, { services });
   await screen.findByText('Zoom in for more stations');
   return services;
 }
