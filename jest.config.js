@@ -1,5 +1,8 @@
 const { paths } = require('./tsconfig.json').compilerOptions;
 
+// The device's time zone in every test, which is also that of the default place.
+process.env.TZ = 'America/Chicago';
+
 const esmPackages = [
   '(jest-)?react-native',
   '@react-native',

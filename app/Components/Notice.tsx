@@ -6,6 +6,7 @@ import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useIosAnnouncement } from '@Hooks/useIosAnnouncement';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
+import { useMessageReveal } from '@Hooks/useScrollReveal';
 import type { IconName } from '@Types/icon';
 
 import { AppText } from './AppText';
@@ -19,6 +20,8 @@ interface NoticeProps extends PropsWithChildren {
   hue?: Hue;
   /** For use over a map that has little room. */
   isCompact?: boolean;
+  /** Scrolls the notice into view. Not for a notice that a background refresh can cause. */
+  isActionResult?: boolean;
 }
 
 /** An inline message. `children` are its actions. */
@@ -27,14 +30,19 @@ export function Notice({
   icon = 'information-circle',
   hue = 'orange',
   isCompact,
+  isActionResult,
   children,
 }: NoticeProps): ReactNode {
   const styles = useStyles();
   const isNarrowLayout = useIsNarrowLayout();
   const { hues } = useTheme();
   useIosAnnouncement(WARNING_HUES.includes(hue) ? message : undefined);
+  const noticeRef = useMessageReveal(isActionResult ? message : undefined);
   return (
-    <View style={[styles.notice, isCompact && styles.compact, { backgroundColor: hues[hue].tint }]}>
+    <View
+      ref={noticeRef}
+      style={[styles.notice, isCompact && styles.compact, { backgroundColor: hues[hue].tint }]}
+    >
       {!isNarrowLayout && !isCompact && <Icon name={icon} color={hue} />}
       <View style={styles.content}>
         <AppText aria-live="polite" variant={isCompact ? 'captionStrong' : 'body'}>

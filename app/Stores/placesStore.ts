@@ -18,7 +18,7 @@ export const placeNameSchema = z.string().check(
 
 const recordSchema = z.object({
   id: z.string(),
-  name: placeNameSchema,
+  name: z.string(),
   createdAt: z.string(),
   /** Null for the current-location place, whose position is in `positionStore`. */
   coordinates: z.nullable(coordinatesSchema),

@@ -23,11 +23,22 @@ export interface QuizScore {
   questionCount: number;
 }
 
-export interface Quiz extends QuizContent {
+interface QuizMetadata {
   id: string;
+  title: string;
   createdAt: string;
-  questions: Question[];
   lastScore: QuizScore | null;
+}
+
+export interface Quiz extends QuizMetadata {
+  questions: Question[];
+}
+
+/** What the library shows without reading the questions. */
+export interface QuizIndexEntry extends QuizMetadata {
+  questionCount: number;
+  /** The `getUnparsedCount` of the questions' store when the quiz was last opened. */
+  unparsedCount: number;
 }
 
 export type ImportProblem =

@@ -7,17 +7,31 @@ import { resolveTimeZone } from './timeZones';
 const CHICAGO = { timeZone: 'America/Chicago', hourCycle: 'h12' } as const;
 
 it.each([
-  ['Asia/Tokyo', '3:41\u00a0AM'],
-  ['Asia/Kolkata', '12:11\u00a0AM'],
-  ['Asia/Kathmandu', '12:26\u00a0AM'],
-  ['America/St_Johns', '4:11\u00a0PM'],
+  ['Asia/Tokyo', '3:41\u00a0AM GMT+9'],
+  ['Asia/Kolkata', '12:11\u00a0AM GMT+5:30'],
+  ['Asia/Kathmandu', '12:26\u00a0AM GMT+5:45'],
+  ['America/St_Johns', '4:11\u00a0PM GMT-2:30'],
+  ['America/Denver', '12:41\u00a0PM MDT'],
 ])('formats a time in %s', (timeZone, expectedText) => {
   expect(formatTime(TEST_TIME, { timeZone, hourCycle: 'h12' })).toBe(expectedText);
 });
 
+it.each([
+  ['2027-01-14T18:00:00Z', '12:00'],
+  ['2027-05-14T18:00:00Z', '12:00 CST'],
+])("labels a zone at %s only if its offset differs from the device's", (instant, expectedText) => {
+  expect(formatTime(instant, { timeZone: 'America/Regina', hourCycle: 'h24' })).toBe(expectedText);
+});
+
+it('omits the label for `isZoneHidden`', () => {
+  expect(formatTime(TEST_TIME, { timeZone: 'UTC', hourCycle: 'h24', isZoneHidden: true })).toBe(
+    '18:41',
+  );
+});
+
 it('labels a whole local hour in a half-hour zone without minutes', () => {
   expect(formatHour('2027-05-14T09:30:00Z', { ...CHICAGO, timeZone: 'Asia/Kolkata' })).toBe(
-    '3\u00a0PM',
+    '3\u00a0PM GMT+5:30',
   );
 });
 
@@ -54,5 +68,5 @@ it.each([
 it('uses the UTC offset for a zone that the device does not know', () => {
   const timeZone = resolveTimeZone('Europe/Unknown', 3 * 3600);
 
-  expect(formatTime(TEST_TIME, { timeZone, hourCycle: 'h24' })).toBe('21:41');
+  expect(formatTime(TEST_TIME, { timeZone, hourCycle: 'h24' })).toBe('21:41 GMT+3');
 });

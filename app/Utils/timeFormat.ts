@@ -2,11 +2,13 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@Constants/durations';
 import type { Units } from '@Constants/units';
 import { i18n } from '@Locales/i18n';
 
-import { getLocalDate, getWallTime, type Instant } from './timeZones';
+import { getLocalDate, getWallTime, getZoneLabel, type Instant } from './timeZones';
 
 export interface TimeFormat {
   timeZone: string;
   hourCycle: Units['time'];
+  /** Omits the zone label, for a time whose context states the zone. */
+  isZoneHidden?: boolean;
 }
 
 const WEEKDAY_KEYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
@@ -19,15 +21,22 @@ function formatWallTime(wallTime: Date, hourCycle: Units['time'], hasMinutes: bo
   return i18n.t(hour < 12 ? 'time.am' : 'time.pm', { time });
 }
 
-/** "3:05 PM" or "15:05". */
-export function formatTime(instant: Instant, { timeZone, hourCycle }: TimeFormat): string {
-  return formatWallTime(getWallTime(instant, timeZone), hourCycle, true);
+function appendZoneLabel(time: string, instant: Instant, format: TimeFormat): string {
+  const label = format.isZoneHidden ? undefined : getZoneLabel(instant, format.timeZone);
+  return label === undefined ? time : `${time} ${label}`;
 }
 
-/** "3 PM" or "15:00". */
-export function formatHour(instant: Instant, { timeZone, hourCycle }: TimeFormat): string {
-  const wallTime = getWallTime(instant, timeZone);
-  return formatWallTime(wallTime, hourCycle, wallTime.getUTCMinutes() !== 0);
+/** "3:05 PM" or "15:05", followed by the zone if its offset differs from the device's. */
+export function formatTime(instant: Instant, format: TimeFormat): string {
+  const time = formatWallTime(getWallTime(instant, format.timeZone), format.hourCycle, true);
+  return appendZoneLabel(time, instant, format);
+}
+
+/** "3 PM" or "15:00", with the same zone label as `formatTime`. */
+export function formatHour(instant: Instant, format: TimeFormat): string {
+  const wallTime = getWallTime(instant, format.timeZone);
+  const time = formatWallTime(wallTime, format.hourCycle, wallTime.getUTCMinutes() !== 0);
+  return appendZoneLabel(time, instant, format);
 }
 
 /** "Fri", for a YYYY-MM-DD date. */

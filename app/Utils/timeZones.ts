@@ -6,6 +6,7 @@ export type Instant = string | number;
 // On Hermes each Intl call crosses into platform code, so formatters and offsets are memoized.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 const offsetsMs = new Map<string, number>();
+const zoneLabels = new Map<string, string>();
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =
@@ -50,6 +51,23 @@ export function getWallTime(instant: Instant, timeZone: string): Date {
 /** Returns the calendar date as YYYY-MM-DD. */
 export function getLocalDate(instant: Instant, timeZone: string): string {
   return getWallTime(instant, timeZone).toISOString().slice(0, 10);
+}
+
+/** Hermes supports only `short` and `long` on Android, where `short` is always a GMT offset. */
+function computeZoneLabel(date: Date, timeZone: string): string {
+  const options = { timeZone, hour: 'numeric', timeZoneName: 'short' } as const;
+  return new Intl.DateTimeFormat('en-US', options).format(date).replace(/^.*\s/, '');
+}
+
+/** Returns "CDT" or "GMT+1", or undefined if the device has the same UTC offset at `instant`. */
+export function getZoneLabel(instant: Instant, timeZone: string): string | undefined {
+  const date = new Date(instant);
+  const offsetMs = getWallTime(instant, timeZone).getTime() - date.getTime();
+  if (offsetMs === -date.getTimezoneOffset() * MINUTE_MS) return undefined;
+  const key = `${timeZone}:${offsetMs}`;
+  const label = zoneLabels.get(key) ?? computeZoneLabel(date, timeZone);
+  zoneLabels.set(key, label);
+  return label;
 }
 
 /** Returns `timeZone`, or a fixed-offset zone if the device's zone database predates the name. */

@@ -119,7 +119,7 @@ it('uses the time zone of the grid point', async () => {
 
   await device.runTask('WIDGET_UPDATE');
 
-  expect(device.getWidgetLabel()).toContain('Updated 2:41\u00a0PM. 3\u00a0PM');
+  expect(device.getWidgetLabel()).toContain('Updated 2:41\u00a0PM EDT. 3\u00a0PM');
 });
 
 it('links to My location although that place is not saved', async () => {

@@ -1,20 +1,20 @@
 import type { FakeServices } from '@Dev/fakes/createFakeServices';
-import { quizzesStore } from '@Stores/quizzesStore';
 import type { Quiz } from '@Types/quiz';
 
 import { openFromMenu } from './interactions';
 import { buildQuiz } from './quizFixtures';
+import { readStoredQuizzes, seedQuizzes } from './quizStorage';
 import { renderApp } from './renderApp';
-import { createSeededServices, readStore, seedStore } from './seededServices';
+import { createSeededServices } from './seededServices';
 
 export async function openQuizLibrary(quizzes = [buildQuiz()]): Promise<FakeServices> {
   const services = createSeededServices([]);
-  seedStore(services, quizzesStore, { quizzes });
+  seedQuizzes(services.storage, quizzes);
   await renderApp(services);
   await openFromMenu('Quizzes');
   return services;
 }
 
 export function readQuizzes(services: FakeServices): Quiz[] {
-  return readStore(services, quizzesStore).quizzes;
+  return readStoredQuizzes(services.storage);
 }

@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page, type Request, test } from '@playwright/test';
 
+import { DOUBLE_TAP_INTERVAL_MS, DOUBLE_TAP_RADIUS } from '@Constants/doubleTap';
 import type { FakeServices } from '@Dev/fakes/createFakeServices';
 import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
 
@@ -17,6 +18,7 @@ export interface AppOptions {
 export class AppDriver {
   private isDrawerStyle = false;
   private readonly pendingRequests = new Set<Request>();
+  private lastPress = { x: 0, y: 0, timeMs: 0 };
 
   constructor(
     readonly page: Page,
@@ -89,13 +91,28 @@ export class AppDriver {
   /** In an app that was launched in drawer style, a tab is opened from the drawer. */
   async pressControl(name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button') {
     if (role === 'tab' && this.isDrawerStyle) await this.openFromMenu(name);
-    else await this.page.getByRole(role, { name, exact: true }).last().click();
+    else await this.pressElement(this.page.getByRole(role, { name, exact: true }).last());
+  }
+
+  /** Delays a press that the app would otherwise ignore as the second tap of a double tap. */
+  async pressElement(element: Locator) {
+    await element.hover();
+    const box = (await element.boundingBox())!;
+    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+    const isNearby = Math.hypot(x - this.lastPress.x, y - this.lastPress.y) < DOUBLE_TAP_RADIUS;
+    if (isNearby) {
+      await expect
+        .poll(() => Date.now() - this.lastPress.timeMs, { intervals: [25] })
+        .toBeGreaterThan(DOUBLE_TAP_INTERVAL_MS);
+    }
+    await element.click();
+    this.lastPress = { x, y, timeMs: Date.now() };
   }
 
   async openFromMenu(title: string | RegExp) {
     await this.pressControl('Menu');
     await expect(this.page.getByRole('dialog')).toBeInViewport();
-    await this.page.getByRole('dialog').getByText(title, { exact: true }).click();
+    await this.pressElement(this.page.getByRole('dialog').getByText(title, { exact: true }));
     await this.page.getByRole('dialog').waitFor({ state: 'hidden' });
   }
 

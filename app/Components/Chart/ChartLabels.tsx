@@ -29,7 +29,7 @@ export const ChartLabels = memo(function ChartLabels({
   const { textScale } = useTheme();
   const units = useUnits();
   const now = useNow();
-  const timeFormat = useTimeFormat(timeZone);
+  const timeFormat = { ...useTimeFormat(timeZone), isZoneHidden: true };
   const { hours, view, labelStep, getX, getY, plotBottom, valueLabelHeight } = geometry;
 
   const lineYs = hours.map((hour) => {

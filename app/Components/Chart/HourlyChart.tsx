@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { AppText } from '@Components/AppText';
 import { STEP_ACTIONS } from '@Constants/accessibility';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
 import { useUnits } from '@Hooks/useUnits';
 import type { HourlyPoint } from '@Types/forecast';
 import { getExtent } from '@Utils/numbers';
+import { getZoneLabel } from '@Utils/timeZones';
 import { formatTemperature } from '@Utils/unitFormat';
 
 import { ExpiredForecastNotice } from '../Forecast/ExpiredForecastNotice';
@@ -50,6 +52,7 @@ export function HourlyChart({
   if (!hour || !details) return <ExpiredForecastNotice />;
 
   const [minC, maxC] = getExtent(hours.map(({ tempC }) => tempC)) ?? [null, null];
+  const zoneLabel = getZoneLabel(hour.time, timeZone);
   const hasTooltip = isTooltipPinned || selectedHour !== undefined;
   // A tooltip that appears or wraps during a drag would move a chart that is below it.
   const isTooltipAbove = isTooltipPinned && !theme.isLargeText;
@@ -82,6 +85,11 @@ export function HourlyChart({
           )}
         </View>
       </GestureDetector>
+      {zoneLabel !== undefined && (
+        <AppText variant="caption" color="textSecondary">
+          {t('chart.timeZone', { zoneLabel })}
+        </AppText>
+      )}
       {hasTooltip && !isTooltipAbove && <ChartTooltip details={details} />}
     </>
   );

@@ -41,6 +41,7 @@ export function Button({
   const color = CONTENT_COLORS[variant];
   return (
     <Touchable
+      actionKey={label}
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}

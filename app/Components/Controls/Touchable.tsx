@@ -9,24 +9,35 @@ import {
 
 import { MIN_TOUCH_SIZE } from '@Constants/layout';
 import { useOverlayStore } from '@Contexts/OverlayContext';
+import { useDoubleTapGuard } from '@Hooks/useDoubleTapGuard';
 
 const MIN_SIZE = { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE };
 
-type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type TouchableProps = Omit<PressableProps, 'style'> & {
+  /** Distinguishes the actions of a control that is reused for another action. */
+  actionKey?: string;
+  style?: StyleProp<ViewStyle>;
+};
 
 /** The base of every control: a button role, the minimum touch size and pressed feedback. */
-export function Touchable({ style, onPress, ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({
+  actionKey,
+  style,
+  onPress,
+  ...pressableProps
+}: TouchableProps): ReactNode {
   const overlayStore = useOverlayStore();
   const controlRef = useRef<HostInstance>(null);
+  const handlePress = useDoubleTapGuard((event) => {
+    overlayStore.setState({ pressedControlRef: controlRef });
+    onPress?.(event);
+  }, actionKey);
   return (
     <Pressable
       ref={controlRef}
       role="button"
       {...pressableProps}
-      onPress={(event) => {
-        overlayStore.setState({ pressedControlRef: controlRef });
-        onPress?.(event);
-      }}
+      onPress={handlePress}
       style={({ pressed }) => [
         MIN_SIZE,
         style,

@@ -1,5 +1,5 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
@@ -8,6 +8,11 @@ import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useIosAnnouncement } from '@Hooks/useIosAnnouncement';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import type { IconName } from '@Types/icon';
+
+import { useFieldReveal } from './useFieldReveal';
+
+/** A multiline field of this fraction of the window fits between the header and the keyboard. */
+const MAX_HEIGHT_RATIO = 0.25;
 
 type TextFieldProps = ComponentProps<typeof TextInput> & {
   label: string;
@@ -38,10 +43,12 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const hasError = errorMessage !== undefined;
   const hasTokens = tokens.length > 0;
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const containerProps = useFieldReveal(isFocused, errorMessage);
   useIosAnnouncement(errorMessage);
 
   return (
-    <View style={styles.container}>
+    <View {...containerProps} style={styles.container}>
       {(!isLabelHidden || isNarrowLayout) && (
         <AppText aria-hidden variant="caption" color="textSecondary">
           {label}
@@ -78,7 +85,7 @@ export function TextField({
           style={[
             styles.input,
             hasTokens && styles.tokenInput,
-            inputProps.multiline && styles.multiline,
+            inputProps.multiline && [styles.multiline, { maxHeight }],
             style,
           ]}
         />

@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, View, type ViewStyle } from 'react-native';
-import Animated, { type AnimatedRef } from 'react-native-reanimated';
+import Animated, { type AnimatedRef, useAnimatedRef } from 'react-native-reanimated';
 
 import { CONTENT_COLUMN, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import { usePullToRefresh } from '@Hooks/usePullToRefresh';
+import { ScrollRevealContext, useScrollReveal } from '@Hooks/useScrollReveal';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -53,14 +54,18 @@ export function ScreenScrollView({
   const styles = useStyles();
   const contentStyle = useContentStyle({ hasFooter });
   const refreshProps = usePullToRefresh();
+  const defaultRef = useAnimatedRef<Animated.ScrollView>();
+  const ref = scrollRef ?? defaultRef;
+  const scrollReveal = useScrollReveal(ref, hasFooter);
   return (
     <Animated.ScrollView
-      ref={scrollRef}
+      ref={ref}
+      onLayout={scrollReveal.revealFocusedField}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[contentStyle, styles.content]}
       refreshControl={isRefreshable ? <RefreshControl {...refreshProps} /> : undefined}
     >
-      {children}
+      <ScrollRevealContext value={scrollReveal}>{children}</ScrollRevealContext>
     </Animated.ScrollView>
   );
 }

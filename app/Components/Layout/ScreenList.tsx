@@ -1,9 +1,10 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useRef } from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { SPACING } from '@Constants/layout';
 import { usePullToRefresh } from '@Hooks/usePullToRefresh';
+import { ScrollRevealContext, useScrollReveal } from '@Hooks/useScrollReveal';
 
 import { useContentStyle } from './Screen';
 
@@ -30,17 +31,23 @@ export function ScreenList<Item>({
   const contentStyle = useContentStyle({ hasFooter });
   const refreshProps = usePullToRefresh();
   const hasItems = Boolean(listProps.data?.length);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const scrollReveal = useScrollReveal(listRef, hasFooter);
   return (
-    <FlashList
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-      contentContainerStyle={contentStyle}
-      refreshControl={isRefreshable ? <RefreshControl {...refreshProps} /> : undefined}
-      ListHeaderComponentStyle={HEADER_STYLE}
-      ListFooterComponentStyle={{ gap: SPACING.md, paddingTop: hasItems ? SPACING.md : 0 }}
-      ItemSeparatorComponent={ItemSeparator}
-      {...listProps}
-    />
+    <ScrollRevealContext value={scrollReveal}>
+      <FlashList
+        ref={listRef}
+        onLayout={scrollReveal.revealFocusedField}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+        contentContainerStyle={contentStyle}
+        refreshControl={isRefreshable ? <RefreshControl {...refreshProps} /> : undefined}
+        ListHeaderComponentStyle={HEADER_STYLE}
+        ListFooterComponentStyle={{ gap: SPACING.md, paddingTop: hasItems ? SPACING.md : 0 }}
+        ItemSeparatorComponent={ItemSeparator}
+        {...listProps}
+      />
+    </ScrollRevealContext>
   );
 }

@@ -9,5 +9,5 @@ import { Notice } from '../Notice';
 export function FileFailureNotice({ failure }: { failure: QuizFileFailure }): ReactNode {
   const { t } = useTranslation('quizzes');
   const message = t(`fileFailures.${failure}`, { max: MAX_QUESTION_COUNT });
-  return <Notice icon="document-outline" message={message} />;
+  return <Notice isActionResult icon="document-outline" message={message} />;
 }

@@ -6,14 +6,14 @@ import { WrapRow } from '@Components/Layout/WrapRow';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
-import type { Quiz } from '@Types/quiz';
+import type { QuizIndexEntry } from '@Types/quiz';
 import { rateScore } from '@Utils/Learning/Quiz/score';
 
 import { AppText } from '../AppText';
 import { IconSquare } from '../IconSquare';
 
 /** The title, question count and last score of a quiz. */
-export function QuizSummary({ quiz }: { quiz: Quiz }): ReactNode {
+export function QuizSummary({ quiz }: { quiz: QuizIndexEntry }): ReactNode {
   const { t } = useTranslation('quizzes');
   const styles = useStyles();
   const isNarrowLayout = useIsNarrowLayout();
@@ -24,7 +24,7 @@ export function QuizSummary({ quiz }: { quiz: Quiz }): ReactNode {
         <AppText variant="heading">{quiz.title}</AppText>
         <WrapRow>
           <AppText variant="caption" color="textSecondary">
-            {t('quiz.questionCount', { count: quiz.questions.length })}
+            {t('quiz.questionCount', { count: quiz.questionCount })}
           </AppText>
           {quiz.lastScore && (
             <AppText variant="captionStrong" color={rateScore(quiz.lastScore).hue}>

@@ -25,7 +25,11 @@ export function RowFrame({
 }: RowFrameProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable {...pressableProps} style={[styles.row, isHighlighted && styles.highlighted]}>
+    <Touchable
+      actionKey={title}
+      {...pressableProps}
+      style={[styles.row, isHighlighted && styles.highlighted]}
+    >
       <RowLabel title={title} subtitle={subtitle} icon={icon} hue={hue} />
       {children}
     </Touchable>

@@ -11,6 +11,10 @@ import { useServices } from '@Contexts/ServicesContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import { moveItem } from '@Utils/arrays';
 
+// react-native-sortables selects its New Architecture code with this global, which Reanimated 4.7
+// does not set. React Native 0.88 has no other architecture.
+Object.assign(globalThis, { _IS_FABRIC: true });
+
 interface SortableListProps<Item> {
   items: Item[];
   getKey: (item: Item) => string;

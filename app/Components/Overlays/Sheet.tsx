@@ -4,16 +4,20 @@ import {
   type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_COLUMN, RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useOverlay } from '@Hooks/useOverlay';
 
+import { BackdropButton } from './BackdropButton';
 import { OverlayHeader } from './OverlayHeader';
+import { SheetToasts } from './ToastHost';
+import { useSheetScrollHandlers } from './useSheetScrollHandlers';
 
 const ANIMATION_CONFIG = { duration: 250 };
 const MAX_WIDTH = 600;
@@ -28,8 +32,17 @@ interface SheetProps extends SheetVisibility, PropsWithChildren {
 }
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { close } = useBottomSheet();
   return (
-    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      pressBehavior="none"
+    >
+      <BackdropButton onPress={close} style={StyleSheet.absoluteFill} />
+    </BottomSheetBackdrop>
   );
 }
 
@@ -87,16 +100,24 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNo
       onChange={handleIndexChange}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        scrollEventsHandlersHook={useSheetScrollHandlers}
+      >
         <View
           testID="sheet"
           role="dialog"
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+          style={[
+            styles.content,
+            !isOpen && styles.closing,
+            { paddingBottom: insets.bottom + SPACING.lg },
+          ]}
         >
           <OverlayHeader title={title} titleRef={titleRef} onClose={onClose} />
+          {isOpen && <SheetToasts />}
           {children}
         </View>
       </BottomSheetScrollView>
@@ -115,4 +136,5 @@ const useStyles = createStyles(({ colors, outline }) => ({
     backgroundColor: colors.outline,
   },
   content: { ...CONTENT_COLUMN, gap: SPACING.sm },
+  closing: { pointerEvents: 'box-only' },
 }));

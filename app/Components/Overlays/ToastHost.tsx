@@ -1,102 +1,56 @@
-import { type ReactNode, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { type HostInstance, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useStore } from 'zustand';
 
-import { AppText } from '@Components/AppText';
-import { Touchable } from '@Components/Controls/Touchable';
-import { CONTENT_COLUMN, RADIUS, SPACING } from '@Constants/layout';
-import { useServices } from '@Contexts/ServicesContext';
-import { createStyles, useTheme } from '@Contexts/ThemeContext';
-import type { ToastAction } from '@Utils/toast';
+import { CONTENT_COLUMN, SPACING, TRANSITION_DURATION_MS } from '@Constants/layout';
+import { useOverlayStore } from '@Contexts/OverlayContext';
+import { useTheme } from '@Contexts/ThemeContext';
+import { clearToasts, toastStore } from '@Utils/toast';
+
+import { ToastCard } from './ToastCard';
 
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 92;
-/** Exceeds the delay after which a closed sheet returns the focus to its opener. */
-const FOCUS_DELAY_MS = 600;
-const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+const MAX_VISIBLE_COUNT = 2;
+const ENTERING_ANIMATION = FadeIn.duration(TRANSITION_DURATION_MS);
 
-function MessageToast({
-  text1,
-  isVisible,
-  hide,
-  props: { action },
-}: ToastConfigParams<{ action?: ToastAction }>): ReactNode {
-  const { t } = useTranslation('settings');
-  const styles = useStyles();
-  const { accessibility } = useServices();
-  const messageRef = useRef<HostInstance>(null);
+/** Renders the newest toasts, and none while a sheet or the drawer is open. */
+export function ToastHost(): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const { isLargeText, isMotionReduced } = useTheme();
+  const { toasts } = useStore(toastStore);
+  const hasOverlay = useStore(useOverlayStore(), ({ overlays }) => overlays.length > 0);
 
-  // The toast is last in the focus order, so it would time out before a screen reader reached it.
-  useEffect(() => {
-    if (!isVisible || !action) return;
-    const timer = setTimeout(() => {
-      if (messageRef.current) accessibility.focusElement(messageRef.current);
-    }, FOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [accessibility, action, isVisible]);
+  // An Undo action must not outlive its session, which ends with Delete all local data.
+  useEffect(() => clearToasts, []);
 
-  // The library keeps a hidden toast mounted, where a screen reader could still reach its action.
-  if (!isVisible) return null;
-
-  function runAction(): void {
-    hide();
-    action?.onPress();
-  }
-
+  if (hasOverlay || toasts.length === 0) return null;
   return (
-    <View style={CONTENT_COLUMN}>
-      <View style={styles.toast}>
-        <AppText
-          ref={messageRef}
-          accessible
-          accessibilityHint={action && t('toastActionHint', { label: action.label })}
-          style={styles.message}
+    <View style={[styles.stack, { bottom: bottom + BOTTOM_OFFSET }]}>
+      {toasts.slice(isLargeText ? -1 : -MAX_VISIBLE_COUNT).map((toast) => (
+        <Animated.View
+          key={toast.id}
+          entering={isMotionReduced ? undefined : ENTERING_ANIMATION}
+          style={CONTENT_COLUMN}
         >
-          {text1}
-        </AppText>
-        {action && (
-          <Touchable onPress={runAction} style={styles.action}>
-            <AppText variant="label" color="accentText">
-              {action.label}
-            </AppText>
-          </Touchable>
-        )}
-      </View>
+          <ToastCard toast={toast} />
+        </Animated.View>
+      ))}
     </View>
   );
 }
 
-const TOAST_CONFIG: ToastConfig = { message: (params) => <MessageToast {...params} /> };
-
-/** Renders the messages of `showToast`. */
-export function ToastHost(): ReactNode {
-  const { bottom } = useSafeAreaInsets();
-  const { isMotionReduced } = useTheme();
-  return (
-    <Toast
-      config={TOAST_CONFIG}
-      // The default type mounts an invisible, unlabeled control until the first message.
-      type="message"
-      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
-      position="bottom"
-      bottomOffset={bottom + BOTTOM_OFFSET}
-    />
-  );
+/** Renders the toasts that are added after a sheet opens in its layout, where they cover nothing. */
+export function SheetToasts(): ReactNode {
+  const { toasts } = useStore(toastStore);
+  const [earlierToasts] = useState(toasts);
+  return toasts
+    .filter((toast) => !earlierToasts.includes(toast))
+    .map((toast) => <ToastCard key={toast.id} toast={toast} />);
 }
 
-const useStyles = createStyles(({ colors, outline }) => ({
-  toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surfaceRaised,
-    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.3)',
-    ...outline,
-  },
-  message: { flex: 1, paddingVertical: SPACING.lg },
-  action: { justifyContent: 'center' },
-}));
+const styles = StyleSheet.create({
+  stack: { position: 'absolute', left: 0, right: 0, gap: SPACING.sm, pointerEvents: 'box-none' },
+});

@@ -14,21 +14,18 @@ import { Badge } from '../Badge';
 
 interface UpdateStatusProps {
   query: Pick<QueryResult<Pick<SourcedData, 'fetchedAt'>>, 'data' | 'isOffline' | 'isStale'>;
-  /** The default is the device's time zone. */
-  timeZone?: string;
   color?: ContentColor;
 }
 
-/** "Updated hh:mm", with the age and the Offline chip when the data may not be current. */
+/** "Updated hh:mm" in the device's zone, with the age and Offline chip if stale or offline. */
 export function UpdateStatus({
   query: { data, isOffline, isStale },
-  timeZone,
   color = 'textSecondary',
 }: UpdateStatusProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow();
-  const timeFormat = useTimeFormat(timeZone);
+  const timeFormat = useTimeFormat();
 
   const label =
     data &&

@@ -1,32 +1,65 @@
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@Contexts/ServicesContext';
-import { useStore, useStoreState } from '@Contexts/useStore';
-import { quizzesStore } from '@Stores/quizzesStore';
-import type { Question, QuestionContent, Quiz, QuizContent, SourceKind } from '@Types/quiz';
-import { insertItem } from '@Utils/arrays';
-import { showToast } from '@Utils/toast';
+import { useStoreState } from '@Contexts/useStore';
+import { useUnparsedCount } from '@Hooks/useUnparsedCount';
+import { legacyQuizzesStore } from '@Stores/Learning/legacyQuizzes';
+import type { QuizLibrary } from '@Stores/Learning/quizLibrary';
+import { defineQuestionsStore, quizIndexStore } from '@Stores/Learning/quizStores';
+import type {
+  Question,
+  QuestionContent,
+  Quiz,
+  QuizContent,
+  QuizIndexEntry,
+  SourceKind,
+} from '@Types/quiz';
+import { restoreRecord } from '@Utils/restoreRecord';
+import { abbreviateName, showToast } from '@Utils/toast';
 
-export function useQuiz(quizId: string | undefined): Quiz | undefined {
-  return useStoreState(quizzesStore, ({ quizzes }) => quizzes.find(({ id }) => id === quizId));
+import { useQuizLibrary } from './useQuizLibrary';
+
+export function useQuizIndex(): QuizIndexEntry[] {
+  // Migrates the legacy quizzes before the index is read.
+  useQuizLibrary();
+  return useStoreState(quizIndexStore, (state) => state.entries);
 }
 
-interface QuizActions {
-  /** Returns the ID of the new quiz. */
-  createQuiz: (content: QuizContent, sourceKind?: SourceKind) => string;
-  updateQuiz: (quizId: string, getChanges: (quiz: Quiz) => Partial<Quiz>) => void;
+/** Counts the quizzes and questions that do not parse, without reading any question. */
+export function useUnparsedQuizDataCount(): number {
+  const questionCount = useQuizIndex().reduce((sum, entry) => sum + entry.unparsedCount, 0);
+  return questionCount + useUnparsedCount([quizIndexStore, legacyQuizzesStore]);
+}
+
+/** Returns undefined if `quizId` is omitted or unknown. */
+export function useQuiz(quizId = ''): (Quiz & QuizIndexEntry) | undefined {
+  const library = useQuizLibrary();
+  const entry = useQuizIndex().find(({ id }) => id === quizId);
+  const questionsStore = useMemo(() => defineQuestionsStore(quizId), [quizId]);
+  const questions = useStoreState(questionsStore, (state) => state.questions);
+
+  // The counts are outdated after a crash between two writes, or once more questions parse.
+  useEffect(() => library.syncCounts(quizId), [library, quizId]);
+
+  return useMemo(() => entry && { ...entry, questions }, [entry, questions]);
+}
+
+interface QuizActions extends Pick<QuizLibrary, 'updateEntry' | 'updateQuestions'> {
+  /** Returns the ID of the new quiz, or null if the storage rejects it. */
+  createQuiz: (content: QuizContent, sourceKind?: SourceKind) => string | null;
   addQuestions: (quizId: string, contents: QuestionContent[], sourceKind: SourceKind) => void;
   replaceQuestion: (quizId: string, question: Question) => void;
-  /** Offers to restore the quiz at the same index. */
+  /** Shows a toast with Undo. */
   deleteQuiz: (quiz: Quiz) => void;
-  /** Offers to restore the question at the same index. */
+  /** Shows a toast with Undo. */
   deleteQuestion: (quiz: Quiz, question: Question) => void;
 }
 
 export function useQuizActions(): QuizActions {
   const { t } = useTranslation(['quizzes', 'common']);
   const { clock, system } = useServices();
-  const store = useStore(quizzesStore);
+  const { addQuiz, removeQuiz, updateEntry, updateQuestions } = useQuizLibrary();
 
   function createQuestions(contents: QuestionContent[], sourceKind: SourceKind): Question[] {
     return contents.map(({ prompt, choices, answerIndex, explanation }) => {
@@ -34,52 +67,39 @@ export function useQuizActions(): QuizActions {
     });
   }
 
-  function insertQuiz(quiz: Quiz, index: number): void {
-    store.setState(({ quizzes }) => ({ quizzes: insertItem(quizzes, quiz, index) }));
-  }
-
-  function updateQuiz(quizId: string, getChanges: (quiz: Quiz) => Partial<Quiz>): void {
-    store.setState(({ quizzes }) => ({
-      quizzes: quizzes.map((quiz) =>
-        quiz.id === quizId ? { ...quiz, ...getChanges(quiz) } : quiz,
-      ),
-    }));
-  }
-
-  function offerUndo(message: string, onPress: () => void): void {
+  function showUndoToast(message: string, onPress: () => void): void {
     showToast(message, { label: t('common:actions.undo'), onPress });
   }
 
   return {
-    updateQuiz,
+    updateEntry,
+    updateQuestions,
     createQuiz: (content, sourceKind = 'text') => {
       const id = system.createUuid();
       const createdAt = new Date(clock.getTime()).toISOString();
       const questions = createQuestions(content.questions, sourceKind);
-      insertQuiz({ id, title: content.title, createdAt, questions, lastScore: null }, 0);
-      return id;
+      const isAdded = addQuiz({ id, title: content.title, createdAt, questions, lastScore: null });
+      return isAdded ? id : null;
     },
     addQuestions: (quizId, contents, sourceKind) =>
-      updateQuiz(quizId, ({ questions }) => ({
-        questions: [...questions, ...createQuestions(contents, sourceKind)],
-      })),
+      updateQuestions(quizId, (questions) => [
+        ...questions,
+        ...createQuestions(contents, sourceKind),
+      ]),
     replaceQuestion: (quizId, question) =>
-      updateQuiz(quizId, ({ questions }) => ({
-        questions: questions.map((other) => (other.id === question.id ? question : other)),
-      })),
+      updateQuestions(quizId, (questions) =>
+        questions.map((other) => (other.id === question.id ? question : other)),
+      ),
     deleteQuiz: (quiz) => {
-      const { quizzes } = store.getState();
-      store.setState({ quizzes: quizzes.filter(({ id }) => id !== quiz.id) });
-      offerUndo(t('quiz.deleted'), () => insertQuiz(quiz, quizzes.indexOf(quiz)));
+      const restoreQuiz = removeQuiz(quiz.id);
+      showUndoToast(t('quiz.deleted', { name: abbreviateName(quiz.title) }), restoreQuiz);
     },
     deleteQuestion: (quiz, question) => {
-      updateQuiz(quiz.id, ({ questions }) => ({
-        questions: questions.filter(({ id }) => id !== question.id),
-      }));
-      offerUndo(t('question.deleted'), () =>
-        updateQuiz(quiz.id, ({ questions }) => ({
-          questions: insertItem(questions, question, quiz.questions.indexOf(question)),
-        })),
+      updateQuestions(quiz.id, (questions) => questions.filter(({ id }) => id !== question.id));
+      showUndoToast(t('question.deleted', { name: abbreviateName(question.prompt) }), () =>
+        updateQuestions(quiz.id, (questions) =>
+          restoreRecord(questions, quiz.questions, question.id),
+        ),
       );
     },
   };

@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BackdropButton } from '@Components/Overlays/BackdropButton';
 import { OverlayHeader } from '@Components/Overlays/OverlayHeader';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useDrawer } from '@Contexts/DrawerContext';
@@ -37,7 +38,7 @@ export function Drawer(): ReactNode {
       <View aria-hidden={!isOpen} collapsable={false} style={StyleSheet.absoluteFill}>
         <StatusBar style={isDark ? 'light' : 'dark'} />
         <Animated.View aria-hidden style={[StyleSheet.absoluteFill, backdropStyle]}>
-          <Pressable focusable={false} onPress={closeDrawer} style={styles.backdrop} />
+          <BackdropButton onPress={closeDrawer} style={styles.backdrop} />
         </Animated.View>
         <Animated.View
           testID="drawer"

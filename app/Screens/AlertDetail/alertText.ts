@@ -59,7 +59,7 @@ export function formatShareText(alert: Alert, format: TimeFormat): string {
     ...paragraphs.map(({ label, text }) => (label ? `${label}: ${text}` : text)),
     i18n.t('alerts:share.expires', {
       date: formatMonthAndDay(getLocalDate(expires, format.timeZone)),
-      time: formatTime(expires, format),
+      time: formatTime(expires, { ...format, isZoneHidden: true }),
       timeZone: format.timeZone,
     }),
     issuer && i18n.t('alerts:share.issuer', { issuer }),

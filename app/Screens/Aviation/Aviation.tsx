@@ -10,6 +10,7 @@ import { ListSection } from '@Components/Lists/ListSection';
 import { EmptyState } from '@Components/States/EmptyState';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { UnparsedStoreNotice } from '@Components/UnparsedDataNotice';
 import { MAX_LOOKUP_STATION_COUNT } from '@Constants/aviation';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useStoreState } from '@Contexts/useStore';
@@ -65,6 +66,7 @@ export function Aviation(): ReactNode {
           <AviationToolbar hasStations={firstId !== null} />
           <UpdateStatus query={firstQuery} />
         </WrapRow>
+        <UnparsedStoreNotice store={aviationStore} />
         {lookupIds.map(renderCard)}
         {favouriteIds.length > 0 && (
           <ListSection title={t('favourites.title')}>{favouriteIds.map(renderCard)}</ListSection>

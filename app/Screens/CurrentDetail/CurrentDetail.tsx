@@ -32,7 +32,7 @@ function PlaceConditions({ place }: { place: Place }): ReactNode {
 
   return (
     <>
-      <UpdateStatus query={query} timeZone={query.data?.timeZone} />
+      <UpdateStatus query={query} />
       <OutdatedPositionNotice place={place} />
       <QueryContent query={query} skeletonHeights={[249, 210, 210]}>
         {(forecast) => (

@@ -108,13 +108,13 @@ it('omits a card that the layout hides', async () => {
   expect(screen.queryByText('5-day outlook')).toBeNull();
 });
 
-it('shows a place chosen in the switcher in its own time zone', async () => {
+it("shows the update time of a place in another zone in the device's zone", async () => {
   await renderApp(createSeededServices([KANSAS_CITY, HARBOR]));
 
   await pressControl('Kansas City, change place');
   await pressControl(/Harbor/, 'radio');
 
-  expect(await screen.findByText('Updated 11:41 AM')).toBeOnTheScreen();
+  expect(await screen.findByText('Updated 1:41 PM')).toBeOnTheScreen();
 });
 
 it('sends the elevation of a searched place in steps of 100 m', async () => {

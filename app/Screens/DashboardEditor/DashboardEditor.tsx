@@ -9,6 +9,7 @@ import { Screen } from '@Components/Layout/Screen';
 import { ListSection } from '@Components/Lists/ListSection';
 import { SortableList } from '@Components/Lists/SortableList';
 import { Notice } from '@Components/Notice';
+import { UnparsedStoreNotice } from '@Components/UnparsedDataNotice';
 import { useStore, useStoreState } from '@Contexts/useStore';
 import {
   CARD_TYPES,
@@ -57,6 +58,7 @@ export function DashboardEditor({ navigation }: ScreenProps<'DashboardEditor'>):
       scrollRef={scrollRef}
       footer={<Button label={t('editor.done')} onPress={navigation.goBack} />}
     >
+      <UnparsedStoreNotice store={dashboardStore} />
       <ListSection
         title={t('editor.visible')}
         hint={t(visibleTypes.length > 0 ? 'editor.hint' : 'editor.noneVisible')}

@@ -47,7 +47,7 @@ export function PlaceSearch({ navigation, route }: ScreenProps<'PlaceSearch'>): 
         onChangeText={setText}
       />
       {locationFailure && text === '' && (
-        <Notice icon="navigate" message={t(`location.${locationFailure}`)}>
+        <Notice isActionResult icon="navigate" message={t(`location.${locationFailure}`)}>
           <TextLink label={t('common:actions.openSettings')} onPress={system.openAppSettings} />
         </Notice>
       )}

@@ -51,7 +51,7 @@ it('shows the temperature, local time and condition of a place', async () => {
   await openPlaces();
 
   expect(
-    await screen.findByRole('button', { name: /Harbor.*84°.*11:41 AM · Partly cloudy/ }),
+    await screen.findByRole('button', { name: /Harbor.*84°.*11:41 AM PDT · Partly cloudy/ }),
   ).toBeOnTheScreen();
 });
 

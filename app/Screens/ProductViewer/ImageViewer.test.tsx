@@ -5,15 +5,15 @@ import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { createProductServices, openTopic } from '@Dev/testing/productFixtures';
 import { renderApp } from '@Dev/testing/renderApp';
 
-async function openImage() {
-  await renderApp(createProductServices());
+async function openImage(services = createProductServices()) {
+  await renderApp(services);
   await openTopic();
   await pressControl(/Storm risk/);
   await screen.findByRole('img', { name: /Day 1/ });
 }
 
 async function swipeImage(translationX) {
-  await act(() => fireGestureHandler(getByGestureTestId('image-pan'), [{ translationX }]));
+  await act(() => fireGestureHandler(getByGestureTestId('pan'), [{ translationX }]));
   await advanceTime(100);
 }
 
@@ -50,6 +50,18 @@ it('keeps the source footer in full screen', async () => {
 
   expect(screen.queryByRole('radio', { name: 'Day 1' })).toBeNull();
   expect(screen.getByText('NOAA center · Unofficial view')).toBeOnTheScreen();
+});
+
+it('exits full screen while the next image is loading', async () => {
+  const services = createProductServices();
+  services.http.stubRoute('/products/day2', () => new Promise(() => undefined));
+  await openImage(services);
+  await pressControl('Full screen');
+  await swipeImage(-120);
+
+  await pressControl('Exit full screen');
+
+  expect(screen.getByRole('radio', { name: 'Day 2' })).toBeChecked();
 });
 
 it('retries an image that failed to load', async () => {

@@ -12,6 +12,7 @@ import { getTopicAppearance } from '@Components/Products/topicAppearance';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { UnparsedStoreNotice } from '@Components/UnparsedDataNotice';
 import { useStoreState } from '@Contexts/useStore';
 import { pinnedProductsStore } from '@Stores/pinnedProductsStore';
 import type { ScreenProps } from '@Types/navigation';
@@ -31,6 +32,7 @@ export function Products({ navigation }: ScreenProps<'Products'>): ReactNode {
     <QueryContent query={query} skeletonHeights={TOPIC_SKELETON_HEIGHTS}>
       {({ topics, source }) => (
         <>
+          <UnparsedStoreNotice store={pinnedProductsStore} />
           <WrapRow variant="tiles">
             {topics.map(({ id, title, description }) => (
               <CategoryTile

@@ -26,7 +26,7 @@ export function QuizEditor({ navigation, route }: ScreenProps<'QuizEditor'>): Re
   const { quizId } = route.params;
   const { t } = useTranslation('quizzes');
   const quiz = useQuiz(quizId);
-  const { updateQuiz } = useQuizActions();
+  const { updateQuestions } = useQuizActions();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [openMenu, setOpenMenu] = useState<'quiz' | 'question' | null>(null);
   const [menuIndex, setMenuIndex] = useState(0);
@@ -92,9 +92,7 @@ export function QuizEditor({ navigation, route }: ScreenProps<'QuizEditor'>): Re
             getKey={getQuestionId}
             getLabel={(question) => question.prompt}
             renderItem={renderQuestion}
-            onReorder={(orderedQuestions) =>
-              updateQuiz(quizId, () => ({ questions: orderedQuestions }))
-            }
+            onReorder={(orderedQuestions) => updateQuestions(quizId, () => orderedQuestions)}
           />
         </Screen>
       )}

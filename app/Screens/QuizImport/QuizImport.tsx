@@ -74,7 +74,11 @@ export function QuizImport({ route }: ScreenProps<'QuizImport'>): ReactNode {
             />
             {questions.length === 0 && <Notice hue="indigo" message={t('import.formatHint')} />}
             {isOverLimit && (
-              <Notice hue="red" message={t('quiz.full', { max: MAX_QUESTION_COUNT })} />
+              <Notice
+                isActionResult
+                hue="red"
+                message={t('quiz.full', { max: MAX_QUESTION_COUNT })}
+              />
             )}
           </>
         }

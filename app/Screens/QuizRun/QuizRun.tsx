@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DiscardGuard } from '@Components/Forms/DiscardGuard';
 import { useStoreState } from '@Contexts/useStore';
 import { useQuiz, useQuizActions } from '@Hooks/Learning/useQuizzes';
-import { quizzesStore } from '@Stores/quizzesStore';
+import { quizIndexStore } from '@Stores/Learning/quizStores';
 import type { ScreenProps } from '@Types/navigation';
 import type { QuizContent, QuizScore } from '@Types/quiz';
 import { showToast } from '@Utils/toast';
@@ -19,19 +19,20 @@ export function QuizRun({ route }: ScreenProps<'QuizRun'>): ReactNode {
   const [quizId, setQuizId] = useState(route.params.quizId);
   const [lastScore, setLastScore] = useState<QuizScore | null>(null);
   const allQuestions = (useQuiz(quizId) ?? unsavedQuiz)?.questions ?? [];
-  const { createQuiz, updateQuiz } = useQuizActions();
+  const { createQuiz, updateEntry } = useQuizActions();
   const run = useQuizRun(allQuestions, {
-    isShuffled: useStoreState(quizzesStore, (state) => state.isShuffled),
+    isShuffled: useStoreState(quizIndexStore, (state) => state.isShuffled),
     onScore: (score) => {
       setLastScore(score);
-      if (quizId) updateQuiz(quizId, () => ({ lastScore: score }));
+      if (quizId) updateEntry(quizId, { lastScore: score });
     },
   });
   const question = run.questions[run.questionIndex];
 
   function saveQuiz(content: QuizContent): void {
     const newQuizId = createQuiz(content);
-    updateQuiz(newQuizId, () => ({ lastScore }));
+    if (!newQuizId) return;
+    updateEntry(newQuizId, { lastScore });
     setQuizId(newQuizId);
     showToast(t('results.saved', { title: content.title }));
   }

@@ -17,7 +17,7 @@ const resolver = zodResolver(z.object({ title: quizTitleSchema }));
 export function QuizTitleEditor({ route }: ScreenProps<'QuizTitleEditor'>): ReactNode {
   const { t } = useTranslation(['quizzes', 'common']);
   const quiz = useQuiz(route.params?.quizId);
-  const { createQuiz, updateQuiz } = useQuizActions();
+  const { createQuiz, updateEntry } = useQuizActions();
   const [savedQuizId, setSavedQuizId] = useState<string | null>(null);
   const { control, handleSubmit } = useForm({
     resolver,
@@ -28,7 +28,7 @@ export function QuizTitleEditor({ route }: ScreenProps<'QuizTitleEditor'>): Reac
 
   const saveTitle = handleSubmit(({ title }) => {
     if (savedQuizId) return;
-    if (quiz) updateQuiz(quiz.id, () => ({ title }));
+    if (quiz) updateEntry(quiz.id, { title });
     setSavedQuizId(quiz?.id ?? createQuiz({ title, questions: [] }));
   });
 

@@ -8,23 +8,29 @@ import { Screen, ScreenFrame } from '@Components/Layout/Screen';
 import { ScreenList } from '@Components/Layout/ScreenList';
 import { FileFailureNotice } from '@Components/Learning/FileFailureNotice';
 import { EmptyState } from '@Components/States/EmptyState';
-import { useStoreState } from '@Contexts/useStore';
-import { useQuizActions } from '@Hooks/Learning/useQuizzes';
-import { quizzesStore } from '@Stores/quizzesStore';
+import { UnparsedDataNotice } from '@Components/UnparsedDataNotice';
+import { useQuizActions, useQuizIndex, useUnparsedQuizDataCount } from '@Hooks/Learning/useQuizzes';
 import type { ScreenProps } from '@Types/navigation';
 
 import { QuizRow } from './Components/QuizRow';
 import { useLibraryImport } from './hooks/useLibraryImport';
-import { searchQuizzes } from './searchQuizzes';
+import { useQuizSearch } from './hooks/useQuizSearch';
 
 export function Quizzes({ navigation }: ScreenProps<'Quizzes'>): ReactNode {
   const { t } = useTranslation('quizzes');
-  const quizzes = useStoreState(quizzesStore, (state) => state.quizzes);
+  const quizzes = useQuizIndex();
+  const unparsedCount = useUnparsedQuizDataCount();
   const { createQuiz } = useQuizActions();
   const { isReading, failure, importFile } = useLibraryImport();
   const [query, setQuery] = useState('');
+  const matchingQuizzes = useQuizSearch(quizzes, query);
 
-  const failureNotice = failure && <FileFailureNotice failure={failure} />;
+  const notices = (
+    <>
+      {failure && <FileFailureNotice failure={failure} />}
+      <UnparsedDataNotice count={unparsedCount} />
+    </>
+  );
   const frameProps = {
     title: t('title'),
     headerActions: (
@@ -46,15 +52,14 @@ export function Quizzes({ navigation }: ScreenProps<'Quizzes'>): ReactNode {
   };
 
   function addStarterQuiz(): void {
-    navigation.navigate('QuizEditor', {
-      quizId: createQuiz(t('starter', { returnObjects: true })),
-    });
+    const quizId = createQuiz(t('starter', { returnObjects: true }));
+    if (quizId) navigation.navigate('QuizEditor', { quizId });
   }
 
   if (quizzes.length === 0) {
     return (
       <Screen {...frameProps}>
-        {failureNotice}
+        {notices}
         <EmptyState
           icon="school"
           hue="purple"
@@ -77,12 +82,12 @@ export function Quizzes({ navigation }: ScreenProps<'Quizzes'>): ReactNode {
     <ScreenFrame {...frameProps}>
       <ScreenList
         hasFooter
-        data={searchQuizzes(quizzes, query)}
+        data={matchingQuizzes}
         keyExtractor={(quiz) => quiz.id}
         renderItem={({ item }) => <QuizRow quiz={item} />}
         ListHeaderComponent={
           <>
-            {failureNotice}
+            {notices}
             <SearchField
               label={t('library.search')}
               placeholder={t('library.searchPlaceholder')}

@@ -9,11 +9,13 @@ import { AccessibilitySection } from './Components/AccessibilitySection';
 import { DataSection } from './Components/DataSection';
 import { PersonalizeSection } from './Components/PersonalizeSection';
 import { ThemeSection } from './Components/ThemeSection';
+import { UnparsedDataSummary } from './Components/UnparsedDataSummary';
 
 export function Settings({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation(['settings', 'about']);
   return (
     <Screen title={t('title')}>
+      <UnparsedDataSummary />
       <ThemeSection />
       <PersonalizeSection />
       <AccessibilitySection />

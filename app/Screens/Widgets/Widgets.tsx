@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@Components/Controls/Button';
 import { Screen } from '@Components/Layout/Screen';
 import { EmptyState } from '@Components/States/EmptyState';
+import { UnparsedStoreNotice } from '@Components/UnparsedDataNotice';
 import { useServices } from '@Contexts/ServicesContext';
 import { useStoreState } from '@Contexts/useStore';
 import { usePlaces, useSelectedPlace } from '@Hooks/Places/usePlaces';
@@ -47,6 +48,7 @@ export function Widgets({ navigation }: ScreenProps<'Widgets'>): ReactNode {
         />
       }
     >
+      <UnparsedStoreNotice store={widgetsStore} />
       {configs.length === 0 && (
         <EmptyState icon="apps" message={t('list.empty')} detail={t('list.emptyDetail')} />
       )}

@@ -125,6 +125,41 @@ it('keeps the write of another instance', () => {
   expect(openStore(storage).getState()).toEqual({ notes: [NEW_NOTE], size: 1 });
 });
 
+describe('with a record that has an unknown field', () => {
+  const TAGGED_NOTE = { ...SHORT_NOTE, tag: 'new' };
+  const schema = z.object({ notes: createRecordListSchema(z.looseObject({})) });
+
+  it('does not count the record as unparsed', () => {
+    expect(openStore(createStorage({ notes: [TAGGED_NOTE] })).getUnparsedCount()).toBe(0);
+  });
+
+  it('restores the field once the schema accepts it', () => {
+    const storage = createStorage({ notes: [TAGGED_NOTE] });
+    openStore(storage).setState({ notes: [{ ...SHORT_NOTE, text: 'b' }] });
+
+    expect(openStore(storage, { schema }).getState().notes).toEqual([
+      { ...TAGGED_NOTE, text: 'b' },
+    ]);
+  });
+
+  it('does not restore the record after its deletion', () => {
+    const storage = createStorage({ notes: [TAGGED_NOTE] });
+    openStore(storage).setState({ notes: [] });
+
+    expect(openStore(storage, { schema }).getState().notes).toEqual([]);
+  });
+});
+
+it('removes the backups in `removeState`', () => {
+  const storage = createStorage({ size: 3 });
+  const store = openStore(storage, { version: 2, migrateState: (state) => state });
+  store.setState({ size: 1 });
+
+  store.removeState();
+
+  expect(storage.userData.getKeys()).toEqual([]);
+});
+
 describe('after a rejected write', () => {
   function rejectWrite() {
     const storage = createFakeStorage();

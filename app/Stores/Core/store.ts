@@ -1,7 +1,13 @@
 import type { KeyValueStorage, StorageService } from '@Services/StorageService';
 
 import type { StoreDefinition } from './storeDefinition';
-import { parseStoredItem, serializeStoredItem, type StoredItem } from './storedItem';
+import {
+  countMissingValues,
+  parseStoredItem,
+  replaceItemState,
+  serializeStoredItem,
+  type StoredItem,
+} from './storedItem';
 
 export interface Store<State> {
   getState: () => State;
@@ -10,9 +16,13 @@ export interface Store<State> {
    * stays in memory, and the next write includes it.
    */
   setState: (update: Partial<State> | ((state: State) => Partial<State>)) => boolean;
-  /** Removes the item from the storage, which restores the default state. */
+  /** Returns the stored form of the state and of the unparsed values. */
+  exportItem: () => string;
+  /** Replaces the item with `text`, a stored form of any version. Fails like `setState`. */
+  importItem: (text: string) => boolean;
+  /** Removes the item and its backups, which restores the default state. */
   removeState: () => void;
-  /** Counts the stored values that this release cannot parse. Every write preserves them. */
+  /** Counts the stored values that do not parse and are not in the state. `setState` keeps them. */
   getUnparsedCount: () => number;
   subscribe: (listener: () => void) => () => void;
 }
@@ -24,8 +34,9 @@ function createStore<State extends object>(
   definition: StoreDefinition<State>,
 ): Store<State> {
   const { key, version } = definition;
+  const backupPrefix = `${key}.backup.v`;
   const listeners = new Set<() => void>();
-  let cache: { text: string | null; item: StoredItem<State> } | undefined;
+  let cache: { text: string | null; item: StoredItem<State>; unparsedCount?: number } | undefined;
 
   /** Reads the storage on every call and caches only the parsing, so no write can be lost. */
   function readItem(): NonNullable<typeof cache> {
@@ -34,20 +45,19 @@ function createStore<State extends object>(
     return cache;
   }
 
-  function writeState(state: State): boolean {
+  function writeItem(item: StoredItem<State>): boolean {
     const { text: storedText, item: storedItem } = readItem();
-    const item = { ...storedItem, state, version };
-    const text = serializeStoredItem(item);
+    const text = serializeStoredItem({ ...item, version });
     if (text === storedText && text === serializeStoredItem(storedItem)) return true;
     try {
       if (storedText !== null && storedItem.version !== version && definition.area === 'userData') {
-        area.setItem(`${key}.backup.v${storedItem.version}`, storedText);
+        area.setItem(`${backupPrefix}${storedItem.version}`, storedText);
       }
       area.setItem(key, text);
-      cache = { text, item };
+      cache = { text, item: { ...item, version } };
       return true;
     } catch {
-      cache = { text: storedText, item: { ...storedItem, state } };
+      cache = { text: storedText, item: { ...item, version: storedItem.version } };
       return false;
     } finally {
       listeners.forEach((listener) => listener());
@@ -57,15 +67,23 @@ function createStore<State extends object>(
   return {
     getState: () => readItem().item.state,
     setState: (update) => {
-      const { state } = readItem().item;
-      return writeState({ ...state, ...(typeof update === 'function' ? update(state) : update) });
+      const { item } = readItem();
+      const changes = typeof update === 'function' ? update(item.state) : update;
+      return writeItem(replaceItemState(item, { ...item.state, ...changes }, definition));
     },
+    exportItem: () => serializeStoredItem({ ...readItem().item, version }),
+    importItem: (text) => writeItem(parseStoredItem(text, definition)),
     removeState: () => {
-      area.removeItem(key);
+      const backupKeys = area.getKeys().filter((other) => other.startsWith(backupPrefix));
+      for (const removedKey of [...backupKeys, key]) area.removeItem(removedKey);
       cache = undefined;
       listeners.forEach((listener) => listener());
     },
-    getUnparsedCount: () => readItem().item.unparsedTexts.length,
+    getUnparsedCount: () => {
+      const entry = readItem();
+      entry.unparsedCount ??= countMissingValues(entry.item, definition);
+      return entry.unparsedCount;
+    },
     subscribe: (listener) => {
       listeners.add(listener);
       return () => listeners.delete(listener);

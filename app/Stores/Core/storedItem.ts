@@ -5,7 +5,12 @@ import * as z from 'zod/mini';
 import { parseJson } from '@Utils/json';
 
 import type { StoreDefinition } from './storeDefinition';
-import { listUnparsedFields, mergeRestoredFields } from './unparsedFields';
+import {
+  isSameRecord,
+  listRecords,
+  listUnparsedFields,
+  mergeRestoredFields,
+} from './unparsedFields';
 
 export interface StoredItem<State> {
   version: number;
@@ -59,6 +64,34 @@ export function parseStoredItem<State extends object>(
     }
   }
   return { version: itemVersion, state, unparsedTexts };
+}
+
+/** Returns the record in `unparsedText` if it parses in part, such as without an unknown field. */
+function findPartialRecord(unparsedText: string, definition: StoreDefinition<object>): unknown {
+  return listRecords(definition.schema.parse(readFields(unparsedText, definition) ?? {}))[0];
+}
+
+/** Excludes partly parsed records, which are in the state. */
+export function countMissingValues(
+  { unparsedTexts }: StoredItem<object>,
+  definition: StoreDefinition<object>,
+): number {
+  return unparsedTexts.filter((text) => findPartialRecord(text, definition) === undefined).length;
+}
+
+/** Drops the originals of partly parsed records that `state` deletes, so that they cannot return. */
+export function replaceItemState<State extends object>(
+  item: StoredItem<State>,
+  state: State,
+  definition: StoreDefinition<State>,
+): StoredItem<State> {
+  const unparsedTexts = item.unparsedTexts.filter((text) => {
+    const original = findPartialRecord(text, definition);
+    return (
+      original === undefined || listRecords(state).some((record) => isSameRecord(record, original))
+    );
+  });
+  return { version: item.version, state, unparsedTexts };
 }
 
 export function serializeStoredItem({ version, state, unparsedTexts }: StoredItem<object>): string {

@@ -19,9 +19,30 @@ export function listUnparsedFields(fields: object, state: object, schema: z.ZodM
     .filter((partialState) => !isDeepSubset(partialState, schema.parse(partialState)));
 }
 
-function getRecordKey(record: unknown): unknown {
-  const hasId = typeof record === 'object' && record !== null && 'id' in record;
-  return hasId ? record.id : JSON.stringify(record);
+function getRecordId(record: unknown): unknown {
+  return typeof record === 'object' && record !== null && 'id' in record ? record.id : undefined;
+}
+
+/** A record without an `id` matches an `original` that contains all of its values. */
+export function isSameRecord(record: unknown, original: unknown): boolean {
+  const id = getRecordId(record);
+  return id === undefined ? isDeepSubset(record, original) : id === getRecordId(original);
+}
+
+/** Returns the records of every list in `state`. */
+export function listRecords(state: object): unknown[] {
+  return Object.values(state).filter(Array.isArray).flat();
+}
+
+function mergeRecords(records: unknown[], originals: unknown[]): unknown[] {
+  const completedRecords = records.map((record) => {
+    const original = originals.find((other) => isSameRecord(record, other));
+    return original && typeof record === 'object' ? { ...original, ...record } : record;
+  });
+  const missingRecords = originals.filter(
+    (original) => !records.some((record) => isSameRecord(record, original)),
+  );
+  return [...completedRecords, ...missingRecords];
 }
 
 /** Appends the missing records of `restored`, and takes its fields where `state` has the default. */
@@ -33,8 +54,7 @@ export function mergeRestoredFields<State extends object>(
   const entries = Object.entries(state).map(([name, value]) => {
     const restoredValue: unknown = Reflect.get(restored, name);
     if (Array.isArray(value) && Array.isArray(restoredValue)) {
-      const keys = new Set(value.map(getRecordKey));
-      return [name, [...value, ...restoredValue.filter((other) => !keys.has(getRecordKey(other)))]];
+      return [name, mergeRecords(value, restoredValue)];
     }
     return [name, isDeepSubset(value, Reflect.get(defaults, name)) ? restoredValue : value];
   });

@@ -52,7 +52,7 @@ export function summarizeHours(hours: HourlyPoint[], format: TimeFormat): string
   const firstDryHour = hours.find((_, index) => hours.slice(index).every(isDry));
   const values = {
     subject: formatSubject(hours),
-    start: formatHour(firstWetHour.time, format),
+    start: formatHour(firstWetHour.time, { ...format, isZoneHidden: firstDryHour !== undefined }),
     end: firstDryHour && formatHour(firstDryHour.time, format),
   };
   const isWetNow = firstWetHour === hours[0];

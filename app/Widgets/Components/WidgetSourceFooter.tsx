@@ -13,7 +13,7 @@ export function WidgetSourceFooter({ place }: { place: Place }): ReactNode {
     <>
       {query.isOffline && (
         <View style={{ alignItems: 'center' }}>
-          <UpdateStatus query={query} timeZone={query.data?.timeZone} />
+          <UpdateStatus query={query} />
         </View>
       )}
       {query.data && <ForecastFooter source={query.data.source} />}

@@ -33,7 +33,11 @@ function mergeItems(items: Item[]): Section {
 
 /** A column in a wide widget, and a row in a narrow one. */
 function buildHour(hour: HourlyPoint, { forecast, units, isWide }: LayoutContext): Item {
-  const time = formatHour(hour.time, { timeZone: forecast.timeZone, hourCycle: units.time });
+  const time = formatHour(hour.time, {
+    timeZone: forecast.timeZone,
+    hourCycle: units.time,
+    isZoneHidden: true,
+  });
   const temperature = formatTemperature(hour.tempC, units);
   const timeText = createText(time, { fontSize: isWide ? 11 : 12 });
   const icon = createWeatherIcon(hour.weatherCode, hour.isDay ?? true, isWide ? 28 : ROW_ICON_SIZE);

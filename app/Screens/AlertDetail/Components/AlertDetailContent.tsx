@@ -69,7 +69,7 @@ export function AlertDetailContent({ params, place }: AlertDetailContentProps): 
 
   return (
     <Screen isRefreshable title={t('detail.title')} headerActions={isActive && shareButton}>
-      <UpdateStatus query={query} timeZone={timeZone} />
+      <UpdateStatus query={query} />
       {!isActive && (
         <Notice
           icon="time-outline"

@@ -23,7 +23,7 @@ export function PlaceAlertList({ place }: { place: Place }): ReactNode {
 
   return (
     <>
-      <UpdateStatus query={query} timeZone={timeZone} />
+      <UpdateStatus query={query} />
       <OutdatedPositionNotice place={place} />
       {alerts.length === 0 && <EmptyAlertList status={status} query={query} />}
       {alerts.length > 0 && status === 'failed' && (

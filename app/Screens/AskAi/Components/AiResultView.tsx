@@ -13,7 +13,13 @@ import type { VisibleAiResult } from '../hooks/useAskAi';
 export function AiResultView({ result }: { result: VisibleAiResult }): ReactNode {
   const { t } = useTranslation('askAi');
   if (result.status !== 'answered') {
-    return <Notice icon="cloud-offline-outline" message={t(`failures.${result.status}`)} />;
+    return (
+      <Notice
+        isActionResult
+        icon="cloud-offline-outline"
+        message={t(`failures.${result.status}`)}
+      />
+    );
   }
   return (
     <Card>

@@ -12,7 +12,7 @@ export function HeaderActions(): ReactNode {
   const { t } = useTranslation('aviation');
   const navigation = useNavigation();
   const isNarrow = useIsNarrowLayout();
-  const time = formatTime(useNow(), { timeZone: 'UTC', hourCycle: 'h24' });
+  const time = formatTime(useNow(), { timeZone: 'UTC', hourCycle: 'h24', isZoneHidden: true });
   return (
     <>
       {!isNarrow && (

@@ -49,7 +49,7 @@ export function StationFillSection({
           onSettle={settleRequest}
         />
       ) : (
-        failureMessage !== undefined && <Notice message={failureMessage} />
+        failureMessage !== undefined && <Notice isActionResult message={failureMessage} />
       )}
       {form.fill ? (
         <View style={styles.fillRow}>

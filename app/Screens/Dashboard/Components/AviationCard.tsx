@@ -51,9 +51,7 @@ export function AviationCard({ place }: DashboardCardProps): ReactNode {
               <TextLink label={t('common:actions.retry')} onPress={query.refetch} />
             </Notice>
           )}
-          {lookup && hasOwnStatus && (
-            <UpdateStatus query={query} timeZone={forecastQuery.data?.timeZone} />
-          )}
+          {lookup && hasOwnStatus && <UpdateStatus query={query} />}
           <View style={styles.footer}>
             <AppText variant="axis" color="textSecondary">
               {t('common:states.unofficialSource', {

@@ -51,9 +51,7 @@ export function DashboardHeader({ query, skyColor, isCollapsed }: DashboardHeade
           )}
           {!isCollapsed && !isNarrowLayout && <DashboardActions />}
         </View>
-        {!isNarrowLayout && (
-          <UpdateStatus query={query} timeZone={query.data?.timeZone} color={color} />
-        )}
+        {!isNarrowLayout && <UpdateStatus query={query} color={color} />}
       </View>
     </Animated.View>
   );

@@ -77,7 +77,7 @@ export function PlaceDashboard({ place }: DashboardCardProps): ReactNode {
           {/* In the fixed header, the status would take a quarter of a narrow screen. */}
           {isNarrowLayout && (
             <View style={[CONTENT_COLUMN, { backgroundColor: skyTop }]}>
-              <UpdateStatus query={query} timeZone={query.data?.timeZone} color="onAccent" />
+              <UpdateStatus query={query} color="onAccent" />
             </View>
           )}
           {hasHero && (

@@ -40,7 +40,7 @@ export function PlaceForecast({
 
   return (
     <>
-      <UpdateStatus query={query} timeZone={query.data?.timeZone} />
+      <UpdateStatus query={query} />
       <OutdatedPositionNotice place={place} />
       <SegmentedControl
         label={t('outlookLength')}

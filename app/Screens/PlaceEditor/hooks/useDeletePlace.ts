@@ -4,7 +4,7 @@ import { useStore } from '@Contexts/useStore';
 import { useAddPlace } from '@Hooks/Places/useAddPlace';
 import { CURRENT_LOCATION_ID, placesStore, removePlace } from '@Stores/placesStore';
 import { positionStore } from '@Stores/positionStore';
-import { showToast } from '@Utils/toast';
+import { abbreviateName, showToast } from '@Utils/toast';
 
 /** The returned function deletes a place and offers to restore it at the same index. */
 export function useDeletePlace(): (placeId: string) => void {
@@ -23,7 +23,7 @@ export function useDeletePlace(): (placeId: string) => void {
     places.setState((state) => removePlace(state, placeId));
     if (isCurrentLocation) position.setState({ position: null });
 
-    showToast(t('deleted'), {
+    showToast(t('deleted', { name: abbreviateName(record.name) }), {
       label: t('common:actions.undo'),
       onPress: () => {
         const isRestored = addPlace(record, {

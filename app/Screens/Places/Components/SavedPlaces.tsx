@@ -14,6 +14,7 @@ import { Notice } from '@Components/Notice';
 import { ChooseOnMapButton } from '@Components/Places/ChooseOnMapButton';
 import { CurrentLocationButton } from '@Components/Places/CurrentLocationButton';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { UnparsedStoreNotice } from '@Components/UnparsedDataNotice';
 import { MAX_PLACE_COUNT } from '@Constants/limits';
 import { useStore } from '@Contexts/useStore';
 import { usePlaces } from '@Hooks/Places/usePlaces';
@@ -50,12 +51,13 @@ export function SavedPlaces({ selectedPlace }: { selectedPlace: Place }): ReactN
       }
     >
       <WrapRow variant="justified">
-        <UpdateStatus query={query} timeZone={query.data?.timeZone} />
+        <UpdateStatus query={query} />
         <AppText variant="caption" color="textSecondary">
           {t('capacity', { count: places.length, max: MAX_PLACE_COUNT })}
         </AppText>
       </WrapRow>
       {isAtLimit && <Notice hue="indigo" message={t('limitReached', { max: MAX_PLACE_COUNT })} />}
+      <UnparsedStoreNotice store={placesStore} />
       <SortableList
         items={places}
         scrollRef={scrollRef}

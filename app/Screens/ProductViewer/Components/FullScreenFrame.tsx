@@ -5,6 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@Components/AppText';
+import { IconButton } from '@Components/Controls/IconButton';
 import { Heading } from '@Components/Heading';
 import { SystemBarStyle } from '@Components/Layout/SystemBarStyle';
 import { IssueTime } from '@Components/Products/IssueTime';
@@ -18,7 +19,7 @@ interface FullScreenFrameProps extends PropsWithChildren {
   source: string;
   /** Undefined while the next product of a series is loading. */
   product: Product | undefined;
-  /** Called for the system's back action. */
+  /** Called for the system's back action, and by the exit button of the loading state. */
   onClose: () => void;
 }
 
@@ -29,13 +30,25 @@ export function FullScreenFrame({
   onClose,
   children,
 }: FullScreenFrameProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'products']);
   const styles = useStyles();
   usePreventRemove(true, onClose);
   return (
     <SafeAreaView style={styles.frame}>
       <SystemBarStyle statusBar="light" navigationBar="light" />
-      {product ? children : <ActivityIndicator color="white" style={styles.frame} />}
+      {product ? (
+        children
+      ) : (
+        <View style={styles.frame}>
+          <ActivityIndicator color="white" style={styles.frame} />
+          <IconButton
+            icon="contract"
+            label={t('products:image.exitFullScreen')}
+            onPress={onClose}
+            style={styles.exitButton}
+          />
+        </View>
+      )}
       <View style={styles.caption}>
         <Heading variant="label" color="onAccent">
           {title}
@@ -52,5 +65,6 @@ export function FullScreenFrame({
 
 const useStyles = createStyles(() => ({
   frame: { flex: 1, backgroundColor: 'black' },
+  exitButton: { position: 'absolute', right: SPACING.lg, bottom: SPACING.md },
   caption: { alignItems: 'flex-start', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 }));

@@ -1,9 +1,8 @@
 import { Image } from 'expo-image';
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
 import { IconButton } from '@Components/Controls/IconButton';
 import { SPACING } from '@Constants/layout';
@@ -11,8 +10,8 @@ import { useServices } from '@Contexts/ServicesContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { ApiSchemas } from '@Types/api';
 
-import { useImageZoom } from '../hooks/useImageZoom';
-import { fitImage, type Size } from '../zoomTransform';
+const BUTTON_SCALE = 3;
+const MIN_SWIPE_DISTANCE = 56;
 
 interface ZoomableImageProps extends PropsWithChildren {
   image: ApiSchemas['ProductImage'];
@@ -34,10 +33,22 @@ export function ZoomableImage({
   const styles = useStyles();
   const { colors } = useTheme();
   const { http } = useServices();
-  const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
+  const [viewport, setViewport] = useState({ width: 1, height: 1 });
   const [isLoaded, setIsLoaded] = useState(false);
-  const content = fitImage(image, viewport);
-  const zoom = useImageZoom({ content, viewport, onSwipe });
+  const [isZoomed, setIsZoomed] = useState(false);
+  const zoomRef = useRef<ResumableZoomRefType>(null);
+  const fittedSize = fitContainer(image.width / image.height, viewport);
+
+  function toggleZoom(): void {
+    zoomRef.current?.zoom(isZoomed ? 1 : BUTTON_SCALE);
+    setIsZoomed(!isZoomed);
+  }
+
+  // The library's `onSwipe` ignores a swipe that lasts longer than 175 ms.
+  function handlePanEnd({ translationX }: { translationX: number }): void {
+    if (!isZoomed && Math.abs(translationX) >= MIN_SWIPE_DISTANCE)
+      onSwipe(-Math.sign(translationX));
+  }
 
   return (
     <View
@@ -49,9 +60,18 @@ export function ZoomableImage({
       {!isLoaded && (
         <ActivityIndicator color={colors.textSecondary} style={StyleSheet.absoluteFill} />
       )}
-      <GestureDetector gesture={zoom.gesture}>
-        <View accessible role="img" aria-label={label} style={styles.viewport}>
-          <Animated.View style={[content, isLoaded && styles.backing, zoom.animatedStyle]}>
+      <View accessible role="img" aria-label={label} style={styles.viewport}>
+        <ResumableZoom
+          ref={zoomRef}
+          extendGestures
+          // One image pixel per point, which is also the scale of a double tap.
+          maxScale={Math.max(BUTTON_SCALE, image.width / fittedSize.width)}
+          panMode={isZoomed ? 'clamp' : 'friction'}
+          onPanEnd={handlePanEnd}
+          onPinchStart={() => setIsZoomed(true)}
+          onGestureEnd={() => setIsZoomed((zoomRef.current?.getState().scale ?? 1) > 1)}
+        >
+          <View style={[fittedSize, isLoaded && styles.backing]}>
             <Image
               testID="product-image"
               source={{ uri: http.baseUrl + image.path }}
@@ -62,14 +82,14 @@ export function ZoomableImage({
               onLoad={() => setIsLoaded(true)}
               onError={onError}
             />
-          </Animated.View>
-        </View>
-      </GestureDetector>
+          </View>
+        </ResumableZoom>
+      </View>
       <View style={styles.controls}>
         <IconButton
-          icon={zoom.isZoomed ? 'remove' : 'add'}
-          label={t(zoom.isZoomed ? 'image.zoomOut' : 'image.zoomIn')}
-          onPress={() => zoom.toggleZoom({ x: 0, y: 0 })}
+          icon={isZoomed ? 'remove' : 'add'}
+          label={t(isZoomed ? 'image.zoomOut' : 'image.zoomIn')}
+          onPress={toggleZoom}
         />
         {children}
       </View>
@@ -79,7 +99,7 @@ export function ZoomableImage({
 
 const useStyles = createStyles(() => ({
   stage: { flex: 1, overflow: 'hidden' },
-  viewport: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  viewport: { flex: 1 },
   // Some charts draw black lines on a transparent background.
   backing: { backgroundColor: 'white' },
   controls: {

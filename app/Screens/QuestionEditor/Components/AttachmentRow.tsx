@@ -47,7 +47,7 @@ export function AttachmentRow({ activeSource, error, readSource }: TextSources):
       </View>
       {error?.kind === 'failure' && <FileFailureNotice failure={error.failure} />}
       {error?.kind === 'photoFailure' && (
-        <Notice icon="camera-outline" message={t(`photoFailures.${error.failure}`)}>
+        <Notice isActionResult icon="camera-outline" message={t(`photoFailures.${error.failure}`)}>
           {error.failure === 'denied' && (
             <TextLink label={t('common:actions.openSettings')} onPress={system.openAppSettings} />
           )}

@@ -66,6 +66,8 @@ function ChoiceField({ form, index }: { form: QuestionForm; index: number }): Re
           </Touchable>
           {choices.length > MIN_CHOICE_COUNT && (
             <IconButton
+              // The rows are keyed by index, so after a removal this button has another choice.
+              key={choices.length}
               variant="plain"
               icon="close"
               label={t('question.removeChoice', { letter })}

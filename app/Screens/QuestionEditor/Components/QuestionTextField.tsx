@@ -5,8 +5,7 @@ import { TextField } from '@Components/Forms/TextField';
 
 import type { QuestionForm } from '../hooks/useQuestionForm';
 
-// A page of recognized text would otherwise push the choices far off the screen.
-const INPUT_STYLE = { minHeight: 88, maxHeight: 280 };
+const INPUT_STYLE = { minHeight: 88 };
 
 interface QuestionTextFieldProps {
   form: QuestionForm;

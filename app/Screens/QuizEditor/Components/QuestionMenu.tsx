@@ -15,7 +15,7 @@ interface QuestionMenuProps extends SheetVisibility {
 
 export function QuestionMenu({ quiz, index, isOpen, onClose }: QuestionMenuProps): ReactNode {
   const { t } = useTranslation(['quizzes', 'common']);
-  const { updateQuiz, deleteQuestion } = useQuizActions();
+  const { updateQuestions, deleteQuestion } = useQuizActions();
   const question = quiz.questions[index];
   const moves = [
     { label: t('question.moveToTop'), icon: 'arrow-up', toIndex: 0 },
@@ -26,7 +26,7 @@ export function QuestionMenu({ quiz, index, isOpen, onClose }: QuestionMenuProps
 
   function moveAndClose(toIndex: number): void {
     onClose();
-    updateQuiz(quiz.id, ({ questions }) => ({ questions: moveItem(questions, index, toIndex) }));
+    updateQuestions(quiz.id, (questions) => moveItem(questions, index, toIndex));
   }
 
   function deleteAndClose(): void {

@@ -5,18 +5,19 @@ import { Card } from '@Components/Layout/Card';
 import { QuizSummary } from '@Components/Learning/QuizSummary';
 import { SwitchRow } from '@Components/Lists/SwitchRow';
 import { EmptyState } from '@Components/States/EmptyState';
+import { UnparsedDataNotice } from '@Components/UnparsedDataNotice';
 import { SPACING } from '@Constants/layout';
 import { useStore, useStoreState } from '@Contexts/useStore';
-import { quizzesStore } from '@Stores/quizzesStore';
-import type { Quiz } from '@Types/quiz';
+import { quizIndexStore } from '@Stores/Learning/quizStores';
+import type { Quiz, QuizIndexEntry } from '@Types/quiz';
 
 import { AddQuestionButton } from './AddQuestionButton';
 
 /** Everything above the list of questions. */
-export function QuizOverview({ quiz }: { quiz: Quiz }): ReactNode {
+export function QuizOverview({ quiz }: { quiz: Quiz & QuizIndexEntry }): ReactNode {
   const { t } = useTranslation('quizzes');
-  const store = useStore(quizzesStore);
-  const isShuffled = useStoreState(quizzesStore, (state) => state.isShuffled);
+  const store = useStore(quizIndexStore);
+  const isShuffled = useStoreState(quizIndexStore, (state) => state.isShuffled);
   const questionCount = quiz.questions.length;
 
   return (
@@ -24,6 +25,7 @@ export function QuizOverview({ quiz }: { quiz: Quiz }): ReactNode {
       <Card style={{ padding: SPACING.md }}>
         <QuizSummary quiz={quiz} />
       </Card>
+      <UnparsedDataNotice count={quiz.unparsedCount} />
       {questionCount > 1 && (
         <SwitchRow
           icon="shuffle"

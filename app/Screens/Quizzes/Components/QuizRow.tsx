@@ -6,16 +6,16 @@ import { IconButton } from '@Components/Controls/IconButton';
 import { ActionRow } from '@Components/Learning/ActionRow';
 import { QuizSummary } from '@Components/Learning/QuizSummary';
 import { SPACING } from '@Constants/layout';
-import type { Quiz } from '@Types/quiz';
+import type { QuizIndexEntry } from '@Types/quiz';
 
-export function QuizRow({ quiz }: { quiz: Quiz }): ReactNode {
+export function QuizRow({ quiz }: { quiz: QuizIndexEntry }): ReactNode {
   const { t } = useTranslation('quizzes');
   const navigation = useNavigation();
   return (
     <ActionRow
       onPress={() => navigation.navigate('QuizEditor', { quizId: quiz.id })}
       actions={
-        quiz.questions.length > 0 && (
+        quiz.questionCount > 0 && (
           <IconButton
             variant="accent"
             icon="play"

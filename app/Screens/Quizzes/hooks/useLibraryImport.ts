@@ -22,14 +22,16 @@ export function useLibraryImport(): LibraryImport {
   const [failure, setFailure] = useState<QuizFileFailure | null>(null);
 
   async function importFile(): Promise<void> {
+    setFailure(null);
     setIsReading(true);
     const result = await pickQuizFile(services.document);
     setIsReading(false);
-    setFailure(result?.kind === 'failure' ? result.failure : null);
 
+    if (result?.kind === 'failure') setFailure(result.failure);
     if (result?.kind === 'questions') navigation.navigate('QuizImport', { importedQuiz: result });
     if (result?.kind === 'text') {
       const quizId = createQuiz({ title: result.title || t('library.new'), questions: [] });
+      if (!quizId) return;
       navigation.navigate('QuizEditor', { quizId });
       navigation.navigate('QuestionEditor', {
         quizId,

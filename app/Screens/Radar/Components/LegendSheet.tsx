@@ -22,10 +22,9 @@ const HINTS = [
 
 interface LegendSheetProps extends SheetVisibility {
   imagery: Imagery;
-  timeZone: string | undefined;
 }
 
-export function LegendSheet({ imagery, timeZone, ...visibility }: LegendSheetProps): ReactNode {
+export function LegendSheet({ imagery, ...visibility }: LegendSheetProps): ReactNode {
   const { t } = useTranslation('radar');
   const styles = useStyles();
   const { layer, framesQuery } = imagery;
@@ -35,7 +34,7 @@ export function LegendSheet({ imagery, timeZone, ...visibility }: LegendSheetPro
         <Card title={t(`products.${layer.product}.name`)}>
           <AppText color="textSecondary">{t(`products.${layer.product}.description`)}</AppText>
           <DetailedLegend layer={layer} />
-          {framesQuery.data && <UpdateStatus query={framesQuery} timeZone={timeZone} />}
+          {framesQuery.data && <UpdateStatus query={framesQuery} />}
         </Card>
       )}
       <Card title={t('legend.hintsTitle')}>

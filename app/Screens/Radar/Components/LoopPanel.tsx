@@ -61,7 +61,7 @@ export function LoopPanel({ imagery, loop, timeZone }: LoopPanelProps): ReactNod
             {t('common:states.unofficialSource', { source: layer.source })}
           </AppText>
         )}
-        {framesQuery.data && !isCompact && <UpdateStatus query={framesQuery} timeZone={timeZone} />}
+        {framesQuery.data && !isCompact && <UpdateStatus query={framesQuery} />}
       </WrapRow>
     </View>
   );

@@ -102,7 +102,7 @@ export function PlaceRadar({
         onChoose={saveChoice}
         onOpenStationMap={openStationMap}
       />
-      <LegendSheet {...getVisibility('legend')} imagery={imagery} timeZone={timeZone} />
+      <LegendSheet {...getVisibility('legend')} imagery={imagery} />
       <AlertChoiceSheet
         {...getVisibility('alerts')}
         alerts={alerts.alerts.filter(({ id }) => pressedAlertIds.includes(id))}

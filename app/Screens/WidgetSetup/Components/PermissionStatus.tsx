@@ -21,7 +21,7 @@ export function PermissionStatus({ isAllowed }: { isAllowed: boolean }): ReactNo
     );
   }
   return (
-    <Notice icon="navigate" message={t(`permission.denied.${widget.platform}`)}>
+    <Notice isActionResult icon="navigate" message={t(`permission.denied.${widget.platform}`)}>
       <TextLink label={t('common:actions.openSettings')} onPress={system.openAppSettings} />
     </Notice>
   );

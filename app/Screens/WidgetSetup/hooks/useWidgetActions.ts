@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@Contexts/ServicesContext';
 import { useStore } from '@Contexts/useStore';
+import { usePlaces } from '@Hooks/Places/usePlaces';
 import {
   removeConfig,
   upsertConfig,
@@ -10,6 +11,7 @@ import {
   type WidgetsState,
   widgetsStore,
 } from '@Stores/widgetsStore';
+import { joinDetails } from '@Utils/text';
 import { showToast } from '@Utils/toast';
 import { syncWidgets } from '@Widgets/syncWidgets';
 
@@ -23,6 +25,7 @@ interface WidgetActions {
 export function useWidgetActions(): WidgetActions {
   const { t } = useTranslation(['widgets', 'common']);
   const services = useServices();
+  const places = usePlaces();
   const { clock, widget } = services;
   const store = useStore(widgetsStore);
 
@@ -66,7 +69,9 @@ export function useWidgetActions(): WidgetActions {
   async function deleteWidget(config: WidgetConfig): Promise<boolean> {
     const isDeleted = await updateWidgets((state) => removeConfig(state, config.widgetId));
     const undoAction = { label: t('common:actions.undo'), onPress: () => saveWidget(config) };
-    if (isDeleted) showToast(t('setup.deleted'), undoAction);
+    const place = config.mode === 'fixed' && places.find(({ id }) => id === config.placeId);
+    const name = joinDetails([t(`kinds.${config.kind}`), place && place.name]);
+    if (isDeleted) showToast(t('setup.deleted', { name }), undoAction);
     return isDeleted;
   }
 

@@ -49,7 +49,7 @@ const QUESTION_RULES = [
   },
 ] as const satisfies QuestionRule[];
 
-/** The editor, the import and the store all validate a question with these rules. */
+/** The editor and the import validate a question with these rules. */
 export function listValidationErrors(question: QuestionContent): (typeof QUESTION_RULES)[number][] {
   return QUESTION_RULES.filter((rule) => rule.isBroken(question));
 }
