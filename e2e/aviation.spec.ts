@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@Constants/durations';
 
-import { openStations, submitReportText, submitStationIds } from './support/aviationActions';
+import { openStations, submitReportText } from './support/aviationActions';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 4: OVC008 with 4 sm reads IFR and a ceiling of 800 ft', async ({ app, page }) => {
@@ -20,19 +20,18 @@ test('acceptance 5: the detail of a report with COR has a Correction tag', async
   await expect(app.getText('Correction')).toBeVisible();
 });
 
-test('three airports and a crosswind are checked from a fresh install', async ({ app, page }) => {
-  await app.launchFreshInstall();
-  await app.pressControl('I understand');
-  await app.pressControl('Add a place');
-  await page.getByRole('textbox').fill('Harbor');
-  await app.pressControl(/^Harbor Oregon/);
-  await app.pressControl('Aviation', 'tab');
-
-  await submitStationIds(app, 'stl, lhr kmci');
+test('a list of three IDs shows three decoded stations', async ({ app, page }) => {
+  await openStations(app, 'stl, lhr kmci');
 
   await expect(page.getByTestId(/^station-card-/)).toHaveCount(3);
   await expect(page.getByTestId('station-card-KMCI')).toContainText('Thunderstorm with light rain');
-  await app.pressControl('Crosswind');
+});
+
+test('the crosswind calculator uses the wind and runways of a station', async ({ app, page }) => {
+  await openStations(app, 'KMCI');
+
+  await app.pressControl(/^Crosswind/);
+
   await expect(page.getByLabel('Crosswind from right, 6 kt, 11 kt in gusts')).toBeVisible();
 });
 
@@ -43,7 +42,6 @@ test('a favourite and its decoded report are readable offline', async ({ app, pa
   await app.configureDevice(({ connectivity }) => connectivity.setOnline(false));
 
   await app.restartApp({ elapsedMs: 2 * HOUR_MS });
-  await app.pressControl('Aviation', 'tab');
 
   await expect(page.getByTestId('station-card-KMCI').getByText('Stale')).toBeVisible();
   await app.pressControl(/^Decode SPECI/);

@@ -1,15 +1,23 @@
 import { expect, test } from './support/fixtures';
 
-test.beforeEach(async ({ app }) => {
-  await app.seedStore('observations', { stationId: 'KMCI' });
-  await app.launchApp();
-  await app.openFromMenu('Observations');
-});
-
-test('a suspect value leads to its reason and its decoded report', async ({ app }) => {
+async function expandSuspectRow(app) {
   await app.pressControl('Suspect 1', 'radio');
   await app.pressControl(/°F, suspect/);
+}
+
+test.beforeEach(async ({ app }) => {
+  await app.seedStore('observations', { stationId: 'KMCI' });
+  await app.launchApp({ link: 'observations' });
+});
+
+test('a suspect row expands to its reason', async ({ app }) => {
+  await expandSuspectRow(app);
+
   await expect(app.getText(/^Temperature: Jumped \d+ °F in an hour/)).toBeVisible();
+});
+
+test('an expanded row links to its decoded report', async ({ app }) => {
+  await expandSuspectRow(app);
 
   await app.pressControl('Decode this report', 'link');
 

@@ -3,13 +3,11 @@ import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import { expect, test } from './support/fixtures';
 
 test('a dragged place keeps its index after a restart', async ({ app, page }) => {
-  await app.launchApp({ places: [KANSAS_CITY, HARBOR] });
-  await app.openFromMenu('Places');
+  await app.launchApp({ places: [KANSAS_CITY, HARBOR], link: 'places' });
 
   await app.dragElement(page.getByLabel('Reorder Kansas City'), { y: 120 });
   await expect(page.getByTestId('place-row').first()).toContainText('Harbor');
   await app.restartApp();
-  await app.openFromMenu('Places');
 
   await expect(page.getByTestId('place-row')).toContainText(['Harbor', 'Kansas City']);
 });

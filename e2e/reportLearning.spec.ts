@@ -6,7 +6,7 @@ test.beforeEach(async ({ app }) => {
   await app.pressControl(/^Decode SPECI/);
 });
 
-test('a quiz from a report can be finished and saved', async ({ app, page }) => {
+test('a quiz from a report persists with its score', async ({ app, page }) => {
   await app.pressControl('Quiz me on this report');
   await app.pressControl('800 ft');
   await expect(app.getText('Correct')).toBeVisible();
@@ -21,7 +21,8 @@ test('a quiz from a report can be finished and saved', async ({ app, page }) => 
   await app.pressControl('Save to my quizzes');
 
   await app.restartApp();
-  await app.openFromMenu('Quizzes');
+  await expect(page.getByTestId('station-card-KMCI')).toBeVisible();
+  await app.openLink('quizzes');
   await expect(page.getByRole('button', { name: /^KMCI SPECI .*Last score/ })).toBeVisible();
 });
 

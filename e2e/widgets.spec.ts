@@ -2,21 +2,27 @@ import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
 
 import { expect, test } from './support/fixtures';
 
-test('a widget shows live weather until its place is deleted', async ({ app, page }) => {
-  await app.launchApp({ places: [KANSAS_CITY, HARBOR] });
-  await app.openFromMenu('Widgets');
+async function addHarborWidget(app) {
+  await app.launchApp({ places: [KANSAS_CITY, HARBOR], link: 'widgets' });
   await app.pressControl('New widget');
   await app.pressControl(/^Harbor/, 'radio');
   await app.pressControl('Save widget');
   await expect(app.getText('Hourly · Harbor')).toBeVisible();
-  await expect(page.getByRole('img', { name: /^Harbor\. -?\d+°.*Updated/ })).toBeVisible();
+}
 
-  await app.restartApp();
-  await app.openFromMenu('Places');
+test('a saved widget shows the forecast of its place', async ({ app, page }) => {
+  await addHarborWidget(app);
+
+  await expect(page.getByRole('img', { name: /^Harbor\. -?\d+°.*Updated/ })).toBeVisible();
+});
+
+test('a widget requires a new place after its place is deleted', async ({ app }) => {
+  await addHarborWidget(app);
+
+  await app.openLink('places');
   await app.pressControl('Edit Harbor');
   await app.pressControl('Delete place');
-  await app.pressControl('Back');
-  await app.openFromMenu('Widgets');
+  await app.restartApp();
 
   await expect(app.getText('Choose a place')).toBeVisible();
 });
@@ -32,9 +38,8 @@ test('acceptance 8: a travel widget without background location shows Location o
     location.backgroundPromptResult = 'denied';
     location.position = { lat: 40.7128, lon: -74.006, accuracyM: 20 };
   });
-  await app.launchApp();
+  await app.launchApp({ link: 'widgets' });
 
-  await app.openFromMenu('Widgets');
   await app.pressControl('New widget');
   await app.pressControl('Keep this widget updated as I travel', 'switch');
   await app.pressControl('Continue');
