@@ -1,5 +1,5 @@
 from collections.abc import AsyncIterator
-from contextlib import aclosing, asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager
 
 import httpx
 
@@ -74,9 +74,11 @@ class Services:
         self.station_lookup = LookupService(self.aviation_feeds, self.metar_history)
         self.station_search = SearchService(self.aviation_feeds)
         self.station_map = MapService(self.aviation_feeds)
-        self.aircraft_reports = AircraftReportService(self.aviation_feeds)
+        self.aircraft_reports = AircraftReportService(self.aviation_feeds, self.request_queue)
         self.runways = RunwayService(cache, providers.aviation_weather, clock)
-        self.observations = ObservationService(cache, providers.aviation_weather, clock)
+        self.observations = ObservationService(
+            cache, providers.aviation_weather, clock, self.request_queue
+        )
 
         self.product_fetcher = ProductFetcher(
             providers.nws, providers.nhc, providers.swpc, providers.product_images, clock
@@ -93,9 +95,16 @@ class Services:
 
 @asynccontextmanager
 async def open_services(
-    settings: Settings, provider_transport: httpx.AsyncBaseTransport | None, clock: Clock
+    settings: Settings,
+    provider_transport: httpx.AsyncBaseTransport | None,
+    clock: Clock,
+    database: Database | None = None,
 ) -> AsyncIterator[Services]:
-    database = Database(settings.database_url, settings.database_timeout_seconds)
-    async with aclosing(database), create_connection_pool(settings, provider_transport) as pool:
+    """A given `database` is not closed on exit."""
+    async with AsyncExitStack() as stack:
+        if database is None:
+            database = Database(settings.database_url, settings.database_timeout_seconds)
+            stack.push_async_callback(database.aclose)
+        pool = await stack.enter_async_context(create_connection_pool(settings, provider_transport))
         providers = ProviderClients(settings, pool, CallBudget(database, clock), clock)
         yield Services(settings, clock, database, providers)

@@ -1,13 +1,17 @@
-from contextlib import AsyncExitStack
+import asyncio
+from contextlib import AsyncExitStack, aclosing
+from unittest.mock import patch
 
 import pytest
+from PIL import Image
 from sqlalchemy import create_engine
 from sqlmodel import SQLModel
 
 from dev.databases import create_temporary_database
 from dev.fake_providers.app import create_fake_provider_app
+from dev.fake_providers.products.sample_images import CHARTS
 from dev.settings import create_fake_provider_settings
-from echotop.core.database import build_driver_url
+from echotop.core.database import Database, build_driver_url
 from echotop.services import open_services
 from tests.support.api_client import create_api_client
 from tests.support.fake_clock import START_TIME, FakeClock
@@ -38,7 +42,11 @@ def session_clock():
 @pytest.fixture(scope="session")
 def fake_provider_app(session_clock):
     """Session-scoped, because route registration takes longer than most tests."""
-    return create_fake_provider_app(session_clock)
+    # Drawing the sample charts takes seconds, and no test reads their pixels.
+    with patch.dict(
+        CHARTS, dict.fromkeys(CHARTS, lambda: Image.radial_gradient("L").convert("RGB"))
+    ):
+        yield create_fake_provider_app(session_clock)
 
 
 @pytest.fixture
@@ -73,18 +81,34 @@ def settings(database_url, default_settings):
     return default_settings.model_copy(deep=True)
 
 
+@pytest.fixture(scope="session")
+async def shared_database(default_settings):
+    """Session-scoped, because connecting takes longer than most tests."""
+    timeout_seconds = default_settings.database_timeout_seconds
+    async with aclosing(Database(default_settings.database_url, timeout_seconds)) as database:
+        yield database
+
+
 @pytest.fixture
-async def create_services(settings, providers, clock):
+async def create_services(settings, providers, clock, shared_database):
     """Each call represents a separate API process on the same database."""
+    earlier_tasks = asyncio.all_tasks()
     async with AsyncExitStack() as stack:
 
         async def open_process_services(**setting_overrides):
             process_settings = settings.model_copy(update=setting_overrides)
+            database = None if "database_url" in setting_overrides else shared_database
             return await stack.enter_async_context(
-                open_services(process_settings, providers, clock)
+                open_services(process_settings, providers, clock, database)
             )
 
         yield open_process_services
+
+        # All tests share one event loop, so an unfinished load could write rows in the next test.
+        pending_tasks = asyncio.all_tasks() - earlier_tasks - {asyncio.current_task()}
+        for task in pending_tasks:
+            task.cancel()
+        await asyncio.gather(*pending_tasks, return_exceptions=True)
 
 
 @pytest.fixture

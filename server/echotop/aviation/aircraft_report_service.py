@@ -1,9 +1,11 @@
 from dataclasses import dataclass
+from functools import partial
 
 from echotop.aviation.feeds import AviationFeeds
 from echotop.aviation.latest_reports import RawReport, decode_raw_report
 from echotop.aviation.schemas import AircraftReportList, NearbyAircraftReport
 from echotop.core.errors import NotFoundError
+from echotop.core.request_queue import RequestQueue
 from echotop.geo.geodesy import LatLon, compute_true_bearing_deg
 from echotop.geo.point_index import Neighbor
 from echotop.providers.aviation_weather.client import AVIATION_SOURCE
@@ -13,12 +15,13 @@ from echotop.providers.aviation_weather.payloads import AircraftReportRow
 @dataclass
 class AircraftReportService:
     feeds: AviationFeeds
+    queue: RequestQueue
 
     async def get_reports(self, station_id: str, radius_nm: int) -> AircraftReportList:
         origin = await self._get_position(station_id)
         snapshot = await self.feeds.aircraft_reports.get_snapshot()
         neighbors = snapshot.data.list_within_radius(origin, radius_nm)
-        reports = [_build_report(neighbor, origin) for neighbor in neighbors]
+        reports = await self.queue.map_items(partial(_build_report, origin=origin), neighbors)
         return AircraftReportList(
             source=AVIATION_SOURCE,
             fetched_at=snapshot.fetched_at,

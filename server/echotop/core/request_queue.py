@@ -1,10 +1,17 @@
 import asyncio
+import time
+from collections.abc import Callable, Iterable
+from typing import TypeVar
 
 from fastapi import Request
+
+Item = TypeVar("Item")
+Result = TypeVar("Result")
 
 PRIORITY_PATHS = ("/alerts",)
 # Enough event loop iterations to accept a connection, read its request and send the response.
 YIELD_COUNT = 8
+MAX_TURN_SECONDS = 0.005
 
 
 class RequestQueue:
@@ -21,6 +28,18 @@ class RequestQueue:
         async with self._lock:
             for _ in range(YIELD_COUNT):
                 await asyncio.sleep(0)
+
+    async def map_items(
+        self, convert: Callable[[Item], Result], items: Iterable[Item]
+    ) -> list[Result]:
+        """Apply `convert` to each item, and wait for a new turn after every MAX_TURN_SECONDS."""
+        results, turn_start = [], time.perf_counter()
+        for item in items:
+            results.append(convert(item))
+            if time.perf_counter() - turn_start >= MAX_TURN_SECONDS:
+                await self.wait_for_turn()
+                turn_start = time.perf_counter()
+        return results
 
 
 async def admit_request(request: Request) -> None:

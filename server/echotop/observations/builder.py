@@ -2,6 +2,7 @@ from collections import Counter
 from datetime import timedelta
 from typing import get_args
 
+from echotop.core.request_queue import RequestQueue
 from echotop.core.schemas import SourcedResponse
 from echotop.observations.observation import Observation
 from echotop.observations.report_checks import apply_report_checks
@@ -24,22 +25,23 @@ class StationHistory(SourcedResponse):
     reports: list[ReceivedReport]
 
 
-def build_series(history: StationHistory, hours: int) -> ObservationSeries:
+async def build_series(
+    history: StationHistory, hours: int, queue: RequestQueue
+) -> ObservationSeries:
     """Check all of `history` before selecting `hours`, so that no verdict depends on `hours`."""
     start_time, end_time = history.fetched_at - timedelta(hours=hours), history.fetched_at
-    observations = decode_observations(history.reports)
-    for observation in observations:
-        apply_report_checks(observation)
+    observations = await decode_observations(history.reports, queue)
+    await queue.map_items(apply_report_checks, observations)
     apply_step_checks(observations)
 
     selected = [item for item in observations if item.time >= start_time]
     selected += map(Observation, find_missed_times(observations, start_time, end_time))
     selected.sort(key=lambda item: item.time)
-    rows = [
-        _build_row(observation, field, index)
-        for index, observation in enumerate(selected)
-        for field in FIELDS
-    ]
+    row_groups = await queue.map_items(
+        lambda index: [_build_row(selected[index], field, index) for field in FIELDS],
+        range(len(selected)),
+    )
+    rows = [row for group in row_groups for row in group]
     return ObservationSeries(
         source=history.source,
         fetched_at=history.fetched_at,

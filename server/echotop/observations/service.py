@@ -5,6 +5,7 @@ from functools import partial
 from echotop.core.cache.provider_cache import ProviderCache
 from echotop.core.clock import Clock
 from echotop.core.limits.miss_limiter import ClientQuota
+from echotop.core.request_queue import RequestQueue
 from echotop.observations.builder import StationHistory, build_series
 from echotop.observations.schemas import ObservationSeries
 from echotop.observations.timeline import ReceivedReport
@@ -24,12 +25,14 @@ class ObservationService:
     cache: ProviderCache
     client: AviationWeatherClient
     clock: Clock
+    queue: RequestQueue
 
     async def get_series(
         self, station_id: str, hours: int, quota: ClientQuota
     ) -> ObservationSeries:
         key, load = f"observation-history:v1:{station_id}", partial(self._load_history, station_id)
-        return build_series(await self.cache.get_or_load(key, StationHistory, load, quota), hours)
+        history = await self.cache.get_or_load(key, StationHistory, load, quota)
+        return await build_series(history, hours, self.queue)
 
     async def _load_history(self, station_id: str) -> tuple[StationHistory, datetime]:
         rows = await self.client.fetch_metar_history(station_id, MAX_HOURS + EXTRA_HISTORY_HOURS)

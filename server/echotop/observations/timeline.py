@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from datetime import datetime, timedelta
 from statistics import mode
 
+from echotop.core.request_queue import RequestQueue
 from echotop.core.schemas import ApiModel
 from echotop.observations.observation import Observation, create_observation, has_time_mismatch
 from echotop.reports.decoder import decode_report
@@ -21,9 +22,13 @@ class ReceivedReport(ApiModel):
     received_at: datetime
 
 
-def decode_observations(received_reports: list[ReceivedReport]) -> list[Observation]:
+async def decode_observations(
+    received_reports: list[ReceivedReport], queue: RequestQueue
+) -> list[Observation]:
     """Return the last version of each report, oldest first. A correction outranks its original."""
-    decoded = [(item, decode_report(item.raw, item.time)) for item in received_reports]
+    decoded = await queue.map_items(
+        lambda item: (item, decode_report(item.raw, item.time)), received_reports
+    )
     decoded.sort(key=lambda pair: (pair[0].time, pair[1].is_correction, pair[0].received_at))
     # The key includes the report's own time, so that a misdated report replaces nothing.
     latest = {(item.time, report.observed_at): report for item, report in decoded}

@@ -58,7 +58,8 @@ async def test_oversized_body_is_provider_error(http, providers):
 
 async def test_full_queue_rejects_a_call_immediately(saturated_http):
     with pytest.raises(ProviderBusyError, match="queue"):
-        await asyncio.wait_for(saturated_http.fetch_response(BASE_URL, "/fast"), timeout=1)
+        async with asyncio.timeout(0):
+            await saturated_http.fetch_response(BASE_URL, "/fast")
 
 
 async def test_poll_bypasses_a_full_queue(saturated_http):

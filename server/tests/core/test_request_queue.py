@@ -1,5 +1,7 @@
 import asyncio
 
+from echotop.core.request_queue import RequestQueue
+
 ALERTS_PATH = "/alerts?grid=51.5,-0.1"
 
 
@@ -13,6 +15,15 @@ async def test_alert_check_overtakes_queued_requests(client):
     await asyncio.gather(*map(send_request, ["/products"] * 8 + [ALERTS_PATH]))
 
     assert completed_paths.index(ALERTS_PATH) <= 1
+
+
+async def test_map_items_yields_to_other_work_after_each_turn(monkeypatch):
+    monkeypatch.setattr("echotop.core.request_queue.MAX_TURN_SECONDS", 0)
+    queue, items = RequestQueue(), []
+
+    await asyncio.gather(queue.map_items(items.append, "ab"), queue.map_items(items.append, "12"))
+
+    assert items == ["a", "1", "b", "2"]
 
 
 async def test_request_that_waits_for_a_provider_does_not_block_the_queue(client, providers):

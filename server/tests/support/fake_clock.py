@@ -1,4 +1,5 @@
 import asyncio
+import time
 from datetime import UTC, datetime, timedelta
 
 # Friday, 1:41 PM in Kansas City.
@@ -19,5 +20,5 @@ class FakeClock:
 def advance_loop_time(seconds):
     """Expire the event loop's timers of the next `seconds` without waiting for them."""
     loop = asyncio.get_running_loop()
-    get_previous_time = loop.time
-    loop.time = lambda: get_previous_time() + seconds
+    offset_seconds = loop.time() - time.monotonic() + seconds
+    loop.time = lambda: time.monotonic() + offset_seconds

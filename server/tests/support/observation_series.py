@@ -1,5 +1,7 @@
+import asyncio
 from datetime import timedelta
 
+from echotop.core.request_queue import RequestQueue
 from echotop.observations.builder import StationHistory, build_series
 from echotop.observations.timeline import ReceivedReport
 from tests.support.fake_clock import START_TIME
@@ -30,7 +32,8 @@ def check_reports(reports, hours=6, fetched_at=START_TIME):
     history = StationHistory(
         source="Test", fetched_at=fetched_at, station_id="KMCI", reports=reports
     )
-    return build_series(history, hours)
+    with asyncio.Runner(loop_factory=asyncio.new_event_loop) as runner:
+        return runner.run(build_series(history, hours, RequestQueue()))
 
 
 def list_failures(series):

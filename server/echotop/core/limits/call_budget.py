@@ -39,8 +39,7 @@ class CallBudget:
             for index, limit in enumerate(limits):
                 total_count = await self._add_to_counter(limit, call_count, now)
                 if call_count > 0 and total_count > limit.max_count:
-                    for incremented_limit in limits[: index + 1]:
-                        await self._add_to_counter(incremented_limit, -call_count, now)
+                    await self.add_calls(limits[: index + 1], -call_count)
                     window_end = limit.compute_window_start(now) + limit.window
                     raise limit.error_type(
                         f"Provider calls have reached {limit.setting_name}",

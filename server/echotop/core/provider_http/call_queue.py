@@ -23,14 +23,15 @@ class CallQueue:
         self._waiter_count = 0
         self._mean_call_seconds = INITIAL_CALL_SECONDS
 
+    def raise_if_full(self) -> None:
+        wait_seconds = self._waiter_count / self._max_concurrency * self._mean_call_seconds
+        if wait_seconds > self._max_wait_seconds:
+            raise self._create_busy_error()
+
     @asynccontextmanager
     async def acquire_slot(self) -> AsyncIterator[None]:
-        if not await self._try_acquire_semaphore():
-            raise ProviderBusyError(
-                f"The {self._provider_name} queue is full: {self._waiter_count} calls are waiting"
-                f" and a call takes {self._mean_call_seconds:.1f} seconds",
-                retry_after_seconds=RETRY_AFTER_SECONDS,
-            )
+        self.raise_if_full()
+        await self._acquire_semaphore()
         loop = asyncio.get_running_loop()
         start_seconds = loop.time()
         try:
@@ -40,19 +41,24 @@ class CallQueue:
             call_seconds = loop.time() - start_seconds
             self._mean_call_seconds += SMOOTHING_FACTOR * (call_seconds - self._mean_call_seconds)
 
-    async def _try_acquire_semaphore(self) -> bool:
-        max_wait_seconds = MAX_WAIT_FRACTION * max(
-            0, self._timeout_seconds - self._mean_call_seconds
-        )
-        wait_seconds = self._waiter_count / self._max_concurrency * self._mean_call_seconds
-        if wait_seconds > max_wait_seconds:
-            return False
+    @property
+    def _max_wait_seconds(self) -> float:
+        return MAX_WAIT_FRACTION * max(0, self._timeout_seconds - self._mean_call_seconds)
+
+    async def _acquire_semaphore(self) -> None:
         self._waiter_count += 1
         try:
-            # The estimate lags behind a provider that slows down.
-            async with asyncio.timeout(1.5 * max_wait_seconds):
-                return await self._semaphore.acquire()
-        except TimeoutError:
-            return False
+            # The estimate of `raise_if_full` lags behind a provider that slows down.
+            async with asyncio.timeout(1.5 * self._max_wait_seconds):
+                await self._semaphore.acquire()
+        except TimeoutError as error:
+            raise self._create_busy_error() from error
         finally:
             self._waiter_count -= 1
+
+    def _create_busy_error(self) -> ProviderBusyError:
+        return ProviderBusyError(
+            f"The {self._provider_name} queue is full: {self._waiter_count} calls are waiting"
+            f" and a call takes {self._mean_call_seconds:.1f} seconds",
+            retry_after_seconds=RETRY_AFTER_SECONDS,
+        )

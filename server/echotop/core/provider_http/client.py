@@ -82,6 +82,11 @@ class ProviderHttpClient:
             lambda: CallQueue(provider.name, provider.max_concurrency, timeout_seconds)
         )
 
+    def raise_if_busy(self, base_url: str) -> None:
+        """Raise the ProviderBusyError that a call would get, before it is added to a CallBudget."""
+        self._raise_if_paused()
+        self._queues_by_host[httpx.URL(base_url).host].raise_if_full()
+
     async def fetch_response(
         self,
         base_url: str,
@@ -114,9 +119,7 @@ class ProviderHttpClient:
 
     async def _send_request(self, request: httpx.Request, max_bytes: int) -> ProviderResponse:
         name, own_hosts = self.provider.name, (request.url.host, *self.provider.redirect_hosts)
-        if (pause_seconds := math.ceil((self._paused_until - self._clock()).total_seconds())) > 0:
-            message = f"{name} is rate limited until {self._paused_until.isoformat()}"
-            raise ProviderBusyError(message, retry_after_seconds=pause_seconds)
+        self._raise_if_paused()
         for _ in range(MAX_REDIRECT_COUNT + 1):
             async with aclosing(await self._pool.send(request, stream=True)) as response:
                 if response.is_success:
@@ -128,6 +131,11 @@ class ProviderHttpClient:
             request = redirect
         self._pause_calls(response)
         raise ProviderStatusError(ProviderResponse(name, response.status_code, response.headers))
+
+    def _raise_if_paused(self) -> None:
+        if (pause_seconds := math.ceil((self._paused_until - self._clock()).total_seconds())) > 0:
+            message = f"{self.provider.name} is rate limited until {self._paused_until.isoformat()}"
+            raise ProviderBusyError(message, retry_after_seconds=pause_seconds)
 
     def _pause_calls(self, response: httpx.Response) -> None:
         now = self._clock()

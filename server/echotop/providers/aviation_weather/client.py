@@ -67,6 +67,7 @@ class AviationWeatherClient:
     async def _fetch_rows(
         self, product: str, payload_type: type[RootModel[list[Row]]], params: QueryParams
     ) -> list[Row]:
+        self.http.raise_if_busy(self._base_url)
         await self._budget.add_calls([self._api_limit], 1)
         response = await self.http.fetch_response(
             self._base_url, f"/api/data/{product}", {**params, "format": "json"}

@@ -61,6 +61,7 @@ class OpenMeteoClient:
         if elevation_m is not None:
             params["elevation"] = elevation_m
         base_url, limits = self._settings.forecast_url, self._list_limits(client_address)
+        self._http.raise_if_busy(base_url)
         await self._budget.add_calls(limits, FORECAST_VARIABLE_COUNT)
         try:
             response = await self._http.fetch_response(base_url, "/v1/forecast", params)
