@@ -32,11 +32,13 @@ class Area:
 
 
 @lru_cache(maxsize=4096)
+# Every frame of a loop requests the same tiles.
+@lru_cache(maxsize=4096)
 def classify_tile(area: Area, tile: TileIndex) -> Literal["covered", "in_bounds", "outside_bounds"]:
     extent = shapely.box(*tile.compute_extent_deg())
-    if not extent.intersects(build_bbox_area(area.bounds)):
-        return "outside_bounds"
-    return "covered" if area.coverage.covers(extent) else "in_bounds"
+    if area.coverage.covers(extent):
+        return "covered"
+    return "in_bounds" if extent.intersects(build_bbox_area(area.bounds)) else "outside_bounds"
 
 
 def _build_radar_range(lon: float, lat: float) -> BaseGeometry:

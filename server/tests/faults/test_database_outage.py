@@ -4,6 +4,7 @@ import pytest
 from sqlmodel import literal, select
 
 from echotop.core.errors import DatabaseUnavailableError
+from echotop.services import open_services
 from tests.support.ai_requests import ask_ai
 from tests.support.alert_features import build_feature
 from tests.support.api_client import create_api_client
@@ -26,8 +27,10 @@ async def proxy(database_url):
 
 
 @pytest.fixture
-async def services(proxy, create_services):
-    return await create_services(database_url=proxy.url)
+async def services(proxy, settings, providers, clock):
+    settings.database_url = proxy.url
+    async with open_services(settings, providers, clock) as proxied_services:
+        yield proxied_services
 
 
 @pytest.fixture(params=[DatabaseProxy.refuse_connections, DatabaseProxy.stop_forwarding])
