@@ -73,7 +73,7 @@ class Services:
         self.metar_history = HistoryService(cache, providers.aviation_weather, clock)
         self.station_lookup = LookupService(self.aviation_feeds, self.metar_history)
         self.station_search = SearchService(self.aviation_feeds)
-        self.station_map = MapService(self.aviation_feeds)
+        self.station_map = MapService(self.aviation_feeds, self.request_queue)
         self.aircraft_reports = AircraftReportService(self.aviation_feeds, self.request_queue)
         self.runways = RunwayService(cache, providers.aviation_weather, clock)
         self.observations = ObservationService(

@@ -11,6 +11,7 @@ from echotop.aviation.latest_reports import (
 from echotop.aviation.map_layout import MapLayout
 from echotop.aviation.schemas import MapStation, StationMap
 from echotop.core.feeds.polled_feed import FeedSnapshot
+from echotop.core.request_queue import RequestQueue
 from echotop.geo.bbox import Bbox
 from echotop.providers.aviation_weather.client import AVIATION_SOURCE
 
@@ -20,8 +21,9 @@ MAX_REPORT_AGE = timedelta(hours=3)
 
 
 class MapService:
-    def __init__(self, feeds: AviationFeeds) -> None:
+    def __init__(self, feeds: AviationFeeds, queue: RequestQueue) -> None:
         self._feeds = feeds
+        self._queue = queue
         self._layout = MapLayout({})
         self._layout_key: tuple[datetime, datetime] | None = None
 
@@ -52,11 +54,14 @@ class MapService:
             groups = _select_marker_groups(layout, station_ids, zoom)
         else:
             groups = [[station_id] for station_id in station_ids]
+        stations = await self._queue.map_items(
+            lambda group: build_station(*group), groups[:MAX_MAP_STATION_COUNT]
+        )
         return StationMap(
             source=AVIATION_SOURCE,
             fetched_at=metars.fetched_at,
             total_count=len(station_ids),
-            stations=[build_station(*group) for group in groups[:MAX_MAP_STATION_COUNT]],
+            stations=stations,
         )
 
     def _get_layout(

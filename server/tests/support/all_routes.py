@@ -1,5 +1,5 @@
 from tests.support.ai_requests import ask_ai
-from tests.support.imagery import get_tile_url
+from tests.support.imagery import NCEP_LAYER, get_tile_url
 
 GRID = "39.1,-94.6"
 BBOX = "-96,38,-93,40"
@@ -13,6 +13,7 @@ PATHS = [
     f"/alerts?grid={GRID}",
     f"/alerts/map?bbox={BBOX}",
     "/imagery/layers",
+    f"/imagery/layers/{NCEP_LAYER}/readiness?frameId=0&z=7&x=30&y=48&columnCount=1&rowCount=1",
     f"/aviation?ids={STATION_ID}",
     f"/aviation/stations?grid={GRID}",
     f"/aviation/pireps?stationId={STATION_ID}",
