@@ -47,7 +47,8 @@ const PROPERTIES_MISSING_IN_HERMES = [
 ].map((entry) => ({ ...entry, message: 'Hermes does not implement it.' }));
 
 module.exports = defineConfig([
-  globalIgnores(['android', 'ios', 'server', 'test-results', '**/.expo', 'app/Types/schema.d.ts']),
+  globalIgnores(['android', 'ios', 'server', 'test-results', '**/.expo']),
+  globalIgnores(['app/Types/schema.d.ts', '**/*.generated.*']),
   expoConfig,
   {
     plugins: { 'simple-import-sort': simpleImportSort },

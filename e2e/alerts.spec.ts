@@ -42,7 +42,7 @@ test('a retry after a server error shows the empty state', async ({ app, page })
   await app.injectApiFault({ mode: 'error', pathPrefix: '/alerts' });
   await app.launchApp({ places: [HARBOR] });
   await app.pressControl(/^Alerts could not be checked/);
-  await expect(app.getText('No data yet – connect to load')).toBeVisible();
+  await expect(app.getText('National Weather Service isn’t responding')).toBeVisible();
   await app.waitForIdle();
   await expect(page.getByRole('button', { name: 'Try again' })).toBeEnabled();
 

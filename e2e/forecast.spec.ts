@@ -80,7 +80,7 @@ test('dragging across the chart selects a later hour', async ({ app, page }) => 
 test('the retry button loads the forecast after a server failure', async ({ app, page }) => {
   await app.injectApiFault({ mode: 'error', pathPrefix: '/forecast' });
   await app.launchApp();
-  await expect(app.getText('No data yet – connect to load')).toBeVisible();
+  await expect(app.getText('Open-Meteo isn’t responding')).toBeVisible();
 
   await app.injectApiFault({ mode: 'none' });
   await app.pressControl('Try again');

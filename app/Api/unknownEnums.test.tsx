@@ -37,11 +37,17 @@ function createStationServices() {
   seedStore(services, aviationStore, { lookupIds: ['KMCI'] });
   const report = { ...buildMetar(), icao: 'KMCI', lat: 39.3, lon: -94.7 };
   const runwayEnd = { designator: '19L', headingDeg: 193, headingReference: 'true' };
-  const radioStation = { callSign: 'KID77', siteName: 'Kansas City', state: 'MO' };
+  const radioStation = {
+    callSign: 'KID77',
+    siteName: 'Kansas City',
+    state: 'MO',
+    isAssigned: true,
+    pageUrl: 'https://radio.test/KID77',
+  };
   const bodies = {
     '/aviation/history': { reports: [report] },
     '/aviation/pireps': { reports: [{ ...report, distanceNm: 12, bearingDeg: 90 }] },
-    '/aviation/map': { stations: [report], totalCount: 9 },
+    '/aviation/map': { stations: [{ ...report, weatherCodes: [] }], totalCount: 9 },
     '/aviation/runways': {
       elevationM: 313,
       magneticVariationDeg: 2,

@@ -19,7 +19,13 @@ const STATIONS = [
 ];
 
 export function buildAviationResponse<Body>(body: Body): Body & SourcedData {
-  return { source: 'NOAA Aviation Weather Center', fetchedAt: new Date().toISOString(), ...body };
+  return {
+    source: 'NOAA Aviation Weather Center',
+    fetchedAt: new Date().toISOString(),
+    stationId: 'KMCI',
+    radiusNm: 100,
+    ...body,
+  };
 }
 
 /** A device whose server knows KMCI, which is the nearest station, and KJFK. */
@@ -44,7 +50,7 @@ export function createAviationServices(
     const { category, observedAt } = buildMetar();
     const matches = STATIONS.filter(({ icao }) => icao.includes(code));
     return buildAviationResponse({
-      stations: matches.map((station) => ({ ...station, category, observedAt })),
+      stations: matches.map((station) => ({ ...station, category, observedAt, weatherCodes: [] })),
       stationIdsByCode: {},
     });
   });

@@ -54,7 +54,7 @@ test('one failed card, the editor and an empty dashboard', async ({ app, page })
   const hideButtons = page.getByRole('button', { name: /^Hide / });
   await app.injectApiFault({ mode: 'error', pathPrefix: '/forecast' });
   await app.launchApp();
-  await expect(app.getText('No data yet – connect to load')).toBeVisible();
+  await expect(app.getText('Open-Meteo isn’t responding')).toBeVisible();
   await app.captureScreenshot('dashboard-card-failed');
   await app.pressControl('Edit Dashboard');
   await app.captureScreenshot('dashboard-editor');

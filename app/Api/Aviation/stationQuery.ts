@@ -3,6 +3,7 @@ import { type QueryResult, useServerQuery } from '@Api/useServerQuery';
 import { MAX_FAVOURITE_STATION_COUNT } from '@Constants/aviation';
 import type { StationLookup } from '@Types/aviation';
 
+import { mergeStationLookup } from './mergeStationLookup';
 import { REPORT_FRESHNESS } from './reportFreshness';
 
 /**
@@ -15,6 +16,7 @@ export function createStationQuery(stationId: string, grid?: string): ServerQuer
     request: (client, signal) =>
       client.GET('/aviation', { params: { query: { ids: stationId } }, signal }),
     ...REPORT_FRESHNESS,
+    mergeResponse: mergeStationLookup,
     // Other lookups between two polls must not evict a favourite.
     maxPersistedCount: 5 * MAX_FAVOURITE_STATION_COUNT,
   };

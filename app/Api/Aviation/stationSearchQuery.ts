@@ -5,7 +5,7 @@ import { type QueryResult, useServerQuery } from '@Api/useServerQuery';
 import { MAX_PLACE_COUNT } from '@Constants/limits';
 import { useSession } from '@Contexts/SessionContext';
 import type { StationSearch } from '@Types/aviation';
-import type { Coordinates } from '@Types/place';
+import type { Place } from '@Types/place';
 import { roundToGridPoint } from '@Utils/Geo/grid';
 import { runWithTimeout } from '@Utils/timeout';
 
@@ -47,12 +47,12 @@ export function useStationSearchMutation(): UseMutationResult<StationSearch, Err
 
 /** Makes no request without a `place`. */
 export function useNearestStationsQuery(
-  place: Coordinates | undefined,
+  place: Place | undefined,
   { isEnabled = true }: { isEnabled?: boolean } = {},
 ): QueryResult<StationSearch> {
   const query = createSearchQuery({ grid: place ? roundToGridPoint(place).key : '' });
   return useServerQuery(
     { ...query, maxPersistedCount: 2 * MAX_PLACE_COUNT },
-    { isEnabled: isEnabled && place !== undefined },
+    { isEnabled: isEnabled && place !== undefined, isCurrentLocation: place?.isCurrentLocation },
   );
 }

@@ -4,9 +4,10 @@ import { REQUEST_TIMEOUT_MS } from '@Constants/limits';
 import type { HttpService } from '@Services/HttpService';
 import type { ApiSchemas } from '@Types/api';
 import type { paths } from '@Types/schema';
+import type { RequestFailure } from '@Utils/requestFailure';
 import { runWithTimeout } from '@Utils/timeout';
 
-import { RESPONSE_SHAPES } from './responseShapes';
+import { RESPONSE_SCHEMAS } from './responseSchemas.generated';
 
 type ErrorBody = ApiSchemas['ErrorBody'];
 
@@ -18,7 +19,7 @@ export type ApiRequest<Data> = (
 export interface ApiClient {
   /**
    * Rejects with ApiError for an error status, and with Error for a timeout, a network failure or
-   * a body that does not have the shape of its route.
+   * a body that does not match the schema of its route.
    */
   sendRequest: <Data>(request: ApiRequest<Data>, callerSignal?: AbortSignal) => Promise<Data>;
 }
@@ -26,12 +27,23 @@ export interface ApiClient {
 export class ApiError extends Error {
   readonly status: number;
   readonly code: string | undefined;
+  readonly retryAfterSeconds: number | null;
 
-  constructor(status: number, body: ErrorBody | undefined) {
+  constructor(status: number, body: ErrorBody | undefined, headers?: Headers) {
     super(`API request failed with status ${status}: ${body?.message ?? 'no error body'}`);
     this.status = status;
     this.code = body?.code;
+    this.retryAfterSeconds = Number(headers?.get('Retry-After')) || null;
   }
+}
+
+export function classifyFailure(error: Error | null): RequestFailure {
+  if (!(error instanceof ApiError)) return 'connection';
+  if (error.status === 404) return 'notFound';
+  if (error.status === 429) return 'rateLimit';
+  // Without an `ErrorBody`, a gateway or captive portal answered and the server is unreachable.
+  if (error.code === undefined) return 'connection';
+  return error.code === 'provider_unavailable' ? 'provider' : 'server';
 }
 
 export function createApiClient(http: HttpService): ApiClient {
@@ -41,20 +53,17 @@ export function createApiClient(http: HttpService): ApiClient {
     onResponse: ({ response, schemaPath }) => void schemaPaths.set(response, schemaPath),
   });
   return {
-    sendRequest: async (request, callerSignal) => {
+    sendRequest: async <Data>(request: ApiRequest<Data>, callerSignal?: AbortSignal) => {
       const { data, error, response } = await runWithTimeout(
         (signal) => request(client, signal),
         REQUEST_TIMEOUT_MS,
         callerSignal,
       );
-      if (data === undefined) throw new ApiError(response.status, error);
+      if (data === undefined) throw new ApiError(response.status, error, response.headers);
 
       // A portal or proxy can answer 200 with its own JSON, which must never reach the cache.
-      const schemaPath = schemaPaths.get(response) ?? '';
-      if (RESPONSE_SHAPES[schemaPath]?.safeParse(data).success === false) {
-        throw new Error(`Response body of ${schemaPath} does not match RESPONSE_SHAPES`);
-      }
-      return data;
+      const schema = RESPONSE_SCHEMAS[schemaPaths.get(response) ?? ''];
+      return schema ? (schema.parse(data) as Data) : data;
     },
   };
 }

@@ -1,13 +1,20 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 
+import type { SourcedData } from '@Types/api';
+
 import type { ResponseStorage } from './responseStorage';
-import type { QueryIdentity } from './serverQuery';
+import type { QueryIdentity, ServerQuery } from './serverQuery';
 
 declare module '@tanstack/react-query' {
   interface Register {
     queryKey: readonly [QueryIdentity];
     queryMeta: { maxPersistedCount?: number };
   }
+}
+
+interface ResponseCaches {
+  queryClient: QueryClient;
+  responses: ResponseStorage;
 }
 
 export function createQueryClient(responses: ResponseStorage): QueryClient {
@@ -33,9 +40,21 @@ export function createQueryClient(responses: ResponseStorage): QueryClient {
   });
 }
 
+/** Writes `data` as the response of `query`, in memory and storage, unless that has a later one. */
+export function saveResponse<Data extends SourcedData>(
+  { queryClient, responses }: ResponseCaches,
+  { identity, maxPersistedCount }: ServerQuery<Data>,
+  data: Data,
+): void {
+  const previous = queryClient.getQueryData<SourcedData>([identity]);
+  if (previous && Date.parse(previous.fetchedAt) >= Date.parse(data.fetchedAt)) return;
+  queryClient.setQueryData<SourcedData>([identity], data);
+  if (maxPersistedCount) responses.writeResponse(identity, data, maxPersistedCount);
+}
+
 /** Removes the data of every grid point that is not in `gridKeys`, from memory and storage. */
 export function retainGridData(
-  { queryClient, responses }: { queryClient: QueryClient; responses: ResponseStorage },
+  { queryClient, responses }: ResponseCaches,
   gridKeys: string[],
 ): void {
   const isUnused = ({ grid }: { grid?: string }): boolean =>

@@ -18,13 +18,17 @@ export interface QueryIdentity {
 export interface ServerQuery<Data> {
   identity: QueryIdentity;
   request: ApiRequest<Data>;
-  /** Data that is not fresh is refetched and marked as old. */
+  /** The provider that a failure message names. */
+  source?: string;
+  /** Fills the parts that the server could not load from the previous response. */
+  mergeResponse?: (response: Data, previous: Data) => Data;
+  /** Data that is not fresh is refetched and marked as stale. */
   isFresh: (data: Data, now: number) => boolean;
   /** Refetches at this interval while visible, also when the data is fresh. */
   pollIntervalMs?: number | ((data: Data) => number | undefined);
   /**
-   * How many responses of this resource survive a restart. Without it, a request is aborted when
-   * its last observer unmounts or changes its `identity`.
+   * How many responses survive a restart; it needs an entry in `STORED_RESOURCE_PATHS`. Without it,
+   * a request is aborted when its last observer unmounts or changes its `identity`.
    */
   maxPersistedCount?: number;
 }

@@ -4,6 +4,7 @@ import { isWithinMaxAge, type ServerQuery } from '@Api/Client/serverQuery';
 import { type QueryResult, useServerQuery } from '@Api/useServerQuery';
 import { MINUTE_MS } from '@Constants/durations';
 import { MAX_PLACE_COUNT } from '@Constants/limits';
+import { PROVIDER_NAMES } from '@Constants/providerNames';
 import type { Forecast } from '@Types/forecast';
 import type { Place } from '@Types/place';
 import { roundToGridPoint } from '@Utils/Geo/grid';
@@ -30,6 +31,7 @@ export function createForecastQuery(place: ForecastLocation): ServerQuery<Foreca
   return {
     identity: { resource: 'forecast', version: 1, ...query },
     request: (client, signal) => client.GET('/forecast', { params: { query }, signal }),
+    source: PROVIDER_NAMES.forecast,
     isFresh: (forecast, now) => {
       const timeZone = getTimeZone(forecast, place.timeZone);
       const isFromToday = getLocalDate(forecast.fetchedAt, timeZone) >= getLocalDate(now, timeZone);
@@ -41,7 +43,9 @@ export function createForecastQuery(place: ForecastLocation): ServerQuery<Foreca
 }
 
 export function useForecastQuery(place: Place): QueryResult<Forecast> {
-  const result = useServerQuery(createForecastQuery(place));
+  const result = useServerQuery(createForecastQuery(place), {
+    isCurrentLocation: place.isCurrentLocation,
+  });
   const data = useMemo(
     () => result.data && { ...result.data, timeZone: getTimeZone(result.data, place.timeZone) },
     [result.data, place.timeZone],

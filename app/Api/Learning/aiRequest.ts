@@ -14,17 +14,15 @@ export async function sendAiRequest(
   deviceId: string,
 ): Promise<AiResult> {
   const header = { 'X-Device-Id': deviceId, 'X-Time-Zone': getDeviceTimeZone() };
-  let retryAfterSeconds: number | null = null;
   try {
-    const answer = await api.sendRequest(async (client, signal) => {
-      const result = await client.POST('/ai', { params: { header }, body: { text }, signal });
-      retryAfterSeconds = Number(result.response.headers.get('Retry-After')) || null;
-      return result;
-    });
+    const answer = await api.sendRequest((client, signal) =>
+      client.POST('/ai', { params: { header }, body: { text }, signal }),
+    );
     return { status: 'answered', ...answer };
   } catch (error) {
     if (!(error instanceof ApiError)) return { status: 'unreachable' };
-    if (error.status === 429) return { status: 'limitReached', retryAfterSeconds };
+    const { status, retryAfterSeconds } = error;
+    if (status === 429) return { status: 'limitReached', retryAfterSeconds };
     return { status: error.code === 'ai_not_configured' ? 'notConfigured' : 'serverFailed' };
   }
 }

@@ -1,5 +1,6 @@
 import { isWithinMaxAge, type ServerQuery } from '@Api/Client/serverQuery';
 import { MINUTE_MS } from '@Constants/durations';
+import { PROVIDER_NAMES } from '@Constants/providerNames';
 import type { ObservationSeries } from '@Types/observations';
 
 const POLL_INTERVAL_MS = 5 * MINUTE_MS;
@@ -17,6 +18,7 @@ export function createObservationsQuery(
   return {
     identity: { resource: 'observations', version: 1, grid, ...query },
     request: (client, signal) => client.GET('/observations', { params: { query }, signal }),
+    source: PROVIDER_NAMES.aviation,
     isFresh: (series, now) => isWithinMaxAge(series, MAX_AGE_MS, now),
     pollIntervalMs: POLL_INTERVAL_MS,
     maxPersistedCount: 5,

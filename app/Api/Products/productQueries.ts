@@ -12,6 +12,7 @@ export interface ProductRequest {
   productId: string;
   /** Only for a local product. */
   grid: string | undefined;
+  source: string;
 }
 
 export function useProductCatalogQuery(): QueryResult<ApiSchemas['ProductCatalog']> {
@@ -30,6 +31,7 @@ export function useProductCatalogQuery(): QueryResult<ApiSchemas['ProductCatalog
 export function createProductPreviewQuery({
   productId,
   grid,
+  source,
 }: ProductRequest): ServerQuery<Product> {
   return {
     identity: { resource: 'productPreview', version: 1, productId, grid },
@@ -38,6 +40,7 @@ export function createProductPreviewQuery({
         params: { path: { productId }, query: { grid } },
         signal,
       }),
+    source,
     isFresh: (product, now) => isWithinMaxAge(product, PRODUCT_MAX_AGE_MS, now),
     pollIntervalMs: PRODUCT_POLL_INTERVAL_MS,
   };

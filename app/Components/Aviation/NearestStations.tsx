@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNearestStationsQuery } from '@Api/Aviation/stationSearchQuery';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { ListSection } from '@Components/Lists/ListSection';
+import { LastLocationBadge } from '@Components/States/LastLocationBadge';
 import { METERS_PER_NAUTICAL_MILE } from '@Constants/units';
 import type { Place } from '@Types/place';
 import { formatNauticalMiles } from '@Utils/Aviation/aviationFormat';
 import { computeStationDistanceM } from '@Utils/Aviation/stations';
+import { formatFailure } from '@Utils/requestFailure';
 
 import { AppText } from '../AppText';
 import { Skeleton } from '../States/Skeleton';
@@ -23,7 +26,8 @@ export function NearestStations({
   ...selectionProps
 }: NearestStationsProps): ReactNode {
   const { t } = useTranslation('aviation');
-  const { data, isOffline } = useNearestStationsQuery(place);
+  const query = useNearestStationsQuery(place);
+  const { data, isOffline } = query;
   const rows = (data?.stations ?? [])
     .filter(({ icao }) => !excludedIds.includes(icao))
     .flatMap((station) => {
@@ -35,8 +39,15 @@ export function NearestStations({
 
   return (
     <ListSection title={t('nearest.title', { name: place.name })}>
-      {!data && isOffline && <AppText color="textSecondary">{t('nearest.failed')}</AppText>}
+      {!data && isOffline && (
+        <AppText color="textSecondary">{formatFailure(query, t('nearest.failed'))}</AppText>
+      )}
       {!data && !isOffline && <Skeleton heights={[58, 58, 58]} />}
+      {query.isFromLastLocation && (
+        <WrapRow>
+          <LastLocationBadge />
+        </WrapRow>
+      )}
       {rows.map(({ station, distanceM }) => (
         <StationRow
           key={station.icao}

@@ -14,8 +14,14 @@ import { RADIUS, SPACING } from '@Constants/layout';
 import { MAX_PLACE_COUNT } from '@Constants/limits';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useStore } from '@Contexts/useStore';
-import { usePlaceDescription, usePlaces, useSelectedPlace } from '@Hooks/Places/usePlaces';
-import { placesStore } from '@Stores/placesStore';
+import { useAddCurrentLocation } from '@Hooks/Places/useAddCurrentLocation';
+import {
+  usePlaceDescription,
+  usePlaceRecords,
+  usePlaces,
+  useSelectedPlace,
+} from '@Hooks/Places/usePlaces';
+import { CURRENT_LOCATION_ID, placesStore } from '@Stores/placesStore';
 
 interface PlaceSwitcherProps {
   variant?: 'pill' | 'title';
@@ -30,7 +36,9 @@ export function PlaceSwitcher({ variant = 'pill', color }: PlaceSwitcherProps): 
   const maxWidth = Math.max(160 * textScale, useWindowDimensions().width * 0.4);
   const navigation = useNavigation();
   const store = useStore(placesStore);
+  const records = usePlaceRecords();
   const places = usePlaces();
+  const { addCurrentLocation } = useAddCurrentLocation();
   const selectedPlace = useSelectedPlace();
   const describePlace = usePlaceDescription();
   const [isOpen, setIsOpen] = useState(false);
@@ -38,7 +46,9 @@ export function PlaceSwitcher({ variant = 'pill', color }: PlaceSwitcherProps): 
 
   function selectPlace(selectedId: string): void {
     setIsOpen(false);
-    store.setState({ selectedId });
+    const hasPosition = places.some(({ id }) => id === selectedId);
+    if (hasPosition) store.setState({ selectedId });
+    else void addCurrentLocation();
   }
 
   function openScreen(name: 'Places' | 'PlaceSearch'): void {
@@ -61,17 +71,17 @@ export function PlaceSwitcher({ variant = 'pill', color }: PlaceSwitcherProps): 
       </Touchable>
       <Sheet title={t('switchTitle')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <WrapRow variant="chips">
-          {places.length < MAX_PLACE_COUNT && (
+          {records.length < MAX_PLACE_COUNT && (
             <Chip icon="add" label={t('add')} onPress={() => openScreen('PlaceSearch')} />
           )}
           <Chip icon="create-outline" label={t('manage')} onPress={() => openScreen('Places')} />
         </WrapRow>
-        {places.map((place) => (
+        {records.map((place) => (
           <ListRow
             key={place.id}
             title={place.name}
             subtitle={describePlace(place)}
-            icon={place.isCurrentLocation ? 'navigate' : 'location'}
+            icon={place.id === CURRENT_LOCATION_ID ? 'navigate' : 'location'}
             hue="blue"
             isSelected={place.id === selectedPlace.id}
             onPress={() => selectPlace(place.id)}

@@ -1,7 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '@Api/Client/client';
 import type { QueryResult } from '@Api/useServerQuery';
 import { NoPlaceState } from '@Components/Places/NoPlaceState';
 import { useSelectedPlace } from '@Hooks/Places/usePlaces';
@@ -18,13 +17,6 @@ interface ProductContentProps {
   children: (product: Product) => ReactNode;
 }
 
-/** A query clears its error during a retry, which must not change the failure message. */
-function useIsProviderFailure(error: Error | null): boolean {
-  const [lastError, setLastError] = useState(error);
-  if (error && error !== lastError) setLastError(error);
-  return lastError instanceof ApiError && lastError.code === 'provider_unavailable';
-}
-
 /** Renders an issued product, or else the state that explains its absence. */
 export function ProductContent({
   summary,
@@ -33,8 +25,7 @@ export function ProductContent({
 }: ProductContentProps): ReactNode {
   const { t } = useTranslation('products');
   const place = useSelectedPlace();
-  const isProviderFailure = useIsProviderFailure(contentProps.query.error);
-  const { source, isLocal } = summary;
+  const { isLocal } = summary;
   if (isLocal && !place) return <NoPlaceState />;
 
   function renderProduct(product: Product): ReactNode {
@@ -56,12 +47,5 @@ export function ProductContent({
     );
   }
 
-  return (
-    <QueryContent
-      {...contentProps}
-      failureMessage={isProviderFailure ? t('states.providerFailure', { source }) : undefined}
-    >
-      {renderProduct}
-    </QueryContent>
-  );
+  return <QueryContent {...contentProps}>{renderProduct}</QueryContent>;
 }

@@ -9,10 +9,12 @@ import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { IconName } from '@Types/icon';
 import type { ProductSummary } from '@Types/product';
+import { formatFailure } from '@Utils/requestFailure';
 
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { ServerThumbnail } from '../ServerThumbnail';
+import { LastLocationBadge } from '../States/LastLocationBadge';
 import { IssueTime } from './IssueTime';
 import { OverdueBadge } from './OverdueBadge';
 import { getTopicAppearance } from './topicAppearance';
@@ -28,14 +30,16 @@ export interface ProductRowProps {
   topicId: string;
 }
 
-function PreviewStatus({ product, isOffline, isPlaceMissing }: ProductPreview): ReactNode {
-  const { t } = useTranslation(['products', 'common']);
+function PreviewStatus(preview: ProductPreview): ReactNode {
+  const { product, failure, isSaved, isFromLastLocation, isPlaceMissing } = preview;
+  const { t } = useTranslation('products');
   if (product?.status === 'issued') {
     return (
       <>
         <IssueTime product={product} format="age" color="textSecondary" />
         <OverdueBadge product={product} />
-        {isOffline && (
+        {isFromLastLocation && <LastLocationBadge />}
+        {isSaved && (
           <Badge variant="tinted" hue="indigo" icon="download-outline" label={t('row.saved')} />
         )}
       </>
@@ -44,9 +48,8 @@ function PreviewStatus({ product, isOffline, isPlaceMissing }: ProductPreview): 
 
   function getLabel(): string {
     if (isPlaceMissing) return t('row.needsPlace');
-    if (product?.status === 'not_offered') return t('states.notOffered');
-    if (product) return t('states.notIssued');
-    return t(isOffline ? 'common:states.noData' : 'row.loading');
+    if (!product || isFromLastLocation) return failure ? formatFailure(preview) : t('row.loading');
+    return t(product.status === 'not_offered' ? 'states.notOffered' : 'states.notIssued');
   }
 
   return (

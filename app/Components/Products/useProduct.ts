@@ -1,42 +1,82 @@
+import { useEffect, useMemo } from 'react';
+
+import { saveResponse } from '@Api/Client/queryCache';
 import {
   createProductPreviewQuery,
   createProductQuery,
   type ProductRequest,
 } from '@Api/Products/productQueries';
 import { type QueryResult, useServerQuery } from '@Api/useServerQuery';
+import { useSession } from '@Contexts/SessionContext';
+import { useStoreState } from '@Contexts/useStore';
 import { useSelectedPlace } from '@Hooks/Places/usePlaces';
+import { useIsImageSaved } from '@Hooks/Products/useIsImageSaved';
+import { pinnedProductsStore } from '@Stores/pinnedProductsStore';
 import type { Product, ProductSummary } from '@Types/product';
 import { roundToGridPoint } from '@Utils/Geo/grid';
+import type { FailureDetails } from '@Utils/requestFailure';
 
-export interface ProductPreview {
+export interface ProductPreview extends FailureDetails {
   product: Product | undefined;
-  isOffline: boolean;
+  /** The request has failed, and `product` opens whole from the device. */
+  isSaved: boolean;
+  isFromLastLocation: boolean;
   isPlaceMissing: boolean;
 }
 
 function useProductRequest(
-  { isLocal }: ProductSummary,
+  { isLocal, source }: ProductSummary,
   productId: string,
-): { request: ProductRequest; isEnabled: boolean } {
+): { request: ProductRequest; isEnabled: boolean; isCurrentLocation?: boolean } {
   const place = useSelectedPlace();
   const grid = isLocal && place ? roundToGridPoint(place).key : undefined;
-  return { request: { productId, grid }, isEnabled: !isLocal || grid !== undefined };
+  return {
+    request: useMemo(() => ({ productId, grid, source }), [productId, grid, source]),
+    isEnabled: !isLocal || grid !== undefined,
+    isCurrentLocation: isLocal && place?.isCurrentLocation,
+  };
 }
 
 /** Loads one product of a series and stores it for offline reading. */
 export function useProduct(summary: ProductSummary, productId = summary.id): QueryResult<Product> {
-  const { request, isEnabled } = useProductRequest(summary, productId);
-  return useServerQuery(createProductQuery(request), { isEnabled });
+  const { request, ...options } = useProductRequest(summary, productId);
+  return useServerQuery(createProductQuery(request), options);
+}
+
+/** Stores `product` if it is pinned. An image product waits until its image is on the device. */
+function useSavePinnedProduct(request: ProductRequest, product: Product | undefined): void {
+  const session = useSession();
+  const isPinned = useStoreState(pinnedProductsStore, ({ productIds }) =>
+    productIds.includes(request.productId),
+  );
+  const isImageSaved = useIsImageSaved(isPinned ? product?.image?.path : undefined);
+
+  useEffect(() => {
+    if (isPinned && product && (!product.image || isImageSaved)) {
+      saveResponse(session, createProductQuery(request), product);
+    }
+  }, [isImageSaved, isPinned, product, request, session]);
 }
 
 export function useProductPreview(summary: ProductSummary): ProductPreview {
-  const { request, isEnabled } = useProductRequest(summary, summary.id);
-  const { data, isOffline } = useServerQuery(createProductPreviewQuery(request), { isEnabled });
-  const stored = useServerQuery(createProductQuery(request), { isEnabled: false }).data;
+  const { request, isEnabled, isCurrentLocation } = useProductRequest(summary, summary.id);
+  const preview = useServerQuery(createProductPreviewQuery(request), { isEnabled });
+  const stored = useServerQuery(createProductQuery(request), {
+    isEnabled: false,
+    isCurrentLocation,
+  });
+  useSavePinnedProduct(request, preview.data);
+
+  const { isOffline, failure, source } = preview;
+  // Offline, the row must describe the issuance that a tap will open.
+  const { data: product, isFromLastLocation } = isOffline || !preview.data ? stored : preview;
+  const isImageSaved = useIsImageSaved(isOffline ? product?.image?.path : undefined);
   return {
-    // Offline, the row must describe the issuance that a tap will open.
-    product: isOffline ? stored : (data ?? stored),
-    isOffline,
+    product,
+    failure,
+    source,
+    isSaved: isOffline && (!product?.image || isImageSaved),
+    isFromLastLocation,
     isPlaceMissing: !isEnabled,
   };
 }

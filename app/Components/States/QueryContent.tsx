@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { QueryResult } from '@Api/useServerQuery';
 import { Button } from '@Components/Controls/Button';
 import { Card } from '@Components/Layout/Card';
+import { formatFailure } from '@Utils/requestFailure';
 
 import { EmptyState } from './EmptyState';
 import { Skeleton, type SkeletonHeights } from './Skeleton';
@@ -13,6 +14,7 @@ interface QueryContentProps<Data> {
   skeletonHeights: SkeletonHeights;
   /** Shows a failure as a card with this title, on a screen that has other content. */
   cardTitle?: string;
+  /** Replaces the message of a connection failure. */
   failureMessage?: string;
   children: (data: Data) => ReactNode;
 }
@@ -34,7 +36,7 @@ export function QueryContent<Data>({
     <EmptyState
       icon="cloud-offline-outline"
       hue="orange"
-      message={failureMessage ?? t('states.noData')}
+      message={formatFailure(query, failureMessage)}
       isCompact={isCard}
     >
       <Button

@@ -6,7 +6,7 @@ import { useTheme } from '@Contexts/ThemeContext';
 import type { MapPolygon } from '@Services/MapService';
 import type { Alert, AlertCheckStatus } from '@Types/alert';
 import type { MapBounds } from '@Types/map';
-import type { Coordinates } from '@Types/place';
+import type { Place } from '@Types/place';
 import { createAlertPolygons } from '@Utils/Alerts/alertGeometry';
 import { filterActiveAlerts } from '@Utils/Alerts/alertSelection';
 import { formatBbox } from '@Utils/Map/mapBounds';
@@ -22,9 +22,17 @@ export interface MapAlerts {
   retryRequest: () => void;
 }
 
+/** Returns the union by `id`, without the alerts that another one replaces. */
+function mergeAlerts(mapAlerts: Alert[] = [], cellAlerts: Alert[] = []): Alert[] {
+  const mapIds = new Set(mapAlerts.map(({ id }) => id));
+  const alerts = [...mapAlerts, ...cellAlerts.filter(({ id }) => !mapIds.has(id))];
+  const replacedIds = new Set(alerts.flatMap((alert) => alert.replacedIds));
+  return alerts.filter(({ id }) => !replacedIds.has(id));
+}
+
 export function useMapAlerts(
   bounds: MapBounds,
-  place: Coordinates,
+  place: Place,
   { isEnabled = true } = {},
 ): MapAlerts {
   const { hues } = useTheme();
@@ -32,19 +40,26 @@ export function useMapAlerts(
   const bbox = formatBbox(bounds);
   const query = useAlertMapQuery(bbox, { isEnabled });
   // Stored on the device, so the place's own alerts are drawn also after an offline start.
-  const cellAlerts = useAlertsQuery(place).data;
+  const cellQuery = useAlertsQuery(place);
+  const cellAlerts = cellQuery.data;
 
   // The polygons of the previous area stay on the map until those of the new one arrive.
   const [shown, setShown] = useState({ bbox, data: query.data });
   if (query.data && query.data !== shown.data) setShown({ bbox, data: query.data });
 
-  const shownAlerts = isEnabled ? (shown.data ?? cellAlerts)?.alerts : undefined;
-  const alerts = useMemo(() => filterActiveAlerts(shownAlerts ?? [], now), [shownAlerts, now]);
+  const needsCellAlerts =
+    cellAlerts &&
+    (!query.data || Date.parse(cellAlerts.fetchedAt) > Date.parse(query.data.fetchedAt));
+  const addedAlerts = needsCellAlerts ? cellAlerts.alerts : undefined;
+  const alerts = useMemo(
+    () => (isEnabled ? filterActiveAlerts(mergeAlerts(shown.data?.alerts, addedAlerts), now) : []),
+    [addedAlerts, isEnabled, now, shown.data],
+  );
   const polygons = useMemo(() => createAlertPolygons(alerts, hues), [alerts, hues]);
 
   return {
     status: isEnabled ? getCheckStatus(query) : 'hidden',
-    isPlaceOutsideCoverage: isEnabled && cellAlerts?.isInCoverageArea === false,
+    isPlaceOutsideCoverage: isEnabled && getCheckStatus(cellQuery) === 'notOffered',
     alerts,
     polygons,
     bbox: shown.bbox,

@@ -29,10 +29,14 @@ export function useStationResource<Data>(
   const grid = origin && roundToGridPoint(origin).key;
   const query = useServerQuery(createQuery(stationId ?? '', grid), {
     isEnabled: stationId !== null,
+    isCurrentLocation: origin?.isCurrentLocation,
   });
   const isSearching = origin !== undefined && nearestQuery.data === undefined;
+  const stationQuery = nearestQuery.isFromLastLocation
+    ? { ...query, isStale: true, isFromLastLocation: true }
+    : query;
   return {
-    query: isSearching ? { ...nearestQuery, data: undefined } : query,
+    query: isSearching ? { ...nearestQuery, data: undefined } : stationQuery,
     stationId,
     hasNoNearbyStation: stationId === null && !isSearching,
   };

@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@Contexts/ServicesContext';
 import { useStore } from '@Contexts/useStore';
-import { CURRENT_LOCATION_ID } from '@Stores/placesStore';
+import { useRouteGuard } from '@Hooks/Navigation/useRouteGuard';
+import { CURRENT_LOCATION_ID, hasPlace, placesStore } from '@Stores/placesStore';
 import { positionStore } from '@Stores/positionStore';
+import type { Position } from '@Types/place';
+import { showToast } from '@Utils/toast';
 
 import { useAddPlace } from './useAddPlace';
 
@@ -14,26 +17,43 @@ interface CurrentLocationAction {
   addCurrentLocation: () => Promise<void>;
 }
 
-/** Asks for permission and saves the place that follows the device. A failure opens the search. */
+/**
+ * Asks for permission and saves the place that follows the device. A failure opens the search. A
+ * result that arrives after a change of route or selection neither navigates nor selects.
+ */
 export function useAddCurrentLocation(onAdded?: () => void): CurrentLocationAction {
   const { t } = useTranslation('places');
   const { location } = useServices();
   const navigation = useNavigation();
   const store = useStore(positionStore);
+  const places = useStore(placesStore);
+  const createRouteGuard = useRouteGuard();
   const addPlace = useAddPlace();
   const [isLocating, setIsLocating] = useState(false);
+
+  function savePosition(position: Position, shouldSelect: boolean): void {
+    const place = { id: CURRENT_LOCATION_ID, name: t('currentLocationName'), coordinates: null };
+    if (!addPlace(place, { index: 0, shouldSelect })) return;
+    store.setState({ position, isOutdated: false });
+    if (shouldSelect) onAdded?.();
+  }
 
   async function locateDevice(): Promise<void> {
     if ((await location.requestPermission()) !== 'granted') {
       return navigation.navigate('PlaceSearch', { locationFailure: 'denied' });
     }
+    const isSameRoute = createRouteGuard();
+    const initialPlaces = places.getState();
     const position = await location.getPosition();
-    if (!position) return navigation.navigate('PlaceSearch', { locationFailure: 'unavailable' });
+    const latestPlaces = places.getState();
+    const wasDeleted =
+      hasPlace(initialPlaces, CURRENT_LOCATION_ID) && !hasPlace(latestPlaces, CURRENT_LOCATION_ID);
+    if (wasDeleted) return;
 
-    const place = { id: CURRENT_LOCATION_ID, name: t('currentLocationName'), coordinates: null };
-    if (!addPlace(place, { index: 0 })) return;
-    store.setState({ position, isOutdated: false });
-    onAdded?.();
+    const isLatestChoice = isSameRoute() && latestPlaces.selectedId === initialPlaces.selectedId;
+    if (position) savePosition(position, isLatestChoice);
+    else if (isLatestChoice) navigation.navigate('PlaceSearch', { locationFailure: 'unavailable' });
+    else showToast(t('location.notFound'));
   }
 
   return {

@@ -37,9 +37,10 @@ export function useAddPlace(): (place: NewPlace, options?: AddOptions) => boolea
     };
     places.setState((state) => ({
       ...insertPlace(state, record, index),
-      selectedId: shouldSelect ? record.id : state.selectedId,
+      selectedId: shouldSelect ? record.id : (state.selectedId ?? state.records[0]?.id ?? null),
     }));
-    settings.setState({ isFirstRunComplete: true });
+    // Completing first run replaces the visible screen.
+    if (shouldSelect) settings.setState({ isFirstRunComplete: true });
     return true;
   };
 }

@@ -1,19 +1,34 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@Constants/durations';
-import { advanceTime, openFromMenu, pressControl } from '@Dev/testing/interactions';
+import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
+import {
+  advanceTime,
+  openDeepLink,
+  openFromMenu,
+  pressControl,
+  REQUEST_CHAIN_DURATION_MS,
+} from '@Dev/testing/interactions';
 import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
-import { renderApp } from '@Dev/testing/renderApp';
+import { renderApp, restartApp } from '@Dev/testing/renderApp';
 import { createSeededServices } from '@Dev/testing/seededServices';
 import { CURRENT_LOCATION_ID } from '@Stores/placesStore';
 
-async function renderWithCurrentLocation() {
+function createCurrentLocationServices() {
   const services = createSeededServices([
-    { ...KANSAS_CITY, id: CURRENT_LOCATION_ID, name: 'My location', coordinates: null },
+    {
+      ...KANSAS_CITY,
+      id: CURRENT_LOCATION_ID,
+      name: 'My location',
+      coordinates: null,
+      elevationM: null,
+    },
   ]);
   services.location.permission = 'granted';
-  return renderApp(services);
+  return services;
 }
+
+const renderWithCurrentLocation = () => renderApp(createCurrentLocationServices());
 
 async function returnToForeground({ system }) {
   await act(() => system.setForeground(false));
@@ -79,4 +94,46 @@ it('warns when the permission has been revoked', async () => {
   await returnToForeground(services);
 
   expect(screen.getByText(/isn’t sharing its location/)).toBeOnTheScreen();
+});
+
+describe('after an offline move to another grid point', () => {
+  async function moveOffline(alerts) {
+    const services = createCurrentLocationServices();
+    services.http.stubRoute('/alerts', () => buildAlertsResponse(alerts));
+    await renderApp(services);
+    await advanceTime(REQUEST_CHAIN_DURATION_MS);
+    await act(() => services.connectivity.setOnline(false));
+    services.location.position = { lat: 40.7128, lon: -74.006, accuracyM: 50 };
+    await returnToForeground(services);
+    return services;
+  }
+
+  it('marks the stored forecast and alerts, also after a restart', async () => {
+    await restartApp(await moveOffline([buildAlert()]));
+
+    expect(screen.getByText('84°')).toBeOnTheScreen();
+    expect(screen.getAllByText('From your last location')).not.toHaveLength(0);
+    expect(screen.getByText('These alerts are from your last location.')).toBeOnTheScreen();
+  });
+
+  it('labels an alert whose `localArea` excludes the position as "May include"', async () => {
+    await openDeepLink(await moveOffline([buildAlert()]), 'alerts');
+
+    expect(screen.getByText('May include this place')).toBeOnTheScreen();
+  });
+
+  it('reports an empty alert list as unchecked', async () => {
+    await openDeepLink(await moveOffline([]), 'alerts');
+
+    expect(screen.getByText('Alerts could not be checked.')).toBeOnTheScreen();
+  });
+
+  it('removes the last-location responses when their replacements arrive', async () => {
+    const { connectivity, storage } = await moveOffline([]);
+
+    await act(() => connectivity.setOnline(true));
+    await advanceTime(REQUEST_CHAIN_DURATION_MS);
+
+    expect(dumpStorage(storage.cache)).not.toMatch(/last-location|-94\./);
+  });
 });

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { retainGridData } from '@Api/Client/queryCache';
+import { isLastLocationEntry } from '@Api/Client/responseStorage';
 import { MINUTE_MS } from '@Constants/durations';
 import { useServices } from '@Contexts/ServicesContext';
 import { useSession } from '@Contexts/SessionContext';
@@ -12,7 +13,7 @@ import { roundToGridPoint } from '@Utils/Geo/grid';
 /** A user who drives with the app open must get the alerts of the current position. */
 const POLL_INTERVAL_MS = MINUTE_MS;
 
-/** Moves the current-location place while the app is in the foreground, and erases its earlier data. */
+/** Moves the current-location place and its stored responses while the app is in the foreground. */
 export function useCurrentLocationUpdates(): void {
   const { location, system } = useServices();
   const session = useSession();
@@ -50,7 +51,21 @@ export function useCurrentLocationUpdates(): void {
   }, [isFollowing, location, store, system]);
 
   useEffect(() => {
-    function removeUnusedData(): void {
+    function getCurrentGrid(): string | undefined {
+      const { position } = store.getState();
+      return position ? roundToGridPoint(position).key : undefined;
+    }
+
+    let previousGrid = getCurrentGrid();
+
+    function updateStoredResponses(): void {
+      const grid = getCurrentGrid();
+      if (!grid) session.responses.removeResponses(isLastLocationEntry);
+      if (grid && previousGrid && grid !== previousGrid) {
+        session.responses.carryOverResponses(previousGrid, grid);
+      }
+      previousGrid = grid;
+
       const { records } = session.getStore(placesStore).getState();
       const places = resolvePlaces(records, store.getState().position);
       retainGridData(
@@ -59,7 +74,7 @@ export function useCurrentLocationUpdates(): void {
       );
     }
 
-    removeUnusedData();
-    return store.subscribe(removeUnusedData);
+    updateStoredResponses();
+    return store.subscribe(updateStoredResponses);
   }, [session, store]);
 }

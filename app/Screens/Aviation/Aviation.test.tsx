@@ -107,7 +107,7 @@ describe('favourites', () => {
     const services = await openAviation();
     const ends = [{ designator: '19', headingDeg: 193, headingReference: 'true' }];
     services.http.stubRoute('/aviation/runways', () =>
-      buildAviationResponse({ runways: [{ ends }] }),
+      buildAviationResponse({ runways: [{ id: '01/19', ends }] }),
     );
     await pressControl('Add KMCI to favourites');
     await advanceTime(0);

@@ -22,7 +22,8 @@ async function submitText(text) {
   await advanceTime(0);
 }
 
-function stubMatches({ http }, stations, stationIdsByCode = {}) {
+function stubMatches({ http }, matches, stationIdsByCode = {}) {
+  const stations = matches.map((match) => ({ weatherCodes: [], ...match }));
   http.stubRoute('/aviation/stations', () => buildAviationResponse({ stations, stationIdsByCode }));
 }
 

@@ -75,8 +75,9 @@ it('filters the table to reports with missing values', async () => {
 it('starts with the station nearest to the selected place', async () => {
   const services = createSeededServices();
   services.http.stubRoute('/aviation/stations', () => ({
+    source: SERIES.source,
     fetchedAt: SERIES.fetchedAt,
-    stations: [{ icao: 'KMKC', name: 'Downtown', lat: 39.12, lon: -94.59 }],
+    stations: [{ icao: 'KMKC', weatherCodes: [], name: 'Downtown', lat: 39.12, lon: -94.59 }],
   }));
 
   await openObservations(services);

@@ -9,8 +9,8 @@ import { Screen } from '@Components/Layout/Screen';
 import { RowLabel } from '@Components/Lists/RowLabel';
 import { useStore } from '@Contexts/useStore';
 import { usePlaceNameForm } from '@Hooks/Places/usePlaceNameForm';
-import { usePlaceDescription, usePlaces } from '@Hooks/Places/usePlaces';
-import { placesStore, renamePlace } from '@Stores/placesStore';
+import { usePlaceDescription, usePlaceRecords } from '@Hooks/Places/usePlaces';
+import { CURRENT_LOCATION_ID, placesStore, renamePlace } from '@Stores/placesStore';
 import type { ScreenProps } from '@Types/navigation';
 
 import { useDeletePlace } from './hooks/useDeletePlace';
@@ -19,7 +19,7 @@ export function PlaceEditor({ route }: ScreenProps<'PlaceEditor'>): ReactNode {
   const { placeId } = route.params;
   const { t } = useTranslation(['places', 'common']);
   const store = useStore(placesStore);
-  const place = usePlaces().find(({ id }) => id === placeId);
+  const place = usePlaceRecords().find(({ id }) => id === placeId);
   const describePlace = usePlaceDescription();
   const deletePlace = useDeletePlace();
   const [isFinished, setIsFinished] = useState(false);
@@ -43,7 +43,7 @@ export function PlaceEditor({ route }: ScreenProps<'PlaceEditor'>): ReactNode {
           <RowLabel
             title={place.name}
             subtitle={describePlace(place)}
-            icon={place.isCurrentLocation ? 'navigate' : 'location'}
+            icon={place.id === CURRENT_LOCATION_ID ? 'navigate' : 'location'}
             hue="blue"
           />
         </Card>

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@Components/Layout/Screen';
 import { NoPlaceState } from '@Components/Places/NoPlaceState';
-import { useSelectedPlace } from '@Hooks/Places/usePlaces';
+import { usePlaceRecords } from '@Hooks/Places/usePlaces';
 
 import { SavedPlaces } from './Components/SavedPlaces';
 
 export function Places(): ReactNode {
   const { t } = useTranslation('places');
-  const selectedPlace = useSelectedPlace();
-  if (selectedPlace) return <SavedPlaces selectedPlace={selectedPlace} />;
+  const records = usePlaceRecords();
+  if (records.length > 0) return <SavedPlaces />;
   return (
     <Screen title={t('title')}>
       <NoPlaceState />

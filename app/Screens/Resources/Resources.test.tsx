@@ -33,7 +33,7 @@ async function openResources(overrides = {}, stations = []) {
   }));
   services.http.stubRoute('/aviation/stations', () => ({
     ...sourceFields,
-    stations,
+    stations: stations.map((station) => ({ weatherCodes: [], ...station })),
   }));
   await renderApp(services);
   await openFromMenu('Resources');

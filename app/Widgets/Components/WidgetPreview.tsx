@@ -10,6 +10,7 @@ import { usePlaces } from '@Hooks/Places/usePlaces';
 import type { WidgetOptions } from '@Stores/widgetsStore';
 import type { Place } from '@Types/place';
 import type { WidgetKind, WidgetSize } from '@Types/widget';
+import { formatFailure } from '@Utils/requestFailure';
 
 import { getFixedContent } from '../widgetContent';
 import { TravelCanvas, type TravelPreviewProps } from './TravelCanvas';
@@ -27,9 +28,10 @@ interface FixedCanvasProps {
 
 function FixedCanvas({ kind, size, place }: FixedCanvasProps): ReactNode {
   const { t } = useTranslation();
-  const { data, isOffline } = useForecastQuery(place);
+  const query = useForecastQuery(place);
+  const { data, isOffline } = query;
   const content = getFixedContent(kind, place, data ?? null);
-  const emptyMessage = isOffline ? content.emptyMessage : t('states.loading');
+  const emptyMessage = isOffline ? formatFailure(query, content.emptyMessage) : t('states.loading');
   return <WidgetCanvas size={size} content={{ ...content, emptyMessage }} />;
 }
 

@@ -9,6 +9,7 @@ import { EmptyState } from '@Components/States/EmptyState';
 import { Skeleton } from '@Components/States/Skeleton';
 import { useServices } from '@Contexts/ServicesContext';
 import type { AlertCheckStatus, CellAlerts } from '@Types/alert';
+import { formatFailure } from '@Utils/requestFailure';
 
 const OFFICIAL_SITE_URL = 'https://www.weather.gov/';
 
@@ -24,7 +25,7 @@ export function EmptyAlertList({ status, query }: EmptyAlertListProps): ReactNod
 
   return (
     <>
-      {!query.data && <Notice icon="cloud-offline-outline" message={t('common:states.noData')} />}
+      {!query.data && <Notice icon="cloud-offline-outline" message={formatFailure(query)} />}
       <EmptyState
         {...CHECK_STATUS_SYMBOLS[status]}
         message={t(`status.${status}`)}

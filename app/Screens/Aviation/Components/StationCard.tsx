@@ -26,6 +26,7 @@ import { useStoreState } from '@Contexts/useStore';
 import { aviationStore } from '@Stores/aviationStore';
 import type { StationLookup } from '@Types/aviation';
 import { formatReportAge } from '@Utils/Aviation/aviationFormat';
+import { formatFailure } from '@Utils/requestFailure';
 import { joinDetails } from '@Utils/text';
 
 import { StationLinks } from './StationLinks';
@@ -118,7 +119,7 @@ export const StationCard = memo(function StationCard({
       {query.data ? (
         <StationContent lookup={query.data} />
       ) : (
-        <Notice icon="cloud-offline-outline" message={t('states.noData')}>
+        <Notice icon="cloud-offline-outline" message={formatFailure(query)}>
           <TextLink label={t('actions.retry')} onPress={query.refetch} />
         </Notice>
       )}

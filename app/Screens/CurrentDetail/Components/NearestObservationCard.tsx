@@ -10,6 +10,7 @@ import { Icon } from '@Components/Icon';
 import { Card } from '@Components/Layout/Card';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import { Metric, MetricRow } from '@Components/Metric';
+import { LastLocationBadge } from '@Components/States/LastLocationBadge';
 import { Skeleton } from '@Components/States/Skeleton';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
@@ -20,6 +21,7 @@ import type { Place } from '@Types/place';
 import { formatReportAge } from '@Utils/Aviation/aviationFormat';
 import { selectObservedTempC } from '@Utils/Aviation/observedTemperature';
 import { computeStationDistanceM } from '@Utils/Aviation/stations';
+import { formatFailure } from '@Utils/requestFailure';
 import { joinDetails } from '@Utils/text';
 import { formatDistance, formatTemperature, formatWind, formatWindSpeed } from '@Utils/unitFormat';
 
@@ -73,7 +75,9 @@ export function NearestObservationCard({ place }: { place: Place }): ReactNode {
     if (!hasResult && !query.isOffline) return <Skeleton heights={[SKELETON_HEIGHT]} />;
     return (
       <Card title={t('nearest.station')}>
-        <AppText color="textSecondary">{t(hasResult ? 'nearest.none' : 'station.failed')}</AppText>
+        <AppText color="textSecondary">
+          {hasResult ? t('nearest.none') : formatFailure(query, t('station.failed'))}
+        </AppText>
       </Card>
     );
   }
@@ -102,6 +106,11 @@ export function NearestObservationCard({ place }: { place: Place }): ReactNode {
           ])}
         </AppText>
       </View>
+      {query.isFromLastLocation && (
+        <WrapRow>
+          <LastLocationBadge />
+        </WrapRow>
+      )}
       <ObservedValues metar={metar} />
       <AppText variant="axis" color="textSecondary">
         {t('common:states.unofficialSource', { source: lookup.source })}

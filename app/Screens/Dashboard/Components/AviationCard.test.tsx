@@ -44,7 +44,7 @@ it.each([
   ['kjfk', 'KJFK', 'KJFK'],
 ])('for the submitted text %s with the match %s, chooses %s', async (text, icao, expectedId) => {
   const services = await renderApp(createAviationServices());
-  const search = buildAviationResponse({ stations: [{ icao }] });
+  const search = buildAviationResponse({ stations: [{ icao, weatherCodes: [] }] });
   await pressControl('Change station');
   services.http.stubRoute('/aviation/stations', () => search);
   const field = await screen.findByLabelText('Station ID or airport name');

@@ -18,6 +18,7 @@ import { createStyles } from '@Contexts/ThemeContext';
 import { useStoreState } from '@Contexts/useStore';
 import { usePlaceStation } from '@Hooks/Aviation/usePlaceStation';
 import { aviationStore } from '@Stores/aviationStore';
+import { formatFailure } from '@Utils/requestFailure';
 
 import type { DashboardCardProps } from '../cardProps';
 
@@ -35,7 +36,9 @@ export function AviationCard({ place }: DashboardCardProps): ReactNode {
   const station = lookup?.stations[0];
   const hasResult = lookup !== undefined || hasNoNearbyStation;
   // An Offline chip in the Dashboard header applies to every card.
-  const hasOwnStatus = !forecastQuery.isOffline && (query.isOffline || query.isStale);
+  const hasOwnStatus =
+    (!forecastQuery.isOffline && (query.isOffline || query.isStale)) ||
+    (query.isFromLastLocation && !forecastQuery.isFromLastLocation);
   return (
     <>
       {hasResult || query.isOffline ? (
@@ -47,7 +50,10 @@ export function AviationCard({ place }: DashboardCardProps): ReactNode {
           {lookup && !station && <MissingStationNotice lookup={lookup} />}
           {hasNoNearbyStation && <AppText color="textSecondary">{t('nearest.none')}</AppText>}
           {!hasResult && (
-            <Notice icon="cloud-offline-outline" message={t('station.failed')}>
+            <Notice
+              icon="cloud-offline-outline"
+              message={formatFailure(query, t('station.failed'))}
+            >
               <TextLink label={t('common:actions.retry')} onPress={query.refetch} />
             </Notice>
           )}

@@ -7,6 +7,7 @@ import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
 import { GridCell } from '@Components/Layout/GridCell';
 import { useContentStyle } from '@Components/Layout/Screen';
 import { WrapRow } from '@Components/Layout/WrapRow';
+import { LastLocationAlertsNotice } from '@Components/Places/LastLocationAlertsNotice';
 import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { CONTENT_COLUMN } from '@Constants/layout';
@@ -97,6 +98,7 @@ export function PlaceDashboard({ place }: DashboardCardProps): ReactNode {
           )}
           <View style={styles.cards}>
             <OutdatedPositionNotice place={place} />
+            <LastLocationAlertsNotice place={place} />
             <WrapRow variant="tiles">
               {cardTypes.slice(hasHero ? 1 : 0).map((type) => {
                 const DashboardCard = CARDS[type];

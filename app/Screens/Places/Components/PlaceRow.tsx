@@ -6,12 +6,16 @@ import { IconButton } from '@Components/Controls/IconButton';
 import { Touchable } from '@Components/Controls/Touchable';
 import { RADIUS } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
+import type { PlaceRecord } from '@Stores/placesStore';
 import type { Place } from '@Types/place';
 
 import { PlaceSummary } from './PlaceSummary';
+import { UnlocatedSummary } from './UnlocatedSummary';
 
 interface PlaceRowProps {
-  place: Place;
+  record: PlaceRecord;
+  /** Undefined while `record` has no position. */
+  place: Place | undefined;
   isSelected: boolean;
   dragHandle: ReactNode;
   onSelect: () => void;
@@ -19,6 +23,7 @@ interface PlaceRowProps {
 }
 
 export function PlaceRow({
+  record,
   place,
   isSelected,
   dragHandle,
@@ -29,14 +34,18 @@ export function PlaceRow({
   const styles = useStyles();
   return (
     <View testID="place-row" style={styles.row}>
-      <Touchable aria-selected={isSelected} onPress={onSelect} style={styles.summary}>
-        <PlaceSummary place={place} isSelected={isSelected} />
-      </Touchable>
+      {place ? (
+        <Touchable aria-selected={isSelected} onPress={onSelect} style={styles.summary}>
+          <PlaceSummary place={place} isSelected={isSelected} />
+        </Touchable>
+      ) : (
+        <UnlocatedSummary record={record} />
+      )}
       <View style={styles.controls}>
         <IconButton
           variant="plain"
           icon="create-outline"
-          label={t('editLabel', { name: place.name })}
+          label={t('editLabel', { name: record.name })}
           onPress={onEdit}
         />
         {dragHandle}

@@ -9,6 +9,7 @@ import { Badge } from '@Components/Badge';
 import { WeatherIcon } from '@Components/Forecast/WeatherIcon';
 import { Icon } from '@Components/Icon';
 import { WrapRow } from '@Components/Layout/WrapRow';
+import { LastLocationBadge } from '@Components/States/LastLocationBadge';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
@@ -18,6 +19,7 @@ import { useTimeFormat, useUnits } from '@Hooks/useUnits';
 import type { Place } from '@Types/place';
 import { isDaytime, selectToday } from '@Utils/Forecast/forecastSelection';
 import { formatCondition } from '@Utils/Forecast/weatherConditions';
+import { formatFailure } from '@Utils/requestFailure';
 import { joinDetails } from '@Utils/text';
 import { formatAge, formatTime } from '@Utils/timeFormat';
 import { formatTemperature } from '@Utils/unitFormat';
@@ -41,7 +43,9 @@ export function PlaceSummary({
   const units = useUnits();
   const now = useNow();
   const describePlace = usePlaceDescription();
-  const { data: forecast, isStale, isOffline } = useForecastQuery(place);
+  const query = useForecastQuery(place);
+  const { data: forecast, isStale, isFromLastLocation } = query;
+  const emptyMessage = query.isOffline ? formatFailure(query) : t('common:states.loading');
   const timeFormat = useTimeFormat(forecast?.timeZone);
   const hasIcon = useWindowDimensions().width >= ICON_MIN_WINDOW_WIDTH;
   const today = forecast && selectToday(forecast, now);
@@ -83,7 +87,7 @@ export function PlaceSummary({
                 formatTime(now, timeFormat),
                 formatCondition(forecast.current.weatherCode),
               ])
-            : t(isOffline ? 'common:states.noData' : 'common:states.loading')}
+            : emptyMessage}
         </AppText>
         {today && (
           <AppText variant="caption" color="onAccent">
@@ -93,6 +97,7 @@ export function PlaceSummary({
             })}
           </AppText>
         )}
+        {isFromLastLocation && <LastLocationBadge />}
         {forecast && isStale && (
           <Badge hue="orange" icon="time-outline" label={formatAge(forecast.fetchedAt, now)} />
         )}

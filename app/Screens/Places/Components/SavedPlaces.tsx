@@ -17,22 +17,40 @@ import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { UnparsedStoreNotice } from '@Components/UnparsedDataNotice';
 import { MAX_PLACE_COUNT } from '@Constants/limits';
 import { useStore } from '@Contexts/useStore';
-import { usePlaces } from '@Hooks/Places/usePlaces';
-import { placesStore, reorderPlaces } from '@Stores/placesStore';
+import { usePlaceRecords, usePlaces, useSelectedPlace } from '@Hooks/Places/usePlaces';
+import {
+  CURRENT_LOCATION_ID,
+  type PlaceRecord,
+  placesStore,
+  reorderPlaces,
+} from '@Stores/placesStore';
 import type { Place } from '@Types/place';
 
 import { PlaceRow } from './PlaceRow';
 
-const getPlaceId = (place: Place): string => place.id;
+const getPlaceId = (record: PlaceRecord): string => record.id;
 
-export function SavedPlaces({ selectedPlace }: { selectedPlace: Place }): ReactNode {
+function ForecastStatus({ place }: { place: Place }): ReactNode {
+  const query = useForecastQuery(place);
+  // The row of `place` has the LastLocationBadge.
+  return <UpdateStatus query={{ ...query, isFromLastLocation: false }} />;
+}
+
+function ForecastSource({ place }: { place: Place }): ReactNode {
+  const { data } = useForecastQuery(place);
+  return data && <ForecastFooter source={data.source} />;
+}
+
+export function SavedPlaces(): ReactNode {
   const { t } = useTranslation('places');
   const navigation = useNavigation();
   const store = useStore(placesStore);
   const places = usePlaces();
-  const query = useForecastQuery(selectedPlace);
+  const records = usePlaceRecords();
+  const selectedPlace = useSelectedPlace();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const isAtLimit = places.length >= MAX_PLACE_COUNT;
+  const isAtLimit = records.length >= MAX_PLACE_COUNT;
+  const hasCurrentLocation = records.some(({ id }) => id === CURRENT_LOCATION_ID);
 
   function selectPlace(selectedId: string): void {
     store.setState({ selectedId });
@@ -51,34 +69,35 @@ export function SavedPlaces({ selectedPlace }: { selectedPlace: Place }): ReactN
       }
     >
       <WrapRow variant="justified">
-        <UpdateStatus query={query} />
+        {selectedPlace && <ForecastStatus place={selectedPlace} />}
         <AppText variant="caption" color="textSecondary">
-          {t('capacity', { count: places.length, max: MAX_PLACE_COUNT })}
+          {t('capacity', { count: records.length, max: MAX_PLACE_COUNT })}
         </AppText>
       </WrapRow>
       {isAtLimit && <Notice hue="indigo" message={t('limitReached', { max: MAX_PLACE_COUNT })} />}
       <UnparsedStoreNotice store={placesStore} />
       <SortableList
-        items={places}
+        items={records}
         scrollRef={scrollRef}
         getKey={getPlaceId}
         getLabel={(place) => place.name}
         onReorder={(orderedPlaces) =>
           store.setState((state) => reorderPlaces(state, orderedPlaces.map(getPlaceId)))
         }
-        renderItem={(place, dragHandle) => (
+        renderItem={(record, dragHandle) => (
           <PlaceRow
-            place={place}
-            isSelected={place.id === selectedPlace.id}
+            record={record}
+            place={places.find(({ id }) => id === record.id)}
+            isSelected={record.id === selectedPlace?.id}
             dragHandle={dragHandle}
-            onSelect={() => selectPlace(place.id)}
-            onEdit={() => navigation.navigate('PlaceEditor', { placeId: place.id })}
+            onSelect={() => selectPlace(record.id)}
+            onEdit={() => navigation.navigate('PlaceEditor', { placeId: record.id })}
           />
         )}
       />
-      {!isAtLimit && <CurrentLocationButton variant="secondary" />}
+      {!isAtLimit && !hasCurrentLocation && <CurrentLocationButton variant="secondary" />}
       {!isAtLimit && <ChooseOnMapButton />}
-      {query.data && <ForecastFooter source={query.data.source} />}
+      {selectedPlace && <ForecastSource place={selectedPlace} />}
     </Screen>
   );
 }

@@ -19,9 +19,12 @@ export function PinButton({ summary: { id } }: { summary: ProductSummary }): Rea
   if (!topics?.some(({ products }) => products.some((product) => product.id === id))) return null;
 
   function togglePin(): void {
-    store.setState(({ productIds }) => ({
+    const { productIds } = store.getState();
+    const isSaved = store.setState({
       productIds: isPinned ? productIds.filter((pinnedId) => pinnedId !== id) : [...productIds, id],
-    }));
+    });
+    // `setState` has shown the failure, and keeps the change in memory until it is reverted.
+    if (!isSaved) return void store.setState({ productIds });
     system.playSelectionHaptic();
     showToast(t(isPinned ? 'pins.removed' : 'pins.added'));
   }

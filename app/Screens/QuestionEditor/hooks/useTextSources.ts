@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useServices } from '@Contexts/ServicesContext';
+import { useRouteGuard } from '@Hooks/Navigation/useRouteGuard';
 import type { PhotoSource } from '@Services/PhotoService';
 import type { Services } from '@Services/Services';
 import type { ImportedQuiz, SourceKind } from '@Types/quiz';
@@ -44,16 +45,19 @@ async function readPhoto(
 
 export function useTextSources({ onText, onQuestions }: TextSourceHandlers): TextSources {
   const services = useServices();
+  const createRouteGuard = useRouteGuard();
   const [activeSource, setActiveSource] = useState<TextSource | null>(null);
   const [error, setError] = useState<TextSources['error']>(null);
 
   async function readSource(source: TextSource): Promise<void> {
     setError(null);
     setActiveSource(source);
+    const isSameRoute = createRouteGuard();
     const result = await (source === 'file'
       ? pickQuizFile(services.document)
       : readPhoto(services, source));
     setActiveSource(null);
+    if (!isSameRoute()) return;
 
     if (result?.kind === 'text') onText(result.text, source === 'file' ? 'file' : 'photo');
     else if (result?.kind === 'questions') onQuestions(result);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@Contexts/ServicesContext';
 import { useQuizActions } from '@Hooks/Learning/useQuizzes';
+import { useRouteGuard } from '@Hooks/Navigation/useRouteGuard';
 import { pickQuizFile, type QuizFileFailure } from '@Utils/Learning/Import/pickQuizFile';
 
 interface LibraryImport {
@@ -16,6 +17,7 @@ interface LibraryImport {
 export function useLibraryImport(): LibraryImport {
   const { t } = useTranslation('quizzes');
   const navigation = useNavigation();
+  const createRouteGuard = useRouteGuard();
   const services = useServices();
   const { createQuiz } = useQuizActions();
   const [isReading, setIsReading] = useState(false);
@@ -24,10 +26,12 @@ export function useLibraryImport(): LibraryImport {
   async function importFile(): Promise<void> {
     setFailure(null);
     setIsReading(true);
+    const isSameRoute = createRouteGuard();
     const result = await pickQuizFile(services.document);
     setIsReading(false);
 
     if (result?.kind === 'failure') setFailure(result.failure);
+    if (!isSameRoute()) return;
     if (result?.kind === 'questions') navigation.navigate('QuizImport', { importedQuiz: result });
     if (result?.kind === 'text') {
       const quizId = createQuiz({ title: result.title || t('library.new'), questions: [] });

@@ -6,6 +6,7 @@ import { Badge } from '@Components/Badge';
 import { TextLink } from '@Components/Controls/TextLink';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import { Notice } from '@Components/Notice';
+import { LastLocationAlertsNotice } from '@Components/Places/LastLocationAlertsNotice';
 import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
@@ -93,6 +94,7 @@ export function MapNotices({
         </Notice>
       )}
       <OutdatedPositionNotice place={place} />
+      <LastLocationAlertsNotice place={place} />
       <WrapRow>
         {isLoading && <Badge variant="tinted" hue="indigo" label={t('status.loading')} />}
         {isChecking && <Badge variant="tinted" hue="indigo" label={t('alerts.checking')} />}

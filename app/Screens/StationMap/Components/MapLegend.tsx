@@ -14,6 +14,7 @@ import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { ApiSchemas } from '@Types/api';
 import { formatCategory } from '@Utils/Aviation/flightCategory';
+import { formatFailure } from '@Utils/requestFailure';
 
 import { CategoryDot } from './CategoryDot';
 import { HazardMark } from './HazardMark';
@@ -37,7 +38,7 @@ export function MapLegend({ query }: { query: QueryResult<StationMap> }): ReactN
   return (
     <ScrollView style={styles.panel} contentContainerStyle={[contentStyle, styles.content]}>
       {!data && query.isOffline && (
-        <Notice icon="cloud-offline-outline" message={t('common:states.noData')}>
+        <Notice icon="cloud-offline-outline" message={formatFailure(query)}>
           <TextLink label={t('common:actions.retry')} onPress={query.refetch} />
         </Notice>
       )}

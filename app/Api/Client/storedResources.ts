@@ -1,0 +1,25 @@
+import type { paths } from '@Types/schema';
+
+import { RESPONSE_SCHEMAS } from './responseSchemas.generated';
+
+/** The route of each `QueryIdentity.resource` whose query has `maxPersistedCount`. */
+const STORED_RESOURCE_PATHS: Record<string, keyof paths> = {
+  aircraftReports: '/aviation/pireps',
+  alerts: '/alerts',
+  forecast: '/forecast',
+  imageryLayers: '/imagery/layers',
+  metarHistory: '/aviation/history',
+  observations: '/observations',
+  product: '/products/{productId}',
+  productCatalog: '/products',
+  resources: '/resources',
+  runways: '/aviation/runways',
+  station: '/aviation',
+  stationSearch: '/aviation/stations',
+};
+
+export function getStoredResourceSchema(resource: string): (typeof RESPONSE_SCHEMAS)[string] {
+  const schema = RESPONSE_SCHEMAS[STORED_RESOURCE_PATHS[resource] ?? ''];
+  if (!schema) throw new Error(`STORED_RESOURCE_PATHS has no JSON route for resource ${resource}`);
+  return schema;
+}

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../Badge';
+
+export function LastLocationBadge(): ReactNode {
+  const { t } = useTranslation();
+  return <Badge hue="orange" icon="navigate" label={t('states.lastLocation')} />;
+}
