@@ -3,6 +3,7 @@
 `reference_time` is an aware time near the report's own; it supplies the month and year.
 """
 
+import re
 from collections.abc import Callable
 from datetime import UTC, datetime
 
@@ -24,6 +25,8 @@ DECODERS: dict[ReportType, Callable[[str, datetime], AviationReport]] = {
 }
 TYPES_BY_PREFIX: dict[str, ReportType] = {"TAF ": "TAF", "ARP ": "AIREP", "ARS ": "AIREP"}
 
+_REPORT_TIME = re.compile(r"\d{6}Z|\d{4}/\d{4}")
+
 
 class NoReportFoundError(InvalidInputError):
     code = "no_report_found"
@@ -39,6 +42,9 @@ class NoReportFoundError(InvalidInputError):
 def decode_report(raw: str, reference_time: datetime) -> AviationReport:
     """Decode one provider record, whose header can be malformed. No value of `raw` raises."""
     text = " ".join(normalize_characters(raw).replace("=", " ").split())
+    if text.startswith(("METAR ", "SPECI ")) and len(_REPORT_TIME.findall(text)) == 1:
+        # The usual record needs no header search.
+        return decode_metar(text, reference_time.astimezone(UTC))
     headers = find_headers(text)
     report_type = headers[0].report_type if headers else TYPES_BY_PREFIX.get(text[:4], "METAR")
     if len(headers) > 1:
