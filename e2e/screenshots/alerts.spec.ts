@@ -51,3 +51,27 @@ test('alerts without a list', async ({ app, page }) => {
   await expect(app.getText(/^Echotop has alerts for/)).toBeVisible();
   await app.captureScreenshot('alerts-not-offered');
 });
+
+test('emergency and open-ended alerts', async ({ app, page }) => {
+  await page.route(/\/alerts\?/, async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    const [, warning, advisory] = json.alerts;
+    Object.assign(warning, {
+      event: 'Tornado Warning',
+      headline: 'Tornado Warning',
+      subject: 'TORNADO EMERGENCY FOR KANSAS CITY',
+      damageThreat: 'catastrophic',
+      instruction: 'TAKE COVER NOW...Go to a basement or an interior room.',
+    });
+    Object.assign(advisory, { isUntilFurtherNotice: true });
+    await route.fulfill({ response, json });
+  });
+  await app.launchApp();
+  await page.getByTestId('alert-banner').scrollIntoViewIfNeeded();
+  await app.captureScreenshot('alerts-banner-emergency');
+  await app.pressControl(/^2 more/);
+  await app.captureScreenshot('alerts-emergency');
+  await app.pressControl(/^Tornado Emergency/);
+  await app.captureScreenshot('alert-detail-emergency');
+});

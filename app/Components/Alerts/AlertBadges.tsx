@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WrapRow } from '@Components/Layout/WrapRow';
-import type { AlertRelation } from '@Types/alert';
+import type { Alert, AlertRelation } from '@Types/alert';
 import type { IconName } from '@Types/icon';
 import { formatSeverity } from '@Utils/Alerts/alertFormat';
-import { getSeverityHue } from '@Utils/Alerts/alertSelection';
+import { getAlertHue } from '@Utils/Alerts/alertThreat';
 
 import { Badge } from '../Badge';
 
@@ -16,16 +16,16 @@ const RELATION_ICONS: Record<AlertRelation, IconName> = {
 };
 
 interface AlertBadgesProps {
-  severity: string;
+  alert: Alert;
   relation?: AlertRelation;
 }
 
-export function AlertBadges({ severity, relation }: AlertBadgesProps): ReactNode {
+export function AlertBadges({ alert, relation }: AlertBadgesProps): ReactNode {
   const { t } = useTranslation('alerts');
-  const hue = getSeverityHue(severity);
+  const hue = getAlertHue(alert);
   return (
     <WrapRow>
-      <Badge hue={hue} label={formatSeverity(severity)} />
+      <Badge hue={hue} label={formatSeverity(alert.severity)} />
       {relation && (
         <Badge
           variant="outlined"

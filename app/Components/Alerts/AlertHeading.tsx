@@ -5,7 +5,8 @@ import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import type { Alert } from '@Types/alert';
-import { getSeverityHue } from '@Utils/Alerts/alertSelection';
+import { formatAlertSubject, formatAlertTitle } from '@Utils/Alerts/alertFormat';
+import { getAlertHue } from '@Utils/Alerts/alertThreat';
 
 import { AppText, type ContentColor } from '../AppText';
 import { Icon } from '../Icon';
@@ -21,12 +22,18 @@ interface AlertHeadingProps {
 export function AlertHeading({ alert, subtitle, subtitleColor }: AlertHeadingProps): ReactNode {
   const styles = useStyles();
   const isNarrowLayout = useIsNarrowLayout();
-  const hue = getSeverityHue(alert.severity);
+  const hue = getAlertHue(alert);
+  const subject = formatAlertSubject(alert);
   return (
     <View style={styles.heading}>
       {!isNarrowLayout && <IconSquare isFilled icon="warning" hue={hue} />}
       <View style={styles.text}>
-        <AppText variant="label">{alert.event}</AppText>
+        <AppText variant="label">{formatAlertTitle(alert)}</AppText>
+        {subject !== undefined && (
+          <AppText variant="caption" numberOfLines={3}>
+            {subject}
+          </AppText>
+        )}
         <AppText variant="caption" color={subtitleColor}>
           {subtitle}
         </AppText>

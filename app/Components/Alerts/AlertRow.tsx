@@ -8,7 +8,7 @@ import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useTimeFormat } from '@Hooks/useUnits';
 import type { Alert, AlertRelation } from '@Types/alert';
 import { formatAlertPeriod } from '@Utils/Alerts/alertFormat';
-import { getSeverityHue, isAlertUrgent } from '@Utils/Alerts/alertSelection';
+import { getAlertHue, isAlertUrgent } from '@Utils/Alerts/alertThreat';
 
 import { AppText } from '../AppText';
 import { AlertBadges } from './AlertBadges';
@@ -26,7 +26,7 @@ export function AlertRow({ alert, relation, timeZone, onPress }: AlertRowProps):
   const { t } = useTranslation('alerts');
   const styles = useStyles();
   const period = formatAlertPeriod(alert, useNow(), useTimeFormat(timeZone));
-  const hue = getSeverityHue(alert.severity);
+  const hue = getAlertHue(alert);
   const { tint } = useTheme().hues[hue];
   // The sort order puts a watch above its warning, so the warning needs the emphasis.
   const isUrgent = relation !== undefined && isAlertUrgent({ ...alert, relation });
@@ -41,7 +41,7 @@ export function AlertRow({ alert, relation, timeZone, onPress }: AlertRowProps):
         subtitle={t('inEffect', { period })}
         subtitleColor={isUrgent ? hue : 'textSecondary'}
       />
-      <AlertBadges severity={alert.severity} relation={relation} />
+      <AlertBadges alert={alert} relation={relation} />
       {alert.areaDescription !== null && (
         <AppText
           variant="caption"

@@ -1,33 +1,20 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { AppProviders } from '@Contexts/AppProviders';
 import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
 import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
-import { advanceTime } from '@Dev/testing/interactions';
 import { HARBOR } from '@Dev/testing/placeFixtures';
+import { renderScreen } from '@Dev/testing/renderScreen';
 import { createSeededServices } from '@Dev/testing/seededServices';
 
 import { AlertDetail } from './AlertDetail';
 
-const Stack = createNativeStackNavigator();
 const PARAMS = { alertId: 'warning', bbox: '-97,37,-92,41' };
 
 async function renderAlertDetail(mapHandler) {
   const services = createSeededServices([HARBOR]);
   services.http.stubRoute('/alerts', () => buildAlertsResponse());
   services.http.stubRoute('/alerts/map', mapHandler);
-  await render(
-    <AppProviders services={services}>
-      <NavigationContainer>
-        <Stack.Navigator>
-          <Stack.Screen name="AlertDetail" component={AlertDetail} initialParams={PARAMS} />
-        </Stack.Navigator>
-      </NavigationContainer>
-    </AppProviders>,
-  );
-  await advanceTime(0);
+  await renderScreen({ AlertDetail }, { services, params: PARAMS });
 }
 
 it('shows a map alert outside the selected place', async () => {

@@ -1,17 +1,46 @@
 import { i18n } from '@Locales/i18n';
-import type { Alert } from '@Types/alert';
+import type { Alert, PlaceAlert } from '@Types/alert';
 import { formatDayAndTime, type TimeFormat } from '@Utils/timeFormat';
 
-import { normalizeSeverity } from './alertSelection';
+import { hasEndTime, normalizeSeverity } from './alertSelection';
+import { isEmergency } from './alertThreat';
+
+/** "FOR AN ICE JAM" in "FLOOD WATCH FOR AN ICE JAM NOW IN EFFECT THROUGH THURSDAY". */
+const FOR_CLAUSE_PATTERN = /\bFOR .+?(?= (?:(?:REMAINS |NOW |IS )?IN EFFECT|WILL EXPIRE)|$)/i;
 
 export function formatSeverity(severity: string): string {
   return i18n.t(`alerts:severity.${normalizeSeverity(severity)}`);
 }
 
+/** An emergency or a destructive storm has the same `event` as an ordinary warning. */
+export function formatAlertTitle(alert: Alert): string {
+  const { event, damageThreat } = alert;
+  if (isEmergency(alert)) {
+    return i18n.t('alerts:emergencyEvent', { hazard: event.replace(/ Warning$/, '') });
+  }
+  return damageThreat === 'destructive' ? i18n.t('alerts:destructiveEvent', { event }) : event;
+}
+
+export function formatPlaceAlertTitle(alert: PlaceAlert): string {
+  const event = formatAlertTitle(alert);
+  return alert.relation === 'nearby' ? i18n.t('alerts:nearbyEvent', { event }) : event;
+}
+
+/** Returns the part of `subject` that does not repeat the title or the period. */
+export function formatAlertSubject(alert: Alert): string | undefined {
+  const { subject } = alert;
+  if (!subject) return undefined;
+  const isTitleRepeated = [alert.event, formatAlertTitle(alert)].some((title) =>
+    subject.toUpperCase().includes(title.toUpperCase()),
+  );
+  return isTitleRepeated ? FOR_CLAUSE_PATTERN.exec(subject)?.[0] : subject;
+}
+
 /** "until 3:45 PM", or "5:00 PM to Sat 6:00 AM" before the onset. */
 export function formatAlertPeriod(alert: Alert, now: number, format: TimeFormat): string {
-  const end = formatDayAndTime(alert.expires, now, format);
-  if (Date.parse(alert.onset) <= now) return i18n.t('alerts:period.started', { end });
-  const start = formatDayAndTime(alert.onset, now, format);
-  return i18n.t('alerts:period.upcoming', { start, end });
+  const phase = Date.parse(alert.onset) <= now ? 'started' : 'upcoming';
+  return i18n.t(`alerts:${hasEndTime(alert) ? 'period' : 'openPeriod'}.${phase}`, {
+    start: formatDayAndTime(alert.onset, now, format),
+    end: formatDayAndTime(alert.expires, now, format),
+  });
 }

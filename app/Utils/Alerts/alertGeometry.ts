@@ -4,10 +4,11 @@ import type { Alert, AlertRelation, CellAlert } from '@Types/alert';
 import type { PolygonRings } from '@Types/map';
 import type { Coordinates, Position } from '@Types/place';
 import { isPointInPolygon } from '@Utils/Geo/pointInPolygon';
+import { formatBbox, getPolygonBounds } from '@Utils/Map/mapBounds';
 import { clampNumber } from '@Utils/numbers';
 import type { Theme } from '@Utils/theme';
 
-import { getSeverityHue, sortAlertsByUrgency } from './alertSelection';
+import { getAlertHue, sortAlertsByThreat } from './alertThreat';
 
 const METERS_PER_DEGREE = 111_195;
 /** The radius of an approximate position on iOS, which is coarser than Android's. */
@@ -21,12 +22,19 @@ function getPolygonParts(polygon: Alert['polygon']): PolygonRings[] {
   return polygon?.type === 'MultiPolygon' ? polygon.coordinates : [];
 }
 
-/** Returns the polygons in drawing order: the most urgent alert is last. */
+/** Returns the `bbox` parameter that covers `alert`, or undefined if it has no polygon. */
+export function formatAlertBbox(alert: Alert): string | undefined {
+  const bounds = getPolygonBounds(getPolygonParts(alert.polygon));
+  return bounds ? formatBbox(bounds) : undefined;
+}
+
+/** Returns the polygons in drawing order: the greatest threat is last. */
 export function createAlertPolygons(alerts: readonly Alert[], hues: Theme['hues']): MapPolygon[] {
-  return sortAlertsByUrgency(alerts)
+  return sortAlertsByThreat(alerts)
     .reverse()
-    .map(({ id, polygon, severity, isImmediate }) => {
-      const { fill, text } = hues[getSeverityHue(severity)];
+    .map((alert) => {
+      const { id, polygon, isImmediate } = alert;
+      const { fill, text } = hues[getAlertHue(alert)];
       const { strokeWidth, fillAlphaHex } = isImmediate ? IMMEDIATE_APPEARANCE : DEFAULT_APPEARANCE;
       const parts = getPolygonParts(polygon);
       return { id, parts, strokeColor: text, strokeWidth, fillColor: fill + fillAlphaHex };

@@ -1,7 +1,7 @@
 import { buildAlert, formatTestTime } from '@Dev/testing/alertFixtures';
 import { TEST_TIME } from '@Dev/testing/testTime';
 
-import { filterActiveAlerts, selectBannerAlert, sortAlerts } from './alertSelection';
+import { filterActiveAlerts, sortAlerts } from './alertSelection';
 
 it('excludes an alert from the instant of its expiry', () => {
   const alerts = [-1, 0, 1].map((minutes) => buildAlert({ expires: formatTestTime(minutes) }));
@@ -23,24 +23,4 @@ it('sorts by severity and then by onset, with an unknown severity last', () => {
     'later',
     'unknown',
   ]);
-});
-
-describe('selectBannerAlert', () => {
-  const watch = { ...buildAlert({ isImmediate: false }), relation: 'includes' };
-
-  it('prefers a warning to an earlier watch', () => {
-    const warning = { ...buildAlert(), relation: 'mayInclude' };
-
-    expect(selectBannerAlert([watch, warning])).toBe(warning);
-  });
-
-  it('prefers an alert for the place to a nearby one', () => {
-    expect(selectBannerAlert([{ ...buildAlert(), relation: 'nearby' }, watch])).toBe(watch);
-  });
-
-  it('returns a nearby alert when there is no other', () => {
-    const warning = { ...buildAlert(), relation: 'nearby' };
-
-    expect(selectBannerAlert([warning])).toBe(warning);
-  });
 });

@@ -1,25 +1,17 @@
-import type { Hue } from '@Constants/colors';
-import type { Alert, PlaceAlert } from '@Types/alert';
+import type { Alert } from '@Types/alert';
 
 type Severity = Alert['severity'];
 
-const SEVERITY_ORDER: Severity[] = ['Extreme', 'Severe', 'Moderate', 'Minor', 'Unknown'];
-
-const SEVERITY_HUES: Record<Severity, Hue> = {
-  Extreme: 'red',
-  Severe: 'orange',
-  Moderate: 'yellow',
-  Minor: 'blue',
-  Unknown: 'gray',
-};
+export const SEVERITY_ORDER: Severity[] = ['Extreme', 'Severe', 'Moderate', 'Minor', 'Unknown'];
 
 /** A newer server can send a value that this version does not know. */
 export function normalizeSeverity(severity: string): Severity {
   return SEVERITY_ORDER.find((knownSeverity) => knownSeverity === severity) ?? 'Unknown';
 }
 
-export function getSeverityHue(severity: string): Hue {
-  return SEVERITY_HUES[normalizeSeverity(severity)];
+/** When false, `expires` is only the expiry of the message. */
+export function hasEndTime(alert: Alert): boolean {
+  return !alert.isUntilFurtherNotice && Date.parse(alert.expires) > Date.parse(alert.onset);
 }
 
 export function isAlertActive(alert: Alert, now: number): boolean {
@@ -41,27 +33,4 @@ export function sortAlerts<Item extends Alert>(alerts: readonly Item[]): Item[] 
     (first, second) =>
       getRank(first) - getRank(second) || Date.parse(first.onset) - Date.parse(second.onset),
   );
-}
-
-/** Sorts the alerts that need immediate action first, and each group as `sortAlerts` does. */
-export function sortAlertsByUrgency(alerts: readonly Alert[]): Alert[] {
-  const sortedAlerts = sortAlerts(alerts);
-  return [
-    ...sortedAlerts.filter(({ isImmediate }) => isImmediate),
-    ...sortedAlerts.filter(({ isImmediate }) => !isImmediate),
-  ];
-}
-
-/** An urgent alert is severe or extreme, can include the place and needs immediate action. */
-export function isAlertUrgent({ relation, isImmediate, severity }: PlaceAlert): boolean {
-  return relation !== 'nearby' && isImmediate && (severity === 'Extreme' || severity === 'Severe');
-}
-
-/**
- * Returns the alert for the Dashboard banner. The sort order alone would put a watch before its
- * warning, because a watch has the same or a higher severity and an earlier onset.
- */
-export function selectBannerAlert(sortedAlerts: readonly PlaceAlert[]): PlaceAlert | undefined {
-  const localAlert = sortedAlerts.find((alert) => alert.relation !== 'nearby');
-  return sortedAlerts.find(isAlertUrgent) ?? localAlert ?? sortedAlerts[0];
 }

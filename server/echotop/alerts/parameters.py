@@ -22,6 +22,7 @@ WIND_PATTERN = re.compile(r"(\d{1,3}) ?(MPH|KT|KNOT)")
 # "2027-05-14T18:26:00-00:00...storm...247DEG...30KT...39.2,-95.1 38.9,-95.2"
 MOTION_PATTERN = re.compile(r"(.+?)\.\.\..+?\.\.\.(\d{1,3})DEG\.\.\.(\d{1,3})KT\.\.\.(.+)")
 HEADLINE_SEPARATOR = re.compile(r"\.\.\. \.\.\.")
+EVENT_NAME_PATTERN = re.compile("WARNING|WATCH|ADVISORY|ALERT|STATEMENT|IN EFFECT")
 EVENT_STATUS_PATTERN = re.compile(
     r"(WARNING|WATCH|ADVISORY) ((REMAINS |NOW |IS )?IN EFFECT|IS CANCELL?ED|(WILL|HAS) EXPIRE)"
 )
@@ -72,11 +73,13 @@ def parse_motion(parameters: Parameters) -> AlertMotion | None:
 def parse_subject(parameters: Parameters, event: str) -> str | None:
     """Return the headline for `event`. A bulletin has one for each of its events."""
     headlines = HEADLINE_SEPARATOR.split(_get_value(parameters, "NWSheadline"))
-    own_headlines = [headline for headline in headlines if event.upper() in headline.upper()]
-    free_headlines = [
-        headline for headline in headlines if not EVENT_STATUS_PATTERN.search(headline.upper())
+    candidates = [
+        # Such as "TORNADO EMERGENCY FOR ELM", which precedes the status of its warning.
+        *(text for text in headlines if not EVENT_NAME_PATTERN.search(text.upper())),
+        *(text for text in headlines if event.upper() in text.upper()),
+        *(text for text in headlines if not EVENT_STATUS_PATTERN.search(text.upper())),
     ]
-    return next(iter(own_headlines or free_headlines), "").strip(". ") or None
+    return next(iter(candidates), "").strip(". ") or None
 
 
 def has_open_end(parameters: Parameters) -> bool:

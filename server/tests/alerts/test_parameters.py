@@ -75,6 +75,12 @@ def test_unreadable_motion_does_not_drop_its_alert(values):
             "SMALL CRAFT ADVISORY IN EFFECT TODAY... ...GALE WARNING IN EFFECT FRIDAY",
             "GALE WARNING IN EFFECT FRIDAY",
         ),
+        (
+            "Tornado Warning",
+            "TORNADO EMERGENCY FOR ELM... ...A TORNADO WARNING REMAINS IN EFFECT",
+            "TORNADO EMERGENCY FOR ELM",
+        ),
+        ("Air Quality Alert", "OZONE ADVISORY FOR ELM", "OZONE ADVISORY FOR ELM"),
         ("Fire Weather Watch", "RED FLAG WARNING REMAINS IN EFFECT TODAY", None),
     ],
 )

@@ -38,7 +38,7 @@ export function AlertDetailContent({ params, place }: AlertDetailContentProps): 
   const now = useNow();
   const timeZone = usePlaceTimeZone(place);
   const timeFormat = useTimeFormat(timeZone);
-  const { alert, relation, isListed, query } = useAlertDetail(params, place);
+  const { alert, relation, isUnlisted, status, query } = useAlertDetail(params, place);
   const mapAlerts = useMemo(() => (alert ? [alert] : []), [alert]);
 
   const showAlerts = (): void => navigation.dispatch(StackActions.popTo('Alerts'));
@@ -48,7 +48,11 @@ export function AlertDetailContent({ params, place }: AlertDetailContentProps): 
       <Screen isRefreshable title={t('detail.title')}>
         <QueryContent query={query} skeletonHeights={[180, 220, 160]}>
           {() => (
-            <EmptyState icon="time-outline" hue="gray" message={t('detail.notFound')}>
+            <EmptyState
+              icon="time-outline"
+              hue="gray"
+              message={t(isUnlisted ? 'detail.notFound' : 'status.failed')}
+            >
               <Button label={t('detail.showAlerts')} onPress={showAlerts} />
             </EmptyState>
           )}
@@ -58,7 +62,8 @@ export function AlertDetailContent({ params, place }: AlertDetailContentProps): 
   }
 
   const isExpired = !isAlertActive(alert, now);
-  const isActive = isListed && !isExpired;
+  const isActive = !isUnlisted && !isExpired;
+  const placeName = timeZone === undefined ? undefined : place.name;
   const shareButton = (
     <IconButton
       icon="share-outline"
@@ -79,7 +84,16 @@ export function AlertDetailContent({ params, place }: AlertDetailContentProps): 
           <TextLink label={t('detail.showAlerts')} onPress={showAlerts} />
         </Notice>
       )}
-      <AlertSummary alert={alert} relation={relation} isActive={isActive} timeFormat={timeFormat} />
+      {isActive && status === 'failed' && (
+        <Notice icon="alert-circle" message={t('detail.unchecked')} />
+      )}
+      <AlertSummary
+        alert={alert}
+        relation={relation}
+        isActive={isActive}
+        timeFormat={timeFormat}
+        placeName={place.isCurrentLocation ? undefined : placeName}
+      />
       <AlertTextCard title={t('detail.instruction')} text={alert.instruction} />
       {isActive && (
         <AlertAreaMap
@@ -92,11 +106,7 @@ export function AlertDetailContent({ params, place }: AlertDetailContentProps): 
         <Notice icon="map-outline" hue="gray" message={t('detail.noMap')} />
       )}
       <AlertTextCard title={t('detail.description')} text={alert.description} />
-      <AlertFactsCard
-        alert={alert}
-        timeFormat={timeFormat}
-        placeName={timeZone === undefined ? undefined : place.name}
-      />
+      <AlertFactsCard alert={alert} timeFormat={timeFormat} placeName={placeName} />
       {query.data && <SourceFooter source={query.data.source} />}
     </Screen>
   );

@@ -7,6 +7,7 @@ import { Divider } from '@Components/Layout/Divider';
 import { Metric, MetricRow } from '@Components/Metric';
 import { useNow } from '@Contexts/NowContext';
 import type { Alert } from '@Types/alert';
+import { hasEndTime } from '@Utils/Alerts/alertSelection';
 import { formatDayAndTime, type TimeFormat } from '@Utils/timeFormat';
 
 import { LabeledText } from './AlertTextCard';
@@ -23,10 +24,11 @@ interface AlertFactsCardProps {
 export function AlertFactsCard({ alert, timeFormat, placeName }: AlertFactsCardProps): ReactNode {
   const { t } = useTranslation('alerts', { keyPrefix: 'detail' });
   const now = useNow();
+  const timeFields = TIME_FIELDS.filter((field) => field !== 'expires' || hasEndTime(alert));
   return (
     <Card>
       <MetricRow>
-        {TIME_FIELDS.map((field) => (
+        {timeFields.map((field) => (
           <Metric
             key={field}
             label={t(field)}

@@ -8,8 +8,9 @@ import { Card } from '@Components/Layout/Card';
 import { useNow } from '@Contexts/NowContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { Alert, AlertRelation } from '@Types/alert';
-import { formatAlertPeriod } from '@Utils/Alerts/alertFormat';
-import { getSeverityHue } from '@Utils/Alerts/alertSelection';
+import { formatAlertPeriod, formatAlertSubject, formatAlertTitle } from '@Utils/Alerts/alertFormat';
+import { hasEndTime } from '@Utils/Alerts/alertSelection';
+import { getAlertHue } from '@Utils/Alerts/alertThreat';
 import type { TimeFormat } from '@Utils/timeFormat';
 
 interface AlertSummaryProps {
@@ -17,6 +18,8 @@ interface AlertSummaryProps {
   relation: AlertRelation | undefined;
   isActive: boolean;
   timeFormat: TimeFormat;
+  /** The place whose time zone `timeFormat` uses. Undefined for the device's zone. */
+  placeName: string | undefined;
 }
 
 export function AlertSummary({
@@ -24,18 +27,35 @@ export function AlertSummary({
   relation,
   isActive,
   timeFormat,
+  placeName,
 }: AlertSummaryProps): ReactNode {
   const { t } = useTranslation('alerts');
   const now = useNow();
-  const hue = getSeverityHue(alert.severity);
+  const hue = getAlertHue(alert);
   const { tint } = useTheme().hues[hue];
+  const subject = formatAlertSubject(alert);
+
+  function formatPeriodLine(): string {
+    const period = formatAlertPeriod(alert, now, timeFormat);
+    const hasTime = hasEndTime(alert) || Date.parse(alert.onset) > now;
+    if (relation || !hasTime) return t('inEffect', { period });
+    // The text of a distant alert can state its times in another zone.
+    if (placeName === undefined) return t('inEffectDeviceTime', { period });
+    return t('inEffectPlaceTime', { period, place: placeName });
+  }
+
   return (
     <Card style={isActive && { backgroundColor: tint }}>
-      {isActive && <AlertBadges severity={alert.severity} relation={relation} />}
-      <Heading variant="title">{alert.event}</Heading>
+      {isActive && <AlertBadges alert={alert} relation={relation} />}
+      <Heading variant="title">{formatAlertTitle(alert)}</Heading>
+      {subject !== undefined && (
+        <AppText selectable variant="label">
+          {subject}
+        </AppText>
+      )}
       {isActive && (
         <AppText variant="label" color={hue}>
-          {t('inEffect', { period: formatAlertPeriod(alert, now, timeFormat) })}
+          {formatPeriodLine()}
         </AppText>
       )}
       {alert.headline !== alert.event && (

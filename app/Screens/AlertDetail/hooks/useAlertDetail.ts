@@ -1,30 +1,42 @@
 import { useState } from 'react';
 
-import { useAlertMapQuery } from '@Api/Alerts/alertsQuery';
+import { getCheckStatus, useAlertMapQuery } from '@Api/Alerts/alertsQuery';
 import type { QueryResult } from '@Api/useServerQuery';
 import { usePlaceAlerts } from '@Hooks/Alerts/usePlaceAlerts';
-import type { Alert, AlertRelation } from '@Types/alert';
+import type { Alert, AlertCheckStatus, AlertRelation } from '@Types/alert';
 import type { SourcedData } from '@Types/api';
 import type { ScreenParamList } from '@Types/navigation';
 import type { Place } from '@Types/place';
+import { formatAlertBbox } from '@Utils/Alerts/alertGeometry';
+import { roundToGridPoint } from '@Utils/Geo/grid';
 
 interface AlertDetailState {
   /** The latest known version, which stays readable after it has left the server's list. */
   alert: Alert | undefined;
+  /** Undefined for an alert outside the cell of the selected place. */
   relation: AlertRelation | undefined;
-  isListed: boolean;
+  /** A complete list for the alert's area lacks the alert. */
+  isUnlisted: boolean;
+  status: AlertCheckStatus;
   query: QueryResult<SourcedData>;
 }
 
 /** Follows an alert through its updates, each of which has a new ID. */
 export function useAlertDetail(
-  { alertId, bbox }: ScreenParamList['AlertDetail'],
-  place: Place | undefined,
+  params: ScreenParamList['AlertDetail'],
+  place: Place,
 ): AlertDetailState {
+  const gridKey = roundToGridPoint(place).key;
+  const [initialGridKey] = useState(gridKey);
+  const [latestAlert, setLatestAlert] = useState<Alert>();
+  const latestId = latestAlert?.id ?? params.alertId;
+
+  // After a place switch or a move, the place's list no longer covers the alert's area.
+  const isInitialCell = gridKey === initialGridKey;
+  const alertBbox = latestAlert && !isInitialCell ? formatAlertBbox(latestAlert) : undefined;
+  const bbox = params.bbox ?? alertBbox;
   const placeAlerts = usePlaceAlerts(place);
   const mapQuery = useAlertMapQuery(bbox ?? '', { isEnabled: bbox !== undefined });
-  const [latestAlert, setLatestAlert] = useState<Alert>();
-  const latestId = latestAlert?.id ?? alertId;
 
   function findAlert<Item extends Alert>(alerts: readonly Item[]): Item | undefined {
     return (
@@ -37,10 +49,14 @@ export function useAlertDetail(
   const listedAlert = placeAlert ?? findAlert(mapQuery.data?.alerts ?? []);
   if (listedAlert && listedAlert.id !== latestAlert?.id) setLatestAlert(listedAlert);
 
+  const query = placeAlert || bbox === undefined ? placeAlerts.query : mapQuery;
+  const isAreaQueried = isInitialCell || bbox !== undefined || placeAlert !== undefined;
+  const status = isAreaQueried ? getCheckStatus(query) : 'failed';
   return {
     alert: listedAlert ?? latestAlert,
     relation: placeAlert?.relation,
-    isListed: listedAlert !== undefined,
-    query: placeAlert || bbox === undefined ? placeAlerts.query : mapQuery,
+    isUnlisted: listedAlert === undefined && status === 'checked',
+    status,
+    query,
   };
 }

@@ -12,7 +12,7 @@ import { useNow } from '@Contexts/NowContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { PlaceAlert } from '@Types/alert';
 import { formatAlertPeriod } from '@Utils/Alerts/alertFormat';
-import { getSeverityHue } from '@Utils/Alerts/alertSelection';
+import { getAlertHue } from '@Utils/Alerts/alertThreat';
 import type { TimeFormat } from '@Utils/timeFormat';
 
 const DIVIDER_ALPHA_HEX = '40';
@@ -28,7 +28,7 @@ export function AlertBanner({ alert, timeFormat, footerLines }: AlertBannerProps
   const { t } = useTranslation('alerts');
   const styles = useStyles();
   const navigation = useNavigation();
-  const hue = getSeverityHue(alert.severity);
+  const hue = getAlertHue(alert);
   const { fill, tint } = useTheme().hues[hue];
   const period = formatAlertPeriod(alert, useNow(), timeFormat);
 

@@ -10,7 +10,8 @@ import { usePlaceAlerts } from '@Hooks/Alerts/usePlaceAlerts';
 import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import { useTimeFormat } from '@Hooks/useUnits';
-import { selectBannerAlert } from '@Utils/Alerts/alertSelection';
+import { formatPlaceAlertTitle } from '@Utils/Alerts/alertFormat';
+import { selectBannerAlert, sortAlertsByThreat } from '@Utils/Alerts/alertThreat';
 import { formatDayAndTime } from '@Utils/timeFormat';
 
 import type { DashboardCardProps } from '../cardProps';
@@ -40,9 +41,9 @@ export function AlertsCard({ place }: DashboardCardProps): ReactNode {
     );
   }
 
-  const otherEvents = alerts
+  const otherEvents = sortAlertsByThreat(alerts)
     .filter((alert) => alert !== bannerAlert)
-    .map(({ event, relation }) => (relation === 'nearby' ? t('nearbyEvent', { event }) : event));
+    .map(formatPlaceAlertTitle);
   const footerLines: string[] = [];
   if (otherEvents.length > 0) {
     footerLines.push(

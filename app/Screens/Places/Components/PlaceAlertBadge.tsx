@@ -5,7 +5,8 @@ import { Badge } from '@Components/Badge';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import { usePlaceAlerts } from '@Hooks/Alerts/usePlaceAlerts';
 import type { Place } from '@Types/place';
-import { getSeverityHue, selectBannerAlert } from '@Utils/Alerts/alertSelection';
+import { formatPlaceAlertTitle } from '@Utils/Alerts/alertFormat';
+import { getAlertHue, selectBannerAlert } from '@Utils/Alerts/alertThreat';
 
 /** Names the alert of the place's Dashboard banner, or says that there was no check. */
 export function PlaceAlertBadge({ place }: { place: Place }): ReactNode {
@@ -18,13 +19,7 @@ export function PlaceAlertBadge({ place }: { place: Place }): ReactNode {
   return (
     <WrapRow>
       {alert && (
-        <Badge
-          icon="warning"
-          hue={getSeverityHue(alert.severity)}
-          label={
-            alert.relation === 'nearby' ? t('nearbyEvent', { event: alert.event }) : alert.event
-          }
-        />
+        <Badge icon="warning" hue={getAlertHue(alert)} label={formatPlaceAlertTitle(alert)} />
       )}
       {isUnchecked && <Badge icon="alert-circle" hue="gray" label={t('unchecked')} />}
     </WrapRow>

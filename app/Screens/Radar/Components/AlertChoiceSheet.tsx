@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AlertRow } from '@Components/Alerts/AlertRow';
 import { Sheet, type SheetVisibility } from '@Components/Overlays/Sheet';
 import type { Alert } from '@Types/alert';
-import { sortAlertsByUrgency } from '@Utils/Alerts/alertSelection';
+import { sortAlertsByThreat } from '@Utils/Alerts/alertThreat';
 
 interface AlertChoiceSheetProps extends SheetVisibility {
   alerts: Alert[];
@@ -21,7 +21,7 @@ export function AlertChoiceSheet({
   const { t } = useTranslation('radar');
   return (
     <Sheet title={t('alerts.choiceTitle', { count: alerts.length })} {...visibility}>
-      {sortAlertsByUrgency(alerts).map((alert) => (
+      {sortAlertsByThreat(alerts).map((alert) => (
         <AlertRow
           key={alert.id}
           alert={alert}

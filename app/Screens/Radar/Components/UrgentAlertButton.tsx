@@ -10,7 +10,8 @@ import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { usePlaceAlerts } from '@Hooks/Alerts/usePlaceAlerts';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import type { Place } from '@Types/place';
-import { getSeverityHue, isAlertUrgent } from '@Utils/Alerts/alertSelection';
+import { formatAlertTitle } from '@Utils/Alerts/alertFormat';
+import { getAlertHue, isAlertUrgent, sortAlertsByThreat } from '@Utils/Alerts/alertThreat';
 
 /** Names a warning for `place`, whose polygon can be out of view, hidden or not yet available. */
 export function UrgentAlertButton({ place }: { place: Place }): ReactNode {
@@ -19,19 +20,20 @@ export function UrgentAlertButton({ place }: { place: Place }): ReactNode {
   const navigation = useNavigation();
   const { hues, isLargeText } = useTheme();
   const isNarrowLayout = useIsNarrowLayout();
-  const alert = usePlaceAlerts(place).alerts.find(isAlertUrgent);
+  const alert = sortAlertsByThreat(usePlaceAlerts(place).alerts).find(isAlertUrgent);
   if (!alert) return null;
+  const title = formatAlertTitle(alert);
   return (
     <Touchable
-      aria-label={`${alert.event}, ${t(`relation.${alert.relation}`)}`}
+      aria-label={`${title}, ${t(`relation.${alert.relation}`)}`}
       aria-live="polite"
       onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
-      style={[styles.button, { backgroundColor: hues[getSeverityHue(alert.severity)].fill }]}
+      style={[styles.button, { backgroundColor: hues[getAlertHue(alert)].fill }]}
     >
       <Icon name="warning" size={18} color="onFill" />
       <AppText variant={isLargeText ? 'captionStrong' : 'label'} color="onFill">
         {/* The name would wrap over most of a narrow map. */}
-        {isNarrowLayout ? t('urgent') : alert.event}
+        {isNarrowLayout ? t('urgent') : title}
       </AppText>
       <Icon name="chevron-forward" size={18} color="onFill" />
     </Touchable>
