@@ -5,5 +5,5 @@ import { Badge } from '../Badge';
 
 export function LastLocationBadge(): ReactNode {
   const { t } = useTranslation();
-  return <Badge hue="orange" icon="navigate" label={t('states.lastLocation')} />;
+  return <Badge variant="tinted" hue="orange" icon="navigate" label={t('states.lastLocation')} />;
 }

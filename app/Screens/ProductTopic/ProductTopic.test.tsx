@@ -14,6 +14,7 @@ const STORM = {
   lon: -107.2,
   movementDirDeg: 285,
   movementKt: 2.6,
+  updatedAt: '2027-05-14T15:00:00Z',
   advisory: null,
 };
 

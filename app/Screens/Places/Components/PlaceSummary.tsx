@@ -98,7 +98,7 @@ export function PlaceSummary({
           </AppText>
         )}
         {isFromLastLocation && <LastLocationBadge />}
-        {forecast && isStale && (
+        {forecast && isStale && !isFromLastLocation && (
           <Badge hue="orange" icon="time-outline" label={formatAge(forecast.fetchedAt, now)} />
         )}
       </WrapRow>
