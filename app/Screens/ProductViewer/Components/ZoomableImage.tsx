@@ -39,6 +39,10 @@ export function ZoomableImage({
   const zoomRef = useRef<ResumableZoomRefType>(null);
   const fittedSize = fitContainer(image.width / image.height, viewport);
 
+  function getScale(): number {
+    return zoomRef.current?.getState().scale ?? 1;
+  }
+
   function toggleZoom(): void {
     zoomRef.current?.zoom(isZoomed ? 1 : BUTTON_SCALE);
     setIsZoomed(!isZoomed);
@@ -46,8 +50,8 @@ export function ZoomableImage({
 
   // The library's `onSwipe` ignores a swipe that lasts longer than 175 ms.
   function handlePanEnd({ translationX }: { translationX: number }): void {
-    if (!isZoomed && Math.abs(translationX) >= MIN_SWIPE_DISTANCE)
-      onSwipe(-Math.sign(translationX));
+    if (getScale() > 1 || Math.abs(translationX) < MIN_SWIPE_DISTANCE) return;
+    onSwipe(-Math.sign(translationX));
   }
 
   return (
@@ -69,7 +73,7 @@ export function ZoomableImage({
           panMode={isZoomed ? 'clamp' : 'friction'}
           onPanEnd={handlePanEnd}
           onPinchStart={() => setIsZoomed(true)}
-          onGestureEnd={() => setIsZoomed((zoomRef.current?.getState().scale ?? 1) > 1)}
+          onGestureEnd={() => setIsZoomed(getScale() > 1)}
         >
           <View style={[fittedSize, isLoaded && styles.backing]}>
             <Image
