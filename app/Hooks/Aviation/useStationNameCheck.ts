@@ -13,7 +13,7 @@ interface StationNameCheck {
 }
 
 /** "reno" and "salt lake city" are also well-formed IDs, but their matches have other IDs. */
-function isIdList(query: string, { stations, stationIdsByCode }: StationSearch): boolean {
+function isIdList(query: string, { stations, stationIdsByCode = {} }: StationSearch): boolean {
   if (Object.keys(stationIdsByCode).length > 0) return true;
   const { stationIds } = parseStationIds(query);
   if (stations.length === 0) return stationIds.length > 0;

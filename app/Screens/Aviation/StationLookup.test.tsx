@@ -1,11 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@Constants/durations';
-import {
-  buildAviationResponse,
-  createAviationServices,
-  openAviation,
-} from '@Dev/testing/aviationServices';
+import { buildAviationResponse, openAviation } from '@Dev/testing/aviationServices';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { readStore } from '@Dev/testing/seededServices';
 import { aviationStore } from '@Stores/aviationStore';

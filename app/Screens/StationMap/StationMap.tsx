@@ -20,6 +20,7 @@ import { MapStationRow } from './Components/MapStationRow';
 import { useMapStations } from './hooks/useMapStations';
 import { useOpenMapStation } from './hooks/useOpenMapStation';
 import { useStationMarkers } from './hooks/useStationMarkers';
+import { listMarkerStations } from './markerStations';
 
 const REGIONAL_ZOOM = 7;
 
@@ -42,8 +43,9 @@ export function StationMap({ navigation, route }: ScreenProps<'StationMap'>): Re
 
   const handleMarkerPress = useCallback(
     (station: MapStation) => {
-      if (station.overlappedStations.length === 0) return openStation(station);
-      setSheetStations([station, ...station.overlappedStations]);
+      const stations = listMarkerStations(station);
+      if (stations.length === 1) return openStation(station);
+      setSheetStations(stations);
       setIsSheetOpen(true);
     },
     [openStation],

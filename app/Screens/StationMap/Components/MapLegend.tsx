@@ -16,6 +16,7 @@ import type { ApiSchemas } from '@Types/api';
 import { formatCategory } from '@Utils/Aviation/flightCategory';
 import { formatFailure } from '@Utils/requestFailure';
 
+import { listMarkerStations } from '../markerStations';
 import { CategoryDot } from './CategoryDot';
 import { HazardMark } from './HazardMark';
 
@@ -25,8 +26,7 @@ const LEGEND_ITEMS = ['VFR', 'MVFR', 'IFR', 'LIFR', 'Unknown', 'stale'] as const
 
 function getCoverage({ stations, totalCount }: StationMap): 'empty' | 'thinned' | 'complete' {
   if (totalCount === 0) return 'empty';
-  const reachableStations = stations.flatMap((station) => [station, ...station.overlappedStations]);
-  return reachableStations.length < totalCount ? 'thinned' : 'complete';
+  return stations.flatMap(listMarkerStations).length < totalCount ? 'thinned' : 'complete';
 }
 
 export function MapLegend({ query }: { query: QueryResult<StationMap> }): ReactNode {

@@ -5,6 +5,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { MapStation } from '@Types/aviation';
 
+import { listMarkerStations } from '../markerStations';
 import { buildWindBarbPath } from '../windBarb';
 import { CategoryDot } from './CategoryDot';
 import { HazardMark } from './HazardMark';
@@ -45,7 +46,7 @@ export function StationMarker({ station, isStale, hasHazard }: StationMarkerProp
   const styles = useStyles();
   const directionDeg = station.wind?.directionDeg ?? 0;
   const isBarbBelow = directionDeg > 90 && directionDeg < 270;
-  const overlappedCount = station.overlappedStations.length;
+  const overlappedCount = listMarkerStations(station).length - 1;
   const isBarbLeft = directionDeg > 180;
   return (
     <View style={styles.marker}>

@@ -10,6 +10,7 @@ import { findWorstHazard } from '@Utils/Aviation/aviationHazards';
 import { formatCategory, isObservationStale } from '@Utils/Aviation/flightCategory';
 
 import { StationMarker } from '../Components/StationMarker';
+import { listMarkerStations } from '../markerStations';
 
 export function useStationMarkers(
   stationMap: ApiSchemas['StationMap'] | undefined,
@@ -27,7 +28,7 @@ export function useStationMarkers(
     if (!stationMap) return [];
     return stationMap.stations.map((station) => {
       const { icao, lat, lon } = station;
-      const count = station.overlappedStations.length;
+      const count = listMarkerStations(station).length - 1;
       const isStale = joinedStaleIds.includes(icao);
       const hazardCode = findWorstHazard(station.weatherCodes);
       const label = t(hazardCode ? 'map.hazardMarker' : 'map.marker', {
