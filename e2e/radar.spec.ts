@@ -55,9 +55,10 @@ test('a small phone has the color scale only in the legend sheet', async ({ app,
   await expect(colorScale).toBeVisible();
 });
 
-test('failed tiles show a link that switches the source', async ({ app, page }) => {
-  await app.injectApiFault({ mode: 'error', pathPrefix: '/imagery/tiles/ncep' });
-  await openRadar(app);
+test('a failed layer shows a link that switches the source', async ({ app, page }) => {
+  await app.injectApiFault({ mode: 'error', pathPrefix: '/imagery/layers/ncep' });
+  await app.launchApp();
+  await app.pressControl('Radar', 'tab');
   await expect(app.getText('Layer unavailable from provider').last()).toBeVisible();
   const tileResponse = page.waitForResponse('**/imagery/tiles/iem-*/**');
 
@@ -67,14 +68,13 @@ test('failed tiles show a link that switches the source', async ({ app, page }) 
   await expect(app.getText('Iowa Mesonet · Unofficial view').last()).toBeVisible();
 });
 
-test('a failed older frame is reported and drawn as a placeholder', async ({ app, page }) => {
+test('a failed older frame is reported and not mounted', async ({ app, page }) => {
   await invalidateOldestFrame(page);
-  const tileResponse = page.waitForResponse(/20000101T000000Z.*placeholder/);
 
   await openRadar(app);
 
-  await expect(app.getText('Layer unavailable from provider')).toBeVisible();
-  expect(await (await tileResponse).headerValue('Content-Type')).toBe('image/png');
+  await expect(app.getText(/^Some images didn’t load/)).toBeVisible();
+  await expect(page.locator('img[src*="20000101T000000Z"]')).toHaveCount(0);
 });
 
 test('a tap on overlapping polygons opens the selected alert', async ({ app, page }) => {

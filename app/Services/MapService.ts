@@ -1,7 +1,7 @@
 import type { ComponentType, ReactNode, Ref } from 'react';
 
 import type { MapPalette } from '@Constants/mapStyles';
-import type { MapBounds, MapCamera, PolygonRings } from '@Types/map';
+import type { CenteredCamera, MapBounds, MapCamera, MapInsets, PolygonRings } from '@Types/map';
 import type { Coordinates } from '@Types/place';
 
 export interface TileOverlay {
@@ -36,12 +36,13 @@ export interface MapHandle {
 
 export interface MapViewProps {
   ref: Ref<MapHandle>;
+  /** Read only on mount. */
   initialCamera: MapCamera;
   palette: MapPalette;
   isInteractive: boolean;
   isAnimated: boolean;
-  /** The heights that controls cover. The center and the Google logo stay between them. */
-  insets: { top: number; bottom: number };
+  /** The center and the Google logo stay between the insets. */
+  insets: MapInsets;
   tileOverlays: readonly TileOverlay[];
   /** Drawn above the tiles, the last one on top. */
   polygons: readonly MapPolygon[];
@@ -50,8 +51,12 @@ export interface MapViewProps {
   onLongPress?: (coordinates: Coordinates) => void;
   /** Called when the map is ready and after each movement. */
   onRegionChange?: (bounds: MapBounds) => void;
+  /** Called after `onRegionChange`. */
+  onCameraChange?: (camera: CenteredCamera) => void;
 }
 
 export interface MapService {
   MapView: ComponentType<MapViewProps>;
+  /** False if `MapView` must be unmounted while its screen is not focused. */
+  canStayMounted: boolean;
 }

@@ -2,9 +2,18 @@ import type { ApiSchemas } from './api';
 
 export type ImageryLayer = ApiSchemas['ImageryLayer'];
 export type ImageryFrames = ApiSchemas['ImageryFrames'];
-export type ImageryFrame = ApiSchemas['ImageryFrame'];
+export type ImageryReadiness = ApiSchemas['ImageryReadiness'];
+export type FrameState = ApiSchemas['FrameReadiness']['state'];
 export type ImageryProduct = ImageryLayer['product'];
 export type LayerKind = ImageryLayer['kind'];
+
+export interface MapFrame {
+  time: string;
+  /** For the visible map area. Only a `ready` frame is drawn. */
+  state: FrameState;
+  /** An absolute URL with `{z}`, `{x}` and `{y}`. */
+  urlTemplate: string;
+}
 
 export interface LayerChoice {
   product: ImageryProduct;

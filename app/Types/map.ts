@@ -18,8 +18,23 @@ export type MapCamera = CenteredCamera | { bounds: MapBounds };
 /** GeoJSON Polygon coordinates: the outer ring, then the holes, as [longitude, latitude] pairs. */
 export type PolygonRings = readonly (readonly (readonly number[])[])[];
 
+/** The heights that controls cover, in points. */
+export interface MapInsets {
+  top: number;
+  bottom: number;
+}
+
+/** A rectangle of XYZ tiles. `x` and `y` index its northwestern tile. */
+export interface TileRange {
+  z: number;
+  x: number;
+  y: number;
+  columnCount: number;
+  rowCount: number;
+}
+
 export interface MapViewport {
   bounds: MapBounds;
-  /** The level of the tiles that the map loads. */
-  zoom: number;
+  /** Undefined until the map reports it. */
+  tileRange: TileRange | undefined;
 }

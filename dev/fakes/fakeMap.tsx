@@ -25,7 +25,10 @@ export function createFakeMap(): FakeMap {
   function FakeMapView({ ref, ...props }: MapViewProps): ReactNode {
     const mapId = useId();
     const [camera, moveCamera] = useState(props.initialCamera);
-    const reportRegion = useEffectEvent(() => props.onRegionChange?.(estimateCameraBounds(camera)));
+    const reportRegion = useEffectEvent(() => {
+      props.onRegionChange?.(estimateCameraBounds(camera));
+      if ('center' in camera) props.onCameraChange?.(camera);
+    });
 
     useImperativeHandle(ref, () => ({ moveCamera }));
     useEffect(
@@ -53,6 +56,7 @@ export function createFakeMap(): FakeMap {
 
   return {
     MapView: FakeMapView,
+    canStayMounted: false,
     getLatestMap: () => {
       const latestMap = [...mountedMaps.values()].pop();
       if (!latestMap) throw new Error('No MapView is mounted');

@@ -1,5 +1,5 @@
 import type { FakeServices } from '@Dev/fakes/createFakeServices';
-import type { ImageryFrames, ImageryLayer } from '@Types/imagery';
+import type { FrameState, ImageryFrames, ImageryLayer } from '@Types/imagery';
 
 import { formatTestTime } from './alertFixtures';
 
@@ -47,16 +47,26 @@ export const IMAGERY_LAYERS = [
 export function buildFrames(layerId: string, newestOffsetMinutes = -2): ImageryFrames {
   const frames = Array.from({ length: 12 }, (_, index) => {
     const time = formatTestTime(newestOffsetMinutes - 5 * (11 - index));
-    // The index is in the query, so that one stub answers every tile of the layer.
     return { id: time, time, tileUrlTemplate: `/tiles/${layerId}?time=${time}&index={z}/{x}/{y}` };
   });
   return { source: 'NOAA MRMS', fetchedAt: new Date().toISOString(), frames };
 }
 
-export function stubImagery({ http }: FakeServices): void {
-  http.stubRoute('/imagery/layers', () => ({ layers: IMAGERY_LAYERS }));
+/** `getState` receives the frame's index in the request, where 0 is the newest frame. */
+export function stubReadiness(
+  { http }: FakeServices,
+  getState: (frameIndex: number) => FrameState,
+  layerId = 'conus',
+): void {
+  http.stubRoute(`/imagery/layers/${layerId}/readiness`, (url) => ({
+    frames: url.searchParams.getAll('frameId').map((id, index) => ({ id, state: getState(index) })),
+  }));
+}
+
+export function stubImagery(services: FakeServices): void {
+  services.http.stubRoute('/imagery/layers', () => ({ layers: IMAGERY_LAYERS }));
   for (const { id } of IMAGERY_LAYERS) {
-    http.stubRoute(`/imagery/layers/${id}/frames`, () => buildFrames(id));
-    http.stubRoute(`/tiles/${id}`, () => new Response('PNG'));
+    services.http.stubRoute(`/imagery/layers/${id}/frames`, () => buildFrames(id));
+    stubReadiness(services, () => 'ready', id);
   }
 }

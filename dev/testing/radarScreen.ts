@@ -1,10 +1,12 @@
 import type { FakeServices } from '@Dev/fakes/createFakeServices';
+import { Radar } from '@Screens/Radar/Radar';
 import type { PlaceRecord } from '@Stores/placesStore';
 
 import { buildAlertsResponse } from './alertFixtures';
 import { stubImagery } from './imageryFixtures';
 import { advanceTime, pressControl, REQUEST_CHAIN_DURATION_MS } from './interactions';
 import { renderApp } from './renderApp';
+import { renderScreen } from './renderScreen';
 import { createSeededServices } from './seededServices';
 
 /** A device whose server answers for imagery and has no alerts. */
@@ -15,6 +17,14 @@ export function createRadarServices(records?: PlaceRecord[]): FakeServices {
   return services;
 }
 
+export async function renderRadar(services = createRadarServices()): Promise<FakeServices> {
+  await renderScreen({ Radar }, { services, isTab: true });
+  // The readiness request follows the layer and frame requests.
+  await advanceTime(REQUEST_CHAIN_DURATION_MS);
+  return services;
+}
+
+/** Renders the whole app, for tests that navigate away from the Radar. */
 export async function openRadar(services = createRadarServices()): Promise<FakeServices> {
   await renderApp(services);
   await pressControl('Radar', 'tab');

@@ -1,12 +1,15 @@
-import { ApiError } from '@Api/Client/client';
 import { isWithinMaxAge } from '@Api/Client/serverQuery';
 import { type QueryResult, useServerQuery } from '@Api/useServerQuery';
 import { HOUR_MS, MINUTE_MS } from '@Constants/durations';
-import { useServices } from '@Contexts/ServicesContext';
 import type { ApiSchemas } from '@Types/api';
-import type { ImageryFrames } from '@Types/imagery';
+import type { ImageryFrames, ImageryReadiness } from '@Types/imagery';
+import type { TileRange } from '@Types/map';
 
 const FRAMES_MAX_AGE_MS = 5 * MINUTE_MS;
+// The server starts tile loads only during a readiness request.
+const LOADING_POLL_INTERVAL_MS = 250;
+const FAILED_POLL_INTERVAL_MS = 4000;
+const EMPTY_TILE_RANGE = { z: 0, x: 0, y: 0, columnCount: 0, rowCount: 0 };
 
 type ImageryLayers = ApiSchemas['ImageryLayers'];
 
@@ -36,25 +39,30 @@ export function useImageryFramesQuery(layerId: string | undefined): QueryResult<
   );
 }
 
-/** Fails with the first of `tilePaths` that fails. Google Maps has no event for a failed tile. */
-export function useTileProbeQuery(tilePaths: string[]): QueryResult<true> {
-  const { http } = useServices();
+function getReadinessPollIntervalMs({ frames }: ImageryReadiness): number | undefined {
+  if (frames.some(({ state }) => state === 'loading')) return LOADING_POLL_INTERVAL_MS;
+  return frames.every(({ state }) => state === 'ready') ? undefined : FAILED_POLL_INTERVAL_MS;
+}
 
-  async function fetchTile(path: string, signal: AbortSignal): Promise<void> {
-    const response = await http.fetch(new Request(http.baseUrl + path, { signal }));
-    if (!response.ok) throw new ApiError(response.status, undefined);
-  }
-
-  return useServerQuery<true>(
+/** Google Maps has no tile events. The server loads the frames in the order of `frameIds`. */
+export function useImageryReadinessQuery(
+  layerId: string | undefined,
+  frameIds: string[],
+  tileRange: TileRange | undefined,
+): QueryResult<ImageryReadiness> {
+  const params = {
+    path: { layerId: layerId ?? '' },
+    query: { ...(tileRange ?? EMPTY_TILE_RANGE), frameId: frameIds },
+  };
+  return useServerQuery<ImageryReadiness>(
     {
-      identity: { resource: 'tileProbe', version: 1, tilePaths },
-      request: async (_client, signal) => {
-        await Promise.all(tilePaths.map((path) => fetchTile(path, signal)));
-        return { data: true, response: new Response() };
-      },
+      identity: { resource: 'imageryReadiness', version: 1, ...params },
+      request: (client, signal) =>
+        client.GET('/imagery/layers/{layerId}/readiness', { params, signal }),
       // A tile never changes.
       isFresh: () => true,
+      pollIntervalMs: getReadinessPollIntervalMs,
     },
-    { isEnabled: tilePaths.length > 0 },
+    { isEnabled: tileRange !== undefined && frameIds.length > 0 },
   );
 }

@@ -1,28 +1,35 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   type ReactNode,
   type Ref,
   useEffect,
+  useEffectEvent,
   useImperativeHandle,
   useMemo,
   useRef,
   useState,
 } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  type StyleProp,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { MAP_PALETTES, type MapPalette } from '@Constants/mapStyles';
 import { useServices } from '@Contexts/ServicesContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { MapHandle, MapMarker, MapViewProps } from '@Services/MapService';
-import type { MapCamera } from '@Types/map';
+import type { MapCamera, TileRange } from '@Types/map';
 import type { Coordinates, Place } from '@Types/place';
 import { isPointInPolygon } from '@Utils/Geo/pointInPolygon';
-import { padBounds } from '@Utils/Map/mapBounds';
+import { computeTileRange, NO_INSETS } from '@Utils/Map/mapTiles';
 import type { Theme } from '@Utils/theme';
 
 import { PlaceDot } from './PlaceDot';
+import { useMapCamera } from './useMapCamera';
 
-const FIT_MARGIN_FRACTION = 0.15;
-const NO_INSETS = { top: 0, bottom: 0 };
 const NO_ITEMS: readonly never[] = [];
 const PLACE_DOT = <PlaceDot />;
 
@@ -33,7 +40,7 @@ export interface AppMapHandle {
 
 type ForwardedProps = Omit<
   MapViewProps,
-  'ref' | 'initialCamera' | 'palette' | 'isAnimated' | 'onPress'
+  'ref' | 'initialCamera' | 'palette' | 'isAnimated' | 'onPress' | 'onCameraChange'
 >;
 
 interface AppMapProps extends Partial<ForwardedProps> {
@@ -46,6 +53,8 @@ interface AppMapProps extends Partial<ForwardedProps> {
   place?: Pick<Place, 'name' | 'lat' | 'lon'>;
   /** Receives the ID of every polygon under the tap, in the order of `polygons`. */
   onPolygonsPress?: (polygonIds: string[]) => void;
+  /** Receives the tiles that each overlay loads, initially and whenever they change. */
+  onTileRangeChange?: (tileRange: TileRange) => void;
   /** Must give the map a size. */
   style: StyleProp<ViewStyle>;
 }
@@ -55,16 +64,13 @@ function selectPalette({ isDark, isHighContrast }: Theme): MapPalette {
   return MAP_PALETTES[isDark ? 'dark' : 'light'];
 }
 
-function addFitMargin(camera: MapCamera): MapCamera {
-  return 'bounds' in camera ? { bounds: padBounds(camera.bounds, FIT_MARGIN_FRACTION) } : camera;
-}
-
 export function AppMap({
   ref,
   label,
   camera,
   place,
   onPolygonsPress,
+  onTileRangeChange,
   style,
   isInteractive = true,
   insets = NO_INSETS,
@@ -73,22 +79,27 @@ export function AppMap({
   markers = NO_ITEMS,
   ...callbacks
 }: AppMapProps): ReactNode {
-  const { MapView } = useServices().map;
+  const { MapView, canStayMounted } = useServices().map;
+  const isMounted = useIsFocused() || canStayMounted;
   const theme = useTheme();
   const palette = selectPalette(theme);
   const mapRef = useRef<MapHandle>(null);
-  const [initialCamera] = useState(() => addFitMargin(camera));
-  const appliedCameraRef = useRef(camera);
+  const { currentCamera, handleCameraChange, resetCamera } = useMapCamera(mapRef, camera);
+  useImperativeHandle(ref, () => ({ resetCamera }));
 
-  useEffect(() => {
-    if (JSON.stringify(camera) === JSON.stringify(appliedCameraRef.current)) return;
-    appliedCameraRef.current = camera;
-    mapRef.current?.moveCamera(addFitMargin(camera));
-  }, [camera]);
+  const windowSize = useWindowDimensions();
+  const [size, setSize] = useState<{ width: number; height: number }>(windowSize);
+  const tileRange = 'center' in currentCamera && computeTileRange(currentCamera, size, insets);
+  const tileRangeKey = JSON.stringify(tileRange);
+  const reportTileRange = useEffectEvent(() => {
+    if (tileRange) onTileRangeChange?.(tileRange);
+  });
+  useEffect(() => reportTileRange(), [tileRangeKey]);
 
-  useImperativeHandle(ref, () => ({
-    resetCamera: () => mapRef.current?.moveCamera(addFitMargin(camera)),
-  }));
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden screen reports a width of 0.
+    if (layout.width > 0) setSize(layout);
+  }
 
   const allMarkers = useMemo((): readonly MapMarker[] => {
     if (!place) return markers;
@@ -109,25 +120,29 @@ export function AppMap({
       role={isInteractive ? 'group' : 'img'}
       accessible={!isInteractive}
       aria-label={label}
+      onLayout={handleLayout}
       style={[{ overflow: 'hidden', backgroundColor: palette.land }, style]}
     >
       <View
         aria-hidden={!isInteractive}
         style={{ flex: 1, pointerEvents: isInteractive ? 'auto' : 'none' }}
       >
-        <MapView
-          ref={mapRef}
-          initialCamera={initialCamera}
-          palette={palette}
-          isInteractive={isInteractive}
-          isAnimated={isInteractive && !theme.isMotionReduced}
-          insets={insets}
-          tileOverlays={tileOverlays}
-          polygons={polygons}
-          markers={allMarkers}
-          onPress={handlePress}
-          {...callbacks}
-        />
+        {isMounted && (
+          <MapView
+            ref={mapRef}
+            initialCamera={currentCamera}
+            palette={palette}
+            isInteractive={isInteractive}
+            isAnimated={isInteractive && !theme.isMotionReduced}
+            insets={insets}
+            tileOverlays={tileOverlays}
+            polygons={polygons}
+            markers={allMarkers}
+            onPress={handlePress}
+            onCameraChange={isInteractive ? handleCameraChange : undefined}
+            {...callbacks}
+          />
+        )}
       </View>
     </View>
   );

@@ -4,17 +4,18 @@ import { ApiError } from '@Api/Client/client';
 import {
   useImageryFramesQuery,
   useImageryLayersQuery,
-  useTileProbeQuery,
+  useImageryReadinessQuery,
 } from '@Api/Radar/imageryQuery';
 import type { QueryResult } from '@Api/useServerQuery';
 import { MINUTE_MS } from '@Constants/durations';
 import { useNow } from '@Contexts/NowContext';
 import { useServices } from '@Contexts/ServicesContext';
-import type { ImageryFrame, ImageryFrames, LayerChoice } from '@Types/imagery';
+import type { ImageryFrames, LayerChoice, MapFrame } from '@Types/imagery';
 import type { MapViewport } from '@Types/map';
 import { getBoundsCenter } from '@Utils/Map/mapBounds';
-import { listTileUrls } from '@Utils/Map/mapTiles';
 import { type LayerSelection, selectLayer } from '@Utils/Radar/layerSelection';
+
+import { useFrameStates } from './useFrameStates';
 
 /** An empty map means dry weather only when the status is `ready`. */
 export type ImageryStatus =
@@ -24,15 +25,15 @@ export interface Imagery extends LayerSelection {
   status: ImageryStatus;
   framesQuery: QueryResult<ImageryFrames>;
   /** The oldest first. */
-  frames: ImageryFrame[];
-  getUrlTemplate: (frame: ImageryFrame) => string;
+  frames: MapFrame[];
   retryRequests: () => void;
 }
 
 interface ImageryState extends LayerSelection {
   layersQuery: QueryResult<unknown>;
   framesQuery: QueryResult<ImageryFrames>;
-  probeQuery: QueryResult<true>;
+  readinessQuery: QueryResult<unknown>;
+  frames: MapFrame[];
 }
 
 function getMissingDataStatus(query: QueryResult<unknown>): ImageryStatus {
@@ -40,36 +41,28 @@ function getMissingDataStatus(query: QueryResult<unknown>): ImageryStatus {
 }
 
 function getStatus(state: ImageryState, now: number): ImageryStatus {
-  const { layer, layersQuery, framesQuery, probeQuery } = state;
+  const { layer, layersQuery, framesQuery, readinessQuery, frames } = state;
   if (!layersQuery.data) return getMissingDataStatus(layersQuery);
   if (!layer) return 'unavailable';
   if (!state.isInCoverage) return 'outsideCoverage';
-  if ([framesQuery, probeQuery].some(({ error }) => error instanceof ApiError))
+  if ([framesQuery, readinessQuery].some(({ error }) => error instanceof ApiError))
     return 'unavailable';
-  const newestFrame = framesQuery.data?.frames.at(-1);
+  const newestFrame = frames.at(-1);
   if (!newestFrame) return getMissingDataStatus(framesQuery);
-  if (framesQuery.isOffline || probeQuery.error) return 'offline';
-  if (!probeQuery.data) return 'loading';
-  const ageMs = now - Date.parse(newestFrame.time);
-  return ageMs > layer.maxDelayMinutes * MINUTE_MS ? 'delayed' : 'ready';
+  if (framesQuery.isOffline || readinessQuery.error) return 'offline';
+  if (frames.some((frame) => frame.state === 'failed')) return 'unavailable';
+  if (now - Date.parse(newestFrame.time) > layer.maxDelayMinutes * MINUTE_MS) return 'delayed';
+  const isComplete = readinessQuery.data && frames.every((frame) => frame.state === 'ready');
+  return isComplete ? 'ready' : 'loading';
 }
 
-/** Returns every visible tile of the newest frame and the center tile of each older frame. */
-function listProbePaths(frames: ImageryFrame[], viewport: MapViewport): string[] {
-  const { lat, lon } = getBoundsCenter(viewport.bounds);
-  const center = { ...viewport, bounds: { west: lon, south: lat, east: lon, north: lat } };
-  return frames
-    .toReversed()
-    .flatMap((frame, index) =>
-      listTileUrls(frame.tileUrlTemplate, index === 0 ? viewport : center),
-    );
-}
-
-function useRecoveryCount(status: ImageryStatus): number {
+/** Counts the outages that have ended. During one, a mounted overlay can lose tiles unnoticed. */
+function useRecoveryCount(queries: QueryResult<unknown>[]): number {
   const [{ hasFailed, count }, setState] = useState({ hasFailed: false, count: 0 });
-  if (!hasFailed && (status === 'unavailable' || status === 'offline')) {
+  const isOffline = queries.some((query) => query.isOffline);
+  if (isOffline && !hasFailed) {
     setState({ hasFailed: true, count });
-  } else if (hasFailed && (status === 'ready' || status === 'delayed')) {
+  } else if (!isOffline && hasFailed && queries.every(({ data }) => data)) {
     setState({ hasFailed: false, count: count + 1 });
   }
   return count;
@@ -85,24 +78,32 @@ export function useImagery(
   const layersQuery = useImageryLayersQuery();
   const center = getBoundsCenter(viewport.bounds);
   const selection = selectLayer(layersQuery.data?.layers ?? [], choice, center);
-  const framesQuery = useImageryFramesQuery(selection.layer?.id);
-  const frames = framesQuery.data?.frames.slice(-maxFrameCount) ?? [];
-  const probeQuery = useTileProbeQuery(listProbePaths(frames, viewport));
-  const status = getStatus({ ...selection, layersQuery, framesQuery, probeQuery }, useNow());
-  const recoveryCount = useRecoveryCount(status);
+  const view = { layerId: selection.layer?.id, tileRange: viewport.tileRange };
+  const framesQuery = useImageryFramesQuery(view.layerId);
+  const listedFrames = framesQuery.data?.frames.slice(-maxFrameCount) ?? [];
+  const frameIds = listedFrames.map(({ id }) => id).reverse();
+  const readinessQuery = useImageryReadinessQuery(view.layerId, frameIds, view.tileRange);
+  const frameStates = useFrameStates(view, readinessQuery.data);
+  const recoveryCount = useRecoveryCount([framesQuery, readinessQuery]);
   // A map view does not request a tile again until its URL changes.
   const tileQuery = `?placeholder=true&reload=${recoveryCount}`;
+  const frames = listedFrames.map(({ id, time, tileUrlTemplate }) => ({
+    time,
+    state: frameStates[id] ?? 'loading',
+    urlTemplate: http.baseUrl + tileUrlTemplate + tileQuery,
+  }));
+  const state = { ...selection, layersQuery, framesQuery, readinessQuery, frames };
+  const status = getStatus(state, useNow());
 
   return {
     ...selection,
     status,
     framesQuery,
     frames,
-    getUrlTemplate: (frame) => http.baseUrl + frame.tileUrlTemplate + tileQuery,
     retryRequests: () => {
       void layersQuery.refetch();
       if (selection.layer) void framesQuery.refetch();
-      if (frames.length > 0) void probeQuery.refetch();
+      if (frames.length > 0) void readinessQuery.refetch();
     },
   };
 }

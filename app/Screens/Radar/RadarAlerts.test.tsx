@@ -61,7 +61,7 @@ describe('Radar alert polygons', () => {
     expect(services.map.getLatestMap().camera).toEqual(expectedCamera);
   });
 
-  it('offers a choice where polygons overlap', async () => {
+  it('opens AlertChoiceSheet when a press hits two polygons', async () => {
     const services = await openRadarWithAlerts();
 
     await act(() => services.map.getLatestMap().onPress({ lat: 39.1, lon: -94.6 }));

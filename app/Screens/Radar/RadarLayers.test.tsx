@@ -1,10 +1,15 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@Constants/durations';
 import { advanceTime, pressControl, REQUEST_CHAIN_DURATION_MS } from '@Dev/testing/interactions';
 import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
-import { createRadarServices, getVisibleTileUrls, openRadar } from '@Dev/testing/radarScreen';
-import { restartApp } from '@Dev/testing/renderApp';
+import {
+  createRadarServices,
+  getVisibleTileUrls,
+  openRadar,
+  renderRadar,
+} from '@Dev/testing/radarScreen';
+import { getRequestedRoute, restartScreen } from '@Dev/testing/renderScreen';
 import { CURRENT_LOCATION_ID } from '@Stores/placesStore';
 
 const ANCHORAGE_CAMERA = { center: { lat: 61.2, lon: -149.9 }, zoom: 7 };
@@ -12,14 +17,14 @@ const GRID_POINT_CAMERA = { center: { lat: 39.1, lon: -94.6 }, zoom: 7 };
 
 describe('Radar layers', () => {
   it('centers on the grid point and marks the exact position', async () => {
-    const map = (await openRadar()).map.getLatestMap();
+    const map = (await renderRadar()).map.getLatestMap();
 
     expect(map.camera).toEqual(GRID_POINT_CAMERA);
     expect(map.markers[0].coordinates).toEqual({ lat: 39.0997, lon: -94.5786 });
   });
 
   it('returns to the grid point after the map was moved', async () => {
-    const services = await openRadar();
+    const services = await renderRadar();
     await act(() => services.map.getLatestMap().moveCamera(ANCHORAGE_CAMERA));
 
     await pressControl('Center on my place');
@@ -42,7 +47,7 @@ describe('Radar layers', () => {
   });
 
   it('changes to the layer of the area that the map moves to', async () => {
-    const services = await openRadar();
+    const services = await renderRadar();
 
     await act(() => services.map.getLatestMap().moveCamera(ANCHORAGE_CAMERA));
     await advanceTime(REQUEST_CHAIN_DURATION_MS);
@@ -54,19 +59,17 @@ describe('Radar layers', () => {
     ['Echo tops', '/tiles/tops'],
     ['Iowa Mesonet', '/tiles/iem'],
   ])('keeps the choice of %s after a restart', async (option, expectedPath) => {
-    const services = await openRadar();
+    const services = await renderRadar();
     await pressControl(/change layer/);
     await pressControl(new RegExp(option), 'radio');
 
-    await restartApp(services);
-    await pressControl('Radar', 'tab');
-    await advanceTime(REQUEST_CHAIN_DURATION_MS);
+    await restartScreen();
 
     expect(getVisibleTileUrls(services)).toEqual([expect.stringContaining(expectedPath)]);
   });
 
   it('names the source and shows the values of the legend', async () => {
-    await openRadar();
+    await renderRadar();
     expect(screen.getByText('NOAA MRMS · Unofficial view')).toBeOnTheScreen();
 
     await pressControl('Legend');
@@ -75,11 +78,11 @@ describe('Radar layers', () => {
   });
 
   it('opens the station map from the picker', async () => {
-    const services = await openRadar();
+    await renderRadar();
 
     await pressControl(/change layer/);
     await pressControl(/Airport conditions/);
 
-    await waitFor(() => expect(services.http.getRequestUrls('/aviation/map')).not.toEqual([]));
+    expect(getRequestedRoute().name).toBe('StationMap');
   });
 });

@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { MINUTE_MS } from '@Constants/durations';
 import { buildFrames } from '@Dev/testing/imageryFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
-import { createRadarServices, getVisibleTileUrls, openRadar } from '@Dev/testing/radarScreen';
+import { createRadarServices, getVisibleTileUrls, renderRadar } from '@Dev/testing/radarScreen';
 import { seedStore } from '@Dev/testing/seededServices';
 import { settingsStore } from '@Stores/settingsStore';
 
@@ -17,7 +17,7 @@ const getMountedUrls = (services) =>
 
 describe('Radar loop', () => {
   it('mounts every frame and shows the newest with its time and age', async () => {
-    const services = await openRadar();
+    const services = await renderRadar();
 
     expect(getMountedUrls(services)).toHaveLength(12);
     expect(getVisibleTileUrls(services)).toEqual([expect.stringContaining('T18:39')]);
@@ -25,7 +25,7 @@ describe('Radar loop', () => {
   });
 
   it('stays longer on the newest frame, then restarts at the oldest', async () => {
-    await openRadar();
+    await renderRadar();
 
     await advanceTime(2 * FRAME_DURATION_MS);
     expect(getFrameTime()).toHaveTextContent(/1:39 PM/);
@@ -34,7 +34,7 @@ describe('Radar loop', () => {
   });
 
   it('keeps the same overlays when the frame changes', async () => {
-    const services = await openRadar();
+    const services = await renderRadar();
     const expectedUrls = getMountedUrls(services);
 
     await pressControl('Previous frame');
@@ -44,7 +44,7 @@ describe('Radar loop', () => {
   });
 
   it('pauses and wraps around on a step past the newest frame', async () => {
-    await openRadar();
+    await renderRadar();
 
     await pressControl('Next frame');
     await advanceTime(NEWEST_FRAME_DURATION_MS);
@@ -53,7 +53,7 @@ describe('Radar loop', () => {
   });
 
   it('halves the frame duration at double speed', async () => {
-    await openRadar();
+    await renderRadar();
     await pressControl('Next frame');
     await pressControl(/Speed 1×/);
 
@@ -64,7 +64,7 @@ describe('Radar loop', () => {
   });
 
   it('selects the frame under a drag on the scrubber', async () => {
-    await openRadar();
+    await renderRadar();
     await fireEvent(screen.getByLabelText('Frame'), 'layout', {
       nativeEvent: { layout: { width: 240 } },
     });
@@ -77,7 +77,7 @@ describe('Radar loop', () => {
   });
 
   it('steps with the screen reader actions of the scrubber', async () => {
-    await openRadar();
+    await renderRadar();
 
     await fireEvent(screen.getByLabelText('Frame'), 'accessibilityAction', {
       nativeEvent: { actionName: 'decrement' },
@@ -89,7 +89,7 @@ describe('Radar loop', () => {
   });
 
   it('stops in the background and resumes in the foreground', async () => {
-    const services = await openRadar();
+    const services = await renderRadar();
 
     await act(() => services.system.setForeground(false));
     await advanceTime(2 * NEWEST_FRAME_DURATION_MS);
@@ -102,7 +102,7 @@ describe('Radar loop', () => {
   it('starts paused with reduced motion and follows a new frame', async () => {
     const services = createRadarServices();
     seedStore(services, settingsStore, { reduceMotion: true });
-    await openRadar(services);
+    await renderRadar(services);
 
     services.http.stubRoute('/imagery/layers/conus/frames', () => buildFrames('conus', 0));
     await advanceTime(MINUTE_MS + 1000);
@@ -111,7 +111,7 @@ describe('Radar loop', () => {
   });
 
   it('keeps a paused earlier frame when the list shifts', async () => {
-    const services = await openRadar();
+    const services = await renderRadar();
     await pressControl('Previous frame');
 
     services.http.stubRoute('/imagery/layers/conus/frames', () => buildFrames('conus', 3));

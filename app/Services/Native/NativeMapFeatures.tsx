@@ -53,9 +53,10 @@ export function NativeMarker({ marker, onMapPress }: NativeMarkerProps): ReactNo
     <Marker
       coordinate={convertToLatLng(coordinates)}
       anchor={CENTER_ANCHOR}
-      accessibilityLabel={marker.label}
       tracksViewChanges={drawnContent !== content}
-      // A marker always consumes its tap, which would hide the polygon beneath it.
+      // iOS would center the map on a tapped marker. The tap reaches the map instead.
+      tappable={false}
+      // On Android, a marker always consumes its tap, which would hide the polygon beneath it.
       onPress={() => (marker.onPress ? marker.onPress() : onMapPress?.(coordinates))}
     >
       <View collapsable={false}>{content}</View>

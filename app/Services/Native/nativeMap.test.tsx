@@ -1,37 +1,16 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { MAP_PALETTES } from '@Constants/mapStyles';
+import { nativeCalls } from '@Dev/fakes/fakeReactNativeMaps';
 
 import { convertToBounds } from './mapConversions';
 import { createNativeMap } from './nativeMap';
 
-const mockSetCamera = jest.fn();
-const mockMountTile = jest.fn();
-const mockMountPolygon = jest.fn();
-
-jest.mock('react-native-maps', () => {
-  const { useEffect, useImperativeHandle } = jest.requireActual('react');
-  const { View } = jest.requireActual('react-native');
-  return {
-    __esModule: true,
-    default: function MapView({ ref, ...props }) {
-      useImperativeHandle(ref, () => ({ setCamera: mockSetCamera }));
-      return <View testID="google-map" {...props} />;
-    },
-    Polygon: function Polygon() {
-      useEffect(() => void mockMountPolygon(), []);
-      return null;
-    },
-    UrlTile: function UrlTile(props) {
-      useEffect(() => void mockMountTile(), []);
-      return <View testID={props.urlTemplate} {...props} />;
-    },
-  };
-});
+jest.mock('react-native-maps', () => jest.requireActual('@Dev/fakes/fakeReactNativeMaps'));
 
 const { MapView } = createNativeMap();
 
-function buildMap(opacitiesByUrl, polygonIds = []) {
+function buildMap(opacitiesByUrl, polygonIds = [], markers = []) {
   const tileOverlays = Object.entries(opacitiesByUrl).map(([urlTemplate, opacity]) => ({
     urlTemplate,
     opacity,
@@ -43,29 +22,80 @@ function buildMap(opacitiesByUrl, polygonIds = []) {
       insets={{ top: 100, bottom: 200 }}
       tileOverlays={tileOverlays}
       polygons={polygonIds.map((id) => ({ id, parts: [[]] }))}
-      markers={[]}
+      markers={markers}
+      isInteractive
     />
   );
 }
 
+// At zoom 7, 0.1° of longitude is 9 points.
+function buildMarker(label, lon) {
+  return { id: label, label, coordinates: { lat: 39.1, lon }, content: null, onPress: jest.fn() };
+}
+
+function pressMap(longitude) {
+  const nativeEvent = { coordinate: { latitude: 39.1, longitude } };
+  return fireEvent(screen.getByTestId('google-map'), 'press', { nativeEvent });
+}
+
+describe('native map markers', () => {
+  it('disables the native tap, which recenters the map on iOS', async () => {
+    await render(buildMap({}, [], [buildMarker('KMCI', -94.6)]));
+
+    expect(screen.getByTestId('marker')).toHaveProp('tappable', false);
+  });
+
+  it.each([
+    [-94.55, [1, 0]],
+    [-94.45, [0, 1]],
+    [-93.9, [0, 0]],
+  ])('routes a map press at longitude %f to the markers %j', async (longitude, expectedCounts) => {
+    const markers = [buildMarker('KMCI', -94.6), buildMarker('KMKC', -94.4)];
+    await render(buildMap({}, [], markers));
+
+    await pressMap(longitude);
+
+    expect(markers.map(({ onPress }) => onPress.mock.calls.length)).toEqual(expectedCounts);
+  });
+
+  it.each(['accessibilityTap', 'accessibilityAction'])('handles %s on a label', async (event) => {
+    const marker = buildMarker('KMCI', -94.6);
+    await render(buildMap({}, [], [marker]));
+
+    await fireEvent(screen.getByRole('button', { name: 'KMCI' }), event);
+
+    expect(marker.onPress).toHaveBeenCalledTimes(1);
+  });
+
+  it('moves a label with the camera', async () => {
+    await render(buildMap({}, [], [buildMarker('KMCI', -90)]));
+
+    const camera = { center: { latitude: 39.1, longitude: -135 }, zoom: 2 };
+    await fireEvent(screen.getByTestId('google-map'), 'gestureEnd', camera);
+
+    const transform = [{ translateX: 128 }, { translateY: 0 }];
+    expect(screen.getByLabelText('KMCI')).toHaveStyle({ transform });
+  });
+});
+
 describe('native map', () => {
   it('mounts only the new overlay when the frames shift and the opacities change', async () => {
     await render(buildMap({ second: 0, first: 1 }));
-    mockMountTile.mockClear();
+    nativeCalls.tileMountCount = 0;
 
     await screen.rerender(buildMap({ third: 0, second: 1 }));
 
-    expect(mockMountTile).toHaveBeenCalledTimes(1);
+    expect(nativeCalls.tileMountCount).toBe(1);
     expect(screen.getByTestId('second')).toHaveProp('opacity', 1);
   });
 
   it('remounts polygons whose order changes', async () => {
     await render(buildMap({}, ['watch', 'first', 'second']));
-    mockMountPolygon.mockClear();
+    nativeCalls.polygonMountCount = 0;
 
     await screen.rerender(buildMap({}, ['watch', 'second', 'first']));
 
-    expect(mockMountPolygon).toHaveBeenCalledTimes(2);
+    expect(nativeCalls.polygonMountCount).toBe(2);
   });
 
   it('limits the camera and the tiles to zoom 10', async () => {
@@ -75,13 +105,13 @@ describe('native map', () => {
     expect(screen.getByTestId('first')).toHaveProp('maximumZ', 10);
   });
 
-  it('places the camera again when the padding applies', async () => {
+  it('sets the camera again when the padding applies', async () => {
     await render(buildMap({}));
 
     await fireEvent(screen.getByTestId('google-map'), 'mapReady');
 
     expect(screen.getByTestId('google-map').props.mapPadding).toMatchObject({ bottom: 200 });
-    expect(mockSetCamera).toHaveBeenCalledWith(expect.objectContaining({ zoom: 7 }));
+    expect(nativeCalls.cameras).toMatchObject([{ zoom: 7 }]);
   });
 
   it('converts a negative longitudeDelta across the antimeridian', () => {

@@ -1,37 +1,38 @@
 import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@Constants/mapStyles';
-import { RADIANS_PER_DEGREE } from '@Constants/units';
-import type { MapBounds, MapViewport } from '@Types/map';
+import type { CenteredCamera, MapInsets, TileRange } from '@Types/map';
 import { clampNumber } from '@Utils/numbers';
 
-const TILE_SIZE = 256;
+import { projectLatitude, TILE_SIZE } from './mercator';
 
-/** Returns the level of the tiles that a map of `viewWidth` points loads for `bounds`. */
-export function computeTileZoom({ west, east }: MapBounds, viewWidth: number): number {
-  const zoom = Math.log2((360 * viewWidth) / (TILE_SIZE * (east - west)));
-  return clampNumber(Math.round(zoom), MIN_MAP_ZOOM, MAX_MAP_ZOOM);
+/** The server's limit for `columnCount` and `rowCount`. */
+const MAX_TILES_PER_SIDE = 10;
+
+export const NO_INSETS: MapInsets = { top: 0, bottom: 0 };
+
+/** Returns the first index and the count of the tiles between two fractional tile positions. */
+function computeSpan(start: number, end: number): [number, number] {
+  const count = Math.max(Math.ceil(end) - Math.floor(start), 1);
+  const excessCount = Math.max(count - MAX_TILES_PER_SIDE, 0);
+  return [Math.floor(start) + Math.floor(excessCount / 2), count - excessCount];
 }
 
-function listIntegers(first: number, last: number): number[] {
-  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
-}
-
-/** Fills `template` with the XYZ index of each Web Mercator tile that intersects `bounds`. */
-export function listTileUrls(template: string, { bounds, zoom }: MapViewport): string[] {
-  const tilesPerSide = 2 ** zoom;
-  const computeColumn = (lon: number): number => Math.floor((0.5 + lon / 360) * tilesPerSide);
-  const computeRow = (lat: number): number => {
-    const latRadians = clampNumber(lat, -90, 90) * RADIANS_PER_DEGREE;
-    const fraction = 0.5 - Math.asinh(Math.tan(latRadians)) / (2 * Math.PI);
-    return clampNumber(Math.floor(fraction * tilesPerSide), 0, tilesPerSide - 1);
-  };
-  const rows = listIntegers(computeRow(bounds.north), computeRow(bounds.south));
-  return listIntegers(computeColumn(bounds.west), computeColumn(bounds.east)).flatMap((column) =>
-    rows.map((row) =>
-      template
-        .replace('{z}', String(zoom))
-        // `bounds` can extend across the antimeridian.
-        .replace('{x}', String((column + tilesPerSide) % tilesPerSide))
-        .replace('{y}', String(row)),
-    ),
+/** Returns the tiles that a map of `size` points loads, including those beneath its `insets`. */
+export function computeTileRange(
+  { center, zoom }: CenteredCamera,
+  size: { width: number; height: number },
+  insets = NO_INSETS,
+): TileRange {
+  const z = clampNumber(Math.round(zoom), MIN_MAP_ZOOM, MAX_MAP_ZOOM);
+  const tilesPerSide = 2 ** z;
+  const tileSize = TILE_SIZE * 2 ** (zoom - z);
+  const left = (0.5 + center.lon / 360) * tilesPerSide - size.width / 2 / tileSize;
+  const centerY = (size.height + insets.top - insets.bottom) / 2;
+  const top = projectLatitude(center.lat) * tilesPerSide - centerY / tileSize;
+  const [column, columnCount] = computeSpan(left, left + size.width / tileSize);
+  const [y, rowCount] = computeSpan(
+    clampNumber(top, 0, tilesPerSide - 1),
+    Math.min(top + size.height / tileSize, tilesPerSide),
   );
+  // `column` is negative when the view extends west across the antimeridian.
+  return { z, x: (column + tilesPerSide) % tilesPerSide, y, columnCount, rowCount };
 }

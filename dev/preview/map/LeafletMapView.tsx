@@ -73,6 +73,12 @@ export function LeafletMapView({ ref, palette, ...props }: MapViewProps): ReactN
           east: southEast.lng,
           north: northWest.lat,
         });
+        const centerPoint = newMap
+          .getSize()
+          .add([0, top - bottom])
+          .divideBy(2);
+        const { lat, lng } = newMap.containerPointToLatLng(centerPoint).wrap();
+        getProps().onCameraChange?.({ center: { lat, lon: lng }, zoom: newMap.getZoom() });
       });
       applyCamera(newMap, cameraRef.current, getProps().insets);
       return newMap;

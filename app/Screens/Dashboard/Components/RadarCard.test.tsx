@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl } from '@Dev/testing/interactions';
+import { stubReadiness } from '@Dev/testing/imageryFixtures';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { UTQIAGVIK } from '@Dev/testing/placeFixtures';
 import { createRadarServices } from '@Dev/testing/radarScreen';
 import { renderApp } from '@Dev/testing/renderApp';
@@ -8,13 +9,31 @@ import { seedStore } from '@Dev/testing/seededServices';
 import { radarStore } from '@Stores/radarStore';
 
 describe('Dashboard radar card', () => {
-  it('mounts and probes only the newest frame', async () => {
+  it('mounts and checks only the newest frame', async () => {
     const services = await renderApp(createRadarServices());
 
     expect(await screen.findByText('Radar · 1:39 PM')).toBeOnTheScreen();
-    expect(services.map.getLatestMap().tileOverlays).toHaveLength(1);
-    const probeUrls = services.http.getRequestUrls('/tiles/conus');
-    expect(new Set(probeUrls.map((url) => url.searchParams.get('time'))).size).toBe(1);
+    await waitFor(() => expect(services.map.getLatestMap().tileOverlays).toHaveLength(1));
+    const [url] = services.http.getRequestUrls('/imagery/layers/conus/readiness');
+    expect(url.searchParams.getAll('frameId')).toHaveLength(1);
+  });
+
+  it.each([
+    ['loading', 'Loading radar…'],
+    ['failed', 'Layer unavailable from provider'],
+  ])('shows a message in place of a %s frame until it is ready', async (state, expectedMessage) => {
+    const services = createRadarServices();
+    stubReadiness(services, () => state);
+    await renderApp(services);
+    await advanceTime(1000);
+    await screen.findByText(expectedMessage);
+    expect(services.map.getLatestMap().tileOverlays).toEqual([]);
+
+    stubReadiness(services, () => 'ready');
+    await advanceTime(5000);
+
+    await waitFor(() => expect(services.map.getLatestMap().tileOverlays).toHaveLength(1));
+    expect(screen.queryByText(expectedMessage)).toBeNull();
   });
 
   it('states that a place is outside coverage', async () => {

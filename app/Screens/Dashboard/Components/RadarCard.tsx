@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +16,7 @@ import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
 import { useImagery } from '@Hooks/Radar/useImagery';
 import { useTimeFormat } from '@Hooks/useUnits';
 import { radarStore } from '@Stores/radarStore';
+import type { TileRange } from '@Types/map';
 import { estimateCameraBounds, padBounds } from '@Utils/Map/mapBounds';
 import { createPlaceCamera } from '@Utils/Map/placeCamera';
 import { formatAge, formatDayAndTime } from '@Utils/timeFormat';
@@ -35,9 +36,10 @@ export function RadarCard({ place }: DashboardCardProps): ReactNode {
   const { opacity, sourceIdsByProduct } = useStoreState(radarStore, (state) => state);
   const camera = createPlaceCamera(place, ZOOM);
   const bounds = estimateCameraBounds(camera);
-  const { layer, status, frames, getUrlTemplate } = useImagery(
+  const [tileRange, setTileRange] = useState<TileRange>();
+  const { layer, status, frames } = useImagery(
     { product: 'reflectivity', sourceId: sourceIdsByProduct.reflectivity },
-    { bounds, zoom: ZOOM },
+    { bounds, tileRange },
     { maxFrameCount: 1 },
   );
   const alerts = useMapAlerts(padBounds(bounds, ALERT_MARGIN_FRACTION), place);
@@ -65,7 +67,8 @@ export function RadarCard({ place }: DashboardCardProps): ReactNode {
         label={t('mapLabel')}
         camera={camera}
         place={place}
-        tileOverlays={frame && [{ urlTemplate: getUrlTemplate(frame), opacity }]}
+        tileOverlays={frame?.state === 'ready' ? [{ urlTemplate: frame.urlTemplate, opacity }] : []}
+        onTileRangeChange={setTileRange}
         polygons={alerts.polygons}
         style={StyleSheet.absoluteFill}
       />

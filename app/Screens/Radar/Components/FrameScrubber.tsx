@@ -19,7 +19,8 @@ interface FrameScrubberProps {
 }
 
 export function FrameScrubber({ loop, frameDescription }: FrameScrubberProps): ReactNode {
-  const { frameIndex, frameCount, isPlaying } = loop;
+  const { frameIndex, frames, isPlaying } = loop;
+  const frameCount = frames.length;
   const { t } = useTranslation('radar');
   const styles = useStyles();
   const { system } = useServices();
@@ -64,6 +65,8 @@ export function FrameScrubber({ loop, frameDescription }: FrameScrubberProps): R
             style={[
               styles.segment,
               index < frameIndex && styles.pastSegment,
+              frames[index]?.state === 'loading' && styles.loadingSegment,
+              frames[index]?.state === 'failed' && styles.failedSegment,
               index === frameIndex && styles.currentSegment,
             ]}
           />
@@ -73,9 +76,11 @@ export function FrameScrubber({ loop, frameDescription }: FrameScrubberProps): R
   );
 }
 
-const useStyles = createStyles(({ colors, isDark }) => ({
+const useStyles = createStyles(({ colors, hues, isDark }) => ({
   track: { height: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 3 },
   segment: { flex: 1, height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.divider },
   pastSegment: { backgroundColor: isDark ? colors.accentText : colors.accent },
+  loadingSegment: { height: 2, backgroundColor: colors.divider },
+  failedSegment: { height: 2, backgroundColor: hues.orange.text },
   currentSegment: { height: 14, backgroundColor: colors.textPrimary },
 }));

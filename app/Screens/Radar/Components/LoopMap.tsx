@@ -31,10 +31,11 @@ export function LoopMap({ imagery, timeZone, children, ...mapProps }: LoopMapPro
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
   const paddingBottom = useBottomInset() + SPACING.sm;
 
-  // Every frame stays mounted, so that its tiles load once. The newest is first, to load first.
+  // A ready frame stays mounted, so that its tiles load once. The newest is first, to load first.
   const tileOverlays = imagery.frames
+    .filter(({ state }) => state === 'ready')
     .map((frame) => ({
-      urlTemplate: imagery.getUrlTemplate(frame),
+      urlTemplate: frame.urlTemplate,
       opacity: frame === loop.frame ? opacity : 0,
     }))
     .reverse();

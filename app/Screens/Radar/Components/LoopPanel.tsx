@@ -36,7 +36,11 @@ export function LoopPanel({ imagery, loop, timeZone }: LoopPanelProps): ReactNod
   const detailVariant = isLargeText ? 'axis' : 'caption';
   const { layer, status, framesQuery } = imagery;
   const time = loop.frame ? formatTime(loop.frame.time, timeFormat) : MISSING_VALUE;
-  const age = loop.frame ? formatAge(loop.frame.time, now) : t('loop.noImage');
+  const isIncomplete = loop.frame !== undefined && loop.frame.state !== 'ready';
+  const detail =
+    loop.frame?.state === 'ready'
+      ? formatAge(loop.frame.time, now)
+      : t(loop.frame?.state === 'loading' ? 'loop.loading' : 'loop.noImage');
 
   return (
     <View style={styles.panel}>
@@ -45,14 +49,14 @@ export function LoopPanel({ imagery, loop, timeZone }: LoopPanelProps): ReactNod
           <AppText variant={isLargeText ? 'captionStrong' : 'heading'}>{time}</AppText>
           <AppText
             variant={detailVariant}
-            color={status === 'delayed' ? 'orange' : 'textSecondary'}
+            color={status === 'delayed' || isIncomplete ? 'orange' : 'textSecondary'}
           >
-            {age}
+            {detail}
           </AppText>
         </View>
         <PlaybackButtons loop={loop} />
       </View>
-      <FrameScrubber loop={loop} frameDescription={t('loop.frame', { time, age })} />
+      <FrameScrubber loop={loop} frameDescription={t('loop.frame', { time, detail })} />
       {/* In the compact layout, the legend and the update time are only in the legend sheet. */}
       {layer && !isCompact && <CompactLegend layer={layer} />}
       <WrapRow variant="justified" style={!isCompact && styles.footer}>

@@ -45,12 +45,16 @@ function ImageryNotice({ imagery, onChoose }: ImageryNoticeProps): ReactNode {
   if (status === 'loading' || status === 'ready') return null;
 
   const isOffline = status === 'noData' || status === 'offline';
+  const isIncomplete =
+    status === 'unavailable' &&
+    frames.at(-1)?.state === 'ready' &&
+    frames.some(({ state }) => state === 'failed');
   const age = formatAge(frames.at(-1)?.time ?? now, now);
   return (
     <Notice
       isCompact={isCompact}
       icon={STATUS_ICONS[status]}
-      message={t(`status.${status}`, { age })}
+      message={t(isIncomplete ? 'status.incomplete' : `status.${status}`, { age })}
     >
       <View style={styles.actions}>
         {alternative && !isOffline && (
@@ -78,6 +82,12 @@ export function MapNotices({
   // Both follow every movement of the map and usually end before they are worth showing.
   const isLoading = useDebouncedValue(noticeProps.imagery.status === 'loading');
   const isChecking = useDebouncedValue(alerts.status === 'checking');
+  const { frames } = noticeProps.imagery;
+  const readyCount = frames.filter(({ state }) => state === 'ready').length;
+  const loadingLabel =
+    readyCount > 0 && readyCount < frames.length
+      ? t('status.progress', { readyCount, frameCount: frames.length })
+      : t('status.loading');
 
   return (
     <ScrollView
@@ -96,7 +106,7 @@ export function MapNotices({
       <OutdatedPositionNotice place={place} />
       <LastLocationAlertsNotice place={place} />
       <WrapRow>
-        {isLoading && <Badge variant="tinted" hue="indigo" label={t('status.loading')} />}
+        {isLoading && <Badge variant="tinted" hue="indigo" label={loadingLabel} />}
         {isChecking && <Badge variant="tinted" hue="indigo" label={t('alerts.checking')} />}
         {alerts.isPlaceOutsideCoverage && (
           <Badge variant="tinted" hue="orange" icon="eye-off" label={t('alerts.notOffered')} />

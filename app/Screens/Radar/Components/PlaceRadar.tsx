@@ -36,7 +36,7 @@ export function PlaceRadar({
   const { system } = useServices();
   const timeZone = usePlaceTimeZone(place);
   const mapRef = useRef<AppMapHandle>(null);
-  const { camera, viewport, setBounds } = usePlaceViewport(place);
+  const { camera, viewport, setBounds, setTileRange } = usePlaceViewport(place);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const [pressedAlertIds, setPressedAlertIds] = useState<string[]>([]);
 
@@ -85,6 +85,7 @@ export function PlaceRadar({
         onPolygonsPress={handlePolygonsPress}
         onLongPress={handleLongPress}
         onRegionChange={setBounds}
+        onTileRangeChange={setTileRange}
       >
         <MapToolbar
           product={choice.product}

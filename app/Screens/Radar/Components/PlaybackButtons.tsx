@@ -19,7 +19,7 @@ export function PlaybackButtons({ loop }: { loop: FrameLoop }): ReactNode {
   const store = useStore(radarStore);
   const speed = useStoreState(radarStore, (state) => state.speed);
   const nextSpeed = LOOP_SPEEDS[LOOP_SPEEDS.indexOf(speed) + 1] ?? LOOP_SPEEDS[0];
-  const isDisabled = loop.frameCount < 2;
+  const isDisabled = loop.frames.length < 2;
   const playbackAction = loop.isPlaying && !isDisabled ? 'pause' : 'play';
   const stepProps = { variant: 'plain', color: 'textPrimary', isDisabled } as const;
 

@@ -1,17 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from '@Contexts/ServicesContext';
 import { useTheme } from '@Contexts/ThemeContext';
-import type { ImageryFrame } from '@Types/imagery';
+import type { MapFrame } from '@Types/imagery';
 
 export const FRAME_DURATION_MS = 400;
 export const NEWEST_FRAME_DURATION_MS = 2000;
 
 export interface FrameLoop {
-  frame: ImageryFrame | undefined;
+  frame: MapFrame | undefined;
   frameIndex: number;
-  frameCount: number;
+  frames: MapFrame[];
   isPlaying: boolean;
   togglePlayback: () => void;
   /** Pauses the loop. An index beyond either end wraps around. */
@@ -26,35 +26,45 @@ function useIsVisible(): boolean {
 }
 
 /** Returns null for the newest frame, so that a loop paused there follows each new frame. */
-function getSelectedTime(frames: ImageryFrame[], index: number): string | null {
+function getSelectedTime(frames: MapFrame[], index: number): string | null {
   const frame = frames.at(index % frames.length);
-  return frame && frame !== frames.at(-1) ? frame.time : null;
+  if (!frame || (frame === frames.at(-1) && frame.state === 'ready')) return null;
+  return frame.time;
 }
 
-export function useFrameLoop(frames: ImageryFrame[], speed: number): FrameLoop {
+/** Plays only the ready frames. The user can also select the others. */
+export function useFrameLoop(frames: MapFrame[], speed: number): FrameLoop {
   const isVisible = useIsVisible();
   const [isPlaying, setIsPlaying] = useState(!useTheme().isMotionReduced);
   // A time, not an index, because `frames` shifts with each refresh.
   const [selectedTime, setSelectedTime] = useState<string | null>(null);
 
-  const newestIndex = frames.length - 1;
-  const selectedIndex = frames.findIndex(({ time }) => time === selectedTime);
+  const readyIndexes = frames.flatMap(({ state }, index) => (state === 'ready' ? [index] : []));
+  const newestIndex = readyIndexes.at(-1) ?? frames.length - 1;
+  const selectedIndex = frames.findIndex(
+    ({ time, state }) => time === selectedTime && (state === 'ready' || !isPlaying),
+  );
   const frameIndex = selectedIndex < 0 ? newestIndex : selectedIndex;
-  const nextTime = getSelectedTime(frames, frameIndex + 1);
+  const frame = frames[frameIndex];
   const durationMs =
     frameIndex === newestIndex ? NEWEST_FRAME_DURATION_MS : FRAME_DURATION_MS / speed;
-  const isRunning = isPlaying && isVisible && frames.length > 1;
+  const isRunning = isPlaying && isVisible && readyIndexes.length > 1;
+
+  const advanceFrame = useEffectEvent(() => {
+    const nextIndex = readyIndexes.find((index) => index > frameIndex) ?? readyIndexes[0] ?? 0;
+    setSelectedTime(getSelectedTime(frames, nextIndex));
+  });
 
   useEffect(() => {
     if (!isRunning) return;
-    const timer = setTimeout(() => setSelectedTime(nextTime), durationMs);
+    const timer = setTimeout(() => advanceFrame(), durationMs);
     return () => clearTimeout(timer);
-  }, [isRunning, nextTime, durationMs]);
+  }, [isRunning, frame?.time, durationMs]);
 
   return {
-    frame: frames[frameIndex],
+    frame,
     frameIndex,
-    frameCount: frames.length,
+    frames,
     isPlaying,
     togglePlayback: () => setIsPlaying(!isPlaying),
     selectFrame: (index) => {

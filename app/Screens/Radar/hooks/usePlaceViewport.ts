@@ -1,11 +1,9 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
-import type { CenteredCamera, MapBounds, MapViewport } from '@Types/map';
+import type { CenteredCamera, MapBounds, MapViewport, TileRange } from '@Types/map';
 import type { Place } from '@Types/place';
 import { roundToGridPoint } from '@Utils/Geo/grid';
 import { estimateCameraBounds } from '@Utils/Map/mapBounds';
-import { computeTileZoom } from '@Utils/Map/mapTiles';
 import { createPlaceCamera } from '@Utils/Map/placeCamera';
 
 const INITIAL_ZOOM = 7;
@@ -14,18 +12,18 @@ interface PlaceViewport {
   camera: CenteredCamera;
   viewport: MapViewport;
   setBounds: (bounds: MapBounds) => void;
+  setTileRange: (tileRange: TileRange) => void;
 }
 
 /** The camera follows `place`. It keeps the user's zoom when the device enters a new grid cell. */
 export function usePlaceViewport(place: Place): PlaceViewport {
-  const { width } = useWindowDimensions();
   const gridKey = roundToGridPoint(place).key;
   const [target, setTarget] = useState({ gridKey, zoom: INITIAL_ZOOM });
   const camera = createPlaceCamera(place, target.zoom);
   const [bounds, setBounds] = useState(() => estimateCameraBounds(camera));
-  const zoom = computeTileZoom(bounds, width);
+  const [tileRange, setTileRange] = useState<TileRange>();
   if (gridKey !== target.gridKey) {
-    setTarget({ gridKey, zoom: place.isCurrentLocation ? zoom : INITIAL_ZOOM });
+    setTarget({ gridKey, zoom: place.isCurrentLocation && tileRange ? tileRange.z : INITIAL_ZOOM });
   }
-  return { camera, viewport: { bounds, zoom }, setBounds };
+  return { camera, viewport: { bounds, tileRange }, setBounds, setTileRange };
 }
