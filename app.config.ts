@@ -168,6 +168,7 @@ const config: ExpoConfig = {
     ['expo-localization', { supportsRTL: false }],
     './plugins/withBackupRules.ts',
     './plugins/withProguardRules.ts',
+    './plugins/withTileResponseCache.ts',
     './plugins/withWidgetActivityConfigChanges.ts',
     ['react-native-android-widget', { fonts: WIDGET_FONTS, widgets: ANDROID_WIDGETS }],
     '@bacons/apple-targets',
