@@ -26,7 +26,6 @@ class MapService:
         self._queue = queue
         self._layout = MapLayout({})
         self._layout_key: tuple[datetime, datetime] | None = None
-        self._stations_by_group: dict[tuple[str, ...], MapStation] = {}
 
     async def get_map(self, bbox: Bbox, zoom: int, *, is_thinned: bool = True) -> StationMap:
         metars = await self._feeds.metars.get_snapshot()
@@ -50,11 +49,6 @@ class MapService:
                 overlapped_stations=[build_station(other_id) for other_id in overlapped_ids],
             )
 
-        def get_station(*group: str) -> MapStation:
-            if group not in self._stations_by_group:
-                self._stations_by_group[group] = build_station(*group)
-            return self._stations_by_group[group]
-
         station_ids = layout.list_station_ids(bbox)
         if is_thinned:
             groups = _select_marker_groups(layout, station_ids, zoom)
@@ -73,7 +67,7 @@ class MapService:
     def _get_layout(
         self, metars: FeedSnapshot[ReportsByStation], directory: FeedSnapshot[StationDirectory]
     ) -> MapLayout:
-        """On a new pair of snapshots, rebuild the layout and discard the built stations."""
+        """Build the layout once per pair of snapshots."""
         layout_key = (metars.fetched_at, directory.fetched_at)
         if layout_key != self._layout_key:
             cutoff = metars.fetched_at - MAX_REPORT_AGE
@@ -83,7 +77,6 @@ class MapService:
                 if entry.position and has_report_since(metars.data, station_id, cutoff)
             }
             self._layout, self._layout_key = MapLayout(positions), layout_key
-            self._stations_by_group.clear()
         return self._layout
 
 
