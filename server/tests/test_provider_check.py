@@ -2,6 +2,7 @@ import httpx
 
 from echotop.core.settings.ai import AiSettings
 from echotop.provider_check.command import check_providers
+from echotop.providers.imagery.iem import IEM_HOSTS
 
 
 def list_configured_hosts(settings):
@@ -14,7 +15,7 @@ async def test_check_passes_and_calls_every_configured_host(settings, providers,
     assert await check_providers(settings, providers, clock) == 0, capsys.readouterr().out
 
     called_hosts = {request.url.host for request in providers.requests}
-    assert called_hosts == list_configured_hosts(settings)
+    assert called_hosts == list_configured_hosts(settings) | set(IEM_HOSTS)
 
 
 async def test_check_prints_each_failure(settings, providers, clock, capsys):

@@ -93,7 +93,7 @@ PROBES = {
     **build_probes("aviation", AVIATION_ROWS),
     **build_imagery_probes(NCEP_LAYER, "GetCapabilities", "GetMap"),
     **build_imagery_probes(NOWCOAST_LAYER, "GetCapabilities", "GetMap"),
-    **build_imagery_probes(IEM_LAYER, "radar.py", "tile.py"),
+    **build_imagery_probes(IEM_LAYER, "iem.weather.im/json/", "iem.weather.im/c/"),
     **build_imagery_probes(GIBS_LAYER, ".xml", "/6/24/15.png"),
     **build_probes("products", PRODUCT_ROWS),
     "radio": Probe(
