@@ -71,7 +71,9 @@ class Services:
 
         self.aviation_feeds = AviationFeeds(feed_environment, providers.aviation_weather)
         self.metar_history = HistoryService(cache, providers.aviation_weather, clock)
-        self.station_lookup = LookupService(self.aviation_feeds, self.metar_history)
+        self.station_lookup = LookupService(
+            self.aviation_feeds, self.metar_history, self.request_queue
+        )
         self.station_search = SearchService(self.aviation_feeds)
         self.station_map = MapService(self.aviation_feeds, self.request_queue)
         self.aircraft_reports = AircraftReportService(self.aviation_feeds, self.request_queue)

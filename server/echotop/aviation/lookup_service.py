@@ -9,6 +9,7 @@ from echotop.aviation.latest_reports import RawReport, decode_raw_report
 from echotop.aviation.schemas import Station, StationLookup, StationReports
 from echotop.core.errors import DatabaseUnavailableError, ProviderError, RateLimitError
 from echotop.core.limits.miss_limiter import ClientQuota
+from echotop.core.request_queue import RequestQueue
 from echotop.providers.aviation_weather.client import AVIATION_SOURCE
 from echotop.reports.schemas import AviationReport
 
@@ -19,6 +20,7 @@ class LookupService:
 
     feeds: AviationFeeds
     history: HistoryService
+    queue: RequestQueue
 
     async def get_reports(self, station_ids: list[str], quota: ClientQuota) -> StationLookup:
         metars, tafs, directory_snapshot = await asyncio.gather(
@@ -38,7 +40,8 @@ class LookupService:
                 taf=_decode_optional(tafs.data.get(station_id) if tafs else None),
             )
 
-        stations = [item for item in map(build_station, station_ids) if item.metar or item.taf]
+        candidates = await self.queue.map_items(build_station, station_ids)
+        stations = [item for item in candidates if item.metar or item.taf]
         known_ids = [*(station.icao for station in stations), *unavailable_ids]
         return StationLookup(
             source=AVIATION_SOURCE,
