@@ -1,3 +1,4 @@
+from anyio import to_process
 from fastapi import APIRouter
 
 from echotop.aviation import dependencies as deps
@@ -17,6 +18,8 @@ from echotop.reports.decoder import decode_pasted_text
 from echotop.reports.schemas import DecodeResponse
 
 FEED_CACHING = [allow_caching(seconds=30)]
+# A longer text would delay alert checks, also from a thread, so a worker process decodes it.
+MAX_INLINE_DECODE_LENGTH = 1000
 
 router = APIRouter(prefix="/aviation", tags=["aviation"])
 
@@ -84,4 +87,7 @@ async def get_station_map(
 @router.post("/decode")
 async def decode_aviation_report(clock: ClockDep, body: schemas.DecodeRequest) -> DecodeResponse:
     """Decode and validate each METAR, SPECI, TAF, PIREP and AIREP in a text."""
-    return decode_pasted_text(body.raw, body.reference_time or clock())
+    reference_time = body.reference_time or clock()
+    if len(body.raw) <= MAX_INLINE_DECODE_LENGTH:
+        return decode_pasted_text(body.raw, reference_time)
+    return await to_process.run_sync(decode_pasted_text, body.raw, reference_time)

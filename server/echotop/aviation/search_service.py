@@ -17,7 +17,8 @@ from echotop.providers.aviation_weather.client import AVIATION_SOURCE
 
 STALE_METAR_AGE = timedelta(minutes=90)
 MAX_NEAREST_COUNT = 6
-NEAREST_RADIUS_NM = 150
+# In a dense area, the last radius contains hundreds of stations.
+NEAREST_RADII_NM = (50, 150)
 
 
 @dataclass
@@ -34,11 +35,14 @@ class SearchService:
         metars = await self.feeds.metars.get_snapshot()
         index = (await self.feeds.directory.get_snapshot()).data.index
         cutoff = metars.fetched_at - STALE_METAR_AGE
-        entries = [
-            neighbor.item
-            for neighbor in index.list_within_radius((point.lat, point.lon), NEAREST_RADIUS_NM)
-            if has_report_since(metars.data, neighbor.item.station.icao, cutoff)
-        ]
+        for radius_nm in NEAREST_RADII_NM:
+            entries = [
+                neighbor.item
+                for neighbor in index.list_within_radius((point.lat, point.lon), radius_nm)
+                if has_report_since(metars.data, neighbor.item.station.icao, cutoff)
+            ]
+            if len(entries) >= MAX_NEAREST_COUNT:
+                break
         return _build_search(SearchResult(entries[:MAX_NEAREST_COUNT], {}), metars)
 
 

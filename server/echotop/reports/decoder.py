@@ -31,13 +31,6 @@ _REPORT_TIME = re.compile(r"\d{6}Z|\d{4}/\d{4}")
 class NoReportFoundError(InvalidInputError):
     code = "no_report_found"
 
-    def __init__(self) -> None:
-        super().__init__(
-            "raw must contain a METAR, SPECI, TAF, PIREP or AIREP, "
-            "such as KMCI 141753Z 18005KT 10SM CLR 24/12 A2992",
-            parameter="raw",
-        )
-
 
 def decode_report(raw: str, reference_time: datetime) -> AviationReport:
     """Decode one provider record, whose header can be malformed. No value of `raw` raises."""
@@ -58,7 +51,11 @@ def decode_pasted_text(raw: str, reference_time: datetime) -> DecodeResponse:
     text = normalize_pasted_text(raw)
     headers = find_headers(text)
     if not headers:
-        raise NoReportFoundError
+        raise NoReportFoundError(
+            "raw must contain a METAR, SPECI, TAF, PIREP or AIREP, "
+            "such as KMCI 141753Z 18005KT 10SM CLR 24/12 A2992",
+            parameter="raw",
+        )
     reports = []
     remaining_texts = [text[: headers[0].start]]
     end_offsets = [*(header.start for header in headers[1:]), len(text)]

@@ -70,3 +70,9 @@ async def test_rejects_invalid_input(client, body, expected_parameter):
     response = await client.post("/aviation/decode", json=body)
 
     assert (response.status_code, response.json()["parameter"]) == (422, expected_parameter)
+
+
+async def test_error_from_the_worker_process_keeps_its_code_and_parameter(client):
+    body = (await client.post("/aviation/decode", json={"raw": "no report " * 400})).json()
+
+    assert (body["code"], body["parameter"]) == ("no_report_found", "raw")
