@@ -20,6 +20,13 @@ export interface MapPolygon {
   fillColor: string;
 }
 
+export interface MapLine {
+  id: string;
+  points: readonly Coordinates[];
+  color: string;
+  width: number;
+}
+
 export interface MapMarker {
   id: string;
   coordinates: Coordinates;
@@ -46,6 +53,8 @@ export interface MapViewProps {
   tileOverlays: readonly TileOverlay[];
   /** Drawn above the tiles, the last one on top. */
   polygons: readonly MapPolygon[];
+  /** Drawn above the polygons, the last one on top. */
+  lines: readonly MapLine[];
   markers: readonly MapMarker[];
   onPress?: (coordinates: Coordinates) => void;
   onLongPress?: (coordinates: Coordinates) => void;

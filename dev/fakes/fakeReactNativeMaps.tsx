@@ -38,6 +38,10 @@ export function Polygon(props: object): ReactNode {
   return <View testID="polygon" {...props} />;
 }
 
+export function Polyline(props: object): ReactNode {
+  return <View testID="polyline" {...props} />;
+}
+
 export function UrlTile(props: { urlTemplate: string }): ReactNode {
   useEffect(() => void nativeCalls.tileMountCount++, []);
   return <View testID={props.urlTemplate} {...props} />;

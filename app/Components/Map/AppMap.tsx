@@ -76,6 +76,7 @@ export function AppMap({
   insets = NO_INSETS,
   tileOverlays = NO_ITEMS,
   polygons = NO_ITEMS,
+  lines = NO_ITEMS,
   markers = NO_ITEMS,
   ...callbacks
 }: AppMapProps): ReactNode {
@@ -137,6 +138,7 @@ export function AppMap({
             insets={insets}
             tileOverlays={tileOverlays}
             polygons={polygons}
+            lines={lines}
             markers={allMarkers}
             onPress={handlePress}
             onCameraChange={isInteractive ? handleCameraChange : undefined}

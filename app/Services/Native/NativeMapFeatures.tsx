@@ -1,12 +1,14 @@
 import { memo, type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { Marker, Polygon } from 'react-native-maps';
+import { Marker, Polygon, Polyline } from 'react-native-maps';
 
 import type { MapMarker, MapViewProps } from '../MapService';
 import { convertToLatLng } from './mapConversions';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const MARKER_TRACKING_DURATION_MS = 500;
+/** Exceeds the index of every polygon. */
+const FIRST_LINE_Z_INDEX = 10_000;
 
 /** Memoized, so that a frame change does not convert every vertex again. */
 export const NativePolygons = memo(function NativePolygons({
@@ -32,6 +34,21 @@ export const NativePolygons = memo(function NativePolygons({
       );
     }),
   );
+});
+
+export const NativeLines = memo(function NativeLines({
+  lines,
+}: Pick<MapViewProps, 'lines'>): ReactNode {
+  return lines.map(({ id, points, color, width }, lineIndex) => (
+    <Polyline
+      key={`${lineIndex}:${id}`}
+      coordinates={points.map(convertToLatLng)}
+      strokeColor={color}
+      strokeWidth={width}
+      tappable={false}
+      zIndex={FIRST_LINE_Z_INDEX + lineIndex}
+    />
+  ));
 });
 
 interface NativeMarkerProps {

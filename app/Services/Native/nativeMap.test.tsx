@@ -22,6 +22,7 @@ function buildMap(opacitiesByUrl, polygonIds = [], markers = []) {
       insets={{ top: 100, bottom: 200 }}
       tileOverlays={tileOverlays}
       polygons={polygonIds.map((id) => ({ id, parts: [[]] }))}
+      lines={[]}
       markers={markers}
       isInteractive
     />

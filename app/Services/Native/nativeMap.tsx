@@ -20,7 +20,7 @@ import {
   convertToCoordinates,
   convertToRegion,
 } from './mapConversions';
-import { NativeMarker, NativePolygons } from './NativeMapFeatures';
+import { NativeLines, NativeMarker, NativePolygons } from './NativeMapFeatures';
 import { NativeMapMarkerLabels } from './NativeMapMarkerLabels';
 
 // Android ignores the zIndex of a polygon and leaves it at 0.
@@ -137,6 +137,7 @@ function NativeMapView({ ref, ...props }: MapViewProps): ReactNode {
           />
         ))}
         <NativePolygons polygons={props.polygons} />
+        <NativeLines lines={props.lines} />
         {props.markers.map((marker) => (
           <NativeMarker key={marker.id} marker={marker} onMapPress={props.onPress} />
         ))}

@@ -1,9 +1,10 @@
+import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@Constants/mapStyles';
 import { RADIANS_PER_DEGREE } from '@Constants/units';
-import type { CenteredCamera } from '@Types/map';
+import type { CenteredCamera, MapBounds } from '@Types/map';
 import type { Coordinates } from '@Types/place';
 import { clampNumber } from '@Utils/numbers';
 
-import { wrapLongitude } from './mapBounds';
+import { getBoundsCenter, wrapLongitude } from './mapBounds';
 
 /** In points. The world is `TILE_SIZE * 2 ** zoom` points wide. */
 export const TILE_SIZE = 256;
@@ -24,4 +25,17 @@ export function computeScreenOffset(
     x: (wrapLongitude(target.lon - center.lon) / 360) * worldSize,
     y: (projectLatitude(target.lat) - projectLatitude(center.lat)) * worldSize,
   };
+}
+
+/** Returns the camera with the highest whole zoom at which `bounds` fit into `size` points. */
+export function fitCamera(
+  bounds: MapBounds,
+  size: { width: number; height: number },
+): CenteredCamera {
+  const worldSize = Math.min(
+    size.width / ((bounds.east - bounds.west) / 360),
+    size.height / (projectLatitude(bounds.south) - projectLatitude(bounds.north)),
+  );
+  const zoom = Math.floor(Math.log2(worldSize / TILE_SIZE));
+  return { center: getBoundsCenter(bounds), zoom: clampNumber(zoom, MIN_MAP_ZOOM, MAX_MAP_ZOOM) };
 }

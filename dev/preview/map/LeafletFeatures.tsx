@@ -33,6 +33,20 @@ export function LeafletPolygons({ map, polygons }: WithMap<Pick<MapViewProps, 'p
   return null;
 }
 
+export function LeafletLines({ map, lines }: WithMap<Pick<MapViewProps, 'lines'>>): null {
+  useEffect(() => {
+    const layers = lines.map(({ points, color, width }) =>
+      Leaflet.polyline(
+        points.map(({ lat, lon }) => Leaflet.latLng(lat, lon)),
+        { color, weight: width, interactive: false, pane: 'lines' },
+      ),
+    );
+    const group = Leaflet.layerGroup(layers).addTo(map);
+    return () => void group.remove();
+  }, [lines, map]);
+  return null;
+}
+
 export function LeafletMarkers({
   map,
   markers,

@@ -15,7 +15,7 @@ import type { MapViewProps } from '@Services/MapService';
 import type { MapCamera } from '@Types/map';
 
 import { addBaseMap } from './baseMap';
-import { LeafletMarkers, LeafletPolygons, LeafletTiles } from './LeafletFeatures';
+import { LeafletLines, LeafletMarkers, LeafletPolygons, LeafletTiles } from './LeafletFeatures';
 import { listenForPresses } from './pressEvents';
 
 // End-to-end tests pass `?baseMap=false`, because decoding the atlases is slow.
@@ -62,6 +62,7 @@ export function LeafletMapView({ ref, palette, ...props }: MapViewProps): ReactN
         keyboard: getProps().isInteractive,
       });
       newMap.createPane('base').style.zIndex = '100';
+      newMap.createPane('lines').style.zIndex = '450';
       listenForPresses(newMap, (handlerName, point) => getProps()[handlerName]?.(point));
       newMap.on('moveend', () => {
         const { top, bottom } = getProps().insets;
@@ -119,6 +120,7 @@ export function LeafletMapView({ ref, palette, ...props }: MapViewProps): ReactN
             <LeafletTiles key={overlay.urlTemplate} map={map} {...overlay} />
           ))}
           <LeafletPolygons map={map} polygons={props.polygons} />
+          <LeafletLines map={map} lines={props.lines} />
           <LeafletMarkers map={map} markers={props.markers} />
         </>
       )}
