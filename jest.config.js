@@ -52,5 +52,6 @@ module.exports = {
   ],
   // The first screen test of a run includes the transform of a cold cache.
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '1GB',
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1.5GB',
 };

@@ -12,7 +12,7 @@ async function openLink({ launch }, url) {
   await advanceTime(0);
 }
 
-it('opens the link that started the app', async () => {
+it('opens initialUrl', async () => {
   const services = createSeededServices();
   services.launch.initialUrl = 'echotop://forecast';
 
@@ -21,7 +21,7 @@ it('opens the link that started the app', async () => {
   expect(screen.getByRole('tab', { name: 'Forecast' })).toBeSelected();
 });
 
-it('selects the place of a link', async () => {
+it('selects the placeId of a link', async () => {
   const services = await renderApp(createSeededServices([KANSAS_CITY, HARBOR]));
 
   await openLink(services, `echotop://forecast?placeId=${HARBOR.id}`);
@@ -29,7 +29,7 @@ it('selects the place of a link', async () => {
   expect(screen.getByLabelText('Harbor, change place')).toBeOnTheScreen();
 });
 
-it('reports a linked place that is no longer saved', async () => {
+it('shows a toast for an unknown placeId', async () => {
   const services = await renderApp();
 
   await openLink(services, 'echotop://current?placeId=404');
@@ -37,7 +37,7 @@ it('reports a linked place that is no longer saved', async () => {
   expect(screen.getByText('That place is no longer saved.')).toBeOnTheScreen();
 });
 
-describe('a link to My location without that place', () => {
+describe('a link to the current location when that place is not saved', () => {
   function createLinkedServices(
     configs = [{ widgetId: 1, kind: 'daily', mode: 'travel', placeId: null }],
   ) {
@@ -55,7 +55,7 @@ describe('a link to My location without that place', () => {
     expect(screen.getByRole('tab', { name: 'Forecast' })).toBeSelected();
   });
 
-  it('opens the search when the position is unavailable', async () => {
+  it('opens PlaceSearch when the position is unavailable', async () => {
     const services = createLinkedServices();
     services.location.position = null;
 
@@ -72,7 +72,7 @@ describe('a link to My location without that place', () => {
   });
 });
 
-it('closes a pushed screen and its sheet to show a tab', async () => {
+it('pops the stack and closes the sheet for a link to a tab', async () => {
   const services = await renderApp();
   await pressControl('Settings');
   await pressControl(/Clear cache/);
@@ -82,7 +82,7 @@ it('closes a pushed screen and its sheet to show a tab', async () => {
   expect(screen.getByRole('tab', { name: 'Forecast' })).toBeSelected();
 });
 
-it('opens the same link again after the user has left its screen', async () => {
+it('opens the same link twice', async () => {
   const services = await renderApp();
   await openLink(services, 'echotop://forecast');
   await pressControl('Dashboard', 'tab');

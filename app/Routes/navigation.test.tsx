@@ -4,14 +4,21 @@ import { DESTINATIONS } from '@Constants/destinations';
 import { installBackButton } from '@Dev/testing/backButton';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { renderApp, restartApp } from '@Dev/testing/renderApp';
+import { renderScreen } from '@Dev/testing/renderScreen';
+import { NavigationSettings } from '@Screens/NavigationSettings/NavigationSettings';
 import { createSeededServices, seedStore } from '@Dev/testing/seededServices';
 import { settingsStore } from '@Stores/settingsStore';
 
-function renderWithSettings(settings) {
+function createServices(settings) {
   const services = createSeededServices();
   seedStore(services, settingsStore, settings);
-  return renderApp(services);
+  return services;
 }
+
+const renderWithSettings = (settings) => renderApp(createServices(settings));
+
+const renderTabEditor = (tabOrder) =>
+  renderScreen({ NavigationSettings }, { services: createServices({ tabOrder }) });
 
 async function openNavigationSettings() {
   await pressControl('Settings');
@@ -21,7 +28,7 @@ async function openNavigationSettings() {
 const listTabTitles = () => screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel);
 
 describe('tabs', () => {
-  it('keeps the chosen tabs and their order after a restart', async () => {
+  it('persists tabOrder', async () => {
     const services = await renderWithSettings({ tabOrder: ['Dashboard', 'Forecast'] });
     await openNavigationSettings();
 
@@ -46,9 +53,8 @@ describe('tabs', () => {
     expect(listTabTitles()).toEqual(['Dashboard', 'Places']);
   });
 
-  it('refuses to go below two tabs', async () => {
-    await renderWithSettings({ tabOrder: ['Dashboard', 'Forecast'] });
-    await openNavigationSettings();
+  it('rejects fewer than two tabs', async () => {
+    await renderTabEditor(['Dashboard', 'Forecast']);
 
     await pressControl('Remove Forecast');
 
@@ -56,9 +62,8 @@ describe('tabs', () => {
     expect(screen.getByLabelText('Reorder Forecast')).toBeOnTheScreen();
   });
 
-  it('refuses a fifth tab', async () => {
-    await renderWithSettings({ tabOrder: ['Dashboard', 'Forecast', 'Radar', 'Aviation'] });
-    await openNavigationSettings();
+  it('rejects a fifth tab', async () => {
+    await renderTabEditor(['Dashboard', 'Forecast', 'Radar', 'Aviation']);
 
     await pressControl('Add Places');
 
@@ -108,7 +113,7 @@ describe('drawer', () => {
     expect(screen.getByRole('heading', { name: 'Forecast' })).toBeOnTheScreen();
   });
 
-  it('keeps the current screen and its history when the style changes', async () => {
+  it('preserves the stack when navStyle changes', async () => {
     await renderApp();
     await openNavigationSettings();
 

@@ -30,7 +30,7 @@ async function countRenders(runStep, stepCount = STEP_COUNT) {
   return { commitCount: handleCommit.mock.calls.length, textCount: renderText.mock.calls.length };
 }
 
-/** Returns a device on which the Places screen has stored the forecast of every place. */
+/** Returns services whose cache holds the forecast of `placeCount` places. */
 async function createCachedServices(placeCount) {
   const services = createRadarServices(
     Array.from({ length: placeCount }, (_, index) => ({

@@ -1,18 +1,25 @@
 import type { FakeServices } from '@Dev/fakes/createFakeServices';
+import { Guide } from '@Screens/Guide/Guide';
+import { QuestionEditor } from '@Screens/QuestionEditor/QuestionEditor';
+import { QuizEditor } from '@Screens/QuizEditor/QuizEditor';
+import { QuizImport } from '@Screens/QuizImport/QuizImport';
+import { QuizRun } from '@Screens/QuizRun/QuizRun';
+import { QuizTitleEditor } from '@Screens/QuizTitleEditor/QuizTitleEditor';
+import { Quizzes } from '@Screens/Quizzes/Quizzes';
 import type { Quiz } from '@Types/quiz';
 
-import { openFromMenu } from './interactions';
 import { buildQuiz } from './quizFixtures';
 import { readStoredQuizzes, seedQuizzes } from './quizStorage';
-import { renderApp } from './renderApp';
+import { renderScreen } from './renderScreen';
 import { createSeededServices } from './seededServices';
 
 export async function openQuizLibrary(quizzes = [buildQuiz()]): Promise<FakeServices> {
   const services = createSeededServices([]);
   seedQuizzes(services.storage, quizzes);
-  await renderApp(services);
-  await openFromMenu('Quizzes');
-  return services;
+  return renderScreen(
+    { Quizzes, QuizEditor, QuizTitleEditor, QuestionEditor, QuizImport, QuizRun, Guide },
+    { services },
+  );
 }
 
 export function readQuizzes(services: FakeServices): Quiz[] {

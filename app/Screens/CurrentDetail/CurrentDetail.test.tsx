@@ -1,16 +1,17 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@Constants/durations';
 import { buildDay, buildForecast } from '@Dev/testing/forecastFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
-import { renderApp } from '@Dev/testing/renderApp';
+import { renderScreen } from '@Dev/testing/renderScreen';
+import { CurrentDetail } from './CurrentDetail';
+import { useCurrentLocationUpdates } from '@Hooks/Places/useCurrentLocationUpdates';
 import { createSeededServices } from '@Dev/testing/seededServices';
 
 async function openCurrentDetail(overrides = {}) {
   const services = createSeededServices();
   services.http.stubRoute('/forecast', () => buildForecast(overrides));
-  await renderApp(services);
-  await userEvent.press(screen.getByTestId('current-card'));
+  await renderScreen({ CurrentDetail }, { services });
 }
 
 it('shows each field in the units of the locale', async () => {
@@ -31,19 +32,19 @@ it('shows each field in the units of the locale', async () => {
   expectedLabels.forEach((label) => expect(screen.getByLabelText(label)).toBeOnTheScreen());
 });
 
-it('says that the values are a model estimate, with source and time', async () => {
+it('labels the values as a model estimate, with source and time', async () => {
   await openCurrentDetail();
 
   expect(screen.getByText(/^Model estimate for 1:41 PM from Open-Meteo/)).toBeOnTheScreen();
 });
 
-it('states the daylight duration and the peak UV index', async () => {
+it('shows the daylight duration and the peak UV index', async () => {
   await openCurrentDetail({ daily: [buildDay(0, { uvIndexMax: 7.6 })] });
 
   expect(screen.getByText('14 h 0 min of daylight · UV up to 8')).toBeOnTheScreen();
 });
 
-it('explains polar night instead of showing sun times', async () => {
+it('replaces sunrise and sunset with a note when daylight is polar_night', async () => {
   await openCurrentDetail({
     daily: [buildDay(0, { daylight: 'polar_night', sunrise: null, sunset: null })],
   });
@@ -62,10 +63,14 @@ it('sums only the 15-minute intervals that have not ended', async () => {
   expect(screen.getByText('0.20 in expected by 2:00 PM')).toBeOnTheScreen();
 });
 
-it('warns when the place has stopped following the device', async () => {
-  const { location } = await renderApp(createSeededServices([]));
+it('shows a warning after the location permission is revoked', async () => {
+  function UpdatingCurrentDetail() {
+    useCurrentLocationUpdates();
+    return <CurrentDetail />;
+  }
+  const services = createSeededServices([]);
+  const { location } = await renderScreen({ CurrentDetail: UpdatingCurrentDetail }, { services });
   await pressControl('Use my location');
-  await userEvent.press(await screen.findByTestId('current-card'));
 
   location.permission = 'denied';
   await advanceTime(MINUTE_MS);

@@ -3,7 +3,9 @@ import { AccessibilityInfo } from 'react-native';
 
 import * as dailyOutlook from '@Components/Forecast/DailyOutlook';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
-import { renderApp, restartApp } from '@Dev/testing/renderApp';
+import { renderScreen, restartScreen } from '@Dev/testing/renderScreen';
+import { Dashboard } from '@Screens/Dashboard/Dashboard';
+import { DashboardEditor } from './DashboardEditor';
 import { createSeededServices, readStore, seedStore } from '@Dev/testing/seededServices';
 import {
   CARD_TYPES,
@@ -12,12 +14,17 @@ import {
   listVisibleCardTypes,
 } from '@Stores/dashboardStore';
 
-async function openEditor(visibleTypes) {
+function renderWithLayout(screens, visibleTypes) {
   const services = createSeededServices();
   seedStore(services, dashboardStore, createLayout(visibleTypes));
-  await renderApp(services);
+  return renderScreen(screens, { services });
+}
+
+const openEditor = (visibleTypes) => renderWithLayout({ DashboardEditor }, visibleTypes);
+
+async function openEditorFromDashboard(visibleTypes) {
+  await renderWithLayout({ Dashboard, DashboardEditor }, visibleTypes);
   await pressControl('Edit Dashboard');
-  return services;
 }
 
 function moveCard(title, actionName) {
@@ -29,17 +36,17 @@ function moveCard(title, actionName) {
 const readVisibleTypes = (services) =>
   listVisibleCardTypes(readStore(services, dashboardStore).cards);
 
-it('keeps a card hidden after a restart', async () => {
-  const services = await openEditor(['current', 'daily']);
+it('persists a hidden card', async () => {
+  await openEditorFromDashboard(['current', 'daily']);
 
   await pressControl('Hide Daily outlook');
-  await restartApp(services);
+  await restartScreen();
 
   expect(screen.getByTestId('current-card')).toBeOnTheScreen();
   expect(screen.queryByText('5-day outlook')).toBeNull();
 });
 
-it('adds a card after the visible ones', async () => {
+it('appends an added card', async () => {
   const services = await openEditor(['daily']);
 
   await pressControl('Add Current conditions');
@@ -81,7 +88,7 @@ it('announces the new position of a moved card', async () => {
 
 it('does not re-render the content of other cards on a move', async () => {
   const renderOutlook = jest.spyOn(dailyOutlook, 'DailyOutlook');
-  await openEditor(['current', 'hourly', 'daily']);
+  await openEditorFromDashboard(['current', 'hourly', 'daily']);
   expect(renderOutlook).toHaveBeenCalled();
   renderOutlook.mockClear();
 
@@ -107,7 +114,7 @@ it('undoes a reset', async () => {
   expect(readVisibleTypes(services)).toEqual(['daily']);
 });
 
-it('moves the screen reader focus to the toast that offers Undo', async () => {
+it('moves the screen reader focus to the Undo toast', async () => {
   const { accessibility } = await openEditor(['daily']);
 
   await pressControl('Reset to default');
@@ -116,8 +123,8 @@ it('moves the screen reader focus to the toast that offers Undo', async () => {
   expect(accessibility.focusedElement.props.accessibilityHint).toBe('The next button is Undo.');
 });
 
-it('offers the editor when every card is hidden', async () => {
-  await openEditor(['daily']);
+it('opens from the empty state of Dashboard', async () => {
+  await openEditorFromDashboard(['daily']);
   await pressControl('Hide Daily outlook');
   await pressControl('Done');
 
@@ -126,7 +133,7 @@ it('offers the editor when every card is hidden', async () => {
   expect(screen.getByText('Nothing yet. Add a card from below.')).toBeOnTheScreen();
 });
 
-it('offers the station choice only while the aviation card is visible', async () => {
+it('shows the station selector only while the aviation card is visible', async () => {
   await openEditor(['aviation']);
   expect(screen.getByText('Nearest station')).toBeOnTheScreen();
 

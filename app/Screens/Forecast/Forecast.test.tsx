@@ -91,7 +91,7 @@ it('labels the cloud view with cloud cover', async () => {
 it.each([
   ['rain', 'Rain'],
   ['snow', 'Snow'],
-])('names the precipitation view after the type %s', async (precipType, expectedName) => {
+])('labels the precipitation view for precipType %s', async (precipType, expectedName) => {
   await openForecast(buildHour(14, { precipType }));
 
   expect(screen.getByRole('radio', { name: expectedName })).toBeOnTheScreen();
@@ -101,7 +101,7 @@ it.each([
   [326, 0],
   [1100, 5],
 ])(
-  'at a width of %d points, names the condition in %d daily rows',
+  'at a width of %d points, shows the condition text in %d daily rows',
   async (width, expectedCount) => {
     await openForecast();
     const outlook = screen.getByTestId('daily-outlook');

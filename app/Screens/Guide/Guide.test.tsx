@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openFromMenu, pressControl } from '@Dev/testing/interactions';
-import { renderApp } from '@Dev/testing/renderApp';
-import { createSeededServices } from '@Dev/testing/seededServices';
+import { pressControl } from '@Dev/testing/interactions';
+import { renderScreen } from '@Dev/testing/renderScreen';
+import { GuidePage } from '@Screens/GuidePage/GuidePage';
+import { Guide } from './Guide';
 
 async function searchGuide(query) {
-  await renderApp(createSeededServices([]));
-  await openFromMenu('Guide');
+  await renderScreen({ Guide, GuidePage });
   await fireEvent.changeText(screen.getByLabelText('Search the Guide'), query);
 }
 

@@ -1,11 +1,9 @@
 import { pressControl } from '@Dev/testing/interactions';
-import { renderApp } from '@Dev/testing/renderApp';
+import { renderScreen } from '@Dev/testing/renderScreen';
+import { Licenses } from './Licenses';
 
-it('opens the terms of a native library', async () => {
-  const { system } = await renderApp();
-  await pressControl('Settings');
-  await pressControl(/About Echotop/);
-  await pressControl(/Licenses/);
+it('opens the terms URL of a native library', async () => {
+  const { system } = await renderScreen({ Licenses });
 
   await pressControl(/Google ML Kit/);
 

@@ -1,3 +1,5 @@
+import '@shopify/flash-list/jestSetup';
+
 import { screen } from '@testing-library/react-native';
 
 import { pressControl } from '@Dev/testing/interactions';

@@ -1,3 +1,5 @@
+import '@shopify/flash-list/jestSetup';
+
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressControl } from '@Dev/testing/interactions';

@@ -17,7 +17,7 @@ async function startWithMalformedForecast() {
   return services;
 }
 
-it('returns to the saved place after a render error', async () => {
+it('remounts the navigator on retry after a render error', async () => {
   const { appData } = await renderApp();
   appData.getVersion = () => {
     throw new Error('Injected render error');

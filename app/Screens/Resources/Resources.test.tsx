@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '@Constants/durations';
-import { openFromMenu, pressControl } from '@Dev/testing/interactions';
-import { renderApp, restartApp } from '@Dev/testing/renderApp';
+import { pressControl } from '@Dev/testing/interactions';
+import { renderScreen, restartScreen } from '@Dev/testing/renderScreen';
+import { ProviderPage } from '@Screens/ProviderPage/ProviderPage';
+import { Resources } from './Resources';
 import { createSeededServices } from '@Dev/testing/seededServices';
 
 const STATION = {
@@ -35,8 +37,7 @@ async function openResources(overrides = {}, stations = []) {
     ...sourceFields,
     stations: stations.map((station) => ({ weatherCodes: [], ...station })),
   }));
-  await renderApp(services);
-  await openFromMenu('Resources');
+  await renderScreen({ Resources, ProviderPage }, { services });
   await screen.findByText('NOAA · Unofficial view');
   return services;
 }
@@ -49,13 +50,12 @@ it('shows a station’s frequency, call sign, distance and status', async () => 
   ).toBeOnTheScreen();
 });
 
-it('shows the status of an old stored station as unknown', async () => {
+it('shows the status of a stale cached station as unknown', async () => {
   const services = await openResources({ radioStations: [{ ...STATION, status: 'normal' }] });
   await act(() => services.connectivity.setOnline(false));
   jest.setSystemTime(Date.now() + 20 * HOUR_MS);
 
-  await restartApp(services);
-  await openFromMenu('Resources');
+  await restartScreen();
 
   expect(await screen.findByRole('button', { name: /KID77.*Status unknown/ })).toBeOnTheScreen();
 });
@@ -72,7 +72,7 @@ it('shows the empty state without any item', async () => {
   expect(screen.getByText('No resources near this place')).toBeOnTheScreen();
 });
 
-it('reports a failed list instead of the empty state', async () => {
+it('shows an error instead of the empty state for an unavailable section', async () => {
   await openResources({ radioStations: [], unavailableSections: ['radio'] });
 
   expect(screen.getByText(/stations couldn’t be checked/)).toBeOnTheScreen();
@@ -96,7 +96,16 @@ it('links to the nearest station when none has an IATA code', async () => {
   expect(await screen.findByText('Arrivals and departures at K13K')).toBeOnTheScreen();
 });
 
-it('loads no page before a tap', async () => {
+it('loads the URL of a flight tracker unchanged', async () => {
+  const url = 'https://flights.test/39.1,-94.6/9';
+  const { webView } = await openResources({ flightLinks: [{ provider: 'Tracker', url }] });
+
+  await pressControl(/Tracker/);
+
+  expect(webView.requestedUrls).toEqual([url]);
+});
+
+it('loads no page before a press', async () => {
   const { webView } = await openResources();
 
   expect(webView.requestedUrls).toEqual([]);
@@ -123,7 +132,7 @@ it('reloads a failed page', async () => {
   expect(webView.requestedUrls).toHaveLength(2);
 });
 
-it('refuses a page that is not HTTPS', async () => {
+it('rejects a page URL that is not HTTPS', async () => {
   const radioStations = [{ ...STATION, pageUrl: 'http://radio.test/KID77' }];
   const { webView } = await openResources({ radioStations });
 

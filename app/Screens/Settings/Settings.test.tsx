@@ -3,19 +3,15 @@ import { Dimensions } from 'react-native';
 
 import { DARK_COLORS } from '@Constants/colors';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
-import { renderApp, restartApp } from '@Dev/testing/renderApp';
+import { renderScreen, restartScreen } from '@Dev/testing/renderScreen';
+import { Dashboard } from '@Screens/Dashboard/Dashboard';
+import { TextSizeSettings } from '@Screens/TextSizeSettings/TextSizeSettings';
+import { UnitSettings } from '@Screens/UnitSettings/UnitSettings';
+import { Settings } from './Settings';
 import { createSeededServices } from '@Dev/testing/seededServices';
 
-async function openSettings(services = createSeededServices()) {
-  await renderApp(services);
-  await pressControl('Settings');
-  return services;
-}
-
-async function reopenSettings(services) {
-  await restartApp(services);
-  await pressControl('Settings');
-}
+const openSettings = (services) =>
+  renderScreen({ Settings, TextSizeSettings, UnitSettings }, { services });
 
 function setSystemFontScale(fontScale) {
   Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
@@ -27,16 +23,16 @@ it.each([
   [/Dark/, 'radio'],
   ['High contrast', 'switch'],
   ['Reduce motion', 'switch'],
-])('keeps %s after a restart', async (name, role) => {
-  const services = await openSettings();
+])('persists %s', async (name, role) => {
+  await openSettings();
 
   await pressControl(name, role);
-  await reopenSettings(services);
+  await restartScreen();
 
   expect(screen.getByRole(role, { name })).toBeChecked();
 });
 
-it('applies a theme at once', async () => {
+it('applies a theme without a restart', async () => {
   await openSettings();
 
   await pressControl(/Dark/, 'radio');
@@ -53,19 +49,20 @@ it('follows a change of the system reduce-motion setting', async () => {
 });
 
 describe('units', () => {
-  it('keeps every unit after a restart', async () => {
+  it('persists every unit', async () => {
     const unitLabels = ['°C', 'kt', 'mm', 'km', 'hPa', '24-hour'];
-    const services = await openSettings();
+    await openSettings();
     await pressControl(/Units/);
 
     for (const label of unitLabels) await pressControl(label, 'radio');
-    await reopenSettings(services);
+    await restartScreen();
 
     expect(screen.getByText(unitLabels.join(' · '))).toBeOnTheScreen();
   });
 
-  it('converts the Dashboard without a request', async () => {
-    const { http } = await openSettings();
+  it('converts the values on Dashboard without a request', async () => {
+    const { http } = await renderScreen({ Dashboard, Settings, UnitSettings }, { isTab: true });
+    await pressControl('Settings');
     await pressControl(/Units/);
     const requestCount = http.requests.length;
 
@@ -77,7 +74,7 @@ describe('units', () => {
     expect(http.requests).toHaveLength(requestCount);
   });
 
-  it('returns to the units of the device locale', async () => {
+  it('resets to the units of the device locale', async () => {
     await openSettings();
     await pressControl(/Units/);
     await pressControl('kt', 'radio');
@@ -89,12 +86,12 @@ describe('units', () => {
 });
 
 describe('text size', () => {
-  it('keeps the size after a restart', async () => {
-    const services = await openSettings();
+  it('persists the text scale', async () => {
+    await openSettings();
     await pressControl(/Text size/);
 
     await pressControl('Larger text');
-    await reopenSettings(services);
+    await restartScreen();
 
     expect(screen.getByText('115%')).toHaveStyle({ fontSize: 13 * 1.15 });
   });

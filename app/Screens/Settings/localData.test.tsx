@@ -5,8 +5,13 @@ import { buildForecast } from '@Dev/testing/forecastFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import { renderApp } from '@Dev/testing/renderApp';
+import { renderScreen } from '@Dev/testing/renderScreen';
+import { Dashboard } from '@Screens/Dashboard/Dashboard';
+import { Settings } from './Settings';
 import { createSeededServices, readStore } from '@Dev/testing/seededServices';
 import { placesStore } from '@Stores/placesStore';
+
+const renderDashboard = () => renderScreen({ Dashboard, Settings }, { isTab: true });
 
 async function clearCache() {
   await pressControl('Settings');
@@ -34,7 +39,7 @@ function deferForecast({ http }) {
 
 describe('Clear cache', () => {
   it('removes responses and images', async () => {
-    const { appData, storage } = await renderApp();
+    const { appData, storage } = await renderDashboard();
     appData.cachedImageUrls = ['https://api.test/outlook.png'];
 
     await clearCache();
@@ -44,7 +49,7 @@ describe('Clear cache', () => {
   });
 
   it('keeps places and files', async () => {
-    const services = await renderApp();
+    const services = await renderDashboard();
     services.appData.temporaryFileNames = ['quiz.csv'];
 
     await clearCache();
@@ -53,8 +58,8 @@ describe('Clear cache', () => {
     expect(services.appData.temporaryFileNames).toEqual(['quiz.csv']);
   });
 
-  it('reloads a mounted screen when it is shown again', async () => {
-    const { http } = await renderApp();
+  it('refetches a mounted screen on focus', async () => {
+    const { http } = await renderDashboard();
     http.stubRoute('/forecast', () => buildForecast({ fetchedAt: '2027-05-14T18:30:00Z' }));
     await clearCache();
 
@@ -118,7 +123,7 @@ describe('Delete all local data', () => {
     expect(readStore(services, placesStore).records).toEqual([]);
   });
 
-  it('offers a retry when files cannot be deleted', async () => {
+  it('retries after deleteTemporaryFiles rejects', async () => {
     const { appData } = await renderApp();
     appData.temporaryFileNames = ['quiz.csv'];
     jest.spyOn(appData, 'deleteTemporaryFiles').mockRejectedValueOnce(new Error('I/O error'));

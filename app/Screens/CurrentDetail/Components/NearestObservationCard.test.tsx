@@ -1,12 +1,11 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { createAviationServices } from '@Dev/testing/aviationServices';
-import { renderApp } from '@Dev/testing/renderApp';
+import { renderScreen } from '@Dev/testing/renderScreen';
+import { CurrentDetail } from '@Screens/CurrentDetail/CurrentDetail';
 
 it('shows the nearest observation in the units of the locale', async () => {
-  await renderApp(createAviationServices());
-
-  await userEvent.press(screen.getByTestId('current-card'));
+  await renderScreen({ CurrentDetail }, { services: createAviationServices() });
 
   const card = within(await screen.findByTestId('report-card'));
   expect(card.getByText('16 mi away · 12 min ago')).toBeOnTheScreen();

@@ -4,7 +4,10 @@ import { buildMetar, buildTaf, buildTafPeriod, getTafTime } from '@Dev/testing/a
 import { buildAviationResponse, createAviationServices } from '@Dev/testing/aviationServices';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { HARBOR } from '@Dev/testing/placeFixtures';
-import { renderApp, restartApp } from '@Dev/testing/renderApp';
+import { renderApp } from '@Dev/testing/renderApp';
+import { renderScreen, restartScreen } from '@Dev/testing/renderScreen';
+import { Dashboard } from '@Screens/Dashboard/Dashboard';
+import { createLayout, dashboardStore } from '@Stores/dashboardStore';
 import { readStore, seedStore } from '@Dev/testing/seededServices';
 import { aviationStore } from '@Stores/aviationStore';
 import { placesStore } from '@Stores/placesStore';
@@ -13,12 +16,17 @@ const THUNDERSTORM = { weather: [{ code: 'VCTS', description: 'Thunderstorm in t
 
 const findCard = async () => within(await screen.findByTestId('aviation-card'));
 
+function renderCard(services) {
+  seedStore(services, dashboardStore, createLayout(['aviation']));
+  return renderScreen({ Dashboard }, { services, isTab: true });
+}
+
 function removeNearbyStations(services) {
   services.http.stubRoute('/aviation/stations', () => buildAviationResponse({ stations: [] }));
 }
 
 it('shows the nearest station by default', async () => {
-  await renderApp(createAviationServices());
+  await renderCard(createAviationServices());
 
   expect((await findCard()).getByText('Kansas City Intl · 12 min ago')).toBeOnTheScreen();
 });
@@ -34,7 +42,7 @@ it.each([
   [/^TAFs were last checked 41 min ago/, {}, { tafFetchedAt: getTafTime(0) }],
   ['TAFs couldn’t be loaded from the provider.', { taf: null }, { tafFetchedAt: null }],
 ])('shows the caution %s', async (expectedText, stationOverrides, lookupOverrides) => {
-  await renderApp(createAviationServices(stationOverrides, lookupOverrides));
+  await renderCard(createAviationServices(stationOverrides, lookupOverrides));
 
   expect((await findCard()).getByText(expectedText)).toBeOnTheScreen();
 });
@@ -43,7 +51,7 @@ it.each([
   ['reno', 'KRNO', null],
   ['kjfk', 'KJFK', 'KJFK'],
 ])('for the submitted text %s with the match %s, chooses %s', async (text, icao, expectedId) => {
-  const services = await renderApp(createAviationServices());
+  const services = await renderCard(createAviationServices());
   const search = buildAviationResponse({ stations: [{ icao, weatherCodes: [] }] });
   await pressControl('Change station');
   services.http.stubRoute('/aviation/stations', () => search);
@@ -56,34 +64,35 @@ it.each([
   expect(readStore(services, aviationStore).dashboardStationId).toBe(expectedId);
 });
 
-it('keeps a chosen station after a restart', async () => {
-  const services = await renderApp(createAviationServices());
+it('persists the selected station', async () => {
+  await renderCard(createAviationServices());
   await pressControl('Change station');
   await fireEvent.changeText(await screen.findByLabelText('Station ID or airport name'), 'jfk');
   await pressControl(/^KJFK/, 'radio');
 
-  await restartApp(services);
+  await restartScreen();
 
   expect((await findCard()).getByText('KJFK')).toBeOnTheScreen();
 });
 
-it('says when no station is near', async () => {
+it('shows the empty state without a nearby station', async () => {
   const services = createAviationServices();
   removeNearbyStations(services);
 
-  await renderApp(services);
+  await renderCard(services);
 
   expect(await screen.findByText('No station is reporting near this place.')).toBeOnTheScreen();
 });
 
-it('removes the stored nearest station with its place', async () => {
+it('evicts the cached nearest station when its place is deleted', async () => {
   const services = await renderApp(createAviationServices());
   await findCard();
   expect(services.storage.cache.getItem('responseIndex')).toContain('KMCI');
 
+  await screen.unmount();
   seedStore(services, placesStore, { records: [HARBOR] });
   removeNearbyStations(services);
-  await restartApp(services);
+  await renderApp(services);
 
   expect(services.storage.cache.getItem('responseIndex')).not.toContain('KMCI');
 });

@@ -4,13 +4,21 @@ import { stubReadiness } from '@Dev/testing/imageryFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { UTQIAGVIK } from '@Dev/testing/placeFixtures';
 import { createRadarServices } from '@Dev/testing/radarScreen';
-import { renderApp } from '@Dev/testing/renderApp';
+import { renderScreen } from '@Dev/testing/renderScreen';
+import { Dashboard } from '@Screens/Dashboard/Dashboard';
+import { Radar } from '@Screens/Radar/Radar';
+import { createLayout, dashboardStore } from '@Stores/dashboardStore';
 import { seedStore } from '@Dev/testing/seededServices';
 import { radarStore } from '@Stores/radarStore';
 
+function renderCard(services) {
+  seedStore(services, dashboardStore, createLayout(['radar']));
+  return renderScreen({ Dashboard, Radar }, { services, isTab: true });
+}
+
 describe('Dashboard radar card', () => {
   it('mounts and checks only the newest frame', async () => {
-    const services = await renderApp(createRadarServices());
+    const services = await renderCard(createRadarServices());
 
     expect(await screen.findByText('Radar · 1:39 PM')).toBeOnTheScreen();
     await waitFor(() => expect(services.map.getLatestMap().tileOverlays).toHaveLength(1));
@@ -24,7 +32,7 @@ describe('Dashboard radar card', () => {
   ])('shows a message in place of a %s frame until it is ready', async (state, expectedMessage) => {
     const services = createRadarServices();
     stubReadiness(services, () => state);
-    await renderApp(services);
+    await renderCard(services);
     await advanceTime(1000);
     await screen.findByText(expectedMessage);
     expect(services.map.getLatestMap().tileOverlays).toEqual([]);
@@ -36,8 +44,8 @@ describe('Dashboard radar card', () => {
     expect(screen.queryByText(expectedMessage)).toBeNull();
   });
 
-  it('states that a place is outside coverage', async () => {
-    await renderApp(createRadarServices([UTQIAGVIK]));
+  it('shows a notice for a place outside coverage', async () => {
+    await renderCard(createRadarServices([UTQIAGVIK]));
 
     expect(await screen.findByText('No radar coverage here')).toBeOnTheScreen();
   });
@@ -45,7 +53,7 @@ describe('Dashboard radar card', () => {
   it('opens reflectivity although another product is saved', async () => {
     const services = createRadarServices();
     seedStore(services, radarStore, { product: 'lightningDensity' });
-    await renderApp(services);
+    await renderCard(services);
 
     await pressControl(/Open the radar map/);
 

@@ -1,0 +1,53 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { screen } from '@testing-library/react-native';
+
+import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
+import { buildMetar } from '@Dev/testing/aviationFixtures';
+import { createAviationServices } from '@Dev/testing/aviationServices';
+import { stubImagery } from '@Dev/testing/imageryFixtures';
+import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
+import { buildQuiz } from '@Dev/testing/quizFixtures';
+import { seedQuizzes } from '@Dev/testing/quizStorage';
+import { renderApp } from '@Dev/testing/renderApp';
+import { getCurrentRoute, renderScreen } from '@Dev/testing/renderScreen';
+
+const QUIZ = buildQuiz();
+
+/** A screen with required params needs an entry. */
+const PARAMS_BY_SCREEN = {
+  AircraftReports: { stationId: 'KMCI' },
+  AlertDetail: { alertId: 'warning' },
+  AskAi: { text: 'What is virga?' },
+  GuidePage: { pageId: 'formulas' },
+  MetarHistory: { stationId: 'KMCI' },
+  PlaceEditor: { placeId: KANSAS_CITY.id },
+  ProductTopic: { topicId: 'storm-outlooks' },
+  ProductViewer: { summary: { id: 'local', title: 'Discussion', kind: 'text', series: [] } },
+  ProviderPage: { title: 'Radio', url: 'https://radio.test/' },
+  QuestionEditor: { quizId: QUIZ.id },
+  QuizEditor: { quizId: QUIZ.id },
+  QuizImport: { importedQuiz: { title: 'Codes', entries: [] } },
+  QuizRun: { quizId: QUIZ.id },
+  ReportDetail: { report: buildMetar() },
+};
+
+it.each(readdirSync(join(__dirname, '../Screens')))('renders %s', async (name) => {
+  const services = createAviationServices();
+  stubImagery(services);
+  services.http.stubRoute('/alerts', () => buildAlertsResponse([buildAlert()]));
+  seedQuizzes(services.storage, [QUIZ]);
+  const component = jest.requireActual(`@Screens/${name}/${name}`)[name];
+
+  await renderScreen({ [name]: component }, { services, params: PARAMS_BY_SCREEN[name] });
+
+  expect(getCurrentRoute().name).toBe(name);
+  expect(screen.queryAllByText(/\S/)).not.toHaveLength(0);
+});
+
+it('renders the app with its tab bar', async () => {
+  await renderApp();
+
+  expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeSelected();
+});
