@@ -1,3 +1,4 @@
+/* global expect */
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',
@@ -15,6 +16,12 @@ jest.mock('react-native-reanimated', () => {
   return reanimated;
 });
 
+const { removeNonHermesApis } = require('./dev/testing/removeNonHermesApis');
 const { TEST_TIME } = require('./dev/testing/testTime');
+
+removeNonHermesApis();
+
+// A lazily imported helper would load Testing Library inside a test, where hooks are forbidden.
+if (expect.getState().testPath.endsWith('.tsx')) require('@testing-library/react-native');
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_TIME }));
