@@ -82,6 +82,5 @@ export function createProductServices(places?: PlaceRecord[]): FakeServices {
 }
 
 export async function openTopic(title = 'Storm outlooks'): Promise<void> {
-  await pressControl('Products', 'tab');
   await pressControl(new RegExp(title));
 }

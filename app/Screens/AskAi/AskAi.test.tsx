@@ -1,8 +1,11 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@Constants/durations';
-import { advanceTime, openFromMenu, pressControl } from '@Dev/testing/interactions';
-import { renderApp, restartApp } from '@Dev/testing/renderApp';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
+import { renderScreen, restartScreen } from '@Dev/testing/renderScreen';
+import { Guide } from '@Screens/Guide/Guide';
+import { GuidePage } from '@Screens/GuidePage/GuidePage';
+import { AskAi } from './AskAi';
 import { createSeededServices } from '@Dev/testing/seededServices';
 
 const ANSWER = {
@@ -16,21 +19,17 @@ const typeText = (text) => fireEvent.changeText(screen.getByLabelText('Text to s
 const createErrorResponse = (status, code, headers) =>
   new Response(JSON.stringify({ code }), { status, headers });
 
-async function navigateToAskAi() {
-  await openFromMenu('Guide');
-  await pressControl(/Airport forecasts/);
-  await userEvent.press(screen.getAllByRole('button', { name: /Ask AI/ })[0]);
-}
-
 async function openAskAi(handleRequest = () => ANSWER) {
-  const services = await renderApp(createSeededServices([]));
+  const services = createSeededServices([]);
   services.http.stubRoute('/ai', handleRequest);
-  await navigateToAskAi();
-  return services;
+  return renderScreen({ AskAi }, { services, params: { text: 'What is a TAF?' } });
 }
 
-it('shows the text of a guide section and sends nothing on opening', async () => {
-  const { http } = await openAskAi();
+it('shows the text of a guide section and sends nothing on mount', async () => {
+  const { http } = await renderScreen({ Guide, GuidePage, AskAi });
+  await pressControl(/Airport forecasts/);
+
+  await userEvent.press(screen.getAllByRole('button', { name: /Ask AI/ })[0]);
 
   expect(screen.getByLabelText('Text to send')).toHaveDisplayValue(/Issue time and validity/);
   expect(http.requests).toEqual([]);
@@ -56,12 +55,11 @@ it('labels the answer and shows the remaining count', async () => {
   expect(screen.getByText('7 of 20 left today')).toBeOnTheScreen();
 });
 
-it('keeps its device ID after a restart', async () => {
+it('persists the device ID', async () => {
   const services = await openAskAi();
   await pressControl('Ask AI');
 
-  await restartApp(services);
-  await navigateToAskAi();
+  await restartScreen();
   await pressControl('Ask AI');
 
   const [firstId, secondId] = services.http.requests.map(({ headers }) =>
@@ -71,7 +69,7 @@ it('keeps its device ID after a restart', async () => {
   expect(secondId).toBe(firstId);
 });
 
-it('refuses more than 4,000 characters', async () => {
+it('rejects more than 4,000 characters', async () => {
   await openAskAi();
 
   await typeText('🌧'.repeat(4001));
@@ -90,7 +88,7 @@ it('is disabled after a 429 until Retry-After has passed', async () => {
   expect(screen.getByRole('button', { name: 'Ask AI' })).toBeEnabled();
 });
 
-it('says when the limit resets after a 429', async () => {
+it('shows the reset time after a 429', async () => {
   await openAskAi(() => createErrorResponse(429, 'rate_limited'));
 
   await pressControl('Ask AI');

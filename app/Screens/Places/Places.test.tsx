@@ -1,9 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
-import { advanceTime, openFromMenu, pressControl } from '@Dev/testing/interactions';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
-import { renderApp } from '@Dev/testing/renderApp';
+import { renderScreen } from '@Dev/testing/renderScreen';
+import { PlaceEditor } from '@Screens/PlaceEditor/PlaceEditor';
+import { PlaceSearch } from '@Screens/PlaceSearch/PlaceSearch';
+import { Places } from './Places';
 import { createSeededServices, readStore } from '@Dev/testing/seededServices';
 import { placesStore } from '@Stores/placesStore';
 
@@ -26,14 +29,13 @@ const getSavedNames = (services) =>
   readStore(services, placesStore).records.map(({ name }) => name);
 
 async function openPlaces(records = [KANSAS_CITY, HARBOR]) {
-  const services = await renderApp(createSeededServices(records));
+  const services = createSeededServices(records);
   services.http.stubRoute('/places', () => ({
     source: 'GeoNames',
     fetchedAt: new Date(),
     places: [AUSTIN],
   }));
-  await openFromMenu('Places');
-  return services;
+  return renderScreen({ Places, PlaceEditor, PlaceSearch }, { services });
 }
 
 async function searchPlaces(text) {
@@ -95,9 +97,8 @@ it('does not restore a deleted place as the 21st', async () => {
 it('says that a place has no data when its forecast fails', async () => {
   const services = createSeededServices();
   services.connectivity.setOnline(false);
-  await renderApp(services);
 
-  await openFromMenu('Places');
+  await renderScreen({ Places }, { services });
 
   expect(screen.getByTestId('place-row')).toHaveTextContent(/No data yet – connect to load/);
 });
@@ -182,9 +183,8 @@ it.each([
 ])('shows "%s" on the row of a place', async (expectedText, getAlerts) => {
   const services = createSeededServices();
   services.http.stubRoute('/alerts', getAlerts);
-  await renderApp(services);
 
-  await openFromMenu('Places');
+  await renderScreen({ Places }, { services });
 
   expect(await screen.findByTestId('place-row')).toHaveTextContent(expectedText, { exact: false });
 });

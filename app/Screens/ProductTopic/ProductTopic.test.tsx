@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildProduct, createProductServices, openTopic } from '@Dev/testing/productFixtures';
-import { renderApp } from '@Dev/testing/renderApp';
+import { renderProducts } from '@Dev/testing/productScreens';
 
 const STORM = {
   id: 'ep022027',
@@ -21,7 +21,7 @@ const STORM = {
 async function openData(content) {
   const services = createProductServices();
   if (content) services.http.stubRoute('/products/data', () => buildProduct(content));
-  await renderApp(services);
+  await renderProducts(services);
   await openTopic('Measurements');
 }
 
@@ -37,7 +37,7 @@ it('lists a storm with an unknown classification', async () => {
   expect(await screen.findByText('Tropical system')).toBeOnTheScreen();
 });
 
-it('states the time of an empty storm list', async () => {
+it('shows the time of an empty storm list', async () => {
   await openData({ storms: [] });
 
   expect(await screen.findByText(/^No active storms as of \d/)).toBeOnTheScreen();
@@ -74,7 +74,7 @@ it('marks the row of an overdue product', async () => {
   const services = createProductServices();
   const overdueAt = '2027-05-14T18:30:00Z';
   services.http.stubRoute('/products/local', () => buildProduct({ overdueAt }));
-  await renderApp(services);
+  await renderProducts(services);
 
   await openTopic();
 
@@ -82,7 +82,7 @@ it('marks the row of an overdue product', async () => {
 });
 
 it('shows no data offline for a product that is not stored', async () => {
-  const { connectivity } = await renderApp(createProductServices());
+  const { connectivity } = await renderProducts(createProductServices());
   await openTopic();
   await screen.findAllByText(/^Issued/);
 
@@ -92,7 +92,7 @@ it('shows no data offline for a product that is not stored', async () => {
 });
 
 it('does not store the products that a topic only lists', async () => {
-  const { storage } = await renderApp(createProductServices());
+  const { storage } = await renderProducts(createProductServices());
 
   await openTopic();
 

@@ -3,10 +3,10 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { createProductServices, openTopic } from '@Dev/testing/productFixtures';
-import { renderApp } from '@Dev/testing/renderApp';
+import { renderProducts } from '@Dev/testing/productScreens';
 
 async function openImage(services = createProductServices()) {
-  await renderApp(services);
+  await renderProducts(services);
   await openTopic();
   await pressControl(/Storm risk/);
   await screen.findByRole('img', { name: /Day 1/ });

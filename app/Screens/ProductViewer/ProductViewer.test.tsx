@@ -4,11 +4,12 @@ import { HOUR_MS } from '@Constants/durations';
 import { pressControl } from '@Dev/testing/interactions';
 import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import { buildProduct, createProductServices, openTopic } from '@Dev/testing/productFixtures';
-import { renderApp, restartApp } from '@Dev/testing/renderApp';
+import { renderProducts } from '@Dev/testing/productScreens';
+import { restartScreen } from '@Dev/testing/renderScreen';
 import { CURRENT_LOCATION_ID } from '@Stores/placesStore';
 
 async function openDiscussion(services = createProductServices()) {
-  await renderApp(services);
+  await renderProducts(services);
   await openTopic();
   await pressControl(/Local discussion/);
   return services;
@@ -78,7 +79,7 @@ it('shows an opened product offline after a restart, marked as overdue', async (
   await act(() => services.connectivity.setOnline(false));
   jest.setSystemTime(Date.now() + 20 * HOUR_MS);
 
-  await restartApp(services);
+  await restartScreen();
   await openTopic();
   await pressControl(/Local discussion.*Saved/);
 
@@ -88,11 +89,10 @@ it('shows an opened product offline after a restart, marked as overdue', async (
 });
 
 it('lists a pinned product after a restart', async () => {
-  const services = await openDiscussion();
+  await openDiscussion();
 
   await pressControl('Pin');
-  await restartApp(services);
-  await pressControl('Products', 'tab');
+  await restartScreen();
 
   expect(await screen.findByText('Local discussion')).toBeOnTheScreen();
 });
@@ -100,7 +100,7 @@ it('lists a pinned product after a restart', async () => {
 it.each([
   ['not_issued', 'Not currently issued'],
   ['not_offered', 'Not offered for this place'],
-])('explains status %s', async (status, expectedMessage) => {
+])('shows the message for status %s', async (status, expectedMessage) => {
   await openDiscussionWithResponse(() => buildProduct({ status }));
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();

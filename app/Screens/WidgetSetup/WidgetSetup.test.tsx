@@ -1,9 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildForecast } from '@Dev/testing/forecastFixtures';
-import { advanceTime, openFromMenu, pressControl } from '@Dev/testing/interactions';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
-import { renderApp } from '@Dev/testing/renderApp';
+import { renderScreen } from '@Dev/testing/renderScreen';
+import { Widgets } from '@Screens/Widgets/Widgets';
+import { WidgetSetup } from './WidgetSetup';
+import { useWidgetSync } from '@Widgets/hooks/useWidgetSync';
 import { createSeededServices, readStore, seedStore } from '@Dev/testing/seededServices';
 import {
   createAndroidDevice,
@@ -25,10 +28,14 @@ function createIosDevice(...widgets) {
   return services;
 }
 
+function WidgetsWithSync() {
+  useWidgetSync();
+  return <Widgets />;
+}
+
 async function openWidgets(device) {
   seedStore(device, settingsStore, { disclaimerAccepted: true, isFirstRunComplete: true });
-  await renderApp(device);
-  await openFromMenu('Widgets');
+  await renderScreen({ Widgets: WidgetsWithSync, WidgetSetup }, { services: device });
   await advanceTime(1000);
   return device;
 }
