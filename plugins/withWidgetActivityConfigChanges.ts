@@ -4,7 +4,7 @@ const ACTIVITY_NAME = '.WidgetConfigurationActivity';
 const ATTRIBUTE_NAME = 'android:configChanges';
 
 /**
- * Keeps Widget setup's choices across a rotation, which would otherwise restart its activity.
+ * Sets `configChanges`, so that a rotation does not recreate the configuration activity.
  * Mods run in reverse order, so this plugin is listed before react-native-android-widget.
  */
 const withWidgetActivityConfigChanges: ConfigPlugin = (config) =>

@@ -79,7 +79,6 @@ interface HueShades {
   lightShade?: string;
 }
 
-/** Category colors. */
 const hues = {
   red: { fill: '#FF7A70', darkShade: '#B3261E', lightShade: '#FF958D' },
   orange: { fill: '#FFB25B', darkShade: '#8A4B00' },

@@ -1,6 +1,6 @@
 import type { ImageryProduct, LayerKind } from '@Types/imagery';
 
-/** The products that this version can present. The first of a kind is its default. */
+/** The supported products. The first of each kind is the default. */
 export const PRODUCTS_BY_KIND = {
   radar: ['reflectivity', 'compositeReflectivity', 'precipitationType', 'echoTops'],
   satellite: ['infrared', 'visible'],

@@ -1,6 +1,6 @@
 export const MIN_MAP_ZOOM = 3;
 
-/** A tile of a deeper level approaches the size of a grid cell, so its request would be a position. */
+/** At a higher zoom, a tile index would be nearly as precise as a 0.1° grid point. */
 export const MAX_MAP_ZOOM = 10;
 
 const DARK = {
@@ -14,7 +14,7 @@ const DARK = {
 
 export type MapPalette = typeof DARK;
 
-/** Neutral, so that color on a map always carries data. */
+/** Desaturated, so that only data layers use color. */
 export const MAP_PALETTES = {
   dark: DARK,
   light: {

@@ -17,7 +17,7 @@ interface TextMetrics {
   fontFamily: keyof typeof FONT_ASSETS;
   fontSize: number;
   lineHeight: number;
-  /** Text that is already large grows less than body text. */
+  /** Large variants have a lower scale factor than body text. */
   maxScale?: number;
 }
 

@@ -21,7 +21,7 @@ export function AppProviders({
   children,
 }: PropsWithChildren<{ services: Services }>): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
-  // The splash screen covers this state. After a font error, the system font is used.
+  // The splash screen is still visible. After `fontError`, text uses the system font.
   if (!areFontsLoaded && !fontError) return null;
 
   return (

@@ -8,7 +8,7 @@ import { createSession, type Session } from './session';
 const [SessionContext, useSession] = createRequiredContext<Session>('SessionContext');
 const [RestartContext, useRestartSession] = createRequiredContext<() => void>('RestartContext');
 
-/** The function from `useRestartSession` remounts the app with what is in storage. */
+/** `useRestartSession` returns a function that remounts the tree with a new `Session`. */
 export { useRestartSession, useSession };
 
 function SessionInstance({ children }: PropsWithChildren): ReactNode {

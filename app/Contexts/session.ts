@@ -9,14 +9,14 @@ import { getStore, type Store } from '@Stores/Core/store';
 import type { StoreDefinition } from '@Stores/Core/storeDefinition';
 import { showToast } from '@Utils/toast';
 
-/** All state that the app holds in memory on top of the device services. */
+/** The in-memory state that `useRestartSession` discards. */
 export interface Session {
   api: ApiClient;
   queryClient: QueryClient;
   responses: ResponseStorage;
   /** The store's `setState` shows a toast when a write to `userData` fails. */
   getStore: <State extends object>(definition: StoreDefinition<State>) => Store<State>;
-  /** Drops the queries and ignores later writes, so that pending work stores nothing. */
+  /** Clears `queryClient` and discards later writes, including those of pending requests. */
   closeSession: () => void;
 }
 

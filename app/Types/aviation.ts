@@ -19,7 +19,7 @@ interface ReportProvenance {
   origin?: SourcedData;
 }
 
-/** Needs no request, so it works offline. */
+/** Contains the decoded report, so the screen makes no request. */
 export interface DecodedReportParams extends ReportProvenance {
   report: AviationReport;
   isUserText?: boolean;

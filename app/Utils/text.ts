@@ -30,7 +30,7 @@ export function foldText(text: string): string {
     .toLowerCase();
 }
 
-/** Gives typed and imported text the same line breaks and Unicode form. */
+/** Normalizes line breaks and the Unicode form. */
 export function normalizeText(text: string): string {
   return text.replace(/\r\n?|[\f\u2028\u2029]/g, '\n').normalize();
 }

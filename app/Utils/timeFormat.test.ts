@@ -35,7 +35,7 @@ it('labels a whole local hour in a half-hour zone without minutes', () => {
   );
 });
 
-it('writes midnight as 00:00 on a 24-hour clock', () => {
+it('formats midnight as 00:00 on a 24-hour clock', () => {
   expect(formatHour('2027-05-14T05:00:00Z', { ...CHICAGO, hourCycle: 'h24' })).toBe('00:00');
 });
 

@@ -5,7 +5,7 @@ const LOCALE = { measurementSystem: 'metric', temperatureUnit: null, uses24HourC
 const METRIC = resolveUnits({}, LOCALE);
 const US = resolveUnits({}, { ...LOCALE, measurementSystem: 'us' });
 
-it('never writes -0°', () => {
+it('formats -0° as 0°', () => {
   expect([formatTemperature(-0.4, METRIC), formatTemperature(-17.9, US)]).toEqual(['0°', '0°']);
 });
 
@@ -13,7 +13,7 @@ it('does not treat 0 °C as missing', () => {
   expect([formatTemperature(0, METRIC), formatTemperature(0, US)]).toEqual(['0°', '32°']);
 });
 
-it('writes a missing temperature as a dash', () => {
+it('formats a missing temperature as a dash', () => {
   expect(formatTemperature(null, US)).toBe('—');
 });
 

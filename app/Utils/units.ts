@@ -15,7 +15,7 @@ const WIND_UNITS_PER_KNOT = {
   kmh: METERS_PER_NAUTICAL_MILE / 1000,
 };
 
-/** Fills in each unit that the user has not chosen. Precipitation follows the temperature unit. */
+/** Applies defaults to unset units. The precipitation default depends on the temperature unit. */
 export function resolveUnits(chosenUnits: Partial<Units>, locale: LocalePreferences): Units {
   const defaults = UNITS_BY_SYSTEM[locale.measurementSystem ?? 'metric'];
   const systemTemp = locale.temperatureUnit && SYSTEM_TEMPERATURE_UNITS[locale.temperatureUnit];

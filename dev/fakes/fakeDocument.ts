@@ -15,7 +15,7 @@ interface FakeFile {
 }
 
 export interface FakeDocument extends DocumentService {
-  /** What the user picks; null cancels the picker. */
+  /** The result of the next pick; null simulates a cancellation. */
   file: FakeFile | null;
   temporaryCopyCount: number;
 }

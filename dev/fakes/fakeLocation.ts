@@ -3,7 +3,7 @@ import type { Position } from '@Types/place';
 
 export interface FakeLocation extends LocationService {
   permission: PermissionStatus;
-  /** The user's answer to the permission prompt. */
+  /** The status that the next permission request resolves to. */
   promptResult: PermissionStatus;
   backgroundPermission: PermissionStatus;
   backgroundPromptResult: PermissionStatus;
@@ -16,7 +16,7 @@ export function createFakeLocation(): FakeLocation {
     promptResult: 'granted',
     backgroundPermission: 'undetermined',
     backgroundPromptResult: 'granted',
-    // Kansas City, where the fake providers have their storm.
+    // Kansas City, where the fake providers always report a storm.
     position: { lat: 39.0997, lon: -94.5786, accuracyM: 30 },
     getPermission: async () => fake.permission,
     requestPermission: async () => {

@@ -6,7 +6,7 @@ B. Cumulonimbus
 C. Cirrus`;
 
 export interface FakeTextRecognition extends TextRecognitionService {
-  /** What every image contains. */
+  /** The result of `recognizeText` for any image. */
   text: string;
 }
 

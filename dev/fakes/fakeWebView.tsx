@@ -9,7 +9,7 @@ export interface FakeWebView extends WebViewService {
   outcome: 'loaded' | 'failed' | 'pending';
 }
 
-/** Shows a page's address and loads nothing. */
+/** Renders the URL as text and makes no request. */
 export function createFakeWebView(): FakeWebView {
   const fake: FakeWebView = { requestedUrls: [], outcome: 'loaded', PageView };
 

@@ -1,7 +1,7 @@
 import type { AndroidWidgetService, IosWidgetService } from '@Services/WidgetService';
 import type { InstalledWidget, TravelData, WidgetView } from '@Types/widget';
 
-/** Implements both platforms. `platform` selects the one that the app sees. */
+/** Implements the iOS and Android operations; `platform` selects which the app calls. */
 export interface FakeWidget
   extends Omit<AndroidWidgetService, 'platform'>, Omit<IosWidgetService, 'platform'> {
   platform: 'android' | 'ios';

@@ -15,7 +15,7 @@ function createArea(area: keyof StorageService): KeyValueStorage {
   return storage;
 }
 
-/** Survives a page reload, which is the preview's equivalent of a restart. */
+/** Backed by `localStorage`, so that a page reload simulates a restart. */
 export function createBrowserStorage(): StorageService {
   return {
     userData: createArea('userData'),

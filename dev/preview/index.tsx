@@ -18,10 +18,10 @@ const services = createPreviewServices();
 window.services = services;
 window.configureServices?.(services);
 
-// A phone's window does not scroll, also when a view extends beyond it.
+// A native window clips overflowing views instead of scrolling.
 document.getElementById('root')?.style.setProperty('overflow', 'clip');
 
-// A phone's multiline input grows with its text.
+// A native multiline `TextInput` resizes to its content.
 const styleSheet = new CSSStyleSheet();
 styleSheet.replaceSync('textarea { field-sizing: content }');
 document.adoptedStyleSheets.push(styleSheet);

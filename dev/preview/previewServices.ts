@@ -4,7 +4,7 @@ import { createBrowserStorage } from './browserStorage';
 import { LeafletMapView } from './map/LeafletMapView';
 import { PREVIEW_PORT_OFFSET } from './ports';
 
-/** The fake device, connected to the dev server and to the browser's storage and network state. */
+/** Returns fake services that use the dev API, `localStorage` and the browser's network state. */
 export function createPreviewServices(): FakeServices {
   const services = createFakeServices();
   const { connectivity, http, launch, location, system } = services;

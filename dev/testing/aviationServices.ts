@@ -28,7 +28,7 @@ export function buildAviationResponse<Body>(body: Body): Body & SourcedData {
   };
 }
 
-/** A device whose server knows KMCI, which is the nearest station, and KJFK. */
+/** Stubs the aviation routes with KMCI (the nearest station) and KJFK. */
 export function createAviationServices(
   stationOverrides: Partial<StationReports> = {},
   lookupOverrides: Partial<StationLookup> = {},

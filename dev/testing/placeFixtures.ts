@@ -20,7 +20,7 @@ export const HARBOR: PlaceRecord = {
   timeZone: 'America/Los_Angeles',
 };
 
-/** Its name has the maximum length. */
+/** `name` has the maximum length. */
 export const UTQIAGVIK: PlaceRecord = {
   ...KANSAS_CITY,
   id: '15',

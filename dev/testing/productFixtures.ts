@@ -66,7 +66,7 @@ export function buildProduct(overrides: Partial<Product> = {}): Product {
   };
 }
 
-/** A device whose server has a local text product and a series of two images. */
+/** Stubs the product routes with one local text product and a series of two images. */
 export function createProductServices(places?: PlaceRecord[]): FakeServices {
   const services = createSeededServices(places);
   seedStore(services, settingsStore, { tabOrder: ['Products', 'Dashboard', 'Forecast', 'Places'] });

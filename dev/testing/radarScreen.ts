@@ -9,7 +9,7 @@ import { renderApp } from './renderApp';
 import { renderScreen } from './renderScreen';
 import { createSeededServices } from './seededServices';
 
-/** A device whose server answers for imagery and has no alerts. */
+/** Stubs the imagery routes and an empty `/alerts/map`. */
 export function createRadarServices(records?: PlaceRecord[]): FakeServices {
   const services = createSeededServices(records);
   stubImagery(services);

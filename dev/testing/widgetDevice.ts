@@ -32,7 +32,7 @@ export function buildWidgetInfo(widgetId: number, kind: WidgetKind = 'hourly'): 
   return { ...WIDGET_SIZE, widgetId, widgetName: ANDROID_WIDGET_NAMES[kind], screenInfo };
 }
 
-/** A phone in New York with background location allowed. Its widgets have the IDs 1, 2, … */
+/** Returns services at `NEW_YORK_POSITION` with background permission. Widget IDs start at 1. */
 export function createAndroidDevice(...widgets: WidgetOptions[]): AndroidDevice {
   const services = createFakeServices();
   const { http, location, storage, widget } = services;

@@ -8,7 +8,7 @@ export const test = base.extend<AppOptions & { app: AppDriver }>({
   settings: [{}, { option: true }],
   hasBaseMap: [true, { option: true }],
   apiUrl: ['', { option: true }],
-  // The dev server applies an injected fault only to the user agent that asked for it.
+  // The dev API scopes an injected fault to one `User-Agent`.
   userAgent: async ({ playwright }, runTest, { workerIndex }) => {
     await runTest(`${playwright.devices['Desktop Chrome'].userAgent} Worker/${workerIndex}`);
   },

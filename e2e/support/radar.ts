@@ -35,7 +35,7 @@ export async function pressNearPlace(page: Page, placeName: string, { durationMs
   await page.mouse.click(marker.x - 10, marker.y, { delay: durationMs });
 }
 
-/** Gives the oldest frame an ID that the provider does not list, so that its tiles fail. */
+/** Replaces the oldest frame ID with an unlisted one, so that its tile requests fail. */
 export async function invalidateOldestFrame(page: Page) {
   await page.route('**/frames', async (route) => {
     const response = await route.fetch();

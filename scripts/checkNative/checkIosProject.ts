@@ -6,7 +6,7 @@ import { RELEASE_ENV } from './runExpo';
 
 const EXPECTED_USAGE_DESCRIPTIONS = [
   'Camera',
-  // expo-dev-client adds this one, and removes it from release builds in a build phase.
+  // expo-dev-client adds this key, and a build phase removes it from release builds.
   'LocalNetwork',
   'LocationAlwaysAndWhenInUse',
   'LocationWhenInUse',

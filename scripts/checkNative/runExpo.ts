@@ -2,7 +2,7 @@ import { execSync } from 'node:child_process';
 
 import { OFFLINE_EXPO_ENV } from '../devEnvironment';
 
-/** The variables of a release build, with values that the checks look for in its output. */
+/** Release build variables with sentinel values that the checks assert in the output. */
 export const RELEASE_ENV = {
   EXPO_PUBLIC_API_URL: 'https://api.echotop.test',
   BUILD_NUMBER: '42',

@@ -7,7 +7,7 @@ export type AiResult =
   | { status: 'limitReached'; retryAfterSeconds: number | null }
   | { status: 'notConfigured' | 'serverFailed' | 'unreachable' };
 
-/** Sends one request and never repeats it. */
+/** Sends one request, without retries. */
 export async function sendAiRequest(
   api: ApiClient,
   text: string,

@@ -21,7 +21,7 @@ import { WeatherIcon } from './WeatherIcon';
 
 const MAX_ICON_SIZE = 160;
 
-/** White text, for a sky gradient. */
+/** Renders white text for a gradient background. */
 export function CurrentConditions({ forecast }: { forecast: Forecast }): ReactNode {
   const { t } = useTranslation('weather');
   const styles = useStyles();

@@ -11,7 +11,7 @@ interface WeatherIconProps {
   weatherCode: number | null;
   isDay: boolean;
   size: number;
-  /** The default follows the theme. */
+  /** Defaults to the value of the active theme. */
   isOnDark?: boolean;
 }
 

@@ -6,7 +6,7 @@ import { Button } from '@Components/Controls/Button';
 import type { AviationReport } from '@Types/aviation';
 import { buildReportQuiz } from '@Utils/Learning/Quiz/reportQuiz';
 
-/** Renders nothing when too little of the report is decoded to make a question. */
+/** Renders nothing when `buildReportQuiz` yields no question. */
 export function QuizFromReportButton({ report }: { report: AviationReport }): ReactNode {
   const { t } = useTranslation('quizzes');
   const navigation = useNavigation();

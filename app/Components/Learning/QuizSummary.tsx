@@ -12,7 +12,6 @@ import { rateScore } from '@Utils/Learning/Quiz/score';
 import { AppText } from '../AppText';
 import { IconSquare } from '../IconSquare';
 
-/** The title, question count and last score of a quiz. */
 export function QuizSummary({ quiz }: { quiz: QuizIndexEntry }): ReactNode {
   const { t } = useTranslation('quizzes');
   const styles = useStyles();

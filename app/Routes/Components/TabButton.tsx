@@ -64,7 +64,7 @@ const useStyles = createStyles(({ isDark, colors }) => ({
     height: 4,
     borderBottomLeftRadius: 4,
     borderBottomRightRadius: 4,
-    // White would merge with a light screen above the bar.
+    // White has no contrast with a light background above the bar.
     backgroundColor: isDark ? colors.onAccent : colors.accent,
   },
 }));

@@ -12,7 +12,7 @@ import { showToast } from '@Utils/toast';
 import { useOpenRoute } from './useOpenRoute';
 import type { PendingLink } from './usePendingLink';
 
-/** Opens a deep link. During first run the link waits, so that it cannot skip the disclaimer. */
+/** Opens `link`, deferred until `isFirstRunComplete` so that it cannot bypass the disclaimer. */
 export function useLinkOpener({ link, clearLink }: PendingLink, isNavigationReady: boolean): void {
   const { t } = useTranslation(['common', 'widgets']);
   const { addCurrentLocation } = useAddCurrentLocation();
@@ -25,7 +25,7 @@ export function useLinkOpener({ link, clearLink }: PendingLink, isNavigationRead
     if (hasPlace(places.getState(), placeId)) {
       places.setState({ selectedId: placeId });
     } else if (placeId === CURRENT_LOCATION_ID && hasTravelWidget(widgets.getState())) {
-      // Any app can send this link, so it reads the position only for a user of travel mode.
+      // Any app can send this link, so the position is read only if a travel widget exists.
       showToast(t('widgets:addingCurrentLocation'));
       void addCurrentLocation();
     } else {

@@ -20,7 +20,7 @@ import { clampNumber } from '@Utils/numbers';
 
 import { useStyles } from './styles';
 
-/** The illustration takes the height that the disclaimer and its button leave. */
+/** The illustration fills the height not used by the disclaimer and its button. */
 const DISCLAIMER_HEIGHT = 570;
 const MIN_ILLUSTRATION_SIZE = 112;
 const MAX_ILLUSTRATION_SIZE = 320;

@@ -45,7 +45,7 @@ export function ProviderPage({ route }: ScreenProps<'ProviderPage'>): ReactNode 
     <ScreenFrame
       title={title}
       headerActions={<IconButton icon="open-outline" {...browserAction} />}
-      // In large text the note would crowd out the page. The Resources screen also shows it.
+      // At a large text scale the note is omitted for space. `Resources` also renders it.
       footer={
         !isLargeText && (
           <AppText variant="caption" color="textSecondary" style={styles.note}>

@@ -37,7 +37,7 @@ it('requires a new answer when the correct choice is removed', async () => {
   expect(readQuestions(services)[0]).toEqual(CEILING_QUESTION);
 });
 
-it('offers at most six choices', async () => {
+it('limits a question to six choices', async () => {
   await openEditor(/^Question 1/);
 
   for (let count = 3; count < 6; count += 1) await pressControl(/Add a choice/);
@@ -57,7 +57,7 @@ it('clears an error when its field is corrected', async () => {
   expect(screen.getByText('Fill in at least two choices.')).toBeOnTheScreen();
 });
 
-it.each(['Question', 'Choice A'])('asks before discarding input in %s', async (label) => {
+it.each(['Question', 'Choice A'])('requires confirmation to discard input in %s', async (label) => {
   await openEditor();
 
   await typeText(label, 'Stratus');

@@ -61,7 +61,7 @@ export function QuestionEditor({ navigation, route }: ScreenProps<'QuestionEdito
       });
     },
     onQuestions: (importedQuiz) => {
-      // A form with input stays open beneath the review.
+      // A form with unsaved input stays in the stack below `QuizImport`.
       if (hasChanges) navigation.navigate('QuizImport', { quizId, importedQuiz });
       else navigation.replace('QuizImport', { quizId, importedQuiz });
     },

@@ -23,7 +23,7 @@ async function importIntoQuiz(quiz) {
   return services;
 }
 
-it('explains a skipped row and saves nothing before confirmation', async () => {
+it('shows the problem of a skipped row before any write', async () => {
   const services = await importFile(FILE);
 
   expect(await screen.findByText('Row 3 · skipped')).toBeOnTheScreen();
@@ -52,7 +52,7 @@ it('appends to the quiz that is being edited', async () => {
   expect(readQuizzes(services)[0].questions[2].prompt).toBe('GR?');
 });
 
-it('refuses to exceed 2,000 questions in a quiz', async () => {
+it('disables an import that exceeds 2,000 questions', async () => {
   await importIntoQuiz(buildQuiz({ questions: buildQuestions(1999) }));
 
   await pressControl('Smoke', 'radio');
@@ -61,14 +61,14 @@ it('refuses to exceed 2,000 questions in a quiz', async () => {
   expect(screen.getByText(/holds up to 2,000 questions/)).toBeOnTheScreen();
 });
 
-it('fills a prompt with other text, and says when more text remains', async () => {
+it('opens unstructured text in QuestionEditor, truncated to the prompt limit', async () => {
   await importFile({ name: 'Notes.txt', content: 'x'.repeat(5000) });
 
   expect(await screen.findByLabelText('Question')).toHaveDisplayValue('x'.repeat(4000));
   expect(screen.getByText(/The rest opens in a new question/)).toBeOnTheScreen();
 });
 
-it('says how to save an unsupported file', async () => {
+it('shows an error for an unsupported file type', async () => {
   await importFile({ name: 'Codes.xlsx' });
 
   expect(await screen.findByText(/Save a spreadsheet as “CSV UTF-8”/)).toBeOnTheScreen();

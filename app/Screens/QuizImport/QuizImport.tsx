@@ -53,7 +53,7 @@ export function QuizImport({ route }: ScreenProps<'QuizImport'>): ReactNode {
     >
       <ScreenList
         hasFooter
-        // Rows with a problem come first, so that a long file does not hide them.
+        // Entries with a `problem` are sorted first, so that they are visible without scrolling.
         data={[
           ...entries.filter(({ problem }) => problem),
           ...entries.filter(({ problem }) => !problem),

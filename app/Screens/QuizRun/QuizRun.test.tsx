@@ -13,7 +13,7 @@ async function runQuiz(...controlNames) {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('marks both choices and explains a wrong answer', async () => {
+it('marks the selected and correct choices after an incorrect answer', async () => {
   await runQuiz('SCT020');
 
   expect(screen.getByLabelText('SCT020, your answer, incorrect')).toBeOnTheScreen();
@@ -51,7 +51,7 @@ it('shuffles the questions on request', async () => {
   expect(screen.getByRole('heading', { name: 'What does BR mean?' })).toBeOnTheScreen();
 });
 
-it('asks before leaving an unfinished run', async () => {
+it('requires confirmation to close an unfinished run', async () => {
   await runQuiz('SCT020', 'Close quiz');
 
   expect(await screen.findByText('Leave this quiz?')).toBeOnTheScreen();

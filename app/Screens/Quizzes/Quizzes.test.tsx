@@ -27,7 +27,7 @@ it('does not read the quizzes at app start or for the menu', async () => {
   expect(getItem).not.toHaveBeenCalledWith('quizzes');
 });
 
-it('offers a starter quiz in an empty library', async () => {
+it('adds the starter quiz from the empty state', async () => {
   const services = await openQuizLibrary([]);
 
   await pressControl('Try a starter quiz');
@@ -92,7 +92,7 @@ it('restores a deleted question at its index on undo', async () => {
   expect(readQuizzes(services)).toEqual([buildQuiz()]);
 });
 
-it('states the limit instead of offering to add to a full quiz', async () => {
+it('replaces the add button with the limit at 2,000 questions', async () => {
   await openQuizLibrary([buildQuiz({ questions: buildQuestions(2000) })]);
 
   await pressControl(/Report codes.*questions/);

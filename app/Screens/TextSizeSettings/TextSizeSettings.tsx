@@ -21,7 +21,7 @@ export function TextSizeSettings(): ReactNode {
   return (
     <Screen
       title={t('textSize.title')}
-      // In the footer, the buttons stay under the finger while the text grows.
+      // The footer keeps the buttons at a fixed position while the text scale changes.
       footer={
         <TextScaleStepper
           value={chosenScale}

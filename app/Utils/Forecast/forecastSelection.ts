@@ -1,4 +1,4 @@
-/** Selection of forecast rows by the clock, because a cached forecast outlives its first rows. */
+/** Selects rows relative to `now`, because a cached forecast can start in the past. */
 
 import { HOUR_MS } from '@Constants/durations';
 import type { DailyPoint, Forecast, HourlyPoint } from '@Types/forecast';

@@ -39,7 +39,6 @@ const CONDITIONS: Condition[] = [
 
 const UNKNOWN_CONDITION: Condition = { name: 'unknown', codes: [], icon: null, sky: 'cloudy' };
 
-/** Looks up a WMO weather code. */
 export function getCondition(weatherCode: number | null): Condition {
   if (weatherCode === null) return UNKNOWN_CONDITION;
   return CONDITIONS.find(({ codes }) => codes.includes(weatherCode)) ?? UNKNOWN_CONDITION;

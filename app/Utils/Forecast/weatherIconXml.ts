@@ -8,7 +8,7 @@ interface WeatherIconOptions {
   isOnDark: boolean;
 }
 
-// At row size, the stock raindrops vanish on a dark surface and the stock clouds on a light one.
+// At row size, the original raindrops lack contrast on dark surfaces and the clouds on light ones.
 const DARK_REPLACEMENTS = {
   'stroke="#0A5AD4" stroke-width="4"': 'stroke="#5DB8FF" stroke-width="6"',
   'fill="#86C3DB"': 'fill="#FFFFFF" stroke="#FFFFFF" stroke-width="2"',

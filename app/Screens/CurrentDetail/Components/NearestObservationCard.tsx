@@ -27,7 +27,7 @@ import { formatDistance, formatTemperature, formatWind, formatWindSpeed } from '
 
 const SKELETON_HEIGHT = 170;
 
-/** Uses the user's units, like the rest of this screen. */
+/** Formats with the unit settings instead of aviation units. */
 function ObservedValues({ metar }: { metar: AviationReport }): ReactNode {
   const { t } = useTranslation(['aviation', 'report']);
   const units = useUnits();

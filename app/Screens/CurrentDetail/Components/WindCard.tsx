@@ -34,7 +34,7 @@ export function WindCard({ current }: { current: CurrentObs }): ReactNode {
         <View aria-hidden>
           <CompassRose size={116}>
             {windDirDeg !== null && (
-              // Drawn for a north wind: the arrow points where the air moves.
+              // The unrotated arrow represents a wind from 0° and points downwind.
               <G transform={`rotate(${windDirDeg})`} fill={colors.accentText}>
                 <Circle cy={-52} r={7} />
                 <Path d="M-2.5-52h5V34H14L0 60-14 34h11.5Z" />

@@ -21,7 +21,7 @@ import { DashboardActions } from './DashboardActions';
 interface DashboardHeaderProps {
   query: QueryResult<Forecast>;
   skyColor: string;
-  /** The sky has scrolled away: the header takes the background color and the temperature. */
+  /** True after the hero scrolls out of view: the header is opaque and shows the temperature. */
   isCollapsed: boolean;
 }
 

@@ -7,7 +7,7 @@ import { Card } from '@Components/Layout/Card';
 import { EmptyState } from '@Components/States/EmptyState';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 
-/** Leads to the editor when no card is visible, or when the header has no room for its button. */
+/** Links to `DashboardEditor` when no card is visible or the header omits the edit button. */
 export function EditPrompt({ isEmpty }: { isEmpty: boolean }): ReactNode {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();

@@ -20,7 +20,7 @@ function findInvalidSection(errors: QuestionForm['errors']): SectionName {
   return errors.choices || errors.answerIndex ? 'choices' : 'explanation';
 }
 
-/** Shows the first invalid section of the form, which can be off the screen. */
+/** Scrolls to the first invalid section, which can be outside the viewport. */
 export function useErrorScroll(): ErrorScroll {
   const { isMotionReduced } = useTheme();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();

@@ -7,7 +7,7 @@ import { Notice } from '@Components/Notice';
 import { MAX_QUESTION_COUNT } from '@Constants/learningLimits';
 import type { Quiz } from '@Types/quiz';
 
-/** States the limit instead when the quiz is full. */
+/** Renders the limit message instead of the button at the maximum question count. */
 export function AddQuestionButton({ quiz }: { quiz: Quiz }): ReactNode {
   const { t } = useTranslation('quizzes');
   const navigation = useNavigation();

@@ -13,7 +13,6 @@ import type { Quiz, QuizIndexEntry } from '@Types/quiz';
 
 import { AddQuestionButton } from './AddQuestionButton';
 
-/** Everything above the list of questions. */
 export function QuizOverview({ quiz }: { quiz: Quiz & QuizIndexEntry }): ReactNode {
   const { t } = useTranslation('quizzes');
   const store = useStore(quizIndexStore);

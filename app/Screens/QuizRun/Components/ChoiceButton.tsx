@@ -11,7 +11,7 @@ import { createStyles } from '@Contexts/ThemeContext';
 
 interface ChoiceButtonProps {
   text: string;
-  /** Set once the question is answered, when the choice stops being a control. */
+  /** Set after the question is answered; the choice is then not pressable. */
   mark: ChoiceMark | undefined;
   onPress: () => void;
 }

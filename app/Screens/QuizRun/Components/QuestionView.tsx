@@ -19,7 +19,7 @@ import { type Attempt, isCorrect } from '../hooks/useQuizRun';
 import { ChoiceButton } from './ChoiceButton';
 import { RunHeader, type RunProgress } from './RunHeader';
 
-/** A longer prompt is set in a smaller font. */
+/** A longer prompt uses a smaller font. */
 const MAX_TITLE_LENGTH = 140;
 
 interface QuestionViewProps extends RunProgress {

@@ -13,7 +13,6 @@ interface LibraryImport {
   importFile: () => Promise<void>;
 }
 
-/** Starts a new quiz from a file. */
 export function useLibraryImport(): LibraryImport {
   const { t } = useTranslation('quizzes');
   const navigation = useNavigation();

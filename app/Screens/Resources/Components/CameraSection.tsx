@@ -34,7 +34,7 @@ function CameraTile({ camera }: { camera: ApiSchemas['NearbyCamera'] }): ReactNo
         path={camera.thumbnailPath}
         icon="videocam"
         hue="pink"
-        // Thumbnails on disk would be a history of the places that the user has visited.
+        // A disk cache of thumbnails would record a location history.
         cachePolicy="memory"
         style={styles.thumbnail}
       />

@@ -27,7 +27,7 @@ const STATUS_HUES = {
 
 interface RadioStationRowProps {
   station: ApiSchemas['RadioStation'];
-  /** An old list must not report a transmitter as on the air. */
+  /** The `status` of a stale response is shown as unknown. */
   isStale: boolean;
 }
 

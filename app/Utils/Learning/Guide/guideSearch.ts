@@ -28,7 +28,7 @@ function extractCodes(text: string, glossary: GlossaryEntry[]): Set<string> {
   );
 }
 
-/** Terms that the text names come before those of its codes, being its likelier subject. */
+/** Matches by name are sorted before matches by code. */
 function findTermsInText(text: string, glossary: GlossaryEntry[]): GlossaryEntry[] {
   const codes = extractCodes(text, glossary);
   const words = `${foldWords(text)} `;

@@ -107,7 +107,7 @@ it.each(['The answer is 3.', 'Answer: 3 (statute miles)'])(
   },
 );
 
-it('does not give an unnumbered question the answer of the next one', () => {
+it('does not assign the next answer to an unnumbered question', () => {
   const text = 'What is BR?\nA. Mist\nB. Rain\n\nWhat is GR?\nA. Snow\nB. Hail\nANSWER: B';
 
   expect(parseEntries(text, 'quiz.txt')).toMatchObject([

@@ -34,7 +34,7 @@ export function parseQuestionList(text: string): NumberedDraft[] {
   // A key cannot be matched to its questions when the numbering restarts in each chapter.
   const isKeyUsable = keyAnswers.size === keyEntries.length;
 
-  // One question past the limit is enough to refuse the file.
+  // Parsing one question past the limit is sufficient to reject the file.
   return startIndexes.slice(0, MAX_QUESTION_COUNT + 1).map((startIndex, index) => {
     const block = questionLines.slice(startIndex, startIndexes[index + 1]).join('\n');
     const draft = parseBlock(block);

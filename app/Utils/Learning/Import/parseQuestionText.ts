@@ -80,7 +80,7 @@ function findChoiceMarkers(text: string): RegExpExecArray[] {
 /** `numberedBlock` is one question, whose lines have passed through `cleanLine`. */
 export function parseBlock(numberedBlock: string): QuestionDraft {
   const block = numberedBlock.replace(NUMBER_PATTERN, '');
-  // An explanation can go through the letters again.
+  // An explanation can repeat the choice labels.
   const markers = findChoiceMarkers(block.slice(0, EXPLANATION_PATTERN.exec(block)?.index));
   const endIndex = findChoicesEnd(block, markers.at(-1)?.index ?? block.length);
   const choices = markers.map((marker, index) =>

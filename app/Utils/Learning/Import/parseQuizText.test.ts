@@ -69,7 +69,7 @@ describe('table', () => {
     expect(parseAnswers(text)).toEqual(['tooFewChoices', 'tooFewChoices']);
   });
 
-  it('does not offer the answer of a flashcard in another case as a wrong choice', () => {
+  it('excludes a distractor that differs from the answer only in case', () => {
     const [entry] = parseEntries('Code,Meaning\nBR,Mist\nGR,Hail\nBrume,MIST');
 
     expect(entry.choices).toEqual(['Hail', 'Mist']);
@@ -91,7 +91,7 @@ describe('table', () => {
     ]);
   });
 
-  it('does not take one numeric prompt for a column of row numbers', () => {
+  it('does not parse one numeric prompt as a row number column', () => {
     expect(parseAnswers('What is BR?,Mist,Fog,A\n1,One,Two,A')).toEqual(['Mist', 'One']);
   });
 
@@ -108,7 +108,7 @@ describe('table', () => {
     ]);
   });
 
-  it('gives a flashcard the answers of other cards as wrong choices', () => {
+  it('uses the answers of other flashcards as distractors', () => {
     const [entry] = parseEntries('Term,Definition\nBR,Mist\nGR,Hail\nRA,Rain');
 
     expect(entry).toMatchObject({
@@ -126,7 +126,7 @@ describe('table', () => {
     expect(parseAnswers(`Question,A,B,Answer\nMiles?,3,1,1\n${row}`)[0]).toBe(expected);
   });
 
-  it('does not guess at answers that are numbered from 0', () => {
+  it('rejects zero-based answer numbers', () => {
     const text = TABLE.replace(',A\n', ',0\n').replace(',B\n', ',1\n');
 
     expect(parseAnswers(text)).toEqual(['ambiguousAnswer', 'ambiguousAnswer']);

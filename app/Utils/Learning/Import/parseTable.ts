@@ -60,7 +60,7 @@ function parseSampleRows(text: string, delimiter: string): TableRow[] {
   return parseRows(text.slice(0, SAMPLE_LENGTH), delimiter, 1);
 }
 
-/** The header identifies the delimiter: the library's guess is wrong after a title row. */
+/** Derives the delimiter from the header, because Papa Parse misdetects it after a title row. */
 export function parseTableWithHeader(text: string): Table | null {
   // The earliest header is used, because a cell can contain a table with another delimiter.
   const [header] = DELIMITERS.flatMap((delimiter) => {

@@ -31,8 +31,10 @@ function findQuantityIndex(choices: string[], label: string): number | undefined
 function matchAnswer(draft: QuestionDraft, acceptsNumbers: boolean): AnswerMatch {
   const answer = foldText(draft.answerText);
   const columnLetter = COLUMN_NAME_PATTERN.exec(answer)?.[1];
-  const certainIndex = draft.markedIndex ?? (columnLetter ? parseChoiceLabel(columnLetter) : null);
-  if (certainIndex !== null) return { textIndex: certainIndex, labelIndex: certainIndex };
+  const unambiguousIndex =
+    draft.markedIndex ?? (columnLetter ? parseChoiceLabel(columnLetter) : null);
+  if (unambiguousIndex !== null)
+    return { textIndex: unambiguousIndex, labelIndex: unambiguousIndex };
 
   const textIndex = findTextIndex(draft);
   const label = LABEL_PATTERN.exec(answer)?.[1];
@@ -48,7 +50,7 @@ function hasNumericAnswer(draft: QuestionDraft | undefined): boolean {
   return /^\(?\d/.test(draft?.answerText ?? '');
 }
 
-/** Returns the reading that the unambiguous answers of a file share, if there is one. */
+/** Returns the convention shared by all unambiguous answers, if there is one. */
 function findConvention(matches: AnswerMatch[]): keyof AnswerMatch | null {
   const singleMatches = matches.filter(
     ({ textIndex, labelIndex }) => (textIndex === undefined) !== (labelIndex === undefined),

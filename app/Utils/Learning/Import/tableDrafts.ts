@@ -31,7 +31,7 @@ function readDraft(
   return { ...draft, choices: sortedChoices, markedIndex: sortedChoices.indexOf(answerText) };
 }
 
-/** Each flashcard takes its wrong choices from the answers of the cards that follow it. */
+/** Uses the answers of the following flashcards as distractors. */
 function addFlashcardChoices(drafts: NumberedDraft[]): NumberedDraft[] {
   return drafts.map((draft, index) => {
     if (draft.answerText === '') return draft;

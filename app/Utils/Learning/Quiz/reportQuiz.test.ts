@@ -36,7 +36,7 @@ it('asks for the decoded values and then for the decoded groups', () => {
   ]);
 });
 
-it('offers the scattered layer as a wrong ceiling', () => {
+it('uses the scattered layer as a ceiling distractor', () => {
   expect(buildQuestions()[0].choices).toEqual(['120 ft', '400 ft', '1,200 ft', 'No ceiling']);
 });
 

@@ -3,7 +3,7 @@ import type { AviationReport } from '@Types/aviation';
 
 const CATEGORIES = ['VFR', 'MVFR', 'IFR', 'LIFR'] as const;
 
-/** The wrong choices are the values that a common misreading of the report gives. */
+/** The distractors are the results of common decoding errors. */
 export interface ValueQuestion {
   subject: 'ceiling' | 'category' | 'windDirection' | 'windSpeed' | 'dewPoint' | 'altitude';
   answer: string;
@@ -55,7 +55,7 @@ function buildWindSpeedQuestion({ wind }: AviationReport): ValueQuestion | null 
   // A fractional speed was converted from meters per second and does not appear in the report.
   if (!wind?.speedKt || !Number.isInteger(wind.speedKt)) return null;
   const { speedKt, gustKt, directionDeg } = wind;
-  const misreadSpeedsKt = [
+  const distractorSpeedsKt = [
     gustKt ?? 0,
     (directionDeg ?? 0) / 10,
     speedKt * 2,
@@ -65,17 +65,17 @@ function buildWindSpeedQuestion({ wind }: AviationReport): ValueQuestion | null 
   return {
     subject: 'windSpeed',
     answer: formatValue(speedKt, 'kt'),
-    distractors: misreadSpeedsKt.filter(Boolean).map((value) => formatValue(value, 'kt')),
+    distractors: distractorSpeedsKt.filter(Boolean).map((value) => formatValue(value, 'kt')),
   };
 }
 
 function buildDewPointQuestion({ tempC, dewPointC }: AviationReport): ValueQuestion | null {
   if (tempC === null || dewPointC === null) return null;
-  const misreadValuesC = [tempC, -dewPointC, tempC - dewPointC, dewPointC + 10, dewPointC - 10];
+  const distractorValuesC = [tempC, -dewPointC, tempC - dewPointC, dewPointC + 10, dewPointC - 10];
   return {
     subject: 'dewPoint',
     answer: formatValue(dewPointC, 'celsius'),
-    distractors: misreadValuesC.map((value) => formatValue(value, 'celsius')),
+    distractors: distractorValuesC.map((value) => formatValue(value, 'celsius')),
   };
 }
 
