@@ -5,8 +5,8 @@ import { installBackButton } from '@Dev/testing/backButton';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { renderApp, restartApp } from '@Dev/testing/renderApp';
 import { renderScreen } from '@Dev/testing/renderScreen';
-import { NavigationSettings } from '@Screens/NavigationSettings/NavigationSettings';
 import { createSeededServices, seedStore } from '@Dev/testing/seededServices';
+import { NavigationSettings } from '@Screens/NavigationSettings/NavigationSettings';
 import { settingsStore } from '@Stores/settingsStore';
 
 function createServices(settings) {

@@ -3,10 +3,11 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { MINUTE_MS } from '@Constants/durations';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { renderScreen, restartScreen } from '@Dev/testing/renderScreen';
+import { createSeededServices } from '@Dev/testing/seededServices';
 import { Guide } from '@Screens/Guide/Guide';
 import { GuidePage } from '@Screens/GuidePage/GuidePage';
+
 import { AskAi } from './AskAi';
-import { createSeededServices } from '@Dev/testing/seededServices';
 
 const ANSWER = {
   answer: 'It is a forecast.',

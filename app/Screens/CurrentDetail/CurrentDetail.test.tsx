@@ -4,9 +4,10 @@ import { MINUTE_MS } from '@Constants/durations';
 import { buildDay, buildForecast } from '@Dev/testing/forecastFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { renderScreen } from '@Dev/testing/renderScreen';
-import { CurrentDetail } from './CurrentDetail';
-import { useCurrentLocationUpdates } from '@Hooks/Places/useCurrentLocationUpdates';
 import { createSeededServices } from '@Dev/testing/seededServices';
+import { useCurrentLocationUpdates } from '@Hooks/Places/useCurrentLocationUpdates';
+
+import { CurrentDetail } from './CurrentDetail';
 
 async function openCurrentDetail(overrides = {}) {
   const services = createSeededServices();

@@ -5,10 +5,11 @@ import { buildForecast } from '@Dev/testing/forecastFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import { renderScreen, restartScreen } from '@Dev/testing/renderScreen';
-import { Dashboard } from './Dashboard';
 import { createSeededServices, seedStore } from '@Dev/testing/seededServices';
 import { TEST_TIME } from '@Dev/testing/testTime';
 import { dashboardStore } from '@Stores/dashboardStore';
+
+import { Dashboard } from './Dashboard';
 
 const renderDashboard = (services) => renderScreen({ Dashboard }, { services, isTab: true });
 const createPendingPromise = () => new Promise(() => {});

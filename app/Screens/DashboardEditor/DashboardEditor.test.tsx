@@ -4,15 +4,16 @@ import { AccessibilityInfo } from 'react-native';
 import * as dailyOutlook from '@Components/Forecast/DailyOutlook';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { renderScreen, restartScreen } from '@Dev/testing/renderScreen';
-import { Dashboard } from '@Screens/Dashboard/Dashboard';
-import { DashboardEditor } from './DashboardEditor';
 import { createSeededServices, readStore, seedStore } from '@Dev/testing/seededServices';
+import { Dashboard } from '@Screens/Dashboard/Dashboard';
 import {
   CARD_TYPES,
   createLayout,
   dashboardStore,
   listVisibleCardTypes,
 } from '@Stores/dashboardStore';
+
+import { DashboardEditor } from './DashboardEditor';
 
 function renderWithLayout(screens, visibleTypes) {
   const services = createSeededServices();

@@ -5,6 +5,7 @@ import { pressControl } from '@Dev/testing/interactions';
 import { renderApp } from '@Dev/testing/renderApp';
 import { renderScreen, restartScreen } from '@Dev/testing/renderScreen';
 import { PlaceSearch } from '@Screens/PlaceSearch/PlaceSearch';
+
 import { FirstRun } from './FirstRun';
 
 const renderFirstRun = (services) => renderScreen({ FirstRun, PlaceSearch }, { services });

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { pressControl } from '@Dev/testing/interactions';
 import { renderScreen } from '@Dev/testing/renderScreen';
 import { GuidePage } from '@Screens/GuidePage/GuidePage';
+
 import { Guide } from './Guide';
 
 async function searchGuide(query) {

@@ -1,5 +1,6 @@
 import { pressControl } from '@Dev/testing/interactions';
 import { renderScreen } from '@Dev/testing/renderScreen';
+
 import { Licenses } from './Licenses';
 
 it('opens the terms URL of a native library', async () => {

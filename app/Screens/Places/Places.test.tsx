@@ -4,11 +4,12 @@ import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import { renderScreen } from '@Dev/testing/renderScreen';
+import { createSeededServices, readStore } from '@Dev/testing/seededServices';
 import { PlaceEditor } from '@Screens/PlaceEditor/PlaceEditor';
 import { PlaceSearch } from '@Screens/PlaceSearch/PlaceSearch';
-import { Places } from './Places';
-import { createSeededServices, readStore } from '@Dev/testing/seededServices';
 import { placesStore } from '@Stores/placesStore';
+
+import { Places } from './Places';
 
 const AUSTIN = {
   id: 'austin',

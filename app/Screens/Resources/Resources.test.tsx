@@ -3,9 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import { HOUR_MS } from '@Constants/durations';
 import { pressControl } from '@Dev/testing/interactions';
 import { renderScreen, restartScreen } from '@Dev/testing/renderScreen';
-import { ProviderPage } from '@Screens/ProviderPage/ProviderPage';
-import { Resources } from './Resources';
 import { createSeededServices } from '@Dev/testing/seededServices';
+import { ProviderPage } from '@Screens/ProviderPage/ProviderPage';
+
+import { Resources } from './Resources';
 
 const STATION = {
   callSign: 'KID77',

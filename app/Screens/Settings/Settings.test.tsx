@@ -4,11 +4,12 @@ import { Dimensions } from 'react-native';
 import { DARK_COLORS } from '@Constants/colors';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { renderScreen, restartScreen } from '@Dev/testing/renderScreen';
+import { createSeededServices } from '@Dev/testing/seededServices';
 import { Dashboard } from '@Screens/Dashboard/Dashboard';
 import { TextSizeSettings } from '@Screens/TextSizeSettings/TextSizeSettings';
 import { UnitSettings } from '@Screens/UnitSettings/UnitSettings';
+
 import { Settings } from './Settings';
-import { createSeededServices } from '@Dev/testing/seededServices';
 
 const openSettings = (services) =>
   renderScreen({ Settings, TextSizeSettings, UnitSettings }, { services });

@@ -6,10 +6,11 @@ import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import { renderApp } from '@Dev/testing/renderApp';
 import { renderScreen } from '@Dev/testing/renderScreen';
-import { Dashboard } from '@Screens/Dashboard/Dashboard';
-import { Settings } from './Settings';
 import { createSeededServices, readStore } from '@Dev/testing/seededServices';
+import { Dashboard } from '@Screens/Dashboard/Dashboard';
 import { placesStore } from '@Stores/placesStore';
+
+import { Settings } from './Settings';
 
 const renderDashboard = () => renderScreen({ Dashboard, Settings }, { isTab: true });
 

@@ -4,9 +4,6 @@ import { buildForecast } from '@Dev/testing/forecastFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import { renderScreen } from '@Dev/testing/renderScreen';
-import { Widgets } from '@Screens/Widgets/Widgets';
-import { WidgetSetup } from './WidgetSetup';
-import { useWidgetSync } from '@Widgets/hooks/useWidgetSync';
 import { createSeededServices, readStore, seedStore } from '@Dev/testing/seededServices';
 import {
   createAndroidDevice,
@@ -14,8 +11,12 @@ import {
   TRAVEL_WIDGET,
   WIDGET_SIZE,
 } from '@Dev/testing/widgetDevice';
+import { Widgets } from '@Screens/Widgets/Widgets';
 import { settingsStore } from '@Stores/settingsStore';
 import { widgetsStore } from '@Stores/widgetsStore';
+import { useWidgetSync } from '@Widgets/hooks/useWidgetSync';
+
+import { WidgetSetup } from './WidgetSetup';
 
 const TRAVEL_TOGGLE = 'Keep this widget updated as I travel';
 

@@ -6,10 +6,10 @@ import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { HARBOR } from '@Dev/testing/placeFixtures';
 import { renderApp } from '@Dev/testing/renderApp';
 import { renderScreen, restartScreen } from '@Dev/testing/renderScreen';
-import { Dashboard } from '@Screens/Dashboard/Dashboard';
-import { createLayout, dashboardStore } from '@Stores/dashboardStore';
 import { readStore, seedStore } from '@Dev/testing/seededServices';
+import { Dashboard } from '@Screens/Dashboard/Dashboard';
 import { aviationStore } from '@Stores/aviationStore';
+import { createLayout, dashboardStore } from '@Stores/dashboardStore';
 import { placesStore } from '@Stores/placesStore';
 
 const THUNDERSTORM = { weather: [{ code: 'VCTS', description: 'Thunderstorm in the vicinity' }] };

@@ -5,10 +5,10 @@ import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { UTQIAGVIK } from '@Dev/testing/placeFixtures';
 import { createRadarServices } from '@Dev/testing/radarScreen';
 import { renderScreen } from '@Dev/testing/renderScreen';
+import { seedStore } from '@Dev/testing/seededServices';
 import { Dashboard } from '@Screens/Dashboard/Dashboard';
 import { Radar } from '@Screens/Radar/Radar';
 import { createLayout, dashboardStore } from '@Stores/dashboardStore';
-import { seedStore } from '@Dev/testing/seededServices';
 import { radarStore } from '@Stores/radarStore';
 
 function renderCard(services) {
