@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@Constants/durations';
 import { buildForecast } from '@Dev/testing/forecastFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
-import { renderScreen, restartScreen } from '@Dev/testing/renderScreen';
+import { getRequestedRoute, renderScreen, restartScreen } from '@Dev/testing/renderScreen';
 import { createSeededServices, seedStore } from '@Dev/testing/seededServices';
 import { TEST_TIME } from '@Dev/testing/testTime';
 import { dashboardStore } from '@Stores/dashboardStore';
@@ -99,6 +99,14 @@ it('shows no rows for a cached forecast whose last day has passed', async () => 
   await restartScreen();
 
   expect(screen.getAllByText(/forecast has run out/)).toHaveLength(2);
+});
+
+it('navigates to CurrentDetail from the current card', async () => {
+  await renderDashboard();
+
+  await userEvent.press(screen.getByTestId('current-card'));
+
+  expect(getRequestedRoute()).toEqual({ name: 'CurrentDetail' });
 });
 
 it('omits a card whose visible flag is false', async () => {
