@@ -140,7 +140,7 @@ const SCENARIOS: Record<string, (app: AppDriver) => Promise<void>> = {
     await app.pressControl('kt', 'radio');
     await app.pressControl('Back');
     await app.pressControl(/^About Echotop/);
-    for (const name of [/^What leaves your phone/, /^Data sources/, /^Licenses/]) {
+    for (const name of [/^Privacy policy/, /^Data sources/, /^Licenses/]) {
       await app.pressControl(name);
       await app.pressControl('Back');
     }

@@ -24,7 +24,7 @@ test('settings', async ({ app, page }) => {
 
   await app.pressControl(/^About Echotop/);
   await app.captureScreenshot('about');
-  await app.pressControl(/^What leaves your phone/);
+  await app.pressControl(/^Privacy policy/);
   await app.captureScreenshot('about-privacy', { pageCount: 2 });
   await app.pressControl('Back');
   await app.pressControl(/^Data sources/);

@@ -17,6 +17,7 @@ def list_jobs(services: Services) -> list[Job]:
         resources.radio.create_job("resources.radio"),
         *(feed.create_job(f"resources.{key}_cameras") for key, feed in resources.cameras.items()),
         Job("ai.prune", services.ai.prune_usage, timedelta(hours=1)),
+        Job("ai.prune_reports", services.ai_reports.prune_reports, timedelta(hours=1)),
         Job("cache.prune", services.cache.prune_entries, timedelta(hours=1)),
         Job("budget.prune", services.providers.budget.prune_windows, timedelta(hours=1)),
     ]

@@ -24,6 +24,7 @@ from echotop.imagery.router import router as imagery_router
 from echotop.jobs import list_jobs
 from echotop.observations.router import router as observations_router
 from echotop.places.router import router as places_router
+from echotop.privacy.router import router as privacy_router
 from echotop.products.router import router as products_router
 from echotop.resources.router import router as resources_router
 from echotop.services import Services, open_services
@@ -39,6 +40,7 @@ ROUTERS = [
     products_router,
     resources_router,
     ai_router,
+    privacy_router,
 ]
 
 

@@ -3,6 +3,7 @@ from contextlib import AsyncExitStack, asynccontextmanager
 
 import httpx
 
+from echotop.ai.report_service import AiReportService
 from echotop.ai.service import AiService
 from echotop.alerts.catalog import AlertCatalog
 from echotop.alerts.cell_zones import CellZoneLookup
@@ -93,6 +94,7 @@ class Services:
         )
 
         self.ai = AiService(database, providers.chat, clock, settings.ai)
+        self.ai_reports = AiReportService(database, clock, settings.ai)
 
 
 @asynccontextmanager

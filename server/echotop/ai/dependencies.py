@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo, available_timezones
 from fastapi import Depends, Header
 
 from echotop.ai.quotas import Caller
+from echotop.ai.report_service import AiReportService
 from echotop.ai.service import AiService
 from echotop.core.dependencies import ClientAddressDep, provide_service
 from echotop.core.errors import InvalidInputError
@@ -27,4 +28,5 @@ async def identify_caller(
 
 
 AiServiceDep = Annotated[AiService, Depends(provide_service("ai"))]
+AiReportServiceDep = Annotated[AiReportService, Depends(provide_service("ai_reports"))]
 CallerDep = Annotated[Caller, Depends(identify_caller)]

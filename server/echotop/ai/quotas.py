@@ -9,6 +9,9 @@ from echotop.core.clock import compute_next_midnight
 from echotop.core.settings.ai import AiSettings
 
 DEVICE_DAILY_LIMIT = 20
+REPORT_ADDRESS_DAILY_LIMIT = 20
+# With REPORT_RETENTION, this bounds the row count of `ai_report`.
+REPORT_GLOBAL_DAILY_LIMIT = 200
 
 
 @dataclass(frozen=True)
@@ -20,7 +23,7 @@ class Caller:
 
 @dataclass(frozen=True)
 class Quota:
-    scope: Literal["device", "address", "global"]
+    scope: Literal["device", "address", "global", "report_address", "report_global"]
     subject_digest: str
     daily_limit: int
     next_midnight: datetime
@@ -40,6 +43,15 @@ def build_quotas(caller: Caller, settings: AiSettings, now: datetime) -> list[Qu
         Quota("device", device_digest, DEVICE_DAILY_LIMIT, local_midnight),
         Quota("address", address_digest, settings.address_daily_limit, utc_midnight),
         Quota("global", "", settings.global_daily_limit, utc_midnight),
+    ]
+
+
+def build_report_quotas(address: str, settings: AiSettings, now: datetime) -> list[Quota]:
+    address_digest = _compute_address_digest(address, settings, now)
+    utc_midnight = compute_next_midnight(now, UTC)
+    return [
+        Quota("report_address", address_digest, REPORT_ADDRESS_DAILY_LIMIT, utc_midnight),
+        Quota("report_global", "", REPORT_GLOBAL_DAILY_LIMIT, utc_midnight),
     ]
 
 

@@ -1,10 +1,11 @@
-from datetime import datetime, timedelta
+from collections.abc import Sequence
+from datetime import date, datetime, timedelta
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import case, col, delete, func, update
+from sqlmodel import case, col, delete, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from echotop.ai.models import AiUsage
+from echotop.ai.models import AiReport, AiUsage
 from echotop.ai.quotas import Quota
 
 # The length of the day on which DST starts. Prevents early resets through X-Time-Zone changes.
@@ -42,3 +43,11 @@ async def decrement_usage(session: AsyncSession, usage: AiUsage) -> None:
 
 async def delete_expired_usage(session: AsyncSession, now: datetime) -> None:
     await session.exec(delete(AiUsage).where(col(AiUsage.resets_at) < now - MIN_RESET_INTERVAL))
+
+
+async def list_reports(session: AsyncSession) -> Sequence[AiReport]:
+    return (await session.exec(select(AiReport).order_by(col(AiReport.id)))).all()
+
+
+async def delete_reports_until(session: AsyncSession, last_date: date) -> None:
+    await session.exec(delete(AiReport).where(col(AiReport.reported_on) <= last_date))

@@ -1,15 +1,15 @@
 import logging
-import math
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
+from urllib.parse import urlsplit
 
 from echotop.ai import repository
-from echotop.ai.models import AiUsage
 from echotop.ai.quotas import DEVICE_DAILY_LIMIT, Caller, build_quotas
-from echotop.ai.schemas import AiAnswer
+from echotop.ai.schemas import AiAnswer, AiProvider
+from echotop.ai.usage import decrement_usages, increment_usages
 from echotop.core.clock import Clock
 from echotop.core.database import Database
-from echotop.core.errors import ApiError, ProviderBusyError, ProviderError, RateLimitError
+from echotop.core.errors import ApiError, ProviderBusyError, ProviderError
 from echotop.core.provider_http.response import ProviderStatusError
 from echotop.core.settings.ai import AiSettings
 from echotop.providers.chat.client import ChatCompletionsClient
@@ -29,6 +29,11 @@ class AiNotConfiguredError(ApiError):
     code = "ai_not_configured"
 
 
+def require_configuration(settings: AiSettings) -> None:
+    if not settings.is_configured:
+        raise AiNotConfiguredError("AI_BASE_URL, AI_API_KEY and AI_MODEL must all be set")
+
+
 @dataclass
 class AiService:
     database: Database
@@ -36,23 +41,33 @@ class AiService:
     clock: Clock
     settings: AiSettings
 
+    def get_provider(self) -> AiProvider:
+        require_configuration(self.settings)
+        name = self.settings.provider_name.strip() or urlsplit(self.settings.base_url).hostname
+        if not name:
+            raise AiNotConfiguredError("AI_BASE_URL must be an absolute URL")
+        return AiProvider(name=name)
+
     async def fetch_answer(
         self, text: str, caller: Caller, is_disconnected: Callable[[], Awaitable[bool]]
     ) -> AiAnswer:
-        if not self.settings.is_configured:
-            raise AiNotConfiguredError("AI_BASE_URL, AI_API_KEY and AI_MODEL must all be set")
+        require_configuration(self.settings)
+        now = self.clock()
 
         # Incrementing before the call prevents concurrent requests from exceeding a limit.
-        usages = await self._increment_usages(caller)
+        usages = await increment_usages(
+            self.database, build_quotas(caller, self.settings, now), now
+        )
         device_usage = usages[0]
         try:
             completion = await self.client.fetch_completion(SYSTEM_PROMPT, text)
         except ProviderError as error:
             logger.warning("%s", error)
-            await self._decrement_usages([device_usage] if _can_be_billed(error) else usages)
+            refunded_usages = [device_usage] if _can_be_billed(error) else usages
+            await decrement_usages(self.database, refunded_usages)
             raise
         if await is_disconnected():
-            await self._decrement_usages([device_usage])
+            await decrement_usages(self.database, [device_usage])
 
         return AiAnswer(
             answer=completion.text,
@@ -64,26 +79,6 @@ class AiService:
     async def prune_usage(self) -> None:
         async with self.database.begin_session() as session:
             await repository.delete_expired_usage(session, self.clock())
-
-    async def _increment_usages(self, caller: Caller) -> list[AiUsage]:
-        """Increment every count, or none: RateLimitError rolls the transaction back."""
-        now = self.clock()
-        usages = []
-        async with self.database.begin_session() as session:
-            for quota in build_quotas(caller, self.settings, now):
-                usage = await repository.increment_usage(session, quota, now)
-                if usage.request_count > quota.daily_limit:
-                    raise RateLimitError(
-                        f"The {quota.scope} limit of {quota.daily_limit} requests a day is reached",
-                        retry_after_seconds=math.ceil((usage.resets_at - now).total_seconds()),
-                    )
-                usages.append(usage)
-        return usages
-
-    async def _decrement_usages(self, usages: list[AiUsage]) -> None:
-        async with self.database.begin_session() as session:
-            for usage in usages:
-                await repository.decrement_usage(session, usage)
 
 
 def _can_be_billed(error: ProviderError) -> bool:

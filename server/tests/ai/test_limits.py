@@ -23,7 +23,7 @@ async def test_request_21_is_429_until_local_midnight(client, clock):
 
     response = await ask_ai(client)
 
-    assert response.status_code == 429
+    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
     assert int(response.headers["Retry-After"]) == (CHICAGO_MIDNIGHT - clock.now).total_seconds()
 
 
@@ -77,6 +77,7 @@ async def test_shared_limit_applies_across_device_ids(create_client, settings, s
     responses = [await ask_ai(client, device_id=uuid4()) for _ in range(3)]
 
     assert [response.status_code for response in responses] == [200, 200, 429]
+    assert responses[-1].json()["code"] == "ai_shared_limit"
     assert f"{scope} limit of 2" in responses[-1].json()["message"]
     assert sorted(row.request_count for row in await read_usage_rows(services)) == [1, 1, 2, 2]
 

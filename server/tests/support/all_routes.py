@@ -1,4 +1,4 @@
-from tests.support.ai_requests import ask_ai
+from tests.support.ai_requests import ask_ai, report_answer
 from tests.support.imagery import NCEP_LAYER, get_tile_url
 
 GRID = "39.1,-94.6"
@@ -8,6 +8,8 @@ STATION_ID = "KMCI"
 
 PATHS = [
     "/health",
+    "/privacy",
+    "/ai/provider",
     f"/forecast?grid={GRID}",
     f"/places?query={SEARCH_TEXT}",
     f"/alerts?grid={GRID}",
@@ -34,3 +36,4 @@ async def call_every_route(client):
     report = {"raw": f"METAR {STATION_ID} 141753Z 18010KT"}
     (await client.post("/aviation/decode", json=report)).raise_for_status()
     (await ask_ai(client)).raise_for_status()
+    (await report_answer(client)).raise_for_status()

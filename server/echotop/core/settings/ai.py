@@ -11,6 +11,8 @@ class AiSettings(BaseSettings):
     base_url: str = ""
     api_key: SecretStr = SecretStr("")
     model: str = ""
+    # Shown to users. The default is the host of `base_url`.
+    provider_name: str = ""
     # Some providers reject one of the two names.
     token_limit_field: Literal["max_tokens", "max_completion_tokens"] = "max_tokens"
     max_output_tokens: PositiveInt = 300
