@@ -37,6 +37,7 @@ class ForecastParams(BaseModel):
     daily: str
     minutely_15: str
     forecast_days: int = 7
+    past_days: int = 0
     forecast_minutely_15: int
     wind_speed_unit: Literal["kn"]
     timezone: Literal["auto"]
@@ -65,10 +66,10 @@ def _build_body(params: ForecastParams, now: datetime) -> dict[str, object]:
     local_now = now.astimezone(timezone(utc_offset))
     current_hour = local_now.replace(minute=0, second=0, microsecond=0)
     current_quarter = current_hour + QUARTER_HOUR * (local_now.minute // 15)
-    midnight = current_hour.replace(hour=0)
+    midnight = current_hour.replace(hour=0) - DAY * params.past_days
     model = WeatherModel(place.get_scenario(now), params.latitude, params.longitude, current_hour)
 
-    day_count = params.forecast_days
+    day_count = params.past_days + params.forecast_days
     hours = [model.compute_variables(midnight + HOUR * index) for index in range(day_count * 24)]
     days = [
         _summarize_day(model, midnight + DAY * index, hours[index * 24 : (index + 1) * 24])

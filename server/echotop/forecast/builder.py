@@ -12,6 +12,11 @@ from echotop.forecast.schemas import (
     HourlyPoint,
     QuarterHourPoint,
 )
+from echotop.forecast.trends import (
+    build_pressure_series,
+    compute_pressure_change_hpa,
+    compute_yesterday_temp_c,
+)
 from echotop.forecast.weather_codes import (
     PRECIPITATION_CODES,
     classify_precipitation,
@@ -23,6 +28,7 @@ from echotop.providers.open_meteo.forecast_payloads import (
     DailyRow,
     ForecastRows,
     HourlyRow,
+    InstantRow,
 )
 
 DAY_COUNT = 10
@@ -53,27 +59,37 @@ def build_forecast(rows: ForecastRows, fetched_at: datetime) -> Forecast:
         time_zone=rows.time_zone.key,
         utc_offset_seconds=int(rows.utc_offset.total_seconds()),
         elevation_m=rows.elevation_m,
-        current=_build_current(rows.current),
+        current=_build_current(rows.current, rows.hourly),
         hourly=[hour for day in dates for hour in hours_by_date[day]],
         daily=[_extend_extremes(day, rows.current) if day.date == today else day for day in days],
         quarter_hourly=[
             QuarterHourPoint(time=row.time - QUARTER_HOUR, precip_mm=row.precipitation)
             for row in rows.quarter_hourly
         ],
+        pressure_series=build_pressure_series(rows.hourly, rows.current.time),
     )
 
 
-def _build_current(row: CurrentRow) -> CurrentObs:
-    humidity_pct = feels_like_c = None
-    if row.temperature_2m is not None:
-        if row.dew_point_2m is not None:
-            humidity_pct = compute_relative_humidity_pct(row.temperature_2m, row.dew_point_2m)
-        feels_like_c = compute_feels_like_c(row.temperature_2m, humidity_pct, row.wind_speed_10m)
+def _derive_humidity_pct(row: InstantRow) -> float | None:
+    if row.temperature_2m is None or row.dew_point_2m is None:
+        return None
+    return compute_relative_humidity_pct(row.temperature_2m, row.dew_point_2m)
+
+
+def _derive_feels_like_c(row: InstantRow, humidity_pct: float | None) -> float | None:
+    if row.temperature_2m is None:
+        return None
+    feels_like_c = compute_feels_like_c(row.temperature_2m, humidity_pct, row.wind_speed_10m)
+    return None if feels_like_c is None else round(feels_like_c, 1)
+
+
+def _build_current(row: CurrentRow, hourly_rows: list[HourlyRow]) -> CurrentObs:
+    humidity_pct = _derive_humidity_pct(row)
     return CurrentObs(
         time=row.time,
         source=FORECAST_SOURCE,
         temp_c=row.temperature_2m,
-        feels_like_c=None if feels_like_c is None else round(feels_like_c, 1),
+        feels_like_c=_derive_feels_like_c(row, humidity_pct),
         dew_point_c=row.dew_point_2m,
         humidity_pct=None if humidity_pct is None else round(humidity_pct, 1),
         wind_kt=row.wind_speed_10m,
@@ -85,6 +101,8 @@ def _build_current(row: CurrentRow) -> CurrentObs:
         cloud_pct=row.cloud_cover,
         weather_code=row.weather_code,
         is_day=row.is_day,
+        yesterday_temp_c=compute_yesterday_temp_c(hourly_rows, row.time),
+        pressure_change_hpa=compute_pressure_change_hpa(hourly_rows, row.time),
     )
 
 
@@ -92,6 +110,7 @@ def _build_hour(start_row: HourlyRow, end_row: HourlyRow) -> HourlyPoint:
     """Read period values from `end_row`, because the provider labels a period by its end."""
     has_period_code = any(row.weather_code in PRECIPITATION_CODES for row in (start_row, end_row))
     snowfall_cm = _convert_mm_to_cm(end_row.snowfall)
+    humidity_pct = _derive_humidity_pct(start_row)
     return HourlyPoint(
         time=start_row.time,
         temp_c=start_row.temperature_2m,
@@ -110,6 +129,9 @@ def _build_hour(start_row: HourlyRow, end_row: HourlyRow) -> HourlyPoint:
         gust_kt=end_row.wind_gusts_10m,
         weather_code=end_row.weather_code if has_period_code else start_row.weather_code,
         is_day=start_row.is_day,
+        feels_like_c=_derive_feels_like_c(start_row, humidity_pct),
+        humidity_pct=None if humidity_pct is None else round(humidity_pct),
+        uv_index=None if start_row.uv_index is None else round(start_row.uv_index, 1),
     )
 
 

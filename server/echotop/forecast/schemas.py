@@ -27,6 +27,12 @@ class CurrentObs(ApiModel):
     cloud_pct: int | None
     weather_code: int | None
     is_day: bool | None
+    yesterday_temp_c: float | None = Field(
+        default=None, description="Model temperature 24 hours before `time`."
+    )
+    pressure_change_hpa: float | None = Field(
+        default=None, description="Change in the 3 hours before `time`."
+    )
 
 
 class HourlyPoint(ApiModel):
@@ -44,6 +50,9 @@ class HourlyPoint(ApiModel):
     gust_kt: float | None
     weather_code: int | None
     is_day: bool | None
+    feels_like_c: float | None = None
+    humidity_pct: int | None = None
+    uv_index: float | None = None
 
 
 class DailyPoint(ApiModel):
@@ -67,6 +76,11 @@ class QuarterHourPoint(ApiModel):
     precip_mm: float | None
 
 
+class PressurePoint(ApiModel):
+    time: dt.datetime
+    pressure_hpa: float | None
+
+
 class Forecast(SourcedResponse):
     time_zone: str = Field(description="IANA time zone of the grid point.")
     utc_offset_seconds: int = Field(description="Offset of `timeZone` at `fetchedAt`.")
@@ -75,3 +89,6 @@ class Forecast(SourcedResponse):
     hourly: list[HourlyPoint]
     daily: list[DailyPoint]
     quarter_hourly: list[QuarterHourPoint]
+    pressure_series: list[PressurePoint] = Field(
+        default_factory=list, description="Hourly, within 12 hours of `current.time`."
+    )

@@ -130,3 +130,18 @@ def test_local_iso_time_is_converted_with_response_offset():
 def test_missing_section_is_provider_error():
     with pytest.raises(ProviderError, match="omitted"):
         build_from_payload(hourly={})
+
+
+def test_hour_has_wind_chill_and_humidity():
+    values = {"temperature_2m": -10, "dew_point_2m": -10, "wind_speed_10m": 16.2}
+    hourly = {"time": TIMES, **{name: [value] * 3 for name, value in values.items()}}
+
+    hour = build_from_payload(hourly=hourly).hourly[0]
+
+    assert (hour.feels_like_c, hour.humidity_pct) == (-19.5, 100)
+
+
+def test_cold_hour_without_wind_has_no_feels_like():
+    hourly = {"time": TIMES, "temperature_2m": [-10] * 3}
+
+    assert build_from_payload(hourly=hourly).hourly[0].feels_like_c is None

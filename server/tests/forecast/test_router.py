@@ -95,3 +95,10 @@ async def test_forecast_expires_at_local_midnight(client, clock):
     clock.advance_time(minutes=3)
 
     assert (await client.get(NEW_YORK_URL)).json()["daily"][0]["date"] == "2027-05-15"
+
+
+async def test_yesterday_needs_no_second_provider_call(client, providers):
+    forecast = (await client.get(NEW_YORK_URL)).json()
+
+    assert forecast["current"]["yesterdayTempC"] is not None
+    assert providers.count_requests() == 1

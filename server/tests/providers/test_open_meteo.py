@@ -1,9 +1,14 @@
 import pytest
 
 from echotop.core.settings.open_meteo import OpenMeteoSettings
-from echotop.providers.open_meteo.client import FORECAST_VARIABLE_COUNT, VARIABLES_PER_CALL
+from echotop.providers.open_meteo.client import (
+    FIXED_PARAMS,
+    VARIABLES_PER_CALL,
+    count_billed_variables,
+)
 from tests.support.api_client import create_api_client
 
+FORECAST_VARIABLE_COUNT = count_billed_variables({**FIXED_PARAMS, "latitude": 0})
 # Enough for two forecasts in total, and one per address.
 SMALL_QUOTA = OpenMeteoSettings(
     daily_quota=2 * FORECAST_VARIABLE_COUNT // VARIABLES_PER_CALL + 1, address_share=0.5
@@ -67,11 +72,24 @@ async def test_429_without_retry_after_pauses_every_key(client, providers):
     assert providers.count_requests() == 1
 
 
+@pytest.mark.parametrize(
+    ("params", "expected_count"),
+    [
+        ({"latitude": 1, "current": "a,b,c,d,e,f", "hourly": "a,b,c,d,e,f"}, 12),
+        ({"latitude": 1, "hourly": "a"}, 10),
+        ({"latitude": "1,2,3", "hourly": "a"}, 30),
+    ],
+)
+def test_billed_variables_are_at_least_one_call_per_location(params, expected_count):
+    assert count_billed_variables(params) == expected_count
+
+
 def test_api_key_selects_the_customer_hosts():
     settings = OpenMeteoSettings(api_key="key")
 
     assert settings.forecast_url == "https://customer-api.open-meteo.com"
     assert settings.geocoding_url == "https://customer-geocoding-api.open-meteo.com"
+    assert settings.air_quality_url == "https://customer-air-quality-api.open-meteo.com"
 
 
 @pytest.mark.parametrize("values", [{"api_key": "key"}, {"forecast_url": "https://own.test"}])

@@ -12,6 +12,7 @@ class OpenMeteoSettings(BaseSettings):
 
     forecast_url: str = ""
     geocoding_url: str = ""
+    air_quality_url: str = ""
     api_key: SecretStr | None = None
     # The free hosts return 429 for more than 5 pending requests from one address.
     max_concurrency: PositiveInt = 4
@@ -26,6 +27,7 @@ class OpenMeteoSettings(BaseSettings):
         prefix = "https://customer-" if self.api_key else "https://"
         self.forecast_url = self.forecast_url or f"{prefix}api.open-meteo.com"
         self.geocoding_url = self.geocoding_url or f"{prefix}geocoding-api.open-meteo.com"
+        self.air_quality_url = self.air_quality_url or f"{prefix}air-quality-api.open-meteo.com"
         if self.daily_quota is None and self.forecast_url.rstrip("/") == FREE_FORECAST_URL:
             self.daily_quota = FREE_DAILY_QUOTA
         return self

@@ -6,8 +6,10 @@ from pydantic import BaseModel
 from echotop.core.errors import ProviderError, RateLimitError
 from echotop.core.limits.call_budget import CallBudget, CallLimit
 from echotop.core.provider_http.client import HttpClientFactory, Provider
+from echotop.core.provider_http.response import ProviderResponse
 from echotop.core.settings.open_meteo import FREE_DAILY_QUOTA, OpenMeteoSettings
 from echotop.geo.grid import GridPoint
+from echotop.providers.open_meteo.air_quality_payloads import INDEX_VARIABLES, AirQualityPayload
 from echotop.providers.open_meteo.forecast_payloads import (
     CurrentRow,
     DailyRow,
@@ -19,19 +21,28 @@ from echotop.providers.open_meteo.forecast_payloads import (
 from echotop.providers.open_meteo.geocoding_payloads import GeocodingPayload, GeocodingResult
 
 FORECAST_SOURCE = "Open-Meteo"
+AIR_QUALITY_SOURCE = "Copernicus CAMS and Open-Meteo"
 GEOCODING_SOURCE = "Open-Meteo and GeoNames"
 # The provider counts ten variables as one call, so the budget counts variables.
 VARIABLES_PER_CALL = 10
-FORECAST_VARIABLE_COUNT = sum(
-    len(row.model_fields) - 1 for row in (CurrentRow, HourlyRow, DailyRow, QuarterHourRow)
-)
+VARIABLE_SECTIONS = ("current", "hourly", "daily", "minutely_15")
+
+Params = dict[str, str | int | float]
+
+
+def count_billed_variables(params: Params) -> int:
+    """Return the budget cost of a request that spans at most 14 days."""
+    sections = [str(params[name]) for name in VARIABLE_SECTIONS if name in params]
+    variable_count = sum(len(section.split(",")) for section in sections)
+    location_count = len(str(params["latitude"]).split(","))
+    return location_count * max(variable_count, VARIABLES_PER_CALL)
 
 
 def _join_variable_names(row_type: type[BaseModel]) -> str:
     return ",".join(name for name in row_type.model_fields if name != "time")
 
 
-FIXED_PARAMS: dict[str, str | int | float] = {
+FIXED_PARAMS: Params = {
     "current": _join_variable_names(CurrentRow),
     "hourly": _join_variable_names(HourlyRow),
     "daily": _join_variable_names(DailyRow),
@@ -39,7 +50,14 @@ FIXED_PARAMS: dict[str, str | int | float] = {
     "forecast_minutely_15": 12,
     # The precipitation of the tenth day's last hour is in the eleventh day's first row.
     "forecast_days": 11,
+    "past_days": 1,
     "wind_speed_unit": "kn",
+    "timezone": "auto",
+    "timeformat": "unixtime",
+}
+AIR_QUALITY_PARAMS: Params = {
+    "hourly": ",".join(INDEX_VARIABLES),
+    "forecast_days": 5,
     "timezone": "auto",
     "timeformat": "unixtime",
 }
@@ -60,18 +78,20 @@ class OpenMeteoClient:
         params = {**FIXED_PARAMS, "latitude": point.lat, "longitude": point.lon}
         if elevation_m is not None:
             params["elevation"] = elevation_m
-        base_url, limits = self._settings.forecast_url, self._list_limits(client_address)
-        self._http.raise_if_busy(base_url)
-        await self._budget.add_calls(limits, FORECAST_VARIABLE_COUNT)
-        try:
-            response = await self._http.fetch_response(base_url, "/v1/forecast", params)
-        except ProviderError:
-            await self._budget.add_calls(limits, -FORECAST_VARIABLE_COUNT)
-            raise
+        response = await self._fetch_within_budget(
+            self._settings.forecast_url, "/v1/forecast", params, client_address
+        )
         try:
             return response.parse_json(ForecastPayload).convert_to_rows()
         except ValueError as error:
             raise ProviderError(f"{FORECAST_SOURCE} sent malformed forecast columns") from error
+
+    async def fetch_air_quality(self, point: GridPoint, client_address: str) -> AirQualityPayload:
+        params = {**AIR_QUALITY_PARAMS, "latitude": point.lat, "longitude": point.lon}
+        response = await self._fetch_within_budget(
+            self._settings.air_quality_url, "/v1/air-quality", params, client_address
+        )
+        return response.parse_json(AirQualityPayload)
 
     async def search_places(
         self, name: str, country_code: str | None, count: int
@@ -85,6 +105,19 @@ class OpenMeteoClient:
             self._settings.geocoding_url, "/v1/search", params
         )
         return [result for result in response.parse_json(GeocodingPayload).results if result.name]
+
+    async def _fetch_within_budget(
+        self, base_url: str, path: str, params: Params, client_address: str
+    ) -> ProviderResponse:
+        """Count the request against the daily quota and the share of `client_address`."""
+        limits, variable_count = self._list_limits(client_address), count_billed_variables(params)
+        self._http.raise_if_busy(base_url)
+        await self._budget.add_calls(limits, variable_count)
+        try:
+            return await self._http.fetch_response(base_url, path, params)
+        except ProviderError:
+            await self._budget.add_calls(limits, -variable_count)
+            raise
 
     def _list_limits(self, client_address: str) -> list[CallLimit]:
         day, daily_quota = timedelta(days=1), self._settings.daily_quota

@@ -31,13 +31,13 @@ class InstantRow(BaseModel):
     weather_code: int | None = None
     cloud_cover: int | None = None
     is_day: bool | None = None
+    dew_point_2m: float | None = None
+    pressure_msl: float | None = None
+    uv_index: float | None = None
 
 
 class CurrentRow(InstantRow):
-    dew_point_2m: float | None = None
-    pressure_msl: float | None = None
     visibility: float | None = None
-    uv_index: float | None = None
 
 
 class HourlyRow(InstantRow):
