@@ -18,6 +18,9 @@ export function buildHour(hourIndex: number, overrides: Partial<HourlyPoint> = {
     gustKt: 10,
     weatherCode: 0,
     isDay: hourIndex % 24 >= 6 && hourIndex % 24 < 20,
+    feelsLikeC: overrides.tempC ?? 20,
+    humidityPct: 50,
+    uvIndex: 0,
     ...overrides,
   };
 }
@@ -65,10 +68,13 @@ export function buildForecast(overrides: Partial<Forecast> = {}): Forecast {
       cloudPct: 55,
       weatherCode: 2,
       isDay: true,
+      yesterdayTempC: 25.5,
+      pressureChangeHpa: -2,
     },
     hourly: Array.from({ length: 240 }, (_, index) => buildHour(index)),
     daily: Array.from({ length: 10 }, (_, index) => buildDay(index)),
     quarterHourly: [],
+    pressureSeries: [],
     ...overrides,
   };
 }

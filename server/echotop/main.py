@@ -8,6 +8,7 @@ from fastapi import Depends, FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from echotop.ai.router import router as ai_router
+from echotop.air_quality.router import router as air_quality_router
 from echotop.alerts.router import router as alerts_router
 from echotop.aviation.router import router as aviation_router
 from echotop.core.clock import Clock, get_system_time
@@ -32,6 +33,7 @@ from echotop.services import Services, open_services
 ROUTERS = [
     health_router,
     forecast_router,
+    air_quality_router,
     places_router,
     alerts_router,
     imagery_router,

@@ -5,6 +5,7 @@ import httpx
 
 from echotop.ai.report_service import AiReportService
 from echotop.ai.service import AiService
+from echotop.air_quality.service import AirQualityService
 from echotop.alerts.catalog import AlertCatalog
 from echotop.alerts.cell_zones import CellZoneLookup
 from echotop.alerts.service import AlertsService
@@ -59,6 +60,7 @@ class Services:
         self.request_queue = RequestQueue()
 
         self.forecast = ForecastService(cache, providers.open_meteo, clock)
+        self.air_quality = AirQualityService(cache, providers.open_meteo, clock)
         self.places = PlacesService(cache, providers.open_meteo, clock)
 
         self.alert_catalog = AlertCatalog(feed_environment, providers.nws)

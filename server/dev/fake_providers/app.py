@@ -6,6 +6,7 @@ from dev.fake_providers.ai.router import create_ai_router
 from dev.fake_providers.alerts.router import create_alerts_router
 from dev.fake_providers.aviation.router import create_aviation_router
 from dev.fake_providers.imagery.router import create_imagery_router
+from dev.fake_providers.open_meteo_air_quality import create_air_quality_router
 from dev.fake_providers.open_meteo_forecast import create_forecast_router
 from dev.fake_providers.open_meteo_geocoding import create_geocoding_router
 from dev.fake_providers.products.router import create_products_router
@@ -18,6 +19,7 @@ def create_fake_provider_app(clock: Clock) -> FastAPI:
     app = FastAPI(title="Echotop fake providers")
     add_fault_injection(app)
     app.include_router(create_forecast_router(clock))
+    app.include_router(create_air_quality_router(clock))
     app.include_router(create_geocoding_router())
     app.include_router(create_alerts_router(clock))
     app.include_router(create_imagery_router(clock))

@@ -22,6 +22,7 @@ def list_client_checks(providers: ProviderClients, ai: AiSettings, clock: Clock)
     files = (feeds.METAR_FILE, feeds.TAF_FILE, feeds.AIRCRAFT_REPORT_FILE, feeds.STATION_FILE)
     return {
         "forecast": partial(providers.open_meteo.fetch_forecast, SAMPLE_POINT, None, "localhost"),
+        "air-quality": partial(providers.open_meteo.fetch_air_quality, SAMPLE_POINT, "localhost"),
         "geocoding": partial(_check_geocoding, providers),
         "alerts/list": partial(_check_alert_list, providers, clock),
         "alerts/point-and-zone": partial(_check_point_and_zone, providers),

@@ -11,6 +11,7 @@ PATHS = [
     "/privacy",
     "/ai/provider",
     f"/forecast?grid={GRID}",
+    f"/air-quality?grid={GRID}",
     f"/places?query={SEARCH_TEXT}",
     f"/alerts?grid={GRID}",
     f"/alerts/map?bbox={BBOX}",

@@ -88,6 +88,7 @@ PRODUCT_ROWS = {
 
 PROBES = {
     "forecast": Probe("forecast", "/v1/forecast", "/forecast?grid=40.7,-74.0"),
+    "air quality": Probe("air quality", "/v1/air-quality", "/air-quality?grid=40.7,-74.0"),
     "geocoding": Probe("places", "/v1/search", "/places?query=harbor"),
     **build_probes("alerts", ALERT_ROWS),
     **build_probes("aviation", AVIATION_ROWS),

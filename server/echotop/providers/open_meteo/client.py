@@ -1,11 +1,12 @@
 import hashlib
 from datetime import timedelta
+from typing import NamedTuple
 
 from pydantic import BaseModel
 
 from echotop.core.errors import ProviderError, RateLimitError
 from echotop.core.limits.call_budget import CallBudget, CallLimit
-from echotop.core.provider_http.client import HttpClientFactory, Provider
+from echotop.core.provider_http.client import HttpClientFactory, Provider, ProviderHttpClient
 from echotop.core.provider_http.response import ProviderResponse
 from echotop.core.settings.open_meteo import FREE_DAILY_QUOTA, OpenMeteoSettings
 from echotop.geo.grid import GridPoint
@@ -63,12 +64,25 @@ AIR_QUALITY_PARAMS: Params = {
 }
 
 
+class Endpoint(NamedTuple):
+    http: ProviderHttpClient
+    base_url: str
+    path: str
+
+
 class OpenMeteoClient:
     def __init__(
         self, create_http: HttpClientFactory, settings: OpenMeteoSettings, budget: CallBudget
     ) -> None:
         headers = {"X-Api-Key": settings.api_key.get_secret_value()} if settings.api_key else {}
         self._http = create_http(Provider(FORECAST_SOURCE, headers, settings.max_concurrency))
+        self._forecast_endpoint = Endpoint(self._http, settings.forecast_url, "/v1/forecast")
+        # With its own client, a 429 or a full queue for air quality does not delay forecasts.
+        self._air_quality_endpoint = Endpoint(
+            create_http(Provider(AIR_QUALITY_SOURCE, headers, settings.max_concurrency)),
+            settings.air_quality_url,
+            "/v1/air-quality",
+        )
         self._settings = settings
         self._budget = budget
 
@@ -78,9 +92,7 @@ class OpenMeteoClient:
         params = {**FIXED_PARAMS, "latitude": point.lat, "longitude": point.lon}
         if elevation_m is not None:
             params["elevation"] = elevation_m
-        response = await self._fetch_within_budget(
-            self._settings.forecast_url, "/v1/forecast", params, client_address
-        )
+        response = await self._fetch_within_budget(self._forecast_endpoint, params, client_address)
         try:
             return response.parse_json(ForecastPayload).convert_to_rows()
         except ValueError as error:
@@ -89,7 +101,7 @@ class OpenMeteoClient:
     async def fetch_air_quality(self, point: GridPoint, client_address: str) -> AirQualityPayload:
         params = {**AIR_QUALITY_PARAMS, "latitude": point.lat, "longitude": point.lon}
         response = await self._fetch_within_budget(
-            self._settings.air_quality_url, "/v1/air-quality", params, client_address
+            self._air_quality_endpoint, params, client_address
         )
         return response.parse_json(AirQualityPayload)
 
@@ -107,14 +119,14 @@ class OpenMeteoClient:
         return [result for result in response.parse_json(GeocodingPayload).results if result.name]
 
     async def _fetch_within_budget(
-        self, base_url: str, path: str, params: Params, client_address: str
+        self, endpoint: Endpoint, params: Params, client_address: str
     ) -> ProviderResponse:
         """Count the request against the daily quota and the share of `client_address`."""
         limits, variable_count = self._list_limits(client_address), count_billed_variables(params)
-        self._http.raise_if_busy(base_url)
+        endpoint.http.raise_if_busy(endpoint.base_url)
         await self._budget.add_calls(limits, variable_count)
         try:
-            return await self._http.fetch_response(base_url, path, params)
+            return await endpoint.http.fetch_response(endpoint.base_url, endpoint.path, params)
         except ProviderError:
             await self._budget.add_calls(limits, -variable_count)
             raise
