@@ -26,7 +26,7 @@ def create_products_router(clock: Clock) -> APIRouter:
     async def get_latest_product(type_code: str, location_code: str) -> JSONResponse:
         address = f"{type_code}/{location_code}"
         if address not in sample_texts.NWS_PRODUCTS or not is_product_in_season(address, clock()):
-            raise HTTPException(404)
+            raise HTTPException(404, headers={"Content-Type": "application/problem+json"})
         product = sample_texts.build_nws_product(address, clock())
         return JSONResponse(product, media_type="application/ld+json")
 
