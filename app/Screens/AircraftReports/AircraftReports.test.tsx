@@ -15,9 +15,14 @@ const URGENT_PIREP = {
     ['UUA', 'report_type', 'Urgent pilot report'],
     ['/TB SEV', 'turbulence', 'Turbulence: severe'],
   ]),
+  lat: 39.1,
+  lon: -95.1,
   distanceNm: 20.2,
   bearingDeg: 239,
 };
+
+const buildReportList = (reports) =>
+  buildAviationResponse({ stationId: 'KMCI', radiusNm: 100, reports });
 
 async function openWithReports(handleRequest) {
   const services = createAviationServices();
@@ -26,7 +31,7 @@ async function openWithReports(handleRequest) {
 }
 
 it('lists distance, bearing, altitude and age, and opens the detail', async () => {
-  await openWithReports(() => buildAviationResponse({ reports: [URGENT_PIREP] }));
+  await openWithReports(() => buildReportList([URGENT_PIREP]));
 
   await pressControl(/1 urgent · 1 within 100 nm/);
 
@@ -41,7 +46,7 @@ it.each([
   ['Not decoded: RIME', ['RIME', 'unknown', null]],
 ])('summarizes a report as "%s"', async (expectedText, groupRow) => {
   const report = { ...URGENT_PIREP, ...buildReportText([groupRow]), altitudeFt: null };
-  await openWithReports(() => buildAviationResponse({ reports: [report] }));
+  await openWithReports(() => buildReportList([report]));
 
   await pressControl(/^Pilot reports/);
 
