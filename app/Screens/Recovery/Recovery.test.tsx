@@ -1,19 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildForecast } from '@Dev/testing/forecastFixtures';
+import * as dailyOutlook from '@Components/Forecast/DailyOutlook';
 import { pressControl } from '@Dev/testing/interactions';
 import { renderApp, restartApp } from '@Dev/testing/renderApp';
 
 // React logs each error that a boundary catches.
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
 
-async function startWithMalformedForecast() {
+async function restartWithRenderError() {
   const services = await renderApp();
-  const { cache } = services.storage;
-  const forecastKey = cache.getKeys().find((key) => key.includes('"forecast"'));
-  cache.setItem(forecastKey, JSON.stringify({ ...buildForecast(), current: null }));
+  const renderOutlook = jest.spyOn(dailyOutlook, 'DailyOutlook').mockImplementation(() => {
+    throw new Error('Injected render error');
+  });
   jest.spyOn(services.system, 'hideSplashScreen');
   await restartApp(services);
+  renderOutlook.mockRestore();
   return services;
 }
 
@@ -32,16 +33,17 @@ it('remounts the navigator on retry after a render error', async () => {
 });
 
 it('hides the splash screen after an error at start-up', async () => {
-  const { system } = await startWithMalformedForecast();
+  const { system } = await restartWithRenderError();
 
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   expect(system.hideSplashScreen).toHaveBeenCalled();
 });
 
-it('recovers from a malformed cached response', async () => {
-  await startWithMalformedForecast();
+it('refetches a cached response after Clear cache', async () => {
+  const { http } = await restartWithRenderError();
 
   await pressControl('Clear cache and try again');
 
   expect(await screen.findByText('84°')).toBeOnTheScreen();
+  expect(http.getRequestUrls('/forecast')).toHaveLength(2);
 });
