@@ -20,6 +20,8 @@ import { Guide } from '@Screens/Guide/Guide';
 import { GuidePage } from '@Screens/GuidePage/GuidePage';
 import { Licenses } from '@Screens/Licenses/Licenses';
 import { MetarHistory } from '@Screens/MetarHistory/MetarHistory';
+import { NationalWarnings } from '@Screens/NationalWarnings/NationalWarnings';
+import { WarningMap } from '@Screens/NationalWarnings/WarningMap';
 import { NavigationSettings } from '@Screens/NavigationSettings/NavigationSettings';
 import { Observations } from '@Screens/Observations/Observations';
 import { PlaceEditor } from '@Screens/PlaceEditor/PlaceEditor';
@@ -99,6 +101,8 @@ export function Routes(): ReactNode {
 
         <Stack.Screen name="AlertDetail" component={AlertDetail} />
         <Stack.Screen name="Alerts" component={Alerts} />
+        <Stack.Screen name="NationalWarnings" component={NationalWarnings} />
+        <Stack.Screen name="WarningMap" component={WarningMap} />
 
         <Stack.Screen name="PlaceEditor" component={PlaceEditor} />
         <Stack.Screen name="Places" component={Places} />

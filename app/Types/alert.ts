@@ -4,6 +4,12 @@ export type Alert = ApiSchemas['Alert'];
 export type AlertMap = ApiSchemas['AlertMap'];
 export type CellAlert = ApiSchemas['CellAlert'];
 export type CellAlerts = ApiSchemas['CellAlerts'];
+export type NationalWarning = ApiSchemas['NationalWarning'];
+export type NationalWarnings = ApiSchemas['NationalWarnings'];
+export type StormMotion = ApiSchemas['AlertMotion'];
+
+/** The fields that a list needs. */
+export type AlertSummary = Omit<NationalWarning, 'bbox'>;
 
 /** How an alert that intersects a place's grid cell relates to the place's exact position. */
 export type AlertRelation = 'includes' | 'mayInclude' | 'nearby';

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { NationalWarning } from './alert';
 import type {
   DecodedReportParams,
   PastedReportsParams,
@@ -37,6 +38,8 @@ export type ScreenParamList = {
   /** `bbox` names the map query of an alert that can be outside the selected place's cell. */
   AlertDetail: { alertId: string; bbox?: string };
   Alerts: undefined;
+  NationalWarnings: undefined;
+  WarningMap: { warning: NationalWarning };
 
   PlaceEditor: { placeId: string };
   Places: undefined;

@@ -75,3 +75,11 @@ test('emergency and open-ended alerts', async ({ app, page }) => {
   await app.pressControl(/^Tornado Emergency/);
   await app.captureScreenshot('alert-detail-emergency');
 });
+
+test('nationwide warnings', async ({ app }) => {
+  await app.launchApp({ link: 'alerts' });
+  await app.pressControl(/^Warnings nationwide/);
+  await app.captureScreenshot('warnings-nationwide');
+  await app.pressControl(/^Tornado Warning/);
+  await app.captureScreenshot('warning-map');
+});

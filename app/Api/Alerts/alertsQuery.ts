@@ -5,7 +5,7 @@ import { type QueryResult, useServerQuery } from '@Api/useServerQuery';
 import { MINUTE_MS } from '@Constants/durations';
 import { MAX_PLACE_COUNT } from '@Constants/limits';
 import { PROVIDER_NAMES } from '@Constants/providerNames';
-import type { AlertCheckStatus, AlertMap, CellAlerts } from '@Types/alert';
+import type { AlertCheckStatus, AlertMap, CellAlerts, NationalWarnings } from '@Types/alert';
 import type { SourcedData } from '@Types/api';
 import type { Place } from '@Types/place';
 import { roundToGridPoint } from '@Utils/Geo/grid';
@@ -18,7 +18,9 @@ const REFRESH_RULES = {
   pollIntervalMs: MINUTE_MS,
 };
 
-export function getCheckStatus(query: QueryResult<AlertMap | CellAlerts>): AlertCheckStatus {
+export function getCheckStatus(
+  query: QueryResult<AlertMap | CellAlerts | NationalWarnings>,
+): AlertCheckStatus {
   const { data, isOffline, isStale, isFetching, isFromLastLocation } = query;
   const isOutsideCoverage = data && 'isInCoverageArea' in data && !data.isInCoverageArea;
   if (isOutsideCoverage && !isFromLastLocation) return 'notOffered';
@@ -69,4 +71,12 @@ export function useAlertMapQuery(
     },
     options,
   );
+}
+
+export function useNationalWarningsQuery(): QueryResult<NationalWarnings> {
+  return useServerQuery<NationalWarnings>({
+    ...REFRESH_RULES,
+    identity: { resource: 'nationalWarnings', version: 1 },
+    request: (client, signal) => client.GET('/alerts/warnings', { signal }),
+  });
 }

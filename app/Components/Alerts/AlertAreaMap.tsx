@@ -15,13 +15,11 @@ import { MapCard } from '../Map/MapCard';
 interface AlertAreaMapProps {
   alerts: readonly Alert[];
   place: Place;
-  /** The previous screen already shows the area on the radar. */
-  isOpenedFromRadar?: boolean;
 }
 
 /** Renders nothing while none of the alerts has a polygon. */
-export function AlertAreaMap({ alerts, place, isOpenedFromRadar }: AlertAreaMapProps): ReactNode {
-  const { t } = useTranslation(['alerts', 'radar']);
+export function AlertAreaMap({ alerts, place }: AlertAreaMapProps): ReactNode {
+  const { t } = useTranslation('alerts');
   const navigation = useNavigation();
   const { hues } = useTheme();
   const polygons = useMemo(() => createAlertPolygons(alerts, hues), [alerts, hues]);
@@ -29,12 +27,11 @@ export function AlertAreaMap({ alerts, place, isOpenedFromRadar }: AlertAreaMapP
   if (!bounds) return null;
 
   function openRadar(): void {
-    if (isOpenedFromRadar) navigation.goBack();
-    else navigation.navigate('Radar', { layerKind: 'radar' }, { pop: true });
+    navigation.navigate('Radar', { layerKind: 'radar' }, { pop: true });
   }
 
   const mapLabel = t('mapLabel');
-  const caption = t('radar:card.open');
+  const caption = t('map.open');
   return (
     <MapCard label={`${mapLabel}. ${caption}`} caption={caption} onPress={openRadar}>
       <AppMap

@@ -2,52 +2,49 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SPACING } from '@Constants/layout';
-import { createStyles } from '@Contexts/ThemeContext';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
-import type { Alert } from '@Types/alert';
+import type { AlertSummary } from '@Types/alert';
 import { formatAlertSubject, formatAlertTitle } from '@Utils/Alerts/alertFormat';
-import { getAlertHue } from '@Utils/Alerts/alertThreat';
+import { getHazardFamily } from '@Utils/Alerts/hazardFamily';
 
-import { AppText, type ContentColor } from '../AppText';
+import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { IconSquare } from '../IconSquare';
+import { getAlertAppearance } from './alertAppearance';
+import { HazardIcon } from './HazardIcon';
 
 interface AlertHeadingProps {
-  alert: Alert;
+  alert: AlertSummary;
   subtitle: string;
-  subtitleColor: ContentColor;
 }
 
-/** The first line of a control that opens Alert detail. */
-export function AlertHeading({ alert, subtitle, subtitleColor }: AlertHeadingProps): ReactNode {
+/** The first lines of a control that opens an alert. */
+export function AlertHeading({ alert, subtitle }: AlertHeadingProps): ReactNode {
   const styles = useStyles();
   const isNarrowLayout = useIsNarrowLayout();
-  const hue = getAlertHue(alert);
+  const { textColor, secondaryColor, iconColor } = getAlertAppearance(alert, useTheme());
   const subject = formatAlertSubject(alert);
   return (
     <View style={styles.heading}>
-      {!isNarrowLayout && <IconSquare isFilled icon="warning" hue={hue} />}
-      <View style={styles.text}>
-        <AppText variant="label">{formatAlertTitle(alert)}</AppText>
-        {subject !== undefined && (
-          <AppText variant="caption" numberOfLines={3}>
-            {subject}
-          </AppText>
-        )}
-        <AppText variant="caption" color={subtitleColor}>
-          {subtitle}
+      <View style={!isNarrowLayout && styles.titleRow}>
+        <HazardIcon family={getHazardFamily(alert.event)} color={iconColor} />
+        <AppText variant="heading" color={textColor} style={styles.title}>
+          {formatAlertTitle(alert)}
         </AppText>
+        {!isNarrowLayout && <Icon name="chevron-forward" size={18} color={secondaryColor} />}
       </View>
-      {isNarrowLayout ? (
-        <Icon name="warning" size={24} color={hue} />
-      ) : (
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
+      {subject !== undefined && (
+        <AppText variant="captionStrong" color={textColor} numberOfLines={3}>
+          {subject}
+        </AppText>
       )}
+      <AppText color={textColor}>{subtitle}</AppText>
     </View>
   );
 }
 
 const useStyles = createStyles(() => ({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: { flex: 1 },
+  heading: { gap: 2 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flexGrow: 1 },
 }));

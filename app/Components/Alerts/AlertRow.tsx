@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Touchable } from '@Components/Controls/Touchable';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
-import { useTimeFormat } from '@Hooks/useUnits';
-import type { Alert, AlertRelation } from '@Types/alert';
-import { formatAlertPeriod } from '@Utils/Alerts/alertFormat';
-import { getAlertHue, isAlertUrgent } from '@Utils/Alerts/alertThreat';
+import { useTimeFormat, useUnits } from '@Hooks/useUnits';
+import type { AlertRelation, AlertSummary } from '@Types/alert';
+import { formatAlertPeriod, formatAlertScope, formatSeverity } from '@Utils/Alerts/alertFormat';
+import { listThreatLabels } from '@Utils/Alerts/threatFormat';
 
 import { AppText } from '../AppText';
-import { AlertBadges } from './AlertBadges';
+import { getAlertAppearance } from './alertAppearance';
 import { AlertHeading } from './AlertHeading';
+import { ThreatChips } from './ThreatChips';
 
 interface AlertRowProps {
-  alert: Alert;
+  alert: AlertSummary;
   relation?: AlertRelation;
   /** The default is the device's time zone. */
   timeZone?: string;
@@ -23,44 +23,21 @@ interface AlertRowProps {
 }
 
 export function AlertRow({ alert, relation, timeZone, onPress }: AlertRowProps): ReactNode {
-  const { t } = useTranslation('alerts');
   const styles = useStyles();
+  const units = useUnits();
   const period = formatAlertPeriod(alert, useNow(), useTimeFormat(timeZone));
-  const hue = getAlertHue(alert);
-  const { tint } = useTheme().hues[hue];
-  // The sort order puts a watch above its warning, so the warning needs the emphasis.
-  const isUrgent = relation !== undefined && isAlertUrgent({ ...alert, relation });
+  const { surface, secondaryColor } = getAlertAppearance(alert, useTheme());
   return (
-    <Touchable
-      testID="alert-row"
-      onPress={() => onPress()}
-      style={[styles.row, isUrgent && { backgroundColor: tint }]}
-    >
-      <AlertHeading
-        alert={alert}
-        subtitle={t('inEffect', { period })}
-        subtitleColor={isUrgent ? hue : 'textSecondary'}
-      />
-      <AlertBadges alert={alert} relation={relation} />
-      {alert.areaDescription !== null && (
-        <AppText
-          variant="caption"
-          color={isUrgent ? 'textPrimary' : 'textSecondary'}
-          numberOfLines={2}
-        >
-          {alert.areaDescription}
-        </AppText>
-      )}
+    <Touchable testID="alert-row" onPress={() => onPress()} style={[styles.row, surface]}>
+      <AlertHeading alert={alert} subtitle={formatAlertScope(relation, period)} />
+      <ThreatChips labels={listThreatLabels(alert, units)} />
+      <AppText variant="caption" color={secondaryColor} numberOfLines={2}>
+        {[formatSeverity(alert.severity), alert.areaDescription].filter(Boolean).join(' · ')}
+      </AppText>
     </Touchable>
   );
 }
 
-const useStyles = createStyles(({ colors, outline }) => ({
-  row: {
-    gap: SPACING.sm + 2,
-    padding: SPACING.md,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
-    ...outline,
-  },
+const useStyles = createStyles(() => ({
+  row: { gap: SPACING.sm, padding: SPACING.md + 2, borderRadius: RADIUS.card, borderWidth: 2 },
 }));

@@ -10,6 +10,13 @@ import { placesStore } from '@Stores/placesStore';
 
 import { AlertDetail } from './AlertDetail';
 
+const MOTION = {
+  time: formatTestTime(0),
+  towardDeg: 90,
+  speedKt: 30,
+  positions: [{ lat: 39.1, lon: -94.9 }],
+};
+
 async function openAlertDetail(alert = buildAlert()) {
   const services = createSeededServices([KANSAS_CITY, HARBOR]);
   services.http.stubRoute('/alerts', () => buildAlertsResponse([alert]));
@@ -29,11 +36,37 @@ it('shows the text, times, issuer and area of an alert', async () => {
   expect(screen.getByText('Damaging wind is approaching')).toBeOnTheScreen();
   expect(screen.getByText('70 mph gusts.')).toBeOnTheScreen();
   expect(screen.getByText('Go indoors now.')).toBeOnTheScreen();
-  expect(screen.getByText('NWS Pleasant Hill MO')).toBeOnTheScreen();
+  expect(screen.getByText('Severe · NWS Pleasant Hill MO')).toBeOnTheScreen();
   expect(screen.getByLabelText('Effective, 1:26 PM')).toBeOnTheScreen();
   expect(screen.getByLabelText('Begins, 1:31 PM')).toBeOnTheScreen();
   expect(screen.getByLabelText('Expires, 2:41 PM')).toBeOnTheScreen();
-  expect(map.getLatestMap().polygons[0].parts).toEqual([buildAlert().polygon.coordinates]);
+  expect(map.getLatestMap().lines[0].points[0]).toEqual({ lat: 38.9, lon: -95 });
+});
+
+it('shows the threats, the motion and an arrival estimate', async () => {
+  await openAlertDetail(buildAlert({ windGustKt: 60.8, hailSizeIn: 1.75, motion: MOTION }));
+
+  expect(screen.getByLabelText('Wind, 70 mph')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Hail, 1.75 in')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Moving, E 35 mph')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Here (estimate), About 2:10 PM')).toBeOnTheScreen();
+});
+
+it('draws the track from the position of the storm', async () => {
+  const { map } = await openAlertDetail(buildAlert({ motion: MOTION }));
+
+  expect(map.getLatestMap().lines.at(-1).points.at(-1)).toEqual({
+    lat: expect.closeTo(39.1),
+    lon: expect.closeTo(-94.47),
+  });
+});
+
+it('omits a generated headline and an onset that equals the effective time', async () => {
+  const headline = 'Severe Thunderstorm Warning issued May 14 at 1:26PM CDT by NWS';
+
+  await openAlertDetail(buildAlert({ headline, onset: buildAlert().effective }));
+
+  expect(screen.queryByText(/issued May 14|Begins/)).toBeNull();
 });
 
 it('opens the radar from the area map', async () => {
@@ -102,7 +135,7 @@ it('marks an alert that expires while it is open', async () => {
   await advanceTime(MINUTE_MS);
 
   expect(screen.getByText('This alert has expired.')).toBeOnTheScreen();
-  expect(screen.queryByText(/In effect/)).toBeNull();
+  expect(screen.queryByText(/Includes this place/)).toBeNull();
   await pressControl('See current alerts', 'link');
   expect(getRequestedRoute().name).toBe('Alerts');
 });
@@ -161,5 +194,5 @@ it('shows an alert that was cached without the threat fields', async () => {
   await openAlertDetail(Object.fromEntries(entries));
 
   expect(screen.getByText('Severe Thunderstorm Warning')).toBeOnTheScreen();
-  expect(screen.getByText('In effect until 2:41 PM')).toBeOnTheScreen();
+  expect(screen.getByText('Includes this place · until 2:41 PM')).toBeOnTheScreen();
 });

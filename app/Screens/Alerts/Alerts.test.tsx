@@ -16,7 +16,12 @@ import { TEST_TIME } from '@Dev/testing/testTime';
 
 const NO_ALERTS = 'No active alerts for this place.';
 const CHECK_FAILED = 'Alerts could not be checked.';
-const WATCH = buildAlert({ id: 'watch', isImmediate: false, onset: formatTestTime(-90) });
+const WATCH = buildAlert({
+  id: 'watch',
+  event: 'Severe Thunderstorm Watch',
+  isImmediate: false,
+  onset: formatTestTime(-90),
+});
 
 async function renderWithAlerts(handler) {
   const services = createSeededServices();
@@ -37,13 +42,13 @@ it('lists alerts by severity, each with its relation to the place', async () => 
   await openFromMenu('Alerts');
 
   const rows = screen.getAllByTestId('alert-row');
-  expect(rows[0]).toHaveTextContent(/until 2:41 PM.*Severe.*Includes this place/);
-  expect(rows[1]).toHaveTextContent(/2:00 PM to 2:41 PM.*Minor.*Nearby/);
-  expect(rows[2]).toHaveTextContent(/Severity not given.*May include this place/);
+  expect(rows[0]).toHaveTextContent(/Includes this place · until 2:41 PM.*Severe/);
+  expect(rows[1]).toHaveTextContent(/Nearby · 2:00 PM to 2:41 PM.*Minor/);
+  expect(rows[2]).toHaveTextContent(/May include this place.*Severity not given/);
 });
 
-it('tints only the row of a warning that is sorted after its watch', async () => {
-  const advisory = buildAlert({ id: 'advisory', severity: 'Minor' });
+it('fills only the row of a warning that is sorted after its watch', async () => {
+  const advisory = buildAlert({ id: 'advisory', event: 'Flood Advisory', severity: 'Minor' });
   await renderWithAlerts(() => buildAlertsResponse([WATCH, buildAlert(), advisory]));
 
   await openFromMenu('Alerts');

@@ -1,9 +1,9 @@
 import { i18n } from '@Locales/i18n';
-import type { Alert, PlaceAlert } from '@Types/alert';
+import type { AlertRelation, AlertSummary, PlaceAlert } from '@Types/alert';
 import { formatDayAndTime, type TimeFormat } from '@Utils/timeFormat';
 
 import { hasEndTime, normalizeSeverity } from './alertSelection';
-import { isEmergency } from './alertThreat';
+import { isAlertUrgent, isEmergency, sortAlertsByThreat } from './alertThreat';
 
 /** "FOR AN ICE JAM" in "FLOOD WATCH FOR AN ICE JAM NOW IN EFFECT THROUGH THURSDAY". */
 const FOR_CLAUSE_PATTERN = /\bFOR .+?(?= (?:(?:REMAINS |NOW |IS )?IN EFFECT|WILL EXPIRE)|$)/i;
@@ -13,7 +13,7 @@ export function formatSeverity(severity: string): string {
 }
 
 /** An emergency or a destructive storm has the same `event` as an ordinary warning. */
-export function formatAlertTitle(alert: Alert): string {
+export function formatAlertTitle(alert: AlertSummary): string {
   const { event, damageThreat } = alert;
   if (isEmergency(alert)) {
     return i18n.t('alerts:emergencyEvent', { hazard: event.replace(/ Warning$/, '') });
@@ -27,7 +27,7 @@ export function formatPlaceAlertTitle(alert: PlaceAlert): string {
 }
 
 /** Returns the part of `subject` that does not repeat the title or the period. */
-export function formatAlertSubject(alert: Alert): string | undefined {
+export function formatAlertSubject(alert: AlertSummary): string | undefined {
   const { subject } = alert;
   if (!subject) return undefined;
   const isTitleRepeated = [alert.event, formatAlertTitle(alert)].some((title) =>
@@ -37,10 +37,25 @@ export function formatAlertSubject(alert: Alert): string | undefined {
 }
 
 /** "until 3:45 PM", or "5:00 PM to Sat 6:00 AM" before the onset. */
-export function formatAlertPeriod(alert: Alert, now: number, format: TimeFormat): string {
+export function formatAlertPeriod(alert: AlertSummary, now: number, format: TimeFormat): string {
   const phase = Date.parse(alert.onset) <= now ? 'started' : 'upcoming';
   return i18n.t(`alerts:${hasEndTime(alert) ? 'period' : 'openPeriod'}.${phase}`, {
     start: formatDayAndTime(alert.onset, now, format),
     end: formatDayAndTime(alert.expires, now, format),
   });
+}
+
+/** "Includes this place · until 3:45 PM", or "In effect until 3:45 PM" without a `relation`. */
+export function formatAlertScope(relation: AlertRelation | undefined, period: string): string {
+  if (!relation) return i18n.t('alerts:inEffect', { period });
+  return `${i18n.t(`alerts:relation.${relation}`)} · ${period}`;
+}
+
+/** Counts `alerts` and names the urgent ones, so that one danger cannot hide another. */
+export function formatOtherAlerts(alerts: readonly PlaceAlert[]): string | undefined {
+  const count = alerts.length;
+  if (count === 0) return undefined;
+  const titles = new Set(sortAlertsByThreat(alerts).filter(isAlertUrgent).map(formatAlertTitle));
+  if (titles.size === 0) return i18n.t('alerts:otherAlerts', { count });
+  return i18n.t('alerts:otherUrgentAlerts', { count, events: [...titles].join(', ') });
 }

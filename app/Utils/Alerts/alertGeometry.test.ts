@@ -1,6 +1,7 @@
-import { buildRectangle } from '@Dev/testing/alertFixtures';
+import { buildAlert, buildRectangle } from '@Dev/testing/alertFixtures';
+import { createTheme } from '@Utils/theme';
 
-import { computeAlertRelation } from './alertGeometry';
+import { computeAlertRelation, createAlertPolygons } from './alertGeometry';
 
 const polygon = buildRectangle({ west: -95, south: 39, east: -94, north: 40 });
 const EXACT_AREA = { polygon, toleranceM: 0, isPartial: false };
@@ -66,4 +67,20 @@ it('excludes a hole and includes every part of a MultiPolygon', () => {
 
   expect(computeAlertRelation(area, { lat: 39.5, lon: -94.5, accuracyM: 0 })).toBe('nearby');
   expect(computeAlertRelation(area, { lat: 39.5, lon: -92.5, accuracyM: 0 })).toBe('includes');
+});
+
+describe('createAlertPolygons', () => {
+  const { hues } = createTheme({ isDark: true, textScale: 1 });
+  const createPolygon = (event) => createAlertPolygons([buildAlert({ event })], hues)[0];
+
+  it('fills a warning and only outlines a watch', () => {
+    expect(createPolygon('Tornado Warning').fillColor).not.toMatch(/00$/);
+    expect(createPolygon('Tornado Watch').fillColor).toMatch(/00$/);
+  });
+
+  it('colors tornado, thunderstorm and flood warnings differently', () => {
+    const events = ['Tornado Warning', 'Severe Thunderstorm Warning', 'Flash Flood Warning'];
+
+    expect(new Set(events.map((event) => createPolygon(event).strokeColor)).size).toBe(3);
+  });
 });

@@ -1,30 +1,41 @@
-import { RADIANS_PER_DEGREE } from '@Constants/units';
+import type { Hue } from '@Constants/colors';
 import type { MapPolygon } from '@Services/MapService';
 import type { Alert, AlertRelation, CellAlert } from '@Types/alert';
-import type { PolygonRings } from '@Types/map';
+import type { MapBounds, PolygonRings } from '@Types/map';
 import type { Coordinates, Position } from '@Types/place';
+import { convertToPoints, getPolygonParts } from '@Utils/Geo/geoJson';
+import { projectPoint } from '@Utils/Geo/localPlane';
 import { isPointInPolygon } from '@Utils/Geo/pointInPolygon';
 import { formatBbox, getPolygonBounds } from '@Utils/Map/mapBounds';
 import { clampNumber } from '@Utils/numbers';
 import type { Theme } from '@Utils/theme';
 
-import { getAlertHue, sortAlertsByThreat } from './alertThreat';
+import { getAlertHue, isWarning, sortAlertsByThreat } from './alertThreat';
+import { getHazardFamily, type HazardFamily } from './hazardFamily';
 
-const METERS_PER_DEGREE = 111_195;
 /** The radius of an approximate position on iOS, which is coarser than Android's. */
 const UNKNOWN_ACCURACY_M = 5000;
-const IMMEDIATE_APPEARANCE = { strokeWidth: 3, fillAlphaHex: '24' };
-// A watch can span the whole map, so a stronger fill would change the colors of the imagery.
-const DEFAULT_APPEARANCE = { strokeWidth: 1, fillAlphaHex: '14' };
+// A stronger fill would change the colors of the radar beneath it.
+const WARNING_APPEARANCE = { strokeWidth: 3, fillAlphaHex: '33' };
+const OUTLINE_APPEARANCE = { strokeWidth: 1.5, fillAlphaHex: '00' };
+const FAMILY_HUES: Partial<Record<HazardFamily, Hue>> = {
+  tornado: 'red',
+  thunderstorm: 'orange',
+  flood: 'blue',
+};
 
-function getPolygonParts(polygon: Alert['polygon']): PolygonRings[] {
-  if (polygon?.type === 'Polygon') return [polygon.coordinates];
-  return polygon?.type === 'MultiPolygon' ? polygon.coordinates : [];
+/** Thunderstorm and flash flood warnings have the same severity, so severity alone is ambiguous. */
+export function getMapHue(alert: Alert): Hue {
+  return FAMILY_HUES[getHazardFamily(alert.event)] ?? getAlertHue(alert);
+}
+
+export function getAlertBounds(alert: Alert): MapBounds | null {
+  return getPolygonBounds(getPolygonParts(alert.polygon));
 }
 
 /** Returns the `bbox` parameter that covers `alert`, or undefined if it has no polygon. */
 export function formatAlertBbox(alert: Alert): string | undefined {
-  const bounds = getPolygonBounds(getPolygonParts(alert.polygon));
+  const bounds = getAlertBounds(alert);
   return bounds ? formatBbox(bounds) : undefined;
 }
 
@@ -33,21 +44,23 @@ export function createAlertPolygons(alerts: readonly Alert[], hues: Theme['hues'
   return sortAlertsByThreat(alerts)
     .reverse()
     .map((alert) => {
-      const { id, polygon, isImmediate } = alert;
-      const { fill, text } = hues[getAlertHue(alert)];
-      const { strokeWidth, fillAlphaHex } = isImmediate ? IMMEDIATE_APPEARANCE : DEFAULT_APPEARANCE;
-      const parts = getPolygonParts(polygon);
-      return { id, parts, strokeColor: text, strokeWidth, fillColor: fill + fillAlphaHex };
+      const { fill, text } = hues[getMapHue(alert)];
+      const { strokeWidth, fillAlphaHex } = isWarning(alert)
+        ? WARNING_APPEARANCE
+        : OUTLINE_APPEARANCE;
+      const parts = getPolygonParts(alert.polygon);
+      return {
+        id: alert.id,
+        parts,
+        strokeColor: text,
+        strokeWidth,
+        fillColor: fill + fillAlphaHex,
+      };
     });
 }
 
-/** Uses a flat projection around `origin`, which is accurate at the size of a grid cell. */
 function computeRingDistanceM(origin: Coordinates, ring: PolygonRings[number]): number {
-  const lonScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
-  const points = ring.map(([lon = 0, lat = 0]) => ({
-    x: (lon - origin.lon) * lonScale * METERS_PER_DEGREE,
-    y: (lat - origin.lat) * METERS_PER_DEGREE,
-  }));
+  const points = convertToPoints(ring).map((point) => projectPoint(point, origin));
   return points.reduce((minDistanceM, start, index) => {
     const end = points[index + 1] ?? start;
     const [dx, dy] = [end.x - start.x, end.y - start.y];

@@ -1,6 +1,6 @@
-import type { Alert } from '@Types/alert';
+import type { Alert, AlertSummary } from '@Types/alert';
 
-type Severity = Alert['severity'];
+type Severity = AlertSummary['severity'];
 
 export const SEVERITY_ORDER: Severity[] = ['Extreme', 'Severe', 'Moderate', 'Minor', 'Unknown'];
 
@@ -10,15 +10,15 @@ export function normalizeSeverity(severity: string): Severity {
 }
 
 /** When false, `expires` is only the expiry of the message. */
-export function hasEndTime(alert: Alert): boolean {
+export function hasEndTime(alert: AlertSummary): boolean {
   return !alert.isUntilFurtherNotice && Date.parse(alert.expires) > Date.parse(alert.onset);
 }
 
-export function isAlertActive(alert: Alert, now: number): boolean {
+export function isAlertActive(alert: AlertSummary, now: number): boolean {
   return Date.parse(alert.expires) > now;
 }
 
-export function filterActiveAlerts<Item extends Alert>(
+export function filterActiveAlerts<Item extends AlertSummary>(
   alerts: readonly Item[],
   now: number,
 ): Item[] {
@@ -26,11 +26,22 @@ export function filterActiveAlerts<Item extends Alert>(
 }
 
 /** Sorts by descending severity and then by onset. */
-export function sortAlerts<Item extends Alert>(alerts: readonly Item[]): Item[] {
-  const getRank = (alert: Alert): number =>
+export function sortAlerts<Item extends AlertSummary>(alerts: readonly Item[]): Item[] {
+  const getRank = (alert: AlertSummary): number =>
     SEVERITY_ORDER.indexOf(normalizeSeverity(alert.severity));
   return [...alerts].sort(
     (first, second) =>
       getRank(first) - getRank(second) || Date.parse(first.onset) - Date.parse(second.onset),
+  );
+}
+
+/** Each update of an alert has a new ID. */
+export function findLatestVersion<Item extends Alert>(
+  alerts: readonly Item[],
+  alertId: string,
+): Item | undefined {
+  return (
+    alerts.find(({ id }) => id === alertId) ??
+    alerts.find(({ replacedIds }) => replacedIds.includes(alertId))
   );
 }

@@ -1,9 +1,9 @@
 import type { Hue } from '@Constants/colors';
-import type { Alert, PlaceAlert } from '@Types/alert';
+import type { AlertSummary, PlaceAlert } from '@Types/alert';
 
 import { normalizeSeverity, SEVERITY_ORDER } from './alertSelection';
 
-const SEVERITY_HUES: Record<Alert['severity'], Hue> = {
+const SEVERITY_HUES: Record<AlertSummary['severity'], Hue> = {
   Extreme: 'red',
   Severe: 'orange',
   Moderate: 'yellow',
@@ -12,35 +12,45 @@ const SEVERITY_HUES: Record<Alert['severity'], Hue> = {
 };
 
 // Ascending, so that `indexOf` ranks an absent or unknown value lowest.
-const DAMAGE_THREAT_ORDER: Alert['damageThreat'][] = ['considerable', 'destructive'];
-const DETECTION_ORDER: Alert['tornadoDetection'][] = ['possible', 'radarIndicated', 'observed'];
+const DAMAGE_THREAT_ORDER: AlertSummary['damageThreat'][] = ['considerable', 'destructive'];
+const DETECTION_ORDER: AlertSummary['tornadoDetection'][] = [
+  'possible',
+  'radarIndicated',
+  'observed',
+];
 
 /** Civil authorities send evacuation orders without a severity. */
-function getEffectiveSeverity(alert: Alert): Alert['severity'] {
+function getEffectiveSeverity(alert: AlertSummary): AlertSummary['severity'] {
   const severity = normalizeSeverity(alert.severity);
   return severity === 'Unknown' && alert.isImmediate ? 'Severe' : severity;
 }
 
-export function isEmergency(alert: Alert): boolean {
+export function isEmergency(alert: AlertSummary): boolean {
   return alert.damageThreat === 'catastrophic';
 }
 
-function isImmediateDanger(alert: Alert): boolean {
+function isImmediateDanger(alert: AlertSummary): boolean {
   const isSevere = ['Extreme', 'Severe'].includes(getEffectiveSeverity(alert));
   return isEmergency(alert) || (alert.isImmediate && isSevere);
+}
+
+/** Includes an order such as "Evacuation Immediate". `/alerts/warnings` applies the same rule. */
+export function isWarning(alert: AlertSummary): boolean {
+  const { event } = alert;
+  return event.endsWith('Warning') || (isImmediateDanger(alert) && !event.endsWith('Watch'));
 }
 
 export function isAlertUrgent(alert: PlaceAlert): boolean {
   return alert.relation !== 'nearby' && isImmediateDanger(alert);
 }
 
-export function getAlertHue(alert: Alert): Hue {
+export function getAlertHue(alert: AlertSummary): Hue {
   const isExtreme = isEmergency(alert) || alert.damageThreat === 'destructive';
   return SEVERITY_HUES[isExtreme ? 'Extreme' : getEffectiveSeverity(alert)];
 }
 
 /** Returns sort keys in order of precedence. A higher value is a greater threat. */
-function listThreatKeys(alert: Alert): number[] {
+function listThreatKeys(alert: AlertSummary): number[] {
   const onset = Date.parse(alert.onset);
   return [
     Number(isEmergency(alert)),
@@ -55,7 +65,7 @@ function listThreatKeys(alert: Alert): number[] {
   ];
 }
 
-export function sortAlertsByThreat<Item extends Alert>(alerts: readonly Item[]): Item[] {
+export function sortAlertsByThreat<Item extends AlertSummary>(alerts: readonly Item[]): Item[] {
   return alerts
     .map((alert) => ({ alert, keys: listThreatKeys(alert) }))
     .sort((first, second) => {

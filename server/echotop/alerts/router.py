@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Response
 
 from echotop.alerts.dependencies import AlertsServiceDep
-from echotop.alerts.schemas import AlertMap, CellAlerts
+from echotop.alerts.schemas import AlertMap, CellAlerts, NationalWarnings
 from echotop.core.dependencies import allow_caching
 from echotop.geo.bbox import BboxQuery, parse_bbox
 from echotop.geo.grid import GridQuery, parse_grid_point
@@ -21,3 +21,9 @@ async def get_alert_map(service: AlertsServiceDep, bbox: BboxQuery, response: Re
     """Return the active alerts whose polygons intersect a map area."""
     result = await service.get_alert_map(parse_bbox(bbox))
     return Response(result.encode_json(), media_type="application/json", headers=response.headers)
+
+
+@router.get("/alerts/warnings")
+async def get_national_warnings(service: AlertsServiceDep) -> NationalWarnings:
+    """Return every active warning, without its text and polygon."""
+    return await service.get_national_warnings()

@@ -34,21 +34,15 @@ class AlertMotion(ApiModel):
     positions: list[AlertMotionPosition] = Field(description="Several for a line of storms.")
 
 
-class Alert(ApiModel):
+class AlertSummary(ApiModel):
     id: str
-    replaced_ids: list[str] = Field(description="IDs of the earlier messages that this replaces.")
     event: str
     severity: AlertSeverity
     is_immediate: bool = Field(description="The issuer asks for immediate action.")
-    headline: str
     subject: str | None = Field(
         default=None, description="The forecaster's own headline, usually in upper case."
     )
-    description: str = Field(description="Hard-wrapped text; blank lines separate paragraphs.")
-    instruction: str | None
     area_description: str | None
-    issuer: str | None
-    effective: datetime
     onset: datetime
     expires: datetime = Field(description="End of the hazard, or else expiry of the message.")
     is_until_further_notice: bool = Field(
@@ -58,8 +52,23 @@ class Alert(ApiModel):
     tornado_detection: TornadoDetection | None = None
     hail_size_in: float | None = None
     wind_gust_kt: float | None = None
+
+
+class Alert(AlertSummary):
+    replaced_ids: list[str] = Field(description="IDs of the earlier messages that this replaces.")
+    headline: str
+    description: str = Field(description="Hard-wrapped text; blank lines separate paragraphs.")
+    instruction: str | None
+    issuer: str | None
+    effective: datetime
     motion: AlertMotion | None = None
     polygon: AreaGeometry | None = Field(description="The area, simplified for display.")
+
+
+class NationalWarning(AlertSummary):
+    bbox: str | None = Field(
+        description="An area for which `/alerts/map` has the warning. Null without geometry."
+    )
 
 
 class LocalArea(ApiModel):
@@ -83,3 +92,7 @@ class CellAlerts(AlertsResponse):
 
 class AlertMap(AlertsResponse):
     alerts: list[Alert]
+
+
+class NationalWarnings(AlertsResponse):
+    warnings: list[NationalWarning]

@@ -10,7 +10,14 @@ from echotop.alerts.cell_zones import CellZoneLookup
 from echotop.alerts.coverage import get_known_coverage
 from echotop.alerts.gaps import Gap, GapKind
 from echotop.alerts.map_result import MapResult
-from echotop.alerts.schemas import AlertsResponse, CellAlert, CellAlerts, LocalArea
+from echotop.alerts.national_warnings import build_national_warnings
+from echotop.alerts.schemas import (
+    AlertsResponse,
+    CellAlert,
+    CellAlerts,
+    LocalArea,
+    NationalWarnings,
+)
 from echotop.alerts.spatial_index import IndexedAlert
 from echotop.core.clock import Clock
 from echotop.core.errors import ProviderError
@@ -74,6 +81,9 @@ class AlertsService:
         snapshot = await self.catalog.get_snapshot()
         # A national area intersects thousands of zones.
         return await asyncio.to_thread(_build_map_result, snapshot, bbox, self.clock())
+
+    async def get_national_warnings(self) -> NationalWarnings:
+        return build_national_warnings(await self.catalog.get_snapshot(), self.clock())
 
     def _build_outside_coverage(self) -> CellAlerts:
         return CellAlerts(

@@ -78,6 +78,9 @@ class AlertIndex:
             for zone_id in entry.missing_zone_ids:
                 self._entry_indexes_by_missing_zone[zone_id].append(index)
 
+    def list_active_alerts(self, now: datetime) -> list[IndexedAlert]:
+        return [entry for entry in self._entries if entry.alert.expires > now]
+
     def find_map_alerts(self, area: BaseGeometry, now: datetime) -> list[IndexedAlert]:
         """Return the active alerts whose known geometry intersects `area`."""
         return self._list_active_entries(self._area_tree.find_group_indexes(area), now)

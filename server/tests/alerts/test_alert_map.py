@@ -17,6 +17,7 @@ async def test_map_has_polygon_and_zone_alerts_of_its_area(client, services):
 
     assert body["isComplete"] is True
     assert [(alert["event"], alert["polygon"]["type"]) for alert in body["alerts"]] == [
+        ("Tornado Warning", "Polygon"),
         ("Severe Thunderstorm Watch", "Polygon"),
         ("Severe Thunderstorm Warning", "Polygon"),
         ("Flood Advisory", "Polygon"),

@@ -15,6 +15,7 @@ PATHS = [
     f"/places?query={SEARCH_TEXT}",
     f"/alerts?grid={GRID}",
     f"/alerts/map?bbox={BBOX}",
+    "/alerts/warnings",
     "/imagery/layers",
     f"/imagery/layers/{NCEP_LAYER}/readiness?frameId=0&z=7&x=30&y=48&columnCount=1&rowCount=1",
     f"/aviation?ids={STATION_ID}",

@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AlertAreaMap } from '@Components/Alerts/AlertAreaMap';
+import { type AlertAppearance, getAlertAppearance } from '@Components/Alerts/alertAppearance';
 import { Button } from '@Components/Controls/Button';
 import { IconButton } from '@Components/Controls/IconButton';
 import { TextLink } from '@Components/Controls/TextLink';
@@ -14,17 +14,29 @@ import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { useNow } from '@Contexts/NowContext';
 import { useServices } from '@Contexts/ServicesContext';
+import { useTheme } from '@Contexts/ThemeContext';
 import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
 import { useTimeFormat } from '@Hooks/useUnits';
 import type { ScreenParamList } from '@Types/navigation';
 import type { Place } from '@Types/place';
 import { isAlertActive } from '@Utils/Alerts/alertSelection';
+import { estimateAlertArrival } from '@Utils/Alerts/stormMotion';
 
 import { formatShareText } from '../alertText';
 import { useAlertDetail } from '../hooks/useAlertDetail';
 import { AlertFactsCard } from './AlertFactsCard';
+import { AlertMapCard } from './AlertMapCard';
+import { AlertScreen } from './AlertScreen';
 import { AlertSummary } from './AlertSummary';
 import { AlertTextCard } from './AlertTextCard';
+import { ThreatCard } from './ThreatCard';
+
+const INACTIVE_APPEARANCE: AlertAppearance = {
+  surface: { borderColor: 'transparent' },
+  textColor: 'textPrimary',
+  secondaryColor: 'textSecondary',
+  iconColor: 'textSecondary',
+};
 
 interface AlertDetailContentProps {
   params: ScreenParamList['AlertDetail'];
@@ -36,10 +48,10 @@ export function AlertDetailContent({ params, place }: AlertDetailContentProps): 
   const navigation = useNavigation();
   const { share } = useServices();
   const now = useNow();
+  const theme = useTheme();
   const timeZone = usePlaceTimeZone(place);
   const timeFormat = useTimeFormat(timeZone);
   const { alert, relation, isUnlisted, status, query } = useAlertDetail(params, place);
-  const mapAlerts = useMemo(() => (alert ? [alert] : []), [alert]);
 
   const showAlerts = (): void => navigation.dispatch(StackActions.popTo('Alerts'));
 
@@ -64,17 +76,27 @@ export function AlertDetailContent({ params, place }: AlertDetailContentProps): 
   const isExpired = !isAlertActive(alert, now);
   const isActive = !isUnlisted && !isExpired;
   const placeName = timeZone === undefined ? undefined : place.name;
-  const shareButton = (
-    <IconButton
-      icon="share-outline"
-      label={t('common:actions.share')}
-      onPress={() => share.shareText(formatShareText(alert, timeFormat))}
+  const appearance = isActive ? getAlertAppearance(alert, theme) : INACTIVE_APPEARANCE;
+  const isOutdated = query.isOffline || query.isStale;
+  const summary = (
+    <AlertSummary
+      alert={alert}
+      appearance={appearance}
+      relation={relation}
+      isActive={isActive}
+      timeFormat={timeFormat}
+      placeName={place.isCurrentLocation ? undefined : placeName}
     />
   );
 
   return (
-    <Screen isRefreshable title={t('detail.title')} headerActions={isActive && shareButton}>
-      <UpdateStatus query={query} />
+    <AlertScreen
+      appearance={appearance}
+      summary={summary}
+      onBack={navigation.goBack}
+      onShare={isActive ? () => share.shareText(formatShareText(alert, timeFormat)) : undefined}
+    >
+      {isOutdated && <UpdateStatus query={query} />}
       {!isActive && (
         <Notice
           icon="time-outline"
@@ -87,27 +109,29 @@ export function AlertDetailContent({ params, place }: AlertDetailContentProps): 
       {isActive && status === 'failed' && (
         <Notice icon="alert-circle" message={t('detail.unchecked')} />
       )}
-      <AlertSummary
-        alert={alert}
-        relation={relation}
-        isActive={isActive}
-        timeFormat={timeFormat}
-        placeName={place.isCurrentLocation ? undefined : placeName}
-      />
-      <AlertTextCard title={t('detail.instruction')} text={alert.instruction} />
       {isActive && (
-        <AlertAreaMap
-          alerts={mapAlerts}
-          place={place}
-          isOpenedFromRadar={params.bbox !== undefined}
+        <ThreatCard
+          alert={alert}
+          arrivalTime={relation && estimateAlertArrival(alert, place, now)}
+          timeFormat={timeFormat}
         />
       )}
-      {isActive && !alert.polygon && (
-        <Notice icon="map-outline" hue="gray" message={t('detail.noMap')} />
+      <AlertTextCard title={t('detail.instruction')} text={alert.instruction} />
+      {isActive && (
+        <AlertMapCard
+          alert={alert}
+          place={place}
+          timeFormat={timeFormat}
+          isOpenedFromMap={params.bbox !== undefined}
+        />
       )}
       <AlertTextCard title={t('detail.description')} text={alert.description} />
       <AlertFactsCard alert={alert} timeFormat={timeFormat} placeName={placeName} />
-      {query.data && <SourceFooter source={query.data.source} />}
-    </Screen>
+      {query.data && (
+        <SourceFooter source={query.data.source}>
+          {!isOutdated && <UpdateStatus query={query} />}
+        </SourceFooter>
+      )}
+    </AlertScreen>
   );
 }

@@ -24,16 +24,18 @@ interface AlertFactsCardProps {
 export function AlertFactsCard({ alert, timeFormat, placeName }: AlertFactsCardProps): ReactNode {
   const { t } = useTranslation('alerts', { keyPrefix: 'detail' });
   const now = useNow();
-  const timeFields = TIME_FIELDS.filter((field) => field !== 'expires' || hasEndTime(alert));
+  const formatField = (field: (typeof TIME_FIELDS)[number]): string =>
+    formatDayAndTime(alert[field], now, timeFormat);
+  const isShown = {
+    effective: true,
+    onset: formatField('onset') !== formatField('effective'),
+    expires: hasEndTime(alert),
+  };
   return (
     <Card>
       <MetricRow>
-        {timeFields.map((field) => (
-          <Metric
-            key={field}
-            label={t(field)}
-            value={formatDayAndTime(alert[field], now, timeFormat)}
-          />
+        {TIME_FIELDS.filter((field) => isShown[field]).map((field) => (
+          <Metric key={field} label={t(field)} value={formatField(field)} />
         ))}
       </MetricRow>
       {placeName !== undefined && (
@@ -41,8 +43,7 @@ export function AlertFactsCard({ alert, timeFormat, placeName }: AlertFactsCardP
           {t('timeZone', { place: placeName })}
         </AppText>
       )}
-      {(alert.issuer ?? alert.areaDescription) !== null && <Divider />}
-      {alert.issuer !== null && <LabeledText label={t('issuer')} text={alert.issuer} />}
+      {alert.areaDescription !== null && <Divider />}
       {alert.areaDescription !== null && (
         <LabeledText label={t('areas')} text={alert.areaDescription} />
       )}

@@ -1,20 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AlertBadges } from '@Components/Alerts/AlertBadges';
+import type { AlertAppearance } from '@Components/Alerts/alertAppearance';
 import { AppText } from '@Components/AppText';
 import { Heading } from '@Components/Heading';
-import { Card } from '@Components/Layout/Card';
 import { useNow } from '@Contexts/NowContext';
-import { useTheme } from '@Contexts/ThemeContext';
+import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import type { Alert, AlertRelation } from '@Types/alert';
-import { formatAlertPeriod, formatAlertSubject, formatAlertTitle } from '@Utils/Alerts/alertFormat';
+import {
+  formatAlertPeriod,
+  formatAlertScope,
+  formatAlertSubject,
+  formatAlertTitle,
+  formatSeverity,
+} from '@Utils/Alerts/alertFormat';
 import { hasEndTime } from '@Utils/Alerts/alertSelection';
-import { getAlertHue } from '@Utils/Alerts/alertThreat';
 import type { TimeFormat } from '@Utils/timeFormat';
 
 interface AlertSummaryProps {
   alert: Alert;
+  appearance: AlertAppearance;
   relation: AlertRelation | undefined;
   isActive: boolean;
   timeFormat: TimeFormat;
@@ -24,6 +29,7 @@ interface AlertSummaryProps {
 
 export function AlertSummary({
   alert,
+  appearance: { textColor, secondaryColor, iconColor },
   relation,
   isActive,
   timeFormat,
@@ -31,38 +37,47 @@ export function AlertSummary({
 }: AlertSummaryProps): ReactNode {
   const { t } = useTranslation('alerts');
   const now = useNow();
-  const hue = getAlertHue(alert);
-  const { tint } = useTheme().hues[hue];
+  const isNarrowLayout = useIsNarrowLayout();
+  const { event, headline, severity, issuer } = alert;
+  const title = formatAlertTitle(alert);
   const subject = formatAlertSubject(alert);
+  // The provider's generated headline consists of the event, the times and the issuer.
+  const isHeadlineGenerated = headline === event || headline.startsWith(`${event} issued `);
 
   function formatPeriodLine(): string {
     const period = formatAlertPeriod(alert, now, timeFormat);
     const hasTime = hasEndTime(alert) || Date.parse(alert.onset) > now;
-    if (relation || !hasTime) return t('inEffect', { period });
+    if (relation || !hasTime) return formatAlertScope(relation, period);
     // The text of a distant alert can state its times in another zone.
     if (placeName === undefined) return t('inEffectDeviceTime', { period });
     return t('inEffectPlaceTime', { period, place: placeName });
   }
 
   return (
-    <Card style={isActive && { backgroundColor: tint }}>
-      {isActive && <AlertBadges alert={alert} relation={relation} />}
-      <Heading variant="title">{formatAlertTitle(alert)}</Heading>
+    <>
+      <Heading variant={isNarrowLayout ? 'title' : 'display'} color={textColor}>
+        {title}
+      </Heading>
       {subject !== undefined && (
-        <AppText selectable variant="label">
+        <AppText selectable variant="label" color={textColor}>
           {subject}
         </AppText>
       )}
       {isActive && (
-        <AppText variant="label" color={hue}>
+        <AppText variant="label" color={iconColor}>
           {formatPeriodLine()}
         </AppText>
       )}
-      {alert.headline !== alert.event && (
-        <AppText selectable variant="caption">
-          {alert.headline}
+      {!isHeadlineGenerated && (
+        <AppText selectable color={textColor}>
+          {headline}
         </AppText>
       )}
-    </Card>
+      <AppText color={secondaryColor}>
+        {[title.includes(event) ? formatSeverity(severity) : event, issuer]
+          .filter(Boolean)
+          .join(' · ')}
+      </AppText>
+    </>
   );
 }

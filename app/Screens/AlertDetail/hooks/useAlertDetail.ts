@@ -8,6 +8,7 @@ import type { SourcedData } from '@Types/api';
 import type { ScreenParamList } from '@Types/navigation';
 import type { Place } from '@Types/place';
 import { formatAlertBbox } from '@Utils/Alerts/alertGeometry';
+import { findLatestVersion } from '@Utils/Alerts/alertSelection';
 import { roundToGridPoint } from '@Utils/Geo/grid';
 
 interface AlertDetailState {
@@ -38,15 +39,8 @@ export function useAlertDetail(
   const placeAlerts = usePlaceAlerts(place);
   const mapQuery = useAlertMapQuery(bbox ?? '', { isEnabled: bbox !== undefined });
 
-  function findAlert<Item extends Alert>(alerts: readonly Item[]): Item | undefined {
-    return (
-      alerts.find(({ id }) => id === latestId) ??
-      alerts.find(({ replacedIds }) => replacedIds.includes(latestId))
-    );
-  }
-
-  const placeAlert = findAlert(placeAlerts.alerts);
-  const listedAlert = placeAlert ?? findAlert(mapQuery.data?.alerts ?? []);
+  const placeAlert = findLatestVersion(placeAlerts.alerts, latestId);
+  const listedAlert = placeAlert ?? findLatestVersion(mapQuery.data?.alerts ?? [], latestId);
   if (listedAlert && listedAlert.id !== latestAlert?.id) setLatestAlert(listedAlert);
 
   const query = placeAlert || bbox === undefined ? placeAlerts.query : mapQuery;

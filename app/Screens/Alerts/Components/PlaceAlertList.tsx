@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AlertAreaMap } from '@Components/Alerts/AlertAreaMap';
 import { AlertRow } from '@Components/Alerts/AlertRow';
 import { TextLink } from '@Components/Controls/TextLink';
+import { ListRow } from '@Components/Lists/ListRow';
 import { Notice } from '@Components/Notice';
 import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
 import { SourceFooter } from '@Components/States/SourceFooter';
@@ -20,10 +21,11 @@ export function PlaceAlertList({ place }: { place: Place }): ReactNode {
   const navigation = useNavigation();
   const timeZone = usePlaceTimeZone(place);
   const { alerts, status, query } = usePlaceAlerts(place);
+  const isOutdated = query.isOffline || query.isStale;
 
   return (
     <>
-      <UpdateStatus query={query} />
+      {isOutdated && <UpdateStatus query={query} />}
       <OutdatedPositionNotice place={place} />
       {alerts.length === 0 && <EmptyAlertList status={status} query={query} />}
       {alerts.length > 0 && status === 'failed' && (
@@ -41,7 +43,18 @@ export function PlaceAlertList({ place }: { place: Place }): ReactNode {
         />
       ))}
       <AlertAreaMap alerts={alerts} place={place} />
-      {query.data && <SourceFooter source={query.data.source} />}
+      <ListRow
+        icon="earth"
+        hue="red"
+        title={t('national.title')}
+        subtitle={t('national.subtitle')}
+        onPress={() => navigation.navigate('NationalWarnings')}
+      />
+      {query.data && (
+        <SourceFooter source={query.data.source}>
+          {!isOutdated && <UpdateStatus query={query} />}
+        </SourceFooter>
+      )}
     </>
   );
 }

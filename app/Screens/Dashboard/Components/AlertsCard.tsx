@@ -10,8 +10,7 @@ import { usePlaceAlerts } from '@Hooks/Alerts/usePlaceAlerts';
 import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import { useTimeFormat } from '@Hooks/useUnits';
-import { formatPlaceAlertTitle } from '@Utils/Alerts/alertFormat';
-import { selectBannerAlert, sortAlertsByThreat } from '@Utils/Alerts/alertThreat';
+import { selectBannerAlert } from '@Utils/Alerts/alertThreat';
 import { formatDayAndTime } from '@Utils/timeFormat';
 
 import type { DashboardCardProps } from '../cardProps';
@@ -41,15 +40,5 @@ export function AlertsCard({ place }: DashboardCardProps): ReactNode {
     );
   }
 
-  const otherEvents = sortAlertsByThreat(alerts)
-    .filter((alert) => alert !== bannerAlert)
-    .map(formatPlaceAlertTitle);
-  const footerLines: string[] = [];
-  if (otherEvents.length > 0) {
-    footerLines.push(
-      t('otherAlerts', { count: otherEvents.length, events: [...new Set(otherEvents)].join(', ') }),
-    );
-  }
-  if (status !== 'checked') footerLines.push(t('bannerUnchecked', { time }));
-  return <AlertBanner alert={bannerAlert} timeFormat={timeFormat} footerLines={footerLines} />;
+  return <AlertBanner alert={bannerAlert} place={place} />;
 }

@@ -13,6 +13,7 @@ import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { CONTENT_COLUMN } from '@Constants/layout';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useStoreState } from '@Contexts/useStore';
+import { useUrgentAlert } from '@Hooks/Alerts/useUrgentAlert';
 import { useSkyGradient } from '@Hooks/Forecast/useSkyGradient';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import { usePullToRefresh } from '@Hooks/usePullToRefresh';
@@ -28,6 +29,7 @@ import { DashboardHeader } from './DashboardHeader';
 import { EditPrompt } from './EditPrompt';
 import { HourlyCard } from './HourlyCard';
 import { RadarCard } from './RadarCard';
+import { UrgentAlertCard } from './UrgentAlertCard';
 
 const CARDS: Record<CardType, ComponentType<DashboardCardProps>> = {
   current: memo(CurrentCard),
@@ -58,7 +60,10 @@ export function PlaceDashboard({ place }: DashboardCardProps): ReactNode {
   const [heroHeight, setHeroHeight] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
 
-  const visibleTypes = listVisibleCardTypes(useStoreState(dashboardStore, (state) => state.cards));
+  const hasUrgentAlert = useUrgentAlert(place) !== undefined;
+  const visibleTypes = listVisibleCardTypes(
+    useStoreState(dashboardStore, (state) => state.cards),
+  ).filter((type) => type !== 'alerts' || !hasUrgentAlert);
   const cardTypes =
     query.isOffline && !query.data ? omitRepeatedFailures(visibleTypes) : visibleTypes;
   const hasHero = cardTypes[0] === 'current';
@@ -79,6 +84,13 @@ export function PlaceDashboard({ place }: DashboardCardProps): ReactNode {
           {isNarrowLayout && (
             <View style={[CONTENT_COLUMN, { backgroundColor: skyTop }]}>
               <UpdateStatus query={query} color="onAccent" />
+            </View>
+          )}
+          {hasUrgentAlert && (
+            <View style={{ backgroundColor: skyTop }}>
+              <View style={CONTENT_COLUMN}>
+                <UrgentAlertCard place={place} />
+              </View>
             </View>
           )}
           {hasHero && (

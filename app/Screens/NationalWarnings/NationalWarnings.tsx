@@ -1,0 +1,101 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { getCheckStatus, useNationalWarningsQuery } from '@Api/Alerts/alertsQuery';
+import { AlertRow } from '@Components/Alerts/AlertRow';
+import { CHECK_STATUS_SYMBOLS } from '@Components/Alerts/checkStatusSymbols';
+import { Chip } from '@Components/Controls/Chip';
+import { Screen, ScreenFrame } from '@Components/Layout/Screen';
+import { ScreenList } from '@Components/Layout/ScreenList';
+import { Notice } from '@Components/Notice';
+import { EmptyState } from '@Components/States/EmptyState';
+import { QueryContent } from '@Components/States/QueryContent';
+import { SourceFooter } from '@Components/States/SourceFooter';
+import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { SPACING } from '@Constants/layout';
+import { useNow } from '@Contexts/NowContext';
+import { createStyles } from '@Contexts/ThemeContext';
+import type { ScreenProps } from '@Types/navigation';
+import { filterActiveAlerts } from '@Utils/Alerts/alertSelection';
+
+import { groupWarnings } from './warningGroups';
+
+export function NationalWarnings({ navigation }: ScreenProps<'NationalWarnings'>): ReactNode {
+  const { t } = useTranslation('alerts');
+  const styles = useStyles();
+  const query = useNationalWarningsQuery();
+  const status = getCheckStatus(query);
+  const groups = groupWarnings(filterActiveAlerts(query.data?.warnings ?? [], useNow()));
+  const allWarnings = groups.flatMap((group) => group.warnings);
+  const [selectedEvent, setSelectedEvent] = useState<string>();
+  const selectedGroup = groups.find(({ event }) => event === selectedEvent);
+  const footer = query.data && (
+    <SourceFooter source={query.data.source}>
+      <UpdateStatus query={query} />
+    </SourceFooter>
+  );
+
+  if (groups.length === 0) {
+    const message = status === 'checked' ? t('national.none') : t(`status.${status}`);
+    return (
+      <Screen isRefreshable title={t('national.title')}>
+        <QueryContent query={query} skeletonHeights={[128, 128, 128]}>
+          {() => <EmptyState {...CHECK_STATUS_SYMBOLS[status]} message={message} />}
+        </QueryContent>
+        {footer}
+      </Screen>
+    );
+  }
+
+  const header = (
+    <>
+      {status === 'failed' && <Notice icon="alert-circle" message={t('listUnchecked')} />}
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={t('national.filter')}
+        showsHorizontalScrollIndicator={false}
+        style={styles.filter}
+        contentContainerStyle={styles.filterContent}
+      >
+        <Chip
+          label={t('national.all', { count: allWarnings.length })}
+          isSelected={!selectedGroup}
+          onPress={() => setSelectedEvent(undefined)}
+        />
+        {groups.map(({ event, warnings }) => (
+          <Chip
+            key={event}
+            label={`${event.replace(/ Warning$/, '')} · ${warnings.length}`}
+            isSelected={event === selectedEvent}
+            onPress={() => setSelectedEvent(event)}
+          />
+        ))}
+      </ScrollView>
+    </>
+  );
+
+  return (
+    <ScreenFrame title={t('national.title')}>
+      <ScreenList
+        isRefreshable
+        data={selectedGroup?.warnings ?? allWarnings}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <AlertRow
+            alert={item}
+            onPress={() => navigation.navigate('WarningMap', { warning: item })}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+      />
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  filter: { marginHorizontal: -SPACING.lg },
+  filterContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+}));
