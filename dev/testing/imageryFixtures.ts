@@ -29,6 +29,7 @@ function buildLayer(id: string, overrides: Partial<ImageryLayer> = {}): ImageryL
         { color: '#30D65B', value: 20, category: null },
         { color: '#D00808', value: 50, category: null },
       ],
+      snowStops: [],
     },
     maxDelayMinutes: 15,
     ...overrides,
@@ -47,9 +48,10 @@ export const IMAGERY_LAYERS = [
 export function buildFrames(layerId: string, newestOffsetMinutes = -2): ImageryFrames {
   const frames = Array.from({ length: 12 }, (_, index) => {
     const time = formatTestTime(newestOffsetMinutes - 5 * (11 - index));
-    return { id: time, time, tileUrlTemplate: `/tiles/${layerId}?time=${time}&index={z}/{x}/{y}` };
+    const tileUrlTemplate = `/tiles/${layerId}?time=${time}&index={z}/{x}/{y}`;
+    return { id: time, time, tileUrlTemplate, isForecast: false };
   });
-  return { source: 'NOAA MRMS', fetchedAt: new Date().toISOString(), frames };
+  return { source: 'NOAA MRMS', fetchedAt: new Date().toISOString(), frames, coverage: null };
 }
 
 /** `getState` receives the frame's index in the request, where 0 is the newest frame. */

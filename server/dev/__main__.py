@@ -1,4 +1,4 @@
-"""Dev entry point: migrates the database and serves the API with fault injection."""
+"""Dev entry point: migrates the database, then runs the worker and the API with fault injection."""
 
 import argparse
 import signal
@@ -18,6 +18,7 @@ from dev.fake_providers.server import serve_fake_providers
 from dev.fake_providers.transport import FakeProviderTransport
 from dev.faults import add_fault_injection
 from dev.settings import create_fake_provider_settings
+from dev.worker import start_worker
 from echotop.core.provider_http.client import create_network_transport
 from echotop.core.settings import Settings
 from echotop.main import create_app
@@ -33,12 +34,12 @@ def parse_arguments() -> argparse.Namespace:
     return parser.parse_args()
 
 
-def create_dev_app(database_url: str, arguments: argparse.Namespace) -> FastAPI:
+def create_dev_app(settings: Settings, arguments: argparse.Namespace) -> FastAPI:
     if arguments.live:
-        app = create_app(Settings(database_url=database_url))
+        app = create_app(settings)
     else:
         transport = FakeProviderTransport(create_network_transport(), arguments.fake_provider_port)
-        app = create_app(create_fake_provider_settings(database_url), transport)
+        app = create_app(settings, transport)
     add_fault_injection(app)
     # Only the browser preview needs CORS.
     app.add_middleware(
@@ -60,9 +61,14 @@ def main() -> None:
             database_url = get_database_url()
             prepare_database(database_url)
             set_data_source(database_url, "live" if arguments.live else "sample")
-        if not arguments.live:
+        if arguments.live:
+            settings = Settings(database_url=database_url)
+            stack.enter_context(start_worker(settings, fake_provider_port=None))
+        else:
+            settings = create_fake_provider_settings(database_url)
             stack.enter_context(serve_fake_providers(arguments.fake_provider_port))
-        app = create_dev_app(database_url, arguments)
+            stack.enter_context(start_worker(settings, arguments.fake_provider_port))
+        app = create_dev_app(settings, arguments)
         # Uvicorn handles SIGINT while it serves. `npm run dev` sends a second one during cleanup.
         signal.signal(signal.SIGINT, signal.SIG_IGN)
         uvicorn.run(

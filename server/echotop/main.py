@@ -23,6 +23,7 @@ from echotop.forecast.router import router as forecast_router
 from echotop.health.router import router as health_router
 from echotop.imagery.router import router as imagery_router
 from echotop.jobs import list_jobs
+from echotop.nowcast.router import router as nowcast_router
 from echotop.observations.router import router as observations_router
 from echotop.places.router import router as places_router
 from echotop.privacy.router import router as privacy_router
@@ -37,6 +38,7 @@ ROUTERS = [
     places_router,
     alerts_router,
     imagery_router,
+    nowcast_router,
     aviation_router,
     observations_router,
     products_router,

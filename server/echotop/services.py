@@ -31,6 +31,9 @@ from echotop.imagery.layer import LayerRegistry
 from echotop.imagery.readiness_service import ReadinessService
 from echotop.imagery.relay.layers import RelayedLayerCatalog
 from echotop.imagery.tile_service import TileService
+from echotop.nowcast.layer import PrecipitationLayerCatalog
+from echotop.nowcast.service import NowcastService
+from echotop.nowcast.store import AnalysisStore
 from echotop.observations.service import ObservationService
 from echotop.places.service import PlacesService
 from echotop.products.fetcher import ProductFetcher
@@ -68,7 +71,14 @@ class Services:
         self.alerts = AlertsService(self.alert_catalog, zone_lookup, clock)
         self.zone_prefetcher = ZonePrefetcher(feed_environment, providers.nws)
 
-        self.layers = LayerRegistry([RelayedLayerCatalog(cache, providers.imagery, clock)])
+        self.analyses = AnalysisStore(database, clock)
+        self.nowcast = NowcastService(self.analyses, clock)
+        self.layers = LayerRegistry(
+            [
+                PrecipitationLayerCatalog(self.analyses),
+                RelayedLayerCatalog(cache, providers.imagery, clock),
+            ]
+        )
         self.tiles = TileService(clock, settings.imagery.tile_cache_max_bytes)
         self.readiness = ReadinessService(self.tiles, clock, settings.imagery.max_concurrency)
 

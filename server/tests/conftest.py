@@ -9,12 +9,14 @@ from sqlmodel import SQLModel
 
 from dev.databases import create_temporary_database
 from dev.fake_providers.app import create_fake_provider_app
+from dev.fake_providers.mrms.sample_mosaics import GRIDS_BY_DOMAIN
 from dev.fake_providers.products.sample_images import CHARTS
 from dev.settings import create_fake_provider_settings
 from echotop.core.database import Database, build_driver_url
 from echotop.services import open_services
 from tests.support.api_client import create_api_client
 from tests.support.fake_clock import START_TIME, FakeClock
+from tests.support.mosaics import SMALL_GRIDS_BY_DOMAIN
 from tests.support.provider_spy import ProviderSpy
 
 
@@ -32,6 +34,12 @@ def database_engine(migrated_database_url):
     engine = create_engine(build_driver_url(migrated_database_url))
     yield engine
     engine.dispose()
+
+
+@pytest.fixture(scope="session", autouse=True)
+def small_mosaic_grids():
+    with patch.dict(GRIDS_BY_DOMAIN, SMALL_GRIDS_BY_DOMAIN):
+        yield
 
 
 @pytest.fixture(scope="session")

@@ -15,6 +15,8 @@ from echotop.products.catalog import DEFINITIONS
 from echotop.services import open_services
 from tests.support.api_client import bind_services
 from tests.support.fake_clock import FakeClock
+from tests.support.jobs import run_jobs
+from tests.support.mosaics import PRECIPITATION_LAYER
 from tests.support.provider_spy import ProviderSpy
 
 CHECK_NAMES = ["status_code_conformance", "content_type_conformance", "response_schema_conformance"]
@@ -25,7 +27,7 @@ PARAMETER_VALUES = {
     "query": ["harbor", "Kansas City, MO", "64105", " ", ",", "a\0b"],
     "ids": ["KMCI", "kjfk, ZZZZ"],
     "stationId": ["KMCI", "ZZZZ"],
-    "layerId": list(LAYERS),
+    "layerId": [PRECIPITATION_LAYER, *LAYERS],
     "frameId": ["20270514T180000Z"],
     "productId": list(DEFINITIONS),
     "X-Time-Zone": ["America/Chicago", "Pacific/Kiritimati"],
@@ -60,6 +62,7 @@ def app():
             services = runner.run(
                 stack.enter_async_context(open_services(settings, providers, clock))
             )
+            runner.run(run_jobs(services, "mosaic"))
             yield bind_services(services)
             runner.run(stack.aclose())
 

@@ -34,9 +34,9 @@ async def dump_tables(services):
     return dumps
 
 
-async def test_every_route_is_logged_without_location_or_identifier(client, services, caplog):
+async def test_every_route_is_logged_without_location_or_identifier(services, caplog):
     await run_jobs(services)
-    await call_every_route(client)
+    await call_every_route(services)
 
     assert [
         path for path in get_app().openapi()["paths"] if f" {path} 200 " not in caplog.text
@@ -59,8 +59,8 @@ async def test_failures_are_logged_without_location_or_identifier(
     assert find_values(IDENTIFIERS + LOCATIONS, caplog.text) == []
 
 
-async def test_no_row_joins_a_location_to_an_identifier(client, services):
-    await call_every_route(client)
+async def test_no_row_joins_a_location_to_an_identifier(services):
+    await call_every_route(services)
 
     dumps = await dump_tables(services)
 

@@ -14,6 +14,7 @@ from shapely.geometry.base import BaseGeometry
 from echotop.geo.areas import build_bbox_area
 from echotop.geo.bbox import Bbox
 from echotop.geo.tiles import TileIndex
+from echotop.imagery.schemas import MultiPolygonCoordinates
 
 # About 230 km. Farther away, the beam passes above most precipitation.
 RADAR_RANGE_DEG = 2.1
@@ -31,7 +32,6 @@ class Area:
     coverage: BaseGeometry
 
 
-@lru_cache(maxsize=4096)
 # Every frame of a loop requests the same tiles.
 @lru_cache(maxsize=4096)
 def classify_tile(area: Area, tile: TileIndex) -> Literal["covered", "in_bounds", "outside_bounds"]:
@@ -39,6 +39,13 @@ def classify_tile(area: Area, tile: TileIndex) -> Literal["covered", "in_bounds"
     if area.coverage.covers(extent):
         return "covered"
     return "in_bounds" if extent.intersects(build_bbox_area(area.bounds)) else "outside_bounds"
+
+
+def convert_to_coordinates(coverage: BaseGeometry) -> MultiPolygonCoordinates:
+    return [
+        [shapely.get_coordinates(ring).tolist() for ring in shapely.get_rings(polygon)]
+        for polygon in shapely.get_parts(coverage)
+    ]
 
 
 def _build_radar_range(lon: float, lat: float) -> BaseGeometry:

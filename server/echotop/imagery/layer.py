@@ -1,7 +1,7 @@
 """The interfaces that the routes, the tile cache and the readiness check depend on."""
 
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Protocol
 
 from echotop.core.errors import NotFoundError
@@ -9,6 +9,7 @@ from echotop.geo.tiles import TileIndex
 from echotop.imagery.schemas import ImageryFrame, ImageryFrames, ImageryLayer, ImageryLayers
 
 MAX_FRAME_COUNT = 12
+FRAME_ID_FORMAT = "%Y%m%dT%H%M%SZ"
 
 
 class Layer(Protocol):
@@ -50,9 +51,20 @@ class LayerRegistry:
 
 
 def format_frame_id(time: datetime) -> str:
-    return f"{time:%Y%m%dT%H%M%SZ}"
+    return time.strftime(FRAME_ID_FORMAT)
 
 
-def build_frame(layer_id: str, frame_id: str, time: datetime) -> ImageryFrame:
+def parse_frame_id(frame_id: str) -> datetime | None:
+    """Return None unless `frame_id` is a result of `format_frame_id`."""
+    try:
+        time = datetime.strptime(frame_id, FRAME_ID_FORMAT).replace(tzinfo=UTC)
+    except ValueError:
+        return None
+    return time if format_frame_id(time) == frame_id else None
+
+
+def build_frame(
+    layer_id: str, frame_id: str, time: datetime, *, is_forecast: bool = False
+) -> ImageryFrame:
     template = f"/imagery/tiles/{layer_id}/{frame_id}/{{z}}/{{x}}/{{y}}.png"
-    return ImageryFrame(id=frame_id, time=time, tile_url_template=template)
+    return ImageryFrame(id=frame_id, time=time, tile_url_template=template, is_forecast=is_forecast)

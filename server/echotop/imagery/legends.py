@@ -5,14 +5,25 @@ from collections.abc import Iterable
 from echotop.imagery.schemas import ImageryLegend, LegendStop, LegendUnit
 
 
+def _build_stops(values: Iterable[float | None], hex_colors: str) -> list[LegendStop]:
+    pairs = zip(values, hex_colors.split(), strict=True)
+    return [LegendStop(color=f"#{color}", value=value) for value, color in pairs]
+
+
 def _build_scale(
     unit: LegendUnit | None, values: Iterable[float | None], hex_colors: str
 ) -> ImageryLegend:
-    pairs = zip(values, hex_colors.split(), strict=True)
-    stops = [LegendStop(color=f"#{color}", value=value) for value, color in pairs]
-    return ImageryLegend(unit=unit, stops=stops)
+    return ImageryLegend(unit=unit, stops=_build_stops(values, hex_colors))
 
 
+PRECIPITATION = ImageryLegend(
+    unit="mmPerHour",
+    stops=_build_stops(
+        [0.1, 0.7, 2.5, 6, 12, 18, 25, 50, 100],
+        "45A9AB 35C463 1B8F2D 86B71D F5D520 F8AC1B F47B17 D9182B F08CF0",
+    ),
+    snow_stops=_build_stops([0.1, 0.5, 1.5, 5], "BFDFFF 7DB8FF 4479F2 6A35D6"),
+)
 NCEP_REFLECTIVITY = _build_scale(
     "dbz",
     range(10, 71, 5),

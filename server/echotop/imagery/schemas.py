@@ -7,6 +7,7 @@ from echotop.core.schemas import ApiModel, SourcedResponse
 
 LayerKind = Literal["radar", "satellite", "lightning"]
 ImageryProduct = Literal[
+    "precipitation",
     "reflectivity",
     "compositeReflectivity",
     "precipitationType",
@@ -15,8 +16,9 @@ ImageryProduct = Literal[
     "visible",
     "lightningDensity",
 ]
-LegendUnit = Literal["dbz", "kft", "celsius", "strikeDensity"]
+LegendUnit = Literal["mmPerHour", "dbz", "kft", "celsius", "strikeDensity"]
 FrameState = Literal["ready", "loading", "failed"]
+MultiPolygonCoordinates = list[list[list[list[float]]]]
 
 
 class LegendStop(ApiModel):
@@ -30,6 +32,9 @@ class ImageryLegend(ApiModel):
         description="`strikeDensity` is strikes per 1,000 km² per minute."
     )
     stops: list[LegendStop] = Field(description="From the weakest weather to the strongest.")
+    snow_stops: list[LegendStop] = Field(
+        default_factory=list, description="Set when snow has its own colors."
+    )
 
 
 class ImageryBounds(ApiModel):
@@ -47,7 +52,7 @@ class ImageryLayer(ApiModel):
     source: str
     attribution: str
     bounds: ImageryBounds = Field(description="The extent of the provider's image.")
-    coverage: list[list[list[list[float]]]] = Field(
+    coverage: MultiPolygonCoordinates = Field(
         description="The observed area, as GeoJSON MultiPolygon coordinates. "
         "Outside it, empty parts of a tile are hatched."
     )
@@ -63,10 +68,14 @@ class ImageryFrame(ApiModel):
     id: str
     time: datetime
     tile_url_template: str = Field(description="A path with `{z}`, `{x}` and `{y}`.")
+    is_forecast: bool = False
 
 
 class ImageryFrames(SourcedResponse):
     frames: list[ImageryFrame] = Field(description="From 1 to 12 frames, the oldest first.")
+    coverage: MultiPolygonCoordinates | None = Field(
+        default=None, description="Replaces the layer's `coverage` if the data has its own mask."
+    )
 
 
 class FrameReadiness(ApiModel):

@@ -5,6 +5,7 @@ import httpx
 from echotop.core.clock import Clock, get_system_time
 from echotop.core.settings import Settings
 from echotop.provider_check.client_checks import list_client_checks
+from echotop.provider_check.mosaic_checks import list_mosaic_checks
 from echotop.provider_check.product_checks import list_product_checks, list_resource_checks
 from echotop.provider_check.runner import run_checks
 from echotop.services import open_services
@@ -19,6 +20,7 @@ async def check_providers(
     async with open_services(settings, transport, clock) as services:
         results = await run_checks(
             list_client_checks(services.providers, settings.ai, clock)
+            | list_mosaic_checks(services.providers.mrms, clock)
             | list_product_checks(services.product_fetcher, clock)
             | list_resource_checks(services.providers)
         )

@@ -15,6 +15,7 @@ from echotop.providers.cameras.client import create_camera_clients
 from echotop.providers.chat.client import ChatCompletionsClient
 from echotop.providers.imagery.sources import create_imagery_clients
 from echotop.providers.images.download import ImageClient
+from echotop.providers.mrms.client import MrmsClient
 from echotop.providers.nhc.client import NhcClient
 from echotop.providers.nws.client import NwsClient
 from echotop.providers.open_meteo.client import OpenMeteoClient
@@ -37,6 +38,7 @@ class ProviderClients:
         self.nhc = NhcClient(create_http, settings.products.nhc_url)
         self.swpc = SwpcClient(create_http, settings.products.swpc_url)
         self.imagery = create_imagery_clients(create_http, settings.imagery, clock)
+        self.mrms = MrmsClient(create_http, settings.imagery.mrms_url)
         self.radio = WeatherRadioClient(create_http, settings.resources.radio_url)
         self.cameras = create_camera_clients(create_http, settings.resources)
         self.chat = ChatCompletionsClient(create_http, settings.ai)

@@ -40,7 +40,7 @@ async def list_covering_layers(client, lon_lat):
 async def test_every_product_covers_each_region(client, name):
     layers = await list_covering_layers(client, PLACES[name])
 
-    assert len({layer["product"] for layer in layers}) == 7
+    assert len({layer["product"] for layer in layers}) == 8
 
 
 @pytest.mark.parametrize("name", PLACES)

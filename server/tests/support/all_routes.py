@@ -1,5 +1,7 @@
 from tests.support.ai_requests import ask_ai, report_answer
+from tests.support.api_client import create_api_client
 from tests.support.imagery import NCEP_LAYER, get_tile_url
+from tests.support.jobs import run_jobs
 
 GRID = "39.1,-94.6"
 BBOX = "-96,38,-93,40"
@@ -16,6 +18,7 @@ PATHS = [
     f"/alerts?grid={GRID}",
     f"/alerts/map?bbox={BBOX}",
     "/alerts/warnings",
+    f"/nowcast?grid={GRID}",
     "/imagery/layers",
     f"/imagery/layers/{NCEP_LAYER}/readiness?frameId=0&z=7&x=30&y=48&columnCount=1&rowCount=1",
     f"/aviation?ids={STATION_ID}",
@@ -31,7 +34,9 @@ PATHS = [
 ]
 
 
-async def call_every_route(client):
+async def call_every_route(services):
+    client = create_api_client(services)
+    await run_jobs(services, "mosaic.conus")
     resources = (await client.get(f"/resources?grid={GRID}")).json()
     for path in [*PATHS, await get_tile_url(client), resources["cameras"][0]["thumbnailPath"]]:
         (await client.get(path)).raise_for_status()

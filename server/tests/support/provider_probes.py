@@ -96,6 +96,8 @@ PROBES = {
     **build_imagery_probes(NOWCOAST_LAYER, "GetCapabilities", "GetMap"),
     **build_imagery_probes(IEM_LAYER, "iem.weather.im/json/", "iem.weather.im/c/"),
     **build_imagery_probes(GIBS_LAYER, ".xml", "/6/24/15.png"),
+    "mosaic listing": Probe("mosaic.guam", "list-type=2", "/nowcast?grid=13.5,144.7"),
+    "mosaic file": Probe("mosaic.guam", "/MRMS_PrecipRate", "/nowcast?grid=13.5,144.7"),
     **build_probes("products", PRODUCT_ROWS),
     "radio": Probe(
         "resources",

@@ -25,7 +25,8 @@ const PRODUCT_GROUPS = [
 ] as const;
 
 const PRODUCT_ICONS: Record<ImageryProduct, IconName> = {
-  reflectivity: 'rainy',
+  precipitation: 'rainy',
+  reflectivity: 'radio',
   compositeReflectivity: 'layers',
   precipitationType: 'snow',
   echoTops: 'stats-chart',

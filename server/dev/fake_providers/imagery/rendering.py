@@ -5,14 +5,12 @@ from datetime import datetime
 import numpy as np
 from PIL import Image, ImageColor
 
-from dev.fake_providers.imagery.storm import Field, Scene
+from dev.fake_providers.imagery.storm import MIN_ECHO_DBZ, Field, Scene
 from echotop.geo.tiles import TILE_SIZE, Extent, convert_to_lon_lat
 from echotop.imagery.relay.definition import LayerDefinition
 from echotop.imagery.schemas import ImageryLegend
 from echotop.imagery.tile_images import encode_png
 
-MIN_ECHO_DBZ = 10
-SNOW_LINE_LAT = 42.5
 LIGHTNING_CELL_DEG = 0.08
 COLOR_COUNT = 61
 TRANSPARENT_INDEX = COLOR_COUNT
@@ -47,10 +45,8 @@ def _compute_levels(layer: LayerDefinition, scene: Scene) -> Field:
 def _classify_precipitation(legend: ImageryLegend, scene: Scene, dbz: Field) -> Field:
     last_index = len(legend.stops) - 1
     levels = {stop.category: index / last_index for index, stop in enumerate(legend.stops)}
-    is_pacific_coast = np.abs(scene.lons + 123) < 5
-    is_cold = np.outer(scene.lats > SNOW_LINE_LAT, ~is_pacific_coast)
     return np.select(
-        [dbz >= 57, dbz >= 40, is_cold],
+        [dbz >= 57, dbz >= 40, scene.compute_snow_mask()],
         [levels["hail"], levels["convection"], levels["snow"]],
         levels["warmRain"],
     )

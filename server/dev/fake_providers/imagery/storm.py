@@ -3,11 +3,14 @@
 from dataclasses import dataclass
 from datetime import datetime
 
+import cv2
 import numpy as np
 import shapely
 from numpy.typing import NDArray
 
-from dev.fake_providers.sample_places import SAMPLE_PLACES
+from dev.fake_providers.sample_places import SAMPLE_PLACES, SamplePlace
+from dev.fake_providers.weather_scenarios import SCENARIOS
+from echotop.geo.tiles import Extent
 from echotop.imagery.areas import UNITED_STATES
 
 Field = NDArray[np.float64]
@@ -22,17 +25,43 @@ WET_PLACES = [
     if place.scenario in ("coastal_rain", "snow", "ice", "tropical")
     and shapely.contains_xy(UNITED_STATES.coverage, place.longitude, place.latitude)
 ]
+# A cell ahead of the line, which reaches Kansas City within a quarter of an hour.
+LEADING_CELL_LON_LAT = (-94.84, 39.01)
+LINE_EXTENT = (-100.5, 35.5, -93.0, 42.0)
+SHOWER_RADIUS_DEG = 1
+# Showers that a place's forecast has in a later hour are this far to its west.
+LATER_SHOWER_DISTANCE_DEG = 1.9
+MIN_ECHO_DBZ = 10
+SNOW_LINE_LAT = 42.5
 
-LATTICE_SIZE = 64
-LATTICE = np.random.default_rng(11).uniform(-1, 1, (LATTICE_SIZE, LATTICE_SIZE))
+TEXTURE_SIZE = 512
+TEXTURE_PIXELS_PER_CYCLE = 24
 
 
-def _interpolate_rows(values: Field, positions: Field) -> Field:
-    indexes = np.floor(positions).astype(int)
-    fractions = (positions - indexes)[:, None]
-    weights = fractions * fractions * (3 - 2 * fractions)
-    lower, upper = values[indexes % LATTICE_SIZE], values[(indexes + 1) % LATTICE_SIZE]
-    return np.asarray(lower + (upper - lower) * weights)
+def _build_texture() -> NDArray[np.float32]:
+    """Return periodic noise with the power-law spectrum of real precipitation."""
+    frequencies = np.fft.fftfreq(TEXTURE_SIZE) * TEXTURE_PIXELS_PER_CYCLE
+    radii = np.hypot(*np.meshgrid(frequencies, frequencies))
+    amplitudes = (0.25 + radii**2) ** -0.8 * np.exp(-((radii / 7) ** 2))
+    white_noise = np.random.default_rng(11).normal(size=radii.shape)
+    texture = np.fft.ifft2(np.fft.fft2(white_noise) * amplitudes).real
+    return np.asarray(0.5 * texture / texture.std(), np.float32)
+
+
+TEXTURE = _build_texture()
+
+
+def _get_shower_center(place: SamplePlace) -> tuple[float, float]:
+    is_later = SCENARIOS[place.scenario].events[0].start_hour > 0
+    return place.longitude - LATER_SHOWER_DISTANCE_DEG * is_later, place.latitude
+
+
+def list_echo_extents() -> list[Extent]:
+    """Return (west, south, east, north) boxes that contain every echo of the past hour."""
+    radius = 2 * SHOWER_RADIUS_DEG
+    centers = map(_get_shower_center, WET_PLACES)
+    showers = [(lon - radius, lat - radius, lon + radius, lat + radius) for lon, lat in centers]
+    return [LINE_EXTENT, *showers]
 
 
 def _compute_gaussian(distance: Field, width: float) -> Field:
@@ -51,15 +80,18 @@ class Scene:
     hours: float
 
     def compute_noise(self, cycles_per_degree: float) -> Field:
-        """Return fractal value noise, mostly between -1 and 1, that drifts with the wind."""
-        lons = self.lons - VELOCITY_DEG_PER_HOUR[0] * self.hours * 0.85
-        lats = self.lats - VELOCITY_DEG_PER_HOUR[1] * self.hours * 1.6
-        noise = np.zeros((len(lats), len(lons)))
-        for octave in range(4):
-            frequency = cycles_per_degree * 2.1**octave
-            columns = _interpolate_rows(LATTICE, lons * frequency)
-            noise += 0.55**octave * _interpolate_rows(columns.T.copy(), lats * frequency)
-        return noise
+        """Return fractal noise, mostly between -1 and 1, that drifts with the wind."""
+        lons, lats = np.meshgrid(
+            self.lons - VELOCITY_DEG_PER_HOUR[0] * self.hours,
+            self.lats - VELOCITY_DEG_PER_HOUR[1] * self.hours,
+        )
+        # The features are elongated from southwest to northeast, along the line.
+        columns, rows = (
+            (axis * cycles_per_degree * TEXTURE_PIXELS_PER_CYCLE % TEXTURE_SIZE).astype(np.float32)
+            for axis in (0.8 * lons - 0.6 * lats, 0.4 * lons + 0.6 * lats)
+        )
+        noise = cv2.remap(TEXTURE, columns, rows, cv2.INTER_LINEAR, borderMode=cv2.BORDER_WRAP)
+        return noise.astype(np.float64)
 
     def compute_reflectivity_dbz(self) -> Field:
         coarse_noise, fine_noise = self.compute_noise(2.3), self.compute_noise(6.1)
@@ -68,14 +100,22 @@ class Scene:
             self._compute_spot(lon + self._offset[0], lat + self._offset[1], 0.14)
             for lon, lat in HAIL_CORE_LON_LATS
         )
-        peak_dbz = 43 + 8 * fine_noise + 21 * hail_cores
-        convection = peak_dbz * _compute_gaussian(distance + 0.02 * fine_noise, 0.21)
-        trailing_rain = (28 + 5 * coarse_noise) * _compute_gaussian(distance + 0.33, 0.44)
+        peak_dbz = 47 + 6 * fine_noise + 17 * hail_cores
+        # The leading edge is sharper than the trailing one.
+        relative_distance = distance / np.where(distance > 0, 0.17, 0.3)
+        convection = peak_dbz * _compute_gaussian(relative_distance, 1)
+        trailing_rain = (33 + 6 * coarse_noise) * _compute_gaussian(distance + 0.6, 0.7)
+        lon, lat = self._offset + LEADING_CELL_LON_LAT
+        leading_cell = 49 * self._compute_spot(lon, lat, 0.1) ** (1 + 0.4 * np.tanh(fine_noise))
         dbz = np.maximum(
             convection * self._compute_taper(1.75), trailing_rain * self._compute_taper(2.1)
         )
-        showers = (24 + 12 * coarse_noise) * self._compute_wet_places()
-        return np.maximum(dbz, showers) + 2.5 * fine_noise
+        showers = (28 + 8 * coarse_noise) * self._compute_wet_places()
+        return np.maximum(np.maximum(dbz, leading_cell), showers) + 2.5 * fine_noise
+
+    def compute_snow_mask(self) -> NDArray[np.bool_]:
+        is_pacific_coast = np.abs(self.lons + 123) < 5
+        return np.outer(self.lats > SNOW_LINE_LAT, ~is_pacific_coast)
 
     def compute_cloud_height(self) -> Field:
         """Return 0 for a clear sky and 1 for the top of the storm."""
@@ -106,6 +146,6 @@ class Scene:
         wetness = np.zeros((len(self.lats), len(self.lons)))
         for place in WET_PLACES:
             if place.is_scenario_in_season(self.time):
-                spot = self._compute_spot(place.longitude, place.latitude, 1)
-                wetness = np.maximum(wetness, spot)
+                lon, lat = self._offset + _get_shower_center(place)
+                wetness = np.maximum(wetness, self._compute_spot(lon, lat, SHOWER_RADIUS_DEG))
         return wetness

@@ -5,6 +5,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 class ImagerySettings(BaseSettings):
     model_config = SettingsConfigDict(env_prefix="IMAGERY_")
 
+    mrms_url: str = "https://noaa-mrms-pds.s3.amazonaws.com"
     ncep_url: str = "https://opengeo.ncep.noaa.gov/geoserver"
     nowcoast_url: str = "https://nowcoast.noaa.gov/geoserver"
     iem_url: str = "https://mesonet.agron.iastate.edu"

@@ -1,8 +1,6 @@
 from dataclasses import dataclass
 
-import shapely
-
-from echotop.imagery.areas import Area
+from echotop.imagery.areas import Area, convert_to_coordinates
 from echotop.imagery.schemas import (
     ImageryBounds,
     ImageryLayer,
@@ -33,7 +31,6 @@ class LayerDefinition:
         return f"{self.source.id}-{self.product}-{self.area.name}"
 
     def convert_to_schema(self) -> ImageryLayer:
-        coverage = shapely.MultiPolygon(shapely.get_parts(self.area.coverage).tolist())
         return ImageryLayer(
             id=self.id,
             kind=self.kind,
@@ -42,7 +39,7 @@ class LayerDefinition:
             source=self.source.name,
             attribution=self.source.attribution,
             bounds=ImageryBounds(**self.area.bounds._asdict()),
-            coverage=shapely.geometry.mapping(coverage)["coordinates"],
+            coverage=convert_to_coordinates(self.area.coverage),
             legend=self.legend,
             max_delay_minutes=self.max_delay_minutes,
         )

@@ -1,0 +1,97 @@
+import zlib
+from functools import cache
+from io import BytesIO
+
+import cv2
+import numpy as np
+from PIL import Image
+
+from echotop.geo.tiles import TILE_SIZE, TileIndex
+from echotop.imagery.tile_images import HATCH_SPACING
+from echotop.nowcast.analysis import Analysis
+from echotop.nowcast.extrapolation import BLUR_SIGMA_DEG_PER_MINUTE, extrapolate_window
+from echotop.nowcast.field import MAX_LEVEL, SNOW_BIT, Array, Field, convert_to_levels, decode_field
+from echotop.nowcast.mosaic import MAX_SCALE, UNIT_DEG, Window
+from echotop.nowcast.palette import HATCH_BACKGROUND_INDEX, HATCH_LINE_INDEX, RGBA_PALETTE
+
+# Maps draw a tile at TILE_SIZE points, whatever its pixel count.
+PIXEL_RATIO = 2
+IMAGE_SIZE = PIXEL_RATIO * TILE_SIZE
+PIXEL_CENTERS = (np.arange(IMAGE_SIZE) + 0.5) / IMAGE_SIZE
+MAX_PIXELS_PER_CELL = 2
+# Bicubic interpolation reads two cells on each side.
+MARGIN_CELLS = 2
+
+HATCH_INDEXES = np.where(
+    np.indices((IMAGE_SIZE, IMAGE_SIZE)).sum(axis=0) // PIXEL_RATIO % HATCH_SPACING == 0,
+    np.uint8(HATCH_LINE_INDEX),
+    np.uint8(HATCH_BACKGROUND_INDEX),
+)
+
+
+def render_tile(analysis: Analysis, lead_minutes: int, tile: TileIndex) -> bytes:
+    """A positive `lead_minutes` requires `analysis.motion`."""
+    mosaic, tiles_per_side = analysis.mosaic, 1 << tile.z
+    lons = (tile.x + PIXEL_CENTERS) / tiles_per_side * 360 - 180
+    mercator_ys = np.pi * (1 - 2 * (tile.y + PIXEL_CENTERS) / tiles_per_side)
+    lats = np.degrees(np.arctan(np.sinh(mercator_ys)))
+    scale = _select_scale(mosaic.grid.min_scale, lons[1] - lons[0], lead_minutes)
+    rows, columns = mosaic.grid.convert_to_positions(scale, lats, lons)
+    window = Window.enclose_positions(scale, rows, columns, MARGIN_CELLS)
+    if lead_minutes == 0:
+        field = decode_field(mosaic.read_codes(window))
+    else:
+        assert analysis.motion is not None
+        [field] = extrapolate_window(mosaic, analysis.motion, window, [lead_minutes])
+    return _draw_field(field, rows - window.top, columns - window.left)
+
+
+@cache
+def get_uncovered_tile() -> bytes:
+    return _encode_indexes(HATCH_INDEXES, zlib.Z_DEFAULT_STRATEGY)
+
+
+@cache
+def _get_dry_tile() -> bytes:
+    return _encode_indexes(np.zeros_like(HATCH_INDEXES), zlib.Z_DEFAULT_STRATEGY)
+
+
+def _select_scale(min_scale: int, pixel_deg: float, lead_minutes: int) -> int:
+    """Return the coarsest scale that loses no detail at this pixel size and blur."""
+    detail_deg = max(MAX_PIXELS_PER_CELL * pixel_deg, BLUR_SIGMA_DEG_PER_MINUTE * lead_minutes)
+    scale = min_scale
+    while scale < MAX_SCALE and 2 * scale * UNIT_DEG <= detail_deg:
+        scale *= 2
+    return scale
+
+
+def _draw_field(field: Field, rows: Array, columns: Array) -> bytes:
+    if not field.is_covered.any():
+        return get_uncovered_tile()
+    levels, is_fully_covered = convert_to_levels(field.rate), field.is_covered.all()
+    if is_fully_covered and not levels.any():
+        return _get_dry_tile()
+    indexes = _sample_pixels(levels, rows, columns).clip(0, MAX_LEVEL)
+    if field.is_snow.any():
+        is_snow = _sample_pixels(levels * field.is_snow, rows, columns) > indexes // 2
+        indexes += is_snow * np.uint8(SNOW_BIT)
+    if not is_fully_covered:
+        is_uncovered = _sample_pixels(field.is_covered * np.uint8(255), rows, columns) < 128
+        np.copyto(indexes, HATCH_INDEXES, where=is_uncovered)
+    return _encode_indexes(indexes, zlib.Z_RLE)
+
+
+def _sample_pixels(values: Array, rows: Array, columns: Array) -> Array:
+    """Resize to the pixel density, then select the Mercator rows, which is faster than `remap`."""
+    x_factor, y_factor = 1 / (columns[1] - columns[0]), 1 / np.diff(rows).min()
+    resized = cv2.resize(values, None, None, x_factor, y_factor, cv2.INTER_CUBIC)
+    left = int(columns[0] * x_factor)
+    return np.asarray(resized[(rows * y_factor).astype(int), left : left + IMAGE_SIZE])
+
+
+def _encode_indexes(indexes: Array, zlib_strategy: int) -> bytes:
+    image = Image.fromarray(indexes)
+    image.putpalette(RGBA_PALETTE, "RGBA")
+    output = BytesIO()
+    image.save(output, "PNG", compress_type=zlib_strategy)
+    return output.getvalue()
