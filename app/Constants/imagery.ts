@@ -2,7 +2,13 @@ import type { ImageryProduct, LayerKind } from '@Types/imagery';
 
 /** The supported products. The first of each kind is the default. */
 export const PRODUCTS_BY_KIND = {
-  radar: ['reflectivity', 'compositeReflectivity', 'precipitationType', 'echoTops'],
+  radar: [
+    'reflectivity',
+    'compositeReflectivity',
+    'precipitationType',
+    'echoTops',
+    'precipitation',
+  ],
   satellite: ['infrared', 'visible'],
   lightning: ['lightningDensity'],
 } as const satisfies Record<LayerKind, ImageryProduct[]>;
