@@ -28,6 +28,7 @@ from echotop.observations.router import router as observations_router
 from echotop.places.router import router as places_router
 from echotop.privacy.router import router as privacy_router
 from echotop.products.router import router as products_router
+from echotop.radar.router import router as radar_router
 from echotop.resources.router import router as resources_router
 from echotop.services import Services, open_services
 
@@ -38,6 +39,7 @@ ROUTERS = [
     places_router,
     alerts_router,
     imagery_router,
+    radar_router,
     nowcast_router,
     aviation_router,
     observations_router,

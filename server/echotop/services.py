@@ -39,7 +39,13 @@ from echotop.places.service import PlacesService
 from echotop.products.fetcher import ProductFetcher
 from echotop.products.service import ProductService
 from echotop.providers.clients import ProviderClients
+from echotop.providers.nexrad.decoder import Level3Decoder
 from echotop.providers.nws.point_cache import PointCache
+from echotop.radar.file_index import FileIndex
+from echotop.radar.layers import SiteLayerCatalog
+from echotop.radar.site_service import SiteService
+from echotop.radar.storm_service import StormService
+from echotop.radar.sweep_store import SweepStore
 from echotop.resources.feeds import ResourceFeeds
 from echotop.resources.service import ResourceService
 
@@ -71,12 +77,21 @@ class Services:
         self.alerts = AlertsService(self.alert_catalog, zone_lookup, clock)
         self.zone_prefetcher = ZonePrefetcher(feed_environment, providers.nws)
 
+        nexrad, decoder = providers.nexrad, Level3Decoder()
+        nexrad_index = FileIndex(cache, nexrad, clock)
+        sweeps = SweepStore(nexrad, decoder, clock, settings.nexrad.sweep_cache_max_bytes)
+        self.level3_decoder = decoder
+        self.site_layers = SiteLayerCatalog(nexrad_index, sweeps)
+        self.radar_sites = SiteService(cache, providers.nws, clock)
+        self.storm_cells = StormService(cache, nexrad_index, nexrad, decoder, clock)
+
         self.analyses = AnalysisStore(database, clock)
         self.nowcast = NowcastService(self.analyses, clock)
         self.layers = LayerRegistry(
             [
                 PrecipitationLayerCatalog(self.analyses),
                 RelayedLayerCatalog(cache, providers.imagery, clock),
+                self.site_layers,
             ]
         )
         self.tiles = TileService(clock, settings.imagery.tile_cache_max_bytes)
@@ -123,4 +138,6 @@ async def open_services(
             stack.push_async_callback(database.aclose)
         pool = await stack.enter_async_context(create_connection_pool(settings, provider_transport))
         providers = ProviderClients(settings, pool, CallBudget(database, clock), clock)
-        yield Services(settings, clock, database, providers)
+        services = Services(settings, clock, database, providers)
+        stack.callback(services.level3_decoder.close)
+        yield services

@@ -1,4 +1,5 @@
 import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import AsyncExitStack, aclosing
 from unittest.mock import patch
 
@@ -55,6 +56,13 @@ def fake_provider_app(session_clock):
         CHARTS, dict.fromkeys(CHARTS, lambda: Image.radial_gradient("L").convert("RGB"))
     ):
         yield create_fake_provider_app(session_clock)
+
+
+@pytest.fixture(scope="session", autouse=True)
+def decode_level3_in_thread():
+    """A new decoder process would import MetPy for each test."""
+    with patch("echotop.providers.nexrad.decoder.create_executor", lambda: ThreadPoolExecutor(1)):
+        yield
 
 
 @pytest.fixture

@@ -7,6 +7,7 @@ from dev.fake_providers.alerts.router import create_alerts_router
 from dev.fake_providers.aviation.router import create_aviation_router
 from dev.fake_providers.imagery.router import create_imagery_router
 from dev.fake_providers.mrms.router import create_mrms_router
+from dev.fake_providers.nexrad.router import create_nexrad_router
 from dev.fake_providers.open_meteo_air_quality import create_air_quality_router
 from dev.fake_providers.open_meteo_forecast import create_forecast_router
 from dev.fake_providers.open_meteo_geocoding import create_geocoding_router
@@ -25,6 +26,7 @@ def create_fake_provider_app(clock: Clock) -> FastAPI:
     app.include_router(create_alerts_router(clock))
     app.include_router(create_imagery_router(clock))
     app.include_router(create_mrms_router(clock))
+    app.include_router(create_nexrad_router(clock))
     app.include_router(create_aviation_router(clock))
     app.include_router(create_products_router(clock))
     app.include_router(create_resources_router(clock))

@@ -7,6 +7,7 @@ from echotop.core.settings import Settings
 from echotop.provider_check.client_checks import list_client_checks
 from echotop.provider_check.mosaic_checks import list_mosaic_checks
 from echotop.provider_check.product_checks import list_product_checks, list_resource_checks
+from echotop.provider_check.radar_checks import list_radar_checks
 from echotop.provider_check.runner import run_checks
 from echotop.services import open_services
 
@@ -23,6 +24,7 @@ async def check_providers(
             | list_mosaic_checks(services.providers.mrms, clock)
             | list_product_checks(services.product_fetcher, clock)
             | list_resource_checks(services.providers)
+            | list_radar_checks(services)
         )
 
     for outcome in ("ok", "warning", "FAILED"):

@@ -16,6 +16,7 @@ from echotop.providers.chat.client import ChatCompletionsClient
 from echotop.providers.imagery.sources import create_imagery_clients
 from echotop.providers.images.download import ImageClient
 from echotop.providers.mrms.client import MrmsClient
+from echotop.providers.nexrad.client import NexradClient
 from echotop.providers.nhc.client import NhcClient
 from echotop.providers.nws.client import NwsClient
 from echotop.providers.open_meteo.client import OpenMeteoClient
@@ -39,6 +40,7 @@ class ProviderClients:
         self.swpc = SwpcClient(create_http, settings.products.swpc_url)
         self.imagery = create_imagery_clients(create_http, settings.imagery, clock)
         self.mrms = MrmsClient(create_http, settings.imagery.mrms_url)
+        self.nexrad = NexradClient(create_http, settings.nexrad.url)
         self.radio = WeatherRadioClient(create_http, settings.resources.radio_url)
         self.cameras = create_camera_clients(create_http, settings.resources)
         self.chat = ChatCompletionsClient(create_http, settings.ai)

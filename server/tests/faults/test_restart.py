@@ -20,4 +20,5 @@ async def test_new_process_repeats_provider_calls_only_for_tiles_and_ai(create_s
     await start_and_use_process(await create_services())
 
     assert providers.count_requests("GetMap") == providers.count_requests("/chat/completions") == 1
-    assert sum(request.url in earlier_urls for request in providers.requests) == 2
+    assert providers.count_requests("/EAX_N0B_") == 1
+    assert sum(request.url in earlier_urls for request in providers.requests) == 3

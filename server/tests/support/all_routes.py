@@ -2,6 +2,7 @@ from tests.support.ai_requests import ask_ai, report_answer
 from tests.support.api_client import create_api_client
 from tests.support.imagery import NCEP_LAYER, get_tile_url
 from tests.support.jobs import run_jobs
+from tests.support.nexrad import STORMS_PATH, get_value_tile_url
 
 GRID = "39.1,-94.6"
 BBOX = "-96,38,-93,40"
@@ -19,6 +20,8 @@ PATHS = [
     f"/alerts/map?bbox={BBOX}",
     "/alerts/warnings",
     f"/nowcast?grid={GRID}",
+    "/radar/sites",
+    STORMS_PATH,
     "/imagery/layers",
     f"/imagery/layers/{NCEP_LAYER}/readiness?frameId=0&z=7&x=30&y=48&columnCount=1&rowCount=1",
     f"/aviation?ids={STATION_ID}",
@@ -40,6 +43,7 @@ async def call_every_route(services):
     resources = (await client.get(f"/resources?grid={GRID}")).json()
     for path in [*PATHS, await get_tile_url(client), resources["cameras"][0]["thumbnailPath"]]:
         (await client.get(path)).raise_for_status()
+    (await client.get(await get_value_tile_url(client))).raise_for_status()
     report = {"raw": f"METAR {STATION_ID} 141753Z 18010KT"}
     (await client.post("/aviation/decode", json=report)).raise_for_status()
     (await ask_ai(client)).raise_for_status()

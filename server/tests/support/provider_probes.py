@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from echotop.products.catalog import DEFINITIONS
 from tests.support.ai_requests import ask_ai
 from tests.support.imagery import GIBS_LAYER, IEM_LAYER, NCEP_LAYER, get_tile_url
+from tests.support.nexrad import REFLECTIVITY_LAYER, STORMS_PATH
 
 NOWCOAST_LAYER = "nowcoast-infrared-goes"
 KANSAS_CITY = "39.1,-94.6"
@@ -73,6 +74,16 @@ AVIATION_ROWS = {
     "METAR history": ("/api/data/metar", "/aviation/history?stationId=KMCI"),
     "runways": ("/api/data/airport", "/aviation/runways?stationId=KMCI"),
 }
+RADAR_ROWS = {
+    "radar status": (
+        "/radar/stations",
+        "/radar/sites",
+        lambda body: body["sites"][0]["lastDataAt"],
+    ),
+    "storm tracks": ("/EAX_NST_", STORMS_PATH),
+    "mesocyclones": ("/EAX_NMD_", STORMS_PATH, lambda body: body["isComplete"]),
+    "storm attributes": ("/EAX_NCR_", STORMS_PATH, lambda body: body["isComplete"]),
+}
 PRODUCT_ROWS = {
     "NWS text": ("api.weather.gov/products", "/products/short-range-discussion"),
     "storms": ("nhc.noaa.gov", "/products/active-storms"),
@@ -98,6 +109,8 @@ PROBES = {
     **build_imagery_probes(GIBS_LAYER, ".xml", "/6/24/15.png"),
     "mosaic listing": Probe("mosaic.guam", "list-type=2", "/nowcast?grid=13.5,144.7"),
     "mosaic file": Probe("mosaic.guam", "/MRMS_PrecipRate", "/nowcast?grid=13.5,144.7"),
+    **build_imagery_probes(REFLECTIVITY_LAYER, "prefix=EAX_N0B_", "/EAX_N0B_"),
+    **build_probes("radar", RADAR_ROWS),
     **build_probes("products", PRODUCT_ROWS),
     "radio": Probe(
         "resources",

@@ -5,6 +5,7 @@ from echotop.core.settings.ai import AiSettings
 from echotop.core.settings.aviation_weather import AviationWeatherSettings
 from echotop.core.settings.imagery import ImagerySettings
 from echotop.core.settings.miss_limits import MissLimitSettings
+from echotop.core.settings.nexrad import NexradSettings
 from echotop.core.settings.nws import NwsSettings
 from echotop.core.settings.open_meteo import OpenMeteoSettings
 from echotop.core.settings.products import ProductsSettings
@@ -26,6 +27,7 @@ class Settings(BaseSettings):
     open_meteo: OpenMeteoSettings = Field(default_factory=OpenMeteoSettings)
     nws: NwsSettings = Field(default_factory=NwsSettings)
     imagery: ImagerySettings = Field(default_factory=ImagerySettings)
+    nexrad: NexradSettings = Field(default_factory=NexradSettings)
     aviation_weather: AviationWeatherSettings = Field(default_factory=AviationWeatherSettings)
     products: ProductsSettings = Field(default_factory=ProductsSettings)
     resources: ResourcesSettings = Field(default_factory=ResourcesSettings)

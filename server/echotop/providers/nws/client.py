@@ -5,6 +5,7 @@ from pydantic import AwareDatetime, BaseModel, Field, OnErrorOmit
 from echotop.core.provider_http.client import MEBIBYTE, HttpClientFactory, Provider
 from echotop.core.provider_http.response import ProviderResponse, ProviderStatusError
 from echotop.providers.nws.point_payloads import NwsPoint, PointPayload, parse_zone_id
+from echotop.providers.nws.radar_payloads import RadarStation, RadarStationListPayload
 
 NWS_SOURCE = "National Weather Service"
 # A list of 400 alerts has 1.6 MB, and a severe weather outbreak multiplies that.
@@ -72,6 +73,11 @@ class NwsClient:
         if response := await self._fetch_optional(path, "application/ld+json"):
             return response.require_media_type().parse_json(TextProductPayload)
         return TextProductPayload()
+
+    async def fetch_radar_stations(self) -> list[RadarStation]:
+        params = {"stationType": "WSR-88D"}
+        response = await self._http.fetch_response(self._base_url, "/radar/stations", params)
+        return response.parse_json(RadarStationListPayload).features
 
     async def _fetch_optional(
         self, path: str, media_type: str = GEOJSON_MEDIA_TYPE, max_bytes: int = MEBIBYTE // 2

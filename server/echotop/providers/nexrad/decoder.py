@@ -1,0 +1,52 @@
+import asyncio
+import multiprocessing
+import os
+import signal
+from collections.abc import Callable
+from concurrent.futures import BrokenExecutor, Executor, ProcessPoolExecutor
+from threading import Thread
+from typing import TypeVar
+
+from echotop.core.errors import ProviderError
+
+Result = TypeVar("Result")
+
+
+class Level3Decoder:
+    """Reads files in a child process, because MetPy holds the GIL. The first file starts it."""
+
+    def __init__(self) -> None:
+        self._executor: Executor | None = None
+
+    async def decode_file(self, read_file: Callable[[bytes], Result], data: bytes) -> Result:
+        executor = self._executor = self._executor or create_executor()
+        try:
+            return await asyncio.wrap_future(executor.submit(read_file, data))
+        except BrokenExecutor as error:
+            if self._executor is executor:
+                self._executor = None
+            raise ProviderError("The Level III decoder process has exited") from error
+        # MetPy reports a malformed file with AssertionError, IndexError, struct.error and others.
+        except Exception as error:
+            raise ProviderError(f"The Level III file is invalid: {error!r}") from error
+
+    def close(self) -> None:
+        if self._executor:
+            self._executor.shutdown(cancel_futures=True)
+
+
+def create_executor() -> Executor:
+    # A forked child would inherit the server's sockets and memory.
+    return ProcessPoolExecutor(1, multiprocessing.get_context("spawn"), _initialize_process)
+
+
+def _initialize_process() -> None:
+    signal.signal(signal.SIGINT, signal.SIG_IGN)
+    Thread(target=_exit_with_parent, daemon=True).start()
+
+
+def _exit_with_parent() -> None:
+    """A killed API process does not call `close`."""
+    if parent := multiprocessing.parent_process():
+        parent.join()
+        os._exit(0)
