@@ -22,6 +22,7 @@ class GeoJsonResponse(JSONResponse):
 
 def create_alerts_router(clock: Clock) -> APIRouter:
     router = APIRouter(prefix="/api.weather.gov")
+    start_time = clock()
 
     @router.get("/alerts/active")
     async def list_active_alerts(request: Request) -> JSONResponse:
@@ -29,7 +30,7 @@ def create_alerts_router(clock: Clock) -> APIRouter:
             return _create_problem_response(400, "BadRequest")
         now = clock()
         features = [
-            build_alert_feature(sample, now)
+            build_alert_feature(sample, now, start_time)
             for sample in SAMPLE_ALERTS
             if sample.place.is_scenario_in_season(now)
         ]

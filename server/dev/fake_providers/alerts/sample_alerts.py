@@ -10,7 +10,12 @@ import numpy as np
 from pydantic import BaseModel
 
 from dev.fake_providers.alerts.sample_zones import SampleZone, list_same_codes
-from dev.fake_providers.imagery.storm import LINE_LATS, LINE_LONS, VELOCITY_DEG_PER_HOUR
+from dev.fake_providers.imagery.storm import (
+    LINE_LATS,
+    LINE_LONS,
+    VELOCITY_DEG_PER_HOUR,
+    compute_storm_offset,
+)
 from dev.fake_providers.sample_places import SAMPLE_PLACES, SamplePlace
 
 NAUTICAL_MILES_PER_DEGREE = 60
@@ -42,7 +47,9 @@ with Path(__file__).with_suffix(".toml").open("rb") as toml_file:
     SAMPLE_ALERTS = [SampleAlert.model_validate(row) for row in tomllib.load(toml_file)["alerts"]]
 
 
-def build_alert_feature(sample: SampleAlert, now: datetime) -> dict[str, object]:
+def build_alert_feature(
+    sample: SampleAlert, now: datetime, start_time: datetime
+) -> dict[str, object]:
     place = sample.place
     quarter_hour = now.replace(minute=now.minute // 15 * 15, second=0, microsecond=0)
     effective, onset, ends = (
@@ -56,7 +63,7 @@ def build_alert_feature(sample: SampleAlert, now: datetime) -> dict[str, object]
     ]
     parameters = dict(sample.parameters)
     if sample.storm_lats:
-        parameters["eventMotionDescription"] = _format_motion(sample.storm_lats, now)
+        parameters["eventMotionDescription"] = _format_motion(sample.storm_lats, now, start_time)
     return {
         "type": "Feature",
         "geometry": {"type": "Polygon", "coordinates": [sample.ring]} if sample.ring else None,
@@ -90,14 +97,17 @@ def build_alert_feature(sample: SampleAlert, now: datetime) -> dict[str, object]
     }
 
 
-def _format_motion(storm_lats: list[float], now: datetime) -> str:
-    """The sample line is at its sample position in the latest radar frame, whatever the time."""
+def _format_motion(storm_lats: list[float], now: datetime, start_time: datetime) -> str:
+    lon_offset, lat_offset = compute_storm_offset((now - start_time) / timedelta(hours=1))
     east_deg, north_deg = VELOCITY_DEG_PER_HOUR
     east_kt = east_deg * NAUTICAL_MILES_PER_DEGREE * math.cos(math.radians(storm_lats[0]))
     north_kt = north_deg * NAUTICAL_MILES_PER_DEGREE
     from_deg = round(math.degrees(math.atan2(-east_kt, -north_kt))) % 360
     speed_kt = round(math.hypot(east_kt, north_kt))
-    positions = " ".join(f"{lat},{np.interp(lat, LINE_LATS, LINE_LONS):.2f}" for lat in storm_lats)
+    positions = " ".join(
+        f"{lat + lat_offset:.2f},{np.interp(lat, LINE_LATS, LINE_LONS) + lon_offset:.2f}"
+        for lat in storm_lats
+    )
     time = f"{now.astimezone(UTC):%Y-%m-%dT%H:%M}:00-00:00"
     return f"{time}...storm...{from_deg:03}DEG...{speed_kt}KT...{positions}"
 

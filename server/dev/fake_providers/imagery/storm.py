@@ -19,6 +19,7 @@ LINE_LATS = (36.9, 37.7, 38.3, 39.1, 40.0, 41.0)
 LINE_LONS = (-97.6, -96.7, -96.0, -95.15, -94.75, -94.5)
 HAIL_CORE_LON_LATS = ((-95.14, 39.07), (-94.97, 39.46), (-95.7, 38.55))
 VELOCITY_DEG_PER_HOUR = (0.6, 0.2)
+CYCLE_HOURS = 1.5
 WET_PLACES = [
     place
     for place in SAMPLE_PLACES
@@ -26,8 +27,8 @@ WET_PLACES = [
     and shapely.contains_xy(UNITED_STATES.coverage, place.longitude, place.latitude)
 ]
 # A cell ahead of the line, which reaches Kansas City within a quarter of an hour.
-LEADING_CELL_LON_LAT = (-94.84, 39.01)
-LINE_EXTENT = (-100.5, 35.5, -93.0, 42.0)
+LEADING_CELL_LON_LAT = (-94.79, 39.03)
+LINE_EXTENT = (-100.5, 35.5, -92.5, 42.5)
 SHOWER_RADIUS_DEG = 1
 # Showers that a place's forecast has in a later hour are this far to its west.
 LATER_SHOWER_DISTANCE_DEG = 1.9
@@ -51,13 +52,18 @@ def _build_texture() -> NDArray[np.float32]:
 TEXTURE = _build_texture()
 
 
+def compute_storm_offset(hours: float) -> Field:
+    """Return (lon, lat) from the sample position. The storm crosses the warning, then restarts."""
+    return np.multiply(VELOCITY_DEG_PER_HOUR, min(hours, hours % CYCLE_HOURS))
+
+
 def _get_shower_center(place: SamplePlace) -> tuple[float, float]:
     is_later = SCENARIOS[place.scenario].events[0].start_hour > 0
     return place.longitude - LATER_SHOWER_DISTANCE_DEG * is_later, place.latitude
 
 
 def list_echo_extents() -> list[Extent]:
-    """Return (west, south, east, north) boxes that contain every echo of the past hour."""
+    """Return (west, south, east, north) boxes that contain every echo."""
     radius = 2 * SHOWER_RADIUS_DEG
     centers = map(_get_shower_center, WET_PLACES)
     showers = [(lon - radius, lat - radius, lon + radius, lat + radius) for lon, lat in centers]
@@ -75,8 +81,7 @@ class Scene:
     lons: Field
     lats: Field
     time: datetime
-    # The line reaches its sample position at hour 0 and stays under the sample warning, while
-    # its cells keep moving through it.
+    # Since the fake providers started. The line is at its sample position at hour 0.
     hours: float
 
     def compute_noise(self, cycles_per_degree: float) -> Field:
@@ -100,17 +105,19 @@ class Scene:
             self._compute_spot(lon + self._offset[0], lat + self._offset[1], 0.14)
             for lon, lat in HAIL_CORE_LON_LATS
         )
-        peak_dbz = 47 + 6 * fine_noise + 17 * hail_cores
+        peak_dbz = 47 + 7 * fine_noise + 15 * hail_cores
         # The leading edge is sharper than the trailing one.
         relative_distance = distance / np.where(distance > 0, 0.17, 0.3)
         convection = peak_dbz * _compute_gaussian(relative_distance, 1)
         trailing_rain = (33 + 6 * coarse_noise) * _compute_gaussian(distance + 0.6, 0.7)
         lon, lat = self._offset + LEADING_CELL_LON_LAT
-        leading_cell = 49 * self._compute_spot(lon, lat, 0.1) ** (1 + 0.4 * np.tanh(fine_noise))
+        leading_cell = (47 + 6 * fine_noise) * self._compute_spot(lon, lat, 0.12) ** np.exp(
+            -fine_noise
+        )
         dbz = np.maximum(
             convection * self._compute_taper(1.75), trailing_rain * self._compute_taper(2.1)
         )
-        showers = (28 + 8 * coarse_noise) * self._compute_wet_places()
+        showers = (25 + 10 * coarse_noise) * self._compute_wet_places()
         return np.maximum(np.maximum(dbz, leading_cell), showers) + 2.5 * fine_noise
 
     def compute_snow_mask(self) -> NDArray[np.bool_]:
@@ -127,7 +134,7 @@ class Scene:
 
     @property
     def _offset(self) -> Field:
-        return np.multiply(VELOCITY_DEG_PER_HOUR, min(self.hours, 0))
+        return compute_storm_offset(self.hours)
 
     def _compute_line_distance(self) -> Field:
         """Return the degrees of longitude ahead of the line."""

@@ -26,8 +26,8 @@ GRIDS_BY_DOMAIN = {
 # MRMS uses each radar beyond the 230 km of the relayed layers' coverage.
 EXTRA_RANGE_DEG = 1
 RAIN_FLAG = 1
-# Stronger echoes come from hail, so they add no rain.
-MAX_RAIN_DBZ = 56
+# Hail accounts for half of the reflectivity above this value.
+MIN_HAIL_DBZ = 45
 
 
 @lru_cache(maxsize=64)
@@ -52,8 +52,9 @@ def build_files(grid: SampleGrid, time: datetime, hours: float) -> dict[str, byt
 
 
 def _convert_to_rates(dbz: Array) -> Array:
-    """Apply the convective relation Z = 300 R^1.4."""
-    rates = (10 ** (np.minimum(dbz, MAX_RAIN_DBZ) / 10) / 300) ** (1 / 1.4)
+    """Apply the Marshall-Palmer relation Z = 200 R^1.6."""
+    rain_dbz = np.minimum(dbz, (dbz + MIN_HAIL_DBZ) / 2)
+    rates = (10 ** (rain_dbz / 10) / 200) ** (1 / 1.6)
     return np.where(dbz >= MIN_ECHO_DBZ, rates, 0)
 
 
