@@ -20,6 +20,10 @@ test('starter quiz and Ask AI', async ({ app, page }) => {
   await app.captureScreenshot('ask-ai-loading');
   await expect(app.getText('Unverified study help')).toBeVisible();
   await app.captureScreenshot('ask-ai-answer');
+  await app.pressControl('Report this answer', 'link');
+  await app.captureScreenshot('ask-ai-report');
+  await app.pressControl('Send report');
+  await expect(app.getText('You reported this answer')).toBeVisible();
   await app.injectApiFault({ mode: 'error', pathPrefix: '/ai' });
   await app.pressControl('Ask AI');
   await expect(app.getText(/couldn’t answer/)).toBeVisible();

@@ -5,7 +5,12 @@ import { getDeviceTimeZone } from '@Utils/timeZones';
 export type AiResult =
   | ({ status: 'answered' } & ApiSchemas['AiAnswer'])
   | { status: 'limitReached'; retryAfterSeconds: number | null }
+  | { status: 'sharedLimitReached'; retryAfterSeconds: number | null }
   | { status: 'notConfigured' | 'serverFailed' | 'unreachable' };
+
+export function isAiNotConfigured(error: Error | null): boolean {
+  return error instanceof ApiError && error.code === 'ai_not_configured';
+}
 
 /** Sends one request, without retries. */
 export async function sendAiRequest(
@@ -21,8 +26,9 @@ export async function sendAiRequest(
     return { status: 'answered', ...answer };
   } catch (error) {
     if (!(error instanceof ApiError)) return { status: 'unreachable' };
-    const { status, retryAfterSeconds } = error;
-    if (status === 429) return { status: 'limitReached', retryAfterSeconds };
-    return { status: error.code === 'ai_not_configured' ? 'notConfigured' : 'serverFailed' };
+    const { code, status, retryAfterSeconds } = error;
+    if (code === 'rate_limited') return { status: 'limitReached', retryAfterSeconds };
+    if (status === 429) return { status: 'sharedLimitReached', retryAfterSeconds };
+    return { status: isAiNotConfigured(error) ? 'notConfigured' : 'serverFailed' };
   }
 }

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
+import { AI_PROVIDER_QUERY } from '@Api/Learning/aiProviderQuery';
+import { useServerQuery } from '@Api/useServerQuery';
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Controls/Button';
 import { DiscardGuard } from '@Components/Forms/DiscardGuard';
@@ -19,6 +21,7 @@ import { countCharacters } from '@Utils/text';
 import { formatDayAndTime } from '@Utils/timeFormat';
 
 import { AiResultView } from './Components/AiResultView';
+import { ProviderNotice } from './Components/ProviderNotice';
 import { useAskAi } from './hooks/useAskAi';
 
 export function AskAi({ route }: ScreenProps<'AskAi'>): ReactNode {
@@ -29,6 +32,7 @@ export function AskAi({ route }: ScreenProps<'AskAi'>): ReactNode {
   const [text, setText] = useState(route.params.text);
   const [sentText, setSentText] = useState('');
   const { result, isSending, remainingCount, resetTimeMs, sendText } = useAskAi();
+  const provider = useServerQuery(AI_PROVIDER_QUERY);
   const resetTime = formatDayAndTime(resetTimeMs, useNow(), useTimeFormat());
 
   const length = countCharacters(text);
@@ -55,12 +59,13 @@ export function AskAi({ route }: ScreenProps<'AskAi'>): ReactNode {
             icon={isLimitReached ? 'hourglass-outline' : 'sparkles'}
             label={t(isLimitReached ? 'limitReached' : 'send')}
             isBusy={isSending}
-            isDisabled={isLimitReached || excessLength > 0 || text.trim() === ''}
+            isDisabled={!provider.data || isLimitReached || excessLength > 0 || text.trim() === ''}
             onPress={submitText}
           />
         </>
       }
     >
+      <ProviderNotice query={provider} />
       <TextField
         multiline
         label={t('textLabel')}
@@ -79,14 +84,11 @@ export function AskAi({ route }: ScreenProps<'AskAi'>): ReactNode {
             scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isMotionReduced })
           }
         >
-          <AiResultView result={result} />
+          <AiResultView question={sentText} result={result} />
         </View>
       )}
       {isLimitReached && (
         <Notice icon="hourglass-outline" message={t('limitDetail', { resetTime })} />
-      )}
-      {!isLimitReached && !isSending && !result && (
-        <Notice hue="indigo" icon="lock-closed-outline" message={t('privacy')} />
       )}
       <DiscardGuard hasChanges={text !== route.params.text && !isTextAnswered} isFinished={false} />
     </Screen>

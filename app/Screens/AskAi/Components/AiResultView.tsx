@@ -9,9 +9,24 @@ import { WrapRow } from '@Components/Layout/WrapRow';
 import { Notice } from '@Components/Notice';
 
 import type { VisibleAiResult } from '../hooks/useAskAi';
+import { AnswerReport } from './AnswerReport';
 
-export function AiResultView({ result }: { result: VisibleAiResult }): ReactNode {
+const SECONDS_PER_HOUR = 3600;
+
+interface AiResultViewProps {
+  question: string;
+  result: VisibleAiResult;
+}
+
+export function AiResultView({ question, result }: AiResultViewProps): ReactNode {
   const { t } = useTranslation('askAi');
+  if (result.status === 'sharedLimitReached') {
+    const hourCount = Math.ceil((result.retryAfterSeconds ?? 0) / SECONDS_PER_HOUR);
+    const retryHint = t('retryHint', { count: hourCount });
+    return (
+      <Notice isActionResult icon="hourglass-outline" message={t('sharedLimit', { retryHint })} />
+    );
+  }
   if (result.status !== 'answered') {
     return (
       <Notice
@@ -38,6 +53,7 @@ export function AiResultView({ result }: { result: VisibleAiResult }): ReactNode
       <AppText variant="caption" color="textSecondary">
         {t('notOperational')}
       </AppText>
+      <AnswerReport question={question} answer={result.answer} />
     </Card>
   );
 }

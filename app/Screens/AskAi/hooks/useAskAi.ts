@@ -7,7 +7,7 @@ import { useSession } from '@Contexts/SessionContext';
 import { useStore, useStoreState } from '@Contexts/useStore';
 import { aiUsageStore, getRemainingCount } from '@Stores/aiUsageStore';
 
-/** A 429 is not among these: it sets `remainingCount` to 0 until `resetTimeMs`. */
+/** The device's limit is not among these: it sets `remainingCount` to 0 until `resetTimeMs`. */
 export type VisibleAiResult = Exclude<AiResult, { status: 'limitReached' }>;
 
 interface AskAiState {
