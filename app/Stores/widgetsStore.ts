@@ -17,6 +17,8 @@ const schema = z.object({
   configs: createRecordListSchema(configSchema),
   /** Chosen in the app for an Android widget whose ID the launcher has not assigned yet. */
   pendingOptions: z.catch(z.nullable(optionsSchema), null),
+  /** The time at which `pendingOptions` is discarded, or null for no expiry. */
+  pendingExpiryMs: z.catch(z.nullable(z.number()), 0),
 });
 
 export type WidgetOptions = z.infer<typeof optionsSchema>;
@@ -49,6 +51,11 @@ export function removeConfig(state: WidgetsState, widgetId: number): WidgetsStat
   return { ...state, configs: state.configs.filter((config) => config.widgetId !== widgetId) };
 }
 
+export function discardExpiredOptions(state: WidgetsState, now: number): WidgetsState {
+  const isExpired = state.pendingExpiryMs !== null && now >= state.pendingExpiryMs;
+  return isExpired ? { ...state, pendingOptions: null } : state;
+}
+
 /**
  * Returns exactly one config for each of `widgets`. A fixed widget that has never had a place gets
  * `defaultPlaceId`. One whose place was deleted keeps that ID.
@@ -68,5 +75,5 @@ export function reconcileConfigs(
     if (config.mode === 'travel') return config;
     return { ...config, placeId: config.placeId ?? defaultPlaceId };
   });
-  return { configs, pendingOptions: pinnedWidget ? null : state.pendingOptions };
+  return { ...state, configs, pendingOptions: pinnedWidget ? null : state.pendingOptions };
 }

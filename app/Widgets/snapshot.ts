@@ -39,6 +39,7 @@ export interface Snapshot {
   apiUrl: string;
   units: Pick<Units, 'temp' | 'wind' | 'time'>;
   isHighContrast: boolean;
+  /** A change reloads the widgets. The travel extension checks its own authorization. */
   isLocationAllowed: boolean;
   travelPlaceId: string;
   configs: WidgetConfig[];

@@ -4,6 +4,7 @@ import type { StorageService } from '@Services/StorageService';
 import type { AndroidWidgetService } from '@Services/WidgetService';
 import { getStore } from '@Stores/Core/store';
 import {
+  discardExpiredOptions,
   findConfig,
   reconcileConfigs,
   type WidgetConfig,
@@ -34,7 +35,11 @@ async function syncAndroidWidgets(
   const { clock, storage, widget } = services;
   const installedWidgets = await widget.getInstalledWidgets();
   getStore(storage, widgetsStore).setState((state) =>
-    reconcileConfigs(state, installedWidgets, readPlaces(storage)[0]?.id ?? null),
+    reconcileConfigs(
+      discardExpiredOptions(state, clock.getTime()),
+      installedWidgets,
+      readPlaces(storage)[0]?.id ?? null,
+    ),
   );
   eraseUnusedTravelState(storage);
 

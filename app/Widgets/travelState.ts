@@ -3,6 +3,7 @@ import { getStore } from '@Stores/Core/store';
 import { hasTravelWidget, widgetsStore } from '@Stores/widgetsStore';
 import { type TravelState, widgetTravelStore } from '@Stores/widgetTravelStore';
 
+import { selectTravelPermission } from './travelPermission';
 import type { WidgetServices } from './widgetServices';
 
 function isTravelEnabled(storage: StorageService): boolean {
@@ -10,8 +11,9 @@ function isTravelEnabled(storage: StorageService): boolean {
 }
 
 /** Calls no location API unless a travel widget exists. */
-export async function canReadLocation({ location, storage }: WidgetServices): Promise<boolean> {
-  return isTravelEnabled(storage) && (await location.getBackgroundPermission()) === 'granted';
+export async function canReadLocation(services: WidgetServices): Promise<boolean> {
+  if (!isTravelEnabled(services.storage)) return false;
+  return (await selectTravelPermission(services).getStatus()) === 'granted';
 }
 
 export function readTravelState(storage: StorageService): TravelState {

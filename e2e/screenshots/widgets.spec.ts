@@ -21,6 +21,9 @@ test('widget setup', async ({ app, page }) => {
   await app.captureScreenshot('widget-setup-disclosure');
   await app.pressControl('Continue');
   await app.captureScreenshot('widget-setup-travel');
+  await app.pressControl('Back');
+  await app.captureScreenshot('widget-setup-discard');
+  await app.pressControl('Keep editing');
   await app.pressControl('Save widget');
   await app.captureScreenshot('widgets-waiting');
 });
@@ -40,7 +43,7 @@ test('widget problem states', async ({ app, page }) => {
   await app.injectApiFault({ mode: 'error' });
   await app.restartApp({ elapsedMs: 26 * 3_600_000 });
   await app.openFromMenu('Widgets');
-  await expect(app.getText('Background location is off')).toBeVisible();
+  await expect(app.getText('Needs location access')).toBeVisible();
   await app.captureScreenshot('widgets-problems', { pageCount: 2 });
   await app.pressControl(/^Current · Near you/);
   await app.captureScreenshot('widget-setup-location-off', { pageCount: 2 });

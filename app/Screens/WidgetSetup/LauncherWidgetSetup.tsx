@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WidgetConfigurationScreenProps } from 'react-native-android-widget';
 
 import { ANDROID_WIDGET_NAMES, WIDGET_KINDS } from '@Constants/widgets';
 import { useServices } from '@Contexts/ServicesContext';
-import { useStoreState } from '@Contexts/useStore';
+import { useStore, useStoreState } from '@Contexts/useStore';
 import { usePlaces } from '@Hooks/Places/usePlaces';
+import { settingsStore } from '@Stores/settingsStore';
 import { findConfig, type WidgetOptions, widgetsStore } from '@Stores/widgetsStore';
 import { refreshPlace } from '@Widgets/refreshWidgetData';
 import { syncWidgets } from '@Widgets/syncWidgets';
@@ -21,14 +23,24 @@ export function LauncherWidgetSetup({
   setResult,
 }: LauncherWidgetSetupProps): ReactNode {
   const { t } = useTranslation('widgets');
+  const navigation = useNavigation();
   const services = useServices();
   const places = usePlaces();
   const { saveWidget } = useWidgetActions();
-  const config = findConfig(
-    useStoreState(widgetsStore, (state) => state),
-    widgetId,
-  );
-  const kind = WIDGET_KINDS.find((option) => ANDROID_WIDGET_NAMES[option] === widgetName);
+  const store = useStore(widgetsStore);
+  const isFirstRunComplete = useStoreState(settingsStore, (state) => state.isFirstRunComplete);
+  const [initialOptions] = useState((): WidgetOptions => {
+    const state = store.getState();
+    const kind =
+      WIDGET_KINDS.find((option) => ANDROID_WIDGET_NAMES[option] === widgetName) ?? 'current';
+    // Options that expire belong to a pin request, not to a widget from the launcher's picker.
+    const pendingOptions = state.pendingExpiryMs === null ? state.pendingOptions : null;
+    const defaultOptions: WidgetOptions =
+      pendingOptions?.kind === kind ? pendingOptions : { kind, mode: 'fixed', placeId: null };
+    return findConfig(state, widgetId) ?? defaultOptions;
+  });
+
+  useEffect(() => void store.setState({ pendingOptions: null }), [store]);
 
   async function saveAndClose(options: WidgetOptions): Promise<void> {
     if (!(await saveWidget({ ...options, widgetId }))) return;
@@ -38,18 +50,19 @@ export function LauncherWidgetSetup({
     setResult('ok');
   }
 
-  // The app's session caches the places and would overwrite one that this session added.
-  async function openPlaces(options: WidgetOptions): Promise<void> {
+  async function addPlace(options: WidgetOptions): Promise<void> {
+    if (isFirstRunComplete) return navigation.navigate('PlaceSearch');
+    // Only the app shows first run. `reconcileConfigs` then assigns the first place to this widget.
     await saveAndClose(options);
     services.system.openUrl('echotop://places');
   }
 
   return (
     <WidgetForm
-      initialOptions={config ?? { kind: kind ?? 'current', mode: 'fixed', placeId: null }}
+      initialOptions={initialOptions}
       submitLabel={t('setup.save')}
       onSubmit={saveAndClose}
-      onAddPlace={openPlaces}
+      onAddPlace={addPlace}
     />
   );
 }

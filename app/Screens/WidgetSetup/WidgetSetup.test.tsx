@@ -11,7 +11,9 @@ import {
   TRAVEL_WIDGET,
   WIDGET_SIZE,
 } from '@Dev/testing/widgetDevice';
+import { PlaceSearch } from '@Screens/PlaceSearch/PlaceSearch';
 import { Widgets } from '@Screens/Widgets/Widgets';
+import { CURRENT_LOCATION_ID, placesStore } from '@Stores/placesStore';
 import { settingsStore } from '@Stores/settingsStore';
 import { widgetsStore } from '@Stores/widgetsStore';
 import { useWidgetSync } from '@Widgets/hooks/useWidgetSync';
@@ -29,14 +31,14 @@ function createIosDevice(...widgets) {
   return services;
 }
 
-function WidgetsWithSync() {
+function WidgetsWithSync(props) {
   useWidgetSync();
-  return <Widgets />;
+  return <Widgets {...props} />;
 }
 
 async function openWidgets(device) {
   seedStore(device, settingsStore, { disclaimerAccepted: true, isFirstRunComplete: true });
-  await renderScreen({ Widgets: WidgetsWithSync, WidgetSetup }, { services: device });
+  await renderScreen({ Widgets: WidgetsWithSync, WidgetSetup, PlaceSearch }, { services: device });
   await advanceTime(1000);
   return device;
 }
@@ -56,7 +58,7 @@ it('saves a fixed widget into the snapshot without asking for location', async (
   expect(device.location.permission).toBe('undetermined');
 });
 
-it('asks for background location only after the explanation', async () => {
+it('asks for location only after the explanation', async () => {
   const { location } = await openWidgets(createIosDevice());
   const getPosition = jest.spyOn(location, 'getPosition');
   await pressControl('New widget');
@@ -68,6 +70,49 @@ it('asks for background location only after the explanation', async () => {
   await pressControl('Continue');
   expect(await screen.findByText(/^Allowed/)).toBeOnTheScreen();
   expect(getPosition).not.toHaveBeenCalled();
+});
+
+it('never asks for Always on iOS', async () => {
+  const { location } = await openWidgets(createIosDevice());
+  await pressControl('New widget');
+
+  await pressControl(TRAVEL_TOGGLE, 'switch');
+  await pressControl('Continue');
+
+  expect(location).toMatchObject({ permission: 'granted', backgroundPermission: 'undetermined' });
+});
+
+it('selects an added place for an existing widget', async () => {
+  const device = await openWidgets(createIosDevice(FIXED_WIDGET));
+  await pressControl(/Hourly · Kansas City/);
+
+  await pressControl(/Add a place/);
+  await pressControl('Use my location');
+  await pressControl('Save widget');
+
+  expect(readConfigs(device)).toMatchObject([{ placeId: CURRENT_LOCATION_ID }]);
+});
+
+it('keeps the place when the search is canceled', async () => {
+  const device = createIosDevice(FIXED_WIDGET);
+  seedStore(device, placesStore, { selectedId: HARBOR.id });
+  await openWidgets(device);
+  await pressControl(/Hourly · Kansas City/);
+
+  await pressControl(/Add a place/);
+  await pressControl('Back');
+
+  expect(screen.getByRole('radio', { name: /Kansas City/ })).toBeChecked();
+});
+
+it('asks before Back discards a change', async () => {
+  await openWidgets(createIosDevice(FIXED_WIDGET));
+  await pressControl(/Hourly · Kansas City/);
+  await pressControl('Daily', 'radio');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 it('leaves travel mode off after Not now', async () => {
@@ -93,7 +138,7 @@ it('erases the travel files on a switch to a fixed place', async () => {
 
 it('titles an iOS travel preview Last location after a failed refresh', async () => {
   const device = createIosDevice(TRAVEL_WIDGET);
-  Object.assign(device.location, { permission: 'granted', backgroundPermission: 'granted' });
+  device.location.permission = 'granted';
   device.widget.travelData = { forecast: buildForecast(), isOutdated: true };
 
   await openWidgets(device);
@@ -192,7 +237,10 @@ it('keeps the changes that the Android task makes while the form is open', async
   const device = await openWidgets(createAndroidDevice(FIXED_WIDGET, TRAVEL_WIDGET));
   await pressControl(/Hourly · Kansas City/);
   device.widget.installedWidgets[1] = { ...WIDGET_SIZE, widgetId: 3, kind: 'daily' };
-  seedStore(device, widgetsStore, { pendingOptions: { ...TRAVEL_WIDGET, kind: 'daily' } });
+  seedStore(device, widgetsStore, {
+    pendingOptions: { ...TRAVEL_WIDGET, kind: 'daily' },
+    pendingExpiryMs: null,
+  });
   await act(() => device.runTask('WIDGET_ADDED', 3));
 
   await pressControl(/Harbor/, 'radio');

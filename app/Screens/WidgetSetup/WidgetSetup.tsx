@@ -20,16 +20,18 @@ export function WidgetSetup({ navigation, route }: ScreenProps<'WidgetSetup'>): 
   const [config] = useState(() =>
     findConfig(getStore(storage, widgetsStore).getState(), route.params?.widgetId),
   );
+  const [isFinished, setIsFinished] = useState(false);
   const isAndroid = widget.platform === 'android';
 
   async function closeOnSuccess(action: Promise<boolean>): Promise<void> {
-    if ((await action) && navigation.isFocused()) navigation.goBack();
+    if ((await action) && navigation.isFocused()) setIsFinished(true);
   }
 
   return (
     <WidgetForm
       initialOptions={config ?? DEFAULT_OPTIONS}
       submitLabel={t(isAndroid && !config ? 'setup.pin' : 'setup.save')}
+      isFinished={isFinished}
       onSubmit={(options) =>
         closeOnSuccess(config ? saveWidget({ ...config, ...options }) : addWidget(options))
       }

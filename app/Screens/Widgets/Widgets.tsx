@@ -12,8 +12,9 @@ import { usePlaces, useSelectedPlace } from '@Hooks/Places/usePlaces';
 import { hasTravelWidget, type WidgetConfig, widgetsStore } from '@Stores/widgetsStore';
 import type { ScreenProps } from '@Types/navigation';
 import { WidgetSourceFooter } from '@Widgets/Components/WidgetSourceFooter';
-import { useBackgroundPermission } from '@Widgets/hooks/useBackgroundPermission';
+import { useIsPermissionGranted } from '@Widgets/hooks/useIsPermissionGranted';
 import { syncWidgets } from '@Widgets/syncWidgets';
+import { selectTravelPermission } from '@Widgets/travelPermission';
 
 import { InstructionsCard } from './Components/InstructionsCard';
 import { WidgetCard } from './Components/WidgetCard';
@@ -25,7 +26,8 @@ export function Widgets({ navigation }: ScreenProps<'Widgets'>): ReactNode {
   const { configs } = useStoreState(widgetsStore, (state) => state);
   const selectedPlace = useSelectedPlace();
   const places = usePlaces();
-  const isLocationAllowed = useBackgroundPermission(hasTravelWidget({ configs })) ?? true;
+  const { getStatus } = selectTravelPermission(services);
+  const isLocationAllowed = useIsPermissionGranted(getStatus, hasTravelWidget({ configs })) ?? true;
 
   // A tap on a widget that needs setup opens this screen, so those widgets are listed first.
   const needsSetup = (config: WidgetConfig): boolean =>

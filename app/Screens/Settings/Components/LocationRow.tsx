@@ -6,14 +6,15 @@ import { Icon } from '@Components/Icon';
 import { ListRow } from '@Components/Lists/ListRow';
 import { useServices } from '@Contexts/ServicesContext';
 import type { PermissionStatus } from '@Services/LocationService';
-import { useBackgroundPermission } from '@Widgets/hooks/useBackgroundPermission';
+import { useIsPermissionGranted } from '@Widgets/hooks/useIsPermissionGranted';
 
 export function LocationRow(): ReactNode {
   const { t } = useTranslation('settings');
   const { location, system } = useServices();
   const [status, setStatus] = useState<PermissionStatus>();
   const isGranted = status === 'granted';
-  const hasBackgroundAccess = useBackgroundPermission(isGranted) && isGranted;
+  const hasBackgroundAccess =
+    useIsPermissionGranted(location.getBackgroundPermission, isGranted) && isGranted;
 
   useFocusEffect(
     useCallback(() => {

@@ -14,8 +14,8 @@ export function PermissionStatus({ isAllowed }: { isAllowed: boolean }): ReactNo
       <ListRow
         icon="checkmark-circle"
         hue="green"
-        title={t('permission.title')}
-        subtitle={t('permission.allowed')}
+        title={t(`permission.title.${widget.platform}`)}
+        subtitle={t(`permission.allowed.${widget.platform}`)}
         onPress={system.openAppSettings}
       />
     );

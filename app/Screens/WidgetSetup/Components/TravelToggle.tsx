@@ -10,6 +10,7 @@ import { Sheet } from '@Components/Overlays/Sheet';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useServices } from '@Contexts/ServicesContext';
 import { createStyles } from '@Contexts/ThemeContext';
+import { selectTravelPermission } from '@Widgets/travelPermission';
 
 import { GridExplanation } from './GridExplanation';
 
@@ -18,23 +19,25 @@ interface TravelToggleProps {
   onChange: (value: boolean) => void;
 }
 
-/** The only control in the app that asks for background location. */
+/** The only control in the app that asks for Android's background location. */
 export function TravelToggle({ value, onChange }: TravelToggleProps): ReactNode {
   const { t } = useTranslation('widgets');
   const styles = useStyles();
-  const { location, widget } = useServices();
+  const services = useServices();
+  const permission = selectTravelPermission(services);
+  const { platform } = services.widget;
   const [isDisclosureOpen, setIsDisclosureOpen] = useState(false);
   const closeDisclosure = (): void => setIsDisclosureOpen(false);
 
   async function changeValue(isEnabled: boolean): Promise<void> {
-    const needsPermission = isEnabled && (await location.getBackgroundPermission()) !== 'granted';
+    const needsPermission = isEnabled && (await permission.getStatus()) !== 'granted';
     if (needsPermission) setIsDisclosureOpen(true);
     else onChange(isEnabled);
   }
 
   async function requestPermission(): Promise<void> {
     closeDisclosure();
-    await location.requestBackgroundPermission();
+    await permission.requestAccess();
     // After a refusal the toggle stays on, so that allowing it in the system settings is enough.
     onChange(true);
   }
@@ -48,11 +51,15 @@ export function TravelToggle({ value, onChange }: TravelToggleProps): ReactNode 
           <GridExplanation />
         </View>
       )}
-      <Sheet isOpen={isDisclosureOpen} title={t('disclosure.title')} onClose={closeDisclosure}>
+      <Sheet
+        isOpen={isDisclosureOpen}
+        title={t(`disclosure.title.${platform}`)}
+        onClose={closeDisclosure}
+      >
         <View style={styles.disclosure}>
           <AppText>{t('disclosure.message')}</AppText>
           <GridExplanation />
-          <AppText variant="label">{t(`disclosure.instruction.${widget.platform}`)}</AppText>
+          <AppText variant="label">{t(`disclosure.instruction.${platform}`)}</AppText>
         </View>
         <Button label={t('disclosure.continue')} onPress={requestPermission} />
         <Button variant="secondary" label={t('disclosure.cancel')} onPress={closeDisclosure} />

@@ -3,22 +3,28 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@Components/Controls/Button';
 import { SegmentedControl } from '@Components/Controls/SegmentedControl';
+import { DiscardGuard } from '@Components/Forms/DiscardGuard';
 import { Screen } from '@Components/Layout/Screen';
 import { WIDGET_KINDS } from '@Constants/widgets';
+import { useServices } from '@Contexts/ServicesContext';
 import { usePlaces, useSelectedPlace } from '@Hooks/Places/usePlaces';
 import type { WidgetOptions } from '@Stores/widgetsStore';
 import { WidgetPreview } from '@Widgets/Components/WidgetPreview';
 import { WidgetSourceFooter } from '@Widgets/Components/WidgetSourceFooter';
-import { useBackgroundPermission } from '@Widgets/hooks/useBackgroundPermission';
+import { useIsPermissionGranted } from '@Widgets/hooks/useIsPermissionGranted';
+import { selectTravelPermission } from '@Widgets/travelPermission';
 
+import { useAddedPlace } from '../hooks/useAddedPlace';
 import { PermissionStatus } from './PermissionStatus';
 import { PlaceOptions } from './PlaceOptions';
 import { TravelToggle } from './TravelToggle';
 
 interface WidgetFormProps extends PropsWithChildren {
-  /** A null `placeId` follows the app's selected place, which is also the place added last. */
+  /** A null `placeId` follows the app's selected place. */
   initialOptions: WidgetOptions;
   submitLabel: string;
+  /** Closes the screen without a confirmation. */
+  isFinished?: boolean;
   onSubmit: (options: WidgetOptions) => Promise<void>;
   onAddPlace: (options: WidgetOptions) => void;
 }
@@ -27,26 +33,39 @@ interface WidgetFormProps extends PropsWithChildren {
 export function WidgetForm({
   initialOptions,
   submitLabel,
+  isFinished = false,
   onSubmit,
   onAddPlace,
   children,
 }: WidgetFormProps): ReactNode {
-  const { t } = useTranslation('widgets');
+  const { t } = useTranslation(['widgets', 'common']);
   const [kind, setKind] = useState(initialOptions.kind);
   const [isTravel, setIsTravel] = useState(initialOptions.mode === 'travel');
   const [chosenPlaceId, setChosenPlaceId] = useState(initialOptions.placeId);
   const [isSubmitting, setIsSubmitting] = useState(false);
-  const isLocationAllowed = useBackgroundPermission(isTravel);
+  const { getStatus } = selectTravelPermission(useServices());
+  const isLocationAllowed = useIsPermissionGranted(getStatus, isTravel);
   const selectedPlace = useSelectedPlace();
   const placeId = chosenPlaceId ?? selectedPlace?.id ?? null;
   const place = usePlaces().find(({ id }) => id === placeId);
   const options: WidgetOptions = isTravel
     ? { kind, mode: 'travel', placeId: null }
     : { kind, mode: 'fixed', placeId };
+  const hasChanges =
+    kind !== initialOptions.kind ||
+    options.mode !== initialOptions.mode ||
+    (!isTravel && chosenPlaceId !== initialOptions.placeId);
 
   function selectPlace(id: string): void {
     setChosenPlaceId(id);
     setIsTravel(false);
+  }
+
+  const watchForAddedPlace = useAddedPlace(selectPlace);
+
+  function addPlace(): void {
+    watchForAddedPlace();
+    onAddPlace(options);
   }
 
   function submitOptions(): void {
@@ -83,11 +102,21 @@ export function WidgetForm({
           placeId={options.placeId}
           hint={t(isTravel ? 'setup.placeAlternative' : 'setup.placeRequired')}
           onChange={selectPlace}
-          onAddPlace={() => onAddPlace(options)}
+          onAddPlace={addPlace}
         />
       )}
       {children}
       {place && <WidgetSourceFooter place={place} />}
+      <DiscardGuard
+        hasChanges={hasChanges}
+        isFinished={isFinished}
+        texts={{
+          title: t('common:discard.title'),
+          message: t('setup.discardMessage'),
+          confirmLabel: t('common:discard.confirm'),
+          cancelLabel: t('common:discard.cancel'),
+        }}
+      />
     </Screen>
   );
 }

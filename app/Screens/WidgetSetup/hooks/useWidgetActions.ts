@@ -13,9 +13,10 @@ import {
 } from '@Stores/widgetsStore';
 import { joinDetails } from '@Utils/text';
 import { showToast } from '@Utils/toast';
+import { pinWidget } from '@Widgets/pinWidget';
 import { syncWidgets } from '@Widgets/syncWidgets';
 
-/** Each action resolves to false, after a message, if it could not be carried out. */
+/** Each action resolves to false, after a message, if it fails. */
 interface WidgetActions {
   addWidget: (options: WidgetOptions) => Promise<boolean>;
   saveWidget: (config: WidgetConfig) => Promise<boolean>;
@@ -61,9 +62,10 @@ export function useWidgetActions(): WidgetActions {
 
   async function addWidget(options: WidgetOptions): Promise<boolean> {
     if (widget.platform === 'ios') return addIosWidget(options);
-    if (!(await updateWidgets((state) => ({ ...state, pendingOptions: options })))) return false;
-    if (!(await widget.requestPin(options.kind))) showToast(t('setup.pinUnsupported'));
-    return true;
+    const result = await pinWidget({ ...services, widget }, options);
+    if (result === 'unsupported') showToast(t('setup.pinUnsupported'));
+    if (result === 'saveFailed') showToast(t('common:states.saveFailed'));
+    return result !== 'saveFailed';
   }
 
   async function deleteWidget(config: WidgetConfig): Promise<boolean> {
