@@ -68,22 +68,30 @@ const ACCESSED_API_REASONS = {
 const COLLECTED_DATA_TYPES = ['CoarseLocation', 'SearchHistory', 'OtherUserContent', 'DeviceID'];
 
 const buildNumber = env.BUILD_NUMBER || '1';
+const npmScriptName = env.npm_lifecycle_event;
 
-/** Without these checks, the build succeeds and the app fails at start or on its first map. */
+/** Without its key, the build succeeds, and then a map throws on Android and is missing on iOS. */
+function validateMapsKey(platform: 'android' | 'ios'): void {
+  const name = `GOOGLE_MAPS_${platform.toUpperCase()}_API_KEY`;
+  if (!env[name]) {
+    throw new Error(`${name} must be set. Copy .env.example to .env.local and add the key.`);
+  }
+}
+
 function validateReleaseVariables(): void {
   const apiUrl = env.EXPO_PUBLIC_API_URL ?? '';
   if (!apiUrl.startsWith('https://')) {
     throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a release, got "${apiUrl}"`);
   }
-  for (const name of ['GOOGLE_MAPS_ANDROID_API_KEY', 'GOOGLE_MAPS_IOS_API_KEY']) {
-    if (!env[name]) throw new Error(`${name} must be set in a release`);
-  }
+  validateMapsKey('android');
+  validateMapsKey('ios');
 }
 
 if (!/^[1-9]\d*$/.test(buildNumber)) {
   throw new Error(`BUILD_NUMBER must be a positive integer, got "${buildNumber}"`);
 }
 if (env.NODE_ENV === 'production') validateReleaseVariables();
+if (npmScriptName === 'android' || npmScriptName === 'ios') validateMapsKey(npmScriptName);
 
 const config: ExpoConfig = {
   name: 'Echotop',
@@ -134,9 +142,8 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Echotop shows the weather where you are. Only a point rounded to about 7 miles leaves your phone.',
-        locationAlwaysAndWhenInUsePermission:
-          'Travel widgets read your location when they refresh. Only a point rounded to about 7 miles leaves your phone, and no route is kept.',
+          'Echotop and its travel widgets show the weather where you are. Only a point rounded to about 7 miles leaves your phone, and no route is kept.',
+        locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         locationFullAccuracyPermission: false,
         motionUsagePermission: false,

@@ -8,7 +8,6 @@ const EXPECTED_USAGE_DESCRIPTIONS = [
   'Camera',
   // expo-dev-client adds this key, and a build phase removes it from release builds.
   'LocalNetwork',
-  'LocationAlwaysAndWhenInUse',
   'LocationWhenInUse',
   'PhotoLibrary',
 ];

@@ -5,14 +5,15 @@ import { checkAndroidWidgets } from './checkAndroidWidgets';
 import { checkBundles } from './checkBundles';
 import { checkIosProject } from './checkIosProject';
 import { checkIosWidgets } from './checkIosWidgets';
-import { checkReleaseVariables } from './checkReleaseVariables';
 import { checkSwiftSyntax } from './checkSwiftSyntax';
+import { checkDevelopmentVariables, checkReleaseVariables } from './checkVariables';
 import { generateProjects } from './generateProjects';
 
 const OUTPUT_DIRECTORY = '.expo/check-native';
 const PROJECT_DIRECTORY = `${OUTPUT_DIRECTORY}/project`;
 
 async function main(): Promise<void> {
+  checkDevelopmentVariables();
   checkReleaseVariables();
   rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
   generateProjects(PROJECT_DIRECTORY);

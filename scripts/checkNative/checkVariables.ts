@@ -22,3 +22,16 @@ export function checkReleaseVariables(): void {
   }
   console.info('config: rejects missing and invalid release variables');
 }
+
+export function checkDevelopmentVariables(): void {
+  for (const platform of ['android', 'ios']) {
+    const name = `GOOGLE_MAPS_${platform.toUpperCase()}_API_KEY`;
+    const env = { ...process.env, npm_lifecycle_event: platform, [name]: '' };
+    assert.throws(
+      () => execSync('tsx app.config.ts', { env, stdio: 'pipe' }),
+      new RegExp(`Error: ${name} must`),
+      `app.config.ts does not reject an empty ${name} in "npm run ${platform}"`,
+    );
+  }
+  console.info('config: rejects a development build without its Maps key');
+}
