@@ -1,31 +1,34 @@
-/** Runs index.tsx with the real widget library and adapter. Only the native modules are faked. */
+/** Runs index.tsx with the real adapters and libraries. Only the native modules are faked. */
 
 import { AppRegistry, NativeModules, Platform } from 'react-native';
 
-import { buildWidgetInfo, createAndroidDevice, TRAVEL_WIDGET } from '@Dev/testing/widgetDevice';
+import { MINUTE_MS } from '@Constants/durations';
+import { buildForecast } from '@Dev/testing/forecastFixtures';
+import { nativeLocation } from '@Dev/testing/nativeExpoModules';
+import { mmkvFiles } from '@Dev/testing/nativeMmkv';
+import { buildWidgetInfo, TRAVEL_WIDGET } from '@Dev/testing/widgetDevice';
+import { createNativeStorage } from '@Services/Native/nativeStorage';
+import { getStore } from '@Stores/Core/store';
+import { widgetsStore } from '@Stores/widgetsStore';
 
-const mockDevice = createAndroidDevice({ ...TRAVEL_WIDGET, kind: 'daily' });
 const mockLoadModule = jest.fn();
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
-jest.mock('@Services/Native/nativeHttp', () => ({ createNativeHttp: () => mockDevice.http }));
-jest.mock('@Services/Native/nativeLocation', () => ({
-  createNativeLocation: () => mockDevice.location,
-}));
-jest.mock('@Services/Native/nativeStorage', () => ({
-  createNativeStorage: () => mockDevice.storage,
-}));
-jest.mock('@Services/Native/nativeSystem', () => ({ createNativeSystem: () => mockDevice.system }));
+jest.mock('expo', () => jest.requireActual('@Dev/testing/nativeExpoModules').createExpoMock());
+jest.mock('react-native-nitro-modules', () => jest.requireActual('@Dev/testing/nativeMmkv'));
 jest.mock('@Services/Native/createNativeServices', () => mockLoadModule('createNativeServices'));
 jest.mock('@Routes/Routes', () => mockLoadModule('Routes'));
 jest.mock('@Components/Layout/Screen', () => mockLoadModule('Screen'));
 
 const widgetInfo = buildWidgetInfo(1, 'daily');
 const drawWidgetById = jest.fn();
+const fetchResponse = jest.fn(async () => new Response(JSON.stringify(buildForecast())));
 let runHeadlessTask;
+let updateCount = 0;
 
 beforeAll(() => {
   jest.replaceProperty(Platform, 'OS', 'android');
+  process.env.EXPO_PUBLIC_API_URL = 'https://api.test';
+  globalThis.fetch = fetchResponse;
   NativeModules.AndroidWidget = {
     drawWidgetById,
     getWidgetInfo: async (name) => (name === widgetInfo.widgetName ? [widgetInfo] : []),
@@ -35,12 +38,27 @@ beforeAll(() => {
   runHeadlessTask = registerHeadlessTask.mock.calls[0][1]();
 });
 
+beforeEach(() => {
+  fetchResponse.mockClear();
+  nativeLocation.getBackgroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
+  mmkvFiles.forEach((items) => items.clear());
+  const configs = [{ ...TRAVEL_WIDGET, kind: 'daily', widgetId: 1 }];
+  getStore(createNativeStorage(), widgetsStore).setState({ configs });
+});
+
+/** The tests share one task handler, which coalesces the updates of one minute. */
+async function runScheduledUpdate() {
+  jest.advanceTimersByTime(updateCount * MINUTE_MS);
+  updateCount += 1;
+  await runHeadlessTask({ ...widgetInfo, widgetAction: 'WIDGET_UPDATE' });
+}
+
 function listTexts({ props, children = [] }) {
   return props.text ? [props.text] : children.flatMap(listTexts);
 }
 
 it('passes a labelled, clickable view tree to the native module', async () => {
-  await runHeadlessTask({ ...widgetInfo, widgetAction: 'WIDGET_UPDATE' });
+  await runScheduledUpdate();
 
   const [{ light: tree }, widgetName, widgetId] = drawWidgetById.mock.lastCall;
   expect([widgetName, widgetId]).toEqual(['DailyForecast', 1]);
@@ -52,8 +70,24 @@ it('passes a labelled, clickable view tree to the native module', async () => {
   expect(listTexts(tree)).toEqual(expect.arrayContaining(['Today', 'Sat', 'Updated 1:41\u00a0PM']));
 });
 
+it('requests the grid point of the position', async () => {
+  await runScheduledUpdate();
+
+  const urls = fetchResponse.mock.calls.map(([{ url }]) => new URL(url));
+  expect(urls.map(({ searchParams }) => searchParams.get('grid'))).toEqual(['40.7,-74.0']);
+});
+
+it('draws Location off with only foreground access', async () => {
+  nativeLocation.getBackgroundPermissionsAsync.mockResolvedValue({ status: 'denied' });
+
+  await runScheduledUpdate();
+
+  const [{ light: tree }] = drawWidgetById.mock.lastCall;
+  expect(tree.props.accessibilityLabel).toContain('Location off');
+});
+
 it('loads no route, screen or unused service', async () => {
-  await runHeadlessTask({ ...widgetInfo, widgetAction: 'WIDGET_UPDATE' });
+  await runScheduledUpdate();
 
   expect(mockLoadModule).not.toHaveBeenCalled();
 });
