@@ -237,10 +237,8 @@ it('keeps the changes that the Android task makes while the form is open', async
   const device = await openWidgets(createAndroidDevice(FIXED_WIDGET, TRAVEL_WIDGET));
   await pressControl(/Hourly · Kansas City/);
   device.widget.installedWidgets[1] = { ...WIDGET_SIZE, widgetId: 3, kind: 'daily' };
-  seedStore(device, widgetsStore, {
-    pendingOptions: { ...TRAVEL_WIDGET, kind: 'daily' },
-    pendingExpiryMs: null,
-  });
+  const pendingOptions = { ...TRAVEL_WIDGET, kind: 'daily' };
+  await act(() => seedStore(device, widgetsStore, { pendingOptions, pendingExpiryMs: null }));
   await act(() => device.runTask('WIDGET_ADDED', 3));
 
   await pressControl(/Harbor/, 'radio');

@@ -53,10 +53,10 @@ export function AnswerReport({ question, answer }: Omit<AiReport, 'reason'>): Re
           onChange={setReason}
         />
         <Card title={t('report.question')}>
-          <AppText>{report.question}</AppText>
+          <AppText variant="caption">{report.question}</AppText>
         </Card>
         <Card title={t('report.answer')}>
-          <AppText>{report.answer}</AppText>
+          <AppText variant="caption">{report.answer}</AppText>
         </Card>
         {(status === 'failed' || status === 'limitReached') && (
           <Notice icon="cloud-offline-outline" message={t(`report.${status}`)} />
