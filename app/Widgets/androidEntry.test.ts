@@ -5,7 +5,7 @@ import { AppRegistry, NativeModules, Platform } from 'react-native';
 import { MINUTE_MS } from '@Constants/durations';
 import { buildForecast } from '@Dev/testing/forecastFixtures';
 import { nativeLocation } from '@Dev/testing/nativeExpoModules';
-import { mmkvFiles } from '@Dev/testing/nativeMmkv';
+import { resetMmkv } from '@Dev/testing/nativeMmkv';
 import { buildWidgetInfo, TRAVEL_WIDGET } from '@Dev/testing/widgetDevice';
 import { createNativeStorage } from '@Services/Native/nativeStorage';
 import { getStore } from '@Stores/Core/store';
@@ -29,6 +29,7 @@ beforeAll(() => {
   jest.replaceProperty(Platform, 'OS', 'android');
   process.env.EXPO_PUBLIC_API_URL = 'https://api.test';
   globalThis.fetch = fetchResponse;
+  resetMmkv();
   NativeModules.AndroidWidget = {
     drawWidgetById,
     getWidgetInfo: async (name) => (name === widgetInfo.widgetName ? [widgetInfo] : []),
@@ -41,7 +42,7 @@ beforeAll(() => {
 beforeEach(() => {
   fetchResponse.mockClear();
   nativeLocation.getBackgroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
-  mmkvFiles.forEach((items) => items.clear());
+  resetMmkv();
   const configs = [{ ...TRAVEL_WIDGET, kind: 'daily', widgetId: 1 }];
   getStore(createNativeStorage(), widgetsStore).setState({ configs });
 });

@@ -5,7 +5,7 @@ import { File } from 'expo-file-system';
 import { APP_GROUP_FILES, APP_GROUP_ID } from '@Constants/widgets';
 import { buildForecast } from '@Dev/testing/forecastFixtures';
 import { nativeLocation } from '@Dev/testing/nativeExpoModules';
-import { mmkvFiles } from '@Dev/testing/nativeMmkv';
+import { resetMmkv } from '@Dev/testing/nativeMmkv';
 import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import { seedStore } from '@Dev/testing/seededServices';
 import { FIXED_WIDGET, TRAVEL_WIDGET } from '@Dev/testing/widgetDevice';
@@ -54,7 +54,7 @@ beforeAll(() => {
   appleSharedContainers[APP_GROUP_ID] = CONTAINER_URI;
 });
 
-beforeEach(() => mmkvFiles.clear());
+beforeEach(resetMmkv);
 
 it('writes the snapshot to the App Group', async () => {
   await createSyncedServices(FIXED_WIDGET);

@@ -7,8 +7,12 @@ const DEFAULT_DIRECTORY = '/mock/document/mmkv';
 /** The items of each MMKV file, by path. They outlive the instances, as files outlive a process. */
 export const mmkvFiles = new Map<string, Map<string, string>>();
 
-// While this variable is set, react-native-mmkv skips its native module and persists nothing.
-delete process.env.JEST_WORKER_ID;
+/** Call before a storage is created. Empties every file. */
+export function resetMmkv(): void {
+  // While this variable is set, react-native-mmkv skips its native module and persists nothing.
+  delete process.env.JEST_WORKER_ID;
+  mmkvFiles.forEach((items) => items.clear());
+}
 
 function createMMKV({ id, path = DEFAULT_DIRECTORY }: Configuration): Partial<MMKV> {
   const filePath = `${path.replace(/\/$/, '')}/${id}`;

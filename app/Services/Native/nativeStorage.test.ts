@@ -1,7 +1,7 @@
 import { createResponseStorage } from '@Api/Client/responseStorage';
 import { createForecastQuery } from '@Api/Forecast/forecastQuery';
 import { buildForecast } from '@Dev/testing/forecastFixtures';
-import { mmkvFiles } from '@Dev/testing/nativeMmkv';
+import { mmkvFiles, resetMmkv } from '@Dev/testing/nativeMmkv';
 import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import { clearStorage, getStore } from '@Stores/Core/store';
 import { placesStore } from '@Stores/placesStore';
@@ -20,7 +20,7 @@ function createPopulatedStorage() {
   return storage;
 }
 
-beforeEach(() => mmkvFiles.clear());
+beforeEach(resetMmkv);
 
 it('restores the stores after a restart', () => {
   createPopulatedStorage();
