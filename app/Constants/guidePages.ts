@@ -10,6 +10,7 @@ export const GUIDE_PAGES = [
   { id: 'categories', icon: 'eye', hue: 'magenta' },
   { id: 'clouds', icon: 'cloud', hue: 'gray' },
   { id: 'radar', icon: 'radio', hue: 'teal' },
+  { id: 'localRadar', icon: 'locate', hue: 'red' },
   { id: 'satellite', icon: 'planet', hue: 'pink' },
   { id: 'alerts', icon: 'warning', hue: 'orange' },
   { id: 'formulas', icon: 'calculator', hue: 'yellow' },
