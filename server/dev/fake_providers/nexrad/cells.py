@@ -7,7 +7,11 @@ from typing import NamedTuple
 
 import numpy as np
 
-from dev.fake_providers.imagery.storm import HAIL_CORE_LON_LATS, VELOCITY_DEG_PER_HOUR
+from dev.fake_providers.imagery.storm import (
+    HAIL_CORE_LON_LATS,
+    VELOCITY_DEG_PER_HOUR,
+    compute_storm_offset,
+)
 from dev.fake_providers.nexrad.encoding import (
     FileHeader,
     encode_features,
@@ -45,8 +49,9 @@ CELLS = [
 def compute_offset_km(
     site: RadarSite, lon_lat: tuple[float, float], hours: float, lead_hours: float = 0
 ) -> tuple[float, float]:
-    """Return the distance east and north of `site`. As in `Scene`, the storm stops at hour 0."""
-    lon, lat = np.add(lon_lat, np.multiply(VELOCITY_DEG_PER_HOUR, min(hours, 0) + lead_hours))
+    """Return the distance east and north of `site`."""
+    lead_offset = np.multiply(VELOCITY_DEG_PER_HOUR, lead_hours)
+    lon, lat = np.add(lon_lat, compute_storm_offset(hours) + lead_offset)
     azimuth_deg, _, distance_m = storm_files.WGS84.inv(site.lon, site.lat, lon, lat)
     azimuth = np.radians(azimuth_deg)
     return distance_m / 1000 * np.sin(azimuth), distance_m / 1000 * np.cos(azimuth)
