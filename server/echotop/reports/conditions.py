@@ -109,6 +109,7 @@ def _find_visibility(groups: list[Group]) -> ReportVisibility | None:
     """A directional visibility applies only when there is no prevailing visibility."""
     if prevailing := filter_values(groups, ReportVisibility):
         # Beside a visibility in miles, four digits are more likely a time than meters.
-        return next((item for item in prevailing if item.unit == "sm"), prevailing[0])
+        in_miles = [item for item in prevailing if item.unit == "sm"]
+        return min(in_miles, key=lambda item: item.distance_sm, default=prevailing[0])
     directional = find_value(groups, DirectionalVisibility)
     return directional.visibility if directional else None

@@ -13,7 +13,10 @@ LABEL_WORDS = {"CIG", "COND", "CONDS", "VIS", "VSBY", "WIND", "WINDS", "WND", "W
 CODED_KINDS = {"altimeter", "precipitation", "pressure", "station_status", "temperature"}
 
 _FRAGMENT_WORDS = AMBIGUOUS_WORDS | LABEL_WORDS
-_NEGATION = re.compile(r"\b(?:NO|NOT|NOR|NONE|NEITHER|NEVER|NEG|NEGATIVE|NIL|WITHOUT|W/O)\b|N'T\b")
+_NEGATION = re.compile(
+    r"\b(?:NO|NOT|NOR|NONE|NEITHER|NEVER|NEG|NEGATIVE|NIL|WITHOUT|W/O|ZERO|FREE|ABSENT"
+    r"|(?:CLEAR|CLR|LACK) OF)\b|N'T\b"
+)
 
 
 def merge_undecoded_groups(groups: list[Group]) -> list[Group]:
@@ -61,5 +64,11 @@ def _has_partial_negation(sentence: list[Group]) -> bool:
         group.text.endswith(",")
         or any(item.kind == "unknown" for item in sentence[index : index + 2])
         for index, group in enumerate(sentence)
-        if _NEGATION.search(group.text)
+        if _NEGATION.search(_get_phrase(sentence, index))
     )
+
+
+def _get_phrase(sentence: list[Group], index: int) -> str:
+    """Return the text of the group at `index`, with the previous group if that text is `OF`."""
+    text = sentence[index].text
+    return f"{sentence[index - 1].text} OF" if index and text == "OF" else text

@@ -23,7 +23,7 @@ MODIFIERS = {
 _HEADER_PATTERN = re.compile(
     r"(?P<prefix>(?:(?:METAR|SPECI|TAF|COR|AMD|RTD)(?: |$)){0,4})"
     r"(?P<station>(?!AUTO)[A-Z][A-Z0-9]{3}(?= [\d/]| (?:VRB|AUTO|COR|AMD|NIL|CNL|TAF|METAR|SPECI))"
-    r"|[A-Z0-9]{3,4}(?= \d{6}Z))?"
+    r"|[A-Z0-9]{3,4}(?= \d{6}Z| \d{4}/\d{4}))?"
 )
 
 

@@ -17,11 +17,14 @@ _KINDS_BEFORE_SKY: set[GroupKind] = {
 }
 _KINDS_AFTER_SKY: set[GroupKind] = {"temperature", "altimeter", "icing", "turbulence", "remark"}
 _KINDS_AFTER_VISIBILITY: set[GroupKind] = {"weather", "cloud", *_KINDS_AFTER_SKY}
+_HEIGHT = re.compile(r"(?<=[A-Z])\d{3}(?!\d)")
 
 
 def has_undecoded_ceiling(groups: list[Group]) -> bool:
-    """Layers ascend, so only the groups before the first decoded ceiling matter."""
+    """Layers ascend, so a group after the first decoded ceiling matters only if it is lower."""
     end_index = next((index for index, group in enumerate(groups) if _is_ceiling(group)), None)
+    if end_index is not None and _has_lower_undecoded_layer(groups, groups[end_index]):
+        return True
     groups = groups[:end_index]
     if any(group.kind == "unknown" and infer_kind(group) == "cloud" for group in groups):
         return True
@@ -46,6 +49,13 @@ def has_undecoded_visibility(groups: list[Group]) -> bool:
 
 def _is_ceiling(group: Group) -> bool:
     return type(group.value) is CloudLayer and group.value.cover in CEILING_COVERS
+
+
+def _has_lower_undecoded_layer(groups: list[Group], ceiling: Group) -> bool:
+    layers = [group for group in groups if group.kind == "unknown" and infer_kind(group) == "cloud"]
+    heights = [int(height) for layer in layers for height in _HEIGHT.findall(layer.text)]
+    ceiling_height = _HEIGHT.search(ceiling.text)
+    return bool(heights and ceiling_height and min(heights) < int(ceiling_height[0]))
 
 
 def _list_undecoded_kinds(

@@ -128,7 +128,16 @@ def test_slash_separates_cloud_layers(sky, expected_bases_ft):
 
 @pytest.mark.parametrize(
     "remark",
-    ["NO TURB OR LLWS", "NO TURB, LLWS", "NO SIG TURB", "LLWS NOT OBSERVED", "WITHOUT LLWS"],
+    [
+        "NO TURB OR LLWS",
+        "NO TURB, LLWS",
+        "NO SIG TURB",
+        "LLWS NOT OBSERVED",
+        "WITHOUT LLWS",
+        "FREE OF TURB",
+        "ZERO TURB",
+        "CLEAR OF RAIN",
+    ],
 )
 def test_partly_decoded_negation_is_undecoded(remark):
     assert list_undecoded_texts(decode_text(f"MCI UA /OV MCI/RM {remark}")) == [f"/RM {remark}"]

@@ -6,6 +6,7 @@ from tests.support.reports import decode_pasted, decode_text
 METAR = "KMCI 141753Z 18005KT 1 1/2SM -RA OVC007"
 TAF = "TAF KMCI 141720Z 1418/1524 18010KT P6SM SKC FM150300 09005KT 1SM BR OVC004"
 PIREP = "MCI UA /OV MCI090015/TM 1712/FL070/TP C172"
+OBSERVATION_BODY = "31011KT 1/4SM FG VV001 03/03 A3001"
 
 
 @pytest.mark.parametrize("report", [METAR, f"{METAR} 12/11 A2992 RMK T01220111", TAF, PIREP])
@@ -73,6 +74,50 @@ def test_time_without_a_station_starts_a_report():
     reports = decode_pasted(f"{METAR} 141653Z 18005KT 1/4SM FG VV001").reports
 
     assert [report.category for report in reports] == ["IFR", "LIFR"]
+
+
+@pytest.mark.parametrize("report", [METAR, f"{METAR} 12/11 A2992 RMK AO2", TAF, PIREP])
+@pytest.mark.parametrize("station_prefix", ["", "KSTJ ", "METAR KSTJ "])
+def test_observation_without_a_time_is_a_second_report(report, station_prefix):
+    observation = station_prefix + OBSERVATION_BODY
+
+    reports = decode_pasted(f"{report}\n{observation}").reports
+
+    assert reports == [decode_text(report), decode_text(observation)]
+
+
+def test_atis_before_a_report_is_listed():
+    reports = decode_pasted(f"STJ ATIS INFO R 1753Z. {OBSERVATION_BODY}\n{TAF}").reports
+
+    assert [report.raw for report in reports] == [OBSERVATION_BODY, TAF]
+
+
+def test_trend_without_an_indicator_is_not_a_second_report():
+    raw = "ETNL 141720Z 24008KT 9999 FEW030 18/09 Q1015 BLU 27015KT 4000 RA BKN008"
+
+    assert [report.raw for report in decode_pasted(raw).reports] == [raw]
+
+
+@pytest.mark.parametrize("station_prefix", ["STJ", "TAF STJ"])
+def test_taf_with_a_short_station_id_and_no_issue_time_is_a_second_report(station_prefix):
+    second = f"{station_prefix} 1418/1518 VRB03KT 1/4SM FG VV001"
+
+    assert [report.raw for report in decode_pasted(f"{TAF}\n{second}").reports] == [TAF, second]
+
+
+def test_from_in_full_starts_a_taf_period():
+    report = decode_pasted(TAF.replace(" FM", "\nFrom "))
+
+    assert [period.category for period in report.periods] == ["VFR", "LIFR"]
+
+
+def test_lower_of_two_visibilities_decides_the_category():
+    assert decode_pasted("KMCI 141753Z 18005KT 10SM 1/2SM FG OVC040").category == "LIFR"
+
+
+@pytest.mark.parametrize(("layer", "expected_category"), [("BRK008", "Unknown"), ("BRK080", "VFR")])
+def test_undecoded_layer_after_the_ceiling_matters_only_if_lower(layer, expected_category):
+    assert decode_pasted(f"KMCI 141753Z 18005KT 10SM BKN040 {layer}").category == expected_category
 
 
 def test_wrapped_negation_stays_in_a_remark():

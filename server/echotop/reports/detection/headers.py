@@ -43,8 +43,8 @@ HEADER_PATTERNS: dict[ReportType, re.Pattern[str]] = {
         rf"(?:{_TAF_TYPE}|{_MODIFIERS}){_STATION}{_SEPARATOR}(?:TAF\s)?{_MODIFIERS}"
         rf"(?:\d{{4,7}}Z?{_SEPARATOR}{_MODIFIERS}{_VALIDITY}|\d{{6}}Z\s\d{{6}}\b)",
         # TAF KNIP 1415/1515
-        rf"{_TAF_TYPE}{_ICAO_ID}\s(?:{_VALIDITY}|\d{{4,6}}\s{_WIND}|(?:\d{{6}}Z\s)?NIL\b)",
-        rf"{_ICAO_ID}\s(?:TAF\s)?{_MODIFIERS}{_VALIDITY}\s{_WIND}",
+        rf"{_TAF_TYPE}{_STATION}\s(?:{_VALIDITY}|\d{{4,6}}\s{_WIND}|(?:\d{{6}}Z\s)?NIL\b)",
+        rf"(?:{_ICAO_ID}|^{_STATION})\s(?:TAF\s)?{_MODIFIERS}{_VALIDITY}\s{_WIND}",
         # Without a validity, a TAF on the previous line can be a heading above a METAR.
         rf"TAF {_MODIFIERS}{_STATION}\s\d{{6}}Z",
     ),
@@ -75,10 +75,31 @@ _HEADERLESS_START = _compile_header(
     r"(?<!FM\d{6}\s)(?<!\d/\d{4}\s)(?<!TEMPO\s)(?<!BECMG\s)"
     rf"(?:^(?:{_METAR_TYPE})?(?:{_ICAO_ID} )?)?(?:AUTO\s)?{_WIND_AND_VISIBILITY}"
 )
+_WIND_GROUP = re.compile(_WIND)
+# The rest of an observation after its visibility. No forecast has these last two groups.
+_OBSERVATION_END = re.compile(
+    rf"{_SEPARATOR}(?:(?!{_WIND})\S+\s){{0,12}}M?\d\d/M?\d\d{_SEPARATOR}[AQ]\d{{4}}"
+)
 
 
 def find_headers(text: str) -> list[Header]:
-    """Return the headers in normalized `text`, in order. Of overlapping ones, the first wins."""
+    """Return the start of each report in normalized `text`, in order."""
+    headers = _find_coded_headers(text)
+    if not headers:
+        return [Header(*match.span(), "METAR") for match in _HEADERLESS_START.finditer(text)]
+    observations = _find_headerless_observations(text, 0, headers[0].start)
+    end_offsets = [*(header.start for header in headers[1:]), len(text)]
+    for header, end in zip(headers, end_offsets, strict=True):
+        start = header.end
+        # The first wind after a METAR header belongs to that report.
+        if header.report_type == "METAR" and (wind := _WIND_GROUP.search(text, header.start, end)):
+            start = max(start, wind.end())
+        observations += _find_headerless_observations(text, start, end)
+    return sorted(headers + observations)
+
+
+def _find_coded_headers(text: str) -> list[Header]:
+    """Of overlapping headers, the first wins."""
     candidates = [
         Header(match.start(), match.end(), report_type)
         for report_type, pattern in HEADER_PATTERNS.items()
@@ -88,6 +109,13 @@ def find_headers(text: str) -> list[Header]:
     for header in sorted(candidates, key=lambda header: header.start):
         if not headers or header.start >= headers[-1].end:
             headers.append(header)
-    return headers or [
-        Header(match.start(), match.end(), "METAR") for match in _HEADERLESS_START.finditer(text)
+    return headers
+
+
+def _find_headerless_observations(text: str, start: int, end: int) -> list[Header]:
+    """Beside another report, a wind and a visibility alone can be a trend or a comment."""
+    return [
+        Header(*match.span(), "METAR")
+        for match in _HEADERLESS_START.finditer(text, start, end)
+        if _OBSERVATION_END.match(text, match.end(), end)
     ]

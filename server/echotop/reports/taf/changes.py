@@ -98,6 +98,7 @@ CHANGE_RULES = [
     Rule("validity", r"(\d\d)(\d\d)Z? ?/ ?(\d\d)(\d\d)", _decode_validity),
     SIX_DIGIT_VALIDITY_RULE,
     Rule("change", r"FM(?: ?(\d\d))?(\d{4})Z?", _decode_from),
+    Rule("change", r"FROM (\d\d)(\d{4})Z?(?= \w+KT)", _decode_from),
     Rule("change", f"BECMG ?{_RANGE}", _decode_becoming),
     Rule("change", rf"(?:PROB ?(\d\d) ?)?(TEMPO|INTER) ?{_RANGE}", _decode_temporary),
     Rule("change", rf"PROB ?(\d\d) {_RANGE}", _decode_probability),
