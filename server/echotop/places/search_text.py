@@ -6,7 +6,12 @@ from echotop.core.errors import InvalidInputError
 from echotop.providers.open_meteo.geocoding_payloads import GeocodingResult
 
 MIN_QUERY_LENGTH = 2
-TRAILING_ZIP_PATTERN = re.compile(r"(?:^|,? )(\d{5})(?:[- ]\d{4})?(?:,? [a-z. ]+)?$", re.ASCII)
+ZIP_PATTERN = re.compile(
+    r"(?:^|,? )(?P<code>\d{5})(?:[- ]\d{4})?(?:,? (?P<suffix>[^\d,]+))?$", re.ASCII
+)
+# "M5V 2T6", "2000", or an incomplete ZIP code.
+TRAILING_POSTAL_CODE_PATTERN = re.compile(r"(?:,? [a-z]{0,2}\d[a-z\d-]*){1,2}$")
+TRAILING_US_PATTERN = re.compile(r",? (?:u\.?s(?:\.?a)?|united states(?: of america)?)$")
 # "Santa Fe New Mexico" has a two-word qualifier.
 MAX_QUALIFIER_WORD_COUNT = 2
 # Two letters are a code, which the geocoder has already tried.
@@ -34,28 +39,53 @@ def normalize_query(query: str) -> str:
 
 def list_search_attempts(normalized_query: str) -> list[SearchAttempt]:
     """Return the searches to try in order, until one has results."""
-    zip_match = TRAILING_ZIP_PATTERN.search(normalized_query)
-    if zip_match is None:
-        return _list_name_attempts(normalized_query)
-    text = normalized_query[: zip_match.start()]
-    zip_attempts = [SearchAttempt(zip_match[1], "US"), SearchAttempt(zip_match[1])]
-    return (_list_name_attempts(text) if text else []) + zip_attempts
+    text = normalized_query.rstrip(".")
+    if us_match := TRAILING_US_PATTERN.search(text):
+        attempts = _list_address_attempts(text[: us_match.start()])
+        return list(dict.fromkeys(attempt._replace(country_code="US") for attempt in attempts))
+    return _list_address_attempts(text)
 
 
 def filter_by_region(results: list[GeocodingResult], abbreviation: str) -> list[GeocodingResult]:
-    """Match `abbreviation` as a prefix ("tex"), or else as a contraction ("fla")."""
-    patterns = [abbreviation]
-    if len(abbreviation) in CONTRACTION_LENGTHS:
-        patterns.append(".*".join(abbreviation))
-    for pattern in patterns:
-        if matches := [result for result in results if _matches_region(result, pattern)]:
+    """Match `abbreviation` as a prefix ("tex"), as initials ("uk") or as a contraction ("fla")."""
+    for is_match in (_is_prefix, _is_initialism, _is_contraction):
+        matches = [
+            result
+            for result in results
+            if any(is_match(abbreviation, name or "") for name in (result.admin1, result.country))
+        ]
+        if matches:
             return matches
     return []
 
 
-def _matches_region(result: GeocodingResult, pattern: str) -> bool:
-    names = (result.admin1 or "", result.country or "")
-    return any(re.match(pattern, _remove_separators(name)) for name in names)
+def _is_prefix(abbreviation: str, name: str) -> bool:
+    return _remove_separators(name).startswith(abbreviation)
+
+
+def _is_initialism(abbreviation: str, name: str) -> bool:
+    return abbreviation == _remove_separators("".join(filter(str.isupper, name)))
+
+
+def _is_contraction(abbreviation: str, name: str) -> bool:
+    return len(abbreviation) in CONTRACTION_LENGTHS and bool(
+        re.match(".*".join(abbreviation), _remove_separators(name))
+    )
+
+
+def _list_address_attempts(text: str) -> list[SearchAttempt]:
+    zip_match = ZIP_PATTERN.search(text)
+    if zip_match is None:
+        return _list_name_attempts(TRAILING_POSTAL_CODE_PATTERN.sub("", text))
+    prefix, code, suffix = text[: zip_match.start()], zip_match["code"], zip_match["suffix"]
+    zip_attempts = [SearchAttempt(code, "US"), SearchAttempt(code)]
+    if prefix:
+        return _list_name_attempts(prefix) + zip_attempts
+    if suffix:
+        # The region of the code in "75001 France", or its town in "75001 Paris".
+        region_attempt = SearchAttempt(code, None, _remove_separators(suffix))
+        return [region_attempt, *_list_name_attempts(suffix), *zip_attempts]
+    return zip_attempts
 
 
 def _list_name_attempts(text: str) -> list[SearchAttempt]:

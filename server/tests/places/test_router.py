@@ -22,6 +22,12 @@ async def search_places(client, query):
         "Austin Tex.",
         "Austin, TX.",
         "Austin, T.X.",
+        "Austin, TX 78701.",
+        "Austin, TX 787",
+        "Austin TX, USA",
+        "Austin, TX U.S.A.",
+        "78701 USA",
+        "78701 TX",
     ],
 )
 async def test_search_finds_austin_texas(client, query):
@@ -41,6 +47,15 @@ async def test_search_accepts_two_word_qualifier(client):
 
 async def test_search_accepts_contracted_qualifier(client):
     assert (await search_places(client, "Miami, Fla."))[0]["region"] == "Florida"
+
+
+@pytest.mark.parametrize("query", ["London, UK", "London U.K.", "London, England SW1A 1AA"])
+async def test_search_finds_london_england(client, query):
+    assert (await search_places(client, query))[0]["country"] == "United Kingdom"
+
+
+async def test_town_after_a_postal_code_has_priority_over_the_same_us_zip_code(client):
+    assert (await search_places(client, "78701 São Paulo"))[0]["name"] == "São Paulo"
 
 
 async def test_qualifier_of_another_region_matches_nothing(client):
