@@ -15,9 +15,9 @@ it.each([
 });
 
 it.each([
-  ['ICY BRIDGES TONIGHT', 'ICY BRIDGES TONIGHT'],
-  ['FLOOD WARNING FOR A DAM FAILURE REMAINS IN EFFECT UNTIL 5 PM', 'FOR A DAM FAILURE'],
-  ['FLOOD WARNING NOW IN EFFECT UNTIL 5 PM FOR A DAM FAILURE', 'FOR A DAM FAILURE'],
+  ['ICY BRIDGES TONIGHT', 'Icy Bridges Tonight'],
+  ['FLOOD WARNING FOR A DAM FAILURE REMAINS IN EFFECT UNTIL 5 PM', 'For a Dam Failure'],
+  ['FLOOD WARNING NOW IN EFFECT UNTIL 5 PM FOR A DAM FAILURE', 'For a Dam Failure'],
   ['FLOOD WARNING REMAINS IN EFFECT UNTIL 5 PM', undefined],
   [null, undefined],
 ])('formats the subject %j as %j', (subject, expectedText) => {

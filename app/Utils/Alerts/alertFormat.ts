@@ -4,6 +4,7 @@ import { formatDayAndTime, type TimeFormat } from '@Utils/timeFormat';
 
 import { hasEndTime, normalizeSeverity } from './alertSelection';
 import { isAlertUrgent, isEmergency, sortAlertsByThreat } from './alertThreat';
+import { formatHeadlineCase } from './headlineCase';
 
 /** "FOR AN ICE JAM" in "FLOOD WATCH FOR AN ICE JAM NOW IN EFFECT THROUGH THURSDAY". */
 const FOR_CLAUSE_PATTERN = /\bFOR .+?(?= (?:(?:REMAINS |NOW |IS )?IN EFFECT|WILL EXPIRE)|$)/i;
@@ -33,7 +34,8 @@ export function formatAlertSubject(alert: AlertSummary): string | undefined {
   const isTitleRepeated = [alert.event, formatAlertTitle(alert)].some((title) =>
     subject.toUpperCase().includes(title.toUpperCase()),
   );
-  return isTitleRepeated ? FOR_CLAUSE_PATTERN.exec(subject)?.[0] : subject;
+  const text = isTitleRepeated ? FOR_CLAUSE_PATTERN.exec(subject)?.[0] : subject;
+  return text && formatHeadlineCase(text);
 }
 
 /** "until 3:45 PM", or "5:00 PM to Sat 6:00 AM" before the onset. */
