@@ -6,6 +6,7 @@ import { TextLink } from '@Components/Controls/TextLink';
 import { ListSection } from '@Components/Lists/ListSection';
 import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH } from '@Constants/limits';
 import { useDebouncedValue } from '@Hooks/useDebouncedValue';
+import { formatFailure } from '@Utils/requestFailure';
 
 import { Notice } from '../Notice';
 import { Skeleton } from '../States/Skeleton';
@@ -19,7 +20,8 @@ interface StationMatchesProps extends StationSelectionProps {
 
 function MatchList({ text, isOptional, ...selectionProps }: StationMatchesProps): ReactNode {
   const { t } = useTranslation(['aviation', 'common']);
-  const { data, isOffline, refetch } = useStationSearchQuery(text);
+  const query = useStationSearchQuery(text);
+  const { data, isOffline, refetch } = query;
 
   if (data && data.stations.length > 0) {
     return (
@@ -38,8 +40,9 @@ function MatchList({ text, isOptional, ...selectionProps }: StationMatchesProps)
   if (isOptional) return null;
   if (data) return <Notice icon="search" hue="gray" message={t('search.noMatches', { text })} />;
   if (!isOffline) return <Skeleton heights={[58]} />;
+  const cause = formatFailure(query, t('search.offline'));
   return (
-    <Notice icon="cloud-offline-outline" message={t('search.failed')}>
+    <Notice icon="cloud-offline-outline" message={t('search.failed', { cause })}>
       <TextLink label={t('common:actions.retry')} onPress={refetch} />
     </Notice>
   );

@@ -70,3 +70,9 @@ it('does not present a failure as an absence of reports', async () => {
 
   expect(await screen.findByText('No data yet – connect to load')).toBeOnTheScreen();
 });
+
+it('names the cause of a failure in the link', async () => {
+  await openWithReports(() => new Response(null, { status: 429 }));
+
+  expect(await screen.findByText(/^Too many requests/)).toBeOnTheScreen();
+});

@@ -195,3 +195,23 @@ it('keeps typed values when the station cannot be loaded', async () => {
   expect(screen.getByText(/KMCI report couldn’t be loaded/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Wind speed')).toHaveDisplayValue('9');
 });
+
+it('names the cause of a failed fill', async () => {
+  const { http } = await openCalculators();
+  http.stubRoute('/aviation', () => new Response(null, { status: 429 }));
+
+  await fillFromStation();
+
+  expect(screen.getByText(/^Too many requests/)).toBeOnTheScreen();
+});
+
+it('names the cause of a failed station search', async () => {
+  const { http } = await openCalculators();
+  http.stubRoute('/aviation/stations', () => new Response(null, { status: 429 }));
+
+  await pressControl('Fill from station');
+  await typeInto(i18n.t('aviation:picker.searchLabel'), 'Kansas City');
+  await advanceTime(1000);
+
+  expect(await screen.findByText(/^Too many requests.*enter a station ID/)).toBeOnTheScreen();
+});

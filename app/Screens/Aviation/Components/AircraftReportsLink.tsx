@@ -9,6 +9,7 @@ import { useNow } from '@Contexts/NowContext';
 import { useStoreState } from '@Contexts/useStore';
 import { aviationStore } from '@Stores/aviationStore';
 import { formatNauticalMiles } from '@Utils/Aviation/aviationFormat';
+import { formatFailure } from '@Utils/requestFailure';
 import { joinDetails } from '@Utils/text';
 import { formatAge } from '@Utils/timeFormat';
 
@@ -17,7 +18,8 @@ export function AircraftReportsLink({ stationId }: { stationId: string }): React
   const navigation = useNavigation();
   const now = useNow();
   const radiusNm = useStoreState(aviationStore, (state) => state.radiusNm);
-  const { data, isOffline, isStale } = useAircraftReportsQuery(stationId, radiusNm);
+  const query = useAircraftReportsQuery(stationId, radiusNm);
+  const { data, isOffline, isStale } = query;
   const urgentCount = data?.reports.filter((report) => report.isUrgent).length ?? 0;
   const radius = formatNauticalMiles(radiusNm);
 
@@ -36,7 +38,7 @@ export function AircraftReportsLink({ stationId }: { stationId: string }): React
           t('pireps.countWithin', { count: data.reports.length, radius }),
           isStale && t('pireps.outdated', { age: formatAge(data.fetchedAt, now) }),
         ])}
-      {!data && isOffline && t('pireps.unavailable')}
+      {!data && isOffline && formatFailure(query, t('pireps.unavailable'))}
     </CardLink>
   );
 }

@@ -4,21 +4,28 @@ import { useTranslation } from 'react-i18next';
 import { useRunwaysQuery } from '@Api/Aviation/runwaysQuery';
 import { useStationQuery } from '@Api/Aviation/stationQuery';
 import { Notice } from '@Components/Notice';
+import { formatFailure } from '@Utils/requestFailure';
 
 import { listRunwayOptions, type StationFill } from '../stationFill';
 
-export type FillFailure = 'noReport' | 'failed';
-
 interface StationFillRequestProps {
   stationId: string;
-  /** The parent unmounts this component in response, so a later poll overwrites no input. */
-  onSettle: (result: StationFill | FillFailure) => void;
+  /**
+   * `result` is the fill or a failure message. The parent unmounts this component in response, so a
+   * later poll overwrites no input.
+   */
+  onSettle: (result: StationFill | string) => void;
 }
 
 /** Offline, it settles with the stored report and runways. */
 export function StationFillRequest({ stationId, onSettle }: StationFillRequestProps): ReactNode {
   const { t } = useTranslation('calculators');
-  const { data: lookup, isFetching: isFetchingReport } = useStationQuery(stationId);
+  const {
+    data: lookup,
+    isFetching: isFetchingReport,
+    failure,
+    source,
+  } = useStationQuery(stationId);
   const { data: runways, isFetching: isFetchingRunways } = useRunwaysQuery(stationId);
   const isSettled = !isFetchingReport && !isFetchingRunways;
 
@@ -26,7 +33,11 @@ export function StationFillRequest({ stationId, onSettle }: StationFillRequestPr
     if (!isSettled) return;
     const station = lookup?.stations[0];
     if (!lookup || !station?.metar) {
-      return onSettle(lookup?.unavailableIds.length === 0 ? 'noReport' : 'failed');
+      if (lookup?.unavailableIds.length === 0) return onSettle(t('fill.noReport', { stationId }));
+      // A successful response lists the station in `unavailableIds` when its provider failed.
+      const details = { failure: failure ?? 'provider', source };
+      const cause = formatFailure(details, t('fill.offline', { stationId }));
+      return onSettle(t('fill.failed', { cause }));
     }
     onSettle({
       stationId,
@@ -36,7 +47,7 @@ export function StationFillRequest({ stationId, onSettle }: StationFillRequestPr
       variationDeg: runways?.magneticVariationDeg ?? null,
       runways: runways ? listRunwayOptions(runways) : [],
     });
-  }, [isSettled, lookup, runways, stationId, onSettle]);
+  }, [isSettled, lookup, failure, source, runways, stationId, onSettle, t]);
 
   return (
     <Notice hue="indigo" icon="hourglass-outline" message={t('fill.loading', { stationId })} />

@@ -11,7 +11,7 @@ import type { CalculatorForm } from '../hooks/useCalculatorForm';
 import type { StationFill } from '../stationFill';
 import { useStyles } from '../styles';
 import { FillStatus } from './FillStatus';
-import { type FillFailure, StationFillRequest } from './StationFillRequest';
+import { StationFillRequest } from './StationFillRequest';
 
 interface StationFillSectionProps {
   form: CalculatorForm;
@@ -29,10 +29,10 @@ export function StationFillSection({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [failureMessage, setFailureMessage] = useState<string>();
 
-  function settleRequest(result: StationFill | FillFailure): void {
+  function settleRequest(result: StationFill | string): void {
     onRequestStation(undefined);
     if (typeof result === 'string') {
-      setFailureMessage(t(`fill.${result}`, { stationId: requestedStationId }));
+      setFailureMessage(result);
       form.cancelFill();
     } else {
       setFailureMessage(undefined);
