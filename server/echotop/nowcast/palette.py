@@ -11,7 +11,7 @@ from echotop.nowcast.field import MAX_LEVEL, NO_COVERAGE_CODE, SNOW_BIT, Array, 
 HATCH_LINE_INDEX = MAX_LEVEL + 1
 HATCH_BACKGROUND_INDEX = NO_COVERAGE_CODE
 # The lightest rates fade in, which smooths the edge of an echo.
-ALPHAS_BY_RATE = {0.055: 0, 0.1: 190, 0.5: 255}
+ALPHAS_BY_RATE = {0.05: 0, 0.1: 150, 0.5: 255}
 
 
 def _interpolate_colors(stops: list[LegendStop]) -> Array:

@@ -1,4 +1,3 @@
-import zlib
 from functools import cache
 from io import BytesIO
 
@@ -22,6 +21,8 @@ MAX_PIXELS_PER_CELL = 2
 # Bicubic interpolation reads two cells on each side.
 MARGIN_CELLS = 2
 
+# Clips the interpolation's overshoot. Using only even levels makes a PNG a quarter smaller.
+INDEXES_BY_LEVEL = np.minimum(np.arange(256, dtype=np.uint8), MAX_LEVEL) // 2 * 2
 HATCH_INDEXES = np.where(
     np.indices((IMAGE_SIZE, IMAGE_SIZE)).sum(axis=0) // PIXEL_RATIO % HATCH_SPACING == 0,
     np.uint8(HATCH_LINE_INDEX),
@@ -48,12 +49,12 @@ def render_tile(analysis: Analysis, lead_minutes: int, tile: TileIndex) -> bytes
 
 @cache
 def get_uncovered_tile() -> bytes:
-    return _encode_indexes(HATCH_INDEXES, zlib.Z_DEFAULT_STRATEGY)
+    return _encode_indexes(HATCH_INDEXES)
 
 
 @cache
 def _get_dry_tile() -> bytes:
-    return _encode_indexes(np.zeros_like(HATCH_INDEXES), zlib.Z_DEFAULT_STRATEGY)
+    return _encode_indexes(np.zeros_like(HATCH_INDEXES))
 
 
 def _select_scale(min_scale: int, pixel_deg: float, lead_minutes: int) -> int:
@@ -71,27 +72,28 @@ def _draw_field(field: Field, rows: Array, columns: Array) -> bytes:
     levels, is_fully_covered = convert_to_levels(field.rate), field.is_covered.all()
     if is_fully_covered and not levels.any():
         return _get_dry_tile()
-    indexes = _sample_pixels(levels, rows, columns).clip(0, MAX_LEVEL)
+    indexes = cv2.LUT(_sample_pixels(levels, rows, columns), INDEXES_BY_LEVEL)
     if field.is_snow.any():
         is_snow = _sample_pixels(levels * field.is_snow, rows, columns) > indexes // 2
         indexes += is_snow * np.uint8(SNOW_BIT)
     if not is_fully_covered:
         is_uncovered = _sample_pixels(field.is_covered * np.uint8(255), rows, columns) < 128
         np.copyto(indexes, HATCH_INDEXES, where=is_uncovered)
-    return _encode_indexes(indexes, zlib.Z_RLE)
+    return _encode_indexes(indexes)
 
 
 def _sample_pixels(values: Array, rows: Array, columns: Array) -> Array:
     """Resize to the pixel density, then select the Mercator rows, which is faster than `remap`."""
     x_factor, y_factor = 1 / (columns[1] - columns[0]), 1 / np.diff(rows).min()
-    resized = cv2.resize(values, None, None, x_factor, y_factor, cv2.INTER_CUBIC)
+    interpolation = cv2.INTER_CUBIC if x_factor > MAX_PIXELS_PER_CELL else cv2.INTER_LINEAR
+    resized = cv2.resize(values, None, None, x_factor, y_factor, interpolation)
     left = int(columns[0] * x_factor)
     return np.asarray(resized[(rows * y_factor).astype(int), left : left + IMAGE_SIZE])
 
 
-def _encode_indexes(indexes: Array, zlib_strategy: int) -> bytes:
+def _encode_indexes(indexes: Array) -> bytes:
     image = Image.fromarray(indexes)
     image.putpalette(RGBA_PALETTE, "RGBA")
     output = BytesIO()
-    image.save(output, "PNG", compress_type=zlib_strategy)
+    image.save(output, "PNG", compress_level=2)
     return output.getvalue()
