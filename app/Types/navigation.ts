@@ -59,7 +59,8 @@ export type ScreenParamList = {
 
   AskAi: { text: string };
   Guide: { lookup: GuideLookup } | undefined;
-  GuidePage: { pageId: GuidePageId };
+  /** With `sectionId`, the page opens scrolled to that section. */
+  GuidePage: { pageId: GuidePageId; sectionId?: string };
   QuestionEditor: {
     quizId: string;
     questionId?: string;
