@@ -6,6 +6,7 @@ from echotop.services import Services
 
 def list_jobs(services: Services) -> list[Job]:
     aviation, resources = services.aviation_feeds, services.resource_feeds
+    outlooks = services.outlook_feeds
     return [
         Job("alerts.list", services.alert_catalog.refresh_list, timedelta(seconds=15)),
         Job("alerts.zones", services.alert_catalog.fetch_zones, timedelta(seconds=10)),
@@ -14,6 +15,9 @@ def list_jobs(services: Services) -> list[Job]:
         aviation.tafs.create_job("aviation.tafs"),
         aviation.aircraft_reports.create_job("aviation.aircraft_reports"),
         aviation.directory.create_job("aviation.directory"),
+        *(feed.create_job(f"outlooks.{hazard}") for hazard, feed in outlooks.risks.items()),
+        outlooks.cyclones.create_job("outlooks.cyclones"),
+        outlooks.storm_reports.create_job("outlooks.storm_reports"),
         resources.radio.create_job("resources.radio"),
         *(feed.create_job(f"resources.{key}_cameras") for key, feed in resources.cameras.items()),
         Job("ai.prune", services.ai.prune_usage, timedelta(hours=1)),

@@ -25,6 +25,7 @@ from echotop.imagery.router import router as imagery_router
 from echotop.jobs import list_jobs
 from echotop.nowcast.router import router as nowcast_router
 from echotop.observations.router import router as observations_router
+from echotop.outlooks.router import router as outlooks_router
 from echotop.places.router import router as places_router
 from echotop.privacy.router import router as privacy_router
 from echotop.products.router import router as products_router
@@ -38,6 +39,7 @@ ROUTERS = [
     air_quality_router,
     places_router,
     alerts_router,
+    outlooks_router,
     imagery_router,
     radar_router,
     nowcast_router,

@@ -35,6 +35,8 @@ from echotop.nowcast.layer import PrecipitationLayerCatalog
 from echotop.nowcast.service import NowcastService
 from echotop.nowcast.store import AnalysisStore
 from echotop.observations.service import ObservationService
+from echotop.outlooks.feeds import OutlookFeeds
+from echotop.outlooks.service import OutlookService
 from echotop.places.service import PlacesService
 from echotop.products.fetcher import ProductFetcher
 from echotop.products.service import ProductService
@@ -109,6 +111,11 @@ class Services:
         self.observations = ObservationService(
             cache, providers.aviation_weather, clock, self.request_queue
         )
+
+        self.outlook_feeds = OutlookFeeds(
+            feed_environment, providers.spc, providers.map_services, providers.storm_reports
+        )
+        self.outlooks = OutlookService(self.outlook_feeds, clock)
 
         self.product_fetcher = ProductFetcher(
             providers.nws, providers.nhc, providers.swpc, providers.product_images, clock

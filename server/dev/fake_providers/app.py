@@ -11,6 +11,7 @@ from dev.fake_providers.nexrad.router import create_nexrad_router
 from dev.fake_providers.open_meteo_air_quality import create_air_quality_router
 from dev.fake_providers.open_meteo_forecast import create_forecast_router
 from dev.fake_providers.open_meteo_geocoding import create_geocoding_router
+from dev.fake_providers.outlooks.router import create_outlooks_router
 from dev.fake_providers.products.router import create_products_router
 from dev.fake_providers.resources.router import create_resources_router
 from dev.faults import add_fault_injection
@@ -24,6 +25,7 @@ def create_fake_provider_app(clock: Clock) -> FastAPI:
     app.include_router(create_air_quality_router(clock))
     app.include_router(create_geocoding_router())
     app.include_router(create_alerts_router(clock))
+    app.include_router(create_outlooks_router(clock))
     app.include_router(create_imagery_router(clock))
     app.include_router(create_mrms_router(clock))
     app.include_router(create_nexrad_router(clock))

@@ -1,15 +1,14 @@
 """Where the provider issues alerts."""
 
-from pathlib import Path
-
 import shapely
 
 from echotop.geo.bbox import Bbox
 from echotop.geo.grid import GridPoint
+from echotop.geo.united_states import CONTIGUOUS_BOUNDS, UNITED_STATES_AREA
 
 # Outer bounds of the provider's zones.
 COVERAGE_BOUNDS = {
-    "Contiguous states": Bbox(-132, 22, -63, 51),
+    "Contiguous states": CONTIGUOUS_BOUNDS,
     "Alaska": Bbox(-180, 47, -128, 77),
     "Western Aleutians": Bbox(165, 47, 180, 63),
     "Hawaii": Bbox(-180, 14, -150, 32),
@@ -17,14 +16,11 @@ COVERAGE_BOUNDS = {
     "Guam and Micronesia": Bbox(130, 0, 175, 22),
     "American Samoa": Bbox(-174, -16, -167, -10),
 }
-# US land from Census boundaries, plus about 0.3° of coastal water. Borders are within 0.03°.
-COVERED_AREA = shapely.from_wkt(Path(__file__).with_name("covered_area.wkt").read_text("utf-8"))
-shapely.prepare(COVERED_AREA)
 
 
 def get_known_coverage(point: GridPoint) -> bool | None:
     """Return None across a border or offshore, where only a point lookup determines coverage."""
-    if shapely.contains_xy(COVERED_AREA, point.lon, point.lat):
+    if shapely.contains_xy(UNITED_STATES_AREA, point.lon, point.lat):
         return True
     if any(box.contains_point(point.lat, point.lon) for box in COVERAGE_BOUNDS.values()):
         return None

@@ -67,4 +67,4 @@ def build_image_content(definition: ProductDefinition, cached: CachedImage) -> P
 
 
 def _get_kind(product_format: ProductFormat) -> ProductKind:
-    return "text" if product_format in ("nws_text", "swpc_text") else product_format
+    return "text" if product_format in ("nws_text", "swpc_text", "mesoscale") else product_format

@@ -11,7 +11,9 @@ from echotop.core.errors import NotFoundError
 from echotop.core.settings.products import ProductHost
 from echotop.products.schemas import TopicMapLayer
 
-ProductFormat = Literal["nws_text", "swpc_text", "image", "storms", "kp_index", "scales"]
+ProductFormat = Literal[
+    "nws_text", "swpc_text", "mesoscale", "image", "storms", "kp_index", "scales"
+]
 
 OFFICE_PLACEHOLDER = "{office}"
 # Allows for late issuance and for the cache TTLs of the server and the app.

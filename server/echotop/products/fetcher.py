@@ -6,6 +6,7 @@ from echotop.core.errors import NotFoundError
 from echotop.core.provider_http.response import ProviderStatusError
 from echotop.core.settings.products import ProductHost
 from echotop.products.catalog import ProductDefinition
+from echotop.products.mesoscale import fetch_mesoscale_discussions
 from echotop.products.schemas import ProductContent
 from echotop.products.space_weather import build_kp_content, build_scales_content
 from echotop.products.storms import build_storms
@@ -41,6 +42,8 @@ class ProductFetcher:
             case "swpc_text":
                 text, issued_at = await self.swpc.fetch_text(definition.address)
                 return ProductContent(issued_at=issued_at, text=parse_product_text(text))
+            case "mesoscale":
+                return await fetch_mesoscale_discussions(self.nws, self.clock())
             case "scales":
                 return build_scales_content(await self.swpc.fetch_scales())
             case "kp_index":

@@ -8,7 +8,7 @@ from echotop.core.schemas import ApiModel, SourcedResponse
 ProductKind = Literal["text", "image", "storms", "kp_index", "scales"]
 ProductStatus = Literal["issued", "not_issued", "not_offered"]
 TextBlockKind = Literal["headline", "subheading", "paragraph", "bullet", "table", "note"]
-TopicMapLayer = Literal["lightning", "stations"]
+TopicMapLayer = Literal["lightning", "stations", "severe", "rainfall", "cyclones"]
 
 
 class ProductSeriesItem(ApiModel):

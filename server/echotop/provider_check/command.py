@@ -6,6 +6,7 @@ from echotop.core.clock import Clock, get_system_time
 from echotop.core.settings import Settings
 from echotop.provider_check.client_checks import list_client_checks
 from echotop.provider_check.mosaic_checks import list_mosaic_checks
+from echotop.provider_check.outlook_checks import list_outlook_checks
 from echotop.provider_check.product_checks import list_product_checks, list_resource_checks
 from echotop.provider_check.radar_checks import list_radar_checks
 from echotop.provider_check.runner import run_checks
@@ -22,6 +23,7 @@ async def check_providers(
         results = await run_checks(
             list_client_checks(services.providers, settings.ai, clock)
             | list_mosaic_checks(services.providers.mrms, clock)
+            | list_outlook_checks(services.providers, clock)
             | list_product_checks(services.product_fetcher, clock)
             | list_resource_checks(services.providers)
             | list_radar_checks(services)

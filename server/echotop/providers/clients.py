@@ -20,6 +20,7 @@ from echotop.providers.nexrad.client import NexradClient
 from echotop.providers.nhc.client import NhcClient
 from echotop.providers.nws.client import NwsClient
 from echotop.providers.open_meteo.client import OpenMeteoClient
+from echotop.providers.outlooks.client import MapServiceClient, SpcClient, StormReportClient
 from echotop.providers.swpc.client import SwpcClient
 from echotop.providers.weather_radio.client import WeatherRadioClient
 
@@ -37,6 +38,9 @@ class ProviderClients:
             create_http, settings.aviation_weather, budget, clock
         )
         self.nhc = NhcClient(create_http, settings.products.nhc_url)
+        self.spc = SpcClient(create_http, settings.products.spc_url)
+        self.map_services = MapServiceClient(create_http, settings.products.map_services_url)
+        self.storm_reports = StormReportClient(create_http, settings.imagery.iem_url)
         self.swpc = SwpcClient(create_http, settings.products.swpc_url)
         self.imagery = create_imagery_clients(create_http, settings.imagery, clock)
         self.mrms = MrmsClient(create_http, settings.imagery.mrms_url)
@@ -48,6 +52,7 @@ class ProviderClients:
         shared_http = {
             "awc": self.aviation_weather.http,
             "nhc": self.nhc.http,
+            "spc": self.spc.http,
             "swpc": self.swpc.http,
         }
         self.product_images: dict[ProductHost | None, ImageClient] = {

@@ -84,7 +84,14 @@ RADAR_ROWS = {
     "mesocyclones": ("/EAX_NMD_", STORMS_PATH, lambda body: body["isComplete"]),
     "storm attributes": ("/EAX_NCR_", STORMS_PATH, lambda body: body["isComplete"]),
 }
+OUTLOOK_ROWS = {
+    "severe": ("lyr.geojson", "/outlooks/map?hazard=severe"),
+    "rainfall": ("wpc_precip_hazards", "/outlooks/map?hazard=rainfall"),
+    "cyclones": ("NHC_tropical_weather_summary/MapServer/8/", "/outlooks/cyclones"),
+    "storm_reports": ("lsr.geojson", "/outlooks/storm-reports?bbox=-96,38,-93,40"),
+}
 PRODUCT_ROWS = {
+    "mesoscale discussions": ("location=MCD", "/products/mesoscale-discussions"),
     "NWS text": ("api.weather.gov/products", "/products/short-range-discussion"),
     "storms": ("nhc.noaa.gov", "/products/active-storms"),
     "space weather scales": ("swpc.noaa.gov", "/products/space-weather-scales"),
@@ -111,6 +118,7 @@ PROBES = {
     "mosaic file": Probe("mosaic.guam", "/MRMS_PrecipRate", "/nowcast?grid=13.5,144.7"),
     **build_imagery_probes(REFLECTIVITY_LAYER, "prefix=EAX_N0B_", "/EAX_N0B_"),
     **build_probes("radar", RADAR_ROWS),
+    **{name: Probe(f"outlooks.{name}", *row) for name, row in OUTLOOK_ROWS.items()},
     **build_probes("products", PRODUCT_ROWS),
     "radio": Probe(
         "resources",

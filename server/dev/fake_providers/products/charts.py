@@ -118,9 +118,13 @@ def draw_solar_overview() -> Image.Image:
     return canvas.finish_chart("Space Weather Overview, Past 3 Days", legend)
 
 
+def build_contour_ring(area: Area, level: int, level_count: int) -> list[Point]:
+    return area.build_ring(1 - level / (level_count + 0.2))
+
+
 def _draw_contours(canvas: MapCanvas, area: Area, legend: Legend) -> None:
     for level, (_, color) in enumerate(legend):
-        ring = area.build_ring(1 - level / (len(legend) + 0.2))
+        ring = build_contour_ring(area, level, len(legend))
         canvas.fill_ring(ring, color)
         canvas.draw_path(ring, "#00000070", 3)
 

@@ -30,6 +30,16 @@ def create_products_router(clock: Clock) -> APIRouter:
         product = sample_texts.build_nws_product(address, clock())
         return JSONResponse(product, media_type="application/ld+json")
 
+    @router.get("/api.weather.gov/products")
+    async def list_products(type: str, location: str) -> JSONResponse:
+        issued_at = sample_texts.get_issue_time(clock())
+        reference = {"id": f"{type}-{location}", "issuanceTime": issued_at.isoformat()}
+        return JSONResponse({"@graph": [reference]}, media_type="application/ld+json")
+
+    @router.get("/api.weather.gov/products/{type_code}-{location_code}")
+    async def get_product(type_code: str, location_code: str) -> JSONResponse:
+        return await get_latest_product(type_code, location_code)
+
     @router.get("/services.swpc.noaa.gov/text/{product_name}.txt")
     async def get_space_weather_text(product_name: str) -> PlainTextResponse:
         if product_name not in sample_texts.SWPC_PRODUCTS:

@@ -40,8 +40,12 @@ SOUTHWEST = Area(-106.5, 33.8, 5.5, 2.6, 15)
 MAINE = Area(-70.4, 44.3, 2.6, 1.5, 35)
 
 
+def build_storm_area(day: int) -> Area:
+    return Area(-101.8 + 7 * day, 40.4 - 2 * day, 9 - day, 4.6 - day / 2, 38)
+
+
 def _create_daily_charts(day: int) -> Charts:
-    storm_area = Area(-101.8 + 7 * day, 40.4 - 2 * day, 9 - day, 4.6 - day / 2, 38)
+    storm_area = build_storm_area(day)
     snow_area = Area(-99 + 6 * day, 44.4, 5.5, 2, 5)
     rain_code = (94, 98, 99)[day - 1]
     return {
@@ -77,6 +81,8 @@ def _create_tropical_chart(code: str, region: Region, areas: list[Area]) -> Char
 
 
 OUTLOOKS = {
+    f"{WPC}/qpf/ero_d45/images/d4wbg.gif": ("Day 4 Excessive Rainfall Outlook", STORMS[1:3], []),
+    f"{WPC}/qpf/ero_d45/images/d5wbg.gif": ("Day 5 Excessive Rainfall Outlook", STORMS[1:3], []),
     f"{WPC}/qpf/fill_94qwbg.gif": ("24-Hour Precipitation", RAIN, [SQUALL_LINE, NORTHWEST]),
     f"{WPC}/qpf/p168i.gif": ("7-Day Precipitation", RAIN, [Area(-88, 37, 13, 7, 25), NORTHWEST]),
     f"{WPC}/wwd/day1_pice_gt_25_conus.gif": ("Probability of 0.25 Inch of Ice", CHANCE, [MAINE]),

@@ -39,6 +39,7 @@ NWS_PRODUCTS = {
     "SWO/DY2": ("storm_outlook_later", "Day 2 Convective Outlook", SPC),
     "SWO/DY3": ("storm_outlook_later", "Day 3 Convective Outlook", SPC),
     "SWO/D48": ("extended_range", "Day 4-8 Convective Outlook", SPC),
+    "SWO/MCD": ("mesoscale", "Mesoscale Discussion 0712", SPC),
     "QPF/ERD": ("rainfall", "Excessive Rainfall Discussion", WPC),
     "QPF/HSD": ("winter_discussion", "Heavy Snow and Icing Discussion", WPC),
     "FWD/DY1": ("fire_outlook", "Day 1 Fire Weather Outlook", SPC),
@@ -92,6 +93,7 @@ def _render_body(file_stem: str, issued_at: datetime, now: datetime) -> str:
     return template.format(
         local_time=_format_local_time(issued_at),
         days=days,
+        valid_to=issued_at + timedelta(hours=3),
         periods=periods,
         point_table=format_point_table(periods),
     )

@@ -17,6 +17,7 @@ class ProductsSettings(BaseSettings):
     star_url: str = "https://cdn.star.nesdis.noaa.gov"
     swpc_url: str = "https://services.swpc.noaa.gov"
     wpc_url: str = "https://www.wpc.ncep.noaa.gov"
+    map_services_url: str = "https://mapservices.weather.noaa.gov"
 
     def get_base_url(self, host: ProductHost) -> str:
         base_url: str = getattr(self, f"{host}_url")

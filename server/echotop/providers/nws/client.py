@@ -15,6 +15,7 @@ MAX_ZONE_BYTES = 32 * MEBIBYTE
 # Over 10,000 zones of about 2 KB each, without geometry.
 MAX_ZONE_LIST_BYTES = 64 * MEBIBYTE
 GEOJSON_MEDIA_TYPE = "application/geo+json"
+JSON_LD_MEDIA_TYPE = "application/ld+json"
 PROBLEM_MEDIA_TYPE = "application/problem+json"
 
 
@@ -33,6 +34,16 @@ class ZoneListPayload(BaseModel):
 class TextProductPayload(BaseModel):
     issued_at: AwareDatetime | None = Field(default=None, alias="issuanceTime")
     text: str | None = Field(default=None, alias="productText")
+
+
+class ProductReference(BaseModel):
+    # The pattern keeps the ID safe in a path.
+    id: str = Field(pattern=r"^[\w-]+$")
+    issued_at: AwareDatetime = Field(alias="issuanceTime")
+
+
+class ProductListPayload(BaseModel):
+    references: list[ProductReference] = Field(alias="@graph")
 
 
 class NwsClient:
@@ -70,9 +81,24 @@ class NwsClient:
     async def fetch_latest_product(self, type_code: str, location_code: str) -> TextProductPayload:
         """`text` is None if nothing was issued within the provider's 7-day retention."""
         path = f"/products/types/{type_code}/locations/{location_code}/latest"
-        if response := await self._fetch_optional(path, "application/ld+json"):
+        if response := await self._fetch_optional(path, JSON_LD_MEDIA_TYPE):
             return response.require_media_type().parse_json(TextProductPayload)
         return TextProductPayload()
+
+    async def fetch_product_list(
+        self, type_code: str, location_code: str, max_count: int
+    ) -> list[ProductReference]:
+        params = {"type": type_code, "location": location_code, "limit": str(max_count)}
+        response = await self._http.fetch_response(
+            self._base_url, "/products", params, headers={"Accept": JSON_LD_MEDIA_TYPE}
+        )
+        return response.parse_json(ProductListPayload).references
+
+    async def fetch_product(self, product_id: str) -> TextProductPayload:
+        response = await self._http.fetch_response(
+            self._base_url, f"/products/{product_id}", headers={"Accept": JSON_LD_MEDIA_TYPE}
+        )
+        return response.parse_json(TextProductPayload)
 
     async def fetch_radar_stations(self) -> list[RadarStation]:
         params = {"stationType": "WSR-88D"}

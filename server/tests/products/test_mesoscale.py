@@ -1,0 +1,35 @@
+from tests.support.alert_features import format_time
+
+PATH = "/products/mesoscale-discussions"
+
+
+def stub_discussions(providers, *discussions):
+    references = []
+    for area, age_minutes, valid_to in discussions:
+        references.append({"id": area, "issuanceTime": format_time(minutes=-age_minutes)})
+        text = f"Areas affected...{area}\n\nValid 141700Z - {valid_to}Z\n\nSUMMARY...Hail."
+        providers.stub_response(f"/products/{area}", json={"productText": text})
+    providers.stub_response("location=MCD", json={"@graph": references})
+
+
+async def test_each_current_discussion_is_a_section_newest_first(client, providers):
+    stub_discussions(
+        providers, ("Iowa", 60, "141930"), ("Ohio", 90, "141830"), ("Texas", 5, "150015")
+    )
+
+    sections = (await client.get(PATH)).json()["text"]["sections"]
+
+    assert [section["title"] for section in sections] == ["Texas", "Iowa"]
+
+
+async def test_product_is_not_issued_after_the_last_expiry(client, providers):
+    stub_discussions(providers, ("Ohio", 90, "141830"))
+
+    assert (await client.get(PATH)).json()["status"] == "not_issued"
+
+
+async def test_missing_text_of_a_listed_discussion_is_a_failure(client, providers):
+    stub_discussions(providers, ("Iowa", 60, "141930"))
+    providers.stub_response("/products/Iowa", json={})
+
+    assert (await client.get(PATH)).status_code == 503
