@@ -11,6 +11,7 @@ import forecast from './en/forecast.json';
 import guide from './en/guide.json';
 import navigation from './en/navigation.json';
 import observations from './en/observations.json';
+import outlooks from './en/outlooks.json';
 import places from './en/places.json';
 import products from './en/products.json';
 import quizzes from './en/quizzes.json';
@@ -36,6 +37,7 @@ export const ENGLISH_RESOURCES = {
   guide,
   navigation,
   observations,
+  outlooks,
   places,
   products,
   quizzes,

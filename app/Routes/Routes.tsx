@@ -11,6 +11,7 @@ import { AskAi } from '@Screens/AskAi/AskAi';
 import { Aviation } from '@Screens/Aviation/Aviation';
 import { Calculators } from '@Screens/Calculators/Calculators';
 import { CurrentDetail } from '@Screens/CurrentDetail/CurrentDetail';
+import { Cyclones } from '@Screens/Cyclones/Cyclones';
 import { Dashboard } from '@Screens/Dashboard/Dashboard';
 import { DashboardEditor } from '@Screens/DashboardEditor/DashboardEditor';
 import { DataSources } from '@Screens/DataSources/DataSources';
@@ -24,6 +25,7 @@ import { NationalWarnings } from '@Screens/NationalWarnings/NationalWarnings';
 import { WarningMap } from '@Screens/NationalWarnings/WarningMap';
 import { NavigationSettings } from '@Screens/NavigationSettings/NavigationSettings';
 import { Observations } from '@Screens/Observations/Observations';
+import { Outlook } from '@Screens/Outlook/Outlook';
 import { PlaceEditor } from '@Screens/PlaceEditor/PlaceEditor';
 import { PlaceOnMap } from '@Screens/PlaceOnMap/PlaceOnMap';
 import { Places } from '@Screens/Places/Places';
@@ -103,6 +105,9 @@ export function Routes(): ReactNode {
         <Stack.Screen name="Alerts" component={Alerts} />
         <Stack.Screen name="NationalWarnings" component={NationalWarnings} />
         <Stack.Screen name="WarningMap" component={WarningMap} />
+
+        <Stack.Screen name="Cyclones" component={Cyclones} />
+        <Stack.Screen name="Outlook" component={Outlook} />
 
         <Stack.Screen name="PlaceEditor" component={PlaceEditor} />
         <Stack.Screen name="Places" component={Places} />

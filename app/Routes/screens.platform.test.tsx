@@ -22,6 +22,7 @@ const PARAMS_BY_SCREEN = {
   AskAi: { text: 'What is virga?' },
   GuidePage: { pageId: 'formulas' },
   MetarHistory: { stationId: 'KMCI' },
+  Outlook: { hazard: 'severe' },
   PlaceEditor: { placeId: KANSAS_CITY.id },
   ProductTopic: { topicId: 'storm-outlooks' },
   ProductViewer: { summary: { id: 'local', title: 'Discussion', kind: 'text', series: [] } },

@@ -11,6 +11,7 @@ import type {
 import type { GuideLookup, GuidePageId } from './guide';
 import type { LayerKind } from './imagery';
 import type { MapBounds } from './map';
+import type { OutlookHazard } from './outlook';
 import type { Coordinates } from './place';
 import type { ProductSummary } from './product';
 import type { ImportedQuiz, QuizContent, SourceKind } from './quiz';
@@ -40,6 +41,10 @@ export type ScreenParamList = {
   Alerts: undefined;
   NationalWarnings: undefined;
   WarningMap: { warning: NationalWarning };
+
+  /** Without `stormId`, shows the storm that comes closest to the selected place. */
+  Cyclones: { stormId: string } | undefined;
+  Outlook: { hazard: OutlookHazard; date?: string };
 
   PlaceEditor: { placeId: string };
   Places: undefined;

@@ -6,10 +6,13 @@ import { RESPONSE_SCHEMAS } from './responseSchemas.generated';
 const STORED_RESOURCE_PATHS: Record<string, keyof paths> = {
   aircraftReports: '/aviation/pireps',
   alerts: '/alerts',
+  cyclones: '/outlooks/cyclones',
   forecast: '/forecast',
   imageryLayers: '/imagery/layers',
   metarHistory: '/aviation/history',
   observations: '/observations',
+  outlookMap: '/outlooks/map',
+  outlooks: '/outlooks',
   product: '/products/{productId}',
   productCatalog: '/products',
   resources: '/resources',

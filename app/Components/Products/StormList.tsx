@@ -48,9 +48,20 @@ function StormDetails({ storm }: { storm: Storm }): ReactNode {
         <AppText variant="caption" color="textSecondary">
           {formatStormPosition(storm)}
         </AppText>
-        {storm.advisory && (
-          <Chip icon="document-text-outline" label={t('storms.advisory')} onPress={openAdvisory} />
-        )}
+        <WrapRow>
+          <Chip
+            icon="map-outline"
+            label={t('storms.track')}
+            onPress={() => navigation.navigate('Cyclones', { stormId: storm.id })}
+          />
+          {storm.advisory && (
+            <Chip
+              icon="document-text-outline"
+              label={t('storms.advisory')}
+              onPress={openAdvisory}
+            />
+          )}
+        </WrapRow>
       </WrapRow>
     </>
   );

@@ -31,7 +31,7 @@ export function describeStormClass({ classification, category }: Storm): {
 }
 
 /** Advisories round to 5 in every unit, and the list must agree with their text. */
-export function formatStormWind({ windKt }: Storm, { wind }: Units): string {
+export function formatStormWind({ windKt }: Pick<Storm, 'windKt'>, { wind }: Units): string {
   if (windKt === null) return MISSING_VALUE;
   const speed = Math.round(convertWindSpeed(windKt, wind) / WIND_STEP) * WIND_STEP;
   return `${speed} ${i18n.t(`units.${wind}`)}`;

@@ -16,8 +16,13 @@ import type { Place } from '@Types/place';
 
 import { EmptyAlertList } from './EmptyAlertList';
 
+const OUTLOOK_LINKS = [
+  { hazard: 'severe', icon: 'thunderstorm', hue: 'orange' },
+  { hazard: 'rainfall', icon: 'rainy', hue: 'blue' },
+] as const;
+
 export function PlaceAlertList({ place }: { place: Place }): ReactNode {
-  const { t } = useTranslation(['alerts', 'common']);
+  const { t } = useTranslation(['alerts', 'common', 'outlooks']);
   const navigation = useNavigation();
   const timeZone = usePlaceTimeZone(place);
   const { alerts, status, query } = usePlaceAlerts(place);
@@ -50,6 +55,15 @@ export function PlaceAlertList({ place }: { place: Place }): ReactNode {
         subtitle={t('national.subtitle')}
         onPress={() => navigation.navigate('NationalWarnings')}
       />
+      {OUTLOOK_LINKS.map(({ hazard, ...symbol }) => (
+        <ListRow
+          key={hazard}
+          {...symbol}
+          title={t(`outlooks:${hazard}.title`)}
+          subtitle={t(`outlooks:${hazard}.subtitle`)}
+          onPress={() => navigation.navigate('Outlook', { hazard })}
+        />
+      ))}
       {query.data && (
         <SourceFooter source={query.data.source}>
           {!isOutdated && <UpdateStatus query={query} />}

@@ -12,6 +12,9 @@ export function MapLayerLink({ topic }: { topic: ApiSchemas['ProductTopic'] }): 
   const openers = {
     lightning: () => navigation.navigate('Radar', { layerKind: 'lightning' }),
     stations: () => navigation.navigate('StationMap'),
+    severe: () => navigation.navigate('Outlook', { hazard: 'severe' }),
+    rainfall: () => navigation.navigate('Outlook', { hazard: 'rainfall' }),
+    cyclones: () => navigation.navigate('Cyclones'),
   };
   const layer = topic.mapLayer;
   if (layer === null || !(layer in openers)) return null;

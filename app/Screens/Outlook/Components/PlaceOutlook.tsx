@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@Components/AppText';
+import { Button } from '@Components/Controls/Button';
+import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
+import { EmptyState } from '@Components/States/EmptyState';
+import { QueryContent } from '@Components/States/QueryContent';
+import { SourceFooter } from '@Components/States/SourceFooter';
+import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { useNow } from '@Contexts/NowContext';
+import { usePlaceRisks } from '@Hooks/Outlooks/usePlaceRisks';
+import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
+import { useTimeFormat } from '@Hooks/useUnits';
+import type { CellOutlooks, OutlookHazard } from '@Types/outlook';
+import type { Place } from '@Types/place';
+import { formatDayAndTime } from '@Utils/timeFormat';
+
+import { DayStrip } from './DayStrip';
+import { OutlookLinks } from './OutlookLinks';
+import { RiskCard } from './RiskCard';
+import { RiskMap } from './RiskMap';
+
+interface PlaceOutlookProps {
+  place: Place;
+  hazard: OutlookHazard;
+  /** The default is the first day. */
+  date: string | undefined;
+  onSelectDate: (date: string) => void;
+}
+
+export function PlaceOutlook({ place, hazard, date, onSelectDate }: PlaceOutlookProps): ReactNode {
+  const { t } = useTranslation(['outlooks', 'common']);
+  const now = useNow();
+  const timeFormat = useTimeFormat(usePlaceTimeZone(place));
+  const { risksByHazard, query } = usePlaceRisks(place);
+  const risks = risksByHazard[hazard];
+  const risk = risks.find(({ day }) => day.date === date) ?? risks[0];
+  const isOutdated = query.isOffline || query.isStale;
+
+  function renderOutlook({ isInCoverageArea }: CellOutlooks): ReactNode {
+    if (!isInCoverageArea) {
+      return <EmptyState icon="earth" message={t('notOffered')} detail={t('notOfferedDetail')} />;
+    }
+    if (!risk) {
+      return (
+        <EmptyState
+          icon="alert-circle"
+          hue="orange"
+          message={t('headline.unavailable')}
+          detail={t('detail.unavailable')}
+        >
+          <Button
+            label={t('common:actions.retry')}
+            isBusy={query.isFetching}
+            onPress={query.refetch}
+          />
+        </EmptyState>
+      );
+    }
+    return (
+      <>
+        <RiskCard hazard={hazard} risk={risk} timeFormat={timeFormat} />
+        <DayStrip
+          hazard={hazard}
+          risks={risks}
+          selectedRisk={risk}
+          timeZone={timeFormat.timeZone}
+          onSelectDate={onSelectDate}
+        />
+        <RiskMap hazard={hazard} risk={risk} place={place} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      {isOutdated && <UpdateStatus query={query} />}
+      <OutdatedPositionNotice place={place} />
+      <QueryContent query={query} skeletonHeights={[160, [60, 60, 60], 330]}>
+        {renderOutlook}
+      </QueryContent>
+      <OutlookLinks hazard={hazard} dayNumber={risk?.day.dayNumber ?? 1} />
+      {query.data && (
+        <SourceFooter source={t(`${hazard}.source`)}>
+          {risk?.day.issuedAt && (
+            <AppText variant="caption" color="textSecondary">
+              {t('issued', { time: formatDayAndTime(risk.day.issuedAt, now, timeFormat) })}
+            </AppText>
+          )}
+          {!isOutdated && <UpdateStatus query={query} />}
+        </SourceFooter>
+      )}
+    </>
+  );
+}

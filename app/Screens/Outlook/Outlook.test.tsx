@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressControl } from '@Dev/testing/interactions';
+import { buildDay, buildOutlook } from '@Dev/testing/outlookFixtures';
+import { renderScreen } from '@Dev/testing/renderScreen';
+import { createSeededServices } from '@Dev/testing/seededServices';
+
+import { Outlook } from './Outlook';
+
+const UNAVAILABLE_DAY = buildDay({
+  date: '2027-05-15',
+  validTo: '2027-05-16T12:00:00Z',
+  layers: [],
+});
+
+async function renderOutlook(overrides) {
+  const services = createSeededServices();
+  const outlook = buildOutlook([buildDay(), UNAVAILABLE_DAY]);
+  const response = { ...outlook, isInCoverageArea: true, outlooks: [outlook], ...overrides };
+  services.http.stubRoute('/outlooks', () => response);
+  services.http.stubRoute('/outlooks/map', () => outlook);
+  return renderScreen({ Outlook }, { services, params: { hazard: 'severe' } });
+}
+
+it('states the level, the chances and the intensity for the place', async () => {
+  await renderOutlook();
+
+  expect(screen.getByText('Enhanced risk, level 3 of 5')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Damaging wind, 30%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Tornado, <2%')).toBeOnTheScreen();
+  expect(screen.getByText('Hail could be 2 in or larger.')).toBeOnTheScreen();
+});
+
+it('sends only the grid point', async () => {
+  const { http } = await renderOutlook();
+
+  expect([...http.getRequestUrls('/outlooks')[0].searchParams]).toEqual([['grid', '39.1,-94.6']]);
+});
+
+it('draws the areas of the selected layer', async () => {
+  const { map } = await renderOutlook();
+
+  await pressControl('Hail', 'radio');
+
+  expect(map.getLatestMap().polygons.map(({ label }) => label)).toEqual([
+    '15%',
+    'Could be intense',
+  ]);
+});
+
+it('shows an unavailable day without a map', async () => {
+  await renderOutlook();
+
+  await pressControl(/^tomorrow/, 'radio');
+
+  expect(screen.getByText('Outlook unavailable')).toBeOnTheScreen();
+  expect(screen.queryByTestId('map')).toBeNull();
+});
+
+it.each([
+  [true, 'Outlook unavailable'],
+  [false, 'This outlook doesn’t cover this place'],
+])(
+  'shows no risk level without an outlook when isInCoverageArea is %s',
+  async (isInCoverageArea, expected) => {
+    await renderOutlook({ isInCoverageArea, outlooks: [] });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  },
+);

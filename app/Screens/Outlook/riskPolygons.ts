@@ -1,0 +1,53 @@
+import type { MapKeyEntry } from '@Components/Outlooks/MapKey';
+import type { Hue } from '@Constants/colors';
+import { i18n } from '@Locales/i18n';
+import type { MapPolygon } from '@Services/MapService';
+import type { OutlookHazard, OutlookLayer } from '@Types/outlook';
+import { getPolygonParts } from '@Utils/Geo/geoJson';
+import { formatLevelName, getLevelHue } from '@Utils/Outlooks/riskFormat';
+import type { Theme } from '@Utils/theme';
+import { formatPercent } from '@Utils/unitFormat';
+
+const FILL_ALPHA_HEX = '47';
+const THUNDERSTORM_FILL_ALPHA_HEX = '1F';
+const TORNADO_CONTOURS_PCT = [2, 5, 10, 15, 30];
+const CONTOURS_PCT = [5, 15, 30, 45, 60];
+
+function getProbabilityHue(kind: OutlookLayer['kind'], probabilityPct: number): Hue {
+  const contoursPct = kind === 'tornado' ? TORNADO_CONTOURS_PCT : CONTOURS_PCT;
+  return getLevelHue('severe', contoursPct.filter((percent) => percent <= probabilityPct).length);
+}
+
+/** Returns the polygons in drawing order: ascending values, then the intensity outlines. */
+export function createRiskPolygons(
+  hazard: OutlookHazard,
+  { kind, areas }: OutlookLayer,
+  { colors, hues }: Theme,
+): (MapPolygon & MapKeyEntry)[] {
+  const sortedAreas = [...areas].sort(
+    (first, second) =>
+      Number(first.measure === 'intensity') - Number(second.measure === 'intensity') ||
+      first.value - second.value,
+  );
+  return sortedAreas.map(({ measure, value, polygon }, index) => {
+    const shape = { id: String(index), parts: getPolygonParts(polygon), strokeWidth: 1.5 };
+    if (measure === 'intensity') {
+      const label = i18n.t('outlooks:map.intensity');
+      return {
+        ...shape,
+        label,
+        strokeColor: colors.textPrimary,
+        fillColor: `${colors.textPrimary}00`,
+      };
+    }
+    const isLevel = measure === 'level';
+    const { fill, text } =
+      hues[isLevel ? getLevelHue(hazard, value) : getProbabilityHue(kind, value)];
+    return {
+      ...shape,
+      label: isLevel ? formatLevelName(hazard, value) : formatPercent(value),
+      strokeColor: text,
+      fillColor: fill + (value === 0 ? THUNDERSTORM_FILL_ALPHA_HEX : FILL_ALPHA_HEX),
+    };
+  });
+}
