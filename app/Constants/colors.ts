@@ -71,6 +71,28 @@ export const LIGHT_HIGH_CONTRAST_COLORS: Colors = {
   onFill: '#000000',
 };
 
+/** Content on the Dashboard's sky. Its cards darken the sky. */
+export const DAY_SKY_COLORS: Colors = {
+  ...DARK_COLORS,
+  background: '#151D40',
+  surface: 'rgba(8, 16, 48, 0.3)',
+  surfaceRaised: 'rgba(8, 16, 48, 0.3)',
+  divider: 'rgba(255, 255, 255, 0.14)',
+  outline: '#C3CDE6',
+  textSecondary: '#EAF0FB',
+  accentText: '#FFFFFF',
+  accentTint: '#2A3A85',
+  precipitation: '#A5DDFF',
+};
+
+/** A night sky is too dark to darken, so its cards lighten it. */
+export const NIGHT_SKY_COLORS: Colors = {
+  ...DAY_SKY_COLORS,
+  surface: 'rgba(255, 255, 255, 0.08)',
+  surfaceRaised: 'rgba(255, 255, 255, 0.08)',
+  textSecondary: '#CDD5EC',
+};
+
 interface HueShades {
   fill: string;
   /** Replaces `fill` as text in the light theme. */
@@ -96,9 +118,6 @@ const hues = {
 export type Hue = keyof typeof hues;
 
 export const HUES: Record<Hue, HueShades> = hues;
-
-/** Darkens the sky behind white text. */
-export const SKY_OVERLAY = 'rgba(10, 20, 50, 0.22)';
 
 /** The background of an icon button on the sky. */
 export const SKY_HIGHLIGHT = 'rgba(255, 255, 255, 0.14)';

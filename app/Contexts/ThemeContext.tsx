@@ -70,3 +70,16 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
     </ThemeContext>
   );
 }
+
+/** Sheets and toasts render outside this provider, so they keep the app's theme. */
+export function SkyThemeProvider({
+  isNight,
+  children,
+}: PropsWithChildren<{ isNight: boolean }>): ReactNode {
+  const appTheme = useTheme();
+  const theme = useMemo(
+    () => createTheme({ ...appTheme, isDark: true, skyBrightness: isNight ? 'night' : 'day' }),
+    [appTheme, isNight],
+  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}

@@ -1,7 +1,7 @@
 import { interpolateRgb } from 'd3-interpolate';
 
-import { SKY_HIGHLIGHT, SKY_OVERLAY } from '@Constants/colors';
-import { HIGH_CONTRAST_SKY, SKY_GRADIENTS } from '@Constants/weatherColors';
+import { SKY_HIGHLIGHT } from '@Constants/colors';
+import { HIGH_CONTRAST_SKY, SKY_COLORS, SKY_HAZE_OPACITY } from '@Constants/weatherColors';
 
 import { createTheme } from './theme';
 
@@ -31,7 +31,7 @@ function computeContrast(...colors) {
 }
 
 function applyOverlay(overlay, backgrounds) {
-  const [red, green, blue, alpha] = parseColor(overlay);
+  const [red, green, blue, alpha = 1] = parseColor(overlay);
   return backgrounds.map((color) => interpolateRgb(color, `rgb(${red}, ${green}, ${blue})`)(alpha));
 }
 
@@ -61,12 +61,6 @@ describe.each([
   const { colors, hues } = createTheme({ isDark, isHighContrast, textScale: 1 });
   const getColors = (names) => names.map((name) => colors[name]);
   const getHueColors = (shade) => Object.values(hues).map((hue) => hue[shade]);
-  const skyGradients = isHighContrast
-    ? [HIGH_CONTRAST_SKY]
-    : Object.values(SKY_GRADIENTS).flatMap(Object.values);
-  const skyColors = skyGradients.flatMap((gradient) =>
-    [0, 0.5, 1].map(interpolateRgb(...gradient)),
-  );
 
   it.each([
     ['text on surfaces', getColors(TEXT_COLORS), getColors(SURFACES)],
@@ -80,15 +74,66 @@ describe.each([
     ['text on hue fills', [colors.onFill], getHueColors('fill')],
     ['text on the accent', [colors.onAccent], [colors.accent]],
     ['tab labels', [colors.onAccent, colors.onTabBarInactive], [colors.tabBar]],
-    ['text on the sky', [colors.onAccent], [...skyColors, ...applyOverlay(SKY_OVERLAY, skyColors)]],
   ])(`is at least ${minRatio} for %s`, (_, foregrounds, backgrounds) => {
     expect(findLowContrastPairs(foregrounds, backgrounds, minRatio)).toEqual([]);
   });
 
-  it.each([
-    ['control outlines', [colors.outline], [colors.background, colors.surface]],
-    ['icon buttons on the sky', [colors.onAccent], applyOverlay(SKY_HIGHLIGHT, skyColors)],
-  ])('is at least 3 for %s', (_, foregrounds, backgrounds) => {
-    expect(findLowContrastPairs(foregrounds, backgrounds, 3)).toEqual([]);
+  it('is at least 3 for control outlines', () => {
+    expect(findLowContrastPairs([colors.outline], [colors.background, colors.surface], 3)).toEqual(
+      [],
+    );
+  });
+});
+
+describe.each([
+  ...Object.entries(SKY_COLORS).flatMap(([kind, gradients]) =>
+    Object.entries(gradients).map(([phase, gradient]) => ({
+      kind,
+      phase,
+      gradient,
+      minRatio: 4.5,
+    })),
+  ),
+  { kind: 'high-contrast', phase: 'day', gradient: HIGH_CONTRAST_SKY, minRatio: 7 },
+])('contrast on the $kind $phase sky', ({ kind, phase, gradient, minRatio }) => {
+  const { colors, hues } = createTheme({
+    isDark: true,
+    isHighContrast: kind === 'high-contrast',
+    textScale: 1,
+    skyBrightness: phase === 'night' ? 'night' : 'day',
+  });
+  const getSkyColor = interpolateRgb(...gradient);
+  // Clouds, fog and sunlight stay in the upper 60% of the window.
+  const hazeColors = applyOverlay(
+    `rgba(255, 255, 255, ${SKY_HAZE_OPACITY})`,
+    [0, 0.3, 0.6].map(getSkyColor),
+  );
+  const skyColors = [...[0, 0.5, 1].map(getSkyColor), ...hazeColors];
+  const cardColors = applyOverlay(colors.surface, skyColors);
+
+  it(`is at least ${minRatio} for text without a card`, () => {
+    const textColors = [colors.textPrimary, colors.textSecondary, colors.accentText];
+
+    expect(findLowContrastPairs(textColors, skyColors, minRatio)).toEqual([]);
+  });
+
+  it(`is at least ${minRatio} for text on a card`, () => {
+    const textColors = [
+      ...TEXT_COLORS.map((name) => colors[name]),
+      ...Object.values(hues).map((hue) => hue.text),
+    ];
+    const backgrounds = [
+      ...cardColors,
+      ...applyOverlay(colors.surfaceRaised, cardColors),
+      colors.accentTint,
+    ];
+
+    expect(findLowContrastPairs(textColors, backgrounds, minRatio)).toEqual([]);
+  });
+
+  it('is at least 3 for icon buttons', () => {
+    expect(
+      findLowContrastPairs([colors.onAccent], applyOverlay(SKY_HIGHLIGHT, skyColors), 3),
+    ).toEqual([]);
   });
 });

@@ -5,20 +5,26 @@ import {
   type Colors,
   DARK_COLORS,
   DARK_HIGH_CONTRAST_COLORS,
+  DAY_SKY_COLORS,
   type Hue,
   HUES,
   LIGHT_COLORS,
   LIGHT_HIGH_CONTRAST_COLORS,
+  NIGHT_SKY_COLORS,
 } from '@Constants/colors';
 import { TEXT_VARIANTS, type TextVariant } from '@Constants/typography';
 
 const LARGE_TEXT_SCALE = 1.3;
+/** At 200% text, a 24-point icon still fits a 44-point control. */
+const ICON_GROWTH_RATE = 0.4;
 
 interface ThemeOptions {
   isDark: boolean;
   isHighContrast: boolean;
   isMotionReduced: boolean;
   textScale: number;
+  /** Makes surfaces translucent and text white, for content on a sky of this brightness. */
+  skyBrightness?: 'day' | 'night';
 }
 
 interface HueColors {
@@ -33,6 +39,7 @@ export interface Theme extends ThemeOptions {
   colors: Colors;
   hues: Record<Hue, HueColors>;
   text: Record<TextVariant, TextStyle & { fontSize: number; lineHeight: number }>;
+  iconScale: number;
   /** True when rows should stack their content vertically. */
   isLargeText: boolean;
   /** The border of cards and controls; empty unless high contrast is on. */
@@ -47,15 +54,22 @@ function mapValues<Key extends string, Value, Result>(
   return Object.fromEntries(entries);
 }
 
-function selectColors({ isDark, isHighContrast }: ThemeOptions): Colors {
+function selectColors({ isDark, isHighContrast, skyBrightness }: ThemeOptions): Colors {
   if (isHighContrast) return isDark ? DARK_HIGH_CONTRAST_COLORS : LIGHT_HIGH_CONTRAST_COLORS;
+  if (skyBrightness) return skyBrightness === 'day' ? DAY_SKY_COLORS : NIGHT_SKY_COLORS;
   return isDark ? DARK_COLORS : LIGHT_COLORS;
+}
+
+/** Returns the share of `textPrimary` in the text shade of a hue. */
+function getTextColorWeight({ isHighContrast, skyBrightness }: ThemeOptions): number {
+  if (skyBrightness) return 0.45;
+  return isHighContrast ? 0.3 : 0.08;
 }
 
 export function createTheme(options: ThemeOptions): Theme {
   const { isDark, isHighContrast, textScale } = options;
   const colors = selectColors(options);
-  const textColorWeight = isHighContrast ? 0.3 : 0.08;
+  const textColorWeight = getTextColorWeight(options);
   return {
     ...options,
     colors,
@@ -68,6 +82,7 @@ export function createTheme(options: ThemeOptions): Theme {
       const scale = Math.min(textScale, maxScale ?? textScale);
       return { fontFamily, fontSize: fontSize * scale, lineHeight: Math.ceil(lineHeight * scale) };
     }),
+    iconScale: 1 + (textScale - 1) * ICON_GROWTH_RATE,
     isLargeText: textScale >= LARGE_TEXT_SCALE,
     outline: isHighContrast ? { borderWidth: 1, borderColor: colors.outline } : {},
   };

@@ -1,5 +1,5 @@
 import type { ScaleLinear } from 'd3-scale';
-import { useEffect, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import {
   type ComposedGesture,
   useCompetingGestures,
@@ -7,6 +7,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 
+import { PagerGestureContext } from '@Contexts/PagerGestureContext';
 import { useServices } from '@Contexts/ServicesContext';
 import { clampNumber } from '@Utils/numbers';
 
@@ -15,6 +16,7 @@ const DRAG_THRESHOLD = 8;
 interface ChartSelection<Point> {
   selectedHour: Point | undefined;
   selectIndex: (index: number) => void;
+  clearSelection: () => void;
   gesture: ComposedGesture;
 }
 
@@ -26,6 +28,7 @@ export function useChartSelection<Point extends { time: string }>({
   getX: ScaleLinear<number, number>;
 }): ChartSelection<Point> {
   const { system } = useServices();
+  const pagerGesture = useContext(PagerGestureContext);
   // A time, not an index, because `hours` shifts as the clock advances.
   const [selectedTime, setSelectedTime] = useState<string>();
 
@@ -44,6 +47,7 @@ export function useChartSelection<Point extends { time: string }>({
   const pan = usePanGesture({
     testID: 'chart-pan',
     disableReanimated: true,
+    block: pagerGesture,
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     // A vertical movement fails the gesture, so that the enclosing view scrolls.
     failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
@@ -59,6 +63,7 @@ export function useChartSelection<Point extends { time: string }>({
   return {
     selectedHour: hours.find((hour) => hour.time === selectedTime),
     selectIndex,
+    clearSelection: () => setSelectedTime(undefined),
     gesture: useCompetingGestures(pan, tap),
   };
 }

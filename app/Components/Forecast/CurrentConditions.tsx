@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SKY_OVERLAY } from '@Constants/colors';
+import { DAY_SKY_COLORS } from '@Constants/colors';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
@@ -92,7 +92,7 @@ const useStyles = createStyles(({ colors, outline, text }) => ({
     paddingRight: SPACING.xs,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.input,
-    backgroundColor: SKY_OVERLAY,
+    backgroundColor: DAY_SKY_COLORS.surface,
     ...outline,
     borderColor: colors.onAccent,
   },

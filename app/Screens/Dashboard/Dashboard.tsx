@@ -5,12 +5,12 @@ import { Screen } from '@Components/Layout/Screen';
 import { NoPlaceState } from '@Components/Places/NoPlaceState';
 import { useSelectedPlace } from '@Hooks/Places/usePlaces';
 
-import { PlaceDashboard } from './Components/PlaceDashboard';
+import { PlacePager } from './Components/PlacePager';
 
 export function Dashboard(): ReactNode {
   const { t } = useTranslation('dashboard');
   const place = useSelectedPlace();
-  if (place) return <PlaceDashboard place={place} />;
+  if (place) return <PlacePager selectedPlace={place} />;
   return (
     <Screen title={t('title')}>
       <NoPlaceState />

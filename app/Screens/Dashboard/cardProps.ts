@@ -4,3 +4,9 @@ import type { Place } from '@Types/place';
 export interface DashboardCardProps {
   place: Place;
 }
+
+export interface PlacePageProps {
+  place: Place;
+  /** False for a neighbor, which is visible only during a swipe. */
+  isSelected: boolean;
+}

@@ -4,29 +4,24 @@ import { useTranslation } from 'react-i18next';
 
 import { useForecastQuery } from '@Api/Forecast/forecastQuery';
 import { Touchable } from '@Components/Controls/Touchable';
-import { CurrentConditions } from '@Components/Forecast/CurrentConditions';
-import { SkyCard } from '@Components/Forecast/SkyCard';
 import { QueryContent } from '@Components/States/QueryContent';
 
 import type { DashboardCardProps } from '../cardProps';
+import { CurrentConditions } from './CurrentConditions';
 
-/** With `isOnSky`, the card has no background of its own and continues the header. */
-export function CurrentCard({
-  place,
-  isOnSky,
-}: DashboardCardProps & { isOnSky?: boolean }): ReactNode {
+export function CurrentCard({ place }: DashboardCardProps): ReactNode {
   const { t } = useTranslation(['dashboard', 'currentDetail']);
   const navigation = useNavigation();
   const query = useForecastQuery(place);
   return (
-    <QueryContent query={query} cardTitle={t('currentDetail:title')} skeletonHeights={[217]}>
+    <QueryContent query={query} cardTitle={t('currentDetail:title')} skeletonHeights={[171]}>
       {(forecast) => (
         <Touchable
           testID="current-card"
           accessibilityHint={t('currentHint')}
           onPress={() => navigation.navigate('CurrentDetail')}
         >
-          {isOnSky ? <CurrentConditions forecast={forecast} /> : <SkyCard forecast={forecast} />}
+          <CurrentConditions forecast={forecast} />
         </Touchable>
       )}
     </QueryContent>

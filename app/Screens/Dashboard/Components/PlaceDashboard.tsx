@@ -1,133 +1,85 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { type ComponentType, memo, type ReactNode, useState } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { memo, type ReactNode, useEffect, useRef } from 'react';
+import { RefreshControl, ScrollView, type ScrollViewInstance, View } from 'react-native';
 
 import { useForecastQuery } from '@Api/Forecast/forecastQuery';
 import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
-import { GridCell } from '@Components/Layout/GridCell';
-import { useContentStyle } from '@Components/Layout/Screen';
-import { WrapRow } from '@Components/Layout/WrapRow';
 import { LastLocationAlertsNotice } from '@Components/Places/LastLocationAlertsNotice';
 import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
-import { UpdateStatus } from '@Components/States/UpdateStatus';
-import { CONTENT_COLUMN } from '@Constants/layout';
-import { useTheme } from '@Contexts/ThemeContext';
-import { useStoreState } from '@Contexts/useStore';
-import { useUrgentAlert } from '@Hooks/Alerts/useUrgentAlert';
-import { useSkyGradient } from '@Hooks/Forecast/useSkyGradient';
+import { CONTENT_COLUMN, RADIUS, SPACING } from '@Constants/layout';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { useBottomInset } from '@Hooks/useBottomInset';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import { usePullToRefresh } from '@Hooks/usePullToRefresh';
-import { type CardType, dashboardStore, listVisibleCardTypes } from '@Stores/dashboardStore';
+import { ScrollRevealContext, useScrollReveal } from '@Hooks/useScrollReveal';
 
-import type { DashboardCardProps } from '../cardProps';
-import { useStyles } from '../styles';
-import { AlertsCard } from './AlertsCard';
-import { AviationCard } from './AviationCard';
-import { CurrentCard } from './CurrentCard';
-import { DailyCard } from './DailyCard';
-import { DashboardHeader } from './DashboardHeader';
-import { EditPrompt } from './EditPrompt';
-import { HourlyCard } from './HourlyCard';
-import { RadarCard } from './RadarCard';
-import { UrgentAlertCard } from './UrgentAlertCard';
+import type { PlacePageProps } from '../cardProps';
+import { CardList } from './CardList';
+import { PlaceStatus } from './PlaceStatus';
 
-const CARDS: Record<CardType, ComponentType<DashboardCardProps>> = {
-  current: memo(CurrentCard),
-  hourly: memo(HourlyCard),
-  daily: memo(DailyCard),
-  aviation: memo(AviationCard),
-  radar: memo(RadarCard),
-  alerts: memo(AlertsCard),
-};
-
-const FORECAST_CARD_TYPES: CardType[] = ['current', 'hourly', 'daily'];
-const COLUMN_CARD_TYPES: CardType[] = ['daily', 'radar'];
-
-/** The forecast cards share one request, so only the first of them reports its failure. */
-function omitRepeatedFailures(cardTypes: CardType[]): CardType[] {
-  const repeatedTypes = cardTypes.filter((type) => FORECAST_CARD_TYPES.includes(type)).slice(1);
-  return cardTypes.filter((type) => !repeatedTypes.includes(type));
+interface PlaceDashboardProps extends PlacePageProps {
+  /** Reports whether the selected page has scrolled past the large temperature. */
+  onScrolledChange: (isScrolled: boolean) => void;
 }
 
-export function PlaceDashboard({ place }: DashboardCardProps): ReactNode {
+export const PlaceDashboard = memo(function PlaceDashboard({
+  place,
+  isSelected,
+  onScrolledChange,
+}: PlaceDashboardProps): ReactNode {
   const styles = useStyles();
-  const { colors, isHighContrast } = useTheme();
+  const { text } = useTheme();
   const isNarrowLayout = useIsNarrowLayout();
-  const footerStyle = useContentStyle();
+  const bottomInset = useBottomInset();
   const refreshProps = usePullToRefresh();
-  const query = useForecastQuery(place);
-  const [skyTop, skyBottom] = useSkyGradient(query.data);
-  const [heroHeight, setHeroHeight] = useState(0);
-  const [isCollapsed, setIsCollapsed] = useState(false);
+  const forecast = useForecastQuery(place).data;
+  const scrollRef = useRef<ScrollViewInstance>(null);
+  const scrollReveal = useScrollReveal(scrollRef, true);
 
-  const hasUrgentAlert = useUrgentAlert(place) !== undefined;
-  const visibleTypes = listVisibleCardTypes(
-    useStoreState(dashboardStore, (state) => state.cards),
-  ).filter((type) => type !== 'alerts' || !hasUrgentAlert);
-  const cardTypes =
-    query.isOffline && !query.data ? omitRepeatedFailures(visibleTypes) : visibleTypes;
-  const hasHero = cardTypes[0] === 'current';
+  useEffect(() => {
+    if (isSelected) onScrolledChange(false);
+    else scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isSelected, onScrolledChange]);
 
   return (
-    <View style={styles.screen}>
-      <View style={[styles.overscrollBackdrop, { backgroundColor: skyTop }]} />
-      <DashboardHeader query={query} skyColor={skyTop} isCollapsed={isCollapsed} />
+    <View style={[styles.viewport, { marginBottom: bottomInset }]}>
       <ScrollView
+        ref={scrollRef}
         testID="dashboard-scroll"
+        showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.content}
-        refreshControl={<RefreshControl {...refreshProps} tintColor={colors.onAccent} />}
+        refreshControl={<RefreshControl {...refreshProps} />}
         scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) => setIsCollapsed(nativeEvent.contentOffset.y > heroHeight)}
+        onScroll={({ nativeEvent }) => {
+          if (isSelected) onScrolledChange(nativeEvent.contentOffset.y > text.hero.lineHeight);
+        }}
       >
-        <View onLayout={({ nativeEvent }) => setHeroHeight(nativeEvent.layout.height)}>
+        <ScrollRevealContext value={scrollReveal}>
           {/* In the fixed header, the status would take a quarter of a narrow screen. */}
-          {isNarrowLayout && (
-            <View style={[CONTENT_COLUMN, { backgroundColor: skyTop }]}>
-              <UpdateStatus query={query} color="onAccent" />
-            </View>
-          )}
-          {hasUrgentAlert && (
-            <View style={{ backgroundColor: skyTop }}>
-              <View style={CONTENT_COLUMN}>
-                <UrgentAlertCard place={place} />
-              </View>
-            </View>
-          )}
-          {hasHero && (
-            <LinearGradient colors={[skyTop, skyBottom]}>
-              <View style={styles.hero}>
-                <CurrentCard isOnSky place={place} />
-              </View>
-            </LinearGradient>
-          )}
-        </View>
-        <View>
-          {!isCollapsed && (
-            <LinearGradient
-              colors={[hasHero ? skyBottom : skyTop, isHighContrast ? skyTop : colors.background]}
-              style={styles.skyFade}
-            />
-          )}
-          <View style={styles.cards}>
-            <OutdatedPositionNotice place={place} />
-            <LastLocationAlertsNotice place={place} />
-            <WrapRow variant="tiles">
-              {cardTypes.slice(hasHero ? 1 : 0).map((type) => {
-                const DashboardCard = CARDS[type];
-                return (
-                  <GridCell key={type} isFullWidth={!COLUMN_CARD_TYPES.includes(type)}>
-                    <DashboardCard place={place} />
-                  </GridCell>
-                );
-              })}
-            </WrapRow>
-            <EditPrompt isEmpty={cardTypes.length === 0} />
-          </View>
-        </View>
-        <View style={footerStyle}>
-          {query.data && <ForecastFooter source={query.data.source} />}
-        </View>
+          {isNarrowLayout && <PlaceStatus place={place} />}
+          {/* A notice announces itself to screen readers when it mounts. */}
+          {isSelected && <OutdatedPositionNotice place={place} />}
+          {isSelected && <LastLocationAlertsNotice place={place} />}
+          <CardList place={place} isSelected={isSelected} />
+          {isSelected && forecast && <ForecastFooter source={forecast.source} />}
+        </ScrollRevealContext>
       </ScrollView>
     </View>
   );
-}
+});
+
+const useStyles = createStyles(() => ({
+  // Ends above the tab bar's center button, and clips cards with their own corner radius.
+  viewport: {
+    flex: 1,
+    marginHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+  },
+  content: {
+    ...CONTENT_COLUMN,
+    maxWidth: CONTENT_COLUMN.maxWidth - 2 * SPACING.lg,
+    gap: SPACING.md,
+    paddingHorizontal: 0,
+    paddingTop: SPACING.xs,
+  },
+}));

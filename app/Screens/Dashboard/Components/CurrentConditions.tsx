@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { SPACING } from '@Constants/layout';
+import { useNow } from '@Contexts/NowContext';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
+import { useTimeFormat, useUnits } from '@Hooks/useUnits';
+import type { Forecast } from '@Types/forecast';
+import { isDaytime, isEstimateRecent, selectToday } from '@Utils/Forecast/forecastSelection';
+import { formatCondition } from '@Utils/Forecast/weatherConditions';
+import { describeChangeSinceYesterday } from '@Utils/Forecast/yesterdayComparison';
+import { joinDetails } from '@Utils/text';
+import { formatDayAndTime } from '@Utils/timeFormat';
+import { formatPercent, formatTemperature, formatWind } from '@Utils/unitFormat';
+
+import { ConditionIllustration } from './Sky/ConditionIllustration';
+
+export function CurrentConditions({ forecast }: { forecast: Forecast }): ReactNode {
+  const { t } = useTranslation('weather');
+  const styles = useStyles();
+  const { isHighContrast } = useTheme();
+  const units = useUnits();
+  const now = useNow();
+  const timeFormat = useTimeFormat(forecast.timeZone);
+  const [illustrationWidth, handleLayout] = useMeasuredWidth();
+
+  const { current } = forecast;
+  const today = selectToday(forecast, now);
+  const condition = formatCondition(current.weatherCode);
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.headline}>
+        <AppText variant="hero">{formatTemperature(current.tempC, units)}</AppText>
+        <View onLayout={handleLayout} style={styles.illustration}>
+          <ConditionIllustration
+            weatherCode={current.weatherCode}
+            isDay={isDaytime(forecast, now)}
+            hasGlow={!isHighContrast}
+            maxWidth={illustrationWidth}
+          />
+        </View>
+      </View>
+      <AppText style={styles.condition}>
+        <AppText variant="heading">
+          {isEstimateRecent(forecast, now)
+            ? condition
+            : t('conditionAsOf', {
+                condition,
+                time: formatDayAndTime(current.time, now, timeFormat),
+              })}
+        </AppText>
+        {' · '}
+        {t('feelsLike', { temperature: formatTemperature(current.feelsLikeC, units) })}
+      </AppText>
+      <AppText>
+        {joinDetails([
+          t('highAndLow', {
+            high: formatTemperature(today?.maxC ?? null, units),
+            low: formatTemperature(today?.minC ?? null, units),
+          }),
+          describeChangeSinceYesterday(forecast, now, units),
+        ])}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {joinDetails([
+          t('windValue', { wind: formatWind(current, units) }),
+          t('humidityValue', { percent: formatPercent(current.humidityPct) }),
+          t('dewPointValue', { temperature: formatTemperature(current.dewPointC, units) }),
+        ])}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ text }) => ({
+  container: { gap: 2 },
+  headline: { height: text.hero.lineHeight, flexDirection: 'row', gap: SPACING.xs },
+  illustration: { flex: 1, alignItems: 'flex-end', justifyContent: 'center' },
+  condition: { lineHeight: text.heading.lineHeight },
+}));

@@ -1,0 +1,38 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useForecastQuery } from '@Api/Forecast/forecastQuery';
+import { useNow } from '@Contexts/NowContext';
+import { useTheme } from '@Contexts/ThemeContext';
+import { useSkyGradient } from '@Hooks/Forecast/useSkyGradient';
+import { selectSky, type Sky } from '@Utils/Forecast/sky';
+
+import type { PlacePageProps } from '../../cardProps';
+import { Stars, Sunlight } from './ClearSkyLight';
+import { Clouds, FogBanks } from './Clouds';
+import { Precipitation } from './Precipitation';
+
+const SkyLayers = memo(function SkyLayers({ kind, phase, cloudCount }: Sky): ReactNode {
+  return (
+    <>
+      {kind === 'clear' && phase === 'night' && <Stars />}
+      {kind === 'clear' && phase !== 'night' && cloudCount === 0 && <Sunlight />}
+      <Clouds count={cloudCount} />
+      {kind === 'fog' && <FogBanks />}
+      {(kind === 'rain' || kind === 'storm') && <Precipitation type="rain" />}
+      {kind === 'snow' && <Precipitation type="snow" />}
+    </>
+  );
+});
+
+export function SkyBackdrop({ place, isSelected }: PlacePageProps): ReactNode {
+  const { isHighContrast } = useTheme();
+  const forecast = useForecastQuery(place).data;
+  const sky = selectSky(forecast, useNow());
+  return (
+    <LinearGradient testID="sky" colors={useSkyGradient(forecast)} style={StyleSheet.absoluteFill}>
+      {isSelected && !isHighContrast && <SkyLayers {...sky} />}
+    </LinearGradient>
+  );
+}

@@ -1,0 +1,46 @@
+import { MINUTE_MS } from '@Constants/durations';
+import { HARBOR } from '@Dev/testing/placeFixtures';
+
+import { expect, test } from '../support/fixtures';
+
+const WEATHER_CODES = {
+  clear: 0,
+  'partly-cloudy': 2,
+  cloudy: 3,
+  fog: 45,
+  rain: 63,
+  snow: 73,
+  storm: 95,
+};
+
+/** Minutes from now to sunrise and to sunset. */
+const SUN_OFFSETS = { dawn: [-10, 590], day: [-300, 300], dusk: [-590, 10], night: [300, 900] };
+
+const formatOffsetTime = (minutes: number) =>
+  new Date(Date.now() + minutes * MINUTE_MS).toISOString();
+
+for (const [name, weatherCode] of Object.entries(WEATHER_CODES)) {
+  test(`${name} sky`, async ({ app, page }) => {
+    const hiddenCards = ['radar', 'aviation'].map((type, order) => ({
+      type,
+      order,
+      visible: false,
+    }));
+    await app.seedStore('dashboardLayout', { cards: hiddenCards });
+    await app.configureDevice(({ storage }) => storage.cache.clearAll());
+
+    for (const [phase, offsets] of Object.entries(SUN_OFFSETS)) {
+      await page.route(/\/forecast\?/, async (route) => {
+        const response = await route.fetch();
+        const forecast = await response.json();
+        const [sunrise, sunset] = offsets.map(formatOffsetTime);
+        Object.assign(forecast.current, { weatherCode, isDay: phase !== 'night' });
+        for (const day of forecast.daily) Object.assign(day, { sunrise, sunset });
+        await route.fulfill({ response, json: forecast });
+      });
+      await app.launchApp({ places: [HARBOR] });
+      await expect(page.getByTestId('current-card')).toBeVisible();
+      await app.captureScreenshot(`sky-${name}-${phase}`);
+    }
+  });
+}
