@@ -29,3 +29,12 @@ export const DESTINATIONS: Destination[] = [
   { name: 'Widgets', icon: 'apps', inactiveIcon: 'apps-outline' },
   { name: 'Settings', icon: 'settings', inactiveIcon: 'settings-outline' },
 ];
+
+export const MENU_GROUPS: { key: 'weather' | 'flying' | 'study'; names: DestinationName[] }[] = [
+  {
+    key: 'weather',
+    names: ['Dashboard', 'Forecast', 'Radar', 'Alerts', 'Places', 'Products', 'Resources'],
+  },
+  { key: 'flying', names: ['Aviation', 'Observations', 'Calculators'] },
+  { key: 'study', names: ['Quizzes', 'Guide'] },
+];

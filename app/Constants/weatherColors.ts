@@ -39,9 +39,9 @@ export const SKY_COLORS: Record<SkyKind, Record<SkyPhase, SkyGradient>> = {
   },
   snow: {
     dawn: ['#35488C', '#7E5E92'],
-    day: ['#2F5088', '#446CA6'],
+    day: ['#2C4C84', '#4269A3'],
     dusk: ['#35377D', '#7F5883'],
-    night: ['#101A3D', '#283768'],
+    night: ['#0D1636', '#243261'],
   },
   storm: {
     dawn: ['#272A52', '#634668'],

@@ -27,7 +27,7 @@ for (const [name, weatherCode] of Object.entries(WEATHER_CODES)) {
       visible: false,
     }));
     await app.seedStore('dashboardLayout', { cards: hiddenCards });
-    await app.configureDevice(({ storage }) => storage.cache.clearAll());
+    await app.configureDevice(({ storage }) => storage.cache.clearItems());
 
     for (const [phase, offsets] of Object.entries(SUN_OFFSETS)) {
       await page.route(/\/forecast\?/, async (route) => {

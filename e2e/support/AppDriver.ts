@@ -84,7 +84,9 @@ export class AppDriver {
 
   /** Inactive screens stay in the document, so text is matched only where it is visible. */
   getText(text: string | RegExp) {
-    const accessibleElements = this.page.locator(':visible:not([inert] *)');
+    const accessibleElements = this.page.locator(
+      ':visible:not([inert] *, [data-testid=neighbor-page] *)',
+    );
     return this.page.getByText(text, { exact: true }).and(accessibleElements);
   }
 

@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CategoryTile } from '@Components/Controls/CategoryTile';
+import { Heading } from '@Components/Heading';
+import { Divider } from '@Components/Layout/Divider';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import { ListRow } from '@Components/Lists/ListRow';
 import { Sheet, type SheetVisibility } from '@Components/Overlays/Sheet';
-import type { Destination } from '@Constants/destinations';
+import { type Destination, MENU_GROUPS } from '@Constants/destinations';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useAlertsSubtitle } from '@Hooks/Alerts/useAlertsSubtitle';
 import { usePlaces } from '@Hooks/Places/usePlaces';
@@ -20,9 +22,13 @@ function MenuItems({ destinations, onSelect }: MenuProps): ReactNode {
   const { isLargeText } = useTheme();
   const alertsSubtitle = useAlertsSubtitle();
   const placeCount = usePlaces().length;
-  // With large text, only two or three tiles would fit on the screen.
-  const tiles = isLargeText ? [] : destinations.filter(({ hue }) => hue);
-  const rows = destinations.filter((destination) => !tiles.includes(destination));
+  const groups = MENU_GROUPS.map(({ key, names }) => ({
+    key,
+    items: destinations.filter(({ name }) => names.includes(name)),
+  })).filter(({ items }) => items.length > 0);
+  const ungroupedItems = destinations.filter(
+    (item) => !groups.some(({ items }) => items.includes(item)),
+  );
 
   function getSubtitle({ name }: Destination): string {
     if (name === 'Alerts') return alertsSubtitle;
@@ -31,15 +37,16 @@ function MenuItems({ destinations, onSelect }: MenuProps): ReactNode {
   }
 
   function renderItem(destination: Destination): ReactNode {
-    const { name, icon, hue = 'gray' } = destination;
-    const Item = tiles.includes(destination) ? CategoryTile : ListRow;
+    const { name, icon, hue } = destination;
+    // With large text, only two or three tiles would fit on the screen.
+    const Item = hue && !isLargeText ? CategoryTile : ListRow;
     return (
       <Item
         key={name}
         title={t(`${name}.title`)}
         subtitle={getSubtitle(destination)}
         icon={icon}
-        hue={hue}
+        hue={hue ?? 'gray'}
         onPress={() => onSelect(destination)}
       />
     );
@@ -47,8 +54,20 @@ function MenuItems({ destinations, onSelect }: MenuProps): ReactNode {
 
   return (
     <>
-      {tiles.length > 0 && <WrapRow variant="tiles">{tiles.map(renderItem)}</WrapRow>}
-      {rows.map(renderItem)}
+      {groups.map(({ key, items }) => (
+        <Fragment key={key}>
+          <Heading variant="captionStrong" color="textSecondary">
+            {t(`groups.${key}`)}
+          </Heading>
+          {isLargeText ? (
+            items.map(renderItem)
+          ) : (
+            <WrapRow variant="tiles">{items.map(renderItem)}</WrapRow>
+          )}
+        </Fragment>
+      ))}
+      {isLargeText && ungroupedItems.length > 0 && <Divider />}
+      {ungroupedItems.map(renderItem)}
     </>
   );
 }

@@ -20,8 +20,10 @@ import { TabBarBackground } from './TabBarBackground';
 import { TabButton } from './TabButton';
 
 const BAR_HEIGHT = 60;
-const MENU_BUTTON_SIZE = 56;
-const MENU_BUTTON_OVERHANG = 22;
+const MENU_BUTTON_SIZE = 52;
+const MENU_BUTTON_OVERHANG = 16;
+/** Scrolling content fades out over this distance, before it reaches the center button. */
+const SCRIM_FADE_HEIGHT = 6;
 /** iOS has no trait for `tablist`, and Android rejects `tabbar`. */
 const TAB_LIST_ROLE: ViewProps =
   Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
@@ -33,6 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { tabs, otherDestinations } = useDestinations();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const selectedName = state.routes[state.index]?.name;
   const leftTabCount = Math.ceil(tabs.length / 2);
 
   function openDestination({ name }: Destination): void {
@@ -45,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       <TabButton
         key={destination.name}
         destination={destination}
-        isSelected={destination.name === state.routes[state.index]?.name}
+        isSelected={destination.name === selectedName}
         onPress={() => openDestination(destination)}
       />
     );
@@ -57,11 +60,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       style={[styles.container, { paddingBottom: insets.bottom }]}
     >
       <SystemBarStyle navigationBar="light" />
-      <LinearGradient
-        colors={[`${colors.background}00`, colors.background]}
-        locations={[0, 0.3]}
-        style={styles.scrim}
-      />
+      {/* The Dashboard ends its cards above the button and shows its sky through the notch. */}
+      {selectedName !== 'Dashboard' && (
+        <View style={styles.scrim}>
+          <LinearGradient
+            colors={[`${colors.background}00`, colors.background]}
+            style={styles.scrimFade}
+          />
+          <View style={styles.scrimFill} />
+        </View>
+      )}
       <TabBarBackground height={BAR_HEIGHT + insets.bottom} />
       <View {...TAB_LIST_ROLE} collapsable={false} style={styles.tabs}>
         <View style={styles.side}>{tabs.slice(0, leftTabCount).map(renderTab)}</View>
@@ -90,24 +98,25 @@ const useStyles = createStyles(({ colors }) => ({
     right: 0,
     bottom: 0,
     left: 0,
-    paddingTop: MENU_BUTTON_OVERHANG,
+    paddingTop: SCRIM_FADE_HEIGHT + MENU_BUTTON_OVERHANG,
     pointerEvents: 'box-none',
   },
   tabs: {
     ...CONTENT_COLUMN,
     height: BAR_HEIGHT,
     flexDirection: 'row',
-    gap: MENU_BUTTON_SIZE + SPACING.md,
+    gap: MENU_BUTTON_SIZE + SPACING.lg,
     paddingHorizontal: SPACING.xs,
   },
   scrim: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
+  scrimFade: { height: SCRIM_FADE_HEIGHT },
+  scrimFill: { flex: 1, backgroundColor: colors.background },
   side: { flex: 1, flexDirection: 'row' },
   menuButton: {
     position: 'absolute',
-    top: 0,
+    top: SCRIM_FADE_HEIGHT,
     alignSelf: 'center',
     width: MENU_BUTTON_SIZE,
     height: MENU_BUTTON_SIZE,
-    boxShadow: `0 0 18px ${colors.accent}99`,
   },
 }));

@@ -7,7 +7,6 @@ import { Icon } from '@Components/Icon';
 import { ListRow } from '@Components/Lists/ListRow';
 import { useNow } from '@Contexts/NowContext';
 import { usePlaceAlerts } from '@Hooks/Alerts/usePlaceAlerts';
-import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import { useTimeFormat } from '@Hooks/useUnits';
 import { selectBannerAlert } from '@Utils/Alerts/alertThreat';
@@ -15,30 +14,35 @@ import { formatDayAndTime } from '@Utils/timeFormat';
 
 import type { DashboardCardProps } from '../cardProps';
 import { AlertBanner } from './AlertBanner';
+import { StatusLine } from './StatusLine';
 
 export function AlertsCard({ place }: DashboardCardProps): ReactNode {
-  const { t } = useTranslation('alerts');
+  const { t } = useTranslation(['alerts', 'dashboard']);
   const navigation = useNavigation();
   const now = useNow();
   const isNarrowLayout = useIsNarrowLayout();
-  const timeFormat = useTimeFormat(usePlaceTimeZone(place));
+  const timeFormat = useTimeFormat();
   const { alerts, status, query } = usePlaceAlerts(place);
   const bannerAlert = selectBannerAlert(alerts);
   const time = query.data && formatDayAndTime(query.data.fetchedAt, now, timeFormat);
 
-  if (!bannerAlert) {
-    const symbol = CHECK_STATUS_SYMBOLS[status];
-    return (
-      <ListRow
-        {...symbol}
-        // A narrow row omits its leading icon, which here carries the status.
-        accessory={isNarrowLayout && <Icon name={symbol.icon} size={24} color={symbol.hue} />}
-        title={t(`status.${status}`)}
-        subtitle={t(`statusHint.${status}`, { time })}
-        onPress={() => navigation.navigate('Alerts')}
-      />
-    );
+  if (bannerAlert) return <AlertBanner alert={bannerAlert} place={place} />;
+
+  const symbol = CHECK_STATUS_SYMBOLS[status];
+  const openAlerts = (): void => navigation.navigate('Alerts');
+  if (status !== 'failed') {
+    const text = status === 'checked' ? t('dashboard:allClear', { time }) : t(`status.${status}`);
+    return <StatusLine icon={symbol.icon} text={text} onPress={openAlerts} />;
   }
 
-  return <AlertBanner alert={bannerAlert} place={place} />;
+  return (
+    <ListRow
+      {...symbol}
+      // A narrow row omits its leading icon, which here carries the status.
+      accessory={isNarrowLayout && <Icon name={symbol.icon} size={24} color={symbol.hue} />}
+      title={t('status.failed')}
+      subtitle={t('statusHint.failed')}
+      onPress={openAlerts}
+    />
+  );
 }

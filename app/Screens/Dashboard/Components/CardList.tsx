@@ -4,6 +4,7 @@ import { useForecastQuery } from '@Api/Forecast/forecastQuery';
 import { GridCell } from '@Components/Layout/GridCell';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import { useStoreState } from '@Contexts/useStore';
+import { useUrgentAlert } from '@Hooks/Alerts/useUrgentAlert';
 import { type CardType, dashboardStore, listVisibleCardTypes } from '@Stores/dashboardStore';
 
 import type { DashboardCardProps, PlacePageProps } from '../cardProps';
@@ -14,6 +15,7 @@ import { DailyCard } from './DailyCard';
 import { EditPrompt } from './EditPrompt';
 import { HourlyCard } from './HourlyCard';
 import { RadarCard } from './RadarCard';
+import { UrgentAlertCard } from './UrgentAlertCard';
 
 const CARDS: Record<CardType, ComponentType<DashboardCardProps>> = {
   current: memo(CurrentCard),
@@ -35,25 +37,47 @@ function omitRepeatedFailures(cardTypes: CardType[]): CardType[] {
   return cardTypes.filter((type) => !repeatedTypes.includes(type));
 }
 
+const canShareRow = (type: CardType): boolean => COLUMN_CARD_TYPES.includes(type);
+
+function groupIntoRows(cardTypes: CardType[]): CardType[][] {
+  const rows: CardType[][] = [];
+  for (const type of cardTypes) {
+    const lastRow = rows.at(-1);
+    if (lastRow?.some(canShareRow) && canShareRow(type)) lastRow.push(type);
+    else rows.push([type]);
+  }
+  return rows;
+}
+
 export function CardList({ place, isSelected }: PlacePageProps): ReactNode {
   const query = useForecastQuery(place);
   const visibleTypes = listVisibleCardTypes(useStoreState(dashboardStore, (state) => state.cards));
-  const cardTypes =
-    query.isOffline && !query.data ? omitRepeatedFailures(visibleTypes) : visibleTypes;
+  const hasUrgentAlert = useUrgentAlert(place) !== undefined;
+  const hasForecastFailed = query.isOffline && !query.data;
+  const cardTypes = (hasForecastFailed ? omitRepeatedFailures(visibleTypes) : visibleTypes).filter(
+    (type) => type !== 'alerts' || !hasUrgentAlert,
+  );
   const mountedTypes = isSelected ? cardTypes : cardTypes.slice(0, NEIGHBOR_CARD_COUNT);
+
+  function renderCard(type: CardType): ReactNode {
+    const DashboardCard = CARDS[type];
+    const card = <DashboardCard key={type} place={place} />;
+    return COLUMN_CARD_TYPES.includes(type) ? <GridCell key={type}>{card}</GridCell> : card;
+  }
 
   return (
     <>
-      <WrapRow variant="tiles">
-        {mountedTypes.map((type) => {
-          const DashboardCard = CARDS[type];
-          return (
-            <GridCell key={type} isFullWidth={!COLUMN_CARD_TYPES.includes(type)}>
-              <DashboardCard place={place} />
-            </GridCell>
-          );
-        })}
-      </WrapRow>
+      <UrgentAlertCard place={place} />
+      {groupIntoRows(mountedTypes).flatMap((types) =>
+        // A full-width card has no wrapper, so one that renders nothing leaves no gap.
+        types.some(canShareRow) ? (
+          <WrapRow key={types[0]} variant="tiles">
+            {types.map(renderCard)}
+          </WrapRow>
+        ) : (
+          types.map(renderCard)
+        ),
+      )}
       <EditPrompt isEmpty={visibleTypes.length === 0} />
     </>
   );
