@@ -43,7 +43,7 @@ export function SwitchRow({
     >
       <View style={[styles.track, value && styles.checkedTrack]}>
         <Animated.View style={[styles.thumb, value && styles.checkedThumb, thumbStyle]}>
-          {value && <Icon name="checkmark" size={16} color="accent" />}
+          {value && <Icon isFixedSize name="checkmark" size={16} color="accent" />}
         </Animated.View>
       </View>
     </RowFrame>

@@ -16,7 +16,7 @@ export function CategoryDot({ category }: { category: FlightCategory | 'stale' }
   return (
     <View aria-hidden style={[styles.dot, { backgroundColor }]}>
       {isStale ? (
-        <Icon name="time-outline" size={16} color="orange" />
+        <Icon isFixedSize name="time-outline" size={16} color="orange" />
       ) : (
         <Text allowFontScaling={false} style={styles.initial}>
           {formatCategoryInitial(category)}
