@@ -18,6 +18,10 @@ def list_jobs(services: Services) -> list[Job]:
         *(feed.create_job(f"outlooks.{hazard}") for hazard, feed in outlooks.risks.items()),
         outlooks.cyclones.create_job("outlooks.cyclones"),
         outlooks.storm_reports.create_job("outlooks.storm_reports"),
+        *(
+            feed.create_job(f"aviation.{name}")
+            for name, feed in services.aviation_hazards.feeds.items()
+        ),
         resources.radio.create_job("resources.radio"),
         *(feed.create_job(f"resources.{key}_cameras") for key, feed in resources.cameras.items()),
         Job("ai.prune", services.ai.prune_usage, timedelta(hours=1)),

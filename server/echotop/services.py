@@ -12,9 +12,12 @@ from echotop.alerts.service import AlertsService
 from echotop.alerts.zone_prefetcher import ZonePrefetcher
 from echotop.aviation.aircraft_report_service import AircraftReportService
 from echotop.aviation.feeds import AviationFeeds
+from echotop.aviation.hazards.service import HazardService
 from echotop.aviation.history_service import HistoryService
 from echotop.aviation.lookup_service import LookupService
 from echotop.aviation.map_service import MapService
+from echotop.aviation.route.service import RouteService
+from echotop.aviation.route.wind_service import WindService
 from echotop.aviation.runway_service import RunwayService
 from echotop.aviation.search_service import SearchService
 from echotop.core.cache.provider_cache import ProviderCache
@@ -108,6 +111,16 @@ class Services:
         self.station_map = MapService(self.aviation_feeds, self.request_queue)
         self.aircraft_reports = AircraftReportService(self.aviation_feeds, self.request_queue)
         self.runways = RunwayService(cache, providers.aviation_weather, clock)
+        self.aviation_hazards = HazardService(feed_environment, providers.aviation_weather)
+        winds = WindService(cache, providers.open_meteo, clock)
+        self.route_weather = RouteService(
+            self.aviation_feeds,
+            self.aviation_hazards,
+            self.runways,
+            winds,
+            self.request_queue,
+            clock,
+        )
         self.observations = ObservationService(
             cache, providers.aviation_weather, clock, self.request_queue
         )

@@ -29,6 +29,7 @@ async def test_check_prints_each_failure(settings, providers, clock, capsys):
     assert exit_status == 1
     assert [line.split()[1] for line in lines if line.startswith("FAILED")] == [
         "forecast",
+        "aviation/winds-aloft",
         "product/short-range-discussion",
         "product/storm-map-day1",
     ]

@@ -1,11 +1,12 @@
 from datetime import datetime, timedelta, timezone
-from typing import Annotated, Literal
+from typing import Literal
 from zoneinfo import ZoneInfo
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Request
 from fastapi.responses import JSONResponse
-from pydantic import BaseModel
+from pydantic import BaseModel, Field, ValidationError
 
+from dev.fake_providers.aviation.winds_aloft import WindParams, build_wind_body
 from dev.fake_providers.sample_places import find_nearest_place
 from dev.fake_providers.weather_model import DAY, HOUR, WeatherModel
 from echotop.core.clock import Clock
@@ -29,14 +30,14 @@ UNITS_BY_PREFIX = {
 
 
 class ForecastParams(BaseModel):
-    latitude: float
-    longitude: float
+    latitude: float = Field(ge=-90, le=90)
+    longitude: float = Field(ge=-180, le=180)
     elevation: float | None = None
     current: str
     hourly: str
     daily: str
     minutely_15: str
-    forecast_days: int = 7
+    forecast_days: int = Field(default=7, le=16)
     past_days: int = 0
     forecast_minutely_15: int
     wind_speed_unit: Literal["kn"]
@@ -48,11 +49,14 @@ def create_forecast_router(clock: Clock) -> APIRouter:
     router = APIRouter(prefix="/api.open-meteo.com")
 
     @router.get("/v1/forecast")
-    async def get_forecast(params: Annotated[ForecastParams, Query()]) -> JSONResponse:
-        if abs(params.latitude) > 90 or abs(params.longitude) > 180 or params.forecast_days > 16:
-            return JSONResponse({"error": True, "reason": "Parameter out of range"}, 400)
+    async def get_forecast(request: Request) -> JSONResponse:
+        query = dict(request.query_params)
         try:
-            return JSONResponse(_build_body(params, clock()))
+            if "models" in query:
+                return JSONResponse(build_wind_body(WindParams.model_validate(query), clock()))
+            return JSONResponse(_build_body(ForecastParams.model_validate(query), clock()))
+        except ValidationError:
+            return JSONResponse({"error": True, "reason": "Parameter out of range"}, 400)
         except KeyError as error:
             return JSONResponse({"error": True, "reason": f"Unknown variable {error}"}, 400)
 

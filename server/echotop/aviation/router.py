@@ -3,7 +3,10 @@ from fastapi import APIRouter
 
 from echotop.aviation import dependencies as deps
 from echotop.aviation import schemas
+from echotop.aviation.hazards.schemas import AdvisoryList
 from echotop.aviation.map_service import MAX_MAP_ZOOM
+from echotop.aviation.route.plan import parse_route_ids
+from echotop.aviation.route.schemas import RouteWeather
 from echotop.aviation.station_ids import (
     StationIdQuery,
     StationIdsQuery,
@@ -52,6 +55,31 @@ async def get_aircraft_reports(
 ) -> schemas.AircraftReportList:
     """Return the recent PIREPs and AIREPs around a station."""
     return await service.get_reports(parse_station_id(station_id), radius_nm)
+
+
+@router.get("/pireps/map", dependencies=FEED_CACHING)
+async def get_aircraft_report_map(
+    service: deps.AircraftReportsDep, bbox: BboxQuery
+) -> schemas.AircraftReportMap:
+    """Return the recent PIREPs and AIREPs in an area."""
+    return await service.get_map(parse_bbox(bbox))
+
+
+@router.get("/hazards", dependencies=FEED_CACHING)
+async def get_advisories(service: deps.HazardServiceDep, bbox: BboxQuery) -> AdvisoryList:
+    """Return the SIGMETs, G-AIRMETs and Center Weather Advisories that intersect an area."""
+    return await service.get_advisories(parse_bbox(bbox))
+
+
+@router.get("/route", dependencies=FEED_CACHING)
+async def get_route_weather(
+    service: deps.RouteServiceDep,
+    quota: deps.AviationQuotaDep,
+    ids: deps.RouteIdsQuery,
+    altitude_ft: deps.AltitudeQuery,
+) -> RouteWeather:
+    """Return the reports, advisories and hourly winds along a route, for any departure time."""
+    return await service.get_route(parse_route_ids(ids), altitude_ft, quota)
 
 
 @router.get("/history", dependencies=[allow_caching(seconds=60)])

@@ -21,7 +21,7 @@ class RunwayService:
 
     async def get_runways(self, station_id: str, quota: ClientQuota) -> StationRunways:
         load = partial(self._load_runways, station_id)
-        return await self.cache.get_or_load(f"runways:v2:{station_id}", StationRunways, load, quota)
+        return await self.cache.get_or_load(f"runways:v3:{station_id}", StationRunways, load, quota)
 
     async def _load_runways(self, station_id: str) -> tuple[StationRunways, datetime]:
         airport = await self.client.fetch_airport(station_id) or AirportPayload()
@@ -30,6 +30,8 @@ class RunwayService:
             source=AVIATION_SOURCE,
             fetched_at=now,
             station_id=station_id,
+            lat=airport.lat,
+            lon=airport.lon,
             elevation_m=airport.elev,
             magnetic_variation_deg=find_magnetic_variation_deg(airport),
             runways=build_runways(airport),

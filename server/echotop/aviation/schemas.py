@@ -97,6 +97,25 @@ class AircraftReportList(SourcedResponse):
     reports: list[NearbyAircraftReport] = Field(description="Urgent first, then nearest first.")
 
 
+class AircraftReportSummary(ApiModel):
+    raw: str
+    lat: float
+    lon: float
+    observed_at: datetime
+    altitude_ft: int | None
+    is_urgent: bool
+    has_hazard: bool = Field(
+        description="Urgent, or with icing, thunderstorms, wind shear or moderate turbulence."
+    )
+    has_thunderstorms: bool = Field(description="If true, it applies at every altitude.")
+    conditions: list[str] = Field(description="The hazards, or else the weather, in plain English.")
+
+
+class AircraftReportMap(SourcedResponse):
+    reports: list[AircraftReportSummary] = Field(description="Hazards first, then newest first.")
+    total_count: int = Field(description="Reports in `bbox` before truncation.")
+
+
 class MetarHistory(SourcedResponse):
     station_id: str
     reports: list[AviationReport] = Field(description="Newest first.")
@@ -119,6 +138,8 @@ class Runway(ApiModel):
 
 class StationRunways(SourcedResponse):
     station_id: str
+    lat: float | None = None
+    lon: float | None = None
     elevation_m: float | None
     magnetic_variation_deg: float | None = Field(
         description="East is positive: true heading = magnetic heading + variation."

@@ -4,6 +4,7 @@ from typing import Generic, NamedTuple, TypeVar
 
 import shapely
 
+from echotop.geo.bbox import Bbox
 from echotop.geo.geodesy import METERS_PER_NAUTICAL_MILE, LatLon, compute_distance_m
 
 Item = TypeVar("Item")
@@ -23,6 +24,11 @@ class PointIndex(Generic[Item]):
     def __init__(self, entries: Iterable[tuple[LatLon, Item]]) -> None:
         self._entries = list(entries)
         self._tree = shapely.STRtree([shapely.Point(lon, lat) for (lat, lon), _ in self._entries])
+
+    def list_in_bbox(self, bbox: Bbox) -> list[tuple[Item, LatLon]]:
+        _, indexes = self._tree.query([shapely.box(*box) for box in bbox.split_at_antimeridian()])
+        entries = [self._entries[index] for index in sorted(indexes.tolist())]
+        return [(item, position) for position, item in entries]
 
     def list_within_radius(self, origin: LatLon, radius_nm: float) -> list[Neighbor[Item]]:
         """Return the items within a great-circle distance of `origin`, nearest first."""

@@ -3,8 +3,12 @@ from typing import Any
 
 from echotop.alerts.list_parser import parse_alert_list
 from echotop.aviation import feeds
+from echotop.aviation.hazards.advisory_set import AdvisorySet
+from echotop.aviation.hazards.service import define_advisory_feeds
+from echotop.aviation.route.wind_profile import interpolate_hours, select_levels_hpa
 from echotop.core.clock import Clock
 from echotop.core.errors import ProviderError
+from echotop.core.feeds.polled_feed import FeedDefinition
 from echotop.core.settings.ai import AiSettings
 from echotop.geo.grid import GridPoint
 from echotop.geo.tiles import TileIndex
@@ -15,6 +19,7 @@ from echotop.providers.clients import ProviderClients
 SAMPLE_PLACE_NAME = "Kansas City"
 SAMPLE_POINT = GridPoint(39.1, -94.6)
 SAMPLE_STATION_ID = "KMCI"
+SAMPLE_ALTITUDE_FT = 5500
 WORLD_TILE = TileIndex(0, 0, 0)
 
 
@@ -28,6 +33,11 @@ def list_client_checks(providers: ProviderClients, ai: AiSettings, clock: Clock)
         "alerts/point-and-zone": partial(_check_point_and_zone, providers),
         **{f"imagery/{key}": partial(_check_layer, providers, clock, key) for key in LAYERS},
         **{f"aviation/{file.name}": partial(_check_cache_file, providers, file) for file in files},
+        **{
+            f"aviation/{name}": partial(_check_advisories, feed, clock)
+            for name, feed in define_advisory_feeds(providers.aviation_weather).items()
+        },
+        "aviation/winds-aloft": partial(_check_winds_aloft, providers),
         "aviation/api": partial(_check_aviation_api, providers),
         "ai": partial(_check_ai, providers, ai),
     }
@@ -61,6 +71,18 @@ async def _check_layer(providers: ProviderClients, clock: Clock, layer_id: str) 
 
 async def _check_cache_file(providers: ProviderClients, file: feeds.CacheFile[Any]) -> None:
     file.parse_rows(await providers.aviation_weather.fetch_cache_file(file.name))
+
+
+async def _check_advisories(feed: FeedDefinition[AdvisorySet], clock: Clock) -> None:
+    if invalid_count := feed.parse_body(await feed.fetch_body(), clock()).invalid_count:
+        raise CheckWarning(f"{invalid_count} records are invalid")
+
+
+async def _check_winds_aloft(providers: ProviderClients) -> None:
+    points, levels_hpa = [SAMPLE_POINT, GridPoint(39, -90)], select_levels_hpa(SAMPLE_ALTITUDE_FT)
+    payloads = await providers.open_meteo.fetch_winds_aloft(points, levels_hpa, "localhost")
+    hours = interpolate_hours(payloads[SAMPLE_POINT], SAMPLE_ALTITUDE_FT)
+    require_items([hour for hour in hours if hour.freezing_level_ft is not None], "wind aloft")
 
 
 async def _check_aviation_api(providers: ProviderClients) -> None:

@@ -1,5 +1,9 @@
 import pytest
 
+from echotop.aviation.aircraft_summaries import summarize_aircraft_report
+from echotop.providers.aviation_weather.payloads import AircraftReportRow
+from tests.support.fake_clock import START_TIME
+
 
 async def get_reports(client, station_id, radius_nm):
     params = {"stationId": station_id, "radiusNm": radius_nm}
@@ -47,3 +51,26 @@ async def test_provider_failure_is_not_an_empty_list(client, providers):
     providers.stub_response("aircraftreports.cache", 500)
 
     assert (await client.get("/aviation/pireps?stationId=KMCI")).status_code == 503
+
+
+async def test_map_lists_the_reports_in_bbox_with_hazards_first(client):
+    reports = (await client.get("/aviation/pireps/map?bbox=-96,38,-94,40")).json()["reports"]
+
+    assert [report["hasHazard"] for report in reports] == [True, True, True, False, False]
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_has_hazard"),
+    [
+        ("/TB LGT CHOP/IC NEG", False),
+        ("/TB LGT-MOD", True),
+        ("/IC TRACE RIME", True),
+        ("/IC NEG BLO 080 LGT RIME 080-100", True),
+        ("/WX +TSRA", True),
+        ("/RM LLWS -10KT", True),
+    ],
+)
+def test_summary_detects_a_hazard(fields, expected_has_hazard):
+    row = AircraftReportRow(f"MOD UA /OV MOD/TM 1830/FL050/TP C172{fields}", START_TIME, 37, -121)
+
+    assert summarize_aircraft_report(row, (37, -121)).has_hazard == expected_has_hazard

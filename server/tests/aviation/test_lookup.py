@@ -72,7 +72,7 @@ async def test_station_that_leaves_the_cache_file_keeps_its_last_report(
 
     assert lookup["fetchedAt"] == "2027-05-14T21:41:00Z"
     assert lookup["stations"] == [expected_station]
-    assert providers.count_requests("/api/data/") == 0
+    assert providers.count_requests("/api/data/metar") == 0
 
 
 async def test_station_absent_from_feed_makes_one_history_call(client, providers):

@@ -61,6 +61,13 @@ def build_camera_probes(source_id, grid, list_url_part, image_url_part):
     return build_probes("resources", rows)
 
 
+def build_route_row(url_part, source_name):
+    def has_source(body):
+        return any(item["name"] == source_name and item["fetchedAt"] for item in body["sources"])
+
+    return url_part, "/aviation/route?ids=KMKC,KSTL&altitudeFt=5500", has_source
+
+
 ALERT_ROWS = {
     "alert list": ("/alerts/active", f"/alerts?grid={KANSAS_CITY}"),
     "points": ("/points/", "/alerts?grid=42.3,-83.0"),
@@ -72,6 +79,10 @@ AVIATION_ROWS = {
     "aircraft reports": ("aircraftreports.cache", "/aviation/pireps?stationId=KMCI"),
     "stations": ("stations.cache", "/aviation/stations?query=kansas"),
     "METAR history": ("/api/data/metar", "/aviation/history?stationId=KMCI"),
+    "SIGMETs": build_route_row("/api/data/sigmet", "sigmets"),
+    "CWAs": build_route_row("/api/data/cwa", "cwas"),
+    "G-AIRMETs": build_route_row("gairmets.cache", "gairmets"),
+    "winds aloft": build_route_row("/v1/forecast", "winds"),
     "runways": ("/api/data/airport", "/aviation/runways?stationId=KMCI"),
 }
 RADAR_ROWS = {

@@ -7,6 +7,7 @@ from collections.abc import Mapping, Sequence
 from datetime import datetime, timedelta
 from pathlib import Path
 
+from dev.fake_providers.aviation.advisories import build_gairmet_file
 from dev.fake_providers.aviation.metars import generate_metars
 from dev.fake_providers.aviation.sample_stations import SAMPLE_STATIONS
 from dev.fake_providers.aviation.tafs import build_taf
@@ -100,5 +101,6 @@ FILE_BUILDERS = {
     "metars.cache.csv.gz": build_metar_file,
     "tafs.cache.xml.gz": build_taf_file,
     "aircraftreports.cache.csv.gz": build_aircraft_report_file,
+    "gairmets.cache.xml.gz": build_gairmet_file,
     "stations.cache.json.gz": build_station_file,
 }

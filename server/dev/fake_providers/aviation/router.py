@@ -1,10 +1,12 @@
 import gzip
 from datetime import datetime, timedelta
 from itertools import takewhile
+from typing import Literal
 
 from fastapi import APIRouter, Response
 from fastapi.responses import JSONResponse
 
+from dev.fake_providers.aviation.advisories import build_cwas, build_sigmets
 from dev.fake_providers.aviation.airports import build_airport
 from dev.fake_providers.aviation.cache_files import FILE_BUILDERS, format_instant
 from dev.fake_providers.aviation.metars import generate_metars
@@ -52,6 +54,14 @@ def create_aviation_router(clock: Clock) -> APIRouter:
     @router.get("/api/data/airport")
     async def get_airports(ids: str = "", format: str = "decoded") -> Response:
         return _create_response(list(map(build_airport, _find_stations(ids))), ids, format)
+
+    @router.get("/api/data/sigmet")
+    async def get_sigmets(format: Literal["geojson"]) -> JSONResponse:
+        return JSONResponse(build_sigmets(clock()))
+
+    @router.get("/api/data/cwa")
+    async def get_cwas(format: Literal["geojson"]) -> JSONResponse:
+        return JSONResponse(build_cwas(clock()))
 
     return router
 

@@ -65,6 +65,14 @@ class ProviderCache:
                 return await self.get_or_load(key, model_type, load, quota)
         return self._codec.decode_entry(entry, model_type)
 
+    async def is_cached(self, key: str) -> bool:
+        """Return whether `get_or_load` has an unexpired entry for `key`."""
+        entry = self._memory.get(key)
+        if entry is None or not self._is_fresh(entry):
+            with suppress(DatabaseUnavailableError):
+                entry = await self._read_stored_entry(key, entry)
+        return entry is not None and self._is_fresh(entry)
+
     async def prune_entries(self) -> None:
         cutoff = self._clock() - STALE_RETENTION
         for key in [key for key, entry in self._memory.items() if entry.expires_at < cutoff]:

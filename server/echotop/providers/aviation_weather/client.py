@@ -43,6 +43,11 @@ class AviationWeatherClient:
         path = f"/data/cache/{file_name}"
         return (await self.http.fetch_response(self._base_url, path, is_poll=True)).body
 
+    async def fetch_geojson(self, product: str) -> bytes:
+        """Poll a worldwide product. It bypasses the budget, which clients can exhaust."""
+        path, params = f"/api/data/{product}", {"format": "geojson"}
+        return (await self.http.fetch_response(self._base_url, path, params, is_poll=True)).body
+
     async def fetch_metar_history(self, station_id: str, hours: int) -> list[MetarPayload]:
         """Return the reports of the last `hours`. An original and its correction can both occur."""
         start_time = self._clock() - timedelta(hours=hours)

@@ -27,6 +27,8 @@ class RunwayPayload(JsonPayload):
 
 class AirportPayload(JsonPayload):
     source: str | None = None
+    lat: Latitude = None
+    lon: float | None = None
     elev: ElevationM = None
     magdec: Annotated[str, Field(coerce_numbers_to_str=True)] | None = None
     runways: list[RunwayPayload] | None = None

@@ -20,6 +20,12 @@ from echotop.providers.open_meteo.forecast_payloads import (
     QuarterHourRow,
 )
 from echotop.providers.open_meteo.geocoding_payloads import GeocodingPayload, GeocodingResult
+from echotop.providers.open_meteo.wind_payloads import (
+    FREEZING_LEVEL_VARIABLE,
+    WindPayload,
+    WindResponse,
+    list_level_variables,
+)
 
 FORECAST_SOURCE = "Open-Meteo"
 AIR_QUALITY_SOURCE = "Copernicus CAMS and Open-Meteo"
@@ -60,6 +66,13 @@ AIR_QUALITY_PARAMS: Params = {
     "hourly": ",".join(INDEX_VARIABLES),
     "forecast_days": 5,
     "timezone": "auto",
+    "timeformat": "unixtime",
+}
+WIND_PARAMS: Params = {
+    "models": "ncep_gfs_seamless",
+    # A departure within 24 hours, and the flight.
+    "forecast_hours": 40,
+    "wind_speed_unit": "kn",
     "timeformat": "unixtime",
 }
 
@@ -104,6 +117,23 @@ class OpenMeteoClient:
             self._air_quality_endpoint, params, client_address
         )
         return response.parse_json(AirQualityPayload)
+
+    async def fetch_winds_aloft(
+        self, points: list[GridPoint], levels_hpa: list[int], client_address: str
+    ) -> dict[GridPoint, WindPayload]:
+        variables = [name for level_hpa in levels_hpa for name in list_level_variables(level_hpa)]
+        params = {
+            **WIND_PARAMS,
+            "hourly": ",".join([*variables, FREEZING_LEVEL_VARIABLE]),
+            "latitude": ",".join(str(point.lat) for point in points),
+            "longitude": ",".join(str(point.lon) for point in points),
+        }
+        response = await self._fetch_within_budget(self._forecast_endpoint, params, client_address)
+        body = response.parse_json(WindResponse).root
+        payloads = body if isinstance(body, list) else [body]
+        if len(payloads) != len(points):
+            raise ProviderError(f"{FORECAST_SOURCE} sent {len(payloads)} of {len(points)} points")
+        return dict(zip(points, payloads, strict=True))
 
     async def search_places(
         self, name: str, country_code: str | None, count: int
