@@ -13,6 +13,18 @@ const schema = z.object({
     z.custom<Forecast | null>((value) => typeof value === 'object'),
     null,
   ),
+  /** The warnings of `lastGrid`. */
+  warnings: z.catch(
+    z.array(
+      z.object({
+        title: z.string(),
+        expires: z.string(),
+        hasEndTime: z.boolean(),
+        isExtreme: z.boolean(),
+      }),
+    ),
+    [],
+  ),
   isOutdated: z.catch(z.boolean(), false),
 });
 

@@ -16,7 +16,17 @@ export interface InstalledWidget extends WidgetSize {
   kind: WidgetKind;
 }
 
+export interface WidgetWarning {
+  title: string;
+  expires: string;
+  /** When false, `expires` is only the expiry of the message. */
+  hasEndTime: boolean;
+  isExtreme: boolean;
+}
+
 export interface TravelData {
+  /** Absent on iOS, where only the extension reads them. */
+  warnings?: WidgetWarning[];
   forecast: Forecast | null;
   /** The latest refresh failed, so `forecast` can describe an area that the user has left. */
   isOutdated: boolean;

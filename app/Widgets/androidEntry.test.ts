@@ -75,7 +75,10 @@ it('requests the grid point of the position', async () => {
   await runScheduledUpdate();
 
   const urls = fetchResponse.mock.calls.map(([{ url }]) => new URL(url));
-  expect(urls.map(({ searchParams }) => searchParams.get('grid'))).toEqual(['40.7,-74.0']);
+  expect(urls.map(({ searchParams }) => searchParams.get('grid'))).toEqual([
+    '40.7,-74.0',
+    '40.7,-74.0',
+  ]);
 });
 
 it('draws Location off with only foreground access', async () => {

@@ -1,10 +1,12 @@
 import { hashKey } from '@tanstack/react-query';
 
+import { createAlertsQuery } from '@Api/Alerts/alertsQuery';
 import { createApiClient } from '@Api/Client/client';
 import { createResponseStorage } from '@Api/Client/responseStorage';
 import { isWithinMaxAge, type ServerQuery } from '@Api/Client/serverQuery';
 import { createForecastQuery } from '@Api/Forecast/forecastQuery';
 import { MINUTE_MS } from '@Constants/durations';
+import type { CellAlerts } from '@Types/alert';
 import type { Forecast } from '@Types/forecast';
 import type { GridPoint, Place } from '@Types/place';
 import { roundToGridPoint } from '@Utils/Geo/grid';
@@ -12,6 +14,7 @@ import { roundToGridPoint } from '@Utils/Geo/grid';
 import { readForecast, readWidgetPlaces } from './storedData';
 import { canReadLocation, readTravelState, updateTravelState } from './travelState';
 import type { WidgetServices } from './widgetServices';
+import { listWidgetWarnings } from './widgetWarnings';
 
 const MIN_REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 
@@ -20,10 +23,10 @@ function getRequestKey(place: Place): string {
 }
 
 /** Resolves to null after a failure or the timeout. */
-function fetchForecast(
+function fetchResponse<Data>(
   { http }: WidgetServices,
-  { request }: ServerQuery<Forecast>,
-): Promise<Forecast | null> {
+  { request }: ServerQuery<Data>,
+): Promise<Data | null> {
   return createApiClient(http)
     .sendRequest(request)
     .catch(() => null);
@@ -39,7 +42,7 @@ export async function refreshPlace(
   if (stored && isWithinMaxAge(stored, MIN_REFRESH_INTERVAL_MS, clock.getTime())) return stored;
 
   const query = createForecastQuery(place);
-  const forecast = await fetchForecast(services, query);
+  const forecast = await fetchResponse(services, query);
   // The running app can have moved or deleted the place during the request.
   const isInUse = readWidgetPlaces(storage).map(getRequestKey).includes(getRequestKey(place));
   if (forecast && isInUse) {
@@ -47,6 +50,23 @@ export async function refreshPlace(
     responses.writeResponse(query.identity, forecast, query.maxPersistedCount ?? 0);
   }
   return forecast;
+}
+
+async function refreshAlerts(
+  services: WidgetServices,
+  gridKey: string,
+): Promise<CellAlerts | null> {
+  const { storage } = services;
+  const query = createAlertsQuery(gridKey);
+  const alerts = await fetchResponse(services, query);
+  const isInUse = readWidgetPlaces(storage).some(
+    (place) => roundToGridPoint(place).key === gridKey,
+  );
+  if (alerts && isInUse) {
+    const responses = createResponseStorage(storage.cache);
+    responses.writeResponse(query.identity, alerts, query.maxPersistedCount ?? 0);
+  }
+  return alerts;
 }
 
 /** Resolves to null when the position must not or cannot be read. */
@@ -58,7 +78,7 @@ async function updateTravelGrid(services: WidgetServices): Promise<GridPoint | n
   }
 
   const now = clock.getTime();
-  const { lastRefresh } = readTravelState(storage);
+  const { lastRefresh, lastGrid, warnings } = readTravelState(storage);
   // The absolute value keeps a clock that was set back from suspending the updates.
   if (lastRefresh && Math.abs(now - Date.parse(lastRefresh)) < MIN_REFRESH_INTERVAL_MS) return null;
   if (!updateTravelState(storage, { lastRefresh: new Date(now).toISOString() })) return null;
@@ -68,8 +88,9 @@ async function updateTravelGrid(services: WidgetServices): Promise<GridPoint | n
     updateTravelState(storage, { isOutdated: true });
     return null;
   }
-  const lastGrid = roundToGridPoint(position);
-  return updateTravelState(storage, { lastGrid }) ? lastGrid : null;
+  const grid = roundToGridPoint(position);
+  const changes = { lastGrid: grid, warnings: grid.key === lastGrid?.key ? warnings : [] };
+  return updateTravelState(storage, changes) ? grid : null;
 }
 
 /** Fetches each fixed place that has no stored forecast. Resolves to true if one has arrived. */
@@ -88,16 +109,31 @@ export async function refreshWidgetData(services: WidgetServices): Promise<void>
     gridKey: roundToGridPoint(place).key,
     response: refreshPlace(services, place),
   }));
+  const gridKeys = [...new Set(requests.map(({ gridKey }) => gridKey))];
+  const alertRequests = new Map(gridKeys.map((key) => [key, refreshAlerts(services, key)]));
 
-  async function refreshTravelForecast(): Promise<void> {
-    const grid = await updateTravelGrid(services);
-    if (!grid) return;
+  async function refreshTravelForecast(grid: GridPoint): Promise<void> {
     const query = createForecastQuery({ ...grid, elevationM: null, timeZone: null });
     const sharedRequest = requests.find(({ gridKey }) => gridKey === grid.key);
-    const forecast = await (sharedRequest?.response ?? fetchForecast(services, query));
+    const forecast = await (sharedRequest?.response ?? fetchResponse(services, query));
     const changes = forecast ? { forecast, isOutdated: false } : { isOutdated: true };
     updateTravelState(services.storage, changes);
   }
 
-  await Promise.all([refreshTravelForecast(), ...requests.map(({ response }) => response)]);
+  async function refreshTravelWarnings({ key }: GridPoint): Promise<void> {
+    const alerts = await (alertRequests.get(key) ??
+      fetchResponse(services, createAlertsQuery(key)));
+    if (alerts) updateTravelState(services.storage, { warnings: listWidgetWarnings(alerts) });
+  }
+
+  async function refreshTravelData(): Promise<void> {
+    const grid = await updateTravelGrid(services);
+    if (grid) await Promise.all([refreshTravelForecast(grid), refreshTravelWarnings(grid)]);
+  }
+
+  await Promise.all([
+    refreshTravelData(),
+    ...requests.map(({ response }) => response),
+    ...alertRequests.values(),
+  ]);
 }

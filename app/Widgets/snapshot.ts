@@ -4,12 +4,13 @@ import { APP_GROUP_FILES } from '@Constants/widgets';
 import { getStore } from '@Stores/Core/store';
 import { CURRENT_LOCATION_ID } from '@Stores/placesStore';
 import { hasTravelWidget, type WidgetConfig, widgetsStore } from '@Stores/widgetsStore';
+import type { Alert, CellAlerts } from '@Types/alert';
 import type { CurrentObs, DailyPoint, Forecast, HourlyPoint } from '@Types/forecast';
 import type { Place } from '@Types/place';
 import { selectUpcomingHours } from '@Utils/Forecast/forecastSelection';
 import { roundToGridPoint } from '@Utils/Geo/grid';
 
-import { readForecast, readPlaces, readPreferences } from './storedData';
+import { readAlerts, readForecast, readPlaces, readPreferences } from './storedData';
 import type { WidgetServices } from './widgetServices';
 
 const HOUR_COUNT = 48;
@@ -18,6 +19,20 @@ const FORECAST_FIELDS = ['fetchedAt', 'timeZone', 'utcOffsetSeconds'] as const;
 const HOUR_FIELDS = ['time', 'tempC', 'weatherCode', 'isDay'] as const;
 const CURRENT_FIELDS = [...HOUR_FIELDS, 'feelsLikeC', 'humidityPct', 'windKt'] as const;
 const DAY_FIELDS = ['date', 'minC', 'maxC', 'precipProbPct', 'weatherCode', 'daylight'] as const;
+const ALERT_FIELDS = [
+  'event',
+  'severity',
+  'isImmediate',
+  'damageThreat',
+  'onset',
+  'expires',
+  'isUntilFurtherNotice',
+] as const;
+
+/** A subset of the `/alerts` response. */
+interface SnapshotAlerts extends Pick<CellAlerts, 'fetchedAt'> {
+  alerts: Pick<Alert, (typeof ALERT_FIELDS)[number]>[];
+}
 
 /** A subset of the `/forecast` response, so that one Swift type decodes both. */
 interface SnapshotForecast extends Pick<Forecast, (typeof FORECAST_FIELDS)[number]> {
@@ -31,6 +46,7 @@ interface SnapshotPlace extends Pick<Place, 'id' | 'name' | 'timeZone' | 'elevat
   /** Where an extension stores the response that it fetches for this place. */
   forecastFileName: string;
   forecast: SnapshotForecast | null;
+  cellAlerts?: SnapshotAlerts;
 }
 
 /** What the iOS extensions read. `targets/shared/Snapshot.swift` declares the same fields. */
@@ -63,7 +79,13 @@ function trimForecast(forecast: Forecast): SnapshotForecast {
   };
 }
 
-function buildSnapshotPlace(place: Place, forecast: Forecast | null): SnapshotPlace {
+function trimAlerts({ fetchedAt, alerts }: CellAlerts): SnapshotAlerts {
+  return { fetchedAt, alerts: alerts.map((alert) => pickFields(alert, ALERT_FIELDS)) };
+}
+
+function buildSnapshotPlace(storage: WidgetServices['storage'], place: Place): SnapshotPlace {
+  const forecast = readForecast(storage, place);
+  const alerts = readAlerts(storage, place);
   const grid = roundToGridPoint(place).key;
   const { identity } = createForecastQuery(place);
   const elevationM = typeof identity.elevationM === 'number' ? identity.elevationM : null;
@@ -73,6 +95,7 @@ function buildSnapshotPlace(place: Place, forecast: Forecast | null): SnapshotPl
     elevationM,
     forecastFileName: `forecast_${grid.replace(',', '_')}_${elevationM ?? 'default'}.json`,
     forecast: forecast && trimForecast(forecast),
+    cellAlerts: alerts && trimAlerts(alerts),
   };
 }
 
@@ -92,15 +115,16 @@ export function buildSnapshot(services: WidgetServices, isLocationAllowed: boole
     isLocationAllowed,
     travelPlaceId: CURRENT_LOCATION_ID,
     configs,
-    places: places.map((place) => buildSnapshotPlace(place, readForecast(storage, place))),
+    places: places.map((place) => buildSnapshotPlace(storage, place)),
   };
 }
 
 /** Returns the files of the extensions that `snapshot` still needs. */
 export function getRetainedFileNames(snapshot: Snapshot): string[] {
-  const { travelState, travelForecast } = APP_GROUP_FILES;
+  const { travelState, travelForecast, travelAlerts } = APP_GROUP_FILES;
   return [
     ...snapshot.places.map((place) => place.forecastFileName),
-    ...(hasTravelWidget(snapshot) ? [travelState, travelForecast] : []),
+    ...snapshot.places.map(({ grid }) => `alerts_${grid.replace(',', '_')}.json`),
+    ...(hasTravelWidget(snapshot) ? [travelState, travelForecast, travelAlerts] : []),
   ];
 }

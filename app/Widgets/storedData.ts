@@ -1,5 +1,6 @@
 /** Reads what the app has stored, without a session. */
 
+import { createAlertsQuery } from '@Api/Alerts/alertsQuery';
 import { createResponseStorage } from '@Api/Client/responseStorage';
 import { createForecastQuery } from '@Api/Forecast/forecastQuery';
 import type { Units } from '@Constants/units';
@@ -9,8 +10,10 @@ import { placesStore, resolvePlaces } from '@Stores/placesStore';
 import { positionStore } from '@Stores/positionStore';
 import { settingsStore } from '@Stores/settingsStore';
 import { widgetsStore } from '@Stores/widgetsStore';
+import type { CellAlerts } from '@Types/alert';
 import type { Forecast } from '@Types/forecast';
 import type { Place } from '@Types/place';
+import { roundToGridPoint } from '@Utils/Geo/grid';
 import { resolveUnits } from '@Utils/units';
 
 import type { WidgetServices } from './widgetServices';
@@ -47,4 +50,9 @@ export function readForecast(storage: StorageService, place: Place): Forecast | 
   const { identity } = createForecastQuery(place);
   const response = createResponseStorage(storage.cache).readResponse(identity);
   return (response as Forecast | undefined) ?? null;
+}
+
+export function readAlerts(storage: StorageService, place: Place): CellAlerts | undefined {
+  const { identity } = createAlertsQuery(roundToGridPoint(place).key);
+  return createResponseStorage(storage.cache).readResponse(identity) as CellAlerts | undefined;
 }

@@ -4,7 +4,13 @@ import { globSync, readFileSync } from 'node:fs';
 
 import { UNIT_OPTIONS } from '@Constants/units';
 import { SKY_GRADIENTS } from '@Constants/weatherColors';
-import { APP_GROUP_FILES, APP_GROUP_ID, WIDGET_KINDS } from '@Constants/widgets';
+import {
+  APP_GROUP_FILES,
+  APP_GROUP_ID,
+  WIDGET_KINDS,
+  WIDGET_WARNING_COLORS,
+} from '@Constants/widgets';
+import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
 import { createAndroidDevice, FIXED_WIDGET } from '@Dev/testing/widgetDevice';
 import { i18n } from '@Locales/i18n';
 import { formatCondition, getCondition } from '@Utils/Forecast/weatherConditions';
@@ -51,6 +57,7 @@ function listMismatches(value, type, path) {
 
 it('declares exactly the fields of the snapshot', async () => {
   const device = createAndroidDevice(FIXED_WIDGET);
+  device.http.stubRoute('/alerts', () => buildAlertsResponse([buildAlert()]));
   await device.runTask('WIDGET_UPDATE');
 
   const snapshot = buildSnapshot(device, true);
@@ -83,6 +90,8 @@ it.each([
 it.each([
   APP_GROUP_ID,
   ...Object.values(APP_GROUP_FILES),
+  'alerts_\\(gridName).json',
+  i18n.t('widgets:warning.openPeriod'),
   ...['choosePlace', 'locationOff', 'waiting', 'expired'].map((key) =>
     i18n.t(`widgets:states.${key}`),
   ),
@@ -113,3 +122,7 @@ it.each(Object.entries(SKY_GRADIENTS))(
     expect(SOURCE).toContain(formatCase(false, night));
   },
 );
+
+it.each(Object.values(WIDGET_WARNING_COLORS))('uses the warning color %s', (color) => {
+  expect(SOURCE).toContain(color.replace('#', '0x'));
+});

@@ -13,7 +13,7 @@ import {
 
 import { buildWidgetView } from './Layouts/buildWidgetView';
 import { buildSnapshot, getRetainedFileNames } from './snapshot';
-import { readForecast, readPlaces, readPreferences } from './storedData';
+import { readAlerts, readForecast, readPlaces, readPreferences } from './storedData';
 import { canReadLocation, eraseUnusedTravelState, readTravelState } from './travelState';
 import { getFixedContent, getTravelContent, type WidgetContent } from './widgetContent';
 import type { WidgetServices } from './widgetServices';
@@ -25,7 +25,8 @@ function readContent(
 ): WidgetContent {
   if (mode === 'travel') return getTravelContent(kind, readTravelState(storage), isLocationAllowed);
   const place = readPlaces(storage).find(({ id }) => id === placeId);
-  return getFixedContent(kind, place, place ? readForecast(storage, place) : null);
+  if (!place) return getFixedContent(kind, undefined, null);
+  return getFixedContent(kind, place, readForecast(storage, place), readAlerts(storage, place));
 }
 
 async function syncAndroidWidgets(

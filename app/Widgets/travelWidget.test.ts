@@ -48,6 +48,7 @@ it('acceptance 9: a refresh at 40.7128, -74.0060 requests 40.7,-74.0', async () 
 
   expect(device.http.requests.map(({ url }) => decodeURIComponent(url))).toEqual([
     'https://api.test/forecast?grid=40.7,-74.0',
+    'https://api.test/alerts?grid=40.7,-74.0',
   ]);
   expect(device.getWidgetLabel()).toContain('Near you. 84°, Partly cloudy');
 });
@@ -140,7 +141,7 @@ it('keeps the last data after the permission is revoked', async () => {
   await runLaterUpdate(device);
 
   expect(device.getWidgetLabel()).toContain(`${LOCATION_OFF}. 84°`);
-  expect(device.http.requests).toHaveLength(1);
+  expect(device.http.getRequestUrls('/forecast')).toHaveLength(1);
 });
 
 it('shows Last location from a restored permission until the next refresh', async () => {

@@ -1,9 +1,12 @@
 import { i18n } from '@Locales/i18n';
 import { CURRENT_LOCATION_ID } from '@Stores/placesStore';
+import type { CellAlerts } from '@Types/alert';
 import type { Forecast } from '@Types/forecast';
 import type { Place } from '@Types/place';
-import type { TravelData, WidgetKind } from '@Types/widget';
+import type { TravelData, WidgetKind, WidgetWarning } from '@Types/widget';
 import { resolveTimeZone } from '@Utils/timeZones';
+
+import { listWidgetWarnings } from './widgetWarnings';
 
 const SETUP_URL = 'echotop://widgets';
 
@@ -18,6 +21,14 @@ export interface WidgetContent {
   /** Shown when there is neither a forecast nor a notice. */
   emptyMessage: string;
   url: string;
+  /** The greatest threat first. An empty list does not mean that there is no warning. */
+  warnings: WidgetWarning[];
+  /** Replaces `url` while a warning is shown. */
+  alertsUrl: string;
+}
+
+function buildAlertsUrl(placeId: string): string {
+  return `echotop://alerts?placeId=${encodeURIComponent(placeId)}`;
 }
 
 function buildForecastUrl(kind: WidgetKind, placeId: string): string {
@@ -33,6 +44,7 @@ export function getFixedContent(
   kind: WidgetKind,
   place: Place | undefined,
   forecast: Forecast | null,
+  alerts?: CellAlerts,
 ): WidgetContent {
   return {
     kind,
@@ -42,12 +54,14 @@ export function getFixedContent(
     forecast: forecast && applyTimeZone(forecast, place?.timeZone ?? undefined),
     emptyMessage: i18n.t('states.noData'),
     url: place ? buildForecastUrl(kind, place.id) : SETUP_URL,
+    warnings: listWidgetWarnings(alerts),
+    alertsUrl: place ? buildAlertsUrl(place.id) : SETUP_URL,
   };
 }
 
 export function getTravelContent(
   kind: WidgetKind,
-  { forecast, isOutdated }: TravelData,
+  { forecast, isOutdated, warnings = [] }: TravelData,
   isLocationAllowed: boolean,
 ): WidgetContent {
   return {
@@ -58,5 +72,7 @@ export function getTravelContent(
     forecast: forecast && applyTimeZone(forecast),
     emptyMessage: i18n.t('widgets:states.waiting'),
     url: isLocationAllowed ? buildForecastUrl(kind, CURRENT_LOCATION_ID) : SETUP_URL,
+    warnings: isLocationAllowed ? warnings : [],
+    alertsUrl: buildAlertsUrl(CURRENT_LOCATION_ID),
   };
 }

@@ -53,7 +53,7 @@ it('does not repeat a failed request for the next widget', async () => {
   await device.runTask('WIDGET_UPDATE', 1);
   await device.runTask('WIDGET_UPDATE', 2);
 
-  expect(device.http.requests).toHaveLength(1);
+  expect(device.http.getRequestUrls('/forecast')).toHaveLength(1);
   expect(device.getWidgetLabel(2)).toBe('Kansas City. No data yet – connect to load');
 });
 
@@ -68,7 +68,7 @@ it('finishes with the last data when the request times out', async () => {
     jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS),
   ]);
 
-  expect(device.http.requests).toHaveLength(2);
+  expect(device.http.getRequestUrls('/forecast')).toHaveLength(2);
   expect(device.getWidgetLabel()).toContain('Updated 1:41\u00a0PM');
 });
 
@@ -80,7 +80,7 @@ it('draws a new widget from stored data without a request', async () => {
   await device.runTask('WIDGET_ADDED', 2);
 
   expect(device.getWidgetLabel(2)).toContain('Kansas City. 84°');
-  expect(device.http.requests).toHaveLength(1);
+  expect(device.http.getRequestUrls('/forecast')).toHaveLength(1);
 });
 
 it('removes the config of a removed widget', async () => {

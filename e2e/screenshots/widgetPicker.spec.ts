@@ -40,6 +40,7 @@ test.use({ deviceScaleFactor: 2 });
 test('images for the Android widget picker', async ({ app, page }) => {
   await page.clock.install({ time: TEST_TIME });
   await page.route('**/forecast?*', (route) => route.fulfill({ json: buildPickerForecast() }));
+  await page.route('**/alerts?*', (route) => route.abort());
   await app.configureDevice(({ launch }) => (launch.initialUrl = 'echotop://widgets'));
   await app.launchApp();
   await app.pressControl('New widget');

@@ -5,6 +5,7 @@ import { expect, test } from '../support/fixtures';
 const TRAVEL_TOGGLE = 'Keep this widget updated as I travel';
 
 test('widget setup', async ({ app, page }) => {
+  await page.route('**/alerts?*', (route) => route.abort());
   await app.launchApp({ places: [KANSAS_CITY, UTQIAGVIK] });
   await app.openFromMenu('Widgets');
   await app.captureScreenshot('widgets-empty');
@@ -26,6 +27,19 @@ test('widget setup', async ({ app, page }) => {
   await app.pressControl('Keep editing');
   await app.pressControl('Save widget');
   await app.captureScreenshot('widgets-waiting');
+});
+
+test('widgets under a warning', async ({ app }) => {
+  const configs = ['current', 'hourly', 'daily'].map((kind, index) => ({
+    widgetId: index + 1,
+    kind,
+    mode: 'fixed',
+    placeId: KANSAS_CITY.id,
+  }));
+  await app.seedStore('widgets', { configs });
+  await app.launchApp({ link: 'widgets' });
+  await expect(app.getText(/^In this area until/)).toHaveCount(3);
+  await app.captureScreenshot('widgets-warning', { pageCount: 2 });
 });
 
 test('widget problem states', async ({ app, page }) => {
@@ -56,6 +70,7 @@ test('Android widgets without data', async ({ app, page }) => {
     launch.initialUrl = 'echotop://widgets';
     widget.platform = 'android';
   });
+  await page.route('**/alerts?*', (route) => route.abort());
   // The request stays pending until its timeout.
   await page.route('**/forecast?*', () => undefined);
   await app.launchApp();

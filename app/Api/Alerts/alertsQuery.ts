@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { isWithinMaxAge } from '@Api/Client/serverQuery';
+import { isWithinMaxAge, type ServerQuery } from '@Api/Client/serverQuery';
 import { type QueryResult, useServerQuery } from '@Api/useServerQuery';
 import { MINUTE_MS } from '@Constants/durations';
 import { MAX_PLACE_COUNT } from '@Constants/limits';
@@ -38,18 +38,22 @@ function markAreasPartial(response: CellAlerts): CellAlerts {
   return { ...response, alerts };
 }
 
+export function createAlertsQuery(grid: string): ServerQuery<CellAlerts> {
+  return {
+    ...REFRESH_RULES,
+    identity: { resource: 'alerts', version: 1, grid },
+    request: (client, signal) => client.GET('/alerts', { params: { query: { grid } }, signal }),
+    maxPersistedCount: 2 * MAX_PLACE_COUNT,
+  };
+}
+
 /** Makes no request without a `place`. */
 export function useAlertsQuery(place: Place | undefined): QueryResult<CellAlerts> {
-  const query = { grid: place ? roundToGridPoint(place).key : '' };
-  const result = useServerQuery<CellAlerts>(
-    {
-      ...REFRESH_RULES,
-      identity: { resource: 'alerts', version: 1, ...query },
-      request: (client, signal) => client.GET('/alerts', { params: { query }, signal }),
-      maxPersistedCount: 2 * MAX_PLACE_COUNT,
-    },
-    { isEnabled: place !== undefined, isCurrentLocation: place?.isCurrentLocation },
-  );
+  const query = createAlertsQuery(place ? roundToGridPoint(place).key : '');
+  const result = useServerQuery(query, {
+    isEnabled: place !== undefined,
+    isCurrentLocation: place?.isCurrentLocation,
+  });
   const data = useMemo(
     () => (result.data && result.isFromLastLocation ? markAreasPartial(result.data) : result.data),
     [result.data, result.isFromLastLocation],

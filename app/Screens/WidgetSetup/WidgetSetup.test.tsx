@@ -133,7 +133,10 @@ it('erases the travel files on a switch to a fixed place', async () => {
   await pressControl(TRAVEL_TOGGLE, 'switch');
   await pressControl('Save widget');
 
-  expect(widget.retainedFileNames).toEqual(['forecast_39.1_-94.6_300.json']);
+  expect(widget.retainedFileNames).toEqual([
+    'forecast_39.1_-94.6_300.json',
+    'alerts_39.1_-94.6.json',
+  ]);
 });
 
 it('titles an iOS travel preview Last location after a failed refresh', async () => {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { useAlertsQuery } from '@Api/Alerts/alertsQuery';
 import { useForecastQuery } from '@Api/Forecast/forecastQuery';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
@@ -30,7 +31,7 @@ function FixedCanvas({ kind, size, place }: FixedCanvasProps): ReactNode {
   const { t } = useTranslation();
   const query = useForecastQuery(place);
   const { data, isOffline } = query;
-  const content = getFixedContent(kind, place, data ?? null);
+  const content = getFixedContent(kind, place, data ?? null, useAlertsQuery(place).data);
   const emptyMessage = isOffline ? formatFailure(query, content.emptyMessage) : t('states.loading');
   return <WidgetCanvas size={size} content={{ ...content, emptyMessage }} />;
 }

@@ -11,12 +11,12 @@ import type { LayoutContext, Section } from './section';
 const MIN_TALL_HEIGHT = 200;
 const FULL_HEADER_HEIGHT = 68;
 /** Includes the spacer. */
-const HOUR_COLUMNS_HEIGHT = 84;
+export const HOUR_COLUMNS_HEIGHT = 84;
 const UPDATE_HEIGHT = 15;
 const TITLE_HEIGHT = 19;
 const WRAPPED_NOTICE_HEIGHT = 32;
 
-const SPACER: Section = { rows: [createRow([], { isFlexible: true })], phrases: [] };
+export const SPACER: Section = { rows: [createRow([], { isFlexible: true })], phrases: [] };
 
 /** Chooses the sections of a widget that has weather, by its kind and size. */
 export function arrangeSections(context: LayoutContext): Section[] {

@@ -1,7 +1,8 @@
 import { MAX_TEXT_SCALE, MIN_TEXT_SCALE } from '@Constants/limits';
 import { HIGH_CONTRAST_SKY, SKY_GRADIENTS, type SkyGradient } from '@Constants/weatherColors';
+import { WIDGET_WARNING_COLORS } from '@Constants/widgets';
 import { i18n } from '@Locales/i18n';
-import type { WidgetKind, WidgetNode, WidgetSize, WidgetView } from '@Types/widget';
+import type { WidgetKind, WidgetNode, WidgetSize, WidgetView, WidgetWarning } from '@Types/widget';
 import { getCondition } from '@Utils/Forecast/weatherConditions';
 import { clampNumber } from '@Utils/numbers';
 
@@ -10,6 +11,7 @@ import type { WidgetContent } from '../widgetContent';
 import { arrangeSections } from './arrangeSections';
 import { buildMessageSection, buildUpdateSection } from './headerSections';
 import type { LayoutContext, Section } from './section';
+import { arrangeWarningSections } from './warningSections';
 import { summarizeUpdate, summarizeWeather, type WeatherSummary } from './weatherSummary';
 
 /** Every layout fits a square of this size. A smaller widget is scaled down. */
@@ -26,11 +28,12 @@ interface ViewOptions extends WidgetPreferences {
 
 function buildSections(
   content: WidgetContent,
-  weather: WeatherSummary | null,
+  { weather, warning }: { weather: WeatherSummary | null; warning: WidgetWarning | undefined },
   options: Pick<LayoutContext, 'now' | 'units' | 'width' | 'height'>,
 ): Section[] {
   const { forecast, notice } = content;
   const isWide = options.width >= MIN_WIDE_WIDTH;
+  if (warning) return arrangeWarningSections(warning, weather, { ...options, content, isWide });
   if (!forecast) return [buildMessageSection(content, notice ?? content.emptyMessage, isWide)];
 
   const update = summarizeUpdate(forecast, options.now, options.units);
@@ -44,6 +47,11 @@ function buildSections(
 function getGradient(weather: WeatherSummary | null): SkyGradient {
   if (!weather) return SKY_GRADIENTS.clear.night;
   return SKY_GRADIENTS[getCondition(weather.weatherCode).sky][weather.isDay ? 'day' : 'night'];
+}
+
+function getWarningGradient({ isExtreme }: WidgetWarning): SkyGradient {
+  const color = WIDGET_WARNING_COLORS[isExtreme ? 'extreme' : 'other'];
+  return [color, color];
 }
 
 function scaleNode(node: WidgetNode, scale: number): WidgetNode {
@@ -71,17 +79,23 @@ export function buildWidgetView(content: WidgetContent, options: ViewOptions): W
   const { size, now, units, isHighContrast } = options;
   const scale = computeScale(content.kind, options);
   const weather = content.forecast && summarizeWeather(content.forecast, now, units);
-  const sections = buildSections(content, weather, {
-    now,
-    units,
-    width: size.width / scale - 2 * PADDING,
-    height: size.height / scale - 2 * PADDING,
-  });
+  const warning = content.warnings.find(({ expires }) => Date.parse(expires) > now);
+  const sky = isHighContrast ? HIGH_CONTRAST_SKY : getGradient(weather);
+  const sections = buildSections(
+    content,
+    { weather, warning },
+    {
+      now,
+      units,
+      width: size.width / scale - 2 * PADDING,
+      height: size.height / scale - 2 * PADDING,
+    },
+  );
   return {
     rows: sections.flatMap(({ rows }) => rows).map((row) => scaleNode(row, scale)),
     padding: PADDING * scale,
-    gradient: isHighContrast ? HIGH_CONTRAST_SKY : getGradient(weather),
+    gradient: warning ? getWarningGradient(warning) : sky,
     accessibilityLabel: sections.flatMap(({ phrases }) => phrases).join('. '),
-    url: content.url,
+    url: warning ? content.alertsUrl : content.url,
   };
 }

@@ -11,11 +11,14 @@ const FLEXIBLE = { isFlexible: true };
 const RIGHT_ALIGNED = { isFlexible: true, alignItems: 'flex-end' } as const;
 const EMPHASIZED = { fontSize: 13, weight: 'semibold' } as const;
 
-function createUpdateText({ text, isStale }: UpdateSummary): TextNode {
+export function createUpdateText({ text, isStale }: UpdateSummary): TextNode {
   return createText(text, { fontSize: 11, tone: isStale ? 'warning' : 'normal' });
 }
 
-function createTitleRow(content: WidgetContent, accessory: WidgetNode | null = null): WidgetNode {
+export function createTitleRow(
+  content: WidgetContent,
+  ...accessories: (WidgetNode | null)[]
+): WidgetNode {
   if (content.notice) {
     const notice = createText(content.notice, { weight: 'semibold', maxLineCount: 2 });
     return createRow([createColumn([notice], FLEXIBLE)]);
@@ -23,7 +26,7 @@ function createTitleRow(content: WidgetContent, accessory: WidgetNode | null = n
   return createRow([
     content.isFollowingDevice && createLocationArrow(),
     createColumn([createText(content.title, { fontSize: 14, weight: 'semibold' })], FLEXIBLE),
-    accessory,
+    ...accessories,
   ]);
 }
 

@@ -72,7 +72,10 @@ it('removes a deleted place and the forecast file of its grid point', async () =
   await device.setState(placesStore, { records: [HARBOR] });
 
   expect(device.widget.snapshotText).not.toContain('Kansas City');
-  expect(device.widget.retainedFileNames).toEqual(['forecast_42.1_-124.3_0.json']);
+  expect(device.widget.retainedFileNames).toEqual([
+    'forecast_42.1_-124.3_0.json',
+    'alerts_42.1_-124.3.json',
+  ]);
 });
 
 it('passes on a permission that was granted in the system settings', async () => {
