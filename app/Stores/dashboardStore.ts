@@ -3,7 +3,15 @@ import * as z from 'zod/mini';
 import { createRecordListSchema, type StoreDefinition } from './Core/storeDefinition';
 
 /** In default order. */
-export const CARD_TYPES = ['current', 'alerts', 'hourly', 'daily', 'radar', 'aviation'] as const;
+export const CARD_TYPES = [
+  'current',
+  'alerts',
+  'hourly',
+  'outlook',
+  'daily',
+  'radar',
+  'aviation',
+] as const;
 
 export type CardType = (typeof CARD_TYPES)[number];
 

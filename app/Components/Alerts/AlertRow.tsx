@@ -8,6 +8,7 @@ import { useTimeFormat, useUnits } from '@Hooks/useUnits';
 import type { AlertRelation, AlertSummary } from '@Types/alert';
 import { formatAlertPeriod, formatAlertScope, formatSeverity } from '@Utils/Alerts/alertFormat';
 import { listThreatLabels } from '@Utils/Alerts/threatFormat';
+import { joinDetails } from '@Utils/text';
 
 import { AppText } from '../AppText';
 import { getAlertAppearance } from './alertAppearance';
@@ -32,7 +33,7 @@ export function AlertRow({ alert, relation, timeZone, onPress }: AlertRowProps):
       <AlertHeading alert={alert} subtitle={formatAlertScope(relation, period)} />
       <ThreatChips labels={listThreatLabels(alert, units)} />
       <AppText variant="caption" color={secondaryColor} numberOfLines={2}>
-        {[formatSeverity(alert.severity), alert.areaDescription].filter(Boolean).join(' · ')}
+        {joinDetails([formatSeverity(alert.severity), alert.areaDescription])}
       </AppText>
     </Touchable>
   );

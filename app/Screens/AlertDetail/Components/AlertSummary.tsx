@@ -15,6 +15,7 @@ import {
   formatSeverity,
 } from '@Utils/Alerts/alertFormat';
 import { hasEndTime } from '@Utils/Alerts/alertSelection';
+import { joinDetails } from '@Utils/text';
 import type { TimeFormat } from '@Utils/timeFormat';
 
 interface AlertSummaryProps {
@@ -74,9 +75,7 @@ export function AlertSummary({
         </AppText>
       )}
       <AppText color={secondaryColor}>
-        {[title.includes(event) ? formatSeverity(severity) : event, issuer]
-          .filter(Boolean)
-          .join(' · ')}
+        {joinDetails([title.includes(event) ? formatSeverity(severity) : event, issuer])}
       </AppText>
     </>
   );

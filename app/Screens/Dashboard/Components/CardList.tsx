@@ -14,12 +14,14 @@ import { CurrentCard } from './CurrentCard';
 import { DailyCard } from './DailyCard';
 import { EditPrompt } from './EditPrompt';
 import { HourlyCard } from './HourlyCard';
+import { OutlookCard } from './OutlookCard';
 import { RadarCard } from './RadarCard';
 import { UrgentAlertCard } from './UrgentAlertCard';
 
 const CARDS: Record<CardType, ComponentType<DashboardCardProps>> = {
   current: memo(CurrentCard),
   hourly: memo(HourlyCard),
+  outlook: memo(OutlookCard),
   daily: memo(DailyCard),
   aviation: memo(AviationCard),
   radar: memo(RadarCard),

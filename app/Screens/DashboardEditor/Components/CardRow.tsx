@@ -10,6 +10,7 @@ const CARD_ICONS: Record<CardType, { icon: IconName; hue: Hue }> = {
   current: { icon: 'partly-sunny', hue: 'yellow' },
   alerts: { icon: 'warning', hue: 'orange' },
   hourly: { icon: 'analytics', hue: 'teal' },
+  outlook: { icon: 'thunderstorm', hue: 'yellow' },
   daily: { icon: 'calendar', hue: 'indigo' },
   radar: { icon: 'map', hue: 'blue' },
   aviation: { icon: 'airplane', hue: 'green' },

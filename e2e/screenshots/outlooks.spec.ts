@@ -1,0 +1,35 @@
+import { buildCyclonesResponse } from '@Dev/testing/outlookFixtures';
+import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
+
+import { LONDON } from '../support/alertPlaces';
+import { test } from '../support/fixtures';
+
+const MIAMI = { ...KANSAS_CITY, name: 'Miami', coordinates: { lat: 25.7743, lon: -80.1937 } };
+
+test('severe storm and rainfall outlooks', async ({ app, page }) => {
+  await app.launchApp({ places: [KANSAS_CITY, LONDON] });
+  await page.getByRole('button', { name: /^Flash flood risk/ }).scrollIntoViewIfNeeded();
+  await app.captureScreenshot('outlook-card');
+  await app.pressControl(/^Severe storm risk/);
+  await app.captureScreenshot('outlook-severe', { pageCount: 2 });
+  await app.pressControl('Back');
+  await app.pressControl(/^Flash flood risk/);
+  await app.captureScreenshot('outlook-rainfall');
+  await app.pressControl(/No flash flooding expected/, 'radio');
+  await app.captureScreenshot('outlook-no-risk');
+  await app.pressControl(/Kansas City/);
+  await app.pressControl(/London/, 'radio');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await app.captureScreenshot('outlook-not-offered');
+});
+
+test('tropical cyclone', async ({ app, page }) => {
+  await page.route('**/outlooks/cyclones', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: buildCyclonesResponse() }),
+  );
+  await app.launchApp({ places: [MIAMI] });
+  await app.openFromMenu('Products');
+  await app.pressControl(/^Tropical/);
+  await app.pressControl(/^Storm tracks/);
+  await app.captureScreenshot('cyclone', { pageCount: 2 });
+});
