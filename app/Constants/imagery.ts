@@ -3,11 +3,11 @@ import type { ImageryProduct, LayerKind } from '@Types/imagery';
 /** The supported products. The first of each kind is the default. */
 export const PRODUCTS_BY_KIND = {
   radar: [
+    'precipitation',
     'reflectivity',
     'compositeReflectivity',
     'precipitationType',
     'echoTops',
-    'precipitation',
   ],
   satellite: ['infrared', 'visible'],
   lightning: ['lightningDensity'],

@@ -13,7 +13,7 @@ import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import { createRadarServices } from '@Dev/testing/radarScreen';
 import { renderApp } from '@Dev/testing/renderApp';
 import { seedStore } from '@Dev/testing/seededServices';
-import { FRAME_DURATION_MS, NEWEST_FRAME_DURATION_MS } from '@Screens/Radar/hooks/useFrameLoop';
+import { FRAME_DURATION_MS, NEWEST_FRAME_DURATION_MS } from '@Hooks/Radar/useFrameLoop';
 import { observationsStore } from '@Stores/observationsStore';
 
 import { App } from '../../App';

@@ -5,7 +5,7 @@ import { LAYER_OPACITIES, LOOP_SPEEDS, PRODUCTS_BY_KIND } from '@Constants/image
 import type { StoreDefinition } from './Core/storeDefinition';
 
 const schema = z.object({
-  product: z.catch(z.enum(Object.values(PRODUCTS_BY_KIND).flat()), 'reflectivity'),
+  product: z.catch(z.enum(Object.values(PRODUCTS_BY_KIND).flat()), 'precipitation'),
   sourceIdsByProduct: z.catch(z.record(z.string(), z.string()), {}),
   areAlertsVisible: z.catch(z.boolean(), true),
   opacity: z.catch(z.literal(LAYER_OPACITIES), 0.8),

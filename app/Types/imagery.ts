@@ -7,8 +7,8 @@ export type FrameState = ApiSchemas['FrameReadiness']['state'];
 export type ImageryProduct = ImageryLayer['product'];
 export type LayerKind = ImageryLayer['kind'];
 
-export interface MapFrame {
-  time: string;
+export interface MapFrame extends Omit<ApiSchemas['ImageryFrame'], 'tileUrlTemplate'> {
+  layerId: string | undefined;
   /** For the visible map area. Only a `ready` frame is drawn. */
   state: FrameState;
   /** An absolute URL with `{z}`, `{x}` and `{y}`. */

@@ -65,6 +65,33 @@ export function stubReadiness(
   }));
 }
 
+/** Six observed and six forecast frames, ten minutes apart. */
+export function buildPrecipitationFrames(analysisOffsetMinutes = -2): ImageryFrames {
+  const frames = Array.from({ length: 12 }, (_, index) => {
+    const time = formatTestTime(analysisOffsetMinutes + 10 * (index - 5));
+    const tileUrlTemplate = `/tiles/precipitation?time=${time}&index={z}/{x}/{y}`;
+    return { id: time, time, tileUrlTemplate, isForecast: index > 5 };
+  });
+  return { ...buildFrames('precipitation'), frames };
+}
+
+/** Adds the Precipitation layer to those of `stubImagery`. */
+export function stubPrecipitationLayer(services: FakeServices): void {
+  const stops = [0.1, 2.5, 12, 25, 100].map((value, index) => ({
+    color: `#00000${index}`,
+    value,
+    category: null,
+  }));
+  const layer = buildLayer('precipitation', {
+    product: 'precipitation',
+    sourceId: 'mrms',
+    legend: { unit: 'mmPerHour', stops, snowStops: stops },
+  });
+  services.http.stubRoute('/imagery/layers', () => ({ layers: [layer, ...IMAGERY_LAYERS] }));
+  services.http.stubRoute('/imagery/layers/precipitation/frames', () => buildPrecipitationFrames());
+  stubReadiness(services, () => 'ready', layer.id);
+}
+
 export function stubImagery(services: FakeServices): void {
   services.http.stubRoute('/imagery/layers', () => ({ layers: IMAGERY_LAYERS }));
   for (const { id } of IMAGERY_LAYERS) {

@@ -1,3 +1,5 @@
+import { Dimensions } from 'react-native';
+
 import type { FakeServices } from '@Dev/fakes/createFakeServices';
 import { Radar } from '@Screens/Radar/Radar';
 import type { PlaceRecord } from '@Stores/placesStore';
@@ -11,6 +13,8 @@ import { createSeededServices } from './seededServices';
 
 /** Stubs the imagery routes and an empty `/alerts/map`. */
 export function createRadarServices(records?: PlaceRecord[]): FakeServices {
+  // Jest's default font scale of 2 selects the compact layout, which shortens the notices.
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
   const services = createSeededServices(records);
   stubImagery(services);
   services.http.stubRoute('/alerts/map', () => buildAlertsResponse());

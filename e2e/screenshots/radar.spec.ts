@@ -5,6 +5,7 @@ import { UTQIAGVIK } from '@Dev/testing/placeFixtures';
 import { expect, test } from '../support/fixtures';
 import {
   chooseLayerOption,
+  failPrecipitationLayer,
   invalidateOldestFrame,
   openRadar,
   pressNearPlace,
@@ -26,11 +27,14 @@ test('radar layers', async ({ app, page }) => {
   await app.pressControl(/Open the radar map/);
   await waitForFrames(page);
   await app.captureScreenshot('radar');
-  await app.pressControl('Legend');
-  await app.captureScreenshot('radar-legend');
-  await app.pressControl('Close');
+  await app.pressControl('Next frame');
+  await app.pressControl('Next frame');
+  await app.captureScreenshot('radar-forecast');
   await app.pressControl(/change layer/);
   await app.captureScreenshot('radar-picker');
+  await app.pressControl(/^Legend/);
+  await page.getByRole('heading', { name: 'Map layers' }).waitFor({ state: 'hidden' });
+  await app.captureScreenshot('radar-legend');
   await app.pressControl('Close');
   for (const [option, name] of [
     ['Precipitation type', 'precipitation-type'],
@@ -65,15 +69,21 @@ test('radar without frames', async ({ app, page }) => {
   await app.injectApiFault({ mode: 'delay', pathPrefix: '/imagery/layers/', delaySeconds: 11 });
   await app.launchApp();
   await app.pressControl('Radar', 'tab');
-  await expect(app.getText('Loading images…')).toBeVisible();
+  await expect(app.getText(/^Loading images…/)).toBeVisible();
   await app.captureScreenshot('radar-loading');
-  await expect(app.getText('No data yet – connect to load')).toBeVisible();
+  await expect(app.getText(/^No data yet/)).toBeVisible();
   await app.captureScreenshot('radar-no-data');
 
   await app.injectApiFault({ mode: 'error', pathPrefix: '/imagery/layers/' });
   await app.pressControl('Dashboard', 'tab');
   await scrollToRadarCard(page);
   await app.captureScreenshot('radar-card-failed');
+});
+
+test('radar without the worker', async ({ app, page }) => {
+  await failPrecipitationLayer(page);
+  await openRadar(app, { settings: { reduceMotion: true } });
+  await app.captureScreenshot('radar-fallback');
 });
 
 test('radar outside coverage', async ({ app }) => {

@@ -43,3 +43,10 @@ export async function invalidateOldestFrame(page: Page) {
     await route.fulfill({ response, body });
   });
 }
+
+export async function failPrecipitationLayer(page: Page) {
+  await page.route('**/mrms-precipitation-*/frames', async (route) => {
+    const json = { code: 'provider_unavailable', message: 'No mosaic', parameter: null };
+    await route.fulfill({ response: await route.fetch(), status: 503, json });
+  });
+}

@@ -72,9 +72,10 @@ describe('Radar layers', () => {
     await renderRadar();
     expect(screen.getByText('NOAA MRMS · Unofficial view')).toBeOnTheScreen();
 
-    await pressControl('Legend');
+    await pressControl(/change layer/);
+    await pressControl(/Legend/);
 
-    expect(await screen.findByText('50 dBZ')).toBeOnTheScreen();
+    expect(await screen.findByText('20 dBZ')).toBeOnTheScreen();
   });
 
   it('opens the station map from the picker', async () => {

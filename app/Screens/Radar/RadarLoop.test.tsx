@@ -8,7 +8,7 @@ import { createRadarServices, getVisibleTileUrls, renderRadar } from '@Dev/testi
 import { seedStore } from '@Dev/testing/seededServices';
 import { settingsStore } from '@Stores/settingsStore';
 
-import { FRAME_DURATION_MS, NEWEST_FRAME_DURATION_MS } from './hooks/useFrameLoop';
+import { FRAME_DURATION_MS, NEWEST_FRAME_DURATION_MS } from '@Hooks/Radar/useFrameLoop';
 
 const getFrameTime = () => screen.getByTestId('frame-time');
 

@@ -4,7 +4,7 @@ import { stubReadiness } from '@Dev/testing/imageryFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { createRadarServices, getVisibleTileUrls, renderRadar } from '@Dev/testing/radarScreen';
 
-import { FRAME_DURATION_MS, NEWEST_FRAME_DURATION_MS } from './hooks/useFrameLoop';
+import { FRAME_DURATION_MS, NEWEST_FRAME_DURATION_MS } from '@Hooks/Radar/useFrameLoop';
 
 const READINESS_PATH = '/imagery/layers/conus/readiness';
 const INCOMPLETE = /^Some images didn’t load/;

@@ -4,14 +4,13 @@ import { isPointInPolygon } from '@Utils/Geo/pointInPolygon';
 
 export interface LayerSelection {
   layer: ImageryLayer | undefined;
-  isInCoverage: boolean;
   /** The best layer of each source that offers the product. */
   sourceLayers: ImageryLayer[];
   /** A layer from another source that covers the point. */
   alternative: ImageryLayer | undefined;
 }
 
-function isInCoverage(layer: ImageryLayer, point: Coordinates): boolean {
+export function isInCoverage(layer: Pick<ImageryLayer, 'coverage'>, point: Coordinates): boolean {
   return layer.coverage.some((rings) => isPointInPolygon(point, rings));
 }
 
@@ -45,12 +44,7 @@ export function selectLayer(
     findBestLayer(productLayers, point);
   // A product with a single source falls back to another product of its kind.
   const alternative = [...productLayers, ...layers.filter(({ kind }) => kind === layer?.kind)].find(
-    (candidate) => candidate.sourceId !== layer?.sourceId && isInCoverage(candidate, point),
+    (candidate) => candidate.source !== layer?.source && isInCoverage(candidate, point),
   );
-  return {
-    layer,
-    isInCoverage: layer !== undefined && isInCoverage(layer, point),
-    sourceLayers,
-    alternative,
-  };
+  return { layer, sourceLayers, alternative };
 }

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { stubReadiness } from '@Dev/testing/imageryFixtures';
+import { stubPrecipitationLayer, stubReadiness } from '@Dev/testing/imageryFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { UTQIAGVIK } from '@Dev/testing/placeFixtures';
 import { createRadarServices } from '@Dev/testing/radarScreen';
@@ -17,12 +17,15 @@ function renderCard(services) {
 }
 
 describe('Dashboard radar card', () => {
-  it('mounts and checks only the newest frame', async () => {
-    const services = await renderCard(createRadarServices());
+  it('mounts and checks only the newest observed frame', async () => {
+    const services = createRadarServices();
+    stubPrecipitationLayer(services);
+
+    await renderCard(services);
 
     expect(await screen.findByText('Radar · 1:39 PM')).toBeOnTheScreen();
     await waitFor(() => expect(services.map.getLatestMap().tileOverlays).toHaveLength(1));
-    const [url] = services.http.getRequestUrls('/imagery/layers/conus/readiness');
+    const [url] = services.http.getRequestUrls('/imagery/layers/precipitation/readiness');
     expect(url.searchParams.getAll('frameId')).toHaveLength(1);
   });
 

@@ -14,6 +14,7 @@ import { useStoreState } from '@Contexts/useStore';
 import { useMapAlerts } from '@Hooks/Alerts/useMapAlerts';
 import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
 import { useImagery } from '@Hooks/Radar/useImagery';
+import { useMainRadarChoice } from '@Hooks/Radar/useMainRadarChoice';
 import { useTimeFormat } from '@Hooks/useUnits';
 import { radarStore } from '@Stores/radarStore';
 import type { TileRange } from '@Types/map';
@@ -33,12 +34,12 @@ export function RadarCard({ place }: DashboardCardProps): ReactNode {
   const navigation = useNavigation();
   const now = useNow();
   const timeFormat = useTimeFormat(usePlaceTimeZone(place));
-  const { opacity, sourceIdsByProduct } = useStoreState(radarStore, (state) => state);
+  const opacity = useStoreState(radarStore, (state) => state.opacity);
   const camera = createPlaceCamera(place, ZOOM);
   const bounds = estimateCameraBounds(camera);
   const [tileRange, setTileRange] = useState<TileRange>();
   const { layer, status, frames } = useImagery(
-    { product: 'reflectivity', sourceId: sourceIdsByProduct.reflectivity },
+    useMainRadarChoice(),
     { bounds, tileRange },
     { maxFrameCount: 1 },
   );

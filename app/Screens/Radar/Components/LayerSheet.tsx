@@ -39,6 +39,7 @@ interface LayerSheetProps extends SheetVisibility {
   product: ImageryProduct;
   imagery: Imagery;
   onChoose: (choice: LayerChoice) => void;
+  onOpenLegend: () => void;
   onOpenStationMap: () => void;
 }
 
@@ -58,6 +59,7 @@ export function LayerSheet({
   product,
   imagery,
   onChoose,
+  onOpenLegend,
   onOpenStationMap,
   ...visibility
 }: LayerSheetProps): ReactNode {
@@ -83,14 +85,16 @@ export function LayerSheet({
           </WrapRow>
         </Section>
       ))}
-      {imagery.layer && (
+      {imagery.layer && sourceNames.size > 1 && (
         <Section title={t('picker.source')}>
           <SegmentedControl
             label={t('picker.source')}
             options={[...sourceNames.keys()]}
             value={imagery.layer.sourceId}
             getOptionLabel={(sourceId) => sourceNames.get(sourceId) ?? sourceId}
-            onChange={(sourceId) => onChoose({ product, sourceId })}
+            onChange={(sourceId) =>
+              onChoose({ product: imagery.layer?.product ?? product, sourceId })
+            }
           />
         </Section>
       )}
@@ -110,6 +114,13 @@ export function LayerSheet({
         subtitle={t('picker.alertsDetail')}
         value={settings.areAlertsVisible}
         onChange={(areAlertsVisible) => store.setState({ areAlertsVisible })}
+      />
+      <ListRow
+        icon="color-palette"
+        hue="indigo"
+        title={t('legend.title')}
+        subtitle={t('legend.detail')}
+        onPress={onOpenLegend}
       />
       <ListRow
         icon="airplane"

@@ -3,6 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { AppMapHandle } from '@Components/Map/AppMap';
 import type { SheetVisibility } from '@Components/Overlays/Sheet';
+import { PlaceSheet } from '@Components/Places/PlaceSheet';
+import { LegendSheet } from '@Components/Radar/LegendSheet';
+import { MapNotices } from '@Components/Radar/MapNotices';
+import { MapTitleButton } from '@Components/Radar/MapTitleButton';
+import { MapToolbar } from '@Components/Radar/MapToolbar';
 import { useServices } from '@Contexts/ServicesContext';
 import { useStoreState } from '@Contexts/useStore';
 import { useMapAlerts } from '@Hooks/Alerts/useMapAlerts';
@@ -14,25 +19,23 @@ import type { Coordinates, Place } from '@Types/place';
 import { padBounds } from '@Utils/Map/mapBounds';
 
 import { useLayerChoice } from '../hooks/useLayerChoice';
+import { useLayerNotices } from '../hooks/useLayerNotices';
 import { usePlaceViewport } from '../hooks/usePlaceViewport';
 import { AlertChoiceSheet } from './AlertChoiceSheet';
 import { LayerSheet } from './LayerSheet';
-import { LegendSheet } from './LegendSheet';
-import { LoopMap } from './LoopMap';
-import { MapNotices } from './MapNotices';
-import { MapToolbar } from './MapToolbar';
+import { ImageryMap } from './ImageryMap';
 
 // The reported region excludes the parts of the map around the controls.
 const ALERT_MARGIN_FRACTION = 0.6;
 
-type SheetName = 'layers' | 'legend' | 'alerts';
+type SheetName = 'places' | 'layers' | 'legend' | 'alerts';
 
 export function PlaceRadar({
   place,
   ...screenProps
 }: ScreenProps<'Radar'> & { place: Place }): ReactNode {
   const { navigation } = screenProps;
-  const { t } = useTranslation('radar');
+  const { t } = useTranslation(['radar', 'places']);
   const { system } = useServices();
   const timeZone = usePlaceTimeZone(place);
   const mapRef = useRef<AppMapHandle>(null);
@@ -42,13 +45,15 @@ export function PlaceRadar({
 
   const [choice, saveChoice] = useLayerChoice(screenProps);
   const imagery = useImagery(choice, viewport);
+  const notices = useLayerNotices(imagery, saveChoice);
+  const layerName = t(`products.${imagery.layer?.product ?? choice.product}.name`);
   const alerts = useMapAlerts(padBounds(viewport.bounds, ALERT_MARGIN_FRACTION), place, {
     isEnabled: useStoreState(radarStore, (state) => state.areAlertsVisible),
   });
 
   const getVisibility = (name: SheetName): SheetVisibility => ({
     isOpen: openSheet === name,
-    onClose: () => setOpenSheet(null),
+    onClose: () => setOpenSheet((current) => (current === name ? null : current)),
   });
 
   function openAlert(alertId: string): void {
@@ -74,7 +79,7 @@ export function PlaceRadar({
 
   return (
     <>
-      <LoopMap
+      <ImageryMap
         ref={mapRef}
         label={t('mapLabel')}
         imagery={imagery}
@@ -88,19 +93,26 @@ export function PlaceRadar({
         onTileRangeChange={setTileRange}
       >
         <MapToolbar
-          product={choice.product}
-          source={imagery.layer?.source}
+          layerName={layerName}
           onOpenLayers={() => setOpenSheet('layers')}
-          onOpenLegend={() => setOpenSheet('legend')}
           onRecenter={() => mapRef.current?.resetCamera()}
-        />
-        <MapNotices place={place} imagery={imagery} alerts={alerts} onChoose={saveChoice} />
-      </LoopMap>
+        >
+          <MapTitleButton
+            title={place.name}
+            detail={layerName}
+            label={t('places:switchLabel', { name: place.name })}
+            onPress={() => setOpenSheet('places')}
+          />
+        </MapToolbar>
+        <MapNotices place={place} alerts={alerts} imagery={imagery} notices={notices} />
+      </ImageryMap>
+      <PlaceSheet {...getVisibility('places')} />
       <LayerSheet
         {...getVisibility('layers')}
         product={choice.product}
         imagery={imagery}
         onChoose={saveChoice}
+        onOpenLegend={() => setOpenSheet('legend')}
         onOpenStationMap={openStationMap}
       />
       <LegendSheet {...getVisibility('legend')} imagery={imagery} />

@@ -1,5 +1,6 @@
 import { PRODUCTS_BY_KIND } from '@Constants/imagery';
 import { useStore, useStoreState } from '@Contexts/useStore';
+import { useMainRadarChoice } from '@Hooks/Radar/useMainRadarChoice';
 import { radarStore } from '@Stores/radarStore';
 import type { LayerChoice } from '@Types/imagery';
 import type { ScreenProps } from '@Types/navigation';
@@ -11,6 +12,7 @@ export function useLayerChoice({
 }: ScreenProps<'Radar'>): [LayerChoice, (choice: LayerChoice) => void] {
   const store = useStore(radarStore);
   const saved = useStoreState(radarStore, (state) => state);
+  const mainRadarChoice = useMainRadarChoice();
   const layerKind = route.params?.layerKind;
   const product = (layerKind && PRODUCTS_BY_KIND[layerKind]?.[0]) ?? saved.product;
 
@@ -23,5 +25,6 @@ export function useLayerChoice({
     if (layerKind) navigation.setParams({ layerKind: undefined });
   }
 
+  if (layerKind === 'radar') return [mainRadarChoice, saveChoice];
   return [{ product, sourceId: saved.sourceIdsByProduct[product] }, saveChoice];
 }

@@ -6,46 +6,48 @@ import { AppMap } from '@Components/Map/AppMap';
 import { MIN_TOUCH_SIZE, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useStoreState } from '@Contexts/useStore';
-import type { Imagery } from '@Hooks/Radar/useImagery';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import { radarStore } from '@Stores/radarStore';
 
-import { useFrameLoop } from '../hooks/useFrameLoop';
-import { LoopPanel } from './LoopPanel';
+import { LoopPlayer, type LoopPlayerProps } from './LoopPlayer';
+import { MAX_PANEL_WIDTH } from './styles';
 
-/** Two rows of controls and the urgent alert's button. */
-const TOOLBAR_HEIGHT = 3 * MIN_TOUCH_SIZE + 2 * SPACING.sm;
-const ESTIMATED_PANEL_HEIGHT = 160;
+/** The toolbar and two rows of notices, so that the camera's center is below them. */
+const TOP_CONTROLS_HEIGHT = 3 * MIN_TOUCH_SIZE + 2 * SPACING.sm;
+const ESTIMATED_PANEL_HEIGHT = 126;
 
 interface LoopMapProps extends PropsWithChildren, Omit<ComponentProps<typeof AppMap>, 'style'> {
-  imagery: Imagery;
-  timeZone: string | undefined;
+  player: LoopPlayerProps;
+  /** Shown above the player. */
+  banner?: ReactNode;
 }
 
-/** Owns the loop, so that a frame change renders only the map and the panel, not `children`. */
-export function LoopMap({ imagery, timeZone, children, ...mapProps }: LoopMapProps): ReactNode {
+/** A full-screen map with the loop's tiles, `children` at the top and the player at the bottom. */
+export function LoopMap({ player, banner, children, ...mapProps }: LoopMapProps): ReactNode {
   const styles = useStyles();
-  const { opacity, speed } = useStoreState(radarStore, (state) => state);
-  const loop = useFrameLoop(imagery.frames, speed);
+  const opacity = useStoreState(radarStore, (state) => state.opacity);
   const [panelHeight, setPanelHeight] = useState(ESTIMATED_PANEL_HEIGHT);
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
   const paddingBottom = useBottomInset() + SPACING.sm;
+  const { frame: currentFrame, frames } = player.loop;
 
-  // A ready frame stays mounted, so that its tiles load once. The newest is first, to load first.
-  const tileOverlays = imagery.frames
+  // A ready frame stays mounted, so that its tiles load once. Overlays load in this order.
+  const tileOverlays = [
+    ...frames.filter(({ isForecast }) => !isForecast).reverse(),
+    ...frames.filter(({ isForecast }) => isForecast),
+  ]
     .filter(({ state }) => state === 'ready')
     .map((frame) => ({
       urlTemplate: frame.urlTemplate,
-      opacity: frame === loop.frame ? opacity : 0,
-    }))
-    .reverse();
+      opacity: frame === currentFrame ? opacity : 0,
+    }));
 
   return (
     <View style={styles.screen}>
       <AppMap
         {...mapProps}
         tileOverlays={tileOverlays}
-        insets={{ top: paddingTop + TOOLBAR_HEIGHT, bottom: paddingBottom + panelHeight }}
+        insets={{ top: paddingTop + TOP_CONTROLS_HEIGHT, bottom: paddingBottom + panelHeight }}
         style={StyleSheet.absoluteFill}
       />
       <View style={[styles.overlay, { paddingTop, paddingBottom }]}>
@@ -55,7 +57,8 @@ export function LoopMap({ imagery, timeZone, children, ...mapProps }: LoopMapPro
           onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height || panelHeight)}
           style={styles.panelArea}
         >
-          <LoopPanel imagery={imagery} loop={loop} timeZone={timeZone} />
+          {banner}
+          <LoopPlayer {...player} />
         </View>
       </View>
     </View>
@@ -65,5 +68,12 @@ export function LoopMap({ imagery, timeZone, children, ...mapProps }: LoopMapPro
 const useStyles = createStyles(() => ({
   screen: { flex: 1 },
   overlay: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md, pointerEvents: 'box-none' },
-  panelArea: { marginTop: 'auto', pointerEvents: 'box-none' },
+  panelArea: {
+    width: '100%',
+    maxWidth: MAX_PANEL_WIDTH,
+    alignSelf: 'center',
+    gap: SPACING.sm,
+    marginTop: 'auto',
+    pointerEvents: 'box-none',
+  },
 }));

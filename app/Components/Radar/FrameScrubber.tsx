@@ -1,26 +1,28 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { STEP_ACTIONS } from '@Constants/accessibility';
-import { MIN_TOUCH_SIZE, RADIUS } from '@Constants/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@Constants/layout';
 import { useServices } from '@Contexts/ServicesContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
 import { clampNumber } from '@Utils/numbers';
 
-import type { FrameLoop } from '../hooks/useFrameLoop';
+import type { FrameLoop } from '@Hooks/Radar/useFrameLoop';
 
 interface FrameScrubberProps {
   loop: FrameLoop;
   /** Read by screen readers. */
   frameDescription: string;
+  style: ViewStyle;
 }
 
-export function FrameScrubber({ loop, frameDescription }: FrameScrubberProps): ReactNode {
+export function FrameScrubber({ loop, frameDescription, style }: FrameScrubberProps): ReactNode {
   const { frameIndex, frames, isPlaying } = loop;
   const frameCount = frames.length;
+  const firstForecastIndex = frames.findIndex(({ isForecast }) => isForecast);
   const { t } = useTranslation('radar');
   const styles = useStyles();
   const { system } = useServices();
@@ -57,14 +59,16 @@ export function FrameScrubber({ loop, frameDescription }: FrameScrubberProps): R
           selectIndex(frameIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
         }
         onLayout={handleLayout}
-        style={styles.track}
+        style={[styles.track, style]}
       >
         {Array.from({ length: Math.max(frameCount, 1) }, (_, index) => (
           <View
             key={index}
             style={[
               styles.segment,
-              index < frameIndex && styles.pastSegment,
+              frames[index] && styles.observedSegment,
+              frames[index]?.isForecast && styles.forecastSegment,
+              index === firstForecastIndex && styles.firstForecastSegment,
               frames[index]?.state === 'loading' && styles.loadingSegment,
               frames[index]?.state === 'failed' && styles.failedSegment,
               index === frameIndex && styles.currentSegment,
@@ -77,10 +81,16 @@ export function FrameScrubber({ loop, frameDescription }: FrameScrubberProps): R
 }
 
 const useStyles = createStyles(({ colors, hues, isDark }) => ({
-  track: { height: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 3 },
+  track: { height: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 2 },
   segment: { flex: 1, height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.divider },
-  pastSegment: { backgroundColor: isDark ? colors.accentText : colors.accent },
+  observedSegment: { backgroundColor: isDark ? colors.accentText : colors.accent },
+  forecastSegment: {
+    borderWidth: 1,
+    borderColor: hues.yellow.text,
+    backgroundColor: hues.yellow.fill,
+  },
+  firstForecastSegment: { marginLeft: SPACING.xs + 1 },
   loadingSegment: { height: 2, backgroundColor: colors.divider },
   failedSegment: { height: 2, backgroundColor: hues.orange.text },
-  currentSegment: { height: 14, backgroundColor: colors.textPrimary },
+  currentSegment: { height: 14, borderRadius: 5, backgroundColor: colors.textPrimary },
 }));
