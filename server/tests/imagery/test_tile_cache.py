@@ -3,6 +3,7 @@ import asyncio
 import httpx
 
 from echotop.core.cache.provider_cache import ENTRY_OVERHEAD_BYTES
+from echotop.core.request_queue import YIELD_COUNT
 from echotop.core.settings.imagery import ImagerySettings
 from echotop.core.settings.miss_limits import MissLimit, MissLimitSettings
 from echotop.geo.tiles import TileIndex
@@ -52,13 +53,15 @@ async def test_provider_calls_stay_within_max_concurrency(create_client, provide
     client = await create_client(imagery=ImagerySettings(max_concurrency=3))
     active_counts = [0]
 
-    async def respond_after_delay(_):
+    async def respond_after_yielding(_):
         active_counts.append(active_counts[-1] + 1)
-        await asyncio.sleep(0.02)
+        # Enough event loop iterations for RequestQueue to admit the other requests.
+        for _ in range(len(urls) * YIELD_COUNT):
+            await asyncio.sleep(0)
         active_counts.append(active_counts[-1] - 1)
         return httpx.Response(200, content=build_png())
 
-    providers.stub_handler("GetMap", respond_after_delay)
+    providers.stub_handler("GetMap", respond_after_yielding)
     urls = await list_tile_urls(client, [(7, x, 48) for x in range(24, 34)])
 
     await asyncio.gather(*map(client.get, urls))

@@ -7,6 +7,7 @@ from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta
 from email.utils import parsedate_to_datetime
 from urllib.parse import urlencode
+from urllib.request import getproxies
 
 import aiohttp
 import httpx
@@ -14,6 +15,7 @@ from httpx_aiohttp import AiohttpTransport
 
 from echotop.core.clock import Clock
 from echotop.core.errors import ProviderBusyError, ProviderError
+from echotop.core.provider_http.body import read_body
 from echotop.core.provider_http.call_queue import CallQueue
 from echotop.core.provider_http.response import ProviderResponse, ProviderStatusError
 from echotop.core.settings import Settings
@@ -24,6 +26,17 @@ MEBIBYTE = 1024 * 1024
 MAX_REDIRECT_COUNT = 3
 # Caps Retry-After, so that an erroneous value cannot pause a provider indefinitely.
 MAX_PAUSE_SECONDS = 3600
+# Each provider has its own limit. Hanging providers could exhaust a shared one.
+CONNECTION_LIMITS = httpx.Limits(max_connections=None)
+CALL_ERRORS = (
+    TimeoutError,
+    httpx.HTTPError,
+    aiohttp.ClientError,
+    # A malformed Location header.
+    httpx.InvalidURL,
+    # A reason phrase that is not UTF-8.
+    UnicodeError,
+)
 
 
 @dataclass(frozen=True)
@@ -38,20 +51,21 @@ class Provider:
     redirect_hosts: tuple[str, ...] = ()
 
 
-def create_network_transport(proxy_url: str | None = None) -> httpx.AsyncBaseTransport:
+def create_network_transport() -> httpx.AsyncBaseTransport:
     """Return an aiohttp transport, which takes less CPU time than the default one."""
-    return AiohttpTransport(
-        # Each provider has its own limit. Hanging providers could exhaust a shared one.
-        limits=httpx.Limits(max_connections=None),
-        proxy=httpx.Proxy(proxy_url) if proxy_url else None,
-    )
+    return AiohttpTransport(limits=CONNECTION_LIMITS)
 
 
 def create_connection_pool(
     settings: Settings, transport: httpx.AsyncBaseTransport | None
 ) -> httpx.AsyncClient:
+    # httpx applies HTTPS_PROXY, HTTP_PROXY, ALL_PROXY and NO_PROXY only to its default transport.
+    has_proxy = any(scheme in getproxies() for scheme in ("https", "http", "all"))
+    if transport is None and not has_proxy:
+        transport = create_network_transport()
     return httpx.AsyncClient(
-        transport=transport or create_network_transport(settings.provider_proxy_url),
+        transport=transport,
+        limits=CONNECTION_LIMITS,
         headers={"User-Agent": settings.provider_user_agent},
         # ProviderHttpClient applies one timeout to the whole call.
         timeout=None,
@@ -113,7 +127,7 @@ class ProviderHttpClient:
         try:
             async with asyncio.timeout(self._timeout_seconds), slot:
                 return await self._send_request(request, max_bytes)
-        except (TimeoutError, httpx.HTTPError, aiohttp.ClientError) as error:
+        except CALL_ERRORS as error:
             message = f"{self.provider.name} request failed with {type(error).__name__}"
             raise ProviderError(message) from error
 
@@ -123,7 +137,7 @@ class ProviderHttpClient:
         for _ in range(MAX_REDIRECT_COUNT + 1):
             async with aclosing(await self._pool.send(request, stream=True)) as response:
                 if response.is_success:
-                    body = await self._read_body(response, max_bytes)
+                    body = await read_body(response, name, max_bytes)
                     return ProviderResponse(name, response.status_code, response.headers, body)
             redirect = response.next_request
             if not (redirect and redirect.url.scheme == "https" and redirect.url.host in own_hosts):
@@ -141,19 +155,11 @@ class ProviderHttpClient:
         now = self._clock()
         try:
             pause_seconds = _parse_retry_after(response.headers.get("Retry-After", ""), now)
-        except ValueError:
+        except (ValueError, OverflowError):
             is_rate_limited = response.status_code == 429
             pause_seconds = self.provider.default_pause_seconds if is_rate_limited else 0
         pause = timedelta(seconds=min(pause_seconds, MAX_PAUSE_SECONDS))
         self._paused_until = max(self._paused_until, now + pause)
-
-    async def _read_body(self, response: httpx.Response, max_bytes: int) -> bytes:
-        body = bytearray()
-        async for chunk in response.aiter_bytes():
-            body += chunk
-            if len(body) > max_bytes:
-                raise ProviderError(f"{self.provider.name} sent more than {max_bytes} bytes")
-        return bytes(body)
 
 
 HttpClientFactory = Callable[[Provider], ProviderHttpClient]

@@ -20,7 +20,6 @@ class Settings(BaseSettings):
     provider_user_agent: str = "Echotop/1.0"
     # Below the app's 10-second timeout, so that the stale fallback is sent in time.
     provider_timeout_seconds: float = 8
-    provider_proxy_url: str | None = None
     memory_cache_max_bytes: int = 32 * 1024 * 1024
 
     miss_limits: MissLimitSettings = Field(default_factory=MissLimitSettings)
