@@ -21,7 +21,7 @@ export const APP_GROUP_FILES = {
 export const WIDGET_RADIUS = 22;
 
 /** Both have a contrast of 7:1 with white text. */
-export const WIDGET_WARNING_COLORS = { extreme: '#A81C1C', other: '#8F3B00' } as const;
+export const WIDGET_WARNING_COLORS = { extreme: '#A81C1C', other: '#9E3500' } as const;
 
 export const WIDGET_FONTS = {
   light: 'HostGrotesk_300Light',

@@ -8,6 +8,7 @@ const schema = z.object({
   product: z.catch(z.enum(Object.values(PRODUCTS_BY_KIND).flat()), 'precipitation'),
   sourceIdsByProduct: z.catch(z.record(z.string(), z.string()), {}),
   areAlertsVisible: z.catch(z.boolean(), true),
+  areReportsVisible: z.catch(z.boolean(), false),
   opacity: z.catch(z.literal(LAYER_OPACITIES), 0.8),
   speed: z.catch(z.literal(LOOP_SPEEDS), 1),
 });

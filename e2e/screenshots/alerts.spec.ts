@@ -76,8 +76,11 @@ test('emergency and open-ended alerts', async ({ app, page }) => {
   await app.captureScreenshot('alert-detail-emergency');
 });
 
-test('nationwide warnings', async ({ app }) => {
+test('a watch and the nationwide warnings', async ({ app }) => {
   await app.launchApp({ link: 'alerts' });
+  await app.pressControl(/^Severe Thunderstorm Watch/);
+  await app.captureScreenshot('alert-detail-watch');
+  await app.pressControl('Back');
   await app.pressControl(/^Warnings nationwide/);
   await app.captureScreenshot('warnings-nationwide');
   await app.pressControl(/^Tornado Warning/);

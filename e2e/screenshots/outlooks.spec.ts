@@ -33,3 +33,18 @@ test('tropical cyclone', async ({ app, page }) => {
   await app.pressControl(/^Storm tracks/);
   await app.captureScreenshot('cyclone', { pageCount: 2 });
 });
+
+test('storm reports', async ({ app }) => {
+  await app.seedStore('radar', { areReportsVisible: true });
+  await app.launchApp({ link: 'radar' });
+  await app.captureScreenshot('storm-reports');
+  await app.pressControl(/^Hail, 1.75 in/);
+  await app.captureScreenshot('storm-report');
+});
+
+test('mesoscale discussions', async ({ app }) => {
+  await app.launchApp({ link: 'products' });
+  await app.pressControl(/^Storm outlooks/);
+  await app.pressControl(/^Mesoscale discussions/);
+  await app.captureScreenshot('mesoscale-discussions');
+});

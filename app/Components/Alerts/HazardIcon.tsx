@@ -32,15 +32,24 @@ interface HazardIconProps {
   family: HazardFamily;
   color: ContentColor;
   size?: number;
+  isFixedSize?: boolean;
 }
 
 /** Decorative: the adjacent text names the hazard. */
-export function HazardIcon({ family, color, size = 24 }: HazardIconProps): ReactNode {
+export function HazardIcon({ family, color, size = 24, isFixedSize }: HazardIconProps): ReactNode {
   const theme = useTheme();
   const symbol = SYMBOLS[family];
-  if ('icon' in symbol) return <Icon name={symbol.icon} size={size} color={color} />;
+  if ('icon' in symbol)
+    return <Icon name={symbol.icon} size={size} color={color} isFixedSize={isFixedSize} />;
+  const scaledSize = isFixedSize ? size : size * theme.iconScale;
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={{ flexShrink: 0 }}>
+    <Svg
+      aria-hidden
+      width={scaledSize}
+      height={scaledSize}
+      viewBox="0 0 24 24"
+      style={{ flexShrink: 0 }}
+    >
       <Path
         d={symbol.path}
         fill="none"

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HazardIcon } from '@Components/Alerts/HazardIcon';
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
@@ -12,6 +13,7 @@ import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import type { Place } from '@Types/place';
 import { formatAlertTitle } from '@Utils/Alerts/alertFormat';
 import { getAlertHue, isAlertUrgent, sortAlertsByThreat } from '@Utils/Alerts/alertThreat';
+import { getHazardFamily } from '@Utils/Alerts/hazardFamily';
 
 /** Names a warning for `place`, whose polygon can be out of view, hidden or not yet available. */
 export function UrgentAlertButton({ place }: { place: Place }): ReactNode {
@@ -30,7 +32,7 @@ export function UrgentAlertButton({ place }: { place: Place }): ReactNode {
       onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
       style={[styles.button, { backgroundColor: hues[getAlertHue(alert)].fill }]}
     >
-      <Icon name="warning" size={18} color="onFill" />
+      <HazardIcon family={getHazardFamily(alert.event)} size={18} color="onFill" />
       <AppText variant={isLargeText ? 'captionStrong' : 'label'} color="onFill">
         {/* The name would wrap over most of a narrow map. */}
         {isNarrowLayout ? t('urgent') : title}

@@ -4,19 +4,12 @@ import { i18n } from '@Locales/i18n';
 import type { MapPolygon } from '@Services/MapService';
 import type { OutlookHazard, OutlookLayer } from '@Types/outlook';
 import { getPolygonParts } from '@Utils/Geo/geoJson';
-import { formatLevelName, getLevelHue } from '@Utils/Outlooks/riskFormat';
+import { countContours, formatLevelName, getLevelHue } from '@Utils/Outlooks/riskFormat';
 import type { Theme } from '@Utils/theme';
 import { formatPercent } from '@Utils/unitFormat';
 
 const FILL_ALPHA_HEX = '47';
 const THUNDERSTORM_FILL_ALPHA_HEX = '1F';
-const TORNADO_CONTOURS_PCT = [2, 5, 10, 15, 30];
-const CONTOURS_PCT = [5, 15, 30, 45, 60];
-
-function getProbabilityHue(kind: OutlookLayer['kind'], probabilityPct: number): Hue {
-  const contoursPct = kind === 'tornado' ? TORNADO_CONTOURS_PCT : CONTOURS_PCT;
-  return getLevelHue('severe', contoursPct.filter((percent) => percent <= probabilityPct).length);
-}
 
 /** Returns the polygons in drawing order: ascending values, then the intensity outlines. */
 export function createRiskPolygons(
@@ -41,8 +34,7 @@ export function createRiskPolygons(
       };
     }
     const isLevel = measure === 'level';
-    const { fill, text } =
-      hues[isLevel ? getLevelHue(hazard, value) : getProbabilityHue(kind, value)];
+    const { fill, text } = hues[getLevelHue(hazard, isLevel ? value : countContours(kind, value))];
     return {
       ...shape,
       label: isLevel ? formatLevelName(hazard, value) : formatPercent(value),

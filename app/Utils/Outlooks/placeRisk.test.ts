@@ -54,9 +54,9 @@ it('finds the earliest of the highest risks', () => {
 });
 
 it.each([
-  [[30, 15, 0], 'mainly damaging wind'],
+  [[30, 15, 5], 'mainly damaging wind'],
   [[15, 15, 0], 'mainly damaging wind and large hail'],
-  [[30, 15, 5], 'mainly tornadoes and damaging wind'],
+  [[45, 15, 10], 'mainly damaging wind and tornadoes'],
   [[0, 0, 2], 'mainly tornadoes'],
   [[30, 15, null], undefined],
 ])('names the main threat of the probabilities %j', (probabilities, expected) => {

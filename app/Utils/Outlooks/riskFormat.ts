@@ -2,7 +2,7 @@ import type { Hue } from '@Constants/colors';
 import { DAY_MS } from '@Constants/durations';
 import type { Units } from '@Constants/units';
 import { i18n } from '@Locales/i18n';
-import type { OutlookHazard, PlaceRisk, RiskChance } from '@Types/outlook';
+import type { OutlookHazard, OutlookLayer, PlaceRisk, RiskChance } from '@Types/outlook';
 import { formatHailSize } from '@Utils/Alerts/threatFormat';
 import { formatWeekday } from '@Utils/timeFormat';
 import { getLocalDate } from '@Utils/timeZones';
@@ -14,10 +14,22 @@ export const LEVEL_HUES: Record<OutlookHazard, Hue[]> = {
   rainfall: ['green', 'yellow', 'red', 'magenta'],
 };
 
-const LOWEST_CONTOUR_PCT = { tornado: 2, wind: 5, hail: 5, anySevere: 5 };
+const TORNADO_CONTOURS_PCT = [2, 5, 10, 15, 30];
+const CONTOURS_PCT = [5, 15, 30, 45, 60];
+/** From this contour on, tornadoes are a main threat whatever the other probabilities. */
+const MAIN_TORNADO_CONTOUR = 3;
 const INTENSITY_WINDS_KT = [65, 74, 82.5];
 const INTENSITY_HAIL_SIZES_IN = [2, 3.5];
 const RELATIVE_DAYS = ['tonight', 'today', 'tomorrow'] as const;
+
+function listContoursPct(kind: OutlookLayer['kind']): number[] {
+  return kind === 'tornado' ? TORNADO_CONTOURS_PCT : CONTOURS_PCT;
+}
+
+/** Counts the contours up to `probabilityPct`, which makes different hazards comparable. */
+export function countContours(kind: OutlookLayer['kind'], probabilityPct: number): number {
+  return listContoursPct(kind).filter((percent) => percent <= probabilityPct).length;
+}
 
 export function getLevelHue(hazard: OutlookHazard, level: number): Hue {
   return level === 0 ? 'gray' : (LEVEL_HUES[hazard][level - 1] ?? 'magenta');
@@ -57,7 +69,7 @@ export function formatChance({ kind, probabilityPct }: RiskChance): string {
   if (probabilityPct === null) return i18n.t('outlooks:chanceUnavailable');
   return probabilityPct > 0
     ? formatPercent(probabilityPct)
-    : `<${formatPercent(LOWEST_CONTOUR_PCT[kind])}`;
+    : `<${formatPercent(Math.min(...listContoursPct(kind)))}`;
 }
 
 /** Intensity groups rate the severity of a hazard if it occurs. */
@@ -71,17 +83,19 @@ export function formatIntensity({ kind, intensity }: RiskChance, units: Units): 
   });
 }
 
-/** Names any tornado chance, and the likelier of wind and hail. Needs all three probabilities. */
+/** Returns undefined unless every probability is available. */
 export function formatMainThreat(chances: readonly RiskChance[]): string | undefined {
-  const [tornado, wind, hail] = (['tornado', 'wind', 'hail'] as const).map(
-    (kind) => chances.find((chance) => chance.kind === kind)?.probabilityPct ?? undefined,
-  );
-  if (tornado === undefined || wind === undefined || hail === undefined) return undefined;
-  const names = [
-    tornado > 0 && i18n.t('outlooks:threats.tornado'),
-    wind > 0 && wind >= hail && i18n.t('outlooks:threats.wind'),
-    hail > 0 && hail >= wind && i18n.t('outlooks:threats.hail'),
-  ].filter(Boolean);
+  if (chances.some(({ probabilityPct }) => probabilityPct === null)) return undefined;
+  const getRank = (chance: RiskChance): number =>
+    countContours(chance.kind, chance.probabilityPct ?? 0);
+  const topRank = Math.max(1, ...chances.map(getRank));
+  const names = chances.flatMap((chance) => {
+    const { kind } = chance;
+    const minRank = kind === 'tornado' ? Math.min(topRank, MAIN_TORNADO_CONTOUR) : topRank;
+    return kind !== 'anySevere' && getRank(chance) >= minRank
+      ? [i18n.t(`outlooks:threats.${kind}`)]
+      : [];
+  });
   const last = names.pop();
   if (!last) return undefined;
   const key = names.length > 0 ? 'several' : 'single';

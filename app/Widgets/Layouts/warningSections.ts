@@ -11,6 +11,7 @@ import type { LayoutContext, Section } from './section';
 import { summarizeUpdate, type WeatherSummary } from './weatherSummary';
 
 const WIDE_HEADER_HEIGHT = 60;
+const ACCESSORY_GAP = createColumn([], { width: 4 });
 
 type WarningContext = Omit<LayoutContext, 'forecast' | 'weather' | 'update'>;
 
@@ -43,7 +44,9 @@ export function arrangeWarningSections(
   const updateText = update && createUpdateText(update);
   const header = {
     rows: compactNodes([
-      createTitleRow(content, isWide ? updateText : null, temperature),
+      isWide
+        ? createTitleRow(content, updateText, ACCESSORY_GAP, temperature)
+        : createTitleRow(content, temperature),
       createRow([createColumn([titleText, periodText], { isFlexible: true })], {
         isFlexible: !isWide,
       }),

@@ -65,7 +65,7 @@ export function CycloneMap({
     label: t('position', { time: formatDayAndTime(time, now, timeFormat) }),
     content: (
       <WindDot windKt={windKt}>
-        {index === 0 && <HazardIcon family="tropical" color="onFill" size={18} />}
+        {index === 0 && <HazardIcon isFixedSize family="tropical" color="onFill" size={18} />}
       </WindDot>
     ),
   }));

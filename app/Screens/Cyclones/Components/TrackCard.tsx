@@ -36,6 +36,6 @@ export function TrackCard({ cyclone }: { cyclone: Cyclone }): ReactNode {
 }
 
 const useStyles = createStyles(({ textScale }) => ({
-  time: { width: 100 * textScale },
+  time: { width: 112 * textScale },
   stage: { flexGrow: 1, flexBasis: 70 * textScale },
 }));

@@ -79,14 +79,14 @@ export function RiskCard({ hazard, risk, timeFormat }: RiskCardProps): ReactNode
           ))}
         </MetricRow>
       )}
+      <AppText variant={chances.length > 0 ? 'caption' : 'body'} color="textSecondary">
+        {status === 'risk' ? t(`${hazard}.riskDetail`, detailValues) : t(`detail.${status}`)}
+      </AppText>
       {intensityText !== '' && (
         <AppText variant="label" color="red">
           {intensityText}
         </AppText>
       )}
-      <AppText variant={chances.length > 0 ? 'caption' : 'body'} color="textSecondary">
-        {status === 'risk' ? t(`${hazard}.riskDetail`, detailValues) : t(`detail.${status}`)}
-      </AppText>
     </Card>
   );
 }

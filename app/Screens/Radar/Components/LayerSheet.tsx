@@ -8,6 +8,7 @@ import { Heading } from '@Components/Heading';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import { ListRow } from '@Components/Lists/ListRow';
 import { SwitchRow } from '@Components/Lists/SwitchRow';
+import { StormReportSwitch } from '@Components/Outlooks/StormReportSwitch';
 import { Sheet, type SheetVisibility } from '@Components/Overlays/Sheet';
 import { LAYER_OPACITIES, PRODUCTS_BY_KIND } from '@Constants/imagery';
 import { SPACING } from '@Constants/layout';
@@ -115,6 +116,7 @@ export function LayerSheet({
         value={settings.areAlertsVisible}
         onChange={(areAlertsVisible) => store.setState({ areAlertsVisible })}
       />
+      <StormReportSwitch />
       <ListRow
         icon="color-palette"
         hue="indigo"

@@ -2,6 +2,8 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AppMapHandle } from '@Components/Map/AppMap';
+import { StormReportSheet } from '@Components/Outlooks/StormReportSheet';
+import { useStormReportLayer } from '@Components/Outlooks/useStormReportLayer';
 import type { SheetVisibility } from '@Components/Overlays/Sheet';
 import { PlaceSheet } from '@Components/Places/PlaceSheet';
 import { LegendSheet } from '@Components/Radar/LegendSheet';
@@ -45,7 +47,8 @@ export function PlaceRadar({
 
   const [choice, saveChoice] = useLayerChoice(screenProps);
   const imagery = useImagery(choice, viewport);
-  const notices = useLayerNotices(imagery, saveChoice);
+  const reports = useStormReportLayer(viewport);
+  const notices = [...useLayerNotices(imagery, saveChoice), ...reports.notices];
   const layerName = t(`products.${imagery.layer?.product ?? choice.product}.name`);
   const alerts = useMapAlerts(padBounds(viewport.bounds, ALERT_MARGIN_FRACTION), place, {
     isEnabled: useStoreState(radarStore, (state) => state.areAlertsVisible),
@@ -87,6 +90,7 @@ export function PlaceRadar({
         camera={camera}
         place={place}
         polygons={alerts.polygons}
+        markers={reports.markers}
         onPolygonsPress={handlePolygonsPress}
         onLongPress={handleLongPress}
         onRegionChange={setBounds}
@@ -116,6 +120,7 @@ export function PlaceRadar({
         onOpenStationMap={openStationMap}
       />
       <LegendSheet {...getVisibility('legend')} imagery={imagery} />
+      <StormReportSheet {...reports.sheetProps} />
       <AlertChoiceSheet
         {...getVisibility('alerts')}
         alerts={alerts.alerts.filter(({ id }) => pressedAlertIds.includes(id))}
