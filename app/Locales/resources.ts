@@ -8,7 +8,7 @@ import currentDetail from './en/currentDetail.json';
 import dashboard from './en/dashboard.json';
 import firstRun from './en/firstRun.json';
 import forecast from './en/forecast.json';
-import guide from './en/guide.json';
+import { guide } from './en/guide';
 import navigation from './en/navigation.json';
 import observations from './en/observations.json';
 import outlooks from './en/outlooks.json';

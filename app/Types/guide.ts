@@ -1,6 +1,14 @@
-import type guideStrings from '@Locales/en/guide.json';
+import type { guide } from '@Locales/en/guide';
 
-export type GuidePageId = keyof typeof guideStrings.pages;
+export type GuideGroupId = keyof typeof guide.groups;
+
+export type GuidePageId = keyof typeof guide.pages;
+
+/** The ID of the section that shows the diagram. */
+export type GuideDiagramId = keyof typeof guide.diagrams;
+
+export type GuideDiagramLabelKey<Id extends GuideDiagramId> =
+  keyof (typeof guide.diagrams)[Id]['labels'];
 
 export interface GuideSection {
   id: string;
@@ -9,7 +17,7 @@ export interface GuideSection {
   text: string;
   /** Coded text or a formula. */
   example?: string;
-  /** Rows of a code and its meaning. */
+  /** Rows of a code, value or name, and its meaning. */
   table?: string[][];
 }
 

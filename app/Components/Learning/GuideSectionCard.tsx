@@ -9,14 +9,26 @@ import type { GuideSection } from '@Types/guide';
 
 import { AppText } from '../AppText';
 
+/** Fits 11 monospace characters, as in "Temperature". */
+const MIN_CODE_WIDTH = 88;
+
+interface GuideSectionCardProps extends PropsWithChildren {
+  section: GuideSection;
+  diagram?: ReactNode;
+  isHighlighted?: boolean;
+}
+
 /** `children` are chips that follow the text. */
 export function GuideSectionCard({
   section,
+  diagram,
+  isHighlighted,
   children,
-}: PropsWithChildren<{ section: GuideSection }>): ReactNode {
+}: GuideSectionCardProps): ReactNode {
   const styles = useStyles();
   return (
-    <Card title={section.title}>
+    <Card title={section.title} style={isHighlighted && styles.highlighted}>
+      {diagram}
       {section.example !== undefined && (
         <View style={styles.example}>
           <AppText selectable variant="mono">
@@ -42,7 +54,8 @@ export function GuideSectionCard({
   );
 }
 
-const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
+const useStyles = createStyles(({ colors, outline, isLargeText, textScale }) => ({
+  highlighted: { borderWidth: 2, borderColor: colors.accentText },
   example: {
     padding: SPACING.md,
     borderRadius: RADIUS.input,
@@ -56,6 +69,6 @@ const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  code: isLargeText ? {} : { flex: 1 },
+  code: isLargeText ? {} : { flex: 1, minWidth: MIN_CODE_WIDTH * textScale },
   meaning: isLargeText ? {} : { flex: 2 },
 }));

@@ -1,13 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressControl } from '@Dev/testing/interactions';
-import { renderScreen } from '@Dev/testing/renderScreen';
-import { GuidePage } from '@Screens/GuidePage/GuidePage';
+import { getRequestedRoute, renderScreen } from '@Dev/testing/renderScreen';
 
 import { Guide } from './Guide';
 
 async function searchGuide(query) {
-  await renderScreen({ Guide, GuidePage });
+  await renderScreen({ Guide });
   await fireEvent.changeText(screen.getByLabelText('Search the Guide'), query);
 }
 
@@ -17,10 +16,27 @@ it('labels search results as written by a model', async () => {
   expect(screen.getByText(/^An AI model wrote the Guide/)).toBeOnTheScreen();
 });
 
-it('opens the page of a matching section', async () => {
+it('opens the page of a result at its section', async () => {
   await searchGuide('magnus');
 
   await pressControl(/Open “Formulas”/);
 
-  expect(screen.getByRole('heading', { name: 'Cloud base' })).toBeOnTheScreen();
+  expect(getRequestedRoute()).toEqual({
+    name: 'GuidePage',
+    params: { pageId: 'formulas', sectionId: 'humidity' },
+  });
+});
+
+it.each([
+  ['term', 'dryline', 'Dryline: A boundary between moist and dry air'],
+  ['section', 'magnus', 'The Magnus formula compares'],
+])('opens Ask AI with the text of a %s', async (_, query, expectedText) => {
+  await searchGuide(query);
+
+  await pressControl(/Ask AI/);
+
+  expect(getRequestedRoute()).toEqual({
+    name: 'AskAi',
+    params: { text: expect.stringContaining(expectedText) },
+  });
 });

@@ -1,10 +1,18 @@
-import { GUIDE_PAGES } from '@Constants/guidePages';
+import { GUIDE_PAGE_IDS } from '@Constants/guidePages';
 import { i18n } from '@Locales/i18n';
 import type { GlossaryEntry, GuidePageId, GuideSection } from '@Types/guide';
+import type { QuizContent } from '@Types/quiz';
 
 export function getPageSections(pageId: GuidePageId): GuideSection[] {
   const sections = i18n.t(`guide:pages.${pageId}.sections`, { returnObjects: true });
   return sections.map((section) => ({ ...section, pageId }));
+}
+
+export function getPageQuiz(pageId: GuidePageId): QuizContent {
+  return {
+    title: i18n.t('guide:practiceQuizTitle', { title: i18n.t(`guide:pages.${pageId}.title`) }),
+    questions: i18n.t(`guide:quizzes.${pageId}`, { returnObjects: true }),
+  };
 }
 
 export interface GuideContent {
@@ -15,10 +23,15 @@ export interface GuideContent {
 export function getGuideContent(): GuideContent {
   return {
     glossary: i18n.t('guide:glossary', { returnObjects: true }),
-    sections: GUIDE_PAGES.flatMap(({ id }) => getPageSections(id)),
+    sections: GUIDE_PAGE_IDS.flatMap(getPageSections),
   };
 }
 
 export function formatSection({ title, example, text, table = [] }: GuideSection): string {
   return [title, example, text, ...table.map((row) => row.join(': '))].filter(Boolean).join('\n');
+}
+
+export function formatSectionPrompt(section: GuideSection): string {
+  const title = i18n.t(`guide:pages.${section.pageId}.title`);
+  return `${i18n.t('askAi:requests.explainSection', { title })}\n\n${formatSection(section)}`;
 }

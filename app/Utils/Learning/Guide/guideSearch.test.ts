@@ -14,9 +14,42 @@ it.each([
   ['ceil', 'Ceiling'],
   ['RA', 'Rain'],
   ['$', 'Maintenance indicator'],
+  ['Lapse rate', 'Lapse rate'],
+  ['occluded', 'Occluded front'],
+  ['occlusion', 'Occluded front'],
+  ['icing', 'Icing'],
+  ['IC', 'Ice crystals'],
   ['what is virga?', 'Virga'],
 ])('ranks the term for %j first', (query, expectedTerm) => {
   expect(getTerms(searchGuide(content, query))[0]).toBe(expectedTerm);
+});
+
+it.each([
+  ['Tornadoes', 'Tornado'],
+  ['fronts', 'Front'],
+  ['warm fronts', 'Warm front'],
+  ['air masses', 'Air mass'],
+  ['advisories', 'Advisory'],
+  ['gusting', 'Gust'],
+  ['iced', 'Icing'],
+  ['foggy', 'Fog'],
+  ['hazy', 'Haze'],
+  ['METARs', 'METAR'],
+  ['pireps', 'PIREP'],
+])('ranks the term for the inflected query %j first', (query, expectedTerm) => {
+  expect(getTerms(searchGuide(content, query))[0]).toBe(expectedTerm);
+});
+
+it('finds the same sections for a plural as for its singular', () => {
+  const { sections } = searchGuide(content, 'Tornadoes');
+
+  expect(sections).toContainEqual(expect.objectContaining({ id: 'stormTypes' }));
+  expect(sections).toEqual(searchGuide(content, 'tornado').sections);
+});
+
+it('does not match the stem of a query as a prefix', () => {
+  // The stem "mil" is a prefix of "millibar" in the definition.
+  expect(getTerms(searchGuide(content, 'miles'))).not.toContain('Hectopascal');
 });
 
 it('finds a section by a word of its text', () => {

@@ -2,18 +2,18 @@ import type { GlossaryEntry, GuideLookup } from '@Types/guide';
 import { foldText } from '@Utils/text';
 
 import { formatSection, type GuideContent } from './guideContent';
+import { stemWord } from './stemWord';
 
 const getNames = ({ term, aliases = [] }: GlossaryEntry): string[] => [term, ...aliases];
 
 const isCode = (name: string): boolean => name === name.toUpperCase();
 
-/** Returns the words of `text`, each preceded by a space, so that `includes` finds a word start. */
-function foldWords(text: string): string {
-  const words = foldText(text).match(/[a-z\d$]+/g) ?? [];
-  return words.map((word) => ` ${word}`).join('');
-}
+const splitWords = (text: string): string[] => foldText(text).match(/[a-z\d$]+/g) ?? [];
 
-const foldName = (text: string): string => foldWords(text).replaceAll(' ', '');
+const foldName = (text: string): string => splitWords(text).join('');
+
+/** Returns the stems of `text` between spaces, so that `includes` matches whole words. */
+const stemPhrase = (text: string): string => ` ${splitWords(text).map(stemWord).join(' ')} `;
 
 /** Splits groups into codes: BKN040CB gives BKN and CB, and -TSRA gives TS and RA. */
 function extractCodes(text: string, glossary: GlossaryEntry[]): Set<string> {
@@ -31,9 +31,8 @@ function extractCodes(text: string, glossary: GlossaryEntry[]): Set<string> {
 /** Matches by name are sorted before matches by code. */
 function findTermsInText(text: string, glossary: GlossaryEntry[]): GlossaryEntry[] {
   const codes = extractCodes(text, glossary);
-  const words = `${foldWords(text)} `;
-  const isNamed = (name: string): boolean =>
-    !isCode(name) && [' ', 's '].some((ending) => words.includes(foldWords(name) + ending));
+  const stems = stemPhrase(text);
+  const isNamed = (name: string): boolean => !isCode(name) && stems.includes(stemPhrase(name));
   const namedEntries = glossary.filter((entry) => getNames(entry).some(isNamed));
   const codedEntries = glossary.filter((entry) => getNames(entry).some((name) => codes.has(name)));
   return [...new Set([...namedEntries, ...codedEntries])];
@@ -49,16 +48,25 @@ export function lookUpText(
   };
 }
 
+/** Whether one of `words` starts with `queryWord` or has the same stem. */
+function hasWord(words: string[], queryWord: string): boolean {
+  const stem = stemWord(queryWord);
+  return words
+    .filter((word) => word.startsWith(stem))
+    .some((word) => word.startsWith(queryWord) || stemWord(word) === stem);
+}
+
 /** Matches in a name or a title come before matches in the text. */
 export function searchGuide({ glossary, sections }: GuideContent, query: string): GuideContent {
-  const queryWords = foldWords(query).match(/ \S+/g) ?? [];
+  const queryWords = splitWords(query);
   const matchesQuery = (text: string): boolean => {
-    const words = foldWords(text);
-    return queryWords.length > 0 && queryWords.every((word) => words.includes(word));
+    const words = splitWords(text);
+    return queryWords.length > 0 && queryWords.every((queryWord) => hasWord(words, queryWord));
   };
   const equalsQuery = (name: string): boolean => foldName(name) === foldName(query);
   const rankedEntries = [
     ...glossary.filter((entry) => getNames(entry).some(equalsQuery)),
+    ...glossary.filter(({ term }) => stemPhrase(term) === stemPhrase(query)),
     ...findTermsInText(query.toUpperCase(), glossary),
     ...glossary.filter((entry) => matchesQuery(getNames(entry).join(' '))),
     ...glossary.filter((entry) => matchesQuery(entry.definition)),
