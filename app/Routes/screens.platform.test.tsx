@@ -12,6 +12,10 @@ import { buildQuiz } from '@Dev/testing/quizFixtures';
 import { seedQuizzes } from '@Dev/testing/quizStorage';
 import { renderApp } from '@Dev/testing/renderApp';
 import { getCurrentRoute, renderScreen } from '@Dev/testing/renderScreen';
+import { WarningMap } from '@Screens/NationalWarnings/WarningMap';
+import { PastedReports } from '@Screens/ReportDetail/PastedReports';
+import { ReportDetail } from '@Screens/ReportDetail/ReportDetail';
+import { StationList } from '@Screens/StationMap/StationList';
 
 const QUIZ = buildQuiz();
 
@@ -23,6 +27,7 @@ const PARAMS_BY_SCREEN = {
   GuidePage: { pageId: 'formulas' },
   MetarHistory: { stationId: 'KMCI' },
   Outlook: { hazard: 'severe' },
+  PastedReports: { reports: [buildMetar()], ignoredTexts: [] },
   PlaceEditor: { placeId: KANSAS_CITY.id },
   ProductTopic: { topicId: 'storm-outlooks' },
   ProductViewer: { summary: { id: 'local', title: 'Discussion', kind: 'text', series: [] } },
@@ -32,14 +37,25 @@ const PARAMS_BY_SCREEN = {
   QuizImport: { importedQuiz: { title: 'Codes', entries: [] } },
   QuizRun: { quizId: QUIZ.id },
   ReportDetail: { report: buildMetar() },
+  StationList: { bounds: { west: -96, south: 38, east: -93, north: 41 } },
+  StationReport: { raw: buildMetar().raw, station: { icao: 'KMCI', name: 'Kansas City Intl' } },
+  WarningMap: { warning: { ...buildAlert(), bbox: '-96,38,-93,41' } },
 };
 
-it.each(readdirSync(join(__dirname, '../Screens')))('renders %s', async (name) => {
+/** The routes that have no directory of their own. */
+const COMPONENTS_BY_ROUTE = { PastedReports, StationList, StationReport: ReportDetail, WarningMap };
+const SCREEN_NAMES = [
+  ...readdirSync(join(__dirname, '../Screens')),
+  ...Object.keys(COMPONENTS_BY_ROUTE),
+];
+
+it.each(SCREEN_NAMES)('renders %s', async (name) => {
   const services = createAviationServices();
   stubImagery(services);
   services.http.stubRoute('/alerts', () => buildAlertsResponse([buildAlert()]));
   seedQuizzes(services.storage, [QUIZ]);
-  const component = jest.requireActual(`@Screens/${name}/${name}`)[name];
+  const component =
+    COMPONENTS_BY_ROUTE[name] ?? jest.requireActual(`@Screens/${name}/${name}`)[name];
 
   await renderScreen({ [name]: component }, { services, params: PARAMS_BY_SCREEN[name] });
 

@@ -5,7 +5,7 @@ import { IconButton } from '@Components/Controls/IconButton';
 import { MAX_FAVOURITE_STATION_COUNT } from '@Constants/aviation';
 import { useStore, useStoreState } from '@Contexts/useStore';
 import { aviationStore } from '@Stores/aviationStore';
-import { insertItem } from '@Utils/arrays';
+import { restoreRecordByKey } from '@Utils/restoreRecord';
 import { showToast } from '@Utils/toast';
 
 interface FavouriteButtonProps {
@@ -17,28 +17,36 @@ export function FavouriteButton({ stationId, name }: FavouriteButtonProps): Reac
   const { t } = useTranslation(['aviation', 'common']);
   const store = useStore(aviationStore);
   const favourites = useStoreState(aviationStore, (state) => state.favourites);
-  const favouriteIndex = favourites.findIndex(({ icao }) => icao === stationId);
-  const isFavourite = favouriteIndex >= 0;
+  const isFavourite = favourites.some(({ icao }) => icao === stationId);
 
-  // Reads the store, because Undo can run after this button has unmounted.
+  function saveWithinLimit(updatedFavourites: typeof favourites): void {
+    if (updatedFavourites.length > MAX_FAVOURITE_STATION_COUNT) {
+      showToast(t('favourites.full', { max: MAX_FAVOURITE_STATION_COUNT }));
+    } else {
+      store.setState({ favourites: updatedFavourites });
+    }
+  }
+
   function listOtherFavourites(): typeof favourites {
     return store.getState().favourites.filter(({ icao }) => icao !== stationId);
   }
 
-  function insertFavourite(index: number): void {
-    const others = listOtherFavourites();
-    if (others.length >= MAX_FAVOURITE_STATION_COUNT) {
-      showToast(t('favourites.full', { max: MAX_FAVOURITE_STATION_COUNT }));
-    } else {
-      store.setState({ favourites: insertItem(others, { icao: stationId, name }, index) });
-    }
+  function addFavourite(): void {
+    saveWithinLimit([...listOtherFavourites(), { icao: stationId, name }]);
+  }
+
+  // Reads the store, because Undo can run after this button has unmounted.
+  function restoreFavourite(): void {
+    saveWithinLimit(
+      restoreRecordByKey(store.getState().favourites, favourites, { key: 'icao', id: stationId }),
+    );
   }
 
   function removeFavourite(): void {
     store.setState({ favourites: listOtherFavourites() });
     showToast(t('favourites.removed', { stationId }), {
       label: t('common:actions.undo'),
-      onPress: () => insertFavourite(favouriteIndex),
+      onPress: restoreFavourite,
     });
   }
 
@@ -48,7 +56,7 @@ export function FavouriteButton({ stationId, name }: FavouriteButtonProps): Reac
       icon={isFavourite ? 'star' : 'star-outline'}
       color={isFavourite ? 'yellow' : 'textSecondary'}
       label={t(isFavourite ? 'favourites.remove' : 'favourites.add', { stationId })}
-      onPress={isFavourite ? removeFavourite : () => insertFavourite(favourites.length)}
+      onPress={isFavourite ? removeFavourite : addFavourite}
     />
   );
 }

@@ -1,46 +1,57 @@
 import { screen } from '@testing-library/react-native';
+import { useState } from 'react';
 
+import { IconButton } from '@Components/Controls/IconButton';
 import { installBackButton } from '@Dev/testing/backButton';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
-import { renderApp } from '@Dev/testing/renderApp';
+import { getCurrentRoute, renderScreen } from '@Dev/testing/renderScreen';
 
-const OPENER_LABEL = 'Kansas City, change place';
+import { Sheet } from './Sheet';
+
+function SheetScreen() {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon="menu" label="Open" onPress={() => setIsOpen(true)} />
+      <Sheet title="Options" isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}
+
+async function openSheet() {
+  const services = await renderScreen({ About: SheetScreen });
+  await pressControl('Open');
+  await advanceTime(500);
+  return services;
+}
 
 it('moves the focus to its title', async () => {
-  const { accessibility } = await renderApp();
+  const { accessibility } = await openSheet();
 
-  await pressControl(OPENER_LABEL);
-  const sheet = await screen.findByTestId('sheet');
-  await advanceTime(500);
-
-  expect(accessibility.focusedElement.props.children).toBe(sheet.props['aria-label']);
+  expect(accessibility.focusedElement.props.children).toBe('Options');
 });
 
 it('returns the focus to the control that opened it', async () => {
-  const { accessibility } = await renderApp();
-  await pressControl(OPENER_LABEL);
+  const { accessibility } = await openSheet();
 
   await pressControl('Close');
   await advanceTime(500);
 
-  expect(accessibility.focusedElement.props.accessibilityLabel).toBe(OPENER_LABEL);
+  expect(accessibility.focusedElement.props.accessibilityLabel).toBe('Open');
 });
 
 it('hides the screen behind it from screen readers', async () => {
-  await renderApp();
+  await openSheet();
 
-  await pressControl(OPENER_LABEL);
-
-  expect(screen.queryByRole('tab', { name: 'Forecast' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
 });
 
 it('closes on Android back without leaving the screen', async () => {
   const pressBackButton = installBackButton();
-  await renderApp();
-  await pressControl('Forecast', 'tab');
-  await pressControl(OPENER_LABEL);
+  await openSheet();
 
   await pressBackButton();
 
-  expect(screen.getByRole('tab', { name: 'Forecast' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Open' })).toBeOnTheScreen();
+  expect(getCurrentRoute().name).toBe('About');
 });

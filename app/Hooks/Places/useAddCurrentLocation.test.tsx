@@ -1,10 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, openDeepLink, pressControl } from '@Dev/testing/interactions';
+import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import { renderApp } from '@Dev/testing/renderApp';
+import { getCurrentRoute, renderScreen } from '@Dev/testing/renderScreen';
 import { createSeededServices, readStore, seedStore } from '@Dev/testing/seededServices';
+import { Places } from '@Screens/Places/Places';
+import { PlaceSearch } from '@Screens/PlaceSearch/PlaceSearch';
 import { CURRENT_LOCATION_ID, placesStore } from '@Stores/placesStore';
+import { positionStore } from '@Stores/positionStore';
 import { settingsStore } from '@Stores/settingsStore';
 
 const FIX_DURATION_MS = 9000;
@@ -28,9 +32,9 @@ it('keeps the search open when a position arrives during first run', async () =>
 
 describe('when Harbor is selected during the position fix', () => {
   async function selectHarborDuringFix(position?) {
-    const services = await renderApp(createSeededServices([KANSAS_CITY, HARBOR]));
+    const services = createSeededServices([KANSAS_CITY, HARBOR]);
     delayPosition(services, position);
-    await openDeepLink(services, 'places');
+    await renderScreen({ Places, PlaceSearch }, { services });
     await pressControl('Use my location');
     await pressControl(/^Harbor/);
     await advanceTime(FIX_DURATION_MS);
@@ -47,14 +51,16 @@ describe('when Harbor is selected during the position fix', () => {
   it('does not open the search after a failure', async () => {
     await selectHarborDuringFix(null);
 
-    expect(screen.getByRole('button', { name: 'Harbor, change place' })).toBeOnTheScreen();
+    expect(getCurrentRoute().name).toBe('Main');
   });
 });
 
 describe('without a stored position', () => {
   async function openRestoredPlaces() {
     const record = { ...HARBOR, id: CURRENT_LOCATION_ID, name: 'My location', coordinates: null };
-    await openDeepLink(await renderApp(createSeededServices([record])), 'places');
+    const services = createSeededServices([record]);
+    seedStore(services, positionStore, { isOutdated: true });
+    await renderScreen({ Places }, { services });
   }
 
   it('lists the current-location place with its state', async () => {

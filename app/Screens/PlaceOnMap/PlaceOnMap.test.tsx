@@ -2,12 +2,16 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MAX_PLACE_COUNT } from '@Constants/limits';
 import { createFakeServices } from '@Dev/fakes/createFakeServices';
-import { openFromMenu, pressControl } from '@Dev/testing/interactions';
+import { pressControl } from '@Dev/testing/interactions';
 import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
-import { createRadarServices, openRadar } from '@Dev/testing/radarScreen';
+import { openRadar } from '@Dev/testing/radarScreen';
 import { renderApp } from '@Dev/testing/renderApp';
-import { readStore } from '@Dev/testing/seededServices';
+import { renderScreen } from '@Dev/testing/renderScreen';
+import { createSeededServices, readStore } from '@Dev/testing/seededServices';
+import { Places } from '@Screens/Places/Places';
 import { placesStore } from '@Stores/placesStore';
+
+import { PlaceOnMap } from './PlaceOnMap';
 
 const PIN = { lat: 38.9717, lon: -95.2353 };
 
@@ -35,8 +39,7 @@ describe('PlaceOnMap', () => {
   });
 
   it('adds the map center from Places, without a gesture', async () => {
-    const services = await renderApp();
-    await openFromMenu('Places');
+    const services = await renderScreen({ Places, PlaceOnMap });
 
     await pressControl('Choose on the map');
     await pressControl('Use map center');
@@ -61,7 +64,7 @@ describe('PlaceOnMap', () => {
   });
 
   it('rejects an empty name', async () => {
-    const services = await openRadar();
+    const services = await renderScreen({ PlaceOnMap });
 
     await longPressMap(services);
     await submitName(' ');
@@ -75,7 +78,10 @@ describe('PlaceOnMap', () => {
       ...KANSAS_CITY,
       id: String(index),
     }));
-    const services = await openRadar(createRadarServices(records));
+    const services = await renderScreen(
+      { PlaceOnMap },
+      { services: createSeededServices(records) },
+    );
 
     await longPressMap(services);
     await submitName('Farm');

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
@@ -162,6 +162,19 @@ it('restores a deleted place at its index on undo', async () => {
   await pressControl('Delete place');
   expect(getSavedNames(services)).toEqual(['Harbor']);
 
+  await pressControl('Undo');
+
+  expect(getSavedNames(services)).toEqual(['Kansas City', 'Harbor']);
+});
+
+it('keeps the order of two deleted places when the earlier deletion is undone first', async () => {
+  const services = await openPlaces();
+  for (const name of ['Kansas City', 'Harbor']) {
+    await pressControl(`Edit ${name}`);
+    await pressControl('Delete place');
+  }
+
+  await userEvent.press(screen.getAllByRole('button', { name: 'Undo' })[0]);
   await pressControl('Undo');
 
   expect(getSavedNames(services)).toEqual(['Kansas City', 'Harbor']);

@@ -4,6 +4,7 @@ import { useStore } from '@Contexts/useStore';
 import { useAddPlace } from '@Hooks/Places/useAddPlace';
 import { CURRENT_LOCATION_ID, placesStore, removePlace } from '@Stores/placesStore';
 import { positionStore } from '@Stores/positionStore';
+import { restoreRecord } from '@Utils/restoreRecord';
 import { abbreviateName, showToast } from '@Utils/toast';
 
 /** The returned function deletes a place and offers to restore it at the same index. */
@@ -26,11 +27,10 @@ export function useDeletePlace(): (placeId: string) => void {
     showToast(t('deleted', { name: abbreviateName(record.name) }), {
       label: t('common:actions.undo'),
       onPress: () => {
-        const isRestored = addPlace(record, {
-          index: records.indexOf(record),
-          shouldSelect: false,
-        });
-        if (isRestored && isCurrentLocation) position.setState(previousPosition);
+        const restoredRecords = restoreRecord(places.getState().records, records, placeId);
+        if (!addPlace(record, { shouldSelect: false })) return;
+        places.setState({ records: restoredRecords });
+        if (isCurrentLocation) position.setState(previousPosition);
       },
     });
   };
