@@ -23,7 +23,7 @@ test('a dragged card keeps its index after a restart', async ({ app, page }) => 
   await app.pressControl('Edit Dashboard');
   const firstHandle = page.getByLabel(/^Reorder/).first();
 
-  await app.dragElement(page.getByLabel('Reorder Hourly chart'), { y: -150 });
+  await app.dragElement(page.getByLabel('Reorder Hourly chart'), { y: -220 });
   await expect(firstHandle).toHaveAccessibleName('Reorder Hourly chart');
   await app.restartApp();
   await app.pressControl('Edit Dashboard');

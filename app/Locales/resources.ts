@@ -10,6 +10,7 @@ import firstRun from './en/firstRun.json';
 import forecast from './en/forecast.json';
 import { guide } from './en/guide';
 import navigation from './en/navigation.json';
+import nowcast from './en/nowcast.json';
 import observations from './en/observations.json';
 import outlooks from './en/outlooks.json';
 import places from './en/places.json';
@@ -36,6 +37,7 @@ export const ENGLISH_RESOURCES = {
   forecast,
   guide,
   navigation,
+  nowcast,
   observations,
   outlooks,
   places,

@@ -11,6 +11,14 @@ it('appends a card type that the stored layout predates', () => {
   expect(readVisibleTypes(earlierCards)).toEqual(['radar', 'current', 'aviation']);
 });
 
+it('inserts a new card type below the current conditions, in default order', () => {
+  const layout = createLayout(['radar', 'current', 'daily', 'alerts']);
+
+  const types = readVisibleTypes(layout.cards.filter(({ type }) => type !== 'nextHour'));
+
+  expect(types).toEqual(['radar', 'current', 'nextHour', 'daily', 'alerts']);
+});
+
 it('drops a card type that no longer exists', () => {
   const removedCard = { type: 'pollen', visible: true, order: 0 };
 

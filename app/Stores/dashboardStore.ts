@@ -6,6 +6,7 @@ import { createRecordListSchema, type StoreDefinition } from './Core/storeDefini
 export const CARD_TYPES = [
   'current',
   'alerts',
+  'nextHour',
   'hourly',
   'outlook',
   'daily',
@@ -30,14 +31,25 @@ export const dashboardStore: StoreDefinition<DashboardLayout> = {
   schema,
 };
 
-/** A card type that `cards` does not mention is visible and follows the others. */
+/** Returns the first position below the current conditions that agrees with the default order. */
+function findInsertionIndex(types: CardType[], newType: CardType): number {
+  const laterTypes = CARD_TYPES.slice(CARD_TYPES.indexOf(newType));
+  const index = types.findIndex(
+    (type, typeIndex) => typeIndex > types.indexOf('current') && laterTypes.includes(type),
+  );
+  return index < 0 ? types.length : index;
+}
+
+/** A card type that `cards` does not mention is visible. */
 export function listVisibleCardTypes(cards: DashboardLayout['cards']): CardType[] {
   const storedTypes = cards
     .filter((card) => card.visible)
     .sort((first, second) => first.order - second.order)
     .map((card) => card.type);
   const newTypes = CARD_TYPES.filter((type) => cards.every((card) => card.type !== type));
-  return [...new Set([...storedTypes, ...newTypes])];
+  const types = [...new Set(storedTypes)];
+  for (const type of newTypes) types.splice(findInsertionIndex(types, type), 0, type);
+  return types;
 }
 
 export function listHiddenCardTypes(visibleTypes: readonly CardType[]): CardType[] {

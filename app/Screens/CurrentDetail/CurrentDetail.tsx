@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useForecastQuery } from '@Api/Forecast/forecastQuery';
+import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
 import { AppText } from '@Components/AppText';
 import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
 import { SkyCard } from '@Components/Forecast/SkyCard';
@@ -27,7 +27,7 @@ import { WindCard } from './Components/WindCard';
 function PlaceConditions({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation('currentDetail');
   const now = useNow();
-  const query = useForecastQuery(place);
+  const query = useReconciledForecast(place);
   const timeFormat = useTimeFormat(query.data?.timeZone);
 
   return (

@@ -29,11 +29,18 @@ function formatSubject(hours: HourlyPoint[]): string {
   return i18n.t(types.has('rain') ? 'weather:precipTypes.rain' : 'weather:precipitation');
 }
 
-function summarizeWithoutPrecipitation(hours: HourlyPoint[], format: TimeFormat): string {
+function summarizeWithoutPrecipitation(
+  hours: HourlyPoint[],
+  format: TimeFormat,
+  count: number,
+): string {
   if (hours.length === 0 || hours.some((hour) => hour.precipType === null)) {
     return i18n.t('weather:summary.unknown');
   }
-  if (hours.every(isDry)) return i18n.t('weather:summary.dry', { count: hours.length });
+  if (hours.every(isDry)) {
+    const hasTrace = hours.some(({ precipMm }) => precipMm);
+    return i18n.t(hasTrace ? 'weather:summary.mostlyDry' : 'weather:summary.dry', { count });
+  }
   const peakHour = hours.reduce((peak, hour) =>
     getChancePct(hour) > getChancePct(peak) ? hour : peak,
   );
@@ -43,10 +50,14 @@ function summarizeWithoutPrecipitation(hours: HourlyPoint[], format: TimeFormat)
   });
 }
 
-/** Describes `hours`, which start with the current hour, in one sentence. */
-export function summarizeHours(hours: HourlyPoint[], format: TimeFormat): string {
+/** Describes `hours`, which start now and span `count` hours, in one sentence. */
+export function summarizeHours(
+  hours: HourlyPoint[],
+  format: TimeFormat,
+  count = hours.length,
+): string {
   const firstWetHour = hours.find(isWet);
-  if (!firstWetHour) return summarizeWithoutPrecipitation(hours, format);
+  if (!firstWetHour) return summarizeWithoutPrecipitation(hours, format, count);
 
   // "Dry by" requires every later hour to be known and dry.
   const firstDryHour = hours.find((_, index) => hours.slice(index).every(isDry));
@@ -70,7 +81,6 @@ export function summarizeHours(hours: HourlyPoint[], format: TimeFormat): string
   if (!isWetNow) {
     return i18n.t(firstDryHour ? 'weather:summary.laterUntil' : 'weather:summary.later', values);
   }
-  if (hours.every(isWet))
-    return i18n.t('weather:summary.throughout', { ...values, count: hours.length });
+  if (hours.every(isWet)) return i18n.t('weather:summary.throughout', { ...values, count });
   return i18n.t(firstDryHour ? 'weather:summary.nowUntil' : 'weather:summary.now', values);
 }

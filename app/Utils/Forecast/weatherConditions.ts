@@ -11,6 +11,8 @@ interface Condition {
 }
 
 export const PARTLY_CLOUDY_CODE = 2;
+/** WMO's thunderstorm without precipitation. It comes from the radar, not from the provider. */
+export const STORMS_NEARBY_CODE = 17;
 
 const CONDITIONS: Condition[] = [
   { name: 'clear', codes: [0], icon: 'clear', sky: 'clear' },
@@ -31,6 +33,7 @@ const CONDITIONS: Condition[] = [
   { name: 'showers', codes: [80, 81], icon: 'showers', sky: 'wet' },
   { name: 'heavyShowers', codes: [82], icon: 'rain', sky: 'wet' },
   { name: 'snowShowers', codes: [85, 86], icon: 'snow', sky: 'cloudy' },
+  { name: 'stormsNearby', codes: [STORMS_NEARBY_CODE], icon: 'thunderstorm', sky: 'storm' },
   { name: 'thunderstorm', codes: [95], icon: 'thunderstorm', sky: 'storm' },
   // The provider also uses 96 for a strong thunderstorm without hail.
   { name: 'strongThunderstorm', codes: [96, 97], icon: 'thunderstorm', sky: 'storm' },

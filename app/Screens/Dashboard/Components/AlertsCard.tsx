@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { CHECK_STATUS_SYMBOLS } from '@Components/Alerts/checkStatusSymbols';
 import { Icon } from '@Components/Icon';
@@ -14,7 +15,7 @@ import { formatDayAndTime } from '@Utils/timeFormat';
 
 import type { DashboardCardProps } from '../cardProps';
 import { AlertBanner } from './AlertBanner';
-import { StatusLine } from './StatusLine';
+import { FULL_WIDTH, StatusLine } from './StatusLine';
 
 export function AlertsCard({ place }: DashboardCardProps): ReactNode {
   const { t } = useTranslation(['alerts', 'dashboard']);
@@ -26,7 +27,13 @@ export function AlertsCard({ place }: DashboardCardProps): ReactNode {
   const bannerAlert = selectBannerAlert(alerts);
   const time = query.data && formatDayAndTime(query.data.fetchedAt, now, timeFormat);
 
-  if (bannerAlert) return <AlertBanner alert={bannerAlert} place={place} />;
+  if (bannerAlert) {
+    return (
+      <View style={FULL_WIDTH}>
+        <AlertBanner alert={bannerAlert} place={place} />
+      </View>
+    );
+  }
 
   const symbol = CHECK_STATUS_SYMBOLS[status];
   const openAlerts = (): void => navigation.navigate('Alerts');
@@ -36,13 +43,15 @@ export function AlertsCard({ place }: DashboardCardProps): ReactNode {
   }
 
   return (
-    <ListRow
-      {...symbol}
-      // A narrow row omits its leading icon, which here carries the status.
-      accessory={isNarrowLayout && <Icon name={symbol.icon} size={24} color={symbol.hue} />}
-      title={t('status.failed')}
-      subtitle={t('statusHint.failed')}
-      onPress={openAlerts}
-    />
+    <View style={FULL_WIDTH}>
+      <ListRow
+        {...symbol}
+        // A narrow row omits its leading icon, which here carries the status.
+        accessory={isNarrowLayout && <Icon name={symbol.icon} size={24} color={symbol.hue} />}
+        title={t('status.failed')}
+        subtitle={t('statusHint.failed')}
+        onPress={openAlerts}
+      />
+    </View>
   );
 }

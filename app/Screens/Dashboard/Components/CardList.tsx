@@ -14,12 +14,14 @@ import { CurrentCard } from './CurrentCard';
 import { DailyCard } from './DailyCard';
 import { EditPrompt } from './EditPrompt';
 import { HourlyCard } from './HourlyCard';
+import { NextHourCard } from './NextHourCard';
 import { OutlookCard } from './OutlookCard';
 import { RadarCard } from './RadarCard';
 import { UrgentAlertCard } from './UrgentAlertCard';
 
 const CARDS: Record<CardType, ComponentType<DashboardCardProps>> = {
   current: memo(CurrentCard),
+  nextHour: memo(NextHourCard),
   hourly: memo(HourlyCard),
   outlook: memo(OutlookCard),
   daily: memo(DailyCard),
@@ -30,8 +32,10 @@ const CARDS: Record<CardType, ComponentType<DashboardCardProps>> = {
 
 const FORECAST_CARD_TYPES: CardType[] = ['current', 'hourly', 'daily'];
 const COLUMN_CARD_TYPES: CardType[] = ['daily', 'radar'];
+/** Adjacent cards of a group share a row if they fit. The last two can shrink to a StatusLine. */
+const ROW_GROUPS: CardType[][] = [COLUMN_CARD_TYPES, ['alerts', 'nextHour']];
 /** Enough to fill the screen during a swipe. */
-const NEIGHBOR_CARD_COUNT = 4;
+const NEIGHBOR_CARD_COUNT = 5;
 
 /** The forecast cards share one request, so only the first of them reports its failure. */
 function omitRepeatedFailures(cardTypes: CardType[]): CardType[] {
@@ -39,13 +43,14 @@ function omitRepeatedFailures(cardTypes: CardType[]): CardType[] {
   return cardTypes.filter((type) => !repeatedTypes.includes(type));
 }
 
-const canShareRow = (type: CardType): boolean => COLUMN_CARD_TYPES.includes(type);
+const canShareRow = (types: CardType[]): boolean =>
+  ROW_GROUPS.some((group) => types.every((type) => group.includes(type)));
 
 function groupIntoRows(cardTypes: CardType[]): CardType[][] {
   const rows: CardType[][] = [];
   for (const type of cardTypes) {
     const lastRow = rows.at(-1);
-    if (lastRow?.some(canShareRow) && canShareRow(type)) lastRow.push(type);
+    if (lastRow && canShareRow([...lastRow, type])) lastRow.push(type);
     else rows.push([type]);
   }
   return rows;
@@ -72,7 +77,7 @@ export function CardList({ place, isSelected }: PlacePageProps): ReactNode {
       <UrgentAlertCard place={place} />
       {groupIntoRows(mountedTypes).flatMap((types) =>
         // A full-width card has no wrapper, so one that renders nothing leaves no gap.
-        types.some(canShareRow) ? (
+        canShareRow(types) ? (
           <WrapRow key={types[0]} variant="tiles">
             {types.map(renderCard)}
           </WrapRow>

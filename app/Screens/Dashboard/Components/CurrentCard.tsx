@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useForecastQuery } from '@Api/Forecast/forecastQuery';
+import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
 import { Touchable } from '@Components/Controls/Touchable';
 import { QueryContent } from '@Components/States/QueryContent';
 
@@ -12,7 +12,7 @@ import { CurrentConditions } from './CurrentConditions';
 export function CurrentCard({ place }: DashboardCardProps): ReactNode {
   const { t } = useTranslation(['dashboard', 'currentDetail']);
   const navigation = useNavigation();
-  const query = useForecastQuery(place);
+  const query = useReconciledForecast(place);
   return (
     <QueryContent query={query} cardTitle={t('currentDetail:title')} skeletonHeights={[171]}>
       {(forecast) => (

@@ -7,6 +7,9 @@ import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { IconName } from '@Types/icon';
 
+/** For a card that replaces a StatusLine in a wrapping row. */
+export const FULL_WIDTH = { width: '100%' } as const;
+
 interface StatusLineProps {
   icon: IconName;
   text: string;

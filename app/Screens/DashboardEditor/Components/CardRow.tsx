@@ -9,6 +9,7 @@ import type { IconName } from '@Types/icon';
 const CARD_ICONS: Record<CardType, { icon: IconName; hue: Hue }> = {
   current: { icon: 'partly-sunny', hue: 'yellow' },
   alerts: { icon: 'warning', hue: 'orange' },
+  nextHour: { icon: 'umbrella', hue: 'blue' },
   hourly: { icon: 'analytics', hue: 'teal' },
   outlook: { icon: 'thunderstorm', hue: 'yellow' },
   daily: { icon: 'calendar', hue: 'indigo' },

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useForecastQuery } from '@Api/Forecast/forecastQuery';
+import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
 import { useNow } from '@Contexts/NowContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useSkyGradient } from '@Hooks/Forecast/useSkyGradient';
@@ -28,7 +28,7 @@ const SkyLayers = memo(function SkyLayers({ kind, phase, cloudCount }: Sky): Rea
 
 export function SkyBackdrop({ place, isSelected }: PlacePageProps): ReactNode {
   const { isHighContrast } = useTheme();
-  const forecast = useForecastQuery(place).data;
+  const forecast = useReconciledForecast(place).data;
   const sky = selectSky(forecast, useNow());
   return (
     <LinearGradient testID="sky" colors={useSkyGradient(forecast)} style={StyleSheet.absoluteFill}>

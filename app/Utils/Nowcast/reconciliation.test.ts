@@ -1,0 +1,72 @@
+import { formatTestTime } from '@Dev/testing/alertFixtures';
+import { buildForecast, buildHour } from '@Dev/testing/forecastFixtures';
+import { buildNowcast, buildQuarterHours } from '@Dev/testing/nowcastFixtures';
+import { summarizeHours } from '@Utils/Forecast/forecastSummary';
+import { formatCondition } from '@Utils/Forecast/weatherConditions';
+
+import { buildNextHour } from './nextHour';
+import { reconcileForecast, refineHours } from './reconciliation';
+
+const TIME_FORMAT = { timeZone: 'America/Chicago', hourCycle: 'h12' } as const;
+
+const buildRadarHour = (getRate) =>
+  buildNextHour({
+    nowcast: buildNowcast(getRate),
+    forecast: undefined,
+    position: { lat: 39.1, lon: -94.6 },
+    now: Date.parse(formatTestTime(0)),
+  });
+
+describe('reconcileForecast', () => {
+  it.each([
+    [0, 20, 'Heavy rain'],
+    [0, 0, 'Clear'],
+    [63, 0, 'Overcast'],
+    [63, null, 'Rain'],
+    [95, 0, 'Storms nearby'],
+    [95, 4, 'Thunderstorm'],
+    [56, 0, 'Freezing drizzle'],
+  ])('converts code %d at a radar rate of %s to %s', (weatherCode, rate, expectedCondition) => {
+    const forecast = buildForecast({ current: { ...buildForecast().current, weatherCode } });
+
+    const { current } = reconcileForecast(
+      forecast,
+      buildRadarHour(() => rate),
+    );
+
+    expect(formatCondition(current.weatherCode)).toBe(expectedCondition);
+  });
+
+  it('replaces the 15-minute amounts that end within the hour', () => {
+    const forecast = buildForecast({ quarterHourly: buildQuarterHours([3, 3, 3, 3, 3]) });
+
+    const { quarterHourly } = reconcileForecast(
+      forecast,
+      buildRadarHour(() => 4),
+    );
+
+    expect(quarterHourly.map(({ precipMm }) => precipMm)).toEqual([1, 1, 1, 1, 3]);
+  });
+});
+
+describe('refineHours', () => {
+  it.each([
+    [
+      'Rain from 1:55 PM, dry by 2:15 PM',
+      [],
+      (minutes) => (minutes >= 12 && minutes <= 30 ? 4 : 0),
+    ],
+    ['Rain now, dry by 1:55 PM', [], (minutes) => (minutes <= 10 ? 4 : 0)],
+    ['Rain from 2:45 PM, dry by 4 PM', [13, 14, 15], () => 0],
+    ['Mostly dry for the next 4 hours', [], () => 0.2],
+    ['Rain now, dry by 2 PM', [13], () => null],
+  ])('makes the summary "%s"', (expectedSummary, wetHourIndexes: number[], getRate) => {
+    const hours = [13, 14, 15, 16].map((index) =>
+      buildHour(index, { precipType: wetHourIndexes.includes(index) ? 'rain' : 'none' }),
+    );
+
+    const summary = summarizeHours(refineHours(hours, buildRadarHour(getRate)), TIME_FORMAT, 4);
+
+    expect(summary.replace(/\s/g, ' ')).toBe(expectedSummary);
+  });
+});
