@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@Constants/durations';
-import type { DailyPoint, Forecast, HourlyPoint } from '@Types/forecast';
+import type { AirQuality, DailyPoint, Forecast, HourlyPoint } from '@Types/forecast';
 
 /** Midnight in Kansas City before TEST_TIME. */
 const START_TIME = Date.parse('2027-05-14T05:00:00Z');
@@ -75,6 +75,27 @@ export function buildForecast(overrides: Partial<Forecast> = {}): Forecast {
     daily: Array.from({ length: 10 }, (_, index) => buildDay(index)),
     quarterHourly: [],
     pressureSeries: [],
+    yesterdayLastRainTime: null,
+    ...overrides,
+  };
+}
+
+/** Five days with a constant `index`, fetched at the current time. */
+export function buildAirQuality(
+  index: number | null = 42,
+  overrides: Partial<AirQuality> = {},
+): AirQuality {
+  const fetchedAt = new Date().toISOString();
+  const values = { index, leadingPollutant: 'pm2_5' } as const;
+  return {
+    source: 'Copernicus CAMS and Open-Meteo',
+    fetchedAt,
+    scale: 'us',
+    current: { time: fetchedAt, ...values },
+    hourly: Array.from({ length: 120 }, (_, hourIndex) => ({
+      time: buildHour(hourIndex).time,
+      ...values,
+    })),
     ...overrides,
   };
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getTemperatureColor } from '@Constants/weatherColors';
-import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { createStyles } from '@Contexts/ThemeContext';
 import type { HourlyPoint } from '@Types/forecast';
 
 import type { ChartGeometry } from './chartGeometry';
@@ -17,14 +16,15 @@ export function ChartCursor({
   hour: HourlyPoint;
 }): ReactNode {
   const styles = useStyles();
-  const { hues } = useTheme();
-  const { hours, view, getX, getY, plotTop, plotBottom } = geometry;
+  const { hours, view, size, getX, getY, plotTop, plotBottom } = geometry;
   const left = getX(hours.indexOf(hour));
   const value = view.getValue(hour);
   const top = value === null ? plotTop : getY(value);
+  // A compact chart has its value labels above the line.
+  const lineTop = size === 'tall' ? plotTop : top;
   return (
     <>
-      <View style={[styles.line, { left, top, height: plotBottom - top }]} />
+      <View style={[styles.line, { left, top: lineTop, height: plotBottom - lineTop }]} />
       {value !== null && (
         <View
           style={[
@@ -32,7 +32,7 @@ export function ChartCursor({
             {
               left,
               top,
-              backgroundColor: view.hue ? hues[view.hue].fill : getTemperatureColor(value),
+              backgroundColor: view.getColor(value),
             },
           ]}
         />

@@ -2,22 +2,22 @@ import { area, curveMonotoneX } from 'd3-shape';
 import { memo, type ReactNode, useId } from 'react';
 import Svg, { Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { getTemperatureColor } from '@Constants/weatherColors';
 import { useTheme } from '@Contexts/ThemeContext';
+import { getExtent } from '@Utils/numbers';
 
 import type { ChartGeometry } from './chartGeometry';
+import { LineGradient } from './LineGradient';
 import { PrecipitationBars } from './PrecipitationBars';
-import { TemperatureGradient } from './TemperatureGradient';
 
 export const ChartPlot = memo(function ChartPlot({
   geometry,
 }: {
   geometry: ChartGeometry;
 }): ReactNode {
-  const { colors, hues } = useTheme();
+  const { colors } = useTheme();
   const lineGradientId = useId();
   const areaGradientId = useId();
-  const { hours, view, width, height, plotTop, plotBottom, domain, getX, getY } = geometry;
+  const { hours, view, width, height, plotBottom, getX, getY } = geometry;
 
   // A missing value leaves a gap.
   const createAreaPath = area<number | null>()
@@ -29,26 +29,26 @@ export const ChartPlot = memo(function ChartPlot({
   const createLinePath = createAreaPath.lineY1();
 
   const values = hours.map(view.getValue);
-  const areaColor = view.hue ? hues[view.hue].fill : getTemperatureColor(domain[1]);
-  const stroke = view.hue ? hues[view.hue].text : `url(#${lineGradientId})`;
+  const areaColor = view.getColor(getExtent(values)?.[1] ?? 0);
+  const [left, right] = getX.range();
 
   return (
     <Svg width={width} height={height}>
       <Defs>
-        <TemperatureGradient id={lineGradientId} domainC={domain} y1={plotBottom} y2={plotTop} />
+        <LineGradient id={lineGradientId} geometry={geometry} />
         <LinearGradient id={areaGradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset={0} stopColor={areaColor} stopOpacity={0.35} />
+          <Stop offset={0} stopColor={areaColor} stopOpacity={0.28} />
           <Stop offset={1} stopColor={areaColor} stopOpacity={0} />
         </LinearGradient>
       </Defs>
       <Path d={createAreaPath(values) ?? ''} fill={`url(#${areaGradientId})`} />
-      <Line x1={0} x2={width} y1={plotBottom} y2={plotBottom} stroke={colors.divider} />
+      <Line x1={left} x2={right} y1={plotBottom} y2={plotBottom} stroke={colors.divider} />
       {view.hasPrecipitationBars && <PrecipitationBars geometry={geometry} />}
       {view.getDashedValue && (
         <Path
           d={createLinePath(hours.map(view.getDashedValue)) ?? ''}
           fill="none"
-          stroke={stroke}
+          stroke={colors.textSecondary}
           strokeDasharray="4 4"
           strokeWidth={1.5}
         />
@@ -56,7 +56,7 @@ export const ChartPlot = memo(function ChartPlot({
       <Path
         d={createLinePath(values) ?? ''}
         fill="none"
-        stroke={stroke}
+        stroke={`url(#${lineGradientId})`}
         strokeLinecap="round"
         strokeWidth={3}
       />

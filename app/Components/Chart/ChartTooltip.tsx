@@ -1,64 +1,64 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useContext, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type HostInstance, View } from 'react-native';
 
+import { Touchable } from '@Components/Controls/Touchable';
 import { RADIUS, SPACING } from '@Constants/layout';
-import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { createStyles } from '@Contexts/ThemeContext';
+import { ScrollRevealContext } from '@Hooks/useScrollReveal';
 
 import { AppText } from '../AppText';
-import { Metric } from '../Metric';
+import { Icon } from '../Icon';
 import type { HourDetails } from './useHourDetails';
 
-/** One per metric. Fixed widths keep the tooltip's height constant during a drag. */
-const COLUMN_WIDTHS = [124, 76, 76];
+interface ChartTooltipProps {
+  details: HourDetails;
+  /** Covers the icons above the plot. Otherwise the tooltip follows the chart. */
+  isOverlay: boolean;
+  onClose: () => void;
+}
 
-export function ChartTooltip({ details }: { details: HourDetails }): ReactNode {
+export function ChartTooltip({ details, isOverlay, onClose }: ChartTooltipProps): ReactNode {
+  const { t } = useTranslation('forecast');
   const styles = useStyles();
-  const { textScale } = useTheme();
+  const scrollReveal = useContext(ScrollRevealContext);
+  const tooltipRef = useRef<HostInstance>(null);
   return (
-    <View testID="chart-tooltip" style={styles.tooltip}>
-      <View style={styles.titleRow}>
-        <View style={styles.title}>
-          <AppText variant="label">{details.title}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {details.wind}
+    <View
+      ref={tooltipRef}
+      testID="chart-tooltip"
+      onLayout={() => scrollReveal?.revealElement(tooltipRef.current)}
+      style={isOverlay ? styles.overlay : styles.block}
+    >
+      <Touchable
+        accessibilityHint={t('chart.tooltip.hint')}
+        onPress={onClose}
+        style={styles.tooltip}
+      >
+        <View style={styles.titleRow}>
+          <AppText variant="captionStrong" color="onAccent">
+            {details.title}
           </AppText>
+          <Icon name="close" size={16} color="onTabBarInactive" />
         </View>
-        <AppText variant="title" style={styles.temperature}>
-          {details.temperature}
+        <AppText variant="axis" color="onAccent">
+          {details.metrics}
         </AppText>
-      </View>
-      <View style={styles.metrics}>
-        {details.metrics.map((metric, index) => (
-          <Metric
-            key={metric.label}
-            {...metric}
-            style={{
-              flexGrow: COLUMN_WIDTHS[index],
-              flexBasis: (COLUMN_WIDTHS[index] ?? 0) * textScale,
-            }}
-          />
-        ))}
-      </View>
+      </Touchable>
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, outline }) => ({
+  overlay: { position: 'absolute', top: -SPACING.xs, right: -SPACING.sm, left: -SPACING.sm },
+  block: { marginTop: SPACING.sm, marginHorizontal: -SPACING.sm },
   tooltip: {
-    gap: SPACING.sm,
-    marginHorizontal: -SPACING.xs,
+    justifyContent: 'center',
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.xs + 2,
     borderRadius: RADIUS.input,
-    backgroundColor: colors.surfaceRaised,
+    backgroundColor: colors.onFill,
+    ...outline,
   },
-  titleRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
-  title: { flex: 1 },
-  temperature: { flexShrink: 0 },
-  metrics: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
+  titleRow: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.xs },
 }));

@@ -5,92 +5,114 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '@Components/AppText';
 import { STEP_ACTIONS } from '@Constants/accessibility';
-import { useTheme } from '@Contexts/ThemeContext';
+import { SPACING } from '@Constants/layout';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
 import { useUnits } from '@Hooks/useUnits';
 import type { HourlyPoint } from '@Types/forecast';
 import { getExtent } from '@Utils/numbers';
+import { joinDetails } from '@Utils/text';
 import { getZoneLabel } from '@Utils/timeZones';
-import { formatTemperature } from '@Utils/unitFormat';
 
 import { ExpiredForecastNotice } from '../Forecast/ExpiredForecastNotice';
+import { ChartAxes } from './ChartAxes';
 import { ChartCursor } from './ChartCursor';
-import { computeChartGeometry } from './chartGeometry';
+import { type ChartGeometry, computeChartGeometry } from './chartGeometry';
 import { ChartLabels } from './ChartLabels';
 import { ChartPlot } from './ChartPlot';
 import { ChartTooltip } from './ChartTooltip';
-import { CHART_VIEWS, type ChartViewName } from './chartViews';
+import { type ChartView, formatViewValue } from './chartViews';
 import { useChartSelection } from './useChartSelection';
 import { useHourDetails } from './useHourDetails';
+import { ValueLabels } from './ValueLabels';
 
 interface HourlyChartProps {
   hours: HourlyPoint[];
   timeZone: string;
-  viewName?: ChartViewName;
-  /** Shows the first hour's tooltip before the user selects an hour. */
-  isTooltipPinned?: boolean;
+  view: ChartView;
+  size: ChartGeometry['size'];
+  legend?: string;
+  /** Replaces the plot when no hour has a value. */
+  emptyMessage?: string;
 }
 
 /** The plot and the labels are memoized, so a drag renders only the cursor and the tooltip. */
 export function HourlyChart({
   hours,
   timeZone,
-  viewName = 'temperature',
-  isTooltipPinned = false,
+  view,
+  size,
+  legend,
+  emptyMessage,
 }: HourlyChartProps): ReactNode {
   const { t } = useTranslation('forecast');
+  const styles = useStyles();
   const theme = useTheme();
   const units = useUnits();
   const [width, handleLayout] = useMeasuredWidth();
   const geometry = useMemo(
-    () => computeChartGeometry({ hours, view: CHART_VIEWS[viewName], width, theme }),
-    [hours, viewName, width, theme],
+    () => computeChartGeometry({ hours, view, size, width, theme, units }),
+    [hours, view, size, width, theme, units],
   );
-  const { selectedHour, selectIndex, gesture } = useChartSelection(geometry);
+  const extent = useMemo(() => getExtent(hours.map(view.getValue)), [hours, view]);
+  const { selectedHour, selectIndex, clearSelection, gesture } = useChartSelection(geometry);
   const hour = selectedHour ?? hours[0];
-  const details = useHourDetails(hour, timeZone);
+  const details = useHourDetails(hour, view, timeZone);
   if (!hour || !details) return <ExpiredForecastNotice />;
 
-  const [minC, maxC] = getExtent(hours.map(({ tempC }) => tempC)) ?? [null, null];
+  const [low = '', high = ''] = (extent ?? []).map((value) => formatViewValue(view, value, units));
   const zoneLabel = getZoneLabel(hour.time, timeZone);
-  const hasTooltip = isTooltipPinned || selectedHour !== undefined;
-  // A tooltip that appears or wraps during a drag would move a chart that is below it.
-  const isTooltipAbove = isTooltipPinned && !theme.isLargeText;
+  const caption = joinDetails([legend, zoneLabel && t('chart.timeZone', { zoneLabel })]);
 
   return (
-    <>
-      {isTooltipAbove && <ChartTooltip details={details} />}
+    <View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
           accessibilityRole="adjustable"
-          aria-label={t('chart.label', {
-            low: formatTemperature(minC, units),
-            high: formatTemperature(maxC, units),
-          })}
+          aria-label={
+            extent
+              ? t('chart.label', { name: t(`chart.views.${view.name}`), low, high })
+              : (emptyMessage ?? t('chart.empty'))
+          }
           aria-valuetext={details.summary}
           accessibilityActions={STEP_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) =>
             selectIndex(hours.indexOf(hour) + (nativeEvent.actionName === 'increment' ? 1 : -1))
           }
           onLayout={handleLayout}
-          style={{ height: geometry.height }}
+          style={[styles.chart, { height: geometry.height }]}
         >
-          {width > 0 && (
+          {width > 0 && extent && (
             <>
+              {size === 'tall' && <ChartAxes geometry={geometry} />}
               <ChartPlot geometry={geometry} />
-              {hasTooltip && <ChartCursor geometry={geometry} hour={hour} />}
-              <ChartLabels geometry={geometry} timeZone={timeZone} />
+              {selectedHour && <ChartCursor geometry={geometry} hour={selectedHour} />}
+              <ValueLabels geometry={geometry} />
             </>
+          )}
+          {width > 0 && <ChartLabels geometry={geometry} timeZone={timeZone} />}
+          {!extent && (
+            <AppText color="textSecondary" style={styles.emptyMessage}>
+              {emptyMessage ?? t('chart.empty')}
+            </AppText>
           )}
         </View>
       </GestureDetector>
-      {zoneLabel !== undefined && (
-        <AppText variant="caption" color="textSecondary">
-          {t('chart.timeZone', { zoneLabel })}
+      {selectedHour && (
+        <ChartTooltip details={details} isOverlay={!theme.isLargeText} onClose={clearSelection} />
+      )}
+      {caption !== '' && (
+        <AppText variant="axis" color="textSecondary" style={styles.caption}>
+          {caption}
         </AppText>
       )}
-      {hasTooltip && !isTooltipAbove && <ChartTooltip details={details} />}
-    </>
+    </View>
   );
 }
+
+const useStyles = createStyles(() => ({
+  chart: { justifyContent: 'center' },
+  emptyMessage: { textAlign: 'center' },
+  caption: { marginTop: SPACING.sm, textAlign: 'center' },
+}));

@@ -10,7 +10,7 @@ import type { ChartGeometry } from './chartGeometry';
 /** The lower bound of heavy rain: a lighter hour never reaches the full bar height. */
 const FULL_BAR_MM = 7.6;
 const MIN_BAR_HEIGHT = 2;
-const MAX_BAR_HEIGHT = 26;
+const MAX_PLOT_HEIGHT_FRACTION = 0.36;
 const FROZEN_TYPE_HUES: Record<string, Hue> = {
   snow: 'purple',
   mixed: 'magenta',
@@ -19,9 +19,12 @@ const FROZEN_TYPE_HUES: Record<string, Hue> = {
 
 export function PrecipitationBars({ geometry }: { geometry: ChartGeometry }): ReactNode {
   const { hues } = useTheme();
-  const { hours, getX, plotBottom } = geometry;
+  const { hours, getX, plotTop, plotBottom } = geometry;
   const maxMm = Math.max(FULL_BAR_MM, ...hours.map((hour) => hour.precipMm ?? 0));
-  const getHeight = scaleSqrt([0, maxMm], [MIN_BAR_HEIGHT, MAX_BAR_HEIGHT]);
+  const getHeight = scaleSqrt(
+    [0, maxMm],
+    [MIN_BAR_HEIGHT, (plotBottom - plotTop) * MAX_PLOT_HEIGHT_FRACTION],
+  );
   const barWidth = Math.min(20, (getX(1) - getX(0)) * 0.7);
 
   return hours.map(({ time, precipMm, precipType }, index) =>

@@ -1,6 +1,5 @@
 import type { HourlyPoint } from '@Types/forecast';
 import { getCondition } from '@Utils/Forecast/weatherConditions';
-import { getExtent } from '@Utils/numbers';
 
 /** Most significant first. */
 const SIGNIFICANT_ICONS = ['thunderstorm', 'sleet', 'snow', 'rain', 'showers'];
@@ -21,9 +20,4 @@ export function findMostSignificantHour(hours: HourlyPoint[]): HourlyPoint | und
   return SIGNIFICANT_ICONS.flatMap((icon) =>
     hours.filter(({ weatherCode }) => getCondition(weatherCode).icon === icon),
   )[0];
-}
-
-export function findPeakGustHour(hours: HourlyPoint[]): HourlyPoint | undefined {
-  const peakGustKt = getExtent(hours.map(({ gustKt }) => gustKt))?.[1];
-  return hours.find(({ gustKt }) => gustKt === peakGustKt);
 }

@@ -7,44 +7,41 @@ import { formatCondition } from '@Utils/Forecast/weatherConditions';
 import { joinDetails } from '@Utils/text';
 import { formatHour, formatWeekday } from '@Utils/timeFormat';
 import { getLocalDate } from '@Utils/timeZones';
-import { formatPercent, formatTemperature, formatWind, formatWindSpeed } from '@Utils/unitFormat';
+import { formatPercent, formatTemperature, formatWindSpeed } from '@Utils/unitFormat';
+
+import type { ChartView } from './chartViews';
 
 export interface HourDetails {
   title: string;
-  temperature: string;
-  wind: string;
-  metrics: { label: string; value: string }[];
-  /** All of the above in one sentence, for screen readers. */
+  metrics: string;
+  /** Both lines and the condition, for screen readers. */
   summary: string;
 }
 
 export function useHourDetails(
   hour: HourlyPoint | undefined,
+  view: ChartView,
   timeZone: string,
 ): HourDetails | undefined {
-  const { t } = useTranslation('weather');
+  const { t } = useTranslation('forecast');
   const units = useUnits();
   const timeFormat = useTimeFormat(timeZone);
   if (!hour) return undefined;
 
-  const weekday = formatWeekday(getLocalDate(hour.time, timeZone));
-  const title = joinDetails([
-    `${weekday} ${formatHour(hour.time, timeFormat)}`,
-    formatCondition(hour.weatherCode),
-  ]);
-  const temperature = formatTemperature(hour.tempC, units);
-  const wind = t('windValue', { wind: formatWind(hour, units) });
-  const metrics = [
-    describeHourlyPrecipitation(hour, units),
-    { label: t('gusts'), value: formatWindSpeed(hour.gustKt, units) },
-    { label: t('cloudCover'), value: formatPercent(hour.cloudPct) },
+  const titleParts = [
+    `${formatWeekday(getLocalDate(hour.time, timeZone))} ${formatHour(hour.time, timeFormat)}`,
+    formatTemperature(hour.tempC, units),
+    view.describeHour(hour, units),
   ];
-  const spokenMetrics = metrics.map(({ label, value }) => `${label} ${value}`);
+  const metricParts = [
+    describeHourlyPrecipitation(hour, units),
+    t('chart.tooltip.gusts', { speed: formatWindSpeed(hour.gustKt, units) }),
+    t('chart.tooltip.cloud', { percent: formatPercent(hour.cloudPct) }),
+  ];
+  const spokenParts = new Set([...titleParts, formatCondition(hour.weatherCode), ...metricParts]);
   return {
-    title,
-    temperature,
-    wind,
-    metrics,
-    summary: [title, temperature, wind, ...spokenMetrics].join(', '),
+    title: joinDetails(titleParts),
+    metrics: joinDetails(metricParts),
+    summary: [...spokenParts].filter(Boolean).join(', '),
   };
 }

@@ -8,31 +8,40 @@ import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
 import type { Forecast } from '@Types/forecast';
 import {
   isEstimateRecent,
+  selectHoursOfDate,
   selectToday,
   selectUpcomingDays,
 } from '@Utils/Forecast/forecastSelection';
+import { listCompleteValues } from '@Utils/Forecast/hourlyStatistics';
 import { getExtent } from '@Utils/numbers';
 
 import { DailyRow } from './DailyRow';
 import { ExpiredForecastNotice } from './ExpiredForecastNotice';
 
-const CONDITION_LABEL_MIN_WIDTH = 520;
+const DAYS_PER_WEEK = 7;
 
 interface DailyOutlookProps {
   forecast: Forecast;
   dayCount: number;
+  hasWind?: boolean;
   selectedDate?: string;
   onSelectDate: (date: string) => void;
+}
+
+function computeMaxWindKt(forecast: Forecast, date: string): number | null {
+  const speedsKt = listCompleteValues(selectHoursOfDate(forecast, date), ({ windKt }) => windKt);
+  return speedsKt && Math.max(...speedsKt);
 }
 
 export function DailyOutlook({
   forecast,
   dayCount,
+  hasWind = false,
   selectedDate,
   onSelectDate,
 }: DailyOutlookProps): ReactNode {
   const now = useNow();
-  const { textScale } = useTheme();
+  const { isLargeText } = useTheme();
   const [width, handleLayout] = useMeasuredWidth();
   const days = selectUpcomingDays(forecast, now, dayCount);
   if (days.length === 0) return <ExpiredForecastNotice />;
@@ -45,12 +54,16 @@ export function DailyOutlook({
     <View testID="daily-outlook" onLayout={handleLayout}>
       {days.map((day, index) => (
         <Fragment key={day.date}>
-          {index > 0 && <Divider />}
+          {/* Large text wraps each row. */}
+          {index > 0 && isLargeText && <Divider />}
           <DailyRow
             day={day}
             domainC={domainC}
             markerC={day === today ? currentTempC : null}
-            hasConditionLabel={width >= CONDITION_LABEL_MIN_WIDTH * textScale}
+            maxWindKt={computeMaxWindKt(forecast, day.date)}
+            width={width}
+            hasDate={days.length > DAYS_PER_WEEK}
+            hasWind={hasWind}
             isToday={day === today}
             isSelected={day.date === selectedDate}
             onPress={() => onSelectDate(day.date)}

@@ -4,23 +4,32 @@ import { View } from 'react-native';
 
 import { Touchable } from '@Components/Controls/Touchable';
 import { RADIUS, SPACING } from '@Constants/layout';
-import { createStyles } from '@Contexts/ThemeContext';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useUnits } from '@Hooks/useUnits';
 import type { DailyPoint } from '@Types/forecast';
 import { MIN_DISPLAYED_CHANCE_PCT } from '@Utils/Forecast/precipitationFormat';
 import { formatCondition } from '@Utils/Forecast/weatherConditions';
-import { formatWeekday } from '@Utils/timeFormat';
-import { formatPercent, formatTemperature } from '@Utils/unitFormat';
+import { formatMonthAndDay, formatWeekday } from '@Utils/timeFormat';
+import { formatPercent, formatTemperature, formatWindSpeed } from '@Utils/unitFormat';
 
 import { AppText } from '../AppText';
 import { TemperatureRangeBar } from './TemperatureRangeBar';
 import { WeatherIcon } from './WeatherIcon';
 
+const ICON_SIZE = 34;
+// Row widths at 100% text size.
+const WIND_COLUMN_MIN_WIDTH = 310;
+const CONDITION_LABEL_MIN_WIDTH = 560;
+
 interface DailyRowProps {
   day: DailyPoint;
+  maxWindKt: number | null;
   domainC: [number, number];
   markerC: number | null;
-  hasConditionLabel: boolean;
+  /** 0 before the first layout. */
+  width: number;
+  hasDate: boolean;
+  hasWind: boolean;
   isToday: boolean;
   isSelected: boolean;
   onPress: () => void;
@@ -28,24 +37,32 @@ interface DailyRowProps {
 
 export function DailyRow({
   day,
+  maxWindKt,
   domainC,
   markerC,
-  hasConditionLabel,
+  width,
+  hasDate,
+  hasWind,
   isToday,
   isSelected,
   onPress,
 }: DailyRowProps): ReactNode {
   const { t } = useTranslation(['forecast', 'common']);
   const styles = useStyles();
+  const { iconScale, textScale } = useTheme();
   const units = useUnits();
+  const weekday = isToday ? t('common:time.today') : formatWeekday(day.date);
+  const date = formatMonthAndDay(day.date);
   const labels = {
-    day: isToday ? t('common:time.today') : formatWeekday(day.date),
+    day: hasDate ? t('dayTitle', { weekday, date }) : weekday,
     condition: formatCondition(day.weatherCode),
     low: formatTemperature(day.minC, units),
     high: formatTemperature(day.maxC, units),
+    wind: formatWindSpeed(maxWindKt, units),
     chance: formatPercent(day.precipProbPct),
   };
   const isChanceLow = day.precipProbPct !== null && day.precipProbPct < MIN_DISPLAYED_CHANCE_PCT;
+  const isWindStacked = width > 0 && width < WIND_COLUMN_MIN_WIDTH * textScale;
 
   return (
     <Touchable
@@ -57,18 +74,36 @@ export function DailyRow({
       style={[styles.row, isSelected && styles.selected]}
     >
       <View style={styles.group}>
-        <AppText variant="label" style={styles.day}>
-          {labels.day}
-        </AppText>
+        <View style={styles.day}>
+          <AppText variant="label">{weekday}</AppText>
+          {hasDate && (
+            <AppText variant="axis" color="textSecondary">
+              {date}
+            </AppText>
+          )}
+        </View>
         <WeatherIcon
           weatherCode={day.weatherCode}
           isDay={day.daylight !== 'polar_night'}
-          size={36}
+          size={ICON_SIZE * iconScale}
         />
-        <AppText variant="captionStrong" color="precipitation" style={styles.chance}>
-          {isChanceLow ? '' : labels.chance}
-        </AppText>
-        {hasConditionLabel && <AppText style={styles.condition}>{labels.condition}</AppText>}
+        <View style={!isWindStacked && styles.group}>
+          <View style={styles.chance}>
+            {!isChanceLow && (
+              <AppText variant="captionStrong" color="precipitation">
+                {labels.chance}
+              </AppText>
+            )}
+          </View>
+          {hasWind && (
+            <AppText variant="caption" color="textSecondary" style={styles.wind}>
+              {labels.wind}
+            </AppText>
+          )}
+        </View>
+        {width >= CONDITION_LABEL_MIN_WIDTH * textScale && (
+          <AppText style={styles.condition}>{labels.condition}</AppText>
+        )}
       </View>
       <View style={[styles.group, styles.range]}>
         <AppText color="textSecondary" style={styles.temperature}>
@@ -88,6 +123,8 @@ const useStyles = createStyles(({ colors, textScale }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
+    columnGap: SPACING.xs,
     marginHorizontal: -SPACING.sm,
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
@@ -95,10 +132,11 @@ const useStyles = createStyles(({ colors, textScale }) => ({
   },
   selected: { backgroundColor: colors.accentTint },
   group: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  range: { flexGrow: 1, flexBasis: 116 * textScale },
-  day: { minWidth: 48 * textScale },
-  chance: { minWidth: 40 * textScale },
+  range: { flexGrow: 1, flexBasis: 104 * textScale },
+  day: { minWidth: 46 * textScale },
+  chance: { minWidth: 35 * textScale },
+  wind: { minWidth: 52 * textScale },
   condition: { width: 180 * textScale },
-  temperature: { minWidth: 34 * textScale },
+  temperature: { minWidth: 32 * textScale },
   high: { textAlign: 'right' },
 }));

@@ -7,16 +7,29 @@ import { useServices } from '@Contexts/ServicesContext';
 import { SourceFooter } from '../States/SourceFooter';
 
 const PROVIDER_URL = 'https://open-meteo.com/';
+const AIR_QUALITY_PROVIDER_URL = 'https://atmosphere.copernicus.eu/';
 const LICENSE_URL = 'https://creativecommons.org/licenses/by/4.0/';
 
-/** Open-Meteo's license requires both links beside its data. */
-export function ForecastFooter({ source }: { source: string }): ReactNode {
+/** Open-Meteo's license requires these links beside its data. */
+export function ForecastFooter({
+  source,
+  hasAirQuality,
+}: {
+  source: string;
+  hasAirQuality?: boolean;
+}): ReactNode {
   const { t } = useTranslation('forecast');
   const { system } = useServices();
   return (
     <SourceFooter source={source}>
       <TextLink label={t('attribution.provider')} onPress={() => system.openUrl(PROVIDER_URL)} />
       <TextLink label={t('attribution.license')} onPress={() => system.openUrl(LICENSE_URL)} />
+      {hasAirQuality && (
+        <TextLink
+          label={t('attribution.airQuality')}
+          onPress={() => system.openUrl(AIR_QUALITY_PROVIDER_URL)}
+        />
+      )}
     </SourceFooter>
   );
 }

@@ -27,7 +27,7 @@ export const WeatherIcon = memo(function WeatherIcon({
   return (
     <View aria-hidden>
       {xml === null ? (
-        <Icon name="help-circle-outline" size={size} color="textSecondary" />
+        <Icon isFixedSize name="help-circle-outline" size={size} color="textSecondary" />
       ) : (
         // Differently colored copies of one icon must not share gradient IDs.
         <SvgXml xml={xml.replace(/ id="|url\(#/g, `$&${idPrefix}`)} width={size} height={size} />

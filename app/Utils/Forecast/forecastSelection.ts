@@ -4,7 +4,7 @@ import { HOUR_MS } from '@Constants/durations';
 import type { DailyPoint, Forecast, HourlyPoint } from '@Types/forecast';
 import { getLocalDate } from '@Utils/timeZones';
 
-export function isCurrentHour(hour: HourlyPoint, now: number): boolean {
+export function isCurrentHour(hour: { time: string }, now: number): boolean {
   const elapsedMs = now - Date.parse(hour.time);
   return elapsedMs >= 0 && elapsedMs < HOUR_MS;
 }
@@ -29,16 +29,16 @@ export function selectUpcomingHours(forecast: Forecast, now: number, count: numb
 
 /**
  * Returns `hourCount` hours and the point that closes the last. The hour that contains the current
- * estimate takes its temperature, so that "Now" agrees with the current conditions.
+ * estimate takes its temperatures, so that "Now" agrees with the current conditions.
  */
 export function selectChartHours(
   forecast: Forecast,
   now: number,
   hourCount: number,
 ): HourlyPoint[] {
-  const { time, tempC } = forecast.current;
+  const { time, tempC, feelsLikeC } = forecast.current;
   return selectUpcomingHours(forecast, now, hourCount + 1).map((hour) =>
-    isCurrentHour(hour, Date.parse(time)) ? { ...hour, tempC: tempC ?? hour.tempC } : hour,
+    tempC !== null && isCurrentHour(hour, Date.parse(time)) ? { ...hour, tempC, feelsLikeC } : hour,
   );
 }
 

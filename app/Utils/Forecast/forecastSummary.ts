@@ -7,19 +7,20 @@ import { getCondition } from './weatherConditions';
 /** The chance comes from other models than the amount, so an hour with no amount can reach it. */
 const NOTABLE_CHANCE_PCT = 30;
 
-const isStormy = (hour: HourlyPoint): boolean => getCondition(hour.weatherCode).sky === 'storm';
+export const isStormy = (hour: HourlyPoint): boolean =>
+  getCondition(hour.weatherCode).icon === 'thunderstorm';
 
-const isWet = (hour: HourlyPoint): boolean =>
+export const isWet = (hour: HourlyPoint): boolean =>
   isStormy(hour) || (hour.precipType !== null && hour.precipType !== 'none');
 
 const getChancePct = (hour: HourlyPoint): number => hour.precipProbPct ?? 0;
 
-const isDry = (hour: HourlyPoint): boolean =>
+export const isDry = (hour: HourlyPoint): boolean =>
   hour.precipType === 'none' && !isStormy(hour) && getChancePct(hour) < NOTABLE_CHANCE_PCT;
 
 /** Names the most hazardous kind of precipitation in `hours`. */
-function formatSubject(hours: HourlyPoint[]): string {
-  if (hours.some(isStormy)) return i18n.t('weather:summary.storms');
+export function formatSubject(hours: HourlyPoint[], { includesStorms = true } = {}): string {
+  if (includesStorms && hours.some(isStormy)) return i18n.t('weather:summary.storms');
   const types = new Set(hours.map((hour) => hour.precipType));
   if (types.has('freezing')) return i18n.t('weather:precipTypes.freezing');
   if (types.has('mixed') || (types.has('snow') && types.has('rain'))) {

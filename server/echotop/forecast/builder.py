@@ -33,6 +33,7 @@ from echotop.providers.open_meteo.forecast_payloads import (
 
 DAY_COUNT = 10
 QUARTER_HOUR = timedelta(minutes=15)
+LIQUID_TYPES = ("rain", "mixed", "freezing")
 
 
 def build_forecast(rows: ForecastRows, fetched_at: datetime) -> Forecast:
@@ -67,7 +68,12 @@ def build_forecast(rows: ForecastRows, fetched_at: datetime) -> Forecast:
             for row in rows.quarter_hourly
         ],
         pressure_series=build_pressure_series(rows.hourly, rows.current.time),
+        yesterday_last_rain_time=_find_last_rain_time(hours_by_date[today - timedelta(days=1)]),
     )
+
+
+def _find_last_rain_time(hours: list[HourlyPoint]) -> datetime | None:
+    return max((hour.time for hour in hours if hour.precip_type in LIQUID_TYPES), default=None)
 
 
 def _derive_humidity_pct(row: InstantRow) -> float | None:

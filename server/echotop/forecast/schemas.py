@@ -92,3 +92,6 @@ class Forecast(SourcedResponse):
     pressure_series: list[PressurePoint] = Field(
         default_factory=list, description="Hourly, within 12 hours of `current.time`."
     )
+    yesterday_last_rain_time: dt.datetime | None = Field(
+        default=None, description="Start of yesterday's last hour with liquid precipitation."
+    )

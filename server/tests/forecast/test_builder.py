@@ -145,3 +145,11 @@ def test_cold_hour_without_wind_has_no_feels_like():
     hourly = {"time": TIMES, "temperature_2m": [-10] * 3}
 
     assert build_from_payload(hourly=hourly).hourly[0].feels_like_c is None
+
+
+def test_yesterday_last_rain_time_precedes_the_hourly_rows():
+    times = [TIMES[0] + 3600 * offset for offset in range(-3, 2)]
+
+    forecast = build_from_payload(hourly={"time": times, "precipitation": [0, 1, 1, 0, 1]})
+
+    assert forecast.yesterday_last_rain_time == datetime(2027, 1, 7, 22, tzinfo=UTC)

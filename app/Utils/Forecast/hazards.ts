@@ -1,0 +1,115 @@
+import { HOUR_MS } from '@Constants/durations';
+import type { Units } from '@Constants/units';
+import { i18n } from '@Locales/i18n';
+import type { Forecast, HourlyPoint } from '@Types/forecast';
+import { formatHour, type TimeFormat } from '@Utils/timeFormat';
+import { formatSnowfall, formatTemperature, formatWindSpeed } from '@Utils/unitFormat';
+
+import { isStormy } from './forecastSummary';
+import { findExtremeHour } from './hourlyStatistics';
+
+export const STRONG_GUST_KT = 26;
+/** The National Weather Service advises extreme caution from a heat index of 90 °F. */
+const HEAT_MIN_C = 32.2;
+const WIND_CHILL_MAX_C = 0;
+const WIND_CHILL_MIN_EFFECT_C = 2;
+const CALM_COLD_MAX_C = -10;
+const SNOWFALL_MIN_CM = 0.3;
+/** Long enough for afternoon rain to count at the next morning's low. */
+const WET_SURFACE_DURATION_MS = 18 * HOUR_MS;
+const LIQUID_TYPES: HourlyPoint['precipType'][] = ['rain', 'mixed', 'freezing'];
+
+export interface Period {
+  /** Consecutive hours of `forecast`. */
+  hours: HourlyPoint[];
+  forecast: Forecast;
+  units: Units;
+  timeFormat: TimeFormat;
+}
+
+/** Returns the first hour at or below 0 °C in which surfaces can still be wet from rain. */
+export function findRefreezeHour({ hours, forecast }: Period): HourlyPoint | undefined {
+  const rainTimes = forecast.hourly
+    .filter(({ precipType }) => LIQUID_TYPES.includes(precipType))
+    .map(({ time }) => time)
+    .concat(forecast.yesterdayLastRainTime ?? []);
+  const followsRain = (hour: HourlyPoint): boolean =>
+    rainTimes.some((rainTime) => {
+      const elapsedMs = Date.parse(hour.time) - Date.parse(rainTime);
+      return elapsedMs >= 0 && elapsedMs <= WET_SURFACE_DURATION_MS;
+    });
+  return hours.find((hour) => hour.tempC !== null && hour.tempC <= 0 && followsRain(hour));
+}
+
+function describeStorms({ hours, timeFormat }: Period): string | null {
+  const stormHour = hours.find(isStormy);
+  return stormHour
+    ? i18n.t('forecast:hazards.storms', { time: formatHour(stormHour.time, timeFormat) })
+    : null;
+}
+
+function describeIce(period: Period): string | null {
+  const refreezeHour = findRefreezeHour(period);
+  const icyHour = period.hours.find(
+    (hour) => hour === refreezeHour || hour.precipType === 'freezing',
+  );
+  if (!icyHour) return null;
+  const time = formatHour(icyHour.time, period.timeFormat);
+  if (icyHour.precipType === 'freezing') return i18n.t('forecast:hazards.freezingRain', { time });
+  if (icyHour !== period.hours[0]) return i18n.t('forecast:hazards.refreeze', { time });
+
+  const thawHour = period.hours.find(({ tempC }) => tempC !== null && tempC > 0);
+  return thawHour
+    ? i18n.t('forecast:hazards.icyUntil', { time: formatHour(thawHour.time, period.timeFormat) })
+    : i18n.t('forecast:hazards.icy');
+}
+
+function describeSnow({ hours, units }: Period): string | null {
+  const totalCm = hours.reduce((sum, { snowfallCm }) => sum + (snowfallCm ?? 0), 0);
+  if (totalCm < SNOWFALL_MIN_CM) return null;
+  const isPartial = hours.some(({ snowfallCm }) => snowfallCm === null);
+  return i18n.t(isPartial ? 'forecast:hazards.snowAtLeast' : 'forecast:hazards.snow', {
+    amount: formatSnowfall(totalCm, units),
+  });
+}
+
+function describeGusts({ hours, units, timeFormat }: Period): string | null {
+  const peak = findExtremeHour(hours, ({ gustKt }) => gustKt, 'max');
+  if (!peak || peak.value < STRONG_GUST_KT) return null;
+  return i18n.t('forecast:hazards.gusts', {
+    speed: formatWindSpeed(peak.value, units),
+    time: formatHour(peak.hour.time, timeFormat),
+  });
+}
+
+function describeHeat({ hours, units, timeFormat }: Period): string | null {
+  const peak = findExtremeHour(hours, ({ feelsLikeC }) => feelsLikeC, 'max');
+  if (!peak || peak.value < HEAT_MIN_C) return null;
+  return i18n.t('forecast:hazards.heat', {
+    temperature: formatTemperature(peak.value, units),
+    time: formatHour(peak.hour.time, timeFormat),
+  });
+}
+
+function describeCold({ hours, units, timeFormat }: Period): string | null {
+  const low = findExtremeHour(hours, ({ feelsLikeC }) => feelsLikeC, 'min');
+  if (!low) return null;
+  const isWindChill = (low.hour.tempC ?? low.value) - low.value >= WIND_CHILL_MIN_EFFECT_C;
+  if (low.value > (isWindChill ? WIND_CHILL_MAX_C : CALM_COLD_MAX_C)) return null;
+  return i18n.t(isWindChill ? 'forecast:hazards.windChill' : 'forecast:hazards.cold', {
+    temperature: formatTemperature(low.value, units),
+    time: formatHour(low.hour.time, timeFormat),
+  });
+}
+
+/** Returns one sentence per hazard in `period`, most dangerous first. */
+export function listHazards(period: Period, { includesStorms = true } = {}): string[] {
+  return [
+    includesStorms ? describeStorms(period) : null,
+    describeIce(period),
+    describeSnow(period),
+    describeGusts(period),
+    describeHeat(period),
+    describeCold(period),
+  ].filter((sentence) => sentence !== null);
+}
