@@ -1,4 +1,4 @@
-import { createLayout, dashboardStore, listVisibleCardTypes } from './dashboardStore';
+import { createLayout, dashboardStore, isTileType, listVisibleCardTypes } from './dashboardStore';
 
 const readVisibleTypes = (cards) =>
   listVisibleCardTypes(dashboardStore.schema.parse({ cards }).cards);
@@ -27,4 +27,28 @@ it('drops a card type that no longer exists', () => {
 
 it('lists a repeated card once', () => {
   expect(readVisibleTypes([...cards, ...cards])).toEqual(['radar', 'current']);
+});
+
+describe('a layout that predates the tiles', () => {
+  const storedTypes = ['daily', 'aviation', 'current', 'hourly', 'alerts', 'radar'];
+  const visibleTypes = readVisibleTypes(
+    storedTypes.map((type, order) => ({ type, order, visible: type !== 'radar' })),
+  );
+
+  it('keeps its order and its hidden card', () => {
+    expect(visibleTypes.filter((type) => storedTypes.includes(type))).toEqual(
+      storedTypes.slice(0, -1),
+    );
+  });
+
+  it('gains only the default tiles', () => {
+    expect(visibleTypes.filter(isTileType)).toEqual([
+      'airQuality',
+      'uv',
+      'wind',
+      'pressure',
+      'sun',
+      'moon',
+    ]);
+  });
 });

@@ -2,8 +2,19 @@ import * as z from 'zod/mini';
 
 import { createRecordListSchema, type StoreDefinition } from './Core/storeDefinition';
 
+export const TILE_TYPES = [
+  'airQuality',
+  'uv',
+  'wind',
+  'pressure',
+  'sun',
+  'moon',
+  'humidity',
+  'visibility',
+] as const;
+
 /** In default order. */
-export const CARD_TYPES = [
+const CARD_TYPES = [
   'current',
   'alerts',
   'nextHour',
@@ -11,10 +22,22 @@ export const CARD_TYPES = [
   'outlook',
   'daily',
   'radar',
+  ...TILE_TYPES,
   'aviation',
 ] as const;
 
 export type CardType = (typeof CARD_TYPES)[number];
+export type TileType = (typeof TILE_TYPES)[number];
+
+const INITIALLY_HIDDEN_TYPES: CardType[] = ['humidity', 'visibility'];
+
+export const DEFAULT_CARD_TYPES = CARD_TYPES.filter(
+  (type) => !INITIALLY_HIDDEN_TYPES.includes(type),
+);
+
+export function isTileType(type: CardType): type is TileType {
+  return TILE_TYPES.some((tileType) => tileType === type);
+}
 
 const schema = z.object({
   cards: createRecordListSchema(
@@ -40,13 +63,13 @@ function findInsertionIndex(types: CardType[], newType: CardType): number {
   return index < 0 ? types.length : index;
 }
 
-/** A card type that `cards` does not mention is visible. */
+/** A default card that `cards` does not mention is visible. */
 export function listVisibleCardTypes(cards: DashboardLayout['cards']): CardType[] {
   const storedTypes = cards
     .filter((card) => card.visible)
     .sort((first, second) => first.order - second.order)
     .map((card) => card.type);
-  const newTypes = CARD_TYPES.filter((type) => cards.every((card) => card.type !== type));
+  const newTypes = DEFAULT_CARD_TYPES.filter((type) => cards.every((card) => card.type !== type));
   const types = [...new Set(storedTypes)];
   for (const type of newTypes) types.splice(findInsertionIndex(types, type), 0, type);
   return types;

@@ -8,6 +8,7 @@ import type {
   RawReportParams,
   StationReportParams,
 } from './aviation';
+import type { ChartViewName } from './forecast';
 import type { GuideLookup, GuidePageId } from './guide';
 import type { LayerKind } from './imagery';
 import type { MapBounds } from './map';
@@ -20,7 +21,7 @@ import type { ImportedQuiz, QuizContent, SourceKind } from './quiz';
 export type ScreenParamList = {
   CurrentDetail: undefined;
   Dashboard: undefined;
-  Forecast: { date: string | undefined } | undefined;
+  Forecast: { date?: string; view?: ChartViewName } | undefined;
 
   PlaceOnMap: { coordinates: Coordinates } | undefined;
   Radar: { layerKind: LayerKind | undefined } | undefined;

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@Constants/durations';
-import { UTQIAGVIK } from '@Dev/testing/placeFixtures';
+import { HARBOR, KANSAS_CITY, UTQIAGVIK } from '@Dev/testing/placeFixtures';
 
 import { expect, test } from '../support/fixtures';
 
@@ -8,19 +8,33 @@ test('dashboard, current detail and forecast', async ({ app, page }) => {
   await expect(page.getByTestId('current-card')).toBeVisible();
   await app.captureScreenshot('dashboard');
   await page.getByTestId('dashboard-scroll').evaluate((element) => element.scrollBy(0, 520));
-  await app.captureScreenshot('dashboard-scrolled');
+  await app.captureScreenshot('dashboard-scrolled', { pageCount: 2 });
   await page.getByTestId('current-card').click();
   await app.captureScreenshot('current-detail', { pageCount: 3 });
   await app.pressControl('Back');
   await app.pressControl('Forecast', 'tab');
   await app.captureScreenshot('forecast');
+  await app.pressControl('Next day');
+  await page.getByRole('slider', { name: /Hourly chart/ }).click();
+  await app.captureScreenshot('forecast-tooltip');
+  await app.pressControl('Previous day');
   await app.pressControl('10 days', 'radio');
   await app.pressControl(/^(Rain|Snow)$/, 'radio');
   await app.captureScreenshot('forecast-precipitation', { pageCount: 2 });
   await app.pressControl('Wind', 'radio');
   await app.captureScreenshot('forecast-wind');
+  await app.pressControl('Air quality', 'radio');
+  await app.captureScreenshot('forecast-air-quality');
   await app.pressControl('Menu');
   await app.captureScreenshot('menu');
+});
+
+test('several places and the hourly tooltip', async ({ app, page }) => {
+  await app.launchApp({ places: [HARBOR, KANSAS_CITY, UTQIAGVIK] });
+  await page.getByRole('slider', { name: /Hourly chart/ }).click();
+  await app.captureScreenshot('dashboard-tooltip');
+  await app.pressControl('Harbor, change place');
+  await app.captureScreenshot('dashboard-switcher');
 });
 
 test('offline with a cache and a long place name', async ({ app, page }) => {

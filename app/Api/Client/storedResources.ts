@@ -5,6 +5,7 @@ import { RESPONSE_SCHEMAS } from './responseSchemas.generated';
 /** The route of each `QueryIdentity.resource` whose query has `maxPersistedCount`. */
 const STORED_RESOURCE_PATHS: Record<string, keyof paths> = {
   aircraftReports: '/aviation/pireps',
+  airQuality: '/air-quality',
   alerts: '/alerts',
   cyclones: '/outlooks/cyclones',
   forecast: '/forecast',

@@ -19,7 +19,7 @@ import { WeatherIcon } from './WeatherIcon';
 const ICON_SIZE = 34;
 // Row widths at 100% text size.
 const WIND_COLUMN_MIN_WIDTH = 310;
-const CONDITION_LABEL_MIN_WIDTH = 560;
+const CONDITION_LABEL_MIN_WIDTH = 540;
 
 interface DailyRowProps {
   day: DailyPoint;

@@ -15,10 +15,11 @@ const MAX_TITLE_WIDTH = 216;
 
 export interface ScreenHeaderProps {
   title: string;
+  subtitle?: ReactNode;
   headerActions?: ReactNode;
 }
 
-export function ScreenHeader({ title, headerActions }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({ title, subtitle, headerActions }: ScreenHeaderProps): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const isTabScreen = useIsTabScreen();
@@ -26,12 +27,15 @@ export function ScreenHeader({ title, headerActions }: ScreenHeaderProps): React
     <View style={[styles.header, { paddingTop: top + SPACING.sm }]}>
       <View style={styles.titleRow}>
         <NavigationButton />
-        <Heading
-          variant={isTabScreen ? 'title' : 'navigationTitle'}
-          style={!isTabScreen && styles.centeredTitle}
-        >
-          {title}
-        </Heading>
+        <View style={styles.titles}>
+          <Heading
+            variant={isTabScreen ? 'title' : 'navigationTitle'}
+            style={!isTabScreen && styles.centeredTitle}
+          >
+            {title}
+          </Heading>
+          {subtitle}
+        </View>
       </View>
       <View style={styles.actions}>{headerActions}</View>
     </View>
@@ -58,7 +62,8 @@ const useStyles = createStyles(({ textScale, isLargeText }) => ({
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  centeredTitle: { flex: 1, textAlign: isLargeText ? 'left' : 'center' },
+  titles: { flex: 1 },
+  centeredTitle: { textAlign: isLargeText ? 'left' : 'center' },
   actions: {
     minWidth: isLargeText ? 0 : MIN_TOUCH_SIZE,
     maxWidth: '100%',

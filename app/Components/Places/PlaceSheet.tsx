@@ -15,7 +15,9 @@ import {
   usePlaces,
   useSelectedPlace,
 } from '@Hooks/Places/usePlaces';
-import { CURRENT_LOCATION_ID, placesStore } from '@Stores/placesStore';
+import { placesStore } from '@Stores/placesStore';
+
+import { PlaceOption } from './PlaceOption';
 
 export function PlaceSheet({ isOpen, onClose }: SheetVisibility): ReactNode {
   const { t } = useTranslation('places');
@@ -47,17 +49,25 @@ export function PlaceSheet({ isOpen, onClose }: SheetVisibility): ReactNode {
         )}
         <Chip icon="create-outline" label={t('manage')} onPress={() => openScreen('Places')} />
       </WrapRow>
-      {records.map((place) => (
-        <ListRow
-          key={place.id}
-          title={place.name}
-          subtitle={describePlace(place)}
-          icon={place.id === CURRENT_LOCATION_ID ? 'navigate' : 'location'}
-          hue="blue"
-          isSelected={place.id === selectedPlace?.id}
-          onPress={() => selectPlace(place.id)}
-        />
-      ))}
+      {records.map((record) => {
+        const place = places.find(({ id }) => id === record.id);
+        const optionProps = {
+          isSelected: record.id === selectedPlace?.id,
+          onPress: () => selectPlace(record.id),
+        };
+        return place ? (
+          <PlaceOption key={record.id} place={place} {...optionProps} />
+        ) : (
+          <ListRow
+            key={record.id}
+            title={record.name}
+            subtitle={describePlace(record)}
+            icon="navigate"
+            hue="blue"
+            {...optionProps}
+          />
+        );
+      })}
     </Sheet>
   );
 }

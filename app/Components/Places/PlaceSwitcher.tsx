@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { AppText, type ContentColor } from '@Components/AppText';
+import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
 import { RADIUS, SPACING } from '@Constants/layout';
@@ -13,11 +13,10 @@ import { PlaceSheet } from './PlaceSheet';
 
 interface PlaceSwitcherProps {
   variant?: 'pill' | 'title';
-  color?: ContentColor;
 }
 
 /** Shows the selected place and opens a sheet that selects another. */
-export function PlaceSwitcher({ variant = 'pill', color }: PlaceSwitcherProps): ReactNode {
+export function PlaceSwitcher({ variant = 'pill' }: PlaceSwitcherProps): ReactNode {
   const { t } = useTranslation('places');
   const styles = useStyles();
   const { textScale } = useTheme();
@@ -33,11 +32,11 @@ export function PlaceSwitcher({ variant = 'pill', color }: PlaceSwitcherProps): 
         onPress={() => setIsOpen(true)}
         style={[styles.button, variant === 'pill' && [styles.pill, { maxWidth }]]}
       >
-        {selectedPlace.isCurrentLocation && <Icon name="navigate" size={16} color={color} />}
-        <AppText numberOfLines={1} variant={variant === 'pill' ? 'label' : 'title'} color={color}>
+        {selectedPlace.isCurrentLocation && <Icon name="navigate" size={16} />}
+        <AppText numberOfLines={1} variant={variant === 'pill' ? 'label' : 'title'}>
           {selectedPlace.name}
         </AppText>
-        <Icon name="chevron-down" size={18} color={color} />
+        <Icon name="chevron-down" size={18} />
       </Touchable>
       <PlaceSheet isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>

@@ -11,7 +11,9 @@ import { Skeleton, type SkeletonHeights } from './Skeleton';
 
 interface QueryContentProps<Data> {
   query: QueryResult<Data>;
-  skeletonHeights: SkeletonHeights;
+  skeletonHeights?: SkeletonHeights;
+  /** The default is one card for each of `skeletonHeights`. */
+  skeleton?: ReactNode;
   /** Shows a failure as a card with this title, on a screen that has other content. */
   cardTitle?: string;
   /** Replaces the message of a connection failure. */
@@ -22,14 +24,15 @@ interface QueryContentProps<Data> {
 /** Renders a query's data, or else its loading or failure state. */
 export function QueryContent<Data>({
   query,
-  skeletonHeights,
+  skeletonHeights = [],
+  skeleton = <Skeleton heights={skeletonHeights} />,
   cardTitle,
   failureMessage,
   children,
 }: QueryContentProps<Data>): ReactNode {
   const { t } = useTranslation();
   if (query.data !== undefined) return children(query.data);
-  if (!query.isOffline) return <Skeleton heights={skeletonHeights} />;
+  if (!query.isOffline) return skeleton;
 
   const isCard = cardTitle !== undefined;
   const failure = (

@@ -4,8 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
 import { AppText } from '@Components/AppText';
 import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
-import { SkyCard } from '@Components/Forecast/SkyCard';
-import { GridCell } from '@Components/Layout/GridCell';
+import { AirQualityTile } from '@Components/Forecast/Tiles/AirQualityTile';
+import { HumidityTile } from '@Components/Forecast/Tiles/HumidityTile';
+import { MoonTile } from '@Components/Forecast/Tiles/MoonTile';
+import { PressureTile } from '@Components/Forecast/Tiles/PressureTile';
+import { SunTile } from '@Components/Forecast/Tiles/SunTile';
+import { UvTile } from '@Components/Forecast/Tiles/UvTile';
+import { VisibilityTile } from '@Components/Forecast/Tiles/VisibilityTile';
+import { WindTile } from '@Components/Forecast/Tiles/WindTile';
 import { Screen } from '@Components/Layout/Screen';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import { NoPlaceState } from '@Components/Places/NoPlaceState';
@@ -18,11 +24,23 @@ import { useTimeFormat } from '@Hooks/useUnits';
 import type { Place } from '@Types/place';
 import { formatDayAndTime } from '@Utils/timeFormat';
 
-import { AtmosphereTiles } from './Components/AtmosphereTiles';
+import { CloudTile } from './Components/CloudTile';
 import { NearestObservationCard } from './Components/NearestObservationCard';
 import { NearTermPrecipitationCard } from './Components/NearTermPrecipitationCard';
-import { SunCard } from './Components/SunCard';
-import { WindCard } from './Components/WindCard';
+import { TemperatureTile } from './Components/TemperatureTile';
+
+const TILES = [
+  TemperatureTile,
+  HumidityTile,
+  AirQualityTile,
+  UvTile,
+  WindTile,
+  CloudTile,
+  PressureTile,
+  VisibilityTile,
+  SunTile,
+  MoonTile,
+];
 
 function PlaceConditions({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation('currentDetail');
@@ -37,25 +55,20 @@ function PlaceConditions({ place }: { place: Place }): ReactNode {
       <QueryContent query={query} skeletonHeights={[249, 210, 210]}>
         {(forecast) => (
           <>
-            <SkyCard forecast={forecast} />
             <AppText variant="caption" color="textSecondary">
               {t('estimate', {
                 source: forecast.current.source,
                 time: formatDayAndTime(forecast.current.time, now, timeFormat),
               })}
             </AppText>
-            <NearestObservationCard place={place} />
-            <NearTermPrecipitationCard forecast={forecast} />
             <WrapRow variant="tiles">
-              <GridCell>
-                <WindCard current={forecast.current} />
-              </GridCell>
-              <GridCell>
-                <SunCard forecast={forecast} />
-              </GridCell>
+              {TILES.map((Tile, index) => (
+                <Tile key={index} forecast={forecast} place={place} />
+              ))}
             </WrapRow>
-            <AtmosphereTiles current={forecast.current} />
-            <ForecastFooter source={forecast.source} />
+            <NearTermPrecipitationCard forecast={forecast} />
+            <NearestObservationCard place={place} />
+            <ForecastFooter hasAirQuality source={forecast.source} />
           </>
         )}
       </QueryContent>

@@ -7,7 +7,7 @@ import { renderScreen, restartScreen } from '@Dev/testing/renderScreen';
 import { createSeededServices, readStore, seedStore } from '@Dev/testing/seededServices';
 import { Dashboard } from '@Screens/Dashboard/Dashboard';
 import {
-  CARD_TYPES,
+  DEFAULT_CARD_TYPES,
   createLayout,
   dashboardStore,
   listVisibleCardTypes,
@@ -103,7 +103,7 @@ it('resets the layout', async () => {
 
   await pressControl('Reset to default');
 
-  expect(readVisibleTypes(services)).toEqual(CARD_TYPES);
+  expect(readVisibleTypes(services)).toEqual(DEFAULT_CARD_TYPES);
 });
 
 it('undoes a reset', async () => {

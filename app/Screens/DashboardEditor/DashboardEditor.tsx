@@ -12,7 +12,7 @@ import { Notice } from '@Components/Notice';
 import { UnparsedStoreNotice } from '@Components/UnparsedDataNotice';
 import { useStore, useStoreState } from '@Contexts/useStore';
 import {
-  CARD_TYPES,
+  DEFAULT_CARD_TYPES,
   type CardType,
   createLayout,
   dashboardStore,
@@ -45,7 +45,7 @@ export function DashboardEditor({ navigation }: ScreenProps<'DashboardEditor'>):
   }
 
   function resetLayout(): void {
-    showCards(CARD_TYPES);
+    showCards(DEFAULT_CARD_TYPES);
     showToast(t('editor.resetDone'), {
       label: t('common:actions.undo'),
       onPress: () => showCards(visibleTypes),

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { CHART_VIEWS } from '@Components/Chart/chartViews';
-import { buildForecast, buildHour } from '@Dev/testing/forecastFixtures';
+import { buildAirQuality, buildForecast, buildHour } from '@Dev/testing/forecastFixtures';
 import { pressControl } from '@Dev/testing/interactions';
 import { renderScreen } from '@Dev/testing/renderScreen';
 import { createSeededServices } from '@Dev/testing/seededServices';
@@ -40,7 +40,7 @@ it('steps through the hours with accessibility actions', async () => {
   await fireEvent(getChart(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 
   expect(getChart()).toHaveAccessibilityValue({
-    text: 'Fri 2\u00a0PM · Thunderstorm, 68°, Wind S 6 mph, Rain · 80% 0.22 in, Gusts 38 mph, Cloud cover 90%',
+    text: 'Fri 2\u00a0PM, 68°, Feels like 68°, Thunderstorm, Rain 0.22 in (80%), Gusts 38 mph, Cloud 90%',
   });
 });
 
@@ -49,7 +49,7 @@ it('selects the last hour when a drag leaves the chart', async () => {
 
   await dragChartTo(900);
 
-  expect(screen.getByText('Sat 1 PM · Clear')).toBeOnTheScreen();
+  expect(screen.getByText('Sat 1 PM · 68° · Feels like 68°')).toBeOnTheScreen();
 });
 
 it('plays one haptic per chart step', async () => {
@@ -71,21 +71,81 @@ it('does not render the plot or its labels during a drag', async () => {
   expect(getValue).toHaveBeenCalledTimes(1);
 });
 
-it('shows the hours of a selected day', async () => {
+it('opens a selected day on its summary, without a tooltip', async () => {
   await openForecast();
 
   await pressControl(/^Sun,/);
 
-  expect(screen.getByText('Sun, May 16')).toBeOnTheScreen();
-  expect(screen.getByText('Sun 12 AM · Clear')).toBeOnTheScreen();
+  expect(screen.getByText('Sunday, May 16')).toBeOnTheScreen();
+  expect(screen.getByText('Mostly clear and dry, with light wind.')).toBeOnTheScreen();
+  expect(screen.queryByTestId('chart-tooltip')).toBeNull();
 });
 
-it('labels the cloud view with cloud cover', async () => {
+it('steps to the next day', async () => {
   await openForecast();
 
-  await pressControl('Clouds', 'radio');
+  await pressControl('Next day');
 
-  expect(getChart()).toHaveTextContent(/^10%Now/);
+  expect(screen.getByText('Saturday, May 15')).toBeOnTheScreen();
+});
+
+it('closes the tooltip when it is pressed', async () => {
+  await openForecast();
+  await dragChartTo(900);
+
+  await pressControl(/Feels like 68°/);
+
+  expect(screen.queryByTestId('chart-tooltip')).toBeNull();
+});
+
+it.each([
+  ['Clouds', '10% to 90%'],
+  ['Humidity', '50% to 50%'],
+  ['Air quality', '42 to 42'],
+])('charts %s', async (name, expectedRange) => {
+  const { http } = await openForecast();
+  http.stubRoute('/air-quality', () => buildAirQuality());
+
+  await pressControl(name, 'radio');
+
+  expect(
+    await screen.findByLabelText(`Hourly chart, ${name} from ${expectedRange}`),
+  ).toBeOnTheScreen();
+});
+
+it('names an air quality failure inside the chart', async () => {
+  const { connectivity } = await openForecast();
+  await act(() => connectivity.setOnline(false));
+
+  await pressControl('Air quality', 'radio');
+
+  expect(
+    screen.getByRole('adjustable', { name: 'No data yet – connect to load' }),
+  ).toBeOnTheScreen();
+});
+
+it('labels the freezing line when the axis includes it', async () => {
+  await openForecast(buildHour(14, { tempC: -2 }));
+
+  expect(within(getChart()).getByText('32°')).toBeOnTheScreen();
+});
+
+it.each([
+  [20, 'wind up to 23 mph'],
+  [null, 'wind up to —'],
+])('with an hour of %s knots, a row says "%s"', async (windKt, expectedText) => {
+  await openForecast(buildHour(14, { windKt }));
+
+  expect(screen.getAllByTestId('daily-row')[0]).toHaveAccessibleName(new RegExp(expectedText));
+});
+
+it('adds dates when weekdays repeat', async () => {
+  await openForecast();
+  expect(screen.queryByText('May 15')).toBeNull();
+
+  await pressControl('10 days', 'radio');
+
+  expect(screen.getAllByText(/^May (15|22)$/)).toHaveLength(2);
 });
 
 it.each([

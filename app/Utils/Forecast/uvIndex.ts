@@ -1,9 +1,9 @@
 import { HOUR_MS } from '@Constants/durations';
 import { i18n } from '@Locales/i18n';
-import type { Forecast } from '@Types/forecast';
+import type { CurrentObs, Forecast, HourlyPoint } from '@Types/forecast';
 import { formatHour, type TimeFormat } from '@Utils/timeFormat';
 
-import { selectHoursOfDate, selectUpcomingDays } from './forecastSelection';
+import { isCurrentHour, selectHoursOfDate, selectUpcomingDays } from './forecastSelection';
 
 const MIN_PROTECTION_INDEX = 3;
 
@@ -20,6 +20,13 @@ export function formatUvLevel(uvIndex: number): string {
   return i18n.t(`currentDetail:uv.levels.${level}`);
 }
 
+function needsProtection(hour: HourlyPoint, current: CurrentObs): boolean {
+  const samples = isCurrentHour(hour, Date.parse(current.time)) ? [hour, current] : [hour];
+  return samples.some(
+    ({ uvIndex }) => uvIndex !== null && Math.round(uvIndex) >= MIN_PROTECTION_INDEX,
+  );
+}
+
 /** Names the hours that need sun protection: the rest of today's, or else tomorrow's. */
 export function describeSunProtection(forecast: Forecast, now: number, format: TimeFormat): string {
   const days = selectUpcomingDays(forecast, now, 2);
@@ -29,9 +36,7 @@ export function describeSunProtection(forecast: Forecast, now: number, format: T
     );
     if (hours.length === 0 || hours.some(({ uvIndex }) => uvIndex === null)) break;
 
-    const exposedHours = hours.filter(
-      ({ uvIndex }) => Math.round(uvIndex ?? 0) >= MIN_PROTECTION_INDEX,
-    );
+    const exposedHours = hours.filter((hour) => needsProtection(hour, forecast.current));
     const [firstHour, lastHour] = [exposedHours[0], exposedHours.at(-1)];
     if (firstHour && lastHour) {
       const todayKey = Date.parse(firstHour.time) <= now ? 'until' : 'today';

@@ -1,11 +1,19 @@
 import { type ComponentType, memo, type ReactNode } from 'react';
 
 import { useForecastQuery } from '@Api/Forecast/forecastQuery';
+import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
 import { GridCell } from '@Components/Layout/GridCell';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import { useStoreState } from '@Contexts/useStore';
 import { useUrgentAlert } from '@Hooks/Alerts/useUrgentAlert';
-import { type CardType, dashboardStore, listVisibleCardTypes } from '@Stores/dashboardStore';
+import {
+  type CardType,
+  dashboardStore,
+  isTileType,
+  listVisibleCardTypes,
+  TILE_TYPES,
+  type TileType,
+} from '@Stores/dashboardStore';
 
 import type { DashboardCardProps, PlacePageProps } from '../cardProps';
 import { AlertsCard } from './AlertsCard';
@@ -17,9 +25,10 @@ import { HourlyCard } from './HourlyCard';
 import { NextHourCard } from './NextHourCard';
 import { OutlookCard } from './OutlookCard';
 import { RadarCard } from './RadarCard';
+import { TileCard } from './TileCard';
 import { UrgentAlertCard } from './UrgentAlertCard';
 
-const CARDS: Record<CardType, ComponentType<DashboardCardProps>> = {
+const CARDS: Record<Exclude<CardType, TileType>, ComponentType<DashboardCardProps>> = {
   current: memo(CurrentCard),
   nextHour: memo(NextHourCard),
   hourly: memo(HourlyCard),
@@ -33,13 +42,16 @@ const CARDS: Record<CardType, ComponentType<DashboardCardProps>> = {
 const FORECAST_CARD_TYPES: CardType[] = ['current', 'hourly', 'daily'];
 const COLUMN_CARD_TYPES: CardType[] = ['daily', 'radar'];
 /** Adjacent cards of a group share a row if they fit. The last two can shrink to a StatusLine. */
-const ROW_GROUPS: CardType[][] = [COLUMN_CARD_TYPES, ['alerts', 'nextHour']];
+const ROW_GROUPS: CardType[][] = [COLUMN_CARD_TYPES, [...TILE_TYPES], ['alerts', 'nextHour']];
 /** Enough to fill the screen during a swipe. */
 const NEIGHBOR_CARD_COUNT = 5;
 
+const needsForecast = (type: CardType): boolean =>
+  FORECAST_CARD_TYPES.includes(type) || (isTileType(type) && type !== 'airQuality');
+
 /** The forecast cards share one request, so only the first of them reports its failure. */
 function omitRepeatedFailures(cardTypes: CardType[]): CardType[] {
-  const repeatedTypes = cardTypes.filter((type) => FORECAST_CARD_TYPES.includes(type)).slice(1);
+  const repeatedTypes = cardTypes.filter(needsForecast).slice(1);
   return cardTypes.filter((type) => !repeatedTypes.includes(type));
 }
 
@@ -67,6 +79,7 @@ export function CardList({ place, isSelected }: PlacePageProps): ReactNode {
   const mountedTypes = isSelected ? cardTypes : cardTypes.slice(0, NEIGHBOR_CARD_COUNT);
 
   function renderCard(type: CardType): ReactNode {
+    if (isTileType(type)) return <TileCard key={type} type={type} place={place} />;
     const DashboardCard = CARDS[type];
     const card = <DashboardCard key={type} place={place} />;
     return COLUMN_CARD_TYPES.includes(type) ? <GridCell key={type}>{card}</GridCell> : card;
@@ -86,6 +99,12 @@ export function CardList({ place, isSelected }: PlacePageProps): ReactNode {
         ),
       )}
       <EditPrompt isEmpty={visibleTypes.length === 0} />
+      {query.data && (
+        <ForecastFooter
+          source={query.data.source}
+          hasAirQuality={visibleTypes.includes('airQuality')}
+        />
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
 import { Touchable } from '@Components/Controls/Touchable';
+import { CurrentSkeleton } from '@Components/Forecast/ForecastSkeletons';
 import { QueryContent } from '@Components/States/QueryContent';
 
 import type { DashboardCardProps } from '../cardProps';
@@ -14,7 +15,7 @@ export function CurrentCard({ place }: DashboardCardProps): ReactNode {
   const navigation = useNavigation();
   const query = useReconciledForecast(place);
   return (
-    <QueryContent query={query} cardTitle={t('currentDetail:title')} skeletonHeights={[171]}>
+    <QueryContent query={query} cardTitle={t('currentDetail:title')} skeleton={<CurrentSkeleton />}>
       {(forecast) => (
         <Touchable
           testID="current-card"

@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useForecastQuery } from '@Api/Forecast/forecastQuery';
 import { DailyOutlook } from '@Components/Forecast/DailyOutlook';
+import { DailySkeleton } from '@Components/Forecast/ForecastSkeletons';
 import { Card } from '@Components/Layout/Card';
 import { QueryContent } from '@Components/States/QueryContent';
+import { SPACING } from '@Constants/layout';
 import { useStoreState } from '@Contexts/useStore';
 import { settingsStore } from '@Stores/settingsStore';
 
 import type { DashboardCardProps } from '../cardProps';
-
-const FRAME_HEIGHT = 65;
-const ROW_HEIGHT = 45;
 
 export function DailyCard({ place }: DashboardCardProps): ReactNode {
   const { t } = useTranslation('dashboard');
@@ -22,13 +21,13 @@ export function DailyCard({ place }: DashboardCardProps): ReactNode {
   const title = t('outlookTitle', { count: dayCount });
 
   return (
-    <QueryContent
-      query={query}
-      cardTitle={title}
-      skeletonHeights={[FRAME_HEIGHT + dayCount * ROW_HEIGHT]}
-    >
+    <QueryContent query={query} cardTitle={title} skeleton={<DailySkeleton dayCount={dayCount} />}>
       {(forecast) => (
-        <Card title={title} onTitlePress={() => navigation.navigate('Forecast')}>
+        <Card
+          title={title}
+          onTitlePress={() => navigation.navigate('Forecast', {})}
+          style={{ gap: SPACING.sm, paddingBottom: SPACING.sm }}
+        >
           <DailyOutlook
             forecast={forecast}
             dayCount={dayCount}

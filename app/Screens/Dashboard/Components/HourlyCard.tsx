@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNextHour, useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
+import { COMPACT_TEMPERATURE_VIEW } from '@Components/Chart/chartViews';
 import { HourlyChart } from '@Components/Chart/HourlyChart';
+import { HourlySkeleton } from '@Components/Forecast/ForecastSkeletons';
 import { Card } from '@Components/Layout/Card';
 import { QueryContent } from '@Components/States/QueryContent';
 import { useNow } from '@Contexts/NowContext';
@@ -14,6 +16,7 @@ import { refineHours } from '@Utils/Nowcast/reconciliation';
 import { summarizeHours } from '@Utils/Forecast/forecastSummary';
 
 import type { DashboardCardProps } from '../cardProps';
+import { HazardLine } from './HazardLine';
 
 const HOUR_COUNT = 12;
 
@@ -38,15 +41,17 @@ export function HourlyCard({ place }: DashboardCardProps): ReactNode {
     <QueryContent
       query={query}
       cardTitle={t('nextHours', { count: HOUR_COUNT })}
-      skeletonHeights={[234]}
+      skeleton={<HourlySkeleton />}
     >
       {(forecast) => (
         <Card
           title={formatSummary(forecast)}
-          onTitlePress={() => navigation.navigate('Forecast', { date: undefined })}
+          onTitlePress={() => navigation.navigate('Forecast', {})}
         >
+          <HazardLine forecast={forecast} />
           <HourlyChart
-            key={place.id}
+            size="compact"
+            view={COMPACT_TEMPERATURE_VIEW}
             hours={selectChartHours(forecast, now, HOUR_COUNT)}
             timeZone={forecast.timeZone}
           />

@@ -1,8 +1,6 @@
 import { memo, type ReactNode, useEffect, useRef } from 'react';
 import { RefreshControl, ScrollView, type ScrollViewInstance, View } from 'react-native';
 
-import { useForecastQuery } from '@Api/Forecast/forecastQuery';
-import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
 import { LastLocationAlertsNotice } from '@Components/Places/LastLocationAlertsNotice';
 import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
 import { CONTENT_COLUMN, RADIUS, SPACING } from '@Constants/layout';
@@ -31,7 +29,6 @@ export const PlaceDashboard = memo(function PlaceDashboard({
   const isNarrowLayout = useIsNarrowLayout();
   const bottomInset = useBottomInset();
   const refreshProps = usePullToRefresh();
-  const forecast = useForecastQuery(place).data;
   const scrollRef = useRef<ScrollViewInstance>(null);
   const scrollReveal = useScrollReveal(scrollRef, true);
 
@@ -60,7 +57,6 @@ export const PlaceDashboard = memo(function PlaceDashboard({
           {isSelected && <OutdatedPositionNotice place={place} />}
           {isSelected && <LastLocationAlertsNotice place={place} />}
           <CardList place={place} isSelected={isSelected} />
-          {isSelected && forecast && <ForecastFooter source={forecast.source} />}
         </ScrollRevealContext>
       </ScrollView>
     </View>

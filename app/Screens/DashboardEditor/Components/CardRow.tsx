@@ -14,6 +14,14 @@ const CARD_ICONS: Record<CardType, { icon: IconName; hue: Hue }> = {
   outlook: { icon: 'thunderstorm', hue: 'yellow' },
   daily: { icon: 'calendar', hue: 'indigo' },
   radar: { icon: 'map', hue: 'blue' },
+  airQuality: { icon: 'leaf', hue: 'green' },
+  uv: { icon: 'sunny', hue: 'orange' },
+  wind: { icon: 'navigate', hue: 'teal' },
+  pressure: { icon: 'speedometer', hue: 'indigo' },
+  sun: { icon: 'partly-sunny', hue: 'yellow' },
+  moon: { icon: 'moon', hue: 'purple' },
+  humidity: { icon: 'water', hue: 'blue' },
+  visibility: { icon: 'eye', hue: 'gray' },
   aviation: { icon: 'airplane', hue: 'green' },
 };
 

@@ -9,6 +9,7 @@ import { Badge } from '@Components/Badge';
 import { WeatherIcon } from '@Components/Forecast/WeatherIcon';
 import { Icon } from '@Components/Icon';
 import { WrapRow } from '@Components/Layout/WrapRow';
+import { PlaceAlertBadge } from '@Components/Places/PlaceAlertBadge';
 import { LastLocationBadge } from '@Components/States/LastLocationBadge';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
@@ -23,8 +24,6 @@ import { formatFailure } from '@Utils/requestFailure';
 import { joinDetails } from '@Utils/text';
 import { formatAge, formatTime } from '@Utils/timeFormat';
 import { formatTemperature } from '@Utils/unitFormat';
-
-import { PlaceAlertBadge } from './PlaceAlertBadge';
 
 const ICON_SIZE = 44;
 /** In a narrower window, the icon would wrap most names. */
