@@ -35,7 +35,7 @@ test('a double tap on See results keeps the review open', async ({ app, page }) 
   await app.seedStore('quizzes', { quizzes: [buildQuiz({ questions: [MIST_QUESTION] })] });
   await app.launchApp({ places: [], settings: { tabOrder: ['Quizzes', 'Guide'] } });
   await app.pressControl('Start Report codes');
-  await app.pressControl('Mist');
+  await app.pressControl('A, Mist');
 
   await doubleTapControl(page.getByRole('button', { name: 'See results' }), () =>
     app.waitForIdle(),

@@ -9,7 +9,7 @@ test.beforeEach(async ({ app }) => {
 
 test('acceptance 10: Ask AI is disabled after 20 uses', async ({ app, page }) => {
   await app.pressControl('Start Report codes');
-  await app.pressControl('SCT020');
+  await app.pressControl('B, SCT020');
   await app.pressControl('Ask AI');
 
   for (let remainingCount = 20; remainingCount > 0; remainingCount -= 1) {
@@ -62,7 +62,7 @@ test('a typed question persists after a restart', async ({ app, page }) => {
 
   await app.restartApp();
   await app.pressControl('Start Fronts');
-  await app.pressControl('Cold');
+  await app.pressControl('B, Cold');
 
   await expect(app.getText('Correct')).toBeVisible();
 });
@@ -72,7 +72,7 @@ test('a dragged question is asked first', async ({ app, page }) => {
 
   await app.dragElement(page.getByLabel('Reorder What does BR mean?'), { y: -90 });
   await expect(app.getText('Question 1 · from a photo')).toBeVisible();
-  await app.pressControl('Start quiz');
+  await app.pressControl(/Take the whole quiz/);
 
   await expect(page.getByRole('heading', { name: 'What does BR mean?' })).toBeVisible();
 });

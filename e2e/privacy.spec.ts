@@ -71,8 +71,8 @@ const SCENARIOS: Record<string, (app: AppDriver) => Promise<void>> = {
     await app.pressControl('Split into choices');
     await app.pressControl('Choice B is correct', 'radio');
     await app.pressControl('Save question');
-    await app.pressControl('Start quiz');
-    await app.pressControl('SCT020');
+    await app.pressControl(/Take the whole quiz/);
+    await app.pressControl('B, SCT020');
     await app.pressControl('Ask AI');
     await expect(app.getText(/left today/)).toBeVisible();
     await pressAndAwaitResponse(app, 'Ask AI', /\/ai$/);

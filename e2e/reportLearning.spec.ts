@@ -8,7 +8,7 @@ test.beforeEach(async ({ app }) => {
 
 test('a quiz from a report persists with its score', async ({ app, page }) => {
   await app.pressControl('Quiz me on this report');
-  await app.pressControl('800 ft');
+  await app.pressControl(/, 800 ft$/);
   await expect(app.getText('Correct')).toBeVisible();
 
   for (let number = 2; number <= 10; number += 1) {

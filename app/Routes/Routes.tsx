@@ -38,6 +38,7 @@ import { ProviderPage } from '@Screens/ProviderPage/ProviderPage';
 import { QuestionEditor } from '@Screens/QuestionEditor/QuestionEditor';
 import { QuizEditor } from '@Screens/QuizEditor/QuizEditor';
 import { QuizImport } from '@Screens/QuizImport/QuizImport';
+import { QuizImportEditor } from '@Screens/QuizImportEditor/QuizImportEditor';
 import { QuizRun } from '@Screens/QuizRun/QuizRun';
 import { QuizTitleEditor } from '@Screens/QuizTitleEditor/QuizTitleEditor';
 import { Quizzes } from '@Screens/Quizzes/Quizzes';
@@ -130,6 +131,7 @@ export function Routes(): ReactNode {
         <Stack.Screen name="QuestionEditor" component={QuestionEditor} />
         <Stack.Screen name="QuizEditor" component={QuizEditor} />
         <Stack.Screen name="QuizImport" component={QuizImport} />
+        <Stack.Screen name="QuizImportEditor" component={QuizImportEditor} />
         <Stack.Screen name="QuizRun" component={QuizRun} />
         <Stack.Screen name="QuizTitleEditor" component={QuizTitleEditor} />
         <Stack.Screen name="Quizzes" component={Quizzes} />

@@ -15,7 +15,8 @@ import type { MapBounds } from './map';
 import type { OutlookHazard } from './outlook';
 import type { Coordinates } from './place';
 import type { ProductSummary } from './product';
-import type { ImportedQuiz, QuizContent, SourceKind } from './quiz';
+import type { QuestionContent, QuizContent, SourceKind } from './quiz';
+import type { ImportCorrections, ImportedQuiz } from './quizImport';
 
 /** The params of every screen that `Routes` registers. */
 export type ScreenParamList = {
@@ -68,14 +69,23 @@ export type ScreenParamList = {
   /** With `sectionId`, the page opens scrolled to that section. */
   GuidePage: { pageId: GuidePageId; sectionId?: string };
   QuestionEditor: {
-    quizId: string;
+    /** Without it, saving the question creates a quiz with `newQuizTitle`. */
+    quizId?: string;
+    newQuizTitle?: string;
     questionId?: string;
     source?: { text: string; kind: SourceKind };
   };
   QuizEditor: { quizId: string };
   /** Without `quizId`, the questions become a new quiz. */
-  QuizImport: { importedQuiz: ImportedQuiz; quizId?: string };
-  QuizRun: { quizId: string; unsavedQuiz?: never } | { quizId?: never; unsavedQuiz: QuizContent };
+  QuizImport: { importedQuiz: ImportedQuiz; quizId?: string; corrections?: ImportCorrections };
+  QuizImportEditor: {
+    rowNumber: number;
+    question: QuestionContent;
+    corrections?: ImportCorrections;
+  };
+  QuizRun:
+    | { quizId: string; isRound?: boolean; unsavedQuiz?: never }
+    | { quizId?: never; isRound?: never; unsavedQuiz: QuizContent };
   /** Without `quizId`, creates a quiz. */
   QuizTitleEditor: { quizId: string } | undefined;
   Quizzes: undefined;

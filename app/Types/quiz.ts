@@ -1,17 +1,31 @@
 export type SourceKind = 'text' | 'photo' | 'file';
 
-export interface QuestionContent {
+interface QuestionText {
   prompt: string;
-  choices: string[];
-  answerIndex: number;
   /** Empty when there is none. */
   explanation: string;
 }
 
-export interface Question extends QuestionContent {
-  id: string;
-  sourceKind: SourceKind;
+export interface ChoiceQuestion extends QuestionText {
+  choices: string[];
+  answerIndex: number;
 }
+
+export interface Flashcard extends QuestionText {
+  answer: string;
+}
+
+export type QuestionContent = ChoiceQuestion | Flashcard;
+
+export type Question = QuestionContent & { id: string; sourceKind: SourceKind };
+
+export type QuestionProblem =
+  | 'missingPrompt'
+  | 'tooFewChoices'
+  | 'tooManyChoices'
+  | 'textTooLong'
+  | 'missingAnswer'
+  | 'emptyAnswer';
 
 export interface QuizContent {
   title: string;
@@ -41,35 +55,31 @@ export interface QuizIndexEntry extends QuizMetadata {
   unparsedCount: number;
 }
 
-export type ImportProblem =
-  | 'unclosedQuote'
-  | 'extraCells'
-  | 'missingPrompt'
-  | 'tooFewChoices'
-  | 'tooManyChoices'
-  | 'textTooLong'
-  | 'missingAnswer'
-  | 'unknownAnswer'
-  | 'ambiguousAnswer';
-
-/** A question as a file or a photo states it, before validation. */
-export interface QuestionDraft extends Omit<QuestionContent, 'answerIndex'> {
-  /** A choice's letter, number or text. */
-  answerText: string;
-  /** Set when the source marks the correct choice instead of naming it. */
-  markedIndex?: number;
-  problem?: ImportProblem;
+export interface Attempt {
+  isCorrect: boolean;
+  /** Undefined for a flashcard. */
+  chosenIndex?: number;
 }
 
-export interface NumberedDraft extends QuestionDraft {
-  /** The row of a table or the line of a text, counted from 1. */
-  rowNumber: number;
+/** The FSRS memory state of an answered question. Dates are local, as YYYY-MM-DD. */
+export interface QuestionProgress {
+  /** The question's ID. */
+  id: string;
+  stability: number;
+  difficulty: number;
+  reviewDate: string;
+  dueDate: string;
+  isMissed: boolean;
 }
 
-/** A draft without `problem` is a valid question. */
-export type ImportEntry = NumberedDraft & QuestionContent;
+export interface RoundItem {
+  /** The question's ID. */
+  id: string;
+  attempt?: Attempt;
+}
 
-export interface ImportedQuiz {
-  title: string;
-  entries: ImportEntry[];
+export interface RunPosition {
+  /** The current question, counted from 1. */
+  number: number;
+  questionCount: number;
 }

@@ -1,6 +1,6 @@
-import type { Question, Quiz } from '@Types/quiz';
+import type { ChoiceQuestion, Question, Quiz } from '@Types/quiz';
 
-export const CEILING_QUESTION: Question = {
+export const CEILING_QUESTION: Question & ChoiceQuestion = {
   id: 'ceiling',
   prompt: 'Which layer is a ceiling?',
   choices: ['FEW010', 'SCT020', 'BKN030'],
@@ -18,6 +18,14 @@ export const MIST_QUESTION: Question = {
   sourceKind: 'photo',
 };
 
+export const LAPSE_RATE_FLASHCARD: Question = {
+  id: 'lapseRate',
+  prompt: 'Lapse rate',
+  answer: 'How fast air cools with height: about 2 °C per 1,000 ft in the standard atmosphere.',
+  explanation: '',
+  sourceKind: 'text',
+};
+
 export function buildQuiz(overrides: Partial<Quiz> = {}): Quiz {
   return {
     id: 'codes',
@@ -29,7 +37,7 @@ export function buildQuiz(overrides: Partial<Quiz> = {}): Quiz {
   };
 }
 
-export function buildQuestions(count: number): Question[] {
+export function buildQuestions(count: number): (Question & ChoiceQuestion)[] {
   return Array.from({ length: count }, (_, index) => ({
     ...CEILING_QUESTION,
     id: String(index),

@@ -3,6 +3,7 @@ import { Guide } from '@Screens/Guide/Guide';
 import { QuestionEditor } from '@Screens/QuestionEditor/QuestionEditor';
 import { QuizEditor } from '@Screens/QuizEditor/QuizEditor';
 import { QuizImport } from '@Screens/QuizImport/QuizImport';
+import { QuizImportEditor } from '@Screens/QuizImportEditor/QuizImportEditor';
 import { QuizRun } from '@Screens/QuizRun/QuizRun';
 import { QuizTitleEditor } from '@Screens/QuizTitleEditor/QuizTitleEditor';
 import { Quizzes } from '@Screens/Quizzes/Quizzes';
@@ -17,7 +18,16 @@ export async function openQuizLibrary(quizzes = [buildQuiz()]): Promise<FakeServ
   const services = createSeededServices([]);
   seedQuizzes(services.storage, quizzes);
   return renderScreen(
-    { Quizzes, QuizEditor, QuizTitleEditor, QuestionEditor, QuizImport, QuizRun, Guide },
+    {
+      Quizzes,
+      QuizEditor,
+      QuizTitleEditor,
+      QuestionEditor,
+      QuizImport,
+      QuizImportEditor,
+      QuizRun,
+      Guide,
+    },
     { services },
   );
 }

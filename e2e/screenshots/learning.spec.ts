@@ -8,9 +8,9 @@ test('starter quiz and Ask AI', async ({ app, page }) => {
   await app.captureScreenshot('quiz-library-empty');
   await app.pressControl('Try a starter quiz');
   await app.captureScreenshot('quiz-editor');
-  await app.pressControl('Start quiz');
+  await app.pressControl(/Take the whole quiz/);
   await app.captureScreenshot('quiz-run');
-  await app.pressControl('2,800 ft');
+  await app.pressControl('B, 2,800 ft');
   await app.captureScreenshot('quiz-run-feedback');
 
   await app.pressControl('Ask AI');
@@ -56,11 +56,19 @@ test('quiz library, results and editor', async ({ app, page }) => {
   await app.seedStore('quizzes', { quizzes: [buildQuiz(), longQuiz, emptyQuiz] });
   await app.launchApp({ places: [] });
   await app.openFromMenu('Quizzes');
-  for (const name of ['Start Report codes', 'SCT020', 'Next question', 'Mist', 'See results']) {
+  for (const name of [
+    /^Report codes/,
+    /Take the whole quiz/,
+    'B, SCT020',
+    'Next question',
+    'A, Mist',
+    'See results',
+  ]) {
     await app.pressControl(name);
   }
   await app.captureScreenshot('quiz-results');
   await app.pressControl('Done');
+  await app.pressControl('Back');
   await app.captureScreenshot('quiz-library');
   await app.pressControl(/^Private pilot/);
   await app.captureScreenshot('quiz-editor-long');

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +12,10 @@ import { rateScore } from '@Utils/Learning/Quiz/score';
 import { AppText } from '../AppText';
 import { IconSquare } from '../IconSquare';
 
-export function QuizSummary({ quiz }: { quiz: QuizIndexEntry }): ReactNode {
+export function QuizSummary({
+  quiz,
+  children,
+}: PropsWithChildren<{ quiz: QuizIndexEntry }>): ReactNode {
   const { t } = useTranslation('quizzes');
   const styles = useStyles();
   const isNarrowLayout = useIsNarrowLayout();
@@ -25,12 +28,13 @@ export function QuizSummary({ quiz }: { quiz: QuizIndexEntry }): ReactNode {
           <AppText variant="caption" color="textSecondary">
             {t('quiz.questionCount', { count: quiz.questionCount })}
           </AppText>
-          {quiz.lastScore && (
+          {quiz.lastScore?.questionCount === quiz.questionCount && (
             <AppText variant="captionStrong" color={rateScore(quiz.lastScore).hue}>
               {t('quiz.lastScore', { ...quiz.lastScore })}
             </AppText>
           )}
         </WrapRow>
+        {children}
       </View>
     </View>
   );

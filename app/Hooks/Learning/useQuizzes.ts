@@ -15,7 +15,6 @@ import type {
   QuizIndexEntry,
   SourceKind,
 } from '@Types/quiz';
-import { restoreRecord } from '@Utils/restoreRecord';
 import { abbreviateName, showToast } from '@Utils/toast';
 
 import { useQuizLibrary } from './useQuizLibrary';
@@ -59,12 +58,10 @@ interface QuizActions extends Pick<QuizLibrary, 'updateEntry' | 'updateQuestions
 export function useQuizActions(): QuizActions {
   const { t } = useTranslation(['quizzes', 'common']);
   const { clock, system } = useServices();
-  const { addQuiz, removeQuiz, updateEntry, updateQuestions } = useQuizLibrary();
+  const { addQuiz, removeQuiz, removeQuestion, updateEntry, updateQuestions } = useQuizLibrary();
 
   function createQuestions(contents: QuestionContent[], sourceKind: SourceKind): Question[] {
-    return contents.map(({ prompt, choices, answerIndex, explanation }) => {
-      return { id: system.createUuid(), prompt, choices, answerIndex, explanation, sourceKind };
-    });
+    return contents.map((content) => ({ ...content, id: system.createUuid(), sourceKind }));
   }
 
   function showUndoToast(message: string, onPress: () => void): void {
@@ -95,11 +92,10 @@ export function useQuizActions(): QuizActions {
       showUndoToast(t('quiz.deleted', { name: abbreviateName(quiz.title) }), restoreQuiz);
     },
     deleteQuestion: (quiz, question) => {
-      updateQuestions(quiz.id, (questions) => questions.filter(({ id }) => id !== question.id));
-      showUndoToast(t('question.deleted', { name: abbreviateName(question.prompt) }), () =>
-        updateQuestions(quiz.id, (questions) =>
-          restoreRecord(questions, quiz.questions, question.id),
-        ),
+      const restoreQuestion = removeQuestion(quiz.id, question.id);
+      showUndoToast(
+        t('question.deleted', { name: abbreviateName(question.prompt) }),
+        restoreQuestion,
       );
     },
   };

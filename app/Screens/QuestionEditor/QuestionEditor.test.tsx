@@ -176,3 +176,11 @@ it.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(photo.temporaryCopyCount).toBe(0);
 });
+
+it('flags identical choices', async () => {
+  await openEditor(/^Question 1/);
+
+  await typeText('Choice A', 'bkn030');
+
+  expect(screen.getByText('Two choices are the same.')).toBeOnTheScreen();
+});

@@ -1,24 +1,24 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@Components/Controls/Button';
 import { IconButton } from '@Components/Controls/IconButton';
-import { DiscardGuard } from '@Components/Forms/DiscardGuard';
 import { Screen } from '@Components/Layout/Screen';
-import { QuestionHelp } from '@Components/Learning/QuestionHelp';
+import { QuestionFields } from '@Components/Learning/QuestionFields';
+import { QuizFormGuard } from '@Components/Learning/QuizFormGuard';
 import { Notice } from '@Components/Notice';
 import { MAX_QUESTION_TEXT_LENGTH } from '@Constants/learningLimits';
+import { useErrorScroll } from '@Hooks/Learning/useErrorScroll';
+import { useQuestionForm } from '@Hooks/Learning/useQuestionForm';
 import { useQuiz, useQuizActions } from '@Hooks/Learning/useQuizzes';
 import type { ScreenProps } from '@Types/navigation';
+import type { QuestionContent } from '@Types/quiz';
+import { getQuestionKind } from '@Utils/Learning/Quiz/questions';
 import { splitAtLength } from '@Utils/text';
 
 import { AttachmentRow } from './Components/AttachmentRow';
-import { ChoiceFields } from './Components/ChoiceFields';
-import { QuestionTextField } from './Components/QuestionTextField';
 import { useChoiceSplit } from './hooks/useChoiceSplit';
-import { useErrorScroll } from './hooks/useErrorScroll';
-import { useQuestionForm } from './hooks/useQuestionForm';
 import { useTextSources } from './hooks/useTextSources';
 
 function fitPrompt(text: string): { prompt: string; remainingText: string } {
@@ -27,14 +27,16 @@ function fitPrompt(text: string): { prompt: string; remainingText: string } {
 }
 
 export function QuestionEditor({ navigation, route }: ScreenProps<'QuestionEditor'>): ReactNode {
-  const { quizId, questionId, source } = route.params;
+  const { quizId, newQuizTitle = '', questionId, source } = route.params;
   const { t } = useTranslation('quizzes');
   const quiz = useQuiz(quizId);
   const question = quiz?.questions.find(({ id }) => id === questionId);
-  const { addQuestions, replaceQuestion, deleteQuestion } = useQuizActions();
-  const [isFinished, setIsFinished] = useState(false);
+  const { createQuiz, addQuestions, replaceQuestion, deleteQuestion } = useQuizActions();
+  const [savedQuizId, setSavedQuizId] = useState<string | null>(null);
   const form = useQuestionForm(
-    source ? { ...fitPrompt(source.text), sourceKind: source.kind } : question,
+    source
+      ? { ...fitPrompt(source.text), sourceKind: source.kind }
+      : { ...question, kind: getQuestionKind(question ?? quiz?.questions.at(-1)) },
   );
   const splitChoices = useChoiceSplit(form);
   const { scrollRef, recordLayout, scrollToError } = useErrorScroll();
@@ -43,13 +45,13 @@ export function QuestionEditor({ navigation, route }: ScreenProps<'QuestionEdito
   const hasRemainingText = remainingText !== '';
 
   useEffect(() => {
-    if (isFinished && remainingText !== '') {
+    if (savedQuizId && remainingText !== '') {
       navigation.replace('QuestionEditor', {
-        quizId,
+        quizId: savedQuizId,
         source: { text: remainingText, kind: sourceKind },
       });
     }
-  }, [isFinished, navigation, quizId, remainingText, sourceKind]);
+  }, [navigation, remainingText, savedQuizId, sourceKind]);
 
   const textSources = useTextSources({
     onText: (text, kind) => {
@@ -67,18 +69,21 @@ export function QuestionEditor({ navigation, route }: ScreenProps<'QuestionEdito
     },
   });
 
+  function saveQuestion(content: QuestionContent): void {
+    if (quizId && question) replaceQuestion(quizId, { ...content, id: question.id, sourceKind });
+    else if (quizId) addQuestions(quizId, [content], sourceKind);
+    setSavedQuizId(quizId ?? createQuiz({ title: newQuizTitle, questions: [content] }, sourceKind));
+  }
+
   function saveAndClose(): void {
     Keyboard.dismiss();
-    void form.handleSubmit((values) => {
-      if (question) replaceQuestion(quizId, { ...question, ...values });
-      else addQuestions(quizId, [values], values.sourceKind);
-      setIsFinished(true);
-    }, scrollToError)();
+    void form.handleSubmit(saveQuestion, scrollToError)();
   }
 
   function deleteAndClose(): void {
-    if (quiz && question) deleteQuestion(quiz, question);
-    setIsFinished(true);
+    if (!quiz || !question) return;
+    deleteQuestion(quiz, question);
+    setSavedQuizId(quiz.id);
   }
 
   return (
@@ -93,34 +98,27 @@ export function QuestionEditor({ navigation, route }: ScreenProps<'QuestionEdito
       footer={
         <Button
           label={t(hasRemainingText ? 'question.saveAndContinue' : 'question.save')}
-          isDisabled={isFinished}
+          isDisabled={savedQuizId !== null}
           onPress={saveAndClose}
         />
       }
     >
       <AttachmentRow {...textSources} />
-      <View onLayout={(event) => recordLayout('prompt', event)}>
-        <QuestionTextField form={form} name="prompt" />
-      </View>
-      {hasRemainingText && <Notice hue="indigo" message={t('sources.remainingText')} />}
-      {splitChoices && (
-        <Button
-          variant="secondary"
-          icon="list"
-          label={t('question.split')}
-          onPress={splitChoices}
-        />
-      )}
-      <View onLayout={(event) => recordLayout('choices', event)}>
-        <ChoiceFields form={form} />
-      </View>
-      <View onLayout={(event) => recordLayout('explanation', event)}>
-        <QuestionTextField form={form} name="explanation" />
-      </View>
-      {form.values.prompt.trim() !== '' && <QuestionHelp question={form.values} />}
-      <DiscardGuard
-        hasChanges={hasChanges && !isFinished}
-        isFinished={isFinished && !hasRemainingText}
+      <QuestionFields form={form} recordLayout={recordLayout}>
+        {hasRemainingText && <Notice hue="indigo" message={t('sources.remainingText')} />}
+        {splitChoices && (
+          <Button
+            variant="secondary"
+            icon="list"
+            label={t('question.split')}
+            onPress={splitChoices}
+          />
+        )}
+      </QuestionFields>
+      <QuizFormGuard
+        hasChanges={hasChanges && !savedQuizId}
+        isNewQuiz={!quizId}
+        savedQuizId={hasRemainingText ? null : savedQuizId}
       />
     </Screen>
   );

@@ -2,7 +2,6 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
-import { Button } from '@Components/Controls/Button';
 import { IconButton } from '@Components/Controls/IconButton';
 import { Screen, ScreenFrame } from '@Components/Layout/Screen';
 import { ScreenList } from '@Components/Layout/ScreenList';
@@ -16,6 +15,7 @@ import { QuestionMenu } from './Components/QuestionMenu';
 import { QuestionRow } from './Components/QuestionRow';
 import { QuizMenu } from './Components/QuizMenu';
 import { QuizOverview } from './Components/QuizOverview';
+import { StudyButton } from './Components/StudyButton';
 
 /** Dragging needs every row mounted. A longer quiz is virtualized and reordered from the menu. */
 const MAX_DRAGGABLE_COUNT = 30;
@@ -44,15 +44,7 @@ export function QuizEditor({ navigation, route }: ScreenProps<'QuizEditor'>): Re
       />
     ),
     footer:
-      questions.length === 0 ? (
-        <AddQuestionButton quiz={quiz} />
-      ) : (
-        <Button
-          icon="play"
-          label={t('quiz.start')}
-          onPress={() => navigation.navigate('QuizRun', { quizId })}
-        />
-      ),
+      questions.length === 0 ? <AddQuestionButton quiz={quiz} /> : <StudyButton quiz={quiz} />,
   };
 
   function renderQuestion(question: Question, dragHandle?: ReactNode): ReactElement {

@@ -1,6 +1,6 @@
 import '@shopify/flash-list/jestSetup';
 
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressControl } from '@Dev/testing/interactions';
 import { buildQuestions, buildQuiz } from '@Dev/testing/quizFixtures';
@@ -34,10 +34,10 @@ it('shows the problem of a skipped row before any write', async () => {
 it('includes a skipped row once its answer is chosen', async () => {
   const services = await importFile(FILE);
 
-  await pressControl('Smoke', 'radio');
+  await pressControl('B, Smoke', 'radio');
   await pressControl('Add 2 questions');
 
-  expect(await screen.findByRole('button', { name: 'Start quiz' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Study 2 questions' })).toBeOnTheScreen();
   expect(readQuizzes(services)).toMatchObject([
     { title: 'Codes', questions: [{ prompt: 'GR?' }, { answerIndex: 1, sourceKind: 'file' }] },
   ]);
@@ -55,7 +55,7 @@ it('appends to the quiz that is being edited', async () => {
 it('disables an import that exceeds 2,000 questions', async () => {
   await importIntoQuiz(buildQuiz({ questions: buildQuestions(1999) }));
 
-  await pressControl('Smoke', 'radio');
+  await pressControl('B, Smoke', 'radio');
 
   expect(screen.getByRole('button', { name: 'Add 2 questions' })).toBeDisabled();
   expect(screen.getByText(/holds up to 2,000 questions/)).toBeOnTheScreen();
@@ -72,4 +72,67 @@ it('shows an error for an unsupported file type', async () => {
   await importFile({ name: 'Codes.xlsx' });
 
   expect(await screen.findByText(/Save a spreadsheet as “CSV UTF-8”/)).toBeOnTheScreen();
+});
+
+it('asks once how to read numbers that fit two formats', async () => {
+  const content = 'Question,A,B,C,Answer\nGR?,Snow,Hail,Rain,1\nFU?,Fog,Haze,Smoke,2';
+  const services = await importFile({ name: 'Codes.csv', content });
+
+  await pressControl(/Number, counting from 0.*“Hail”/);
+  await pressControl('Add 2 questions');
+
+  expect(readQuizzes(services)[0].questions).toMatchObject([
+    { answerIndex: 1 },
+    { answerIndex: 2 },
+  ]);
+});
+
+it('swaps two columns when one takes the role of the other', async () => {
+  const services = await importFile({ name: 'Codes.csv', content: 'Term,Meaning\nGR,Hail' });
+
+  await pressControl('Column Meaning: Answer');
+  await pressControl('Question', 'radio');
+  await pressControl('Add 1 question');
+
+  expect(readQuizzes(services)[0].questions).toMatchObject([{ prompt: 'Hail', answer: 'GR' }]);
+});
+
+it('imports a question as it was edited in the review', async () => {
+  const services = await importFile(FILE);
+
+  await pressControl('Edit Row 2');
+  await fireEvent.changeText(screen.getByLabelText('Question'), 'What is GR?');
+  await pressControl('Save question');
+  await pressControl('Add 1 question');
+
+  expect(readQuizzes(services)[0].questions).toMatchObject([{ prompt: 'What is GR?' }]);
+});
+
+it('lists the unused lines', async () => {
+  await importFile({ ...FILE, content: `Chapter 4\n${FILE.content}` });
+
+  await pressControl('Unused lines', 'radio');
+
+  expect(screen.getByText('Chapter 4')).toBeOnTheScreen();
+});
+
+it('creates no quiz for unstructured text that is discarded', async () => {
+  const services = await importFile({ name: 'Notes.txt', content: 'Virga' });
+
+  await pressControl('Back');
+  await pressControl('Discard');
+
+  expect(readQuizzes(services)).toEqual([]);
+});
+
+it('creates the quiz when unstructured text is saved as a flashcard', async () => {
+  const services = await importFile({ name: 'Notes.txt', content: 'Virga' });
+
+  await pressControl('Flashcard', 'radio');
+  await fireEvent.changeText(screen.getByLabelText('Answer'), 'Evaporating rain');
+  await pressControl('Save question');
+
+  expect(readQuizzes(services)).toMatchObject([
+    { title: 'Notes', questions: [{ prompt: 'Virga', answer: 'Evaporating rain' }] },
+  ]);
 });

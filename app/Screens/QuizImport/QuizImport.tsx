@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@Components/Controls/Button';
+import { SegmentedControl } from '@Components/Controls/SegmentedControl';
 import { ScreenFrame } from '@Components/Layout/Screen';
 import { ScreenList } from '@Components/Layout/ScreenList';
 import { QuizFormGuard } from '@Components/Learning/QuizFormGuard';
@@ -10,34 +11,75 @@ import { Notice } from '@Components/Notice';
 import { MAX_QUESTION_COUNT } from '@Constants/learningLimits';
 import { useQuiz, useQuizActions } from '@Hooks/Learning/useQuizzes';
 import type { ScreenProps } from '@Types/navigation';
-import type { ImportEntry } from '@Types/quiz';
-import { quizTitleSchema } from '@Utils/Learning/Quiz/quizRules';
+import type { ImportEntry, SourceLine } from '@Types/quizImport';
+import { listValidationErrors, quizTitleSchema } from '@Utils/Learning/Quiz/quizRules';
 
+import { AnswerFormatSection } from './Components/AnswerFormatSection';
+import { ColumnsSection } from './Components/ColumnsSection';
 import { EntryCard } from './Components/EntryCard';
-import { isEntryReady } from './entryStatus';
+import { ImportSummary } from './Components/ImportSummary';
+import { UnusedLineCard } from './Components/UnusedLineCard';
+import { useImportReview } from './hooks/useImportReview';
 
-export function QuizImport({ route }: ScreenProps<'QuizImport'>): ReactNode {
-  const { importedQuiz, quizId } = route.params;
+const LIST_NAMES = ['questions', 'unusedLines'] as const;
+
+/** A long file would otherwise hide its problems. */
+function sortProblemsFirst(entries: ImportEntry[]): ImportEntry[] {
+  return [
+    ...entries.filter(({ problem }) => problem),
+    ...entries.filter(({ problem }) => !problem),
+  ];
+}
+
+export function QuizImport({ navigation, route }: ScreenProps<'QuizImport'>): ReactNode {
+  const { importedQuiz, quizId, corrections } = route.params;
   const { t } = useTranslation('quizzes');
   const quiz = useQuiz(quizId);
   const { createQuiz, addQuestions } = useQuizActions();
-  const [titleText, setTitleText] = useState(quiz?.title ?? importedQuiz.title);
-  const [entries, setEntries] = useState(importedQuiz.entries);
+  const review = useImportReview(importedQuiz.source);
+  const initialTitle = quiz?.title ?? importedQuiz.title;
+  const [titleText, setTitleText] = useState(initialTitle);
+  const [listName, setListName] = useState<(typeof LIST_NAMES)[number]>('questions');
   const [savedQuizId, setSavedQuizId] = useState<string | null>(null);
 
-  const title = quizTitleSchema.safeParse(titleText).data;
-  const questions = entries.filter(isEntryReady);
-  const skippedCount = entries.length - questions.length;
-  const isOverLimit = (quiz?.questions.length ?? 0) + questions.length > MAX_QUESTION_COUNT;
-
-  function chooseAnswer(entry: ImportEntry, answerIndex: number): void {
-    setEntries(entries.map((other) => (other === entry ? { ...entry, answerIndex } : other)));
+  function applyCorrection(entry: ImportEntry): ImportEntry {
+    const question = corrections?.[entry.rowNumber];
+    return question
+      ? { ...entry, question, problem: listValidationErrors(question)[0]?.problem }
+      : entry;
   }
+
+  const title = quiz?.title ?? quizTitleSchema.safeParse(titleText).data;
+  const questions = review.entries
+    .map(applyCorrection)
+    .flatMap(({ question, problem }) => (problem ? [] : [question]));
+  const isOverLimit = (quiz?.questions.length ?? 0) + questions.length > MAX_QUESTION_COUNT;
+  const lists = { questions: sortProblemsFirst(review.entries), unusedLines: review.unusedLines };
 
   function saveQuestions(): void {
     if (title === undefined) return;
     if (quiz) addQuestions(quiz.id, questions, 'file');
     setSavedQuizId(quiz?.id ?? createQuiz({ title, questions }, 'file'));
+  }
+
+  function renderItem({ item }: { item: ImportEntry | SourceLine }): ReactElement {
+    const { rowNumber } = item;
+    const location = t(review.table ? 'import.row' : 'import.line', { rowNumber });
+    if ('text' in item) return <UnusedLineCard location={location} text={item.text} />;
+    const entry = applyCorrection(item);
+    return (
+      <EntryCard
+        location={location}
+        entry={entry}
+        isCorrected={entry !== item}
+        onCorrect={(question) =>
+          navigation.setParams({ corrections: { ...corrections, [rowNumber]: question } })
+        }
+        onEdit={(question) =>
+          navigation.navigate('QuizImportEditor', { rowNumber, question, corrections })
+        }
+      />
+    );
   }
 
   return (
@@ -51,28 +93,13 @@ export function QuizImport({ route }: ScreenProps<'QuizImport'>): ReactNode {
         />
       }
     >
-      <ScreenList
+      <ScreenList<ImportEntry | SourceLine>
         hasFooter
-        // Entries with a `problem` are sorted first, so that they are visible without scrolling.
-        data={[
-          ...entries.filter(({ problem }) => problem),
-          ...entries.filter(({ problem }) => !problem),
-        ]}
-        keyExtractor={({ rowNumber }) => String(rowNumber)}
-        renderItem={({ item }) => (
-          <EntryCard entry={item} onChooseAnswer={(index) => chooseAnswer(item, index)} />
-        )}
+        data={lists[listName]}
+        renderItem={renderItem}
         ListHeaderComponent={
           <>
-            {!quiz && (
-              <QuizTitleField isInvalid={!title} value={titleText} onChangeText={setTitleText} />
-            )}
-            <Notice
-              hue={skippedCount > 0 ? 'orange' : 'green'}
-              icon={skippedCount > 0 ? 'alert-circle' : 'checkmark-circle'}
-              message={`${t('import.ready', { count: questions.length })}\n${t('import.skipped', { count: skippedCount })}`}
-            />
-            {questions.length === 0 && <Notice hue="indigo" message={t('import.formatHint')} />}
+            <ImportSummary review={review} readyCount={questions.length} />
             {isOverLimit && (
               <Notice
                 isActionResult
@@ -80,11 +107,31 @@ export function QuizImport({ route }: ScreenProps<'QuizImport'>): ReactNode {
                 message={t('quiz.full', { max: MAX_QUESTION_COUNT })}
               />
             )}
+            <AnswerFormatSection review={review} />
+            {review.table && (
+              <ColumnsSection
+                table={review.table}
+                columns={review.columns}
+                onChange={review.changeTable}
+              />
+            )}
+            {!quiz && (
+              <QuizTitleField isInvalid={!title} value={titleText} onChangeText={setTitleText} />
+            )}
+            {review.unusedLines.length > 0 && (
+              <SegmentedControl
+                label={t('import.show')}
+                options={LIST_NAMES}
+                value={listName}
+                getOptionLabel={(name) => t(`import.lists.${name}`)}
+                onChange={setListName}
+              />
+            )}
           </>
         }
       />
       <QuizFormGuard
-        hasChanges={entries !== importedQuiz.entries || (!quiz && titleText !== importedQuiz.title)}
+        hasChanges={review.hasChanges || corrections !== undefined || titleText !== initialTitle}
         isNewQuiz={!quiz}
         savedQuizId={savedQuizId}
       />

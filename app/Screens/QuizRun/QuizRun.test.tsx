@@ -1,27 +1,29 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressControl } from '@Dev/testing/interactions';
+import { buildQuiz, MIST_QUESTION } from '@Dev/testing/quizFixtures';
 import { openQuizLibrary, readQuizzes } from '@Dev/testing/quizScreens';
 
-const RUN_WITH_ONE_MISTAKE = ['SCT020', 'Next question', 'Mist', 'See results'];
+const RUN_WITH_ONE_MISTAKE = ['B, SCT020', 'Next question', 'A, Mist', 'See results'];
 
 async function runQuiz(...controlNames) {
   const services = await openQuizLibrary();
-  for (const name of ['Start Report codes', ...controlNames]) await pressControl(name);
+  for (const name of [/Report codes.*questions/, /Take the whole quiz/, ...controlNames])
+    await pressControl(name);
   return services;
 }
 
 afterEach(() => jest.restoreAllMocks());
 
 it('marks the selected and correct choices after an incorrect answer', async () => {
-  await runQuiz('SCT020');
+  await runQuiz('B, SCT020');
 
-  expect(screen.getByLabelText('SCT020, your answer, incorrect')).toBeOnTheScreen();
-  expect(screen.getByLabelText('BKN030, correct answer')).toBeOnTheScreen();
+  expect(screen.getByLabelText('B, SCT020, your answer, incorrect')).toBeOnTheScreen();
+  expect(screen.getByLabelText('C, BKN030, correct answer')).toBeOnTheScreen();
   expect(screen.getByText('Broken and overcast layers count.')).toBeOnTheScreen();
 });
 
-it('shows the score in the library', async () => {
+it('shows the last score after a run', async () => {
   await runQuiz(...RUN_WITH_ONE_MISTAKE, 'Done');
 
   expect(screen.getByText('Last score 1/2')).toBeOnTheScreen();
@@ -31,7 +33,7 @@ it('retries only the missed question, without changing the last score', async ()
   const services = await runQuiz(
     ...RUN_WITH_ONE_MISTAKE,
     'Retry 1 missed question',
-    'BKN030',
+    'C, BKN030',
     'See results',
   );
 
@@ -46,20 +48,31 @@ it('shuffles the questions on request', async () => {
   jest.spyOn(Math, 'random').mockImplementation(() => (randomValue *= 0.99));
 
   await pressControl('Shuffle questions', 'switch');
-  await pressControl('Start quiz');
+  await pressControl(/Take the whole quiz/);
 
   expect(screen.getByRole('heading', { name: 'What does BR mean?' })).toBeOnTheScreen();
 });
 
 it('requires confirmation to close an unfinished run', async () => {
-  await runQuiz('SCT020', 'Close quiz');
+  await runQuiz('B, SCT020', 'Close quiz');
 
   expect(await screen.findByText('Leave this quiz?')).toBeOnTheScreen();
 });
 
 it('looks up the terms of a question in the Guide without a request', async () => {
-  const { http } = await runQuiz('SCT020', /Look it up/);
+  const { http } = await runQuiz('B, SCT020', /Look it up/);
 
   expect(screen.getByText(/^Cloud over 5 to 7 eighths/)).toBeOnTheScreen();
   expect(http.requests).toEqual([]);
+});
+
+it('accepts a choice that is identical to the answer', async () => {
+  await openQuizLibrary([
+    buildQuiz({ questions: [{ ...MIST_QUESTION, choices: ['Mist', 'Mist'] }] }),
+  ]);
+
+  await pressControl('Start Report codes');
+  await pressControl('B, Mist');
+
+  expect(screen.getByRole('heading', { name: 'Correct' })).toBeOnTheScreen();
 });

@@ -1,10 +1,11 @@
 import type { Question, Quiz, QuizIndexEntry } from '@Types/quiz';
+import { haveSameQuestions, listUnchangedAnswerIds } from '@Utils/Learning/Quiz/questions';
 import { restoreRecord } from '@Utils/restoreRecord';
 
 import type { Store } from '../Core/store';
-import type { StoreDefinition } from '../Core/storeDefinition';
 import { legacyQuizzesStore } from './legacyQuizzes';
-import { defineQuestionsStore, quizIndexStore } from './quizStores';
+import { defineProgressStore, defineQuestionsStore, quizIndexStore } from './quizStores';
+import { removeStudyData, retainStudyData, type StoreGetter } from './studyData';
 
 /** Orders its writes so that, after a crash, no index entry refers to missing questions. */
 export interface QuizLibrary {
@@ -12,20 +13,33 @@ export interface QuizLibrary {
   /** Returns false, and adds nothing, if the storage rejects the questions. */
   addQuiz: (quiz: Quiz) => boolean;
   updateEntry: (quizId: string, changes: Partial<QuizIndexEntry>) => void;
+  /** Also drops the last score and the progress that no longer describe the questions. */
   updateQuestions: (quizId: string, update: (questions: Question[]) => Question[]) => void;
   /** Copies `questionCount` and `unparsedCount` from the quiz's own store to the index. */
   syncCounts: (quizId: string) => void;
-  /** Returns a function that restores the quiz, including its unparsed questions. */
+  /** Returns a function that restores the question, its progress and the last score. */
+  removeQuestion: (quizId: string, questionId: string) => () => void;
+  /** Returns a function that restores the quiz, its progress and its unparsed questions. */
   removeQuiz: (quizId: string) => () => void;
 }
 
-export function createQuizLibrary(
-  getStore: <State extends object>(definition: StoreDefinition<State>) => Store<State>,
-): QuizLibrary {
+/** An incomplete `migrateLegacyQuizzes` would otherwise copy the quiz again. */
+function removeLegacyQuiz(getStore: StoreGetter, quizId: string): void {
+  const legacyStore = getStore(legacyQuizzesStore);
+  const { quizzes } = legacyStore.getState();
+  const otherQuizzes = quizzes.filter(({ id }) => id !== quizId);
+  if (otherQuizzes.length < quizzes.length) legacyStore.setState({ quizzes: otherQuizzes });
+}
+
+export function createQuizLibrary(getStore: StoreGetter): QuizLibrary {
   const indexStore = getStore(quizIndexStore);
 
   function getQuestionsStore(quizId: string): Store<{ questions: Question[] }> {
     return getStore(defineQuestionsStore(quizId));
+  }
+
+  function findEntry(quizId: string): QuizIndexEntry | undefined {
+    return indexStore.getState().entries.find(({ id }) => id === quizId);
   }
 
   function readQuestions(quizId: string): Question[] {
@@ -46,7 +60,7 @@ export function createQuizLibrary(
   }
 
   function syncCounts(quizId: string): void {
-    const entry = indexStore.getState().entries.find(({ id }) => id === quizId);
+    const entry = findEntry(quizId);
     if (!entry) return;
     const questionCount = readQuestions(quizId).length;
     const unparsedCount = getQuestionsStore(quizId).getUnparsedCount();
@@ -56,23 +70,37 @@ export function createQuizLibrary(
   }
 
   function updateQuestions(quizId: string, update: (questions: Question[]) => Question[]): void {
-    getQuestionsStore(quizId).setState(({ questions }) => ({ questions: update(questions) }));
+    const previousQuestions = readQuestions(quizId);
+    const questions = update(previousQuestions);
+    getQuestionsStore(quizId).setState({ questions });
+    retainStudyData(getStore, quizId, listUnchangedAnswerIds(previousQuestions, questions));
+    if (!haveSameQuestions(previousQuestions, questions)) updateEntry(quizId, { lastScore: null });
     syncCounts(quizId);
   }
 
-  /** An incomplete `migrateLegacyQuizzes` would otherwise copy the quiz again. */
-  function removeLegacyQuiz(quizId: string): void {
-    const legacyStore = getStore(legacyQuizzesStore);
-    const { quizzes } = legacyStore.getState();
-    const otherQuizzes = quizzes.filter(({ id }) => id !== quizId);
-    if (otherQuizzes.length < quizzes.length) legacyStore.setState({ quizzes: otherQuizzes });
+  function removeQuestion(quizId: string, questionId: string): () => void {
+    const progressStore = getStore(defineProgressStore(quizId));
+    const previousRecords = progressStore.getState().records;
+    const previousQuestions = readQuestions(quizId);
+    const lastScore = findEntry(quizId)?.lastScore ?? null;
+    updateQuestions(quizId, (questions) => questions.filter(({ id }) => id !== questionId));
+
+    return () => {
+      const questions = restoreRecord(readQuestions(quizId), previousQuestions, questionId);
+      const records = restoreRecord(progressStore.getState().records, previousRecords, questionId);
+      updateQuestions(quizId, () => questions);
+      progressStore.setState({ records });
+      if (haveSameQuestions(previousQuestions, questions)) updateEntry(quizId, { lastScore });
+    };
   }
 
   function restoreQuestions(quizId: string, questionsText: string): void {
     // The deletion of a question can be undone while its quiz is deleted.
     const restoredQuestions = readQuestions(quizId);
     getQuestionsStore(quizId).importItem(questionsText);
-    updateQuestions(quizId, (questions) => [...questions, ...restoredQuestions]);
+    getQuestionsStore(quizId).setState({
+      questions: [...readQuestions(quizId), ...restoredQuestions],
+    });
   }
 
   function removeQuiz(quizId: string): () => void {
@@ -80,13 +108,15 @@ export function createQuizLibrary(
     const questionsText = questionsStore.exportItem();
     const previousEntries = indexStore.getState().entries;
 
-    removeLegacyQuiz(quizId);
+    removeLegacyQuiz(getStore, quizId);
     const otherEntries = previousEntries.filter(({ id }) => id !== quizId);
     const isRemoved = indexStore.setState({ entries: otherEntries });
+    const restoreStudy = isRemoved ? removeStudyData(getStore, quizId) : undefined;
     if (isRemoved) questionsStore.removeState();
 
     return () => {
       if (isRemoved) restoreQuestions(quizId, questionsText);
+      restoreStudy?.();
       indexStore.setState(({ entries }) => ({
         entries: restoreRecord(entries, previousEntries, quizId),
       }));
@@ -94,5 +124,13 @@ export function createQuizLibrary(
     };
   }
 
-  return { readQuestions, addQuiz, updateEntry, updateQuestions, syncCounts, removeQuiz };
+  return {
+    readQuestions,
+    addQuiz,
+    updateEntry,
+    updateQuestions,
+    syncCounts,
+    removeQuestion,
+    removeQuiz,
+  };
 }

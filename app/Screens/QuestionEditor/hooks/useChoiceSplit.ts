@@ -1,31 +1,38 @@
 import { useTranslation } from 'react-i18next';
 
-import { MAX_CHOICE_COUNT, MIN_CHOICE_COUNT } from '@Constants/learningLimits';
-import { splitFirstQuestion } from '@Utils/Learning/Import/parseQuestionList';
-import { parseQuestionText } from '@Utils/Learning/Import/parseQuestionText';
-import { resolveAnswers } from '@Utils/Learning/Import/resolveAnswers';
+import { MAX_CHOICE_COUNT } from '@Constants/learningLimits';
+import type { QuestionForm } from '@Hooks/Learning/useQuestionForm';
+import { parseQuestionList } from '@Utils/Learning/Import/parseQuestionList';
+import { detectAnswerFormat, resolveAnswer } from '@Utils/Learning/Import/resolveAnswers';
 import { NO_ANSWER } from '@Utils/Learning/Quiz/choices';
+import { isFlashcard } from '@Utils/Learning/Quiz/questions';
 import { showToast } from '@Utils/toast';
 
-import type { QuestionForm } from './useQuestionForm';
+const joinTexts = (texts: string[]): string => texts.filter(Boolean).join('\n');
 
 /** Returns a function that moves the options in the prompt to the choices, if it has any. */
 export function useChoiceSplit({ values, changeValues }: QuestionForm): (() => void) | null {
   const { t } = useTranslation(['quizzes', 'common']);
-  const { head, tail } = splitFirstQuestion(values.prompt);
-  const [parsed] = resolveAnswers([parseQuestionText(head)]);
-  const choiceCount = parsed?.choices.length ?? 0;
-  if (!parsed || choiceCount < MIN_CHOICE_COUNT || choiceCount > MAX_CHOICE_COUNT) return null;
+  const { drafts, unusedLines } = parseQuestionList(values.prompt);
+  const [draft] = drafts;
+  if (!draft) return null;
+  const { question } = resolveAnswer(draft, detectAnswerFormat([draft]).format);
+  if (isFlashcard(question) || question.choices.length > MAX_CHOICE_COUNT) return null;
 
   return () => {
     const previousValues = { ...values };
-    const unmatchedAnswer = parsed.answerIndex === NO_ANSWER ? parsed.answerText : '';
+    const lines = values.prompt.split('\n');
+    const laterRowNumbers = [...drafts, ...unusedLines]
+      .map(({ rowNumber }) => rowNumber)
+      .filter((rowNumber) => rowNumber > draft.rowNumber);
+    const laterText = lines.slice(Math.min(...laterRowNumbers) - 1).join('\n');
+    const unmatchedAnswer = question.answerIndex === NO_ANSWER ? draft.answerText : '';
     changeValues({
-      ...parsed,
-      explanation: [values.explanation, unmatchedAnswer, parsed.explanation]
-        .filter(Boolean)
-        .join('\n'),
-      remainingText: tail + values.remainingText,
+      ...question,
+      kind: 'choices',
+      prompt: joinTexts([...lines.slice(0, draft.rowNumber - 1), question.prompt]),
+      explanation: joinTexts([values.explanation, unmatchedAnswer, question.explanation]),
+      remainingText: laterText + values.remainingText,
     });
     if (!previousValues.choices.some(Boolean)) return;
     showToast(t('question.choicesReplaced'), {

@@ -4,7 +4,8 @@ import { useServices } from '@Contexts/ServicesContext';
 import { useRouteGuard } from '@Hooks/Navigation/useRouteGuard';
 import type { PhotoSource } from '@Services/PhotoService';
 import type { Services } from '@Services/Services';
-import type { ImportedQuiz, SourceKind } from '@Types/quiz';
+import type { SourceKind } from '@Types/quiz';
+import type { ImportedQuiz } from '@Types/quizImport';
 import { pickQuizFile, type QuizFileResult } from '@Utils/Learning/Import/pickQuizFile';
 
 export type TextSource = PhotoSource | 'file';

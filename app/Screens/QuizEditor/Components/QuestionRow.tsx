@@ -6,6 +6,8 @@ import { IconButton } from '@Components/Controls/IconButton';
 import { ActionRow } from '@Components/Learning/ActionRow';
 import type { Question } from '@Types/quiz';
 import { splitPrompt } from '@Utils/Learning/Quiz/questionFormat';
+import { hasIdenticalChoices, isFlashcard, listAnswerTexts } from '@Utils/Learning/Quiz/questions';
+import { joinDetails } from '@Utils/text';
 
 interface QuestionRowProps {
   question: Question;
@@ -40,9 +42,17 @@ export function QuestionRow({
       }
     >
       <AppText variant="captionStrong" color="purple">
-        {t(`question.numberBySource.${question.sourceKind}`, { number })}
+        {joinDetails([
+          t(`question.numberBySource.${question.sourceKind}`, { number }),
+          isFlashcard(question) && t('flashcard.tag'),
+        ])}
       </AppText>
       <AppText numberOfLines={3}>{splitPrompt(question.prompt).text}</AppText>
+      {hasIdenticalChoices(listAnswerTexts(question)) && (
+        <AppText variant="captionStrong" color="orange">
+          {t('question.identicalChoices')}
+        </AppText>
+      )}
     </ActionRow>
   );
 }

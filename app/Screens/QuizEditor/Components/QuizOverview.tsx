@@ -3,36 +3,29 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@Components/Layout/Card';
 import { QuizSummary } from '@Components/Learning/QuizSummary';
-import { SwitchRow } from '@Components/Lists/SwitchRow';
+import { StudyProgress } from '@Components/Learning/StudyProgress';
 import { EmptyState } from '@Components/States/EmptyState';
 import { UnparsedDataNotice } from '@Components/UnparsedDataNotice';
 import { SPACING } from '@Constants/layout';
-import { useStore, useStoreState } from '@Contexts/useStore';
-import { quizIndexStore } from '@Stores/Learning/quizStores';
+import { useStudyCounts } from '@Hooks/Learning/useStudy';
 import type { Quiz, QuizIndexEntry } from '@Types/quiz';
 
 import { AddQuestionButton } from './AddQuestionButton';
+import { StudyOptions } from './StudyOptions';
 
 export function QuizOverview({ quiz }: { quiz: Quiz & QuizIndexEntry }): ReactNode {
   const { t } = useTranslation('quizzes');
-  const store = useStore(quizIndexStore);
-  const isShuffled = useStoreState(quizIndexStore, (state) => state.isShuffled);
+  const counts = useStudyCounts(quiz);
   const questionCount = quiz.questions.length;
 
   return (
     <>
       <Card style={{ padding: SPACING.md }}>
-        <QuizSummary quiz={quiz} />
+        <QuizSummary quiz={quiz}>
+          {questionCount > 0 && <StudyProgress counts={counts} />}
+        </QuizSummary>
       </Card>
       <UnparsedDataNotice count={quiz.unparsedCount} />
-      {questionCount > 1 && (
-        <SwitchRow
-          icon="shuffle"
-          title={t('quiz.shuffle')}
-          value={isShuffled}
-          onChange={(value) => store.setState({ isShuffled: value })}
-        />
-      )}
       {questionCount === 0 ? (
         <EmptyState
           icon="help"
@@ -41,7 +34,10 @@ export function QuizOverview({ quiz }: { quiz: Quiz & QuizIndexEntry }): ReactNo
           detail={t('quiz.emptyDetail')}
         />
       ) : (
-        <AddQuestionButton quiz={quiz} />
+        <>
+          <StudyOptions quiz={quiz} />
+          <AddQuestionButton quiz={quiz} />
+        </>
       )}
     </>
   );

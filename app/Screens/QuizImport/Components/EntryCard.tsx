@@ -1,73 +1,139 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { Chip } from '@Components/Controls/Chip';
+import { IconButton } from '@Components/Controls/IconButton';
+import { Touchable } from '@Components/Controls/Touchable';
 import { Card } from '@Components/Layout/Card';
-import { WrapRow } from '@Components/Layout/WrapRow';
 import { ChoiceLine } from '@Components/Learning/ChoiceLine';
-import { SPACING } from '@Constants/layout';
+import { RADIUS, SPACING } from '@Constants/layout';
 import { MAX_QUESTION_TEXT_LENGTH } from '@Constants/learningLimits';
-import type { ImportEntry } from '@Types/quiz';
-import { truncateText } from '@Utils/text';
+import { createStyles } from '@Contexts/ThemeContext';
+import type { QuestionContent } from '@Types/quiz';
+import type { ImportEntry } from '@Types/quizImport';
+import { getChoiceLetter } from '@Utils/Learning/Quiz/choices';
+import { hasIdenticalChoices, isFlashcard, listAnswerTexts } from '@Utils/Learning/Quiz/questions';
+import { joinDetails } from '@Utils/text';
 
-import { isEntryReady, isOnlyAnswerMissing } from '../entryStatus';
-
-// After an unclosed quote, one cell holds the rest of the file.
-const MAX_EXCERPT_LENGTH = 120;
+import { formatExcerpt, truncateQuestion } from '../excerpt';
 
 interface EntryCardProps {
+  /** The row or line in the file. */
+  location: string;
   entry: ImportEntry;
-  onChooseAnswer: (answerIndex: number) => void;
+  isCorrected: boolean;
+  /** Called with undefined to discard the correction. */
+  onCorrect: (question: QuestionContent | undefined) => void;
+  onEdit: (question: QuestionContent) => void;
 }
 
-export function EntryCard({ entry, onChooseAnswer }: EntryCardProps): ReactNode {
-  const { rowNumber, problem, choices, answerIndex } = entry;
+export function EntryCard({
+  location,
+  entry,
+  isCorrected,
+  onCorrect,
+  onEdit,
+}: EntryCardProps): ReactNode {
   const { t } = useTranslation('quizzes');
-  const isReady = isEntryReady(entry);
-  const isUsable = isReady || isOnlyAnswerMissing(entry);
-  const answerText = truncateText(entry.answerText, MAX_EXCERPT_LENGTH);
+  const styles = useStyles();
+  const { problem } = entry;
+  const question = truncateQuestion(entry.question);
+  const answerText = formatExcerpt(entry.answerText);
+  const formatText = (text: string): string =>
+    problem === 'textTooLong' || problem === 'unclosedQuote' ? formatExcerpt(text) : text;
 
   return (
-    <Card style={{ gap: SPACING.sm }}>
-      <AppText variant="captionStrong" color={isReady ? 'textSecondary' : 'orange'}>
-        {t(isReady ? 'import.row' : 'import.skippedRow', { rowNumber })}
-      </AppText>
-      {entry.prompt !== '' && (
-        <AppText variant="label">
-          {isUsable ? entry.prompt : truncateText(entry.prompt, MAX_EXCERPT_LENGTH)}
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <AppText
+          variant="captionStrong"
+          color={problem ? 'orange' : 'textSecondary'}
+          style={styles.location}
+        >
+          {joinDetails([
+            location,
+            isFlashcard(question) && !problem && t('flashcard.tag'),
+            isCorrected && t('import.correctedTag'),
+            problem && t('import.skippedTag'),
+          ])}
         </AppText>
-      )}
+        {isCorrected && (
+          <IconButton
+            variant="plain"
+            icon="arrow-undo-outline"
+            label={t('import.reset', { location })}
+            onPress={() => onCorrect(undefined)}
+          />
+        )}
+        <IconButton
+          variant="plain"
+          icon="create-outline"
+          label={t('import.edit', { location })}
+          onPress={() => onEdit(question)}
+        />
+      </View>
+      {question.prompt !== '' && <AppText variant="label">{formatText(question.prompt)}</AppText>}
       {problem && (
         <AppText color="textSecondary">
           {t(`import.problems.${problem}`, { answerText, max: MAX_QUESTION_TEXT_LENGTH })}
         </AppText>
       )}
-      {isOnlyAnswerMissing(entry) && (
-        <WrapRow variant="chips">
-          {choices.map((choice, index) => (
-            <Chip
+      {isFlashcard(question) ? (
+        question.answer !== '' && (
+          <ChoiceLine mark={problem ? 'unmarked' : 'correct'} text={formatText(question.answer)} />
+        )
+      ) : (
+        <View role="radiogroup" aria-label={t('question.choices')}>
+          {question.choices.map((text, index) => (
+            <Touchable
               key={index}
-              label={choice}
-              isSelected={index === answerIndex}
-              onPress={() => onChooseAnswer(index)}
-            />
+              role="radio"
+              aria-label={t('choiceName', {
+                letter: getChoiceLetter(index),
+                text: formatText(text),
+              })}
+              aria-checked={index === question.answerIndex}
+              onPress={() => onCorrect({ ...question, answerIndex: index })}
+              style={[styles.choice, index === question.answerIndex && styles.answer]}
+            >
+              <ChoiceLine
+                index={index}
+                text={formatText(text)}
+                mark={index === question.answerIndex ? 'correct' : 'unmarked'}
+              />
+            </Touchable>
           ))}
-        </WrapRow>
+        </View>
       )}
-      {!problem &&
-        choices.map((choice, index) => (
-          <ChoiceLine
-            key={index}
-            text={choice}
-            mark={index === answerIndex ? 'correct' : 'unmarked'}
-          />
-        ))}
-      {isUsable && entry.explanation !== '' && (
+      {hasIdenticalChoices(listAnswerTexts(question)) && (
+        <AppText variant="captionStrong" color="orange">
+          {t('question.identicalChoices')}
+        </AppText>
+      )}
+      {question.explanation !== '' && (
         <AppText variant="caption" color="textSecondary">
-          {entry.explanation}
+          {formatText(question.explanation)}
         </AppText>
       )}
     </Card>
   );
 }
+
+const useStyles = createStyles(({ hues }) => ({
+  card: { gap: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -SPACING.md,
+    marginBottom: -SPACING.sm,
+  },
+  location: { flex: 1 },
+  choice: {
+    justifyContent: 'center',
+    marginHorizontal: -SPACING.sm,
+    padding: SPACING.sm,
+    borderRadius: RADIUS.input,
+  },
+  answer: { backgroundColor: hues.green.tint },
+}));

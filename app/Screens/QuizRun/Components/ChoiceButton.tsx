@@ -8,25 +8,34 @@ import { Icon } from '@Components/Icon';
 import { CHOICE_MARKS, type ChoiceMark } from '@Components/Learning/ChoiceLine';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
+import { getChoiceLetter } from '@Utils/Learning/Quiz/choices';
 
 interface ChoiceButtonProps {
+  index: number;
   text: string;
   /** Set after the question is answered; the choice is then not pressable. */
   mark: ChoiceMark | undefined;
   onPress: () => void;
 }
 
-export function ChoiceButton({ text, mark, onPress }: ChoiceButtonProps): ReactNode {
+export function ChoiceButton({ index, text, mark, onPress }: ChoiceButtonProps): ReactNode {
   const { t } = useTranslation('quizzes');
   const styles = useStyles();
+  const letter = getChoiceLetter(index);
+  const name = t('choiceName', { letter, text });
   const label = (
-    <AppText variant="heading" style={styles.text}>
-      {text}
-    </AppText>
+    <>
+      <AppText variant="heading" color="textSecondary" style={styles.letter}>
+        {letter}
+      </AppText>
+      <AppText variant="heading" style={styles.text}>
+        {text}
+      </AppText>
+    </>
   );
   if (!mark) {
     return (
-      <Touchable onPress={onPress} style={styles.choice}>
+      <Touchable aria-label={name} onPress={onPress} style={styles.choice}>
         {label}
       </Touchable>
     );
@@ -34,7 +43,7 @@ export function ChoiceButton({ text, mark, onPress }: ChoiceButtonProps): ReactN
   return (
     <View
       accessible
-      aria-label={t(`choiceMarks.${mark}`, { text })}
+      aria-label={t(`choiceMarks.${mark}`, { text: name })}
       style={[styles.choice, styles[mark]]}
     >
       {label}
@@ -60,5 +69,6 @@ const useStyles = createStyles(({ colors, hues, text }) => ({
   unmarked: {},
   correct: { borderColor: hues.green.text, backgroundColor: hues.green.tint },
   wrong: { borderColor: hues.red.text, backgroundColor: hues.red.tint },
+  letter: { flexShrink: 0 },
   text: { flex: 1, fontFamily: text.title.fontFamily },
 }));

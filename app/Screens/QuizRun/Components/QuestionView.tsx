@@ -1,108 +1,69 @@
-import { type ComponentRef, type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { AppText } from '@Components/AppText';
-import { Button } from '@Components/Controls/Button';
-import { Heading } from '@Components/Heading';
-import { Card } from '@Components/Layout/Card';
-import type { ChoiceMark } from '@Components/Learning/ChoiceLine';
-import { QuestionHelp } from '@Components/Learning/QuestionHelp';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { CONTENT_COLUMN, SPACING } from '@Constants/layout';
-import { useServices } from '@Contexts/ServicesContext';
-import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { createStyles } from '@Contexts/ThemeContext';
 import { useBottomInset } from '@Hooks/useBottomInset';
-import type { QuestionContent } from '@Types/quiz';
-import { splitPrompt } from '@Utils/Learning/Quiz/questionFormat';
+import type { Attempt, QuestionContent } from '@Types/quiz';
+import { isFlashcard } from '@Utils/Learning/Quiz/questions';
 
-import { type Attempt, isCorrect } from '../hooks/useQuizRun';
-import { ChoiceButton } from './ChoiceButton';
-import { RunHeader, type RunProgress } from './RunHeader';
+import type { QuizRunControls } from '../hooks/useQuizRun';
+import { ChoiceView } from './ChoiceView';
+import { FlashcardView } from './FlashcardView';
+import { RunHeader } from './RunHeader';
 
-/** A longer prompt uses a smaller font. */
-const MAX_TITLE_LENGTH = 140;
-
-interface QuestionViewProps extends RunProgress {
+interface QuestionViewProps extends PropsWithChildren {
   question: QuestionContent;
-  attempt: Attempt | undefined;
-  onChoose: (chosenIndex: number) => void;
-  onNext: () => void;
+  run: Omit<QuizRunControls, 'addAttempt' | 'startRun'>;
+  /** When a flashcard that the user knows is due again. */
+  nextReviewText?: string;
+  onAttempt: (attempt: Attempt) => void;
 }
 
-function getChoiceMark({ question, chosenIndex }: Attempt, index: number): ChoiceMark {
-  if (index === question.answerIndex) return 'correct';
-  return index === chosenIndex ? 'wrong' : 'unmarked';
-}
-
+/** `children` form a row above the question. */
 export function QuestionView({
   question,
-  attempt,
-  onChoose,
-  onNext,
-  ...progress
+  run,
+  nextReviewText,
+  onAttempt,
+  children,
 }: QuestionViewProps): ReactNode {
-  const { t } = useTranslation('quizzes');
   const styles = useStyles();
-  const { system } = useServices();
-  const { isMotionReduced } = useTheme();
   const bottomInset = useBottomInset();
-  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const { text, codedText } = splitPrompt(question.prompt);
-  const answerSentence = t('run.answerIs', { answer: question.choices[question.answerIndex] });
+  const number = run.questionIndex + 1;
 
-  function chooseAnswer(index: number): void {
-    system.playSelectionHaptic();
-    AccessibilityInfo.announceForAccessibility(
-      index === question.answerIndex ? t('run.correct') : `${t('run.wrong')}. ${answerSentence}`,
-    );
-    onChoose(index);
+  function gradeFlashcard(isCorrect: boolean): void {
+    onAttempt({ isCorrect });
+    run.showNextQuestion();
   }
 
   return (
-    <View style={styles.screen}>
-      <RunHeader {...progress} />
-      <ScrollView
-        key={progress.number}
-        ref={scrollRef}
-        contentContainerStyle={styles.column}
-        onContentSizeChange={() =>
-          attempt && scrollRef.current?.scrollToEnd({ animated: !isMotionReduced })
-        }
-      >
-        <Heading variant={text.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>{text}</Heading>
-        {codedText !== '' && (
-          <Card>
-            <AppText variant="mono">{codedText}</AppText>
-          </Card>
-        )}
-        {question.choices.map((choice, index) => (
-          <ChoiceButton
-            key={index}
-            text={choice}
-            mark={attempt && getChoiceMark(attempt, index)}
-            onPress={() => chooseAnswer(index)}
-          />
-        ))}
-        {attempt && (
-          <Card title={t(isCorrect(attempt) ? 'run.correct' : 'run.wrong')} style={styles.feedback}>
-            <AppText color="textSecondary">{question.explanation || answerSentence}</AppText>
-            <QuestionHelp question={question} />
-          </Card>
-        )}
-      </ScrollView>
-      <View style={[styles.column, { marginBottom: bottomInset }]}>
-        <Button
-          label={t(progress.number === progress.questionCount ? 'run.finish' : 'run.next')}
-          isDisabled={!attempt}
-          onPress={onNext}
+    <View style={[styles.screen, { paddingBottom: bottomInset }]}>
+      <RunHeader number={number} questionCount={run.questions.length} />
+      {children && <WrapRow style={styles.status}>{children}</WrapRow>}
+      {isFlashcard(question) ? (
+        <FlashcardView
+          key={number}
+          flashcard={question}
+          nextReviewText={nextReviewText}
+          onGrade={gradeFlashcard}
         />
-      </View>
+      ) : (
+        <ChoiceView
+          key={number}
+          question={question}
+          attempt={run.attempts[run.questionIndex]}
+          isLast={number === run.questions.length}
+          onAttempt={onAttempt}
+          onNext={run.showNextQuestion}
+        />
+      )}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  column: { ...CONTENT_COLUMN, gap: SPACING.md, paddingVertical: SPACING.md },
-  feedback: { gap: SPACING.xs, paddingBottom: SPACING.sm },
+  status: { ...CONTENT_COLUMN, flexShrink: 0, paddingVertical: SPACING.xs },
 }));

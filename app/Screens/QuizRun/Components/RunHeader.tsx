@@ -9,13 +9,9 @@ import { AppText } from '@Components/AppText';
 import { IconButton } from '@Components/Controls/IconButton';
 import { CONTENT_COLUMN, RADIUS, SPACING, TRANSITION_DURATION_MS } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
+import type { RunPosition } from '@Types/quiz';
 
-export interface RunProgress {
-  number: number;
-  questionCount: number;
-}
-
-export function RunHeader({ number, questionCount }: RunProgress): ReactNode {
+export function RunHeader({ number, questionCount }: RunPosition): ReactNode {
   const { t } = useTranslation('quizzes');
   const styles = useStyles();
   const navigation = useNavigation();

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@Contexts/ServicesContext';
-import { useQuizActions } from '@Hooks/Learning/useQuizzes';
 import { useRouteGuard } from '@Hooks/Navigation/useRouteGuard';
 import { pickQuizFile, type QuizFileFailure } from '@Utils/Learning/Import/pickQuizFile';
 
@@ -18,7 +17,6 @@ export function useLibraryImport(): LibraryImport {
   const navigation = useNavigation();
   const createRouteGuard = useRouteGuard();
   const services = useServices();
-  const { createQuiz } = useQuizActions();
   const [isReading, setIsReading] = useState(false);
   const [failure, setFailure] = useState<QuizFileFailure | null>(null);
 
@@ -33,11 +31,8 @@ export function useLibraryImport(): LibraryImport {
     if (!isSameRoute()) return;
     if (result?.kind === 'questions') navigation.navigate('QuizImport', { importedQuiz: result });
     if (result?.kind === 'text') {
-      const quizId = createQuiz({ title: result.title || t('library.new'), questions: [] });
-      if (!quizId) return;
-      navigation.navigate('QuizEditor', { quizId });
       navigation.navigate('QuestionEditor', {
-        quizId,
+        newQuizTitle: result.title || t('library.new'),
         source: { text: result.text, kind: 'file' },
       });
     }

@@ -1,44 +1,114 @@
-import { MAX_QUESTION_COUNT } from '@Constants/learningLimits';
-import type { NumberedDraft } from '@Types/quiz';
+import type { DraftList, QuestionDraft } from '@Types/quizImport';
 
-import { findStartIndexes } from './findStartIndexes';
-import { ANSWER_KEY_PATTERN, cleanLine, parseBlock } from './parseQuestionText';
+import { classifyLines, type Line } from './classifyLines';
+import { type Block, groupChoices } from './groupChoices';
+import { flagMissingChoices } from './resolveAnswers';
 
-/** "1. B" or "1. (2)", but neither "1. 2 miles" nor "1.5". */
-const KEY_ENTRY_PATTERN =
-  /(\d{1,5}) ?(?:\.(?!\d)|[):-]) ?\(?([a-f](?![a-z])|[1-6](?=\)|[,;]? \d+[.):-]|$))/gim;
+const EMPTY_FIELDS = { choices: [], answerText: '', explanation: '' };
+const MARK_PATTERN = /^[*✓✔✅] ?(?!.*\*)|(?: \*|[✓✔✅]|\(correct\)) *$/i;
+/** Separates the entries of "1. A, 2. (B)". */
+const KEY_SEPARATOR_PATTERN = /(?<=[.):-] ?\(?\w\)?)[,;]? (?=\d+ ?[.):-] ?\(?\w\b)/;
+const KEY_ENTRY_PATTERN = /^(?:q(?:uestion)? ?)?(\d+) ?(?:\.(?!\d)|[):-]) ?(.+)/i;
 
-/** Splits `text` before the first question that follows a set of choices. */
-export function splitFirstQuestion(text: string): { head: string; tail: string } {
-  const rawLines = text.split('\n');
-  const lines = rawLines.map(cleanLine);
-  const nextStartIndex = findStartIndexes(lines).find((startIndex, index, startIndexes) => {
-    const previousBlock = lines.slice(startIndexes[index - 1], startIndex).join('\n');
-    return parseBlock(previousBlock).choices.length > 0;
-  });
-  const head = rawLines.slice(0, nextStartIndex).join('\n');
-  return { head, tail: text.slice(head.length) };
+const isQuestionStart = ({ kind }: Line): boolean => kind === 'question' || kind === 'number';
+const isQuestion = (line: Line): boolean => isQuestionStart(line) || line.text.endsWith('?');
+const isBreak = ({ kind }: Line): boolean => ['blank', 'heading', 'key'].includes(kind);
+const getText = (line: Line): string => (line.kind === 'blank' ? '' : line.text);
+
+/** A prompt starts at the last question number, or else is the last paragraph of `lines`. */
+function findPromptIndex(lines: Line[], previous: Block | undefined): number {
+  const numberIndex = lines.findLastIndex(isQuestionStart);
+  if (numberIndex >= 0) return numberIndex;
+  const lastIndex = lines.findLastIndex(({ kind }) => kind !== 'blank');
+  const breakIndex = lines.slice(0, lastIndex).findLastIndex(isBreak);
+  return breakIndex < 0 && previous && previous.kind !== 'answer' ? lastIndex : breakIndex + 1;
 }
 
-/** Parses a list of questions. A key under an "Answers" heading supplies missing answers. */
-export function parseQuestionList(text: string): NumberedDraft[] {
-  const lines = text.split('\n').map(cleanLine);
-  const keyIndex = lines.findLastIndex((line) => ANSWER_KEY_PATTERN.test(line));
-  const keyText = keyIndex < 0 ? '' : lines.slice(keyIndex).join('\n');
-  const isKeyLast = parseBlock(keyText.replace(KEY_ENTRY_PATTERN, '')).choices.length === 0;
-  const keyEntries = isKeyLast ? [...keyText.matchAll(KEY_ENTRY_PATTERN)] : [];
-  const keyAnswers = new Map(keyEntries.map(([, number, label]) => [number, label]));
+/** Removes and returns the start of `lines` that continues `block`. A question never does. */
+function takeContinuation(lines: Line[], block: Block): string[] {
+  const endIndex = lines.findIndex((line) =>
+    line.kind === 'blank' ? block.kind !== 'explanation' : isBreak(line) || isQuestion(line),
+  );
+  return lines.splice(0, endIndex < 0 ? lines.length : endIndex).map(getText);
+}
 
-  const questionLines = keyAnswers.size > 0 ? lines.slice(0, keyIndex) : lines;
-  const startIndexes = findStartIndexes(questionLines);
-  // A key cannot be matched to its questions when the numbering restarts in each chapter.
-  const isKeyUsable = keyAnswers.size === keyEntries.length;
+function fillDraft(draft: QuestionDraft, block: Block, continuation: string[]): void {
+  const { choices, kind, body } = block;
+  if (choices) {
+    const texts = choices.map((choice) => choice.body);
+    texts.push([texts.pop(), ...continuation].join(' '));
+    draft.choices = texts.map((text) => text.replace(MARK_PATTERN, '').trim());
+    draft.hasNumberedChoices = kind === 'number';
+    const marks = texts.map((text, index) => choices[index]?.isMarked || MARK_PATTERN.test(text));
+    if (marks.filter(Boolean).length === 1) draft.markedIndex = marks.indexOf(true);
+    const letters = choices.map(({ label }) => label.toLowerCase()).join('');
+    if (kind === 'letter' && !'abcdefgh'.startsWith(letters)) draft.problem = 'unorderedChoices';
+  } else if (kind === 'answer' && draft.choices.length === 0 && draft.answerText === '') {
+    draft.answerText = [body, ...continuation].join('\n').trim();
+  } else {
+    const texts = body === '' ? continuation : [body, ...continuation];
+    if (kind === 'answer') draft.answerText ||= texts.shift() ?? '';
+    draft.explanation = [draft.explanation, ...texts].join('\n').trim();
+  }
+}
 
-  // Parsing one question past the limit is sufficient to reject the file.
-  return startIndexes.slice(0, MAX_QUESTION_COUNT + 1).map((startIndex, index) => {
-    const block = questionLines.slice(startIndex, startIndexes[index + 1]).join('\n');
-    const draft = parseBlock(block);
-    const keyAnswer = isKeyUsable ? keyAnswers.get(/\d+/.exec(block)?.[0]) : undefined;
-    return { ...draft, rowNumber: startIndex + 1, answerText: draft.answerText || keyAnswer || '' };
+/** Applies the entries under an "Answers" heading to `draftsByNumber`. Returns the other lines. */
+function applyKey(lines: Line[], draftsByNumber: Map<number, QuestionDraft | null>): Line[] {
+  const keyIndex = lines.findIndex(({ kind }) => kind === 'key');
+  if (keyIndex < 0) return lines;
+  const drafts = new Map(draftsByNumber);
+  draftsByNumber.clear();
+  return lines.filter(({ kind, text, body }, index) => {
+    if (index < keyIndex) return true;
+    const entries = (kind === 'key' ? body : text).split(KEY_SEPARATOR_PATTERN).filter(Boolean);
+    return !entries.every((entry) => {
+      const [, number, answerText = ''] = KEY_ENTRY_PATTERN.exec(entry) ?? [];
+      const draft = drafts.get(Number(number));
+      if (draft) draft.answerText ||= answerText;
+      return draft?.answerText === answerText;
+    });
   });
+}
+
+/** Each list of choices, and each answer without choices, ends the prompt of a new question. */
+export function parseQuestionList(text: string): DraftList {
+  const drafts: QuestionDraft[] = [];
+  const unusedGroups: Line[][] = [];
+  // A repeated number maps to null, because a key entry could refer to either question.
+  const draftsByNumber = new Map<number, QuestionDraft | null>();
+  let previous: Block | undefined;
+  let lines: Line[] = [];
+  let number = 0;
+
+  function flushLines(): void {
+    const draft = drafts.at(-1);
+    if (draft && previous) fillDraft(draft, previous, takeContinuation(lines, previous));
+    unusedGroups.push(applyKey(lines, draftsByNumber).filter(({ kind }) => kind !== 'blank'));
+    lines = [];
+  }
+
+  function startQuestion(block: Block): void {
+    const promptLines = lines.splice(findPromptIndex(lines, previous));
+    const [first = { ...block, text: '', body: '', label: '' }, ...others] = promptLines;
+    flushLines();
+    // The next question number is recognized without its period.
+    const hasBareNumber = /^\d+(?= [A-Z][a-z])/.exec(first.text)?.[0] === String(number + 1);
+    number = hasBareNumber ? number + 1 : Number(first.label) || 0;
+    const start = hasBareNumber ? first.text.replace(/^\d+/, '') : first.text;
+    const texts = [isQuestionStart(first) ? first.body : start, ...others.map(getText)];
+    const draft = { ...EMPTY_FIELDS, rowNumber: first.rowNumber, prompt: texts.join('\n').trim() };
+    drafts.push(draft);
+    draftsByNumber.set(number, draftsByNumber.has(number) ? null : draft);
+  }
+
+  for (const block of groupChoices(classifyLines(text))) {
+    const isAnswer = block.kind === 'answer';
+    const isPrompt = previous?.kind === 'answer' ? getText : isQuestion;
+    if (block.choices || (isAnswer && (!previous || lines.some(isPrompt)))) startQuestion(block);
+    else if (previous && (isAnswer || block.kind === 'explanation')) flushLines();
+    else lines.push(block);
+    if (lines.length === 0) previous = block;
+  }
+  flushLines();
+  return { drafts: flagMissingChoices(drafts), unusedLines: unusedGroups.flat() };
 }

@@ -1,46 +1,52 @@
-import { MAX_QUESTION_COUNT, MAX_QUIZ_TITLE_LENGTH } from '@Constants/learningLimits';
-import type { ImportedQuiz } from '@Types/quiz';
+import { FILE_LIMITS, MAX_QUESTION_COUNT, MAX_QUIZ_TITLE_LENGTH } from '@Constants/learningLimits';
+import type { ImportedQuiz } from '@Types/quizImport';
 import { normalizeText, truncateText } from '@Utils/text';
 
 import { parseQuestionList } from './parseQuestionList';
-import { cleanLine, hasChoiceMarker, NUMBER_PATTERN } from './parseQuestionText';
-import { parseTableWithHeader, parseTableWithoutHeader } from './parseTable';
-import { resolveAnswers } from './resolveAnswers';
-import { readTableDrafts, readTableTitle } from './tableDrafts';
+import { parseTable } from './parseTable';
+import { readCell, readDrafts } from './tableDrafts';
 
-const TABLE_NAME_PATTERN = /\.[ct]sv$/i;
-const SAMPLE_LINE_COUNT = 20;
+/** Normalization is quadratic in the length of a run of marks. Unicode's stream-safe limit is 30. */
+const MARK_RUN_PATTERN = /\p{M}{31}/u;
+
+type LimitFailure = 'tooManyQuestions' | 'tooManyLines' | 'lineTooLong' | 'tooManyMarks';
 
 export type ParsedQuizText =
   | ({ kind: 'questions' } & ImportedQuiz)
   | { kind: 'text'; title: string; text: string }
-  | { kind: 'failure'; failure: 'emptyFile' | 'tooManyQuestions' };
+  | { kind: 'failure'; failure: LimitFailure | 'emptyFile' };
 
-/** A word processor also puts a tab after the number, letter or bullet of a list item. */
-function isTabSeparatedRow(line: string): boolean {
-  return /\S\t/.test(line) && !NUMBER_PATTERN.test(line) && !hasChoiceMarker(cleanLine(line));
+function findExceededLimit(text: string): LimitFailure | undefined {
+  const lines = text.split(/\r\n?|[\n\f\u2028\u2029]/, FILE_LIMITS.lineCount + 1);
+  if (lines.length > FILE_LIMITS.lineCount) return 'tooManyLines';
+  if (lines.some(({ length }) => length > FILE_LIMITS.lineLength)) return 'lineTooLong';
+  return MARK_RUN_PATTERN.test(text) ? 'tooManyMarks' : undefined;
 }
 
-/** Flashcard apps export tab-separated text files. Anki starts them with "#" directives. */
-function isTabSeparated(text: string): boolean {
-  const lines = text.split('\n', SAMPLE_LINE_COUNT).filter((line) => /^[^#]/.test(line));
-  return lines.length > 1 && lines.every(isTabSeparatedRow);
+/** A list with answers takes precedence, because its lines can also contain delimiters. */
+function parseSource(text: string, isTableFile: boolean): ImportedQuiz['source'] | null {
+  const table = parseTable(text, isTableFile);
+  if (table && (isTableFile || text.startsWith('#separator:'))) return table;
+  const list = parseQuestionList(text);
+  if (list.drafts.some((draft) => draft.answerText || draft.markedIndex !== undefined)) return list;
+  // Notes also contain bulleted and numbered lists.
+  const isQuiz = /\bb[.)] /i.test(text) || list.drafts.some(({ prompt }) => prompt.includes('?'));
+  return table ?? (isQuiz && list.drafts.length > 0 ? list : null);
 }
 
 export function parseQuizText(fileText: string, fileName: string): ParsedQuizText {
+  const failure = findExceededLimit(fileText);
+  if (failure) return { kind: 'failure', failure };
   const text = normalizeText(fileText);
-  const isTableFile = TABLE_NAME_PATTERN.test(fileName) || isTabSeparated(text);
-  const table = parseTableWithHeader(text) ?? (isTableFile ? parseTableWithoutHeader(text) : null);
-  if (text.trim() === '' || table?.rows.length === 0) {
-    return { kind: 'failure', failure: 'emptyFile' };
-  }
+  const source = parseSource(text, /\.[ct]sv$/i.test(fileName));
+  const table = source && 'rows' in source ? source : null;
+  const tableTitle = table && readCell(table, table.rows[1]?.cells[table.roles.indexOf('title')]);
+  const fullTitle = tableTitle || fileName.replace(/\.\w+$/, '').normalize();
+  const title = truncateText(fullTitle, MAX_QUIZ_TITLE_LENGTH).trim();
+  if (!source && text.trim() !== '') return { kind: 'text', title, text: text.trim() };
 
-  const fullTitle = (table && readTableTitle(table)) || fileName.replace(/\.\w+$/, '');
-  const title = truncateText(fullTitle.normalize(), MAX_QUIZ_TITLE_LENGTH).trim();
-  const drafts = table ? readTableDrafts(table) : parseQuestionList(text);
-  if (!table && drafts.every(({ choices }) => choices.length === 0)) {
-    return { kind: 'text', title, text: text.trim() };
-  }
-  if (drafts.length > MAX_QUESTION_COUNT) return { kind: 'failure', failure: 'tooManyQuestions' };
-  return { kind: 'questions', title, entries: resolveAnswers(drafts) };
+  const draftCount = source ? readDrafts(source).drafts.length : 0;
+  if (!source || draftCount === 0) return { kind: 'failure', failure: 'emptyFile' };
+  if (draftCount > MAX_QUESTION_COUNT) return { kind: 'failure', failure: 'tooManyQuestions' };
+  return { kind: 'questions', title, source };
 }

@@ -1,100 +1,73 @@
 import Papa from 'papaparse';
 
-import { MAX_QUESTION_COUNT } from '@Constants/learningLimits';
-import { unescapeCell } from '@Utils/Learning/Quiz/cellEscaping';
+import type { Table, TableRow } from '@Types/quizImport';
 
-import { type ColumnRoles, parseHeader } from './tableColumns';
+import { countCells, inferRoles, parseHeader } from './tableColumns';
 
-/** From the least to the most likely inside a sentence. */
-const DELIMITERS = ['\t', '|', ';', ','];
-/** Markdown tables and most TSV writers do not quote cells. */
-const UNQUOTED_DELIMITERS = ['\t', '|'];
+/** By Anki's names, from the least to the most likely inside a sentence. */
+const DELIMITERS: Record<string, string> = { tab: '\t', pipe: '|', semicolon: ';', comma: ',' };
 const SAMPLE_LENGTH = 16_384;
 /** An empty cell, a Markdown table rule or a code fence. */
 const NO_CONTENT_PATTERN = /^(?::?-+:?|```\w*)?$/;
+const LIST_MARKER_PATTERN = /^\s*(?:[-*•]|\(?(?:\d+|[a-h])[.)])(?: |$)/i;
+const PROSE_PATTERN = /^[^,]*(?:, |\d,\d{3})/;
+const ANKI_PATTERN = /^(?:```.*)?\s*#(?:separator:(.*)|html:.*)\n(?:#.*\n)*/;
+const HTML_PATTERN = /^#html:true|<(?:br|div|b|i)\b[^<>]*>|&nbsp;/m;
 
-export interface TableRow {
-  rowNumber: number;
-  cells: string[];
-  hasQuoteError: boolean;
+function parseRows(text: string, delimiter: string, fastMode?: true): TableRow[] {
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n', fastMode });
+  // Markdown and most TSV writers do not quote cells. `fastMode` reads a quotation mark as text.
+  if (errors.length > 0 && '\t|'.includes(delimiter)) return parseRows(text, delimiter, true);
+  const errorRows = new Set(errors.map(({ row }) => row));
+  return data
+    .map((cells, index) => ({ rowNumber: index + 1, cells, hasQuoteError: errorRows.has(index) }))
+    .filter(({ cells }) => !cells.every((cell) => NO_CONTENT_PATTERN.test(cell.trim())));
 }
 
-export interface Table {
-  /** Null when the table has no header row. */
-  roles: ColumnRoles | null;
-  rows: TableRow[];
+/** A row that resembles a header is data if a row above it has as many cells. */
+function findHeader(rows: TableRow[]): TableRow | undefined {
+  const index = rows.findIndex(parseHeader);
+  const widths = rows.slice(0, index + 1).map(countCells);
+  return widths.indexOf(Math.max(...widths)) === index ? rows[index] : undefined;
 }
 
-/** Returns the rows that have content. Parsing stops at the first row past the limit. */
-function collectRows(
-  text: string,
-  config: Pick<Papa.ParseConfig, 'delimiter' | 'fastMode'>,
-  firstRowNumber: number,
-): TableRow[] {
-  const rows: TableRow[] = [];
-  let rowNumber = 0;
-  Papa.parse<string[]>(text, {
-    ...config,
-    newline: '\n',
-    step: ({ data, errors }, parser) => {
-      rowNumber += 1;
-      const cells = data.map((cell) => cell.trim());
-      if (rowNumber < firstRowNumber || cells.every((cell) => NO_CONTENT_PATTERN.test(cell)))
-        return;
-      rows.push({ rowNumber, cells: cells.map(unescapeCell), hasQuoteError: errors.length > 0 });
-      if (rows.length > MAX_QUESTION_COUNT) parser.abort();
-    },
+/** In prose a space follows a comma, and in a list a tab follows the marker. */
+function isDataRow(row: TableRow, delimiter: string): boolean {
+  const isProse = ',;'.includes(delimiter) && PROSE_PATTERN.test(row.cells.join());
+  return countCells(row) > 1 && !isProse && !LIST_MARKER_PATTERN.test(row.cells[0] ?? '');
+}
+
+/** The library's detection fails on title rows and on definitions of several lines. */
+function findDelimiter(sample: string, isTableFile: boolean): string | undefined {
+  const scores = Object.values(DELIMITERS).map((delimiter) => {
+    const rows = parseRows(sample, delimiter);
+    const header = findHeader(rows);
+    // The earliest header outranks any count, because a cell can contain another table.
+    if (header) return 2 * SAMPLE_LENGTH - header.rowNumber;
+    const dataCount = rows.filter((row) => isDataRow(row, delimiter)).length;
+    const splitCount = isTableFile ? rows.filter((row) => countCells(row) > 1).length : 0;
+    return splitCount + (dataCount > Math.max(1, rows.length / 10) ? dataCount : 0);
   });
-  return rows;
+  return Object.values(DELIMITERS)[scores.indexOf(Math.max(1, ...scores))];
 }
 
-function parseRows(text: string, delimiter: string, firstRowNumber: number): TableRow[] {
-  const rows = collectRows(text, { delimiter }, firstRowNumber);
-  const hasLiteralQuotes =
-    UNQUOTED_DELIMITERS.includes(delimiter) && rows.some((row) => row.hasQuoteError);
-  // With `fastMode`, a quotation mark is an ordinary character.
-  return hasLiteralQuotes ? collectRows(text, { delimiter, fastMode: true }, firstRowNumber) : rows;
-}
+export function parseTable(fileText: string, isTableFile: boolean): Table | null {
+  // Quizlet can separate cards with semicolons instead of line breaks.
+  const isOneLine = /^[^;,\t\n]+[,\t][^;\n]+;.+\n?$/.test(fileText);
+  const text = isOneLine ? fileText.replace(/;(?! )/g, '\n') : fileText;
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const [directives = '', name = ''] = ANKI_PATTERN.exec(sample) ?? [];
+  const delimiter = DELIMITERS[name.toLowerCase()] ?? findDelimiter(sample, isTableFile);
+  if (!delimiter) return null;
 
-function parseSampleRows(text: string, delimiter: string): TableRow[] {
-  return parseRows(text.slice(0, SAMPLE_LENGTH), delimiter, 1);
-}
-
-/** Derives the delimiter from the header, because Papa Parse misdetects it after a title row. */
-export function parseTableWithHeader(text: string): Table | null {
-  // The earliest header is used, because a cell can contain a table with another delimiter.
-  const [header] = DELIMITERS.flatMap((delimiter) => {
-    const row = parseSampleRows(text, delimiter).find(({ cells }) => parseHeader(cells));
-    return row ? [{ ...row, delimiter }] : [];
-  }).sort((first, second) => first.rowNumber - second.rowNumber);
-  if (!header) return null;
-  const { cells, delimiter, rowNumber } = header;
-  return { roles: parseHeader(cells), rows: parseRows(text, delimiter, rowNumber + 1) };
-}
-
-const hasSeveralCells = ({ cells }: TableRow): boolean => cells.filter(Boolean).length > 1;
-
-/** Drops a first column that numbers the rows. The first row can be an unrecognized header. */
-function dropNumberColumn(rows: TableRow[]): TableRow[] {
-  const isNumbered = [0, 1].some((offset) => {
-    const matches = rows.map(({ cells }, index) => Number(cells[0]) === index + offset);
-    return matches.slice(1).every(Boolean) && matches.filter(Boolean).length > 1;
-  });
-  const shortenedRows = rows.map((row) => ({ ...row, cells: row.cells.slice(1) }));
-  // With only one other column, the numbers are the prompts of flashcards.
-  return isNumbered && shortenedRows.slice(1).some(hasSeveralCells) ? shortenedRows : rows;
-}
-
-/** Uses the delimiter that splits the most rows. Unsplit rows above the table are its title. */
-export function parseTableWithoutHeader(text: string): Table | null {
-  const [best] = DELIMITERS.map((delimiter) => ({
-    delimiter,
-    splitRows: parseSampleRows(text, delimiter).filter(hasSeveralCells),
-  })).sort((first, second) => second.splitRows.length - first.splitRows.length);
-  const firstRow = best?.splitRows[0];
-  if (!firstRow) return null;
-  return {
-    roles: null,
-    rows: dropNumberColumn(parseRows(text, best.delimiter, firstRow.rowNumber)),
-  };
+  const header = directives ? undefined : findHeader(parseRows(sample, delimiter));
+  const minRowNumber = header?.rowNumber ?? directives.split('\n').length;
+  const rows = parseRows(text, delimiter);
+  const startIndex = rows.findIndex((row) => row.rowNumber >= minRowNumber && countCells(row) > 1);
+  if (startIndex < 0) return null;
+  const titleRows = rows.splice(0, startIndex);
+  const columns = header && parseHeader(header);
+  const roles = columns?.roles ?? inferRoles(rows, delimiter, directives);
+  const isHtml = !header && !directives.includes('#html:false') && HTML_PATTERN.test(sample);
+  return { ...columns, roles, delimiter, isHtml, titleRows, rows, hasHeader: Boolean(header) };
 }

@@ -14,7 +14,7 @@ it.each([
 
   const result = await pickQuizFile(documents);
 
-  expect(result.entries).toMatchObject([{ choices: ['0 °C', '10 °C'], answerIndex: 0 }]);
+  expect(result.source.drafts).toMatchObject([{ choices: ['0 °C', '10 °C'], answerText: 'A' }]);
   expect(documents.temporaryCopyCount).toBe(0);
 });
 

@@ -1,4 +1,4 @@
-import { MAX_FILE_BYTES } from '@Constants/learningLimits';
+import { FILE_LIMITS } from '@Constants/learningLimits';
 import type { DocumentService, PickedDocument } from '@Services/DocumentService';
 
 import { type ParsedQuizText, parseQuizText } from './parseQuizText';
@@ -6,21 +6,14 @@ import { type ParsedQuizText, parseQuizText } from './parseQuizText';
 const PDF_NAME_PATTERN = /\.pdf$/i;
 const TEXT_NAME_PATTERN = /^[^.]*$|\.(?:txt|text|md|markdown|csv|tsv)$/i;
 
-type ReadFailure =
-  | 'tooLarge'
-  | 'unsupportedType'
-  | 'unsupportedEncoding'
-  | 'passwordProtected'
-  | 'noTextLayer'
-  | 'unreadable';
+type TextFailure = 'tooLarge' | 'unsupportedType' | 'unsupportedEncoding' | 'unreadable';
+type ReadFailure = { failure: TextFailure | 'passwordProtected' | 'noTextLayer' };
 
-export type QuizFileResult = ParsedQuizText | { kind: 'failure'; failure: ReadFailure };
+export type QuizFileResult = ParsedQuizText | ({ kind: 'failure' } & ReadFailure);
 
 export type QuizFileFailure = Extract<QuizFileResult, { kind: 'failure' }>['failure'];
 
-async function readText(
-  file: PickedDocument,
-): Promise<{ text: string } | { failure: ReadFailure }> {
+async function readText(file: PickedDocument): Promise<{ text: string } | ReadFailure> {
   if (PDF_NAME_PATTERN.test(file.name)) {
     const result = await file.extractPdfText();
     return 'text' in result && result.text.trim() === '' ? { failure: 'noTextLayer' } : result;
@@ -40,14 +33,13 @@ async function readText(
 /** Returns null when the user cancels the picker. Never rejects. */
 export async function pickQuizFile(documents: DocumentService): Promise<QuizFileResult | null> {
   try {
-    const file = await documents.pickDocument(MAX_FILE_BYTES);
+    const file = await documents.pickDocument(FILE_LIMITS.byteCount);
     if (file === 'canceled') return null;
     if (file === 'tooLarge') return { kind: 'failure', failure: file };
 
     const result = await readText(file).finally(file.deleteCopy);
-    return 'text' in result
-      ? parseQuizText(result.text, file.name)
-      : { kind: 'failure', ...result };
+    if ('failure' in result) return { kind: 'failure', ...result };
+    return parseQuizText(result.text, file.name);
   } catch {
     return { kind: 'failure', failure: 'unreadable' };
   }

@@ -1,96 +1,97 @@
-import type { ImportProblem, QuestionContent, QuestionDraft } from '@Types/quiz';
+import type { QuestionContent } from '@Types/quiz';
+import type { AnswerFormat, ImportEntry, QuestionDraft } from '@Types/quizImport';
 import { NO_ANSWER, parseChoiceLabel, removeEmptyChoices } from '@Utils/Learning/Quiz/choices';
 import { listValidationErrors } from '@Utils/Learning/Quiz/quizRules';
 import { foldText } from '@Utils/text';
 
-const COLUMN_NAME_PATTERN = /^choice ([a-f])$/;
+/** Captures the label and the note of an answer such as "Option 2" or "(B) Hail". */
 const LABEL_PATTERN =
-  /^(?:(?:choice|option|answer)[ _]?)?\(?([a-f1-6])(?:[.):](?: .*)?| [-–—] \D.*| \(.*)?$/;
+  /^(?:(?:choice|option|answer)[ _]?)?\(?([a-h\d])(?:(?:\)? is correct\.?|\.0$|[.):]| [-–—](?= \D)|(?= \())(?: (.*))?)?$/i;
+const FORMATS = ['letter', 'text', 'numberFrom1', 'numberFrom0'] as const;
 
-/** The choice that an answer denotes when it is read as text, and when it is read as a label. */
-interface AnswerMatch {
-  textIndex?: number;
-  labelIndex?: number;
+/** The index of the choice that an answer denotes in each format that fits it. */
+type Readings = Partial<Record<AnswerFormat, number>>;
+type Detection = { format?: AnswerFormat; candidates: AnswerFormat[] };
+
+const hasChoices = ({ choices }: QuestionDraft): boolean => choices.some(Boolean);
+const hasLabel = ({ answerText }: QuestionDraft): boolean => LABEL_PATTERN.test(answerText);
+const foldAnswer = (text: string): string => text && foldText(text).replace(/\.$/, '');
+
+function findTextIndex(choices: string[], text = ''): number {
+  if (text === '') return NO_ANSWER;
+  const index = choices.indexOf(text);
+  return index >= 0 ? index : choices.map(foldAnswer).indexOf(foldAnswer(text));
 }
 
-function findTextIndex({ choices, answerText }: QuestionDraft): number | undefined {
-  if (answerText === '') return undefined;
-  const exactIndex = choices.indexOf(answerText);
-  const index = exactIndex >= 0 ? exactIndex : choices.map(foldText).indexOf(foldText(answerText));
-  return index >= 0 ? index : undefined;
-}
-
-/** The answer "3" can denote the choice "3 miles" as well as the third choice. */
-function findQuantityIndex(choices: string[], label: string): number | undefined {
-  const quantities = choices.map((choice) => /^\d[\d.,/]*/.exec(choice)?.[0]);
-  const index = quantities.indexOf(label);
-  if (index < 0) return undefined;
-  return index === quantities.lastIndexOf(label) ? index : NO_ANSWER;
-}
-
-function matchAnswer(draft: QuestionDraft, acceptsNumbers: boolean): AnswerMatch {
-  const answer = foldText(draft.answerText);
-  const columnLetter = COLUMN_NAME_PATTERN.exec(answer)?.[1];
-  const unambiguousIndex =
-    draft.markedIndex ?? (columnLetter ? parseChoiceLabel(columnLetter) : null);
-  if (unambiguousIndex !== null)
-    return { textIndex: unambiguousIndex, labelIndex: unambiguousIndex };
-
-  const textIndex = findTextIndex(draft);
-  const label = LABEL_PATTERN.exec(answer)?.[1];
-  if (!label || (/\d/.test(label) && !acceptsNumbers)) return { textIndex };
+function listReadings({ choices, answerText, hasNumberedChoices }: QuestionDraft): Readings {
+  const [, label = '', note] = LABEL_PATTERN.exec(answerText) ?? [];
   const labelIndex = parseChoiceLabel(label);
-  return {
-    textIndex: textIndex ?? findQuantityIndex(draft.choices, label),
-    labelIndex: draft.choices[labelIndex] ? labelIndex : undefined,
-  };
+  const quantities = choices.map((choice) => /^\d[\d.,/]*/.exec(choice)?.[0]);
+  const textIndexes = [answerText, note].map((text) => findTextIndex(choices, text));
+  // "3" can denote the choice "3 miles".
+  if (quantities.indexOf(label) === quantities.lastIndexOf(label))
+    textIndexes.push(quantities.indexOf(label));
+  const readings: Readings = /\d/.test(label)
+    ? { numberFrom1: labelIndex, numberFrom0: hasNumberedChoices ? NO_ANSWER : labelIndex + 1 }
+    : { letter: labelIndex };
+  // An export names the answer's column, even if a choice has the same text.
+  if (!/^Choice [A-F]$/.test(answerText)) readings.text = textIndexes.find((index) => index >= 0);
+  return Object.fromEntries(Object.entries(readings).filter(([, index]) => choices[index]));
 }
 
-function hasNumericAnswer(draft: QuestionDraft | undefined): boolean {
-  return /^\(?\d/.test(draft?.answerText ?? '');
+/** True if the answer is not among the choices but resembles them, as 3 resembles 1, 5 and 10. */
+function fitsExtraChoice({ choices, answerText }: QuestionDraft, readings: Readings): boolean {
+  const isNumeric = /^\d/.test(answerText) && choices.some((choice) => /^\d/.test(choice));
+  return isNumeric ? !choices.includes(answerText) : Object.keys(readings).length === 0;
 }
 
-/** Returns the convention shared by all unambiguous answers, if there is one. */
-function findConvention(matches: AnswerMatch[]): keyof AnswerMatch | null {
-  const singleMatches = matches.filter(
-    ({ textIndex, labelIndex }) => (textIndex === undefined) !== (labelIndex === undefined),
-  );
-  const usesText = singleMatches.some(({ textIndex }) => textIndex !== undefined);
-  const usesLabels = singleMatches.some(({ labelIndex }) => labelIndex !== undefined);
-  if (usesText === usesLabels) return null;
-  return usesText ? 'textIndex' : 'labelIndex';
+/** `format` is set only if it fits every answer and no other such format gives another result. */
+export function detectAnswerFormat(allDrafts: QuestionDraft[]): Detection {
+  const drafts = allDrafts.filter((draft) => hasChoices(draft) && draft.answerText !== '');
+  const rows = drafts.map(listReadings);
+  const candidates: AnswerFormat[] = FORMATS.filter((name) => rows.some((row) => name in row));
+  const [format, ...others] = candidates.filter((name) => rows.every((row) => name in row));
+  const extraDrafts = drafts.filter((draft, index) => fitsExtraChoice(draft, rows[index] ?? {}));
+  if (extraDrafts.length > rows.length / 2) return { candidates: [...candidates, 'extraChoice'] };
+  const isUnique = format && others.every((name) => rows.every((row) => row[name] === row[format]));
+  return { format: isUnique ? format : undefined, candidates };
 }
 
-/** Finds the correct choice of each draft, and sets `problem` on those that are not valid. */
-export function resolveAnswers<Draft extends QuestionDraft>(
-  drafts: Draft[],
-): (Draft & QuestionContent)[] {
-  // An answer of 0 suggests numbering from 0, in which every other number would be misread.
-  const acceptsNumbers = !drafts.some(
-    (draft) => draft.answerText === '0' && findTextIndex(draft) === undefined,
-  );
-  const matches = drafts.map((draft) => matchAnswer(draft, acceptsNumbers));
-  const fileConvention = findConvention(matches);
-  // An answer that is a letter does not show whether a number is a label or a quantity.
-  const numberConvention = findConvention(
-    matches.filter(
-      ({ labelIndex }, index) => labelIndex === undefined || hasNumericAnswer(drafts[index]),
-    ),
-  );
+function findAnswerIndex(draft: QuestionDraft, readings: Readings, format?: AnswerFormat): number {
+  const indexes = new Set(Object.values(readings));
+  const { answerText, markedIndex: mark, problem } = draft;
+  if (problem === 'unorderedChoices') return NO_ANSWER;
+  if (mark !== undefined) return answerText === '' || indexes.has(mark) ? mark : NO_ANSWER;
+  // A number is never read as a label unless that is the format of the whole file.
+  const certainIndex = indexes.size === 1 ? (readings.letter ?? readings.text) : undefined;
+  return (format && readings[format]) ?? certainIndex ?? NO_ANSWER;
+}
 
-  return drafts.map((draft, index) => {
-    const match = matches[index] ?? {};
-    const { textIndex = match.labelIndex, labelIndex = match.textIndex } = match;
-    const convention = hasNumericAnswer(draft) ? numberConvention : fileConvention;
-    const isAmbiguous = textIndex !== labelIndex;
-    const answerIndex = (isAmbiguous ? convention && match[convention] : textIndex) ?? NO_ANSWER;
-    const question = { ...draft, ...removeEmptyChoices({ choices: draft.choices, answerIndex }) };
+export function resolveAnswer(draft: QuestionDraft, format?: AnswerFormat): ImportEntry {
+  const { rowNumber, prompt, answerText } = draft;
+  const readings = listReadings(draft);
+  const isExtra = format === 'extraChoice' && answerText !== '';
+  // Sorting hides which choice was added.
+  const choices = isExtra ? [...new Set([answerText, ...draft.choices])].sort() : draft.choices;
+  const listedIndex = findAnswerIndex(draft, readings, format);
+  const answerIndex = isExtra ? choices.indexOf(answerText) : listedIndex;
+  const note = LABEL_PATTERN.exec(answerText)?.[2] ?? '';
+  const isNoteExplanation = findTextIndex(choices, note) < 0;
+  const explanation = `${isNoteExplanation ? note : ''}\n${draft.explanation}`.trim();
+  const question: QuestionContent = hasChoices(draft)
+    ? { prompt, explanation, ...removeEmptyChoices({ choices, answerIndex }) }
+    : { prompt, explanation: draft.explanation, answer: answerText };
 
-    let problem: ImportProblem | undefined =
-      draft.problem ?? listValidationErrors(question)[0]?.problem;
-    if (problem === 'missingAnswer' && draft.answerText !== '') {
-      problem = isAmbiguous || !acceptsNumbers ? 'ambiguousAnswer' : 'unknownAnswer';
-    }
-    return { ...question, problem };
-  });
+  let problem = draft.problem ?? listValidationErrors(question)[0]?.problem;
+  if (problem === 'missingAnswer' && answerText !== '')
+    problem = Object.keys(readings).length > 0 ? 'ambiguousAnswer' : 'unknownAnswer';
+  return { rowNumber, answerText, question, problem };
+}
+
+/** Prevents a question whose choices were not found from becoming a flashcard that says "B". */
+export function flagMissingChoices(drafts: QuestionDraft[]): QuestionDraft[] {
+  const isSuspect = (draft: QuestionDraft): boolean => hasLabel(draft) && !hasChoices(draft);
+  const hasOnlyLabels = drafts.every((draft) => hasLabel(draft) || draft.answerText === '');
+  if (!hasOnlyLabels && !drafts.some(hasChoices)) return drafts;
+  return drafts.map((draft) => (isSuspect(draft) ? { problem: 'tooFewChoices', ...draft } : draft));
 }

@@ -1,59 +1,75 @@
+import type { ColumnRole, Table, TableRow } from '@Types/quizImport';
 import { parseChoiceLabel } from '@Utils/Learning/Quiz/choices';
-import { foldText } from '@Utils/text';
 
-/** A number is a choice index. A term is the prompt of a table without a prompt column. */
-export type ColumnRole =
-  number | 'prompt' | 'term' | 'distractor' | 'answer' | 'explanation' | 'title';
-
-/** One entry per column. A column without a role is ignored. */
-export type ColumnRoles = (ColumnRole | undefined)[];
-
-/** Patterns for header names in lower case, without spaces and punctuation. */
+/** Names in lower case, without punctuation. Of two columns for a role, the earlier pattern wins. */
 const HEADER_PATTERNS: [ColumnRole, RegExp][] = [
   ['prompt', /^(?:questions?(?:text)?|prompt)$/],
-  ['term', /^(?:q|term|front|word|code|abbreviation)$/],
-  ['distractor', /^(?:(?:incorrect|wrong)(?:answer|choice|option)?|distractor)[a-j1-9]?$/],
-  ['answer', /^(?:(?:correct|right)(?:answer|choice|option)?|answers?(?:key)?|key|solution)$/],
-  ['answer', /^(?:definition|meaning|back)$/],
-  ['explanation', /^(?:(?:answer)?explanations?|rationale|feedback|notes?)$/],
+  ['prompt', /^(?:q|term|front|word|code|abbreviation)$/],
+  ['answer', /^(?:(?:correct|right)(?:answer|choice|option|letter)s?|answers?(?:key|letter)?)$/],
+  ['answer', /^(?:(?:correct|answer)(?:index|number)?|key|solution)$/],
+  ['answer', /^(?:definition|meaning|description|back)$/],
   ['title', /^quiztitle$/],
 ];
+const MAX_COLUMN_COUNT = 100;
+const EXPLANATION_PATTERN = /^(?:(?:answer|overall)?explanations?|rationale|feedback|notes?)$/;
+const CHOICE_PATTERN = /^(?:answer)?(?:(?:choice|option)s?([a-j\d])?|([a-j\d]))(?:text)?$/;
+const DISTRACTOR_PATTERN = /^(?:incorrect|wrong|distractor)(?:answer|choice|option)?[a-j\d]?$/;
 /** Punctuation, and notes such as "(optional)" or "- max 120 characters". */
-const IGNORED_HEADER_TEXT_PATTERN = /\([^()]*\)| [-–—] \S+ .*|[^a-z\d#]/g;
-const CHOICE_HEADER_PATTERN = /^(?:choice|option|answer)?([a-j1-9])$/;
-const UNLABELED_CHOICE_HEADER_PATTERN = /^(?:choice|option)s?$/;
+const IGNORED_TEXT_PATTERN = /\([^()]{2,}\)| [-–—] \S+ .*|[^a-z\d#]/g;
 
-function findRole(key: string): ColumnRole | undefined {
-  const choiceLabel = CHOICE_HEADER_PATTERN.exec(key)?.[1];
-  if (choiceLabel) return parseChoiceLabel(choiceLabel);
-  return HEADER_PATTERNS.find(([, pattern]) => pattern.test(key))?.[0];
+export function countCells({ cells }: TableRow): number {
+  return cells.filter((cell) => cell.trim()).length;
 }
 
-function findRoles(headerNames: string[]): ColumnRoles {
-  let choiceIndex = 0;
-  const roles = headerNames.map((name) => {
-    const key = foldText(name).replace(IGNORED_HEADER_TEXT_PATTERN, '');
-    return UNLABELED_CHOICE_HEADER_PATTERN.test(key) ? choiceIndex++ : findRole(key);
-  });
-  if (roles.includes('prompt')) return roles;
-  return roles.map((role) => (role === 'term' ? 'prompt' : role));
+/** True for a row of a prompt, choices, and the label or text of one of them. */
+export function endsWithAnswer(row: TableRow): boolean {
+  const cells = row.cells.map((cell) => cell.trim().toLowerCase()).filter(Boolean);
+  const answer = cells.pop() ?? '';
+  return cells.length >= 3 && (/^[a-f\d]$/.test(answer) || cells.includes(answer));
 }
 
-/** Returns null unless `cells` name a prompt column and a column of choices or answers. */
-export function parseHeader(cells: string[]): ColumnRoles | null {
-  const roles = findRoles(cells);
-  const choiceCount = roles.filter((role) => typeof role === 'number').length;
-  if (!roles.includes('prompt')) return null;
-  if (roles.includes('answer') || choiceCount > 1) return roles;
+/** Returns null unless `cells` name an answer column, or a prompt column and choice columns. */
+export function parseHeader({ cells }: TableRow): Pick<Table, 'roles' | 'answerFormat'> | null {
+  if (cells[0]?.endsWith('?') || cells.length > MAX_COLUMN_COUNT) return null;
+  const names = cells.map((cell) => cell.toLowerCase().replace(IGNORED_TEXT_PATTERN, ''));
+  const offset = names.some((name) => CHOICE_PATTERN.test(name) && name.endsWith('0')) ? 1 : 0;
+  const roles: ColumnRole[] = [];
+  for (const name of names) {
+    const match = CHOICE_PATTERN.exec(name) ?? DISTRACTOR_PATTERN.exec(name);
+    const label = match?.[1] ?? match?.[2];
+    const index = label ? parseChoiceLabel(label) + offset : roles.filter(Number.isInteger).length;
+    if (match && !roles.includes(index)) roles.push(index);
+    else roles.push(EXPLANATION_PATTERN.test(name) ? 'explanation' : 'unused');
+  }
+  for (const [role, pattern] of HEADER_PATTERNS) {
+    const index = names.findIndex((name) => pattern.test(name));
+    if (index >= 0 && !roles.includes(role)) roles[index] = role;
+  }
   // In "Q, A", the A stands for the answer.
-  return roles.includes(0) ? roles.map((role) => (role === 0 ? 'answer' : role)) : null;
+  if (/^q(?:uestion)?a$/.test(names.join(''))) roles[names.indexOf('a')] = 'answer';
+  // A prompt with another name is the unused column nearest to the first recognized one.
+  const knownIndex = roles.findIndex((role) => role !== 'unused');
+  const index = knownIndex > 0 ? knownIndex - 1 : roles.indexOf('unused');
+  if (index >= 0 && roles.includes('answer') && !roles.includes('prompt')) roles[index] = 'prompt';
+  if (!roles.includes('prompt') || (!roles.includes('answer') && !roles.includes(1))) return null;
+  const hasDistractors = names.some((name) => DISTRACTOR_PATTERN.test(name));
+  return { roles, answerFormat: hasDistractors ? 'extraChoice' : undefined };
 }
 
-/** Without a header, a row is a prompt, its choices, and the answer in the last filled cell. */
-export function inferRoles(cells: string[]): ColumnRoles {
-  const answerColumnIndex = cells.findLastIndex(Boolean);
-  return cells.map((_, index) => {
-    if (index === 0) return 'prompt';
-    return index === answerColumnIndex ? 'answer' : index - 1;
-  });
+/** Without a header, a row is an optional number, the prompt, any choices and the answer. */
+export function inferRoles(body: TableRow[], delimiter: string, directives: string): ColumnRole[] {
+  const rows = body.filter((row) => countCells(row) > 1);
+  const widths = new Set(rows.map(({ cells }) => cells.findLastIndex((cell) => cell.trim()) + 1));
+  const isNumbered = rows.every(({ cells }) => /^\d*$/.test(cells[0]?.trim() ?? '') && cells[2]);
+  const indexes = [...Array(Math.max(...widths)).keys()].slice(0, MAX_COLUMN_COUNT);
+  // Anki names its metadata columns in directives such as "#deck column:2".
+  const fields = indexes.filter((index) => !directives.includes(` column:${index + 1}\n`));
+  if (isNumbered && directives === '') fields.shift();
+  const wideRows = rows.filter((row) => row.cells[3] && !row.cells[2]?.startsWith(' '));
+  const isWide = Math.max(wideRows.length, rows.filter(endsWithAnswer).length) > rows.length / 2;
+  const choices = isWide && fields.length > 3 && !directives ? [...fields.slice(2).keys()] : [];
+  const roles: ColumnRole[] = ['prompt', ...choices, 'answer'];
+  // Quizlet does not quote a definition that contains commas.
+  if (delimiter === ',' && choices.length === 0 && fields.length === indexes.length) return roles;
+  return indexes.map((index) => roles[fields.indexOf(index)] ?? 'unused');
 }

@@ -1,54 +1,65 @@
-import type { NumberedDraft } from '@Types/quiz';
-import { buildChoices } from '@Utils/Learning/Quiz/choices';
+import { decode } from 'html-entities';
+import striptags from 'striptags';
 
-import type { Table, TableRow } from './parseTable';
-import { type ColumnRole, type ColumnRoles, inferRoles } from './tableColumns';
+import type { ColumnRole, DraftList, QuestionDraft, Table, TableRow } from '@Types/quizImport';
+import { unescapeCell } from '@Utils/Learning/Quiz/cellEscaping';
+
+import { flagMissingChoices } from './resolveAnswers';
+import { endsWithAnswer } from './tableColumns';
 
 /** More than a question allows, so that a row with too many choices is reported. */
-const CHOICE_COLUMN_COUNT = 10;
-const FLASHCARD_NEIGHBOR_OFFSETS = [1, 2, 3, 4, 5, 6, 7, 8];
+const CHOICE_INDEXES = [...Array(10).keys()];
+const BLOCK_TAGS = ['br', 'div', 'p', 'li', 'tr', 'td'];
 
-function readDraft(
-  { rowNumber, cells, hasQuoteError }: TableRow,
-  roles: ColumnRoles,
-): NumberedDraft {
-  const getCells = (role: ColumnRole): string[] =>
-    cells.filter((_, index) => roles[index] === role);
-  const [prompt = ''] = getCells('prompt');
-  const [answerText = ''] = getCells('answer');
-  const explanation = getCells('explanation').filter(Boolean).join('\n');
-  const choices = Array.from(
-    { length: CHOICE_COLUMN_COUNT },
-    (_, index) => getCells(index)[0] ?? '',
-  );
-  const draft = { rowNumber, prompt, answerText, explanation, choices };
-
-  if (hasQuoteError) return { ...draft, problem: 'unclosedQuote' };
-  if (cells.slice(roles.length).some(Boolean)) return { ...draft, problem: 'extraCells' };
-  if (!roles.includes('distractor')) return draft;
-
-  const sortedChoices = [answerText, ...getCells('distractor')].sort();
-  return { ...draft, choices: sortedChoices, markedIndex: sortedChoices.indexOf(answerText) };
+function convertHtml(html: string): string {
+  // Without markers, 10<sup>3</sup> would become 103 and an image would disappear.
+  const markedHtml = html.replaceAll('<sup>', '^').replaceAll('<img ', '[image]<img ');
+  const text = decode(striptags(striptags(markedHtml, BLOCK_TAGS), [], '\n'));
+  return text.replace(/\s+/g, (space) => (space.includes('\n') ? '\n' : ' '));
 }
 
-/** Uses the answers of the following flashcards as distractors. */
-function addFlashcardChoices(drafts: NumberedDraft[]): NumberedDraft[] {
-  return drafts.map((draft, index) => {
-    if (draft.answerText === '') return draft;
-    const distractors = FLASHCARD_NEIGHBOR_OFFSETS.map(
-      (offset) => drafts[(index + offset) % drafts.length]?.answerText ?? '',
-    );
-    const { choices, answerIndex } = buildChoices(draft.answerText, distractors);
-    return { ...draft, choices, markedIndex: answerIndex };
-  });
+export function readCell({ isHtml }: Table, cell = ''): string {
+  return unescapeCell((isHtml ? convertHtml(cell) : cell).trim());
 }
 
-export function readTableDrafts({ roles, rows }: Table): NumberedDraft[] {
-  const drafts = rows.map((row) => readDraft(row, roles ?? inferRoles(row.cells)));
-  const hasChoices = drafts.some(({ choices }) => choices.some(Boolean));
-  return hasChoices ? drafts : addFlashcardChoices(drafts);
+function readDraft(table: Table, row: TableRow): QuestionDraft {
+  const { roles, hasHeader } = table;
+  const readCells = (role?: ColumnRole): string[] =>
+    row.cells.filter((_, index) => roles[index] === role).map((cell) => readCell(table, cell));
+  const choices = CHOICE_INDEXES.map((index) => readCell(table, row.cells[roles.indexOf(index)]));
+  let answerText = readCells('answer').join();
+  // Without a header, a row with fewer choices has its answer in an earlier column.
+  if (answerText === '' && !hasHeader && roles.at(-1) === 'answer' && endsWithAnswer(row))
+    answerText = choices.splice(choices.findLastIndex(Boolean)).join('');
+  const extraCells = readCells(undefined).filter(Boolean);
+  const explanation = [...readCells('explanation').filter(Boolean), ...extraCells].join('\n');
+  const prompt = readCells('prompt').join();
+  const draft = { rowNumber: row.rowNumber, prompt, choices, answerText, explanation };
+  if (row.hasQuoteError) return { ...draft, problem: 'unclosedQuote' };
+  return extraCells.length > 0 ? { ...draft, problem: 'extraCells' } : draft;
 }
 
-export function readTableTitle({ roles, rows }: Table): string | undefined {
-  return rows[0]?.cells.find((_, index) => roles?.[index] === 'title');
+/** Restores definitions that an export wrote with unquoted delimiters and line breaks. */
+function joinDefinitions(rows: TableRow[], { delimiter, hasHeader }: Table): TableRow[] {
+  const cards: TableRow[] = [];
+  for (const [index, row] of rows.entries()) {
+    const [term = '', ...parts] = row.cells;
+    const card = rows[index - 1]?.rowNumber === row.rowNumber - 1 ? cards.at(-1) : undefined;
+    const definition = parts.slice(0, parts.findLastIndex(Boolean) + 1).join(delimiter);
+    if (card && !hasHeader && parts.length === 0) card.cells[1] += `\n${term}`;
+    else cards.push({ ...row, cells: [term, definition] });
+  }
+  return cards;
+}
+
+export function readDrafts(source: Table | DraftList): DraftList {
+  if ('drafts' in source) return source;
+  const { roles, titleRows, delimiter } = source;
+  const dataRows = source.rows.slice(source.hasHeader ? 1 : 0);
+  const rows = roles.join() === 'prompt,answer' ? joinDefinitions(dataRows, source) : dataRows;
+  const drafts = rows.map((row) => readDraft(source, row));
+  const unusedLines = titleRows.map((row) => ({ ...row, text: row.cells.join(delimiter) }));
+  // Only an export has a title column, and its flashcards can have any answer.
+  const canHaveChoices = roles.length > 2 && !roles.includes('title');
+  return { drafts: canHaveChoices ? flagMissingChoices(drafts) : drafts, unusedLines };
 }

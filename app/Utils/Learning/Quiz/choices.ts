@@ -1,11 +1,11 @@
-import type { QuestionContent } from '@Types/quiz';
+import type { ChoiceQuestion } from '@Types/quiz';
 import { foldText } from '@Utils/text';
 
 export const NO_ANSWER = -1;
 
 const FIRST_LETTER_CODE = 'A'.charCodeAt(0);
 
-type Choices = Pick<QuestionContent, 'choices' | 'answerIndex'>;
+type Choices = Pick<ChoiceQuestion, 'choices' | 'answerIndex'>;
 
 export function getChoiceLetter(index: number): string {
   return String.fromCharCode(FIRST_LETTER_CODE + index);

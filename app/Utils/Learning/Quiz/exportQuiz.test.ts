@@ -1,3 +1,4 @@
+import { importQuestions } from '@Dev/testing/quizImport';
 import { parseQuizText } from '@Utils/Learning/Import/parseQuizText';
 
 import { exportQuiz } from './exportQuiz';
@@ -20,6 +21,9 @@ const OTHER_TEXTS = [
   "'tis",
   "'=1",
   'A',
+  'B',
+  '2',
+  '<b>&nbsp;</b>',
   'Choice A',
   '"Few", some; all\tof | it',
   'Two\n\nlines',
@@ -30,17 +34,22 @@ const OTHER_TEXTS = [
 
 function buildQuiz(text) {
   const question = { prompt: text, choices: ['B', text], answerIndex: 1, explanation: text };
-  return { title: 'METAR/TAF: "basics"', questions: [question] };
+  const flashcard = { prompt: text, answer: text, explanation: text };
+  return { title: 'METAR/TAF: "basics"', questions: [question, flashcard] };
 }
 
 it.each([...CONVERTIBLE_TEXTS, ...OTHER_TEXTS])('imports an export of %j unchanged', (text) => {
   const quiz = buildQuiz(text);
   const file = exportQuiz(quiz);
 
-  expect(parseQuizText(file.text, file.name)).toMatchObject({
-    title: quiz.title,
-    entries: [{ ...quiz.questions[0], problem: undefined }],
-  });
+  expect(importQuestions(file.text, file.name)).toEqual(quiz.questions);
+});
+
+it('imports the title of an export', () => {
+  const quiz = buildQuiz('Text');
+  const file = exportQuiz(quiz);
+
+  expect(parseQuizText(file.text, file.name).title).toBe(quiz.title);
 });
 
 it.each(CONVERTIBLE_TEXTS)('escapes %j, which a spreadsheet would convert', (text) => {
@@ -53,4 +62,15 @@ it('leaves ordinary text unescaped', () => {
 
 it('removes path characters from the file name', () => {
   expect(exportQuiz(buildQuiz('Text')).name).toBe('METAR TAF basics.csv');
+});
+
+it('imports an export of the first release', () => {
+  const text = [
+    '\ufeff"Question","Choice A","Choice B","Choice C","Choice D","Choice E","Choice F","Answer","Explanation","Quiz title"',
+    `"Light rain?","RA","'-RA","","","","","Choice B","","Codes"`,
+  ].join('\r\n');
+
+  expect(importQuestions(text, 'Codes.csv')).toEqual([
+    { prompt: 'Light rain?', choices: ['RA', '-RA'], answerIndex: 1, explanation: '' },
+  ]);
 });

@@ -1,6 +1,6 @@
 import { i18n } from '@Locales/i18n';
 import type { AviationReport } from '@Types/aviation';
-import type { QuestionContent, QuizContent } from '@Types/quiz';
+import type { ChoiceQuestion, QuizContent } from '@Types/quiz';
 
 import { buildChoices } from './choices';
 import { listValidationErrors } from './quizRules';
@@ -10,7 +10,7 @@ const MAX_REPORT_QUESTION_COUNT = 10;
 /** Their decoded text repeats the group, which would reveal the answer. */
 const SELF_EVIDENT_KINDS = ['report_type', 'station', 'aircraft', 'location'];
 
-function buildGroupQuestions({ groups, raw }: AviationReport): QuestionContent[] {
+function buildGroupQuestions({ groups, raw }: AviationReport): ChoiceQuestion[] {
   const candidates = groups.filter(
     ({ kind, text, decodedText }) =>
       decodedText !== null && text !== 'RMK' && !SELF_EVIDENT_KINDS.includes(kind),

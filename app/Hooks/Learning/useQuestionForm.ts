@@ -8,20 +8,24 @@ import {
 
 import { MAX_QUESTION_TEXT_LENGTH } from '@Constants/learningLimits';
 import { i18n } from '@Locales/i18n';
-import type { Question } from '@Types/quiz';
+import type { ChoiceQuestion, Flashcard, QuestionContent, SourceKind } from '@Types/quiz';
 import { NO_ANSWER, removeEmptyChoices } from '@Utils/Learning/Quiz/choices';
+import type { QuestionKind } from '@Utils/Learning/Quiz/questions';
 import { listValidationErrors } from '@Utils/Learning/Quiz/quizRules';
 import { normalizeText } from '@Utils/text';
 
-type SavedValues = Omit<Question, 'id'>;
-
-interface QuestionValues extends SavedValues {
+/** Has the fields of both kinds, so that a change of `kind` loses no input. */
+interface QuestionValues extends ChoiceQuestion, Flashcard {
+  kind: QuestionKind;
+  sourceKind: SourceKind;
   /** Text from a photo or a file that starts the next question. */
   remainingText: string;
 }
 
 const FIELD_NAMES = [
+  'kind',
   'prompt',
+  'answer',
   'choices',
   'answerIndex',
   'explanation',
@@ -30,7 +34,9 @@ const FIELD_NAMES = [
 ] as const;
 
 const EMPTY_VALUES: QuestionValues = {
+  kind: 'choices',
   prompt: '',
+  answer: '',
   choices: ['', ''],
   answerIndex: NO_ANSWER,
   explanation: '',
@@ -40,16 +46,20 @@ const EMPTY_VALUES: QuestionValues = {
 
 const cleanText = (text: string): string => normalizeText(text).trim();
 
-const resolver: Resolver<QuestionValues, unknown, SavedValues> = (input) => {
-  const values = {
-    prompt: cleanText(input.prompt),
-    ...removeEmptyChoices({
-      choices: input.choices.map(cleanText),
-      answerIndex: input.answerIndex,
-    }),
-    explanation: cleanText(input.explanation),
-    sourceKind: input.sourceKind,
-  };
+export function buildQuestion({
+  kind,
+  answer,
+  answerIndex,
+  ...input
+}: QuestionValues): QuestionContent {
+  const texts = { prompt: cleanText(input.prompt), explanation: cleanText(input.explanation) };
+  return kind === 'flashcard'
+    ? { ...texts, answer: cleanText(answer) }
+    : { ...texts, ...removeEmptyChoices({ choices: input.choices.map(cleanText), answerIndex }) };
+}
+
+const resolver: Resolver<QuestionValues, unknown, QuestionContent> = (input) => {
+  const values = buildQuestion(input);
   const errorEntries = listValidationErrors(values).map(({ field, problem }) => [
     field,
     {
@@ -63,7 +73,7 @@ const resolver: Resolver<QuestionValues, unknown, SavedValues> = (input) => {
 };
 
 export interface QuestionForm extends Pick<
-  UseFormReturn<QuestionValues, unknown, SavedValues>,
+  UseFormReturn<QuestionValues, unknown, QuestionContent>,
   'getValues' | 'handleSubmit'
 > {
   values: QuestionValues;

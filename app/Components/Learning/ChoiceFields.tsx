@@ -10,14 +10,15 @@ import { TextField } from '@Components/Forms/TextField';
 import { Heading } from '@Components/Heading';
 import { Icon } from '@Components/Icon';
 import { WrapRow } from '@Components/Layout/WrapRow';
+import { Notice } from '@Components/Notice';
 import { MIN_TOUCH_SIZE, SPACING } from '@Constants/layout';
 import { MAX_CHOICE_COUNT, MIN_CHOICE_COUNT } from '@Constants/learningLimits';
 import { createStyles } from '@Contexts/ThemeContext';
+import type { QuestionForm } from '@Hooks/Learning/useQuestionForm';
 import { useIosAnnouncement } from '@Hooks/useIosAnnouncement';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import { getChoiceLetter, shiftAnswerIndex } from '@Utils/Learning/Quiz/choices';
-
-import type { QuestionForm } from '../hooks/useQuestionForm';
+import { hasIdenticalChoices } from '@Utils/Learning/Quiz/questions';
 
 function ChoiceField({ form, index }: { form: QuestionForm; index: number }): ReactNode {
   const { t } = useTranslation('quizzes');
@@ -101,6 +102,9 @@ export function ChoiceFields({ form }: { form: QuestionForm }): ReactNode {
       {choices.map((_, index) => (
         <ChoiceField key={index} form={form} index={index} />
       ))}
+      {hasIdenticalChoices(choices) && (
+        <Notice icon="alert-circle" message={t('question.identicalChoices')} />
+      )}
       {choices.length < MAX_CHOICE_COUNT && (
         <WrapRow variant="chips">
           <Chip

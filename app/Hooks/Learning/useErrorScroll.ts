@@ -6,9 +6,9 @@ import { useTheme } from '@Contexts/ThemeContext';
 
 import type { QuestionForm } from './useQuestionForm';
 
-type SectionName = 'prompt' | 'choices' | 'explanation';
+type SectionName = 'prompt' | 'answer' | 'explanation';
 
-interface ErrorScroll {
+export interface ErrorScroll {
   scrollRef: AnimatedRef<Animated.ScrollView>;
   /** The section must be a direct child of the scroll view. */
   recordLayout: (sectionName: SectionName, event: LayoutChangeEvent) => void;
@@ -17,14 +17,14 @@ interface ErrorScroll {
 
 function findInvalidSection(errors: QuestionForm['errors']): SectionName {
   if (errors.prompt) return 'prompt';
-  return errors.choices || errors.answerIndex ? 'choices' : 'explanation';
+  return errors.choices || errors.answerIndex || errors.answer ? 'answer' : 'explanation';
 }
 
 /** Scrolls to the first invalid section, which can be outside the viewport. */
 export function useErrorScroll(): ErrorScroll {
   const { isMotionReduced } = useTheme();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const offsetsRef = useRef({ prompt: 0, choices: 0, explanation: 0 });
+  const offsetsRef = useRef({ prompt: 0, answer: 0, explanation: 0 });
   return {
     scrollRef,
     recordLayout: (sectionName, { nativeEvent }) => {

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@Components/Forms/TextField';
-
-import type { QuestionForm } from '../hooks/useQuestionForm';
+import type { QuestionForm } from '@Hooks/Learning/useQuestionForm';
 
 const INPUT_STYLE = { minHeight: 88 };
 
 interface QuestionTextFieldProps {
   form: QuestionForm;
-  name: 'prompt' | 'explanation';
+  name: 'prompt' | 'answer' | 'explanation';
 }
 
 export function QuestionTextField({ form, name }: QuestionTextFieldProps): ReactNode {
