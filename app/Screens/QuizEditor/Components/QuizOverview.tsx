@@ -22,7 +22,7 @@ export function QuizOverview({ quiz }: { quiz: Quiz & QuizIndexEntry }): ReactNo
     <>
       <Card style={{ padding: SPACING.md }}>
         <QuizSummary quiz={quiz}>
-          {questionCount > 0 && <StudyProgress counts={counts} />}
+          {counts.newCount < questionCount && <StudyProgress counts={counts} />}
         </QuizSummary>
       </Card>
       <UnparsedDataNotice count={quiz.unparsedCount} />
