@@ -25,8 +25,11 @@ function readContent(
 ): WidgetContent {
   if (mode === 'travel') return getTravelContent(kind, readTravelState(storage), isLocationAllowed);
   const place = readPlaces(storage).find(({ id }) => id === placeId);
-  if (!place) return getFixedContent(kind, undefined, null);
-  return getFixedContent(kind, place, readForecast(storage, place), readAlerts(storage, place));
+  if (!place) return getFixedContent(kind, undefined);
+  return getFixedContent(kind, place, {
+    forecast: readForecast(storage, place),
+    alerts: readAlerts(storage, place),
+  });
 }
 
 async function syncAndroidWidgets(

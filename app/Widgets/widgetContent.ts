@@ -43,8 +43,7 @@ function applyTimeZone(forecast: Forecast, timeZone = forecast.timeZone): Foreca
 export function getFixedContent(
   kind: WidgetKind,
   place: Place | undefined,
-  forecast: Forecast | null,
-  alerts?: CellAlerts,
+  { forecast = null, alerts }: { forecast?: Forecast | null; alerts?: CellAlerts } = {},
 ): WidgetContent {
   return {
     kind,

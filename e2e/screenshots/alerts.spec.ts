@@ -4,6 +4,12 @@ import { HARBOR } from '@Dev/testing/placeFixtures';
 import { LONDON } from '../support/alertPlaces';
 import { expect, test } from '../support/fixtures';
 
+async function captureWithRadar(app, name, options = {}) {
+  await expect(app.getText(/^Radar · /)).toBeAttached();
+  await expect(app.getText('Loading radar…')).toHaveCount(0);
+  await app.captureScreenshot(name, options);
+}
+
 test('alert banner, list and detail', async ({ app, page }) => {
   await app.launchApp();
   await page.getByTestId('alert-banner').scrollIntoViewIfNeeded();
@@ -11,7 +17,7 @@ test('alert banner, list and detail', async ({ app, page }) => {
   await app.pressControl(/^2 more/);
   await app.captureScreenshot('alerts');
   await app.pressControl(/^Severe Thunderstorm Warning/);
-  await app.captureScreenshot('alert-detail', { pageCount: 2 });
+  await captureWithRadar(app, 'alert-detail', { pageCount: 2 });
 
   await app.configureDevice(({ connectivity }) => connectivity.setOnline(false));
   await app.restartApp({ elapsedMs: 30 * MINUTE_MS });
@@ -79,10 +85,10 @@ test('emergency and open-ended alerts', async ({ app, page }) => {
 test('a watch and the nationwide warnings', async ({ app }) => {
   await app.launchApp({ link: 'alerts' });
   await app.pressControl(/^Severe Thunderstorm Watch/);
-  await app.captureScreenshot('alert-detail-watch');
+  await captureWithRadar(app, 'alert-detail-watch');
   await app.pressControl('Back');
   await app.pressControl(/^Warnings nationwide/);
   await app.captureScreenshot('warnings-nationwide');
   await app.pressControl(/^Tornado Warning/);
-  await app.captureScreenshot('warning-map');
+  await captureWithRadar(app, 'warning-map');
 });

@@ -16,7 +16,7 @@ type ReportSymbol = { hue: Hue } & ({ family: HazardFamily } | { icon: IconName 
 const ICON_SIZE = 16;
 const SYMBOLS: Record<StormReport['kind'], ReportSymbol> = {
   tornado: { hue: 'red', family: 'tornado' },
-  hail: { hue: 'teal', icon: 'apps' },
+  hail: { hue: 'teal', icon: 'ellipse' },
   wind: { hue: 'orange', family: 'wind' },
   flood: { hue: 'blue', family: 'flood' },
   winter: { hue: 'purple', family: 'winter' },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -28,7 +28,9 @@ export function WarningMap({ navigation, route }: ScreenProps<'WarningMap'>): Re
   const timeFormat = useTimeFormat();
   const query = useAlertMapQuery(bbox ?? '', { isEnabled: bbox !== null });
   const status = getCheckStatus(query);
-  const alert = findLatestVersion(filterActiveAlerts(query.data?.alerts ?? [], useNow()), id);
+  const [latestId, setLatestId] = useState(id);
+  const alert = findLatestVersion(filterActiveAlerts(query.data?.alerts ?? [], useNow()), latestId);
+  if (alert && alert.id !== latestId) setLatestId(alert.id);
   const bounds = alert && getAlertBounds(alert);
 
   if (bbox === null) {

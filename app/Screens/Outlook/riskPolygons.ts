@@ -1,5 +1,4 @@
 import type { MapKeyEntry } from '@Components/Outlooks/MapKey';
-import type { Hue } from '@Constants/colors';
 import { i18n } from '@Locales/i18n';
 import type { MapPolygon } from '@Services/MapService';
 import type { OutlookHazard, OutlookLayer } from '@Types/outlook';

@@ -31,7 +31,8 @@ function FixedCanvas({ kind, size, place }: FixedCanvasProps): ReactNode {
   const { t } = useTranslation();
   const query = useForecastQuery(place);
   const { data, isOffline } = query;
-  const content = getFixedContent(kind, place, data ?? null, useAlertsQuery(place).data);
+  const alerts = useAlertsQuery(place).data;
+  const content = getFixedContent(kind, place, { forecast: data, alerts });
   const emptyMessage = isOffline ? formatFailure(query, content.emptyMessage) : t('states.loading');
   return <WidgetCanvas size={size} content={{ ...content, emptyMessage }} />;
 }
@@ -63,7 +64,7 @@ export function WidgetPreview({
       {mode === 'travel' && <TravelCanvas kind={kind} size={size} {...travelProps} />}
       {mode === 'fixed' && place && <FixedCanvas kind={kind} size={size} place={place} />}
       {mode === 'fixed' && !place && (
-        <WidgetCanvas size={size} content={getFixedContent(kind, undefined, null)} />
+        <WidgetCanvas size={size} content={getFixedContent(kind, undefined)} />
       )}
     </LinearGradient>
   );

@@ -5,7 +5,12 @@ import re
 from datetime import UTC, datetime, timedelta
 
 from echotop.core.errors import ProviderError
-from echotop.products.schemas import ProductContent, ProductText, ProductTextSection
+from echotop.products.schemas import (
+    ProductContent,
+    ProductText,
+    ProductTextBlock,
+    ProductTextSection,
+)
 from echotop.products.text.parser import parse_product_text
 from echotop.providers.nws.client import NwsClient
 
@@ -14,6 +19,9 @@ MAX_VALIDITY = timedelta(hours=6)
 MAX_LISTED_COUNT = 30
 VALID_TO_PATTERN = re.compile(r"^Valid \d{6}Z - \d\d([01]\d|2[0-3])([0-5]\d)Z", re.I | re.M)
 AREA_PATTERN = re.compile(r"^Areas affected\.\.\.(.+?)\n\s*\n", re.I | re.M | re.S)
+LABEL_PATTERN = re.compile(
+    r"(Concerning|Probability of Watch Issuance|SUMMARY|DISCUSSION)\.\.\.(.+)", re.S
+)
 # The link to the graphic, the list of offices and the polygon.
 TRAILER_PATTERN = re.compile(r"^(\.\.\.Please see|ATTN\.\.\.|LAT\.\.\.LON).*", re.I | re.M | re.S)
 
@@ -53,7 +61,18 @@ def _find_expiry(text: str, issued_at: datetime) -> datetime:
 def _build_section(text: str) -> ProductTextSection:
     area_match = AREA_PATTERN.search(text)
     parsed = parse_product_text(TRAILER_PATTERN.sub("", AREA_PATTERN.sub("", text)))
+    blocks = [block for section in parsed.sections for block in section.blocks]
     return ProductTextSection(
         title=" ".join(area_match[1].split()) if area_match else parsed.byline,
-        blocks=[block for section in parsed.sections for block in section.blocks],
+        blocks=[part for block in blocks for part in _split_label(block)],
     )
+
+
+def _split_label(block: ProductTextBlock) -> list[ProductTextBlock]:
+    match = LABEL_PATTERN.fullmatch(block.text)
+    if match is None:
+        return [block]
+    return [
+        ProductTextBlock(kind="subheading", text=match[1].capitalize()),
+        ProductTextBlock(kind="paragraph", text=match[2]),
+    ]

@@ -125,3 +125,10 @@ async def test_map_has_whole_areas(client, providers):
     body = (await client.get("/outlooks/map?hazard=severe")).json()
 
     assert shape(body["days"][0]["layers"][0]["areas"][0]["polygon"]).bounds == (-100, 37, -90, 41)
+
+
+async def test_empty_rainfall_layer_is_unavailable_an_hour_after_its_poll(client, clock):
+    await fetch_days(client)
+    clock.advance_time(hours=1)
+
+    assert (await fetch_days(client, "rainfall"))[4]["layers"] == []

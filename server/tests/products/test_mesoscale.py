@@ -33,3 +33,10 @@ async def test_missing_text_of_a_listed_discussion_is_a_failure(client, provider
     providers.stub_response("/products/Iowa", json={})
 
     assert (await client.get(PATH)).status_code == 503
+
+
+async def test_label_of_a_paragraph_becomes_a_subheading(client):
+    (section,) = (await client.get(PATH)).json()["text"]["sections"]
+
+    subheadings = [block["text"] for block in section["blocks"] if block["kind"] == "subheading"]
+    assert subheadings == ["Concerning", "Summary", "Discussion"]

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { type AlertAppearance, getAlertAppearance } from '@Components/Alerts/alertAppearance';
 import { Button } from '@Components/Controls/Button';
-import { IconButton } from '@Components/Controls/IconButton';
 import { TextLink } from '@Components/Controls/TextLink';
 import { Screen } from '@Components/Layout/Screen';
 import { Notice } from '@Components/Notice';

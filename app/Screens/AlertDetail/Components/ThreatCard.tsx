@@ -1,10 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { DimensionValue } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Layout/Card';
 import { Metric, MetricRow } from '@Components/Metric';
 import { useNow } from '@Contexts/NowContext';
+import { useTheme } from '@Contexts/ThemeContext';
 import { useUnits } from '@Hooks/useUnits';
 import type { Alert } from '@Types/alert';
 import { formatHailSize, formatMotion } from '@Utils/Alerts/threatFormat';
@@ -22,6 +24,7 @@ export function ThreatCard({ alert, arrivalTime, timeFormat }: ThreatCardProps):
   const { t } = useTranslation('alerts');
   const now = useNow();
   const units = useUnits();
+  const { isLargeText } = useTheme();
   const { tornadoDetection, damageThreat, windGustKt, hailSizeIn, motion } = alert;
 
   const metrics: ComponentProps<typeof Metric>[] = [];
@@ -45,8 +48,9 @@ export function ThreatCard({ alert, arrivalTime, timeFormat }: ThreatCardProps):
   }
   if (metrics.length === 0) return null;
 
-  // More than four values wrap, and then align in three columns.
-  const metricStyle = metrics.length > 4 && { minWidth: '30%' as const, flexGrow: 0 };
+  // More than four values wrap, and then align in columns.
+  const minWidth: DimensionValue = isLargeText ? '47%' : '30%';
+  const metricStyle = metrics.length > 4 && { minWidth, flexGrow: 0 };
   return (
     <Card>
       <MetricRow>

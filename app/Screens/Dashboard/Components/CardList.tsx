@@ -44,7 +44,7 @@ const COLUMN_CARD_TYPES: CardType[] = ['daily', 'radar'];
 /** Adjacent cards of a group share a row if they fit. The last two can shrink to a StatusLine. */
 const ROW_GROUPS: CardType[][] = [COLUMN_CARD_TYPES, [...TILE_TYPES], ['alerts', 'nextHour']];
 /** Enough to fill the screen during a swipe. */
-const NEIGHBOR_CARD_COUNT = 5;
+const NEIGHBOR_CARD_COUNT = 6;
 
 const needsForecast = (type: CardType): boolean =>
   FORECAST_CARD_TYPES.includes(type) || (isTileType(type) && type !== 'airQuality');

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOutlookMapQuery } from '@Api/Outlooks/outlookQueries';
@@ -34,15 +34,12 @@ export function RiskMap({ hazard, risk, place }: RiskMapProps): ReactNode {
   const layer =
     layers?.find(({ kind }) => kind === selectedKind) ??
     layers?.find(({ kind }) => kind === 'category');
-  const polygons = useMemo(
-    () => (layer ? createRiskPolygons(hazard, layer, theme) : []),
-    [hazard, layer, theme],
-  );
 
   if (risk.status === 'unavailable') return null;
   if (!layer && query.isFetching) return <Skeleton heights={[330]} />;
   if (!layer) return <Notice icon="map-outline" message={t('map.unavailable')} />;
 
+  const polygons = createRiskPolygons(hazard, layer, theme);
   const kinds = LAYER_KINDS.filter((kind) => layers?.some((candidate) => candidate.kind === kind));
   return (
     <KeyedMap

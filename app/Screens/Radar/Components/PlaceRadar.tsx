@@ -24,8 +24,8 @@ import { useLayerChoice } from '../hooks/useLayerChoice';
 import { useLayerNotices } from '../hooks/useLayerNotices';
 import { usePlaceViewport } from '../hooks/usePlaceViewport';
 import { AlertChoiceSheet } from './AlertChoiceSheet';
-import { LayerSheet } from './LayerSheet';
 import { ImageryMap } from './ImageryMap';
+import { LayerSheet } from './LayerSheet';
 
 // The reported region excludes the parts of the map around the controls.
 const ALERT_MARGIN_FRACTION = 0.6;
