@@ -9,6 +9,7 @@ import numpy as np
 
 from dev.fake_providers.imagery.storm import (
     HAIL_CORE_LON_LATS,
+    LEADING_CELL_LON_LAT,
     VELOCITY_DEG_PER_HOUR,
     compute_storm_offset,
 )
@@ -41,7 +42,7 @@ CELLS = [
     SampleCell("K4", HAIL_CORE_LON_LATS[0], "NONE    9   80/100/ 1.75    64  66 21.5  44.2"),
     SampleCell("B7", HAIL_CORE_LON_LATS[1], "NONE    3   50/100/ 1.25    51  61 19.0  39.6"),
     SampleCell("R2", HAIL_CORE_LON_LATS[2], "NONE NONE   40/100/ 1.00    46  59 17.3  37.1", 3),
-    SampleCell("D1", (-95.42, 38.83), "NONE NONE    0/ 40/<0.50    19  50 12.4  27.8", 2),
+    SampleCell("D1", LEADING_CELL_LON_LAT, "NONE NONE    0/ 40/<0.50    19  50 12.4  27.8", 2),
     SampleCell("F5", (-94.82, 39.84), "NONE NONE    0/  0/ 0.00     9  46  9.8  22.5", 0),
 ]
 

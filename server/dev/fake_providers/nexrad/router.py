@@ -1,5 +1,7 @@
 """The Level III bucket, and the National Weather Service's list of radar stations."""
 
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime, timedelta
 from functools import lru_cache
 from typing import Annotated, Literal
@@ -36,6 +38,8 @@ SERIES_BY_KEY_PREFIX = {
     for series in (FileSeries(site_id, file_id) for file_id in (*SWEEP_FILES, *STORM_FILE_BUILDERS))
 }
 KEY_PREFIX_LENGTH = len("EAX_N0B_")
+# With one thread, the first frame of a loop does not wait for the others.
+BUILD_EXECUTOR = ThreadPoolExecutor(1)
 
 
 def format_listing(keys: list[str]) -> str:
@@ -86,12 +90,13 @@ def create_nexrad_router(clock: Clock) -> APIRouter:
         return Response(format_listing(keys), media_type="application/xml")
 
     @router.get(f"{BUCKET_PATH}/{{key}}")
-    def get_file(key: str) -> Response:
+    async def get_file(key: str) -> Response:
         series = SERIES_BY_KEY_PREFIX.get(key[:KEY_PREFIX_LENGTH])
         time = _list_times_by_key(series, clock()).get(key)
         if series is None or time is None:
             return Response("<Error><Code>NoSuchKey</Code></Error>", 404, None, "application/xml")
-        data = _build_file(series, time, (time - start_time) / timedelta(hours=1))
+        hours = (time - start_time) / timedelta(hours=1)
+        data = await asyncio.wrap_future(BUILD_EXECUTOR.submit(_build_file, series, time, hours))
         return Response(data, media_type="binary/octet-stream")
 
     @router.get("/api.weather.gov/radar/stations")

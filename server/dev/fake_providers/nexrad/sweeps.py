@@ -19,7 +19,7 @@ from echotop.radar.products import TILTS_DEG
 from echotop.radar.schemas import RadarSite
 
 KM_PER_DEG = 111.1
-SCENE_OFFSETS_DEG = np.linspace(-4, 4, 641)
+SCENE_OFFSETS_DEG = np.linspace(-4, 4, 321)
 MIN_DBZ = 6
 WIND_MPS = (13, 8)
 VORTEX_RADIUS_KM = 2.2
