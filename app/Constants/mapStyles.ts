@@ -3,6 +3,9 @@ export const MIN_MAP_ZOOM = 3;
 /** At a higher zoom, a tile index would be nearly as precise as a 0.1° grid point. */
 export const MAX_MAP_ZOOM = 10;
 
+/** Above MAX_MAP_ZOOM, the device magnifies the tiles of that level. */
+export const MAX_MAGNIFIED_ZOOM = 12;
+
 const DARK = {
   land: '#1D1F21',
   water: '#111A24',

@@ -51,6 +51,8 @@ export interface MapViewProps {
   /** The center and the Google logo stay between the insets. */
   insets: MapInsets;
   tileOverlays: readonly TileOverlay[];
+  /** The pixel size of the tiles at MAX_MAP_ZOOM. When set, the map zooms to MAX_MAGNIFIED_ZOOM. */
+  magnifiedTileSize?: number;
   /** Drawn above the tiles, the last one on top. */
   polygons: readonly MapPolygon[];
   /** Drawn above the polygons, the last one on top. */
@@ -58,6 +60,7 @@ export interface MapViewProps {
   markers: readonly MapMarker[];
   onPress?: (coordinates: Coordinates) => void;
   onLongPress?: (coordinates: Coordinates) => void;
+  onMoveStart?: () => void;
   /** Called when the map is ready and after each movement. */
   onRegionChange?: (bounds: MapBounds) => void;
   /** Called after `onRegionChange`. */

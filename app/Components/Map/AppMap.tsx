@@ -12,6 +12,7 @@ import {
 import {
   type LayoutChangeEvent,
   type StyleProp,
+  StyleSheet,
   useWindowDimensions,
   View,
   type ViewStyle,
@@ -21,7 +22,7 @@ import { MAP_PALETTES, type MapPalette } from '@Constants/mapStyles';
 import { useServices } from '@Contexts/ServicesContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { MapHandle, MapMarker, MapViewProps } from '@Services/MapService';
-import type { MapCamera, TileRange } from '@Types/map';
+import type { CenteredCamera, MapCamera, TileRange } from '@Types/map';
 import type { Coordinates, Place } from '@Types/place';
 import { isPointInPolygon } from '@Utils/Geo/pointInPolygon';
 import { computeTileRange, NO_INSETS } from '@Utils/Map/mapTiles';
@@ -33,14 +34,14 @@ import { useMapCamera } from './useMapCamera';
 const NO_ITEMS: readonly never[] = [];
 const PLACE_DOT = <PlaceDot />;
 
-export interface AppMapHandle {
+export interface AppMapHandle extends MapHandle {
   /** Returns to `camera` after the user has moved the map. */
   resetCamera: () => void;
 }
 
 type ForwardedProps = Omit<
   MapViewProps,
-  'ref' | 'initialCamera' | 'palette' | 'isAnimated' | 'onPress' | 'onCameraChange'
+  'ref' | 'initialCamera' | 'palette' | 'isAnimated' | 'onPress'
 >;
 
 interface AppMapProps extends Partial<ForwardedProps> {
@@ -55,6 +56,8 @@ interface AppMapProps extends Partial<ForwardedProps> {
   onPolygonsPress?: (polygonIds: string[]) => void;
   /** Receives the tiles that each overlay loads, initially and whenever they change. */
   onTileRangeChange?: (tileRange: TileRange) => void;
+  /** Drawn at the center that `onCameraChange` reports. It receives no touches. */
+  centerOverlay?: ReactNode;
   /** Must give the map a size. */
   style: StyleProp<ViewStyle>;
 }
@@ -71,6 +74,8 @@ export function AppMap({
   place,
   onPolygonsPress,
   onTileRangeChange,
+  onCameraChange,
+  centerOverlay,
   style,
   isInteractive = true,
   insets = NO_INSETS,
@@ -86,7 +91,10 @@ export function AppMap({
   const palette = selectPalette(theme);
   const mapRef = useRef<MapHandle>(null);
   const { currentCamera, handleCameraChange, resetCamera } = useMapCamera(mapRef, camera);
-  useImperativeHandle(ref, () => ({ resetCamera }));
+  useImperativeHandle(ref, () => ({
+    resetCamera,
+    moveCamera: (target) => mapRef.current?.moveCamera(target),
+  }));
 
   const windowSize = useWindowDimensions();
   const [size, setSize] = useState<{ width: number; height: number }>(windowSize);
@@ -96,6 +104,17 @@ export function AppMap({
     if (tileRange) onTileRangeChange?.(tileRange);
   });
   useEffect(() => reportTileRange(), [tileRangeKey]);
+
+  // New insets move the center on the screen, and a map does not report that as a camera change.
+  const restoreCenter = useEffectEvent(() => {
+    if (centerOverlay !== undefined) mapRef.current?.moveCamera(currentCamera);
+  });
+  useEffect(() => restoreCenter(), [insets.top, insets.bottom]);
+
+  function reportCamera(newCamera: CenteredCamera): void {
+    handleCameraChange(newCamera);
+    onCameraChange?.(newCamera);
+  }
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden screen reports a width of 0.
@@ -141,11 +160,23 @@ export function AppMap({
             lines={lines}
             markers={allMarkers}
             onPress={handlePress}
-            onCameraChange={isInteractive ? handleCameraChange : undefined}
+            onCameraChange={isInteractive ? reportCamera : undefined}
             {...callbacks}
           />
         )}
       </View>
+      {centerOverlay && <View style={[styles.center, insets]}>{centerOverlay}</View>}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  center: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+});

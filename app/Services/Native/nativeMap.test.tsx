@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { cloneElement } from 'react';
 
 import { MAP_PALETTES } from '@Constants/mapStyles';
 import { nativeCalls } from '@Dev/fakes/fakeReactNativeMaps';
@@ -80,6 +81,17 @@ describe('native map markers', () => {
 });
 
 describe('native map', () => {
+  it('magnifies large tiles to zoom 12 without requesting a level above 10', async () => {
+    await render(cloneElement(buildMap({ sweep: 1 }), { magnifiedTileSize: 512 }));
+
+    expect(screen.getByTestId('google-map')).toHaveProp('maxZoomLevel', 12);
+    expect(screen.getByTestId('sweep').props).toMatchObject({
+      tileSize: 512,
+      maximumZ: 10,
+      maximumNativeZ: 10,
+    });
+  });
+
   it('mounts only the new overlay when the frames shift and the opacities change', async () => {
     await render(buildMap({ second: 0, first: 1 }));
     nativeCalls.tileMountCount = 0;

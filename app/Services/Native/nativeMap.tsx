@@ -7,7 +7,7 @@ import GoogleMap, {
   UrlTile,
 } from 'react-native-maps';
 
-import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@Constants/mapStyles';
+import { MAX_MAGNIFIED_ZOOM, MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@Constants/mapStyles';
 import type { CenteredCamera, MapCamera } from '@Types/map';
 import type { Coordinates } from '@Types/place';
 import { computeScreenOffset } from '@Utils/Map/mercator';
@@ -109,7 +109,7 @@ function NativeMapView({ ref, ...props }: MapViewProps): ReactNode {
         mapPadding={isReady ? { ...props.insets, left: 0, right: 0 } : undefined}
         paddingAdjustmentBehavior="never"
         minZoomLevel={props.isInteractive ? MIN_MAP_ZOOM : 0}
-        maxZoomLevel={MAX_MAP_ZOOM}
+        maxZoomLevel={props.magnifiedTileSize ? MAX_MAGNIFIED_ZOOM : MAX_MAP_ZOOM}
         scrollEnabled={props.isInteractive}
         zoomEnabled={props.isInteractive}
         rotateEnabled={false}
@@ -122,6 +122,7 @@ function NativeMapView({ ref, ...props }: MapViewProps): ReactNode {
         onLongPress={(event) =>
           props.onLongPress?.(convertToCoordinates(event.nativeEvent.coordinate))
         }
+        onRegionChangeStart={() => props.onMoveStart?.()}
         onRegionChangeComplete={(region) => void handleRegionChange(region)}
       >
         {props.tileOverlays.map(({ urlTemplate, opacity }) => (
@@ -130,6 +131,8 @@ function NativeMapView({ ref, ...props }: MapViewProps): ReactNode {
             key={urlTemplate}
             urlTemplate={urlTemplate}
             opacity={opacity}
+            tileSize={props.magnifiedTileSize}
+            // With a higher limit, Android requests the deeper tile when its source tile fails.
             maximumZ={MAX_MAP_ZOOM}
             // Selects the library's own Android loader, whose cache withTileResponseCache enables.
             maximumNativeZ={MAX_MAP_ZOOM}

@@ -2,12 +2,16 @@ import * as Leaflet from 'leaflet';
 import { type ReactNode, useEffect, useMemo, useReducer } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { MAX_MAP_ZOOM } from '@Constants/mapStyles';
 import type { MapViewProps, TileOverlay } from '@Services/MapService';
 
 type WithMap<Props> = Props & { map: Leaflet.Map };
 
 export function LeafletTiles({ map, urlTemplate, opacity }: WithMap<TileOverlay>): null {
-  const layer = useMemo(() => Leaflet.tileLayer(urlTemplate), [urlTemplate]);
+  const layer = useMemo(
+    () => Leaflet.tileLayer(urlTemplate, { maxNativeZoom: MAX_MAP_ZOOM }),
+    [urlTemplate],
+  );
   useEffect(() => void layer.setOpacity(opacity), [layer, opacity]);
   useEffect(() => {
     layer.addTo(map);

@@ -10,7 +10,7 @@ import {
   useState,
 } from 'react';
 
-import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@Constants/mapStyles';
+import { MAX_MAGNIFIED_ZOOM, MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@Constants/mapStyles';
 import type { MapViewProps } from '@Services/MapService';
 import type { MapCamera } from '@Types/map';
 
@@ -52,7 +52,7 @@ export function LeafletMapView({ ref, palette, ...props }: MapViewProps): ReactN
     function createMap(element: HTMLElement): Leaflet.Map {
       const newMap = Leaflet.map(element, {
         minZoom: getProps().isInteractive ? MIN_MAP_ZOOM : 0,
-        maxZoom: MAX_MAP_ZOOM,
+        maxZoom: getProps().magnifiedTileSize ? MAX_MAGNIFIED_ZOOM : MAX_MAP_ZOOM,
         zoomControl: false,
         attributionControl: false,
         zoomAnimation: false,
@@ -64,6 +64,7 @@ export function LeafletMapView({ ref, palette, ...props }: MapViewProps): ReactN
       newMap.createPane('base').style.zIndex = '100';
       newMap.createPane('lines').style.zIndex = '450';
       listenForPresses(newMap, (handlerName, point) => getProps()[handlerName]?.(point));
+      newMap.on('movestart', () => getProps().onMoveStart?.());
       newMap.on('moveend', () => {
         const { top, bottom } = getProps().insets;
         const northWest = newMap.containerPointToLatLng([0, top]);
@@ -112,7 +113,13 @@ export function LeafletMapView({ ref, palette, ...props }: MapViewProps): ReactN
       <div
         ref={containerRef}
         data-testid="map"
-        style={{ position: 'absolute', inset: 0, zIndex: 0, background: palette.water }}
+        style={{
+          position: 'absolute',
+          inset: 0,
+          zIndex: 0,
+          background: palette.water,
+          imageRendering: props.magnifiedTileSize ? 'pixelated' : undefined,
+        }}
       />
       {map && (
         <>
