@@ -9,6 +9,7 @@ import dashboard from './en/dashboard.json';
 import firstRun from './en/firstRun.json';
 import forecast from './en/forecast.json';
 import { guide } from './en/guide';
+import localRadar from './en/localRadar.json';
 import navigation from './en/navigation.json';
 import nowcast from './en/nowcast.json';
 import observations from './en/observations.json';
@@ -36,6 +37,7 @@ export const ENGLISH_RESOURCES = {
   firstRun,
   forecast,
   guide,
+  localRadar,
   navigation,
   nowcast,
   observations,

@@ -20,11 +20,15 @@ export interface FrameLoop {
 }
 
 /** Plays only the ready frames. The user can also select the others. */
-export function useFrameLoop(listedFrames: MapFrame[], speed: number): FrameLoop {
+export function useFrameLoop(
+  listedFrames: MapFrame[],
+  speed: number,
+  { isInitiallyPaused = false } = {},
+): FrameLoop {
   const { system } = useServices();
   const isFocused = useIsFocused();
   const [isForeground, setIsForeground] = useState(true);
-  const [isPlaying, setIsPlaying] = useState(!useTheme().isMotionReduced);
+  const [isPlaying, setIsPlaying] = useState(!useTheme().isMotionReduced && !isInitiallyPaused);
   // Without a selection, the loop follows the newest observed frame.
   const [selectedFrame, setSelectedFrame] = useState<MapFrame>();
 

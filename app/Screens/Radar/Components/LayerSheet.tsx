@@ -41,6 +41,7 @@ interface LayerSheetProps extends SheetVisibility {
   imagery: Imagery;
   onChoose: (choice: LayerChoice) => void;
   onOpenLegend: () => void;
+  onOpenLocalRadar: () => void;
   onOpenStationMap: () => void;
 }
 
@@ -61,16 +62,24 @@ export function LayerSheet({
   imagery,
   onChoose,
   onOpenLegend,
+  onOpenLocalRadar,
   onOpenStationMap,
   ...visibility
 }: LayerSheetProps): ReactNode {
-  const { t } = useTranslation('radar');
+  const { t } = useTranslation(['radar', 'localRadar']);
   const store = useStore(radarStore);
   const settings = useStoreState(radarStore, (state) => state);
   const sourceNames = new Map(imagery.sourceLayers.map((layer) => [layer.sourceId, layer.source]));
 
   return (
     <Sheet title={t('picker.title')} {...visibility}>
+      <ListRow
+        icon="locate"
+        hue="red"
+        title={t('localRadar:title')}
+        subtitle={t('localRadar:subtitle')}
+        onPress={onOpenLocalRadar}
+      />
       {PRODUCT_GROUPS.map(({ name, products }) => (
         <Section key={name} title={t(`picker.${name}`)}>
           <WrapRow variant="chips" role="radiogroup" aria-label={t(`picker.${name}`)}>

@@ -11,15 +11,14 @@ import { MapNotices } from '@Components/Radar/MapNotices';
 import { MapTitleButton } from '@Components/Radar/MapTitleButton';
 import { MapToolbar } from '@Components/Radar/MapToolbar';
 import { useServices } from '@Contexts/ServicesContext';
-import { useStoreState } from '@Contexts/useStore';
-import { useMapAlerts } from '@Hooks/Alerts/useMapAlerts';
+import { useStore } from '@Contexts/useStore';
 import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
 import { useImagery } from '@Hooks/Radar/useImagery';
-import { radarStore } from '@Stores/radarStore';
+import { localRadarStore } from '@Stores/localRadarStore';
 import type { ScreenProps } from '@Types/navigation';
 import type { Coordinates, Place } from '@Types/place';
-import { padBounds } from '@Utils/Map/mapBounds';
 
+import { useAlertLayer } from '../hooks/useAlertLayer';
 import { useLayerChoice } from '../hooks/useLayerChoice';
 import { useLayerNotices } from '../hooks/useLayerNotices';
 import { usePlaceViewport } from '../hooks/usePlaceViewport';
@@ -27,10 +26,7 @@ import { AlertChoiceSheet } from './AlertChoiceSheet';
 import { ImageryMap } from './ImageryMap';
 import { LayerSheet } from './LayerSheet';
 
-// The reported region excludes the parts of the map around the controls.
-const ALERT_MARGIN_FRACTION = 0.6;
-
-type SheetName = 'places' | 'layers' | 'legend' | 'alerts';
+type SheetName = 'places' | 'layers' | 'legend';
 
 export function PlaceRadar({
   place,
@@ -39,40 +35,32 @@ export function PlaceRadar({
   const { navigation } = screenProps;
   const { t } = useTranslation(['radar', 'places']);
   const { system } = useServices();
+  const localRadar = useStore(localRadarStore);
   const timeZone = usePlaceTimeZone(place);
   const mapRef = useRef<AppMapHandle>(null);
   const { camera, viewport, setBounds, setTileRange } = usePlaceViewport(place);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
-  const [pressedAlertIds, setPressedAlertIds] = useState<string[]>([]);
 
   const [choice, saveChoice] = useLayerChoice(screenProps);
   const imagery = useImagery(choice, viewport);
   const reports = useStormReportLayer(viewport);
   const notices = [...useLayerNotices(imagery, saveChoice), ...reports.notices];
   const layerName = t(`products.${imagery.layer?.product ?? choice.product}.name`);
-  const alerts = useMapAlerts(padBounds(viewport.bounds, ALERT_MARGIN_FRACTION), place, {
-    isEnabled: useStoreState(radarStore, (state) => state.areAlertsVisible),
-  });
+  const { alerts, handlePolygonsPress, choiceSheetProps } = useAlertLayer(viewport.bounds, place);
 
   const getVisibility = (name: SheetName): SheetVisibility => ({
     isOpen: openSheet === name,
     onClose: () => setOpenSheet((current) => (current === name ? null : current)),
   });
 
-  function openAlert(alertId: string): void {
-    setOpenSheet(null);
-    navigation.navigate('AlertDetail', { alertId, bbox: alerts.bbox });
+  function openLocalRadar(): void {
+    localRadar.setState({ isActive: true });
+    navigation.setParams({ layerKind: undefined });
   }
 
   function openStationMap(): void {
     setOpenSheet(null);
     navigation.navigate('StationMap');
-  }
-
-  function handlePolygonsPress(alertIds: string[]): void {
-    if (alertIds.length === 1 && alertIds[0]) return openAlert(alertIds[0]);
-    setPressedAlertIds(alertIds);
-    setOpenSheet('alerts');
   }
 
   function handleLongPress(coordinates: Coordinates): void {
@@ -117,16 +105,12 @@ export function PlaceRadar({
         imagery={imagery}
         onChoose={saveChoice}
         onOpenLegend={() => setOpenSheet('legend')}
+        onOpenLocalRadar={openLocalRadar}
         onOpenStationMap={openStationMap}
       />
       <LegendSheet {...getVisibility('legend')} imagery={imagery} />
       <StormReportSheet {...reports.sheetProps} />
-      <AlertChoiceSheet
-        {...getVisibility('alerts')}
-        alerts={alerts.alerts.filter(({ id }) => pressedAlertIds.includes(id))}
-        timeZone={timeZone}
-        onSelect={openAlert}
-      />
+      <AlertChoiceSheet {...choiceSheetProps} timeZone={timeZone} />
     </>
   );
 }

@@ -16,14 +16,14 @@ interface PlaceViewport {
 }
 
 /** The camera follows `place`. It keeps the user's zoom when the device enters a new grid cell. */
-export function usePlaceViewport(place: Place): PlaceViewport {
+export function usePlaceViewport(place: Place, initialZoom = INITIAL_ZOOM): PlaceViewport {
   const gridKey = roundToGridPoint(place).key;
-  const [target, setTarget] = useState({ gridKey, zoom: INITIAL_ZOOM });
+  const [target, setTarget] = useState({ gridKey, zoom: initialZoom });
   const camera = createPlaceCamera(place, target.zoom);
   const [bounds, setBounds] = useState(() => estimateCameraBounds(camera));
   const [tileRange, setTileRange] = useState<TileRange>();
   if (gridKey !== target.gridKey) {
-    setTarget({ gridKey, zoom: place.isCurrentLocation && tileRange ? tileRange.z : INITIAL_ZOOM });
+    setTarget({ gridKey, zoom: place.isCurrentLocation && tileRange ? tileRange.z : initialZoom });
   }
   return { camera, viewport: { bounds, tileRange }, setBounds, setTileRange };
 }

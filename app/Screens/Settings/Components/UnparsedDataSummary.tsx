@@ -7,6 +7,7 @@ import { useUnparsedQuizDataCount } from '@Hooks/Learning/useQuizzes';
 import { useUnparsedCount } from '@Hooks/useUnparsedCount';
 import { aviationStore } from '@Stores/aviationStore';
 import { dashboardStore } from '@Stores/dashboardStore';
+import { localRadarStore } from '@Stores/localRadarStore';
 import { observationsStore } from '@Stores/observationsStore';
 import { pinnedProductsStore } from '@Stores/pinnedProductsStore';
 import { placesStore } from '@Stores/placesStore';
@@ -23,7 +24,10 @@ export function UnparsedDataSummary(): ReactNode {
     { name: 'stations', count: useUnparsedCount([aviationStore, observationsStore]) },
     { name: 'pins', count: useUnparsedCount([pinnedProductsStore]) },
     { name: 'widgets', count: useUnparsedCount([widgetsStore]) },
-    { name: 'settings', count: useUnparsedCount([settingsStore, dashboardStore, radarStore]) },
+    {
+      name: 'settings',
+      count: useUnparsedCount([settingsStore, dashboardStore, radarStore, localRadarStore]),
+    },
   ] as const;
   const totalCount = categories.reduce((sum, { count }) => sum + count, 0);
   if (totalCount === 0) return null;

@@ -1,0 +1,66 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@Components/AppText';
+import { ColorScale } from '@Components/Radar/ColorScale';
+import { SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
+import { useUnits } from '@Hooks/useUnits';
+import type { SiteLayer } from '@Types/localRadar';
+import { buildLegendScale } from '@Utils/LocalRadar/legendScale';
+import { formatClassName } from '@Utils/LocalRadar/valueFormat';
+
+const MAIN_CLASSES = ['drySnow', 'rain', 'hail', 'largeHail'];
+
+export function Swatch({ color }: { color: string }): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.swatch, { backgroundColor: color }]} />;
+}
+
+interface SiteLegendProps {
+  layer: SiteLayer;
+  /** Limits a list of classes to the height of a color scale. */
+  isCompact?: boolean;
+}
+
+export const SiteLegend = memo(function SiteLegend({
+  layer,
+  isCompact,
+}: SiteLegendProps): ReactNode {
+  const styles = useStyles();
+  const scale = buildLegendScale(layer, useUnits());
+  if (scale) return <ColorScale {...scale} />;
+  const stops = layer.stops.filter(
+    ({ category }) => !isCompact || MAIN_CLASSES.includes(category ?? ''),
+  );
+  return (
+    <View style={isCompact ? styles.row : styles.grid}>
+      {stops.map(({ color, category }) => (
+        <View key={color} style={[styles.item, !isCompact && styles.gridItem]}>
+          <Swatch color={color} />
+          <AppText variant={isCompact ? 'axis' : 'caption'} color="textSecondary">
+            {formatClassName(category)}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const useStyles = createStyles(({ colors, text, textScale }) => ({
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    height: text.axis.lineHeight + 1 + 5 * textScale,
+  },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 1 },
+  gridItem: { minWidth: 120 * textScale },
+  swatch: {
+    width: 12 * textScale,
+    height: 12 * textScale,
+    borderRadius: 4,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
+}));

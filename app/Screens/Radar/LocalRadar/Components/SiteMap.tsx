@@ -1,0 +1,98 @@
+import { type ComponentProps, type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStormCellsQuery } from '@Api/LocalRadar/localRadarQueries';
+import { AppText } from '@Components/AppText';
+import { LoopMap } from '@Components/Radar/LoopMap';
+import { NEXRAD_SOURCE } from '@Constants/localRadar';
+import { useStoreState } from '@Contexts/useStore';
+import { useFrameLoop } from '@Hooks/Radar/useFrameLoop';
+import { useIsCompactLayout } from '@Hooks/Radar/useIsCompactLayout';
+import { localRadarStore } from '@Stores/localRadarStore';
+import { radarStore } from '@Stores/radarStore';
+import type { CenteredCamera } from '@Types/map';
+import type { TimedCell } from '@Utils/LocalRadar/stormCells';
+
+import { useCellFeatures } from '../hooks/useCellFeatures';
+import type { SiteChoice } from '../hooks/useSiteLayer';
+import { useSiteMarkers } from '../hooks/useSiteMarkers';
+import { Crosshair } from './Crosshair';
+import { SiteLegend } from './SiteLegend';
+
+/** The server's `LARGE_TILE_SIZE`. */
+const TILE_PIXEL_SIZE = 512;
+
+interface SiteMapProps extends Omit<ComponentProps<typeof LoopMap>, 'player' | 'label'> {
+  choice: SiteChoice;
+  timeZone: string | undefined;
+  /** The last value of `onCameraChange`. */
+  currentCamera: CenteredCamera;
+  onCellPress: (cell: TimedCell) => void;
+}
+
+/** Owns the loop and all that follows its frame: the tiles, the storm cells and the readout. */
+export function SiteMap({
+  choice,
+  timeZone,
+  currentCamera,
+  onCameraChange,
+  onCellPress,
+  ...mapProps
+}: SiteMapProps): ReactNode {
+  const { t } = useTranslation('localRadar');
+  const { layer, imagery } = choice;
+  const isCompact = useIsCompactLayout();
+  const { areCellsVisible, isReadoutVisible } = useStoreState(localRadarStore, (state) => state);
+  const speed = useStoreState(radarStore, (state) => state.speed);
+  const loop = useFrameLoop(imagery.frames, speed, { isInitiallyPaused: true });
+  const { frame } = loop;
+  const [isMoving, setIsMoving] = useState(false);
+
+  const cellsQuery = useStormCellsQuery(
+    areCellsVisible && frame ? layer?.site.id : undefined,
+    frame?.time,
+  );
+  const cells = useCellFeatures(cellsQuery.data, Math.round(currentCamera.zoom), onCellPress);
+  const siteMarkers = useSiteMarkers(choice, currentCamera);
+  const markers = useMemo(() => [...siteMarkers, ...cells.markers], [siteMarkers, cells.markers]);
+
+  function handleCameraChange(camera: CenteredCamera): void {
+    setIsMoving(false);
+    onCameraChange?.(camera);
+  }
+
+  const legend = layer && (
+    <>
+      <SiteLegend isCompact layer={layer} />
+      {!isCompact && (
+        <AppText variant="axis" numberOfLines={1}>
+          {t(`products.${layer.product.id}.description`)}
+        </AppText>
+      )}
+    </>
+  );
+  const hasCrosshair = isReadoutVisible && !loop.isPlaying && layer && frame?.state === 'ready';
+
+  return (
+    <LoopMap
+      {...mapProps}
+      label={t('mapLabel')}
+      player={{ imagery, loop, timeZone, source: NEXRAD_SOURCE, legend }}
+      magnifiedTileSize={TILE_PIXEL_SIZE}
+      markers={markers}
+      lines={cells.lines}
+      centerOverlay={
+        hasCrosshair ? (
+          <Crosshair
+            layer={layer}
+            frameId={frame.id}
+            center={currentCamera.center}
+            isMoving={isMoving}
+          />
+        ) : null
+      }
+      onMoveStart={() => setIsMoving(true)}
+      onCameraChange={handleCameraChange}
+    />
+  );
+}

@@ -1,0 +1,200 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { MINUTE_MS } from '@Constants/durations';
+import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
+import { formatTestTime } from '@Dev/testing/alertFixtures';
+import { buildFrames, stubReadiness } from '@Dev/testing/imageryFixtures';
+import { advanceTime, pressControl, REQUEST_CHAIN_DURATION_MS } from '@Dev/testing/interactions';
+import {
+  buildCell,
+  buildSiteProduct,
+  buildStormCells,
+  buildValueTile,
+  KEAX,
+  KTLX,
+  KTWX,
+} from '@Dev/testing/localRadarFixtures';
+import { createRadarServices, getVisibleTileUrls, renderRadar } from '@Dev/testing/radarScreen';
+import { getRequestedRoute } from '@Dev/testing/renderScreen';
+import { seedStore } from '@Dev/testing/seededServices';
+import { localRadarStore } from '@Stores/localRadarStore';
+
+const STORMS_PATH = '/radar/sites/KEAX/storms';
+const LAYER_IDS = ['KEAX-reflectivity-0', 'KEAX-velocity-0', 'KTWX-reflectivity-0'];
+
+function createServices({ sites = [KTLX, KTWX, KEAX], cells = [buildCell()], ...state } = {}) {
+  const services = createRadarServices();
+  const products = ['reflectivity', 'velocity'].map(buildSiteProduct);
+  const fetchedAt = formatTestTime(0);
+  seedStore(services, localRadarStore, { isActive: true, ...state });
+  services.http.stubRoute('/radar/sites', () => ({ source: 'NOAA', fetchedAt, sites, products }));
+  services.http.stubRoute(STORMS_PATH, () => buildStormCells(cells));
+  for (const layerId of LAYER_IDS) {
+    services.http.stubRoute(`/imagery/layers/${layerId}/frames`, () => buildFrames(layerId));
+    stubReadiness(services, () => 'ready', layerId);
+  }
+  return services;
+}
+
+async function renderLocalRadar(services = createServices()) {
+  await renderRadar(services);
+  await advanceTime(REQUEST_CHAIN_DURATION_MS);
+  return services;
+}
+
+async function pressAndLoad(name, role) {
+  await pressControl(name, role);
+  await advanceTime(REQUEST_CHAIN_DURATION_MS);
+}
+
+async function moveMap({ map }, center, zoom) {
+  await act(() => map.getLatestMap().moveCamera({ center, zoom }));
+  await advanceTime(REQUEST_CHAIN_DURATION_MS);
+}
+
+describe('sites', () => {
+  it('opens the nearest site from the layer sheet', async () => {
+    await renderLocalRadar(createServices({ isActive: false }));
+
+    await pressControl(/change layer/);
+    await pressAndLoad(/Local radar/);
+
+    expect(screen.getByRole('button', { name: 'KEAX, change radar site' })).toBeVisible();
+  });
+
+  it('skips a nearest site that is down', async () => {
+    const sites = [{ ...KEAX, status: 'down' }, KTWX];
+
+    const services = await renderLocalRadar(createServices({ sites }));
+
+    expect(getVisibleTileUrls(services)).toEqual([expect.stringContaining('KTWX')]);
+  });
+
+  it('offers the next site when an operating site has only old frames', async () => {
+    const services = createServices();
+    services.http.stubRoute(`/imagery/layers/${LAYER_IDS[0]}/frames`, () => buildFrames('', -40));
+    await renderLocalRadar(services);
+
+    await pressAndLoad(/^Switch to KTWX/, 'link');
+
+    expect(getVisibleTileUrls(services)).toEqual([expect.stringContaining('KTWX')]);
+  });
+
+  it('selects a site by its marker', async () => {
+    const services = await renderLocalRadar();
+
+    await pressAndLoad('KTWX radar, Topeka, KS');
+
+    expect(getVisibleTileUrls(services)).toEqual([expect.stringContaining('KTWX')]);
+  });
+
+  it('moves the camera to a distant site from the list', async () => {
+    const { map } = await renderLocalRadar();
+
+    await pressControl(/change radar site/);
+    await pressControl(/Oklahoma City/, 'radio');
+
+    expect(map.getLatestMap().camera.center).toEqual({ lat: KTLX.lat, lon: KTLX.lon });
+  });
+});
+
+describe('products', () => {
+  it('keeps the camera and the time when the product changes', async () => {
+    const services = await renderLocalRadar();
+    await moveMap(services, { lat: 39, lon: -95 }, 11);
+    await pressControl('Previous frame');
+
+    await pressAndLoad('Velocity', 'radio');
+
+    expect(services.map.getLatestMap().camera).toEqual({ center: { lat: 39, lon: -95 }, zoom: 11 });
+    expect(getVisibleTileUrls(services)[0]).toContain(`velocity-0?time=${formatTestTime(-7)}`);
+  });
+
+  it('reads another position of the same tile without a request', async () => {
+    const services = createServices({ productId: 'velocity' });
+    const path = `/radar/values/KEAX-velocity-0/${encodeURIComponent(formatTestTime(-2))}/10/242/390`;
+    services.http.stubRoute(path, () => buildValueTile([2, 0, 0, 0]));
+    await renderLocalRadar(services);
+
+    await moveMap(services, { lat: 39.3, lon: -94.9 }, 12);
+
+    expect(screen.getByText('98 mph toward radar')).toBeVisible();
+    expect(services.http.getRequestUrls(path)).toHaveLength(1);
+  });
+
+  it('links the legend to the Guide section of the product', async () => {
+    await renderLocalRadar(createServices({ productId: 'velocity' }));
+
+    await pressControl(/change layer/);
+    await pressControl(/Legend/);
+    await pressControl('Read more in the Guide', 'link');
+
+    expect(getRequestedRoute().params).toEqual({ pageId: 'localRadar', sectionId: 'siteVelocity' });
+  });
+});
+
+describe('storm cells', () => {
+  it('summarizes a pressed cell with its arrival time', async () => {
+    await renderLocalRadar();
+
+    await pressControl(/^Storm cell K4/);
+
+    expect(screen.getByText('It could be near Kansas City at about 2:05 PM.')).toBeVisible();
+    expect(screen.getByText(/not warnings/)).toBeVisible();
+  });
+
+  it('draws the cells of the displayed frame', async () => {
+    const services = createServices();
+    services.http.stubRoute(STORMS_PATH, ({ searchParams }) =>
+      buildStormCells(searchParams.get('time') === formatTestTime(-7) ? [buildCell()] : []),
+    );
+    await renderLocalRadar(services);
+    expect(screen.queryByLabelText(/^Storm cell K4/)).toBeNull();
+
+    await pressAndLoad('Previous frame');
+
+    expect(screen.getByLabelText(/^Storm cell K4/)).toBeVisible();
+  });
+
+  it('draws a weak cell only when zoomed in', async () => {
+    const services = await renderLocalRadar(
+      createServices({ cells: [buildCell({ isSignificant: false })] }),
+    );
+    expect(screen.queryByLabelText(/^Storm cell K4/)).toBeNull();
+
+    await moveMap(services, KEAX, 9);
+
+    expect(screen.getByLabelText(/^Storm cell K4/)).toBeVisible();
+  });
+
+  it('lists a cell that the map omits', async () => {
+    const weakCell = buildCell({ id: 'F5', isSignificant: false, hail: null, rotation: null });
+    await renderLocalRadar(createServices({ cells: [buildCell(), weakCell] }));
+
+    await pressControl(/^Strong rotation/);
+    await pressControl('List all 2 storm cells');
+
+    expect(screen.getByRole('button', { name: /Storm cell.*19 mi west/ })).toBeVisible();
+  });
+
+  it('retries a first provider failure early, and only once', async () => {
+    const services = createServices({ areCellsVisible: false });
+    const body = JSON.stringify({ code: 'provider_unavailable', message: 'Timeout' });
+    services.http.stubRoute(STORMS_PATH, () => new Response(body, { status: 503 }));
+    await renderLocalRadar(services);
+
+    for (const durationMs of [5000, 5000]) await advanceTime(durationMs);
+
+    expect(services.http.getRequestUrls(STORMS_PATH)).toHaveLength(2);
+  });
+
+  it('withdraws "No storm cells detected" when a refresh fails', async () => {
+    const services = await renderLocalRadar(createServices({ cells: [] }));
+    expect(screen.getByText('No storm cells detected')).toBeVisible();
+
+    services.http.stubRoute(STORMS_PATH, createUnavailableResponse);
+    await advanceTime(MINUTE_MS + REQUEST_CHAIN_DURATION_MS);
+
+    expect(screen.getByText('Storm cells unavailable')).toBeVisible();
+  });
+});

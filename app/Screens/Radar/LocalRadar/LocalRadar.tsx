@@ -1,0 +1,136 @@
+import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStormCellsQuery } from '@Api/LocalRadar/localRadarQueries';
+import type { AppMapHandle } from '@Components/Map/AppMap';
+import type { SheetVisibility } from '@Components/Overlays/Sheet';
+import { MapNotices } from '@Components/Radar/MapNotices';
+import { MapTitleButton } from '@Components/Radar/MapTitleButton';
+import { MapToolbar } from '@Components/Radar/MapToolbar';
+import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
+import type { RadarSite } from '@Types/localRadar';
+import type { Place } from '@Types/place';
+import { computeDistanceM } from '@Utils/Geo/greatCircle';
+import { MAX_RELIABLE_RANGE_M } from '@Utils/LocalRadar/siteLimitation';
+import type { TimedCell } from '@Utils/LocalRadar/stormCells';
+import { formatLayerName } from '@Utils/LocalRadar/valueFormat';
+
+import { AlertChoiceSheet } from '../Components/AlertChoiceSheet';
+import { useAlertLayer } from '../hooks/useAlertLayer';
+import { usePlaceViewport } from '../hooks/usePlaceViewport';
+import { OptionsSheet } from './Components/OptionsSheet';
+import { ProductChips } from './Components/ProductChips';
+import { SiteLegendSheet } from './Components/SiteLegendSheet';
+import { SiteMap } from './Components/SiteMap';
+import { SiteSheet } from './Components/SiteSheet';
+import { StormCard } from './Components/StormCard';
+import { StormSheet } from './Components/StormSheet';
+import { useSiteLayer } from './hooks/useSiteLayer';
+import { useSiteNotices } from './hooks/useSiteNotices';
+
+const PLACE_ZOOM = 8;
+const SITE_ZOOM = 7;
+const CELL_ZOOM = 10;
+
+type SheetName = 'sites' | 'options' | 'legend' | 'storms';
+
+export function LocalRadar({ place }: { place: Place }): ReactNode {
+  const { t } = useTranslation('localRadar');
+  const timeZone = usePlaceTimeZone(place);
+  const mapRef = useRef<AppMapHandle>(null);
+  const { camera, viewport, setBounds, setTileRange } = usePlaceViewport(place, PLACE_ZOOM);
+  const [currentCamera, setCurrentCamera] = useState(camera);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const [selectedCell, setSelectedCell] = useState<TimedCell>();
+
+  const choice = useSiteLayer(place, viewport.tileRange);
+  const { layer, imagery } = choice;
+  const notices = useSiteNotices(choice, currentCamera.center);
+  const cellsQuery = useStormCellsQuery(layer?.site.id);
+  const { alerts, handlePolygonsPress, choiceSheetProps } = useAlertLayer(viewport.bounds, place);
+  const siteName = layer?.site.id ?? t('title');
+
+  const getVisibility = (name: SheetName): SheetVisibility => ({
+    isOpen: openSheet === name,
+    onClose: () => setOpenSheet((current) => (current === name ? null : current)),
+  });
+
+  const openCell = useCallback((cell: TimedCell) => {
+    setSelectedCell(cell);
+    setOpenSheet('storms');
+  }, []);
+
+  function showCell({ lat, lon, rotation }: TimedCell): void {
+    setOpenSheet(null);
+    mapRef.current?.moveCamera({ center: rotation?.position ?? { lat, lon }, zoom: CELL_ZOOM });
+  }
+
+  function showSite({ id, lat, lon }: RadarSite): void {
+    setOpenSheet(null);
+    choice.selectSite(id);
+    if (computeDistanceM({ lat, lon }, currentCamera.center) > MAX_RELIABLE_RANGE_M) {
+      mapRef.current?.moveCamera({ center: { lat, lon }, zoom: SITE_ZOOM });
+    }
+  }
+
+  return (
+    <>
+      <SiteMap
+        ref={mapRef}
+        choice={choice}
+        place={place}
+        timeZone={timeZone}
+        camera={camera}
+        currentCamera={currentCamera}
+        polygons={alerts.polygons}
+        banner={
+          layer && (
+            <StormCard
+              query={cellsQuery}
+              place={place}
+              timeZone={timeZone}
+              onCellPress={openCell}
+            />
+          )
+        }
+        onCellPress={openCell}
+        onPolygonsPress={handlePolygonsPress}
+        onCameraChange={setCurrentCamera}
+        onRegionChange={setBounds}
+        onTileRangeChange={setTileRange}
+      >
+        <MapToolbar
+          layerName={t('title')}
+          onOpenLayers={() => setOpenSheet('options')}
+          onRecenter={() => mapRef.current?.resetCamera()}
+        >
+          <MapTitleButton
+            title={siteName}
+            detail={layer ? formatLayerName(layer) : place.name}
+            label={t('sites.openLabel', { name: siteName })}
+            onPress={() => setOpenSheet('sites')}
+          />
+        </MapToolbar>
+        <ProductChips />
+        <MapNotices place={place} alerts={alerts} imagery={imagery} notices={notices} />
+      </SiteMap>
+      <SiteSheet {...getVisibility('sites')} choice={choice} place={place} onSelect={showSite} />
+      <OptionsSheet
+        {...getVisibility('options')}
+        choice={choice}
+        onOpenLegend={() => setOpenSheet('legend')}
+      />
+      <SiteLegendSheet {...getVisibility('legend')} choice={choice} />
+      <StormSheet
+        {...getVisibility('storms')}
+        analysis={cellsQuery.data}
+        cell={selectedCell}
+        place={place}
+        timeZone={timeZone}
+        onSelect={setSelectedCell}
+        onShowOnMap={showCell}
+      />
+      <AlertChoiceSheet {...choiceSheetProps} timeZone={timeZone} />
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import { buildSiteProduct, KEAX, KTLX, KTWX } from '@Dev/testing/localRadarFixtures';
+
+import { buildSiteLayer, searchSites } from './siteSelection';
+
+it.each(['ktlx', ' TLX ', 'oklahoma  city, ok', 'OK'])('finds a site by %j', (text) => {
+  expect(searchSites([KEAX, KTWX, KTLX], text)).toEqual([KTLX]);
+});
+
+it.each([
+  ['velocity', 'KEAX-colorBlind-1'],
+  ['reflectivity', 'KEAX-reflectivity-1'],
+  ['echoTops', 'KEAX-echoTops-0'],
+])('applies only the options that %s supports', (productId, expectedId) => {
+  const options = { tiltIndex: 1, hasColorBlindPalette: true };
+
+  expect(buildSiteLayer(KEAX, buildSiteProduct(productId), options).id).toBe(expectedId);
+});

@@ -1,0 +1,21 @@
+import { expect, test } from './support/fixtures';
+import { openLocalRadar, zoomIn } from './support/localRadar';
+
+test('reads a magnified gate without a tile request above zoom 10', async ({ app, page }) => {
+  const zooms: number[] = [];
+  page.on('request', (request) => {
+    const match = /\/(?:tiles|values)\/nexrad-[^/]+\/\w+\/(\d+)\//.exec(request.url());
+    if (match) zooms.push(Number(match[1]));
+  });
+  await app.seedStore('radar', { areAlertsVisible: false });
+  await openLocalRadar(app);
+
+  await app.pressControl(/^Strong rotation/);
+  await app.pressControl('Show on map');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await zoomIn(app, 2);
+
+  await expect(page.locator('img.leaflet-tile').last()).toHaveCSS('width', '1024px');
+  await expect(page.getByLabel(/^At the center of the map: \d+ dBZ/)).toBeVisible();
+  expect(Math.max(...zooms)).toBe(10);
+});

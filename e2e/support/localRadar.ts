@@ -1,0 +1,28 @@
+import { expect } from '@playwright/test';
+
+import type { AppDriver } from './AppDriver';
+import { openRadar, waitForFrames } from './radar';
+
+export async function waitForReadout({ page }: AppDriver) {
+  await waitForFrames(page);
+  await expect(page.getByLabel(/^At the center of the map: (?!Reading)/)).toBeVisible();
+}
+
+export async function openLocalRadar(
+  app: AppDriver,
+  options?: Parameters<AppDriver['launchApp']>[0],
+) {
+  await app.seedStore('localRadar', { isActive: true });
+  await openRadar(app, options);
+  await waitForReadout(app);
+}
+
+/** Zooms at the crosshair, which is below the readout. */
+export async function zoomIn(app: AppDriver, levelCount: number) {
+  const box = (await app.page.getByLabel(/^At the center of the map/).boundingBox())!;
+  for (let index = 0; index < levelCount; index++) {
+    await app.page.mouse.dblclick(box.x + box.width / 2, box.y + box.height + 28);
+  }
+  await app.waitForIdle();
+  await waitForReadout(app);
+}
