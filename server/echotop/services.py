@@ -94,7 +94,7 @@ class Services:
         self.nowcast = NowcastService(self.analyses, clock)
         self.layers = LayerRegistry(
             [
-                PrecipitationLayerCatalog(self.analyses),
+                PrecipitationLayerCatalog(self.analyses, self.request_queue),
                 RelayedLayerCatalog(cache, providers.imagery, clock),
                 self.site_layers,
             ]

@@ -90,7 +90,12 @@ const useStyles = createStyles(({ colors, hues, isDark }) => ({
     backgroundColor: hues.yellow.fill,
   },
   firstForecastSegment: { marginLeft: SPACING.xs + 1 },
-  loadingSegment: { height: 2, backgroundColor: colors.divider },
-  failedSegment: { height: 2, backgroundColor: hues.orange.text },
-  currentSegment: { height: 14, borderRadius: 5, backgroundColor: colors.textPrimary },
+  loadingSegment: { height: 2, borderWidth: 0, backgroundColor: colors.divider },
+  failedSegment: { height: 2, borderWidth: 0, backgroundColor: hues.orange.text },
+  currentSegment: {
+    height: 14,
+    borderWidth: 0,
+    borderRadius: 5,
+    backgroundColor: colors.textPrimary,
+  },
 }));

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppMap } from '@Components/Map/AppMap';
 import { MIN_TOUCH_SIZE, SPACING } from '@Constants/layout';
-import { createStyles } from '@Contexts/ThemeContext';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useStoreState } from '@Contexts/useStore';
 import { useBottomInset } from '@Hooks/useBottomInset';
 import { radarStore } from '@Stores/radarStore';
@@ -14,7 +14,8 @@ import { MAX_PANEL_WIDTH } from './styles';
 
 /** The toolbar and two rows of notices, so that the camera's center is below them. */
 const TOP_CONTROLS_HEIGHT = 3 * MIN_TOUCH_SIZE + 2 * SPACING.sm;
-const ESTIMATED_PANEL_HEIGHT = 126;
+/** The first camera is placed before the panel is measured. */
+const ESTIMATED_PANEL_HEIGHTS = { regular: 126, largeText: 196 };
 
 interface LoopMapProps extends PropsWithChildren, Omit<ComponentProps<typeof AppMap>, 'style'> {
   player: LoopPlayerProps;
@@ -26,7 +27,8 @@ interface LoopMapProps extends PropsWithChildren, Omit<ComponentProps<typeof App
 export function LoopMap({ player, banner, children, ...mapProps }: LoopMapProps): ReactNode {
   const styles = useStyles();
   const opacity = useStoreState(radarStore, (state) => state.opacity);
-  const [panelHeight, setPanelHeight] = useState(ESTIMATED_PANEL_HEIGHT);
+  const estimatedHeight = ESTIMATED_PANEL_HEIGHTS[useTheme().isLargeText ? 'largeText' : 'regular'];
+  const [panelHeight, setPanelHeight] = useState(estimatedHeight);
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
   const paddingBottom = useBottomInset() + SPACING.sm;
   const { frame: currentFrame, frames } = player.loop;

@@ -54,7 +54,9 @@ def decode_field(codes: Array) -> Field:
 
 
 def halve_field(field: Field) -> Field:
-    """Return the mean of the covered cells of each 2 × 2 group. Both dimensions must be even."""
+    """Return the mean of the covered cells of each 2 × 2 group."""
+    if any(size % 2 for size in field.rate.shape):
+        field = Field(*(pad_array(values, multiple=2, fill_value=0) for values in field))
     covered_counts = _sum_groups(field.is_covered.view(np.uint8))
     rate = _sum_groups(field.rate) / np.maximum(covered_counts, 1)
     snow_counts = _sum_groups(field.is_snow.view(np.uint8))
@@ -69,6 +71,11 @@ def blur_field(field: Field, sigma_cells: float) -> Field:
         return field._replace(rate=rate)
     snow_rate = cv2.GaussianBlur(field.rate * field.is_snow, (0, 0), sigma_cells)
     return Field(rate, 2 * snow_rate > rate, field.is_covered)
+
+
+def pad_array(values: Array, multiple: int, fill_value: int) -> Array:
+    widths = [(0, -size % multiple) for size in values.shape]
+    return np.pad(values, widths, constant_values=fill_value)
 
 
 def _sum_groups(values: Array) -> Array:

@@ -4,6 +4,7 @@ import asyncio
 from datetime import datetime, timedelta
 
 from echotop.core.errors import NotFoundError
+from echotop.core.request_queue import RequestQueue
 from echotop.geo.tiles import MAX_ZOOM, TileIndex
 from echotop.imagery.areas import RADAR_AREAS, Area, classify_tile, convert_to_coordinates
 from echotop.imagery.layer import Layer, build_frame, format_frame_id, parse_frame_id
@@ -22,10 +23,11 @@ class PrecipitationLayer:
     source_id = "mrms"
     native_zoom = MAX_ZOOM
 
-    def __init__(self, area: Area, store: AnalysisStore) -> None:
+    def __init__(self, area: Area, store: AnalysisStore, request_queue: RequestQueue) -> None:
         self.id = f"{self.source_id}-precipitation-{area.name}"
         self._area = area
         self._store = store
+        self._request_queue = request_queue
 
     def convert_to_schema(self) -> ImageryLayer:
         return ImageryLayer(
@@ -61,8 +63,8 @@ class PrecipitationLayer:
         analysis, time = await self._get_frame(frame_id)
         if classify_tile(self._area, tile) == "outside_bounds":
             return get_uncovered_tile()
-        lead_minutes = (time - analysis.time) // MINUTE
-        return await asyncio.to_thread(render_tile, analysis, lead_minutes, tile)
+        await self._request_queue.wait_for_turn()
+        return render_tile(analysis, (time - analysis.time) // MINUTE, tile)
 
     async def _get_frame(self, frame_id: str) -> tuple[Analysis, datetime]:
         analysis_id = frame_id.partition("-")[0]
@@ -86,8 +88,8 @@ def _list_forecast_frames(analysis: Analysis) -> dict[str, datetime]:
 
 
 class PrecipitationLayerCatalog:
-    def __init__(self, store: AnalysisStore) -> None:
-        layers = [PrecipitationLayer(area, store) for area in RADAR_AREAS]
+    def __init__(self, store: AnalysisStore, request_queue: RequestQueue) -> None:
+        layers = [PrecipitationLayer(area, store, request_queue) for area in RADAR_AREAS]
         self._layers = {layer.id: layer for layer in layers}
 
     def describe_layers(self) -> list[ImageryLayer]:

@@ -4,15 +4,25 @@ A reader decompresses only the blocks of its window, so an API process never hol
 """
 
 import json
-from functools import lru_cache
 from io import BytesIO
 from itertools import product
+from math import ceil
+from threading import Lock
 from typing import NamedTuple
+from uuid import uuid4
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import numpy as np
+from cachetools import LRUCache, cached
 
-from echotop.nowcast.field import NO_COVERAGE_CODE, Array, Field, encode_field, halve_field
+from echotop.nowcast.field import (
+    NO_COVERAGE_CODE,
+    Array,
+    Field,
+    encode_field,
+    halve_field,
+    pad_array,
+)
 
 # A scale is a cell size, in multiples of UNIT_DEG. Each one is twice the previous one.
 UNIT_DEG = 0.01
@@ -57,6 +67,8 @@ class MosaicGrid(NamedTuple):
 class Mosaic:
     def __init__(self, archive: bytes) -> None:
         self.archive = archive
+        # As a cache key, `self` would keep every old archive in memory.
+        self._cache_key = uuid4().int
         self._zip_file = ZipFile(BytesIO(archive))
         self.grid = MosaicGrid(**json.loads(self._zip_file.read(GRID_ENTRY_NAME)))
 
@@ -64,19 +76,26 @@ class Mosaic:
         scale, top, left, bottom, right = window
         codes = np.full((bottom - top, right - left), NO_COVERAGE_CODE, np.uint8)
         for rows, columns in product(_split_range(top, bottom), _split_range(left, right)):
-            block = _read_block(self._zip_file, f"{scale}/{rows.block_index}/{columns.block_index}")
+            block = self._read_block(f"{scale}/{rows.block_index}/{columns.block_index}")
             if block is not None:
                 codes[rows.in_window, columns.in_window] = block[rows.in_block, columns.in_block]
         return codes
 
+    # Adjacent tiles and the frames of a forecast read the same blocks. All mosaics share 16 MiB.
+    @cached(LRUCache(256), key=lambda self, name: (self._cache_key, name), lock=Lock())
+    def _read_block(self, name: str) -> Array | None:
+        try:
+            return np.frombuffer(self._zip_file.read(name), np.uint8).reshape(-1, BLOCK_SIZE)
+        except KeyError:
+            return None
+
 
 def build_mosaic(field: Field, north: float, west: float, step_deg: float) -> Mosaic:
-    field = _pad_field(field, round(MAX_SCALE * UNIT_DEG / step_deg))
     if step_deg < UNIT_DEG:
         field = halve_field(field)
     scale = max(1, round(step_deg / UNIT_DEG))
-    row_count, column_count = field.rate.shape
-    grid = MosaicGrid(north, west, scale, row_count * scale, column_count * scale)
+    counts = (ceil(size * scale / MAX_SCALE) * MAX_SCALE for size in field.rate.shape)
+    grid = MosaicGrid(north, west, scale, *counts)
     archive = BytesIO()
     with ZipFile(archive, "w", ZIP_DEFLATED, compresslevel=3) as zip_file:
         zip_file.writestr(GRID_ENTRY_NAME, json.dumps(grid._asdict()))
@@ -103,28 +122,10 @@ def _split_range(start: int, stop: int) -> list[_BlockRange]:
     return ranges
 
 
-# Adjacent tiles and the frames of one forecast read the same blocks. The limit equals 16 MiB.
-@lru_cache(maxsize=256)
-def _read_block(zip_file: ZipFile, name: str) -> Array | None:
-    try:
-        return np.frombuffer(zip_file.read(name), np.uint8).reshape(BLOCK_SIZE, BLOCK_SIZE)
-    except KeyError:
-        return None
-
-
 def _write_blocks(zip_file: ZipFile, scale: int, codes: Array) -> None:
     """Omit the blocks that have no coverage."""
-    codes = _pad_array(codes, BLOCK_SIZE, NO_COVERAGE_CODE)
+    codes = pad_array(codes, BLOCK_SIZE, NO_COVERAGE_CODE)
     for top, left in product(*(range(0, size, BLOCK_SIZE) for size in codes.shape)):
         block = codes[top : top + BLOCK_SIZE, left : left + BLOCK_SIZE]
         if block.min() != NO_COVERAGE_CODE:
             zip_file.writestr(f"{scale}/{top // BLOCK_SIZE}/{left // BLOCK_SIZE}", block.tobytes())
-
-
-def _pad_field(field: Field, multiple: int) -> Field:
-    return Field(*(_pad_array(values, multiple, 0) for values in field))
-
-
-def _pad_array(values: Array, multiple: int, fill_value: int) -> Array:
-    widths = [(0, -size % multiple) for size in values.shape]
-    return np.pad(values, widths, constant_values=fill_value)

@@ -9,7 +9,7 @@ from echotop.geo.tiles import TILE_SIZE, TileIndex
 from echotop.imagery.tile_images import HATCH_SPACING
 from echotop.nowcast.analysis import Analysis
 from echotop.nowcast.extrapolation import BLUR_SIGMA_DEG_PER_MINUTE, extrapolate_window
-from echotop.nowcast.field import MAX_LEVEL, SNOW_BIT, Array, Field, convert_to_levels, decode_field
+from echotop.nowcast.field import MAX_LEVEL, NO_COVERAGE_CODE, SNOW_BIT, Array, encode_field
 from echotop.nowcast.mosaic import MAX_SCALE, UNIT_DEG, Window
 from echotop.nowcast.palette import HATCH_BACKGROUND_INDEX, HATCH_LINE_INDEX, RGBA_PALETTE
 
@@ -40,11 +40,12 @@ def render_tile(analysis: Analysis, lead_minutes: int, tile: TileIndex) -> bytes
     rows, columns = mosaic.grid.convert_to_positions(scale, lats, lons)
     window = Window.enclose_positions(scale, rows, columns, MARGIN_CELLS)
     if lead_minutes == 0:
-        field = decode_field(mosaic.read_codes(window))
+        codes = mosaic.read_codes(window)
     else:
         assert analysis.motion is not None
         [field] = extrapolate_window(mosaic, analysis.motion, window, [lead_minutes])
-    return _draw_field(field, rows - window.top, columns - window.left)
+        codes = encode_field(field)
+    return _draw_codes(codes, rows - window.top, columns - window.left)
 
 
 @cache
@@ -66,19 +67,21 @@ def _select_scale(min_scale: int, pixel_deg: float, lead_minutes: int) -> int:
     return scale
 
 
-def _draw_field(field: Field, rows: Array, columns: Array) -> bytes:
-    if not field.is_covered.any():
-        return get_uncovered_tile()
-    levels, is_fully_covered = convert_to_levels(field.rate), field.is_covered.all()
-    if is_fully_covered and not levels.any():
+def _draw_codes(codes: Array, rows: Array, columns: Array) -> bytes:
+    if codes.max() == 0:
         return _get_dry_tile()
-    indexes = cv2.LUT(_sample_pixels(levels, rows, columns), INDEXES_BY_LEVEL)
-    if field.is_snow.any():
-        is_snow = _sample_pixels(levels * field.is_snow, rows, columns) > indexes // 2
-        indexes += is_snow * np.uint8(SNOW_BIT)
-    if not is_fully_covered:
-        is_uncovered = _sample_pixels(field.is_covered * np.uint8(255), rows, columns) < 128
-        np.copyto(indexes, HATCH_INDEXES, where=is_uncovered)
+    is_uncovered = codes == NO_COVERAGE_CODE
+    if is_uncovered.all():
+        return get_uncovered_tile()
+    codes[is_uncovered] = 0
+    levels = codes & (SNOW_BIT - 1)
+    indexes: Array = cv2.LUT(_sample_pixels(levels, rows, columns), INDEXES_BY_LEVEL)
+    if (is_snow := codes >= SNOW_BIT).any():
+        snow_levels = _sample_pixels(levels * is_snow, rows, columns)
+        indexes += (snow_levels > indexes // 2) * np.uint8(SNOW_BIT)
+    if is_uncovered.any():
+        is_hatched = _sample_pixels(is_uncovered * np.uint8(255), rows, columns) >= 128
+        np.copyto(indexes, HATCH_INDEXES, where=is_hatched)
     return _encode_indexes(indexes)
 
 

@@ -111,9 +111,8 @@ class Scene:
         convection = peak_dbz * _compute_gaussian(relative_distance, 1)
         trailing_rain = (33 + 6 * coarse_noise) * _compute_gaussian(distance + 0.6, 0.7)
         lon, lat = self._offset + LEADING_CELL_LON_LAT
-        leading_cell = (55 + 2 * fine_noise) * self._compute_spot(lon, lat, 0.12) ** np.exp(
-            -fine_noise
-        )
+        cell_shape = self._compute_spot(lon, lat, 0.12) ** np.exp(-fine_noise / 3)
+        leading_cell = (54 + 2 * fine_noise) * cell_shape
         dbz = np.maximum(
             convection * self._compute_taper(1.75), trailing_rain * self._compute_taper(2.1)
         )
