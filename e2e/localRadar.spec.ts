@@ -1,6 +1,18 @@
 import { expect, test } from './support/fixtures';
 import { openLocalRadar, zoomIn } from './support/localRadar';
 
+test('closes the layer sheet on a switch to Local radar and back', async ({ app, page }) => {
+  await app.launchApp({ link: 'radar' });
+
+  for (const name of [/Local radar/, /National map/]) {
+    await app.pressControl(/change layer/);
+    await app.pressControl(name);
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+
+  await expect(page.getByRole('group', { name: 'Weather map' })).toBeVisible();
+});
+
 test('reads a magnified gate without a tile request above zoom 10', async ({ app, page }) => {
   const zooms: number[] = [];
   page.on('request', (request) => {

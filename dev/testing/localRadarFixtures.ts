@@ -44,6 +44,7 @@ export function buildCell(overrides: Partial<TimedCell> = {}): TimedCell {
     hasTornadoSignature: false,
     maxDbz: 65,
     topFt: 44_000,
+    isTopLowerBound: false,
     ...overrides,
   };
 }

@@ -1,5 +1,5 @@
 import type { Hue } from '@Constants/colors';
-import { RADIANS_PER_DEGREE, type Units } from '@Constants/units';
+import { METERS_PER_FOOT, RADIANS_PER_DEGREE, type Units } from '@Constants/units';
 import { i18n } from '@Locales/i18n';
 import type { IconName } from '@Types/icon';
 import type { StormCell } from '@Types/localRadar';
@@ -9,6 +9,8 @@ import { computeDistanceM } from '@Utils/Geo/greatCircle';
 import { projectPoint } from '@Utils/Geo/localPlane';
 import { joinDetails } from '@Utils/text';
 import { formatCompassPoint, formatDistance, formatWindSpeed } from '@Utils/unitFormat';
+
+import { formatHeight } from './valueFormat';
 
 function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
@@ -47,6 +49,12 @@ export function formatCellRotation({ rotation }: StormCell): string {
   const defaultValue = i18n.t('localRadar:cell.unknown');
   if (!rotation) return defaultValue;
   return i18n.t(`localRadar:cell.strength.${rotation.strength}`, { defaultValue });
+}
+
+export function formatCellTop({ topFt, isTopLowerBound }: StormCell, units: Units): string {
+  if (topFt === null) return i18n.t('localRadar:cell.unknown');
+  const value = formatHeight(topFt * METERS_PER_FOOT, units, 100);
+  return isTopLowerBound ? i18n.t('localRadar:readout.atLeast', { value }) : value;
 }
 
 /** "Strong rotation · hail to 2.5 in". */

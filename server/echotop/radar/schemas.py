@@ -108,6 +108,9 @@ class StormCell(RadarPosition):
     has_tornado_signature: bool | None
     max_dbz: int | None
     top_ft: int | None
+    is_top_lower_bound: bool = Field(
+        default=False, description="The cell extends above the highest beam."
+    )
 
 
 class StormCells(SourcedResponse):

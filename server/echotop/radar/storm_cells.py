@@ -90,6 +90,7 @@ def _build_cell(
         has_tornado_signature=any(signatures) if signatures else None,
         max_dbz=attributes.max_dbz if attributes else None,
         top_ft=round(attributes.top_kft * 1000) if attributes else None,
+        is_top_lower_bound=bool(attributes and attributes.top_prefix),
     )
 
 

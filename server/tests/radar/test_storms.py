@@ -98,6 +98,14 @@ async def test_hail_column(client, providers, column, expected_hail):
     assert (await get_cell(client))["hail"] == expected_hail
 
 
+async def test_top_above_highest_beam_is_lower_bound(client, providers):
+    stub_attributes(providers, "NONE NONE     UNKNOWN")
+
+    cell = await get_cell(client)
+
+    assert (cell["topFt"], cell["isTopLowerBound"]) == (18_100, True)
+
+
 @pytest.mark.parametrize("vortex_type", ["TVS ", "ETVS"])
 async def test_tornado_signature_is_listed_first(client, providers, vortex_type):
     stub_attributes(providers, f"{vortex_type} NONE    0/  0/ 0.00", cell_id="F5")

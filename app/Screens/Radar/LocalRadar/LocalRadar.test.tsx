@@ -188,6 +188,14 @@ describe('storm cells', () => {
     expect(services.http.getRequestUrls(STORMS_PATH)).toHaveLength(2);
   });
 
+  it('does not report an absence of cells beyond the range of the site', async () => {
+    const services = await renderLocalRadar(createServices({ cells: [] }));
+
+    await moveMap(services, KTLX, 8);
+
+    expect(screen.getByText('Storm cells unavailable')).toBeVisible();
+  });
+
   it('withdraws "No storm cells detected" when a refresh fails', async () => {
     const services = await renderLocalRadar(createServices({ cells: [] }));
     expect(screen.getByText('No storm cells detected')).toBeVisible();

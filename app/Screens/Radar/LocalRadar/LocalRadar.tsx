@@ -9,7 +9,7 @@ import { MapTitleButton } from '@Components/Radar/MapTitleButton';
 import { MapToolbar } from '@Components/Radar/MapToolbar';
 import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
 import type { RadarSite } from '@Types/localRadar';
-import type { Place } from '@Types/place';
+import type { Coordinates, Place } from '@Types/place';
 import { computeDistanceM } from '@Utils/Geo/greatCircle';
 import { MAX_RELIABLE_RANGE_M } from '@Utils/LocalRadar/siteLimitation';
 import type { TimedCell } from '@Utils/LocalRadar/stormCells';
@@ -55,6 +55,9 @@ export function LocalRadar({ place }: { place: Place }): ReactNode {
     onClose: () => setOpenSheet((current) => (current === name ? null : current)),
   });
 
+  const isDistant = (site: Coordinates): boolean =>
+    computeDistanceM(site, currentCamera.center) > MAX_RELIABLE_RANGE_M;
+
   const openCell = useCallback((cell: TimedCell) => {
     setSelectedCell(cell);
     setOpenSheet('storms');
@@ -68,7 +71,7 @@ export function LocalRadar({ place }: { place: Place }): ReactNode {
   function showSite({ id, lat, lon }: RadarSite): void {
     setOpenSheet(null);
     choice.selectSite(id);
-    if (computeDistanceM({ lat, lon }, currentCamera.center) > MAX_RELIABLE_RANGE_M) {
+    if (isDistant({ lat, lon })) {
       mapRef.current?.moveCamera({ center: { lat, lon }, zoom: SITE_ZOOM });
     }
   }
@@ -87,6 +90,7 @@ export function LocalRadar({ place }: { place: Place }): ReactNode {
           layer && (
             <StormCard
               query={cellsQuery}
+              isDistant={isDistant(layer.site)}
               place={place}
               timeZone={timeZone}
               onCellPress={openCell}

@@ -28,7 +28,8 @@ MESOCYCLONE_ROW = re.compile(
 ATTRIBUTE_ROW = re.compile(
     r" *(?P<cell_id>[A-Z]\d) +\d+/ *\d+ +(?P<vortex_type>E?TVS|NONE) +(?:(?P<rank>\d+)[A-Z]?|NONE)"
     r" +(?:UNKNOWN|\d+/ *(?P<hail_probability_pct>\d+)/ *(?P<hail_size_prefix>[<>])? *"
-    r"(?P<hail_size_in>\d+\.\d+)) +\d+ +(?P<max_dbz>\d+) +[\d.]+[ <>]+(?P<top_kft>\d+\.\d+)"
+    r"(?P<hail_size_in>\d+\.\d+)) +\d+ +(?P<max_dbz>\d+) +[\d.]+"
+    r"(?: *(?P<top_prefix>>) *| +)(?P<top_kft>\d+\.\d+)"
 )
 
 
@@ -66,6 +67,7 @@ class CellAttributes(BaseModel):
     hail_size_prefix: str | None
     hail_size_in: float | None
     max_dbz: int
+    top_prefix: str | None = None
     top_kft: float
 
 

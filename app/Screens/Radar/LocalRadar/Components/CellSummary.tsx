@@ -8,19 +8,18 @@ import { Card } from '@Components/Layout/Card';
 import { Metric, MetricRow } from '@Components/Metric';
 import { Notice } from '@Components/Notice';
 import { SPACING } from '@Constants/layout';
-import { METERS_PER_FOOT } from '@Constants/units';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useUnits } from '@Hooks/useUnits';
 import {
   formatCellHail,
   formatCellRotation,
   formatCellTitle,
+  formatCellTop,
   formatMotionClause,
   formatOffset,
   getCellAppearance,
 } from '@Utils/LocalRadar/stormCellFormat';
 import type { TimedCell } from '@Utils/LocalRadar/stormCells';
-import { formatHeight } from '@Utils/LocalRadar/valueFormat';
 
 import { type PlaceProps, useArrivalText } from '../hooks/useArrivalText';
 
@@ -30,7 +29,7 @@ export function CellSummary({ cell, ...placeProps }: PlaceProps & { cell: TimedC
   const { isLargeText } = useTheme();
   const units = useUnits();
   const { placeName, formatSentence } = useArrivalText(placeProps);
-  const { hasTornadoSignature, topFt } = cell;
+  const { hasTornadoSignature } = cell;
   const signature = t(hasTornadoSignature ? 'detected' : 'notDetected');
   const metrics = [
     { label: t('hail'), value: formatCellHail(cell, units) },
@@ -39,10 +38,7 @@ export function CellSummary({ cell, ...placeProps }: PlaceProps & { cell: TimedC
       label: t('tornadoSignature'),
       value: hasTornadoSignature === null ? t('unknown') : signature,
     },
-    {
-      label: t('top'),
-      value: topFt === null ? t('unknown') : formatHeight(topFt * METERS_PER_FOOT, units, 100),
-    },
+    { label: t('top'), value: formatCellTop(cell, units) },
   ];
   const position = t('position', {
     offset: formatOffset(cell, placeProps.place, units),

@@ -10,6 +10,9 @@ import { getCellAppearance } from '@Utils/LocalRadar/stormCellFormat';
 
 import { SYMBOL_CASING_COLOR, SYMBOL_COLOR } from '../styles';
 
+/** Larger than the crosshair, which can have the same center. */
+const RING_SIZE = 56;
+
 export function CellSymbol({ cell }: { cell: StormCell }): ReactNode {
   const styles = useStyles();
   const { hues } = useTheme();
@@ -70,8 +73,8 @@ const useStyles = createStyles(({ colors, hues }) => ({
   weakCell: { padding: 4, backgroundColor: SYMBOL_COLOR },
   ringCasing: { borderRadius: RADIUS.pill, borderWidth: 1, borderColor: SYMBOL_CASING_COLOR },
   ring: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
+    width: RING_SIZE,
+    height: RING_SIZE,
     borderRadius: RADIUS.pill,
     borderWidth: 2,
     borderColor: hues.yellow.fill,

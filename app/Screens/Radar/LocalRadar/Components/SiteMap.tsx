@@ -1,7 +1,6 @@
 import { type ComponentProps, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStormCellsQuery } from '@Api/LocalRadar/localRadarQueries';
 import { AppText } from '@Components/AppText';
 import { LoopMap } from '@Components/Radar/LoopMap';
 import { NEXRAD_SOURCE } from '@Constants/localRadar';
@@ -14,6 +13,7 @@ import type { CenteredCamera } from '@Types/map';
 import type { TimedCell } from '@Utils/LocalRadar/stormCells';
 
 import { useCellFeatures } from '../hooks/useCellFeatures';
+import { useFrameCells } from '../hooks/useFrameCells';
 import type { SiteChoice } from '../hooks/useSiteLayer';
 import { useSiteMarkers } from '../hooks/useSiteMarkers';
 import { Crosshair } from './Crosshair';
@@ -37,6 +37,7 @@ export function SiteMap({
   currentCamera,
   onCameraChange,
   onCellPress,
+  polygons,
   ...mapProps
 }: SiteMapProps): ReactNode {
   const { t } = useTranslation('localRadar');
@@ -48,13 +49,18 @@ export function SiteMap({
   const { frame } = loop;
   const [isMoving, setIsMoving] = useState(false);
 
-  const cellsQuery = useStormCellsQuery(
+  const analysis = useFrameCells(
     areCellsVisible && frame ? layer?.site.id : undefined,
     frame?.time,
   );
-  const cells = useCellFeatures(cellsQuery.data, Math.round(currentCamera.zoom), onCellPress);
+  const cells = useCellFeatures(analysis, Math.round(currentCamera.zoom), onCellPress);
   const siteMarkers = useSiteMarkers(choice, currentCamera);
   const markers = useMemo(() => [...siteMarkers, ...cells.markers], [siteMarkers, cells.markers]);
+  // A fill would tint the radar's colors exactly where the storm is.
+  const outlines = useMemo(
+    () => polygons?.map((polygon) => ({ ...polygon, fillColor: '#00000000' })),
+    [polygons],
+  );
 
   function handleCameraChange(camera: CenteredCamera): void {
     setIsMoving(false);
@@ -79,6 +85,7 @@ export function SiteMap({
       label={t('mapLabel')}
       player={{ imagery, loop, timeZone, source: NEXRAD_SOURCE, legend }}
       magnifiedTileSize={TILE_PIXEL_SIZE}
+      polygons={outlines}
       markers={markers}
       lines={cells.lines}
       centerOverlay={

@@ -77,10 +77,17 @@ function SummaryRow({
 interface StormCardProps extends PlaceProps {
   /** The newest cells, whichever frame the map shows. */
   query: QueryResult<StormCells>;
+  /** The center of the map is so far from the site that a cell there can go undetected. */
+  isDistant: boolean;
   onCellPress: (cell: TimedCell) => void;
 }
 
-export function StormCard({ query, onCellPress, ...placeProps }: StormCardProps): ReactNode {
+export function StormCard({
+  query,
+  isDistant,
+  onCellPress,
+  ...placeProps
+}: StormCardProps): ReactNode {
   const { t } = useTranslation('localRadar', { keyPrefix: 'cells' });
   const units = useUnits();
   const now = useNow();
@@ -107,6 +114,8 @@ export function StormCard({ query, onCellPress, ...placeProps }: StormCardProps)
   if (!data) return <SummaryRow title={t('loading')} />;
 
   const time = formatTime(data.volumeTime, timeFormat);
+  if (!cell && isDistant)
+    return <SummaryRow icon="eye-off" title={t('unavailable')} detail={t('distant')} />;
   if (!cell) return <SummaryRow title={t('none')} detail={t('estimateTime', { time })} />;
 
   const caution = isOutdated ? t('outdated', { time }) : !data.isComplete && t('incomplete');

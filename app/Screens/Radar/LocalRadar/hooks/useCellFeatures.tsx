@@ -56,10 +56,7 @@ export function useCellFeatures(
       const coordinates = cell.rotation?.position;
       if (!isDetailed || !coordinates || !hasMesocyclone(cell)) return [marker];
       const label = t('cell.rotationMarker', { id: cell.id });
-      return [
-        { ...marker, id: `rotation:${cell.id}`, coordinates, label, content: ROTATION_RING },
-        marker,
-      ];
+      return [{ id: `rotation:${cell.id}`, coordinates, label, content: ROTATION_RING }, marker];
     });
 
     const tracks = cells

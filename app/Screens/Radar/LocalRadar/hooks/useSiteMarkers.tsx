@@ -18,12 +18,11 @@ export function useSiteMarkers(
 ): MapMarker[] {
   const { t } = useTranslation('localRadar');
   const selectedId = layer?.site.id;
-  return useMemo(() => {
-    const visibleCount = zoom >= MIN_SITES_ZOOM ? MAX_MARKER_COUNT : 0;
-    return sortSitesByDistance(sites, center)
-      .filter(({ id }, index) => id === selectedId || index < visibleCount)
-      .map((site) => ({
-        id: `site:${site.id}`,
+  // Separate from the filter, because a phone redraws a marker whose `content` is a new element.
+  const markers = useMemo(
+    () =>
+      sites.map((site) => ({
+        id: site.id,
         coordinates: site,
         label: t(site.status === 'down' ? 'sites.downMarker' : 'sites.marker', {
           id: site.id,
@@ -31,6 +30,14 @@ export function useSiteMarkers(
         }),
         content: <SiteSymbol site={site} isSelected={site.id === selectedId} />,
         onPress: () => selectSite(site.id),
-      }));
-  }, [sites, center, zoom, selectedId, selectSite, t]);
+      })),
+    [sites, selectedId, selectSite, t],
+  );
+  return useMemo(() => {
+    const visibleCount = zoom >= MIN_SITES_ZOOM ? MAX_MARKER_COUNT : 0;
+    const visibleIds = sortSitesByDistance(sites, center)
+      .slice(0, visibleCount)
+      .map(({ id }) => id);
+    return markers.filter(({ id }) => id === selectedId || visibleIds.includes(id));
+  }, [markers, sites, center, zoom, selectedId]);
 }
