@@ -1,11 +1,11 @@
 import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
-import Svg, { Line, Rect } from 'react-native-svg';
+import Svg, { Line, Path, Rect } from 'react-native-svg';
 
 import { type ContentColor, getContentColor } from '@Components/AppText';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { MinutePoint, MinutePrecipType } from '@Types/nowcast';
-import { getThresholds } from '@Utils/Nowcast/wetPeriods';
+import { getThresholds, isKnown } from '@Utils/Nowcast/wetPeriods';
 
 const BAR_COLORS: Record<MinutePrecipType, ContentColor> = {
   rain: 'precipitation',
@@ -43,16 +43,19 @@ export function MinuteBars({
 }: MinuteBarsProps): ReactNode {
   const theme = useTheme();
   const { colors, isHighContrast } = theme;
-  const barWidth = (getX(1) - getX(0)) * BAR_WIDTH_FRACTION;
+  const stepWidth = getX(1) - getX(0);
+  const barWidth = stepWidth * BAR_WIDTH_FRACTION;
   const getOpacity = scaleLinear([0, minutes.length], [1, isHighContrast ? 1 : LAST_BAR_OPACITY]);
   const cursorX = getX(selectedIndex);
+  const unknownAreaPath = minutes
+    .map((minute, index) =>
+      isKnown(minute) ? '' : `M${getX(index - 0.5)} 0h${stepWidth}v${height}h${-stepWidth}z`,
+    )
+    .join('');
 
   function renderBar(minute: MinutePoint, index: number): ReactNode {
-    const isUnknown = minute.rateMmPerHour === null;
-    const barHeight = Math.max(
-      MIN_BAR_HEIGHT,
-      (isUnknown ? 1 : getHeightFraction(minute)) * height,
-    );
+    if (!isKnown(minute)) return null;
+    const barHeight = Math.max(MIN_BAR_HEIGHT, getHeightFraction(minute) * height);
     const color = minute.rateMmPerHour ? BAR_COLORS[minute.precipType] : 'textSecondary';
     return (
       <Rect
@@ -63,7 +66,7 @@ export function MinuteBars({
         height={barHeight}
         rx={Math.min(barWidth, barHeight) / 2}
         fill={getContentColor(theme, color)}
-        opacity={isUnknown ? 0.15 : getOpacity(index)}
+        opacity={getOpacity(index)}
       />
     );
   }
@@ -81,6 +84,7 @@ export function MinuteBars({
           strokeDasharray="2 4"
         />
       ))}
+      {unknownAreaPath !== '' && <Path d={unknownAreaPath} fill={colors.surfaceRaised} />}
       {minutes.map(renderBar)}
       {selectedIndex >= 0 && (
         <Line x1={cursorX} x2={cursorX} y2={height} stroke={colors.textPrimary} strokeWidth={2} />

@@ -51,54 +51,62 @@ export function MinuteChart({ minutes, timeFormat }: MinuteChartProps): ReactNod
   }
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={t('chart.label')}
-        aria-valuetext={readout}
-        accessibilityActions={STEP_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          stepSelection(nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
-        onLayout={handleLayout}
-        style={{ height: plotHeight + SPACING.xs + text.axis.lineHeight }}
-      >
-        {width > 0 && (
-          <MinuteBars {...{ minutes, getX, width, selectedIndex }} height={plotHeight} />
-        )}
-        <AppText {...AXIS_TEXT} style={[styles.label, { top: 2 }]}>
-          {t('chart.heavy')}
-        </AppText>
-        <AppText {...AXIS_TEXT} style={[styles.label, { top: 2 + (2 * plotHeight) / 3 }]}>
-          {t('chart.light')}
-        </AppText>
-        <AppText {...AXIS_TEXT} style={[styles.tick, { left: plotLeft }]}>
-          {t('common:time.now')}
-        </AppText>
-        {(isLargeText ? [] : TICK_MINUTES).map((tick) => (
-          <AppText
-            key={tick}
-            {...AXIS_TEXT}
-            style={[styles.tick, styles.centered, { left: getX(tick) }]}
-          >
-            {tick}
+    <>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          accessible
+          accessibilityRole="adjustable"
+          aria-label={t('chart.label')}
+          aria-valuetext={readout}
+          accessibilityActions={STEP_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            stepSelection(nativeEvent.actionName === 'increment' ? 1 : -1)
+          }
+          onLayout={handleLayout}
+          style={{ height: plotHeight + SPACING.xs + text.axis.lineHeight }}
+        >
+          {width > 0 && (
+            <MinuteBars {...{ minutes, getX, width, selectedIndex }} height={plotHeight} />
+          )}
+          <AppText {...AXIS_TEXT} style={[styles.label, { top: 2 }]}>
+            {t('chart.heavy')}
           </AppText>
-        ))}
-        <AppText {...AXIS_TEXT} style={[styles.tick, { right: 0 }]}>
-          {t('chart.end', { minuteCount: MINUTES_PER_HOUR })}
-        </AppText>
-        {selectedMinute && (
-          <View style={styles.readoutRow}>
-            <View style={{ flexGrow: getX(selectedIndex) }} />
-            <AppText variant="captionStrong" color="onAccent" style={styles.readout}>
-              {readout}
+          <AppText {...AXIS_TEXT} style={[styles.label, { top: 2 + (2 * plotHeight) / 3 }]}>
+            {t('chart.light')}
+          </AppText>
+          <AppText {...AXIS_TEXT} style={[styles.tick, { left: plotLeft }]}>
+            {t('common:time.now')}
+          </AppText>
+          {(isLargeText ? [] : TICK_MINUTES).map((tick) => (
+            <AppText
+              key={tick}
+              {...AXIS_TEXT}
+              style={[styles.tick, styles.centered, { left: getX(tick) }]}
+            >
+              {tick}
             </AppText>
-            <View style={{ flexGrow: width - getX(selectedIndex) }} />
-          </View>
-        )}
-      </View>
-    </GestureDetector>
+          ))}
+          <AppText {...AXIS_TEXT} style={[styles.tick, { right: 0 }]}>
+            {t('chart.end', { minuteCount: MINUTES_PER_HOUR })}
+          </AppText>
+          {selectedMinute && !isLargeText && (
+            <View style={styles.readoutRow}>
+              <View style={{ flexGrow: getX(selectedIndex) }} />
+              <AppText variant="captionStrong" color="onAccent" style={styles.readout}>
+                {readout}
+              </AppText>
+              <View style={{ flexGrow: width - getX(selectedIndex) }} />
+            </View>
+          )}
+        </View>
+      </GestureDetector>
+      {/* Large text would cover the bars. */}
+      {selectedMinute && isLargeText && (
+        <AppText aria-hidden variant="captionStrong">
+          {readout}
+        </AppText>
+      )}
+    </>
   );
 }
 

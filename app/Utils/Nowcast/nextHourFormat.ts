@@ -7,7 +7,7 @@ import { formatPrecipitation } from '@Utils/unitFormat';
 import { roundToFiveMinutes } from './minuteSeries';
 import { findWetPeriods, getIntensity, getOverallType, isKnown } from './wetPeriods';
 
-/** Beyond this, fewer than half of the forecast onsets are within 6 minutes of the real ones. */
+/** Beyond this, the timing error is too large for a minute count. */
 const MAX_EXACT_MINUTES = 20;
 const INTENSITIES: Intensity[] = ['light', 'moderate', 'heavy'];
 

@@ -30,6 +30,7 @@ export function StatusLine({ icon, text, onPress }: StatusLineProps): ReactNode 
 const useStyles = createStyles(() => ({
   // The touch area extends into the gaps between cards.
   line: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs + 2,
