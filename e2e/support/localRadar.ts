@@ -22,7 +22,7 @@ export async function zoomIn(app: AppDriver, levelCount: number) {
   const box = (await app.page.getByLabel(/^At the center of the map/).boundingBox())!;
   for (let index = 0; index < levelCount; index++) {
     await app.page.mouse.dblclick(box.x + box.width / 2, box.y + box.height + 28);
+    await app.waitForIdle();
+    await waitForReadout(app);
   }
-  await app.waitForIdle();
-  await waitForReadout(app);
 }

@@ -8,6 +8,7 @@ import { AppText } from '@Components/AppText';
 import { FLOATING_SHADOW } from '@Components/Radar/styles';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { useIsCompactLayout } from '@Hooks/Radar/useIsCompactLayout';
 import { useUnits } from '@Hooks/useUnits';
 import type { SiteLayer } from '@Types/localRadar';
 import type { Coordinates } from '@Types/place';
@@ -36,6 +37,7 @@ function Readout({ layer, frameId, center }: ReadoutProps): ReactNode {
   const { t } = useTranslation('localRadar', { keyPrefix: 'readout' });
   const styles = useStyles();
   const { isLargeText } = useTheme();
+  const isCompact = useIsCompactLayout();
   const units = useUnits();
   const query = useValueTileQuery({ layerId: layer.id, frameId, ...findValueTileIndex(center) });
   const tile = query.data;
@@ -56,7 +58,7 @@ function Readout({ layer, frameId, center }: ReadoutProps): ReactNode {
       accessible
       role="status"
       aria-label={t('label', { text: joinDetails([value, beam]) })}
-      style={styles.readout}
+      style={[styles.readout, isCompact ? styles.below : styles.above]}
     >
       <AppText variant={isLargeText ? 'axis' : 'label'}>{value}</AppText>
       {beam && (
@@ -93,9 +95,11 @@ export function Crosshair({
 
 const useStyles = createStyles(({ colors, outline }) => ({
   crosshair: { alignSelf: 'stretch', alignItems: 'center', marginHorizontal: SPACING.md },
+  above: { bottom: SIZE + SPACING.xs },
+  // In the compact layout, the notices reach down to the crosshair.
+  below: { top: SIZE + SPACING.xs },
   readout: {
     position: 'absolute',
-    bottom: SIZE + SPACING.xs,
     alignItems: 'center',
     paddingHorizontal: SPACING.sm + 2,
     paddingVertical: SPACING.xs,
