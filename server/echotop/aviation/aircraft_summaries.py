@@ -8,10 +8,12 @@ from echotop.geo.geodesy import LatLon
 from echotop.providers.aviation_weather.payloads import AircraftReportRow
 from echotop.reports.schemas import GroupKind, ReportGroup
 
-SUMMARY_KINDS: tuple[GroupKind, ...] = ("turbulence", "icing", "weather", "cloud", "visibility")
+SUMMARY_KINDS: tuple[GroupKind, ...] = ("turbulence", "icing", "weather", "cloud", "remark")
 # Station, aircraft and flight identifiers can look like weather codes.
 IDENTIFIER_KINDS: tuple[GroupKind, ...] = ("station", "location", "aircraft")
-HAZARD_PATTERN = re.compile(r"\b(MOD|MDT|SEV|SVR|EXTR|XTRM|HVY|LLWS|FZRA|FZDZ)")
+HAZARD_PATTERN = re.compile(
+    r"\b(MOD|MDT|SEV|SVR|EXTR|XTRM|HVY|FZRA|FZDZ|RIME|LTG|LLWS|WS\b|GAIN|LOSS|MTW|WAVE)|SHEAR"
+)
 NO_ICING_PATTERN = re.compile(r"/?IC\s*(NEG|NIL|NONE)[A-Z]*")
 
 

@@ -67,6 +67,10 @@ async def test_map_lists_the_reports_in_bbox_with_hazards_first(client):
         ("/IC TRACE RIME", True),
         ("/IC NEG BLO 080 LGT RIME 080-100", True),
         ("/WX +TSRA", True),
+        ("/WX TSVC", True),
+        ("/TB LGT RIME", True),
+        ("/RM MTW +/-15KT", True),
+        ("/RM LOSS OF 15KT ON FINAL", True),
         ("/RM LLWS -10KT", True),
     ],
 )

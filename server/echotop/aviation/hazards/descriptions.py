@@ -5,7 +5,7 @@ import re
 from echotop.aviation.hazards.schemas import HazardKind
 
 # TS with its weather codes (VCTS, TSRA), and cumulonimbus.
-THUNDERSTORM_PATTERN = re.compile(r"\b((VC)?TS(RA|SN|GR|GS|PL|TMS?)*|CBS?)\b")
+THUNDERSTORM_PATTERN = re.compile(r"\b((VC)?TS(RA|SN|GR|GS|PL|VC|TMS?)*|CBS?)\b")
 
 HAZARDS: dict[str, tuple[HazardKind, str]] = {
     "CONV": ("thunderstorm", "thunderstorms"),
