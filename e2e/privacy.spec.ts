@@ -1,7 +1,7 @@
 import { buildQuiz } from '@Dev/testing/quizFixtures';
 
 import type { AppDriver } from './support/AppDriver';
-import { submitReportText, submitStationIds } from './support/aviationActions';
+import { submitReportText, submitRoute, submitStationIds } from './support/aviationActions';
 import { expect, test } from './support/fixtures';
 import { pressNearPlace, waitForFrames } from './support/radar';
 
@@ -39,6 +39,12 @@ const SCENARIOS: Record<string, (app: AppDriver) => Promise<void>> = {
     await app.pressControl('Share');
   },
 
+  'route weather': async (app) => {
+    await app.openLink('aviation');
+    await app.pressControl('Route weather');
+    await submitRoute(app, 'KMKC KSTL');
+    await expect(app.page.getByTestId('route-summary')).toBeVisible();
+  },
   'aviation stations': async (app) => {
     await app.openLink('observations');
     await expect(app.page.getByRole('button', { name: 'Share as CSV' })).toBeVisible();

@@ -1,4 +1,5 @@
 import about from './en/about.json';
+import advisories from './en/advisories.json';
 import alerts from './en/alerts.json';
 import askAi from './en/askAi.json';
 import aviation from './en/aviation.json';
@@ -20,6 +21,7 @@ import quizzes from './en/quizzes.json';
 import radar from './en/radar.json';
 import report from './en/report.json';
 import resources from './en/resources.json';
+import routeWeather from './en/routeWeather.json';
 import settings from './en/settings.json';
 import weather from './en/weather.json';
 import widgets from './en/widgets.json';
@@ -27,6 +29,7 @@ import widgets from './en/widgets.json';
 /** One namespace per feature. */
 export const ENGLISH_RESOURCES = {
   about,
+  advisories,
   alerts,
   askAi,
   aviation,
@@ -48,6 +51,7 @@ export const ENGLISH_RESOURCES = {
   radar,
   report,
   resources,
+  routeWeather,
   settings,
   weather,
   widgets,

@@ -26,6 +26,7 @@ import { WarningMap } from '@Screens/NationalWarnings/WarningMap';
 import { NavigationSettings } from '@Screens/NavigationSettings/NavigationSettings';
 import { Observations } from '@Screens/Observations/Observations';
 import { Outlook } from '@Screens/Outlook/Outlook';
+import { PersonalLimits } from '@Screens/PersonalLimits/PersonalLimits';
 import { PlaceEditor } from '@Screens/PlaceEditor/PlaceEditor';
 import { PlaceOnMap } from '@Screens/PlaceOnMap/PlaceOnMap';
 import { Places } from '@Screens/Places/Places';
@@ -47,6 +48,8 @@ import { PastedReports } from '@Screens/ReportDetail/PastedReports';
 import { ReportDetail } from '@Screens/ReportDetail/ReportDetail';
 import { ReportInput } from '@Screens/ReportInput/ReportInput';
 import { Resources } from '@Screens/Resources/Resources';
+import { RouteEditor } from '@Screens/RouteEditor/RouteEditor';
+import { RouteWeather } from '@Screens/RouteWeather/RouteWeather';
 import { Settings } from '@Screens/Settings/Settings';
 import { StationList } from '@Screens/StationMap/StationList';
 import { StationMap } from '@Screens/StationMap/StationMap';
@@ -98,6 +101,9 @@ export function Routes(): ReactNode {
         <Stack.Screen name="PastedReports" component={PastedReports} />
         <Stack.Screen name="ReportDetail" component={ReportDetail} />
         <Stack.Screen name="ReportInput" component={ReportInput} />
+        <Stack.Screen name="PersonalLimits" component={PersonalLimits} />
+        <Stack.Screen name="RouteEditor" component={RouteEditor} />
+        <Stack.Screen name="RouteWeather" component={RouteWeather} />
         <Stack.Screen name="StationList" component={StationList} />
         <Stack.Screen name="StationMap" component={StationMap} />
         <Stack.Screen name="StationReport" component={ReportDetail} />

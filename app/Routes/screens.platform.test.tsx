@@ -12,6 +12,7 @@ import { buildQuiz } from '@Dev/testing/quizFixtures';
 import { seedQuizzes } from '@Dev/testing/quizStorage';
 import { renderApp } from '@Dev/testing/renderApp';
 import { getCurrentRoute, renderScreen } from '@Dev/testing/renderScreen';
+import { FLIGHT_PLAN } from '@Dev/testing/routeFixtures';
 import { WarningMap } from '@Screens/NationalWarnings/WarningMap';
 import { PastedReports } from '@Screens/ReportDetail/PastedReports';
 import { ReportDetail } from '@Screens/ReportDetail/ReportDetail';
@@ -38,6 +39,7 @@ const PARAMS_BY_SCREEN = {
   QuizImportEditor: { rowNumber: 1, question: QUIZ.questions[0] },
   QuizRun: { quizId: QUIZ.id },
   ReportDetail: { report: buildMetar() },
+  RouteWeather: { plan: FLIGHT_PLAN },
   StationList: { bounds: { west: -96, south: 38, east: -93, north: 41 } },
   StationReport: { raw: buildMetar().raw, station: { icao: 'KMCI', name: 'Kansas City Intl' } },
   WarningMap: { warning: { ...buildAlert(), bbox: '-96,38,-93,41' } },

@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { NationalWarning } from './alert';
 import type {
   DecodedReportParams,
+  FlightPlan,
   PastedReportsParams,
   RawReportParams,
   StationReportParams,
@@ -31,8 +32,11 @@ export type ScreenParamList = {
   Aviation: undefined;
   MetarHistory: { stationId: string };
   PastedReports: PastedReportsParams;
+  PersonalLimits: undefined;
   ReportDetail: DecodedReportParams | RawReportParams;
   ReportInput: undefined;
+  RouteEditor: undefined;
+  RouteWeather: { plan: FlightPlan };
   StationList: { bounds: MapBounds };
   StationMap: { center: Coordinates } | undefined;
   /** Separate from `ReportDetail`, so that opening the station's TAF pushes a screen. */

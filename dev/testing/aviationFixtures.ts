@@ -1,5 +1,11 @@
 import { HOUR_MS, MINUTE_MS } from '@Constants/durations';
-import type { AviationReport, ReportGroup, TafPeriod } from '@Types/aviation';
+import type {
+  AviationReport,
+  ReportGroup,
+  ReportWind,
+  StationRunways,
+  TafPeriod,
+} from '@Types/aviation';
 
 import { TEST_TIME } from './testTime';
 
@@ -42,6 +48,51 @@ const IFR_CONDITIONS = {
   ceilingCategory: 'IFR',
   visibilityCategory: 'MVFR',
 } satisfies Partial<TafPeriod>;
+
+export const VFR_CONDITIONS = {
+  visibility: { ...IFR_CONDITIONS.visibility, distanceSm: 10, distanceM: 16_093 },
+  cloudLayers: [],
+  ceilingFt: null,
+  visSm: 10,
+  category: 'VFR',
+  ceilingCategory: 'VFR',
+  visibilityCategory: 'VFR',
+} satisfies Partial<TafPeriod>;
+
+/** Runways 01/19 and 04/22, with true headings of 013° and 039°. */
+export const RUNWAYS: StationRunways = {
+  source: 'NOAA Aviation Weather Center',
+  fetchedAt: new Date(TEST_TIME).toISOString(),
+  stationId: 'KMCI',
+  lat: 39.3,
+  lon: -94.73,
+  elevationM: 313,
+  magneticVariationDeg: 2,
+  runways: [buildRunway('01/19', 13), buildRunway('04/22', 39)],
+};
+
+function buildRunway(id: string, headingDeg: number): StationRunways['runways'][number] {
+  const ends = id.split('/').map((designator, index) => ({
+    designator,
+    headingDeg: headingDeg + 180 * index,
+    headingReference: 'true' as const,
+  }));
+  return { id, lengthFt: null, widthFt: null, ends };
+}
+
+export function buildWind(
+  directionDeg: number | null,
+  speedKt: number,
+  gustKt: number | null = null,
+): ReportWind {
+  return {
+    ...IFR_CONDITIONS.wind,
+    directionDeg,
+    speedKt,
+    gustKt,
+    isVariable: directionDeg === null,
+  };
+}
 
 /** Each row is the text, kind, decoded text and further fields of one group. */
 export function buildReportText(rows: GroupRow[]): Pick<AviationReport, 'raw' | 'groups'> {

@@ -9,7 +9,7 @@ import { aviationStore } from '@Stores/aviationStore';
 import type { SourcedData } from '@Types/api';
 import type { StationLookup, StationReports } from '@Types/aviation';
 
-import { buildMetar, buildTaf } from './aviationFixtures';
+import { buildMetar, buildTaf, RUNWAYS } from './aviationFixtures';
 import { renderScreen } from './renderScreen';
 import { createSeededServices, seedStore } from './seededServices';
 
@@ -55,6 +55,10 @@ export function createAviationServices(
     });
   });
   services.http.stubRoute('/aviation/pireps', () => buildAviationResponse({ reports: [] }));
+  services.http.stubRoute('/aviation/hazards', () =>
+    buildAviationResponse({ advisories: [], sources: [] }),
+  );
+  services.http.stubRoute('/aviation/runways', () => RUNWAYS);
   return services;
 }
 

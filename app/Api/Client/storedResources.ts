@@ -17,8 +17,10 @@ const STORED_RESOURCE_PATHS: Record<string, keyof paths> = {
   product: '/products/{productId}',
   productCatalog: '/products',
   resources: '/resources',
+  route: '/aviation/route',
   runways: '/aviation/runways',
   station: '/aviation',
+  stationAdvisories: '/aviation/hazards',
   stationSearch: '/aviation/stations',
 };
 

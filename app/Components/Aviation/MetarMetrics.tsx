@@ -1,36 +1,87 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AviationReport, FlightCategory } from '@Types/aviation';
+import { useNow } from '@Contexts/NowContext';
+import { useLimitCheck } from '@Hooks/Aviation/usePersonalLimits';
+import type { Airfield, AviationReport, FlightCategory, LimitName } from '@Types/aviation';
 import { formatCeiling, formatReportWind, formatVisibility } from '@Utils/Aviation/aviationFormat';
 import { getCategoryHue } from '@Utils/Aviation/flightCategory';
+import { formatNumber, MISSING_VALUE } from '@Utils/unitFormat';
 
 import type { ContentColor } from '../AppText';
 import { Metric, MetricRow } from '../Metric';
+import { LimitCaution } from './LimitCaution';
+import { RunwayWindRow } from './RunwayWindRow';
 import { WeatherSummary } from './WeatherSummary';
 
-function getValueColor(category: FlightCategory): ContentColor {
-  return category === 'VFR' ? 'textPrimary' : getCategoryHue(category);
+interface MetarMetricsProps {
+  metar: AviationReport;
+  airfield: Airfield;
+  /** Adds temperature, altimeter and a runway row, which calls this function. */
+  onRunwayPress?: () => void;
 }
 
-export function MetarMetrics({ metar }: { metar: AviationReport }): ReactNode {
-  const { t } = useTranslation('report');
+function formatTemperatures({ tempC, dewPointC }: AviationReport): string {
+  return [tempC, dewPointC]
+    .map((value) => (value === null ? MISSING_VALUE : `${formatNumber(value)}°`))
+    .join(' / ');
+}
+
+function formatAltimeter({ altimeter }: AviationReport): string {
+  if (!altimeter) return MISSING_VALUE;
+  const { unit, pressureHpa, pressureInHg } = altimeter;
+  return unit === 'hPa' ? formatNumber(pressureHpa) : formatNumber(pressureInHg, 2);
+}
+
+export function MetarMetrics({ metar, airfield, onRunwayPress }: MetarMetricsProps): ReactNode {
+  const { t } = useTranslation(['report', 'aviation']);
+  const now = useNow();
+  const checkLimits = useLimitCheck(airfield);
+  const exceededNames = checkLimits(metar, metar.observedAt ? Date.parse(metar.observedAt) : now);
+  const isWindExceeded = exceededNames.includes('wind') || exceededNames.includes('gust');
+
+  function getValueColor(name: LimitName, category: FlightCategory): ContentColor {
+    if (exceededNames.includes(name)) return 'orange';
+    return category === 'VFR' ? 'textPrimary' : getCategoryHue(category);
+  }
+
   return (
     <>
       <MetricRow>
         <Metric
           label={t('rows.ceiling')}
           value={formatCeiling(metar)}
-          color={getValueColor(metar.ceilingCategory)}
+          color={getValueColor('ceiling', metar.ceilingCategory)}
         />
         <Metric
           label={t('rows.visibility')}
           value={formatVisibility(metar.visibility)}
-          color={getValueColor(metar.visibilityCategory)}
+          color={getValueColor('visibility', metar.visibilityCategory)}
         />
-        <Metric label={t('rows.wind')} value={formatReportWind(metar.wind)} />
+        {onRunwayPress ? (
+          <>
+            <Metric label={t('aviation:station.temperatures')} value={formatTemperatures(metar)} />
+            <Metric label={t('rows.altimeter')} value={formatAltimeter(metar)} />
+          </>
+        ) : (
+          <Metric
+            label={t('rows.wind')}
+            value={formatReportWind(metar.wind)}
+            color={isWindExceeded ? 'orange' : undefined}
+          />
+        )}
       </MetricRow>
+      {onRunwayPress && (
+        <RunwayWindRow
+          wind={metar.wind}
+          airfield={airfield}
+          isWindExceeded={isWindExceeded}
+          isCrosswindExceeded={exceededNames.includes('crosswind')}
+          onPress={onRunwayPress}
+        />
+      )}
       <WeatherSummary metar={metar} />
+      <LimitCaution names={exceededNames} />
     </>
   );
 }

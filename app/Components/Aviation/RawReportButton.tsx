@@ -21,7 +21,7 @@ export function RawReportButton({ report, origin }: RawReportButtonProps): React
       aria-label={t('station.decodeLabel', { raw: report.raw })}
       onPress={() => openReport(report, origin)}
     >
-      <RawReportText report={report} />
+      <RawReportText isPlain report={report} />
     </Touchable>
   );
 }

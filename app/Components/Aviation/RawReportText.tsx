@@ -22,12 +22,23 @@ function splitLines({ type, raw, groups }: ReportText): string[] {
     .split('\n');
 }
 
-export function RawReportText({ report }: { report: ReportText }): ReactNode {
+interface RawReportTextProps {
+  report: ReportText;
+  /** Omits the box, where decoded values take precedence. */
+  isPlain?: boolean;
+}
+
+export function RawReportText({ report, isPlain }: RawReportTextProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.box}>
+    <View style={[styles.text, !isPlain && styles.box]}>
       {splitLines(report).map((line, index) => (
-        <AppText key={index} variant="mono" style={index > 0 && styles.changeLine}>
+        <AppText
+          key={index}
+          variant="mono"
+          color={isPlain ? 'textSecondary' : 'textPrimary'}
+          style={index > 0 && styles.changeLine}
+        >
           {/* A word joiner: a line break after the hyphen would turn light -RA into moderate RA. */}
           {line.replace(/-/g, '-\u2060')}
         </AppText>
@@ -37,13 +48,12 @@ export function RawReportText({ report }: { report: ReportText }): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  text: { flexGrow: 1, justifyContent: 'center' },
   box: {
-    flexGrow: 1,
-    justifyContent: 'center',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.input,
     backgroundColor: colors.background,
   },
-  changeLine: { marginTop: SPACING.xs, paddingLeft: SPACING.md },
+  changeLine: { paddingLeft: SPACING.md },
 }));

@@ -8,12 +8,14 @@ import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useOpenReport } from '@Hooks/Aviation/useOpenReport';
-import type { StationLookup, StationReports } from '@Types/aviation';
+import type { StationLookup, StationReports, StationRunways } from '@Types/aviation';
 import { formatReportAge } from '@Utils/Aviation/aviationFormat';
+import { getStationCoordinates } from '@Utils/Aviation/stations';
 import { joinDetails } from '@Utils/text';
 
 import { AppText } from '../AppText';
 import { MetarMetrics } from './MetarMetrics';
+import { NextChangeText } from './NextChangeText';
 import { ObservationBadges } from './ObservationBadges';
 import { TafFeedCaution } from './TafFeedCaution';
 import { TafTimeline } from './TafTimeline';
@@ -21,10 +23,16 @@ import { TafTimeline } from './TafTimeline';
 interface StationOverviewProps {
   station: StationReports;
   lookup: StationLookup;
+  /** Adds the crosswind to the limits that are checked. */
+  runways?: StationRunways | null;
 }
 
 /** A station's category, main values and TAF timeline, without the raw text. */
-export function StationOverview({ station, lookup }: StationOverviewProps): ReactNode {
+export function StationOverview({
+  station,
+  lookup,
+  runways = null,
+}: StationOverviewProps): ReactNode {
   const { t } = useTranslation('aviation');
   const styles = useStyles();
   const now = useNow();
@@ -52,7 +60,10 @@ export function StationOverview({ station, lookup }: StationOverviewProps): Reac
       {metar ? (
         <Touchable onPress={() => openReport(metar, lookup)} style={styles.report}>
           {header}
-          <MetarMetrics metar={metar} />
+          <MetarMetrics
+            metar={metar}
+            airfield={{ position: getStationCoordinates(station), runways }}
+          />
         </Touchable>
       ) : (
         header
@@ -62,9 +73,7 @@ export function StationOverview({ station, lookup }: StationOverviewProps): Reac
           onPress={() => openReport(taf, { source, fetchedAt: tafFetchedAt })}
           style={styles.forecast}
         >
-          <AppText variant="caption" color="textSecondary">
-            {t('taf.forecast')}
-          </AppText>
+          <NextChangeText taf={taf} />
           <TafTimeline taf={taf} />
         </Touchable>
       )}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { HOUR_MS } from '@Constants/durations';
 import { useNow } from '@Contexts/NowContext';
+import { useLocalTimeFormatter } from '@Hooks/Aviation/useLocalTimeFormatter';
 import type { AviationReport } from '@Types/aviation';
-import { formatZuluDayAndTime } from '@Utils/Aviation/aviationFormat';
 import { listForecastHazards } from '@Utils/Aviation/aviationHazards';
 import type { Timeline } from '@Utils/Aviation/tafTimeline';
 
@@ -22,6 +22,7 @@ interface TafCautionsProps {
 export function TafCautions({ taf, timeline }: TafCautionsProps): ReactNode {
   const { t } = useTranslation('aviation');
   const now = useNow();
+  const formatLocalTime = useLocalTimeFormatter();
   return (
     <>
       {listForecastHazards(taf, now).map(({ code, start, end }) => (
@@ -29,15 +30,13 @@ export function TafCautions({ taf, timeline }: TafCautionsProps): ReactNode {
           key={code}
           message={t('taf.hazard', {
             hazard: t(`hazards.${code}`),
-            start: formatZuluDayAndTime(start),
-            end: formatZuluDayAndTime(end),
+            start: formatLocalTime(start),
+            end: formatLocalTime(end),
           })}
         />
       ))}
       {timeline.start - now > ROUTINE_LEAD_TIME_MS && (
-        <CautionText
-          message={t('taf.notYetValid', { time: formatZuluDayAndTime(timeline.start) })}
-        />
+        <CautionText message={t('taf.notYetValid', { time: formatLocalTime(timeline.start) })} />
       )}
       {!timeline.isComplete && <CautionText message={t('taf.incomplete')} />}
     </>

@@ -3,28 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
+import { Touchable } from '@Components/Controls/Touchable';
+import { Icon } from '@Components/Icon';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useOpenReport } from '@Hooks/Aviation/useOpenReport';
-import type { AviationReport, StationLookup } from '@Types/aviation';
-import { formatZuluTime } from '@Utils/Aviation/aviationFormat';
+import type { Airfield, AviationReport, StationLookup } from '@Types/aviation';
 
-import { CardLink } from './CardLink';
+import { NextChangeText } from './NextChangeText';
 import { RawReportButton } from './RawReportButton';
 import { TafFeedCaution } from './TafFeedCaution';
 import { TafTimeline } from './TafTimeline';
 
-function getIssueKind(taf: AviationReport): 'amended' | 'corrected' | 'issued' {
-  if (taf.isAmendment) return 'amended';
-  return taf.isCorrection ? 'corrected' : 'issued';
-}
-
 interface TafSummaryProps {
   taf: AviationReport | null;
   lookup: StationLookup;
+  airfield: Airfield;
 }
 
-export function TafSummary({ taf, lookup }: TafSummaryProps): ReactNode {
+export function TafSummary({ taf, lookup, airfield }: TafSummaryProps): ReactNode {
   const { t } = useTranslation('aviation');
   const styles = useStyles();
   const openReport = useOpenReport();
@@ -36,12 +33,12 @@ export function TafSummary({ taf, lookup }: TafSummaryProps): ReactNode {
     <>
       {taf ? (
         <View>
-          <CardLink title={t('taf.title')} onPress={() => openReport(taf, origin)}>
-            {taf.observedAt &&
-              t(`taf.${getIssueKind(taf)}`, { time: formatZuluTime(taf.observedAt) })}
-          </CardLink>
+          <Touchable onPress={() => openReport(taf, origin)} style={styles.title}>
+            <NextChangeText taf={taf} />
+            <Icon name="chevron-forward" size={16} color="textSecondary" />
+          </Touchable>
           <View style={styles.forecast}>
-            <TafTimeline taf={taf} />
+            <TafTimeline taf={taf} airfield={airfield} />
             <RawReportButton report={taf} origin={origin} />
           </View>
         </View>
@@ -53,4 +50,15 @@ export function TafSummary({ taf, lookup }: TafSummaryProps): ReactNode {
   );
 }
 
-const useStyles = createStyles(() => ({ forecast: { gap: SPACING.md } }));
+const useStyles = createStyles(({ colors }) => ({
+  title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  forecast: { gap: SPACING.md },
+}));

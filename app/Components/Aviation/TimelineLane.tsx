@@ -54,7 +54,7 @@ export function TimelineLane({ segments, getX, isTemporary }: TimelineLaneProps)
 }
 
 const useStyles = createStyles(({ text }) => ({
-  lane: { height: text.axis.lineHeight + 6 },
+  lane: { height: text.axis.lineHeight + 10 },
   segment: {
     position: 'absolute',
     height: '100%',

@@ -15,11 +15,14 @@ interface ChipProps {
   icon?: IconName;
   /** When defined, the chip is one option of a radio group. */
   isSelected?: boolean;
+  /** Highlights the main action of a toolbar. */
+  isPrimary?: boolean;
 }
 
-export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactNode {
+export function Chip({ label, onPress, icon, isSelected, isPrimary }: ChipProps): ReactNode {
   const styles = useStyles();
-  const color = isSelected ? 'onAccent' : 'textPrimary';
+  const isAccented = isSelected || isPrimary;
+  const color = isAccented ? 'onAccent' : 'textPrimary';
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -27,7 +30,7 @@ export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactNode
       onPress={() => onPress()}
       style={styles.touchArea}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, isAccented && styles.accented]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <AppText variant="captionStrong" color={color}>
           {label}
@@ -50,5 +53,5 @@ const useStyles = createStyles(({ colors, outline }) => ({
     backgroundColor: colors.surfaceRaised,
     ...outline,
   },
-  selected: { backgroundColor: colors.accent },
+  accented: { backgroundColor: colors.accent },
 }));

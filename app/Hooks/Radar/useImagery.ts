@@ -44,11 +44,12 @@ function useAvailableLayer(
 export function useImagery(
   choice: LayerChoice,
   viewport: MapViewport,
-  options?: FrameOptions,
+  { isEnabled = true, ...options }: FrameOptions & { isEnabled?: boolean } = {},
 ): Imagery {
   const layersQuery = useImageryLayersQuery();
   const center = getBoundsCenter(viewport.bounds);
-  const selection = useAvailableLayer(layersQuery.data?.layers ?? [], choice, center);
+  const layers = isEnabled ? layersQuery.data?.layers : undefined;
+  const selection = useAvailableLayer(layers ?? [], choice, center);
   const layerFrames = useLayerFrames(selection.layer, viewport.tileRange, options);
 
   function getStatus(): ImageryStatus {

@@ -3,19 +3,25 @@ import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { useStationQuery } from '@Api/Aviation/stationQuery';
+import { AppText } from '@Components/AppText';
 import { NearestStations } from '@Components/Aviation/NearestStations';
 import { Screen } from '@Components/Layout/Screen';
-import { WrapRow } from '@Components/Layout/WrapRow';
 import { ListSection } from '@Components/Lists/ListSection';
 import { EmptyState } from '@Components/States/EmptyState';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { UnparsedStoreNotice } from '@Components/UnparsedDataNotice';
 import { MAX_LOOKUP_STATION_COUNT } from '@Constants/aviation';
+import { useNow } from '@Contexts/NowContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useStoreState } from '@Contexts/useStore';
 import { useSelectedPlace } from '@Hooks/Places/usePlaces';
+import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
+import { useTimeFormat } from '@Hooks/useUnits';
 import { aviationStore } from '@Stores/aviationStore';
+import { formatZuluTime } from '@Utils/Aviation/aviationFormat';
+import { joinDetails } from '@Utils/text';
+import { formatTime } from '@Utils/timeFormat';
 import { showToast } from '@Utils/toast';
 
 import { AviationToolbar } from './Components/AviationToolbar';
@@ -25,7 +31,7 @@ import { StationLookupForm } from './Components/StationLookupForm';
 import { useStationLookup } from './hooks/useStationLookup';
 
 export function Aviation(): ReactNode {
-  const { t } = useTranslation(['aviation', 'report']);
+  const { t } = useTranslation(['aviation', 'common', 'report']);
   const { isMotionReduced } = useTheme();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const place = useSelectedPlace();
@@ -36,6 +42,17 @@ export function Aviation(): ReactNode {
   const shownIds = [...lookupIds, ...favouriteIds];
   const firstId = shownIds[0] ?? null;
   const firstQuery = useStationQuery(firstId);
+  const now = useNow();
+  const timeFormat = useTimeFormat();
+  const isNarrowLayout = useIsNarrowLayout();
+  const hasStatusRow =
+    firstQuery.isOffline || firstQuery.isStale || (isNarrowLayout && firstId !== null);
+  const subtitle = joinDetails([
+    !hasStatusRow &&
+      firstQuery.data &&
+      t('common:states.updated', { time: formatTime(firstQuery.data.fetchedAt, timeFormat) }),
+    t('clock', { time: formatZuluTime(now) }),
+  ]);
 
   function addSuggestion(stationId: string): void {
     const errorMessage = addStations([stationId]);
@@ -58,14 +75,19 @@ export function Aviation(): ReactNode {
     <Screen
       isRefreshable
       title={t('title')}
-      headerActions={<HeaderActions />}
+      subtitle={
+        !isNarrowLayout && (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        )
+      }
+      headerActions={<HeaderActions hasStations={firstId !== null} />}
       scrollRef={scrollRef}
     >
       <StationLookupForm>
-        <WrapRow variant="justified">
-          <AviationToolbar hasStations={firstId !== null} />
-          <UpdateStatus query={firstQuery} />
-        </WrapRow>
+        <AviationToolbar />
+        {hasStatusRow && <UpdateStatus query={firstQuery} />}
         <UnparsedStoreNotice store={aviationStore} />
         {lookupIds.map(renderCard)}
         {favouriteIds.length > 0 && (

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import { ChipGroup } from '@Components/Controls/ChipGroup';
 import { Screen } from '@Components/Layout/Screen';
+import { ScrollRow } from '@Components/Layout/ScrollRow';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import type { ScreenProps } from '@Types/navigation';
 
@@ -14,7 +14,6 @@ import { HumidityCalculator } from './Components/HumidityCalculator';
 import { StationFillSection } from './Components/StationFillSection';
 import { UnitConverter } from './Components/UnitConverter';
 import { useCalculatorForm } from './hooks/useCalculatorForm';
-import { useStyles } from './styles';
 import { INITIAL_CONVERSION } from './unitConversion';
 
 const CALCULATOR_NAMES = [
@@ -34,7 +33,6 @@ const FORM_CALCULATORS = {
 
 export function Calculators({ navigation, route }: ScreenProps<'Calculators'>): ReactNode {
   const { t } = useTranslation('calculators');
-  const styles = useStyles();
   const form = useCalculatorForm(route.params?.stationId !== undefined);
   const [name, setName] = useState<(typeof CALCULATOR_NAMES)[number]>('crosswind');
   const [conversion, setConversion] = useState(INITIAL_CONVERSION);
@@ -42,13 +40,7 @@ export function Calculators({ navigation, route }: ScreenProps<'Calculators'>): 
 
   return (
     <Screen title={t('title')}>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={styles.selector}
-        contentContainerStyle={styles.selectorContent}
-      >
+      <ScrollRow>
         <ChipGroup
           label={t('title')}
           options={CALCULATOR_NAMES}
@@ -56,7 +48,7 @@ export function Calculators({ navigation, route }: ScreenProps<'Calculators'>): 
           getOptionLabel={(option) => t(`names.${option}`)}
           onChange={setName}
         />
-      </ScrollView>
+      </ScrollRow>
       {Calculator && (
         <StationFillSection
           form={form}

@@ -1,7 +1,6 @@
 import { HPA_PER_INHG } from '@Constants/units';
 import { i18n } from '@Locales/i18n';
-
-import { type ParsedInput, parseNumberInput } from './numberInput';
+import { type ParsedInput, parseNumberInput } from '@Utils/numberInput';
 
 export const EMPTY_FIELD_TEXTS = {
   runwayHeading: '',

@@ -1,12 +1,11 @@
-import { EMPTY_FIELD_TEXTS, type FieldName, type FieldTexts, parseFields } from './fields';
 import {
   convertDirection,
-  createFieldTexts,
   findRunwayIntoWind,
-  formatDirection,
   type NorthReference,
-  type StationFill,
-} from './stationFill';
+} from '@Utils/Aviation/runwayWind';
+
+import { EMPTY_FIELD_TEXTS, type FieldName, type FieldTexts, parseFields } from './fields';
+import { createFieldTexts, formatDirection, type StationFill } from './stationFill';
 
 export interface FormState {
   texts: FieldTexts;
@@ -90,7 +89,9 @@ export function applyFill(state: FormState, fill: StationFill): FormState {
     north,
     fill,
     runwayId:
-      isHeadingRetained || texts.runwayHeading === '' ? undefined : findRunwayIntoWind(fill)?.id,
+      isHeadingRetained || texts.runwayHeading === ''
+        ? undefined
+        : findRunwayIntoWind(fill.metar.wind, fill)?.id,
     editedNames: retainedNames,
     retainedNames: [],
   };

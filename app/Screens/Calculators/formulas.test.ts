@@ -1,10 +1,10 @@
+import { computeMaxCrosswindKt, computeWindComponents } from '@Utils/Aviation/runwayWind';
+
 import {
   computeCloudBaseAglFt,
   computeDensityAltitudeFt,
-  computeMaxCrosswindKt,
   computePressureAltitudeFt,
   computeRelativeHumidityPct,
-  computeWindComponents,
 } from './formulas';
 import { convertValue, QUANTITY_UNITS } from './unitConversion';
 

@@ -11,7 +11,4 @@ export const useStyles = createStyles(({ textScale }) => ({
     marginVertical: -SPACING.sm,
   },
   fillStatus: { flex: 1, paddingVertical: SPACING.sm },
-  // The row scrolls under the screen margins.
-  selector: { flexGrow: 0, marginHorizontal: -SPACING.lg },
-  selectorContent: { paddingHorizontal: SPACING.lg },
 }));

@@ -12,13 +12,20 @@ import { ScreenFrame } from '@Components/Layout/Screen';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import { EmptyState } from '@Components/States/EmptyState';
 import { useNow } from '@Contexts/NowContext';
-import type { AviationReport } from '@Types/aviation';
+import { useAirfield } from '@Hooks/Aviation/useAirfield';
+import type { Airfield, AviationReport } from '@Types/aviation';
 import type { ScreenProps } from '@Types/navigation';
 import { formatReportAge, formatZuluTime } from '@Utils/Aviation/aviationFormat';
 
 const HOUR_OPTIONS = [6, 12, 24, 48] as const;
 
-function MetarSummary({ metar }: { metar: AviationReport }): ReactNode {
+function MetarSummary({
+  metar,
+  airfield,
+}: {
+  metar: AviationReport;
+  airfield: Airfield;
+}): ReactNode {
   const { t } = useTranslation('aviation');
   const now = useNow();
   return (
@@ -39,7 +46,7 @@ function MetarSummary({ metar }: { metar: AviationReport }): ReactNode {
           <CategoryBadge category={metar.category} />
         </WrapRow>
       </WrapRow>
-      <MetarMetrics metar={metar} />
+      <MetarMetrics metar={metar} airfield={airfield} />
     </>
   );
 }
@@ -49,6 +56,7 @@ export function MetarHistory({ route }: ScreenProps<'MetarHistory'>): ReactNode 
   const { t } = useTranslation('aviation');
   const [hours, setHours] = useState<number>(HOUR_OPTIONS[0]);
   const query = useMetarHistoryQuery(stationId, hours);
+  const airfield = useAirfield(stationId);
 
   return (
     <ScreenFrame title={t('history.screenTitle', { stationId })}>
@@ -71,7 +79,7 @@ export function MetarHistory({ route }: ScreenProps<'MetarHistory'>): ReactNode 
             detail={t('history.emptyDetail')}
           />
         }
-        renderSummary={(metar) => <MetarSummary metar={metar} />}
+        renderSummary={(metar) => <MetarSummary metar={metar} airfield={airfield} />}
       />
     </ScreenFrame>
   );

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { IconButton } from '@Components/Controls/IconButton';
 import { ScreenFrame } from '@Components/Layout/Screen';
-import { AppMap, type AppMapHandle } from '@Components/Map/AppMap';
+import type { AppMapHandle } from '@Components/Map/AppMap';
 import { Sheet } from '@Components/Overlays/Sheet';
 import { MAX_MAP_ZOOM } from '@Constants/mapStyles';
 import { useSelectedPlace } from '@Hooks/Places/usePlaces';
@@ -15,6 +15,7 @@ import type { Coordinates } from '@Types/place';
 import { estimateCameraBounds } from '@Utils/Map/mapBounds';
 import { createPlaceCamera } from '@Utils/Map/placeCamera';
 
+import { LayeredMap } from './Components/LayeredMap';
 import { MapLegend } from './Components/MapLegend';
 import { MapStationRow } from './Components/MapStationRow';
 import { useMapStations } from './hooks/useMapStations';
@@ -75,16 +76,17 @@ export function StationMap({ navigation, route }: ScreenProps<'StationMap'>): Re
         </>
       }
     >
-      <AppMap
+      <LayeredMap
         ref={mapRef}
         label={t('map.label')}
         camera={camera}
         place={place}
         markers={markers}
         onRegionChange={setBounds}
-        style={{ flex: 1 }}
-      />
-      <MapLegend query={query} />
+        bounds={bounds}
+      >
+        <MapLegend query={query} />
+      </LayeredMap>
       <Sheet title={t('picker.title')} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
         {sheetStations.map((station) => (
           <MapStationRow key={station.icao} station={station} onSelect={selectSheetStation} />

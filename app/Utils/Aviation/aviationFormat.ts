@@ -8,6 +8,7 @@ import { formatNumber } from '@Utils/unitFormat';
 const FRACTION_DENOMINATORS = [2, 4, 8, 16];
 /** NSC and CAVOK state nothing about cloud at or above this height. */
 const NSC_MIN_CEILING_FT = 5000;
+const MIN_FLIGHT_LEVEL_FT = 18_000;
 const BOUND_SYMBOLS: Record<string, string> = { below: '<', above: '>' };
 
 /** "1829Z". */
@@ -35,6 +36,12 @@ export function formatReportAge(observedAt: string | null, now: number): string 
 
 export function formatFeet(heightFt: number): string {
   return i18n.t('aviation:values.feet', { value: heightFt });
+}
+
+/** "5,500 ft" or "FL240". */
+export function formatAltitude(altitudeFt: number): string {
+  if (altitudeFt < MIN_FLIGHT_LEVEL_FT) return preventUnitWrap(formatFeet(altitudeFt));
+  return i18n.t('aviation:values.flightLevel', { level: Math.round(altitudeFt / 100) });
 }
 
 export function formatNauticalMiles(distanceNm: number): string {

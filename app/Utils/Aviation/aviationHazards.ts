@@ -5,7 +5,7 @@ import { createPeriodSegments, listPeriodGroups, type TimeRange } from './tafTim
 /** Weather codes that are dangerous in any flight category, most severe first. */
 const HAZARD_CODES = ['FC', 'TS', 'GR', 'SQ', 'FZ', 'PL', 'VA', 'SS', 'DS', 'WS'] as const;
 
-type HazardCode = (typeof HAZARD_CODES)[number];
+export type HazardCode = (typeof HAZARD_CODES)[number];
 
 interface ForecastHazard extends TimeRange {
   code: HazardCode;
@@ -49,6 +49,16 @@ function hasHazard(taf: AviationReport, period: TafPeriod, hazardCode: HazardCod
     return period.weather.some(({ code }) => parseHazardCodes(code).includes(hazardCode));
   }
   return listPeriodGroups(taf, period).some(isWindShear);
+}
+
+export function listPeriodHazards(taf: AviationReport, period: TafPeriod): HazardCode[] {
+  return HAZARD_CODES.filter((code) => hasHazard(taf, period, code));
+}
+
+export function listObservedHazards({ weather, groups }: AviationReport): HazardCode[] {
+  const codes = parseHazardCodes(weather.map(({ code }) => code).join(' '));
+  const hasWindShear = groups.some((group) => group.section === 'body' && isWindShear(group));
+  return hasWindShear ? [...codes, 'WS'] : codes;
 }
 
 /** Returns one range per hazard, which spans all of its periods that end after `now`. */

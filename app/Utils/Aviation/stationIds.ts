@@ -16,11 +16,15 @@ export function isAirportCode(text: string): boolean {
   return /^[A-Z0-9]{3}$/i.test(text);
 }
 
+export function splitStationTokens(text: string): string[] {
+  return text.normalize('NFKC').match(TOKEN_PATTERN) ?? [];
+}
+
 export function parseStationIds(
   text: string,
   stationIdsByCode: Record<string, string> = {},
 ): ParsedStationIds {
-  const tokens = (text.normalize('NFKC').match(TOKEN_PATTERN) ?? []).map(
+  const tokens = splitStationTokens(text).map(
     (token) => stationIdsByCode[token.toUpperCase()] ?? token,
   );
   return {

@@ -37,13 +37,20 @@ export function listPeriodGroups(taf: AviationReport, period: TafPeriod): Report
   return taf.groups.filter(({ periodIndex }) => periodIndex === index);
 }
 
-function isPrevailing({ changeIndicator }: TafPeriod): boolean {
+export function isPrevailing({ changeIndicator }: TafPeriod): boolean {
   return ['BASE', 'FM', 'BECMG'].includes(changeIndicator);
 }
 
 /** A prevailing period is empty when a change replaces it at its start. */
 function hasOrderedTimes({ validFrom, validTo }: TafPeriod): boolean {
   return validFrom !== null && validTo !== null && Date.parse(validFrom) <= Date.parse(validTo);
+}
+
+export function isTafComplete({ groups, periods }: AviationReport): boolean {
+  const hasUndecodedGroup = groups.some(
+    ({ periodIndex, decodedText }) => periodIndex !== null && decodedText === null,
+  );
+  return periods.every(hasOrderedTimes) && !hasUndecodedGroup;
 }
 
 /** Returns one segment, or none when the times are missing or not in order. */
@@ -102,13 +109,10 @@ export function buildTafTimeline(taf: AviationReport, now: number): Timeline | n
     periods.flatMap((period) => createPeriodSegments(taf, period));
   const prevailingSegments = listSegments(taf.periods.filter(isPrevailing));
   const temporarySegments = listSegments(taf.periods.filter((period) => !isPrevailing(period)));
-  const hasUndecodedGroup = taf.groups.some(
-    ({ periodIndex, decodedText }) => periodIndex !== null && decodedText === null,
-  );
   return {
     ...range,
     prevailing: flattenSegments(prevailingSegments, range, 'Unknown'),
     temporary: flattenSegments(temporarySegments, range),
-    isComplete: taf.periods.every(hasOrderedTimes) && !hasUndecodedGroup,
+    isComplete: isTafComplete(taf),
   };
 }

@@ -44,6 +44,8 @@ class MapService:
                 raw=report.raw,
                 observed_at=report.observed_at or raw_report.time,
                 category=report.category,
+                ceiling_ft=report.ceiling_ft,
+                visibility=report.visibility,
                 wind=report.wind,
                 weather_codes=list_weather_codes(report),
                 overlapped_stations=[build_station(other_id) for other_id in overlapped_ids],

@@ -4,7 +4,7 @@ from typing import Annotated, Literal
 from pydantic import AwareDatetime, Field
 
 from echotop.core.schemas import ApiModel, SourcedResponse
-from echotop.reports.schemas import AviationReport, FlightCategory, ReportWind
+from echotop.reports.schemas import AviationReport, FlightCategory, ReportVisibility, ReportWind
 
 MAX_REPORT_LENGTH = 4000
 
@@ -71,6 +71,8 @@ class MapStation(ApiModel):
     raw: str
     observed_at: datetime
     category: FlightCategory
+    ceiling_ft: int | None
+    visibility: ReportVisibility | None
     wind: ReportWind | None
     weather_codes: WeatherCodes
     overlapped_stations: list["MapStation"] = Field(

@@ -3,37 +3,31 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@Components/Controls/Chip';
-import { IconButton } from '@Components/Controls/IconButton';
-import { WrapRow } from '@Components/Layout/WrapRow';
-import { useStore, useStoreState } from '@Contexts/useStore';
-import { aviationStore } from '@Stores/aviationStore';
+import { ScrollRow } from '@Components/Layout/ScrollRow';
 
-export function AviationToolbar({ hasStations }: { hasStations: boolean }): ReactNode {
-  const { t } = useTranslation('aviation');
+const CHARTS_TOPIC_ID = 'aviation-graphics';
+
+export function AviationToolbar(): ReactNode {
+  const { t } = useTranslation(['aviation', 'routeWeather']);
   const navigation = useNavigation();
-  const store = useStore(aviationStore);
-  const isCompact = useStoreState(aviationStore, (state) => state.isCompact);
-
   return (
-    <WrapRow>
+    <ScrollRow>
+      <Chip
+        isPrimary
+        icon="git-commit-outline"
+        label={t('routeWeather:title')}
+        onPress={() => navigation.navigate('RouteEditor')}
+      />
       <Chip
         icon="map-outline"
         label={t('tools.map')}
         onPress={() => navigation.navigate('StationMap')}
       />
+      <Chip label={t('tools.decode')} onPress={() => navigation.navigate('ReportInput')} />
       <Chip
-        icon="clipboard-outline"
-        label={t('tools.decode')}
-        onPress={() => navigation.navigate('ReportInput')}
+        label={t('tools.charts')}
+        onPress={() => navigation.navigate('ProductTopic', { topicId: CHARTS_TOPIC_ID })}
       />
-      {hasStations && (
-        <IconButton
-          variant={isCompact ? 'accent' : 'plain'}
-          icon="list"
-          label={t(isCompact ? 'tools.showFull' : 'tools.showCompact')}
-          onPress={() => store.setState({ isCompact: !isCompact })}
-        />
-      )}
-    </WrapRow>
+    </ScrollRow>
   );
 }

@@ -2,24 +2,30 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@Components/AppText';
 import { IconButton } from '@Components/Controls/IconButton';
-import { useNow } from '@Contexts/NowContext';
-import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
-import { formatTime } from '@Utils/timeFormat';
+import { useStore, useStoreState } from '@Contexts/useStore';
+import { aviationStore } from '@Stores/aviationStore';
 
-export function HeaderActions(): ReactNode {
+export function HeaderActions({ hasStations }: { hasStations: boolean }): ReactNode {
   const { t } = useTranslation('aviation');
   const navigation = useNavigation();
-  const isNarrow = useIsNarrowLayout();
-  const time = formatTime(useNow(), { timeZone: 'UTC', hourCycle: 'h24', isZoneHidden: true });
+  const store = useStore(aviationStore);
+  const isCompact = useStoreState(aviationStore, (state) => state.isCompact);
   return (
     <>
-      {!isNarrow && (
-        <AppText variant="mono" color="textSecondary" aria-label={t('clockLabel', { time })}>
-          {t('clock', { time })}
-        </AppText>
+      {hasStations && (
+        <IconButton
+          variant={isCompact ? 'accent' : 'surface'}
+          icon="list"
+          label={t(isCompact ? 'tools.showFull' : 'tools.showCompact')}
+          onPress={() => store.setState({ isCompact: !isCompact })}
+        />
       )}
+      <IconButton
+        icon="speedometer-outline"
+        label={t('limits.title')}
+        onPress={() => navigation.navigate('PersonalLimits')}
+      />
       <IconButton
         icon="calculator-outline"
         label={t('tools.calculators')}

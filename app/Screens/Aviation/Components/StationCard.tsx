@@ -1,8 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useRunwaysQuery } from '@Api/Aviation/runwaysQuery';
 import { useStationQuery } from '@Api/Aviation/stationQuery';
 import { AppText } from '@Components/AppText';
 import { FavouriteButton } from '@Components/Aviation/FavouriteButton';
@@ -10,6 +10,7 @@ import { MetarMetrics } from '@Components/Aviation/MetarMetrics';
 import { MissingStationNotice } from '@Components/Aviation/MissingStationNotice';
 import { ObservationBadges } from '@Components/Aviation/ObservationBadges';
 import { RawReportButton } from '@Components/Aviation/RawReportButton';
+import { StationAdvisories } from '@Components/Aviation/StationAdvisories';
 import { StationOverview } from '@Components/Aviation/StationOverview';
 import { TafSummary } from '@Components/Aviation/TafSummary';
 import { TextLink } from '@Components/Controls/TextLink';
@@ -23,15 +24,17 @@ import { MIN_TOUCH_SIZE, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useStoreState } from '@Contexts/useStore';
+import { useAirfield } from '@Hooks/Aviation/useAirfield';
 import { aviationStore } from '@Stores/aviationStore';
-import type { StationLookup } from '@Types/aviation';
+import type { Airfield, StationLookup } from '@Types/aviation';
 import { formatReportAge } from '@Utils/Aviation/aviationFormat';
+import { getStationCoordinates } from '@Utils/Aviation/stations';
 import { formatFailure } from '@Utils/requestFailure';
 import { joinDetails } from '@Utils/text';
 
 import { StationLinks } from './StationLinks';
 
-const FULL_HEIGHT = 560;
+const FULL_HEIGHT = 720;
 const COMPACT_HEIGHT = 190;
 
 interface StationCardProps {
@@ -42,21 +45,31 @@ interface StationCardProps {
   isScreenOffline: boolean;
 }
 
-function StationContent({ lookup }: { lookup: StationLookup }): ReactNode {
+function StationContent({
+  lookup,
+  airfield,
+}: {
+  lookup: StationLookup;
+  airfield: Airfield;
+}): ReactNode {
   const { t } = useTranslation('aviation');
+  const navigation = useNavigation();
   const [station] = lookup.stations;
   if (!station) return <MissingStationNotice lookup={lookup} />;
   return (
     <>
       {station.metar ? (
-        <>
-          <MetarMetrics metar={station.metar} />
-          <RawReportButton report={station.metar} origin={lookup} />
-        </>
+        <MetarMetrics
+          metar={station.metar}
+          airfield={airfield}
+          onRunwayPress={() => navigation.navigate('Calculators', { stationId: station.icao })}
+        />
       ) : (
         <AppText color="orange">{t('station.noMetar')}</AppText>
       )}
-      <TafSummary taf={station.taf} lookup={lookup} />
+      {airfield.position && <StationAdvisories isStored position={airfield.position} />}
+      {station.metar && <RawReportButton report={station.metar} origin={lookup} />}
+      <TafSummary taf={station.taf} lookup={lookup} airfield={airfield} />
       <StationLinks station={station} />
     </>
   );
@@ -75,13 +88,12 @@ export const StationCard = memo(function StationCard({
   const isFavourite = useStoreState(aviationStore, (state) =>
     state.favourites.some(({ icao }) => icao === stationId),
   );
-  // Stores the runways, so that the crosswind calculator can fill from a favourite offline.
-  useRunwaysQuery(isFavourite ? stationId : null);
+  const station = query.data?.stations[0];
+  const airfield = useAirfield(station?.icao ?? null, station && getStationCoordinates(station));
   if (!query.data && !query.isOffline) {
     return <Skeleton heights={[isCompact ? COMPACT_HEIGHT : FULL_HEIGHT]} />;
   }
 
-  const station = query.data?.stations[0];
   const isOutdated = query.data !== undefined && (query.isOffline || query.isStale);
   const status = hasOwnStatus && isOutdated && (
     <UpdateStatus query={{ ...query, isOffline: query.isOffline && !isScreenOffline }} />
@@ -89,7 +101,8 @@ export const StationCard = memo(function StationCard({
   if (isCompact && query.data && station) {
     return (
       <Card testID={`station-card-${stationId}`}>
-        <StationOverview station={station} lookup={query.data} />
+        <StationOverview station={station} lookup={query.data} runways={airfield.runways} />
+        {airfield.position && <StationAdvisories isStored position={airfield.position} />}
         {status}
       </Card>
     );
@@ -117,7 +130,7 @@ export const StationCard = memo(function StationCard({
       </View>
       {status}
       {query.data ? (
-        <StationContent lookup={query.data} />
+        <StationContent lookup={query.data} airfield={airfield} />
       ) : (
         <Notice icon="cloud-offline-outline" message={formatFailure(query)}>
           <TextLink label={t('actions.retry')} onPress={query.refetch} />

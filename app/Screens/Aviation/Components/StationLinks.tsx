@@ -26,10 +26,6 @@ export function StationLinks({ station }: { station: StationReports }): ReactNod
       />
       <WrapRow>
         <Chip
-          label={t('tools.crosswind')}
-          onPress={() => navigation.navigate('Calculators', { stationId })}
-        />
-        <Chip
           label={t('tools.review')}
           onPress={() => navigation.navigate('Observations', { stationId })}
         />

@@ -1,23 +1,29 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { ChipGroup } from '@Components/Controls/ChipGroup';
 import { SegmentedControl } from '@Components/Controls/SegmentedControl';
 import { Card } from '@Components/Layout/Card';
+import { useNow } from '@Contexts/NowContext';
+import { usePersonalLimits } from '@Hooks/Aviation/usePersonalLimits';
+import { selectLimits } from '@Utils/Aviation/personalLimits';
+import { NORTH_REFERENCES } from '@Utils/Aviation/runwayWind';
 
 import type { CalculatorForm } from '../hooks/useCalculatorForm';
-import { NORTH_REFERENCES } from '../stationFill';
 import { CrosswindResult } from './CrosswindResult';
 import { FieldGrid } from './FieldGrid';
+import { RunwayChips } from './RunwayChips';
 import { RunwayDiagram } from './RunwayDiagram';
 import { StationWindNotices } from './StationWindNotices';
 
 export function CrosswindCalculator({ form }: { form: CalculatorForm }): ReactNode {
   const { t } = useTranslation('calculators');
   const { inputs, fill, runwayId } = form;
-  const runwayOptions = fill?.runways ?? [];
+  const now = useNow();
+  const limits = selectLimits(usePersonalLimits(), fill?.position ?? null, {
+    start: now,
+    end: now,
+  });
   const isWindVariable = form.texts.windDirection === '' && Boolean(fill?.metar.wind?.isVariable);
   return (
     <>
@@ -27,21 +33,8 @@ export function CrosswindCalculator({ form }: { form: CalculatorForm }): ReactNo
           windDirectionDeg={inputs.windSpeed.value === 0 ? undefined : inputs.windDirection.value}
           runwayId={runwayId}
         />
-        <CrosswindResult inputs={inputs} isWindVariable={isWindVariable} />
-        {runwayOptions.length > 0 && (
-          <View>
-            <AppText aria-hidden variant="caption" color="textSecondary">
-              {t('crosswind.runway')}
-            </AppText>
-            <ChipGroup
-              label={t('crosswind.runway')}
-              options={runwayOptions.map(({ id }) => id)}
-              value={runwayId ?? ''}
-              getOptionLabel={(id) => id}
-              onChange={form.selectRunway}
-            />
-          </View>
-        )}
+        <CrosswindResult inputs={inputs} limits={limits} isWindVariable={isWindVariable} />
+        {Boolean(fill?.runways.length) && <RunwayChips form={form} limits={limits} />}
       </Card>
       {fill && <StationWindNotices form={form} fill={fill} isWindVariable={isWindVariable} />}
       <SegmentedControl

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LimitCaution } from '@Components/Aviation/LimitCaution';
 import { WrapRow } from '@Components/Layout/WrapRow';
+import type { Limits } from '@Types/aviation';
+import { exceedsLimit } from '@Utils/Aviation/personalLimits';
+import { computeWindComponents, type WindComponents } from '@Utils/Aviation/runwayWind';
 
-import { computeWindComponents, type WindComponents } from '../formulas';
 import type { CalculatorForm } from '../hooks/useCalculatorForm';
 import { ResultValue } from './ResultValue';
 
@@ -13,9 +16,14 @@ const MIN_COMPONENT_KT = 0.5;
 interface CrosswindResultProps extends Pick<CalculatorForm, 'inputs'> {
   /** The wind can come from any direction, so each component shows its worst case. */
   isWindVariable: boolean;
+  limits: Limits;
 }
 
-export function CrosswindResult({ inputs, isWindVariable }: CrosswindResultProps): ReactNode {
+export function CrosswindResult({
+  inputs,
+  isWindVariable,
+  limits,
+}: CrosswindResultProps): ReactNode {
   const { t } = useTranslation('calculators');
   const { runwayHeading, windDirection, windSpeed, gust } = inputs;
 
@@ -31,6 +39,14 @@ export function CrosswindResult({ inputs, isWindVariable }: CrosswindResultProps
   const { crosswindKt = 0, headwindKt = 0 } = gusting ?? steady ?? {};
   const side = crosswindKt > 0 ? 'fromRight' : 'fromLeft';
   const isTailwind = headwindKt <= -MIN_COMPONENT_KT;
+  const speedsKt = {
+    wind: windSpeed.value,
+    gust: gust.value ?? windSpeed.value,
+    crosswind: Math.round(Math.abs(crosswindKt)),
+  };
+  const exceededNames = (['wind', 'gust', 'crosswind'] as const).filter((name) =>
+    exceedsLimit(name, speedsKt[name] ?? null, limits),
+  );
 
   function renderComponent(
     name: keyof WindComponents,
@@ -53,17 +69,21 @@ export function CrosswindResult({ inputs, isWindVariable }: CrosswindResultProps
   );
   const headwindLabel = t(isTailwind ? 'crosswind.tailwind' : 'crosswind.headwind');
   return (
-    // The values stay level when one label wraps.
-    <WrapRow variant="tiles" style={{ alignItems: 'flex-end' }}>
-      {renderComponent(
-        'crosswindKt',
-        isWindVariable ? t('crosswind.maxCrosswind') : crosswindLabel,
-      )}
-      {renderComponent(
-        'headwindKt',
-        isWindVariable ? t('crosswind.maxTailwind') : headwindLabel,
-        isTailwind,
-      )}
-    </WrapRow>
+    <>
+      {/* The values stay level when one label wraps. */}
+      <WrapRow variant="tiles" style={{ alignItems: 'flex-end' }}>
+        {renderComponent(
+          'crosswindKt',
+          isWindVariable ? t('crosswind.maxCrosswind') : crosswindLabel,
+          exceededNames.includes('crosswind'),
+        )}
+        {renderComponent(
+          'headwindKt',
+          isWindVariable ? t('crosswind.maxTailwind') : headwindLabel,
+          isTailwind,
+        )}
+      </WrapRow>
+      <LimitCaution names={exceededNames} />
+    </>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NumberField } from '@Components/Forms/NumberField';
 import { WrapRow } from '@Components/Layout/WrapRow';
 
 import { type FieldName, getAltimeterUnit } from '../fields';
 import type { CalculatorForm } from '../hooks/useCalculatorForm';
-import { NumberField } from './NumberField';
 
 const SIGNED_FIELDS: FieldName[] = ['elevation', 'temperature', 'dewPoint'];
 const COMPLETE_LENGTHS: Partial<Record<FieldName, number>> = {

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText, type ContentColor } from '@Components/AppText';
+import { formatGroupedNumber } from '@Utils/numberInput';
 import { MISSING_VALUE } from '@Utils/unitFormat';
 
-import { formatGroupedNumber } from '../numberInput';
 import { useStyles } from '../styles';
 
 interface ResultValueProps {

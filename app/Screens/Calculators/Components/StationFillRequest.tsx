@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useRunwaysQuery } from '@Api/Aviation/runwaysQuery';
 import { useStationQuery } from '@Api/Aviation/stationQuery';
 import { Notice } from '@Components/Notice';
+import { createRunwayLayout } from '@Utils/Aviation/runwayWind';
+import { getStationCoordinates } from '@Utils/Aviation/stations';
 import { formatFailure } from '@Utils/requestFailure';
 
-import { listRunwayOptions, type StationFill } from '../stationFill';
+import type { StationFill } from '../stationFill';
 
 interface StationFillRequestProps {
   stationId: string;
@@ -43,9 +45,9 @@ export function StationFillRequest({ stationId, onSettle }: StationFillRequestPr
       stationId,
       source: lookup.source,
       metar: station.metar,
+      position: getStationCoordinates(station),
       elevationM: runways?.elevationM ?? station.elevationM,
-      variationDeg: runways?.magneticVariationDeg ?? null,
-      runways: runways ? listRunwayOptions(runways) : [],
+      ...createRunwayLayout(runways ?? null),
     });
   }, [isSettled, lookup, failure, source, runways, stationId, onSettle, t]);
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@Components/Notice';
 import { i18n } from '@Locales/i18n';
 import { formatBearing } from '@Utils/Aviation/aviationFormat';
+import { computeMaxCrosswindKt, convertDirection } from '@Utils/Aviation/runwayWind';
 
-import { computeMaxCrosswindKt } from '../formulas';
 import type { CalculatorForm } from '../hooks/useCalculatorForm';
-import { convertDirection, type StationFill } from '../stationFill';
+import type { StationFill } from '../stationFill';
 
 const WIND_FIELDS = ['windDirection', 'windSpeed', 'gust'] as const;
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@Components/Controls/ChipGroup';
 import { SegmentedControl } from '@Components/Controls/SegmentedControl';
+import { NumberField } from '@Components/Forms/NumberField';
 import { Card } from '@Components/Layout/Card';
 import { WrapRow } from '@Components/Layout/WrapRow';
+import { parseNumberInput } from '@Utils/numberInput';
 
-import { parseNumberInput } from '../numberInput';
 import { type Conversion, convertValue, QUANTITY_NAMES, QUANTITY_UNITS } from '../unitConversion';
-import { NumberField } from './NumberField';
 import { ResultValue } from './ResultValue';
 
 const MAX_VALUE = 1_000_000;

@@ -1,5 +1,8 @@
 import { useState } from 'react';
 
+import type { NorthReference } from '@Utils/Aviation/runwayWind';
+import type { ParsedInput } from '@Utils/numberInput';
+
 import { type FieldName, parseFields } from '../fields';
 import {
   applyFill,
@@ -10,8 +13,7 @@ import {
   INITIAL_FORM_STATE,
   selectRunway,
 } from '../formState';
-import type { ParsedInput } from '../numberInput';
-import type { NorthReference, StationFill } from '../stationFill';
+import type { StationFill } from '../stationFill';
 
 export interface CalculatorForm extends FormState {
   inputs: Record<FieldName, ParsedInput>;

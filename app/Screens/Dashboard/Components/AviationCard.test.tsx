@@ -34,11 +34,11 @@ it('shows the nearest station by default', async () => {
 it.each([
   ['Thunderstorm in the vicinity', { metar: buildMetar(THUNDERSTORM) }, {}],
   [
-    'Thunderstorms between Fri 1800Z and Sat 0000Z',
+    'Thunderstorms between 1 PM and 7 PM',
     { taf: buildTaf({ periods: [buildTafPeriod('BASE', [0, 6], THUNDERSTORM)] }) },
     {},
   ],
-  ['This TAF doesn’t start until Sat 0000Z.', { taf: buildTaf({ validFrom: getTafTime(6) }) }, {}],
+  ['This TAF doesn’t start until 7 PM.', { taf: buildTaf({ validFrom: getTafTime(6) }) }, {}],
   [/^TAFs were last checked 41 min ago/, {}, { tafFetchedAt: getTafTime(0) }],
   ['TAFs couldn’t be loaded from the provider.', { taf: null }, { tafFetchedAt: null }],
 ])('shows the caution %s', async (expectedText, stationOverrides, lookupOverrides) => {

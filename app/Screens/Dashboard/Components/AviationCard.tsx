@@ -6,6 +6,7 @@ import { useForecastQuery } from '@Api/Forecast/forecastQuery';
 import { AppText } from '@Components/AppText';
 import { DashboardStationSheet } from '@Components/Aviation/DashboardStationSheet';
 import { MissingStationNotice } from '@Components/Aviation/MissingStationNotice';
+import { StationAdvisories } from '@Components/Aviation/StationAdvisories';
 import { StationOverview } from '@Components/Aviation/StationOverview';
 import { IconButton } from '@Components/Controls/IconButton';
 import { TextLink } from '@Components/Controls/TextLink';
@@ -18,6 +19,7 @@ import { createStyles } from '@Contexts/ThemeContext';
 import { useStoreState } from '@Contexts/useStore';
 import { usePlaceStation } from '@Hooks/Aviation/usePlaceStation';
 import { aviationStore } from '@Stores/aviationStore';
+import { getStationCoordinates } from '@Utils/Aviation/stations';
 import { formatFailure } from '@Utils/requestFailure';
 
 import type { DashboardCardProps } from '../cardProps';
@@ -34,6 +36,7 @@ export function AviationCard({ place }: DashboardCardProps): ReactNode {
 
   const lookup = query.data;
   const station = lookup?.stations[0];
+  const position = station && getStationCoordinates(station);
   const hasResult = lookup !== undefined || hasNoNearbyStation;
   // An Offline chip in the Dashboard header applies to every card.
   const hasOwnStatus =
@@ -47,6 +50,7 @@ export function AviationCard({ place }: DashboardCardProps): ReactNode {
           title={station ? undefined : (stationId ?? t('dashboard.title'))}
         >
           {lookup && station && <StationOverview station={station} lookup={lookup} />}
+          {position && <StationAdvisories position={position} isStored={chosenId !== null} />}
           {lookup && !station && <MissingStationNotice lookup={lookup} />}
           {hasNoNearbyStation && <AppText color="textSecondary">{t('nearest.none')}</AppText>}
           {!hasResult && (

@@ -23,6 +23,7 @@ import { formatReportTitle, isObservation } from '../reportTypes';
 import { listInvalidGroups, listValidationErrors } from '../validationErrors';
 import { EditReportButton } from './EditReportButton';
 import { IgnoredTextNotice } from './IgnoredTextNotice';
+import { ObservationLimits } from './ObservationLimits';
 import { ReportSection } from './ReportSection';
 import { ReportTags } from './ReportTags';
 import { StationTafCard } from './StationTafCard';
@@ -90,6 +91,7 @@ export function DecodedReport({
       )}
       <ReportTags report={report} isUserText={isUserText} />
       {ignoredTexts.length > 0 && <IgnoredTextNotice texts={ignoredTexts} />}
+      {isObservation(report) && <ObservationLimits metar={report} />}
       <ReportBody key={report.id} report={report} />
       {station && <StationTafCard stationId={station.icao} />}
       <QuizFromReportButton report={report} />

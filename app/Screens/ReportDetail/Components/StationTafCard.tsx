@@ -6,17 +6,19 @@ import { TafSummary } from '@Components/Aviation/TafSummary';
 import { Card } from '@Components/Layout/Card';
 import { QueryContent } from '@Components/States/QueryContent';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { useAirfield } from '@Hooks/Aviation/useAirfield';
 
 export function StationTafCard({ stationId }: { stationId: string }): ReactNode {
   const { t } = useTranslation('aviation');
   const query = useStationQuery(stationId);
+  const airfield = useAirfield(stationId);
   const title = t('taf.forecast');
   return (
     <QueryContent query={query} skeletonHeights={[260]} cardTitle={title}>
       {(lookup) => (
         <Card title={title}>
           {(query.isOffline || query.isStale) && <UpdateStatus query={query} />}
-          <TafSummary taf={lookup.stations[0]?.taf ?? null} lookup={lookup} />
+          <TafSummary taf={lookup.stations[0]?.taf ?? null} lookup={lookup} airfield={airfield} />
         </Card>
       )}
     </QueryContent>

@@ -9,9 +9,11 @@ import { aviationStore } from '@Stores/aviationStore';
 import { dashboardStore } from '@Stores/dashboardStore';
 import { localRadarStore } from '@Stores/localRadarStore';
 import { observationsStore } from '@Stores/observationsStore';
+import { personalLimitsStore } from '@Stores/personalLimitsStore';
 import { pinnedProductsStore } from '@Stores/pinnedProductsStore';
 import { placesStore } from '@Stores/placesStore';
 import { radarStore } from '@Stores/radarStore';
+import { routesStore } from '@Stores/routesStore';
 import { settingsStore } from '@Stores/settingsStore';
 import { widgetsStore } from '@Stores/widgetsStore';
 import { joinDetails } from '@Utils/text';
@@ -21,12 +23,18 @@ export function UnparsedDataSummary(): ReactNode {
   const categories = [
     { name: 'places', count: useUnparsedCount([placesStore]) },
     { name: 'quizzes', count: useUnparsedQuizDataCount() },
-    { name: 'stations', count: useUnparsedCount([aviationStore, observationsStore]) },
+    { name: 'stations', count: useUnparsedCount([aviationStore, observationsStore, routesStore]) },
     { name: 'pins', count: useUnparsedCount([pinnedProductsStore]) },
     { name: 'widgets', count: useUnparsedCount([widgetsStore]) },
     {
       name: 'settings',
-      count: useUnparsedCount([settingsStore, dashboardStore, radarStore, localRadarStore]),
+      count: useUnparsedCount([
+        settingsStore,
+        dashboardStore,
+        radarStore,
+        localRadarStore,
+        personalLimitsStore,
+      ]),
     },
   ] as const;
   const totalCount = categories.reduce((sum, { count }) => sum + count, 0);

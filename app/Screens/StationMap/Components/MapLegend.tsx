@@ -1,23 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { QueryResult } from '@Api/useServerQuery';
 import { AppText } from '@Components/AppText';
+import { CategoryDot } from '@Components/Aviation/CategoryDot';
 import { TextLink } from '@Components/Controls/TextLink';
-import { useContentStyle } from '@Components/Layout/Screen';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import { Notice } from '@Components/Notice';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
-import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { ApiSchemas } from '@Types/api';
 import { formatCategory } from '@Utils/Aviation/flightCategory';
 import { formatFailure } from '@Utils/requestFailure';
 
 import { listMarkerStations } from '../markerStations';
-import { CategoryDot } from './CategoryDot';
 import { HazardMark } from './HazardMark';
 
 type StationMap = ApiSchemas['StationMap'];
@@ -32,11 +30,10 @@ function getCoverage({ stations, totalCount }: StationMap): 'empty' | 'thinned' 
 export function MapLegend({ query }: { query: QueryResult<StationMap> }): ReactNode {
   const { t } = useTranslation(['aviation', 'common', 'report']);
   const styles = useStyles();
-  const contentStyle = useContentStyle();
   const { data } = query;
 
   return (
-    <ScrollView style={styles.panel} contentContainerStyle={[contentStyle, styles.content]}>
+    <>
       {!data && query.isOffline && (
         <Notice icon="cloud-offline-outline" message={formatFailure(query)}>
           <TextLink label={t('common:actions.retry')} onPress={query.refetch} />
@@ -68,12 +65,10 @@ export function MapLegend({ query }: { query: QueryResult<StationMap> }): ReactN
         {t('map.windLegend')}
       </AppText>
       <SourceFooter source={data?.source ?? t('report:source')} />
-    </ScrollView>
+    </>
   );
 }
 
 const useStyles = createStyles(() => ({
-  panel: { flexGrow: 0, maxHeight: '40%' },
-  content: { gap: SPACING.sm, paddingTop: SPACING.md },
   item: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2 },
 }));

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { CategoryDot } from '@Components/Aviation/CategoryDot';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { MapStation } from '@Types/aviation';
 
 import { listMarkerStations } from '../markerStations';
 import { buildWindBarbPath } from '../windBarb';
-import { CategoryDot } from './CategoryDot';
 import { HazardMark } from './HazardMark';
 
 /** The whole square takes taps, so it must stay below the server's `MARKER_SPACING_POINTS`. */

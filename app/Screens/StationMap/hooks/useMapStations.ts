@@ -1,14 +1,12 @@
-import { useState } from 'react';
-
-import { REPORT_FRESHNESS } from '@Api/Aviation/reportFreshness';
 import { useStationMapQuery } from '@Api/Aviation/stationMapQuery';
 import type { QueryResult } from '@Api/useServerQuery';
 import { MAX_MAP_ZOOM } from '@Constants/mapStyles';
-import { useNow } from '@Contexts/NowContext';
 import type { ApiSchemas } from '@Types/api';
 import type { MapBounds } from '@Types/map';
 import { formatBbox } from '@Utils/Map/mapBounds';
 import { clampNumber } from '@Utils/numbers';
+
+import { useRetainedData } from './useRetainedData';
 
 const WORLD_WIDTH_AT_ZOOM_0 = 256;
 /** A map at zoom 7 can report bounds that give 6.99. A larger tolerance lets markers overlap. */
@@ -19,15 +17,12 @@ function computeZoom({ west, east }: MapBounds, mapWidth: number): number {
   return clampNumber(Math.floor(zoom + ZOOM_TOLERANCE), 0, MAX_MAP_ZOOM);
 }
 
-/** Keeps the previous area's stations while the next area loads, so that markers do not flicker. */
 export function useMapStations(
   bounds: MapBounds | null,
   mapWidth: number,
 ): QueryResult<ApiSchemas['StationMap']> {
-  const now = useNow();
   const area = bounds && { bbox: formatBbox(bounds), zoom: computeZoom(bounds, mapWidth) };
-  const query = useStationMapQuery(area ?? { bbox: '', zoom: 0 }, { isEnabled: area !== null });
-  const [data, setData] = useState(query.data);
-  if (query.data && query.data !== data) setData(query.data);
-  return { ...query, data, isStale: data !== undefined && !REPORT_FRESHNESS.isFresh(data, now) };
+  return useRetainedData(
+    useStationMapQuery(area ?? { bbox: '', zoom: 0 }, { isEnabled: area !== null }),
+  );
 }

@@ -2,15 +2,18 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '@Contexts/NowContext';
+import { usePersonalLimits } from '@Hooks/Aviation/usePersonalLimits';
 import type { MapMarker } from '@Services/MapService';
 import type { ApiSchemas } from '@Types/api';
 import type { MapStation } from '@Types/aviation';
 import { formatReportWind } from '@Utils/Aviation/aviationFormat';
 import { findWorstHazard } from '@Utils/Aviation/aviationHazards';
+import { formatExceededLimits } from '@Utils/Aviation/conditionsFormat';
 import { formatCategory, isObservationStale } from '@Utils/Aviation/flightCategory';
 
 import { StationMarker } from '../Components/StationMarker';
 import { listMarkerStations } from '../markerStations';
+import { listStationLimits } from '../stationLimits';
 
 export function useStationMarkers(
   stationMap: ApiSchemas['StationMap'] | undefined,
@@ -18,6 +21,7 @@ export function useStationMarkers(
 ): MapMarker[] {
   const { t } = useTranslation('aviation');
   const now = useNow();
+  const limits = usePersonalLimits();
   // Depending on `now` would rebuild the markers, and redraw their bitmaps, every minute.
   const joinedStaleIds = (stationMap?.stations ?? [])
     .filter(({ observedAt }) => isObservationStale(observedAt, now))
@@ -31,21 +35,23 @@ export function useStationMarkers(
       const count = listMarkerStations(station).length - 1;
       const isStale = joinedStaleIds.includes(icao);
       const hazardCode = findWorstHazard(station.weatherCodes);
-      const label = t(hazardCode ? 'map.hazardMarker' : 'map.marker', {
+      const exceededNames = listStationLimits(station, limits);
+      const hasMark = hazardCode !== undefined || exceededNames.length > 0;
+      const weather = t(hazardCode ? 'map.hazardMarker' : 'map.marker', {
         stationId: icao,
         category: isStale ? t('stale') : formatCategory(station.category),
         hazard: hazardCode && t(`hazards.${hazardCode}`),
         wind: formatReportWind(station.wind),
       });
+      const label =
+        exceededNames.length > 0 ? `${weather}, ${formatExceededLimits(exceededNames)}` : weather;
       return {
         id: icao,
         coordinates: { lat, lon },
         label: count > 0 ? t('map.groupMarker', { marker: label, count }) : label,
-        content: (
-          <StationMarker station={station} isStale={isStale} hasHazard={Boolean(hazardCode)} />
-        ),
+        content: <StationMarker station={station} isStale={isStale} hasHazard={hasMark} />,
         onPress: () => onPress(station),
       };
     });
-  }, [joinedStaleIds, onPress, stationMap, t]);
+  }, [joinedStaleIds, limits, onPress, stationMap, t]);
 }

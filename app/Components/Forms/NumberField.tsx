@@ -14,6 +14,7 @@ interface NumberFieldProps {
   label: string;
   unit: string;
   text: string;
+  placeholder?: string;
   errorMessage?: string;
   /** Shorter text can be the prefix of a valid value, so its error is hidden until blur. */
   completeLength?: number;
@@ -26,6 +27,7 @@ export function NumberField({
   label,
   unit,
   text,
+  placeholder,
   errorMessage,
   completeLength = 0,
   isSigned,
@@ -47,6 +49,7 @@ export function NumberField({
         maxLength={MAX_TEXT_LENGTH}
         selectTextOnFocus
         value={text}
+        placeholder={placeholder}
         errorMessage={isIncomplete ? undefined : errorMessage}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -49,10 +49,12 @@ export function parseNumberInput(
   const decimalText = ungroupedText.replace(',', '.');
   const value = Number(decimalText);
   if (DECIMAL_PATTERN.test(decimalText) && value >= min && value <= max) return { value };
-  return {
-    errorMessage: i18n.t('calculators:errors.range', {
-      min: formatGroupedNumber(min, 2),
-      max: formatGroupedNumber(max, 2),
-    }),
-  };
+  return { errorMessage: formatRangeError({ min, max }) };
+}
+
+export function formatRangeError({ min, max }: NumberRule): string {
+  return i18n.t('calculators:errors.range', {
+    min: formatGroupedNumber(min, 2),
+    max: formatGroupedNumber(max, 2),
+  });
 }

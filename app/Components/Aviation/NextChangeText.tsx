@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useNow } from '@Contexts/NowContext';
+import { useLocalTimeFormatter } from '@Hooks/Aviation/useLocalTimeFormatter';
+import type { AviationReport } from '@Types/aviation';
+import { formatTafChange } from '@Utils/Aviation/conditionsFormat';
+import { findNextChange } from '@Utils/Aviation/tafChanges';
+import { buildTafTimeline } from '@Utils/Aviation/tafTimeline';
+
+import { AppText } from '../AppText';
+
+/** The title of a timeline: the TAF's next change in a sentence. */
+export function NextChangeText({ taf }: { taf: AviationReport }): ReactNode {
+  const { t } = useTranslation('aviation');
+  const now = useNow();
+  const formatLocalTime = useLocalTimeFormatter();
+  const timeline = buildTafTimeline(taf, now);
+  const change =
+    timeline && findNextChange(taf, { start: Math.max(timeline.start, now), end: timeline.end });
+  return (
+    <AppText variant="label">
+      {change ? formatTafChange(change, formatLocalTime) : t('taf.title')}
+    </AppText>
+  );
+}

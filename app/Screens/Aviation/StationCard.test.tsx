@@ -1,0 +1,80 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildMetar, buildWind } from '@Dev/testing/aviationFixtures';
+import {
+  buildAviationResponse,
+  createAviationServices,
+  openAviation,
+} from '@Dev/testing/aviationServices';
+import { pressControl } from '@Dev/testing/interactions';
+import { buildAdvisory, buildGairmet } from '@Dev/testing/routeFixtures';
+import { seedStore } from '@Dev/testing/seededServices';
+import { personalLimitsStore } from '@Stores/personalLimitsStore';
+
+function openWithAdvisories(advisories, sources = []) {
+  const services = createAviationServices();
+  services.http.stubRoute('/aviation/hazards', () =>
+    buildAviationResponse({ advisories, sources }),
+  );
+  return openAviation(services);
+}
+
+it('leads with temperature, the runway into the wind and the next change', async () => {
+  await openAviation(
+    createAviationServices({ metar: buildMetar({ wind: buildWind(270, 18, 30) }) }),
+  );
+
+  expect(await screen.findByText('Runway 22 · crosswind 14 to 23 kt')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Temp / dew, 24° / 22°')).toBeOnTheScreen();
+  expect(screen.getByText('LIFR possible from 2 PM')).toBeOnTheScreen();
+});
+
+it('steps along the timeline with local time, UTC and temporary conditions', async () => {
+  await openAviation();
+
+  await fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+
+  expect(screen.getByTestId('taf-readout')).toHaveTextContent(
+    /^3 PM your time · 2000ZIFR.*At timesLIFR/,
+  );
+});
+
+it('marks exceeded limits in the observation and in each forecast period', async () => {
+  const services = createAviationServices();
+  seedStore(services, personalLimitsStore, { day: { ceiling: 2500, gust: 20 } });
+
+  await openAviation(services);
+
+  expect(await screen.findAllByText('Beyond your ceiling and gust limits')).toHaveLength(3);
+});
+
+it('names only the advisories that cover the station now', async () => {
+  const geometry = {
+    type: 'Polygon',
+    coordinates: [
+      [
+        [-94, 39],
+        [-93, 39],
+        [-93, 40],
+      ],
+    ],
+  };
+  await openWithAdvisories([
+    buildAdvisory(),
+    buildAdvisory({ id: 'east', seriesId: '42C', geometry }),
+    buildGairmet(6),
+  ]);
+
+  await pressControl(/^Convective SIGMET 41C/);
+
+  expect(await screen.findByText('CONVECTIVE SIGMET 41C AREA SEV TS')).toBeOnTheScreen();
+  expect(screen.queryByText(/42C|G-AIRMET/)).toBeNull();
+});
+
+it('states a failed advisory feed', async () => {
+  await openWithAdvisories([], [{ name: 'sigmets', state: 'unavailable' }]);
+
+  expect(await screen.findByText('SIGMETs couldn’t be loaded')).toBeOnTheScreen();
+});

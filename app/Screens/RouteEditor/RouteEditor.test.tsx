@@ -1,0 +1,53 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { getTafTime } from '@Dev/testing/aviationFixtures';
+import { createAviationServices } from '@Dev/testing/aviationServices';
+import { advanceTime, pressControl, REQUEST_CHAIN_DURATION_MS } from '@Dev/testing/interactions';
+import { getRequestedRoute, renderScreen } from '@Dev/testing/renderScreen';
+
+import { RouteEditor } from './RouteEditor';
+
+async function fillForm(stations, altitude, airspeed) {
+  await renderScreen({ RouteEditor }, { services: createAviationServices() });
+  await fireEvent.changeText(screen.getByLabelText(/^Airports/), stations);
+  await fireEvent.changeText(screen.getByLabelText('Cruise altitude'), altitude);
+  await fireEvent.changeText(screen.getByLabelText('True airspeed'), airspeed);
+}
+
+async function submitForm() {
+  await pressControl('Show the weather');
+  await advanceTime(REQUEST_CHAIN_DURATION_MS);
+}
+
+it('opens the route with resolved codes and the chosen quarter hour', async () => {
+  await fillForm('mci kjfk', '5,500', '120');
+  await pressControl('2 PM', 'radio');
+  await pressControl('2:30 PM', 'radio');
+
+  await submitForm();
+
+  expect(getRequestedRoute().params.plan).toEqual({
+    stationIds: ['KMCI', 'KJFK'],
+    altitudeFt: 5500,
+    airspeedKt: 120,
+    departureTime: Date.parse(getTafTime(1.5)),
+  });
+});
+
+it('rejects an impossible altitude and a missing airspeed at their fields', async () => {
+  await fillForm('KMCI KJFK', '55', '');
+
+  await submitForm();
+
+  expect(screen.getByText('Enter a number from 500 to 45,000.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter a number from 30 to 600.')).toBeOnTheScreen();
+});
+
+it('names an unknown station and keeps the text', async () => {
+  await fillForm('KMCI ZZZZ', '5500', '120');
+
+  await submitForm();
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/“ZZZZ”/);
+  expect(screen.getByDisplayValue('KMCI ZZZZ')).toBeOnTheScreen();
+});

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+
+import { AircraftReportMarker } from '@Components/Aviation/AircraftReportMarker';
+import { CategoryDot } from '@Components/Aviation/CategoryDot';
+import { AppMap } from '@Components/Map/AppMap';
+import { RADIUS } from '@Constants/layout';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import type { MapMarker } from '@Services/MapService';
+import type { RouteResponse } from '@Types/aviation';
+import { createAdvisoryPolygons } from '@Utils/Aviation/advisories';
+import { getPolygonBounds } from '@Utils/Map/mapBounds';
+
+import type { RouteItem } from '../routeItems';
+import type { StationItem } from '../stationItem';
+
+function StationDot({ item: { station, role, category } }: { item: StationItem }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.marker}>
+      {(role !== 'nearby' || station.taf) && (
+        <Text
+          allowFontScaling={false}
+          style={[styles.label, role === 'nearby' ? { bottom: 0 } : { top: 0 }]}
+        >
+          {station.icao}
+        </Text>
+      )}
+      <CategoryDot category={category} />
+    </View>
+  );
+}
+
+/** Stations are last, so that they are drawn above pilot reports. */
+function createMarkers(items: RouteItem[]): MapMarker[] {
+  const reportMarkers = items
+    .filter((item) => item.type === 'report')
+    .filter(({ findings }) => findings.length > 0)
+    .map(({ report }, index) => ({
+      id: `report:${index}`,
+      coordinates: { lat: report.lat, lon: report.lon },
+      label: report.raw,
+      content: <AircraftReportMarker report={report} />,
+    }));
+  const stationMarkers = items
+    .filter((item) => item.type === 'station')
+    .map((item) => ({
+      id: item.station.icao,
+      coordinates: { lat: item.station.lat, lon: item.station.lon },
+      label: item.station.icao,
+      content: <StationDot item={item} />,
+    }));
+  return [...reportMarkers, ...stationMarkers];
+}
+
+/** The route with its advisories, and each station's category at the time that it is passed. */
+export function RouteMap({
+  route,
+  items,
+}: {
+  route: RouteResponse;
+  items: RouteItem[];
+}): ReactNode {
+  const { t } = useTranslation('routeWeather');
+  const styles = useStyles();
+  const { colors, hues } = useTheme();
+  const bounds = getPolygonBounds([[route.path.map(({ lat, lon }) => [lon, lat])]]);
+  const groups = items.filter((item) => item.type === 'advisory').map(({ group }) => group);
+  return (
+    bounds && (
+      <AppMap
+        isInteractive={false}
+        label={t('mapLabel')}
+        camera={{ bounds }}
+        lines={[{ id: 'route', points: route.path, color: colors.textPrimary, width: 3 }]}
+        polygons={createAdvisoryPolygons(groups, hues)}
+        markers={createMarkers(items)}
+        style={styles.map}
+      />
+    )
+  );
+}
+
+const useStyles = createStyles(({ colors, text }) => ({
+  map: { aspectRatio: 2.1, borderRadius: RADIUS.card },
+  marker: { width: 54, height: 54, alignItems: 'center', justifyContent: 'center' },
+  label: {
+    position: 'absolute',
+    paddingHorizontal: 3,
+    borderRadius: 4,
+    overflow: 'hidden',
+    backgroundColor: colors.background,
+    color: colors.textPrimary,
+    fontFamily: text.label.fontFamily,
+    fontSize: 11,
+    lineHeight: 15,
+  },
+}));

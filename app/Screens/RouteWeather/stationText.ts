@@ -1,0 +1,109 @@
+import { i18n } from '@Locales/i18n';
+import type { Conditions, LimitName } from '@Types/aviation';
+import {
+  formatNauticalMiles,
+  formatReportAge,
+  formatVisibility,
+  formatZuluTime,
+} from '@Utils/Aviation/aviationFormat';
+import {
+  capitalizeText,
+  formatLimitValue,
+  formatQualifier,
+  listConditionLines,
+} from '@Utils/Aviation/conditionsFormat';
+import { getCategoryHue, normalizeCategory } from '@Utils/Aviation/flightCategory';
+import { getLimitedValue } from '@Utils/Aviation/personalLimits';
+import { joinDetails } from '@Utils/text';
+
+import type { ItemText, TextContext } from './itemText';
+import type { StationFinding, StationItem } from './stationItem';
+
+/** "800 ft, 600 ft (at times)". A value that an earlier cause has is not repeated. */
+function joinValues(
+  causes: Conditions[],
+  time: number,
+  formatValue: (cause: Conditions) => string,
+): string {
+  const textsByValue = new Map<string, string>();
+  for (const cause of causes) {
+    const value = formatValue(cause);
+    const qualifier = formatQualifier(cause, time);
+    if (!textsByValue.has(value))
+      textsByValue.set(value, qualifier ? `${value} (${qualifier})` : value);
+  }
+  return [...textsByValue.values()].join(', ');
+}
+
+function formatLimitedValue(name: LimitName, cause: Conditions, { station }: StationItem): string {
+  if (name === 'visibility') return formatVisibility(cause.visibility);
+  return formatLimitValue(name, Number(getLimitedValue(name, cause, station.runways)));
+}
+
+function formatFinding(
+  finding: StationFinding,
+  item: StationItem,
+  { formatLocalTime }: TextContext,
+): string {
+  switch (finding.type) {
+    case 'hazard':
+      return joinValues(finding.causes, item.time, () =>
+        i18n.t(`aviation:hazards.${finding.code}`),
+      );
+    case 'category':
+      return joinValues(finding.causes, item.time, ({ category }) =>
+        normalizeCategory(category) === 'Unknown'
+          ? i18n.t('aviation:conditions.categoryUnknown')
+          : i18n.t('routeWeather:station.category', { category }),
+      );
+    case 'limit':
+      return i18n.t('routeWeather:station.limit', {
+        name: i18n.t(`aviation:limits.names.${finding.name}`),
+        values: joinValues(finding.causes, item.time, (cause) =>
+          formatLimitedValue(finding.name, cause, item),
+        ),
+        limit: formatLimitValue(finding.name, finding.limit),
+      });
+    case 'tafGap':
+      return i18n.t(`routeWeather:station.taf.${finding.gap}`, {
+        time: formatLocalTime(item.station.taf?.validTo ?? item.time),
+      });
+    default:
+      return i18n.t(`routeWeather:station.${finding.type}`);
+  }
+}
+
+/** Omits the values that a finding states. */
+function listDetails(entry: Conditions, item: StationItem, now: number): string[] {
+  const statedNames = item.findings.flatMap((finding) =>
+    finding.type === 'limit' && finding.causes.includes(entry) ? finding.name : [],
+  );
+  const qualifier =
+    'raw' in entry
+      ? i18n.t('routeWeather:station.observed', { age: formatReportAge(entry.observedAt, now) })
+      : formatQualifier(entry, item.time);
+  const airfield =
+    item.role === 'nearby' ? null : { position: item.station, runways: item.station.runways };
+  return listConditionLines(entry, airfield, statedNames).map((line, index) =>
+    qualifier && index === 0 ? `${capitalizeText(qualifier)}: ${line}` : line,
+  );
+}
+
+export function describeStation(item: StationItem, context: TextContext): ItemText {
+  const { station, role, time, conditions } = item;
+  // Beside a forecast, the observation contributes only its findings and category.
+  const periods = conditions.filter((entry) => !('raw' in entry));
+  const hasForecastCategory = periods.some(({ category }) => category === item.category);
+  return {
+    title: joinDetails([station.icao, context.formatLocalTime(time)]),
+    subtitle:
+      role === 'nearby'
+        ? i18n.t('routeWeather:station.offset', { distance: formatNauticalMiles(station.offsetNm) })
+        : formatZuluTime(time),
+    hue: getCategoryHue(item.category),
+    findings: item.findings.map((finding) => capitalizeText(formatFinding(finding, item, context))),
+    details: (hasForecastCategory ? periods : conditions).flatMap((entry) =>
+      listDetails(entry, item, context.now),
+    ),
+  };
+}

@@ -1,0 +1,79 @@
+import { LIMIT_NAMES } from '@Constants/aviation';
+import { HOUR_MS } from '@Constants/durations';
+import type {
+  Conditions,
+  LimitName,
+  Limits,
+  PersonalLimits,
+  StationRunways,
+} from '@Types/aviation';
+import type { Coordinates } from '@Types/place';
+
+import { isNight } from './darkness';
+import { computeRunwayWind } from './runwayWind';
+import type { TimeRange } from './tafTimeline';
+
+type LimitedConditions = Pick<Conditions, 'ceilingFt' | 'visibility' | 'wind'>;
+
+const isMinimum = (name: LimitName): boolean => name === 'ceiling' || name === 'visibility';
+
+function selectStricterLimits({ day, night }: PersonalLimits): Limits {
+  const limits: Limits = {};
+  for (const name of LIMIT_NAMES) {
+    const values = [day[name], night[name]].filter((value) => value !== undefined);
+    if (values.length > 0)
+      limits[name] = isMinimum(name) ? Math.max(...values) : Math.min(...values);
+  }
+  return limits;
+}
+
+/**
+ * An unset night limit takes the day's value. The stricter limits apply when `range` has both day
+ * and night, and when `position` is unknown.
+ */
+export function selectLimits(
+  personalLimits: PersonalLimits,
+  position: Coordinates | null,
+  { start, end }: TimeRange,
+): Limits {
+  if (!position) return selectStricterLimits(personalLimits);
+  const isNightAtEnd = isNight(position, end);
+  for (let time = start; time < end; time += HOUR_MS) {
+    if (isNight(position, time) !== isNightAtEnd) return selectStricterLimits(personalLimits);
+  }
+  const { day, night } = personalLimits;
+  if (!isNightAtEnd) return day;
+  return Object.fromEntries(LIMIT_NAMES.map((name) => [name, night[name] ?? day[name]]));
+}
+
+/** Returns the value that limit `name` is compared with, or null if it is unknown or unlimited. */
+export function getLimitedValue(
+  name: LimitName,
+  { ceilingFt, visibility, wind }: LimitedConditions,
+  runways: StationRunways | null,
+): number | null {
+  if (name === 'ceiling') return ceilingFt;
+  if (name === 'visibility') {
+    return visibility && visibility.bound !== 'above' ? visibility.distanceSm : null;
+  }
+  if (name === 'crosswind') return computeRunwayWind(wind, runways)?.maxCrosswindKt ?? null;
+  // A steady wind above the gust limit also exceeds it.
+  const speedKt = (name === 'gust' ? wind?.gustKt : null) ?? wind?.speedKt ?? null;
+  return speedKt === null ? null : Math.round(speedKt);
+}
+
+export function exceedsLimit(name: LimitName, value: number | null, limits: Limits): boolean {
+  const limit = limits[name];
+  if (limit === undefined || value === null) return false;
+  return isMinimum(name) ? value < limit : value > limit;
+}
+
+export function listExceededLimits(
+  conditions: LimitedConditions,
+  limits: Limits,
+  runways: StationRunways | null,
+): LimitName[] {
+  return LIMIT_NAMES.filter((name) =>
+    exceedsLimit(name, getLimitedValue(name, conditions, runways), limits),
+  );
+}

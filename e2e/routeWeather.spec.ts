@@ -1,0 +1,31 @@
+import { openStations, selectDeparture, submitRoute } from './support/aviationActions';
+import { expect, test } from './support/fixtures';
+
+test('KMKC to KSTL shows IFR, thunderstorms and the crosswind on one screen', async ({
+  app,
+  page,
+}) => {
+  await app.launchApp({ link: 'aviation' });
+  await app.pressControl('Route weather');
+
+  await submitRoute(app, 'kmkc stl');
+  await selectDeparture(app, 1);
+
+  const items = page.getByTestId('route-item');
+  await expect(items.first()).toContainText(
+    /^KMKC.*Thunderstorms.*IFR conditions.*crosswind 14 to 23\skt/,
+  );
+  await expect(items.first()).toBeInViewport({ ratio: 1 });
+  await expect(items.nth(1)).toContainText('Convective SIGMET 41C');
+});
+
+test('a drag along the TAF timeline selects a later time', async ({ app, page }) => {
+  await openStations(app, 'KMKC');
+  const readout = page.getByTestId('taf-readout');
+  await expect(readout).toContainText('270° 18G30 kt');
+  const timeline = page.getByTestId('station-card-KMKC').getByLabel(/^Forecast: /);
+
+  await timeline.dragTo(timeline, { targetPosition: { x: 290, y: 10 }, steps: 10 });
+
+  await expect(readout).toContainText('320° 10 kt');
+});
