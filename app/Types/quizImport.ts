@@ -4,6 +4,8 @@ export type ImportProblem =
   | QuestionProblem
   | 'unclosedQuote'
   | 'extraCells'
+  | 'ambiguousDelimiter'
+  | 'severalAnswers'
   | 'unorderedChoices'
   | 'unknownAnswer'
   | 'ambiguousAnswer';
@@ -45,10 +47,10 @@ export interface TableRow {
   rowNumber: number;
   /** Neither trimmed nor unescaped. */
   cells: string[];
-  hasQuoteError: boolean;
+  problem?: ImportProblem;
 }
 
-/** The user can change `hasHeader` and `roles`. */
+/** The user can change `hasHeader`, `roles` and `multilineField`. */
 export interface Table {
   delimiter: string;
   isHtml: boolean;
@@ -58,6 +60,8 @@ export interface Table {
   /** Whether the first of `rows` names the columns. */
   hasHeader: boolean;
   roles: ColumnRole[];
+  /** The field that a line without a delimiter belongs to. Undefined until the user has chosen. */
+  multilineField?: 'term' | 'definition' | 'none';
   /** Set when the header states it. */
   answerFormat?: AnswerFormat;
 }

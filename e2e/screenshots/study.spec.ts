@@ -80,3 +80,13 @@ test('import review', async ({ app, page }) => {
   await app.pressControl('Unused lines', 'radio');
   await app.captureScreenshot('import-unused-lines');
 });
+
+test('import of multi-line cards', async ({ app, page }) => {
+  const file = { name: 'Storms.txt', content: 'Stages\tCumulus\nMature\nDissipating\nGR\tHail' };
+  await app.launchApp({ places: [], link: 'quizzes' });
+  await page.evaluate(`services.document.file = ${JSON.stringify(file)}`);
+  await app.pressControl('Import a file');
+  await app.captureScreenshot('import-multiline-question');
+  await app.pressControl('At the end of the card above', 'radio');
+  await app.captureScreenshot('import-multiline', { pageCount: 2 });
+});

@@ -7,6 +7,7 @@ import { buildQuestions, buildQuiz } from '@Dev/testing/quizFixtures';
 import { openQuizLibrary, readQuizzes } from '@Dev/testing/quizScreens';
 
 const FILE = { name: 'Codes.csv', content: 'Question,A,B,Answer\nGR?,Hail,Snow,A\nFU?,Fog,Smoke,' };
+const MULTILINE_FILE = { name: 'Codes.txt', content: 'BR\tMist\nIn a METAR:\nGR\tHail' };
 
 async function importFile(file) {
   const services = await openQuizLibrary([]);
@@ -84,6 +85,24 @@ it('asks once how to read numbers that fit two formats', async () => {
   expect(readQuizzes(services)[0].questions).toMatchObject([
     { answerIndex: 1 },
     { answerIndex: 2 },
+  ]);
+});
+
+it('imports no card before the user assigns the lines without a delimiter', async () => {
+  await importFile(MULTILINE_FILE);
+
+  expect(await screen.findByRole('button', { name: 'Nothing to add' })).toBeDisabled();
+});
+
+it('adds a line without a delimiter to the card that the user chooses', async () => {
+  const services = await importFile(MULTILINE_FILE);
+
+  await pressControl('At the start of the card below', 'radio');
+  await pressControl('Add 2 questions');
+
+  expect(readQuizzes(services)[0].questions).toMatchObject([
+    { prompt: 'BR', answer: 'Mist' },
+    { prompt: 'In a METAR:\nGR', answer: 'Hail' },
   ]);
 });
 

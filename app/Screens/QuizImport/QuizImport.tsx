@@ -18,6 +18,7 @@ import { AnswerFormatSection } from './Components/AnswerFormatSection';
 import { ColumnsSection } from './Components/ColumnsSection';
 import { EntryCard } from './Components/EntryCard';
 import { ImportSummary } from './Components/ImportSummary';
+import { MultilineSection } from './Components/MultilineSection';
 import { UnusedLineCard } from './Components/UnusedLineCard';
 import { useImportReview } from './hooks/useImportReview';
 
@@ -107,6 +108,7 @@ export function QuizImport({ navigation, route }: ScreenProps<'QuizImport'>): Re
                 message={t('quiz.full', { max: MAX_QUESTION_COUNT })}
               />
             )}
+            <MultilineSection review={review} />
             <AnswerFormatSection review={review} />
             {review.table && (
               <ColumnsSection

@@ -25,7 +25,8 @@ export function ImportSummary({ review, readyCount }: ImportSummaryProps): React
     skippedCount > 0 && t('import.skipped', { count: skippedCount }),
     unusedText !== '' && t('import.unused', { unusedText }),
   ].filter(Boolean);
-  const isUnreadable = readyCount === 0 && review.undecidedFormats.length === 0;
+  const isUndecided = review.undecidedFormats.length > 0 || review.isMultilineUndecided;
+  const isUnreadable = readyCount === 0 && !isUndecided;
   return (
     <>
       <Notice

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import type { AnswerFormat, DraftList, ImportedQuiz, ImportEntry, Table } from '@Types/quizImport';
+import { isTermTable } from '@Utils/Learning/Import/flashcards';
 import { detectAnswerFormat, resolveAnswer } from '@Utils/Learning/Import/resolveAnswers';
 import { readDrafts } from '@Utils/Learning/Import/tableDrafts';
 
@@ -15,6 +16,10 @@ export interface ImportReview extends DraftList {
   format: AnswerFormat | undefined;
   /** The formats that the user has to choose from. Empty if there is nothing to ask. */
   undecidedFormats: AnswerFormat[];
+  /** The first line without a delimiter in a table of terms. */
+  undelimitedLine: string | undefined;
+  /** While true, `entries` is empty. */
+  isMultilineUndecided: boolean;
   hasChanges: boolean;
   changeTable: (table: Table) => void;
   chooseFormat: (format: AnswerFormat) => void;
@@ -23,7 +28,12 @@ export interface ImportReview extends DraftList {
 const isUnresolved = ({ problem }: ImportEntry): boolean =>
   problem === 'ambiguousAnswer' || problem === 'unknownAnswer';
 
-/** Reads `initialSource` again whenever the user changes a column's role or the answer format. */
+function findUndelimitedLine(table: Table | undefined): string | undefined {
+  if (!table || table.hasHeader || !isTermTable(table)) return undefined;
+  return table.rows.find(({ cells, problem }) => cells.length === 1 && !problem)?.cells[0];
+}
+
+/** Reads `initialSource` again whenever the user changes the table's layout or the answer format. */
 export function useImportReview(initialSource: ImportedQuiz['source']): ImportReview {
   const [source, setSource] = useState(initialSource);
   const [chosenFormat, setChosenFormat] = useState<AnswerFormat>();
@@ -33,7 +43,11 @@ export function useImportReview(initialSource: ImportedQuiz['source']): ImportRe
     const list = readDrafts(source);
     const detection = detectAnswerFormat(list.drafts);
     const format = chosenFormat ?? table?.answerFormat ?? detection.format;
-    const entries = list.drafts.map((draft) => resolveAnswer(draft, format));
+    const undelimitedLine = findUndelimitedLine(table);
+    const isMultilineUndecided = undelimitedLine !== undefined && !table?.multilineField;
+    const entries = isMultilineUndecided
+      ? []
+      : list.drafts.map((draft) => resolveAnswer(draft, format));
     const unresolvedRowNumbers = new Set(
       entries.filter(isUnresolved).map(({ rowNumber }) => rowNumber),
     );
@@ -51,6 +65,8 @@ export function useImportReview(initialSource: ImportedQuiz['source']): ImportRe
       format,
       entries,
       undecidedFormats,
+      undelimitedLine,
+      isMultilineUndecided,
     };
   }, [chosenFormat, source]);
 

@@ -5,9 +5,9 @@ import { parseChoiceLabel } from '@Utils/Learning/Quiz/choices';
 const PREFIX_PATTERNS = [
   ['blank', /^(?:[-=_*]{3,}|```\w*)?$/],
   ['key', /^(?:answers|(?:answer )?key|solutions)(?::?$|: (?=\d+[.):-] ?\(?\w))/i],
+  ['explanation', /^(?:explanation|rationale|feedback) ?:|^(?=answer \S+ is (?:incorrect|wrong))/i],
   ['answer', /^(?:(?:correct )?(?:answer|option)|ans|correct|solution|back|a\d+) ?[:=]/i],
   ['answer', /^(?:the )?(?:correct )?ans(?:wer)?(?: is:?|\.| [-–—])? (?=\(?\w(?:[.)]|$))/i],
-  ['explanation', /^(?:explanation|rationale|feedback) ?:/i],
   ['question', /^(?:- )?(?:q|question|front) ?(?:(?<label>\d{1,5})(?:[.):]|$| )|[.):])/i],
   ['number', /^(?<mark>\*)?\(?(?<label>\d{1,5})(?<suffix>\)|[.:](?!\d))/],
   ['letter', /^(?:[-*•] )?(?<mark>\*)?\(?(?<label>[a-h])(?<suffix>\)| ?[–—]| - |[.:](?!\w\.))/i],
@@ -43,14 +43,14 @@ function splitInlineChoices(text: string): string[] {
   return /^q\d*:/i.test(text) ? text.split(/(?: \/)? (?=A\d*: )/) : [text];
 }
 
-function classifyText(text: string, rawLine: string): Omit<Line, 'rowNumber'> {
+function classifyText(text: string, rawLine: string, rowNumber: number): Line {
   const defaultKind = rawLine.startsWith('#') ? 'heading' : 'text';
   const [kind, pattern] = PREFIX_PATTERNS.find(([, candidate]) => candidate.test(text)) ?? [];
   const prefix = pattern?.exec(text);
   const { label = '', suffix = '', mark } = prefix?.groups ?? {};
   const body = text.slice(prefix?.[0].length).trim();
   const isMarked = Boolean(mark) || BOLD_CHOICE_PATTERN.test(rawLine);
-  return { kind: kind ?? defaultKind, text, body, label, suffix, isMarked };
+  return { rowNumber, kind: kind ?? defaultKind, text, body, label, suffix, isMarked };
 }
 
 /** Removes Markdown emphasis. A line that contains several choices becomes one line per choice. */
@@ -58,6 +58,6 @@ export function classifyLines(text: string): Line[] {
   return text.split('\n').flatMap((rawLine, index) => {
     const plainLine = rawLine.replace(/^[#>]+ |\*\*([^*]+)\*\*/g, '$1');
     const parts = splitInlineChoices(plainLine.replace(/\s+/g, ' ').trim());
-    return parts.map((part) => ({ rowNumber: index + 1, ...classifyText(part.trim(), rawLine) }));
+    return parts.map((part) => classifyText(part.trim(), rawLine, index + 1));
   });
 }

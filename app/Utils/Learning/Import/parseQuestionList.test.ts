@@ -166,6 +166,13 @@ it.each([
     '1. BR?\nA) Mist *\nB) Rain\nAnswer: B',
     ['ambiguousAnswer'],
   ],
+  ['two answer lines', '1. BR?\nA) Fog\nB) Mist\nAnswer: A\nCorrect answer: B', ['severalAnswers']],
+  ['answers that follow all questions', 'Q1: BR?\nQ2: GR?\nA1: Mist\nA2: Hail', ['severalAnswers']],
+  [
+    'an answer with two labels',
+    'Ceiling?\nA. BKN\nB. SCT\nC. OVC\nAnswer: A. BKN, C. OVC',
+    ['unknownAnswer'],
+  ],
   ['two bold choices', 'BR?\n- **Mist**\n- **Rain**', ['missingAnswer']],
   ['a lettered answer without choices', '1. BR?\n[A] Mist\n[B] Rain\nAnswer: A', ['tooFewChoices']],
   [
@@ -175,6 +182,12 @@ it.each([
   ],
 ])('reports %s', (_, text, expectedProblems) => {
   expect(importQuestions(text, 'quiz.txt').map(({ problem }) => problem)).toEqual(expectedProblems);
+});
+
+it('does not read "Answer (A) is incorrect" as the answer', () => {
+  const text = 'BR?\nA. Fog\nB. Mist\nAnswer (A) is incorrect.\nAnswer (B) is correct.';
+
+  expect(importAnswers(text, 'quiz.txt')).toEqual(['Mist']);
 });
 
 it('keeps an unnumbered prompt that starts with the initial A', () => {
@@ -205,7 +218,9 @@ it.each([
   '1. Check the METAR.\n2. Check the TAF.',
   '1.\tCheck the METAR.\n2.\tCheck the TAF.',
   'Before\n1. METAR\n2. TAF\nAfter\n1. PIREP\n2. Logbook',
-])('treats the numbered notes %j as text', (text) => {
+  '- Check fog, mist and haze\n- Check rain, snow and hail',
+  'Air rises. As it does, it cools.\nClouds form. Later, rain falls.',
+])('treats the notes %j as text', (text) => {
   expect(parseQuizText(text, 'Notes.txt')).toEqual({ kind: 'text', title: 'Notes', text });
 });
 

@@ -47,6 +47,8 @@ function fillDraft(draft: QuestionDraft, block: Block, continuation: string[]): 
     draft.answerText = [body, ...continuation].join('\n').trim();
   } else {
     const texts = body === '' ? continuation : [body, ...continuation];
+    const isAnswer = kind === 'answer' && !/^solution/i.test(block.text);
+    if (isAnswer && !['', body].includes(draft.answerText)) draft.problem = 'severalAnswers';
     if (kind === 'answer') draft.answerText ||= texts.shift() ?? '';
     draft.explanation = [draft.explanation, ...texts].join('\n').trim();
   }

@@ -1,6 +1,7 @@
 import { importAnswers, importQuestions, importText } from '@Dev/testing/quizImport';
 
 import { parseQuizText } from './parseQuizText';
+import { readDrafts } from './tableDrafts';
 
 const TABLE = 'Question,A,B,Answer\nWhat is BR?,Mist,Rain,A\nWhat is GR?,Snow,Hail,B\n';
 const QUESTIONS = [
@@ -120,6 +121,7 @@ describe('flashcards', () => {
   it.each([
     ['tabs', 'BR\tMist\nGR\tHail\n'],
     ['commas', 'BR,Mist\nGR,Hail\n'],
+    ['a space after each comma', 'BR, Mist\nGR, Hail\n'],
     ['semicolons between cards', 'BR,Mist;GR,Hail;'],
     ['a header with an unknown name', 'Acronym,Definition\nBR,Mist\nGR,Hail'],
     ['the definition before the term', 'Definition,Acronym\nMist,BR\nHail,GR'],
@@ -127,6 +129,12 @@ describe('flashcards', () => {
     [
       'Anki GUIDs and decks',
       '#separator:Semicolon\n#guid column:1\n#deck column:2\n"#k,|";Wx;BR;Mist\nb,|x;Wx;GR;Hail',
+    ],
+    ['Anki directives in any order', '#deck column:1\n#separator:tab\nWx\tBR\tMist\nWx\tGR\tHail'],
+    ['Anki column names', '#separator:tab\n#columns:ID\tFront\tBack\n7\tBR\tMist\n8\tGR\tHail'],
+    [
+      'a fenced Anki file',
+      'Deck:\n```text\n#separator:pipe\n#deck column:1\nWx|BR|Mist\nWx|GR|Hail\n```',
     ],
     ['Anki HTML', '#separator:tab\n#html:true\n<b>BR</b>\t<div>Mist&nbsp;</div>\nGR\t&#72;ail'],
   ])('reads %s', (_, text) => {
@@ -141,6 +149,7 @@ describe('flashcards', () => {
     ['\t', '- moist air\n- light wind'],
     [',', 'rough, milky, brittle ice'],
     [',', 'above 3,000 ft'],
+    [',', '"milky" ice'],
   ])('keeps an unquoted definition whole with the delimiter %j: %j', (delimiter, definition) => {
     const text = `BR${delimiter}Mist\nRime${delimiter}${definition}\nGR${delimiter}Hail`;
 
@@ -148,8 +157,63 @@ describe('flashcards', () => {
   });
 
   it.each([
+    ['In a METAR, what is FU?,Smoke', 'In a METAR, what is FU?', 'Smoke'],
+    ['18,000 ft,Class A floor', '18,000 ft', 'Class A floor'],
+    ['Class A floor,18,000 ft', 'Class A floor', '18,000 ft'],
+  ])('splits %j at the comma that is not punctuation', (row, prompt, answer) => {
+    expect(importQuestions(`${row}\nGR,Hail`, 'cards.txt')[0]).toMatchObject({ prompt, answer });
+  });
+
+  it.each(['BR,Mist\nGR,Hail\nlarge, or small', 'BR, Mist\nGR, Hail\nRime, rough,milky'])(
+    'reports the row of %j that is punctuated unlike the others',
+    (text) => {
+      expect(importAnswers(text, 'cards.txt')).toEqual(['Mist', 'Hail', 'ambiguousDelimiter']);
+    },
+  );
+
+  it.each([
+    ['a semicolon in every definition', 'BR,Mist; thin\nGR,Hail; big', ['Mist; thin', 'Hail; big']],
+    ['numbered terms', '1. BR\tMist\n2. GR\tHail', ['Mist', 'Hail']],
+    [
+      'a first term that is a header name',
+      'Back\tTurn left\nVeer\tTurn right',
+      ['Turn left', 'Turn right'],
+    ],
+    ['a topic before each question', 'Codes,BR?,Mist\nCodes,GR?,Hail', ['Mist', 'Hail']],
+    ['choices in Anki fields', '#separator:tab\nGR?\tSnow\tHail\tRain\tB', ['Hail']],
+  ])('reads the answers of a file with %s', (_, text, expectedAnswers) => {
+    expect(importAnswers(text, 'cards.txt')).toEqual(expectedAnswers);
+  });
+
+  it('reads the deletion of an Anki cloze note as its answer', () => {
+    const text = '#separator:tab\nGR is {{c1::hail::noun}}\tFrom French';
+
+    expect(importQuestions(text, 'cards.txt')).toEqual([
+      { prompt: 'GR is […]', answer: 'hail', explanation: 'From French' },
+    ]);
+  });
+
+  it('adds the lines above the first delimiter to the first term if terms are multi-line', () => {
+    const { source } = parseQuizText('BR?\nA. Mist\nB. Fog\tMist\nGR\tHail', 'cards.txt');
+
+    expect(readDrafts({ ...source, multilineField: 'term' })).toMatchObject({
+      drafts: [{ prompt: 'BR?\nA. Mist\nB. Fog', answerText: 'Mist' }, { prompt: 'GR' }],
+      unusedLines: [],
+    });
+  });
+
+  it('keeps a multi-line definition whole when the columns are swapped', () => {
+    const { source } = parseQuizText('BR\tMist\nThin fog\nGR\tHail', 'cards.txt');
+
+    const { drafts } = readDrafts({ ...source, roles: ['answer', 'prompt'] });
+
+    expect(drafts[0]).toMatchObject({ prompt: 'Mist\nThin fog', answerText: 'BR' });
+  });
+
+  it.each([
     ['true', 'Low<br>&lt; 500 ft', 'Low\n< 500 ft'],
     ['true', '10<sup>3</sup> <img src="a.png">', '10^3 [image]'],
+    ['true', 'vis <3 or ceiling >500', 'vis <3 or ceiling >500'],
     ['false', '<b> &amp;', '<b> &amp;'],
   ])('with #html:%s, reads %j as %j', (isHtml, field, expectedAnswer) => {
     const text = `#separator:tab\n#html:${isHtml}\nFront\t${field}`;

@@ -23,12 +23,13 @@ function findExceededLimit(text: string): LimitFailure | undefined {
   return MARK_RUN_PATTERN.test(text) ? 'tooManyMarks' : undefined;
 }
 
-/** A list with answers takes precedence, because its lines can also contain delimiters. */
+/** Several lines of a listed question can contain a delimiter, so an answer outweighs 10 rows. */
 function parseSource(text: string, isTableFile: boolean): ImportedQuiz['source'] | null {
   const table = parseTable(text, isTableFile);
-  if (table && (isTableFile || text.startsWith('#separator:'))) return table;
+  if (table && (isTableFile || text.includes('#separator:'))) return table;
   const list = parseQuestionList(text);
-  if (list.drafts.some((draft) => draft.answerText || draft.markedIndex !== undefined)) return list;
+  const answered = list.drafts.filter((draft) => draft.answerText || 'markedIndex' in draft);
+  if (answered.length > (table?.rows.filter(({ cells }) => cells[1]).length ?? 0) / 10) return list;
   // Notes also contain bulleted and numbered lists.
   const isQuiz = /\bb[.)] /i.test(text) || list.drafts.some(({ prompt }) => prompt.includes('?'));
   return table ?? (isQuiz && list.drafts.length > 0 ? list : null);

@@ -39,6 +39,10 @@ it.each([
   expect(readAnswers(`Miles?,3,1,,1\n${row}`)[0]).toBe(expectedAnswer);
 });
 
+it('does not guess between choices that differ only in case', () => {
+  expect(readAnswers('Unit?,mb,MB,,Mb')).toEqual(['unknownAnswer']);
+});
+
 it('moves a note after the label to the explanation', () => {
   const text = 'BR?\nA. Mist\nB. Fog\nAnswer (A) is correct. See brume.';
 

@@ -2,11 +2,12 @@ import type { QuestionContent } from '@Types/quiz';
 import type { AnswerFormat, ImportEntry, QuestionDraft } from '@Types/quizImport';
 import { NO_ANSWER, parseChoiceLabel, removeEmptyChoices } from '@Utils/Learning/Quiz/choices';
 import { listValidationErrors } from '@Utils/Learning/Quiz/quizRules';
-import { foldText } from '@Utils/text';
 
 /** Captures the label and the note of an answer such as "Option 2" or "(B) Hail". */
 const LABEL_PATTERN =
   /^(?:(?:choice|option|answer)[ _]?)?\(?([a-h\d])(?:(?:\)? is correct\.?|\.0$|[.):]| [-–—](?= \D)|(?= \())(?: (.*))?)?$/i;
+/** Matches the end of "A) and C)" or "A. Mist, C. Haze". */
+const SECOND_LABEL_PATTERN = /(?:[,;&]|\band|\bor) \(?[a-h][.)](?!\w)/i;
 const FORMATS = ['letter', 'text', 'numberFrom1', 'numberFrom0'] as const;
 
 /** The index of the choice that an answer denotes in each format that fits it. */
@@ -15,42 +16,51 @@ type Detection = { format?: AnswerFormat; candidates: AnswerFormat[] };
 
 const hasChoices = ({ choices }: QuestionDraft): boolean => choices.some(Boolean);
 const hasLabel = ({ answerText }: QuestionDraft): boolean => LABEL_PATTERN.test(answerText);
-const foldAnswer = (text: string): string => text && foldText(text).replace(/\.$/, '');
+const listIndexes = (readings: Readings): number[] =>
+  Object.values(readings).filter(Number.isInteger);
+const foldAnswer = (text: string): string =>
+  text.toLowerCase().replace(/\s+/g, ' ').replace(/\.$/, '');
 
-function findTextIndex(choices: string[], text = ''): number {
-  if (text === '') return NO_ANSWER;
-  const index = choices.indexOf(text);
-  return index >= 0 ? index : choices.map(foldAnswer).indexOf(foldAnswer(text));
+function findTextIndex(choices: string[], text: string): number | undefined {
+  if (text === '') return undefined;
+  if (choices.includes(text)) return choices.indexOf(text);
+  return findUniqueIndex(choices.map(foldAnswer), foldAnswer(text));
+}
+
+function findUniqueIndex(keys: (string | undefined)[], key: string): number | undefined {
+  const index = keys.indexOf(key);
+  return index >= 0 && index === keys.lastIndexOf(key) ? index : undefined;
 }
 
 function listReadings({ choices, answerText, hasNumberedChoices }: QuestionDraft): Readings {
-  const [, label = '', note] = LABEL_PATTERN.exec(answerText) ?? [];
-  const labelIndex = parseChoiceLabel(label);
-  const quantities = choices.map((choice) => /^\d[\d.,/]*/.exec(choice)?.[0]);
-  const textIndexes = [answerText, note].map((text) => findTextIndex(choices, text));
-  // "3" can denote the choice "3 miles".
-  if (quantities.indexOf(label) === quantities.lastIndexOf(label))
-    textIndexes.push(quantities.indexOf(label));
-  const readings: Readings = /\d/.test(label)
-    ? { numberFrom1: labelIndex, numberFrom0: hasNumberedChoices ? NO_ANSWER : labelIndex + 1 }
-    : { letter: labelIndex };
+  const [, label = '', note = ''] = LABEL_PATTERN.exec(answerText) ?? [];
+  const index = SECOND_LABEL_PATTERN.test(note) ? NaN : parseChoiceLabel(label);
+  const labelIndex = choices[index] ? index : undefined;
   // An export names the answer's column, even if a choice has the same text.
-  if (!/^Choice [A-F]$/.test(answerText)) readings.text = textIndexes.find((index) => index >= 0);
-  return Object.fromEntries(Object.entries(readings).filter(([, index]) => choices[index]));
+  if (/^Choice [A-F]$/.test(answerText)) return { letter: labelIndex };
+  let text = findTextIndex(choices, answerText) ?? findTextIndex(choices, note);
+  if (!/\d/.test(label)) return { letter: labelIndex, text };
+  // "3" can denote the choice "3 miles".
+  const quantities = choices.map((choice) => /^\d[\d.,/]*/.exec(choice)?.[0]);
+  text ??= findUniqueIndex(quantities, label);
+  const numberFrom0 = choices[index + 1] && !hasNumberedChoices ? index + 1 : undefined;
+  return { numberFrom1: labelIndex, numberFrom0, text };
 }
 
 /** True if the answer is not among the choices but resembles them, as 3 resembles 1, 5 and 10. */
 function fitsExtraChoice({ choices, answerText }: QuestionDraft, readings: Readings): boolean {
   const isNumeric = /^\d/.test(answerText) && choices.some((choice) => /^\d/.test(choice));
-  return isNumeric ? !choices.includes(answerText) : Object.keys(readings).length === 0;
+  return isNumeric ? !choices.includes(answerText) : listIndexes(readings).length === 0;
 }
 
 /** `format` is set only if it fits every answer and no other such format gives another result. */
 export function detectAnswerFormat(allDrafts: QuestionDraft[]): Detection {
   const drafts = allDrafts.filter((draft) => hasChoices(draft) && draft.answerText !== '');
   const rows = drafts.map(listReadings);
-  const candidates: AnswerFormat[] = FORMATS.filter((name) => rows.some((row) => name in row));
-  const [format, ...others] = candidates.filter((name) => rows.every((row) => name in row));
+  const candidates = FORMATS.filter((name) => rows.some((row) => row[name] !== undefined));
+  const [format, ...others] = candidates.filter((name) =>
+    rows.every((row) => row[name] !== undefined),
+  );
   const extraDrafts = drafts.filter((draft, index) => fitsExtraChoice(draft, rows[index] ?? {}));
   if (extraDrafts.length > rows.length / 2) return { candidates: [...candidates, 'extraChoice'] };
   const isUnique = format && others.every((name) => rows.every((row) => row[name] === row[format]));
@@ -58,9 +68,9 @@ export function detectAnswerFormat(allDrafts: QuestionDraft[]): Detection {
 }
 
 function findAnswerIndex(draft: QuestionDraft, readings: Readings, format?: AnswerFormat): number {
-  const indexes = new Set(Object.values(readings));
+  const indexes = new Set(listIndexes(readings));
   const { answerText, markedIndex: mark, problem } = draft;
-  if (problem === 'unorderedChoices') return NO_ANSWER;
+  if (problem === 'unorderedChoices' || problem === 'severalAnswers') return NO_ANSWER;
   if (mark !== undefined) return answerText === '' || indexes.has(mark) ? mark : NO_ANSWER;
   // A number is never read as a label unless that is the format of the whole file.
   const certainIndex = indexes.size === 1 ? (readings.letter ?? readings.text) : undefined;
@@ -76,7 +86,7 @@ export function resolveAnswer(draft: QuestionDraft, format?: AnswerFormat): Impo
   const listedIndex = findAnswerIndex(draft, readings, format);
   const answerIndex = isExtra ? choices.indexOf(answerText) : listedIndex;
   const note = LABEL_PATTERN.exec(answerText)?.[2] ?? '';
-  const isNoteExplanation = findTextIndex(choices, note) < 0;
+  const isNoteExplanation = findTextIndex(choices, note) === undefined;
   const explanation = `${isNoteExplanation ? note : ''}\n${draft.explanation}`.trim();
   const question: QuestionContent = hasChoices(draft)
     ? { prompt, explanation, ...removeEmptyChoices({ choices, answerIndex }) }
@@ -84,14 +94,15 @@ export function resolveAnswer(draft: QuestionDraft, format?: AnswerFormat): Impo
 
   let problem = draft.problem ?? listValidationErrors(question)[0]?.problem;
   if (problem === 'missingAnswer' && answerText !== '')
-    problem = Object.keys(readings).length > 0 ? 'ambiguousAnswer' : 'unknownAnswer';
+    problem = listIndexes(readings).length > 0 ? 'ambiguousAnswer' : 'unknownAnswer';
   return { rowNumber, answerText, question, problem };
 }
 
 /** Prevents a question whose choices were not found from becoming a flashcard that says "B". */
 export function flagMissingChoices(drafts: QuestionDraft[]): QuestionDraft[] {
-  const isSuspect = (draft: QuestionDraft): boolean => hasLabel(draft) && !hasChoices(draft);
+  const isSuspect = (draft: QuestionDraft): boolean =>
+    !draft.problem && !hasChoices(draft) && hasLabel(draft);
   const hasOnlyLabels = drafts.every((draft) => hasLabel(draft) || draft.answerText === '');
   if (!hasOnlyLabels && !drafts.some(hasChoices)) return drafts;
-  return drafts.map((draft) => (isSuspect(draft) ? { problem: 'tooFewChoices', ...draft } : draft));
+  return drafts.map((draft) => (isSuspect(draft) ? { ...draft, problem: 'tooFewChoices' } : draft));
 }

@@ -17,6 +17,8 @@ const DISTRACTOR_PATTERN = /^(?:incorrect|wrong|distractor)(?:answer|choice|opti
 /** Punctuation, and notes such as "(optional)" or "- max 120 characters". */
 const IGNORED_TEXT_PATTERN = /\([^()]{2,}\)| [-–—] \S+ .*|[^a-z\d#]/g;
 
+const isWord = (cell: string): boolean => !cell.trim().includes(' ');
+
 export function countCells({ cells }: TableRow): number {
   return cells.filter((cell) => cell.trim()).length;
 }
@@ -29,7 +31,7 @@ export function endsWithAnswer(row: TableRow): boolean {
 }
 
 /** Returns null unless `cells` name an answer column, or a prompt column and choice columns. */
-export function parseHeader({ cells }: TableRow): Pick<Table, 'roles' | 'answerFormat'> | null {
+export function parseHeader(cells: string[]): Pick<Table, 'roles' | 'answerFormat'> | null {
   if (cells[0]?.endsWith('?') || cells.length > MAX_COLUMN_COUNT) return null;
   const names = cells.map((cell) => cell.toLowerCase().replace(IGNORED_TEXT_PATTERN, ''));
   const offset = names.some((name) => CHOICE_PATTERN.test(name) && name.endsWith('0')) ? 1 : 0;
@@ -47,29 +49,39 @@ export function parseHeader({ cells }: TableRow): Pick<Table, 'roles' | 'answerF
   }
   // In "Q, A", the A stands for the answer.
   if (/^q(?:uestion)?a$/.test(names.join(''))) roles[names.indexOf('a')] = 'answer';
-  // A prompt with another name is the unused column nearest to the first recognized one.
+  // A prompt with another name precedes the recognized columns, or else is named by one word.
   const knownIndex = roles.findIndex((role) => role !== 'unused');
-  const index = knownIndex > 0 ? knownIndex - 1 : roles.indexOf('unused');
+  const wordIndex = cells.findIndex((cell, index) => roles[index] === 'unused' && isWord(cell));
+  const index = knownIndex > 0 ? knownIndex - 1 : wordIndex;
   if (index >= 0 && roles.includes('answer') && !roles.includes('prompt')) roles[index] = 'prompt';
   if (!roles.includes('prompt') || (!roles.includes('answer') && !roles.includes(1))) return null;
   const hasDistractors = names.some((name) => DISTRACTOR_PATTERN.test(name));
   return { roles, answerFormat: hasDistractors ? 'extraChoice' : undefined };
 }
 
-/** Without a header, a row is an optional number, the prompt, any choices and the answer. */
+/** True if the first cell is a number, or a topic before a question. */
+function startsWithId({ cells: [first = '', second = '', third] }: TableRow): boolean {
+  return Boolean(third) && (/^\d*$/.test(first.trim()) || /^\S.*\?$/.test(second));
+}
+
+/** Without a header, a row is an optional ID, the prompt, any choices and the answer. */
 export function inferRoles(body: TableRow[], delimiter: string, directives: string): ColumnRole[] {
   const rows = body.filter((row) => countCells(row) > 1);
   const widths = new Set(rows.map(({ cells }) => cells.findLastIndex((cell) => cell.trim()) + 1));
-  const isNumbered = rows.every(({ cells }) => /^\d*$/.test(cells[0]?.trim() ?? '') && cells[2]);
+  const hasIdColumn = !directives && rows.every(startsWithId);
   const indexes = [...Array(Math.max(...widths)).keys()].slice(0, MAX_COLUMN_COUNT);
   // Anki names its metadata columns in directives such as "#deck column:2".
   const fields = indexes.filter((index) => !directives.includes(` column:${index + 1}\n`));
-  if (isNumbered && directives === '') fields.shift();
-  const wideRows = rows.filter((row) => row.cells[3] && !row.cells[2]?.startsWith(' '));
+  if (hasIdColumn) fields.shift();
+  const wideRows = rows.filter(({ cells }) => !directives && cells[3] && cells[2]?.[0] !== ' ');
   const isWide = Math.max(wideRows.length, rows.filter(endsWithAnswer).length) > rows.length / 2;
-  const choices = isWide && fields.length > 3 && !directives ? [...fields.slice(2).keys()] : [];
-  const roles: ColumnRole[] = ['prompt', ...choices, 'answer'];
+  const roles: ColumnRole[] = [
+    'prompt',
+    ...(isWide && fields.length > 3 ? fields.slice(2).keys() : []),
+    'answer',
+  ];
   // Quizlet does not quote a definition that contains commas.
-  if (delimiter === ',' && choices.length === 0 && fields.length === indexes.length) return roles;
+  const hasThirdColumn = rows.every(({ cells }) => /^(?!\d{3}\b)\S/.test(cells[2] ?? ''));
+  if (delimiter === ',' && !isWide && !hasThirdColumn && !directives && !hasIdColumn) return roles;
   return indexes.map((index) => roles[fields.indexOf(index)] ?? 'unused');
 }

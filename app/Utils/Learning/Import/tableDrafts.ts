@@ -4,6 +4,7 @@ import striptags from 'striptags';
 import type { ColumnRole, DraftList, QuestionDraft, Table, TableRow } from '@Types/quizImport';
 import { unescapeCell } from '@Utils/Learning/Quiz/cellEscaping';
 
+import { convertCloze, isTermTable, joinCells, joinLines } from './flashcards';
 import { flagMissingChoices } from './resolveAnswers';
 import { endsWithAnswer } from './tableColumns';
 
@@ -13,13 +14,14 @@ const BLOCK_TAGS = ['br', 'div', 'p', 'li', 'tr', 'td'];
 
 function convertHtml(html: string): string {
   // Without markers, 10<sup>3</sup> would become 103 and an image would disappear.
-  const markedHtml = html.replaceAll('<sup>', '^').replaceAll('<img ', '[image]<img ');
-  const text = decode(striptags(striptags(markedHtml, BLOCK_TAGS), [], '\n'));
+  const markedHtml = html.replaceAll('<sup', '^<sup').replaceAll('<img ', '[image]<img ');
+  const escapedHtml = markedHtml.replace(/<(?![a-z/!])/gi, '&lt;');
+  const text = decode(striptags(striptags(escapedHtml, BLOCK_TAGS), [], '\n'));
   return text.replace(/\s+/g, (space) => (space.includes('\n') ? '\n' : ' '));
 }
 
 export function readCell({ isHtml }: Table, cell = ''): string {
-  return unescapeCell((isHtml ? convertHtml(cell) : cell).trim());
+  return cell && unescapeCell((isHtml ? convertHtml(cell) : cell).trim());
 }
 
 function readDraft(table: Table, row: TableRow): QuestionDraft {
@@ -34,29 +36,25 @@ function readDraft(table: Table, row: TableRow): QuestionDraft {
   const extraCells = readCells(undefined).filter(Boolean);
   const explanation = [...readCells('explanation').filter(Boolean), ...extraCells].join('\n');
   const prompt = readCells('prompt').join();
-  const draft = { rowNumber: row.rowNumber, prompt, choices, answerText, explanation };
-  if (row.hasQuoteError) return { ...draft, problem: 'unclosedQuote' };
-  return extraCells.length > 0 ? { ...draft, problem: 'extraCells' } : draft;
-}
-
-/** Restores definitions that an export wrote with unquoted delimiters and line breaks. */
-function joinDefinitions(rows: TableRow[], { delimiter, hasHeader }: Table): TableRow[] {
-  const cards: TableRow[] = [];
-  for (const [index, row] of rows.entries()) {
-    const [term = '', ...parts] = row.cells;
-    const card = rows[index - 1]?.rowNumber === row.rowNumber - 1 ? cards.at(-1) : undefined;
-    const definition = parts.slice(0, parts.findLastIndex(Boolean) + 1).join(delimiter);
-    if (card && !hasHeader && parts.length === 0) card.cells[1] += `\n${term}`;
-    else cards.push({ ...row, cells: [term, definition] });
-  }
-  return cards;
+  const problem = row.problem ?? (extraCells.length > 0 ? 'extraCells' : undefined);
+  return convertCloze({
+    rowNumber: row.rowNumber,
+    prompt,
+    choices,
+    answerText,
+    explanation,
+    problem,
+  });
 }
 
 export function readDrafts(source: Table | DraftList): DraftList {
   if ('drafts' in source) return source;
-  const { roles, titleRows, delimiter } = source;
-  const dataRows = source.rows.slice(source.hasHeader ? 1 : 0);
-  const rows = roles.join() === 'prompt,answer' ? joinDefinitions(dataRows, source) : dataRows;
+  const { roles, delimiter, hasHeader, multilineField } = source;
+  const isMultiline = isTermTable(source) && !hasHeader;
+  const titleRows = isMultiline && multilineField === 'term' ? [] : source.titleRows;
+  let rows = [...source.titleRows, ...source.rows].slice(titleRows.length + (hasHeader ? 1 : 0));
+  if (isTermTable(source)) rows = joinCells(rows, source);
+  if (isMultiline) rows = joinLines(rows, source);
   const drafts = rows.map((row) => readDraft(source, row));
   const unusedLines = titleRows.map((row) => ({ ...row, text: row.cells.join(delimiter) }));
   // Only an export has a title column, and its flashcards can have any answer.
