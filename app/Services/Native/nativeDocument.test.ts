@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { NativeModules, Platform } from 'react-native';
 
-import { MAX_FILE_BYTES } from '@Constants/learningLimits';
+import { FILE_LIMITS } from '@Constants/learningLimits';
 import { pickQuizFile } from '@Utils/Learning/Import/pickQuizFile';
 
 import { createNativeDocument } from './nativeDocument';
@@ -37,12 +37,12 @@ beforeAll(() => {
   };
 });
 
-it('imports the questions of a CSV file', async () => {
+it('reads the rows of a CSV file', async () => {
   stubPickedFile('codes.csv', CSV_TEXT);
 
   expect(await importFile()).toMatchObject({
     kind: 'questions',
-    entries: [{ prompt: 'What does BR mean?', answerIndex: 0 }],
+    source: { rows: [{}, { cells: ['What does BR mean?', 'Mist', 'Broken', 'A'] }] },
   });
 });
 
@@ -76,7 +76,7 @@ it('returns null when the picker is canceled', async () => {
 });
 
 it('deletes an oversized file only on iOS, where it is a copy', async () => {
-  const file = stubPickedFile('codes.csv', CSV_TEXT, MAX_FILE_BYTES + 1);
+  const file = stubPickedFile('codes.csv', CSV_TEXT, FILE_LIMITS.byteCount + 1);
 
   expect(await importFile()).toEqual({ kind: 'failure', failure: 'tooLarge' });
   expect(file.exists).toBe(Platform.OS === 'android');
