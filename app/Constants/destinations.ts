@@ -8,7 +8,6 @@ export interface Destination {
   name: DestinationName;
   icon: IconName;
   inactiveIcon: IconName;
-  /** Without `hue`, `MenuSheet` renders a row instead of a tile. */
   hue?: Hue;
 }
 
@@ -30,6 +29,7 @@ export const DESTINATIONS: Destination[] = [
   { name: 'Settings', icon: 'settings', inactiveIcon: 'settings-outline' },
 ];
 
+/** A destination outside every group is a button below the tiles. */
 export const MENU_GROUPS: { key: 'weather' | 'flying' | 'study'; names: DestinationName[] }[] = [
   {
     key: 'weather',

@@ -38,7 +38,7 @@ for (const [name, weatherCode] of Object.entries(WEATHER_CODES)) {
         for (const day of forecast.daily) Object.assign(day, { sunrise, sunset });
         await route.fulfill({ response, json: forecast });
       });
-      await app.launchApp({ places: [HARBOR] });
+      await app.launchApp({ places: [HARBOR], settings: { reduceMotion: true } });
       await expect(page.getByTestId('current-card')).toBeVisible();
       await app.captureScreenshot(`sky-${name}-${phase}`);
     }

@@ -42,7 +42,7 @@ export function ChartTooltip({ details, isOverlay, onClose }: ChartTooltipProps)
           <Icon name="close" size={16} color="onTabBarInactive" />
         </View>
         <AppText variant="axis" color="onAccent">
-          {details.metrics}
+          {details.metrics.join(isOverlay ? ' · ' : '\n')}
         </AppText>
       </Touchable>
     </View>
@@ -50,12 +50,12 @@ export function ChartTooltip({ details, isOverlay, onClose }: ChartTooltipProps)
 }
 
 const useStyles = createStyles(({ colors, outline }) => ({
-  overlay: { position: 'absolute', top: -SPACING.xs, right: -SPACING.sm, left: -SPACING.sm },
+  overlay: { position: 'absolute', top: -SPACING.sm, right: -SPACING.sm, left: -SPACING.sm },
   block: { marginTop: SPACING.sm, marginHorizontal: -SPACING.sm },
   tooltip: {
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs + 2,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.input,
     backgroundColor: colors.onFill,
     ...outline,

@@ -24,13 +24,14 @@ export const ValueLabels = memo(function ValueLabels({
   const { hours, view, size, labelStep, getX, getY, plotTop, plotBottom, valueLabelHeight } =
     geometry;
 
-  const values = hours.map(view.getValue);
+  const getValue = view.getLabeledValue ?? view.getValue;
+  const values = hours.map(getValue);
   const lineYs = values.map((value) => (value === null ? plotBottom : getY(value)));
   const getLineY = scaleLinear(
     hours.map((_, index) => getX(index)),
     lineYs,
   ).clamp(true);
-  const peakHour = findExtremeHour(hours, view.getValue, 'max')?.hour;
+  const peakHour = findExtremeHour(hours, getValue, 'max')?.hour;
 
   /** Clears the line over the whole width of `label`, also on a steep slope. */
   function computeLabelTop(index: number, label: string): number {

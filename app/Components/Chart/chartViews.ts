@@ -21,6 +21,8 @@ export interface ChartView {
   name: ChartViewName;
   getValue: (hour: HourlyPoint) => number | null;
   getDashedValue?: (hour: HourlyPoint) => number | null;
+  /** The line that has value labels. The default is that of `getValue`. */
+  getLabeledValue?: (hour: HourlyPoint) => number | null;
   /** Returns the range of the axis for the extent of both lines. */
   getDomain: (extent: Extent) => Extent;
   getColor: (value: number) => string;
@@ -73,6 +75,7 @@ export const CHART_VIEWS: Record<Exclude<ChartViewName, 'airQuality'>, ChartView
     name: 'wind',
     getValue: (hour) => hour.windKt,
     getDashedValue: (hour) => hour.gustKt,
+    getLabeledValue: (hour) => hour.gustKt,
     getDomain: ([, maxKt]) => [0, Math.max(MIN_WIND_SPAN_KT, maxKt * HEADROOM)],
     getColor: () => HUES.teal.fill,
     convertValue: (speedKt, units) => convertWindSpeed(speedKt, units.wind),

@@ -13,8 +13,8 @@ import type { ChartView } from './chartViews';
 
 export interface HourDetails {
   title: string;
-  metrics: string;
-  /** Both lines and the condition, for screen readers. */
+  metrics: string[];
+  /** `title`, `metrics` and the condition, for screen readers. */
   summary: string;
 }
 
@@ -41,7 +41,7 @@ export function useHourDetails(
   const spokenParts = new Set([...titleParts, formatCondition(hour.weatherCode), ...metricParts]);
   return {
     title: joinDetails(titleParts),
-    metrics: joinDetails(metricParts),
+    metrics: metricParts,
     summary: [...spokenParts].filter(Boolean).join(', '),
   };
 }

@@ -5,10 +5,10 @@ import { Divider } from '@Components/Layout/Divider';
 import { useNow } from '@Contexts/NowContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
-import type { Forecast } from '@Types/forecast';
+import type { Forecast, HourlyPoint } from '@Types/forecast';
 import {
   isEstimateRecent,
-  selectHoursOfDate,
+  groupHoursByDate,
   selectToday,
   selectUpcomingDays,
 } from '@Utils/Forecast/forecastSelection';
@@ -28,8 +28,8 @@ interface DailyOutlookProps {
   onSelectDate: (date: string) => void;
 }
 
-function computeMaxWindKt(forecast: Forecast, date: string): number | null {
-  const speedsKt = listCompleteValues(selectHoursOfDate(forecast, date), ({ windKt }) => windKt);
+function computeMaxWindKt(hours: HourlyPoint[]): number | null {
+  const speedsKt = listCompleteValues(hours, ({ windKt }) => windKt);
   return speedsKt && Math.max(...speedsKt);
 }
 
@@ -47,6 +47,7 @@ export function DailyOutlook({
   if (days.length === 0) return <ExpiredForecastNotice />;
 
   const today = selectToday(forecast, now);
+  const hoursByDate = groupHoursByDate(forecast);
   const domainC = getExtent(days.flatMap((day) => [day.minC, day.maxC])) ?? [0, 1];
   const currentTempC = isEstimateRecent(forecast, now) ? forecast.current.tempC : null;
 
@@ -60,7 +61,7 @@ export function DailyOutlook({
             day={day}
             domainC={domainC}
             markerC={day === today ? currentTempC : null}
-            maxWindKt={computeMaxWindKt(forecast, day.date)}
+            maxWindKt={computeMaxWindKt(hoursByDate[day.date] ?? [])}
             width={width}
             hasDate={days.length > DAYS_PER_WEEK}
             hasWind={hasWind}

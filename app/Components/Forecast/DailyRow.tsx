@@ -110,7 +110,7 @@ export function DailyRow({
           {labels.low}
         </AppText>
         <TemperatureRangeBar minC={day.minC} maxC={day.maxC} domainC={domainC} markerC={markerC} />
-        <AppText variant="label" style={[styles.temperature, styles.high]}>
+        <AppText variant="label" style={styles.temperature}>
           {labels.high}
         </AppText>
       </View>
@@ -132,11 +132,10 @@ const useStyles = createStyles(({ colors, textScale }) => ({
   },
   selected: { backgroundColor: colors.accentTint },
   group: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  range: { flexGrow: 1, flexBasis: 104 * textScale },
+  range: { flexGrow: 1, flexBasis: 104 * textScale, gap: SPACING.xs + 2 },
   day: { minWidth: 46 * textScale },
   chance: { minWidth: 35 * textScale },
   wind: { minWidth: 52 * textScale },
   condition: { width: 180 * textScale },
-  temperature: { minWidth: 32 * textScale },
-  high: { textAlign: 'right' },
+  temperature: { minWidth: 30 * textScale, textAlign: 'right' },
 }));

@@ -1,13 +1,14 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@Components/Controls/Button';
 import { CategoryTile } from '@Components/Controls/CategoryTile';
 import { Heading } from '@Components/Heading';
-import { Divider } from '@Components/Layout/Divider';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import { ListRow } from '@Components/Lists/ListRow';
 import { Sheet, type SheetVisibility } from '@Components/Overlays/Sheet';
 import { type Destination, MENU_GROUPS } from '@Constants/destinations';
+import { SPACING } from '@Constants/layout';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useAlertsSubtitle } from '@Hooks/Alerts/useAlertsSubtitle';
 import { usePlaces } from '@Hooks/Places/usePlaces';
@@ -37,16 +38,16 @@ function MenuItems({ destinations, onSelect }: MenuProps): ReactNode {
   }
 
   function renderItem(destination: Destination): ReactNode {
-    const { name, icon, hue } = destination;
+    const { name, icon, hue = 'gray' } = destination;
     // With large text, only two or three tiles would fit on the screen.
-    const Item = hue && !isLargeText ? CategoryTile : ListRow;
+    const Item = isLargeText ? ListRow : CategoryTile;
     return (
       <Item
         key={name}
         title={t(`${name}.title`)}
         subtitle={getSubtitle(destination)}
         icon={icon}
-        hue={hue ?? 'gray'}
+        hue={hue}
         onPress={() => onSelect(destination)}
       />
     );
@@ -66,8 +67,22 @@ function MenuItems({ destinations, onSelect }: MenuProps): ReactNode {
           )}
         </Fragment>
       ))}
-      {isLargeText && ungroupedItems.length > 0 && <Divider />}
-      {ungroupedItems.map(renderItem)}
+      <WrapRow variant="tiles" style={{ marginTop: SPACING.xs }}>
+        {ungroupedItems.map((destination) => (
+          <Button
+            key={destination.name}
+            variant="secondary"
+            icon={destination.icon}
+            label={t(`${destination.name}.title`)}
+            onPress={() => onSelect(destination)}
+            style={{
+              flexGrow: 1,
+              flexBasis: isLargeText ? '100%' : '40%',
+              paddingHorizontal: SPACING.md,
+            }}
+          />
+        ))}
+      </WrapRow>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Controls/Touchable';
@@ -36,7 +36,6 @@ export function TabButton({ destination, isSelected, onPress }: TabButtonProps):
       onPress={onPress}
       style={styles.tab}
     >
-      {isSelected && <View style={styles.indicator} />}
       <Icon
         name={isSelected ? destination.icon : destination.inactiveIcon}
         size={24}
@@ -55,16 +54,6 @@ export function TabButton({ destination, isSelected, onPress }: TabButtonProps):
   );
 }
 
-const useStyles = createStyles(({ isDark, colors }) => ({
+const useStyles = createStyles(() => ({
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingTop: 6 },
-  indicator: {
-    position: 'absolute',
-    top: 0,
-    width: 28,
-    height: 4,
-    borderBottomLeftRadius: 4,
-    borderBottomRightRadius: 4,
-    // White has no contrast with a light background above the bar.
-    backgroundColor: isDark ? colors.onAccent : colors.accent,
-  },
 }));

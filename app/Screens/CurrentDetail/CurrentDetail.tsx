@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
 import { AppText } from '@Components/AppText';
 import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
+import { TileSkeleton } from '@Components/Forecast/ForecastSkeletons';
 import { AirQualityTile } from '@Components/Forecast/Tiles/AirQualityTile';
 import { HumidityTile } from '@Components/Forecast/Tiles/HumidityTile';
 import { MoonTile } from '@Components/Forecast/Tiles/MoonTile';
@@ -52,20 +53,29 @@ function PlaceConditions({ place }: { place: Place }): ReactNode {
     <>
       <UpdateStatus query={query} />
       <OutdatedPositionNotice place={place} />
-      <QueryContent query={query} skeletonHeights={[249, 210, 210]}>
+      <QueryContent
+        query={query}
+        skeleton={
+          <WrapRow variant="tiles">
+            {TILES.map((_, index) => (
+              <TileSkeleton key={index} />
+            ))}
+          </WrapRow>
+        }
+      >
         {(forecast) => (
           <>
+            <WrapRow variant="tiles">
+              {TILES.map((Tile, index) => (
+                <Tile key={index} forecast={forecast} place={place} />
+              ))}
+            </WrapRow>
             <AppText variant="caption" color="textSecondary">
               {t('estimate', {
                 source: forecast.current.source,
                 time: formatDayAndTime(forecast.current.time, now, timeFormat),
               })}
             </AppText>
-            <WrapRow variant="tiles">
-              {TILES.map((Tile, index) => (
-                <Tile key={index} forecast={forecast} place={place} />
-              ))}
-            </WrapRow>
             <NearTermPrecipitationCard forecast={forecast} />
             <NearestObservationCard place={place} />
             <ForecastFooter hasAirQuality source={forecast.source} />

@@ -24,6 +24,8 @@ function buildPeriod(valuesByHourIndex, { dayIndex = 0, ...forecastOverrides } =
 }
 
 describe('listHazards', () => {
+  const listSentences = (period) => listHazards(period).map(({ sentence }) => sentence);
+
   it.each([
     ['Thunderstorms from 16:00.', { 16: { ...RAIN, weatherCode: 95 } }],
     ['Freezing rain may ice roads from 06:00.', { 6: { precipType: 'freezing', ...FROST } }],
@@ -35,7 +37,7 @@ describe('listHazards', () => {
     ['Wind chill down to 14° around 07:00.', { 7: { tempC: -3, feelsLikeC: -10 } }],
     ['Feels as cold as 5° around 07:00.', { 7: { tempC: -15 } }],
   ])('says "%s"', (expectedSentence, hours) => {
-    expect(listHazards(buildPeriod(hours))).toEqual([expectedSentence]);
+    expect(listSentences(buildPeriod(hours))).toEqual([expectedSentence]);
   });
 
   it.each([
@@ -43,19 +45,19 @@ describe('listHazards', () => {
     ['frost long after rain', { 1: RAIN, 23: FROST }],
     ['a missing temperature after rain', { 14: RAIN, 19: { tempC: null, feelsLikeC: null } }],
   ])('lists nothing for %s', (_, hours) => {
-    expect(listHazards(buildPeriod(hours))).toEqual([]);
+    expect(listSentences(buildPeriod(hours))).toEqual([]);
   });
 
   it('warns of morning ice after rain on the previous day', () => {
     const period = buildPeriod({ 15: RAIN, ...fillHours(20, 33, FROST) }, { dayIndex: 1 });
 
-    expect(listHazards(period)).toEqual(['Earlier rain may leave ice until at least 09:00.']);
+    expect(listSentences(period)).toEqual(['Earlier rain may leave ice until at least 09:00.']);
   });
 
   it('counts rain that fell before the first hourly row', () => {
     const period = buildPeriod({ 6: FROST }, { yesterdayLastRainTime: buildHour(-3).time });
 
-    expect(listHazards(period)).toEqual(['Wet surfaces may ice over by 06:00.']);
+    expect(listSentences(period)).toEqual(['Wet surfaces may ice over by 06:00.']);
   });
 });
 

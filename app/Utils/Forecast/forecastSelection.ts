@@ -42,8 +42,17 @@ export function selectChartHours(
   );
 }
 
+export function groupHoursByDate({
+  hourly,
+  timeZone,
+}: Forecast): Partial<Record<string, HourlyPoint[]>> {
+  const hoursByDate: Partial<Record<string, HourlyPoint[]>> = {};
+  for (const hour of hourly) (hoursByDate[getLocalDate(hour.time, timeZone)] ??= []).push(hour);
+  return hoursByDate;
+}
+
 export function selectHoursOfDate(forecast: Forecast, date: string): HourlyPoint[] {
-  return forecast.hourly.filter((hour) => getLocalDate(hour.time, forecast.timeZone) === date);
+  return groupHoursByDate(forecast)[date] ?? [];
 }
 
 export function selectUpcomingDays(forecast: Forecast, now: number, count: number): DailyPoint[] {

@@ -102,14 +102,24 @@ function describeCold({ hours, units, timeFormat }: Period): string | null {
   });
 }
 
-/** Returns one sentence per hazard in `period`, most dangerous first. */
-export function listHazards(period: Period, { includesStorms = true } = {}): string[] {
-  return [
-    includesStorms ? describeStorms(period) : null,
-    describeIce(period),
-    describeSnow(period),
-    describeGusts(period),
-    describeHeat(period),
-    describeCold(period),
-  ].filter((sentence) => sentence !== null);
+/** Most dangerous first. */
+const HAZARD_RULES = [
+  { kind: 'storms', describeHazard: describeStorms },
+  { kind: 'ice', describeHazard: describeIce },
+  { kind: 'snow', describeHazard: describeSnow },
+  { kind: 'gusts', describeHazard: describeGusts },
+  { kind: 'heat', describeHazard: describeHeat },
+  { kind: 'cold', describeHazard: describeCold },
+] as const;
+
+export interface Hazard {
+  kind: (typeof HAZARD_RULES)[number]['kind'];
+  sentence: string;
+}
+
+export function listHazards(period: Period): Hazard[] {
+  return HAZARD_RULES.flatMap(({ kind, describeHazard }) => {
+    const sentence = describeHazard(period);
+    return sentence === null ? [] : [{ kind, sentence }];
+  });
 }

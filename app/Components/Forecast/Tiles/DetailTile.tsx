@@ -89,7 +89,12 @@ const useStyles = createStyles(({ colors, outline, textScale }) => ({
     ...outline,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
-  squareLayout: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
+  squareLayout: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.xs,
+    justifyContent: 'space-between',
+  },
   wideLayout: { gap: SPACING.xs },
   value: {
     flexShrink: 1,

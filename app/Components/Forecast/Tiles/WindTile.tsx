@@ -5,13 +5,14 @@ import Svg, { Line } from 'react-native-svg';
 
 import { useTheme } from '@Contexts/ThemeContext';
 import { useUnits } from '@Hooks/useUnits';
-import { formatWindSpeed } from '@Utils/unitFormat';
+import { joinDetails } from '@Utils/text';
+import { formatCompassPoint, formatWindSpeed } from '@Utils/unitFormat';
 
 import { WindArrow } from '../WindArrow';
 import { DetailTile } from './DetailTile';
 import type { ForecastTileProps } from './tileProps';
 
-const DIAL_SIZE = 62;
+const DIAL_SIZE = 56;
 const TICK_ANGLES_DEG = Array.from({ length: 24 }, (_, index) => index * 15);
 
 function WindDial({ directionDeg }: { directionDeg: number | null }): ReactNode {
@@ -49,7 +50,6 @@ export function WindTile({ forecast, note, onPress }: ForecastTileProps): ReactN
       directions[Math.round((windDirDeg / 360) * directions.length) % directions.length];
     return t(gustKt === null ? 'wind.direction' : 'wind.directionAndGusts', {
       direction,
-      degrees: windDirDeg,
       gust,
     });
   }
@@ -57,7 +57,10 @@ export function WindTile({ forecast, note, onPress }: ForecastTileProps): ReactN
   return (
     <DetailTile
       icon="navigate-outline"
-      title={t('weather:wind')}
+      title={joinDetails([
+        t('weather:wind'),
+        windDirDeg !== null && `${formatCompassPoint(windDirDeg)} ${windDirDeg}°`,
+      ])}
       value={formatWindSpeed(windKt, units)}
       isPictureSquare
       picture={<WindDial directionDeg={windDirDeg} />}

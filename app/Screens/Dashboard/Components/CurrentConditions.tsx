@@ -12,7 +12,6 @@ import type { Forecast } from '@Types/forecast';
 import { isDaytime, isEstimateRecent, selectToday } from '@Utils/Forecast/forecastSelection';
 import { formatCondition } from '@Utils/Forecast/weatherConditions';
 import { describeChangeSinceYesterday } from '@Utils/Forecast/yesterdayComparison';
-import { joinDetails } from '@Utils/text';
 import { formatDayAndTime } from '@Utils/timeFormat';
 import { formatPercent, formatTemperature, formatWind } from '@Utils/unitFormat';
 
@@ -21,12 +20,14 @@ import { ConditionIllustration } from './Sky/ConditionIllustration';
 export function CurrentConditions({ forecast }: { forecast: Forecast }): ReactNode {
   const { t } = useTranslation('weather');
   const styles = useStyles();
-  const { isHighContrast } = useTheme();
+  const { isHighContrast, isLargeText } = useTheme();
   const units = useUnits();
   const now = useNow();
   const timeFormat = useTimeFormat(forecast.timeZone);
   const [illustrationWidth, handleLayout] = useMeasuredWidth();
 
+  const separator = isLargeText ? '\n' : ' · ';
+  const joinParts = (parts: (string | null)[]): string => parts.filter(Boolean).join(separator);
   const { current } = forecast;
   const today = selectToday(forecast, now);
   const condition = formatCondition(current.weatherCode);
@@ -53,11 +54,11 @@ export function CurrentConditions({ forecast }: { forecast: Forecast }): ReactNo
                 time: formatDayAndTime(current.time, now, timeFormat),
               })}
         </AppText>
-        {' · '}
+        {separator}
         {t('feelsLike', { temperature: formatTemperature(current.feelsLikeC, units) })}
       </AppText>
       <AppText>
-        {joinDetails([
+        {joinParts([
           t('highAndLow', {
             high: formatTemperature(today?.maxC ?? null, units),
             low: formatTemperature(today?.minC ?? null, units),
@@ -66,7 +67,7 @@ export function CurrentConditions({ forecast }: { forecast: Forecast }): ReactNo
         ])}
       </AppText>
       <AppText variant="caption" color="textSecondary">
-        {joinDetails([
+        {joinParts([
           t('windValue', { wind: formatWind(current, units) }),
           t('humidityValue', { percent: formatPercent(current.humidityPct) }),
           t('dewPointValue', { temperature: formatTemperature(current.dewPointC, units) }),

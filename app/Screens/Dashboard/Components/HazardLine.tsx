@@ -15,7 +15,9 @@ export function HazardLine({ forecast }: { forecast: Forecast }): ReactNode {
   const units = useUnits();
   const timeFormat = useTimeFormat(forecast.timeZone);
   const hours = selectUpcomingHours(forecast, useNow(), HOUR_COUNT);
-  const [hazard] = listHazards({ hours, forecast, units, timeFormat }, { includesStorms: false });
+  const hazard = listHazards({ hours, forecast, units, timeFormat }).find(
+    ({ kind }) => kind !== 'storms',
+  );
   if (hazard === undefined) return null;
   return (
     <AppText
@@ -23,7 +25,7 @@ export function HazardLine({ forecast }: { forecast: Forecast }): ReactNode {
       color="orange"
       style={{ marginTop: -SPACING.sm, pointerEvents: 'none' }}
     >
-      {hazard}
+      {hazard.sentence}
     </AppText>
   );
 }

@@ -23,6 +23,7 @@ import { formatMonthAndDay } from '@Utils/timeFormat';
 
 import { ChartViewChips } from './ChartViewChips';
 import { DayChart } from './DayChart';
+import { HazardList } from './HazardList';
 
 const TODAY_HOUR_COUNT = 24;
 
@@ -91,15 +92,11 @@ export function DayCard({
           </Heading>
           {renderArrow(1)}
         </View>
-        <View accessible aria-live="polite" testID="day-summary">
-          <AppText style={styles.centered}>{summarizeDay(period)}</AppText>
-          {listHazards(period).map((hazard) => (
-            <AppText key={hazard} variant="label" color="orange" style={styles.centered}>
-              {hazard}
-            </AppText>
-          ))}
-        </View>
+        <AppText aria-live="polite" style={styles.centered}>
+          {summarizeDay(period)}
+        </AppText>
       </View>
+      <HazardList hazards={listHazards(period)} />
       <DayChart place={place} hours={hours} timeZone={forecast.timeZone} viewName={viewName} />
       <ChartViewChips
         value={viewName}

@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
 import { useNow } from '@Contexts/NowContext';
@@ -15,14 +16,14 @@ import { Precipitation } from './Precipitation';
 
 const SkyLayers = memo(function SkyLayers({ kind, phase, cloudCount }: Sky): ReactNode {
   return (
-    <>
+    <Animated.View entering={FadeIn} style={StyleSheet.absoluteFill}>
       {kind === 'clear' && phase === 'night' && <Stars />}
       {kind === 'clear' && phase !== 'night' && cloudCount === 0 && <Sunlight />}
       <Clouds count={cloudCount} />
       {kind === 'fog' && <FogBanks />}
       {(kind === 'rain' || kind === 'storm') && <Precipitation type="rain" />}
       {kind === 'snow' && <Precipitation type="snow" />}
-    </>
+    </Animated.View>
   );
 });
 
