@@ -2,17 +2,10 @@ import { scaleLinear } from 'd3-scale';
 
 export type SkyGradient = readonly [top: string, bottom: string];
 
-export const SKY_GRADIENTS = {
-  clear: { day: ['#1F55C4', '#3A72CF'], night: ['#0D1640', '#22306E'] },
-  cloudy: { day: ['#41587C', '#5B7194'], night: ['#1A2133', '#323D57'] },
-  wet: { day: ['#2C4660', '#456482'], night: ['#121D2B', '#283B52'] },
-  storm: { day: ['#2E3158', '#4B4F7D'], night: ['#17162E', '#312F58'] },
-} satisfies Record<string, Record<'day' | 'night', SkyGradient>>;
-
 export type SkyKind = 'clear' | 'cloudy' | 'fog' | 'rain' | 'snow' | 'storm';
 export type SkyPhase = 'dawn' | 'day' | 'dusk' | 'night';
 
-export const SKY_COLORS: Record<SkyKind, Record<SkyPhase, SkyGradient>> = {
+export const SKY_GRADIENTS: Record<SkyKind, Record<SkyPhase, SkyGradient>> = {
   clear: {
     dawn: ['#1C3FA6', '#A94B6B'],
     day: ['#0D43C2', '#226BCB'],

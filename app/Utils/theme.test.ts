@@ -1,7 +1,7 @@
 import { interpolateRgb } from 'd3-interpolate';
 
 import { SKY_HIGHLIGHT } from '@Constants/colors';
-import { HIGH_CONTRAST_SKY, SKY_COLORS, SKY_HAZE_OPACITY } from '@Constants/weatherColors';
+import { HIGH_CONTRAST_SKY, SKY_GRADIENTS, SKY_HAZE_OPACITY } from '@Constants/weatherColors';
 
 import { createTheme } from './theme';
 
@@ -86,7 +86,7 @@ describe.each([
 });
 
 describe.each([
-  ...Object.entries(SKY_COLORS).flatMap(([kind, gradients]) =>
+  ...Object.entries(SKY_GRADIENTS).flatMap(([kind, gradients]) =>
     Object.entries(gradients).map(([phase, gradient]) => ({
       kind,
       phase,

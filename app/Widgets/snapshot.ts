@@ -18,7 +18,16 @@ const HOUR_COUNT = 48;
 const FORECAST_FIELDS = ['fetchedAt', 'timeZone', 'utcOffsetSeconds'] as const;
 const HOUR_FIELDS = ['time', 'tempC', 'weatherCode', 'isDay'] as const;
 const CURRENT_FIELDS = [...HOUR_FIELDS, 'feelsLikeC', 'humidityPct', 'windKt'] as const;
-const DAY_FIELDS = ['date', 'minC', 'maxC', 'precipProbPct', 'weatherCode', 'daylight'] as const;
+const DAY_FIELDS = [
+  'date',
+  'minC',
+  'maxC',
+  'precipProbPct',
+  'weatherCode',
+  'daylight',
+  'sunrise',
+  'sunset',
+] as const;
 const ALERT_FIELDS = [
   'event',
   'severity',

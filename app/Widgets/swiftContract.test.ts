@@ -112,16 +112,13 @@ it('maps each weather code to the same name, icon and sky', () => {
   }
 });
 
-it.each(Object.entries(SKY_GRADIENTS))(
-  'uses the same colors for the %s sky',
-  (sky, { day, night }) => {
-    const formatCase = (isDay, colors) =>
-      `(.${sky}, ${isDay}): return makeGradient(${colors.join(', ').replaceAll('#', '0x')})`;
+it.each(Object.entries(SKY_GRADIENTS))('uses the same colors for the %s sky', (sky, gradients) => {
+  for (const [phase, colors] of Object.entries(gradients)) {
+    const hexValues = colors.join(', ').replaceAll('#', '0x');
 
-    expect(SOURCE).toContain(formatCase(true, day));
-    expect(SOURCE).toContain(formatCase(false, night));
-  },
-);
+    expect(SOURCE).toContain(`(.${sky}, .${phase}): return makeGradient(${hexValues})`);
+  }
+});
 
 it.each(Object.values(WIDGET_WARNING_COLORS))('uses the warning color %s', (color) => {
   expect(SOURCE).toContain(color.replace('#', '0x'));

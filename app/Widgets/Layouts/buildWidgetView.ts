@@ -46,7 +46,7 @@ function buildSections(
 
 function getGradient(weather: WeatherSummary | null): SkyGradient {
   if (!weather) return SKY_GRADIENTS.clear.night;
-  return SKY_GRADIENTS[getCondition(weather.weatherCode).sky][weather.isDay ? 'day' : 'night'];
+  return SKY_GRADIENTS[getCondition(weather.weatherCode).sky][weather.skyPhase];
 }
 
 function getWarningGradient({ isExtreme }: WidgetWarning): SkyGradient {

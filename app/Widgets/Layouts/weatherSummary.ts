@@ -1,9 +1,11 @@
 import { isWithinMaxAge } from '@Api/Client/serverQuery';
 import { HOUR_MS, MINUTE_MS } from '@Constants/durations';
 import type { Units } from '@Constants/units';
+import type { SkyPhase } from '@Constants/weatherColors';
 import { i18n } from '@Locales/i18n';
 import type { CurrentObs, Forecast } from '@Types/forecast';
 import { isCurrentHour, isDaytime, selectToday } from '@Utils/Forecast/forecastSelection';
+import { getSkyPhase } from '@Utils/Forecast/sky';
 import { formatCondition } from '@Utils/Forecast/weatherConditions';
 import { formatDayAndTime } from '@Utils/timeFormat';
 import { formatPercent, formatTemperature, formatWindSpeed } from '@Utils/unitFormat';
@@ -14,6 +16,7 @@ const OLD_DATA_AGE_MS = 90 * MINUTE_MS;
 export interface WeatherSummary {
   weatherCode: number | null;
   isDay: boolean;
+  skyPhase: SkyPhase;
   temperature: string;
   condition: string;
   highAndLow: string;
@@ -48,6 +51,7 @@ export function summarizeWeather(
   return {
     weatherCode: conditions.weatherCode,
     isDay: isDaytime(forecast, now),
+    skyPhase: getSkyPhase(forecast, now),
     temperature: formatTemperature(conditions.tempC, units),
     condition: formatCondition(conditions.weatherCode),
     highAndLow: i18n.t('weather:highAndLow', {
