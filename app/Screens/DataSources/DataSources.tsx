@@ -14,6 +14,7 @@ const CC_BY_URL = 'https://creativecommons.org/licenses/by/4.0/';
 
 const SOURCES = [
   { key: 'openMeteo', host: 'open-meteo.com', isCcBy: true },
+  { key: 'cams', host: 'atmosphere.copernicus.eu', isCcBy: false },
   { key: 'geoNames', host: 'www.geonames.org', isCcBy: true },
   { key: 'nws', host: 'www.weather.gov', isCcBy: false },
   { key: 'aviation', host: 'aviationweather.gov', isCcBy: false },
