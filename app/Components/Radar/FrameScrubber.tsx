@@ -7,10 +7,9 @@ import { STEP_ACTIONS } from '@Constants/accessibility';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@Constants/layout';
 import { useServices } from '@Contexts/ServicesContext';
 import { createStyles } from '@Contexts/ThemeContext';
+import type { FrameLoop } from '@Hooks/Radar/useFrameLoop';
 import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
 import { clampNumber } from '@Utils/numbers';
-
-import type { FrameLoop } from '@Hooks/Radar/useFrameLoop';
 
 interface FrameScrubberProps {
   loop: FrameLoop;

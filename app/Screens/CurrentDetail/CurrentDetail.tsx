@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
 import { AppText } from '@Components/AppText';
 import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
 import { TileSkeleton } from '@Components/Forecast/ForecastSkeletons';
@@ -20,6 +19,7 @@ import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotic
 import { QueryContent } from '@Components/States/QueryContent';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { useNow } from '@Contexts/NowContext';
+import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
 import { useSelectedPlace } from '@Hooks/Places/usePlaces';
 import { useTimeFormat } from '@Hooks/useUnits';
 import type { Place } from '@Types/place';

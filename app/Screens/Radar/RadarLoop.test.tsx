@@ -6,9 +6,8 @@ import { buildFrames } from '@Dev/testing/imageryFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { createRadarServices, getVisibleTileUrls, renderRadar } from '@Dev/testing/radarScreen';
 import { seedStore } from '@Dev/testing/seededServices';
-import { settingsStore } from '@Stores/settingsStore';
-
 import { FRAME_DURATION_MS, NEWEST_FRAME_DURATION_MS } from '@Hooks/Radar/useFrameLoop';
+import { settingsStore } from '@Stores/settingsStore';
 
 const getFrameTime = () => screen.getByTestId('frame-time');
 

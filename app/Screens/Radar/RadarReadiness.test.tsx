@@ -3,7 +3,6 @@ import { act, screen } from '@testing-library/react-native';
 import { stubReadiness } from '@Dev/testing/imageryFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { createRadarServices, getVisibleTileUrls, renderRadar } from '@Dev/testing/radarScreen';
-
 import { FRAME_DURATION_MS, NEWEST_FRAME_DURATION_MS } from '@Hooks/Radar/useFrameLoop';
 
 const READINESS_PATH = '/imagery/layers/conus/readiness';

@@ -31,15 +31,17 @@ def estimate_motion(earlier: Mosaic, later: Mosaic, interval_minutes: float) -> 
 
 
 def _convert_to_image(codes: Array) -> Array:
-    return codes % SNOW_BIT * 2
+    return np.asarray(codes % SNOW_BIT * 2)
 
 
 def _smooth_flow(flow: Array, intensity: Array) -> Array:
     """Average with `intensity` as the weight, so that a dry cell moves with the nearest echoes."""
-    weights = intensity.astype(np.float32)[..., None]
-    factor = FLOW_SCALE / MOTION_SCALE
-    weighted_flow = cv2.resize(
-        np.dstack([flow * weights, weights]), None, None, factor, factor, cv2.INTER_AREA
+    weights, factor = intensity.astype(np.float32), FLOW_SCALE / MOTION_SCALE
+    weighted_flow = np.dstack(
+        [
+            cv2.resize(weights * values, None, None, factor, factor, cv2.INTER_AREA)
+            for values in (flow[..., 0], flow[..., 1], np.ones_like(weights))
+        ]
     )
     sums: Array = np.zeros_like(weighted_flow)
     for sigma, weight in SMOOTHING_KERNELS:

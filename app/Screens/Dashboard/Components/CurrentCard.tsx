@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
 import { Touchable } from '@Components/Controls/Touchable';
 import { CurrentSkeleton } from '@Components/Forecast/ForecastSkeletons';
 import { QueryContent } from '@Components/States/QueryContent';
+import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
 
 import type { DashboardCardProps } from '../cardProps';
 import { CurrentConditions } from './CurrentConditions';

@@ -2,18 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useNextHour, useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
 import { COMPACT_TEMPERATURE_VIEW } from '@Components/Chart/chartViews';
 import { HourlyChart } from '@Components/Chart/HourlyChart';
 import { HourlySkeleton } from '@Components/Forecast/ForecastSkeletons';
 import { Card } from '@Components/Layout/Card';
 import { QueryContent } from '@Components/States/QueryContent';
 import { useNow } from '@Contexts/NowContext';
+import { useNextHour, useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
 import { useTimeFormat } from '@Hooks/useUnits';
-import { selectChartHours, selectUpcomingHours } from '@Utils/Forecast/forecastSelection';
 import type { Forecast } from '@Types/forecast';
-import { refineHours } from '@Utils/Nowcast/reconciliation';
+import { selectChartHours, selectUpcomingHours } from '@Utils/Forecast/forecastSelection';
 import { summarizeHours } from '@Utils/Forecast/forecastSummary';
+import { refineHours } from '@Utils/Nowcast/reconciliation';
 
 import type { DashboardCardProps } from '../cardProps';
 import { HazardLine } from './HazardLine';

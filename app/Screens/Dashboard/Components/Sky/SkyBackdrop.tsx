@@ -3,10 +3,10 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
 import { useNow } from '@Contexts/NowContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useSkyGradient } from '@Hooks/Forecast/useSkyGradient';
+import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
 import { selectSky, type Sky } from '@Utils/Forecast/sky';
 
 import type { PlacePageProps } from '../../cardProps';
