@@ -1,11 +1,13 @@
 import { MM_PER_INCH, type Units } from '@Constants/units';
 import { i18n } from '@Locales/i18n';
-import type { AlertSummary, StormMotion } from '@Types/alert';
+import type { Alert, AlertSummary, StormMotion } from '@Types/alert';
 import { formatCompassPoint, formatWindSpeed } from '@Utils/unitFormat';
+
+import { getHazardFamily } from './hazardFamily';
 
 const SENTENCE_BOUNDARY = /(?<=[.!?])\s+/;
 const ACTION_PATTERN =
-  /\b(take (cover|shelter)|seek|(move|go|get) (to|in\w*|away|out|now|immediately)|evacuate|leave|turn around|climb|pull (aside|off)|stay (in\w*|off|away)|avoid|do not)\b/i;
+  /\b(take (cover|shelter)|seek|(move|go|get) (to|in\w*|away|out|now|immediately)|evacuate|leave|turn around|climb|pull (aside|off)|stay (in\w*|off|away)|avoid|(do|should) not)\b/i;
 const MAX_SHORT_SENTENCE_LENGTH = 40;
 
 /** "1.75 in" or "4.4 cm". */
@@ -34,9 +36,11 @@ export function listThreatLabels(alert: AlertSummary, units: Units): string[] {
   ].filter((label): label is string => Boolean(label));
 }
 
-/** Returns the issuer's first unconditional protective action, or else the whole instruction. */
-export function selectAction(instruction: string): string {
-  const text = instruction.replace(/\s+/g, ' ').trim();
+/** Returns the issuer's first unconditional protective action, or else the whole text. */
+export function selectAction({ event, description, instruction }: Alert): string {
+  // Civil authorities put the order into `description`.
+  const parts = getHazardFamily(event) === 'civil' ? [description, instruction] : [instruction];
+  const text = parts.join(' ').replace(/\s+/g, ' ').trim();
   const [first, second] = text
     .split(SENTENCE_BOUNDARY)
     .filter((sentence) => ACTION_PATTERN.test(sentence) && !/^if\b/i.test(sentence));

@@ -33,7 +33,7 @@ export function AlertBanner({ alert, place }: { alert: PlaceAlert; place: Place 
   const { alerts, status, query } = usePlaceAlerts(place);
   const { surface, textColor, secondaryColor } = getAlertAppearance(alert, theme);
   const period = formatAlertPeriod(alert, now, timeFormat);
-  const action = isAlertUrgent(alert) ? selectAction(alert.instruction ?? '') : '';
+  const action = isAlertUrgent(alert) ? selectAction(alert) : '';
 
   const labels = listThreatLabels(alert, useUnits());
   const arrivalTime = estimateAlertArrival(alert, place, now);

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
 import { buildAlert, buildAlertsResponse, buildRectangle } from '@Dev/testing/alertFixtures';
 import { renderScreen } from '@Dev/testing/renderScreen';
 import { createSeededServices, seedStore } from '@Dev/testing/seededServices';
@@ -11,6 +12,7 @@ async function renderDashboard(alerts, cardTypes = []) {
   const services = createSeededServices();
   seedStore(services, dashboardStore, createLayout(cardTypes));
   services.http.stubRoute('/alerts', () => buildAlertsResponse(alerts));
+  services.http.stubRoute('/forecast', createUnavailableResponse);
   await renderScreen({ Dashboard }, { services, isTab: true });
 }
 
@@ -29,6 +31,14 @@ it('replaces the Alerts card and names a second urgent warning', async () => {
 
   expect(screen.getByTestId('alert-banner')).toHaveTextContent(
     /^Tornado Warning.*1 more alert: Severe Thunderstorm Warning/,
+  );
+});
+
+it('precedes a failed forecast card that is ordered before the Alerts card', async () => {
+  await renderDashboard([buildAlert()], ['current', 'alerts']);
+
+  expect(screen.getByTestId('dashboard-scroll')).toHaveTextContent(
+    /Severe Thunderstorm Warning.*Try again/,
   );
 });
 
