@@ -37,9 +37,7 @@ it.each([FIXED_WIDGET, TRAVEL_WIDGET])(
     const device = await createWarnedDevice(widget);
 
     await runUpdateWithoutAlerts(device);
-    expect(device.getWidgetLabel()).toContain(
-      'Severe Thunderstorm Warning. In this area until 2:41',
-    );
+    expect(device.getWidgetLabel()).toContain('Severe Thunderstorm Warning. Until 2:41');
 
     await runUpdateWithoutAlerts(device);
     expect(device.getWidgetLabel()).not.toMatch(/warning|alert/i);

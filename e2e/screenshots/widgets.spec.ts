@@ -38,7 +38,7 @@ test('widgets under a warning', async ({ app }) => {
   }));
   await app.seedStore('widgets', { configs });
   await app.launchApp({ link: 'widgets' });
-  await expect(app.getText(/^In this area until/)).toHaveCount(3);
+  await expect(app.getText(/^Until .* in this area$/)).toHaveCount(3);
   await app.captureScreenshot('widgets-warning', { pageCount: 2 });
 });
 
