@@ -54,12 +54,11 @@ export function useStormReportLayer({ bounds, tileRange }: MapViewport): StormRe
   if (isEnabled && (query.isOffline || query.isStale)) {
     notices.push({ icon: 'flag-outline', summary: t('unavailable'), message: t('unavailable') });
   } else if (isEnabled && query.data?.totalCount === 0) {
-    notices.push({
-      icon: 'flag-outline',
-      hue: 'gray',
-      summary: t('noneSummary'),
-      message: t('none'),
-    });
+    notices.push(
+      query.data.isInCoverageArea
+        ? { icon: 'flag-outline', hue: 'gray', summary: t('noneSummary'), message: t('none') }
+        : { icon: 'eye-off', summary: t('notOffered'), message: t('notOffered') },
+    );
   }
 
   return {

@@ -48,6 +48,14 @@ it('draws the areas of the selected layer', async () => {
   ]);
 });
 
+it('states the start of a first period that has not begun', async () => {
+  const day = buildDay({ validFrom: '2027-05-15T12:00:00Z', validTo: '2027-05-16T12:00:00Z' });
+
+  await renderOutlook({ outlooks: [buildOutlook([day])] });
+
+  expect(screen.getByText(/^This outlook starts at Sat 7:00.*risk before then/)).toBeOnTheScreen();
+});
+
 it('shows an unavailable day without a map', async () => {
   await renderOutlook();
 

@@ -19,9 +19,10 @@ const REPORT = {
   remark: 'Windows are broken.',
 };
 
-const buildResponse = (reports) => ({
+const buildResponse = (reports, isInCoverageArea = true) => ({
   source: 'NWS',
   fetchedAt: formatTestTime(0),
+  isInCoverageArea,
   totalCount: reports.length,
   reports,
 });
@@ -43,7 +44,8 @@ it('opens a report from its marker', async () => {
 
 it.each([
   ['Storm reports may be missing', createUnavailableResponse],
-  ['No storms reported here in 24 hours', () => buildResponse([])],
+  ['No storms reported in this part of the US in 24 hours', () => buildResponse([])],
+  ['Storm reports cover only the US', () => buildResponse([], false)],
 ])('explains a map without markers with "%s"', async (expected, handler) => {
   await renderReports(handler);
 

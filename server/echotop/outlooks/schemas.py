@@ -90,5 +90,6 @@ class StormReport(ApiModel):
 
 
 class StormReports(SourcedResponse):
+    is_in_coverage_area: bool = Field(default=False, description="The area includes US land.")
     total_count: int = Field(description="The number of reports in the area before thinning.")
     reports: list[StormReport] = Field(description="In descending order of significance.")

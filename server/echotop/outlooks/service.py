@@ -6,7 +6,7 @@ from functools import partial
 from echotop.core.clock import Clock
 from echotop.core.errors import ProviderError
 from echotop.core.feeds.polled_feed import FeedSnapshot
-from echotop.geo.areas import build_cell_box, convert_to_geojson, merge_areas
+from echotop.geo.areas import build_bbox_area, build_cell_box, convert_to_geojson, merge_areas
 from echotop.geo.bbox import Bbox
 from echotop.geo.grid import GridPoint
 from echotop.geo.united_states import CONTIGUOUS_BOUNDS, UNITED_STATES_AREA
@@ -77,6 +77,7 @@ class OutlookService:
         return StormReports(
             source="NWS via Iowa Mesonet",
             fetched_at=snapshot.fetched_at,
+            is_in_coverage_area=UNITED_STATES_AREA.intersects(build_bbox_area(bbox)),
             total_count=len(reports),
             reports=thin_reports(reports, bbox),
         )

@@ -49,3 +49,14 @@ async def test_thinning_keeps_the_tornado_among_1000_reports(fetch_reports):
     body = await fetch_reports(*funnels, build_report("TORNADO"))
 
     assert (body["totalCount"], [row["title"] for row in body["reports"]]) == (1000, ["Tornado"])
+
+
+@pytest.mark.parametrize(
+    ("bbox", "expected"),
+    [("-100,35,-90,45", True), ("-68,17,-65,19", True), ("-2,50,2,53", False)],
+    ids=["Kansas City", "Puerto Rico", "London"],
+)
+async def test_coverage_is_limited_to_the_united_states(client, bbox, expected):
+    response = await client.get("/outlooks/storm-reports", params={"bbox": bbox})
+
+    assert response.json()["isInCoverageArea"] is expected

@@ -1,3 +1,5 @@
+import asyncio
+
 from tests.support.alert_features import format_time
 
 PATH = "/products/mesoscale-discussions"
@@ -40,3 +42,13 @@ async def test_label_of_a_paragraph_becomes_a_subheading(client):
 
     subheadings = [block["text"] for block in section["blocks"] if block["kind"] == "subheading"]
     assert subheadings == ["Concerning", "Summary", "Discussion"]
+
+
+async def test_requests_for_different_grid_points_share_the_provider_calls(client, providers):
+    stub_discussions(providers, ("Iowa", 60, "141930"))
+
+    await asyncio.gather(*(client.get(f"{PATH}?grid=39.{digit},-94.6") for digit in range(10)))
+    await client.get(PATH)
+
+    assert providers.count_requests("location=MCD") == 1
+    assert providers.count_requests("/products/Iowa") == 1

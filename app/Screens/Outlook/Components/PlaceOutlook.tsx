@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Controls/Button';
+import { Notice } from '@Components/Notice';
 import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
 import { EmptyState } from '@Components/States/EmptyState';
 import { QueryContent } from '@Components/States/QueryContent';
@@ -58,8 +59,12 @@ export function PlaceOutlook({ place, hazard, date, onSelectDate }: PlaceOutlook
         </EmptyState>
       );
     }
+    // Overnight, the day 1 file is replaced about 6 hours before its period ends.
+    const isPresentUncovered = risk === risks[0] && Date.parse(risk.day.validFrom) > now;
+    const startTime = formatDayAndTime(risk.day.validFrom, now, timeFormat);
     return (
       <>
+        {isPresentUncovered && <Notice isCompact message={t('notStarted', { time: startTime })} />}
         <RiskCard hazard={hazard} risk={risk} timeFormat={timeFormat} />
         <DayStrip
           hazard={hazard}
