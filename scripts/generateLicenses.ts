@@ -13,13 +13,11 @@ const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
 function listBundledDirectories(): string[] {
   const outputDirectory = mkdtempSync(join(tmpdir(), 'echotop-licenses-'));
   try {
-    runExpo(
-      `export -p ios -p android --no-bytecode --no-minify --source-maps --output-dir ${outputDirectory}`,
-    );
+    // The options equal those of `checkBundles`, so that both use the same Metro cache.
+    runExpo(`export -p ios -p android --source-maps --output-dir ${outputDirectory}`);
     return readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
       .filter((path) => path.endsWith('.map'))
-      .flatMap((path) => JSON.parse(readFileSync(join(outputDirectory, path), 'utf8')).sections)
-      .flatMap((section) => section.map.sources)
+      .flatMap((path) => JSON.parse(readFileSync(join(outputDirectory, path), 'utf8')).sources)
       .flatMap((source) => PACKAGE_DIRECTORY_PATTERN.exec(source)?.[1] ?? [])
       .filter((directory) => existsSync(join(directory, 'package.json')));
   } finally {
