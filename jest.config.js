@@ -14,7 +14,6 @@ const esmPackages = [
   'd3-',
   'internmap',
   '@gorhom',
-  '@formatjs',
   '@bacons',
 ];
 

@@ -1,7 +1,3 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import '@formatjs/intl-pluralrules/polyfill.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-
 import { createInstance } from 'i18next';
 
 import { ENGLISH_RESOURCES } from './resources';
@@ -16,6 +12,8 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 void i18n.init({
+  // Hermes has no Intl.PluralRules. i18next then applies the English rule (`_one`, `_other`), so
+  // another language needs a polyfill.
   lng: 'en',
   defaultNS: 'common',
   resources: { en: ENGLISH_RESOURCES },
