@@ -7,6 +7,6 @@ it('throws for an API that Hermes lacks', () => {
 it.each([
   [1, '1 question'],
   [2, '2 questions'],
-])('pluralizes a count of %d with the Intl.PluralRules polyfill', (count, expectedText) => {
+])('pluralizes a count of %d without Intl.PluralRules', (count, expectedText) => {
   expect(i18n.t('quizzes:quiz.questionCount', { count })).toBe(expectedText);
 });
