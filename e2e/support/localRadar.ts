@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import type { AppDriver } from './AppDriver';
-import { openRadar, waitForFrames } from './radar';
+import { waitForFrames } from './radar';
 
 export async function waitForReadout({ page }: AppDriver) {
   await waitForFrames(page);
@@ -13,7 +13,9 @@ export async function openLocalRadar(
   options?: Parameters<AppDriver['launchApp']>[0],
 ) {
   await app.seedStore('localRadar', { isActive: true });
-  await openRadar(app, options);
+  await app.launchApp({ ...options, link: 'radar' });
+  // The first sweep starts the server's decoder process.
+  await app.page.getByLabel(/^At the center of the map/).waitFor({ timeout: 60_000 });
   await waitForReadout(app);
 }
 

@@ -5,6 +5,7 @@ import { AppText } from '@Components/AppText';
 import { ColorScale } from '@Components/Radar/ColorScale';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
+import { useIsCompactLayout } from '@Hooks/Radar/useIsCompactLayout';
 import { useUnits } from '@Hooks/useUnits';
 import type { SiteLayer } from '@Types/localRadar';
 import { buildLegendScale } from '@Utils/LocalRadar/legendScale';
@@ -29,7 +30,12 @@ export const SiteLegend = memo(function SiteLegend({
 }: SiteLegendProps): ReactNode {
   const styles = useStyles();
   const scale = buildLegendScale(layer, useUnits());
-  if (scale) return <ColorScale {...scale} />;
+  const isNarrow = useIsCompactLayout();
+  if (scale) {
+    // The end labels of a narrow scale would overlap those at its quarters.
+    const ticks = scale.ticks.filter(({ position }) => !isNarrow || position % 0.5 !== 0.25);
+    return <ColorScale colors={scale.colors} ticks={ticks} />;
+  }
   const stops = layer.stops.filter(
     ({ category }) => !isCompact || MAIN_CLASSES.includes(category ?? ''),
   );

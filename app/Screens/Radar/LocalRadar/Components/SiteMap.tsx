@@ -1,8 +1,10 @@
 import { type ComponentProps, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { LoopMap } from '@Components/Radar/LoopMap';
+import { SPACING } from '@Constants/layout';
 import { NEXRAD_SOURCE } from '@Constants/localRadar';
 import { useStoreState } from '@Contexts/useStore';
 import { useFrameLoop } from '@Hooks/Radar/useFrameLoop';
@@ -14,13 +16,21 @@ import type { TimedCell } from '@Utils/LocalRadar/stormCells';
 
 import { useCellFeatures } from '../hooks/useCellFeatures';
 import { useFrameCells } from '../hooks/useFrameCells';
+import { useReadoutPlacement } from '../hooks/useReadoutPlacement';
 import type { SiteChoice } from '../hooks/useSiteLayer';
 import { useSiteMarkers } from '../hooks/useSiteMarkers';
 import { Crosshair } from './Crosshair';
+import { Readout } from './Readout';
 import { SiteLegend } from './SiteLegend';
 
 /** The server's `LARGE_TILE_SIZE`. */
 const TILE_PIXEL_SIZE = 512;
+const BANNER_ROW_STYLE = {
+  flexDirection: 'row',
+  justifyContent: 'flex-end',
+  gap: SPACING.xs,
+  pointerEvents: 'box-none',
+} as const;
 
 interface SiteMapProps extends Omit<ComponentProps<typeof LoopMap>, 'player' | 'label'> {
   choice: SiteChoice;
@@ -38,11 +48,13 @@ export function SiteMap({
   onCameraChange,
   onCellPress,
   polygons,
+  banner,
   ...mapProps
 }: SiteMapProps): ReactNode {
   const { t } = useTranslation('localRadar');
   const { layer, imagery } = choice;
   const isCompact = useIsCompactLayout();
+  const isReadoutInBanner = useReadoutPlacement() === 'banner';
   const { areCellsVisible, isReadoutVisible } = useStoreState(localRadarStore, (state) => state);
   const speed = useStoreState(radarStore, (state) => state.speed);
   const loop = useFrameLoop(imagery.frames, speed, { isInitiallyPaused: true });
@@ -78,6 +90,10 @@ export function SiteMap({
     </>
   );
   const hasCrosshair = isReadoutVisible && !loop.isPlaying && layer && frame?.state === 'ready';
+  // The map reports its center only after a movement.
+  const readout = hasCrosshair && !isMoving && (
+    <Readout layer={layer} frameId={frame.id} center={currentCamera.center} />
+  );
 
   return (
     <LoopMap
@@ -88,16 +104,17 @@ export function SiteMap({
       polygons={outlines}
       markers={markers}
       lines={cells.lines}
-      centerOverlay={
-        hasCrosshair ? (
-          <Crosshair
-            layer={layer}
-            frameId={frame.id}
-            center={currentCamera.center}
-            isMoving={isMoving}
-          />
-        ) : null
+      banner={
+        isReadoutInBanner ? (
+          <View style={BANNER_ROW_STYLE}>
+            {readout}
+            {banner}
+          </View>
+        ) : (
+          banner
+        )
       }
+      centerOverlay={hasCrosshair ? <Crosshair>{!isReadoutInBanner && readout}</Crosshair> : null}
       onMoveStart={() => setIsMoving(true)}
       onCameraChange={handleCameraChange}
     />

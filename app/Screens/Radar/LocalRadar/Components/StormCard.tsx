@@ -1,19 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { QueryResult } from '@Api/useServerQuery';
-import { AppText } from '@Components/AppText';
-import { Touchable } from '@Components/Controls/Touchable';
-import { Icon } from '@Components/Icon';
-import { IconSquare } from '@Components/IconSquare';
-import { FLOATING_SHADOW } from '@Components/Radar/styles';
-import type { Hue } from '@Constants/colors';
-import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
-import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
-import type { IconName } from '@Types/icon';
 import type { StormCells } from '@Types/localRadar';
 import {
   formatCellMotion,
@@ -27,52 +17,7 @@ import { joinDetails } from '@Utils/text';
 import { formatTime } from '@Utils/timeFormat';
 
 import { type PlaceProps, useArrivalText } from '../hooks/useArrivalText';
-
-interface SummaryRowProps {
-  title: string;
-  detail?: string;
-  icon?: IconName;
-  hue?: Hue;
-  action?: { icon: IconName; onPress: () => void };
-}
-
-function SummaryRow({
-  title,
-  detail,
-  icon = 'thunderstorm',
-  hue = 'gray',
-  action,
-}: SummaryRowProps): ReactNode {
-  const styles = useStyles();
-  const { isLargeText } = useTheme();
-  const label = joinDetails([title, detail]);
-  const content = (
-    <>
-      {!isLargeText && <IconSquare icon={icon} hue={hue} isFilled={hue !== 'gray'} />}
-      <View style={styles.text}>
-        <AppText variant={isLargeText ? 'captionStrong' : 'label'} numberOfLines={1}>
-          {title}
-        </AppText>
-        {/* With large text, a second line would cover the center of the map. */}
-        {detail !== undefined && !isLargeText && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            {detail}
-          </AppText>
-        )}
-      </View>
-      {action && <Icon name={action.icon} size={18} />}
-    </>
-  );
-  return action ? (
-    <Touchable aria-label={label} onPress={() => action.onPress()} style={styles.card}>
-      {content}
-    </Touchable>
-  ) : (
-    <View accessible role="status" aria-label={label} style={styles.card}>
-      {content}
-    </View>
-  );
-}
+import { SummaryRow } from './SummaryRow';
 
 interface StormCardProps extends PlaceProps {
   /** The newest cells, whichever frame the map shows. */
@@ -135,19 +80,3 @@ export function StormCard({
     />
   );
 }
-
-const useStyles = createStyles(({ colors, outline }) => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm + 2,
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.sm,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
-    ...FLOATING_SHADOW,
-    ...outline,
-  },
-  text: { flex: 1 },
-}));
