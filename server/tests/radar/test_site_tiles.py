@@ -156,12 +156,14 @@ async def test_sample_hail_core_has_plausible_value(client, layer_suffix, min_va
     assert min_value <= value <= max_value
 
 
-async def test_sample_rotation_is_velocity_couplet(client, clock):
-    clock.advance_time(minutes=5)
+async def test_sample_rotation_is_velocity_couplet(client):
+    volume_frame_index = -2
     center = (await client.get(STORMS_PATH)).json()["cells"][0]["rotation"]["position"]
 
     south_mps, north_mps = [
-        await read_value(client, VELOCITY_LAYER, (center["lon"], center["lat"] + offset_deg))
+        await read_value(
+            client, VELOCITY_LAYER, (center["lon"], center["lat"] + offset_deg), volume_frame_index
+        )
         for offset_deg in (-0.02, 0.02)
     ]
 

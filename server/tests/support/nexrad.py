@@ -46,13 +46,14 @@ def find_pixel(lon_lat, zoom=10):
     return tile, tile.convert_to_pixel(*lon_lat)
 
 
-async def get_value_tile_url(client, layer_id=REFLECTIVITY_LAYER, tile=STORM_TILE):
-    frame_id = (await get_frames(client, layer_id))[-1]["id"]
+async def get_value_tile_url(client, layer_id=REFLECTIVITY_LAYER, tile=STORM_TILE, frame_index=-1):
+    frame_id = (await get_frames(client, layer_id))[frame_index]["id"]
     return f"/radar/values/{layer_id}/{frame_id}/{tile.z}/{tile.x}/{tile.y}"
 
 
-async def read_value(client, layer_id, lon_lat):
+async def read_value(client, layer_id, lon_lat, frame_index=-1):
     tile, (x, y) = find_pixel(lon_lat)
-    body = (await client.get(await get_value_tile_url(client, layer_id, tile))).json()
+    url = await get_value_tile_url(client, layer_id, tile, frame_index)
+    body = (await client.get(url)).json()
     levels = np.frombuffer(b64decode(body["levels"]), "<u2").reshape(body["size"], -1)
     return body["values"][levels[int(y), int(x)]]
