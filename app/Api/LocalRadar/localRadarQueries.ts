@@ -43,7 +43,8 @@ export function useStormCellsQuery(
   // A first request can time out while the server starts its decoder, so it gets one early retry.
   const { data, error, failure, refetch } = query;
   const hasRetryAfter = error instanceof ApiError && error.retryAfterSeconds !== null;
-  const shouldRetry = failure === 'provider' && !data && !hasRetryAfter;
+  const shouldRetry =
+    (failure === 'provider' || failure === 'connection') && !data && !hasRetryAfter;
   useEffect(() => {
     if (!shouldRetry) return;
     const timer = setTimeout(() => void refetch(), CELLS_RETRY_DELAY_MS);

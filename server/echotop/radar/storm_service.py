@@ -43,6 +43,7 @@ class StormService:
         if volume_time is None or time - volume_time > MAX_VOLUME_AGE:
             self._index.raise_if_outdated(listing)
             raise NoRecentScanError(f"{site_id} has no storm analysis for {time.isoformat()}")
+        await self._decoder.start_process()
         tracks = await self._get_file(series, volume_time, TrackFile, storm_files.read_track_file)
         rotations, attributes = await asyncio.gather(
             self._find_file(
