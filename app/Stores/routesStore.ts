@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import { MIN_ROUTE_STATION_COUNT } from '@Constants/aviation';
 import type { FlightPlan } from '@Types/aviation';
+import { getPlanKey } from '@Utils/Aviation/flightPlan';
 import { isStationId } from '@Utils/Aviation/stationIds';
 
 import { createRecordListSchema, type StoreDefinition } from './Core/storeDefinition';
@@ -15,8 +16,10 @@ const planSchema = z.object({
   departureTime: z.catch(z.nullable(z.number()), null),
 });
 
+export type SavedPlan = FlightPlan & { id: string };
+
 interface RoutesState {
-  savedPlans: FlightPlan[];
+  savedPlans: SavedPlan[];
   /** Fills the route form. */
   lastPlan: FlightPlan | null;
 }
@@ -26,7 +29,12 @@ export const routesStore: StoreDefinition<RoutesState> = {
   area: 'userData',
   version: 1,
   schema: z.object({
-    savedPlans: createRecordListSchema(planSchema),
+    savedPlans: createRecordListSchema(
+      z.pipe(
+        planSchema,
+        z.transform((plan) => ({ ...plan, id: getPlanKey(plan) })),
+      ),
+    ),
     lastPlan: z.catch(z.nullable(planSchema), null),
   }),
 };

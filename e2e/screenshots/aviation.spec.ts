@@ -69,7 +69,7 @@ test('aviation with missing, pasted and old data', async ({ app, page }) => {
     app,
     'uuee 141830z 27004mps 4000 xyz12 -sn bkn/// m02/m04 q1003 tempo 1000',
   );
-  await app.pressControl('XYZ12, not decoded', 'radio');
+  await app.pressControl(/^XYZ12, not decoded/, 'radio');
   await app.captureScreenshot('aviation-report-pasted', { pageCount: 2 });
 
   await app.configureDevice(({ connectivity }) => connectivity.setOnline(false));

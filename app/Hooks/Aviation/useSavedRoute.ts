@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { usePersistRouteResponse } from '@Api/Aviation/routeQuery';
 import { MAX_SAVED_ROUTE_COUNT } from '@Constants/aviation';
 import { useStore, useStoreState } from '@Contexts/useStore';
-import { routesStore } from '@Stores/routesStore';
+import { routesStore, type SavedPlan } from '@Stores/routesStore';
 import type { FlightPlan } from '@Types/aviation';
-import { insertItem } from '@Utils/arrays';
 import { formatRouteName, getPlanKey } from '@Utils/Aviation/flightPlan';
+import { restoreRecord } from '@Utils/restoreRecord';
 import { showToast } from '@Utils/toast';
 
 interface SavedRoute {
@@ -19,33 +19,31 @@ export function useSavedRoute(plan: FlightPlan): SavedRoute {
   const { t } = useTranslation(['routeWeather', 'common']);
   const store = useStore(routesStore);
   const persistResponse = usePersistRouteResponse();
-  const isSamePlan = (other: FlightPlan): boolean => getPlanKey(other) === getPlanKey(plan);
-  const savedIndex = useStoreState(routesStore, (state) => state.savedPlans.findIndex(isSamePlan));
-  // Reads the store, because Undo can run after the caller has unmounted.
-  const listOtherPlans = (): FlightPlan[] =>
-    store.getState().savedPlans.filter((other) => !isSamePlan(other));
+  const savedPlans = useStoreState(routesStore, (state) => state.savedPlans);
+  const id = getPlanKey(plan);
+  const otherPlans = savedPlans.filter((other) => other.id !== id);
 
-  function insertPlan(index: number): boolean {
-    const others = listOtherPlans();
-    if (others.length >= MAX_SAVED_ROUTE_COUNT) {
+  function saveWithinLimit(updatedPlans: SavedPlan[]): boolean {
+    if (updatedPlans.length > MAX_SAVED_ROUTE_COUNT) {
       showToast(t('saved.full', { max: MAX_SAVED_ROUTE_COUNT }));
       return false;
     }
     persistResponse(plan);
-    return store.setState({ savedPlans: insertItem(others, plan, index) });
+    return store.setState({ savedPlans: updatedPlans });
   }
 
   function saveRoute(): void {
-    if (insertPlan(0)) showToast(t('saved.added'));
+    if (saveWithinLimit([{ ...plan, id }, ...otherPlans])) showToast(t('saved.added'));
   }
 
   function deleteRoute(): void {
-    if (!store.setState({ savedPlans: listOtherPlans() })) return;
+    if (!store.setState({ savedPlans: otherPlans })) return;
     showToast(t('saved.removed', { name: formatRouteName(plan) }), {
       label: t('common:actions.undo'),
-      onPress: () => insertPlan(savedIndex),
+      // Reads the store, because Undo can run after the caller has unmounted.
+      onPress: () => saveWithinLimit(restoreRecord(store.getState().savedPlans, savedPlans, id)),
     });
   }
 
-  return { isSaved: savedIndex >= 0, saveRoute, deleteRoute };
+  return { isSaved: otherPlans.length < savedPlans.length, saveRoute, deleteRoute };
 }

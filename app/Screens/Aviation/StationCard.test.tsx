@@ -24,7 +24,7 @@ it('leads with temperature, the runway into the wind and the next change', async
     createAviationServices({ metar: buildMetar({ wind: buildWind(270, 18, 30) }) }),
   );
 
-  expect(await screen.findByText('Runway 22 · crosswind 14 to 23 kt')).toBeOnTheScreen();
+  expect(await screen.findByText('Runway 22 · crosswind 14–23 kt')).toBeOnTheScreen();
   expect(screen.getByLabelText('Temp / dew, 24° / 22°')).toBeOnTheScreen();
   expect(screen.getByText('LIFR possible from 2 PM')).toBeOnTheScreen();
 });

@@ -4,6 +4,9 @@ import { getTafTime } from '@Dev/testing/aviationFixtures';
 import { createAviationServices } from '@Dev/testing/aviationServices';
 import { advanceTime, pressControl, REQUEST_CHAIN_DURATION_MS } from '@Dev/testing/interactions';
 import { getRequestedRoute, renderScreen } from '@Dev/testing/renderScreen';
+import { FLIGHT_PLAN } from '@Dev/testing/routeFixtures';
+import { readStore, seedStore } from '@Dev/testing/seededServices';
+import { routesStore } from '@Stores/routesStore';
 
 import { RouteEditor } from './RouteEditor';
 
@@ -50,4 +53,17 @@ it('names an unknown station and keeps the text', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/“ZZZZ”/);
   expect(screen.getByDisplayValue('KMCI ZZZZ')).toBeOnTheScreen();
+});
+
+it('restores a removed route to its index on undo', async () => {
+  const services = createAviationServices();
+  const savedPlans = [FLIGHT_PLAN, { ...FLIGHT_PLAN, stationIds: ['KSTL', 'KMKC'] }];
+  seedStore(services, routesStore, { savedPlans });
+  await renderScreen({ RouteEditor }, { services });
+  await pressControl('Remove KMKC → KSTL from saved routes');
+  expect(readStore(services, routesStore).savedPlans).toHaveLength(1);
+
+  await pressControl('Undo');
+
+  expect(readStore(services, routesStore).savedPlans).toMatchObject(savedPlans);
 });

@@ -13,7 +13,6 @@ import { useStore, useStoreState } from '@Contexts/useStore';
 import { useRouteGuard } from '@Hooks/Navigation/useRouteGuard';
 import { routesStore } from '@Stores/routesStore';
 import type { ScreenProps } from '@Types/navigation';
-import { getPlanKey } from '@Utils/Aviation/flightPlan';
 
 import { DepartureField } from './Components/DepartureField';
 import { SavedRouteRow } from './Components/SavedRouteRow';
@@ -71,7 +70,7 @@ export function RouteEditor({ navigation }: ScreenProps<'RouteEditor'>): ReactNo
         hint={savedPlans.length > 0 ? undefined : t('saved.empty')}
       >
         {savedPlans.map((plan) => (
-          <SavedRouteRow key={getPlanKey(plan)} plan={plan} />
+          <SavedRouteRow key={plan.id} plan={plan} />
         ))}
       </ListSection>
     </Screen>

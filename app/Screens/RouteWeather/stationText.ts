@@ -82,9 +82,15 @@ function listDetails(entry: Conditions, item: StationItem, now: number): string[
     'raw' in entry
       ? i18n.t('routeWeather:station.observed', { age: formatReportAge(entry.observedAt, now) })
       : formatQualifier(entry, item.time);
-  const airfield =
-    item.role === 'nearby' ? null : { position: item.station, runways: item.station.runways };
-  return listConditionLines(entry, airfield, statedNames).map((line, index) =>
+  const lines =
+    item.role === 'nearby'
+      ? [joinDetails(listConditionLines(entry, null, statedNames))]
+      : listConditionLines(
+          entry,
+          { position: item.station, runways: item.station.runways },
+          statedNames,
+        );
+  return lines.map((line, index) =>
     qualifier && index === 0 ? `${capitalizeText(qualifier)}: ${line}` : line,
   );
 }

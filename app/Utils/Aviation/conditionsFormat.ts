@@ -44,7 +44,7 @@ export function formatQualifier(conditions: Conditions, time: number): string | 
   return isInTransition ? i18n.t('aviation:conditions.becoming') : undefined;
 }
 
-/** "runway 22 · crosswind 2 to 3 kt". */
+/** "runway 22 · crosswind 2–3 kt". */
 export function formatRunwayWind(runwayWind: RunwayWind): string {
   const { runway, steadyCrosswindKt: steady, maxCrosswindKt: max } = runwayWind;
   if (!runway) return i18n.t('aviation:runway.maxCrosswind', { max });

@@ -56,3 +56,16 @@ async def test_failure_of_every_feed_is_503(client, providers):
     providers.inject_fault("error")
 
     assert (await client.get(KANSAS_CITY_PATH)).status_code == 503
+
+
+async def test_suddenly_empty_feed_keeps_its_advisories(client, services, providers, clock):
+    features = [build_feature(rawSigmet=f"SIGMET {index}") for index in range(20)]
+    providers.stub_response("/sigmet", json={"features": features})
+    await run_jobs(services, "aviation.sigmets")
+    providers.stub_response("/sigmet", json={"features": []})
+    clock.advance_time(minutes=3)
+    await run_jobs(services, "aviation.sigmets")
+
+    advisories = (await client.get(KANSAS_CITY_PATH)).json()["advisories"]
+
+    assert sum(item["product"] == "sigmet" for item in advisories) == 20

@@ -71,10 +71,14 @@ export function RouteItemRow({ text, category, onPress }: RouteItemRowProps): Re
   );
 }
 
-const useStyles = createStyles(({ text }) => {
+const useStyles = createStyles(({ text, isLargeText }) => {
   const headerHeight = text.captionStrong.lineHeight + BADGE_PADDING;
   return {
-    row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.sm - 2 },
+    row: {
+      flexDirection: 'row',
+      gap: SPACING.md,
+      paddingVertical: isLargeText ? SPACING.lg : SPACING.sm - 2,
+    },
     dot: {
       width: DOT_SIZE,
       height: DOT_SIZE,

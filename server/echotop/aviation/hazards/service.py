@@ -1,5 +1,6 @@
 import asyncio
-from datetime import timedelta
+from dataclasses import replace
+from datetime import datetime, timedelta
 from functools import partial
 from typing import NamedTuple
 
@@ -10,6 +11,7 @@ from echotop.aviation.hazards.sources import build_advisory_status
 from echotop.aviation.hazards.text_products import parse_cwas, parse_sigmets
 from echotop.core.errors import ProviderError
 from echotop.core.feeds.polled_feed import FeedDefinition, FeedEnvironment, PolledFeed
+from echotop.core.feeds.shrink_guard import ShrinkGuard
 from echotop.geo.areas import build_bbox_area
 from echotop.geo.bbox import Bbox
 from echotop.providers.aviation_weather.client import AVIATION_SOURCE, AviationWeatherClient
@@ -34,11 +36,22 @@ def define_advisory_feeds(
     }
 
 
+def _add_shrink_guard(definition: FeedDefinition[AdvisorySet]) -> FeedDefinition[AdvisorySet]:
+    shrink_guard = ShrinkGuard(definition.name, definition.interval)
+
+    def parse_body(body: bytes, fetched_at: datetime) -> AdvisorySet:
+        advisory_set = definition.parse_body(body, fetched_at)
+        shrink_guard.check_item_count(len(advisory_set.entries), fetched_at)
+        return advisory_set
+
+    return replace(definition, parse_body=parse_body)
+
+
 class HazardService:
     def __init__(self, environment: FeedEnvironment, client: AviationWeatherClient) -> None:
         self._clock = environment.clock
         self.feeds = {
-            name: PolledFeed(environment, definition)
+            name: PolledFeed(environment, _add_shrink_guard(definition))
             for name, definition in define_advisory_feeds(client).items()
         }
 
