@@ -54,7 +54,8 @@ const SCENARIOS: Record<string, (app: AppDriver) => Promise<void>> = {
     await submitStationIds(app, 'KMCI');
     await pressAndAwaitResponse(app, /^Earlier reports/, /\/aviation\/history/);
     await app.pressControl('Back');
-    await pressAndAwaitResponse(app, /^Crosswind/, /\/aviation\/runways/);
+    await app.pressControl(/^Crosswind/);
+    await expect(app.getText(/^Filled from KMCI/)).toBeVisible();
   },
 
   'report decoding': async (app) => {

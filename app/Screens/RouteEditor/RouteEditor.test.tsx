@@ -7,6 +7,7 @@ import { getRequestedRoute, renderScreen } from '@Dev/testing/renderScreen';
 import { FLIGHT_PLAN } from '@Dev/testing/routeFixtures';
 import { readStore, seedStore } from '@Dev/testing/seededServices';
 import { routesStore } from '@Stores/routesStore';
+import { getPlanKey } from '@Utils/Aviation/flightPlan';
 
 import { RouteEditor } from './RouteEditor';
 
@@ -57,7 +58,8 @@ it('names an unknown station and keeps the text', async () => {
 
 it('restores a removed route to its index on undo', async () => {
   const services = createAviationServices();
-  const savedPlans = [FLIGHT_PLAN, { ...FLIGHT_PLAN, stationIds: ['KSTL', 'KMKC'] }];
+  const plans = [FLIGHT_PLAN, { ...FLIGHT_PLAN, stationIds: ['KSTL', 'KMKC'] }];
+  const savedPlans = plans.map((plan) => ({ ...plan, id: getPlanKey(plan) }));
   seedStore(services, routesStore, { savedPlans });
   await renderScreen({ RouteEditor }, { services });
   await pressControl('Remove KMKC → KSTL from saved routes');
