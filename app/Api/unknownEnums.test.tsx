@@ -82,7 +82,7 @@ it.each([
   ['forecast', [], [], createAlertServices, 'Next 24 hours'],
   ['alerts', [/Severe Thunderstorm/], [], createAlertServices, 'Go indoors now.'],
   ['radar', [], [], createAlertServices, 'Layer unavailable from provider'],
-  ['radar', [/legend/i], LAYER_FIELDS, createAlertServices, /NOAA/],
+  ['radar', [/change layer/, /legend/i], LAYER_FIELDS, createAlertServices, /NOAA/],
   ['current', [], [], createStationServices, /KMCI/],
   ['aviation', [/^Decode METAR/], [], createStationServices, /Overcast at 800 ft/],
   ['aviation', [/^Decode METAR/], ['AviationReport.type'], createStationServices, /routine report/],

@@ -7,6 +7,7 @@ import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useStoreState } from '@Contexts/useStore';
 import { useImagery } from '@Hooks/Radar/useImagery';
+import { useMainRadarChoice } from '@Hooks/Radar/useMainRadarChoice';
 import { radarStore } from '@Stores/radarStore';
 import type { Alert } from '@Types/alert';
 import type { MapBounds, TileRange } from '@Types/map';
@@ -41,10 +42,10 @@ export function AlertRadarMap({
   const { t } = useTranslation(['alerts', 'radar']);
   const styles = useStyles();
   const now = useNow();
-  const { opacity, sourceIdsByProduct } = useStoreState(radarStore, (state) => state);
+  const opacity = useStoreState(radarStore, (state) => state.opacity);
   const [tileRange, setTileRange] = useState<TileRange>();
   const { status, frames } = useImagery(
-    { product: 'reflectivity', sourceId: sourceIdsByProduct.reflectivity },
+    useMainRadarChoice(),
     { bounds, tileRange },
     { maxFrameCount: 1 },
   );
