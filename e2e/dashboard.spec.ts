@@ -59,3 +59,17 @@ for (const textScale of [1, 2]) {
     await expect(page.getByTestId('chart-tooltip')).toBeInViewport({ ratio: 1 });
   });
 }
+
+test('a swipe that ends inside a card does not press it', async ({ app, page }) => {
+  const card = page.getByTestId('current-card');
+  await app.launchApp({ places: [HARBOR] });
+
+  await card.dragTo(card, {
+    sourcePosition: { x: 300, y: 50 },
+    targetPosition: { x: 50, y: 50 },
+    steps: 8,
+  });
+  await app.waitForIdle();
+
+  await expect(card).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import { area, curveMonotoneX } from 'd3-shape';
 import { memo, type ReactNode, useId } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { useTheme } from '@Contexts/ThemeContext';
@@ -33,7 +34,7 @@ export const ChartPlot = memo(function ChartPlot({
   const [left, right] = getX.range();
 
   return (
-    <Svg width={width} height={height}>
+    <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
       <Defs>
         <LineGradient id={lineGradientId} geometry={geometry} />
         <LinearGradient id={areaGradientId} x1="0" y1="0" x2="0" y2="1">

@@ -1,5 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 import {
+  type GestureResponderEvent,
   type HostInstance,
   Pressable,
   type PressableProps,
@@ -13,7 +14,7 @@ import { useDoubleTapGuard } from '@Hooks/useDoubleTapGuard';
 
 const MIN_SIZE = { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE };
 
-type TouchableProps = Omit<PressableProps, 'style'> & {
+type TouchableProps = Omit<PressableProps, 'style' | 'onPressIn'> & {
   /** Distinguishes the actions of a control that is reused for another action. */
   actionKey?: string;
   style?: StyleProp<ViewStyle>;
@@ -32,12 +33,27 @@ export function Touchable({
     overlayStore.setState({ pressedControlRef: controlRef });
     onPress?.(event);
   }, actionKey);
+  const pressInXRef = useRef(0);
+
+  // `Pressable` also reports a horizontal swipe that ends inside a wide control as a press.
+  function handleRelease(event: GestureResponderEvent): void {
+    const { pageX } = event.nativeEvent;
+    // An activation by keyboard or screen reader has no position.
+    const isSwipe =
+      pageX > 0 &&
+      pressInXRef.current > 0 &&
+      Math.abs(pageX - pressInXRef.current) > MIN_TOUCH_SIZE;
+    pressInXRef.current = 0;
+    if (!isSwipe) handlePress(event);
+  }
+
   return (
     <Pressable
       ref={controlRef}
       role="button"
       {...pressableProps}
-      onPress={handlePress}
+      onPressIn={({ nativeEvent }) => void (pressInXRef.current = nativeEvent.pageX)}
+      onPress={handleRelease}
       style={({ pressed }) => [
         MIN_SIZE,
         style,

@@ -7,8 +7,8 @@ import { useTheme } from '@Contexts/ThemeContext';
 import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
 import type { Forecast, HourlyPoint } from '@Types/forecast';
 import {
-  isEstimateRecent,
   groupHoursByDate,
+  isEstimateRecent,
   selectToday,
   selectUpcomingDays,
 } from '@Utils/Forecast/forecastSelection';

@@ -19,7 +19,7 @@ it('shows each field in the units of the locale', async () => {
   const expectedLabels = [
     'Temperature, 84°. Feels like 89° in the humidity.',
     'Humidity, 65%. The dew point is 71°, which feels muggy.',
-    'Wind · SW 220°, 14 mph. From the southwest, gusts to 24 mph.',
+    'Wind · 220°, 14 mph. From the southwest, gusts to 24 mph.',
     'Pressure, 29.77 inHg. Falling: down 0.06 inHg in three hours.',
     'Visibility, 10 mi. A clear view.',
     'Cloud cover, 55%. Partly cloudy.',

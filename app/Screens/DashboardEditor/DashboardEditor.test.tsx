@@ -7,9 +7,9 @@ import { renderScreen, restartScreen } from '@Dev/testing/renderScreen';
 import { createSeededServices, readStore, seedStore } from '@Dev/testing/seededServices';
 import { Dashboard } from '@Screens/Dashboard/Dashboard';
 import {
-  DEFAULT_CARD_TYPES,
   createLayout,
   dashboardStore,
+  DEFAULT_CARD_TYPES,
   listVisibleCardTypes,
 } from '@Stores/dashboardStore';
 

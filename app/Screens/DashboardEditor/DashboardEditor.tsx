@@ -12,10 +12,10 @@ import { Notice } from '@Components/Notice';
 import { UnparsedStoreNotice } from '@Components/UnparsedDataNotice';
 import { useStore, useStoreState } from '@Contexts/useStore';
 import {
-  DEFAULT_CARD_TYPES,
   type CardType,
   createLayout,
   dashboardStore,
+  DEFAULT_CARD_TYPES,
   listHiddenCardTypes,
   listVisibleCardTypes,
 } from '@Stores/dashboardStore';

@@ -113,6 +113,16 @@ it.each([
   ).toBeOnTheScreen();
 });
 
+it('draws no line for a field that the response lacks', async () => {
+  const services = createSeededServices();
+  const hourly = buildForecast().hourly.map((hour) => ({ ...hour, humidityPct: undefined }));
+  services.http.stubRoute('/forecast', () => buildForecast({ hourly }));
+
+  await renderScreen({ Forecast }, { services, params: { view: 'humidity' } });
+
+  expect(screen.getByText('Not available for these hours')).toBeOnTheScreen();
+});
+
 it('names an air quality failure inside the chart', async () => {
   const { connectivity } = await openForecast();
   await act(() => connectivity.setOnline(false));

@@ -1,6 +1,6 @@
 import { buildForecast, buildHour } from '@Dev/testing/forecastFixtures';
 
-import { summarizeDay } from './daySummary';
+import { includeWetRows, summarizeDay } from './daySummary';
 import { listHazards } from './hazards';
 
 const RAIN = { precipType: 'rain', precipMm: 1, precipProbPct: 90, weatherCode: 61 };
@@ -76,4 +76,10 @@ describe('summarizeDay', () => {
   ])('says "%s"', (expectedSentence, hours) => {
     expect(summarizeDay(buildPeriod(hours))).toBe(expectedSentence);
   });
+});
+
+it('marks a dry hour as wet when it contains a wet minute', () => {
+  const hours = includeWetRows([buildHour(13), buildHour(14)], [buildHour(14.25, RAIN)]);
+
+  expect(hours.map(({ precipType }) => precipType)).toEqual(['none', 'rain']);
 });

@@ -3,6 +3,7 @@ import { i18n } from '@Locales/i18n';
 import type { HourlyPoint } from '@Types/forecast';
 import { formatHour } from '@Utils/timeFormat';
 
+import { isCurrentHour } from './forecastSelection';
 import { formatSubject, isDry, isWet, summarizeHours } from './forecastSummary';
 import { findRefreezeHour, type Period, STRONG_GUST_KT } from './hazards';
 import { listCompleteValues } from './hourlyStatistics';
@@ -60,6 +61,15 @@ function describePrecipitation({ hours, timeFormat }: Period): string {
     return i18n.t(startIndex === 0 ? 'forecast:summary.until' : 'forecast:summary.between', values);
   const isThroughout = startIndex === 0 && laterHours.length === 0;
   return i18n.t(isThroughout ? 'forecast:summary.throughout' : 'forecast:summary.from', values);
+}
+
+/** Gives each dry hour the precipitation type of a wet row of `finerRows` inside it. */
+export function includeWetRows(hours: HourlyPoint[], finerRows: HourlyPoint[]): HourlyPoint[] {
+  const wetRows = finerRows.filter(isWet);
+  return hours.map((hour) => {
+    const wetRow = wetRows.find(({ time }) => isCurrentHour(hour, Date.parse(time)));
+    return wetRow && !isWet(hour) ? { ...hour, precipType: wetRow.precipType } : hour;
+  });
 }
 
 /** Describes the precipitation of `period`, or else its sky and wind, in one sentence. */

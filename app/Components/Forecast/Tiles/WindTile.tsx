@@ -6,7 +6,7 @@ import Svg, { Line } from 'react-native-svg';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useUnits } from '@Hooks/useUnits';
 import { joinDetails } from '@Utils/text';
-import { formatCompassPoint, formatWindSpeed } from '@Utils/unitFormat';
+import { formatWindSpeed } from '@Utils/unitFormat';
 
 import { WindArrow } from '../WindArrow';
 import { DetailTile } from './DetailTile';
@@ -57,10 +57,7 @@ export function WindTile({ forecast, note, onPress }: ForecastTileProps): ReactN
   return (
     <DetailTile
       icon="navigate-outline"
-      title={joinDetails([
-        t('weather:wind'),
-        windDirDeg !== null && `${formatCompassPoint(windDirDeg)} ${windDirDeg}°`,
-      ])}
+      title={joinDetails([t('weather:wind'), windDirDeg !== null && `${windDirDeg}°`])}
       value={formatWindSpeed(windKt, units)}
       isPictureSquare
       picture={<WindDial directionDeg={windDirDeg} />}

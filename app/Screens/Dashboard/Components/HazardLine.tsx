@@ -5,7 +5,7 @@ import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
 import type { Forecast } from '@Types/forecast';
-import { selectUpcomingHours } from '@Utils/Forecast/forecastSelection';
+import { selectChartHours } from '@Utils/Forecast/forecastSelection';
 import { listHazards } from '@Utils/Forecast/hazards';
 
 const HOUR_COUNT = 24;
@@ -14,7 +14,7 @@ const HOUR_COUNT = 24;
 export function HazardLine({ forecast }: { forecast: Forecast }): ReactNode {
   const units = useUnits();
   const timeFormat = useTimeFormat(forecast.timeZone);
-  const hours = selectUpcomingHours(forecast, useNow(), HOUR_COUNT);
+  const hours = selectChartHours(forecast, useNow(), HOUR_COUNT);
   const hazard = listHazards({ hours, forecast, units, timeFormat }).find(
     ({ kind }) => kind !== 'storms',
   );

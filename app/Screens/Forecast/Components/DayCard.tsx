@@ -9,16 +9,18 @@ import { Card } from '@Components/Layout/Card';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
+import { useNextHour } from '@Hooks/Nowcast/useNextHour';
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
 import type { ChartViewName, DailyPoint, Forecast } from '@Types/forecast';
 import type { Place } from '@Types/place';
-import { summarizeDay } from '@Utils/Forecast/daySummary';
+import { includeWetRows, summarizeDay } from '@Utils/Forecast/daySummary';
 import {
   selectChartHours,
   selectHoursOfDate,
   selectToday,
 } from '@Utils/Forecast/forecastSelection';
 import { listHazards } from '@Utils/Forecast/hazards';
+import { refineHours } from '@Utils/Nowcast/reconciliation';
 import { formatMonthAndDay } from '@Utils/timeFormat';
 
 import { ChartViewChips } from './ChartViewChips';
@@ -52,6 +54,7 @@ export function DayCard({
   const styles = useStyles();
   const units = useUnits();
   const now = useNow();
+  const nextHour = useNextHour(place);
   // The chart's caption states the zone.
   const timeFormat = { ...useTimeFormat(forecast.timeZone), isZoneHidden: true };
 
@@ -63,7 +66,9 @@ export function DayCard({
         : selectHoursOfDate(forecast, day.date),
     [day.date, forecast, isToday, now],
   );
-  const period = { hours, forecast, units, timeFormat };
+  // The summary must not say dry while the radar shows rain arriving.
+  const nextHourRows = isToday && nextHour ? refineHours(hours, nextHour) : [];
+  const period = { hours: includeWetRows(hours, nextHourRows), forecast, units, timeFormat };
   const weekday = t('weekdays', { returnObjects: true })[new Date(day.date).getUTCDay()];
 
   function renderArrow(offset: -1 | 1): ReactNode {
