@@ -4,7 +4,7 @@ export type ImportProblem =
   | QuestionProblem
   | 'unclosedQuote'
   | 'extraCells'
-  | 'ambiguousDelimiter'
+  | 'ambiguousPrompt'
   | 'severalAnswers'
   | 'unorderedChoices'
   | 'unknownAnswer'

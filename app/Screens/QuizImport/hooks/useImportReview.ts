@@ -1,9 +1,8 @@
 import { useMemo, useState } from 'react';
 
 import type { AnswerFormat, DraftList, ImportedQuiz, ImportEntry, Table } from '@Types/quizImport';
-import { isTermTable } from '@Utils/Learning/Import/flashcards';
 import { detectAnswerFormat, resolveAnswer } from '@Utils/Learning/Import/resolveAnswers';
-import { readDrafts } from '@Utils/Learning/Import/tableDrafts';
+import { isTermTable, readDrafts } from '@Utils/Learning/Import/tableDrafts';
 
 import { type Column, listColumns } from '../columns';
 
@@ -29,7 +28,7 @@ const isUnresolved = ({ problem }: ImportEntry): boolean =>
   problem === 'ambiguousAnswer' || problem === 'unknownAnswer';
 
 function findUndelimitedLine(table: Table | undefined): string | undefined {
-  if (!table || table.hasHeader || !isTermTable(table)) return undefined;
+  if (!table || !isTermTable(table)) return undefined;
   return table.rows.find(({ cells, problem }) => cells.length === 1 && !problem)?.cells[0];
 }
 

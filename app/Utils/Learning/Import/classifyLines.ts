@@ -3,28 +3,32 @@ import { parseChoiceLabel } from '@Utils/Learning/Quiz/choices';
 
 /** Each pattern matches the prefix that identifies a kind of line. The first match applies. */
 const PREFIX_PATTERNS = [
-  ['blank', /^(?:[-=_*]{3,}|```\w*)?$/],
+  ['blank', /^$/],
   ['key', /^(?:answers|(?:answer )?key|solutions)(?::?$|: (?=\d+[.):-] ?\(?\w))/i],
-  ['explanation', /^(?:explanation|rationale|feedback) ?:|^(?=answer \S+ is (?:incorrect|wrong))/i],
+  ['explanation', /^(?:explanation|rationale|feedback|solution(?!: \(?\w(?:[.)]|$))) ?:/i],
+  ['explanation', /^(?=answer \S+ is (?:incorrect|wrong))/i],
   ['answer', /^(?:(?:correct )?(?:answer|option)|ans|correct|solution|back|a\d+) ?[:=]/i],
   ['answer', /^(?:the )?(?:correct )?ans(?:wer)?(?: is:?|\.| [-–—])? (?=\(?\w(?:[.)]|$))/i],
   ['question', /^(?:- )?(?:q|question|front) ?(?:(?<label>\d{1,5})(?:[.):]|$| )|[.):])/i],
+  ['question', /^(?<label>\d{1,5})(?= (?:what|which|when|where|who|why|how) )/i],
   ['number', /^(?<mark>\*)?\(?(?<label>\d{1,5})(?<suffix>\)|[.:](?!\d))/],
   ['letter', /^(?:[-*•] )?(?<mark>\*)?\(?(?<label>[a-h])(?<suffix>\)| ?[–—]| - |[.:](?!\w\.))/i],
   ['bullet', /^[-*+•] (?:\[(?:(?<mark>x)| )\] )?/i],
 ] as const;
 const INLINE_PATTERNS = [/(?:^|(?<!class) )\*?\(?([a-h])[.)] /gi, /(?:^| )\*?\(?(\d)\) /g];
+const MARKDOWN_PATTERN = /^(?:[-=_*]{3,}|```\w*)\s*$|^[#>]+ |\*\*([^*]+)\*\*/g;
 /** A choice whose whole text is bold, with or without its label. */
 const BOLD_CHOICE_PATTERN = /^\s*(?:[-*+•] )?(?:\(?\w[.)] )?\*\*[^*]+\*\*\s*$/;
 
 export interface Line extends SourceLine {
-  kind: (typeof PREFIX_PATTERNS)[number][0] | 'heading' | 'text';
+  kind: (typeof PREFIX_PATTERNS)[number][0] | 'text';
   /** `text` without its prefix. */
   body: string;
   label: string;
   /** The punctuation after `label`. */
   suffix: string;
   isMarked: boolean;
+  isAfterBlank?: boolean;
 }
 
 /** Labels must be consecutive, so that "Both A) and C)" stays one choice. */
@@ -44,20 +48,33 @@ function splitInlineChoices(text: string): string[] {
 }
 
 function classifyText(text: string, rawLine: string, rowNumber: number): Line {
-  const defaultKind = rawLine.startsWith('#') ? 'heading' : 'text';
-  const [kind, pattern] = PREFIX_PATTERNS.find(([, candidate]) => candidate.test(text)) ?? [];
+  const [kind = 'text', pattern] = PREFIX_PATTERNS.find(([, other]) => other.test(text)) ?? [];
   const prefix = pattern?.exec(text);
   const { label = '', suffix = '', mark } = prefix?.groups ?? {};
   const body = text.slice(prefix?.[0].length).trim();
   const isMarked = Boolean(mark) || BOLD_CHOICE_PATTERN.test(rawLine);
-  return { rowNumber, kind: kind ?? defaultKind, text, body, label, suffix, isMarked };
+  return { rowNumber, kind, text, body, label, suffix, isMarked };
 }
 
-/** Removes Markdown emphasis. A line that contains several choices becomes one line per choice. */
+/** Returns a line for each prefix and for each paragraph without one. */
 export function classifyLines(text: string): Line[] {
-  return text.split('\n').flatMap((rawLine, index) => {
-    const plainLine = rawLine.replace(/^[#>]+ |\*\*([^*]+)\*\*/g, '$1');
-    const parts = splitInlineChoices(plainLine.replace(/\s+/g, ' ').trim());
-    return parts.map((part) => classifyText(part.trim(), rawLine, index + 1));
-  });
+  const lines: Line[] = [];
+  for (const [index, rawLine] of text.split('\n').entries()) {
+    const plainLine = rawLine.replace(MARKDOWN_PATTERN, '$1').replace(/\s+/g, ' ').trim();
+    const parts = splitInlineChoices(plainLine);
+    // A heading is a paragraph of its own.
+    for (const part of rawLine.startsWith('#') ? ['', ...parts, ''] : parts) {
+      const line = classifyText(part.trim(), rawLine, index + 1);
+      const previous = lines.at(-1);
+      if (line.kind === 'text' && previous?.kind === 'text') {
+        previous.text += `\n${line.text}`;
+        previous.body = previous.text;
+      } else lines.push({ ...line, isAfterBlank: previous?.kind === 'blank' });
+    }
+  }
+  // Without a B of the same style, an A is the answer in "Q: … A: …".
+  const suffixes = new Set(lines.map(({ label, suffix }) => /b/i.test(label) && suffix));
+  for (const line of lines)
+    if (/a/i.test(line.label) && !suffixes.has(line.suffix)) line.kind = 'answer';
+  return lines.filter(({ kind }) => kind !== 'blank');
 }

@@ -45,6 +45,10 @@ it.each([
     '2) What is BR?\n1) Mist *\n2) Rain\n3) What is GR?\n\n1) Snow\n2) Hail *',
   ],
   [
+    'numbered choices of unnumbered questions',
+    'What is BR?\n1) Mist *\n2) Rain\n\nWhat is GR?\n1) Snow\n2) Hail *',
+  ],
+  [
     'an answer key of numbers',
     '1. What is BR?\n1) Mist\n2) Rain\n2. What is GR?\n1) Snow\n2) Hail\nAnswers\n1. 1, 2. (2)',
   ],
@@ -168,11 +172,6 @@ it.each([
   ],
   ['two answer lines', '1. BR?\nA) Fog\nB) Mist\nAnswer: A\nCorrect answer: B', ['severalAnswers']],
   ['answers that follow all questions', 'Q1: BR?\nQ2: GR?\nA1: Mist\nA2: Hail', ['severalAnswers']],
-  [
-    'an answer with two labels',
-    'Ceiling?\nA. BKN\nB. SCT\nC. OVC\nAnswer: A. BKN, C. OVC',
-    ['unknownAnswer'],
-  ],
   ['two bold choices', 'BR?\n- **Mist**\n- **Rain**', ['missingAnswer']],
   ['a lettered answer without choices', '1. BR?\n[A] Mist\n[B] Rain\nAnswer: A', ['tooFewChoices']],
   [
@@ -182,6 +181,33 @@ it.each([
   ],
 ])('reports %s', (_, text, expectedProblems) => {
   expect(importQuestions(text, 'quiz.txt').map(({ problem }) => problem)).toEqual(expectedProblems);
+});
+
+it.each(['\nDefine RA\nAnswer', 'Define RA\nAnswer', '\ndefine RA\nAnswer', 'Define RA\nA'])(
+  'does not give the answer of the prompt in %j to a preceding question',
+  (card) => {
+    const text = `1. BR?\nA) Mist\nB) Rain\nC) Fog\n${card}: Rain`;
+
+    expect(importAnswers(text, 'quiz.txt')).toEqual(['missingAnswer', 'Rain']);
+  },
+);
+
+it('reports a line that is either a wrapped choice or the prompt of the answer', () => {
+  const text = '1. BR?\nA) Mist\nB) Rain\nC) Fog\ndefine RA\nAnswer: Rain';
+
+  expect(importAnswers(text, 'quiz.txt')).toEqual(['ambiguousPrompt']);
+});
+
+it('lists an unanswered question before an unnumbered flashcard as unused', () => {
+  const { unusedLines } = importText('Q: What is BR?\n\nDefine RA\nA: Rain', 'notes.txt');
+
+  expect(unusedLines).toMatchObject([{ text: 'Q: What is BR?' }]);
+});
+
+it('joins a wrapped last choice before the answer', () => {
+  const text = '1. BR?\nA) Rain\nB) Mist or\nthin fog\nAnswer: B';
+
+  expect(importAnswers(text, 'quiz.txt')).toEqual(['Mist or thin fog']);
 });
 
 it('does not read "Answer (A) is incorrect" as the answer', () => {

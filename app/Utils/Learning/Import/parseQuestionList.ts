@@ -1,116 +1,94 @@
 import type { DraftList, QuestionDraft } from '@Types/quizImport';
+import { parseChoiceLabel } from '@Utils/Learning/Quiz/choices';
 
 import { classifyLines, type Line } from './classifyLines';
-import { type Block, groupChoices } from './groupChoices';
-import { flagMissingChoices } from './resolveAnswers';
+import { flagMissingChoices, LABEL_PATTERN } from './resolveAnswers';
+import { type Section, splitSections } from './splitSections';
 
-const EMPTY_FIELDS = { choices: [], answerText: '', explanation: '' };
-const MARK_PATTERN = /^[*✓✔✅] ?(?!.*\*)|(?: \*|[✓✔✅]|\(correct\)) *$/i;
+const MARK_PATTERN = /^[*✓✔✅] ?(?!.*\*)|(?: \*|[✓✔✅]|\(correct\))$/i;
+/** Separates an answer from the explanation below it. A line with a label is part of the answer. */
+const NOTE_SEPARATOR_PATTERN = /\n(?![-*•( ]*\w(?:[.)] |$))/m;
 /** Separates the entries of "1. A, 2. (B)". */
-const KEY_SEPARATOR_PATTERN = /(?<=[.):-] ?\(?\w\)?)[,;]? (?=\d+ ?[.):-] ?\(?\w\b)/;
+const KEY_SEPARATOR_PATTERN = /\n|(?<=[.):-] ?\(?\w\)?)[,;]? (?=\d+ ?[.):-] ?\(?\w\b)/;
 const KEY_ENTRY_PATTERN = /^(?:q(?:uestion)? ?)?(\d+) ?(?:\.(?!\d)|[):-]) ?(.+)/i;
 
-const isQuestionStart = ({ kind }: Line): boolean => kind === 'question' || kind === 'number';
-const isQuestion = (line: Line): boolean => isQuestionStart(line) || line.text.endsWith('?');
-const isBreak = ({ kind }: Line): boolean => ['blank', 'heading', 'key'].includes(kind);
-const getText = (line: Line): string => (line.kind === 'blank' ? '' : line.text);
+const isSolution = ({ kind }: Line): boolean => kind === 'answer' || kind === 'explanation';
 
-/** A prompt starts at the last question number, or else is the last paragraph of `lines`. */
-function findPromptIndex(lines: Line[], previous: Block | undefined): number {
-  const numberIndex = lines.findLastIndex(isQuestionStart);
-  if (numberIndex >= 0) return numberIndex;
-  const lastIndex = lines.findLastIndex(({ kind }) => kind !== 'blank');
-  const breakIndex = lines.slice(0, lastIndex).findLastIndex(isBreak);
-  return breakIndex < 0 && previous && previous.kind !== 'answer' ? lastIndex : breakIndex + 1;
-}
-
-/** Removes and returns the start of `lines` that continues `block`. A question never does. */
-function takeContinuation(lines: Line[], block: Block): string[] {
-  const endIndex = lines.findIndex((line) =>
-    line.kind === 'blank' ? block.kind !== 'explanation' : isBreak(line) || isQuestion(line),
-  );
-  return lines.splice(0, endIndex < 0 ? lines.length : endIndex).map(getText);
-}
-
-function fillDraft(draft: QuestionDraft, block: Block, continuation: string[]): void {
-  const { choices, kind, body } = block;
-  if (choices) {
-    const texts = choices.map((choice) => choice.body);
-    texts.push([texts.pop(), ...continuation].join(' '));
-    draft.choices = texts.map((text) => text.replace(MARK_PATTERN, '').trim());
-    draft.hasNumberedChoices = kind === 'number';
-    const marks = texts.map((text, index) => choices[index]?.isMarked || MARK_PATTERN.test(text));
-    if (marks.filter(Boolean).length === 1) draft.markedIndex = marks.indexOf(true);
-    const letters = choices.map(({ label }) => label.toLowerCase()).join('');
-    if (kind === 'letter' && !'abcdefgh'.startsWith(letters)) draft.problem = 'unorderedChoices';
-  } else if (kind === 'answer' && draft.choices.length === 0 && draft.answerText === '') {
-    draft.answerText = [body, ...continuation].join('\n').trim();
-  } else {
-    const texts = body === '' ? continuation : [body, ...continuation];
-    const isAnswer = kind === 'answer' && !/^solution/i.test(block.text);
-    if (isAnswer && !['', body].includes(draft.answerText)) draft.problem = 'severalAnswers';
-    if (kind === 'answer') draft.answerText ||= texts.shift() ?? '';
-    draft.explanation = [draft.explanation, ...texts].join('\n').trim();
+/** Returns the prompt, choices, answers and explanations. Other lines extend the last `body`. */
+function joinFields({ prompt, lines }: Section): [Line, ...Line[]] {
+  const hasLetters = lines.some(({ kind }) => kind === 'letter');
+  let field = { ...prompt, body: prompt.kind === 'letter' ? prompt.text : prompt.body };
+  const fields: [Line, ...Line[]] = [field];
+  for (const line of lines) {
+    const isItem = hasLetters ? line.kind === 'letter' : line.kind !== 'text';
+    if (isSolution(line) || (isItem && !isSolution(field))) {
+      field = { ...line };
+      fields.push(field);
+    } else field.body += field.body ? `\n${line.text}` : line.text;
   }
+  return fields;
 }
 
-/** Applies the entries under an "Answers" heading to `draftsByNumber`. Returns the other lines. */
-function applyKey(lines: Line[], draftsByNumber: Map<number, QuestionDraft | null>): Line[] {
-  const keyIndex = lines.findIndex(({ kind }) => kind === 'key');
-  if (keyIndex < 0) return lines;
-  const drafts = new Map(draftsByNumber);
-  draftsByNumber.clear();
-  return lines.filter(({ kind, text, body }, index) => {
-    if (index < keyIndex) return true;
-    const entries = (kind === 'key' ? body : text).split(KEY_SEPARATOR_PATTERN).filter(Boolean);
-    return !entries.every((entry) => {
-      const [, number, answerText = ''] = KEY_ENTRY_PATTERN.exec(entry) ?? [];
-      const draft = drafts.get(Number(number));
-      if (draft) draft.answerText ||= answerText;
-      return draft?.answerText === answerText;
-    });
+function findProblem(items: Line[], [answer, otherAnswer]: string[]): QuestionDraft['problem'] {
+  if (items.some(({ label }, index) => label && parseChoiceLabel(label) !== index))
+    return 'unorderedChoices';
+  if (otherAnswer !== undefined) return 'severalAnswers';
+  // A wrapped line of the last choice can also be the prompt of an answer without a label.
+  const isWrapped = items.at(-1)?.body.includes('\n');
+  return isWrapped && answer && !LABEL_PATTERN.test(answer) ? 'ambiguousPrompt' : undefined;
+}
+
+function buildDraft(section: Section): QuestionDraft {
+  const [prompt, ...fields] = joinFields(section);
+  const listBodies = (kind: Line['kind']): string[] =>
+    fields.filter((field) => field.kind === kind).map(({ body }) => body);
+  const items = fields.filter((field) => !isSolution(field));
+  const marks = items.map(({ isMarked, body }) => isMarked || MARK_PATTERN.test(body));
+  const [answer = '', ...otherAnswers] = new Set(listBodies('answer'));
+  const [answerText = '', ...notes] = items[0] ? answer.split(NOTE_SEPARATOR_PATTERN) : [answer];
+  return {
+    rowNumber: prompt.rowNumber,
+    prompt: prompt.body,
+    choices: items.map(({ body }) => body.replaceAll('\n', ' ').replace(MARK_PATTERN, '').trim()),
+    answerText,
+    explanation: [...notes, ...otherAnswers, ...listBodies('explanation')].join('\n'),
+    markedIndex: marks.filter(Boolean).length === 1 ? marks.indexOf(true) : undefined,
+    hasNumberedChoices: items[0]?.kind === 'number',
+    problem: findProblem(items, [answerText, ...otherAnswers]),
+  };
+}
+
+/** Returns whether each entry in a line of an answer key is now the answer of its question. */
+function applyKey(line: Line, draftsByNumber: Map<string, QuestionDraft | null>): boolean {
+  const entries = (line.kind === 'key' ? line.body : line.text).split(KEY_SEPARATOR_PATTERN);
+  return entries.filter(Boolean).every((entry) => {
+    const [, number, answerText = ''] = KEY_ENTRY_PATTERN.exec(entry) ?? [];
+    const draft = number ? draftsByNumber.get(number) : null;
+    if (draft) draft.answerText ||= answerText;
+    return draft?.answerText === answerText;
   });
 }
 
-/** Each list of choices, and each answer without choices, ends the prompt of a new question. */
+/** A section with choices or an answer is a question. Any other is in an answer key, or unused. */
 export function parseQuestionList(text: string): DraftList {
   const drafts: QuestionDraft[] = [];
-  const unusedGroups: Line[][] = [];
+  const unusedLines: Line[] = [];
   // A repeated number maps to null, because a key entry could refer to either question.
-  const draftsByNumber = new Map<number, QuestionDraft | null>();
-  let previous: Block | undefined;
-  let lines: Line[] = [];
-  let number = 0;
-
-  function flushLines(): void {
-    const draft = drafts.at(-1);
-    if (draft && previous) fillDraft(draft, previous, takeContinuation(lines, previous));
-    unusedGroups.push(applyKey(lines, draftsByNumber).filter(({ kind }) => kind !== 'blank'));
-    lines = [];
+  const draftsByNumber = new Map<string, QuestionDraft | null>();
+  let isInKey = false;
+  for (const section of splitSections(classifyLines(text))) {
+    const { kind, label } = section.prompt;
+    const draft = buildDraft(section);
+    if (draft.choices.length > 1 || draft.answerText) {
+      if (isInKey) draftsByNumber.clear();
+      isInKey = false;
+      drafts.push(draft);
+      draftsByNumber.set(label, draftsByNumber.has(label) ? null : draft);
+    } else {
+      isInKey ||= kind === 'key';
+      for (const line of [section.prompt, ...section.lines])
+        if (!isInKey || !applyKey(line, draftsByNumber)) unusedLines.push(line);
+    }
   }
-
-  function startQuestion(block: Block): void {
-    const promptLines = lines.splice(findPromptIndex(lines, previous));
-    const [first = { ...block, text: '', body: '', label: '' }, ...others] = promptLines;
-    flushLines();
-    // The next question number is recognized without its period.
-    const hasBareNumber = /^\d+(?= [A-Z][a-z])/.exec(first.text)?.[0] === String(number + 1);
-    number = hasBareNumber ? number + 1 : Number(first.label) || 0;
-    const start = hasBareNumber ? first.text.replace(/^\d+/, '') : first.text;
-    const texts = [isQuestionStart(first) ? first.body : start, ...others.map(getText)];
-    const draft = { ...EMPTY_FIELDS, rowNumber: first.rowNumber, prompt: texts.join('\n').trim() };
-    drafts.push(draft);
-    draftsByNumber.set(number, draftsByNumber.has(number) ? null : draft);
-  }
-
-  for (const block of groupChoices(classifyLines(text))) {
-    const isAnswer = block.kind === 'answer';
-    const isPrompt = previous?.kind === 'answer' ? getText : isQuestion;
-    if (block.choices || (isAnswer && (!previous || lines.some(isPrompt)))) startQuestion(block);
-    else if (previous && (isAnswer || block.kind === 'explanation')) flushLines();
-    else lines.push(block);
-    if (lines.length === 0) previous = block;
-  }
-  flushLines();
-  return { drafts: flagMissingChoices(drafts), unusedLines: unusedGroups.flat() };
+  return { drafts: flagMissingChoices(drafts), unusedLines };
 }

@@ -84,6 +84,13 @@ describe('table', () => {
     expect(parseAnswers('BR?,Mist,Fog,Haze,A\nGR?,Snow,Hail,B')).toEqual(['Mist', 'Hail']);
   });
 
+  it('keeps the last choice of a row without an answer and a header', () => {
+    expect(parseAnswers('BR?,Mist,Fog,Haze,A\nGR?,Snow,Hail,Rain,')).toEqual([
+      'Mist',
+      'missingAnswer',
+    ]);
+  });
+
   it('does not read letters as flashcard answers when no choice column is recognized', () => {
     expect(parseAnswers('Question,First,Second,Answer\nBR?,Mist,Fog,A')).toEqual(['tooFewChoices']);
   });
@@ -146,6 +153,7 @@ describe('flashcards', () => {
 
   it.each([
     ['\t', 'cumulus\nmature\ndissipating'],
+    ['\t', 'rough, milky\nbrittle, white\nthin, light\ncold, dry\nsmall, round'],
     ['\t', '- moist air\n- light wind'],
     [',', 'rough, milky, brittle ice'],
     [',', 'above 3,000 ft'],
@@ -164,10 +172,16 @@ describe('flashcards', () => {
     expect(importQuestions(`${row}\nGR,Hail`, 'cards.txt')[0]).toMatchObject({ prompt, answer });
   });
 
-  it.each(['BR,Mist\nGR,Hail\nlarge, or small', 'BR, Mist\nGR, Hail\nRime, rough,milky'])(
-    'reports the row of %j that is punctuated unlike the others',
+  it('treats a line whose only comma is punctuation as a line without a delimiter', () => {
+    const { source } = parseQuizText('BR,Mist\nGR,Hail\nlarge, or small', 'cards.txt');
+
+    expect(source.rows[2].cells).toEqual(['large, or small']);
+  });
+
+  it.each(['BR,Mist\nGR,Hail\nRime,rough,milky', 'BR, Mist\nGR, Hail\nRime, rough, milky'])(
+    'reports the row of %j that can be split at two commas',
     (text) => {
-      expect(importAnswers(text, 'cards.txt')).toEqual(['Mist', 'Hail', 'ambiguousDelimiter']);
+      expect(importAnswers(text, 'cards.txt')).toEqual(['Mist', 'Hail', 'extraCells']);
     },
   );
 

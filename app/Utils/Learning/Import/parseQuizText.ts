@@ -24,11 +24,14 @@ function findExceededLimit(text: string): LimitFailure | undefined {
 }
 
 /** Several lines of a listed question can contain a delimiter, so an answer outweighs 10 rows. */
-function parseSource(text: string, isTableFile: boolean): ImportedQuiz['source'] | null {
+function parseSource(text: string, fileName: string): ImportedQuiz['source'] | null {
+  const isTableFile = /\.[ct]sv$/i.test(fileName) || text.includes('#separator:');
   const table = parseTable(text, isTableFile);
-  if (table && (isTableFile || text.includes('#separator:'))) return table;
+  if (table && isTableFile) return table;
   const list = parseQuestionList(text);
-  const answered = list.drafts.filter((draft) => draft.answerText || 'markedIndex' in draft);
+  const answered = list.drafts.filter(
+    (draft) => draft.answerText || draft.markedIndex !== undefined,
+  );
   if (answered.length > (table?.rows.filter(({ cells }) => cells[1]).length ?? 0) / 10) return list;
   // Notes also contain bulleted and numbered lists.
   const isQuiz = /\bb[.)] /i.test(text) || list.drafts.some(({ prompt }) => prompt.includes('?'));
@@ -39,7 +42,7 @@ export function parseQuizText(fileText: string, fileName: string): ParsedQuizTex
   const failure = findExceededLimit(fileText);
   if (failure) return { kind: 'failure', failure };
   const text = normalizeText(fileText);
-  const source = parseSource(text, /\.[ct]sv$/i.test(fileName));
+  const source = parseSource(text, fileName);
   const table = source && 'rows' in source ? source : null;
   const tableTitle = table && readCell(table, table.rows[1]?.cells[table.roles.indexOf('title')]);
   const fullTitle = tableTitle || fileName.replace(/\.\w+$/, '').normalize();

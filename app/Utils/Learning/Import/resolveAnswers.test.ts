@@ -48,3 +48,18 @@ it('moves a note after the label to the explanation', () => {
 
   expect(importQuestions(text, 'quiz.txt')).toMatchObject([{ explanation: 'See brume.' }]);
 });
+
+it.each([
+  'A) BKN B) OVC',
+  'A. BKN, B. OVC',
+  'A - BKN B - OVC',
+  '(a) and (b)',
+  '1) BKN 2) OVC',
+  'A) BKN\nB) OVC',
+  '\nA) BKN\nB) OVC',
+  '\nA\nB',
+])('reports the answer %j, which names two choices', (answer) => {
+  const text = `Ceiling?\nA) BKN\nB) OVC\nC) SCT\nAnswer: ${answer}`;
+
+  expect(importAnswers(text, 'quiz.txt')).toEqual(['unknownAnswer']);
+});

@@ -4,11 +4,11 @@ import { NO_ANSWER, parseChoiceLabel, removeEmptyChoices } from '@Utils/Learning
 import { listValidationErrors } from '@Utils/Learning/Quiz/quizRules';
 
 /** Captures the label and the note of an answer such as "Option 2" or "(B) Hail". */
-const LABEL_PATTERN =
-  /^(?:(?:choice|option|answer)[ _]?)?\(?([a-h\d])(?:(?:\)? is correct\.?|\.0$|[.):]| [-–—](?= \D)|(?= \())(?: (.*))?)?$/i;
-/** Matches the end of "A) and C)" or "A. Mist, C. Haze". */
-const SECOND_LABEL_PATTERN = /(?:[,;&]|\band|\bor) \(?[a-h][.)](?!\w)/i;
-const FORMATS = ['letter', 'text', 'numberFrom1', 'numberFrom0'] as const;
+export const LABEL_PATTERN =
+  /^(?:(?:choice|option|answer)[ _]?)?\(?([a-h\d])(?:(?:\)? is correct\.?|\.0$|[.):]| [-–—](?= \D)|(?= \(|\n))(?:\s(.*))?)?$/is;
+/** Matches the note of "A) and C)" or "A. Mist C. Haze". */
+const SECOND_LABEL_PATTERN = /(?:^|(?<!class)[\s,;&/])\(?(?:[a-h](?:[.):](?!\w)| [-–—]|$)|\d\) )/i;
+const FORMATS = ['letter', 'text', 'numberFrom1', 'numberFrom0', 'extraChoice'] as const;
 
 /** The index of the choice that an answer denotes in each format that fits it. */
 type Readings = Partial<Record<AnswerFormat, number>>;
@@ -24,53 +24,43 @@ const foldAnswer = (text: string): string =>
 function findTextIndex(choices: string[], text: string): number | undefined {
   if (text === '') return undefined;
   if (choices.includes(text)) return choices.indexOf(text);
-  return findUniqueIndex(choices.map(foldAnswer), foldAnswer(text));
-}
-
-function findUniqueIndex(keys: (string | undefined)[], key: string): number | undefined {
-  const index = keys.indexOf(key);
-  return index >= 0 && index === keys.lastIndexOf(key) ? index : undefined;
+  const [match, otherMatch] = choices.filter((choice) => foldAnswer(choice) === foldAnswer(text));
+  return match && !otherMatch ? choices.indexOf(match) : undefined;
 }
 
 function listReadings({ choices, answerText, hasNumberedChoices }: QuestionDraft): Readings {
   const [, label = '', note = ''] = LABEL_PATTERN.exec(answerText) ?? [];
-  const index = SECOND_LABEL_PATTERN.test(note) ? NaN : parseChoiceLabel(label);
+  const index = parseChoiceLabel(label);
   const labelIndex = choices[index] ? index : undefined;
   // An export names the answer's column, even if a choice has the same text.
   if (/^Choice [A-F]$/.test(answerText)) return { letter: labelIndex };
   let text = findTextIndex(choices, answerText) ?? findTextIndex(choices, note);
-  if (!/\d/.test(label)) return { letter: labelIndex, text };
+  if (text === undefined && SECOND_LABEL_PATTERN.test(note)) return {};
+  if (/[a-h]/i.test(label)) return { letter: labelIndex, text };
   // "3" can denote the choice "3 miles".
-  const quantities = choices.map((choice) => /^\d[\d.,/]*/.exec(choice)?.[0]);
-  text ??= findUniqueIndex(quantities, label);
+  const quantities = choices.filter((choice) => /^\d[\d.,/]*/.exec(choice)?.[0] === label);
+  if (quantities.length === 1) text ??= choices.indexOf(quantities[0] ?? '');
   const numberFrom0 = choices[index + 1] && !hasNumberedChoices ? index + 1 : undefined;
-  return { numberFrom1: labelIndex, numberFrom0, text };
+  // An answer that is not a choice can be one more, as 3 is beside 1, 5 and 10.
+  const isExtra = text === undefined && (!label || choices.some((choice) => /^\d/.test(choice)));
+  return { numberFrom1: labelIndex, numberFrom0, text, ...(isExtra && { extraChoice: NO_ANSWER }) };
 }
 
-/** True if the answer is not among the choices but resembles them, as 3 resembles 1, 5 and 10. */
-function fitsExtraChoice({ choices, answerText }: QuestionDraft, readings: Readings): boolean {
-  const isNumeric = /^\d/.test(answerText) && choices.some((choice) => /^\d/.test(choice));
-  return isNumeric ? !choices.includes(answerText) : listIndexes(readings).length === 0;
-}
-
-/** `format` is set only if it fits every answer and no other such format gives another result. */
-export function detectAnswerFormat(allDrafts: QuestionDraft[]): Detection {
-  const drafts = allDrafts.filter((draft) => hasChoices(draft) && draft.answerText !== '');
-  const rows = drafts.map(listReadings);
-  const candidates = FORMATS.filter((name) => rows.some((row) => row[name] !== undefined));
-  const [format, ...others] = candidates.filter((name) =>
-    rows.every((row) => row[name] !== undefined),
-  );
-  const extraDrafts = drafts.filter((draft, index) => fitsExtraChoice(draft, rows[index] ?? {}));
-  if (extraDrafts.length > rows.length / 2) return { candidates: [...candidates, 'extraChoice'] };
-  const isUnique = format && others.every((name) => rows.every((row) => row[name] === row[format]));
-  return { format: isUnique ? format : undefined, candidates };
+/** `candidates` fit most answers. `format` is set if it alone fits all of them. */
+export function detectAnswerFormat(drafts: QuestionDraft[]): Detection {
+  const rows = drafts.filter((draft) => hasChoices(draft) && draft.answerText).map(listReadings);
+  const countRows = (name: AnswerFormat): number =>
+    rows.filter((row) => row[name] !== undefined).length;
+  const candidates = FORMATS.filter((name) => countRows(name) > rows.length / 2);
+  const [format, otherFormat] = candidates.filter((name) => countRows(name) === rows.length);
+  const isAmbiguous = otherFormat !== undefined || candidates.includes('extraChoice');
+  return { candidates, format: isAmbiguous ? undefined : format };
 }
 
 function findAnswerIndex(draft: QuestionDraft, readings: Readings, format?: AnswerFormat): number {
   const indexes = new Set(listIndexes(readings));
   const { answerText, markedIndex: mark, problem } = draft;
-  if (problem === 'unorderedChoices' || problem === 'severalAnswers') return NO_ANSWER;
+  if (problem) return NO_ANSWER;
   if (mark !== undefined) return answerText === '' || indexes.has(mark) ? mark : NO_ANSWER;
   // A number is never read as a label unless that is the format of the whole file.
   const certainIndex = indexes.size === 1 ? (readings.letter ?? readings.text) : undefined;
@@ -94,15 +84,15 @@ export function resolveAnswer(draft: QuestionDraft, format?: AnswerFormat): Impo
 
   let problem = draft.problem ?? listValidationErrors(question)[0]?.problem;
   if (problem === 'missingAnswer' && answerText !== '')
-    problem = listIndexes(readings).length > 0 ? 'ambiguousAnswer' : 'unknownAnswer';
+    problem = Math.max(...listIndexes(readings)) >= 0 ? 'ambiguousAnswer' : 'unknownAnswer';
   return { rowNumber, answerText, question, problem };
 }
 
 /** Prevents a question whose choices were not found from becoming a flashcard that says "B". */
 export function flagMissingChoices(drafts: QuestionDraft[]): QuestionDraft[] {
-  const isSuspect = (draft: QuestionDraft): boolean =>
-    !draft.problem && !hasChoices(draft) && hasLabel(draft);
   const hasOnlyLabels = drafts.every((draft) => hasLabel(draft) || draft.answerText === '');
   if (!hasOnlyLabels && !drafts.some(hasChoices)) return drafts;
-  return drafts.map((draft) => (isSuspect(draft) ? { ...draft, problem: 'tooFewChoices' } : draft));
+  return drafts.map((draft) =>
+    hasLabel(draft) && !hasChoices(draft) ? { ...draft, problem: 'tooFewChoices' } : draft,
+  );
 }

@@ -23,13 +23,6 @@ export function countCells({ cells }: TableRow): number {
   return cells.filter((cell) => cell.trim()).length;
 }
 
-/** True for a row of a prompt, choices, and the label or text of one of them. */
-export function endsWithAnswer(row: TableRow): boolean {
-  const cells = row.cells.map((cell) => cell.trim().toLowerCase()).filter(Boolean);
-  const answer = cells.pop() ?? '';
-  return cells.length >= 3 && (/^[a-f\d]$/.test(answer) || cells.includes(answer));
-}
-
 /** Returns null unless `cells` name an answer column, or a prompt column and choice columns. */
 export function parseHeader(cells: string[]): Pick<Table, 'roles' | 'answerFormat'> | null {
   if (cells[0]?.endsWith('?') || cells.length > MAX_COLUMN_COUNT) return null;
@@ -64,24 +57,26 @@ function startsWithId({ cells: [first = '', second = '', third] }: TableRow): bo
   return Boolean(third) && (/^\d*$/.test(first.trim()) || /^\S.*\?$/.test(second));
 }
 
+/** True if the last of `cells` is the label or the text of a choice. */
+export function endsWithAnswer(cells: string[]): boolean {
+  const texts = cells.filter(Boolean).map((cell) => cell.toLowerCase());
+  const answer = texts.pop() ?? '';
+  return /^[a-f\d]$/.test(answer) || texts.includes(answer);
+}
+
 /** Without a header, a row is an optional ID, the prompt, any choices and the answer. */
-export function inferRoles(body: TableRow[], delimiter: string, directives: string): ColumnRole[] {
-  const rows = body.filter((row) => countCells(row) > 1);
+export function inferRoles(rows: TableRow[], delimiter: string, directives: string): ColumnRole[] {
   const widths = new Set(rows.map(({ cells }) => cells.findLastIndex((cell) => cell.trim()) + 1));
-  const hasIdColumn = !directives && rows.every(startsWithId);
   const indexes = [...Array(Math.max(...widths)).keys()].slice(0, MAX_COLUMN_COUNT);
   // Anki names its metadata columns in directives such as "#deck column:2".
   const fields = indexes.filter((index) => !directives.includes(` column:${index + 1}\n`));
-  if (hasIdColumn) fields.shift();
-  const wideRows = rows.filter(({ cells }) => !directives && cells[3] && cells[2]?.[0] !== ' ');
-  const isWide = Math.max(wideRows.length, rows.filter(endsWithAnswer).length) > rows.length / 2;
-  const roles: ColumnRole[] = [
-    'prompt',
-    ...(isWide && fields.length > 3 ? fields.slice(2).keys() : []),
-    'answer',
-  ];
-  // Quizlet does not quote a definition that contains commas.
-  const hasThirdColumn = rows.every(({ cells }) => /^(?!\d{3}\b)\S/.test(cells[2] ?? ''));
-  if (delimiter === ',' && !isWide && !hasThirdColumn && !directives && !hasIdColumn) return roles;
+  if (!directives && rows.every(startsWithId)) fields.shift();
+  const wideRows = rows
+    .map(({ cells }) => cells.filter((cell, index) => cell && fields.includes(index)))
+    .filter((cells) => cells.length > 3 && (!directives || endsWithAnswer(cells)));
+  const hasChoices = wideRows.length > rows.length / 2;
+  const roles: ColumnRole[] = ['prompt', ...(hasChoices ? fields.slice(2).keys() : []), 'answer'];
+  // A comma that only some rows have can be text. Its cell gets no role, which flags the row.
+  if (delimiter === ',' && !hasChoices && !directives) indexes.splice(Math.min(...widths));
   return indexes.map((index) => roles[fields.indexOf(index)] ?? 'unused');
 }
