@@ -14,7 +14,7 @@ export async function openLocalRadar(
 ) {
   await app.seedStore('localRadar', { isActive: true });
   await app.launchApp({ ...options, link: 'radar' });
-  // The first sweep starts the server's decoder process.
+  // The server's decoder process can still be starting.
   await app.page.getByLabel(/^At the center of the map/).waitFor({ timeout: 60_000 });
   await waitForReadout(app);
 }

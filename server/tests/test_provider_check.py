@@ -1,8 +1,17 @@
+from importlib import import_module
+
 import httpx
+import pytest
 
 from echotop.core.settings.ai import AiSettings
 from echotop.provider_check.command import check_providers
 from echotop.providers.imagery.iem import IEM_HOSTS
+
+
+@pytest.fixture(autouse=True)
+def import_metpy():
+    """In the decoder thread, the import would hold the GIL during the other checks' timeouts."""
+    import_module("metpy.io")
 
 
 def list_configured_hosts(settings):

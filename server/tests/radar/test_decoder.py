@@ -1,14 +1,22 @@
+import asyncio
 import os
 import subprocess
 import sys
 from contextlib import closing
+from importlib import import_module
 from pathlib import Path
+from unittest.mock import patch
 
 import psutil
 import pytest
 
 from echotop.core.errors import ProviderError
 from echotop.providers.nexrad.decoder import Level3Decoder, create_executor
+from tests.support.fake_clock import advance_loop_time
+from tests.support.jobs import run_jobs
+from tests.support.nexrad import STORMS_PATH
+
+IMPORT_FUNCTION_PATH = "echotop.providers.nexrad.decoder._import_metpy"
 
 
 @pytest.fixture
@@ -30,6 +38,27 @@ async def test_exited_process_is_replaced(decoder):
         await decoder.decode_file(os._exit, 1)
 
     assert await decoder.decode_file(len, b"abc") == 3
+
+
+async def test_job_imports_metpy_once_without_a_request(services):
+    with patch(IMPORT_FUNCTION_PATH) as import_metpy:
+        await run_jobs(services, "radar")
+        await run_jobs(services, "radar")
+
+    import_metpy.assert_called_once()
+
+
+async def test_slow_import_is_excluded_from_provider_timeout(client):
+    loop = asyncio.get_running_loop()
+
+    def import_slowly():
+        import_module("metpy.io")
+        loop.call_soon_threadsafe(advance_loop_time, 60)
+
+    with patch(IMPORT_FUNCTION_PATH, side_effect=import_slowly) as import_metpy:
+        response = await client.get(STORMS_PATH)
+
+    assert (import_metpy.call_count, response.status_code) == (1, 200)
 
 
 def test_api_process_does_not_import_metpy():

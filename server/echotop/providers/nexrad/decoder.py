@@ -15,14 +15,14 @@ Result = TypeVar("Result")
 
 
 class Level3Decoder:
-    """Reads files in a child process, because MetPy holds the GIL. The first file starts it."""
+    """Reads files in a child process, because MetPy holds the GIL."""
 
     def __init__(self) -> None:
         self._executor: Executor | None = None
         self._is_started = False
 
     async def start_process(self) -> None:
-        """Wait for the slow import of MetPy, so that a caller can exclude it from a timeout."""
+        """Start the process unless it is running, and wait until it has imported MetPy."""
         if not self._is_started:
             await self._run_task(_import_metpy)
             self._is_started = True
