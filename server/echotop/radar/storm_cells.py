@@ -64,9 +64,7 @@ def _build_cell(
     mesocyclones: list[Mesocyclone],
     attributes: CellAttributes | None,
 ) -> StormCell:
-    signatures = [mesocyclone.has_tornado_signature for mesocyclone in mesocyclones]
-    if attributes:
-        signatures.append(attributes.vortex_type != "NONE")
+    has_tornado_signature = _detect_tornado_signature(mesocyclones, attributes)
     rotation = _build_rotation(mesocyclones, attributes)
     hail = _build_hail(attributes) if attributes else None
     return StormCell(
@@ -74,7 +72,7 @@ def _build_cell(
         lat=cell.position[0],
         lon=cell.position[1],
         is_significant=bool(
-            any(signatures)
+            has_tornado_signature
             or (rotation and rotation.rank >= MESOCYCLONE_RANK)
             or (hail and hail.size_in >= SEVERE_HAIL_SIZE_IN)
             # Hail is not estimated beyond 230 km.
@@ -87,11 +85,20 @@ def _build_cell(
         ],
         hail=hail,
         rotation=rotation,
-        has_tornado_signature=any(signatures) if signatures else None,
+        has_tornado_signature=has_tornado_signature,
         max_dbz=attributes.max_dbz if attributes else None,
         top_ft=round(attributes.top_kft * 1000) if attributes else None,
         is_top_lower_bound=bool(attributes and attributes.top_prefix),
     )
+
+
+def _detect_tornado_signature(
+    mesocyclones: list[Mesocyclone], attributes: CellAttributes | None
+) -> bool | None:
+    """Only `attributes` can exclude a signature: the 2013 Moore mesocyclone has no TVS flag."""
+    if any(mesocyclone.has_tornado_signature for mesocyclone in mesocyclones):
+        return True
+    return attributes.vortex_type != "NONE" if attributes else None
 
 
 def _build_motion(cell: TrackedCell) -> StormCellMotion | None:

@@ -43,6 +43,7 @@ class StormService:
         if volume_time is None or time - volume_time > MAX_VOLUME_AGE:
             self._index.raise_if_outdated(listing)
             raise NoRecentScanError(f"{site_id} has no storm analysis for {time.isoformat()}")
+        # Outside `_get_file`, whose timeout is for the provider.
         await self._decoder.start_process()
         tracks = await self._get_file(series, volume_time, TrackFile, storm_files.read_track_file)
         rotations, attributes = await asyncio.gather(
@@ -63,7 +64,7 @@ class StormService:
             source=NEXRAD_SOURCE,
             fetched_at=listing.fetched_at,
             volume_time=volume_time,
-            is_complete=rotations is not None and attributes is not None,
+            is_complete=rotations is not None and _has_complete_table(attributes, tracks),
             cells=build_storm_cells(
                 volume_time,
                 tracks.cells,
@@ -99,3 +100,10 @@ class StormService:
         # Only listed files are loaded, and each once, so they need no quota.
         key = f"nexrad-file:v1:{series.format_key(time)}"
         return await self._cache.get_or_load(key, model_type, load_file, quota=None)
+
+
+def _has_complete_table(attributes: AttributeFile | None, tracks: TrackFile) -> bool:
+    if attributes is None or attributes.has_invalid_rows:
+        return False
+    # The radar omits the rows of its weakest cells, but never all rows.
+    return bool(attributes.rows) or not tracks.cells

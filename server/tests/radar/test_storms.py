@@ -20,6 +20,7 @@ from tests.support.nexrad import (
 
 TRACK_HEADER = FileHeader(SITE, "NST", 58, FILE_TIME)
 MESOCYCLONE_HEADER = FileHeader(SITE, "NMD", 141, FILE_TIME)
+ATTRIBUTE_HEADER = FileHeader(SITE, "NCR", 37, FILE_TIME)
 
 
 async def get_cell(client, cell_id="K4"):
@@ -29,8 +30,7 @@ async def get_cell(client, cell_id="K4"):
 
 def stub_attributes(providers, columns, cell_id="K4"):
     line = f"    {cell_id}  291/ 44 {columns}    30  65 10.2 >18.1    NEW"
-    header = FileHeader(SITE, "NCR", 37, FILE_TIME)
-    stub_file(providers, "NCR", encode_features(header, graphic_lines=[line]))
+    stub_file(providers, "NCR", encode_features(ATTRIBUTE_HEADER, graphic_lines=[line]))
 
 
 def stub_untabulated_cell(providers):
@@ -154,6 +154,28 @@ async def test_invalid_attribute_file_makes_result_incomplete(client, providers)
     body = (await client.get(STORMS_PATH)).json()
 
     assert (body["isComplete"], body["cells"][0]["hail"]) == (False, None)
+
+
+async def test_invalid_attribute_row_makes_result_incomplete(client, providers):
+    lines = [
+        "    B7  291/ 44 NONE NONE     UNKNOWN    30  65 10.2 >18.1    NEW",
+        "    K4  291/ 44 ???? NONE     UNKNOWN    30  65 10.2 >18.1    NEW",
+    ]
+    stub_file(providers, "NCR", encode_features(ATTRIBUTE_HEADER, graphic_lines=lines))
+
+    assert not (await client.get(STORMS_PATH)).json()["isComplete"]
+
+
+async def test_attribute_file_without_table_makes_result_incomplete(client, providers):
+    stub_file(providers, "NCR", encode_features(ATTRIBUTE_HEADER))
+
+    assert not (await client.get(STORMS_PATH)).json()["isComplete"]
+
+
+async def test_tornado_signature_is_unknown_without_attribute_file(client, providers):
+    stub_listing(providers, "NCR", [])
+
+    assert (await get_cell(client))["hasTornadoSignature"] is None
 
 
 async def test_late_attribute_file_completes_result(client, providers, clock):

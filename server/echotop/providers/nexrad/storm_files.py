@@ -24,6 +24,7 @@ MESOCYCLONE_ROW = re.compile(
     r"^ *(?P<id>\d+) +\d+/ *\d+ +(?P<rank>\d+)[A-Z]? +(?P<cell_id>\S\S) .* (?P<tvs>[YN]) ",
     re.MULTILINE,
 )
+ATTRIBUTE_ROW_START = re.compile(r" *[A-Z]\d ")
 # "    M0  309/  8 TVS    13   30/ 30/ 0.75    30  65 10.2 >18.1  226/ 16"
 ATTRIBUTE_ROW = re.compile(
     r" *(?P<cell_id>[A-Z]\d) +\d+/ *\d+ +(?P<vortex_type>E?TVS|NONE) +(?:(?P<rank>\d+)[A-Z]?|NONE)"
@@ -73,6 +74,7 @@ class CellAttributes(BaseModel):
 
 class AttributeFile(BaseModel):
     rows: list[CellAttributes]
+    has_invalid_rows: bool = False
 
 
 def read_track_file(data: bytes) -> TrackFile:
@@ -118,8 +120,11 @@ def read_mesocyclone_file(data: bytes) -> MesocycloneFile:
 def read_attribute_file(data: bytes) -> AttributeFile:
     file = open_level3_file(data, [ATTRIBUTE_PRODUCT_CODE])
     lines = [packet.get("text", "") for page in getattr(file, "graph_pages", []) for packet in page]
-    matches = filter(None, map(ATTRIBUTE_ROW.match, lines))
-    return AttributeFile(rows=[CellAttributes.model_validate(row.groupdict()) for row in matches])
+    matches = [ATTRIBUTE_ROW.match(line) for line in lines if ATTRIBUTE_ROW_START.match(line)]
+    return AttributeFile(
+        rows=[CellAttributes.model_validate(match.groupdict()) for match in matches if match],
+        has_invalid_rows=not all(matches),
+    )
 
 
 def _list_symbols(file: Level3File) -> list[dict[str, Any]]:
