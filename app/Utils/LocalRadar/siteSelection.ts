@@ -3,6 +3,9 @@ import type { Coordinates } from '@Types/place';
 import { computeDistanceM } from '@Utils/Geo/greatCircle';
 import { foldText } from '@Utils/text';
 
+/** The range of the velocity product. */
+const MAX_FALLBACK_DISTANCE_M = 300_000;
+
 export function sortSitesByDistance(sites: RadarSite[], point: Coordinates): RadarSite[] {
   return sites
     .map((site) => ({ site, distanceM: computeDistanceM(site, point) }))
@@ -15,6 +18,13 @@ export function findNearestWorkingSite(
   point: Coordinates,
 ): RadarSite | undefined {
   return sortSitesByDistance(sites, point).find(({ status }) => status !== 'down');
+}
+
+/** A site that is down is skipped only for a working site that has `point` in range. */
+export function selectDefaultSite(sites: RadarSite[], point: Coordinates): RadarSite | undefined {
+  const site = findNearestWorkingSite(sites, point);
+  const isInRange = site && computeDistanceM(site, point) <= MAX_FALLBACK_DISTANCE_M;
+  return isInRange ? site : sortSitesByDistance(sites, point)[0];
 }
 
 /** Each word of `text` must start a word of the site's name, or its ID with or without the prefix. */

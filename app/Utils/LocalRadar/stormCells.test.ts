@@ -43,6 +43,15 @@ describe('selectFeaturedCell', () => {
     expect(selectFeaturedCell(cells, PLACE, NOW).id).toBe('B2');
   });
 
+  it('prefers a nearby tornado signature to an arriving cell without one', () => {
+    const cells = [
+      buildCell({ id: 'A1', lat: 39.25, lon: -94.7, hasTornadoSignature: true }),
+      buildCell({ id: 'B2' }),
+    ];
+
+    expect(selectFeaturedCell(cells, PLACE, NOW).id).toBe('A1');
+  });
+
   it('prefers a significant local cell to a weak arriving one', () => {
     const cells = [buildCell({ id: 'A1', lat: 39.4 }), buildCell({ isSignificant: false })];
 

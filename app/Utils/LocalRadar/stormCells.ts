@@ -9,6 +9,8 @@ const TRACK_STEP_MS = 15 * MINUTE_MS;
 const TRACK_STEP_COUNT = 4;
 const MAX_ANALYSIS_AGE_MS = 30 * MINUTE_MS;
 const CELL_RADIUS_M = 10_000;
+/** A tornadic storm often turns, so within this distance it matters whatever its track. */
+const TORNADO_RADIUS_M = 30_000;
 const LOCAL_RADIUS_M = 80_000;
 
 export interface TimedCell extends StormCell {
@@ -67,7 +69,13 @@ export function selectFeaturedCell(
   now: number,
 ): TimedCell | undefined {
   const arrivingCells = cells.filter((cell) => estimateCellArrival(cell, place, now) !== undefined);
-  const localCells = cells.filter((cell) => computeDistanceM(cell, place) <= LOCAL_RADIUS_M);
-  const significantCell = [...arrivingCells, ...localCells].find((cell) => cell.isSignificant);
-  return significantCell ?? arrivingCells[0] ?? cells[0];
+  const listCellsWithin = (radiusM: number): TimedCell[] =>
+    cells.filter((cell) => computeDistanceM(cell, place) <= radiusM);
+  const tornadicCell = [...arrivingCells, ...listCellsWithin(TORNADO_RADIUS_M)].find(
+    (cell) => cell.hasTornadoSignature,
+  );
+  const significantCell = [...arrivingCells, ...listCellsWithin(LOCAL_RADIUS_M)].find(
+    (cell) => cell.isSignificant,
+  );
+  return tornadicCell ?? significantCell ?? arrivingCells[0] ?? cells[0];
 }

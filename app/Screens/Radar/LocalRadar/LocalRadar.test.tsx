@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@Constants/durations';
 import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
@@ -175,6 +175,18 @@ describe('storm cells', () => {
     await pressControl('List all 2 storm cells');
 
     expect(screen.getByRole('button', { name: /Storm cell.*19 mi west/ })).toBeVisible();
+  });
+
+  it('marks the list of an incomplete analysis', async () => {
+    const services = createServices();
+    const analysis = { ...buildStormCells([buildCell()]), isComplete: false };
+    services.http.stubRoute(STORMS_PATH, () => analysis);
+    await renderLocalRadar(services);
+
+    await pressControl(/^Strong rotation/);
+    await pressControl('List 1 storm cell');
+
+    expect(within(screen.getByLabelText('Storm cells')).getByText(/data is missing/)).toBeVisible();
   });
 
   it('retries a first provider failure early, and only once', async () => {

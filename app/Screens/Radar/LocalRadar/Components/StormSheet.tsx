@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Controls/Button';
 import { ListRow } from '@Components/Lists/ListRow';
+import { Notice } from '@Components/Notice';
 import { Sheet, type SheetVisibility } from '@Components/Overlays/Sheet';
 import { useNow } from '@Contexts/NowContext';
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
@@ -74,6 +75,9 @@ export function StormSheet({
       onClose={onClose}
     >
       {cell && <CellSummary cell={cell} {...placeProps} />}
+      {!cell && analysis?.isComplete === false && (
+        <Notice icon="warning" hue="orange" message={t('cells.incomplete')} />
+      )}
       {volumeTime !== undefined && (
         <AppText variant="caption" color="textSecondary">
           {t('cells.disclaimer', {

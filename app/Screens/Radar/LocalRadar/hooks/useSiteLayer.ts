@@ -12,7 +12,11 @@ import type { RadarSite, SiteLayer } from '@Types/localRadar';
 import type { TileRange } from '@Types/map';
 import type { Place } from '@Types/place';
 import { roundToGridPoint } from '@Utils/Geo/grid';
-import { buildSiteLayer, sortSitesByDistance } from '@Utils/LocalRadar/siteSelection';
+import {
+  buildSiteLayer,
+  selectDefaultSite,
+  sortSitesByDistance,
+} from '@Utils/LocalRadar/siteSelection';
 
 const MAX_SWEEP_DELAY_MINUTES = 15;
 /** A product of all tilts has the volume's start time and appears at its end. */
@@ -43,7 +47,7 @@ export function useSiteLayer(place: Place, tileRange: TileRange | undefined): Si
     [allSites, lat, lon],
   );
   const chosenSite = sites.find(({ id }) => id === chosenSiteId);
-  const site = chosenSite ?? sites.find(({ status }) => status !== 'down') ?? sites[0];
+  const site = chosenSite ?? selectDefaultSite(sites, { lat, lon });
   const product = sitesQuery.data?.products.find(({ id }) => id === productId);
   const layer = useMemo(
     () => site && product && buildSiteLayer(site, product, { tiltIndex, hasColorBlindPalette }),
