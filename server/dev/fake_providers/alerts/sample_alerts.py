@@ -6,19 +6,23 @@ from datetime import UTC, datetime, timedelta
 from pathlib import Path
 from zoneinfo import ZoneInfo
 
-import numpy as np
+import shapely
 from pydantic import BaseModel
 
 from dev.fake_providers.alerts.sample_zones import SampleZone, list_same_codes
 from dev.fake_providers.imagery.storm import (
-    LINE_LATS,
-    LINE_LONS,
+    LEADING_CELL_LON_LAT,
     VELOCITY_DEG_PER_HOUR,
+    compute_line_lons,
     compute_storm_offset,
 )
 from dev.fake_providers.sample_places import SAMPLE_PLACES, SamplePlace
 
 NAUTICAL_MILES_PER_DEGREE = 60
+# A warning locates a line by the start of its heavy rain, which is this far east of its axis.
+LEADING_EDGE_DEG = 0.05
+
+LonLat = tuple[float, float]
 
 
 class SampleAlert(BaseModel):
@@ -33,9 +37,11 @@ class SampleAlert(BaseModel):
     end_minutes: int
     description: str
     instruction: str | None = None
-    ring: list[tuple[float, float]] | None = None
+    ring: list[LonLat] | None = None
     zone_rows: list[tuple[int, int, int]] = [(0, 0, 0)]
     storm_lats: list[float] = []
+    has_leading_cell: bool = False
+    is_ring_moving: bool = False
     parameters: dict[str, str] = {}
 
     @property
@@ -62,11 +68,13 @@ def build_alert_feature(
         for column in range(first_column, last_column + 1)
     ]
     parameters = dict(sample.parameters)
-    if sample.storm_lats:
-        parameters["eventMotionDescription"] = _format_motion(sample.storm_lats, now, start_time)
+    hours = (now - start_time) / timedelta(hours=1)
+    ring = _build_ring(sample, hours)
+    if sample.storm_lats and (positions := _list_storm_positions(sample, hours)):
+        parameters["eventMotionDescription"] = _format_motion(positions, now)
     return {
         "type": "Feature",
-        "geometry": {"type": "Polygon", "coordinates": [sample.ring]} if sample.ring else None,
+        "geometry": {"type": "Polygon", "coordinates": [ring]} if ring else None,
         "properties": {
             "id": f"urn:oid:2.49.0.1.840.0.sample.{SAMPLE_ALERTS.index(sample):03}.1",
             "areaDesc": sample.area_description,
@@ -97,19 +105,37 @@ def build_alert_feature(
     }
 
 
-def _format_motion(storm_lats: list[float], now: datetime, start_time: datetime) -> str:
-    lon_offset, lat_offset = compute_storm_offset((now - start_time) / timedelta(hours=1))
+def _build_ring(sample: SampleAlert, hours: float) -> list[LonLat] | None:
+    if not (sample.ring and sample.is_ring_moving):
+        return sample.ring
+    start_lon, current_lon = (
+        float(compute_line_lons(sample.storm_lats[0], compute_storm_offset(elapsed_hours)))
+        for elapsed_hours in (0, hours)
+    )
+    return [(round(lon + current_lon - start_lon, 2), lat) for lon, lat in sample.ring]
+
+
+def _list_storm_positions(sample: SampleAlert, hours: float) -> list[LonLat]:
+    """Return the leading cell until it passes the place, then the line's points in the ring."""
+    offset = compute_storm_offset(hours)
+    cell_lon, cell_lat = offset + LEADING_CELL_LON_LAT
+    if sample.has_leading_cell and cell_lon <= sample.place.longitude:
+        return [(cell_lon, cell_lat)]
+    lons = compute_line_lons(sample.storm_lats, offset) + LEADING_EDGE_DEG
+    polygon = shapely.Polygon(_build_ring(sample, hours))
+    positions = zip(lons, sample.storm_lats, strict=True)
+    return [(lon, lat) for lon, lat in positions if shapely.contains_xy(polygon, lon, lat)]
+
+
+def _format_motion(positions: list[LonLat], now: datetime) -> str:
     east_deg, north_deg = VELOCITY_DEG_PER_HOUR
-    east_kt = east_deg * NAUTICAL_MILES_PER_DEGREE * math.cos(math.radians(storm_lats[0]))
+    east_kt = east_deg * NAUTICAL_MILES_PER_DEGREE * math.cos(math.radians(positions[0][1]))
     north_kt = north_deg * NAUTICAL_MILES_PER_DEGREE
     from_deg = round(math.degrees(math.atan2(-east_kt, -north_kt))) % 360
     speed_kt = round(math.hypot(east_kt, north_kt))
-    positions = " ".join(
-        f"{lat + lat_offset:.2f},{np.interp(lat, LINE_LATS, LINE_LONS) + lon_offset:.2f}"
-        for lat in storm_lats
-    )
+    position_text = " ".join(f"{lat:.2f},{lon:.2f}" for lon, lat in positions)
     time = f"{now.astimezone(UTC):%Y-%m-%dT%H:%M}:00-00:00"
-    return f"{time}...storm...{from_deg:03}DEG...{speed_kt}KT...{positions}"
+    return f"{time}...storm...{from_deg:03}DEG...{speed_kt}KT...{position_text}"
 
 
 def _format_time(time: datetime) -> str:

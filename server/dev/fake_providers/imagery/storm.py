@@ -1,12 +1,12 @@
 """The sample weather as fields over longitude and latitude: a squall line near Kansas City."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 
 import cv2
 import numpy as np
 import shapely
-from numpy.typing import NDArray
+from numpy.typing import ArrayLike, NDArray
 
 from dev.fake_providers.sample_places import SAMPLE_PLACES, SamplePlace
 from dev.fake_providers.weather_scenarios import SCENARIOS
@@ -19,7 +19,10 @@ LINE_LATS = (36.9, 37.7, 38.3, 39.1, 40.0, 41.0)
 LINE_LONS = (-97.6, -96.7, -96.0, -95.15, -94.75, -94.5)
 HAIL_CORE_LON_LATS = ((-95.14, 39.07), (-94.97, 39.46), (-95.7, 38.55))
 VELOCITY_DEG_PER_HOUR = (0.6, 0.2)
-CYCLE_HOURS = 1.5
+CYCLE_HOURS = 2
+# The next storm grows for this long before a restart, and the last one decays for this long after
+# it. A jump between two mosaics would corrupt the estimated motion.
+FADE_HOURS = 0.5
 WET_PLACES = [
     place
     for place in SAMPLE_PLACES
@@ -57,6 +60,11 @@ def compute_storm_offset(hours: float) -> Field:
     return np.multiply(VELOCITY_DEG_PER_HOUR, min(hours, hours % CYCLE_HOURS))
 
 
+def compute_line_lons(lats: ArrayLike, offset: Field) -> Field:
+    """Return the longitudes of the line's axis when the storm is at `offset`."""
+    return np.asarray(np.interp(np.subtract(lats, offset[1]), LINE_LATS, LINE_LONS) + offset[0])
+
+
 def _get_shower_center(place: SamplePlace) -> tuple[float, float]:
     is_later = SCENARIOS[place.scenario].events[0].start_hour > 0
     return place.longitude - LATER_SHOWER_DISTANCE_DEG * is_later, place.latitude
@@ -64,7 +72,7 @@ def _get_shower_center(place: SamplePlace) -> tuple[float, float]:
 
 def list_echo_extents() -> list[Extent]:
     """Return (west, south, east, north) boxes that contain every echo."""
-    radius = 2 * SHOWER_RADIUS_DEG
+    radius = 2.5 * SHOWER_RADIUS_DEG
     centers = map(_get_shower_center, WET_PLACES)
     showers = [(lon - radius, lat - radius, lon + radius, lat + radius) for lon, lat in centers]
     return [LINE_EXTENT, *showers]
@@ -83,6 +91,8 @@ class Scene:
     time: datetime
     # Since the fake providers started. The line is at its sample position at hour 0.
     hours: float
+    # 1 selects the storm of the previous cycle, and -1 that of the next.
+    cycles_ago: int = 0
 
     def compute_noise(self, cycles_per_degree: float) -> Field:
         """Return fractal noise, mostly between -1 and 1, that drifts with the wind."""
@@ -99,6 +109,15 @@ class Scene:
         return noise.astype(np.float64)
 
     def compute_reflectivity_dbz(self) -> Field:
+        dbz = self._compute_storm_dbz()
+        nearest_restart_hours = CYCLE_HOURS * max(1, round(self.hours / CYCLE_HOURS))
+        fade_weight = 1 - abs(self.hours - nearest_restart_hours) / FADE_HOURS
+        if fade_weight <= 0:
+            return dbz
+        fading_scene = replace(self, cycles_ago=1 if self.hours >= nearest_restart_hours else -1)
+        return np.maximum(dbz, fade_weight * fading_scene._compute_storm_dbz())
+
+    def _compute_storm_dbz(self) -> Field:
         coarse_noise, fine_noise = self.compute_noise(2.3), self.compute_noise(6.1)
         distance = self._compute_line_distance() + 0.07 * coarse_noise
         hail_cores = sum(
@@ -133,11 +152,12 @@ class Scene:
 
     @property
     def _offset(self) -> Field:
-        return compute_storm_offset(self.hours)
+        cycle_offset = np.multiply(VELOCITY_DEG_PER_HOUR, self.cycles_ago * CYCLE_HOURS)
+        return np.asarray(compute_storm_offset(self.hours) + cycle_offset)
 
     def _compute_line_distance(self) -> Field:
         """Return the degrees of longitude ahead of the line."""
-        line_lons = np.interp(self.lats - self._offset[1], LINE_LATS, LINE_LONS) + self._offset[0]
+        line_lons = compute_line_lons(self.lats, self._offset)
         return np.asarray(self.lons[None, :] - line_lons[:, None])
 
     def _compute_taper(self, half_length_deg: float) -> Field:
