@@ -1,6 +1,8 @@
 import { openStations, selectDeparture, submitRoute } from './support/aviationActions';
 import { expect, test } from './support/fixtures';
 
+// For a few minutes after each hour the server has the previous TAF, whose storm winds differ.
+
 test('KMKC to KSTL shows IFR, thunderstorms and the crosswind on one screen', async ({
   app,
   page,
@@ -12,7 +14,6 @@ test('KMKC to KSTL shows IFR, thunderstorms and the crosswind on one screen', as
   await selectDeparture(app, 1);
 
   const items = page.getByTestId('route-item');
-  // The speeds differ for a few minutes after each hour, while the server has the previous TAF.
   await expect(items.first()).toContainText(
     /^KMKC.*Thunderstorms.*IFR conditions.*crosswind \d+–\d+\skt/,
   );
@@ -23,7 +24,7 @@ test('KMKC to KSTL shows IFR, thunderstorms and the crosswind on one screen', as
 test('a drag along the TAF timeline selects a later time', async ({ app, page }) => {
   await openStations(app, 'KMKC');
   const readout = page.getByTestId('taf-readout');
-  await expect(readout).toContainText('270° 18G30 kt');
+  await expect(readout).toContainText(/2[78]0°\s\d+G\d+\skt/);
   const timeline = page.getByTestId('station-card-KMKC').getByLabel(/^Forecast: /);
 
   await timeline.dragTo(timeline, { targetPosition: { x: 290, y: 10 }, steps: 10 });
