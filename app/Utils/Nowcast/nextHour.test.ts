@@ -39,6 +39,7 @@ describe('radar headline', () => {
     ['Rain for the next hour', (minutes) => (minutes === 30 ? 0 : 4)],
     ['A little rain possible in the next hour', createShower(10, 50, 0.2)],
     ['A little rain possible in the next hour', createShower(10, 10)],
+    ['Heavy rain in about 5 min', createShower(6, 6, 30)],
     ['Rain now', (minutes) => (minutes < 20 ? 4 : null)],
   ])('is "%s"', (expectedHeadline, getRate) => {
     expect(getHeadline(buildNowcast(getRate))).toBe(expectedHeadline);

@@ -3,7 +3,7 @@ import type { Intensity, MinutePoint, MinutePrecipType } from '@Types/nowcast';
 /** In mm/h. The server's onset benchmark uses the same `wet` rate for rain. */
 const RAIN_THRESHOLDS = { wet: 0.5, moderate: 2.5, heavy: 7.5 };
 const WINTRY_THRESHOLDS = { wet: 0.1, moderate: 1, heavy: 2.5 };
-/** Neither a shorter shower nor a shorter pause is predictable. */
+/** A shorter pause or shower is unpredictable, and is ignored unless the shower is heavy. */
 const MIN_PERIOD_MINUTES = 5;
 
 /** In minutes from now. `end` is exclusive. */
@@ -37,7 +37,8 @@ export function findWetPeriods(minutes: MinutePoint[]): WetPeriod[] {
   });
   return periods.filter(({ start, end }) => {
     const isTruncated = start === 0 || end === minutes.length;
-    return isTruncated || end - start >= MIN_PERIOD_MINUTES;
+    const isHeavy = minutes.slice(start, end).some((minute) => getIntensity(minute) === 'heavy');
+    return isTruncated || isHeavy || end - start >= MIN_PERIOD_MINUTES;
   });
 }
 
