@@ -42,8 +42,11 @@ export function buildObservationSeries(overrides: ReportOverrides[]): Observatio
     isCorrection: false,
     windDirDeg: report.raw === null ? null : 180,
     isWindVariable: false,
+    windFromDeg: null,
+    windToDeg: null,
     gustKt: null,
     visibilityBound: null,
+    ceilingFt: null,
     ...report,
   }));
   const rows = reports.flatMap((report, reportIndex) =>

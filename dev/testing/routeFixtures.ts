@@ -89,6 +89,7 @@ export function buildRouteStation(overrides: Partial<RouteStation> = {}): RouteS
     name: null,
     lat: 39.12,
     lon: -94.59,
+    elevationM: 229,
     distanceNm: 0,
     offsetNm: 0,
     metar: buildMetar(VFR_CONDITIONS),

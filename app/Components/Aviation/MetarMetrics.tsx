@@ -6,6 +6,7 @@ import { useLimitCheck } from '@Hooks/Aviation/usePersonalLimits';
 import type { Airfield, AviationReport, FlightCategory, LimitName } from '@Types/aviation';
 import { formatCeiling, formatReportWind, formatVisibility } from '@Utils/Aviation/aviationFormat';
 import { getCategoryHue } from '@Utils/Aviation/flightCategory';
+import { getObservationRange } from '@Utils/Aviation/personalLimits';
 import { formatNumber, MISSING_VALUE } from '@Utils/unitFormat';
 
 import type { ContentColor } from '../AppText';
@@ -37,7 +38,7 @@ export function MetarMetrics({ metar, airfield, onRunwayPress }: MetarMetricsPro
   const { t } = useTranslation(['report', 'aviation']);
   const now = useNow();
   const checkLimits = useLimitCheck(airfield);
-  const exceededNames = checkLimits(metar, metar.observedAt ? Date.parse(metar.observedAt) : now);
+  const exceededNames = checkLimits(metar, getObservationRange(metar.observedAt, now));
   const isWindExceeded = exceededNames.includes('wind') || exceededNames.includes('gust');
 
   function getValueColor(name: LimitName, category: FlightCategory): ContentColor {

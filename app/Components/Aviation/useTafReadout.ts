@@ -42,7 +42,7 @@ export function useTafReadout(taf: AviationReport, airfield: Airfield, time: num
     title: capitalizeText(formatQualifier(period, time) ?? timeTitle),
     category: period.category,
     lines: listConditionLines(period, airfield),
-    exceededNames: checkLimits(period, time),
+    exceededNames: checkLimits(period, { start: time, end: time }),
   }));
   if (!periods.some(isPrevailing)) {
     const lines = [t('taf.notCovered')];

@@ -3,7 +3,7 @@ import type { Airfield } from '@Types/aviation';
 import type { Coordinates } from '@Types/place';
 import { getStationCoordinates } from '@Utils/Aviation/stations';
 
-/** Loads and stores a station's runways. Sends no request while `stationId` is null. */
+/** Loads a station's runways. Sends no request while `stationId` is null. */
 export function useAirfield(stationId: string | null, position?: Coordinates | null): Airfield {
   const { data: runways = null, isOffline } = useRunwaysQuery(stationId);
   return {

@@ -1,9 +1,14 @@
 import { useStoreState } from '@Contexts/useStore';
 import { personalLimitsStore } from '@Stores/personalLimitsStore';
-import type { Airfield, Conditions, LimitName, PersonalLimits } from '@Types/aviation';
-import { listExceededLimits, selectLimits } from '@Utils/Aviation/personalLimits';
+import type { Airfield, LimitName, PersonalLimits } from '@Types/aviation';
+import {
+  type LimitedConditions,
+  listExceededLimits,
+  selectLimits,
+} from '@Utils/Aviation/personalLimits';
+import type { TimeRange } from '@Utils/Aviation/tafTimeline';
 
-type LimitCheck = (conditions: Conditions, start: number, end?: number) => LimitName[];
+type LimitCheck = (conditions: LimitedConditions, range: TimeRange) => LimitName[];
 
 export function usePersonalLimits(): PersonalLimits {
   return useStoreState(personalLimitsStore, (state) => state);
@@ -14,9 +19,9 @@ export function useHasPersonalLimits(): boolean {
   return [...Object.values(day), ...Object.values(night)].some((limit) => limit !== undefined);
 }
 
-/** Returns a function that lists the limits that conditions at `airfield` exceed at a time. */
+/** Returns a function that lists the limits that conditions at `airfield` exceed in `range`. */
 export function useLimitCheck({ position, runways }: Airfield): LimitCheck {
   const personalLimits = usePersonalLimits();
-  return (conditions, start, end = start) =>
-    listExceededLimits(conditions, selectLimits(personalLimits, position, { start, end }), runways);
+  return (conditions, range) =>
+    listExceededLimits(conditions, selectLimits(personalLimits, position, range), runways);
 }

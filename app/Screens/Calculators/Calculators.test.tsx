@@ -3,7 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildMetar } from '@Dev/testing/aviationFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { renderScreen } from '@Dev/testing/renderScreen';
+import { createSeededServices, seedStore } from '@Dev/testing/seededServices';
 import { i18n } from '@Locales/i18n';
+import { personalLimitsStore } from '@Stores/personalLimitsStore';
 
 import { Calculators } from './Calculators';
 
@@ -109,6 +111,17 @@ it.each([
   await fillFromStation();
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('marks a crosswind that exceeds the limit only within the reported range', async () => {
+  const services = createSeededServices();
+  seedStore(services, personalLimitsStore, { day: { crosswind: 15 } });
+  const wind = { ...WIND, variableFromDeg: 180, variableToDeg: 250 };
+  stubStation(await renderScreen({ Calculators }, { services }), { metar: { ...METAR, wind } });
+
+  await fillFromStation();
+
+  expect(screen.getByText(/can reach 21 kt.*Beyond your crosswind limit/)).toBeOnTheScreen();
 });
 
 it.each([

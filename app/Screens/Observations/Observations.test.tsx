@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { RUNWAYS } from '@Dev/testing/aviationFixtures';
 import { pressControl } from '@Dev/testing/interactions';
 import {
   buildObservationSeries,
@@ -9,6 +10,7 @@ import {
 import { renderScreen } from '@Dev/testing/renderScreen';
 import { createSeededServices, seedStore } from '@Dev/testing/seededServices';
 import { observationsStore } from '@Stores/observationsStore';
+import { personalLimitsStore } from '@Stores/personalLimitsStore';
 
 import { Observations } from './Observations';
 
@@ -60,6 +62,32 @@ it('expands a row to its reason and raw report', async () => {
 
   expect(screen.getByText(/^Dew point: Jumped 27 °F/)).toBeOnTheScreen();
   expect(screen.getByText(OBSERVATION_RAW)).toBeOnTheScreen();
+});
+
+describe('with personal limits', () => {
+  function openWithLimits() {
+    const lowReport = { ceilingFt: 800, windDirDeg: 290, gustKt: 25 };
+    const services = createServices(buildObservationSeries([{}, lowReport]));
+    seedStore(services, personalLimitsStore, { day: { ceiling: 2500, crosswind: 12 } });
+    services.http.stubRoute('/aviation/runways', () => RUNWAYS);
+    return openObservations(services);
+  }
+
+  it('marks only the report that exceeds them', async () => {
+    await openWithLimits();
+
+    await screen.findByText('Beyond your ceiling and crosswind limits');
+
+    expect(screen.getAllByText(/^Beyond your/)).toHaveLength(1);
+  });
+
+  it('does not store the runways of a station that has no station card', async () => {
+    const services = await openWithLimits();
+
+    await screen.findByText(/crosswind limits$/);
+
+    expect(services.storage.cache.getItem('responseIndex')).not.toContain('runways');
+  });
 });
 
 it('filters the table to reports with missing values', async () => {

@@ -97,6 +97,40 @@ describe('airports', () => {
     );
   });
 
+  it('reports conditions that start shortly after the estimated arrival', () => {
+    expect(listFindings(overrideAirport(1, { taf: buildChangingTaf(3.25, storm) }))).toEqual([
+      'From 2115Z: Thunderstorms',
+      'From 2115Z: IFR conditions',
+    ]);
+  });
+
+  it.each([
+    [5500, 305, ['Ceiling at 5,000 ft MSL, too low to cruise under']],
+    [4600, 305, ['Ceiling at 5,000 ft MSL, too low to cruise under']],
+    [4500, 305, []],
+    [5500, 610, []],
+    [24_000, 305, []],
+  ])(
+    'compares %d ft with a ceiling above an elevation of %d m',
+    (altitudeFt, elevationM, expectedFindings) => {
+      const taf = buildChangingTaf(1, { ...VFR_CONDITIONS, ceilingFt: 4000 });
+
+      expect(listFindings({ ...overrideAirport(1, { taf, elevationM }), altitudeFt })).toEqual(
+        expectedFindings,
+      );
+    },
+  );
+
+  it.each([
+    ['Cumulonimbus', []],
+    ['Thunderstorms', storm.weather],
+  ])('reports a CB layer once, as %s', (expectedFinding, weather) => {
+    const cloudLayers = [{ cover: 'SCT', baseFt: 4000, cloudType: 'CB' }];
+    const taf = buildChangingTaf(1, { ...VFR_CONDITIONS, cloudLayers, weather });
+
+    expect(listFindings(overrideAirport(1, { taf }))).toEqual([expectedFinding]);
+  });
+
   it('includes temporary conditions', () => {
     const periods = [
       buildTafPeriod('BASE', [0, 24], VFR_CONDITIONS),

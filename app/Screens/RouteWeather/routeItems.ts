@@ -38,7 +38,11 @@ function listStationItems(
   limits: PersonalLimits,
 ): StationItem[] {
   const buildItem = (station: RouteStation, role: StationRole): StationItem =>
-    buildStationItem(station, { role, time: flight.getTime(station.distanceNm) }, limits);
+    buildStationItem(
+      station,
+      { role, time: flight.getTime(station.distanceNm), altitudeFt: route.altitudeFt },
+      limits,
+    );
   return [
     ...route.airports.map((airport) =>
       buildItem(airport, airport === route.airports.at(-1) ? 'destination' : 'airport'),

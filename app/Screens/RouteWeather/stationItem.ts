@@ -1,32 +1,30 @@
-import { LIMIT_NAMES } from '@Constants/aviation';
-import type {
-  Conditions,
-  FlightCategory,
-  LimitName,
-  Limits,
-  PersonalLimits,
-  RouteStation,
-} from '@Types/aviation';
-import {
-  type HazardCode,
-  listObservedHazards,
-  listPeriodHazards,
-} from '@Utils/Aviation/aviationHazards';
+import { HOUR_MS } from '@Constants/durations';
+import type { Conditions, FlightCategory, PersonalLimits, RouteStation } from '@Types/aviation';
 import { isNight } from '@Utils/Aviation/darkness';
 import { findWorstCategory, isObservationStale } from '@Utils/Aviation/flightCategory';
 import { exceedsLimit, getLimitedValue, selectLimits } from '@Utils/Aviation/personalLimits';
-import { listPeriodsAt } from '@Utils/Aviation/tafChanges';
+import { listChangeTimes, listPeriodsAt } from '@Utils/Aviation/tafChanges';
 import { getTafStatus, isPrevailing, isTafComplete } from '@Utils/Aviation/tafTimeline';
+
+import { type ConditionFinding, getFindingKey, listConditionFindings } from './conditionFindings';
+
+/** Estimated times omit taxi, climb and approach, so a flight usually arrives later. */
+const ARRIVAL_MARGIN_MS = HOUR_MS;
 
 export type StationRole = 'airport' | 'destination' | 'nearby';
 
 type TafGap = 'missing' | 'expired' | 'cancelled' | 'notCovered' | 'incomplete';
 
-/** `causes` are the forecast periods and observation that have the condition. */
+interface StationPassage {
+  role: StationRole;
+  time: number;
+  /** The cruise altitude, above sea level. */
+  altitudeFt: number;
+}
+
 export type StationFinding =
-  | { type: 'hazard'; code: HazardCode; causes: Conditions[] }
-  | { type: 'limit'; name: LimitName; limit: number; causes: Conditions[] }
-  | { type: 'category'; causes: Conditions[] }
+  | ConditionFinding
+  | { type: 'later'; time: number; finding: ConditionFinding }
   | { type: 'tafGap'; gap: TafGap }
   | { type: 'crosswindUnknown' | 'darkArrival' };
 
@@ -58,54 +56,42 @@ function findTafGap({ taf }: RouteStation, time: number): TafGap | undefined {
   return isTafComplete(taf) ? undefined : 'incomplete';
 }
 
-function listHazardFindings({ taf }: RouteStation, conditions: Conditions[]): StationFinding[] {
-  function listCodes(entry: Conditions): HazardCode[] {
-    if ('raw' in entry) return listObservedHazards(entry);
-    return taf ? listPeriodHazards(taf, entry) : [];
-  }
-  return [...new Set(conditions.flatMap(listCodes))].map((code) => ({
-    type: 'hazard',
-    code,
-    causes: conditions.filter((entry) => listCodes(entry).includes(code)),
-  }));
-}
-
-function listValueFindings(
-  { runways }: RouteStation,
-  conditions: Conditions[],
-  limits: Limits,
+/** Returns the findings that start within ARRIVAL_MARGIN_MS after `time`, except `knownFindings`. */
+function listLaterFindings(
+  station: RouteStation,
+  { time, altitudeFt }: StationPassage,
+  personalLimits: PersonalLimits,
+  knownFindings: ConditionFinding[],
 ): StationFinding[] {
-  const isExceeded = (name: LimitName, entry: Conditions): boolean =>
-    exceedsLimit(name, getLimitedValue(name, entry, runways), limits);
+  const { taf } = station;
+  if (!taf || getTafStatus(taf, time) !== 'valid') return [];
+  const knownKeys = new Set(knownFindings.map(getFindingKey));
   const findings: StationFinding[] = [];
-  // IFR is a finding of its own unless a limit finding already states its ceiling or visibility.
-  const categoryCauses = conditions.filter(
-    (entry) =>
-      !['VFR', 'MVFR'].includes(entry.category) &&
-      !isExceeded('ceiling', entry) &&
-      !isExceeded('visibility', entry),
-  );
-  if (categoryCauses.length > 0) findings.push({ type: 'category', causes: categoryCauses });
-  for (const name of LIMIT_NAMES) {
-    const limit = limits[name];
-    const causes = conditions.filter((entry) => isExceeded(name, entry));
-    if (limit !== undefined && causes.length > 0)
-      findings.push({ type: 'limit', name, limit, causes });
+  for (const start of listChangeTimes(taf, { start: time, end: time + ARRIVAL_MARGIN_MS })) {
+    const limits = selectLimits(personalLimits, station, { start, end: start });
+    const periods = listPeriodsAt(taf, start);
+    for (const finding of listConditionFindings(station, periods, { limits, altitudeFt })) {
+      const key = getFindingKey(finding);
+      if (!knownKeys.has(key)) findings.push({ type: 'later', time: start, finding });
+      knownKeys.add(key);
+    }
   }
   return findings;
 }
 
 export function buildStationItem(
   station: RouteStation,
-  { role, time }: { role: StationRole; time: number },
+  passage: StationPassage,
   personalLimits: PersonalLimits,
 ): StationItem {
+  const { role, time, altitudeFt } = passage;
   const conditions = listConditions(station, time);
   const limits = selectLimits(personalLimits, station, { start: time, end: time });
-  const findings = [
-    ...listHazardFindings(station, conditions),
-    ...listValueFindings(station, conditions, limits),
-  ];
+  const conditionFindings = listConditionFindings(station, conditions, { limits, altitudeFt });
+  const findings: StationFinding[] = [...conditionFindings];
+  if (role !== 'nearby' && station.distanceNm > 0) {
+    findings.push(...listLaterFindings(station, passage, personalLimits, conditionFindings));
+  }
   const canExceedCrosswind = conditions.some(
     (entry) =>
       getLimitedValue('crosswind', entry, station.runways) === null &&

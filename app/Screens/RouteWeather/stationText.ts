@@ -1,6 +1,7 @@
 import { i18n } from '@Locales/i18n';
 import type { Conditions, LimitName } from '@Types/aviation';
 import {
+  formatAltitude,
   formatNauticalMiles,
   formatReportAge,
   formatVisibility,
@@ -16,6 +17,7 @@ import { getCategoryHue, normalizeCategory } from '@Utils/Aviation/flightCategor
 import { getLimitedValue } from '@Utils/Aviation/personalLimits';
 import { joinDetails } from '@Utils/text';
 
+import { computeCeilingMslFt } from './conditionFindings';
 import type { ItemText, TextContext } from './itemText';
 import type { StationFinding, StationItem } from './stationItem';
 
@@ -40,11 +42,8 @@ function formatLimitedValue(name: LimitName, cause: Conditions, { station }: Sta
   return formatLimitValue(name, Number(getLimitedValue(name, cause, station.runways)));
 }
 
-function formatFinding(
-  finding: StationFinding,
-  item: StationItem,
-  { formatLocalTime }: TextContext,
-): string {
+function formatFinding(finding: StationFinding, item: StationItem, context: TextContext): string {
+  const { formatLocalTime } = context;
   switch (finding.type) {
     case 'hazard':
       return joinValues(finding.causes, item.time, () =>
@@ -63,6 +62,19 @@ function formatFinding(
           formatLimitedValue(finding.name, cause, item),
         ),
         limit: formatLimitValue(finding.name, finding.limit),
+      });
+    case 'cruiseCeiling':
+      return i18n.t('routeWeather:station.cruiseCeiling', {
+        values: joinValues(finding.causes, item.time, (cause) =>
+          i18n.t('routeWeather:station.altitudeMsl', {
+            altitude: formatAltitude(computeCeilingMslFt(cause, item.station)),
+          }),
+        ),
+      });
+    case 'later':
+      return i18n.t('routeWeather:station.later', {
+        time: formatLocalTime(finding.time),
+        finding: capitalizeText(formatFinding(finding.finding, item, context)),
       });
     case 'tafGap':
       return i18n.t(`routeWeather:station.taf.${finding.gap}`, {

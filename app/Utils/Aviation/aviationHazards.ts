@@ -1,9 +1,9 @@
-import type { AviationReport, ReportGroup, TafPeriod } from '@Types/aviation';
+import type { AviationReport, Conditions, ReportGroup, TafPeriod } from '@Types/aviation';
 
 import { createPeriodSegments, listPeriodGroups, type TimeRange } from './tafTimeline';
 
-/** Weather codes that are dangerous in any flight category, most severe first. */
-const HAZARD_CODES = ['FC', 'TS', 'GR', 'SQ', 'FZ', 'PL', 'VA', 'SS', 'DS', 'WS'] as const;
+/** Codes that are dangerous in any flight category, most severe first. */
+const HAZARD_CODES = ['FC', 'TS', 'GR', 'SQ', 'FZ', 'PL', 'VA', 'SS', 'DS', 'WS', 'CB'] as const;
 
 export type HazardCode = (typeof HAZARD_CODES)[number];
 
@@ -31,8 +31,15 @@ function isWindShear({ kind }: ReportGroup): boolean {
   return kind === 'wind_shear';
 }
 
-/** Returns the present weather and wind shear of a METAR, without its trend and remarks. */
-export function listObservedWeather({ weather, groups }: AviationReport): ObservedWeather[] {
+/** Returns no layer during a thunderstorm, which implies cumulonimbus. */
+function listCumulonimbusLayers({ weather, cloudLayers }: Conditions): Conditions['cloudLayers'] {
+  if (weather.some(({ code }) => parseHazardCodes(code).includes('TS'))) return [];
+  return cloudLayers.filter(({ cloudType }) => cloudType === 'CB');
+}
+
+/** Returns the weather, wind shear and cumulonimbus of a METAR, without its trend and remarks. */
+export function listObservedWeather(metar: AviationReport): ObservedWeather[] {
+  const { weather, groups } = metar;
   return [
     ...weather.map(({ code, description }) => ({
       description,
@@ -41,10 +48,12 @@ export function listObservedWeather({ weather, groups }: AviationReport): Observ
     ...groups
       .filter((group) => group.section === 'body' && isWindShear(group))
       .map(({ text, decodedText }) => ({ description: decodedText ?? text, isHazard: true })),
+    ...listCumulonimbusLayers(metar).map(({ description }) => ({ description, isHazard: true })),
   ];
 }
 
 function hasHazard(taf: AviationReport, period: TafPeriod, hazardCode: HazardCode): boolean {
+  if (hazardCode === 'CB') return listCumulonimbusLayers(period).length > 0;
   if (hazardCode !== 'WS') {
     return period.weather.some(({ code }) => parseHazardCodes(code).includes(hazardCode));
   }
@@ -55,10 +64,12 @@ export function listPeriodHazards(taf: AviationReport, period: TafPeriod): Hazar
   return HAZARD_CODES.filter((code) => hasHazard(taf, period, code));
 }
 
-export function listObservedHazards({ weather, groups }: AviationReport): HazardCode[] {
+export function listObservedHazards(metar: AviationReport): HazardCode[] {
+  const { weather, groups } = metar;
   const codes = parseHazardCodes(weather.map(({ code }) => code).join(' '));
-  const hasWindShear = groups.some((group) => group.section === 'body' && isWindShear(group));
-  return hasWindShear ? [...codes, 'WS'] : codes;
+  if (groups.some((group) => group.section === 'body' && isWindShear(group))) codes.push('WS');
+  if (listCumulonimbusLayers(metar).length > 0) codes.push('CB');
+  return codes;
 }
 
 /** Returns one range per hazard, which spans all of its periods that end after `now`. */

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@Constants/durations';
 import { buildMetar, buildWind, RUNWAYS } from '@Dev/testing/aviationFixtures';
 import { TEST_TIME } from '@Dev/testing/testTime';
 
-import { listExceededLimits, selectLimits } from './personalLimits';
+import { getObservationRange, listExceededLimits, selectLimits } from './personalLimits';
 
 const POSITION = { lat: 39.12, lon: -94.59 };
 const DUSK = getTimes(new Date(TEST_TIME), POSITION.lat, POSITION.lon).dusk.getTime();
@@ -22,6 +22,18 @@ describe('selectLimits', () => {
     ['the stricter limits across dusk', [BEFORE_DUSK, AFTER_DUSK], stricterLimits],
   ])('returns %s', (_, [start, end], expectedLimits) => {
     expect(selectLimits(limits, POSITION, { start, end })).toEqual(expectedLimits);
+  });
+
+  it.each([
+    [30, stricterLimits],
+    [120, limits.day],
+  ])('for a daytime observation %d minutes after dusk, returns %j', (minutes, expectedLimits) => {
+    const range = getObservationRange(
+      new Date(BEFORE_DUSK).toISOString(),
+      DUSK + minutes * MINUTE_MS,
+    );
+
+    expect(selectLimits(limits, POSITION, range)).toEqual(expectedLimits);
   });
 
   it('returns the stricter limits without a position', () => {

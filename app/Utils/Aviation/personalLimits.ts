@@ -10,10 +10,15 @@ import type {
 import type { Coordinates } from '@Types/place';
 
 import { isNight } from './darkness';
-import { computeRunwayWind } from './runwayWind';
+import { isObservationStale } from './flightCategory';
+import { computeRunwayWind, type WindValues } from './runwayWind';
 import type { TimeRange } from './tafTimeline';
 
-type LimitedConditions = Pick<Conditions, 'ceilingFt' | 'visibility' | 'wind'>;
+export interface LimitedConditions {
+  ceilingFt: number | null;
+  visibility: Pick<NonNullable<Conditions['visibility']>, 'distanceSm' | 'bound'> | null;
+  wind: WindValues | null;
+}
 
 const isMinimum = (name: LimitName): boolean => name === 'ceiling' || name === 'visibility';
 
@@ -44,6 +49,12 @@ export function selectLimits(
   const { day, night } = personalLimits;
   if (!isNightAtEnd) return day;
   return Object.fromEntries(LIMIT_NAMES.map((name) => [name, night[name] ?? day[name]]));
+}
+
+/** A current observation applies until `now`, so the night limits apply to it after dusk. */
+export function getObservationRange(observedAt: string | null, now: number): TimeRange {
+  const start = observedAt ? Date.parse(observedAt) : now;
+  return { start, end: isObservationStale(observedAt, now) ? start : now };
 }
 
 /** Returns the value that limit `name` is compared with, or null if it is unknown or unlimited. */

@@ -17,6 +17,19 @@ it('converts a magnetic runway heading to true north', () => {
   expect(computeRunwayWind(buildWind(20, 30), runways).maxCrosswindKt).toBe(0);
 });
 
+it.each([
+  [['36', '27W'], '36'],
+  [['36W', '27W'], '27W'],
+])('of the runways and water lanes %j, selects %s', (designators, expectedId) => {
+  const ends = designators.map((designator) => ({
+    designator,
+    headingDeg: parseInt(designator) * 10,
+    headingReference: 'true',
+  }));
+
+  expect(computeRunwayWind(buildWind(270, 20), { runways: [{ ends }] }).runway.id).toBe(expectedId);
+});
+
 it('uses the worst direction of a reported range', () => {
   const wind = { ...buildWind(220, 20), variableFromDeg: 190, variableToDeg: 280 };
 

@@ -1,6 +1,9 @@
 import { RADIANS_PER_DEGREE } from '@Constants/units';
 import type { ReportWind, StationRunways } from '@Types/aviation';
 
+/** The designator of a water lane, a glider strip or an ultralight strip. */
+const SPECIAL_USE_PATTERN = /[WGU]$/;
+
 export const NORTH_REFERENCES = ['magnetic', 'true'] as const;
 
 export type NorthReference = (typeof NORTH_REFERENCES)[number];
@@ -26,6 +29,11 @@ export interface WindComponents {
   /** Negative for a tailwind. */
   headwindKt: number;
 }
+
+export type WindValues = Pick<
+  ReportWind,
+  'directionDeg' | 'speedKt' | 'gustKt' | 'variableFromDeg' | 'variableToDeg'
+>;
 
 type OrientedRunway = RunwayOption & { trueHeadingDeg: number };
 
@@ -82,16 +90,20 @@ export function createRunwayLayout(stationRunways: StationRunways | null): Runwa
   };
 }
 
-/** Ignores a runway without a true heading, because a reported wind is true. */
+/**
+ * Ignores a runway without a true heading, because a reported wind is true, and a special-use
+ * runway unless the airport has no other.
+ */
 export function findRunwayIntoWind(
-  wind: ReportWind | null,
+  wind: WindValues | null,
   { runways, variationDeg }: RunwayLayout,
 ): OrientedRunway | undefined {
   const windDirectionDeg = wind?.directionDeg ?? null;
   if (windDirectionDeg === null) return undefined;
   const computeHeadwindRatio = ({ trueHeadingDeg }: OrientedRunway): number =>
     computeWindComponents(windDirectionDeg - trueHeadingDeg, 1).headwindKt;
-  return runways
+  const regularRunways = runways.filter(({ id }) => !SPECIAL_USE_PATTERN.test(id));
+  return (regularRunways.length > 0 ? regularRunways : runways)
     .flatMap((runway) => {
       const trueHeadingDeg = convertDirection(runway, 'true', variationDeg);
       return trueHeadingDeg === null ? [] : { ...runway, trueHeadingDeg };
@@ -101,7 +113,7 @@ export function findRunwayIntoWind(
 
 /** Returns null for a calm or unknown wind, and without a runway to compare it with. */
 export function computeRunwayWind(
-  wind: ReportWind | null,
+  wind: WindValues | null,
   stationRunways: StationRunways | null,
 ): RunwayWind | null {
   const peakKt = wind?.gustKt ?? wind?.speedKt;

@@ -29,7 +29,11 @@ def decode_raw_report(raw_report: RawReport) -> AviationReport:
 def list_weather_codes(metar: AviationReport) -> list[str]:
     codes = [weather.code for weather in metar.weather]
     body_kinds = [group.kind for group in metar.groups if group.section == "body"]
-    return [*codes, "WS"] if "wind_shear" in body_kinds else codes
+    if "wind_shear" in body_kinds:
+        codes.append("WS")
+    if any(layer.cloud_type == "CB" for layer in metar.cloud_layers):
+        codes.append("CB")
+    return codes
 
 
 def has_report_since(reports: ReportsByStation, station_id: str, cutoff: datetime) -> bool:

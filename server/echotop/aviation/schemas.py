@@ -9,7 +9,7 @@ from echotop.reports.schemas import AviationReport, FlightCategory, ReportVisibi
 MAX_REPORT_LENGTH = 4000
 
 WeatherCodes = Annotated[
-    list[str], Field(description="Present weather, such as `VCTS`, and `WS` for wind shear.")
+    list[str], Field(description="Present weather, such as `VCTS`, plus `WS` and `CB`.")
 ]
 
 

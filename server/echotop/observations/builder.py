@@ -78,8 +78,11 @@ def _build_report(observation: Observation) -> ObservationReport:
         is_correction=report.is_correction,
         wind_dir_deg=report.wind.direction_deg if report.wind else None,
         is_wind_variable=report.wind.is_variable if report.wind else False,
+        wind_from_deg=report.wind.variable_from_deg if report.wind else None,
+        wind_to_deg=report.wind.variable_to_deg if report.wind else None,
         gust_kt=report.wind.gust_kt if report.wind else None,
         visibility_bound=report.visibility.bound if report.visibility else None,
+        ceiling_ft=report.ceiling_ft,
     )
 
 

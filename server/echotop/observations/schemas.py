@@ -46,8 +46,11 @@ class ObservationReport(ApiModel):
     is_correction: bool = False
     wind_dir_deg: int | None = None
     is_wind_variable: bool = False
+    wind_from_deg: int | None = Field(default=None, description="Start of a range of directions.")
+    wind_to_deg: int | None = None
     gust_kt: float | None = None
     visibility_bound: Bound | None = None
+    ceiling_ft: int | None = None
 
 
 class QcSummary(ApiModel):

@@ -23,7 +23,7 @@ async def test_vfr_station_has_its_weather_codes(client):
     stations = (await get_map(client, "-95,39,-94,40", 10))["stations"]
 
     station = next(station for station in stations if station["icao"] == "KMKC")
-    assert (station["category"], station["weatherCodes"]) == ("VFR", ["VCTS"])
+    assert (station["category"], station["weatherCodes"]) == ("VFR", ["VCTS", "CB"])
 
 
 async def test_low_zoom_keeps_the_major_airport(client):

@@ -58,7 +58,7 @@ async def test_station_has_its_iata_code(client, station_id, expected_iata):
 async def test_station_has_its_weather_codes(client):
     response = await client.get("/aviation/stations", params={"query": "KMCI"})
 
-    assert response.json()["stations"][0]["weatherCodes"] == ["-TSRA", "BR"]
+    assert response.json()["stations"][0]["weatherCodes"] == ["-TSRA", "BR", "CB"]
 
 
 async def test_open_ocean_has_no_nearest_station(client):

@@ -10,3 +10,7 @@ from tests.support.reports import decode_metar_body
 )
 def test_codes_include_wind_shear_and_exclude_the_trend(body, expected_codes):
     assert list_weather_codes(decode_metar_body(body)) == expected_codes
+
+
+def test_codes_include_cumulonimbus():
+    assert list_weather_codes(decode_metar_body("9999 SHRA BKN030CB Q1003")) == ["SHRA", "CB"]

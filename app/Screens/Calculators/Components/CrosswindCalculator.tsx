@@ -36,7 +36,14 @@ export function CrosswindCalculator({ form }: { form: CalculatorForm }): ReactNo
         <CrosswindResult inputs={inputs} limits={limits} isWindVariable={isWindVariable} />
         {Boolean(fill?.runways.length) && <RunwayChips form={form} limits={limits} />}
       </Card>
-      {fill && <StationWindNotices form={form} fill={fill} isWindVariable={isWindVariable} />}
+      {fill && (
+        <StationWindNotices
+          form={form}
+          fill={fill}
+          limits={limits}
+          isWindVariable={isWindVariable}
+        />
+      )}
       <SegmentedControl
         label={t('crosswind.north')}
         options={NORTH_REFERENCES}

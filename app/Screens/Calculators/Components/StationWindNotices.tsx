@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@Components/Notice';
 import { i18n } from '@Locales/i18n';
+import type { Limits } from '@Types/aviation';
 import { formatBearing } from '@Utils/Aviation/aviationFormat';
+import { formatExceededLimits } from '@Utils/Aviation/conditionsFormat';
+import { exceedsLimit } from '@Utils/Aviation/personalLimits';
 import { computeMaxCrosswindKt, convertDirection } from '@Utils/Aviation/runwayWind';
 
 import type { CalculatorForm } from '../hooks/useCalculatorForm';
@@ -12,7 +15,7 @@ import type { StationFill } from '../stationFill';
 const WIND_FIELDS = ['windDirection', 'windSpeed', 'gust'] as const;
 
 /** Returns null without a reported range, and once the form no longer has the reported wind. */
-function describeWindRange(form: CalculatorForm, fill: StationFill): string | null {
+function describeWindRange(form: CalculatorForm, fill: StationFill, limits: Limits): string | null {
   const { wind } = fill.metar;
   if (!wind || WIND_FIELDS.some((name) => form.editedNames.includes(name))) return null;
   const { variableFromDeg, variableToDeg, speedKt, gustKt } = wind;
@@ -30,12 +33,15 @@ function describeWindRange(form: CalculatorForm, fill: StationFill): string | nu
     gustKt ?? speedKt,
   );
   const speed = Math.round(maxCrosswindKt);
-  return i18n.t('calculators:crosswind.windRangeMax', { ...range, speed });
+  const message = i18n.t('calculators:crosswind.windRangeMax', { ...range, speed });
+  if (!exceedsLimit('crosswind', speed, limits)) return message;
+  return `${message} ${formatExceededLimits(['crosswind'])}.`;
 }
 
 interface StationWindNoticesProps {
   form: CalculatorForm;
   fill: StationFill;
+  limits: Limits;
   isWindVariable: boolean;
 }
 
@@ -43,6 +49,7 @@ interface StationWindNoticesProps {
 export function StationWindNotices({
   form,
   fill,
+  limits,
   isWindVariable,
 }: StationWindNoticesProps): ReactNode {
   const { t } = useTranslation('calculators');
@@ -56,7 +63,7 @@ export function StationWindNotices({
   const messages = [
     isWindVariable && t('crosswind.variableWind'),
     isWindIncomplete && (windDirection === '' || windSpeed === '') && t('crosswind.noWind'),
-    describeWindRange(form, fill),
+    describeWindRange(form, fill, limits),
     runways.length === 0 && runwayHeading === '' && t('crosswind.noRunways', { stationId }),
     needsVariation &&
       (runwayHeading === '' || windDirection === '') &&

@@ -84,6 +84,15 @@ it('shows the empty state without a nearby station', async () => {
   expect(await screen.findByText('No station is reporting near this place.')).toBeOnTheScreen();
 });
 
+it('does not store the advisories of the nearest station', async () => {
+  const services = await renderCard(createAviationServices());
+  await findCard();
+  await advanceTime(1000);
+
+  expect(services.http.getRequestUrls('/aviation/hazards')).toHaveLength(1);
+  expect(services.storage.cache.getItem('responseIndex')).not.toMatch(/advisories/i);
+});
+
 it('evicts the cached nearest station when its place is deleted', async () => {
   const services = await renderApp(createAviationServices());
   await findCard();

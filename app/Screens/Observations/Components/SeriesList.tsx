@@ -4,11 +4,14 @@ import { View } from 'react-native';
 import { ScreenList } from '@Components/Layout/ScreenList';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { SPACING } from '@Constants/layout';
+import { useAirfield } from '@Hooks/Aviation/useAirfield';
+import { useHasPersonalLimits } from '@Hooks/Aviation/usePersonalLimits';
 
 import { type EntryFilter, filterEntries, getUtcDate, type Span } from '../entries';
 import { useTableStyles } from '../tableStyles';
 import { DayHeader } from './DayHeader';
 import { EntryDetail } from './EntryDetail';
+import { EntryLimits } from './EntryLimits';
 import { EntryRow } from './EntryRow';
 import { SeriesOverview } from './SeriesOverview';
 import { TableTitle } from './TableTitle';
@@ -24,6 +27,7 @@ interface SeriesListProps {
 export function SeriesList({ span, header, filter, onFilterChange }: SeriesListProps): ReactNode {
   const { entries } = span;
   const styles = useTableStyles();
+  const airfield = useAirfield(useHasPersonalLimits() ? span.stationId : null);
   const [expandedKey, setExpandedKey] = useState<string>();
 
   const listedEntries = useMemo(() => filterEntries(entries, filter).reverse(), [entries, filter]);
@@ -56,6 +60,7 @@ export function SeriesList({ span, header, filter, onFilterChange }: SeriesListP
               isExpanded={isExpanded}
               onPress={() => setExpandedKey(isExpanded ? undefined : entry.key)}
             />
+            <EntryLimits entry={entry} airfield={airfield} />
             {isExpanded && <EntryDetail entry={entry} origin={span} />}
           </View>
         );

@@ -67,7 +67,9 @@ export function PeriodSummary({
           {line}
         </AppText>
       ))}
-      <LimitCaution names={checkLimits(period, parseTime(validFrom), parseTime(validTo))} />
+      <LimitCaution
+        names={checkLimits(period, { start: parseTime(validFrom), end: parseTime(validTo) })}
+      />
     </>
   );
 }

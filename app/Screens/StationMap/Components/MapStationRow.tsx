@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { StationRow } from '@Components/Aviation/StationRow';
+import { useNow } from '@Contexts/NowContext';
 import { usePersonalLimits } from '@Hooks/Aviation/usePersonalLimits';
 import type { MapStation } from '@Types/aviation';
 import { formatReportWind, preventUnitWrap } from '@Utils/Aviation/aviationFormat';
@@ -15,7 +16,7 @@ interface MapStationRowProps {
 }
 
 export function MapStationRow({ station, onSelect }: MapStationRowProps): ReactNode {
-  const exceededNames = listStationLimits(station, usePersonalLimits());
+  const exceededNames = listStationLimits(station, usePersonalLimits(), useNow());
   return (
     <StationRow
       station={station}

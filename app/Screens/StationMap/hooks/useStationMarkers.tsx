@@ -35,7 +35,7 @@ export function useStationMarkers(
       const count = listMarkerStations(station).length - 1;
       const isStale = joinedStaleIds.includes(icao);
       const hazardCode = findWorstHazard(station.weatherCodes);
-      const exceededNames = listStationLimits(station, limits);
+      const exceededNames = listStationLimits(station, limits, Date.parse(stationMap.fetchedAt));
       const hasMark = hazardCode !== undefined || exceededNames.length > 0;
       const weather = t(hazardCode ? 'map.hazardMarker' : 'map.marker', {
         stationId: icao,

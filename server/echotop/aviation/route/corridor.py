@@ -1,4 +1,4 @@
-"""Selects the advisories, stations and aircraft reports along a route."""
+"""Selects the advisories and aircraft reports along a route."""
 
 import math
 from functools import lru_cache
@@ -7,19 +7,13 @@ from shapely.affinity import scale
 from shapely.geometry.base import BaseGeometry
 
 from echotop.aviation.aircraft_summaries import summarize_aircraft_report
-from echotop.aviation.directory import DirectoryEntry, StationDirectory
 from echotop.aviation.hazards.advisory_set import AdvisoryArea
-from echotop.aviation.latest_reports import ReportsByStation
-from echotop.aviation.route.path import CORRIDOR_RADIUS_NM, Range, RouteLocation, RoutePath
+from echotop.aviation.route.path import CORRIDOR_RADIUS_NM, Range, RouteLocation
 from echotop.aviation.route.plan import RoutePlan
 from echotop.aviation.route.schemas import RouteAdvisory, RouteAircraftReport, RouteRange
 from echotop.geo.point_index import NM_PER_LATITUDE_DEG
 from echotop.providers.aviation_weather.payloads import AircraftReportRow
 
-LocatedEntry = tuple[DirectoryEntry, RouteLocation]
-
-MAX_NEARBY_STATION_COUNT = 8
-MIN_STATION_SECTION_NM = 50
 # An aircraft report describes the air within this distance above and below its altitude.
 REPORT_LAYER_FT = 3000
 MAX_BUFFER_LAT = 85
@@ -51,31 +45,6 @@ def match_aircraft_report(
         if not any(start <= distance_nm <= end for start, end in ranges):
             return None
     return RouteAircraftReport(**vars(summary), distance_nm=distance_nm, offset_nm=offset_nm)
-
-
-def select_nearby_stations(
-    path: RoutePath, directory: StationDirectory, metars: ReportsByStation, tafs: ReportsByStation
-) -> list[LocatedEntry]:
-    """Return one reporting station per section of the route, if possible one with a TAF."""
-    candidates = [
-        (entry, location)
-        for entry, location in path.list_in_corridor(directory.index)
-        if (entry.station.icao in metars or entry.station.icao in tafs)
-        and not _is_near_airport(path, location)
-    ]
-    candidates.sort(key=lambda pair: (pair[0].station.icao not in tafs, pair[1].offset_nm))
-    section_nm = max(MIN_STATION_SECTION_NM, path.length_nm / MAX_NEARBY_STATION_COUNT)
-    entries_by_section: dict[float, LocatedEntry] = {}
-    for entry, location in candidates:
-        entries_by_section.setdefault(location.distance_nm // section_nm, (entry, location))
-    return [entries_by_section[section] for section in sorted(entries_by_section)]
-
-
-def _is_near_airport(path: RoutePath, location: RouteLocation) -> bool:
-    return any(
-        abs(location.distance_nm - airport_nm) < CORRIDOR_RADIUS_NM
-        for airport_nm in path.airport_distances_nm
-    )
 
 
 # The three feeds have about 300 areas, and every route tests all of them.

@@ -20,6 +20,7 @@ class RouteStation(ApiModel):
     name: str | None
     lat: float
     lon: float
+    elevation_m: float | None = None
     distance_nm: float
     offset_nm: float = Field(description="Distance from the route.")
     metar: AviationReport | None

@@ -8,6 +8,7 @@ from echotop.aviation.hazards.service import HazardService
 from echotop.aviation.hazards.sources import build_feed_status
 from echotop.aviation.latest_reports import ReportsByStation, decode_raw_report
 from echotop.aviation.route import corridor
+from echotop.aviation.route.nearby_stations import select_nearby_stations
 from echotop.aviation.route.path import RouteLocation
 from echotop.aviation.route.plan import RoutePlan, build_plan
 from echotop.aviation.route.schemas import RouteAircraftReport, RouteStation, RouteWeather
@@ -52,8 +53,8 @@ class RouteService:
             asyncio.gather(*(self._find_runways(item, quota) for item in station_ids)),
         )
         builder = StationBuilder(metars.data if metars else {}, tafs.data if tafs else {})
-        nearby = corridor.select_nearby_stations(
-            plan.path, directory.data, builder.metars, builder.tafs
+        nearby = select_nearby_stations(
+            plan.path, directory.data, builder.metars, builder.tafs, self.clock()
         )
         matches = await self.queue.map_items(
             partial(corridor.match_advisory, plan), hazards.entries
@@ -123,6 +124,7 @@ class StationBuilder:
             name=station.name,
             lat=location.position[0],
             lon=location.position[1],
+            elevation_m=station.elevation_m,
             distance_nm=location.distance_nm,
             offset_nm=location.offset_nm,
             metar=decode_raw_report(metar) if metar else None,
