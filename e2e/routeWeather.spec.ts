@@ -8,7 +8,7 @@ test('KMKC to KSTL shows IFR, thunderstorms and the crosswind on one screen', as
   page,
 }) => {
   await app.launchApp({ link: 'aviation' });
-  await app.pressControl('Route weather');
+  await app.openFromMenu('Route weather');
 
   await submitRoute(app, 'kmkc stl');
   await selectDeparture(app, 1);

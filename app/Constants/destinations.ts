@@ -20,6 +20,7 @@ export const DESTINATIONS: Destination[] = [
   { name: 'Alerts', icon: 'warning', inactiveIcon: 'warning-outline', hue: 'orange' },
   { name: 'Places', icon: 'location', inactiveIcon: 'location-outline', hue: 'blue' },
   { name: 'Products', icon: 'newspaper', inactiveIcon: 'newspaper-outline', hue: 'teal' },
+  { name: 'RouteEditor', icon: 'git-commit', inactiveIcon: 'git-commit-outline', hue: 'indigo' },
   { name: 'Observations', icon: 'analytics', inactiveIcon: 'analytics-outline', hue: 'green' },
   { name: 'Calculators', icon: 'calculator', inactiveIcon: 'calculator-outline', hue: 'yellow' },
   { name: 'Resources', icon: 'radio', inactiveIcon: 'radio-outline', hue: 'pink' },
@@ -35,6 +36,6 @@ export const MENU_GROUPS: { key: 'weather' | 'flying' | 'study'; names: Destinat
     key: 'weather',
     names: ['Dashboard', 'Forecast', 'Radar', 'Alerts', 'Places', 'Products', 'Resources'],
   },
-  { key: 'flying', names: ['Aviation', 'Observations', 'Calculators'] },
+  { key: 'flying', names: ['Aviation', 'RouteEditor', 'Observations', 'Calculators'] },
   { key: 'study', names: ['Quizzes', 'Guide'] },
 ];

@@ -14,6 +14,7 @@ import { Products } from '@Screens/Products/Products';
 import { Quizzes } from '@Screens/Quizzes/Quizzes';
 import { Radar } from '@Screens/Radar/Radar';
 import { Resources } from '@Screens/Resources/Resources';
+import { RouteEditor } from '@Screens/RouteEditor/RouteEditor';
 import { Settings } from '@Screens/Settings/Settings';
 import { Widgets } from '@Screens/Widgets/Widgets';
 import type { DestinationName, TabParamList } from '@Types/navigation';
@@ -31,6 +32,7 @@ const TAB_SCREENS: Record<DestinationName, ReactNode> = {
   Alerts: <Tabs.Screen name="Alerts" component={Alerts} />,
   Places: <Tabs.Screen name="Places" component={Places} />,
   Products: <Tabs.Screen name="Products" component={Products} />,
+  RouteEditor: <Tabs.Screen name="RouteEditor" component={RouteEditor} />,
   Observations: <Tabs.Screen name="Observations" component={Observations} />,
   Calculators: <Tabs.Screen name="Calculators" component={Calculators} />,
   Resources: <Tabs.Screen name="Resources" component={Resources} />,

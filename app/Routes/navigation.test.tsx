@@ -6,6 +6,7 @@ import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { renderApp, restartApp } from '@Dev/testing/renderApp';
 import { renderScreen } from '@Dev/testing/renderScreen';
 import { createSeededServices, seedStore } from '@Dev/testing/seededServices';
+import { i18n } from '@Locales/i18n';
 import { NavigationSettings } from '@Screens/NavigationSettings/NavigationSettings';
 import { settingsStore } from '@Stores/settingsStore';
 
@@ -88,7 +89,8 @@ describe('drawer', () => {
     await pressControl('Menu');
 
     const drawer = within(screen.getByTestId('drawer'));
-    for (const { name } of DESTINATIONS) expect(drawer.getByText(name)).toBeOnTheScreen();
+    for (const { name } of DESTINATIONS)
+      expect(drawer.getByText(i18n.t(`navigation:${name}.title`))).toBeOnTheScreen();
   });
 
   it.each(['Forecast', 'Settings'])('opens %s and closes', async (title) => {

@@ -117,6 +117,7 @@ export type DestinationName =
   | 'Alerts'
   | 'Places'
   | 'Products'
+  | 'RouteEditor'
   | 'Observations'
   | 'Calculators'
   | 'Resources'

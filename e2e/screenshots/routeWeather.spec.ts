@@ -8,6 +8,7 @@ test('station card and route weather with personal limits', async ({ app, page }
   await app.pressControl('Personal limits');
   await page.getByRole('textbox', { name: 'Day ceiling' }).fill('2500');
   await page.getByRole('textbox', { name: 'Day crosswind' }).fill('12');
+  await page.getByRole('textbox', { name: 'Day gust' }).fill('20');
   await app.captureScreenshot('route-limits');
   await app.pressControl('Save limits');
   await app.captureScreenshot('route-station-card', { pageCount: 2 });
@@ -18,6 +19,9 @@ test('station card and route weather with personal limits', async ({ app, page }
   await app.pressControl('Back');
   await app.pressControl(/^Crosswind/);
   await app.captureScreenshot('route-runway-chips');
+  await app.pressControl('Back');
+  await app.pressControl('Quality checks');
+  await app.captureScreenshot('route-observation-limits', { pageCount: 2 });
   await app.pressControl('Back');
 
   await app.pressControl('Route weather');

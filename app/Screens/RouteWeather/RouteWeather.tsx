@@ -43,7 +43,7 @@ export function RouteWeather({
 
   function editRoute(): void {
     store.setState({ lastPlan: plan });
-    navigation.popTo('RouteEditor');
+    navigation.goBack();
   }
 
   return (

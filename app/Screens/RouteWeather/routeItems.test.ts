@@ -114,10 +114,10 @@ describe('airports', () => {
     'compares %d ft with a ceiling above an elevation of %d m',
     (altitudeFt, elevationM, expectedFindings) => {
       const taf = buildChangingTaf(1, { ...VFR_CONDITIONS, ceilingFt: 4000 });
+      const winds = buildWinds({ freezingLevelFt: null });
+      const route = { ...overrideAirport(1, { taf, elevationM }), altitudeFt, winds };
 
-      expect(listFindings({ ...overrideAirport(1, { taf, elevationM }), altitudeFt })).toEqual(
-        expectedFindings,
-      );
+      expect(listFindings(route)).toEqual(expectedFindings);
     },
   );
 
