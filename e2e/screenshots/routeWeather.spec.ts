@@ -20,7 +20,7 @@ test('station card and route weather with personal limits', async ({ app, page }
   await app.pressControl(/^Crosswind/);
   await app.captureScreenshot('route-runway-chips');
   await app.pressControl('Back');
-  await app.pressControl('Quality checks');
+  await app.pressElement(page.getByTestId('station-card-KMKC').getByText('Quality checks'));
   await app.captureScreenshot('route-observation-limits', { pageCount: 2 });
   await app.pressControl('Back');
 

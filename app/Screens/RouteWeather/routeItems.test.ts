@@ -105,8 +105,8 @@ describe('airports', () => {
   });
 
   it.each([
-    [5500, 305, ['Ceiling at 5,000 ft MSL, too low to cruise under']],
-    [4600, 305, ['Ceiling at 5,000 ft MSL, too low to cruise under']],
+    [5500, 305, ['Ceiling 5,000 ft MSL: too low for your altitude']],
+    [4600, 305, ['Ceiling 5,000 ft MSL: too low for your altitude']],
     [4500, 305, []],
     [5500, 610, []],
     [24_000, 305, []],

@@ -56,21 +56,22 @@ function findTafGap({ taf }: RouteStation, time: number): TafGap | undefined {
   return isTafComplete(taf) ? undefined : 'incomplete';
 }
 
-/** Returns the findings that start within ARRIVAL_MARGIN_MS after `time`, except `knownFindings`. */
+/** Returns the findings that start within ARRIVAL_MARGIN_MS after `time`. */
 function listLaterFindings(
   station: RouteStation,
   { time, altitudeFt }: StationPassage,
   personalLimits: PersonalLimits,
-  knownFindings: ConditionFinding[],
 ): StationFinding[] {
   const { taf } = station;
   if (!taf || getTafStatus(taf, time) !== 'valid') return [];
-  const knownKeys = new Set(knownFindings.map(getFindingKey));
+  function listFindingsAt(start: number): ConditionFinding[] {
+    const limits = selectLimits(personalLimits, station, { start, end: start });
+    return listConditionFindings(station, listConditions(station, start), { limits, altitudeFt });
+  }
+  const knownKeys = new Set(listFindingsAt(time).map(getFindingKey));
   const findings: StationFinding[] = [];
   for (const start of listChangeTimes(taf, { start: time, end: time + ARRIVAL_MARGIN_MS })) {
-    const limits = selectLimits(personalLimits, station, { start, end: start });
-    const periods = listPeriodsAt(taf, start);
-    for (const finding of listConditionFindings(station, periods, { limits, altitudeFt })) {
+    for (const finding of listFindingsAt(start)) {
       const key = getFindingKey(finding);
       if (!knownKeys.has(key)) findings.push({ type: 'later', time: start, finding });
       knownKeys.add(key);
@@ -87,10 +88,12 @@ export function buildStationItem(
   const { role, time, altitudeFt } = passage;
   const conditions = listConditions(station, time);
   const limits = selectLimits(personalLimits, station, { start: time, end: time });
-  const conditionFindings = listConditionFindings(station, conditions, { limits, altitudeFt });
-  const findings: StationFinding[] = [...conditionFindings];
+  const findings: StationFinding[] = listConditionFindings(station, conditions, {
+    limits,
+    altitudeFt,
+  });
   if (role !== 'nearby' && station.distanceNm > 0) {
-    findings.push(...listLaterFindings(station, passage, personalLimits, conditionFindings));
+    findings.push(...listLaterFindings(station, passage, personalLimits));
   }
   const canExceedCrosswind = conditions.some(
     (entry) =>
