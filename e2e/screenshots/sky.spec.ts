@@ -21,13 +21,15 @@ const formatOffsetTime = (minutes: number) =>
 
 for (const [name, weatherCode] of Object.entries(WEATHER_CODES)) {
   test(`${name} sky`, async ({ app, page }) => {
-    const hiddenCards = ['radar', 'aviation'].map((type, order) => ({
+    const hiddenCards = ['nextHour', 'radar', 'aviation'].map((type, order) => ({
       type,
       order,
       visible: false,
     }));
     await app.seedStore('dashboardLayout', { cards: hiddenCards });
     await app.configureDevice(({ storage }) => storage.cache.clearItems());
+    // The radar and the 15-minute rows would override `weatherCode`.
+    await page.route(/\/nowcast\?/, (route) => route.abort());
 
     for (const [phase, offsets] of Object.entries(SUN_OFFSETS)) {
       await page.route(/\/forecast\?/, async (route) => {
@@ -36,7 +38,7 @@ for (const [name, weatherCode] of Object.entries(WEATHER_CODES)) {
         const [sunrise, sunset] = offsets.map(formatOffsetTime);
         Object.assign(forecast.current, { weatherCode, isDay: phase !== 'night' });
         for (const day of forecast.daily) Object.assign(day, { sunrise, sunset });
-        await route.fulfill({ response, json: forecast });
+        await route.fulfill({ response, json: { ...forecast, quarterHourly: [] } });
       });
       await app.launchApp({ places: [HARBOR], settings: { reduceMotion: true } });
       await expect(page.getByTestId('current-card')).toBeVisible();

@@ -1,6 +1,7 @@
 import { buildDay, buildForecast } from '@Dev/testing/forecastFixtures';
 
 import { selectSky } from './sky';
+import { STORMS_NEARBY_CODE } from './weatherConditions';
 
 const parseLocalTime = (time) => Date.parse(`2027-05-14T${time}:00-05:00`);
 
@@ -32,4 +33,13 @@ it.each([
   const current = { ...buildForecast().current, weatherCode };
 
   expect(selectSky(buildForecast({ current }), Date.now()).kind).toBe(expectedKind);
+});
+
+it.each([
+  [95, 'rain'],
+  [STORMS_NEARBY_CODE, undefined],
+])('storm code %d has the precipitation %s', (weatherCode, expectedType) => {
+  const current = { ...buildForecast().current, weatherCode };
+
+  expect(selectSky(buildForecast({ current }), Date.now()).precipitation).toBe(expectedType);
 });

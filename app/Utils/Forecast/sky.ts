@@ -10,6 +10,7 @@ export interface Sky {
   kind: SkyKind;
   phase: SkyPhase;
   cloudCount: number;
+  precipitation: 'rain' | 'snow' | undefined;
 }
 
 /** Dawn and dusk last this long on each side of sunrise and sunset. */
@@ -29,6 +30,12 @@ const CLOUD_COUNTS: Record<keyof typeof WEATHER_ICONS, number> = {
   thunderstorm: 3,
 };
 
+const PRECIPITATION_TYPES: Partial<Record<SkyKind, Sky['precipitation']>> = {
+  rain: 'rain',
+  storm: 'rain',
+  snow: 'snow',
+};
+
 export function getSkyPhase(forecast: Forecast, now: number): SkyPhase {
   const isNearNow = (time: string | null): boolean =>
     time !== null && Math.abs(Date.parse(time) - now) <= TWILIGHT_HALF_DURATION_MS;
@@ -38,10 +45,11 @@ export function getSkyPhase(forecast: Forecast, now: number): SkyPhase {
 }
 
 export function selectSky(forecast: Forecast | undefined, now: number): Sky {
-  const { sky, icon } = getCondition(forecast?.current.weatherCode ?? null);
+  const { name, sky, icon } = getCondition(forecast?.current.weatherCode ?? null);
   return {
     kind: sky,
     phase: forecast ? getSkyPhase(forecast, now) : 'night',
     cloudCount: icon ? CLOUD_COUNTS[icon] : 0,
+    precipitation: name === 'stormsNearby' ? undefined : PRECIPITATION_TYPES[sky],
   };
 }

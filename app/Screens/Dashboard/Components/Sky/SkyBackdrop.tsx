@@ -14,15 +14,19 @@ import { Stars, Sunlight } from './ClearSkyLight';
 import { Clouds, FogBanks } from './Clouds';
 import { Precipitation } from './Precipitation';
 
-const SkyLayers = memo(function SkyLayers({ kind, phase, cloudCount }: Sky): ReactNode {
+const SkyLayers = memo(function SkyLayers({
+  kind,
+  phase,
+  cloudCount,
+  precipitation,
+}: Sky): ReactNode {
   return (
     <Animated.View entering={FadeIn} style={StyleSheet.absoluteFill}>
       {kind === 'clear' && phase === 'night' && <Stars />}
       {kind === 'clear' && phase !== 'night' && cloudCount === 0 && <Sunlight />}
       <Clouds count={cloudCount} />
       {kind === 'fog' && <FogBanks />}
-      {(kind === 'rain' || kind === 'storm') && <Precipitation type="rain" />}
-      {kind === 'snow' && <Precipitation type="snow" />}
+      {precipitation && <Precipitation type={precipitation} />}
     </Animated.View>
   );
 });
