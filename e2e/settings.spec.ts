@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 
 test('acceptance 12: Delete all local data returns to first run', async ({ app, page }) => {
   await app.launchApp({ places: [KANSAS_CITY, HARBOR] });
-  await expect(page.getByTestId('current-card')).toBeVisible();
+  await expect(page.getByTestId('selected-page').getByTestId('current-card')).toBeVisible();
 
   await app.openFromMenu('Settings');
   await app.pressControl(/^Delete all local data/);

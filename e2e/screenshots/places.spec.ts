@@ -56,7 +56,7 @@ test('the maximum number of places, offline', async ({ app, page }) => {
     name: `Campsite ${index + 1}`,
   }));
   await app.launchApp({ places: [KANSAS_CITY, ...uncachedPlaces] });
-  await expect(page.getByTestId('current-card')).toBeVisible();
+  await expect(page.getByTestId('selected-page').getByTestId('current-card')).toBeVisible();
   await app.configureDevice(({ connectivity }) => connectivity.setOnline(false));
   await app.restartApp({ elapsedMs: 2 * HOUR_MS });
   await app.pressControl('Kansas City, change place');
