@@ -25,10 +25,11 @@ test('a double tap on Hide hides one card', async ({ app, page }) => {
   await app.pressControl('Edit Dashboard');
   const hideButtons = page.getByRole('button', { name: /^Hide / });
   await app.waitForIdle();
+  const initialCount = await hideButtons.count();
 
   await doubleTapControl(hideButtons.first(), () => app.waitForIdle());
 
-  await expect(hideButtons).toHaveCount(5);
+  await expect(hideButtons).toHaveCount(initialCount - 1);
 });
 
 test('a double tap on See results keeps the review open', async ({ app, page }) => {

@@ -114,7 +114,6 @@ const SCENARIOS: Record<string, (app: AppDriver) => Promise<void>> = {
     await app.openLink('widgets');
     await app.pressControl('New widget');
     await app.pressControl('Keep this widget updated as I travel', 'switch');
-    await app.pressControl('Continue');
     await app.pressControl('Save widget');
     await expect(app.page.getByRole('button', { name: 'New widget' })).toBeVisible();
   },
