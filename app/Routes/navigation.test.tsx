@@ -18,8 +18,8 @@ function createServices(settings) {
 
 const renderWithSettings = (settings) => renderApp(createServices(settings));
 
-const renderTabEditor = (tabOrder) =>
-  renderScreen({ NavigationSettings }, { services: createServices({ tabOrder }) });
+const renderTabEditor = (tabOrder, navStyle = 'tabs') =>
+  renderScreen({ NavigationSettings }, { services: createServices({ tabOrder, navStyle }) });
 
 async function openNavigationSettings() {
   await pressControl('Settings');
@@ -52,6 +52,23 @@ describe('tabs', () => {
     await restartApp(services);
 
     expect(listTabTitles()).toEqual(['Dashboard', 'Places']);
+  });
+
+  it('resets navStyle to tabs', async () => {
+    await renderTabEditor([], 'drawer');
+
+    await pressControl('Reset to default');
+
+    expect(screen.getByRole('radio', { name: /Tabs/ })).toBeChecked();
+  });
+
+  it('restores navStyle when a reset is undone', async () => {
+    await renderTabEditor([], 'drawer');
+    await pressControl('Reset to default');
+
+    await pressControl('Undo');
+
+    expect(screen.getByRole('radio', { name: /Drawer/ })).toBeChecked();
   });
 
   it('rejects fewer than two tabs', async () => {

@@ -8,6 +8,7 @@ import { createRecordListSchema, type StoreDefinition } from './Core/storeDefini
 export const OUTLOOK_DAY_OPTIONS = [5, 7, 10] as const;
 export const THEME_OPTIONS = ['system', 'light', 'dark'] as const;
 export const NAV_STYLE_OPTIONS = ['tabs', 'drawer'] as const;
+export const DEFAULT_NAV_STYLE = 'tabs';
 
 /** An absent unit follows the device locale. */
 const unitsSchema = z.object({
@@ -26,7 +27,7 @@ const schema = z.object({
   textScale: z.catch(z.number().check(z.gte(MIN_TEXT_SCALE), z.lte(MAX_TEXT_SCALE)), 1),
   highContrast: z.catch(z.boolean(), false),
   reduceMotion: z.catch(z.boolean(), false),
-  navStyle: z.catch(z.enum(NAV_STYLE_OPTIONS), 'tabs'),
+  navStyle: z.catch(z.enum(NAV_STYLE_OPTIONS), DEFAULT_NAV_STYLE),
   /** Destination names, interpreted by `resolveTabs`. Empty means the default tabs. */
   tabOrder: createRecordListSchema(z.string()),
   disclaimerAccepted: z.catch(z.boolean(), false),

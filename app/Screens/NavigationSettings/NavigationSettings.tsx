@@ -13,7 +13,7 @@ import { SortableList } from '@Components/Lists/SortableList';
 import type { Destination } from '@Constants/destinations';
 import { useStore, useStoreState } from '@Contexts/useStore';
 import { useDestinations } from '@Hooks/Navigation/useDestinations';
-import { NAV_STYLE_OPTIONS, settingsStore } from '@Stores/settingsStore';
+import { DEFAULT_NAV_STYLE, NAV_STYLE_OPTIONS, settingsStore } from '@Stores/settingsStore';
 import { MAX_TAB_COUNT, MIN_TAB_COUNT } from '@Utils/Navigation/tabOrder';
 import { showToast } from '@Utils/toast';
 
@@ -53,9 +53,13 @@ export function NavigationSettings(): ReactNode {
     AccessibilityInfo.announceForAccessibility(t('removed', { name: getTitle(tab) }));
   }
 
-  function resetTabs(): void {
-    saveTabs([]);
-    showToast(t('resetDone'), { label: i18n.t('actions.undo'), onPress: () => saveTabs(tabs) });
+  function resetNavigation(): void {
+    const { tabOrder } = store.getState();
+    store.setState({ navStyle: DEFAULT_NAV_STYLE, tabOrder: [] });
+    showToast(t('resetDone'), {
+      label: i18n.t('actions.undo'),
+      onPress: () => store.setState({ navStyle, tabOrder }),
+    });
   }
 
   return (
@@ -99,7 +103,7 @@ export function NavigationSettings(): ReactNode {
           />
         ))}
       </ListSection>
-      <Button variant="secondary" label={t('reset')} onPress={resetTabs} />
+      <Button variant="secondary" label={t('reset')} onPress={resetNavigation} />
     </Screen>
   );
 }
