@@ -2,6 +2,7 @@ import { HOUR_MS } from '@Constants/durations';
 import { MAX_PLACE_COUNT } from '@Constants/limits';
 import { HARBOR, KANSAS_CITY, UTQIAGVIK } from '@Dev/testing/placeFixtures';
 
+import { LONDON } from '../support/alertPlaces';
 import { expect, test } from '../support/fixtures';
 
 test('first run with location denied', async ({ app, page }) => {
@@ -31,7 +32,7 @@ test('first run with location denied', async ({ app, page }) => {
 });
 
 test('places', async ({ app, page }) => {
-  await app.launchApp({ places: [KANSAS_CITY, HARBOR, UTQIAGVIK] });
+  await app.launchApp({ places: [KANSAS_CITY, HARBOR, LONDON, UTQIAGVIK] });
   await app.pressControl('Kansas City, change place');
   await app.captureScreenshot('place-switcher');
   await app.pressControl('Manage places');
@@ -42,7 +43,7 @@ test('places', async ({ app, page }) => {
   await app.captureScreenshot('place-editor-invalid');
   await app.pressControl('Delete place');
   await app.captureScreenshot('places-undo');
-  for (const { name } of [KANSAS_CITY, UTQIAGVIK]) {
+  for (const { name } of [KANSAS_CITY, LONDON, UTQIAGVIK]) {
     await app.pressControl(`Edit ${name}`);
     await app.pressControl('Delete place');
   }

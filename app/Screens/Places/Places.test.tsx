@@ -192,7 +192,7 @@ it('reorders places with an accessibility action', async () => {
 
 it.each([
   ['Severe Thunderstorm Warning', () => buildAlertsResponse([buildAlert()])],
-  ['Alerts not checked', () => buildAlertsResponse([], { isInCoverageArea: false })],
+  ['Alerts not offered here', () => buildAlertsResponse([], { isInCoverageArea: false })],
   ['Alerts not checked', () => Promise.reject(new Error('Unreachable'))],
 ])('shows "%s" on the row of a place', async (expectedText, getAlerts) => {
   const services = createSeededServices();
