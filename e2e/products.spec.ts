@@ -49,7 +49,7 @@ test('the jump list scrolls to a section', async ({ app }) => {
   await app.pressControl(/^Local forecast discussion/);
 
   await app.pressControl('Sections');
-  await app.pressControl('AVIATION');
+  await app.pressControl('Flying weather');
 
   await expect(app.getText(/^Thunderstorms will bring IFR/)).toBeInViewport();
 });

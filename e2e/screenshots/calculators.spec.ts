@@ -24,6 +24,6 @@ test('calculators', async ({ app, page }) => {
   await app.injectApiFault({ mode: 'error', pathPrefix: '/aviation' });
   await app.pressControl('Change', 'link');
   await page.getByRole('dialog').getByText(/KLXT/).click();
-  await expect(app.getText(/couldn’t be loaded/)).toBeVisible();
+  await expect(app.getText(/You can still type the values/)).toBeVisible();
   await app.captureScreenshot('calculators-fill-failed');
 });

@@ -14,7 +14,8 @@ const STORM = {
   lon: -117.5,
   movementDirDeg: 295,
   movementKt: 8,
-  advisory: {},
+  updatedAt: new Date().toISOString(),
+  advisory: null,
 };
 
 async function captureWhenLoaded(app, name) {
@@ -31,7 +32,7 @@ async function overrideProduct(page, productId, fields) {
 }
 
 test('topics and viewers', async ({ app }) => {
-  await app.seedStore('pinnedProducts', { productIds: ['storm-map-day1'] });
+  await app.seedStore('pinnedProducts', { productIds: ['storm-map-day2'] });
   await app.launchApp();
   await app.openFromMenu('Products');
   await captureWhenLoaded(app, 'products');
@@ -55,7 +56,7 @@ test('topics and viewers', async ({ app }) => {
   await captureWhenLoaded(app, 'products-text');
   await app.pressControl('Sections');
   await app.captureScreenshot('products-text-sections');
-  await app.pressControl(/PRELIMINARY POINT/);
+  await app.pressControl(/^Temperatures and precipitation/);
   await expect(app.getText(/^Kansas City Intl/)).toBeInViewport();
   await app.captureScreenshot('products-text-table');
   await app.getText(/^(Show o|O)riginal$/).click();
@@ -116,6 +117,7 @@ test('product states', async ({ app, page }) => {
   await captureWhenLoaded(app, 'products-text-not-issued');
   await app.pressControl('Back');
   await openPinnedProduct(/Active storms/);
+  await expect(app.getText(/Blanca/)).toBeVisible();
   await captureWhenLoaded(app, 'products-active-storm');
   await app.pressControl('Back');
   await app.pressControl(/^Space weather/);

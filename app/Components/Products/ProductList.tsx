@@ -18,7 +18,7 @@ export function ProductList({ items, Item, header, footer }: ProductListProps): 
       data={items}
       drawDistance={0}
       isRefreshable
-      keyExtractor={({ summary }) => summary.id}
+      keyExtractor={({ productId }) => productId}
       getItemType={({ summary }) => summary.kind}
       renderItem={({ item }) => <Item {...item} />}
       ListHeaderComponent={header}

@@ -10,6 +10,7 @@ import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { IconName } from '@Types/icon';
 import type { ProductSummary } from '@Types/product';
 import { formatFailure } from '@Utils/requestFailure';
+import { joinDetails } from '@Utils/text';
 
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -27,6 +28,9 @@ const KIND_ICONS: Partial<Record<ProductSummary['kind'], IconName>> = {
 
 export interface ProductRowProps {
   summary: ProductSummary;
+  /** The product of the series that the row previews and opens. */
+  productId: string;
+  seriesLabel?: string;
   topicId: string;
 }
 
@@ -59,15 +63,23 @@ function PreviewStatus(preview: ProductPreview): ReactNode {
   );
 }
 
-export function ProductRow({ summary, topicId }: ProductRowProps): ReactNode {
+export function ProductRow({
+  summary,
+  productId,
+  seriesLabel,
+  topicId,
+}: ProductRowProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const preview = useProductPreview(summary);
+  const preview = useProductPreview(summary, productId);
   const { icon, hue } = getTopicAppearance(topicId);
   const { isLargeText } = useTheme();
   const thumbnailPath = preview.product?.image?.thumbnailPath;
   return (
-    <Touchable style={styles.row} onPress={() => navigation.navigate('ProductViewer', { summary })}>
+    <Touchable
+      style={styles.row}
+      onPress={() => navigation.navigate('ProductViewer', { summary, productId })}
+    >
       {(thumbnailPath !== undefined || !isLargeText) && (
         <ServerThumbnail
           path={thumbnailPath}
@@ -77,7 +89,7 @@ export function ProductRow({ summary, topicId }: ProductRowProps): ReactNode {
         />
       )}
       <View style={styles.text}>
-        <AppText variant="heading">{summary.title}</AppText>
+        <AppText variant="heading">{joinDetails([summary.title, seriesLabel])}</AppText>
         <AppText variant="caption" color="textSecondary">
           {summary.description}
         </AppText>

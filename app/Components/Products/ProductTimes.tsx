@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QueryResult } from '@Api/useServerQuery';
@@ -7,23 +7,30 @@ import { useNow } from '@Contexts/NowContext';
 import type { Product } from '@Types/product';
 
 import { Notice } from '../Notice';
-import { UpdateStatus } from '../States/UpdateStatus';
+import { OutdatedStatus } from '../States/OutdatedStatus';
 import { isOverdue } from './isOverdue';
 import { IssueTime } from './IssueTime';
 
-/** When the provider issued a product, and when the server last checked for a newer one. */
-export function ProductTimes({ query }: { query: QueryResult<Product> }): ReactNode {
+/** A row of `children` and the issue time, with a warning for an overdue or outdated product. */
+export function ProductTimes({
+  query,
+  children,
+}: PropsWithChildren<{ query: QueryResult<Product> }>): ReactNode {
   const { t } = useTranslation('products');
   const now = useNow();
-  // Without a product the failure state names the cause, which an Offline badge can contradict.
-  if (!query.data) return null;
+  const product = query.data;
+  if (!product && !children) return null;
   return (
     <>
       <WrapRow variant="justified">
-        <IssueTime product={query.data} />
-        <UpdateStatus query={query} />
+        {children}
+        {product && <IssueTime product={product} />}
+        {/* Without a product, an Offline badge could contradict the failure state. */}
+        {product && <OutdatedStatus query={query} />}
       </WrapRow>
-      {isOverdue(query.data, now) && <Notice icon="time" message={t('issue.overdueDetail')} />}
+      {product && isOverdue(product, now) && (
+        <Notice icon="time" message={t('issue.overdueDetail')} />
+      )}
     </>
   );
 }

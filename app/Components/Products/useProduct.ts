@@ -58,8 +58,8 @@ function useSavePinnedProduct(request: ProductRequest, product: Product | undefi
   }, [isImageSaved, isPinned, product, request, session]);
 }
 
-export function useProductPreview(summary: ProductSummary): ProductPreview {
-  const { request, isEnabled, isCurrentLocation } = useProductRequest(summary, summary.id);
+export function useProductPreview(summary: ProductSummary, productId: string): ProductPreview {
+  const { request, isEnabled, isCurrentLocation } = useProductRequest(summary, productId);
   const preview = useServerQuery(createProductPreviewQuery(request), { isEnabled });
   const stored = useServerQuery(createProductQuery(request), {
     isEnabled: false,

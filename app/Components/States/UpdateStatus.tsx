@@ -16,7 +16,7 @@ import { LastLocationBadge } from './LastLocationBadge';
 
 type SourcedResult = QueryResult<Pick<SourcedData, 'fetchedAt'>>;
 
-interface UpdateStatusProps {
+export interface UpdateStatusProps {
   query: Pick<SourcedResult, 'data' | 'isOffline' | 'isStale'> & Partial<SourcedResult>;
   color?: ContentColor;
 }

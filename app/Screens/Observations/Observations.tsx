@@ -6,9 +6,9 @@ import { StationPickerSheet } from '@Components/Aviation/StationPickerSheet';
 import { Button } from '@Components/Controls/Button';
 import { ScreenFrame, ScreenScrollView } from '@Components/Layout/Screen';
 import { EmptyState } from '@Components/States/EmptyState';
+import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
-import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { useStore, useStoreState } from '@Contexts/useStore';
 import { useStationResource } from '@Hooks/Aviation/usePlaceStation';
 import { useSelectedPlace } from '@Hooks/Places/usePlaces';
@@ -72,9 +72,10 @@ export function Observations({ navigation, route }: ScreenProps<'Observations'>)
         onStationPress={() => setIsPickerOpen(true)}
         onHoursChange={(selectedHours) => store.setState({ hours: selectedHours })}
       />
-      <UpdateStatus query={query} />
+      <OutdatedStatus query={query} />
     </>
   );
+  const footer = span && <SourceFooter source={span.source} query={query} />;
 
   return (
     <ScreenFrame
@@ -82,12 +83,18 @@ export function Observations({ navigation, route }: ScreenProps<'Observations'>)
       headerActions={hasReports && <ExportButton span={span} filter={filter} />}
     >
       {hasReports ? (
-        <SeriesList span={span} header={header} filter={filter} onFilterChange={setFilter} />
+        <SeriesList
+          span={span}
+          header={header}
+          footer={footer}
+          filter={filter}
+          onFilterChange={setFilter}
+        />
       ) : (
         <ScreenScrollView isRefreshable>
           {header}
           {emptyState}
-          {span && <SourceFooter source={span.source} />}
+          {footer}
         </ScreenScrollView>
       )}
       <StationPickerSheet

@@ -6,9 +6,9 @@ import { Screen, ScreenFrame } from '@Components/Layout/Screen';
 import { PlaceSwitcher } from '@Components/Places/PlaceSwitcher';
 import { ProductList } from '@Components/Products/ProductList';
 import { EmptyState } from '@Components/States/EmptyState';
+import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
-import { UpdateStatus } from '@Components/States/UpdateStatus';
 import type { ScreenProps } from '@Types/navigation';
 
 import { MapLayerLink } from './Components/MapLayerLink';
@@ -37,15 +37,15 @@ export function ProductTopic({ route }: ScreenProps<'ProductTopic'>): ReactNode 
       headerActions={topic.products.some(({ isLocal }) => isLocal) && <PlaceSwitcher />}
     >
       <ProductList
-        items={topic.products.map((summary) => ({ summary, topicId }))}
+        items={topic.products.map((summary) => ({ summary, productId: summary.id, topicId }))}
         Item={TopicItem}
         header={
           <>
-            <UpdateStatus query={query} />
+            <OutdatedStatus query={query} />
             <MapLayerLink topic={topic} />
           </>
         }
-        footer={<SourceFooter source={sources.join(', ')} />}
+        footer={<SourceFooter source={sources.join(', ')} query={query} />}
       />
     </ScreenFrame>
   );

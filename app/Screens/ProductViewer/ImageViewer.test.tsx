@@ -1,11 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { createProductServices, openTopic } from '@Dev/testing/productFixtures';
 import { renderProducts } from '@Dev/testing/productScreens';
+import { restartScreen } from '@Dev/testing/renderScreen';
 
 async function openImage(services = createProductServices()) {
+  jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
   await renderProducts(services);
   await openTopic();
   await pressControl(/Storm risk/);
@@ -62,6 +65,26 @@ it('exits full screen while the next image is loading', async () => {
   await pressControl('Exit full screen');
 
   expect(screen.getByRole('radio', { name: 'Day 2' })).toBeChecked();
+});
+
+it('opens the pinned product of a series after a restart', async () => {
+  await openImage();
+  await swipeImage(-120);
+  await pressControl('Pin');
+  await restartScreen();
+
+  await pressControl(/Storm risk · Day 2/);
+
+  expect(screen.getByRole('radio', { name: 'Day 2' })).toBeChecked();
+});
+
+it('leaves the other products of a series unpinned', async () => {
+  await openImage();
+  await pressControl('Pin');
+
+  await swipeImage(-120);
+
+  expect(screen.getByRole('button', { name: 'Pin' })).toBeOnTheScreen();
 });
 
 it('retries an image that failed to load', async () => {

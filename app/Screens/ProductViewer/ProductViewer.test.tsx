@@ -29,6 +29,15 @@ it('renders provider markup as text, with the issue time and source', async () =
   expect(screen.getByText('NOAA center · Unofficial view')).toBeOnTheScreen();
 });
 
+it.each([true, false])('shows the update time once when isOnline is %p', async (isOnline) => {
+  const { connectivity } = await openDiscussion();
+  await screen.findByText('Today');
+
+  await act(() => connectivity.setOnline(isOnline));
+
+  expect(screen.getAllByText(/^Updated/)).toHaveLength(1);
+});
+
 it('sends only the grid point for a local product', async () => {
   const { http } = await openDiscussion();
 
@@ -61,12 +70,12 @@ it('lists the sections in the jump list', async () => {
 
   await pressControl('Sections');
 
-  expect(await screen.findByRole('button', { name: /^AVIATION/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Flying weather/ })).toBeOnTheScreen();
 });
 
 it('shares the text with its issue time and source', async () => {
   const { share } = await openDiscussion();
-  await screen.findByText('TODAY');
+  await screen.findByText('Today');
 
   await pressControl('Share');
 
@@ -75,7 +84,7 @@ it('shares the text with its issue time and source', async () => {
 
 it('shows an opened product offline after a restart, marked as overdue', async () => {
   const services = await openDiscussion();
-  await screen.findByText('TODAY');
+  await screen.findByText('Today');
   await act(() => services.connectivity.setOnline(false));
   jest.setSystemTime(Date.now() + 20 * HOUR_MS);
 

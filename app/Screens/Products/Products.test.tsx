@@ -34,6 +34,15 @@ it('stores a pinned product that only its row has downloaded', async () => {
   expect(screen.getByText('IFR in storms.')).toBeOnTheScreen();
 });
 
+it('opens the first product of a series for a pin that stores the series ID', async () => {
+  jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
+  await openWithPin('day1');
+
+  await pressControl(/Storm risk · Day 1/);
+
+  expect(screen.getByRole('button', { name: 'Unpin' })).toBeOnTheScreen();
+});
+
 it.each([
   [1, true],
   [0, false],

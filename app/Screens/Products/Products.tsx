@@ -9,13 +9,15 @@ import { WrapRow } from '@Components/Layout/WrapRow';
 import { ProductList } from '@Components/Products/ProductList';
 import { ProductRow } from '@Components/Products/ProductRow';
 import { getTopicAppearance } from '@Components/Products/topicAppearance';
+import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
-import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { UnparsedStoreNotice } from '@Components/UnparsedDataNotice';
 import { useStoreState } from '@Contexts/useStore';
 import { pinnedProductsStore } from '@Stores/pinnedProductsStore';
 import type { ScreenProps } from '@Types/navigation';
+
+import { listPinnedRows } from './listPinnedRows';
 
 const TOPIC_SKELETON_HEIGHTS = Array.from({ length: 5 }, () => [120, 120]);
 
@@ -24,9 +26,7 @@ export function Products({ navigation }: ScreenProps<'Products'>): ReactNode {
   const query = useProductCatalogQuery();
   const pinnedIds = useStoreState(pinnedProductsStore, (state) => state.productIds);
 
-  const pinnedItems = (query.data?.topics ?? [])
-    .flatMap((topic) => topic.products.map((summary) => ({ summary, topicId: topic.id })))
-    .filter(({ summary }) => pinnedIds.includes(summary.id));
+  const pinnedItems = listPinnedRows(query.data?.topics ?? [], pinnedIds);
 
   const topicTiles = (
     <QueryContent query={query} skeletonHeights={TOPIC_SKELETON_HEIGHTS}>
@@ -44,7 +44,7 @@ export function Products({ navigation }: ScreenProps<'Products'>): ReactNode {
               />
             ))}
           </WrapRow>
-          <SourceFooter source={source} />
+          <SourceFooter source={source} query={query} />
         </>
       )}
     </QueryContent>
@@ -54,7 +54,7 @@ export function Products({ navigation }: ScreenProps<'Products'>): ReactNode {
     <ScreenFrame title={t('title')}>
       {pinnedItems.length === 0 ? (
         <ScreenScrollView isRefreshable>
-          <UpdateStatus query={query} />
+          <OutdatedStatus query={query} />
           {topicTiles}
         </ScreenScrollView>
       ) : (
@@ -63,7 +63,7 @@ export function Products({ navigation }: ScreenProps<'Products'>): ReactNode {
           Item={ProductRow}
           header={
             <>
-              <UpdateStatus query={query} />
+              <OutdatedStatus query={query} />
               <Heading>{t('pins.title')}</Heading>
             </>
           }

@@ -2,7 +2,6 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { ScreenList } from '@Components/Layout/ScreenList';
-import { SourceFooter } from '@Components/States/SourceFooter';
 import { SPACING } from '@Constants/layout';
 import { useAirfield } from '@Hooks/Aviation/useAirfield';
 import { useHasPersonalLimits } from '@Hooks/Aviation/usePersonalLimits';
@@ -19,12 +18,19 @@ import { TableTitle } from './TableTitle';
 interface SeriesListProps {
   span: Span;
   header: ReactNode;
+  footer: ReactNode;
   filter: EntryFilter;
   onFilterChange: (filter: EntryFilter) => void;
 }
 
 /** A station can have 900 reports, so the rows are virtualized. */
-export function SeriesList({ span, header, filter, onFilterChange }: SeriesListProps): ReactNode {
+export function SeriesList({
+  span,
+  header,
+  footer,
+  filter,
+  onFilterChange,
+}: SeriesListProps): ReactNode {
   const { entries } = span;
   const styles = useTableStyles();
   const airfield = useAirfield(useHasPersonalLimits() ? span.stationId : null);
@@ -68,7 +74,7 @@ export function SeriesList({ span, header, filter, onFilterChange }: SeriesListP
       ListFooterComponent={
         <>
           <View style={styles.cardBottom} />
-          <SourceFooter source={span.source} />
+          {footer}
         </>
       }
     />

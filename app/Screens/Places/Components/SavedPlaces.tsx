@@ -8,12 +8,11 @@ import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Controls/Button';
 import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
 import { Screen } from '@Components/Layout/Screen';
-import { WrapRow } from '@Components/Layout/WrapRow';
 import { SortableList } from '@Components/Lists/SortableList';
 import { Notice } from '@Components/Notice';
 import { ChooseOnMapButton } from '@Components/Places/ChooseOnMapButton';
 import { CurrentLocationButton } from '@Components/Places/CurrentLocationButton';
-import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import { UnparsedStoreNotice } from '@Components/UnparsedDataNotice';
 import { MAX_PLACE_COUNT } from '@Constants/limits';
 import { useStore } from '@Contexts/useStore';
@@ -33,12 +32,12 @@ const getPlaceId = (record: PlaceRecord): string => record.id;
 function ForecastStatus({ place }: { place: Place }): ReactNode {
   const query = useForecastQuery(place);
   // The row of `place` has the LastLocationBadge.
-  return <UpdateStatus query={{ ...query, isFromLastLocation: false }} />;
+  return <OutdatedStatus query={{ ...query, isFromLastLocation: false }} />;
 }
 
 function ForecastSource({ place }: { place: Place }): ReactNode {
-  const { data } = useForecastQuery(place);
-  return data && <ForecastFooter source={data.source} />;
+  const query = useForecastQuery(place);
+  return query.data && <ForecastFooter source={query.data.source} query={query} />;
 }
 
 export function SavedPlaces(): ReactNode {
@@ -68,12 +67,7 @@ export function SavedPlaces(): ReactNode {
         )
       }
     >
-      <WrapRow variant="justified">
-        {selectedPlace && <ForecastStatus place={selectedPlace} />}
-        <AppText variant="caption" color="textSecondary">
-          {t('capacity', { count: records.length, max: MAX_PLACE_COUNT })}
-        </AppText>
-      </WrapRow>
+      {selectedPlace && <ForecastStatus place={selectedPlace} />}
       {isAtLimit && <Notice hue="indigo" message={t('limitReached', { max: MAX_PLACE_COUNT })} />}
       <UnparsedStoreNotice store={placesStore} />
       <SortableList
@@ -95,6 +89,11 @@ export function SavedPlaces(): ReactNode {
           />
         )}
       />
+      {!isAtLimit && (
+        <AppText variant="caption" color="textSecondary">
+          {t('capacity', { count: records.length, max: MAX_PLACE_COUNT })}
+        </AppText>
+      )}
       {!isAtLimit && !hasCurrentLocation && <CurrentLocationButton variant="secondary" />}
       {!isAtLimit && <ChooseOnMapButton />}
       {selectedPlace && <ForecastSource place={selectedPlace} />}

@@ -6,7 +6,6 @@ import { IconButton } from '@Components/Controls/IconButton';
 import { Heading } from '@Components/Heading';
 import { Card } from '@Components/Layout/Card';
 import { Screen } from '@Components/Layout/Screen';
-import { WrapRow } from '@Components/Layout/WrapRow';
 import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
 import { PlaceSwitcher } from '@Components/Places/PlaceSwitcher';
 import { ProductContent } from '@Components/Products/ProductContent';
@@ -69,7 +68,7 @@ export function DocumentViewer(props: ViewerProps): ReactNode {
       scrollRef={scrollRef}
       headerActions={
         <>
-          <PinButton summary={summary} />
+          <PinButton {...props} />
           {summary.kind === 'text' && (
             <IconButton
               icon="share-outline"
@@ -93,17 +92,12 @@ export function DocumentViewer(props: ViewerProps): ReactNode {
     >
       {isLargeText && <Heading variant="title">{summary.title}</Heading>}
       <SeriesSelector {...props} />
-      {summary.isLocal && (
-        <WrapRow>
-          <PlaceSwitcher />
-        </WrapRow>
-      )}
-      <ProductTimes query={query} />
+      <ProductTimes query={query}>{summary.isLocal && <PlaceSwitcher />}</ProductTimes>
       {summary.isLocal && place && <OutdatedPositionNotice place={place} />}
       <ProductContent summary={summary} query={query} skeletonHeights={[120, 220, 220]}>
         {renderProduct}
       </ProductContent>
-      <SourceFooter source={summary.source} />
+      <SourceFooter source={summary.source} query={query} />
     </Screen>
   );
 }

@@ -24,7 +24,7 @@ export function ImageFrame({ hasImage, children, ...viewerProps }: ImageFramePro
   const contentStyle = useContentStyle();
   const { isLargeText } = useTheme();
   return (
-    <ScreenFrame title={summary.title} headerActions={<PinButton summary={summary} />}>
+    <ScreenFrame title={summary.title} headerActions={<PinButton {...viewerProps} />}>
       {hasImage ? (
         <View style={styles.stage}>{children}</View>
       ) : (
@@ -44,7 +44,7 @@ export function ImageFrame({ hasImage, children, ...viewerProps }: ImageFramePro
             {summary.description}
           </AppText>
         )}
-        <SourceFooter source={summary.source} />
+        <SourceFooter source={summary.source} query={query} />
       </ScrollView>
     </ScreenFrame>
   );

@@ -6,22 +6,27 @@ import { IconButton } from '@Components/Controls/IconButton';
 import { useServices } from '@Contexts/ServicesContext';
 import { useStore, useStoreState } from '@Contexts/useStore';
 import { pinnedProductsStore } from '@Stores/pinnedProductsStore';
-import type { ProductSummary } from '@Types/product';
 import { showToast } from '@Utils/toast';
 
-export function PinButton({ summary: { id } }: { summary: ProductSummary }): ReactNode {
+import type { ViewerProps } from '../viewerProps';
+
+export function PinButton({ summary, productId }: ViewerProps): ReactNode {
   const { t } = useTranslation('products');
   const { system } = useServices();
   const store = useStore(pinnedProductsStore);
-  const isPinned = useStoreState(pinnedProductsStore, (state) => state.productIds.includes(id));
+  const isPinned = useStoreState(pinnedProductsStore, (state) =>
+    state.productIds.includes(productId),
+  );
   const topics = useProductCatalogQuery().data?.topics;
   // A storm's advisory is not in the catalog, because a later storm reuses its ID.
-  if (!topics?.some(({ products }) => products.some((product) => product.id === id))) return null;
+  if (!topics?.some(({ products }) => products.some(({ id }) => id === summary.id))) return null;
 
   function togglePin(): void {
     const { productIds } = store.getState();
     const isSaved = store.setState({
-      productIds: isPinned ? productIds.filter((pinnedId) => pinnedId !== id) : [...productIds, id],
+      productIds: isPinned
+        ? productIds.filter((pinnedId) => pinnedId !== productId)
+        : [...productIds, productId],
     });
     // `setState` has shown the failure, and keeps the change in memory until it is reverted.
     if (!isSaved) return void store.setState({ productIds });

@@ -33,7 +33,7 @@ function TextBlock({ kind, text }: ApiSchemas['ProductTextBlock']): ReactNode {
         </View>
       );
     case 'subheading':
-      return <Heading>{text}</Heading>;
+      return <Heading>{formatSectionTitle(text)}</Heading>;
     case 'note':
       return (
         <AppText selectable variant="caption" color="textSecondary">
@@ -64,7 +64,6 @@ export function ReflowedText({ text, onSectionLayout }: ReflowedTextProps): Reac
   const styles = useStyles();
   return (
     <>
-      {text.byline !== null && <TextBlock kind="note" text={text.byline} />}
       {text.sections.map(({ title, blocks }, index) => (
         <View
           key={index}
@@ -78,6 +77,7 @@ export function ReflowedText({ text, onSectionLayout }: ReflowedTextProps): Reac
           ))}
         </View>
       ))}
+      {text.byline !== null && <TextBlock kind="note" text={text.byline} />}
     </>
   );
 }

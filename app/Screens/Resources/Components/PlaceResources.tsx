@@ -5,9 +5,9 @@ import { useResourcesQuery } from '@Api/Resources/resourcesQuery';
 import { Notice } from '@Components/Notice';
 import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
 import { EmptyState } from '@Components/States/EmptyState';
+import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
-import { UpdateStatus } from '@Components/States/UpdateStatus';
 import type { ApiSchemas } from '@Types/api';
 import type { Place } from '@Types/place';
 
@@ -61,13 +61,13 @@ export function PlaceResources({ place }: { place: Place }): ReactNode {
   const query = useResourcesQuery(place);
   return (
     <>
-      <UpdateStatus query={query} />
+      <OutdatedStatus query={query} />
       <OutdatedPositionNotice place={place} />
       <QueryContent query={query} skeletonHeights={[88, 320, 200]}>
         {(resources) => (
           <>
             <ResourceList place={place} resources={resources} isStale={query.isStale} />
-            <SourceFooter source={resources.source} />
+            <SourceFooter source={resources.source} query={query} />
           </>
         )}
       </QueryContent>

@@ -1,0 +1,23 @@
+import type { ProductRowProps } from '@Components/Products/ProductRow';
+import type { ApiSchemas } from '@Types/api';
+import type { ProductSummary } from '@Types/product';
+
+function listSeriesRows(summary: ProductSummary, topicId: string): ProductRowProps[] {
+  if (summary.series.length === 0) return [{ summary, topicId, productId: summary.id }];
+  return summary.series.map(({ id, label }) => ({
+    summary,
+    topicId,
+    productId: id,
+    seriesLabel: label,
+  }));
+}
+
+/** Returns a row for each of `pinnedIds` that is in `topics`, in catalog order. */
+export function listPinnedRows(
+  topics: ApiSchemas['ProductTopic'][],
+  pinnedIds: string[],
+): ProductRowProps[] {
+  return topics
+    .flatMap(({ id, products }) => products.flatMap((summary) => listSeriesRows(summary, id)))
+    .filter(({ productId }) => pinnedIds.includes(productId));
+}
