@@ -85,19 +85,22 @@ export function CardList({ place, isSelected }: PlacePageProps): ReactNode {
     return COLUMN_CARD_TYPES.includes(type) ? <GridCell key={type}>{card}</GridCell> : card;
   }
 
+  function renderRow(rowTypes: CardType[]): ReactNode[] {
+    const cards = rowTypes.filter((type) => mountedTypes.includes(type)).map(renderCard);
+    // A full-width card has no wrapper, so one that renders nothing leaves no gap.
+    if (cards.length === 0 || !canShareRow(rowTypes)) return cards;
+    // The key is independent of `mountedTypes`, so omitting a card does not remount its neighbors.
+    return [
+      <WrapRow key={rowTypes[0]} variant="tiles">
+        {cards}
+      </WrapRow>,
+    ];
+  }
+
   return (
     <>
       <UrgentAlertCard place={place} />
-      {groupIntoRows(mountedTypes).flatMap((types) =>
-        // A full-width card has no wrapper, so one that renders nothing leaves no gap.
-        canShareRow(types) ? (
-          <WrapRow key={types[0]} variant="tiles">
-            {types.map(renderCard)}
-          </WrapRow>
-        ) : (
-          types.map(renderCard)
-        ),
-      )}
+      {groupIntoRows(visibleTypes).flatMap(renderRow)}
       <EditPrompt isEmpty={visibleTypes.length === 0} />
       {query.data && (
         <ForecastFooter
