@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useForecastQuery } from '@Api/Forecast/forecastQuery';
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Controls/Touchable';
 import { WeatherIcon } from '@Components/Forecast/WeatherIcon';
@@ -12,6 +11,7 @@ import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useSkyGradient } from '@Hooks/Forecast/useSkyGradient';
+import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
 import { usePlaceDescription } from '@Hooks/Places/usePlaces';
 import { useUnits } from '@Hooks/useUnits';
 import type { Place } from '@Types/place';
@@ -36,7 +36,11 @@ export function PlaceOption({ place, isSelected, onPress }: PlaceOptionProps): R
   const units = useUnits();
   const now = useNow();
   const describePlace = usePlaceDescription();
-  const { data: forecast, isStale, isFromLastLocation } = useForecastQuery(place);
+  const {
+    data: forecast,
+    isStale,
+    isFromLastLocation,
+  } = useReconciledForecast(place, { shouldFetchNowcast: false });
   const skyGradient = useSkyGradient(forecast);
   const age = forecast && isStale && formatAge(forecast.fetchedAt, now);
   const details = joinDetails([

@@ -8,9 +8,11 @@ import { HourlySkeleton } from '@Components/Forecast/ForecastSkeletons';
 import { Card } from '@Components/Layout/Card';
 import { QueryContent } from '@Components/States/QueryContent';
 import { useNow } from '@Contexts/NowContext';
+import { useStormWarningEndMs } from '@Hooks/Alerts/useStormWarningEndMs';
 import { useNextHour, useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
 import { useTimeFormat } from '@Hooks/useUnits';
 import type { Forecast } from '@Types/forecast';
+import { markStormRows } from '@Utils/Alerts/stormWarning';
 import { selectChartHours, selectUpcomingHours } from '@Utils/Forecast/forecastSelection';
 import { summarizeHours } from '@Utils/Forecast/forecastSummary';
 import { refineHours } from '@Utils/Nowcast/reconciliation';
@@ -27,14 +29,12 @@ export function HourlyCard({ place }: DashboardCardProps): ReactNode {
   const query = useReconciledForecast(place);
   const timeFormat = useTimeFormat(query.data?.timeZone);
   const nextHour = useNextHour(place);
+  const warningEndMs = useStormWarningEndMs(place);
 
   function formatSummary(forecast: Forecast): string {
     const hours = selectUpcomingHours(forecast, now, HOUR_COUNT);
-    return summarizeHours(
-      nextHour ? refineHours(hours, nextHour) : hours,
-      timeFormat,
-      hours.length,
-    );
+    const rows = nextHour ? refineHours(hours, nextHour) : hours;
+    return summarizeHours(markStormRows(rows, warningEndMs), timeFormat, hours.length);
   }
 
   return (

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@Constants/durations';
+import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
 import { buildForecast } from '@Dev/testing/forecastFixtures';
 import { advanceTime } from '@Dev/testing/interactions';
 import { buildNowcast, buildQuarterHours } from '@Dev/testing/nowcastFixtures';
@@ -13,13 +14,14 @@ import { Dashboard } from '../Dashboard';
 const CHART_LABEL = 'Precipitation by the minute';
 const LATER_RAIN = buildNowcast((minutes) => (minutes >= 10 ? 0.6 : 0));
 
-async function renderCard(getNowcast, forecastOverrides = {}) {
+async function renderCard(getNowcast, forecastOverrides = {}, alerts = []) {
   const services = createSeededServices();
   const quarterHourly = buildQuarterHours(Array(12).fill(0));
   seedStore(services, dashboardStore, createLayout(['current', 'nextHour']));
   services.http.stubRoute('/forecast', () =>
     buildForecast({ quarterHourly, ...forecastOverrides }),
   );
+  services.http.stubRoute('/alerts', () => buildAlertsResponse(alerts));
   if (getNowcast) services.http.stubRoute('/nowcast', getNowcast);
   return renderScreen({ Dashboard }, { services, isTab: true });
 }
@@ -74,5 +76,19 @@ describe('Dashboard next hour card', () => {
     await renderCard(() => buildNowcast(() => 20));
 
     expect(screen.getByTestId('current-card')).toHaveTextContent(/Heavy rain/);
+  });
+});
+
+describe('Dashboard under a storm warning', () => {
+  it('shows "Storms nearby" in the header before the rain arrives', async () => {
+    await renderCard(() => LATER_RAIN, {}, [buildAlert()]);
+
+    expect(screen.getByTestId('current-card')).toHaveTextContent(/Storms nearby/);
+  });
+
+  it('omits the dry status', async () => {
+    await renderCard(() => buildNowcast(() => 0), {}, [buildAlert()]);
+
+    expect(screen.queryByText('Dry for the next hour')).toBeNull();
   });
 });

@@ -6,6 +6,7 @@ import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Layout/Card';
 import { MinuteChart } from '@Components/Nowcast/MinuteChart';
 import { SPACING } from '@Constants/layout';
+import { useStormWarningEndMs } from '@Hooks/Alerts/useStormWarningEndMs';
 import { useNextHour } from '@Hooks/Nowcast/useNextHour';
 import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
 import { useTimeFormat } from '@Hooks/useUnits';
@@ -23,6 +24,7 @@ export function NextHourCard({ place }: DashboardCardProps): ReactNode {
   const navigation = useNavigation();
   const timeFormat = useTimeFormat(usePlaceTimeZone(place));
   const nextHour = useNextHour(place);
+  const hasStormWarning = useStormWarningEndMs(place) !== null;
   const openRadar = (): void => navigation.navigate('Radar', { layerKind: 'radar' });
   if (!nextHour) return <StatusLine icon="time-outline" text={t('loading')} onPress={openRadar} />;
 
@@ -30,6 +32,8 @@ export function NextHourCard({ place }: DashboardCardProps): ReactNode {
   const headline = formatHeadline(nextHour);
   const source = formatSource(nextHour, timeFormat);
   if (findWetPeriods(minutes).length === 0) {
+    // Extrapolation misses a storm that grows or turns, so a warning suppresses the dry status.
+    if (hasStormWarning) return null;
     return (
       <StatusLine
         icon={minutes.every(isKnown) ? 'umbrella-outline' : 'cloud-offline-outline'}

@@ -2,7 +2,6 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
-import { useForecastQuery } from '@Api/Forecast/forecastQuery';
 import { SegmentedControl } from '@Components/Controls/SegmentedControl';
 import { DailyOutlook } from '@Components/Forecast/DailyOutlook';
 import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
@@ -17,6 +16,7 @@ import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useStore, useStoreState } from '@Contexts/useStore';
+import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
 import { OUTLOOK_DAY_OPTIONS, settingsStore } from '@Stores/settingsStore';
 import type { ScreenProps } from '@Types/navigation';
 import type { Place } from '@Types/place';
@@ -32,7 +32,7 @@ export function PlaceForecast({
   const { t } = useTranslation('forecast');
   const { isLargeText, isMotionReduced } = useTheme();
   const now = useNow();
-  const query = useForecastQuery(place);
+  const query = useReconciledForecast(place);
   const settings = useStore(settingsStore);
   const dayCount = useStoreState(settingsStore, (state) => state.outlookDays);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useForecastQuery } from '@Api/Forecast/forecastQuery';
 import { AppText } from '@Components/AppText';
 import { Badge } from '@Components/Badge';
 import { WeatherIcon } from '@Components/Forecast/WeatherIcon';
@@ -15,6 +14,7 @@ import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useSkyGradient } from '@Hooks/Forecast/useSkyGradient';
+import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
 import { usePlaceDescription } from '@Hooks/Places/usePlaces';
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
 import type { Place } from '@Types/place';
@@ -42,7 +42,7 @@ export function PlaceSummary({
   const units = useUnits();
   const now = useNow();
   const describePlace = usePlaceDescription();
-  const query = useForecastQuery(place);
+  const query = useReconciledForecast(place, { shouldFetchNowcast: false });
   const { data: forecast, isStale, isFromLastLocation } = query;
   const emptyMessage = query.isOffline ? formatFailure(query) : t('common:states.loading');
   const timeFormat = useTimeFormat(forecast?.timeZone);

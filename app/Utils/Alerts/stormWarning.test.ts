@@ -1,0 +1,49 @@
+import { buildAlert } from '@Dev/testing/alertFixtures';
+import { buildForecast, buildHour } from '@Dev/testing/forecastFixtures';
+import { TEST_TIME } from '@Dev/testing/testTime';
+import { isStormy } from '@Utils/Forecast/forecastSummary';
+import { formatCondition } from '@Utils/Forecast/weatherConditions';
+
+import { findStormWarningEndMs, markCurrentStorm, markStormRows } from './stormWarning';
+
+it.each([
+  ['Severe Thunderstorm Warning', 'includes', true],
+  ['Tornado Warning', 'includes', true],
+  ['Tornado Warning', 'nearby', false],
+  ['Tornado Watch', 'includes', false],
+  ['Flash Flood Warning', 'includes', false],
+] as const)('finds a storm warning in a %s with relation %s: %p', (event, relation, isExpected) => {
+  const endMs = findStormWarningEndMs([{ ...buildAlert({ event }), relation }]);
+
+  expect(endMs !== null).toBe(isExpected);
+});
+
+it.each([
+  [2, 'Storms nearby'],
+  [null, 'Storms nearby'],
+  [65, 'Thunderstorm'],
+  [66, 'Freezing rain'],
+])('converts the current code %p to %s', (weatherCode, expectedCondition) => {
+  const forecast = buildForecast({ current: { ...buildForecast().current, weatherCode } });
+
+  const { current } = markCurrentStorm(forecast, TEST_TIME);
+
+  expect(formatCondition(current.weatherCode)).toBe(expectedCondition);
+});
+
+it.each([
+  [
+    ['none', 'rain', 'rain'],
+    [false, true, false],
+  ],
+  [
+    ['none', 'none', 'rain'],
+    [true, true, false],
+  ],
+] as const)('marks %j as %j for a warning that ends at the third row', (types, expectedFlags) => {
+  const rows = types.map((precipType, index) => buildHour(13 + index, { precipType }));
+
+  const markedRows = markStormRows(rows, Date.parse(rows[2].time));
+
+  expect(markedRows.map(isStormy)).toEqual(expectedFlags);
+});
