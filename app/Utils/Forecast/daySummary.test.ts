@@ -28,6 +28,8 @@ describe('listHazards', () => {
 
   it.each([
     ['Thunderstorms from 16:00.', { 16: { ...RAIN, weatherCode: 95 } }],
+    ['Thunderstorms until 02:00.', fillHours(0, 2, { ...RAIN, weatherCode: 95 })],
+    ['Thunderstorms from 00:00.', { 0: { ...RAIN, weatherCode: 95 }, 1: { weatherCode: null } }],
     ['Freezing rain may ice roads from 06:00.', { 6: { precipType: 'freezing', ...FROST } }],
     ['Wet surfaces may ice over by 19:00.', { 14: RAIN, 19: FROST }],
     ['About 2.0 in of snow.', fillHours(3, 5, { precipType: 'snow', snowfallCm: 2.54 })],

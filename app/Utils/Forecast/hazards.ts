@@ -42,10 +42,16 @@ export function findRefreezeHour({ hours, forecast }: Period): HourlyPoint | und
 }
 
 function describeStorms({ hours, timeFormat }: Period): string | null {
-  const stormHour = hours.find(isStormy);
-  return stormHour
-    ? i18n.t('forecast:hazards.storms', { time: formatHour(stormHour.time, timeFormat) })
-    : null;
+  const stormHours = hours.filter(isStormy);
+  const [firstHour, lastHour] = [stormHours[0], stormHours.at(-1)];
+  if (!firstHour || !lastHour) return null;
+  const hasEnd = lastHour !== hours.at(-1) && hours.every((hour) => hour.weatherCode !== null);
+  // The start of the period's first hour can be in the past.
+  if (firstHour === hours[0] && hasEnd) {
+    const time = formatHour(Date.parse(lastHour.time) + HOUR_MS, timeFormat);
+    return i18n.t('forecast:hazards.stormsUntil', { time });
+  }
+  return i18n.t('forecast:hazards.storms', { time: formatHour(firstHour.time, timeFormat) });
 }
 
 function describeIce(period: Period): string | null {
