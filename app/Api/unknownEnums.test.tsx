@@ -25,12 +25,15 @@ const DEFECT_PATTERN = new RegExp(
 const findDefectTexts = () =>
   screen.queryAllByText(DEFECT_PATTERN).map((element) => element.children.join(''));
 
-function createAlertServices() {
+function createAlertServices(alert = buildAlert()) {
   const services = createRadarServices();
-  services.http.stubRoute('/alerts', () => buildAlertsResponse([buildAlert()]));
-  services.http.stubRoute('/alerts/map', () => buildAlertsResponse([buildAlert()]));
+  services.http.stubRoute('/alerts', () => buildAlertsResponse([alert]));
+  services.http.stubRoute('/alerts/map', () => buildAlertsResponse([alert]));
   return services;
 }
+
+// A storm warning would replace the unknown precipitation type in the hourly summary.
+const createFloodServices = () => createAlertServices(buildAlert({ event: 'Flash Flood Warning' }));
 
 function createStationServices() {
   const services = createAviationServices();
@@ -78,7 +81,7 @@ const PRODUCT_CONTROLS = [/Storm outlooks/, /Local discussion/];
 
 // A kept field selects the code that reads the remaining enums.
 it.each([
-  ['dashboard', [], [], createAlertServices, /^Precipitation for the next/],
+  ['dashboard', [], [], createFloodServices, /^Precipitation for the next/],
   ['forecast', [], [], createAlertServices, 'Next 24 hours'],
   ['alerts', [/Severe Thunderstorm/], [], createAlertServices, 'Go indoors now.'],
   ['radar', [], [], createAlertServices, 'Layer unavailable from provider'],
