@@ -3,6 +3,7 @@
 import argparse
 import signal
 from contextlib import ExitStack, suppress
+from types import FrameType
 
 import uvicorn
 from fastapi import FastAPI
@@ -22,6 +23,12 @@ from dev.worker import start_worker
 from echotop.core.provider_http.client import create_network_transport
 from echotop.core.settings import Settings
 from echotop.main import create_app
+
+
+class DevServer(uvicorn.Server):
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        """Never set `force_exit`: Ctrl-C reaches the API twice under `npm run dev`."""
+        self.should_exit = True
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -71,13 +78,14 @@ def main() -> None:
         app = create_dev_app(settings, arguments)
         # Uvicorn handles SIGINT while it serves. `npm run dev` sends a second one during cleanup.
         signal.signal(signal.SIGINT, signal.SIG_IGN)
-        uvicorn.run(
+        config = uvicorn.Config(
             app,
             host=arguments.host,
             port=arguments.port,
             access_log=False,
             timeout_graceful_shutdown=1,
         )
+        DevServer(config).run()
 
 
 if __name__ == "__main__":
