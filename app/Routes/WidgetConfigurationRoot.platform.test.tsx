@@ -63,7 +63,7 @@ it('draws a forecast that arrives after the activity has closed', async () => {
   expect(device.getWidgetLabel(WIDGET_ID)).toContain('Harbor. 84°');
 });
 
-it('says that a new travel widget waits for its first update', async () => {
+it('renders a notice that a new travel widget waits for its first update', async () => {
   const { device } = await renderConfiguration();
 
   await pressControl('Keep this widget updated as I travel', 'switch');

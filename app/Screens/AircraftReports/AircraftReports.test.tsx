@@ -53,7 +53,7 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-it('offers a larger radius when there is no report', async () => {
+it('renders a button for a larger radius when there is no report', async () => {
   const { http } = await openAviation();
   await pressControl(/^Pilot reports/);
 
@@ -71,7 +71,7 @@ it('does not present a failure as an absence of reports', async () => {
   expect(await screen.findByText('No data yet – connect to load')).toBeOnTheScreen();
 });
 
-it('names the cause of a failure in the link', async () => {
+it('renders the cause of a failure in the link', async () => {
   await openWithReports(() => new Response(null, { status: 429 }));
 
   expect(await screen.findByText(/^Too many requests/)).toBeOnTheScreen();

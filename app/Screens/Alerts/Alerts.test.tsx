@@ -131,7 +131,7 @@ it('does not report an old empty cache as no alerts while it refetches', async (
   expect(screen.getByText('Checking for alerts…')).toBeOnTheScreen();
 });
 
-it('says that alerts are not offered outside the coverage area', async () => {
+it('renders a notice that alerts are not offered outside the coverage area', async () => {
   await renderWithAlerts(() => buildAlertsResponse([], { isInCoverageArea: false }));
 
   await pressControl(/Alerts are not offered in this region/);

@@ -40,7 +40,7 @@ it('shows the text of a guide section', async () => {
   expect(screen.getByLabelText('Text to send')).toHaveDisplayValue(/Issue time and validity/);
 });
 
-it('names the provider without sending the text or a device ID', async () => {
+it('renders the provider without sending the text or a device ID', async () => {
   const { http } = await openAskAi();
 
   expect(screen.getByText(/to Example AI, a third-party AI service/)).toBeOnTheScreen();

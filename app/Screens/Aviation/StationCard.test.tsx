@@ -50,7 +50,7 @@ it('marks exceeded limits in the observation and in each forecast period', async
   expect(await screen.findAllByText('Beyond your ceiling and gust limits')).toHaveLength(3);
 });
 
-it('names only the advisories that cover the station now', async () => {
+it('renders only the advisories that cover the station now', async () => {
   const geometry = {
     type: 'Polygon',
     coordinates: [
@@ -73,7 +73,7 @@ it('names only the advisories that cover the station now', async () => {
   expect(screen.queryByText(/42C|G-AIRMET/)).toBeNull();
 });
 
-it('states a failed advisory feed', async () => {
+it('renders a failed advisory feed', async () => {
   await openWithAdvisories([], [{ name: 'sigmets', state: 'unavailable' }]);
 
   expect(await screen.findByText('SIGMETs couldn’t be loaded')).toBeOnTheScreen();

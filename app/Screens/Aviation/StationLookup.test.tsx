@@ -138,7 +138,7 @@ describe('lookup', () => {
     expect(row.getByLabelText('Thunderstorms')).toBeOnTheScreen();
   });
 
-  it('names the invalid ID of a list, and keeps the text', async () => {
+  it('renders the invalid ID of a list, and keeps the text', async () => {
     await openAviation(undefined, []);
 
     await submitText('kmci kjfkk');

@@ -211,7 +211,7 @@ it('keeps typed values when the station cannot be loaded', async () => {
   expect(screen.getByLabelText('Wind speed')).toHaveDisplayValue('9');
 });
 
-it('names the cause of a failed fill', async () => {
+it('renders the cause of a failed fill', async () => {
   const { http } = await openCalculators();
   http.stubRoute('/aviation', () => new Response(null, { status: 429 }));
 
@@ -220,7 +220,7 @@ it('names the cause of a failed fill', async () => {
   expect(screen.getByText(/^Too many requests/)).toBeOnTheScreen();
 });
 
-it('names the cause of a failed station search', async () => {
+it('renders the cause of a failed station search', async () => {
   const { http } = await openCalculators();
   http.stubRoute('/aviation/stations', () => new Response(null, { status: 429 }));
 

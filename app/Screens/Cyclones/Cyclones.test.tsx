@@ -16,7 +16,7 @@ async function renderCyclones(overrides, params) {
   return renderScreen({ Cyclones }, { services, params });
 }
 
-it('states the closest approach and that hazards reach beyond the cone', async () => {
+it('renders the closest approach and that hazards reach beyond the cone', async () => {
   await renderCyclones();
 
   expect(screen.getByText(/pass about 6\d mi from here, around Sun/)).toBeOnTheScreen();
@@ -34,7 +34,7 @@ it('draws the track above the coastal alerts', async () => {
   ]);
 });
 
-it('says when the coastal alerts are unavailable', async () => {
+it('renders a notice when the coastal alerts are unavailable', async () => {
   await renderCyclones({ coastalAlerts: null });
 
   expect(screen.getByText(/Coastal watches and warnings are unavailable/)).toBeOnTheScreen();

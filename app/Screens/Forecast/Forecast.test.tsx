@@ -123,7 +123,7 @@ it('draws no line for a field that the response lacks', async () => {
   expect(screen.getByText('Not available for these hours')).toBeOnTheScreen();
 });
 
-it('names an air quality failure inside the chart', async () => {
+it('renders an air quality failure inside the chart', async () => {
   const { connectivity } = await openForecast();
   await act(() => connectivity.setOnline(false));
 

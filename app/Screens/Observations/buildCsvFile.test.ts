@@ -59,7 +59,7 @@ describe('with a filter', () => {
     expect(data.map((record) => record.wind_kt)).toEqual(['30']);
   });
 
-  it('names the span and the filter', () => {
+  it('includes the span and the filter', () => {
     expect(buildCsvFile(span, 'suspect', UNITS).name).toMatch(/^KMCI-observations-6h-suspect-/);
   });
 });

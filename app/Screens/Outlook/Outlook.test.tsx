@@ -22,7 +22,7 @@ async function renderOutlook(overrides) {
   return renderScreen({ Outlook }, { services, params: { hazard: 'severe' } });
 }
 
-it('states the level, the chances and the intensity for the place', async () => {
+it('renders the level, the chances and the intensity for the place', async () => {
   await renderOutlook();
 
   expect(screen.getByText('Enhanced risk, level 3 of 5')).toBeOnTheScreen();
@@ -48,7 +48,7 @@ it('draws the areas of the selected layer', async () => {
   ]);
 });
 
-it('states the start of a first period that has not begun', async () => {
+it('renders the start of a first period that has not begun', async () => {
   const day = buildDay({ validFrom: '2027-05-15T12:00:00Z', validTo: '2027-05-16T12:00:00Z' });
 
   await renderOutlook({ outlooks: [buildOutlook([day])] });

@@ -76,7 +76,7 @@ it('closes the search after adding the current location', async () => {
   expect(await screen.findByRole('button', { name: 'Edit My location' })).toBeOnTheScreen();
 });
 
-it('states the limit instead of offering a 21st place', async () => {
+it('renders the limit instead of offering a 21st place', async () => {
   await openPlaces(MAXIMUM_PLACES);
 
   expect(screen.getByText(/up to 20 places/)).toBeOnTheScreen();
@@ -95,7 +95,7 @@ it('does not restore a deleted place as the 21st', async () => {
   expect(getSavedNames(services)).toEqual([...Array(19).fill('Harbor'), 'Austin']);
 });
 
-it('says that a place has no data when its forecast fails', async () => {
+it('renders a notice that a place has no data when its forecast fails', async () => {
   const services = createSeededServices();
   services.connectivity.setOnline(false);
 

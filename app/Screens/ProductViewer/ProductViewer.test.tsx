@@ -115,7 +115,7 @@ it.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
-it('names the provider when it fails', async () => {
+it('renders the provider when it fails', async () => {
   const body = JSON.stringify({ code: 'provider_unavailable' });
 
   await openDiscussionWithResponse(() => new Response(body, { status: 503 }));

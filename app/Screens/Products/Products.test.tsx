@@ -56,7 +56,7 @@ it.each([
   expect(screen.queryAllByText('Saved')).toHaveLength(expectedCount);
 });
 
-it('names the provider in the row of a product whose provider fails', async () => {
+it('renders the provider in the row of a product whose provider fails', async () => {
   const services = createProductServices();
   const body = JSON.stringify({ code: 'provider_unavailable' });
   services.http.stubRoute('/products/local', () => new Response(body, { status: 503 }));

@@ -115,7 +115,7 @@ describe('Radar alert polygons', () => {
     expect(getPolygonIds(services)).toEqual(['warning']);
   });
 
-  it('names a new warning for the place although it has no polygon', async () => {
+  it('renders a new warning for the place although it has no polygon', async () => {
     const services = await openRadar();
     services.http.stubRoute('/alerts', () => buildAlertsResponse([buildAlert({ polygon: null })]));
 
@@ -125,7 +125,7 @@ describe('Radar alert polygons', () => {
     expect(await screen.findByText('Go indoors now.')).toBeOnTheScreen();
   });
 
-  it('states that alerts are not offered around the place', async () => {
+  it('renders a notice that alerts are not offered around the place', async () => {
     const services = createRadarServices();
     services.http.stubRoute('/alerts', () => buildAlertsResponse([], { isInCoverageArea: false }));
 
@@ -134,7 +134,7 @@ describe('Radar alert polygons', () => {
     expect(await screen.findByText('Alerts cover the US only')).toBeOnTheScreen();
   });
 
-  it('states that the polygons are switched off', async () => {
+  it('renders a notice that the polygons are switched off', async () => {
     const services = await openRadarWithAlerts();
 
     await pressControl(/change layer/);

@@ -68,7 +68,7 @@ describe('Radar layers', () => {
     expect(getVisibleTileUrls(services)).toEqual([expect.stringContaining(expectedPath)]);
   });
 
-  it('names the source and shows the values of the legend', async () => {
+  it('renders the source and shows the values of the legend', async () => {
     await renderRadar();
     expect(screen.getByText('NOAA MRMS · Unofficial view')).toBeOnTheScreen();
 

@@ -46,13 +46,13 @@ describe('Radar states', () => {
     expect(getVisibleTileUrls(services)).toEqual([expect.stringContaining('reload=1')]);
   });
 
-  it('states that a place is outside coverage', async () => {
+  it('renders a notice that a place is outside coverage', async () => {
     await renderRadar(createRadarServices([UTQIAGVIK]));
 
     expect(screen.getByText(/An empty map doesn’t mean dry weather/)).toBeOnTheScreen();
   });
 
-  it('states that the newest frame is overdue', async () => {
+  it('renders a notice that the newest frame is overdue', async () => {
     const services = createRadarServices();
     services.http.stubRoute('/imagery/layers/conus/frames', () => buildFrames('conus', -40));
 
@@ -61,7 +61,7 @@ describe('Radar states', () => {
     expect(await screen.findByText(/delayed.*40 min ago/)).toBeOnTheScreen();
   });
 
-  it('states that the map may be incomplete after the connection is lost', async () => {
+  it('renders a notice that the map may be incomplete after the connection is lost', async () => {
     const services = await renderRadar();
 
     await act(() => services.connectivity.setOnline(false));

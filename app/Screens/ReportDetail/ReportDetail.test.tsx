@@ -104,7 +104,7 @@ it('counts, marks and explains validation errors', async () => {
   expect(screen.getByTestId('validation-card')).toHaveTextContent(/22014G24KTThe gust is too low/);
 });
 
-it('offers no editing of a provider’s report', async () => {
+it('renders no edit button for a provider’s report', async () => {
   await openMetar();
 
   expect(screen.queryByRole('button', { name: 'Edit the report' })).toBeNull();

@@ -33,7 +33,7 @@ it('converts a metric visibility to the unit of the category limits', () => {
   );
 });
 
-it('names only the undecoded group that could be the ceiling', () => {
+it('includes only the undecoded group that could be the ceiling', () => {
   const metar = buildMetar({
     ...buildReportText([
       ['FEW004', 'cloud', 'Few clouds at 400 ft'],

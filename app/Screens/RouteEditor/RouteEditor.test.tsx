@@ -47,7 +47,7 @@ it('rejects an impossible altitude and a missing airspeed at their fields', asyn
   expect(screen.getByText('Enter a number from 30 to 600.')).toBeOnTheScreen();
 });
 
-it('names an unknown station and keeps the text', async () => {
+it('renders an unknown station and keeps the text', async () => {
   await fillForm('KMCI ZZZZ', '5500', '120');
 
   await submitForm();

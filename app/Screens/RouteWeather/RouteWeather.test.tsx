@@ -16,7 +16,7 @@ async function openRoute() {
   return services;
 }
 
-it('states the omissions and gives no verdict without findings', async () => {
+it('renders the omissions and gives no verdict without findings', async () => {
   await openRoute();
 
   expect(screen.getByTestId('route-summary')).toHaveTextContent(

@@ -155,7 +155,7 @@ it('lists a widget that needs setup first', async () => {
   expect(screen.getAllByTestId('widget-preview')[0]).toHaveAccessibleName(/Location off/);
 });
 
-it('offers the places after a tap on a Location off preview', async () => {
+it('renders the place options after a tap on a Location off preview', async () => {
   const device = await openWidgets(createIosDevice(TRAVEL_WIDGET));
 
   await pressControl(/Location off – tap to choose a place/, 'img');
@@ -165,7 +165,7 @@ it('offers the places after a tap on a Location off preview', async () => {
   expect(readConfigs(device)).toMatchObject([{ mode: 'fixed', placeId: HARBOR.id }]);
 });
 
-it('states the delay of the first travel update on Android', async () => {
+it('renders the delay of the first travel update on Android', async () => {
   await openWidgets(createAndroidDevice());
   await pressControl('New widget');
 

@@ -25,7 +25,7 @@ it.each([
   expect(describePrecipitationTotal(hours, { precipitation: 'mm' })).toMatch(expectedPattern);
 });
 
-it('states no total when an hour is missing', () => {
+it('returns no total when an hour is missing', () => {
   const hours = [2, null].map((precipMm) => buildHour(14, { precipType: 'rain', precipMm }));
 
   expect(describePrecipitationTotal(hours, { precipitation: 'mm' })).toBeNull();

@@ -22,7 +22,7 @@ it.each([{ ageMinutes: 31 }, { failure: 'notFound' }])('offers the next site for
   expect(findLimitation(state)).toEqual({ kind: 'down', alternative: KTWX });
 });
 
-it('offers no site that is down or out of range', () => {
+it('returns no site that is down or out of range', () => {
   const sites = [KEAX, { ...KTWX, status: 'down' }, KTLX];
 
   expect(findLimitation({ ageMinutes: 31, sites })).toEqual({ kind: 'down' });

@@ -11,7 +11,7 @@ import { formatDayAndTime } from '@Utils/timeFormat';
 import { formatPercent, formatTemperature, formatWindSpeed } from '@Utils/unitFormat';
 
 /** Longer than two update periods plus the server's cache time, so one late update is not marked. */
-const OLD_DATA_AGE_MS = 90 * MINUTE_MS;
+const STALE_AGE_MS = 90 * MINUTE_MS;
 
 export interface WeatherSummary {
   weatherCode: number | null;
@@ -63,7 +63,7 @@ export function summarizeWeather(
 }
 
 export function summarizeUpdate(forecast: Forecast, now: number, units: Units): UpdateSummary {
-  const isStale = !isWithinMaxAge(forecast, OLD_DATA_AGE_MS, now);
+  const isStale = !isWithinMaxAge(forecast, STALE_AGE_MS, now);
   const format = { timeZone: forecast.timeZone, hourCycle: units.time };
   const time = formatDayAndTime(forecast.fetchedAt, now, format);
   return { isStale, text: i18n.t(isStale ? 'widgets:states.old' : 'states.updated', { time }) };

@@ -60,7 +60,7 @@ describe('Dashboard next hour card', () => {
     expect(screen.queryByLabelText(CHART_LABEL)).toBeNull();
   });
 
-  it('names the model as the source when the radar is unavailable', async () => {
+  it('renders the model as the source when the radar is unavailable', async () => {
     await renderCard(undefined);
 
     expect(screen.getByText(/^Dry .* Model estimate, radar is unavailable/)).toBeOnTheScreen();

@@ -70,7 +70,7 @@ describe('sites', () => {
     expect(getVisibleTileUrls(services)).toEqual([expect.stringContaining('KTWX')]);
   });
 
-  it('offers the next site when an operating site has only old frames', async () => {
+  it('renders a button for the next site when an operating site has only old frames', async () => {
     const services = createServices();
     services.http.stubRoute(`/imagery/layers/${LAYER_IDS[0]}/frames`, () => buildFrames('', -40));
     await renderLocalRadar(services);
