@@ -1,7 +1,7 @@
 import { openStations, selectDeparture, submitRoute } from './support/aviationActions';
 import { expect, test } from './support/fixtures';
 
-// For a few minutes after each hour the server has the previous TAF, whose storm winds differ.
+// For a few minutes after each hour the server has the previous TAF, which has the same storm.
 
 test('KMKC to KSTL shows IFR, thunderstorms and the crosswind on one screen', async ({
   app,
@@ -24,7 +24,7 @@ test('KMKC to KSTL shows IFR, thunderstorms and the crosswind on one screen', as
 test('a drag along the TAF timeline selects a later time', async ({ app, page }) => {
   await openStations(app, 'KMKC');
   const readout = page.getByTestId('taf-readout');
-  await expect(readout).toContainText(/2[78]0°\s\d+G\d+\skt/);
+  await expect(readout).toContainText(/270°\s18G30\skt/);
   const timeline = page.getByTestId('station-card-KMKC').getByLabel(/^Forecast: /);
 
   await timeline.dragTo(timeline, { targetPosition: { x: 290, y: 10 }, steps: 10 });

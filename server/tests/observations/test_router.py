@@ -27,6 +27,15 @@ async def test_summary_counts_each_field(client):
     ]
 
 
+@pytest.mark.parametrize("minute", [4, 8, 9, 53])
+async def test_sample_station_has_one_missed_report(client, clock, minute):
+    clock.now = clock.now.replace(minute=minute)
+
+    reports = (await request_series(client, hours=48)).json()["reports"]
+
+    assert [report["raw"] for report in reports].count(None) == 1
+
+
 async def test_unknown_station_has_no_reports(client):
     series = (await request_series(client, "ZZZZ")).json()
 

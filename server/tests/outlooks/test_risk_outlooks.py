@@ -26,6 +26,14 @@ async def test_sample_outlook_has_an_enhanced_risk_for_the_sample_storm(client):
     assert list_values(days[2]) == {"category": [], "anySevere": []}
 
 
+async def test_sample_outlook_polled_before_12z_is_current_after_12z(client, clock):
+    clock.now = clock.now.replace(hour=11, minute=58)
+    await fetch_days(client)
+    clock.advance_time(minutes=4)
+
+    assert list_values((await fetch_days(client))[0])["category"] == [0, 1, 2, 3]
+
+
 async def test_intensity_is_distinguished_from_a_probability_with_the_same_code(client, providers):
     features = [build_severe_feature("0.02"), build_severe_feature("CIG1")]
     providers.stub_response("day1otlk_torn", json=build_collection(*features))

@@ -34,7 +34,8 @@ def generate_metars(station: SampleStation, now: datetime) -> Iterator[SampleRep
     model = station.create_weather_model(now)
     end_time = now - OUTAGE_DURATION if station.situation == "outage" else now
     if station.situation in SITUATIONS:
-        end_time = now.replace(second=0) - timedelta(minutes=now.minute % 10 + 11)
+        # Routine reports after the SPECI are omitted. Beyond 15 minutes they would count as missed.
+        end_time = now.replace(second=0) - timedelta(minutes=now.minute % 5 + 11)
         yield SampleReport(_format_speci(station, model, end_time), end_time)
 
     minutes_since_routine = (end_time.minute - ROUTINE_MINUTE) % 60

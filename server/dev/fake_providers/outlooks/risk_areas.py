@@ -26,6 +26,8 @@ SEVERE_LABELS: dict[str, list[str | None]] = {
 }
 RAINFALL_LABELS = ["Marginal (At Least 5%)", "Slight (At Least 15%)"]
 LAST_RAINFALL_DAY = 3
+# Like the provider's, day 1 describes the next period from 06Z, before the current one ends at 12Z.
+ROLLOVER_OFFSET = timedelta(hours=6)
 
 
 def build_severe_features(file_stem: str, now: datetime) -> list[Feature]:
@@ -55,7 +57,7 @@ def build_rainfall_features(day: int, now: datetime) -> list[Feature]:
 
 def _list_times(day: int, now: datetime) -> list[datetime]:
     """Return the issue time, the start and the end."""
-    first_start = (now - timedelta(hours=12)).replace(hour=12, minute=0, second=0, microsecond=0)
+    first_start = (now - ROLLOVER_OFFSET).replace(hour=12, minute=0, second=0, microsecond=0)
     issued_at = (now - timedelta(minutes=30)).replace(minute=0, second=0, microsecond=0)
     end = first_start + timedelta(days=day)
     return [issued_at, max(issued_at, end - timedelta(days=1)), end]
