@@ -1,6 +1,19 @@
 import { HOUR_MS } from '@Constants/durations';
+import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
 
 import { expect, test } from './support/fixtures';
+import { waitForStableDate } from './support/waitForStableDate';
+
+/** Has no DST. On the day of a DST change, a chart labels different hours. */
+const TOKYO = {
+  ...KANSAS_CITY,
+  id: '22',
+  name: 'Tokyo',
+  coordinates: { lat: 35.6895, lon: 139.6917 },
+  region: 'Tokyo, Japan',
+  elevationM: 44,
+  timeZone: 'Asia/Tokyo',
+};
 
 test('acceptance 1: a place added by search shows current conditions and 5 days', async ({
   app,
@@ -32,8 +45,9 @@ test('acceptance 3: tapping 15:00 shows gust, precipitation type and cloud cover
   app,
   page,
 }) => {
+  await waitForStableDate(TOKYO.timeZone);
   const response = page.waitForResponse(/\/forecast\?/);
-  await app.launchApp({ settings: { units: { time: 'h24', wind: 'kt' } } });
+  await app.launchApp({ places: [TOKYO], settings: { units: { time: 'h24', wind: 'kt' } } });
   const { hourly, daily, timeZone } = await (await response).json();
   const expectedHour = hourly.find(
     ({ time }) => new Date(time).toLocaleString('sv', { timeZone }) === `${daily[2].date} 15:00:00`,
@@ -68,7 +82,7 @@ test('acceptance 7: a 2-hour-old cache shows offline with its update time', asyn
 });
 
 test('dragging across the chart selects a later hour', async ({ app, page }) => {
-  await app.launchApp();
+  await app.launchApp({ places: [TOKYO] });
   await page.getByTestId('daily-row').nth(2).click();
   const chart = page.getByRole('slider', { name: /Hourly chart/ });
 

@@ -1,13 +1,15 @@
 import { buildQuiz } from '@Dev/testing/quizFixtures';
 
 import { expect, test } from './support/fixtures';
+import { waitForStableDate } from './support/waitForStableDate';
 
 test.beforeEach(async ({ app }) => {
   await app.seedStore('quizzes', { quizzes: [buildQuiz()] });
   await app.launchApp({ places: [], link: 'quizzes' });
 });
 
-test('acceptance 10: Ask AI is disabled after 20 uses', async ({ app, page }) => {
+test('acceptance 10: Ask AI is disabled after 20 uses', async ({ app, page, timezoneId }) => {
+  await waitForStableDate(timezoneId);
   await app.pressControl('Start Report codes');
   await app.pressControl('B, SCT020');
   await app.pressControl('Ask AI');
