@@ -75,8 +75,9 @@ def database_url(migrated_database_url, database_engine):
 
 @pytest.fixture
 def clock(session_clock):
+    yield session_clock
+    # A later test can be the first to create `fake_provider_app`, which records its start time.
     session_clock.now = START_TIME
-    return session_clock
 
 
 @pytest.fixture

@@ -174,7 +174,7 @@ FRAGMENTS = ["Rain ", "WIND ", "12 ", "Day 1 ", "Valid 1 ", ".", "...", "....", 
 FRAGMENTS += ["\n", "\n\n", "    ", "\n&&\n", "\n$$\n", "\n-----------\n", "(", ")"]
 
 
-@settings(deadline=None, max_examples=300)
+@settings(deadline=None, max_examples=300, derandomize=True, database=None)
 @given(st.lists(st.sampled_from(FRAGMENTS), max_size=40).map("".join))
 def test_body_words_keep_their_order(body):
     texts = []
