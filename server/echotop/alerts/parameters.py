@@ -6,10 +6,10 @@ from collections.abc import Mapping
 from pydantic import ValidationError
 
 from echotop.alerts.schemas import AlertMotion, DamageThreat, TornadoDetection
+from echotop.core.units import KNOTS_PER_MPH
 
 Parameters = Mapping[str, list[str]]
 
-KNOTS_PER_MPH = 0.868976
 TORNADO_DETECTIONS = {
     "POSSIBLE": TornadoDetection.POSSIBLE,
     "RADAR INDICATED": TornadoDetection.RADAR_INDICATED,

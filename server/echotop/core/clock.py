@@ -3,6 +3,9 @@ from datetime import UTC, datetime, time, timedelta, tzinfo
 
 Clock = Callable[[], datetime]
 
+# How far a provider's timestamp can be ahead of the server's clock.
+MAX_CLOCK_SKEW = timedelta(minutes=5)
+
 
 def get_system_time() -> datetime:
     return datetime.now(UTC).replace(microsecond=0)

@@ -1,8 +1,9 @@
 import math
 
+from echotop.core.units import KMH_PER_KNOT
+
 MAGNUS_A = 17.625
 MAGNUS_B = 243.04
-KMH_PER_KNOT = 1.852
 
 HEAT_INDEX_MIN_TEMP_C = 27
 HEAT_INDEX_MIN_HUMIDITY_PCT = 40

@@ -1,9 +1,12 @@
 from math import asin, atan2, cos, degrees, radians, sin, sqrt
 
+from echotop.core.units import METERS_PER_NAUTICAL_MILE
+
 LatLon = tuple[float, float]
 
 EARTH_RADIUS_M = 6_371_008.8
-METERS_PER_NAUTICAL_MILE = 1852
+EARTH_RADIUS_NM = EARTH_RADIUS_M / METERS_PER_NAUTICAL_MILE
+NM_PER_LATITUDE_DEG = 60
 
 
 def compute_distance_m(origin: LatLon, target: LatLon) -> float:
@@ -11,6 +14,10 @@ def compute_distance_m(origin: LatLon, target: LatLon) -> float:
     lat_term = sin((target_lat - origin_lat) / 2) ** 2
     lon_term = cos(origin_lat) * cos(target_lat) * sin(radians(target[1] - origin[1]) / 2) ** 2
     return 2 * EARTH_RADIUS_M * asin(min(1, sqrt(lat_term + lon_term)))
+
+
+def compute_distance_nm(origin: LatLon, target: LatLon) -> float:
+    return compute_distance_m(origin, target) / METERS_PER_NAUTICAL_MILE
 
 
 def compute_true_bearing_deg(origin: LatLon, target: LatLon) -> float:

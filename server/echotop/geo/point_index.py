@@ -5,11 +5,9 @@ from typing import Generic, NamedTuple, TypeVar
 import shapely
 
 from echotop.geo.bbox import Bbox
-from echotop.geo.geodesy import METERS_PER_NAUTICAL_MILE, LatLon, compute_distance_m
+from echotop.geo.geodesy import NM_PER_LATITUDE_DEG, LatLon, compute_distance_nm
 
 Item = TypeVar("Item")
-
-NM_PER_LATITUDE_DEG = 60
 
 
 class Neighbor(NamedTuple, Generic[Item]):
@@ -36,7 +34,7 @@ class PointIndex(Generic[Item]):
         neighbors = []
         for index in sorted(set(indexes.tolist())):
             position, item = self._entries[index]
-            distance_nm = compute_distance_m(origin, position) / METERS_PER_NAUTICAL_MILE
+            distance_nm = compute_distance_nm(origin, position)
             if distance_nm <= radius_nm:
                 neighbors.append(Neighbor(item, position, distance_nm))
         return sorted(neighbors, key=lambda neighbor: neighbor.distance_nm)

@@ -3,6 +3,9 @@
 from math import asinh, atan, degrees, pi, radians, sinh, tan
 from typing import NamedTuple
 
+import numpy as np
+from numpy.typing import NDArray
+
 from echotop.core.errors import InvalidInputError
 
 TILE_SIZE = 256
@@ -33,6 +36,15 @@ class TileIndex(NamedTuple):
         """Return (west, south, east, north)."""
         min_x, min_y, max_x, max_y = self.compute_extent_m()
         return *convert_to_lon_lat(min_x, min_y), *convert_to_lon_lat(max_x, max_y)
+
+    def compute_pixel_centers_deg(
+        self, size: int
+    ) -> tuple[NDArray[np.float64], NDArray[np.float64]]:
+        """Return the latitude of each of `size` rows and the longitude of each column."""
+        fractions, tiles_per_side = (np.arange(size) + 0.5) / size, 1 << self.z
+        mercator_ys = np.pi * (1 - 2 * (self.y + fractions) / tiles_per_side)
+        lats = np.degrees(np.arctan(np.sinh(mercator_ys)))
+        return lats, (self.x + fractions) / tiles_per_side * 360 - 180
 
     def convert_to_pixel(self, lon: float, lat: float) -> tuple[float, float]:
         column = (0.5 + lon / 360) * (1 << self.z)

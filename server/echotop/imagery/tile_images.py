@@ -1,7 +1,9 @@
 from functools import cache, lru_cache
 from io import BytesIO
 
+import numpy as np
 import shapely
+from numpy.typing import NDArray
 from PIL import Image, ImageDraw
 
 from echotop.geo.tiles import TILE_SIZE, TileIndex
@@ -83,3 +85,11 @@ def encode_png(image: Image.Image) -> bytes:
     output = BytesIO()
     image.save(output, "PNG", compress_level=3)
     return output.getvalue()
+
+
+@cache
+def get_hatch_mask(size: int) -> NDArray[np.bool_]:
+    """Return True for each pixel on a hatch line, in a tile of `size` pixels per side."""
+    scale = size // TILE_SIZE
+    diagonals = np.add.outer(np.arange(size), np.arange(size))
+    return np.asarray(diagonals % (HATCH_SPACING * scale) < scale)

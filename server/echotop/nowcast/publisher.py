@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from echotop.core.clock import Clock
+from echotop.core.clock import MAX_CLOCK_SKEW, Clock
 from echotop.core.database import Database
 from echotop.core.errors import ProviderError
 from echotop.nowcast import repository
@@ -24,7 +24,6 @@ logger = logging.getLogger(__name__)
 PUBLISH_TIMEOUT_SECONDS = 50
 # Per run, so that a provider outage does not cause a request for every listed file.
 MAX_SKIPPED_FILE_COUNT = 3
-MAX_CLOCK_SKEW = timedelta(minutes=5)
 # The type file of a time can be published after its rate file.
 MAX_TYPE_AGE = timedelta(minutes=10)
 

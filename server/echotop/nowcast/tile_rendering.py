@@ -6,7 +6,7 @@ import numpy as np
 from PIL import Image
 
 from echotop.geo.tiles import TILE_SIZE, TileIndex
-from echotop.imagery.tile_images import HATCH_SPACING
+from echotop.imagery.tile_images import get_hatch_mask
 from echotop.nowcast.analysis import Analysis
 from echotop.nowcast.extrapolation import BLUR_SIGMA_DEG_PER_MINUTE, extrapolate_window
 from echotop.nowcast.field import MAX_LEVEL, NO_COVERAGE_CODE, SNOW_BIT, Array, encode_field
@@ -16,7 +16,6 @@ from echotop.nowcast.palette import HATCH_BACKGROUND_INDEX, HATCH_LINE_INDEX, RG
 # Maps draw a tile at TILE_SIZE points, whatever its pixel count.
 PIXEL_RATIO = 2
 IMAGE_SIZE = PIXEL_RATIO * TILE_SIZE
-PIXEL_CENTERS = (np.arange(IMAGE_SIZE) + 0.5) / IMAGE_SIZE
 MAX_PIXELS_PER_CELL = 2
 # Bicubic interpolation reads two cells on each side.
 MARGIN_CELLS = 2
@@ -24,18 +23,14 @@ MARGIN_CELLS = 2
 # Clips the interpolation's overshoot. Using only even levels makes a PNG a quarter smaller.
 INDEXES_BY_LEVEL = np.minimum(np.arange(256, dtype=np.uint8), MAX_LEVEL) // 2 * 2
 HATCH_INDEXES = np.where(
-    np.indices((IMAGE_SIZE, IMAGE_SIZE)).sum(axis=0) // PIXEL_RATIO % HATCH_SPACING == 0,
-    np.uint8(HATCH_LINE_INDEX),
-    np.uint8(HATCH_BACKGROUND_INDEX),
+    get_hatch_mask(IMAGE_SIZE), np.uint8(HATCH_LINE_INDEX), np.uint8(HATCH_BACKGROUND_INDEX)
 )
 
 
 def render_tile(analysis: Analysis, lead_minutes: int, tile: TileIndex) -> bytes:
     """A positive `lead_minutes` requires `analysis.motion`."""
-    mosaic, tiles_per_side = analysis.mosaic, 1 << tile.z
-    lons = (tile.x + PIXEL_CENTERS) / tiles_per_side * 360 - 180
-    mercator_ys = np.pi * (1 - 2 * (tile.y + PIXEL_CENTERS) / tiles_per_side)
-    lats = np.degrees(np.arctan(np.sinh(mercator_ys)))
+    mosaic = analysis.mosaic
+    lats, lons = tile.compute_pixel_centers_deg(IMAGE_SIZE)
     scale = _select_scale(mosaic.grid.min_scale, lons[1] - lons[0], lead_minutes)
     rows, columns = mosaic.grid.convert_to_positions(scale, lats, lons)
     window = Window.enclose_positions(scale, rows, columns, MARGIN_CELLS)

@@ -4,6 +4,7 @@ from typing import get_args
 
 from pydantic import JsonValue
 
+from echotop.core.units import KNOTS_PER_MPH
 from echotop.geo.bbox import Bbox
 from echotop.outlooks.schemas import StormReport, StormReportKind
 from echotop.providers.outlooks.payloads import FeatureCollection, StormReportFeature
@@ -26,7 +27,7 @@ ABBREVIATIONS = {
     "DMG": "damage",
     "SUST": "sustained",
 }
-KNOTS_PER_UNIT = {"MPH": 0.868976, "KT": 1, "KTS": 1, "KNOT": 1, "KNOTS": 1}
+KNOTS_PER_UNIT = {"MPH": KNOTS_PER_MPH, "KT": 1, "KTS": 1, "KNOT": 1, "KNOTS": 1}
 THINNING_CELLS_PER_SIDE = 32
 
 

@@ -1,11 +1,11 @@
 from bisect import bisect_right
 
+from echotop.core.units import KNOTS_PER_MPH
 from echotop.products.builder import build_summary
 from echotop.products.catalog import STORM_BINS, create_storm_entry
 from echotop.products.schemas import ProductSummary, TropicalStorm
 from echotop.providers.nhc.client import ActiveStorm
 
-KNOTS_PER_MPH = 0.868976
 # The lowest sustained wind of Saffir-Simpson categories 1 to 5.
 CATEGORY_THRESHOLDS_KT = [64, 83, 96, 113, 137]
 

@@ -4,7 +4,7 @@ from typing import Any
 from echotop.alerts.list_parser import parse_alert_list
 from echotop.aviation import feeds
 from echotop.aviation.hazards.advisory_set import AdvisorySet
-from echotop.aviation.hazards.service import define_advisory_feeds
+from echotop.aviation.hazards.feeds import define_advisory_feeds
 from echotop.aviation.route.wind_profile import interpolate_hours, select_levels_hpa
 from echotop.core.clock import Clock
 from echotop.core.errors import ProviderError

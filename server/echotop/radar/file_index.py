@@ -3,14 +3,13 @@ from datetime import datetime, timedelta
 from pydantic import BaseModel
 
 from echotop.core.cache.provider_cache import ProviderCache
-from echotop.core.clock import Clock
+from echotop.core.clock import MAX_CLOCK_SKEW, Clock
 from echotop.core.errors import NotFoundError, ProviderError
 from echotop.providers.nexrad.client import NEXRAD_SOURCE, FileSeries, NexradClient
 
 LISTING_TTL = timedelta(seconds=30)
 # 12 of the slowest volumes take 2 hours.
 LISTED_DURATION = timedelta(hours=3)
-MAX_CLOCK_SKEW = timedelta(minutes=5)
 
 
 class NoRecentScanError(NotFoundError):
@@ -42,6 +41,6 @@ class FileIndex:
         return await self._cache.get_or_load(key, Listing, load_listing, quota=None)
 
     def raise_if_outdated(self, listing: Listing) -> None:
-        """The absence of a file from a stale fallback says nothing about the radar."""
+        """The absence of a file from a stale fallback does not indicate a radar outage."""
         if self._clock() - listing.fetched_at > 2 * LISTING_TTL:
             raise ProviderError(f"{NEXRAD_SOURCE} has sent no listing since {listing.fetched_at}")

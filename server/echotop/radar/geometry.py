@@ -28,15 +28,9 @@ class GateIndexes(NamedTuple):
     gates: NDArray[np.int32]
 
 
-def compute_pixel_centers_rad(tile: TileIndex, size: int) -> tuple[Floats, Floats]:
-    """Return the latitude of each row and the longitude of each column."""
-    fractions = (np.arange(size) + 0.5) / size
-    lats = np.arctan(np.sinh(np.pi * (1 - 2 * (tile.y + fractions) / 2**tile.z)))
-    return lats, np.pi * (2 * (tile.x + fractions) / 2**tile.z - 1)
-
-
 def locate_gates(sweep: Sweep, tile: TileIndex, size: int) -> GateIndexes:
-    east_m, north_m = _project_to_tangent_plane(sweep, *compute_pixel_centers_rad(tile, size))
+    lats, lons = np.radians(tile.compute_pixel_centers_deg(size))
+    east_m, north_m = _project_to_tangent_plane(sweep, lats, lons)
     range_m = _compute_ground_range_m(east_m, north_m, sweep.lat)
     if sweep.elevation_deg is not None:
         range_m = compute_slant_range_m(range_m, sweep.elevation_deg)

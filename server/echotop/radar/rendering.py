@@ -1,12 +1,12 @@
 from base64 import b64encode
-from functools import cache, lru_cache
+from functools import lru_cache
 
 import numpy as np
 from numpy.typing import NDArray
 from PIL import Image, ImageColor
 
 from echotop.geo.tiles import TILE_SIZE, TileIndex
-from echotop.imagery.tile_images import HATCH_BACKGROUND, HATCH_LINE, HATCH_SPACING, encode_png
+from echotop.imagery.tile_images import HATCH_BACKGROUND, HATCH_LINE, encode_png, get_hatch_mask
 from echotop.providers.nexrad.sweep import LEVEL_COUNT, NO_RADIAL, Sweep
 from echotop.radar.geometry import locate_gates
 from echotop.radar.palettes import RANGE_FOLDED_COLOR, Palette
@@ -31,7 +31,7 @@ def sample_levels(sweep: Sweep, tile: TileIndex, size: int) -> NDArray[np.uint16
 def render_tile(sweep: Sweep, palette: Palette, tile: TileIndex, size: int) -> bytes:
     """Return a palette PNG that is hatched outside the sweep."""
     levels = sample_levels(sweep, tile, size)
-    levels[(levels == OUTSIDE_LEVEL) & _get_hatch_mask(size)] = HATCH_LINE_LEVEL
+    levels[(levels == OUTSIDE_LEVEL) & get_hatch_mask(size)] = HATCH_LINE_LEVEL
     colors, color_indexes = _get_color_table(sweep, palette)
     image = Image.fromarray(color_indexes.take(levels))
     image.putpalette(colors.tobytes(), "RGBA")
@@ -59,10 +59,3 @@ def _get_color_table(sweep: Sweep, palette: Palette) -> tuple[NDArray[np.uint8],
         level_colors[folded_level] = ImageColor.getcolor(RANGE_FOLDED_COLOR, "RGBA")
     colors, color_indexes = np.unique(level_colors, axis=0, return_inverse=True)
     return colors.astype(np.uint8), color_indexes.astype(np.uint8)
-
-
-@cache
-def _get_hatch_mask(size: int) -> NDArray[np.bool_]:
-    scale = size // TILE_SIZE
-    diagonals = np.add.outer(np.arange(size), np.arange(size))
-    return np.asarray(diagonals % (HATCH_SPACING * scale) < scale)

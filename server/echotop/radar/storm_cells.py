@@ -3,11 +3,7 @@
 from datetime import datetime, timedelta
 from typing import Literal
 
-from echotop.geo.geodesy import (
-    METERS_PER_NAUTICAL_MILE,
-    compute_distance_m,
-    compute_true_bearing_deg,
-)
+from echotop.geo.geodesy import compute_distance_nm, compute_true_bearing_deg
 from echotop.providers.nexrad.storm_files import CellAttributes, Mesocyclone, TrackedCell
 from echotop.radar.schemas import (
     RadarPosition,
@@ -110,7 +106,7 @@ def _build_motion(cell: TrackedCell) -> StormCellMotion | None:
     hours = len(cell.forecast_positions) * FORECAST_INTERVAL / timedelta(hours=1)
     return StormCellMotion(
         toward_deg=round(compute_true_bearing_deg(cell.position, end)) % 360,
-        speed_kt=round(compute_distance_m(cell.position, end) / METERS_PER_NAUTICAL_MILE / hours),
+        speed_kt=round(compute_distance_nm(cell.position, end) / hours),
     )
 
 

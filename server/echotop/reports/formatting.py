@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from echotop.reports.rules import InvalidGroupError, build_alternation
 
+# In clockwise order from north.
 COMPASS_POINTS = {
     "N": "north",
     "NNE": "north-northeast",

@@ -1,8 +1,8 @@
 import pytest
 import shapely
 
-from echotop.aviation.hazards.areas import build_area
 from echotop.core.errors import ProviderError
+from echotop.geo.rings import build_area
 from tests.support.advisories import (
     build_box,
     build_feature,

@@ -1,9 +1,9 @@
 import pytest
 
 from benchmarks.route_intersections import compare_with_sampling
-from echotop.aviation.hazards.areas import build_area
 from echotop.aviation.route.path import RoutePath
 from echotop.geo.point_index import PointIndex
+from echotop.geo.rings import build_area
 from tests.support.advisories import build_box
 
 RINGS = {

@@ -1,7 +1,7 @@
 import pytest
 
+from echotop.core.units import KMH_PER_KNOT
 from echotop.forecast.meteorology import (
-    KMH_PER_KNOT,
     compute_feels_like_c,
     compute_relative_humidity_pct,
 )

@@ -2,7 +2,8 @@ import random
 
 import pytest
 
-from echotop.geo.geodesy import METERS_PER_NAUTICAL_MILE, compute_distance_m
+from echotop.core.units import METERS_PER_NAUTICAL_MILE
+from echotop.geo.geodesy import compute_distance_m
 from echotop.geo.point_index import PointIndex
 
 RADIUS_NM = 300

@@ -5,7 +5,7 @@ import pytest
 
 from echotop.providers.nexrad.storm_files import WGS84
 from echotop.providers.nexrad.sweep import read_sweep
-from echotop.radar.geometry import compute_pixel_centers_rad, compute_slant_range_m, locate_gates
+from echotop.radar.geometry import compute_slant_range_m, locate_gates
 from echotop.radar.rendering import OUTSIDE_LEVEL, sample_levels
 from echotop.radar.site_service import SITES
 from tests.support.imagery import find_tile
@@ -22,7 +22,7 @@ def sweep():
 def test_pixels_are_on_geodesic_gates(sweep, site_id, distance_m):
     site = SITES[site_id]
     tile = find_tile(*WGS84.fwd(site.lon, site.lat, 40, distance_m)[:2], 9)
-    row_lats, column_lons = np.degrees(compute_pixel_centers_rad(tile, 128))
+    row_lats, column_lons = tile.compute_pixel_centers_deg(128)
     lons, lats = np.meshgrid(column_lons, row_lats)
     azimuths_deg, _, distances_m = WGS84.inv(0 * lons + site.lon, 0 * lats + site.lat, lons, lats)
     expected_radials = (azimuths_deg - 123.4) % 360 // 0.5

@@ -6,10 +6,10 @@ from echotop.aviation.hazards.advisory_set import (
     build_advisory_set,
     compute_advisory_id,
 )
-from echotop.aviation.hazards.areas import build_area
 from echotop.aviation.hazards.descriptions import describe_hazard
 from echotop.aviation.hazards.schemas import Advisory
 from echotop.geo.areas import convert_to_geojson
+from echotop.geo.rings import build_area
 from echotop.providers.aviation_weather.advisory_files import parse_gairmet_file
 from echotop.providers.aviation_weather.advisory_payloads import GairmetRow
 

@@ -1,17 +1,12 @@
 import asyncio
-from dataclasses import replace
-from datetime import datetime, timedelta
-from functools import partial
 from typing import NamedTuple
 
-from echotop.aviation.hazards.advisory_set import AdvisoryArea, AdvisorySet
-from echotop.aviation.hazards.gairmets import parse_gairmets
-from echotop.aviation.hazards.schemas import AdvisoryList, SourceName, SourceStatus
+from echotop.aviation.hazards.advisory_set import AdvisoryArea
+from echotop.aviation.hazards.feeds import create_advisory_feeds
+from echotop.aviation.hazards.schemas import AdvisoryList, SourceStatus
 from echotop.aviation.hazards.sources import build_advisory_status
-from echotop.aviation.hazards.text_products import parse_cwas, parse_sigmets
 from echotop.core.errors import ProviderError
-from echotop.core.feeds.polled_feed import FeedDefinition, FeedEnvironment, PolledFeed
-from echotop.core.feeds.shrink_guard import ShrinkGuard
+from echotop.core.feeds.polled_feed import FeedEnvironment
 from echotop.geo.areas import build_bbox_area
 from echotop.geo.bbox import Bbox
 from echotop.providers.aviation_weather.client import AVIATION_SOURCE, AviationWeatherClient
@@ -22,38 +17,10 @@ class CurrentAdvisories(NamedTuple):
     sources: list[SourceStatus]
 
 
-def define_advisory_feeds(
-    client: AviationWeatherClient,
-) -> dict[SourceName, FeedDefinition[AdvisorySet]]:
-    fetch_sigmets = partial(client.fetch_geojson, "sigmet")
-    fetch_cwas = partial(client.fetch_geojson, "cwa")
-    fetch_gairmets = partial(client.fetch_cache_file, "gairmets.cache.xml.gz")
-    minute = timedelta(minutes=1)
-    return {
-        "sigmets": FeedDefinition("aviation:sigmets", 3 * minute, fetch_sigmets, parse_sigmets),
-        "cwas": FeedDefinition("aviation:cwas", 2 * minute, fetch_cwas, parse_cwas),
-        "gairmets": FeedDefinition("aviation:gairmets", 5 * minute, fetch_gairmets, parse_gairmets),
-    }
-
-
-def _add_shrink_guard(definition: FeedDefinition[AdvisorySet]) -> FeedDefinition[AdvisorySet]:
-    shrink_guard = ShrinkGuard(definition.name, definition.interval)
-
-    def parse_body(body: bytes, fetched_at: datetime) -> AdvisorySet:
-        advisory_set = definition.parse_body(body, fetched_at)
-        shrink_guard.check_item_count(len(advisory_set.entries), fetched_at)
-        return advisory_set
-
-    return replace(definition, parse_body=parse_body)
-
-
 class HazardService:
     def __init__(self, environment: FeedEnvironment, client: AviationWeatherClient) -> None:
         self._clock = environment.clock
-        self.feeds = {
-            name: PolledFeed(environment, _add_shrink_guard(definition))
-            for name, definition in define_advisory_feeds(client).items()
-        }
+        self.feeds = create_advisory_feeds(environment, client)
 
     async def get_advisories(self, bbox: Bbox) -> AdvisoryList:
         entries, sources = await self.list_current_advisories()

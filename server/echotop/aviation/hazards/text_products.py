@@ -9,19 +9,16 @@ from echotop.aviation.hazards.advisory_set import (
     build_advisory_set,
     compute_advisory_id,
 )
-from echotop.aviation.hazards.areas import build_area
 from echotop.aviation.hazards.descriptions import THUNDERSTORM_PATTERN, describe_hazard
 from echotop.aviation.hazards.schemas import Advisory, AdvisoryProduct
 from echotop.geo.areas import convert_to_geojson
+from echotop.geo.rings import build_area
 from echotop.providers.aviation_weather.advisory_files import parse_features
 from echotop.providers.aviation_weather.advisory_payloads import CwaFeature, SigmetFeature
+from echotop.reports.formatting import COMPASS_POINTS
 
 CONVECTIVE_CODE = "CONV"
 CONVECTIVE_ISSUE_MINUTE = 55
-COMPASS_POINTS = (
-    *("N", "NNE", "NE", "ENE", "E", "ESE", "SE", "SSE"),
-    *("S", "SSW", "SW", "WSW", "W", "WNW", "NW", "NNW"),
-)
 LOWER_BOUND_PATTERN = re.compile(r"\bABV\s+(FL)?\d")
 
 
@@ -70,7 +67,7 @@ def _convert_sigmet(feature: SigmetFeature) -> AdvisoryArea | None:
 
 def _parse_direction_deg(text: str) -> int | None:
     if text in COMPASS_POINTS:
-        return round(COMPASS_POINTS.index(text) * 360 / len(COMPASS_POINTS))
+        return round(list(COMPASS_POINTS).index(text) * 360 / len(COMPASS_POINTS))
     return int(text) % 360 if text.isdecimal() else None
 
 

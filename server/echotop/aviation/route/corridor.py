@@ -11,7 +11,7 @@ from echotop.aviation.hazards.advisory_set import AdvisoryArea
 from echotop.aviation.route.path import CORRIDOR_RADIUS_NM, Range, RouteLocation
 from echotop.aviation.route.plan import RoutePlan
 from echotop.aviation.route.schemas import RouteAdvisory, RouteAircraftReport, RouteRange
-from echotop.geo.point_index import NM_PER_LATITUDE_DEG
+from echotop.geo.geodesy import NM_PER_LATITUDE_DEG
 from echotop.providers.aviation_weather.payloads import AircraftReportRow
 
 # An aircraft report describes the air within this distance above and below its altitude.

@@ -9,16 +9,15 @@ import shapely
 from numpy.typing import NDArray
 from shapely.geometry.base import BaseGeometry
 
-from echotop.aviation.hazards.areas import list_world_copies
 from echotop.aviation.route.schemas import RoutePoint
 from echotop.geo.geodesy import (
-    EARTH_RADIUS_M,
-    METERS_PER_NAUTICAL_MILE,
+    EARTH_RADIUS_NM,
     LatLon,
-    compute_distance_m,
+    compute_distance_nm,
     compute_true_bearing_deg,
 )
 from echotop.geo.point_index import Item, PointIndex
+from echotop.geo.rings import list_world_copies
 
 Range = tuple[float, float]
 
@@ -26,17 +25,12 @@ Range = tuple[float, float]
 CORRIDOR_RADIUS_NM = 25
 VERTEX_SPACING_NM = 2
 POINT_SPACING_NM = 25
-EARTH_RADIUS_NM = EARTH_RADIUS_M / METERS_PER_NAUTICAL_MILE
 
 
 class RouteLocation(NamedTuple):
     position: LatLon
     distance_nm: float
     offset_nm: float
-
-
-def compute_distance_nm(origin: LatLon, target: LatLon) -> float:
-    return compute_distance_m(origin, target) / METERS_PER_NAUTICAL_MILE
 
 
 def merge_ranges(ranges: list[Range]) -> list[Range]:

@@ -4,18 +4,18 @@ from dataclasses import dataclass
 from itertools import pairwise
 
 from echotop.aviation.directory import StationDirectory
-from echotop.aviation.route.path import Range, RoutePath, compute_distance_nm, merge_ranges
+from echotop.aviation.route.path import Range, RoutePath, merge_ranges
 from echotop.aviation.schemas import Station
 from echotop.aviation.station_ids import parse_station_id
 from echotop.core.errors import InvalidInputError
-from echotop.geo.geodesy import LatLon
+from echotop.core.units import METERS_PER_FOOT
+from echotop.geo.geodesy import LatLon, compute_distance_nm
 
 MIN_STATION_COUNT = 2
 MAX_STATION_COUNT = 6
 MAX_LENGTH_NM = 1500
 MIN_ALTITUDE_FT = 500
 MAX_ALTITUDE_FT = 45_000
-METERS_PER_FOOT = 0.3048
 ALTITUDE_MARGIN_FT = 1000
 # The minimum gradient of an instrument departure. A steeper flight leaves a layer sooner.
 CLIMB_FT_PER_NM = 200

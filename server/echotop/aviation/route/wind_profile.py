@@ -6,8 +6,8 @@ from bisect import bisect_left
 
 import numpy as np
 
-from echotop.aviation.route.plan import METERS_PER_FOOT
 from echotop.aviation.route.schemas import WindHour
+from echotop.core.units import METERS_PER_FOOT
 from echotop.providers.open_meteo.wind_payloads import FREEZING_LEVEL_VARIABLE, WindPayload
 
 # Heights in the standard atmosphere.

@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from pydantic import BaseModel
 
 from echotop.core.cache.provider_cache import ProviderCache
-from echotop.core.clock import Clock
+from echotop.core.clock import MAX_CLOCK_SKEW, Clock
 from echotop.core.errors import NotFoundError, ProviderError
 from echotop.geo.tiles import TileIndex
 from echotop.imagery.areas import classify_tile
@@ -19,7 +19,6 @@ from echotop.providers.imagery.client import ImageryClient
 from echotop.providers.imagery.sources import Source
 
 TIME_LIST_TTL = timedelta(minutes=1)
-MAX_CLOCK_SKEW = timedelta(minutes=5)
 # A frame's tiles must remain available while clients cache the frame list.
 MIN_REMAINING_LIFETIME = timedelta(minutes=5)
 

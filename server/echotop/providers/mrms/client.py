@@ -3,10 +3,10 @@
 import re
 from datetime import UTC, datetime
 from typing import NamedTuple
-from xml.etree import ElementTree
 
 from echotop.core.provider_http.client import MEBIBYTE, HttpClientFactory, Provider
 from echotop.providers.imagery.client import convert_time_list_errors
+from echotop.providers.s3_listing import parse_listing_keys
 
 SOURCE_NAME = "NOAA MRMS"
 MAX_FILE_BYTES = 16 * MEBIBYTE
@@ -57,10 +57,7 @@ class MrmsClient:
 
 
 def _parse_listing(body: bytes) -> list[datetime]:
-    root = ElementTree.fromstring(body)
-    if not root.tag.endswith("ListBucketResult"):
-        raise ValueError(f"the root element must be ListBucketResult, got {root.tag}")
-    matches = (KEY_TIME_PATTERN.search(key.text or "") for key in root.iterfind(".//{*}Key"))
+    matches = (KEY_TIME_PATTERN.search(key) for key in parse_listing_keys(body, SOURCE_NAME))
     return sorted(
         datetime.strptime(match[1], "%Y%m%d-%H%M%S").replace(tzinfo=UTC)
         for match in matches

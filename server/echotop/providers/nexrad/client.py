@@ -3,10 +3,10 @@
 from contextlib import suppress
 from datetime import UTC, datetime
 from typing import NamedTuple
-from xml.etree import ElementTree
 
 from echotop.core.errors import ProviderError
 from echotop.core.provider_http.client import MEBIBYTE, HttpClientFactory, Provider
+from echotop.providers.s3_listing import parse_listing_keys
 
 NEXRAD_SOURCE = "NOAA NEXRAD"
 KEY_TIME_FORMAT = "%Y_%m_%d_%H_%M_%S"
@@ -54,13 +54,7 @@ class NexradClient:
 
 
 def _parse_listing(body: bytes, series: FileSeries) -> list[datetime]:
-    try:
-        root = ElementTree.fromstring(body)
-    except ElementTree.ParseError as error:
-        raise ProviderError(f"{NEXRAD_SOURCE} sent a listing that is not XML") from error
-    if not root.tag.endswith("ListBucketResult"):
-        raise ProviderError(f"{NEXRAD_SOURCE} sent a listing that is not a ListBucketResult")
-    keys = [element.text or "" for element in root.iterfind("{*}Contents/{*}Key")]
+    keys = parse_listing_keys(body, NEXRAD_SOURCE)
     key_format, times = series.key_prefix + KEY_TIME_FORMAT, []
     for key in keys:
         with suppress(ValueError):

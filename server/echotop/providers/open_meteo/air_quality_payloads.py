@@ -1,7 +1,8 @@
-from datetime import datetime
-from typing import Literal, Self
+from typing import Literal
 
-from pydantic import BaseModel, NonNegativeFloat, model_validator
+from pydantic import BaseModel, NonNegativeFloat
+
+from echotop.providers.open_meteo.columns import VariableColumns
 
 AirQualityScale = Literal["us", "european"]
 Pollutant = Literal[
@@ -26,23 +27,10 @@ INDEX_VARIABLES = [
 ]
 
 
-class IndexColumns(BaseModel, extra="allow", allow_inf_nan=False):
+class IndexColumns(VariableColumns):
     """The extra fields are the columns of `INDEX_VARIABLES`."""
 
     __pydantic_extra__: dict[str, list[NonNegativeFloat | None]]
-
-    time: list[datetime]
-
-    @model_validator(mode="after")
-    def check_column_lengths(self) -> Self:
-        for name, column in self.__pydantic_extra__.items():
-            if len(column) != len(self.time):
-                raise ValueError(f"{name} has {len(column)} rows, expected {len(self.time)}")
-        return self
-
-    def get_value(self, variable: str, row_index: int) -> float | None:
-        column = self.__pydantic_extra__.get(variable)
-        return column[row_index] if column else None
 
 
 class AirQualityPayload(BaseModel):

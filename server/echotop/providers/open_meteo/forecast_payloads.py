@@ -6,17 +6,19 @@ from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel, FiniteFloat
 
+from echotop.core.units import KMH_PER_KNOT, METERS_PER_FOOT
+
 Value = FiniteFloat | str | None
 
 # Keyed by the unit that the response declares, because a self-hosted default can differ.
 UNIT_CONVERTERS: dict[str, Callable[[float], float]] = {
     "°F": lambda fahrenheit: (fahrenheit - 32) / 1.8,
-    "km/h": lambda speed: speed / 1.852,
+    "km/h": lambda speed: speed / KMH_PER_KNOT,
     "mp/h": lambda speed: speed / 1.150779,
-    "m/s": lambda speed: speed * 3.6 / 1.852,
+    "m/s": lambda speed: speed * 3.6 / KMH_PER_KNOT,
     "inch": lambda depth: depth * 25.4,
     "cm": lambda depth: depth * 10,
-    "ft": lambda distance: distance * 0.3048,
+    "ft": lambda distance: distance * METERS_PER_FOOT,
 }
 
 

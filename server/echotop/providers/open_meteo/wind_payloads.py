@@ -1,7 +1,8 @@
-from datetime import datetime
-from typing import NamedTuple, Self
+from typing import NamedTuple
 
-from pydantic import BaseModel, RootModel, model_validator
+from pydantic import BaseModel, RootModel
+
+from echotop.providers.open_meteo.columns import VariableColumns
 
 LEVEL_VARIABLES = ("geopotential_height", "wind_direction", "wind_speed", "temperature")
 FREEZING_LEVEL_VARIABLE = "freezing_level_height"
@@ -20,24 +21,7 @@ def list_level_variables(level_hpa: int) -> list[str]:
     return [f"{name}_{level_hpa}hPa" for name in LEVEL_VARIABLES]
 
 
-class WindColumns(BaseModel, extra="allow", allow_inf_nan=False):
-    """The extra fields are the columns of the requested variables."""
-
-    __pydantic_extra__: dict[str, list[float | None]]
-
-    time: list[datetime]
-
-    @model_validator(mode="after")
-    def check_column_lengths(self) -> Self:
-        for name, column in self.__pydantic_extra__.items():
-            if len(column) != len(self.time):
-                raise ValueError(f"{name} has {len(column)} rows, expected {len(self.time)}")
-        return self
-
-    def get_value(self, variable: str, row_index: int) -> float | None:
-        column = self.__pydantic_extra__.get(variable)
-        return column[row_index] if column else None
-
+class WindColumns(VariableColumns):
     def get_level_values(self, level_hpa: int, row_index: int) -> LevelValues | None:
         values = [self.get_value(name, row_index) for name in list_level_variables(level_hpa)]
         numbers = [value for value in values if value is not None]

@@ -1,3 +1,5 @@
+"""Builds areas from (lon, lat) rings that can cross the antimeridian."""
+
 from collections.abc import Sequence
 
 import numpy as np

@@ -1,0 +1,45 @@
+from dataclasses import replace
+from datetime import datetime, timedelta
+from functools import partial
+
+from echotop.aviation.hazards.advisory_set import AdvisorySet
+from echotop.aviation.hazards.gairmets import parse_gairmets
+from echotop.aviation.hazards.schemas import SourceName
+from echotop.aviation.hazards.text_products import parse_cwas, parse_sigmets
+from echotop.core.feeds.polled_feed import FeedDefinition, FeedEnvironment, PolledFeed
+from echotop.core.feeds.shrink_guard import ShrinkGuard
+from echotop.providers.aviation_weather.client import AviationWeatherClient
+
+
+def define_advisory_feeds(
+    client: AviationWeatherClient,
+) -> dict[SourceName, FeedDefinition[AdvisorySet]]:
+    fetch_sigmets = partial(client.fetch_geojson, "sigmet")
+    fetch_cwas = partial(client.fetch_geojson, "cwa")
+    fetch_gairmets = partial(client.fetch_cache_file, "gairmets.cache.xml.gz")
+    minute = timedelta(minutes=1)
+    return {
+        "sigmets": FeedDefinition("aviation:sigmets", 3 * minute, fetch_sigmets, parse_sigmets),
+        "cwas": FeedDefinition("aviation:cwas", 2 * minute, fetch_cwas, parse_cwas),
+        "gairmets": FeedDefinition("aviation:gairmets", 5 * minute, fetch_gairmets, parse_gairmets),
+    }
+
+
+def _add_shrink_guard(definition: FeedDefinition[AdvisorySet]) -> FeedDefinition[AdvisorySet]:
+    shrink_guard = ShrinkGuard(definition.name, definition.interval)
+
+    def parse_body(body: bytes, fetched_at: datetime) -> AdvisorySet:
+        advisory_set = definition.parse_body(body, fetched_at)
+        shrink_guard.check_item_count(len(advisory_set.entries), fetched_at)
+        return advisory_set
+
+    return replace(definition, parse_body=parse_body)
+
+
+def create_advisory_feeds(
+    environment: FeedEnvironment, client: AviationWeatherClient
+) -> dict[SourceName, PolledFeed[AdvisorySet]]:
+    return {
+        name: PolledFeed(environment, _add_shrink_guard(definition))
+        for name, definition in define_advisory_feeds(client).items()
+    }
