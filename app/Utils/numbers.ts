@@ -7,3 +7,7 @@ export function getExtent(values: readonly (number | null)[]): [number, number] 
   const numbers = values.filter((value) => value !== null);
   return numbers.length > 0 ? [Math.min(...numbers), Math.max(...numbers)] : null;
 }
+
+export function sumNumbers(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}

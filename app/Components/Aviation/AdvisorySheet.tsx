@@ -13,7 +13,7 @@ import type { Advisory } from '@Types/aviation';
 import { type AdvisoryGroup, getAdvisoryHue } from '@Utils/Aviation/advisories';
 import { formatAdvisoryAltitudes, formatAdvisoryName } from '@Utils/Aviation/advisoryFormat';
 import { formatZuluTime } from '@Utils/Aviation/aviationFormat';
-import { capitalizeText } from '@Utils/Aviation/conditionsFormat';
+import { capitalizeText } from '@Utils/text';
 import { formatCompassPoint } from '@Utils/unitFormat';
 
 import { AppText } from '../AppText';

@@ -1,8 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { AppText } from '@Components/AppText';
-import { Touchable } from '@Components/Controls/Touchable';
-import { Icon } from '@Components/Icon';
+import { ChevronRow } from '@Components/Controls/ChevronRow';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
@@ -16,22 +15,19 @@ interface CardLinkProps extends PropsWithChildren {
 export function CardLink({ title, onPress, children }: CardLinkProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <ChevronRow onPress={onPress} style={styles.row}>
       <WrapRow variant="justified">
         <AppText variant="label">{title}</AppText>
         <AppText variant="caption" color="textSecondary">
           {children}
         </AppText>
       </WrapRow>
-      <Icon name="chevron-forward" size={16} color="textSecondary" />
-    </Touchable>
+    </ChevronRow>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.sm,
     borderTopWidth: 1,

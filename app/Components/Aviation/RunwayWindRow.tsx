@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-import { Touchable } from '@Components/Controls/Touchable';
+import { ChevronRow } from '@Components/Controls/ChevronRow';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import type { Airfield, ReportWind } from '@Types/aviation';
 import { formatReportWind } from '@Utils/Aviation/aviationFormat';
-import { capitalizeText, formatRunwayWind } from '@Utils/Aviation/conditionsFormat';
+import { formatRunwayWind } from '@Utils/Aviation/conditionsFormat';
 import { computeRunwayWind } from '@Utils/Aviation/runwayWind';
+import { capitalizeText } from '@Utils/text';
 
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
 
 interface RunwayWindRowProps {
   wind: ReportWind | null;
@@ -92,9 +92,9 @@ export function RunwayWindRow({
   const title = formatTitle();
   const detail = capitalizeText(formatDetail());
   return (
-    <Touchable
+    <ChevronRow
       aria-label={t('runway.label', { title, detail })}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
     >
       {!isNarrowLayout && (
@@ -108,15 +108,12 @@ export function RunwayWindRow({
           {detail}
         </AppText>
       </View>
-      <Icon name="chevron-forward" size={16} color="textSecondary" />
-    </Touchable>
+    </ChevronRow>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

@@ -4,8 +4,7 @@ import { View } from 'react-native';
 
 import { useStationAdvisoriesQuery } from '@Api/Aviation/advisoriesQuery';
 import { AppText } from '@Components/AppText';
-import { Touchable } from '@Components/Controls/Touchable';
-import { Icon } from '@Components/Icon';
+import { ChevronRow } from '@Components/Controls/ChevronRow';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
@@ -58,7 +57,7 @@ export function StationAdvisories({ position, isStored }: StationAdvisoriesProps
     <>
       {groups.length > 0 && (
         <>
-          <Touchable onPress={() => setIsSheetOpen(true)} style={styles.row}>
+          <ChevronRow chevronColor="orange" onPress={() => setIsSheetOpen(true)} style={styles.row}>
             <View style={styles.names}>
               {groups.map((group) => (
                 <View key={group[0].id}>
@@ -75,8 +74,7 @@ export function StationAdvisories({ position, isStored }: StationAdvisoriesProps
                 </View>
               ))}
             </View>
-            <Icon name="chevron-forward" size={16} color="orange" />
-          </Touchable>
+          </ChevronRow>
           <AdvisorySheet
             groups={groups}
             isOpen={isSheetOpen}
@@ -93,8 +91,6 @@ export function StationAdvisories({ position, isStored }: StationAdvisoriesProps
 
 const useStyles = createStyles(({ hues, outline }) => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

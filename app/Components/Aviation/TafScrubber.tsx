@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useChartSelection } from '@Components/Chart/useChartSelection';
+import { STEP_ACTIONS } from '@Constants/accessibility';
 import { HOUR_MS } from '@Constants/durations';
 import { MIN_TOUCH_SIZE } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
@@ -14,8 +15,6 @@ import type { Timeline, TimeRange } from '@Utils/Aviation/tafTimeline';
 import { TafReadout } from './TafReadout';
 import { describeTimeline, TimelineChart } from './TimelineChart';
 import { useTafReadout } from './useTafReadout';
-
-const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface TafScrubberProps {
   taf: AviationReport;

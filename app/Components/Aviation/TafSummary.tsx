@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { Touchable } from '@Components/Controls/Touchable';
-import { Icon } from '@Components/Icon';
+import { ChevronRow } from '@Components/Controls/ChevronRow';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useOpenReport } from '@Hooks/Aviation/useOpenReport';
@@ -33,10 +32,9 @@ export function TafSummary({ taf, lookup, airfield }: TafSummaryProps): ReactNod
     <>
       {taf ? (
         <View>
-          <Touchable onPress={() => openReport(taf, origin)} style={styles.title}>
+          <ChevronRow onPress={() => openReport(taf, origin)} style={styles.title}>
             <NextChangeText taf={taf} />
-            <Icon name="chevron-forward" size={16} color="textSecondary" />
-          </Touchable>
+          </ChevronRow>
           <View style={styles.forecast}>
             <TafTimeline taf={taf} airfield={airfield} />
             <RawReportButton report={taf} origin={origin} />
@@ -52,8 +50,6 @@ export function TafSummary({ taf, lookup, airfield }: TafSummaryProps): ReactNod
 
 const useStyles = createStyles(({ colors }) => ({
   title: {
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.xs,
     paddingVertical: SPACING.sm,

@@ -6,7 +6,6 @@ import { useLimitCheck } from '@Hooks/Aviation/usePersonalLimits';
 import type { Airfield, AviationReport, FlightCategory, LimitName } from '@Types/aviation';
 import { formatZuluTime } from '@Utils/Aviation/aviationFormat';
 import {
-  capitalizeText,
   formatExceededLimits,
   formatQualifier,
   listConditionLines,
@@ -14,7 +13,7 @@ import {
 import { formatCategory } from '@Utils/Aviation/flightCategory';
 import { listPeriodsAt } from '@Utils/Aviation/tafChanges';
 import { isPrevailing } from '@Utils/Aviation/tafTimeline';
-import { joinDetails } from '@Utils/text';
+import { capitalizeText, joinDetails } from '@Utils/text';
 
 interface ReadoutSection {
   title: string;

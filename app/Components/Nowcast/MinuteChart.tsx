@@ -7,12 +7,12 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '@Components/AppText';
 import { useChartSelection } from '@Components/Chart/useChartSelection';
 import { STEP_ACTIONS } from '@Constants/accessibility';
+import { MINUTES_PER_HOUR } from '@Constants/durations';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
 import { useUnits } from '@Hooks/useUnits';
 import type { MinutePoint } from '@Types/nowcast';
-import { MINUTES_PER_HOUR } from '@Utils/Nowcast/minuteSeries';
 import { formatMinute } from '@Utils/Nowcast/nextHourFormat';
 import type { TimeFormat } from '@Utils/timeFormat';
 

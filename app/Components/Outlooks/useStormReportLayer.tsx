@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStormReportsQuery } from '@Api/Outlooks/outlookQueries';
 import { useStoreState } from '@Contexts/useStore';
 import type { MapNotice } from '@Hooks/Radar/useMapNotices';
+import { useRetainedValue } from '@Hooks/useRetainedValue';
 import { useUnits } from '@Hooks/useUnits';
 import type { MapMarker } from '@Services/MapService';
 import { radarStore } from '@Stores/radarStore';
@@ -35,8 +36,7 @@ export function useStormReportLayer({ bounds, tileRange }: MapViewport): StormRe
   });
 
   // The reports of the previous area stay on the map until those of the new one arrive.
-  const [response, setResponse] = useState(query.data);
-  if (query.data && query.data !== response) setResponse(query.data);
+  const response = useRetainedValue(query.data);
 
   const zoom = tileRange?.z;
   const markers = useMemo(() => {

@@ -11,6 +11,7 @@ import type { ImageryLayer } from '@Types/imagery';
 import { formatLegendStop, listScaleTicks } from '@Utils/Radar/legendFormat';
 
 import { ColorScale } from './ColorScale';
+import { Swatch } from './Swatch';
 
 type Legend = ImageryLayer['legend'];
 
@@ -38,7 +39,7 @@ function Swatches({
     <View style={[styles.swatches, !isCompact && styles.swatchGrid]}>
       {stops.map((stop) => (
         <View key={stop.color} style={[styles.item, !isCompact && styles.gridItem]}>
-          <View style={[styles.swatch, { backgroundColor: stop.color }]} />
+          <Swatch color={stop.color} />
           <AppText variant={isCompact ? 'axis' : 'caption'}>
             {formatLegendStop(stop, unit, units)}
           </AppText>
@@ -87,7 +88,7 @@ export function DetailedLegend({ layer }: LegendProps): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors, textScale }) => ({
+const useStyles = createStyles(({ textScale }) => ({
   scales: { flexDirection: 'row', gap: SPACING.md },
   mainScale: { flex: 1 },
   snowScale: { width: 40 * textScale },
@@ -95,11 +96,4 @@ const useStyles = createStyles(({ colors, textScale }) => ({
   swatchGrid: { rowGap: SPACING.sm },
   item: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 1 },
   gridItem: { minWidth: 92 * textScale },
-  swatch: {
-    width: 12 * textScale,
-    height: 12 * textScale,
-    borderRadius: 4,
-    borderWidth: 1,
-    borderColor: colors.divider,
-  },
 }));

@@ -2,20 +2,18 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
-import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
 import { Sheet } from '@Components/Overlays/Sheet';
-import { RADIUS, SPACING } from '@Constants/layout';
-import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { useTheme } from '@Contexts/ThemeContext';
 import type { MapNotice } from '@Hooks/Radar/useMapNotices';
 import { useIosAnnouncement } from '@Hooks/useIosAnnouncement';
 
+import { MapPillButton } from './MapPillButton';
 import { NoticeList } from './NoticeList';
 
 /** One line for `notices`, which must not be empty. It opens a sheet with their full text. */
 export function NoticeSummaryButton({ notices }: { notices: MapNotice[] }): ReactNode {
   const { t } = useTranslation('radar', { keyPrefix: 'summaries' });
-  const styles = useStyles();
   const { hues } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const { icon = 'warning', hue = 'orange', summary } = notices[0] ?? {};
@@ -23,34 +21,20 @@ export function NoticeSummaryButton({ notices }: { notices: MapNotice[] }): Reac
   useIosAnnouncement(hue === 'indigo' ? undefined : notices[0]?.message);
   return (
     <>
-      <Touchable
-        aria-label={fullText}
-        aria-live="polite"
+      <MapPillButton
+        label={fullText}
         onPress={() => setIsOpen(true)}
-        style={[styles.button, { backgroundColor: hues[hue].tint }]}
+        backgroundColor={hues[hue].tint}
       >
         <Icon name={icon} size={18} color={hue} />
         <AppText variant="captionStrong" numberOfLines={1}>
           {notices.length > 1 ? t('withOthers', { summary, count: notices.length - 1 }) : summary}
         </AppText>
         <Icon name="chevron-forward" size={18} />
-      </Touchable>
+      </MapPillButton>
       <Sheet title={t('title')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <NoticeList notices={notices} />
       </Sheet>
     </>
   );
 }
-
-const useStyles = createStyles(({ outline }) => ({
-  button: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs + 2,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADIUS.pill,
-    ...outline,
-  },
-}));

@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { HazardIcon } from '@Components/Alerts/HazardIcon';
 import { AppText } from '@Components/AppText';
-import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
-import { MIN_TOUCH_SIZE, SPACING } from '@Constants/layout';
-import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { useTheme } from '@Contexts/ThemeContext';
 import { usePlaceAlerts } from '@Hooks/Alerts/usePlaceAlerts';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import type { Place } from '@Types/place';
@@ -15,10 +13,11 @@ import { formatAlertTitle } from '@Utils/Alerts/alertFormat';
 import { getAlertHue, isAlertUrgent, sortAlertsByThreat } from '@Utils/Alerts/alertThreat';
 import { getHazardFamily } from '@Utils/Alerts/hazardFamily';
 
+import { MapPillButton } from './MapPillButton';
+
 /** Names a warning for `place`, whose polygon can be out of view, hidden or not yet available. */
 export function UrgentAlertButton({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation('alerts');
-  const styles = useStyles();
   const navigation = useNavigation();
   const { hues, isLargeText } = useTheme();
   const isNarrowLayout = useIsNarrowLayout();
@@ -26,11 +25,10 @@ export function UrgentAlertButton({ place }: { place: Place }): ReactNode {
   if (!alert) return null;
   const title = formatAlertTitle(alert);
   return (
-    <Touchable
-      aria-label={`${title}, ${t(`relation.${alert.relation}`)}`}
-      aria-live="polite"
+    <MapPillButton
+      label={`${title}, ${t(`relation.${alert.relation}`)}`}
       onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
-      style={[styles.button, { backgroundColor: hues[getAlertHue(alert)].fill }]}
+      backgroundColor={hues[getAlertHue(alert)].fill}
     >
       <HazardIcon family={getHazardFamily(alert.event)} size={18} color="onFill" />
       <AppText variant={isLargeText ? 'captionStrong' : 'label'} color="onFill">
@@ -38,20 +36,6 @@ export function UrgentAlertButton({ place }: { place: Place }): ReactNode {
         {isNarrowLayout ? t('urgent') : title}
       </AppText>
       <Icon name="chevron-forward" size={18} color="onFill" />
-    </Touchable>
+    </MapPillButton>
   );
 }
-
-const useStyles = createStyles(({ outline }) => ({
-  button: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs + 2,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
-    borderRadius: MIN_TOUCH_SIZE / 2,
-    ...outline,
-  },
-}));

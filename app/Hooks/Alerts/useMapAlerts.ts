@@ -44,16 +44,17 @@ export function useMapAlerts(
   const cellAlerts = cellQuery.data;
 
   // The polygons of the previous area stay on the map until those of the new one arrive.
-  const [shown, setShown] = useState({ bbox, data: query.data });
-  if (query.data && query.data !== shown.data) setShown({ bbox, data: query.data });
+  const [retained, setRetained] = useState({ bbox, data: query.data });
+  if (query.data && query.data !== retained.data) setRetained({ bbox, data: query.data });
 
   const needsCellAlerts =
     cellAlerts &&
     (!query.data || Date.parse(cellAlerts.fetchedAt) > Date.parse(query.data.fetchedAt));
   const addedAlerts = needsCellAlerts ? cellAlerts.alerts : undefined;
   const alerts = useMemo(
-    () => (isEnabled ? filterActiveAlerts(mergeAlerts(shown.data?.alerts, addedAlerts), now) : []),
-    [addedAlerts, isEnabled, now, shown.data],
+    () =>
+      isEnabled ? filterActiveAlerts(mergeAlerts(retained.data?.alerts, addedAlerts), now) : [],
+    [addedAlerts, isEnabled, now, retained.data],
   );
   const polygons = useMemo(() => createAlertPolygons(alerts, hues), [alerts, hues]);
 
@@ -62,7 +63,7 @@ export function useMapAlerts(
     isPlaceOutsideCoverage: isEnabled && getCheckStatus(cellQuery) === 'notOffered',
     alerts,
     polygons,
-    bbox: shown.bbox,
+    bbox: retained.bbox,
     retryRequest: query.refetch,
   };
 }

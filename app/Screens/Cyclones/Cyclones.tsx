@@ -6,9 +6,9 @@ import { ChipGroup } from '@Components/Controls/ChipGroup';
 import { Screen } from '@Components/Layout/Screen';
 import { PlaceSwitcher } from '@Components/Places/PlaceSwitcher';
 import { EmptyState } from '@Components/States/EmptyState';
+import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
-import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { useNow } from '@Contexts/NowContext';
 import { useSelectedPlace } from '@Hooks/Places/usePlaces';
 import type { ScreenProps } from '@Types/navigation';
@@ -59,7 +59,7 @@ export function Cyclones({ navigation, route }: ScreenProps<'Cyclones'>): ReactN
 
   return (
     <Screen isRefreshable title={t('title')} headerActions={<PlaceSwitcher />}>
-      {isOutdated && <UpdateStatus query={query} />}
+      <OutdatedStatus query={query} />
       {stormId !== undefined && cyclones.some(({ id }) => id !== stormId) && (
         <ChipGroup
           label={t('selector')}
@@ -74,11 +74,7 @@ export function Cyclones({ navigation, route }: ScreenProps<'Cyclones'>): ReactN
       <QueryContent query={query} skeletonHeights={[160, 330, 220]}>
         {renderCyclone}
       </QueryContent>
-      {query.data && (
-        <SourceFooter source={query.data.source}>
-          {!isOutdated && <UpdateStatus query={query} />}
-        </SourceFooter>
-      )}
+      {query.data && <SourceFooter source={query.data.source} query={query} />}
     </Screen>
   );
 }

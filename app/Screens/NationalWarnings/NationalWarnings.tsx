@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import { getCheckStatus, useNationalWarningsQuery } from '@Api/Alerts/alertsQuery';
 import { AlertRow } from '@Components/Alerts/AlertRow';
@@ -8,14 +7,13 @@ import { CHECK_STATUS_SYMBOLS } from '@Components/Alerts/checkStatusSymbols';
 import { Chip } from '@Components/Controls/Chip';
 import { Screen, ScreenFrame } from '@Components/Layout/Screen';
 import { ScreenList } from '@Components/Layout/ScreenList';
+import { ScrollRow } from '@Components/Layout/ScrollRow';
 import { Notice } from '@Components/Notice';
 import { EmptyState } from '@Components/States/EmptyState';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
-import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
-import { createStyles } from '@Contexts/ThemeContext';
 import type { ScreenProps } from '@Types/navigation';
 import { filterActiveAlerts } from '@Utils/Alerts/alertSelection';
 
@@ -23,7 +21,6 @@ import { groupWarnings } from './warningGroups';
 
 export function NationalWarnings({ navigation }: ScreenProps<'NationalWarnings'>): ReactNode {
   const { t } = useTranslation('alerts');
-  const styles = useStyles();
   const query = useNationalWarningsQuery();
   const status = getCheckStatus(query);
   const groups = groupWarnings(filterActiveAlerts(query.data?.warnings ?? [], useNow()));
@@ -51,14 +48,7 @@ export function NationalWarnings({ navigation }: ScreenProps<'NationalWarnings'>
   const header = (
     <>
       {status === 'failed' && <Notice icon="alert-circle" message={t('listUnchecked')} />}
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={t('national.filter')}
-        showsHorizontalScrollIndicator={false}
-        style={styles.filter}
-        contentContainerStyle={styles.filterContent}
-      >
+      <ScrollRow role="radiogroup" aria-label={t('national.filter')}>
         <Chip
           label={t('national.all', { count: allWarnings.length })}
           isSelected={!selectedGroup}
@@ -72,7 +62,7 @@ export function NationalWarnings({ navigation }: ScreenProps<'NationalWarnings'>
             onPress={() => setSelectedEvent(event)}
           />
         ))}
-      </ScrollView>
+      </ScrollRow>
     </>
   );
 
@@ -94,8 +84,3 @@ export function NationalWarnings({ navigation }: ScreenProps<'NationalWarnings'>
     </ScreenFrame>
   );
 }
-
-const useStyles = createStyles(() => ({
-  filter: { marginHorizontal: -SPACING.lg },
-  filterContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-}));

@@ -1,4 +1,5 @@
 import products from '@Locales/en/products.json';
+import { capitalizeText } from '@Utils/text';
 
 const PLAIN_TERMS: Record<string, string> = products.sectionTerms;
 // The longest term comes first, so that "DAY ONE" matches before "DAY".
@@ -23,6 +24,5 @@ export function formatSectionTitle(title: string): string {
     // Allows a line break after a slash instead of inside a word.
     return title.replace(/\b\/\b/g, `/${ZERO_WIDTH_SPACE}`);
   }
-  const capitalizedTitle = plainTitle.charAt(0).toUpperCase() + plainTitle.slice(1);
-  return capitalizedTitle.replace(ZULU_HOUR_PATTERN, '$1:00 UTC');
+  return capitalizeText(plainTitle).replace(ZULU_HOUR_PATTERN, '$1:00 UTC');
 }

@@ -1,6 +1,7 @@
 import { i18n } from '@Locales/i18n';
 import type { AviationReport, Conditions, ReportGroup, TafPeriod } from '@Types/aviation';
 import { formatCeiling } from '@Utils/Aviation/aviationFormat';
+import { capitalizeText } from '@Utils/text';
 
 import { explainCategory, listUndecodedConditions } from './categoryExplanation';
 
@@ -53,7 +54,7 @@ function getRowKey({ text, section, kind, decodedText, periodIndex }: ReportGrou
 function removeLabel(line: string, label: string): string {
   const prefix = [`${label}: `, `${label} `].find((candidate) => line.startsWith(candidate));
   if (!prefix || line.startsWith(`${label} (`)) return line;
-  return line.charAt(prefix.length).toUpperCase() + line.slice(prefix.length + 1);
+  return capitalizeText(line.slice(prefix.length));
 }
 
 /** A row without groups takes its `defaultLines`, and is omitted without any. */

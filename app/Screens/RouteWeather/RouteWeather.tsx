@@ -10,9 +10,9 @@ import { Button } from '@Components/Controls/Button';
 import { IconButton } from '@Components/Controls/IconButton';
 import { Screen } from '@Components/Layout/Screen';
 import { EmptyState } from '@Components/States/EmptyState';
+import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
-import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { SPACING } from '@Constants/layout';
 import { PROVIDER_NAMES } from '@Constants/providerNames';
 import { useNow } from '@Contexts/NowContext';
@@ -39,7 +39,6 @@ export function RouteWeather({
   const { isSaved, saveRoute, deleteRoute } = useSavedRoute(plan);
   const query = useRouteQuery(plan, { isSaved });
   const isRejected = !query.data && query.error instanceof ApiError && query.error.status === 422;
-  const isOutdated = query.isOffline || query.isStale;
 
   function editRoute(): void {
     store.setState({ lastPlan: plan });
@@ -62,7 +61,7 @@ export function RouteWeather({
         </>
       }
     >
-      {isOutdated && <UpdateStatus query={query} />}
+      <OutdatedStatus query={query} />
       {isRejected ? (
         <EmptyState icon="help-circle" hue="orange" message={t('errors.rejected')}>
           <Button label={t('errors.checkStations')} onPress={editRoute} />
@@ -92,14 +91,13 @@ export function RouteWeather({
             {t('assumptions')}
           </AppText>
         )}
-        {!isOutdated && <UpdateStatus query={query} />}
-        <SourceFooter source={query.data?.source ?? PROVIDER_NAMES.aviation} />
+        <SourceFooter source={query.data?.source ?? PROVIDER_NAMES.aviation} query={query} />
       </View>
     </Screen>
   );
 }
 
 const useStyles = createStyles(() => ({
-  footer: { alignItems: 'center', gap: SPACING.xs },
+  footer: { gap: SPACING.xs },
   note: { textAlign: 'center' },
 }));

@@ -12,9 +12,8 @@ import {
   formatReportAge,
   preventUnitWrap,
 } from '@Utils/Aviation/aviationFormat';
-import { capitalizeText } from '@Utils/Aviation/conditionsFormat';
 import { getExtent } from '@Utils/numbers';
-import { joinDetails } from '@Utils/text';
+import { capitalizeText, joinDetails } from '@Utils/text';
 import { formatAge } from '@Utils/timeFormat';
 
 import type { AdvisoryItem, RouteRange } from './advisoryItems';

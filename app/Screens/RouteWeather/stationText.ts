@@ -8,14 +8,13 @@ import {
   formatZuluTime,
 } from '@Utils/Aviation/aviationFormat';
 import {
-  capitalizeText,
   formatLimitValue,
   formatQualifier,
   listConditionLines,
 } from '@Utils/Aviation/conditionsFormat';
 import { getCategoryHue, normalizeCategory } from '@Utils/Aviation/flightCategory';
 import { getLimitedValue } from '@Utils/Aviation/personalLimits';
-import { joinDetails } from '@Utils/text';
+import { capitalizeText, joinDetails } from '@Utils/text';
 
 import { computeCeilingMslFt } from './conditionFindings';
 import type { ItemText, TextContext } from './itemText';

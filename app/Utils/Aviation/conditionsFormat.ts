@@ -2,7 +2,7 @@ import { LIMIT_UNITS } from '@Constants/aviation';
 import { i18n } from '@Locales/i18n';
 import type { Airfield, Conditions, LimitName } from '@Types/aviation';
 import { formatGroupedNumber } from '@Utils/numberInput';
-import { joinDetails } from '@Utils/text';
+import { capitalizeText, joinDetails } from '@Utils/text';
 import { formatHour, formatWeekday, type TimeFormat } from '@Utils/timeFormat';
 import { getLocalDate, type Instant } from '@Utils/timeZones';
 
@@ -12,9 +12,6 @@ import { computeRunwayWind, type RunwayWind } from './runwayWind';
 import type { TafChange } from './tafChanges';
 
 export type TimeFormatter = (instant: Instant) => string;
-
-export const capitalizeText = (text: string): string =>
-  text.charAt(0).toUpperCase() + text.slice(1);
 
 const preventWrap = (text: string): string => text.replace(/ /g, '\u00a0');
 

@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@Constants/durations';
 import { i18n } from '@Locales/i18n';
 import type { HourlyPoint } from '@Types/forecast';
+import { sumNumbers } from '@Utils/numbers';
 import { formatHour } from '@Utils/timeFormat';
 
 import { isCurrentHour } from './forecastSelection';
@@ -21,7 +22,7 @@ function classifySky(
   if (fogHours.length >= FOGGY_MIN_HOUR_COUNT) return 'foggy';
   const coversPct = listCompleteValues(hours, ({ cloudPct }) => cloudPct);
   if (!coversPct) return 'unknown';
-  const meanPct = coversPct.reduce((sum, coverPct) => sum + coverPct) / coversPct.length;
+  const meanPct = sumNumbers(coversPct) / coversPct.length;
   if (meanPct <= CLEAR_MAX_CLOUD_PCT) return 'clear';
   return meanPct < CLOUDY_MIN_CLOUD_PCT ? 'partlyCloudy' : 'cloudy';
 }

@@ -1,6 +1,7 @@
 import type { Units } from '@Constants/units';
 import { i18n } from '@Locales/i18n';
 import type { HourlyPoint } from '@Types/forecast';
+import { sumNumbers } from '@Utils/numbers';
 import {
   formatPercent,
   formatPrecipitation,
@@ -39,8 +40,7 @@ export function describeHourlyPrecipitation(hour: HourlyPoint, units: Units): st
     : precipitation;
 }
 
-const sumValues = (values: number[] | null): number | null =>
-  values && values.reduce((sum, value) => sum + value);
+const sumValues = (values: number[] | null): number | null => values && sumNumbers(values);
 
 /** Names the total of `hours` after their types. Returns null for a total that is 0 or incomplete. */
 export function describePrecipitationTotal(hours: HourlyPoint[], units: Units): string | null {

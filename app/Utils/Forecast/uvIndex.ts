@@ -20,7 +20,7 @@ export function formatUvLevel(uvIndex: number): string {
   return i18n.t(`currentDetail:uv.levels.${level}`);
 }
 
-function needsProtection(hour: HourlyPoint, current: CurrentObs): boolean {
+function needsSunProtection(hour: HourlyPoint, current: CurrentObs): boolean {
   const samples = isCurrentHour(hour, Date.parse(current.time)) ? [hour, current] : [hour];
   return samples.some(
     ({ uvIndex }) => uvIndex !== null && Math.round(uvIndex) >= MIN_PROTECTION_INDEX,
@@ -36,7 +36,7 @@ export function describeSunProtection(forecast: Forecast, now: number, format: T
     );
     if (hours.length === 0 || hours.some(({ uvIndex }) => uvIndex === null)) break;
 
-    const exposedHours = hours.filter((hour) => needsProtection(hour, forecast.current));
+    const exposedHours = hours.filter((hour) => needsSunProtection(hour, forecast.current));
     const [firstHour, lastHour] = [exposedHours[0], exposedHours.at(-1)];
     if (firstHour && lastHour) {
       const todayKey = Date.parse(firstHour.time) <= now ? 'until' : 'today';

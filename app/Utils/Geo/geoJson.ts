@@ -10,3 +10,7 @@ export function getPolygonParts(polygon: Alert['polygon']): PolygonRings[] {
 export function convertToPoints(positions: PolygonRings[number]): Coordinates[] {
   return positions.map(([lon = 0, lat = 0]) => ({ lat, lon }));
 }
+
+export function convertToPositions(points: readonly Coordinates[]): PolygonRings[number] {
+  return points.map(({ lat, lon }) => [lon, lat]);
+}

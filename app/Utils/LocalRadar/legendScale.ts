@@ -1,4 +1,4 @@
-import { METERS_PER_FOOT, type Units } from '@Constants/units';
+import { KNOTS_PER_MPS, METERS_PER_FOOT, type Units } from '@Constants/units';
 import { i18n } from '@Locales/i18n';
 import type { ColorStop, SiteLayer, SiteProduct } from '@Types/localRadar';
 import { clampNumber } from '@Utils/numbers';
@@ -6,7 +6,7 @@ import type { ScaleTick } from '@Utils/Radar/legendFormat';
 import { formatWindSpeed } from '@Utils/unitFormat';
 import { convertWindSpeed } from '@Utils/units';
 
-import { formatHeight, KNOTS_PER_MPS } from './valueFormat';
+import { formatHeight } from './valueFormat';
 
 const COLOR_COUNT = 49;
 const MAX_SPEEDS = { mph: 100, kt: 100, kmh: 160 };

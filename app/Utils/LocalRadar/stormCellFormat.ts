@@ -7,14 +7,10 @@ import type { Coordinates } from '@Types/place';
 import { formatHailSize } from '@Utils/Alerts/threatFormat';
 import { computeDistanceM } from '@Utils/Geo/greatCircle';
 import { projectPoint } from '@Utils/Geo/localPlane';
-import { joinDetails } from '@Utils/text';
+import { capitalizeText, joinDetails } from '@Utils/text';
 import { formatCompassPoint, formatDistance, formatWindSpeed } from '@Utils/unitFormat';
 
 import { formatHeight } from './valueFormat';
-
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 function formatDirection(directionDeg: number): string {
   const names = i18n.t('localRadar:directions', { returnObjects: true });

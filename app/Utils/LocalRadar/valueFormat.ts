@@ -1,11 +1,9 @@
-import { METERS_PER_FOOT, METERS_PER_NAUTICAL_MILE, type Units } from '@Constants/units';
+import { KNOTS_PER_MPS, METERS_PER_FOOT, type Units } from '@Constants/units';
 import { i18n } from '@Locales/i18n';
 import type { SiteLayer, SiteProduct } from '@Types/localRadar';
 import { formatNumber, formatWindSpeed } from '@Utils/unitFormat';
 
 import type { GateReading } from './valueTile';
-
-export const KNOTS_PER_MPS = 3600 / METERS_PER_NAUTICAL_MILE;
 
 /** "4,250 ft" or "1,300 m", rounded to a multiple of `step`. */
 export function formatHeight(heightM: number, units: Units, step = 50): string {

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@Constants/durations';
+import { MINUTE_MS, MINUTES_PER_HOUR, QUARTER_HOUR_MS } from '@Constants/durations';
 import type { Forecast } from '@Types/forecast';
 import type { MinutePoint, MinutePrecipType, Nowcast } from '@Types/nowcast';
 import type { Coordinates } from '@Types/place';
@@ -8,8 +8,6 @@ import { clampNumber } from '@Utils/numbers';
 
 const PARTS_PER_SIDE = 10;
 const PART_SIZE_DEG = 0.01;
-export const MINUTES_PER_HOUR = 60;
-export const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
 type NowcastPart = Nowcast['parts'][number];
 

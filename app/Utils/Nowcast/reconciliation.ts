@@ -1,12 +1,13 @@
 /** Adjusts the model's forecast, so that nothing beside the Next hour card contradicts it. */
 
-import { HOUR_MS } from '@Constants/durations';
+import { HOUR_MS, QUARTER_HOUR_MS } from '@Constants/durations';
 import type { Forecast, HourlyPoint } from '@Types/forecast';
 import type { MinutePoint, NextHour } from '@Types/nowcast';
 import { isCurrentHour } from '@Utils/Forecast/forecastSelection';
 import { getCondition, STORMS_NEARBY_CODE } from '@Utils/Forecast/weatherConditions';
+import { sumNumbers } from '@Utils/numbers';
 
-import { QUARTER_HOUR_MS, roundToFiveMinutes } from './minuteSeries';
+import { roundToFiveMinutes } from './minuteSeries';
 import { findWetPeriods, getIntensity, isKnown, isWet } from './wetPeriods';
 
 const OVERCAST_CODE = 3;
@@ -46,7 +47,7 @@ function reconcileQuarters(forecast: Forecast, minutes: MinutePoint[]): Forecast
     const isBeyondHour =
       Date.parse(quarter.time) + QUARTER_HOUR_MS > Date.parse(minutes.at(-1)?.time ?? '');
     if (rates.length === 0 || isBeyondHour) return quarter;
-    return { ...quarter, precipMm: rates.reduce((sum, rate) => sum + rate) / rates.length / 4 };
+    return { ...quarter, precipMm: sumNumbers(rates) / rates.length / 4 };
   });
 }
 

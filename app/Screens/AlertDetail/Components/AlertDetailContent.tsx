@@ -8,9 +8,9 @@ import { TextLink } from '@Components/Controls/TextLink';
 import { Screen } from '@Components/Layout/Screen';
 import { Notice } from '@Components/Notice';
 import { EmptyState } from '@Components/States/EmptyState';
+import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
-import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { useNow } from '@Contexts/NowContext';
 import { useServices } from '@Contexts/ServicesContext';
 import { useTheme } from '@Contexts/ThemeContext';
@@ -76,7 +76,6 @@ export function AlertDetailContent({ params, place }: AlertDetailContentProps): 
   const isActive = !isUnlisted && !isExpired;
   const placeName = timeZone === undefined ? undefined : place.name;
   const appearance = isActive ? getAlertAppearance(alert, theme) : INACTIVE_APPEARANCE;
-  const isOutdated = query.isOffline || query.isStale;
   const summary = (
     <AlertSummary
       alert={alert}
@@ -95,7 +94,7 @@ export function AlertDetailContent({ params, place }: AlertDetailContentProps): 
       onBack={navigation.goBack}
       onShare={isActive ? () => share.shareText(formatShareText(alert, timeFormat)) : undefined}
     >
-      {isOutdated && <UpdateStatus query={query} />}
+      <OutdatedStatus query={query} />
       {!isActive && (
         <Notice
           icon="time-outline"
@@ -126,11 +125,7 @@ export function AlertDetailContent({ params, place }: AlertDetailContentProps): 
       )}
       <AlertTextCard title={t('detail.description')} text={alert.description} />
       <AlertFactsCard alert={alert} timeFormat={timeFormat} placeName={placeName} />
-      {query.data && (
-        <SourceFooter source={query.data.source}>
-          {!isOutdated && <UpdateStatus query={query} />}
-        </SourceFooter>
-      )}
+      {query.data && <SourceFooter source={query.data.source} query={query} />}
     </AlertScreen>
   );
 }

@@ -8,8 +8,8 @@ import { TextLink } from '@Components/Controls/TextLink';
 import { ListRow } from '@Components/Lists/ListRow';
 import { Notice } from '@Components/Notice';
 import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
+import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import { SourceFooter } from '@Components/States/SourceFooter';
-import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { usePlaceAlerts } from '@Hooks/Alerts/usePlaceAlerts';
 import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
 import type { Place } from '@Types/place';
@@ -26,11 +26,10 @@ export function PlaceAlertList({ place }: { place: Place }): ReactNode {
   const navigation = useNavigation();
   const timeZone = usePlaceTimeZone(place);
   const { alerts, status, query } = usePlaceAlerts(place);
-  const isOutdated = query.isOffline || query.isStale;
 
   return (
     <>
-      {isOutdated && <UpdateStatus query={query} />}
+      <OutdatedStatus query={query} />
       <OutdatedPositionNotice place={place} />
       {alerts.length === 0 && <EmptyAlertList status={status} query={query} />}
       {alerts.length > 0 && status === 'failed' && (
@@ -64,11 +63,7 @@ export function PlaceAlertList({ place }: { place: Place }): ReactNode {
           onPress={() => navigation.navigate('Outlook', { hazard })}
         />
       ))}
-      {query.data && (
-        <SourceFooter source={query.data.source}>
-          {!isOutdated && <UpdateStatus query={query} />}
-        </SourceFooter>
-      )}
+      {query.data && <SourceFooter source={query.data.source} query={query} />}
     </>
   );
 }

@@ -29,7 +29,7 @@ export function StationFillSection({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [failureMessage, setFailureMessage] = useState<string>();
 
-  function settleRequest(result: StationFill | string): void {
+  function handleSettle(result: StationFill | string): void {
     onRequestStation(undefined);
     if (typeof result === 'string') {
       setFailureMessage(result);
@@ -46,7 +46,7 @@ export function StationFillSection({
         <StationFillRequest
           key={requestedStationId}
           stationId={requestedStationId}
-          onSettle={settleRequest}
+          onSettle={handleSettle}
         />
       ) : (
         failureMessage !== undefined && <Notice isActionResult message={failureMessage} />

@@ -4,16 +4,16 @@ import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Layout/Card';
-import { MINUTE_MS } from '@Constants/durations';
+import { QUARTER_HOUR_MS } from '@Constants/durations';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
 import type { Forecast } from '@Types/forecast';
+import { sumNumbers } from '@Utils/numbers';
 import { formatTime } from '@Utils/timeFormat';
 import { formatPrecipitation } from '@Utils/unitFormat';
 
-const INTERVAL_MS = 15 * MINUTE_MS;
 const CHART_HEIGHT = 48;
 /** Heavy rain for 15 minutes. */
 const FULL_BAR_MM = 1.9;
@@ -27,14 +27,14 @@ export function NearTermPrecipitationCard({ forecast }: { forecast: Forecast }):
   const timeFormat = useTimeFormat(forecast.timeZone);
 
   const intervals = forecast.quarterHourly.filter(
-    ({ time }) => Date.parse(time) + INTERVAL_MS > now,
+    ({ time }) => Date.parse(time) + QUARTER_HOUR_MS > now,
   );
   const amountsMm = intervals.map(({ precipMm }) => precipMm ?? 0);
-  const totalMm = amountsMm.reduce((sum, amountMm) => sum + amountMm, 0);
+  const totalMm = sumNumbers(amountsMm);
   const lastInterval = intervals.at(-1);
   if (!lastInterval || totalMm === 0) return null;
 
-  const endTime = formatTime(Date.parse(lastInterval.time) + INTERVAL_MS, timeFormat);
+  const endTime = formatTime(Date.parse(lastInterval.time) + QUARTER_HOUR_MS, timeFormat);
   const maxMm = Math.max(FULL_BAR_MM, ...amountsMm);
   return (
     <Card title={t('nearTerm.title')}>

@@ -10,7 +10,7 @@ import { useTheme } from '@Contexts/ThemeContext';
 import { useTimeFormat } from '@Hooks/useUnits';
 import type { Cyclone } from '@Types/outlook';
 import type { Place } from '@Types/place';
-import { convertToPoints, getPolygonParts } from '@Utils/Geo/geoJson';
+import { convertToPoints, convertToPositions, getPolygonParts } from '@Utils/Geo/geoJson';
 import { getPolygonBounds } from '@Utils/Map/mapBounds';
 import { formatDayAndTime } from '@Utils/timeFormat';
 
@@ -32,7 +32,7 @@ export function CycloneMap({
   const timeFormat = useTimeFormat();
   const { track, coastalAlerts } = cyclone;
   const parts = getPolygonParts(cyclone.cone);
-  const bounds = getPolygonBounds([[track.map(({ lat, lon }) => [lon, lat])], ...parts]);
+  const bounds = getPolygonBounds([[convertToPositions(track)], ...parts]);
   if (!bounds) return null;
 
   const cone = {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { type ContentColor, getContentColor } from '@Components/AppText';
+import { RADIANS_PER_DEGREE } from '@Constants/units';
 import { useTheme } from '@Contexts/ThemeContext';
 
 type Point = [x: number, y: number];
@@ -40,7 +41,7 @@ interface ArrowProps {
 }
 
 export function Arrow({ from, to, control = from, color }: ArrowProps): ReactNode {
-  const angleDeg = (Math.atan2(to[1] - control[1], to[0] - control[0]) * 180) / Math.PI;
+  const angleDeg = Math.atan2(to[1] - control[1], to[0] - control[0]) / RADIANS_PER_DEGREE;
   return (
     <>
       <Stroke path={`M${from.join(' ')} Q${control.join(' ')} ${to.join(' ')}`} color={color} />

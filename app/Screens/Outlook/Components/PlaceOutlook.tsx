@@ -6,9 +6,9 @@ import { Button } from '@Components/Controls/Button';
 import { Notice } from '@Components/Notice';
 import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
 import { EmptyState } from '@Components/States/EmptyState';
+import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
-import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { useNow } from '@Contexts/NowContext';
 import { usePlaceRisks } from '@Hooks/Outlooks/usePlaceRisks';
 import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
@@ -37,7 +37,6 @@ export function PlaceOutlook({ place, hazard, date, onSelectDate }: PlaceOutlook
   const { risksByHazard, query } = usePlaceRisks(place);
   const risks = risksByHazard[hazard];
   const risk = risks.find(({ day }) => day.date === date) ?? risks[0];
-  const isOutdated = query.isOffline || query.isStale;
 
   function renderOutlook({ isInCoverageArea }: CellOutlooks): ReactNode {
     if (!isInCoverageArea) {
@@ -80,20 +79,19 @@ export function PlaceOutlook({ place, hazard, date, onSelectDate }: PlaceOutlook
 
   return (
     <>
-      {isOutdated && <UpdateStatus query={query} />}
+      <OutdatedStatus query={query} />
       <OutdatedPositionNotice place={place} />
       <QueryContent query={query} skeletonHeights={[160, [60, 60, 60], 330]}>
         {renderOutlook}
       </QueryContent>
       <OutlookLinks hazard={hazard} dayNumber={risk?.day.dayNumber ?? 1} />
       {query.data && (
-        <SourceFooter source={t(`${hazard}.source`)}>
+        <SourceFooter source={t(`${hazard}.source`)} query={query}>
           {risk?.day.issuedAt && (
             <AppText variant="caption" color="textSecondary">
               {t('issued', { time: formatDayAndTime(risk.day.issuedAt, now, timeFormat) })}
             </AppText>
           )}
-          {!isOutdated && <UpdateStatus query={query} />}
         </SourceFooter>
       )}
     </>

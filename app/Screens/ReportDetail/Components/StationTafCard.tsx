@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useStationQuery } from '@Api/Aviation/stationQuery';
 import { TafSummary } from '@Components/Aviation/TafSummary';
 import { Card } from '@Components/Layout/Card';
+import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import { QueryContent } from '@Components/States/QueryContent';
-import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { useAirfield } from '@Hooks/Aviation/useAirfield';
 
 export function StationTafCard({ stationId }: { stationId: string }): ReactNode {
@@ -17,7 +17,7 @@ export function StationTafCard({ stationId }: { stationId: string }): ReactNode 
     <QueryContent query={query} skeletonHeights={[260]} cardTitle={title}>
       {(lookup) => (
         <Card title={title}>
-          {(query.isOffline || query.isStale) && <UpdateStatus query={query} />}
+          <OutdatedStatus query={query} />
           <TafSummary taf={lookup.stations[0]?.taf ?? null} lookup={lookup} airfield={airfield} />
         </Card>
       )}

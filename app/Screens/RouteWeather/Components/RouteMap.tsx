@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AircraftReportMarker } from '@Components/Aviation/AircraftReportMarker';
 import { CategoryDot } from '@Components/Aviation/CategoryDot';
+import { StationLabel } from '@Components/Aviation/StationLabel';
 import { AppMap } from '@Components/Map/AppMap';
 import { RADIUS } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { MapMarker } from '@Services/MapService';
 import type { RouteResponse } from '@Types/aviation';
 import { createAdvisoryPolygons } from '@Utils/Aviation/advisories';
+import { convertToPositions } from '@Utils/Geo/geoJson';
 import { getPolygonBounds } from '@Utils/Map/mapBounds';
 
 import type { RouteItem } from '../routeItems';
@@ -20,12 +22,9 @@ function StationDot({ item: { station, role, category } }: { item: StationItem }
   return (
     <View style={styles.marker}>
       {(role !== 'nearby' || station.taf) && (
-        <Text
-          allowFontScaling={false}
-          style={[styles.label, role === 'nearby' ? { bottom: 0 } : { top: 0 }]}
-        >
+        <StationLabel font="label" inset={role === 'nearby' ? { bottom: 0 } : { top: 0 }}>
           {station.icao}
-        </Text>
+        </StationLabel>
       )}
       <CategoryDot category={category} />
     </View>
@@ -65,7 +64,7 @@ export function RouteMap({
   const { t } = useTranslation('routeWeather');
   const styles = useStyles();
   const { colors, hues } = useTheme();
-  const bounds = getPolygonBounds([[route.path.map(({ lat, lon }) => [lon, lat])]]);
+  const bounds = getPolygonBounds([[convertToPositions(route.path)]]);
   const groups = items.filter((item) => item.type === 'advisory').map(({ group }) => group);
   return (
     bounds && (
@@ -82,18 +81,7 @@ export function RouteMap({
   );
 }
 
-const useStyles = createStyles(({ colors, text }) => ({
+const useStyles = createStyles(() => ({
   map: { aspectRatio: 2.1, borderRadius: RADIUS.card },
   marker: { width: 54, height: 54, alignItems: 'center', justifyContent: 'center' },
-  label: {
-    position: 'absolute',
-    paddingHorizontal: 3,
-    borderRadius: 4,
-    overflow: 'hidden',
-    backgroundColor: colors.background,
-    color: colors.textPrimary,
-    fontFamily: text.label.fontFamily,
-    fontSize: 11,
-    lineHeight: 15,
-  },
 }));

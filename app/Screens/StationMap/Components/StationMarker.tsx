@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { CategoryDot } from '@Components/Aviation/CategoryDot';
+import { StationLabel } from '@Components/Aviation/StationLabel';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { MapStation } from '@Types/aviation';
 
@@ -66,17 +67,17 @@ export function StationMarker({ station, isStale, hasHazard }: StationMarkerProp
           <HazardMark />
         </View>
       )}
-      <Text
-        allowFontScaling={false}
-        style={[styles.label, isBarbBelow ? { top: LABEL_INSET } : { bottom: LABEL_INSET }]}
+      <StationLabel
+        font="mono"
+        inset={isBarbBelow ? { top: LABEL_INSET } : { bottom: LABEL_INSET }}
       >
         {overlappedCount > 0 ? `${station.icao} +${overlappedCount}` : station.icao}
-      </Text>
+      </StationLabel>
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors, text }) => ({
+const useStyles = createStyles(() => ({
   marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,
@@ -84,15 +85,4 @@ const useStyles = createStyles(({ colors, text }) => ({
     justifyContent: 'center',
   },
   overlay: { position: 'absolute' },
-  label: {
-    position: 'absolute',
-    paddingHorizontal: 3,
-    borderRadius: 4,
-    overflow: 'hidden',
-    backgroundColor: colors.background,
-    color: colors.textPrimary,
-    fontFamily: text.mono.fontFamily,
-    fontSize: 11,
-    lineHeight: 15,
-  },
 }));

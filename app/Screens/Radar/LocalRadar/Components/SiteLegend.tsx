@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { ColorScale } from '@Components/Radar/ColorScale';
+import { Swatch } from '@Components/Radar/Swatch';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useIsCompactLayout } from '@Hooks/Radar/useIsCompactLayout';
@@ -12,11 +13,6 @@ import { buildLegendScale } from '@Utils/LocalRadar/legendScale';
 import { formatClassName } from '@Utils/LocalRadar/valueFormat';
 
 const MAIN_CLASSES = ['drySnow', 'rain', 'hail', 'largeHail'];
-
-export function Swatch({ color }: { color: string }): ReactNode {
-  const styles = useStyles();
-  return <View style={[styles.swatch, { backgroundColor: color }]} />;
-}
 
 interface SiteLegendProps {
   layer: SiteLayer;
@@ -53,7 +49,7 @@ export const SiteLegend = memo(function SiteLegend({
   );
 });
 
-const useStyles = createStyles(({ colors, text, textScale }) => ({
+const useStyles = createStyles(({ text, textScale }) => ({
   row: {
     flexDirection: 'row',
     justifyContent: 'space-between',
@@ -62,11 +58,4 @@ const useStyles = createStyles(({ colors, text, textScale }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 1 },
   gridItem: { minWidth: 120 * textScale },
-  swatch: {
-    width: 12 * textScale,
-    height: 12 * textScale,
-    borderRadius: 4,
-    borderWidth: 1,
-    borderColor: colors.divider,
-  },
 }));

@@ -8,6 +8,7 @@ import { TextLink } from '@Components/Controls/TextLink';
 import { Icon } from '@Components/Icon';
 import { Card } from '@Components/Layout/Card';
 import { Sheet, type SheetVisibility } from '@Components/Overlays/Sheet';
+import { Swatch } from '@Components/Radar/Swatch';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { SPACING } from '@Constants/layout';
@@ -15,7 +16,7 @@ import { GUIDE_SECTION_IDS, NEXRAD_SOURCE } from '@Constants/localRadar';
 import { createStyles } from '@Contexts/ThemeContext';
 
 import type { SiteChoice } from '../hooks/useSiteLayer';
-import { SiteLegend, Swatch } from './SiteLegend';
+import { SiteLegend } from './SiteLegend';
 
 const HINTS = [
   { name: 'cells', icon: 'sync' },

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '@Contexts/ThemeContext';
+
+export function Swatch({ color }: { color: string }): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.swatch, { backgroundColor: color }]} />;
+}
+
+const useStyles = createStyles(({ colors, textScale }) => ({
+  swatch: {
+    width: 12 * textScale,
+    height: 12 * textScale,
+    borderRadius: 4,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
+}));
