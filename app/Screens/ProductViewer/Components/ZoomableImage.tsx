@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { type PropsWithChildren, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
 import { IconButton } from '@Components/Controls/IconButton';
@@ -33,7 +33,9 @@ export function ZoomableImage({
   const styles = useStyles();
   const { colors } = useTheme();
   const { http } = useServices();
-  const [viewport, setViewport] = useState({ width: 1, height: 1 });
+  const { width, height } = useWindowDimensions();
+  // `maxScale` derives from `viewport`, so it needs a realistic size before the first layout.
+  const [viewport, setViewport] = useState({ width, height });
   const [isLoaded, setIsLoaded] = useState(false);
   const [isZoomed, setIsZoomed] = useState(false);
   const zoomRef = useRef<ResumableZoomRefType>(null);
