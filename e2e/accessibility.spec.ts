@@ -15,15 +15,15 @@ async function findControlDefects(page: Page) {
     const unnamedCount = await page.getByRole(role, { name: /^$/ }).count();
     if (unnamedCount > 0) defects.push(`${unnamedCount} × ${role} without a name`);
 
-    const undersizedNames = await page
-      .getByRole(role)
-      .evaluateAll(
-        (controls: HTMLElement[], minSize) =>
-          controls
-            .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
-            .map((control) => control.ariaLabel ?? control.textContent),
-        MIN_TOUCH_SIZE,
-      );
+    const undersizedNames = await page.getByRole(role).evaluateAll(
+      (controls: HTMLElement[], minSize) =>
+        controls
+          // A control that was unmounted after the query has a size of 0.
+          .filter((control) => control.isConnected)
+          .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
+          .map((control) => control.ariaLabel ?? control.textContent),
+      MIN_TOUCH_SIZE,
+    );
     defects.push(...undersizedNames.map((name) => `${role} "${name}" is under MIN_TOUCH_SIZE`));
   }
   return defects;
