@@ -25,3 +25,6 @@ removeNonHermesApis();
 if (expect.getState().testPath.endsWith('.tsx')) require('@testing-library/react-native');
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_TIME }));
+
+// React's development build captures a stack for every element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
