@@ -75,6 +75,7 @@ test('emergency and open-ended alerts', async ({ app, page }) => {
     await route.fulfill({ response, json });
   });
   await app.launchApp();
+  await app.waitForIdle();
   await page.getByTestId('alert-banner').scrollIntoViewIfNeeded();
   await app.captureScreenshot('alerts-banner-emergency');
   await app.pressControl(/^2 more/);
