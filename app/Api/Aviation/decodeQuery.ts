@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { ApiError, type ApiRequest } from '@Api/Client/client';
+import type { ApiRequest } from '@Api/Client/client';
 import { type QueryResult, useServerQuery } from '@Api/useServerQuery';
 import { useSession } from '@Contexts/SessionContext';
 import type { ApiSchemas } from '@Types/api';
@@ -12,8 +12,8 @@ function createDecodeRequest(body: DecodeRequest): ApiRequest<DecodeResponse> {
   return (client, signal) => client.POST('/aviation/decode', { body, signal });
 }
 
-export function isNoReportError(error: Error | null): boolean {
-  return error instanceof ApiError && error.code === 'no_report_found';
+export function hasNoReport(response: DecodeResponse | undefined): boolean {
+  return response?.validationErrors.some(({ code }) => code === 'no_report_found') ?? false;
 }
 
 export function useDecodeQuery(body: DecodeRequest): QueryResult<DecodeResponse> {

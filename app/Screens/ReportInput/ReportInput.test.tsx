@@ -44,7 +44,12 @@ it.each([
 it.each([
   [
     /^No report found in this text. Enter a METAR/,
-    Response.json({ code: 'no_report_found' }, { status: 422 }),
+    {
+      ...buildMetar(),
+      validationErrors: [{ code: 'no_report_found', groupIndexes: [], message: 'No report.' }],
+      reports: [],
+      ignoredTexts: ['NICE DAY'],
+    },
   ],
   [/^The text couldn’t be decoded right now/, createUnavailableResponse()],
 ])('keeps the text and says %s at the field', async (expectedMessage, response) => {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import * as z from 'zod/mini';
 
-import { isNoReportError, useDecodeMutation } from '@Api/Aviation/decodeQuery';
+import { hasNoReport, useDecodeMutation } from '@Api/Aviation/decodeQuery';
 import { ApiError } from '@Api/Client/client';
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Controls/Button';
@@ -23,9 +23,12 @@ const resolver = zodResolver(
   z.object({ raw: z.string().check(z.trim(), z.minLength(1), z.maxLength(MAX_REPORT_LENGTH)) }),
 );
 
-function classifyFailure(error: Error): 'noReport' | 'failed' | 'offline' {
-  if (isNoReportError(error)) return 'noReport';
-  return error instanceof ApiError ? 'failed' : 'offline';
+function classifyFailure(
+  error: Error | null,
+  response: ApiSchemas['DecodeResponse'] | undefined,
+): 'noReport' | 'failed' | 'offline' | undefined {
+  if (error) return error instanceof ApiError ? 'failed' : 'offline';
+  return hasNoReport(response) ? 'noReport' : undefined;
 }
 
 export function ReportInput(): ReactNode {
@@ -37,7 +40,8 @@ export function ReportInput(): ReactNode {
   const { field, fieldState } = useController({ control, name: 'raw' });
   const { length } = field.value.trim();
   const decoding = useDecodeMutation();
-  const failureMessage = decoding.error ? t(`paste.${classifyFailure(decoding.error)}`) : undefined;
+  const failure = classifyFailure(decoding.error, decoding.data);
+  const failureMessage = failure && t(`paste.${failure}`);
   const lengthMessage =
     length === 0 ? t('paste.empty') : t('paste.tooLong', { max: MAX_REPORT_LENGTH, length });
 
@@ -57,6 +61,7 @@ export function ReportInput(): ReactNode {
       { raw, referenceTime },
       {
         onSuccess: (response) => {
+          if (hasNoReport(response)) return;
           // Decoded text no longer counts as unsaved input.
           reset({ raw });
           openReports(response);

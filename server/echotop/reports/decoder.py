@@ -7,14 +7,18 @@ import re
 from collections.abc import Callable
 from datetime import UTC, datetime
 
-from echotop.core.errors import InvalidInputError
 from echotop.reports.aircraft.airep import decode_airep
 from echotop.reports.aircraft.pirep import decode_pirep
 from echotop.reports.detection.boundaries import extract_report
 from echotop.reports.detection.headers import find_headers
 from echotop.reports.detection.normalization import normalize_characters, normalize_pasted_text
 from echotop.reports.metar import decode_metar
-from echotop.reports.schemas import AviationReport, DecodeResponse, ReportType
+from echotop.reports.schemas import (
+    AviationReport,
+    DecodeResponse,
+    ReportType,
+    ReportValidationError,
+)
 from echotop.reports.taf.decoder import decode_taf
 
 DECODERS: dict[ReportType, Callable[[str, datetime], AviationReport]] = {
@@ -26,10 +30,12 @@ DECODERS: dict[ReportType, Callable[[str, datetime], AviationReport]] = {
 TYPES_BY_PREFIX: dict[str, ReportType] = {"TAF ": "TAF", "ARP ": "AIREP", "ARS ": "AIREP"}
 
 _REPORT_TIME = re.compile(r"\d{6}Z|\d{4}/\d{4}")
-
-
-class NoReportFoundError(InvalidInputError):
-    code = "no_report_found"
+_NO_REPORT_ERROR = ReportValidationError(
+    code="no_report_found",
+    group_indexes=[],
+    message="No report was found. Enter a METAR, SPECI, TAF, PIREP or AIREP, "
+    "such as KMCI 141753Z 18005KT 10SM CLR 24/12 A2992.",
+)
 
 
 def decode_report(raw: str, reference_time: datetime) -> AviationReport:
@@ -47,15 +53,13 @@ def decode_report(raw: str, reference_time: datetime) -> AviationReport:
 
 
 def decode_pasted_text(raw: str, reference_time: datetime) -> DecodeResponse:
-    """Find and decode each report in `raw`. Raise NoReportFoundError when there is none."""
+    """Find and decode each report in `raw`. Without one, the top level is an empty report."""
     text = normalize_pasted_text(raw)
     headers = find_headers(text)
     if not headers:
-        raise NoReportFoundError(
-            "raw must contain a METAR, SPECI, TAF, PIREP or AIREP, "
-            "such as KMCI 141753Z 18005KT 10SM CLR 24/12 A2992",
-            parameter="raw",
-        )
+        empty_report = decode_metar("", reference_time.astimezone(UTC))
+        fields = vars(empty_report) | {"validation_errors": [_NO_REPORT_ERROR]}
+        return DecodeResponse(**fields, ignored_texts=_clean_ignored_texts([text]))
     reports = []
     remaining_texts = [text[: headers[0].start]]
     end_offsets = [*(header.start for header in headers[1:]), len(text)]
@@ -65,7 +69,9 @@ def decode_pasted_text(raw: str, reference_time: datetime) -> DecodeResponse:
         )
         reports.append(DECODERS[report_type](report_text, reference_time.astimezone(UTC)))
         remaining_texts.append(remaining_text)
-    ignored_texts = [
-        " ".join(text.split()) for text in remaining_texts if any(map(str.isalnum, text))
-    ]
+    ignored_texts = _clean_ignored_texts(remaining_texts)
     return DecodeResponse(**vars(reports[0]), reports=reports, ignored_texts=ignored_texts)
+
+
+def _clean_ignored_texts(texts: list[str]) -> list[str]:
+    return [" ".join(text.split()) for text in texts if any(map(str.isalnum, text))]

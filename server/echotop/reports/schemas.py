@@ -71,6 +71,7 @@ ValidationCode = Literal[
     "remark_mismatch",
     "invalid_period",
     "period_outside_validity",
+    "no_report_found",
 ]
 
 
@@ -209,7 +210,7 @@ class AviationReport(Conditions):
 
 
 class DecodeResponse(AviationReport):
-    """The top level is the first report of the text."""
+    """The top level is the first report of the text, or an empty report if there is none."""
 
     reports: list[AviationReport] = Field(
         default_factory=list, description="Every report in order, including the first."

@@ -1,6 +1,5 @@
 import pytest
 
-from echotop.reports.decoder import NoReportFoundError
 from tests.support.reports import decode_pasted, decode_text
 
 METAR = "KMCI 141753Z 18005KT 1 1/2SM -RA OVC007"
@@ -168,6 +167,7 @@ def test_only_the_observation_of_an_atis_is_decoded(notices):
         "FM150300 09005KT 1SM BR OVC004",
     ],
 )
-def test_text_without_a_report_raises(text):
-    with pytest.raises(NoReportFoundError):
-        decode_pasted(text)
+def test_text_without_a_report_has_no_weather(text):
+    response = decode_pasted(text)
+
+    assert (response.reports, response.vis_sm, response.category) == ([], None, "Unknown")

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isNoReportError, useDecodeQuery } from '@Api/Aviation/decodeQuery';
+import { hasNoReport, useDecodeQuery } from '@Api/Aviation/decodeQuery';
 import { AppText } from '@Components/AppText';
 import { Screen } from '@Components/Layout/Screen';
 import { Notice } from '@Components/Notice';
@@ -18,10 +18,11 @@ export function RawReport({
 }: RawReportParams | StationReportParams): ReactNode {
   const { t } = useTranslation('report');
   const query = useDecodeQuery({ raw, referenceTime });
-  if (query.data) return <DecodedReport report={query.data} {...reportProps} />;
+  const isUnrecognized = hasNoReport(query.data);
+  if (query.data && !isUnrecognized) return <DecodedReport report={query.data} {...reportProps} />;
   return (
     <Screen title={t('title')}>
-      {isNoReportError(query.error) ? (
+      {isUnrecognized ? (
         <Notice message={t('unrecognized')}>
           <AppText variant="mono">{raw}</AppText>
         </Notice>
