@@ -13,14 +13,14 @@ const createShower =
   (minutes) =>
     minutes >= start && minutes <= end ? rate : 0;
 
-function build(nowcast, overrides = {}) {
+function buildOutlook(nowcast, overrides = {}) {
   const position = { lat: 39.1, lon: -94.6 };
   const now = Date.parse(formatTestTime(0));
   return buildNextHour({ nowcast, forecast: undefined, position, now, ...overrides });
 }
 
 const getHeadline = (nowcast, overrides?) =>
-  formatHeadline(build(nowcast, overrides)).replace(/\s/g, ' ');
+  formatHeadline(buildOutlook(nowcast, overrides)).replace(/\s/g, ' ');
 
 function buildModel(amountsMm, precipType: 'rain' | 'freezing' = 'rain') {
   const hourly = [13, 14].map((hourIndex) => buildHour(hourIndex, { precipType }));
@@ -85,7 +85,7 @@ describe('radar detail', () => {
     ['More from 2:20 PM', (minutes) => (minutes < 10 || minutes >= 40 ? 1 : 0)],
     ['Until about 2:15 PM', createShower(10, 30, 1)],
   ])('is "%s"', (expectedDetail, getRate) => {
-    const detail = formatDetail(build(buildNowcast(getRate)), TIME_FORMAT);
+    const detail = formatDetail(buildOutlook(buildNowcast(getRate)), TIME_FORMAT);
 
     expect(detail?.replace(/\s/g, ' ')).toBe(expectedDetail);
   });
@@ -101,7 +101,7 @@ describe('model fallback', () => {
   ] as const;
 
   it.each(FALLBACK_CASES)('has the reason %s', (reason, nowcast) => {
-    expect(build(nowcast)).toMatchObject({ source: 'model', reason });
+    expect(buildOutlook(nowcast)).toMatchObject({ source: 'model', reason });
   });
 
   it.each(FALLBACK_CASES)('is not dry for the reason %s without model data', (_, nowcast) => {
@@ -118,6 +118,8 @@ describe('model fallback', () => {
   });
 
   it('applies when the model has freezing rain that the radar does not see', () => {
-    expect(build(DRY, buildModel([0.1, 0.1], 'freezing'))).toMatchObject({ reason: 'freezing' });
+    expect(buildOutlook(DRY, buildModel([0.1, 0.1], 'freezing'))).toMatchObject({
+      reason: 'freezing',
+    });
   });
 });
