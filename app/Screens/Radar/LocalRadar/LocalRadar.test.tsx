@@ -122,6 +122,25 @@ describe('products', () => {
     expect(services.http.getRequestUrls(path)).toHaveLength(1);
   });
 
+  it.each([
+    ['No echo', 2],
+    ['No current data', 40],
+  ])('reads an empty gate as "%s" in a sweep %i minutes old', async (expectedText, ageMinutes) => {
+    const services = createServices();
+    const [layerId] = LAYER_IDS;
+    const response = buildFrames(layerId, -ageMinutes);
+    const frameId = encodeURIComponent(response.frames.at(-1).id);
+    services.http.stubRoute(`/imagery/layers/${layerId}/frames`, () => response);
+    services.http.stubRoute(`/radar/values/${layerId}/${frameId}/10/242/390`, () =>
+      buildValueTile([0, 0, 0, 0]),
+    );
+    await renderLocalRadar(services);
+
+    await moveMap(services, { lat: 39.3, lon: -94.9 }, 12);
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
   it('links the legend to the Guide section of the product', async () => {
     await renderLocalRadar(createServices({ productId: 'velocity' }));
 

@@ -7,6 +7,7 @@ import { AppText } from '@Components/AppText';
 import { FLOATING_SHADOW } from '@Components/Radar/styles';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import type { ImageryStatus } from '@Hooks/Radar/useLayerFrames';
 import { useUnits } from '@Hooks/useUnits';
 import type { SiteLayer } from '@Types/localRadar';
 import type { Coordinates } from '@Types/place';
@@ -26,9 +27,10 @@ interface ReadoutProps {
   layer: SiteLayer;
   frameId: string;
   center: Coordinates;
+  status: ImageryStatus;
 }
 
-export function Readout({ layer, frameId, center }: ReadoutProps): ReactNode {
+export function Readout({ layer, frameId, center, status }: ReadoutProps): ReactNode {
   const { t } = useTranslation('localRadar', { keyPrefix: 'readout' });
   const styles = useStyles();
   const { isLargeText } = useTheme();
@@ -36,9 +38,17 @@ export function Readout({ layer, frameId, center }: ReadoutProps): ReactNode {
   const units = useUnits();
   const query = useValueTileQuery({ layerId: layer.id, frameId, ...findValueTileIndex(center) });
   const tile = query.data;
-  const value = tile
-    ? formatReading(sampleValueTile(tile, center), layer.product, units)
-    : t(query.isOffline ? 'failed' : 'loading');
+
+  function formatCenterValue(): string {
+    if (!tile) return t(query.isOffline ? 'failed' : 'loading');
+    const reading = sampleValueTile(tile, center);
+    // With any other `status`, the newest frame can predate an echo.
+    const isCurrent = status === 'ready' || status === 'loading';
+    if (reading.kind === 'noEcho' && !isCurrent) return t('notCurrent');
+    return formatReading(reading, layer.product, units);
+  }
+
+  const value = formatCenterValue();
   const rangeM = computeDistanceM(tile?.antenna ?? layer.site, center);
   const elevationDeg = tile?.elevationDeg ?? layer.product.tiltsDeg[layer.tiltIndex];
   const beam =

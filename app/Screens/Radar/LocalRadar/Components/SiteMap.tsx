@@ -92,7 +92,12 @@ export function SiteMap({
   const hasCrosshair = isReadoutVisible && !loop.isPlaying && layer && frame?.state === 'ready';
   // The map reports its center only after a movement.
   const readout = hasCrosshair && !isMoving && (
-    <Readout layer={layer} frameId={frame.id} center={currentCamera.center} />
+    <Readout
+      layer={layer}
+      frameId={frame.id}
+      center={currentCamera.center}
+      status={imagery.status}
+    />
   );
 
   return (
