@@ -18,7 +18,7 @@ async function renderTiles(airQuality, alerts = []) {
 }
 
 it.each([
-  [42, 'us', '42 Good, US AQI · Estimate. Fine for being outside.'],
+  [42, 'us', '42 Good, US AQI · Estimate. Little or no air pollution.'],
   [
     42,
     'european',
