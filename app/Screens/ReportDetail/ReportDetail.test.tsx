@@ -3,6 +3,9 @@ import { screen, within } from '@testing-library/react-native';
 import { buildMetar, buildTaf, buildTafPeriod } from '@Dev/testing/aviationFixtures';
 import { createAviationServices, openAviation } from '@Dev/testing/aviationServices';
 import { pressControl } from '@Dev/testing/interactions';
+import { renderScreen } from '@Dev/testing/renderScreen';
+
+import { ReportDetail } from './ReportDetail';
 
 const getExplanation = () => screen.getByTestId('group-explanation');
 
@@ -114,4 +117,15 @@ it('opens a stored report that has no validationErrors', async () => {
   await openMetar({ validationErrors: undefined });
 
   expect(screen.getByRole('radio', { name: 'OVC008' })).toBeChecked();
+});
+
+it('shows the raw text when the server finds no report in it', async () => {
+  const services = createAviationServices();
+  const validationErrors = [{ code: 'no_report_found', groupIndexes: [], message: 'No report.' }];
+  services.http.stubRoute('/aviation/decode', () => buildMetar({ validationErrors }));
+
+  await renderScreen({ ReportDetail }, { services, params: { raw: 'SENSOR OUTAGE' } });
+
+  expect(await screen.findByText(/^Echotop can’t decode this report/)).toBeOnTheScreen();
+  expect(screen.getByText('SENSOR OUTAGE')).toBeOnTheScreen();
 });
