@@ -35,7 +35,7 @@ class RawServer:
 
 @pytest.fixture
 async def start_server():
-    async def start(raw_response, is_kept_open=False):
+    async def start_listener(raw_response, is_kept_open=False):
         server = RawServer(raw_response, is_kept_open)
         listener = await asyncio.start_server(server.handle_connection, "127.0.0.1", 0)
         await stack.enter_async_context(listener)
@@ -43,20 +43,20 @@ async def start_server():
         return server
 
     async with AsyncExitStack() as stack:
-        yield start
+        yield start_listener
 
 
 @pytest.fixture
 async def fetch_url(default_settings, clock):
     """The connection pool is created on each call, and stays open until the test ends."""
 
-    async def fetch(url, **options):
+    async def fetch_response(url, **options):
         pool = await stack.enter_async_context(create_connection_pool(default_settings, None))
         http = ProviderHttpClient(Provider("Example"), pool, clock, timeout_seconds=60)
         return await http.fetch_response(url, "/", **options)
 
     async with AsyncExitStack() as stack:
-        yield fetch
+        yield fetch_response
 
 
 async def test_compressed_body_is_decoded(start_server, fetch_url):
