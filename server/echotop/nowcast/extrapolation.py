@@ -71,8 +71,8 @@ def _sample_field(field: Field, positions: Array) -> Field:
 
 
 def _sample_mask(mask: Array, positions: Array) -> Array:
-    if not mask.any():
-        return np.zeros(positions.shape[:2], bool)
+    if mask.all() or not mask.any():
+        return np.full(positions.shape[:2], mask[0, 0])
     return _remap_array(mask.view(np.uint8), positions, cv2.INTER_NEAREST).view(bool)
 
 

@@ -24,13 +24,13 @@ def _interpolate_colors(stops: list[LegendStop]) -> Array:
     return np.column_stack([*channels, alphas]).round().astype(np.uint8)
 
 
-def _build_palette() -> bytes:
+def _build_palette() -> Array:
     colors = np.vstack(
         [_interpolate_colors(PRECIPITATION.stops), _interpolate_colors(PRECIPITATION.snow_stops)]
     )
     colors[HATCH_LINE_INDEX] = HATCH_LINE
     colors[HATCH_BACKGROUND_INDEX] = HATCH_BACKGROUND
-    return colors.tobytes()
+    return colors
 
 
 RGBA_PALETTE = _build_palette()

@@ -1,9 +1,8 @@
 from functools import cache
-from io import BytesIO
+from math import ceil
 
 import cv2
 import numpy as np
-from PIL import Image
 
 from echotop.geo.tiles import TILE_SIZE, TileIndex
 from echotop.imagery.tile_images import get_hatch_mask
@@ -12,16 +11,21 @@ from echotop.nowcast.extrapolation import BLUR_SIGMA_DEG_PER_MINUTE, extrapolate
 from echotop.nowcast.field import MAX_LEVEL, NO_COVERAGE_CODE, SNOW_BIT, Array, encode_field
 from echotop.nowcast.mosaic import MAX_SCALE, UNIT_DEG, Window
 from echotop.nowcast.palette import HATCH_BACKGROUND_INDEX, HATCH_LINE_INDEX, RGBA_PALETTE
+from echotop.nowcast.palette_png import encode_palette_png
 
 # Maps draw a tile at TILE_SIZE points, whatever its pixel count.
 PIXEL_RATIO = 2
 IMAGE_SIZE = PIXEL_RATIO * TILE_SIZE
 MAX_PIXELS_PER_CELL = 2
+# Bilinear enlargement is five times as fast as bicubic, and looks the same up to this factor.
+MAX_LINEAR_FACTOR = 4
 # Bicubic interpolation reads two cells on each side.
 MARGIN_CELLS = 2
+# Bicubic interpolation can overshoot this range.
+LEVEL_RANGE = np.array([0, MAX_LEVEL], np.uint8)
+# Using only even levels makes a PNG a quarter smaller.
+EVEN_LEVEL_MASK = 0b1111_1110
 
-# Clips the interpolation's overshoot. Using only even levels makes a PNG a quarter smaller.
-INDEXES_BY_LEVEL = np.minimum(np.arange(256, dtype=np.uint8), MAX_LEVEL) // 2 * 2
 HATCH_INDEXES = np.where(
     get_hatch_mask(IMAGE_SIZE), np.uint8(HATCH_LINE_INDEX), np.uint8(HATCH_BACKGROUND_INDEX)
 )
@@ -45,12 +49,12 @@ def render_tile(analysis: Analysis, lead_minutes: int, tile: TileIndex) -> bytes
 
 @cache
 def get_uncovered_tile() -> bytes:
-    return _encode_indexes(HATCH_INDEXES)
+    return encode_palette_png(HATCH_INDEXES, RGBA_PALETTE)
 
 
 @cache
 def _get_dry_tile() -> bytes:
-    return _encode_indexes(np.zeros_like(HATCH_INDEXES))
+    return encode_palette_png(np.zeros_like(HATCH_INDEXES), RGBA_PALETTE)
 
 
 def _select_scale(min_scale: int, pixel_deg: float, lead_minutes: int) -> int:
@@ -70,28 +74,21 @@ def _draw_codes(codes: Array, rows: Array, columns: Array) -> bytes:
         return get_uncovered_tile()
     codes[is_uncovered] = 0
     levels = codes & (SNOW_BIT - 1)
-    indexes: Array = cv2.LUT(_sample_pixels(levels, rows, columns), INDEXES_BY_LEVEL)
+    indexes: Array = _sample_pixels(levels, rows, columns).clip(*LEVEL_RANGE) & EVEN_LEVEL_MASK
     if (is_snow := codes >= SNOW_BIT).any():
         snow_levels = _sample_pixels(levels * is_snow, rows, columns)
         indexes += (snow_levels > indexes // 2) * np.uint8(SNOW_BIT)
     if is_uncovered.any():
         is_hatched = _sample_pixels(is_uncovered * np.uint8(255), rows, columns) >= 128
         np.copyto(indexes, HATCH_INDEXES, where=is_hatched)
-    return _encode_indexes(indexes)
+    return encode_palette_png(indexes, RGBA_PALETTE)
 
 
 def _sample_pixels(values: Array, rows: Array, columns: Array) -> Array:
     """Resize to the pixel density, then select the Mercator rows, which is faster than `remap`."""
     x_factor, y_factor = 1 / (columns[1] - columns[0]), 1 / np.diff(rows).min()
-    interpolation = cv2.INTER_CUBIC if x_factor > MAX_PIXELS_PER_CELL else cv2.INTER_LINEAR
-    resized = cv2.resize(values, None, None, x_factor, y_factor, interpolation)
+    cubic_factor = ceil(x_factor / MAX_LINEAR_FACTOR)
+    smoothed = cv2.resize(values, None, None, cubic_factor, cubic_factor, cv2.INTER_CUBIC)
+    resized = cv2.resize(smoothed, None, None, x_factor / cubic_factor, y_factor / cubic_factor)
     left = int(columns[0] * x_factor)
     return np.asarray(resized[(rows * y_factor).astype(int), left : left + IMAGE_SIZE])
-
-
-def _encode_indexes(indexes: Array) -> bytes:
-    image = Image.fromarray(indexes)
-    image.putpalette(RGBA_PALETTE, "RGBA")
-    output = BytesIO()
-    image.save(output, "PNG", compress_level=2)
-    return output.getvalue()
