@@ -45,7 +45,6 @@ export type ColumnRole = number | 'prompt' | 'answer' | 'explanation' | 'title' 
 
 export interface TableRow {
   rowNumber: number;
-  /** Neither trimmed nor unescaped. */
   cells: string[];
   problem?: ImportProblem;
 }
@@ -53,7 +52,6 @@ export interface TableRow {
 /** The user can change `hasHeader`, `roles` and `multilineField`. */
 export interface Table {
   delimiter: string;
-  isHtml: boolean;
   /** The rows above the table. */
   titleRows: TableRow[];
   rows: TableRow[];

@@ -1,5 +1,4 @@
 import type { ColumnRole, Table } from '@Types/quizImport';
-import { readCell } from '@Utils/Learning/Import/tableDrafts';
 
 import { formatExcerpt } from './excerpt';
 
@@ -15,15 +14,14 @@ export interface Column {
 /** Omits the columns that have no content below the header. */
 export function listColumns(table: Table): Column[] {
   const header = table.hasHeader ? table.rows[0] : undefined;
-  const readExcerpt = (cell: string | undefined): string => formatExcerpt(readCell(table, cell));
   return table.roles.flatMap((role, index) => {
-    const row = table.rows.find((other) => other !== header && other.cells[index]?.trim());
+    const row = table.rows.find((other) => other !== header && other.cells[index]);
     if (!row) return [];
     return {
       index,
       role,
-      name: readExcerpt(header?.cells[index]),
-      example: readExcerpt(row.cells[index]),
+      name: formatExcerpt(header?.cells[index] ?? ''),
+      example: formatExcerpt(row.cells[index] ?? ''),
     };
   });
 }

@@ -187,6 +187,12 @@ describe('flashcards', () => {
 
   it.each([
     ['a semicolon in every definition', 'BR,Mist; thin\nGR,Hail; big', ['Mist; thin', 'Hail; big']],
+    ['numbers around a semicolon', 'BR;Mist\nGR;Hail\n850;150', ['Mist', 'Hail', '150']],
+    [
+      'a space after a quoted term',
+      '"BR", Mist\nGR,"Ice\nballs"\nRA,Rain',
+      ['Mist', 'Ice\nballs', 'Rain'],
+    ],
     ['numbered terms', '1. BR\tMist\n2. GR\tHail', ['Mist', 'Hail']],
     [
       'a first term that is a header name',

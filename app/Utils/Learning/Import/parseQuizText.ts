@@ -1,27 +1,16 @@
-import { FILE_LIMITS, MAX_QUESTION_COUNT, MAX_QUIZ_TITLE_LENGTH } from '@Constants/learningLimits';
+import { MAX_QUESTION_COUNT, MAX_QUIZ_TITLE_LENGTH } from '@Constants/learningLimits';
 import type { ImportedQuiz } from '@Types/quizImport';
 import { normalizeText, truncateText } from '@Utils/text';
 
 import { parseQuestionList } from './parseQuestionList';
 import { parseTable } from './parseTable';
-import { readCell, readDrafts } from './tableDrafts';
-
-/** Normalization is quadratic in the length of a run of marks. Unicode's stream-safe limit is 30. */
-const MARK_RUN_PATTERN = /\p{M}{31}/u;
-
-type LimitFailure = 'tooManyQuestions' | 'tooManyLines' | 'lineTooLong' | 'tooManyMarks';
+import { readDrafts } from './tableDrafts';
+import { findExceededLimit, type LimitFailure } from './textLimits';
 
 export type ParsedQuizText =
   | ({ kind: 'questions' } & ImportedQuiz)
   | { kind: 'text'; title: string; text: string }
-  | { kind: 'failure'; failure: LimitFailure | 'emptyFile' };
-
-function findExceededLimit(text: string): LimitFailure | undefined {
-  const lines = text.split(/\r\n?|[\n\f\u2028\u2029]/, FILE_LIMITS.lineCount + 1);
-  if (lines.length > FILE_LIMITS.lineCount) return 'tooManyLines';
-  if (lines.some(({ length }) => length > FILE_LIMITS.lineLength)) return 'lineTooLong';
-  return MARK_RUN_PATTERN.test(text) ? 'tooManyMarks' : undefined;
-}
+  | { kind: 'failure'; failure: LimitFailure | 'emptyFile' | 'tooManyQuestions' };
 
 /** Several lines of a listed question can contain a delimiter, so an answer outweighs 10 rows. */
 function parseSource(text: string, fileName: string): ImportedQuiz['source'] | null {
@@ -44,7 +33,7 @@ export function parseQuizText(fileText: string, fileName: string): ParsedQuizTex
   const text = normalizeText(fileText);
   const source = parseSource(text, fileName);
   const table = source && 'rows' in source ? source : null;
-  const tableTitle = table && readCell(table, table.rows[1]?.cells[table.roles.indexOf('title')]);
+  const tableTitle = table?.rows[1]?.cells[table.roles.indexOf('title')];
   const fullTitle = tableTitle || fileName.replace(/\.\w+$/, '').normalize();
   const title = truncateText(fullTitle, MAX_QUIZ_TITLE_LENGTH).trim();
   if (!source && text.trim() !== '') return { kind: 'text', title, text: text.trim() };

@@ -1,8 +1,11 @@
+import { decode } from 'html-entities';
 import Papa from 'papaparse';
+import striptags from 'striptags';
 
 import type { Table, TableRow } from '@Types/quizImport';
+import { unescapeCell } from '@Utils/Learning/Quiz/cellEscaping';
 
-import { countCells, inferRoles, parseHeader } from './tableColumns';
+import { inferRoles, parseHeader } from './tableColumns';
 
 /** By Anki's names, from the least to the most likely inside a sentence. */
 const DELIMITERS: Record<string, string> = { tab: '\t', pipe: '|', semicolon: ';', comma: ',' };
@@ -10,16 +13,19 @@ const DELIMITERS: Record<string, string> = { tab: '\t', pipe: '|', semicolon: ';
 const NO_CONTENT_PATTERN = /^(?::?-+:?|```\w*)?$/;
 /** Matches a delimiter that is part of a sentence, a number or a list marker. */
 const PROSE_PATTERN = /[,;](?: |$)|\d,\d{3}\b|^\s*(?:[-*•]|\(?(?:\d+|[a-h])[.)])?\t/gi;
-const TERM_PATTERN = /^(?!\s*[-*•] )[^.)]{1,40}$/;
+/** Matches a quoted cell, a number such as 3,000, punctuation with its space, or a delimiter. */
+const TOKEN_PATTERN = /(?<=^|[,;])(?:"[^"]*")+|\b\d{1,3},\d{3}\b|(?<!")[,;] |[,;]/gm;
+const TERM_PATTERN = /^(?![-*•] )[^.)]{1,40}$/;
 /** Matches an Anki directive, such as "#deck column:2". */
 const DIRECTIVE_PATTERN = /^#(?:separator|html|columns|\w+ column):.*\n/gm;
 const HTML_PATTERN = /^#html:true|<(?:br|div|b|i)\b[^<>]*>|&(?:nbsp|amp|lt|gt);/m;
+const BLOCK_TAGS = ['br', 'div', 'p', 'li', 'tr', 'td'];
 
-const isSplit = (row: TableRow): boolean =>
-  countCells(row) > 1 && !row.cells[0]?.startsWith('#columns:');
+const countCells = ({ cells }: TableRow): number => cells.filter(Boolean).length;
+const isSplit = (row: TableRow): boolean => countCells(row) > 1;
 
 function parseRows(text: string, delimiter: string, isTableFile: boolean): TableRow[] {
-  const config = { delimiter, newline: '\n' } as const;
+  const config = { delimiter, newline: '\n', transform: (cell: string) => cell.trim() } as const;
   let { data, errors } = Papa.parse<string[]>(text, config);
   // Quizlet, Markdown and most TSV writers do not quote cells. `fastMode` reads quotes as text.
   if (errors.length > 0 && (!isTableFile || '\t|'.includes(delimiter)))
@@ -27,24 +33,14 @@ function parseRows(text: string, delimiter: string, isTableFile: boolean): Table
   const problems = new Map(errors.map(({ row }) => [row, 'unclosedQuote' as const]));
   return data
     .map((cells, index) => ({ rowNumber: index + 1, cells, problem: problems.get(index) }))
-    .filter(({ cells }) => !cells.every((cell) => NO_CONTENT_PATTERN.test(cell.trim())));
+    .filter(({ cells }) => !cells.every((cell) => NO_CONTENT_PATTERN.test(cell)));
 }
 
-/** Joins the cells around a comma or semicolon that precedes a space or is inside a number. */
-function joinPunctuation(row: TableRow, delimiter: string): TableRow {
-  const cells = row.cells.slice(0, 1);
-  let isNumber = false;
-  for (const [index, cell] of row.cells.slice(1).entries()) {
-    // A number has one comma at most, because "100,200,300" can be three choices.
-    isNumber = !isNumber && /^\d{3}\b/.test(cell) && /\b\d{1,3}$/.test(row.cells[index] ?? '');
-    cells.push(isNumber || cell.startsWith(' ') ? cells.pop() + delimiter + cell : cell);
-  }
-  return { ...row, cells };
-}
-
-/** Quizlet does not quote punctuation. It is joined if that leaves most rows with two cells. */
-function joinCardCells(rows: TableRow[], delimiter: string): TableRow[] {
-  const cards = ',;'.includes(delimiter) ? rows.map((row) => joinPunctuation(row, delimiter)) : [];
+/** Quizlet does not quote punctuation. It is read as text if most rows then have two cells. */
+function parseCardsOrRows(text: string, delimiter: string, isTableFile: boolean): TableRow[] {
+  const rows = parseRows(text, delimiter, isTableFile);
+  const cardText = text.replace(TOKEN_PATTERN, (token) => (token === delimiter ? '\0' : token));
+  const cards = parseRows(cardText, '\0', isTableFile);
   const cardCount = cards.filter(({ cells }) => cells.length === 2).length;
   return cardCount > rows.filter(isSplit).length / 2 ? cards : rows;
 }
@@ -70,17 +66,23 @@ function findDelimiter(text: string): { delimiter: string; rowCount: number } {
   return candidates.reduce((best, other) => (other.score > best.score ? other : best));
 }
 
+function convertHtml(html: string): string {
+  // Without markers, 10<sup>3</sup> would become 103 and an image would disappear.
+  const markedHtml = html.replaceAll('<sup', '^<sup').replaceAll('<img ', '[image]<img ');
+  const escapedHtml = markedHtml.replace(/<(?![a-z/!])/gi, '&lt;');
+  const text = decode(striptags(striptags(escapedHtml, BLOCK_TAGS), [], '\n'));
+  return text.trim().replace(/\s+/g, (space) => (space.includes('\n') ? '\n' : ' '));
+}
+
 export function parseTable(fileText: string, isTableFile: boolean): Table | null {
   // Quizlet can separate cards with semicolons instead of line breaks.
   const isOneLine = /^[^;,\t\n]+[,\t][^;\n]+;.+\n?$/.test(fileText);
   const text = isOneLine ? fileText.replace(/;(?! )/g, '\n') : fileText;
   const directives = text.match(DIRECTIVE_PATTERN)?.join('').toLowerCase() ?? '';
-  const readDirective = (name: string): string => directives.split(name)[1]?.split('\n')[0] ?? '';
   const detected = findDelimiter(text);
-  const delimiter = DELIMITERS[readDirective('#separator:')] ?? detected.delimiter;
-  const parsedRows = parseRows(text, delimiter, isTableFile);
-  const rows = directives ? parsedRows : joinCardCells(parsedRows, delimiter);
-  const header = directives ? undefined : findHeader(rows);
+  const delimiter = DELIMITERS[/#separator:(.*)/.exec(directives)?.[1] ?? ''] ?? detected.delimiter;
+  const rows = parseCardsOrRows(text, delimiter, isTableFile);
+  const header = directives && !directives.includes('#columns:') ? undefined : findHeader(rows);
   // Prose also has a space after a comma, but no short term in most lines.
   const terms = rows.filter((row) => isSplit(row) && TERM_PATTERN.test(row.cells[0] ?? ''));
   const rowCount = terms.length > rows.length * 0.7 ? terms.length : detected.rowCount;
@@ -89,8 +91,10 @@ export function parseTable(fileText: string, isTableFile: boolean): Table | null
   if (!isTable || !firstRow) return null;
 
   const titleRows = rows.splice(0, rows.indexOf(firstRow));
-  const columns = parseHeader(header?.cells ?? readDirective('#columns:').split(delimiter));
+  const allowsHtml = directives ? !directives.includes('#html:false') : !header;
+  const readCell = allowsHtml && HTML_PATTERN.test(text) ? convertHtml : unescapeCell;
+  for (const row of rows) row.cells = row.cells.map(readCell);
+  const columns = header && parseHeader(header.cells);
   const roles = columns?.roles ?? inferRoles(rows.filter(isSplit), delimiter, directives);
-  const isHtml = !header && !directives.includes('#html:false') && HTML_PATTERN.test(text);
-  return { ...columns, roles, delimiter, isHtml, titleRows, rows, hasHeader: Boolean(header) };
+  return { ...columns, roles, delimiter, titleRows, rows, hasHeader: Boolean(header) };
 }

@@ -17,12 +17,6 @@ const DISTRACTOR_PATTERN = /^(?:incorrect|wrong|distractor)(?:answer|choice|opti
 /** Punctuation, and notes such as "(optional)" or "- max 120 characters". */
 const IGNORED_TEXT_PATTERN = /\([^()]{2,}\)| [-–—] \S+ .*|[^a-z\d#]/g;
 
-const isWord = (cell: string): boolean => !cell.trim().includes(' ');
-
-export function countCells({ cells }: TableRow): number {
-  return cells.filter((cell) => cell.trim()).length;
-}
-
 /** Returns null unless `cells` name an answer column, or a prompt column and choice columns. */
 export function parseHeader(cells: string[]): Pick<Table, 'roles' | 'answerFormat'> | null {
   if (cells[0]?.endsWith('?') || cells.length > MAX_COLUMN_COUNT) return null;
@@ -44,7 +38,7 @@ export function parseHeader(cells: string[]): Pick<Table, 'roles' | 'answerForma
   if (/^q(?:uestion)?a$/.test(names.join(''))) roles[names.indexOf('a')] = 'answer';
   // A prompt with another name precedes the recognized columns, or else is named by one word.
   const knownIndex = roles.findIndex((role) => role !== 'unused');
-  const wordIndex = cells.findIndex((cell, index) => roles[index] === 'unused' && isWord(cell));
+  const wordIndex = cells.findIndex((cell, index) => roles[index] === 'unused' && !/ /.test(cell));
   const index = knownIndex > 0 ? knownIndex - 1 : wordIndex;
   if (index >= 0 && roles.includes('answer') && !roles.includes('prompt')) roles[index] = 'prompt';
   if (!roles.includes('prompt') || (!roles.includes('answer') && !roles.includes(1))) return null;
@@ -54,7 +48,7 @@ export function parseHeader(cells: string[]): Pick<Table, 'roles' | 'answerForma
 
 /** True if the first cell is a number, or a topic before a question. */
 function startsWithId({ cells: [first = '', second = '', third] }: TableRow): boolean {
-  return Boolean(third) && (/^\d*$/.test(first.trim()) || /^\S.*\?$/.test(second));
+  return Boolean(third) && (/^\d*$/.test(first) || /^\S.*\?$/.test(second));
 }
 
 /** True if the last of `cells` is the label or the text of a choice. */
@@ -66,8 +60,8 @@ export function endsWithAnswer(cells: string[]): boolean {
 
 /** Without a header, a row is an optional ID, the prompt, any choices and the answer. */
 export function inferRoles(rows: TableRow[], delimiter: string, directives: string): ColumnRole[] {
-  const widths = new Set(rows.map(({ cells }) => cells.findLastIndex((cell) => cell.trim()) + 1));
-  const indexes = [...Array(Math.max(...widths)).keys()].slice(0, MAX_COLUMN_COUNT);
+  const widths = new Set(rows.map(({ cells }) => cells.findLastIndex(Boolean) + 1));
+  const indexes = [...Array(Math.max(2, ...widths)).keys()].slice(0, MAX_COLUMN_COUNT);
   // Anki names its metadata columns in directives such as "#deck column:2".
   const fields = indexes.filter((index) => !directives.includes(` column:${index + 1}\n`));
   if (!directives && rows.every(startsWithId)) fields.shift();

@@ -1,29 +1,12 @@
-import { decode } from 'html-entities';
-import striptags from 'striptags';
-
 import type { ColumnRole, DraftList, QuestionDraft, Table, TableRow } from '@Types/quizImport';
-import { unescapeCell } from '@Utils/Learning/Quiz/cellEscaping';
 
 import { flagMissingChoices } from './resolveAnswers';
 import { endsWithAnswer } from './tableColumns';
 
 /** More than a question allows, so that a row with too many choices is reported. */
 const CHOICE_INDEXES = [...Array(10).keys()];
-const BLOCK_TAGS = ['br', 'div', 'p', 'li', 'tr', 'td'];
 /** Captures the hidden text of an Anki cloze deletion, such as "{{c1::hail::hint}}". */
 const CLOZE_PATTERN = /\{\{c\d+::([^{}]*?)(?:::[^{}:]*)?\}\}/g;
-
-function convertHtml(html: string): string {
-  // Without markers, 10<sup>3</sup> would become 103 and an image would disappear.
-  const markedHtml = html.replaceAll('<sup', '^<sup').replaceAll('<img ', '[image]<img ');
-  const escapedHtml = markedHtml.replace(/<(?![a-z/!])/gi, '&lt;');
-  const text = decode(striptags(striptags(escapedHtml, BLOCK_TAGS), [], '\n'));
-  return text.replace(/\s+/g, (space) => (space.includes('\n') ? '\n' : ' '));
-}
-
-export function readCell({ isHtml }: Table, cell = ''): string {
-  return cell && unescapeCell((isHtml ? convertHtml(cell) : cell).trim());
-}
 
 /** The second field of a cloze note is a comment, not its answer. */
 function convertCloze(draft: QuestionDraft): QuestionDraft {
@@ -33,25 +16,22 @@ function convertCloze(draft: QuestionDraft): QuestionDraft {
   return { ...draft, prompt: draft.prompt.replace(CLOZE_PATTERN, '[…]'), answerText, explanation };
 }
 
-function readDraft(table: Table, row: TableRow): QuestionDraft {
-  const { roles, hasHeader } = table;
+function readDraft({ roles, hasHeader }: Table, row: TableRow): QuestionDraft {
   const readCells = (role?: ColumnRole): string[] =>
-    row.cells.filter((_, index) => roles[index] === role).map((cell) => readCell(table, cell));
-  const choices = CHOICE_INDEXES.map((index) => readCell(table, row.cells[roles.indexOf(index)]));
+    row.cells.filter((cell, index) => cell && roles[index] === role);
+  const choices = CHOICE_INDEXES.map((index) => row.cells[roles.indexOf(index)] ?? '');
   let answerText = readCells('answer').join();
   // Without a header, a row with fewer choices has its answer in an earlier column.
   if (answerText === '' && !hasHeader && roles.at(-1) === 'answer' && endsWithAnswer(choices))
     answerText = choices.splice(choices.findLastIndex(Boolean)).join('');
-  const extraCells = readCells(undefined).filter(Boolean);
-  const explanation = [...readCells('explanation').filter(Boolean), ...extraCells].join('\n');
+  const extraCells = readCells(undefined);
+  const explanation = [...readCells('explanation'), ...extraCells].join('\n');
   const prompt = readCells('prompt').join();
   const problem = row.problem ?? (extraCells.length > 0 ? 'extraCells' : undefined);
   return { rowNumber: row.rowNumber, prompt, choices, answerText, explanation, problem };
 }
 
-export function isTermTable({ roles, hasHeader }: Table): boolean {
-  return roles.length === 2 && !hasHeader;
-}
+export const isTermTable = (table: Table): boolean => table.roles.length === 2 && !table.hasHeader;
 
 /** Merges each line without a delimiter into the next term or the previous definition. */
 function joinLines(rows: TableRow[], { multilineField = 'definition' }: Table): TableRow[] {
