@@ -45,4 +45,6 @@ export const GUIDE_GROUPS: GuideGroup[] = [
   },
 ];
 
-export const GUIDE_PAGE_IDS = GUIDE_GROUPS.flatMap(({ pages }) => pages.map(({ id }) => id));
+export const GUIDE_PAGES = GUIDE_GROUPS.flatMap(({ pages }) => pages);
+
+export const GUIDE_PAGE_IDS = GUIDE_PAGES.map(({ id }) => id);

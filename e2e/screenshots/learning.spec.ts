@@ -23,7 +23,7 @@ test('starter quiz and Ask AI', async ({ app, page }) => {
   await app.pressControl('Report this answer', 'link');
   await app.captureScreenshot('ask-ai-report');
   await app.pressControl('Send report');
-  await expect(app.getText('You reported this answer')).toBeVisible();
+  await expect(app.getText('Report sent. Thank you.')).toBeVisible();
   await app.injectApiFault({ mode: 'error', pathPrefix: '/ai' });
   await app.pressControl('Ask AI');
   await expect(app.getText(/couldn’t answer/)).toBeVisible();

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SPACING } from '@Constants/layout';
+import { createStyles } from '@Contexts/ThemeContext';
 import { getChoiceLetter } from '@Utils/Learning/Quiz/choices';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-
-const LINE_STYLE = { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm } as const;
-const LETTER_STYLE = { flexShrink: 0 };
 
 export const CHOICE_MARKS = {
   correct: { icon: 'checkmark-circle', hue: 'green' },
@@ -28,12 +26,15 @@ interface ChoiceLineProps {
 
 export function ChoiceLine({ text, mark, index }: ChoiceLineProps): ReactNode {
   const { t } = useTranslation('quizzes');
+  const styles = useStyles();
   const { icon, hue } = CHOICE_MARKS[mark];
   return (
-    <View style={LINE_STYLE}>
-      <Icon name={icon} color={hue} />
+    <View style={styles.line}>
+      <View style={styles.mark}>
+        <Icon name={icon} color={hue} />
+      </View>
       {index !== undefined && (
-        <AppText variant="label" color="textSecondary" style={LETTER_STYLE}>
+        <AppText variant="label" color="textSecondary" style={styles.letter}>
           {getChoiceLetter(index)}
         </AppText>
       )}
@@ -46,3 +47,9 @@ export function ChoiceLine({ text, mark, index }: ChoiceLineProps): ReactNode {
     </View>
   );
 }
+
+const useStyles = createStyles(({ text }) => ({
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  mark: { height: text.body.lineHeight, justifyContent: 'center' },
+  letter: { flexShrink: 0, lineHeight: text.body.lineHeight },
+}));

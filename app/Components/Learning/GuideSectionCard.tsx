@@ -1,16 +1,33 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@Components/Layout/Card';
-import { WrapRow } from '@Components/Layout/WrapRow';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { GuideSection } from '@Types/guide';
+import { attachUnits, formatSectionPrompt } from '@Utils/Learning/Guide/guideFormat';
 
 import { AppText } from '../AppText';
+import { GuideCard } from './GuideCard';
 
-/** Fits 11 monospace characters, as in "Temperature". */
-const MIN_CODE_WIDTH = 88;
+/** Fits the longest word of a first column, "Temperature". */
+const MIN_KEY_WIDTH = 92;
+
+function SectionTable({ rows }: { rows: string[][] }): ReactNode {
+  const styles = useStyles();
+  const isCodeTable = rows.every(([key = '']) => /^[A-Z\d\s/+$-]+$/.test(key));
+  return (
+    <View>
+      {rows.map(([key, meaning = '']) => (
+        <View key={key} accessible style={styles.row}>
+          <AppText variant={isCodeTable ? 'mono' : 'body'} color="accentText" style={styles.key}>
+            {key}
+          </AppText>
+          <AppText style={styles.meaning}>{attachUnits(meaning)}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
 
 interface GuideSectionCardProps extends PropsWithChildren {
   section: GuideSection;
@@ -18,7 +35,6 @@ interface GuideSectionCardProps extends PropsWithChildren {
   isHighlighted?: boolean;
 }
 
-/** `children` are chips that follow the text. */
 export function GuideSectionCard({
   section,
   diagram,
@@ -27,7 +43,11 @@ export function GuideSectionCard({
 }: GuideSectionCardProps): ReactNode {
   const styles = useStyles();
   return (
-    <Card title={section.title} style={isHighlighted && styles.highlighted}>
+    <GuideCard
+      title={section.title}
+      aiPrompt={formatSectionPrompt(section)}
+      style={isHighlighted && styles.highlighted}
+    >
       {diagram}
       {section.example !== undefined && (
         <View style={styles.example}>
@@ -36,21 +56,10 @@ export function GuideSectionCard({
           </AppText>
         </View>
       )}
-      <AppText selectable>{section.text}</AppText>
-      {section.table && (
-        <View>
-          {section.table.map(([code, meaning]) => (
-            <View key={code} accessible style={styles.row}>
-              <AppText variant="mono" color="accentText" style={styles.code}>
-                {code}
-              </AppText>
-              <AppText style={styles.meaning}>{meaning}</AppText>
-            </View>
-          ))}
-        </View>
-      )}
-      <WrapRow variant="chips">{children}</WrapRow>
-    </Card>
+      <AppText selectable>{attachUnits(section.text)}</AppText>
+      {section.table && <SectionTable rows={section.table} />}
+      {children}
+    </GuideCard>
   );
 }
 
@@ -69,6 +78,6 @@ const useStyles = createStyles(({ colors, outline, isLargeText, textScale }) => 
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  code: isLargeText ? {} : { flex: 1, minWidth: MIN_CODE_WIDTH * textScale },
-  meaning: isLargeText ? {} : { flex: 2 },
+  key: isLargeText ? {} : { flex: 1, minWidth: MIN_KEY_WIDTH * textScale },
+  meaning: isLargeText ? {} : { flex: 3 },
 }));

@@ -116,7 +116,7 @@ it("keeps the device's count when a shared limit is reached", async () => {
 
   await pressControl('Ask AI');
 
-  expect(await screen.findByText(/share with other people.*in 3 hours/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Limit reached.*other people.*in 3 hours/)).toBeOnTheScreen();
   expect(screen.getByText('20 of 20 left today')).toBeOnTheScreen();
 });
 
@@ -183,7 +183,7 @@ describe('Report this answer', () => {
     const expectedBody = { reason: 'unsafe', question: QUESTION, answer: ANSWER.answer };
     expect(await request.json()).toEqual(expectedBody);
     expect(request.headers.has('X-Device-Id')).toBe(false);
-    expect(await screen.findByText('You reported this answer')).toBeOnTheScreen();
+    expect(await screen.findByText('Report sent. Thank you.')).toBeOnTheScreen();
   });
 
   it('can be sent again after a failure', async () => {

@@ -19,7 +19,7 @@ it('labels search results as written by a model', async () => {
 it('opens the page of a result at its section', async () => {
   await searchGuide('magnus');
 
-  await pressControl(/Open “Formulas”/);
+  await pressControl(/Formulas · Relative humidity/);
 
   expect(getRequestedRoute()).toEqual({
     name: 'GuidePage',
@@ -28,9 +28,9 @@ it('opens the page of a result at its section', async () => {
 });
 
 it.each([
-  ['term', 'dryline', 'Dryline: A boundary between moist and dry air'],
-  ['section', 'magnus', 'The Magnus formula compares'],
-])('opens Ask AI with the text of a %s', async (_, query, expectedText) => {
+  ['the definition of a term', 'dryline', 'Dryline: A boundary between moist and dry air'],
+  ['a query without results', 'zeppelin', 'zeppelin'],
+])('opens Ask AI with %s', async (_, query, expectedText) => {
   await searchGuide(query);
 
   await pressControl(/Ask AI/);

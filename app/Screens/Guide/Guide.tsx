@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
@@ -7,7 +7,6 @@ import { SearchField } from '@Components/Forms/SearchField';
 import { ScreenFrame } from '@Components/Layout/Screen';
 import { ScreenList } from '@Components/Layout/ScreenList';
 import { GuideDisclaimer } from '@Components/Learning/GuideDisclaimer';
-import { EmptyState } from '@Components/States/EmptyState';
 import { MAX_SEARCH_LENGTH } from '@Constants/limits';
 import type { GlossaryEntry, GuideSection } from '@Types/guide';
 import type { ScreenProps } from '@Types/navigation';
@@ -15,7 +14,9 @@ import { getGuideContent } from '@Utils/Learning/Guide/guideContent';
 import { lookUpText, searchGuide } from '@Utils/Learning/Guide/guideSearch';
 
 import { GlossaryCard } from './Components/GlossaryCard';
-import { SectionResult } from './Components/SectionResult';
+import { LookupSection } from './Components/LookupSection';
+import { NoResults } from './Components/NoResults';
+import { SectionRow } from './Components/SectionRow';
 import { TopicGrid } from './Components/TopicGrid';
 
 const VIEWS = ['topics', 'glossary'] as const;
@@ -33,15 +34,18 @@ export function Guide({ route }: ScreenProps<'Guide'>): ReactNode {
     return matches && [...matches.glossary, ...matches.sections];
   }, [content, query, lookup]);
 
+  function renderEntry(entry: GlossaryEntry | GuideSection): ReactElement {
+    if ('term' in entry) return <GlossaryCard entry={entry} />;
+    return query ? <SectionRow section={entry} query={query} /> : <LookupSection section={entry} />;
+  }
+
   return (
     <ScreenFrame title={t('title')}>
       <ScreenList<GlossaryEntry | GuideSection>
         data={results ?? (view === 'glossary' ? content.glossary : [])}
         keyExtractor={(item) => ('term' in item ? item.term : item.id)}
         getItemType={(item) => ('term' in item ? 'term' : 'section')}
-        renderItem={({ item }) =>
-          'term' in item ? <GlossaryCard entry={item} /> : <SectionResult section={item} />
-        }
+        renderItem={({ item }) => renderEntry(item)}
         ListFooterComponent={results?.length === 0 ? null : <GuideDisclaimer />}
         ListHeaderComponent={
           <>
@@ -64,10 +68,9 @@ export function Guide({ route }: ScreenProps<'Guide'>): ReactNode {
             )}
             {!results && view === 'topics' && <TopicGrid />}
             {results?.length === 0 && (
-              <EmptyState
-                icon="search"
+              <NoResults
                 message={query ? t('noMatch', { query }) : t('noRelatedEntry')}
-                detail={t('searchHint')}
+                text={query || (lookup?.text ?? '')}
               />
             )}
             {results && results.length > 0 && (

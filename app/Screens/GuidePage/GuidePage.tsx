@@ -7,15 +7,10 @@ import { useAnimatedRef } from 'react-native-reanimated';
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Controls/Button';
 import { Screen } from '@Components/Layout/Screen';
-import { GuideAskAiChip } from '@Components/Learning/GuideAskAiChip';
 import { GuideDisclaimer } from '@Components/Learning/GuideDisclaimer';
 import { GuideSectionCard } from '@Components/Learning/GuideSectionCard';
 import type { ScreenProps } from '@Types/navigation';
-import {
-  formatSectionPrompt,
-  getPageQuiz,
-  getPageSections,
-} from '@Utils/Learning/Guide/guideContent';
+import { getPageQuiz, getPageSections } from '@Utils/Learning/Guide/guideContent';
 
 import { DiagramView } from './Components/DiagramView';
 import { hasDiagram } from './Diagrams/diagrams';
@@ -52,9 +47,7 @@ export function GuidePage({ navigation, route }: ScreenProps<'GuidePage'>): Reac
             section={section}
             diagram={hasDiagram(section.id) && <DiagramView diagramId={section.id} />}
             isHighlighted={section.id === sectionId}
-          >
-            <GuideAskAiChip text={formatSectionPrompt(section)} />
-          </GuideSectionCard>
+          />
         </View>
       ))}
       <GuideDisclaimer />

@@ -11,8 +11,8 @@ import { Notice } from '@Components/Notice';
 import { Sheet } from '@Components/Overlays/Sheet';
 import { MAX_AI_TEXT_LENGTH } from '@Constants/learningLimits';
 import { useSession } from '@Contexts/SessionContext';
+import { useIosAnnouncement } from '@Hooks/useIosAnnouncement';
 import { truncateText } from '@Utils/text';
-import { showToast } from '@Utils/toast';
 
 const REASONS: AiReport['reason'][] = ['wrong', 'unsafe', 'offensive'];
 
@@ -24,21 +24,20 @@ export function AnswerReport({ question, answer }: Omit<AiReport, 'reason'>): Re
   const [reason, setReason] = useState<AiReport['reason']>('wrong');
   const [status, setStatus] = useState<AiReportResult | 'idle' | 'sending'>('idle');
   const report = { reason, question, answer: truncateText(answer, MAX_AI_TEXT_LENGTH) };
+  useIosAnnouncement(status === 'sent' ? t('report.sent') : undefined);
 
   async function submitReport(): Promise<void> {
     setStatus('sending');
     const result = await sendAiReport(api, report);
     setStatus(result);
-    if (result !== 'sent') return;
-    setIsOpen(false);
-    showToast(t('report.sent'));
+    if (result === 'sent') setIsOpen(false);
   }
 
   return (
     <>
       {status === 'sent' ? (
-        <AppText variant="captionStrong" color="textSecondary">
-          {t('report.reported')}
+        <AppText aria-live="polite" variant="captionStrong" color="textSecondary">
+          {t('report.sent')}
         </AppText>
       ) : (
         <TextLink label={t('report.title')} onPress={() => setIsOpen(true)} />

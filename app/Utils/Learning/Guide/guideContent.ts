@@ -26,12 +26,3 @@ export function getGuideContent(): GuideContent {
     sections: GUIDE_PAGE_IDS.flatMap(getPageSections),
   };
 }
-
-export function formatSection({ title, example, text, table = [] }: GuideSection): string {
-  return [title, example, text, ...table.map((row) => row.join(': '))].filter(Boolean).join('\n');
-}
-
-export function formatSectionPrompt(section: GuideSection): string {
-  const title = i18n.t(`guide:pages.${section.pageId}.title`);
-  return `${i18n.t('askAi:requests.explainSection', { title })}\n\n${formatSection(section)}`;
-}

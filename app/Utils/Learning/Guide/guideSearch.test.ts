@@ -1,5 +1,5 @@
 import { getGuideContent } from './guideContent';
-import { lookUpText, searchGuide } from './guideSearch';
+import { findExcerpt, lookUpText, searchGuide } from './guideSearch';
 import { getGroupSectionId, SECTION_IDS_BY_KIND } from './reportGroupSections';
 
 const content = getGuideContent();
@@ -20,6 +20,7 @@ it.each([
   ['icing', 'Icing'],
   ['IC', 'Ice crystals'],
   ['what is virga?', 'Virga'],
+  ['hurricane', 'Tropical cyclone'],
 ])('ranks the term for %j first', (query, expectedTerm) => {
   expect(getTerms(searchGuide(content, query))[0]).toBe(expectedTerm);
 });
@@ -54,6 +55,21 @@ it('does not match the stem of a query as a prefix', () => {
 
 it('finds a section by a word of its text', () => {
   expect(searchGuide(content, 'magnus').sections).toMatchObject([{ id: 'humidity' }]);
+});
+
+it.each([
+  ['sentence', 'virga', 'Virga or a ring of dust may be the only sign.'],
+  ['table row', 'duration', 'Duration: Seldom more than 15 minutes'],
+])('uses the matching %s as the excerpt', (_, query, expectedExcerpt) => {
+  const section = content.sections.find(({ id }) => id === 'microburst');
+
+  expect(findExcerpt(section, query)).toBe(expectedExcerpt);
+});
+
+it('uses the first sentence as the excerpt when only the title matches', () => {
+  const section = { title: 'Altimetry', text: 'Set 29.92 inHg. Then climb.' };
+
+  expect(findExcerpt(section, 'altimetry')).toBe('Set 29.92 inHg.');
 });
 
 it.each(['zeppelin', '(*'])('finds nothing for %j', (query) => {

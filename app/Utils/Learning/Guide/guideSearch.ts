@@ -1,7 +1,8 @@
-import type { GlossaryEntry, GuideLookup } from '@Types/guide';
+import type { GlossaryEntry, GuideLookup, GuideSection } from '@Types/guide';
 import { foldText } from '@Utils/text';
 
-import { formatSection, type GuideContent } from './guideContent';
+import type { GuideContent } from './guideContent';
+import { formatSection, formatTableRows } from './guideFormat';
 import { stemWord } from './stemWord';
 
 const getNames = ({ term, aliases = [] }: GlossaryEntry): string[] => [term, ...aliases];
@@ -56,13 +57,24 @@ function hasWord(words: string[], queryWord: string): boolean {
     .some((word) => word.startsWith(queryWord) || stemWord(word) === stem);
 }
 
-/** Matches in a name or a title come before matches in the text. */
-export function searchGuide({ glossary, sections }: GuideContent, query: string): GuideContent {
+/** Returns a predicate for texts that contain every word of `query`. */
+function createMatcher(query: string): (text: string) => boolean {
   const queryWords = splitWords(query);
-  const matchesQuery = (text: string): boolean => {
+  return (text) => {
     const words = splitWords(text);
     return queryWords.length > 0 && queryWords.every((queryWord) => hasWord(words, queryWord));
   };
+}
+
+/** Returns the first sentence or table row that matches `query`, or else the first sentence. */
+export function findExcerpt(section: GuideSection, query: string): string {
+  const passages = [...section.text.split(/(?<=\.) /), ...formatTableRows(section)];
+  return passages.find(createMatcher(query)) ?? passages[0] ?? '';
+}
+
+/** Matches in a name or a title come before matches in the text. */
+export function searchGuide({ glossary, sections }: GuideContent, query: string): GuideContent {
+  const matchesQuery = createMatcher(query);
   const equalsQuery = (name: string): boolean => foldName(name) === foldName(query);
   const rankedEntries = [
     ...glossary.filter((entry) => getNames(entry).some(equalsQuery)),

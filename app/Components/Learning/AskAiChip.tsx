@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@Components/Controls/Chip';
 
-export function GuideAskAiChip({ text }: { text: string }): ReactNode {
+/** Opens Ask AI with `text` in its field, and sends nothing. */
+export function AskAiChip({ text }: { text: string }): ReactNode {
   const { t } = useTranslation('askAi');
   const navigation = useNavigation();
   return (
