@@ -44,7 +44,9 @@ export function useQuiz(quizId = ''): (Quiz & QuizIndexEntry) | undefined {
   return useMemo(() => entry && { ...entry, questions }, [entry, questions]);
 }
 
-interface QuizActions extends Pick<QuizLibrary, 'updateEntry' | 'updateQuestions'> {
+interface QuizActions extends Pick<QuizLibrary, 'addQuiz' | 'updateEntry' | 'updateQuestions'> {
+  /** Assigns the IDs, and stores nothing. */
+  buildQuiz: (content: QuizContent, sourceKind?: SourceKind) => Quiz;
   /** Returns the ID of the new quiz, or null if the storage rejects it. */
   createQuiz: (content: QuizContent, sourceKind?: SourceKind) => string | null;
   addQuestions: (quizId: string, contents: QuestionContent[], sourceKind: SourceKind) => void;
@@ -64,19 +66,28 @@ export function useQuizActions(): QuizActions {
     return contents.map((content) => ({ ...content, id: system.createUuid(), sourceKind }));
   }
 
+  function buildQuiz({ title, questions }: QuizContent, sourceKind: SourceKind = 'text'): Quiz {
+    return {
+      id: system.createUuid(),
+      title,
+      createdAt: new Date(clock.getTime()).toISOString(),
+      questions: createQuestions(questions, sourceKind),
+      lastScore: null,
+    };
+  }
+
   function showUndoToast(message: string, onPress: () => void): void {
     showToast(message, { label: t('common:actions.undo'), onPress });
   }
 
   return {
+    addQuiz,
     updateEntry,
     updateQuestions,
-    createQuiz: (content, sourceKind = 'text') => {
-      const id = system.createUuid();
-      const createdAt = new Date(clock.getTime()).toISOString();
-      const questions = createQuestions(content.questions, sourceKind);
-      const isAdded = addQuiz({ id, title: content.title, createdAt, questions, lastScore: null });
-      return isAdded ? id : null;
+    buildQuiz,
+    createQuiz: (content, sourceKind) => {
+      const quiz = buildQuiz(content, sourceKind);
+      return addQuiz(quiz) ? quiz.id : null;
     },
     addQuestions: (quizId, contents, sourceKind) =>
       updateQuestions(quizId, (questions) => [

@@ -3,6 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { pressControl } from '@Dev/testing/interactions';
 import { buildQuiz, MIST_QUESTION } from '@Dev/testing/quizFixtures';
 import { openQuizLibrary, readQuizzes } from '@Dev/testing/quizScreens';
+import { renderScreen } from '@Dev/testing/renderScreen';
+import { getStore } from '@Stores/Core/store';
+import { defineProgressStore } from '@Stores/Learning/quizStores';
+
+import { QuizRun } from './QuizRun';
 
 const RUN_WITH_ONE_MISTAKE = ['B, SCT020', 'Next question', 'A, Mist', 'See results'];
 
@@ -75,4 +80,34 @@ it('accepts a choice that is identical to the answer', async () => {
   await pressControl('B, Mist');
 
   expect(screen.getByRole('heading', { name: 'Correct' })).toBeOnTheScreen();
+});
+
+describe('a quiz that is not in the library', () => {
+  async function runUnsavedQuiz(...controlNames) {
+    const services = await renderScreen({ QuizRun }, { params: { unsavedQuiz: buildQuiz() } });
+    for (const name of controlNames) await pressControl(name);
+    return services;
+  }
+
+  it('writes no quiz data until it is saved', async () => {
+    const { storage } = await runUnsavedQuiz(...RUN_WITH_ONE_MISTAKE);
+
+    expect(storage.userData.getKeys()).not.toContainEqual(expect.stringMatching(/^quiz/));
+  });
+
+  it('is saved with its score', async () => {
+    const services = await runUnsavedQuiz(...RUN_WITH_ONE_MISTAKE, 'Save to my quizzes');
+
+    expect(readQuizzes(services)[0].lastScore).toEqual({ correctCount: 1, questionCount: 2 });
+  });
+
+  it('is saved with the progress of each question', async () => {
+    const services = await runUnsavedQuiz(...RUN_WITH_ONE_MISTAKE, 'Save to my quizzes');
+
+    const [{ id, questions }] = readQuizzes(services);
+    expect(getStore(services.storage, defineProgressStore(id)).getState().records).toMatchObject([
+      { id: questions[0].id, isMissed: true },
+      { id: questions[1].id, isMissed: false },
+    ]);
+  });
 });

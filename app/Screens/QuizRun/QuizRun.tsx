@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { useQuiz } from '@Hooks/Learning/useQuizzes';
+import { Screen } from '@Components/Layout/Screen';
+import { useQuiz, useQuizActions } from '@Hooks/Learning/useQuizzes';
 import type { ScreenProps } from '@Types/navigation';
 
 import { ScoredRun } from './Components/ScoredRun';
@@ -8,7 +10,12 @@ import { StudyRound } from './Components/StudyRound';
 
 export function QuizRun({ route }: ScreenProps<'QuizRun'>): ReactNode {
   const { quizId, isRound, unsavedQuiz } = route.params;
-  const quiz = useQuiz(quizId);
-  if (quiz && isRound) return <StudyRound quiz={quiz} />;
-  return <ScoredRun quiz={quiz} unsavedQuiz={unsavedQuiz} />;
+  const { t } = useTranslation('quizzes');
+  const { buildQuiz } = useQuizActions();
+  const savedQuiz = useQuiz(quizId);
+  const [practiceQuiz] = useState(() => unsavedQuiz && buildQuiz(unsavedQuiz));
+
+  if (savedQuiz && isRound) return <StudyRound quiz={savedQuiz} />;
+  const quiz = savedQuiz ?? practiceQuiz;
+  return quiz ? <ScoredRun quiz={quiz} /> : <Screen title={t('quiz.title')} />;
 }

@@ -35,7 +35,7 @@ export function Quizzes({ navigation }: ScreenProps<'Quizzes'>): ReactNode {
     title: t('title'),
     headerActions: (
       <IconButton
-        icon="document-attach-outline"
+        icon="download-outline"
         label={t('library.import')}
         isDisabled={isReading}
         onPress={importFile}

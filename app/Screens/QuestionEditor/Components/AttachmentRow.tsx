@@ -17,7 +17,7 @@ import type { TextSources } from '../hooks/useTextSources';
 const SOURCE_BUTTONS = [
   { source: 'camera', icon: 'camera-outline' },
   { source: 'library', icon: 'image-outline' },
-  { source: 'file', icon: 'document-attach-outline' },
+  { source: 'file', icon: 'document-text-outline' },
 ] as const;
 
 export function AttachmentRow({ activeSource, error, readSource }: TextSources): ReactNode {

@@ -1,6 +1,6 @@
 import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Controls/Button';
@@ -37,8 +37,8 @@ export function ChoiceView({
   const { system } = useServices();
   const { isMotionReduced } = useTheme();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const answerOffsetRef = useRef(0);
   const { text, codedText } = splitPrompt(question.prompt);
-  const answerSentence = t('run.answerIs', { answer: getAnswerText(question) });
   // A choice that is identical to the answer is also correct.
   const isAnswer = (index: number): boolean => question.choices[index] === getAnswerText(question);
 
@@ -48,6 +48,7 @@ export function ChoiceView({
   }
 
   function chooseAnswer(index: number): void {
+    const answerSentence = t('run.answerIs', { answer: getAnswerText(question) });
     system.playSelectionHaptic();
     AccessibilityInfo.announceForAccessibility(
       isAnswer(index) ? t('run.correct') : `${t('run.wrong')}. ${answerSentence}`,
@@ -55,14 +56,22 @@ export function ChoiceView({
     onAttempt({ chosenIndex: index, isCorrect: isAnswer(index) });
   }
 
+  function recordAnswerOffset({ nativeEvent }: LayoutChangeEvent): void {
+    answerOffsetRef.current = nativeEvent.layout.y;
+  }
+
+  /** Scrolls toward the feedback, but never past the correct choice. */
+  function revealFeedback(): void {
+    if (!attempt) return;
+    scrollRef.current?.scrollTo({ y: answerOffsetRef.current, animated: !isMotionReduced });
+  }
+
   return (
     <>
       <ScrollView
         ref={scrollRef}
         contentContainerStyle={styles.column}
-        onContentSizeChange={() =>
-          attempt && scrollRef.current?.scrollToEnd({ animated: !isMotionReduced })
-        }
+        onContentSizeChange={revealFeedback}
       >
         <Heading variant={isLongText(text) ? 'heading' : 'title'}>{text}</Heading>
         {codedText !== '' && (
@@ -71,17 +80,23 @@ export function ChoiceView({
           </Card>
         )}
         {question.choices.map((choice, index) => (
-          <ChoiceButton
+          <View
             key={index}
-            index={index}
-            text={choice}
-            mark={attempt && getChoiceMark(index)}
-            onPress={() => chooseAnswer(index)}
-          />
+            onLayout={index === question.answerIndex ? recordAnswerOffset : undefined}
+          >
+            <ChoiceButton
+              index={index}
+              text={choice}
+              mark={attempt && getChoiceMark(index)}
+              onPress={() => chooseAnswer(index)}
+            />
+          </View>
         ))}
         {attempt && (
           <Card title={t(attempt.isCorrect ? 'run.correct' : 'run.wrong')} style={styles.feedback}>
-            <AppText color="textSecondary">{question.explanation || answerSentence}</AppText>
+            {question.explanation !== '' && (
+              <AppText color="textSecondary">{question.explanation}</AppText>
+            )}
             <QuestionHelp question={question} />
           </Card>
         )}

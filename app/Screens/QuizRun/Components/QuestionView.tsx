@@ -5,7 +5,7 @@ import { WrapRow } from '@Components/Layout/WrapRow';
 import { CONTENT_COLUMN, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useBottomInset } from '@Hooks/useBottomInset';
-import type { Attempt, QuestionContent } from '@Types/quiz';
+import type { QuestionContent } from '@Types/quiz';
 import { isFlashcard } from '@Utils/Learning/Quiz/questions';
 
 import type { QuizRunControls } from '../hooks/useQuizRun';
@@ -15,10 +15,9 @@ import { RunHeader } from './RunHeader';
 
 interface QuestionViewProps extends PropsWithChildren {
   question: QuestionContent;
-  run: Omit<QuizRunControls, 'addAttempt' | 'startRun'>;
+  run: QuizRunControls;
   /** When a flashcard that the user knows is due again. */
   nextReviewText?: string;
-  onAttempt: (attempt: Attempt) => void;
 }
 
 /** `children` form a row above the question. */
@@ -26,7 +25,6 @@ export function QuestionView({
   question,
   run,
   nextReviewText,
-  onAttempt,
   children,
 }: QuestionViewProps): ReactNode {
   const styles = useStyles();
@@ -34,7 +32,7 @@ export function QuestionView({
   const number = run.questionIndex + 1;
 
   function gradeFlashcard(isCorrect: boolean): void {
-    onAttempt({ isCorrect });
+    run.addAttempt({ isCorrect });
     run.showNextQuestion();
   }
 
@@ -55,7 +53,7 @@ export function QuestionView({
           question={question}
           attempt={run.attempts[run.questionIndex]}
           isLast={number === run.questions.length}
-          onAttempt={onAttempt}
+          onAttempt={run.addAttempt}
           onNext={run.showNextQuestion}
         />
       )}

@@ -6,8 +6,9 @@ import { Button } from '@Components/Controls/Button';
 import { Heading } from '@Components/Heading';
 import { ScreenFrame } from '@Components/Layout/Screen';
 import { ScreenList } from '@Components/Layout/ScreenList';
+import { computeScore } from '@Utils/Learning/Quiz/score';
 
-import { computeScore, type RunState } from '../hooks/useQuizRun';
+import type { RunState } from '../hooks/useQuizRun';
 import { AttemptCard } from './AttemptCard';
 import { ScoreRing } from './ScoreRing';
 

@@ -6,7 +6,7 @@ import { Button } from '@Components/Controls/Button';
 import type { QuizRunControls } from '../hooks/useQuizRun';
 
 /** Starts a run of the missed questions, if there are any. */
-export function RetryButton<Item>({ run }: { run: QuizRunControls<Item> }): ReactNode {
+export function RetryButton({ run }: { run: QuizRunControls }): ReactNode {
   const { t } = useTranslation('quizzes');
   const missedQuestions = run.questions.filter((_, index) => !run.attempts[index]?.isCorrect);
   if (missedQuestions.length === 0) return null;

@@ -21,9 +21,8 @@ export function StudyRound({ quiz }: { quiz: Quiz & QuizIndexEntry }): ReactNode
   const today = useToday();
   const counts = useStudyCounts(quiz);
   const round = useStudyRound(quiz);
-  const question = round.questions[round.questionIndex];
 
-  if (!question) {
+  if (!round.question) {
     const missedCount = round.attempts.filter(({ isCorrect }) => !isCorrect).length;
     const remainingCount = counts.dueCount + counts.newCount;
     return (
@@ -47,10 +46,9 @@ export function StudyRound({ quiz }: { quiz: Quiz & QuizIndexEntry }): ReactNode
 
   return (
     <QuestionView
-      question={question}
+      question={round.question}
       run={round}
       nextReviewText={formatNextReview(round.progress, today)}
-      onAttempt={round.addAttempt}
     >
       <Badge hue="purple" label={formatStudyStatus(round.progress, today)} />
       <AppText variant="caption" color="textSecondary" numberOfLines={1}>

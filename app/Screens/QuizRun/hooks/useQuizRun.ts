@@ -1,31 +1,28 @@
 import { useState } from 'react';
 
-import type { Attempt, QuestionContent, QuizScore } from '@Types/quiz';
+import type { Attempt, Question } from '@Types/quiz';
 
-export interface RunState<Item = QuestionContent> {
-  questions: Item[];
+export interface RunState {
+  questions: Question[];
   /** The attempts at the first questions, in the same order. */
   attempts: Attempt[];
 }
 
-export interface QuizRunControls<Item = QuestionContent> extends RunState<Item> {
-  /** Equals the number of questions when the run is finished. */
+export interface QuizRunControls extends RunState {
+  /** Undefined when the run is finished. */
+  question: Question | undefined;
   questionIndex: number;
   addAttempt: (attempt: Attempt) => void;
   showNextQuestion: () => void;
-  startRun: (questions: Item[]) => void;
+  startRun: (questions: Question[]) => void;
 }
 
-export function computeScore(attempts: Attempt[]): QuizScore {
-  const correctCount = attempts.filter(({ isCorrect }) => isCorrect).length;
-  return { correctCount, questionCount: attempts.length };
-}
-
-export function useQuizRun<Item>(createRun: () => RunState<Item>): QuizRunControls<Item> {
+export function useQuizRun(createRun: () => RunState): QuizRunControls {
   const [run, setRun] = useState(createRun);
   const [questionIndex, setQuestionIndex] = useState(run.attempts.length);
   return {
     ...run,
+    question: run.questions[questionIndex],
     questionIndex,
     addAttempt: (attempt) => setRun({ ...run, attempts: [...run.attempts, attempt] }),
     showNextQuestion: () => setQuestionIndex(questionIndex + 1),

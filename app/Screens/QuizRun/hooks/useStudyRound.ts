@@ -9,14 +9,14 @@ import { selectRound } from '@Utils/Learning/Quiz/schedule';
 import { useQuestionOrder } from './useQuestionOrder';
 import { type QuizRunControls, type RunState, useQuizRun } from './useQuizRun';
 
-interface StudyRoundControls extends QuizRunControls<Question> {
+interface StudyRoundControls extends QuizRunControls {
   /** The progress of the current question before its answer in this round. */
   progress: QuestionProgress | undefined;
   startNextRound: () => void;
 }
 
 /** Returns null if no question of `items` remains to be answered. */
-function restoreRound(items: RoundItem[], allQuestions: Question[]): RunState<Question> | null {
+function restoreRound(items: RoundItem[], allQuestions: Question[]): RunState | null {
   const questionsById = new Map(allQuestions.map((question) => [question.id, question]));
   const knownItems = items.filter(({ id }) => questionsById.has(id));
   const questions = knownItems.flatMap(({ id }) => questionsById.get(id) ?? []);
@@ -40,7 +40,7 @@ export function useStudyRound(quiz: Quiz): StudyRoundControls {
     const storedRound = restoreRound(roundStore.getState().items, quiz.questions);
     return storedRound ?? { questions: selectQuestions(), attempts: [] };
   });
-  const question = run.questions[run.questionIndex];
+  const { question } = run;
 
   function startRun(questions: Question[]): void {
     setInitialRecords(records);

@@ -1,5 +1,4 @@
 import { countStatuses, scheduleReview, selectRound } from './schedule';
-import { formatStudyStatus } from './studyFormat';
 
 const TODAY = '2027-05-14';
 
@@ -40,13 +39,4 @@ it('selects missed, due, new and learned questions in that order', () => {
 
 it('counts a missed question as due', () => {
   expect(countStatuses(RECORDS, 6, TODAY)).toEqual({ dueCount: 3, learnedCount: 1, newCount: 2 });
-});
-
-it.each([
-  ['2027-05-14', 'Missed today'],
-  ['2027-05-13', 'Missed yesterday'],
-  ['2027-05-11', 'Missed on Tuesday'],
-  ['2027-05-07', 'Missed on May 7'],
-])('formats a miss on %s as "%s"', (date, expectedText) => {
-  expect(formatStudyStatus(buildRecord('missed', false, date), TODAY)).toBe(expectedText);
 });

@@ -1,7 +1,12 @@
 import type { Hue } from '@Constants/colors';
-import type { QuizScore } from '@Types/quiz';
+import type { Attempt, QuizScore } from '@Types/quiz';
 
 const HIGH_SCORE_PCT = 80;
+
+export function computeScore(attempts: Attempt[]): QuizScore {
+  const correctCount = attempts.filter(({ isCorrect }) => isCorrect).length;
+  return { correctCount, questionCount: attempts.length };
+}
 
 /** Rounds down, so that only a run without mistakes shows 100%. */
 export function computeScorePct({ correctCount, questionCount }: QuizScore): number {
