@@ -5,8 +5,10 @@ import { type QueryResult, useServerQuery } from '@Api/useServerQuery';
 import { MINUTE_MS } from '@Constants/durations';
 import { MAX_PLACE_COUNT } from '@Constants/limits';
 import { PROVIDER_NAMES } from '@Constants/providerNames';
+import { useNow } from '@Contexts/NowContext';
 import type { Forecast } from '@Types/forecast';
 import type { Place } from '@Types/place';
+import { advanceCurrentConditions } from '@Utils/Forecast/currentConditions';
 import { roundToGridPoint } from '@Utils/Geo/grid';
 import { getLocalDate, resolveTimeZone } from '@Utils/timeZones';
 
@@ -42,13 +44,16 @@ export function createForecastQuery(place: ForecastLocation): ServerQuery<Foreca
   };
 }
 
+/** `data.timeZone` is that of `place`, and `data.current` describes the present hour. */
 export function useForecastQuery(place: Place): QueryResult<Forecast> {
+  const now = useNow();
   const result = useServerQuery(createForecastQuery(place), {
     isCurrentLocation: place.isCurrentLocation,
   });
-  const data = useMemo(
-    () => result.data && { ...result.data, timeZone: getTimeZone(result.data, place.timeZone) },
-    [result.data, place.timeZone],
-  );
+  const data = useMemo(() => {
+    if (!result.data) return undefined;
+    const timeZone = getTimeZone(result.data, place.timeZone);
+    return { ...advanceCurrentConditions(result.data, now), timeZone };
+  }, [result.data, place.timeZone, now]);
   return { ...result, data };
 }

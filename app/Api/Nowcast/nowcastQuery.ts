@@ -6,18 +6,12 @@ import { roundToGridPoint } from '@Utils/Geo/grid';
 import { isAnalysisCurrent } from '@Utils/Nowcast/nextHour';
 
 /** The response is not stored, because it is useless after 15 minutes. */
-export function useNowcastQuery(
-  position: Coordinates,
-  { isEnabled = true } = {},
-): QueryResult<Nowcast> {
+export function useNowcastQuery(position: Coordinates): QueryResult<Nowcast> {
   const query = { grid: roundToGridPoint(position).key };
-  return useServerQuery<Nowcast>(
-    {
-      identity: { resource: 'nowcast', version: 1, ...query },
-      request: (client, signal) => client.GET('/nowcast', { params: { query }, signal }),
-      isFresh: ({ analysisTime }, now) => !analysisTime || isAnalysisCurrent(analysisTime, now),
-      pollIntervalMs: ({ analysisTime }) => (analysisTime ? MINUTE_MS : HOUR_MS),
-    },
-    { isEnabled },
-  );
+  return useServerQuery<Nowcast>({
+    identity: { resource: 'nowcast', version: 1, ...query },
+    request: (client, signal) => client.GET('/nowcast', { params: { query }, signal }),
+    isFresh: ({ analysisTime }, now) => !analysisTime || isAnalysisCurrent(analysisTime, now),
+    pollIntervalMs: ({ analysisTime }) => (analysisTime ? MINUTE_MS : HOUR_MS),
+  });
 }

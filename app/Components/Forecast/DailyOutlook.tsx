@@ -8,7 +8,6 @@ import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
 import type { Forecast, HourlyPoint } from '@Types/forecast';
 import {
   groupHoursByDate,
-  isEstimateRecent,
   selectToday,
   selectUpcomingDays,
 } from '@Utils/Forecast/forecastSelection';
@@ -49,7 +48,6 @@ export function DailyOutlook({
   const today = selectToday(forecast, now);
   const hoursByDate = groupHoursByDate(forecast);
   const domainC = getExtent(days.flatMap((day) => [day.minC, day.maxC])) ?? [0, 1];
-  const currentTempC = isEstimateRecent(forecast, now) ? forecast.current.tempC : null;
 
   return (
     <View testID="daily-outlook" onLayout={handleLayout}>
@@ -60,7 +58,7 @@ export function DailyOutlook({
           <DailyRow
             day={day}
             domainC={domainC}
-            markerC={day === today ? currentTempC : null}
+            markerC={day === today ? forecast.current.tempC : null}
             maxWindKt={computeMaxWindKt(hoursByDate[day.date] ?? [])}
             width={width}
             hasDate={days.length > DAYS_PER_WEEK}

@@ -11,7 +11,7 @@ import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useSkyGradient } from '@Hooks/Forecast/useSkyGradient';
-import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
+import { useReconciledForecast } from '@Hooks/Forecast/useReconciledForecast';
 import { usePlaceDescription } from '@Hooks/Places/usePlaces';
 import { useUnits } from '@Hooks/useUnits';
 import type { Place } from '@Types/place';
@@ -36,11 +36,7 @@ export function PlaceOption({ place, isSelected, onPress }: PlaceOptionProps): R
   const units = useUnits();
   const now = useNow();
   const describePlace = usePlaceDescription();
-  const {
-    data: forecast,
-    isStale,
-    isFromLastLocation,
-  } = useReconciledForecast(place, { shouldFetchNowcast: false });
+  const { data: forecast, isStale, isFromLastLocation } = useReconciledForecast(place);
   const skyGradient = useSkyGradient(forecast);
   const age = forecast && isStale && formatAge(forecast.fetchedAt, now);
   const details = joinDetails([

@@ -19,7 +19,7 @@ import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotic
 import { QueryContent } from '@Components/States/QueryContent';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { useNow } from '@Contexts/NowContext';
-import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
+import { useReconciledForecast } from '@Hooks/Forecast/useReconciledForecast';
 import { useSelectedPlace } from '@Hooks/Places/usePlaces';
 import { useTimeFormat } from '@Hooks/useUnits';
 import type { Place } from '@Types/place';

@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@Constants/durations';
-import { buildForecast } from '@Dev/testing/forecastFixtures';
+import { buildForecast, buildHour } from '@Dev/testing/forecastFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import { getRequestedRoute, renderScreen, restartScreen } from '@Dev/testing/renderScreen';
@@ -89,6 +89,33 @@ it('shows the age of a stale response with status 200', async () => {
   await renderDashboard(services);
 
   expect(screen.getByText('Updated 11:38 AM · 2 h ago')).toBeOnTheScreen();
+});
+
+describe('offline with a 2-day-old forecast', () => {
+  beforeEach(async () => {
+    const services = await renderDashboard();
+    await act(() => services.connectivity.setOnline(false));
+    jest.setSystemTime(TEST_TIME + 2 * DAY_MS);
+    await restartScreen();
+  });
+
+  it('shows the hourly row of the present as the current conditions', () => {
+    expect(screen.getByTestId('current-card')).toHaveTextContent(/^68°.*From an older forecast/);
+  });
+
+  it('does not state that the next hours are dry', () => {
+    expect(screen.getByText('Was forecast to stay dry')).toBeOnTheScreen();
+  });
+});
+
+it('names storms that start after the hours of the chart', async () => {
+  const services = createSeededServices();
+  const hourly = buildForecast().hourly.with(30, buildHour(30, { weatherCode: 95 }));
+  services.http.stubRoute('/forecast', () => buildForecast({ hourly }));
+
+  await renderDashboard(services);
+
+  expect(screen.getByText('Thunderstorms from 6 AM.')).toBeOnTheScreen();
 });
 
 it('shows no rows for a cached forecast whose last day has passed', async () => {

@@ -4,7 +4,9 @@ import { TEST_TIME } from '@Dev/testing/testTime';
 import { isStormy } from '@Utils/Forecast/forecastSummary';
 import { formatCondition } from '@Utils/Forecast/weatherConditions';
 
-import { findStormWarningEndMs, markCurrentStorm, markStormRows } from './stormWarning';
+import { findStormWarningEndMs, markStormPeriod, markStormRows } from './stormWarning';
+
+const WARNING_END_MS = Date.parse(buildHour(15).time);
 
 it.each([
   ['Severe Thunderstorm Warning', 'includes', true],
@@ -26,9 +28,21 @@ it.each([
 ])('converts the current code %p to %s', (weatherCode, expectedCondition) => {
   const forecast = buildForecast({ current: { ...buildForecast().current, weatherCode } });
 
-  const { current } = markCurrentStorm(forecast, TEST_TIME);
+  const { current } = markStormPeriod(forecast, TEST_TIME, WARNING_END_MS);
 
   expect(formatCondition(current.weatherCode)).toBe(expectedCondition);
+});
+
+it('marks the hours that overlap the warning', () => {
+  const { hourly } = markStormPeriod(buildForecast(), TEST_TIME, WARNING_END_MS);
+
+  expect(hourly.slice(12, 16).map(isStormy)).toEqual([false, true, true, false]);
+});
+
+it('marks today but not tomorrow', () => {
+  const { daily } = markStormPeriod(buildForecast(), TEST_TIME, WARNING_END_MS);
+
+  expect(daily.slice(0, 2).map(isStormy)).toEqual([true, false]);
 });
 
 it.each([

@@ -1,8 +1,9 @@
 /** Adjusts the forecast, so that nothing beside a storm warning contradicts it. */
 
-import type { PlaceAlert } from '@Types/alert';
+import { HOUR_MS } from '@Constants/durations';
+import type { AlertSummary, PlaceAlert } from '@Types/alert';
 import type { Forecast, HourlyPoint } from '@Types/forecast';
-import { isCurrentHour } from '@Utils/Forecast/forecastSelection';
+import { selectToday } from '@Utils/Forecast/forecastSelection';
 import { isWet } from '@Utils/Forecast/forecastSummary';
 import { getCondition, STORMS_NEARBY_CODE } from '@Utils/Forecast/weatherConditions';
 
@@ -12,11 +13,14 @@ import { getHazardFamily, type HazardFamily } from './hazardFamily';
 const THUNDERSTORM_CODE = 95;
 const STORM_FAMILIES: HazardFamily[] = ['tornado', 'thunderstorm'];
 
+export function isStormWarning(alert: AlertSummary): boolean {
+  return isWarning(alert) && STORM_FAMILIES.includes(getHazardFamily(alert.event));
+}
+
 /** Returns the latest expiry of the storm warnings that can include the place, or null. */
 export function findStormWarningEndMs(alerts: PlaceAlert[]): number | null {
   const expiriesMs = alerts
-    .filter((alert) => alert.relation !== 'nearby' && isWarning(alert))
-    .filter(({ event }) => STORM_FAMILIES.includes(getHazardFamily(event)))
+    .filter((alert) => alert.relation !== 'nearby' && isStormWarning(alert))
     .map(({ expires }) => Date.parse(expires));
   return expiriesMs.length > 0 ? Math.max(...expiriesMs) : null;
 }
@@ -27,15 +31,20 @@ function convertToStormCode(weatherCode: number | null): number | null {
   return sky === 'rain' ? THUNDERSTORM_CODE : STORMS_NEARBY_CODE;
 }
 
-/** Replaces the present weather, unless it is already a storm or wintry precipitation. */
-export function markCurrentStorm(forecast: Forecast, now: number): Forecast {
-  const weatherCode = convertToStormCode(forecast.current.weatherCode);
+function markStorm<Row extends { weatherCode: number | null }>(row: Row): Row {
+  return { ...row, weatherCode: convertToStormCode(row.weatherCode) };
+}
+
+/** Marks `current`, today and each hour from `now` to `warningEndMs` as stormy, unless wintry. */
+export function markStormPeriod(forecast: Forecast, now: number, warningEndMs: number): Forecast {
+  const today = selectToday(forecast, now);
+  const isWarned = ({ time }: HourlyPoint): boolean =>
+    Date.parse(time) + HOUR_MS > now && Date.parse(time) < warningEndMs;
   return {
     ...forecast,
-    current: { ...forecast.current, weatherCode },
-    hourly: forecast.hourly.map((hour) =>
-      isCurrentHour(hour, now) ? { ...hour, weatherCode } : hour,
-    ),
+    current: markStorm(forecast.current),
+    hourly: forecast.hourly.map((hour) => (isWarned(hour) ? markStorm(hour) : hour)),
+    daily: forecast.daily.map((day) => (day === today ? markStorm(day) : day)),
   };
 }
 

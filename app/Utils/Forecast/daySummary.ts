@@ -4,8 +4,7 @@ import type { HourlyPoint } from '@Types/forecast';
 import { sumNumbers } from '@Utils/numbers';
 import { formatHour } from '@Utils/timeFormat';
 
-import { isCurrentHour } from './forecastSelection';
-import { formatSubject, isDry, isWet, summarizeHours } from './forecastSummary';
+import { formatSubject, hasNotableChance, isDry, isWet, summarizeHours } from './forecastSummary';
 import { findRefreezeHour, type Period, STRONG_GUST_KT } from './hazards';
 import { listCompleteValues } from './hourlyStatistics';
 import { getCondition } from './weatherConditions';
@@ -14,6 +13,7 @@ const LIGHT_GUST_MAX_KT = 16;
 const CLEAR_MAX_CLOUD_PCT = 30;
 const CLOUDY_MIN_CLOUD_PCT = 70;
 const FOGGY_MIN_HOUR_COUNT = 3;
+const CONTINUOUS_MIN_WET_FRACTION = 0.75;
 
 function classifySky(
   hours: HourlyPoint[],
@@ -40,7 +40,9 @@ function describeDryHours(hours: HourlyPoint[]): string {
 
 function describePrecipitation({ hours, timeFormat }: Period): string {
   const wetHours = hours.filter(isWet);
-  const [firstWetHour, lastWetHour] = [wetHours[0], wetHours.at(-1)];
+  const [firstWetHour] = wetHours;
+  // As in `summarizeHours`, precipitation has not ended while its chance is notable.
+  const lastWetHour = hours.findLast((hour) => isWet(hour) || hasNotableChance(hour));
   if (!firstWetHour || !lastWetHour) {
     return hours.length > 0 && hours.every(isDry)
       ? describeDryHours(hours)
@@ -51,26 +53,20 @@ function describePrecipitation({ hours, timeFormat }: Period): string {
   const laterHours = hours.slice(endIndex);
   // An end time requires every later hour to be known.
   const hasEnd = laterHours.length > 0 && laterHours.every(({ precipType }) => precipType !== null);
-  const subject = formatSubject(wetHours, { includesStorms: false });
-  const isContinuous = wetHours.length === endIndex - startIndex;
+  // `listHazards` names the storms, so they are the subject only if nothing else falls.
+  const includesStorms = wetHours.every(({ precipType }) => precipType === 'none');
+  const subject = formatSubject(wetHours, { includesStorms });
+  const isContinuous = wetHours.length >= CONTINUOUS_MIN_WET_FRACTION * (endIndex - startIndex);
   const values = {
     subject: isContinuous ? subject : i18n.t('forecast:summary.atTimes', { subject }),
     start: formatHour(firstWetHour.time, timeFormat),
     end: formatHour(Date.parse(lastWetHour.time) + HOUR_MS, timeFormat),
   };
-  if (hasEnd)
+  if (hasEnd) {
     return i18n.t(startIndex === 0 ? 'forecast:summary.until' : 'forecast:summary.between', values);
+  }
   const isThroughout = startIndex === 0 && laterHours.length === 0;
   return i18n.t(isThroughout ? 'forecast:summary.throughout' : 'forecast:summary.from', values);
-}
-
-/** Gives each dry hour the precipitation type of a wet row of `finerRows` inside it. */
-export function includeWetRows(hours: HourlyPoint[], finerRows: HourlyPoint[]): HourlyPoint[] {
-  const wetRows = finerRows.filter(isWet);
-  return hours.map((hour) => {
-    const wetRow = wetRows.find(({ time }) => isCurrentHour(hour, Date.parse(time)));
-    return wetRow && !isWet(hour) ? { ...hour, precipType: wetRow.precipType } : hour;
-  });
 }
 
 /** Describes the precipitation of `period`, or else its sky and wind, in one sentence. */

@@ -9,11 +9,6 @@ export function isCurrentHour(hour: { time: string }, now: number): boolean {
   return elapsedMs >= 0 && elapsedMs < HOUR_MS;
 }
 
-/** An older estimate is not presented as the current weather. */
-export function isEstimateRecent({ current }: Forecast, now: number): boolean {
-  return now - Date.parse(current.time) <= HOUR_MS;
-}
-
 /** Starts with the hour that contains `now`. */
 export function selectUpcomingHours(forecast: Forecast, now: number, count: number): HourlyPoint[] {
   return (

@@ -15,8 +15,11 @@ export const isWet = (hour: HourlyPoint): boolean =>
 
 const getChancePct = (hour: HourlyPoint): number => hour.precipProbPct ?? 0;
 
+export const hasNotableChance = (hour: HourlyPoint): boolean =>
+  getChancePct(hour) >= NOTABLE_CHANCE_PCT;
+
 export const isDry = (hour: HourlyPoint): boolean =>
-  hour.precipType === 'none' && !isStormy(hour) && getChancePct(hour) < NOTABLE_CHANCE_PCT;
+  hour.precipType === 'none' && !isStormy(hour) && !hasNotableChance(hour);
 
 /** Names the most hazardous kind of precipitation in `hours`. */
 export function formatSubject(hours: HourlyPoint[], { includesStorms = true } = {}): string {

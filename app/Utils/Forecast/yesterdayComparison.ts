@@ -1,18 +1,14 @@
 import type { Units } from '@Constants/units';
 import { i18n } from '@Locales/i18n';
-import type { Forecast } from '@Types/forecast';
+import type { CurrentObs } from '@Types/forecast';
 import { convertTemperature } from '@Utils/units';
 
-import { isEstimateRecent } from './forecastSelection';
-
-/** Returns null if a temperature is missing or the estimate is not recent. */
+/** Returns null if a temperature is missing. */
 export function describeChangeSinceYesterday(
-  forecast: Forecast,
-  now: number,
+  { tempC, yesterdayTempC }: CurrentObs,
   units: Units,
 ): string | null {
-  const { tempC, yesterdayTempC } = forecast.current;
-  if (tempC === null || yesterdayTempC === null || !isEstimateRecent(forecast, now)) return null;
+  if (tempC === null || yesterdayTempC === null) return null;
   const change =
     convertTemperature(tempC, units.temp) - convertTemperature(yesterdayTempC, units.temp);
   const difference = Math.round(Math.abs(change));

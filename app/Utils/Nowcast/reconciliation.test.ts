@@ -1,5 +1,5 @@
 import { formatTestTime } from '@Dev/testing/alertFixtures';
-import { buildForecast, buildHour } from '@Dev/testing/forecastFixtures';
+import { buildDay, buildForecast, buildHour } from '@Dev/testing/forecastFixtures';
 import { buildNowcast, buildQuarterHours } from '@Dev/testing/nowcastFixtures';
 import { summarizeHours } from '@Utils/Forecast/forecastSummary';
 import { formatCondition } from '@Utils/Forecast/weatherConditions';
@@ -35,6 +35,47 @@ describe('reconcileForecast', () => {
     );
 
     expect(formatCondition(current.weatherCode)).toBe(expectedCondition);
+  });
+
+  it('adds arriving rain to the dry hour that contains it', () => {
+    const nextHour = buildRadarHour((minutes) => (minutes >= 30 ? 6 : 0));
+
+    const { hourly } = reconcileForecast(buildForecast(), nextHour);
+
+    expect(hourly.slice(13, 16)).toMatchObject([
+      { precipType: 'none' },
+      { precipType: 'rain', weatherCode: 63, precipMm: expect.closeTo(3.15) },
+      { precipType: 'none' },
+    ]);
+  });
+
+  it.each([
+    [{ precipType: 'rain', weatherCode: 63 }, 'none'],
+    [{ precipType: 'rain', weatherCode: 95 }, 'rain'],
+    [{ precipType: 'freezing', weatherCode: 56 }, 'freezing'],
+  ])('under a dry radar, gives the current hour %j the type %s', (values, expectedType) => {
+    const forecast = buildForecast({ hourly: [buildHour(13, values)] });
+
+    const { hourly } = reconcileForecast(
+      forecast,
+      buildRadarHour(() => 0),
+    );
+
+    expect(hourly[0].precipType).toBe(expectedType);
+  });
+
+  it.each([
+    [0, 'Heavy rain'],
+    [95, 'Thunderstorm'],
+  ])("converts today's code %d under heavy rain to %s", (weatherCode, expectedCondition) => {
+    const forecast = buildForecast({ daily: [buildDay(0, { weatherCode })] });
+
+    const { daily } = reconcileForecast(
+      forecast,
+      buildRadarHour(() => 20),
+    );
+
+    expect(formatCondition(daily[0].weatherCode)).toBe(expectedCondition);
   });
 
   it('replaces the 15-minute amounts that end within the hour', () => {

@@ -1,14 +1,16 @@
 /** Adjusts the model's forecast, so that nothing beside the Next hour card contradicts it. */
 
-import { HOUR_MS, QUARTER_HOUR_MS } from '@Constants/durations';
+import { HOUR_MS, MINUTES_PER_HOUR, QUARTER_HOUR_MS } from '@Constants/durations';
 import type { Forecast, HourlyPoint } from '@Types/forecast';
 import type { MinutePoint, NextHour } from '@Types/nowcast';
 import { isCurrentHour } from '@Utils/Forecast/forecastSelection';
+import { isStormy } from '@Utils/Forecast/forecastSummary';
 import { getCondition, STORMS_NEARBY_CODE } from '@Utils/Forecast/weatherConditions';
 import { sumNumbers } from '@Utils/numbers';
+import { getLocalDate } from '@Utils/timeZones';
 
 import { roundToFiveMinutes } from './minuteSeries';
-import { findWetPeriods, getIntensity, isKnown, isWet } from './wetPeriods';
+import { getIntensity, isKnown, isWet, listWetMinutes } from './wetPeriods';
 
 const OVERCAST_CODE = 3;
 const MIN_PRECIPITATION_CODE = 50;
@@ -17,8 +19,12 @@ const WEATHER_CODES = {
   freezing: { light: 66, moderate: 66, heavy: 67 },
   snow: { light: 71, moderate: 73, heavy: 75 },
 };
+const DRY_VALUES = { precipType: 'none', precipMm: 0, snowfallCm: 0, precipProbPct: 0 } as const;
 
 type ModelWeather = Pick<HourlyPoint, 'weatherCode' | 'tempC'>;
+
+const isPrecipitationCode = (weatherCode: number | null): boolean =>
+  weatherCode !== null && weatherCode >= MIN_PRECIPITATION_CODE;
 
 function resolveType(
   { precipType }: MinutePoint,
@@ -28,14 +34,17 @@ function resolveType(
   return tempC !== null && tempC <= 0 ? 'snow' : 'rain';
 }
 
+function resolveHourlyType(minute: MinutePoint, hour: HourlyPoint): HourlyPoint['precipType'] {
+  return minute.precipType === 'mixed' ? 'mixed' : resolveType(minute, hour.tempC);
+}
+
 function reconcileCode({ weatherCode, tempC }: ModelWeather, minute: MinutePoint): number | null {
   const { icon } = getCondition(weatherCode);
   if (!isKnown(minute) || icon === 'sleet') return weatherCode;
   if (icon === 'thunderstorm') return isWet(minute) ? weatherCode : STORMS_NEARBY_CODE;
   if (isWet(minute)) return WEATHER_CODES[resolveType(minute, tempC)][getIntensity(minute)];
-  const isModelWet = weatherCode !== null && weatherCode >= MIN_PRECIPITATION_CODE;
   const isDrizzlePossible = icon === 'drizzle' && minute.rateMmPerHour !== 0;
-  return isModelWet && !isDrizzlePossible ? OVERCAST_CODE : weatherCode;
+  return isPrecipitationCode(weatherCode) && !isDrizzlePossible ? OVERCAST_CODE : weatherCode;
 }
 
 function reconcileQuarters(forecast: Forecast, minutes: MinutePoint[]): Forecast['quarterHourly'] {
@@ -51,19 +60,65 @@ function reconcileQuarters(forecast: Forecast, minutes: MinutePoint[]): Forecast
   });
 }
 
-/** Replaces the present weather and the coming 15-minute amounts. */
+const getRate = ({ rateMmPerHour }: MinutePoint): number => rateMmPerHour ?? 0;
+
+function findPeakMinute(minutes: MinutePoint[]): MinutePoint | undefined {
+  const peakRate = Math.max(...minutes.map(getRate));
+  return minutes.find((minute) => getRate(minute) === peakRate);
+}
+
+function addPrecipitation(hour: HourlyPoint, wetMinutes: MinutePoint[]): HourlyPoint {
+  const hourMinutes = wetMinutes.filter(({ time }) => isCurrentHour(hour, Date.parse(time)));
+  const peakMinute = findPeakMinute(hourMinutes);
+  if (!peakMinute) return hour;
+  return {
+    ...hour,
+    weatherCode: reconcileCode(hour, peakMinute),
+    precipType: resolveHourlyType(peakMinute, hour),
+    precipMm: Math.max(hour.precipMm ?? 0, sumNumbers(hourMinutes.map(getRate)) / MINUTES_PER_HOUR),
+  };
+}
+
+/** Clears the precipitation of the current hour if all its remaining minutes are dry. */
+function reconcileCurrentHour(hour: HourlyPoint, minutes: MinutePoint[]): HourlyPoint {
+  const hourMinutes = minutes.filter(({ time }) => isCurrentHour(hour, Date.parse(time)));
+  const [minute] = hourMinutes;
+  if (!minute) return hour;
+  const weatherCode = reconcileCode(hour, minute);
+  // Radar can miss freezing drizzle and a storm that has yet to form.
+  const isHazardous = hour.precipType === 'freezing' || isStormy(hour);
+  const isDry = !isHazardous && hourMinutes.every(({ rateMmPerHour }) => rateMmPerHour === 0);
+  return { ...hour, ...(isDry && DRY_VALUES), weatherCode };
+}
+
+/** Gives the heaviest minute's code to its day, unless that day already has precipitation. */
+function reconcileDays(forecast: Forecast, wetMinutes: MinutePoint[]): Forecast['daily'] {
+  const peakMinute = findPeakMinute(wetMinutes);
+  if (!peakMinute) return forecast.daily;
+  const wetDate = getLocalDate(peakMinute.time, forecast.timeZone);
+  const weatherCode = reconcileCode(forecast.current, peakMinute);
+  return forecast.daily.map((day) =>
+    day.date === wetDate && !isPrecipitationCode(day.weatherCode) ? { ...day, weatherCode } : day,
+  );
+}
+
+/** Applies `minutes` to `current` and to the 15-minute, hourly and daily rows that they overlap. */
 export function reconcileForecast(forecast: Forecast, { minutes }: NextHour): Forecast {
   const [minute] = minutes;
   if (!minute || !isKnown(minute)) return forecast;
+  const now = Date.parse(minute.time);
+  const wetMinutes = listWetMinutes(minutes);
   return {
     ...forecast,
     current: { ...forecast.current, weatherCode: reconcileCode(forecast.current, minute) },
-    hourly: forecast.hourly.map((hour) =>
-      isCurrentHour(hour, Date.parse(minute.time))
-        ? { ...hour, weatherCode: reconcileCode(hour, minute) }
-        : hour,
-    ),
     quarterHourly: reconcileQuarters(forecast, minutes),
+    hourly: forecast.hourly.map((hour) => {
+      if (isCurrentHour(hour, now)) {
+        return addPrecipitation(reconcileCurrentHour(hour, minutes), wetMinutes);
+      }
+      return isCurrentHour(hour, now + HOUR_MS) ? addPrecipitation(hour, wetMinutes) : hour;
+    }),
+    daily: reconcileDays(forecast, wetMinutes),
   };
 }
 
@@ -73,17 +128,16 @@ export function refineHours(hours: HourlyPoint[], { minutes }: NextHour): Hourly
   const knownMinutes = unknownIndex < 0 ? minutes : minutes.slice(0, unknownIndex);
   const lastMinute = knownMinutes.at(-1);
   if (!lastMinute) return hours;
-  const periods = findWetPeriods(minutes);
+  const wetMinutes = listWetMinutes(minutes);
 
-  const minuteRows = knownMinutes.flatMap((minute, index): HourlyPoint[] => {
+  const minuteRows = knownMinutes.flatMap((minute): HourlyPoint[] => {
     const hour = hours.find((candidate) => isCurrentHour(candidate, Date.parse(minute.time)));
     if (!hour) return [];
     const row = { ...hour, time: roundToFiveMinutes(minute.time), precipMm: minute.rateMmPerHour };
-    if (!isWet(minute) || !periods.some(({ start, end }) => index >= start && index < end)) {
+    if (!wetMinutes.includes(minute)) {
       return [{ ...row, precipType: 'none', precipProbPct: 0, weatherCode: OVERCAST_CODE }];
     }
-    const precipType = minute.precipType === 'mixed' ? 'mixed' : resolveType(minute, hour.tempC);
-    return [{ ...row, precipType }];
+    return [{ ...row, precipType: resolveHourlyType(minute, hour) }];
   });
 
   const endTime = roundToFiveMinutes(lastMinute.time);

@@ -42,6 +42,12 @@ export function findWetPeriods(minutes: MinutePoint[]): WetPeriod[] {
   });
 }
 
+export function listWetMinutes(minutes: MinutePoint[]): MinutePoint[] {
+  return findWetPeriods(minutes).flatMap(({ start, end }) =>
+    minutes.slice(start, end).filter(isWet),
+  );
+}
+
 /** Returns the most hazardous type among the minutes that have precipitation. */
 export function getOverallType(minutes: MinutePoint[]): MinutePrecipType {
   const types = minutes.filter((minute) => minute.rateMmPerHour).map((minute) => minute.precipType);

@@ -18,7 +18,7 @@ function classifyDewPoint(dewPointC: number | null): 'unknown' | 'dry' | 'humid'
   return dewPointC >= HUMID_MIN_DEW_POINT_C ? 'humid' : 'dry';
 }
 
-export function HumidityTile({ forecast, note, onPress }: ForecastTileProps): ReactNode {
+export function HumidityTile({ forecast, onPress }: ForecastTileProps): ReactNode {
   const { t } = useTranslation(['currentDetail', 'weather']);
   const units = useUnits();
   const { humidityPct, dewPointC } = forecast.current;
@@ -30,7 +30,6 @@ export function HumidityTile({ forecast, note, onPress }: ForecastTileProps): Re
       picture={
         <ScaleBar hues={SCALE_HUES} fraction={humidityPct === null ? null : humidityPct / 100} />
       }
-      note={note}
       sentence={t(`humidity.${classifyDewPoint(dewPointC)}`, {
         dewPoint: formatTemperature(dewPointC, units),
       })}

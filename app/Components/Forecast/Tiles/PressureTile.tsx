@@ -13,7 +13,7 @@ import type { ForecastTileProps } from './tileProps';
 const MIN_TREND_HPA = 1;
 const MIN_CHART_SPAN_HPA = 8;
 
-export function PressureTile({ forecast, note, onPress }: ForecastTileProps): ReactNode {
+export function PressureTile({ forecast, onPress }: ForecastTileProps): ReactNode {
   const { t } = useTranslation('currentDetail');
   const { hues } = useTheme();
   const units = useUnits();
@@ -42,7 +42,6 @@ export function PressureTile({ forecast, note, onPress }: ForecastTileProps): Re
           minSpan={MIN_CHART_SPAN_HPA}
         />
       }
-      note={note}
       sentence={getSentence(current.pressureChangeHpa)}
       onPress={onPress}
     />

@@ -13,7 +13,7 @@ import type { ForecastTileProps } from './tileProps';
 const SCALE_HUES = ['green', 'yellow', 'orange', 'red', 'purple'] as const;
 const SCALE_MAX_INDEX = 12;
 
-export function UvTile({ forecast, note, onPress }: ForecastTileProps): ReactNode {
+export function UvTile({ forecast, onPress }: ForecastTileProps): ReactNode {
   const { t } = useTranslation('currentDetail');
   const now = useNow();
   const timeFormat = useTimeFormat(forecast.timeZone);
@@ -29,7 +29,6 @@ export function UvTile({ forecast, note, onPress }: ForecastTileProps): ReactNod
           fraction={uvIndex === null ? null : uvIndex / SCALE_MAX_INDEX}
         />
       }
-      note={note}
       sentence={describeSunProtection(forecast, now, timeFormat)}
       onPress={onPress}
     />

@@ -18,7 +18,7 @@ const LEVELS = [
   { name: 'good', maxM: Infinity },
 ] as const;
 
-export function VisibilityTile({ forecast, note, onPress }: ForecastTileProps): ReactNode {
+export function VisibilityTile({ forecast, onPress }: ForecastTileProps): ReactNode {
   const { t } = useTranslation('currentDetail');
   const units = useUnits();
   const { visibilityM } = forecast.current;
@@ -34,7 +34,6 @@ export function VisibilityTile({ forecast, note, onPress }: ForecastTileProps): 
           fraction={visibilityM === null ? null : visibilityM / SCALE_MAX_M}
         />
       }
-      note={note}
       sentence={t(level ? `visibility.${level.name}` : 'unavailable')}
       onPress={onPress}
     />

@@ -37,7 +37,7 @@ function WindDial({ directionDeg }: { directionDeg: number | null }): ReactNode 
   );
 }
 
-export function WindTile({ forecast, note, onPress }: ForecastTileProps): ReactNode {
+export function WindTile({ forecast, onPress }: ForecastTileProps): ReactNode {
   const { t } = useTranslation(['currentDetail', 'weather']);
   const units = useUnits();
   const { windKt, windDirDeg, gustKt } = forecast.current;
@@ -61,7 +61,6 @@ export function WindTile({ forecast, note, onPress }: ForecastTileProps): ReactN
       value={formatWindSpeed(windKt, units)}
       isPictureSquare
       picture={<WindDial directionDeg={windDirDeg} />}
-      note={note}
       sentence={getSentence()}
       onPress={onPress}
     />

@@ -1,9 +1,8 @@
 import type { Forecast } from '@Types/forecast';
 import type { Place } from '@Types/place';
 
-import type { DetailTileProps } from './DetailTile';
-
-export interface ForecastTileProps extends Pick<DetailTileProps, 'note' | 'onPress'> {
+export interface ForecastTileProps {
   forecast: Forecast;
   place: Place;
+  onPress?: () => void;
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Touchable } from '@Components/Controls/Touchable';
 import { CurrentSkeleton } from '@Components/Forecast/ForecastSkeletons';
 import { QueryContent } from '@Components/States/QueryContent';
-import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
+import { useReconciledForecast } from '@Hooks/Forecast/useReconciledForecast';
 
 import type { DashboardCardProps } from '../cardProps';
 import { CurrentConditions } from './CurrentConditions';

@@ -7,12 +7,12 @@ import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
-import { useTimeFormat, useUnits } from '@Hooks/useUnits';
+import { useUnits } from '@Hooks/useUnits';
 import type { Forecast } from '@Types/forecast';
-import { isDaytime, isEstimateRecent, selectToday } from '@Utils/Forecast/forecastSelection';
+import { isCurrentFromHourly } from '@Utils/Forecast/currentConditions';
+import { isDaytime, selectToday } from '@Utils/Forecast/forecastSelection';
 import { formatCondition } from '@Utils/Forecast/weatherConditions';
 import { describeChangeSinceYesterday } from '@Utils/Forecast/yesterdayComparison';
-import { formatDayAndTime } from '@Utils/timeFormat';
 import { formatPercent, formatTemperature, formatWind } from '@Utils/unitFormat';
 
 import { ConditionIllustration } from './Sky/ConditionIllustration';
@@ -23,14 +23,12 @@ export function CurrentConditions({ forecast }: { forecast: Forecast }): ReactNo
   const { isHighContrast, isLargeText } = useTheme();
   const units = useUnits();
   const now = useNow();
-  const timeFormat = useTimeFormat(forecast.timeZone);
   const [illustrationWidth, handleLayout] = useMeasuredWidth();
 
   const separator = isLargeText ? '\n' : ' · ';
   const joinParts = (parts: (string | null)[]): string => parts.filter(Boolean).join(separator);
   const { current } = forecast;
   const today = selectToday(forecast, now);
-  const condition = formatCondition(current.weatherCode);
 
   return (
     <View style={styles.container}>
@@ -46,14 +44,7 @@ export function CurrentConditions({ forecast }: { forecast: Forecast }): ReactNo
         </View>
       </View>
       <AppText style={styles.condition}>
-        <AppText variant="heading">
-          {isEstimateRecent(forecast, now)
-            ? condition
-            : t('conditionAsOf', {
-                condition,
-                time: formatDayAndTime(current.time, now, timeFormat),
-              })}
-        </AppText>
+        <AppText variant="heading">{formatCondition(current.weatherCode)}</AppText>
         {separator}
         {t('feelsLike', { temperature: formatTemperature(current.feelsLikeC, units) })}
       </AppText>
@@ -63,7 +54,9 @@ export function CurrentConditions({ forecast }: { forecast: Forecast }): ReactNo
             high: formatTemperature(today?.maxC ?? null, units),
             low: formatTemperature(today?.minC ?? null, units),
           }),
-          describeChangeSinceYesterday(forecast, now, units),
+          isCurrentFromHourly(forecast)
+            ? t('fromOlderForecast')
+            : describeChangeSinceYesterday(current, units),
         ])}
       </AppText>
       <AppText variant="caption" color="textSecondary">

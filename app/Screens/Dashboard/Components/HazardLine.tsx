@@ -6,17 +6,25 @@ import { useNow } from '@Contexts/NowContext';
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
 import type { Forecast } from '@Types/forecast';
 import { selectChartHours } from '@Utils/Forecast/forecastSelection';
+import { isStormy } from '@Utils/Forecast/forecastSummary';
 import { listHazards } from '@Utils/Forecast/hazards';
 
 const HOUR_COUNT = 24;
 
-/** The worst hazard of the next `HOUR_COUNT` hours, except storms, which the card's title names. */
-export function HazardLine({ forecast }: { forecast: Forecast }): ReactNode {
+interface HazardLineProps {
+  forecast: Forecast;
+  /** The card's title names the storms of this many hours, so they are not repeated. */
+  summaryHourCount: number;
+}
+
+/** The worst hazard of the next `HOUR_COUNT` hours. */
+export function HazardLine({ forecast, summaryHourCount }: HazardLineProps): ReactNode {
   const units = useUnits();
   const timeFormat = useTimeFormat(forecast.timeZone);
   const hours = selectChartHours(forecast, useNow(), HOUR_COUNT);
+  const hasStormsInSummary = hours.slice(0, summaryHourCount).some(isStormy);
   const hazard = listHazards({ hours, forecast, units, timeFormat }).find(
-    ({ kind }) => kind !== 'storms',
+    ({ kind }) => kind !== 'storms' || !hasStormsInSummary,
   );
   if (hazard === undefined) return null;
   return (

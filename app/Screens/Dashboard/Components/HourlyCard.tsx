@@ -8,16 +8,11 @@ import { HourlySkeleton } from '@Components/Forecast/ForecastSkeletons';
 import { Card } from '@Components/Layout/Card';
 import { QueryContent } from '@Components/States/QueryContent';
 import { useNow } from '@Contexts/NowContext';
-import { useStormWarningEndMs } from '@Hooks/Alerts/useStormWarningEndMs';
-import { useNextHour, useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
-import { useTimeFormat } from '@Hooks/useUnits';
-import type { Forecast } from '@Types/forecast';
-import { markStormRows } from '@Utils/Alerts/stormWarning';
-import { selectChartHours, selectUpcomingHours } from '@Utils/Forecast/forecastSelection';
-import { summarizeHours } from '@Utils/Forecast/forecastSummary';
-import { refineHours } from '@Utils/Nowcast/reconciliation';
+import { useReconciledForecast } from '@Hooks/Forecast/useReconciledForecast';
+import { selectChartHours } from '@Utils/Forecast/forecastSelection';
 
 import type { DashboardCardProps } from '../cardProps';
+import { useHourlySummary } from '../hooks/useHourlySummary';
 import { HazardLine } from './HazardLine';
 
 const HOUR_COUNT = 12;
@@ -27,15 +22,7 @@ export function HourlyCard({ place }: DashboardCardProps): ReactNode {
   const navigation = useNavigation();
   const now = useNow();
   const query = useReconciledForecast(place);
-  const timeFormat = useTimeFormat(query.data?.timeZone);
-  const nextHour = useNextHour(place);
-  const warningEndMs = useStormWarningEndMs(place);
-
-  function formatSummary(forecast: Forecast): string {
-    const hours = selectUpcomingHours(forecast, now, HOUR_COUNT);
-    const rows = nextHour ? refineHours(hours, nextHour) : hours;
-    return summarizeHours(markStormRows(rows, warningEndMs), timeFormat, hours.length);
-  }
+  const summary = useHourlySummary(place, HOUR_COUNT);
 
   return (
     <QueryContent
@@ -44,11 +31,8 @@ export function HourlyCard({ place }: DashboardCardProps): ReactNode {
       skeleton={<HourlySkeleton />}
     >
       {(forecast) => (
-        <Card
-          title={formatSummary(forecast)}
-          onTitlePress={() => navigation.navigate('Forecast', {})}
-        >
-          <HazardLine forecast={forecast} />
+        <Card title={summary} onTitlePress={() => navigation.navigate('Forecast', {})}>
+          <HazardLine forecast={forecast} summaryHourCount={HOUR_COUNT} />
           <HourlyChart
             size="compact"
             view={COMPACT_TEMPERATURE_VIEW}

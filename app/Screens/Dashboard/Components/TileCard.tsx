@@ -15,12 +15,8 @@ import { VisibilityTile } from '@Components/Forecast/Tiles/VisibilityTile';
 import { WindTile } from '@Components/Forecast/Tiles/WindTile';
 import { GridCell } from '@Components/Layout/GridCell';
 import { QueryContent } from '@Components/States/QueryContent';
-import { useNow } from '@Contexts/NowContext';
-import { useTimeFormat } from '@Hooks/useUnits';
 import type { TileType } from '@Stores/dashboardStore';
 import type { ChartViewName } from '@Types/forecast';
-import { isEstimateRecent } from '@Utils/Forecast/forecastSelection';
-import { formatDayAndTime } from '@Utils/timeFormat';
 
 import type { DashboardCardProps } from '../cardProps';
 
@@ -41,11 +37,9 @@ export const TileCard = memo(function TileCard({
   place,
   type,
 }: DashboardCardProps & { type: TileType }): ReactNode {
-  const { t } = useTranslation(['dashboard', 'currentDetail']);
+  const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
-  const now = useNow();
   const query = useForecastQuery(place);
-  const timeFormat = useTimeFormat(query.data?.timeZone);
 
   function openDetails(): void {
     const view = CHARTED_TYPES.find((name) => name === type);
@@ -58,13 +52,7 @@ export const TileCard = memo(function TileCard({
   const Tile = FORECAST_TILES[type];
   const content = (
     <QueryContent query={query} cardTitle={t(`cards.${type}.title`)} skeleton={<TileSkeleton />}>
-      {(forecast) => {
-        const time = formatDayAndTime(forecast.current.time, now, timeFormat);
-        const note = isEstimateRecent(forecast, now)
-          ? undefined
-          : t('currentDetail:asOf', { time });
-        return <Tile place={place} forecast={forecast} note={note} onPress={openDetails} />;
-      }}
+      {(forecast) => <Tile place={place} forecast={forecast} onPress={openDetails} />}
     </QueryContent>
   );
   const hasFailed = query.isOffline && !query.data;

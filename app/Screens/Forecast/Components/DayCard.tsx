@@ -9,20 +9,16 @@ import { Card } from '@Components/Layout/Card';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
-import { useStormWarningEndMs } from '@Hooks/Alerts/useStormWarningEndMs';
-import { useNextHour } from '@Hooks/Nowcast/useNextHour';
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
 import type { ChartViewName, DailyPoint, Forecast } from '@Types/forecast';
 import type { Place } from '@Types/place';
-import { markStormRows } from '@Utils/Alerts/stormWarning';
-import { includeWetRows, summarizeDay } from '@Utils/Forecast/daySummary';
+import { summarizeDay } from '@Utils/Forecast/daySummary';
 import {
   selectChartHours,
   selectHoursOfDate,
   selectToday,
 } from '@Utils/Forecast/forecastSelection';
 import { listHazards } from '@Utils/Forecast/hazards';
-import { refineHours } from '@Utils/Nowcast/reconciliation';
 import { formatMonthAndDay } from '@Utils/timeFormat';
 
 import { ChartViewChips } from './ChartViewChips';
@@ -56,8 +52,6 @@ export function DayCard({
   const styles = useStyles();
   const units = useUnits();
   const now = useNow();
-  const nextHour = useNextHour(place);
-  const warningEndMs = useStormWarningEndMs(place);
   // The chart's caption states the zone.
   const timeFormat = { ...useTimeFormat(forecast.timeZone), isZoneHidden: true };
 
@@ -69,10 +63,7 @@ export function DayCard({
         : selectHoursOfDate(forecast, day.date),
     [day.date, forecast, isToday, now],
   );
-  // The summary must not say dry while the radar shows rain arriving.
-  const nextHourRows = isToday && nextHour ? refineHours(hours, nextHour) : [];
-  const summaryHours = markStormRows(includeWetRows(hours, nextHourRows), warningEndMs);
-  const period = { hours: summaryHours, forecast, units, timeFormat };
+  const period = { hours, forecast, units, timeFormat };
   const weekday = t('weekdays', { returnObjects: true })[new Date(day.date).getUTCDay()];
 
   function renderArrow(offset: -1 | 1): ReactNode {

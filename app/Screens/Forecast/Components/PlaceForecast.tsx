@@ -16,7 +16,7 @@ import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useStore, useStoreState } from '@Contexts/useStore';
-import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
+import { useReconciledForecast } from '@Hooks/Forecast/useReconciledForecast';
 import { OUTLOOK_DAY_OPTIONS, settingsStore } from '@Stores/settingsStore';
 import type { ScreenProps } from '@Types/navigation';
 import type { Place } from '@Types/place';

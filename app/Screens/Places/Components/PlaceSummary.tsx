@@ -14,7 +14,7 @@ import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useSkyGradient } from '@Hooks/Forecast/useSkyGradient';
-import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
+import { useReconciledForecast } from '@Hooks/Forecast/useReconciledForecast';
 import { usePlaceDescription } from '@Hooks/Places/usePlaces';
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
 import type { Place } from '@Types/place';
@@ -42,7 +42,7 @@ export function PlaceSummary({
   const units = useUnits();
   const now = useNow();
   const describePlace = usePlaceDescription();
-  const query = useReconciledForecast(place, { shouldFetchNowcast: false });
+  const query = useReconciledForecast(place);
   const { data: forecast, isStale, isFromLastLocation } = query;
   const emptyMessage = query.isOffline ? formatFailure(query) : t('common:states.loading');
   const timeFormat = useTimeFormat(forecast?.timeZone);

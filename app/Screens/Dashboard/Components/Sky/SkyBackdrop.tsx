@@ -6,7 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useNow } from '@Contexts/NowContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useSkyGradient } from '@Hooks/Forecast/useSkyGradient';
-import { useReconciledForecast } from '@Hooks/Nowcast/useNextHour';
+import { useReconciledForecast } from '@Hooks/Forecast/useReconciledForecast';
 import { selectSky, type Sky } from '@Utils/Forecast/sky';
 
 import type { PlacePageProps } from '../../cardProps';
