@@ -48,6 +48,13 @@ export function formatHeadline({ minutes, source }: NextHour): string {
     const subject = formatSubject(precipType, peakIntensity);
     return i18n.t('nowcast:headline.start', { subject, delay: formatDelay(period.start, source) });
   }
+  const heavyIndex = periodMinutes.map(getIntensity).indexOf('heavy');
+  if (heavyIndex > 0) {
+    return i18n.t('nowcast:headline.turningHeavy', {
+      subject: formatSubject(precipType),
+      delay: formatDelay(heavyIndex, source),
+    });
+  }
   const subject = formatSubject(precipType, new Set(ranks).size === 1 ? peakIntensity : undefined);
   const nextMinute = minutes[period.end];
   if (!nextMinute) return i18n.t('nowcast:headline.throughout', { subject });
@@ -77,11 +84,15 @@ export function formatDetail({ minutes }: NextHour, format: TimeFormat): string 
 
   const peakEnd = period.start + ranks.lastIndexOf(peakRank) + 1;
   const isWetNow = period.start === 0;
-  if (isWetNow && ranks[0] !== peakRank) return formatEvent('heavier', ranks.indexOf(peakRank));
-  if (nextPeriod && (isWetNow || peakEnd === period.end))
+  const isPeakNow = isWetNow && ranks[0] === peakRank;
+  if (isWetNow && !isPeakNow && INTENSITIES[peakRank] === 'moderate') {
+    return formatEvent('heavier', ranks.indexOf(peakRank));
+  }
+  if (nextPeriod && (isPeakNow || peakEnd === period.end)) {
     return formatEvent('more', nextPeriod.start);
+  }
   if (peakEnd < period.end) return formatEvent('easing', peakEnd);
-  return isWetNow ? undefined : formatEvent('end', period.end);
+  return isPeakNow ? undefined : formatEvent('end', period.end);
 }
 
 export function formatSource(nextHour: NextHour, format: TimeFormat): string {

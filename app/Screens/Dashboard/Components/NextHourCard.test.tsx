@@ -69,7 +69,7 @@ describe('Dashboard next hour card', () => {
   it('does not use a stale forecast', async () => {
     await renderCard(undefined, { fetchedAt: '2027-05-14T17:30:00Z' });
 
-    expect(await screen.findByText('No forecast for the next hour')).toBeOnTheScreen();
+    expect(await screen.findByText('The next hour could not be checked')).toBeOnTheScreen();
   });
 
   it('replaces a dry condition in the header while the radar sees rain', async () => {

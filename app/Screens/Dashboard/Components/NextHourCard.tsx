@@ -46,11 +46,13 @@ export function NextHourCard({ place }: DashboardCardProps): ReactNode {
     );
   }
 
+  // The radar's source line states the zone.
+  const detailFormat = { ...timeFormat, isZoneHidden: nextHour.source === 'radar' };
   return (
     <Card testID="next-hour-card" title={headline} onTitlePress={openRadar} style={FULL_WIDTH}>
       <AppText variant="caption" color="textSecondary" style={SUBTITLE_STYLE}>
         {joinDetails([
-          minutes.every(isKnown) ? formatDetail(nextHour, timeFormat) : t('detail.incomplete'),
+          minutes.every(isKnown) ? formatDetail(nextHour, detailFormat) : t('detail.incomplete'),
           source,
         ])}
       </AppText>
