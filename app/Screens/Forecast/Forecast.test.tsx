@@ -2,9 +2,10 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { CHART_VIEWS } from '@Components/Chart/chartViews';
+import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
 import { buildAirQuality, buildForecast, buildHour } from '@Dev/testing/forecastFixtures';
 import { pressControl } from '@Dev/testing/interactions';
-import { renderScreen } from '@Dev/testing/renderScreen';
+import { getRequestedRoute, renderScreen } from '@Dev/testing/renderScreen';
 import { createSeededServices } from '@Dev/testing/seededServices';
 
 import { Forecast } from './Forecast';
@@ -79,6 +80,17 @@ it('opens a selected day on its summary, without a tooltip', async () => {
   expect(screen.getByText('Sunday, May 16')).toBeOnTheScreen();
   expect(screen.getByText('Mostly clear and dry, with light wind.')).toBeOnTheScreen();
   expect(screen.queryByTestId('chart-tooltip')).toBeNull();
+});
+
+it('opens an alert that includes the place', async () => {
+  const services = createSeededServices();
+  const alert = buildAlert({ event: 'High Wind Warning' });
+  services.http.stubRoute('/alerts', () => buildAlertsResponse([alert]));
+  await renderScreen({ Forecast }, { services });
+
+  await pressControl(/High Wind Warning/);
+
+  expect(getRequestedRoute()).toEqual({ name: 'AlertDetail', params: { alertId: alert.id } });
 });
 
 it('steps to the next day', async () => {

@@ -36,7 +36,7 @@ export function AirQualityTile({
   const category = data && index !== null ? classifyAirQuality(index, data.scale) : null;
 
   function getSentence(): string {
-    if (alert) return t('airQuality.alert', { event: alert.event });
+    if (alert) return t('followAlert', { event: alert.event });
     if (!category) return query.isOffline ? formatFailure(query) : t('airQuality.missing');
     const pollutants = t('airQuality.pollutants', { returnObjects: true });
     const pollutant = leadingPollutant && !category.isBest && pollutants[leadingPollutant];

@@ -101,7 +101,7 @@ const useStyles = createStyles(({ colors, outline, textScale }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: SPACING.xs,
+    columnGap: SPACING.xs * textScale,
   },
   sentence: { marginTop: 'auto', paddingTop: SPACING.xs },
 }));

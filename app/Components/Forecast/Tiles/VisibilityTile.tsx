@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePlaceAlerts } from '@Hooks/Alerts/usePlaceAlerts';
 import { useUnits } from '@Hooks/useUnits';
+import type { CurrentObs } from '@Types/forecast';
+import { getCondition } from '@Utils/Forecast/weatherConditions';
 import { formatDistance } from '@Utils/unitFormat';
 
 import { DetailTile } from './DetailTile';
@@ -10,6 +13,8 @@ import type { ForecastTileProps } from './tileProps';
 
 const SCALE_HUES = ['orange', 'gray', 'blue', 'blue'] as const;
 const SCALE_MAX_M = 20_000;
+/** The model misses local fog, smoke and blowing snow, so these alerts replace its description. */
+const VISIBILITY_ALERT_PATTERN = /fog|smoke|dust|ashfall|blizzard|snow squall/i;
 
 const LEVELS = [
   { name: 'veryPoor', maxM: 1000 },
@@ -18,11 +23,25 @@ const LEVELS = [
   { name: 'good', maxM: Infinity },
 ] as const;
 
-export function VisibilityTile({ forecast, onPress }: ForecastTileProps): ReactNode {
+function classifyVisibility({
+  visibilityM,
+  weatherCode,
+}: CurrentObs): (typeof LEVELS)[number]['name'] | 'variable' | 'unknown' {
+  const level = LEVELS.find(({ maxM }) => visibilityM !== null && visibilityM < maxM);
+  // `weatherCode` can come from the radar or a warning, and `visibilityM` only from the model.
+  const isFairWeather = ['clear', 'cloudy'].includes(getCondition(weatherCode).sky);
+  if (level?.name === 'good' && !isFairWeather) return 'variable';
+  return level?.name ?? 'unknown';
+}
+
+export function VisibilityTile({ forecast, place, onPress }: ForecastTileProps): ReactNode {
   const { t } = useTranslation('currentDetail');
   const units = useUnits();
   const { visibilityM } = forecast.current;
-  const level = LEVELS.find(({ maxM }) => visibilityM !== null && visibilityM < maxM);
+  const alert = usePlaceAlerts(place).alerts.find(({ event }) =>
+    VISIBILITY_ALERT_PATTERN.test(event),
+  );
+  const description = t(`visibility.${classifyVisibility(forecast.current)}`);
   return (
     <DetailTile
       icon="eye-outline"
@@ -34,7 +53,7 @@ export function VisibilityTile({ forecast, onPress }: ForecastTileProps): ReactN
           fraction={visibilityM === null ? null : visibilityM / SCALE_MAX_M}
         />
       }
-      sentence={t(level ? `visibility.${level.name}` : 'unavailable')}
+      sentence={alert ? t('followAlert', { event: alert.event }) : description}
       onPress={onPress}
     />
   );

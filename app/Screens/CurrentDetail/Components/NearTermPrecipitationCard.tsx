@@ -36,10 +36,15 @@ export function NearTermPrecipitationCard({ forecast }: { forecast: Forecast }):
 
   const endTime = formatTime(Date.parse(lastInterval.time) + QUARTER_HOUR_MS, timeFormat);
   const maxMm = Math.max(FULL_BAR_MM, ...amountsMm);
+  const isPartial = intervals.some(({ precipMm }) => precipMm === null);
+  const title = t(isPartial ? 'nearTerm.partialTotal' : 'nearTerm.total', {
+    amount: formatPrecipitation(totalMm, units),
+    time: endTime,
+  });
   return (
-    <Card title={t('nearTerm.title')}>
-      <AppText color="textSecondary">
-        {t('nearTerm.summary', { amount: formatPrecipitation(totalMm, units), time: endTime })}
+    <Card title={title}>
+      <AppText variant="caption" color="textSecondary" style={styles.caption}>
+        {t('nearTerm.caption')}
       </AppText>
       <View aria-hidden>
         <View style={styles.bars}>
@@ -61,6 +66,7 @@ export function NearTermPrecipitationCard({ forecast }: { forecast: Forecast }):
 }
 
 const useStyles = createStyles(({ colors, hues }) => ({
+  caption: { marginTop: 2 - SPACING.md },
   bars: {
     height: CHART_HEIGHT,
     flexDirection: 'row',

@@ -32,9 +32,9 @@ export function HazardList({ hazards }: { hazards: Hazard[] }): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ hues, outline }) => ({
+const useStyles = createStyles(({ hues, outline, isLargeText }) => ({
   list: {
-    gap: 2,
+    gap: isLargeText ? SPACING.sm : 2,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.input,

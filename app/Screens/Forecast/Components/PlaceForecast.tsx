@@ -9,6 +9,7 @@ import { DailySkeleton, DaySkeleton } from '@Components/Forecast/ForecastSkeleto
 import { Card } from '@Components/Layout/Card';
 import { Screen } from '@Components/Layout/Screen';
 import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
+import { PlaceAlertLink } from '@Components/Places/PlaceAlertLink';
 import { PlaceSwitcher } from '@Components/Places/PlaceSwitcher';
 import { QueryContent } from '@Components/States/QueryContent';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
@@ -59,6 +60,7 @@ export function PlaceForecast({
     >
       {!isStatusInHeader && <UpdateStatus query={query} />}
       <OutdatedPositionNotice place={place} />
+      <PlaceAlertLink place={place} />
       <QueryContent
         query={query}
         skeleton={
