@@ -55,6 +55,7 @@ test('the maximum number of places, offline', async ({ app, page }) => {
     ...HARBOR,
     id: `campsite-${index}`,
     name: `Campsite ${index + 1}`,
+    coordinates: { lat: 42 + index / 10, lon: -124 },
   }));
   await app.launchApp({ places: [KANSAS_CITY, ...uncachedPlaces] });
   await expect(page.getByTestId('selected-page').getByTestId('current-card')).toBeVisible();

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
@@ -10,11 +10,14 @@ import { formatPlaceAlertTitle } from '@Utils/Alerts/alertFormat';
 import { getAlertHue, selectBannerAlert } from '@Utils/Alerts/alertThreat';
 
 /** Names the alert of the place's Dashboard banner, or says why there was no check. */
-export function PlaceAlertBadge({ place }: { place: Place }): ReactNode {
+export function PlaceAlertBadge({
+  place,
+  children,
+}: PropsWithChildren<{ place: Place }>): ReactNode {
   const { t } = useTranslation('alerts');
   const { alerts, status } = usePlaceAlerts(place);
   const alert = selectBannerAlert(alerts);
-  if (!alert && status !== 'failed' && status !== 'notOffered') return null;
+  if (!alert && !children && status !== 'failed' && status !== 'notOffered') return null;
 
   return (
     <WrapRow>
@@ -27,6 +30,7 @@ export function PlaceAlertBadge({ place }: { place: Place }): ReactNode {
           {t('notOffered')}
         </AppText>
       )}
+      {children}
     </WrapRow>
   );
 }

@@ -2,6 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
+import { buildNowcast } from '@Dev/testing/nowcastFixtures';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import { renderScreen } from '@Dev/testing/renderScreen';
 import { createSeededServices, readStore } from '@Dev/testing/seededServices';
@@ -56,6 +57,15 @@ it('shows the temperature, local time and condition of a place', async () => {
   expect(
     await screen.findByRole('button', { name: /Harbor.*84°.*11:41 AM PDT · Partly cloudy/ }),
   ).toBeOnTheScreen();
+});
+
+it("shows the radar's rain instead of the model's dry condition", async () => {
+  const services = createSeededServices();
+  services.http.stubRoute('/nowcast', () => buildNowcast(() => 20));
+
+  await renderScreen({ Places }, { services });
+
+  expect(screen.getByTestId('place-row')).toHaveTextContent(/Heavy rain/);
 });
 
 it('saves a search result once', async () => {

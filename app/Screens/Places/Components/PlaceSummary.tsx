@@ -13,8 +13,8 @@ import { LastLocationBadge } from '@Components/States/LastLocationBadge';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
-import { useSkyGradient } from '@Hooks/Forecast/useSkyGradient';
 import { useReconciledForecast } from '@Hooks/Forecast/useReconciledForecast';
+import { useSkyGradient } from '@Hooks/Forecast/useSkyGradient';
 import { usePlaceDescription } from '@Hooks/Places/usePlaces';
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
 import type { Place } from '@Types/place';
@@ -48,6 +48,18 @@ export function PlaceSummary({
   const timeFormat = useTimeFormat(forecast?.timeZone);
   const hasIcon = useWindowDimensions().width >= ICON_MIN_WINDOW_WIDTH;
   const today = forecast && selectToday(forecast, now);
+  const range = today && {
+    high: formatTemperature(today.maxC, units),
+    low: formatTemperature(today.minC, units),
+  };
+  const ageBadge = forecast && isStale && (
+    <Badge
+      variant="tinted"
+      hue="orange"
+      icon="time-outline"
+      label={formatAge(forecast.fetchedAt, now)}
+    />
+  );
 
   return (
     <LinearGradient colors={useSkyGradient(forecast)} style={styles.sky}>
@@ -88,20 +100,15 @@ export function PlaceSummary({
               ])
             : emptyMessage}
         </AppText>
-        {today && (
-          <AppText variant="caption" color="onAccent">
-            {t('highAndLow', {
-              high: formatTemperature(today.maxC, units),
-              low: formatTemperature(today.minC, units),
-            })}
+        {range && (
+          <AppText variant="caption" color="onAccent" aria-label={t('highAndLow', range)}>
+            {t('highAndLowShort', range)}
           </AppText>
         )}
-        {isFromLastLocation && <LastLocationBadge />}
-        {forecast && isStale && !isFromLastLocation && (
-          <Badge hue="orange" icon="time-outline" label={formatAge(forecast.fetchedAt, now)} />
-        )}
       </WrapRow>
-      <PlaceAlertBadge place={place} />
+      <PlaceAlertBadge place={place}>
+        {isFromLastLocation ? <LastLocationBadge /> : ageBadge}
+      </PlaceAlertBadge>
     </LinearGradient>
   );
 }

@@ -32,7 +32,8 @@ const getPlaceId = (record: PlaceRecord): string => record.id;
 function ForecastStatus({ place }: { place: Place }): ReactNode {
   const query = useForecastQuery(place);
   // The row of `place` has the LastLocationBadge.
-  return <OutdatedStatus query={{ ...query, isFromLastLocation: false }} />;
+  const isStale = query.isStale && !query.isFromLastLocation;
+  return <OutdatedStatus query={{ ...query, isStale, isFromLastLocation: false }} />;
 }
 
 function ForecastSource({ place }: { place: Place }): ReactNode {
