@@ -1,6 +1,7 @@
-import { HOUR_MS } from '@Constants/durations';
+import { DAY_MS, HOUR_MS } from '@Constants/durations';
 import { HARBOR, KANSAS_CITY, UTQIAGVIK } from '@Dev/testing/placeFixtures';
 
+import { LONDON } from '../support/alertPlaces';
 import { expect, test } from '../support/fixtures';
 
 test('dashboard, current detail and forecast', async ({ app, page }) => {
@@ -49,6 +50,21 @@ test('offline with a cache and a long place name', async ({ app, page }) => {
   await app.pressControl('Back');
   await app.pressControl('Forecast', 'tab');
   await app.captureScreenshot('forecast-offline');
+});
+
+test('offline with a forecast whose last day has passed', async ({ app, page }) => {
+  await app.launchApp({ places: [HARBOR] });
+  await expect(page.getByTestId('current-card')).toBeVisible();
+  await app.configureDevice(({ connectivity }) => connectivity.setOnline(false));
+  await app.restartApp({ elapsedMs: 11 * DAY_MS });
+  await expect(page.getByTestId('current-card')).toBeVisible();
+  await app.captureScreenshot('dashboard-expired');
+});
+
+test('a place abroad', async ({ app, page }) => {
+  await app.launchApp({ places: [LONDON] });
+  await expect(page.getByTestId('current-card')).toBeVisible();
+  await app.captureScreenshot('dashboard-abroad', { pageCount: 2 });
 });
 
 test('loading and without data', async ({ app, page }) => {

@@ -47,6 +47,15 @@ it.each([
   expect(hours.map((hour) => hour.tempC)).toEqual([expectedTempC, 20]);
 });
 
+it.each([
+  [{ precipType: 'none', weatherCode: 0 }, 2],
+  [{ precipType: 'rain', weatherCode: 63 }, 63],
+])('with the current code 2, starts the chart on %j with code %d', (values, expectedCode) => {
+  const forecast = buildForecast({ hourly: [buildHour(13, values)] });
+
+  expect(selectChartHours(forecast, TEST_TIME, 1)[0].weatherCode).toBe(expectedCode);
+});
+
 it('is night after sunset although the forecast was fetched by day', () => {
   expect(isDaytime(buildForecast(), TEST_TIME + 9 * HOUR_MS)).toBe(false);
 });

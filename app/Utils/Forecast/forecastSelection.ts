@@ -4,6 +4,8 @@ import { HOUR_MS } from '@Constants/durations';
 import type { DailyPoint, Forecast, HourlyPoint } from '@Types/forecast';
 import { getLocalDate } from '@Utils/timeZones';
 
+import { isWet } from './forecastSummary';
+
 export function isCurrentHour(hour: { time: string }, now: number): boolean {
   const elapsedMs = now - Date.parse(hour.time);
   return elapsedMs >= 0 && elapsedMs < HOUR_MS;
@@ -24,17 +26,23 @@ export function selectUpcomingHours(forecast: Forecast, now: number, count: numb
 
 /**
  * Returns `hourCount` hours and the point that closes the last. The hour that contains the current
- * estimate takes its temperatures, so that "Now" agrees with the current conditions.
+ * estimate takes its temperatures and, unless wet, its code, so that "Now" agrees with `current`.
  */
 export function selectChartHours(
   forecast: Forecast,
   now: number,
   hourCount: number,
 ): HourlyPoint[] {
-  const { time, tempC, feelsLikeC } = forecast.current;
-  return selectUpcomingHours(forecast, now, hourCount + 1).map((hour) =>
-    tempC !== null && isCurrentHour(hour, Date.parse(time)) ? { ...hour, tempC, feelsLikeC } : hour,
-  );
+  const { time, tempC, feelsLikeC, weatherCode } = forecast.current;
+  return selectUpcomingHours(forecast, now, hourCount + 1).map((hour) => {
+    if (tempC === null || !isCurrentHour(hour, Date.parse(time))) return hour;
+    return {
+      ...hour,
+      tempC,
+      feelsLikeC,
+      weatherCode: isWet(hour) ? hour.weatherCode : weatherCode,
+    };
+  });
 }
 
 export function groupHoursByDate({

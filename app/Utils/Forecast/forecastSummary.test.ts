@@ -18,6 +18,7 @@ it.each([
   ['Storms from 3\u00a0PM', [DRY, { weatherCode: 95 }]],
   ['Rain from 3\u00a0PM, storms from 4\u00a0PM', [DRY, RAIN, { weatherCode: 95 }]],
   ['Rain now, freezing rain from 3\u00a0PM', [RAIN, { precipType: 'freezing' }]],
+  ['Snow now, rain from 3\u00a0PM', [{ precipType: 'snow' }, RAIN]],
   ['Precipitation from 3\u00a0PM', [DRY, { precipType: 'future_value' }]],
   ['70% chance of precipitation around 3\u00a0PM', [DRY, LIKELY, DRY]],
   ['Precipitation forecast incomplete', [DRY, MISSING]],

@@ -67,7 +67,7 @@ export function summarizeHours(
   const firstDryHour = hours.find((_, index) => hours.slice(index).every(isDry));
   const values = {
     subject: formatSubject(hours),
-    start: formatHour(firstWetHour.time, { ...format, isZoneHidden: firstDryHour !== undefined }),
+    start: formatHour(firstWetHour.time, format),
     end: firstDryHour && formatHour(firstDryHour.time, format),
   };
   const isWetNow = firstWetHour === hours[0];
@@ -77,7 +77,7 @@ export function summarizeHours(
   if (onsetHour && onsetHour !== firstWetHour) {
     return i18n.t(isWetNow ? 'weather:summary.nowThen' : 'weather:summary.laterThen', {
       subject: formatSubject([firstWetHour]),
-      nextSubject: values.subject.toLowerCase(),
+      nextSubject: formatSubject([onsetHour]).toLowerCase(),
       start: values.start,
       nextStart: formatHour(onsetHour.time, format),
     });

@@ -6,12 +6,9 @@ import { View } from 'react-native';
 import { CHECK_STATUS_SYMBOLS } from '@Components/Alerts/checkStatusSymbols';
 import { Icon } from '@Components/Icon';
 import { ListRow } from '@Components/Lists/ListRow';
-import { useNow } from '@Contexts/NowContext';
 import { usePlaceAlerts } from '@Hooks/Alerts/usePlaceAlerts';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
-import { useTimeFormat } from '@Hooks/useUnits';
 import { selectBannerAlert } from '@Utils/Alerts/alertThreat';
-import { formatDayAndTime } from '@Utils/timeFormat';
 
 import type { DashboardCardProps } from '../cardProps';
 import { AlertBanner } from './AlertBanner';
@@ -20,12 +17,9 @@ import { FULL_WIDTH, StatusLine } from './StatusLine';
 export function AlertsCard({ place }: DashboardCardProps): ReactNode {
   const { t } = useTranslation(['alerts', 'dashboard']);
   const navigation = useNavigation();
-  const now = useNow();
   const isNarrowLayout = useIsNarrowLayout();
-  const timeFormat = useTimeFormat();
-  const { alerts, status, query } = usePlaceAlerts(place);
+  const { alerts, status } = usePlaceAlerts(place);
   const bannerAlert = selectBannerAlert(alerts);
-  const time = query.data && formatDayAndTime(query.data.fetchedAt, now, timeFormat);
 
   if (bannerAlert) {
     return (
@@ -38,7 +32,7 @@ export function AlertsCard({ place }: DashboardCardProps): ReactNode {
   const symbol = CHECK_STATUS_SYMBOLS[status];
   const openAlerts = (): void => navigation.navigate('Alerts');
   if (status !== 'failed') {
-    const text = status === 'checked' ? t('dashboard:allClear', { time }) : t(`status.${status}`);
+    const text = status === 'checked' ? t('dashboard:allClear') : t(`status.${status}`);
     return <StatusLine icon={symbol.icon} text={text} onPress={openAlerts} />;
   }
 

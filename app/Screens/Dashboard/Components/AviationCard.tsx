@@ -15,6 +15,7 @@ import { Notice } from '@Components/Notice';
 import { Skeleton } from '@Components/States/Skeleton';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { SPACING } from '@Constants/layout';
+import { PROVIDER_NAMES } from '@Constants/providerNames';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useStoreState } from '@Contexts/useStore';
 import { usePlaceStation } from '@Hooks/Aviation/usePlaceStation';
@@ -27,7 +28,7 @@ import type { DashboardCardProps } from '../cardProps';
 const SKELETON_HEIGHT = 230;
 
 export function AviationCard({ place }: DashboardCardProps): ReactNode {
-  const { t } = useTranslation(['aviation', 'common', 'report']);
+  const { t } = useTranslation(['aviation', 'common']);
   const styles = useStyles();
   const chosenId = useStoreState(aviationStore, (state) => state.dashboardStationId);
   const { query, stationId, hasNoNearbyStation } = usePlaceStation(place, chosenId);
@@ -65,7 +66,7 @@ export function AviationCard({ place }: DashboardCardProps): ReactNode {
           <View style={styles.footer}>
             <AppText variant="axis" color="textSecondary">
               {t('common:states.unofficialSource', {
-                source: lookup?.source ?? t('report:source'),
+                source: lookup?.source ?? PROVIDER_NAMES.aviation,
               })}
             </AppText>
             <IconButton

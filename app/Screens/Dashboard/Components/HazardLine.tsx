@@ -20,7 +20,8 @@ interface HazardLineProps {
 /** The worst hazard of the next `HOUR_COUNT` hours. */
 export function HazardLine({ forecast, summaryHourCount }: HazardLineProps): ReactNode {
   const units = useUnits();
-  const timeFormat = useTimeFormat(forecast.timeZone);
+  // The chart's caption states the zone.
+  const timeFormat = { ...useTimeFormat(forecast.timeZone), isZoneHidden: true };
   const hours = selectChartHours(forecast, useNow(), HOUR_COUNT);
   const hasStormsInSummary = hours.slice(0, summaryHourCount).some(isStormy);
   const hazard = listHazards({ hours, forecast, units, timeFormat }).find(

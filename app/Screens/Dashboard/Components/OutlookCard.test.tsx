@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
 import { pressControl } from '@Dev/testing/interactions';
 import { buildArea, buildDay, buildOutlook } from '@Dev/testing/outlookFixtures';
 import { getRequestedRoute, renderScreen } from '@Dev/testing/renderScreen';
@@ -10,8 +11,7 @@ import { Dashboard } from '../Dashboard';
 
 const buildLayers = (level) => [{ kind: 'category', areas: [buildArea('level', level)] }];
 
-async function renderDashboard(todayLevel, tomorrowLevel) {
-  const services = createSeededServices();
+function buildResponse(todayLevel, tomorrowLevel, hazards = ['severe', 'rainfall']) {
   const outlook = buildOutlook([
     buildDay({ layers: buildLayers(todayLevel) }),
     buildDay({
@@ -20,17 +20,19 @@ async function renderDashboard(todayLevel, tomorrowLevel) {
       validTo: '2027-05-16T12:00:00Z',
     }),
   ]);
+  const outlooks = hazards.map((hazard) => ({ ...outlook, hazard }));
+  return { ...outlook, isInCoverageArea: true, outlooks };
+}
+
+async function renderDashboard(getResponse) {
+  const services = createSeededServices();
   seedStore(services, dashboardStore, createLayout(['outlook']));
-  services.http.stubRoute('/outlooks', () => ({
-    ...outlook,
-    isInCoverageArea: true,
-    outlooks: [outlook],
-  }));
+  services.http.stubRoute('/outlooks', getResponse);
   await renderScreen({ Dashboard }, { services, isTab: true });
 }
 
 it('opens the day with the highest risk and mentions an earlier one', async () => {
-  await renderDashboard(2, 4);
+  await renderDashboard(() => buildResponse(2, 4));
 
   await pressControl('Severe storm risk tomorrow, level 4 of 5. Moderate · level 2 today');
 
@@ -40,8 +42,25 @@ it('opens the day with the highest risk and mentions an earlier one', async () =
   });
 });
 
-it('is absent for thunderstorms that are not severe', async () => {
-  await renderDashboard(0, 0);
+it.each([
+  ['thunderstorms that are not severe', () => buildResponse(0, 0)],
+  ['a place outside coverage', () => ({ ...buildResponse(0, 0, []), isInCoverageArea: false })],
+])('is absent for %s', async (_, getResponse) => {
+  await renderDashboard(getResponse);
 
   expect(screen.queryByText(/risk/)).toBeNull();
+});
+
+it.each([
+  ['a failed request', createUnavailableResponse, 'Storm and flood risk'],
+  [
+    'a stale response',
+    () => ({ ...buildResponse(0, 0), fetchedAt: '2027-05-14T12:00:00Z' }),
+    'Storm and flood risk',
+  ],
+  ['a missing rainfall outlook', () => buildResponse(0, 0, ['severe']), 'Flood risk'],
+])('reports %s as unchecked', async (_, getResponse, expectedSubject) => {
+  await renderDashboard(getResponse);
+
+  expect(await screen.findByText(`${expectedSubject} could not be checked`)).toBeOnTheScreen();
 });

@@ -1,95 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { AppText } from '@Components/AppText';
-import { Touchable } from '@Components/Controls/Touchable';
-import { Icon } from '@Components/Icon';
-import { RADIUS, SPACING } from '@Constants/layout';
-import { useNow } from '@Contexts/NowContext';
-import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { usePlaceRisks } from '@Hooks/Outlooks/usePlaceRisks';
-import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
-import { useTimeFormat } from '@Hooks/useUnits';
+import type { OutlookHazard } from '@Types/outlook';
 import { findPeakRisk } from '@Utils/Outlooks/placeRisk';
-import {
-  formatLevelName,
-  formatMainThreat,
-  formatRiskDay,
-  getLevelHue,
-  LEVEL_HUES,
-} from '@Utils/Outlooks/riskFormat';
-import { joinDetails } from '@Utils/text';
 
 import type { DashboardCardProps } from '../cardProps';
+import { RiskRow } from './RiskRow';
+import { StatusLine } from './StatusLine';
 
 const HAZARDS = ['severe', 'rainfall'] as const;
 
-/** One row for each hazard of which the place has a risk. */
+/** An absent card means no risk, so a missing or stale outlook renders a status line. */
 export function OutlookCard({ place }: DashboardCardProps): ReactNode {
-  const { t } = useTranslation('outlooks');
-  const styles = useStyles();
+  const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
-  const now = useNow();
-  const { hues, isLargeText } = useTheme();
-  const { timeZone } = useTimeFormat(usePlaceTimeZone(place));
   const { risksByHazard, query } = usePlaceRisks(place);
-  const formatDay = (date: string): string => formatRiskDay(date, now, timeZone).long;
 
-  return HAZARDS.map((hazard) => {
-    const peakRisk = findPeakRisk(risksByHazard[hazard]);
-    if (!peakRisk) return null;
-    const { level, chances, day } = peakRisk;
-    const firstRisk = risksByHazard[hazard].find((risk) => risk.level > 0) ?? peakRisk;
-    const title = t('card.title', { hazard: t(`${hazard}.title`), day: formatDay(day.date) });
-    const levelCount = LEVEL_HUES[hazard].length;
-    const subtitle = joinDetails([
-      formatLevelName(hazard, level),
-      formatMainThreat(chances),
-      firstRisk !== peakRisk &&
-        t('card.earlierRisk', { level: firstRisk.level, day: formatDay(firstRisk.day.date) }),
-      query.isStale && t('card.stale'),
-    ]);
-    return (
-      <Touchable
-        key={hazard}
-        aria-label={t('card.label', { title, level, levelCount, subtitle })}
-        onPress={() => navigation.navigate('Outlook', { hazard, date: day.date })}
-        style={styles.row}
-      >
-        <View style={[styles.level, { backgroundColor: hues[getLevelHue(hazard, level)].fill }]}>
-          <AppText variant="heading" color="onFill">{`${level}/${levelCount}`}</AppText>
-        </View>
-        <View style={styles.text}>
-          <AppText variant="label">{title}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
-          </AppText>
-        </View>
-        {!isLargeText && <Icon name="chevron-forward" size={18} color="textSecondary" />}
-      </Touchable>
-    );
-  });
+  function isUnchecked(hazard: OutlookHazard): boolean {
+    if (!query.data) return query.isOffline;
+    const risks = risksByHazard[hazard];
+    if (!query.data.isInCoverageArea || findPeakRisk(risks)) return false;
+    if (query.isStale) return query.isOffline || !query.isFetching;
+    return risks[0] === undefined || risks[0].status === 'unavailable';
+  }
+
+  const uncheckedHazards = HAZARDS.filter(isUnchecked);
+  const [uncheckedHazard] = uncheckedHazards;
+  return (
+    <>
+      {HAZARDS.map((hazard) => (
+        <RiskRow
+          key={hazard}
+          place={place}
+          hazard={hazard}
+          risks={risksByHazard[hazard]}
+          isStale={query.isStale}
+        />
+      ))}
+      {uncheckedHazard && (
+        <StatusLine
+          icon="cloud-offline-outline"
+          text={t(`riskUnchecked.${uncheckedHazards.length > 1 ? 'both' : uncheckedHazard}`)}
+          onPress={() => navigation.navigate('Outlook', { hazard: uncheckedHazard })}
+        />
+      )}
+    </>
+  );
 }
-
-const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
-  row: {
-    width: '100%',
-    flexDirection: 'row',
-    flexWrap: isLargeText ? 'wrap' : 'nowrap',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
-    ...outline,
-  },
-  level: {
-    paddingHorizontal: SPACING.sm + 2,
-    paddingVertical: SPACING.xs + 2,
-    borderRadius: RADIUS.badge,
-  },
-  text: isLargeText ? { width: '100%' } : { flex: 1 },
-}));

@@ -13,7 +13,7 @@ export function PlaceStatus({ place }: { place: Place }): ReactNode {
   const places = usePlaces();
   const selectedIndex = places.findIndex(({ id }) => id === place.id);
   return (
-    <WrapRow>
+    <WrapRow style={{ flexWrap: 'nowrap' }}>
       {places.length > 1 && <PageDots pageCount={places.length} selectedIndex={selectedIndex} />}
       <UpdateStatus query={useForecastQuery(place)} />
     </WrapRow>

@@ -87,6 +87,8 @@ export function RadarCard({ place }: DashboardCardProps): ReactNode {
 const useStyles = createStyles(({ colors, outline }) => ({
   title: {
     maxWidth: '100%',
+    // Moves the badges below the place marker.
+    marginBottom: 'auto',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.sheet,

@@ -16,7 +16,8 @@ export function useHourlySummary(place: Place, hourCount: number): string {
   const { t } = useTranslation(['weather', 'forecast']);
   const now = useNow();
   const { data: forecast, isStale } = useForecastQuery(place);
-  const timeFormat = useTimeFormat(forecast?.timeZone);
+  // The chart's caption states the zone.
+  const timeFormat = { ...useTimeFormat(forecast?.timeZone), isZoneHidden: true };
   const nextHour = useNextHour(place);
   const warningEndMs = useStormWarningEndMs(place);
 

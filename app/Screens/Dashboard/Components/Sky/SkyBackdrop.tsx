@@ -5,8 +5,8 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useNow } from '@Contexts/NowContext';
 import { useTheme } from '@Contexts/ThemeContext';
-import { useSkyGradient } from '@Hooks/Forecast/useSkyGradient';
 import { useReconciledForecast } from '@Hooks/Forecast/useReconciledForecast';
+import { useSkyGradient } from '@Hooks/Forecast/useSkyGradient';
 import { selectSky, type Sky } from '@Utils/Forecast/sky';
 
 import type { PlacePageProps } from '../../cardProps';
