@@ -11,7 +11,6 @@ from echotop.alerts.messages import AlertList, AlertMessage
 from echotop.alerts.spatial_index import AreaGroupTree, list_county_bounds
 from echotop.alerts.zone_bounds import get_zone_region
 from echotop.geo.areas import WORLD_BOX
-from echotop.providers.nws.alert_payloads import AlertSeverity
 
 
 class GapKind(StrEnum):
@@ -41,8 +40,7 @@ class Gap:
             county_bounds = list_county_bounds(message, self.zone_ids)
             return county_bounds or list(set(map(get_zone_region, self.zone_ids)))
         # The alert can be anywhere. A lesser one does not justify failing every check.
-        is_severe = message.alert.severity in (AlertSeverity.EXTREME, AlertSeverity.SEVERE)
-        return [WORLD_BOX] if is_severe else []
+        return [WORLD_BOX] if message.is_severe else []
 
 
 class GapIndex:
@@ -68,7 +66,7 @@ def _generate_gaps(
     for message in alert_list.dropped_messages:
         yield Gap(GapKind.UNREADABLE_ALERT, message, message.zone_ids)
     for message in alert_list.messages:
-        if message.alert.id in alert_list.omission_times_by_id:
+        if message.alert.id in alert_list.omitted_ids:
             yield Gap(GapKind.OMITTED_ALERT, message, message.zone_ids)
         missing_ids = [zone_id for zone_id in message.zone_ids if zone_id not in loaded_zone_ids]
         if not missing_ids:

@@ -2,6 +2,7 @@
 
 import logging
 from datetime import UTC, datetime, timedelta
+from typing import NamedTuple
 
 from echotop.alerts.list_parser import parse_alert_list
 from echotop.alerts.messages import AlertList, AlertMessage, sort_messages
@@ -15,12 +16,20 @@ MIN_SUSPECT_LOSS_COUNT = 5
 # From this fraction of omitted alerts, the list can also lack new ones.
 MIN_TRUNCATED_FRACTION = 0.1
 # An omission that lasts this long is accepted as a cancellation.
-OMISSION_RETENTION = timedelta(minutes=15)
+SUSPECT_RETENTION = timedelta(minutes=15)
+# The same for a severe alert in a normal list: one faulty poll must not end a tornado warning.
+SEVERE_RETENTION = timedelta(minutes=2)
+
+
+class Omission(NamedTuple):
+    retained_until: datetime
+    is_suspect: bool
 
 
 class AlertListHistory:
     def __init__(self) -> None:
-        self._previous = AlertList([], [], {}, updated_at=MIN_TIME, defect=None)
+        self._previous = AlertList([], [], set(), updated_at=MIN_TIME, defect=None)
+        self._omissions_by_id: dict[str, Omission] = {}
         self._previous_superseded_ids: frozenset[str] = frozenset()
         self._latest_provider_time = MIN_TIME
 
@@ -40,16 +49,17 @@ class AlertListHistory:
             self._previous.messages, _get_ids(listed) | superseded_ids, fetched_at
         )
         is_suspect = is_outdated or is_empty or self._is_loss_suspect(omitted, new_messages)
-        omission_times = self._track_omissions(omitted, fetched_at, is_suspect=is_suspect)
-        retained = [message for message in omitted if message.alert.id in omission_times]
+        self._omissions_by_id = self._track_omissions(omitted, fetched_at, is_suspect=is_suspect)
+        retained = [message for message in omitted if message.alert.id in self._omissions_by_id]
+        suspect_ids = {key for key, item in self._omissions_by_id.items() if item.is_suspect}
 
         defect = None
         if is_outdated:
             defect = "the list is older than the previous one"
         elif is_empty:
             defect = "the list is empty"
-        elif retained and len(retained) >= MIN_TRUNCATED_FRACTION * len(listed):
-            defect = f"the list omits {len(retained)} unexpired alerts"
+        elif suspect_ids and len(suspect_ids) >= MIN_TRUNCATED_FRACTION * len(listed):
+            defect = f"the list omits {len(suspect_ids)} unexpired alerts"
         if defect:
             logger.warning("All alert checks are incomplete: %s", defect)
 
@@ -58,7 +68,7 @@ class AlertListHistory:
         updated_at = parsed.updated_at or (fetched_at if is_changed else self._previous.updated_at)
         messages = sort_messages(listed + retained)
         self._previous = AlertList(
-            messages, parsed.dropped_messages, omission_times, updated_at, defect
+            messages, parsed.dropped_messages, suspect_ids, updated_at, defect
         )
         self._previous_superseded_ids = parsed.superseded_ids
         self._latest_provider_time = max(self._latest_provider_time, parsed.updated_at or MIN_TIME)
@@ -67,21 +77,25 @@ class AlertListHistory:
     def _is_loss_suspect(
         self, omitted: list[AlertMessage], new_messages: list[AlertMessage]
     ) -> bool:
-        lost_count = len(_get_ids(omitted) - self._previous.omission_times_by_id.keys())
+        lost_count = len(_get_ids(omitted) - self._omissions_by_id.keys())
         # Some offices reissue dozens of alerts without references to the earlier messages.
         added_count = sum(not message.alert.replaced_ids for message in new_messages)
         return lost_count - added_count >= MIN_SUSPECT_LOSS_COUNT
 
     def _track_omissions(
         self, omitted: list[AlertMessage], now: datetime, *, is_suspect: bool
-    ) -> dict[str, datetime]:
-        """Return the time of the first omission, by the ID of each alert that is retained."""
+    ) -> dict[str, Omission]:
+        """Return the omission of each alert that is retained, by its ID."""
+        retention = SUSPECT_RETENTION if is_suspect else SEVERE_RETENTION
+        omission = Omission(now + retention, is_suspect)
+        new_omissions = {
+            message.alert.id: omission for message in omitted if is_suspect or message.is_severe
+        }
         omitted_ids = _get_ids(omitted)
-        new_times = dict.fromkeys(omitted_ids, now) if is_suspect else {}
         return {
-            alert_id: omitted_at
-            for alert_id, omitted_at in (new_times | self._previous.omission_times_by_id).items()
-            if alert_id in omitted_ids and now - omitted_at < OMISSION_RETENTION
+            alert_id: item
+            for alert_id, item in (new_omissions | self._omissions_by_id).items()
+            if alert_id in omitted_ids and now < item.retained_until
         }
 
 

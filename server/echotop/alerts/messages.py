@@ -24,6 +24,13 @@ class AlertMessage:
     def is_readable(self) -> bool:
         return bool(self.alert.event and (self.area or self.zone_ids))
 
+    @property
+    def is_severe(self) -> bool:
+        """A civil authority's order, such as an evacuation, can have the severity Unknown."""
+        if self.alert.severity is AlertSeverity.UNKNOWN:
+            return self.alert.is_immediate
+        return self.alert.severity in (AlertSeverity.EXTREME, AlertSeverity.SEVERE)
+
 
 @dataclass(frozen=True)
 class ParsedList:
@@ -45,8 +52,8 @@ class AlertList:
     # Sorted by `sort_messages`.
     messages: list[AlertMessage]
     dropped_messages: list[AlertMessage]
-    # Those of `messages` that the provider has omitted, with the time of the first omission.
-    omission_times_by_id: dict[str, datetime]
+    # The IDs of those `messages` that a suspect list has omitted.
+    omitted_ids: set[str]
     updated_at: datetime
     # Why the list can lack an alert anywhere.
     defect: str | None

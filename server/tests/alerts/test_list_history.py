@@ -79,12 +79,47 @@ async def test_lasting_omission_is_a_cancellation(poll_list, fetch_alert_ids):
     assert await fetch_alert_ids() == []
 
 
-async def test_single_omitted_alert_is_a_cancellation(poll_list, fetch_alert_ids):
-    await poll_list(build_feature(), *build_distant_features(39))
+@pytest.mark.parametrize(
+    ("properties", "expected_ids"),
+    [
+        ({"severity": "Extreme"}, ["a"]),
+        ({"severity": "Severe"}, ["a"]),
+        ({"severity": "Unknown", "urgency": "Immediate"}, ["a"]),
+        ({"severity": "Moderate"}, []),
+    ],
+)
+async def test_single_omitted_alert_is_retained_if_severe(
+    poll_list, fetch_alert_ids, properties, expected_ids
+):
+    await poll_list(build_feature(**properties), *build_distant_features(39))
 
     await poll_list(*build_distant_features(39))
 
+    assert await fetch_alert_ids() == expected_ids
+
+
+async def test_single_omission_is_a_cancellation_after_two_minutes(poll_list, fetch_alert_ids):
+    await poll_list(build_feature(), *build_distant_features(39))
+    await poll_list(*build_distant_features(39))
+
+    await poll_list(*build_distant_features(39), delay_minutes=2)
+
     assert await fetch_alert_ids() == []
+
+
+async def test_cancel_message_ends_a_severe_alert_at_once(poll_list, fetch_alert_ids):
+    await poll_list(build_feature())
+
+    await poll_list(build_feature("b", messageType="Cancel", references=[{"identifier": "a"}]))
+
+    assert await fetch_alert_ids() == []
+
+
+async def test_small_losses_in_consecutive_lists_leave_the_list_complete(poll_list, client):
+    for count in (20, 16, 12):
+        await poll_list(*build_distant_features(count))
+
+    assert (await client.get("/alerts/warnings")).json()["isComplete"]
 
 
 async def test_update_in_a_truncated_list_replaces_its_reference(poll_list, fetch_alert_ids):
