@@ -13,6 +13,7 @@ from dev.settings import create_fake_provider_settings
 from echotop.imagery.relay.catalog import LAYERS
 from echotop.products.catalog import DEFINITIONS
 from echotop.services import open_services
+from tests.support.all_routes import call_every_route
 from tests.support.api_client import bind_services
 from tests.support.fake_clock import FakeClock
 from tests.support.jobs import run_jobs
@@ -72,3 +73,10 @@ def app():
 @schema.parametrize()
 def test_response_conforms_to_schema(case, app):
     case.call_and_validate(app=app, base_url="http://api.test")
+
+
+async def test_successful_response_of_every_route_conforms_to_schema(services):
+    """Generated requests need not reach status 200 on a route with a frame or camera ID."""
+    for response in await call_every_route(services):
+        operation = schema.find_operation_by_path(response.request.method, response.url.path)
+        operation.validate_response(response)

@@ -6,6 +6,7 @@ import pytest
 from echotop.core.settings.ai import AiSettings
 from echotop.provider_check.command import check_providers
 from echotop.providers.imagery.iem import IEM_HOSTS
+from tests.support.route_coverage import list_uncalled_endpoints
 
 
 @pytest.fixture(autouse=True)
@@ -25,6 +26,12 @@ async def test_check_passes_and_calls_every_configured_host(settings, providers,
 
     called_hosts = {request.url.host for request in providers.requests}
     assert called_hosts == list_configured_hosts(settings) | set(IEM_HOSTS)
+
+
+async def test_check_calls_every_provider_endpoint(settings, providers, clock, fake_provider_app):
+    await check_providers(settings, providers, clock)
+
+    assert list_uncalled_endpoints(fake_provider_app, providers.requests) == []
 
 
 async def test_check_prints_each_failure(settings, providers, clock, capsys):

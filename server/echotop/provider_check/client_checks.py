@@ -31,6 +31,7 @@ def list_client_checks(providers: ProviderClients, ai: AiSettings, clock: Clock)
         "geocoding": partial(_check_geocoding, providers),
         "alerts/list": partial(_check_alert_list, providers, clock),
         "alerts/point-and-zone": partial(_check_point_and_zone, providers),
+        "alerts/zone-list": partial(_check_zone_list, providers),
         **{f"imagery/{key}": partial(_check_layer, providers, clock, key) for key in LAYERS},
         **{f"aviation/{file.name}": partial(_check_cache_file, providers, file) for file in files},
         **{
@@ -57,6 +58,10 @@ async def _check_point_and_zone(providers: ProviderClients) -> None:
     if point is None or point.cwa is None or not point.zone_ids:
         raise ProviderError(f"The provider sent no office or no zone for {SAMPLE_POINT.key}")
     await providers.nws.fetch_zone_geometry(point.zone_ids[0])
+
+
+async def _check_zone_list(providers: ProviderClients) -> None:
+    require_items(await providers.nws.fetch_zone_ids(), "zone ID")
 
 
 async def _check_layer(providers: ProviderClients, clock: Clock, layer_id: str) -> None:

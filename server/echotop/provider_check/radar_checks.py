@@ -1,7 +1,9 @@
 from functools import partial
 
 from echotop.geo.tiles import TileIndex
+from echotop.imagery.layer import Layer
 from echotop.provider_check.runner import Checks, CheckWarning, require_items
+from echotop.radar.file_index import NoRecentScanError
 from echotop.radar.layers import VARIANTS
 from echotop.radar.products import COLOR_BLIND_SUFFIX
 from echotop.services import Services
@@ -10,18 +12,16 @@ SAMPLE_SITE_ID = "KEAX"
 
 
 def list_radar_checks(services: Services) -> Checks:
-    layer_ids = [
-        template.format(siteId=SAMPLE_SITE_ID)
-        for template, variant in VARIANTS.items()
-        if variant.tilt_index == 0 and not template.endswith(COLOR_BLIND_SUFFIX)
-    ]
-    return {
+    checks: Checks = {
         "radar/status": partial(_check_status, services),
         "radar/storms": partial(_check_storms, services),
-        **{
-            f"radar/{layer_id}": partial(_check_layer, services, layer_id) for layer_id in layer_ids
-        },
     }
+    for template, variant in VARIANTS.items():
+        if not template.endswith(COLOR_BLIND_SUFFIX):
+            layer = services.layers.get_layer(template.format(siteId=SAMPLE_SITE_ID))
+            check_layer = _check_sweep if variant.tilt_index == 0 else _check_upper_tilt
+            checks[f"radar/{layer.id}"] = partial(check_layer, layer)
+    return checks
 
 
 async def _check_status(services: Services) -> None:
@@ -34,6 +34,12 @@ async def _check_storms(services: Services) -> None:
         raise CheckWarning("The NMD or NCR file of the newest volume is missing or invalid")
 
 
-async def _check_layer(services: Services, layer_id: str) -> None:
-    layer = services.layers.get_layer(layer_id)
+async def _check_sweep(layer: Layer) -> None:
     await layer.load_tile((await layer.list_frames()).frames[-1].id, TileIndex(0, 0, 0))
+
+
+async def _check_upper_tilt(layer: Layer) -> None:
+    try:
+        await layer.list_frames()
+    except NoRecentScanError as error:
+        raise CheckWarning("No recent file; some scan patterns omit this tilt") from error

@@ -67,7 +67,7 @@ def check_availability(services, probe):
     client = create_api_client(services)
 
     async def poll_and_request():
-        await run_jobs(services, probe.feature)
+        await run_jobs(services, probe.job_name_prefix)
         return await probe.check_availability(client)
 
     return poll_and_request
@@ -79,6 +79,15 @@ async def test_failed_call_is_reported(probe, fault, providers, check_availabili
 
     assert not await check_availability()
     assert providers.count_requests(probe.provider_url_part) > 0
+
+
+@pytest.mark.parametrize("fault", FAULTS)
+async def test_failed_zone_list_is_logged(fault, services, providers, caplog):
+    providers.stub_handler("/zones", partial(fault, providers))
+
+    await run_jobs(services, "zones.prefetch")
+
+    assert "Job zones.prefetch failed" in caplog.text
 
 
 @pytest.mark.parametrize("probe_name", ["space weather text"])

@@ -1,6 +1,8 @@
-from tests.support.ai_requests import ask_ai, report_answer
+"""One valid request for each API route."""
+
+from tests.support.ai_requests import DEVICE_ID, QUESTION, REPORT
 from tests.support.api_client import create_api_client
-from tests.support.imagery import NCEP_LAYER, get_tile_url
+from tests.support.imagery import NCEP_LAYER, build_readiness_url, get_frames, get_tile_url
 from tests.support.jobs import run_jobs
 from tests.support.nexrad import STORMS_PATH, get_value_tile_url
 
@@ -8,6 +10,7 @@ GRID = "39.1,-94.6"
 BBOX = "-96,38,-93,40"
 SEARCH_TEXT = "kansas"
 STATION_ID = "KMCI"
+DEVICE_HEADERS = {"X-Device-Id": DEVICE_ID, "X-Time-Zone": "America/Chicago"}
 
 PATHS = [
     "/health",
@@ -27,7 +30,7 @@ PATHS = [
     "/radar/sites",
     STORMS_PATH,
     "/imagery/layers",
-    f"/imagery/layers/{NCEP_LAYER}/readiness?frameId=0&z=7&x=30&y=48&columnCount=1&rowCount=1",
+    f"/imagery/layers/{NCEP_LAYER}/frames",
     f"/aviation?ids={STATION_ID}",
     f"/aviation/stations?grid={GRID}",
     f"/aviation/pireps?stationId={STATION_ID}",
@@ -41,17 +44,34 @@ PATHS = [
     "/products",
     f"/products/local-discussion?grid={GRID}",
     "/products/national-chart/image",
+    f"/resources?grid={GRID}",
 ]
+BODIES_BY_PATH = {
+    "/aviation/decode": {"raw": f"METAR {STATION_ID} 141753Z 18010KT"},
+    "/ai": {"text": QUESTION},
+    "/ai/reports": REPORT,
+}
+
+
+async def build_route_requests(services):
+    """Calls the providers, because some paths contain the ID of a frame or a camera."""
+    client = create_api_client(services)
+    await run_jobs(services, "mosaic.conus")
+    resources = (await client.get(f"/resources?grid={GRID}")).json()
+    paths = [
+        *PATHS,
+        await get_tile_url(client),
+        await get_value_tile_url(client),
+        build_readiness_url([(await get_frames(client))[-1]["id"]]),
+        resources["cameras"][0]["thumbnailPath"],
+    ]
+    return [client.build_request("GET", path) for path in paths] + [
+        client.build_request("POST", path, json=body, headers=DEVICE_HEADERS)
+        for path, body in BODIES_BY_PATH.items()
+    ]
 
 
 async def call_every_route(services):
     client = create_api_client(services)
-    await run_jobs(services, "mosaic.conus")
-    resources = (await client.get(f"/resources?grid={GRID}")).json()
-    for path in [*PATHS, await get_tile_url(client), resources["cameras"][0]["thumbnailPath"]]:
-        (await client.get(path)).raise_for_status()
-    (await client.get(await get_value_tile_url(client))).raise_for_status()
-    report = {"raw": f"METAR {STATION_ID} 141753Z 18010KT"}
-    (await client.post("/aviation/decode", json=report)).raise_for_status()
-    (await ask_ai(client)).raise_for_status()
-    (await report_answer(client)).raise_for_status()
+    requests = await build_route_requests(services)
+    return [(await client.send(request)).raise_for_status() for request in requests]

@@ -16,8 +16,8 @@ def create_iem_router(archive: Archive) -> APIRouter:
     router = APIRouter()
     layer = list_layers("iem")["USCOMP-N0Q"]
 
-    @router.get(PUBLIC_PREFIX + "/json/{path:path}")
-    @router.get(PUBLIC_PREFIX + "/c/{path:path}")
+    @router.get(PUBLIC_PREFIX + "/json/{path:path}", include_in_schema=False)
+    @router.get(PUBLIC_PREFIX + "/c/{path:path}", include_in_schema=False)
     async def redirect_request(request: Request) -> Response:
         path = request.url.path.removeprefix(PUBLIC_PREFIX)
         url = request.url.replace(scheme="https", netloc=REDIRECT_HOST, path=path)
