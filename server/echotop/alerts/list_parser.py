@@ -3,8 +3,6 @@ from collections.abc import Iterator
 from datetime import datetime, timedelta
 from hashlib import sha256
 
-from pydantic import ValidationError
-
 from echotop.alerts import parameters
 from echotop.alerts.messages import AlertMessage, ParsedList, sort_messages
 from echotop.alerts.schemas import Alert
@@ -14,6 +12,7 @@ from echotop.geo.areas import build_outline, parse_area
 from echotop.providers.nws.alert_payloads import AlertFeature, AlertListPayload, AlertProperties
 from echotop.providers.nws.client import NWS_SOURCE
 from echotop.providers.nws.point_payloads import parse_zone_id
+from echotop.providers.rows import parse_document
 
 logger = logging.getLogger(__name__)
 
@@ -28,10 +27,7 @@ ENDING_VTEC_ACTIONS = {"CAN", "UPG"}
 
 
 def parse_alert_list(body: bytes, fetched_at: datetime) -> ParsedList:
-    try:
-        payload = AlertListPayload.model_validate_json(body)
-    except ValidationError as error:
-        raise ProviderError(f"{NWS_SOURCE} sent a body that is not an alert list") from error
+    payload = parse_document(body, AlertListPayload)
     parsed_features = list(_parse_features(payload.features, fetched_at))
     if payload.features and not any(properties.event for properties, _ in parsed_features):
         raise ProviderError(f"All {len(payload.features)} alerts from {NWS_SOURCE} are malformed")

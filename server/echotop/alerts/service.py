@@ -21,7 +21,7 @@ from echotop.alerts.schemas import (
 from echotop.alerts.spatial_index import IndexedAlert
 from echotop.core.clock import Clock
 from echotop.core.errors import ProviderError
-from echotop.geo.areas import build_bbox_area, build_cell_box, convert_to_geojson, merge_areas
+from echotop.geo.areas import build_bbox_area, build_cell_box, clip_area, convert_to_geojson
 from echotop.geo.bbox import Bbox
 from echotop.geo.grid import GridPoint
 from echotop.providers.nws.client import NWS_SOURCE
@@ -125,7 +125,7 @@ def _build_cell_alerts(matches: list[IndexedAlert], point: GridPoint) -> list[Ce
 
 
 def _build_local_area(match: IndexedAlert, clip_box: BaseGeometry) -> LocalArea | None:
-    area = merge_areas([match.area.intersection(clip_box)])
+    area = clip_area(match.area, clip_box)
     if area.is_empty:
         return None
     return LocalArea(

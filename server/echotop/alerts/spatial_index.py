@@ -59,7 +59,7 @@ class AlertIndex:
         self.zone_unions: ZoneUnions = {
             group: earlier_unions.get(group) or _merge_zones(group) for group in set(zone_groups)
         }
-        self._entries = [self._create_entry(message, zones) for message in messages]
+        self.entries = [self._create_entry(message, zones) for message in messages]
         # The tree holds single zones, whose intersection test is faster than that of a union.
         self._area_tree = AreaGroupTree(
             [
@@ -70,16 +70,13 @@ class AlertIndex:
         self._missing_zone_tree = AreaGroupTree(
             [
                 list_county_bounds(message, entry.missing_zone_ids)
-                for message, entry in zip(messages, self._entries, strict=True)
+                for message, entry in zip(messages, self.entries, strict=True)
             ]
         )
         self._entry_indexes_by_missing_zone: dict[str, list[int]] = defaultdict(list)
-        for index, entry in enumerate(self._entries):
+        for index, entry in enumerate(self.entries):
             for zone_id in entry.missing_zone_ids:
                 self._entry_indexes_by_missing_zone[zone_id].append(index)
-
-    def list_active_alerts(self, now: datetime) -> list[IndexedAlert]:
-        return [entry for entry in self._entries if entry.alert.expires > now]
 
     def find_map_alerts(self, area: BaseGeometry, now: datetime) -> list[IndexedAlert]:
         """Return the active alerts whose known geometry intersects `area`."""
@@ -96,7 +93,7 @@ class AlertIndex:
         return self._list_active_entries(indexes, now)
 
     def _list_active_entries(self, indexes: set[int], now: datetime) -> list[IndexedAlert]:
-        entries = (self._entries[index] for index in sorted(indexes))
+        entries = (self.entries[index] for index in sorted(indexes))
         return [entry for entry in entries if entry.alert.expires > now]
 
     def _create_entry(self, message: AlertMessage, zones: Mapping[str, Zone]) -> IndexedAlert:

@@ -1,11 +1,12 @@
 import re
 from datetime import datetime
+from functools import lru_cache
 
 from echotop.aviation.hazards.descriptions import THUNDERSTORM_PATTERN
-from echotop.aviation.latest_reports import RawReport, decode_raw_report
 from echotop.aviation.schemas import AircraftReportSummary
 from echotop.geo.geodesy import LatLon
 from echotop.providers.aviation_weather.payloads import AircraftReportRow
+from echotop.reports.decoder import decode_report
 from echotop.reports.schemas import GroupKind, ReportGroup
 
 SUMMARY_KINDS: tuple[GroupKind, ...] = ("turbulence", "icing", "weather", "cloud", "remark")
@@ -13,12 +14,15 @@ SUMMARY_KINDS: tuple[GroupKind, ...] = ("turbulence", "icing", "weather", "cloud
 IDENTIFIER_KINDS: tuple[GroupKind, ...] = ("station", "location", "aircraft")
 HAZARD_PATTERN = re.compile(
     r"\b(MOD|MDT|SEV|SVR|EXTR|XTRM|HVY|FZRA|FZDZ|RIME|LTG|LLWS|WS\b|GAIN|LOSS|MTW|WAVE)|SHEAR"
+    r"|\b(HAIL|TORNADO|FUNNEL|WATERSPOUT|VOLCAN)|\b((SH)?(GR|PL)|FC|VA|ASH|SQ|SS|DS)\b"
 )
 NO_ICING_PATTERN = re.compile(r"/?IC\s*(NEG|NIL|NONE)[A-Z]*")
 
 
+# A national map ranks every report of the feed, which has a few thousand.
+@lru_cache(maxsize=8192)
 def summarize_aircraft_report(row: AircraftReportRow, position: LatLon) -> AircraftReportSummary:
-    report = decode_raw_report(RawReport(row.raw_text, row.observation_time))
+    report = decode_report(row.raw_text, row.observation_time)
     groups = [group for group in report.groups if group.kind not in IDENTIFIER_KINDS]
     hazard_groups = list(filter(_is_hazard, groups))
     other_groups = [group for group in groups if group.kind in SUMMARY_KINDS]

@@ -7,7 +7,7 @@ from echotop.aviation.feeds import AviationFeeds
 from echotop.aviation.history_service import HistoryService
 from echotop.aviation.latest_reports import RawReport, decode_raw_report
 from echotop.aviation.schemas import Station, StationLookup, StationReports
-from echotop.core.errors import DatabaseUnavailableError, ProviderError, RateLimitError
+from echotop.core.errors import LOAD_ERRORS
 from echotop.core.limits.miss_limiter import ClientQuota
 from echotop.core.request_queue import RequestQueue
 from echotop.providers.aviation_weather.client import AVIATION_SOURCE
@@ -65,7 +65,7 @@ class LookupService:
         last_metars: dict[str, AviationReport | None] = {}
 
         async def store_last_metar(station_id: str) -> None:
-            with suppress(ProviderError, RateLimitError, DatabaseUnavailableError):
+            with suppress(*LOAD_ERRORS):
                 last_metars[station_id] = await self.history.find_last_metar(station_id, quota)
 
         await asyncio.gather(*map(store_last_metar, reporting_ids))

@@ -107,7 +107,7 @@ class AircraftReportSummary(ApiModel):
     altitude_ft: int | None
     is_urgent: bool
     has_hazard: bool = Field(
-        description="Urgent, or with icing, thunderstorms, wind shear or moderate turbulence."
+        description="Urgent, or with a hazard such as icing, hail or moderate turbulence."
     )
     has_thunderstorms: bool = Field(description="If true, it applies at every altitude.")
     conditions: list[str] = Field(description="The hazards, or else the weather, in plain English.")

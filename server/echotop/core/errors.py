@@ -40,3 +40,7 @@ class DatabaseUnavailableError(ApiError):
 
     def __init__(self) -> None:
         super().__init__("Cannot connect to the PostgreSQL server at DATABASE_URL")
+
+
+# What loading provider data can raise. A response that is useful without the data catches these.
+LOAD_ERRORS = (ProviderError, RateLimitError, DatabaseUnavailableError)

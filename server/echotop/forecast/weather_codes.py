@@ -7,6 +7,7 @@ from echotop.forecast.schemas import HourlyPoint, PrecipType
 
 OVERCAST_CODE = 3
 FOG_CODES = (45, 48)
+DRY_CODES = (0, 1, 2, OVERCAST_CODE, *FOG_CODES)
 # Each tuple is in ascending order of intensity.
 RAIN_CODES = (51, 53, 55, 80, 61, 81, 63, 82, 65)
 SNOW_CODES = (77, 85, 71, 73, 86, 75)
@@ -27,7 +28,7 @@ def classify_precipitation(
     liquid_mm: float,
     snowfall_cm: float,
 ) -> PrecipType | None:
-    """Return None, not "none", when both the code and the amount are missing."""
+    """Return None, not "none", when `total_mm` is missing and `weather_code` is not dry."""
     snow_water_mm = snowfall_cm / SNOWFALL_CM_PER_WATER_MM
     if weather_code in FREEZING_CODES:
         return "freezing"
@@ -37,7 +38,7 @@ def classify_precipitation(
         return "snow"
     if (total_mm or 0) > 0 or weather_code in RAIN_CODES:
         return "rain"
-    return None if weather_code is None and total_mm is None else "none"
+    return None if total_mm is None and weather_code not in DRY_CODES else "none"
 
 
 def derive_daily_weather_code(hours: Sequence[HourlyPoint]) -> int | None:

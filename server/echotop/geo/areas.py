@@ -38,6 +38,13 @@ def merge_areas(geometries: Sequence[BaseGeometry]) -> BaseGeometry:
     return shapely.union_all([part for part in shapely.get_parts(geometries) if part.area > 0])
 
 
+def clip_area(area: BaseGeometry, clip_box: BaseGeometry) -> BaseGeometry:
+    """The result can be empty. The predicates are much faster than the intersection."""
+    if area.contains(clip_box):
+        return clip_box
+    return merge_areas([area.intersection(clip_box)] if area.intersects(clip_box) else [])
+
+
 def simplify_outward(area: BaseGeometry, tolerance_deg: float) -> BaseGeometry:
     """Return a simpler area that contains `area` and is at most 3 × `tolerance_deg` larger.
 

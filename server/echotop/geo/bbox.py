@@ -26,8 +26,11 @@ class Bbox(NamedTuple):
     north: int
 
     def contains_point(self, lat: float, lon: float) -> bool:
-        boxes = self.split_at_antimeridian()
-        return self.south <= lat <= self.north and any(box.west <= lon <= box.east for box in boxes)
+        if not self.south <= lat <= self.north:
+            return False
+        if self.west <= self.east:
+            return self.west <= lon <= self.east
+        return lon >= self.west or lon <= self.east
 
     def split_at_antimeridian(self) -> list["Bbox"]:
         if self.west <= self.east:

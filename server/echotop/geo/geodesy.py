@@ -27,3 +27,12 @@ def compute_true_bearing_deg(origin: LatLon, target: LatLon) -> float:
     north = cos(origin_lat) * sin(target_lat)
     north -= sin(origin_lat) * cos(target_lat) * cos(lon_difference)
     return degrees(atan2(east, north)) % 360
+
+
+def compute_destination(origin: LatLon, bearing_deg: float, distance_nm: float) -> LatLon:
+    origin_lat, bearing = radians(origin[0]), radians(bearing_deg)
+    arc = distance_nm / EARTH_RADIUS_NM
+    sin_lat = sin(origin_lat) * cos(arc) + cos(origin_lat) * sin(arc) * cos(bearing)
+    east = sin(bearing) * sin(arc) * cos(origin_lat)
+    lon = origin[1] + degrees(atan2(east, cos(arc) - sin(origin_lat) * sin_lat))
+    return degrees(asin(max(-1, min(1, sin_lat)))), (lon + 180) % 360 - 180

@@ -45,7 +45,9 @@ def _list_search_boxes(origin: LatLon, radius_nm: float) -> list[shapely.Polygon
     lat, lon = origin
     lat_radius = radius_nm / NM_PER_LATITUDE_DEG
     lon_radius = min(180, lat_radius / math.cos(math.radians(min(90, abs(lat) + lat_radius))))
+    # Creating a box takes longer than querying it, so those outside ±180° are omitted.
     return [
         shapely.box(center - lon_radius, lat - lat_radius, center + lon_radius, lat + lat_radius)
         for center in (lon - 360, lon, lon + 360)
+        if abs(center) - lon_radius <= 180
     ]

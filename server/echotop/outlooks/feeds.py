@@ -11,6 +11,7 @@ from pydantic import ConfigDict, TypeAdapter
 
 from echotop.core.errors import ProviderError
 from echotop.core.feeds.polled_feed import FeedDefinition, FeedEnvironment, PolledFeed
+from echotop.core.feeds.shrink_guard import add_shrink_guard
 from echotop.outlooks.cyclones import parse_cyclones
 from echotop.outlooks.risk_files import FileSlot, RiskFile, parse_rainfall_file, parse_severe_file
 from echotop.outlooks.schemas import Cyclone, OutlookHazard
@@ -116,12 +117,10 @@ class OutlookFeeds:
             environment,
             FeedDefinition("cyclones", POLL_INTERVAL, fetch_cyclones, parse_cyclone_bundle),
         )
-        self.storm_reports = PolledFeed(
-            environment,
-            FeedDefinition(
-                "storm-reports",
-                REPORT_POLL_INTERVAL,
-                reports.fetch_reports,
-                lambda body, _: parse_storm_reports(body),
-            ),
+        report_definition = FeedDefinition(
+            "storm-reports",
+            REPORT_POLL_INTERVAL,
+            reports.fetch_reports,
+            lambda body, _: parse_storm_reports(body),
         )
+        self.storm_reports = PolledFeed(environment, add_shrink_guard(report_definition, len))

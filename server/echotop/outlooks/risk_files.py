@@ -4,6 +4,7 @@ import re
 from dataclasses import dataclass
 from datetime import datetime
 
+import shapely
 from shapely.geometry.base import BaseGeometry
 
 from echotop.core.errors import ProviderError
@@ -87,5 +88,6 @@ def _build_contour(geojson: object, measure: RiskMeasure, value: int) -> Contour
     geometry = parse_area(geojson)
     if geometry is None:
         raise ProviderError(f"The area with {measure} {value} has no readable geometry")
+    shapely.prepare(geometry)
     polygon = convert_to_geojson(geometry.simplify(DISPLAY_TOLERANCE_DEG))
     return Contour(geometry, RiskArea(measure=measure, value=value, polygon=polygon))

@@ -6,7 +6,7 @@ from functools import partial
 from echotop.core.clock import Clock
 from echotop.core.errors import ProviderError
 from echotop.core.feeds.polled_feed import FeedSnapshot
-from echotop.geo.areas import build_bbox_area, build_cell_box, convert_to_geojson, merge_areas
+from echotop.geo.areas import build_bbox_area, build_cell_box, clip_area, convert_to_geojson
 from echotop.geo.bbox import Bbox
 from echotop.geo.grid import GridPoint
 from echotop.geo.united_states import CONTIGUOUS_BOUNDS, UNITED_STATES_AREA
@@ -111,5 +111,5 @@ def _clip_areas(point: GridPoint, contours: list[Contour]) -> list[RiskArea]:
     return [
         contour.area.model_copy(update={"polygon": convert_to_geojson(clipped_area)})
         for contour in contours
-        if (clipped_area := merge_areas([contour.geometry.intersection(clip_box)]))
+        if (clipped_area := clip_area(contour.geometry, clip_box))
     ]

@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from pydantic import BaseModel
@@ -21,26 +22,26 @@ class Listing(BaseModel):
     times: list[datetime]
 
 
+@dataclass
 class FileIndex:
     """Lists a series only on request, so a site without viewers causes no provider call."""
 
-    def __init__(self, cache: ProviderCache, client: NexradClient, clock: Clock) -> None:
-        self._cache = cache
-        self._client = client
-        self._clock = clock
+    cache: ProviderCache
+    client: NexradClient
+    clock: Clock
 
     async def get_listing(self, series: FileSeries) -> Listing:
         async def load_listing() -> tuple[Listing, datetime]:
-            now = self._clock()
-            times = await self._client.fetch_times(series, now - LISTED_DURATION, now)
+            now = self.clock()
+            times = await self.client.fetch_times(series, now - LISTED_DURATION, now)
             past_times = [time for time in times if time <= now + MAX_CLOCK_SKEW]
             return Listing(fetched_at=now, times=past_times), now + LISTING_TTL
 
         # The number of series bounds these provider calls, so they need no quota.
         key = f"nexrad-listing:v1:{series.key_prefix}"
-        return await self._cache.get_or_load(key, Listing, load_listing, quota=None)
+        return await self.cache.get_or_load(key, Listing, load_listing, quota=None)
 
     def raise_if_outdated(self, listing: Listing) -> None:
         """The absence of a file from a stale fallback does not indicate a radar outage."""
-        if self._clock() - listing.fetched_at > 2 * LISTING_TTL:
+        if self.clock() - listing.fetched_at > 2 * LISTING_TTL:
             raise ProviderError(f"{NEXRAD_SOURCE} has sent no listing since {listing.fetched_at}")

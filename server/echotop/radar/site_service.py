@@ -1,4 +1,5 @@
 import csv
+from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from pathlib import Path
 
@@ -6,7 +7,7 @@ from pydantic import BaseModel
 
 from echotop.core.cache.provider_cache import ProviderCache
 from echotop.core.clock import Clock
-from echotop.core.errors import ProviderError
+from echotop.core.errors import LOAD_ERRORS
 from echotop.imagery.areas import RADAR_SITE_ROWS
 from echotop.providers.nexrad.client import NEXRAD_SOURCE
 from echotop.providers.nws.client import NwsClient
@@ -42,20 +43,20 @@ class LastDataTimes(BaseModel):
     times_by_site_id: dict[str, datetime]
 
 
+@dataclass
 class SiteService:
-    def __init__(self, cache: ProviderCache, nws: NwsClient, clock: Clock) -> None:
-        self._cache = cache
-        self._nws = nws
-        self._clock = clock
+    cache: ProviderCache
+    nws: NwsClient
+    clock: Clock
 
     async def list_sites(self) -> RadarSites:
         try:
-            times = await self._cache.get_or_load(
+            times = await self.cache.get_or_load(
                 "radar-status:v1", LastDataTimes, self._load_times, quota=None
             )
-        except ProviderError:
+        except LOAD_ERRORS:
             # Sweeps come from another provider, so the sites stay usable without a status.
-            times = LastDataTimes(fetched_at=self._clock(), times_by_site_id={})
+            times = LastDataTimes(fetched_at=self.clock(), times_by_site_id={})
         return RadarSites(
             source=NEXRAD_SOURCE,
             fetched_at=times.fetched_at,
@@ -66,7 +67,7 @@ class SiteService:
     def _add_status(self, site: RadarSite, times: LastDataTimes) -> RadarSite:
         """The provider's own status can be `Operate` for a radar that sends nothing."""
         last_data_at = times.times_by_site_id.get(site.id)
-        if last_data_at is None or self._clock() - times.fetched_at > MAX_STATUS_AGE:
+        if last_data_at is None or self.clock() - times.fetched_at > MAX_STATUS_AGE:
             return site
         status = "down" if times.fetched_at - last_data_at > MAX_DATA_AGE else "operating"
         return site.model_copy(update={"status": status, "last_data_at": last_data_at})
@@ -74,8 +75,8 @@ class SiteService:
     async def _load_times(self) -> tuple[LastDataTimes, datetime]:
         times = {
             station.id: station.last_data_at.astimezone(UTC)
-            for station in await self._nws.fetch_radar_stations()
+            for station in await self.nws.fetch_radar_stations()
             if station.last_data_at
         }
-        now = self._clock()
+        now = self.clock()
         return LastDataTimes(fetched_at=now, times_by_site_id=times), now + STATUS_TTL

@@ -1,6 +1,7 @@
 import asyncio
 from collections.abc import Callable
 from contextlib import suppress
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from echotop.core.cache.entry import Model
@@ -19,32 +20,25 @@ from echotop.radar.storm_cells import build_storm_cells
 MAX_VOLUME_AGE = timedelta(minutes=25)
 
 
+@dataclass
 class StormService:
-    def __init__(
-        self,
-        cache: ProviderCache,
-        index: FileIndex,
-        client: NexradClient,
-        decoder: Level3Decoder,
-        clock: Clock,
-    ) -> None:
-        self._cache = cache
-        self._index = index
-        self._client = client
-        self._decoder = decoder
-        self._clock = clock
+    cache: ProviderCache
+    index: FileIndex
+    client: NexradClient
+    decoder: Level3Decoder
+    clock: Clock
 
     async def get_cells(self, site_id: str, time: datetime | None) -> StormCells:
         """Return the cells of the last volume that started at or before `time`."""
-        time = time or self._clock()
+        time = time or self.clock()
         series = FileSeries(site_id, "NST")
-        listing = await self._index.get_listing(series)
+        listing = await self.index.get_listing(series)
         volume_time = max((start for start in listing.times if start <= time), default=None)
         if volume_time is None or time - volume_time > MAX_VOLUME_AGE:
-            self._index.raise_if_outdated(listing)
+            self.index.raise_if_outdated(listing)
             raise NoRecentScanError(f"{site_id} has no storm analysis for {time.isoformat()}")
         # Outside `_get_file`, whose timeout is for the provider.
-        await self._decoder.start_process()
+        await self.decoder.start_process()
         tracks = await self._get_file(series, volume_time, TrackFile, storm_files.read_track_file)
         rotations, attributes = await asyncio.gather(
             self._find_file(
@@ -82,7 +76,7 @@ class StormService:
     ) -> Model | None:
         """Return None for a missing or failed file, so that the other files' dangers are shown."""
         with suppress(ProviderError):
-            if time in (await self._index.get_listing(series)).times:
+            if time in (await self.index.get_listing(series)).times:
                 return await self._get_file(series, time, model_type, read_file)
         return None
 
@@ -94,12 +88,12 @@ class StormService:
         read_file: Callable[[bytes], Model],
     ) -> Model:
         async def load_file() -> tuple[Model, datetime]:
-            data = await self._client.fetch_file(series, time)
-            return await self._decoder.decode_file(read_file, data), self._clock() + LISTED_DURATION
+            data = await self.client.fetch_file(series, time)
+            return await self.decoder.decode_file(read_file, data), self.clock() + LISTED_DURATION
 
         # Only listed files are loaded, and each once, so they need no quota.
         key = f"nexrad-file:v1:{series.format_key(time)}"
-        return await self._cache.get_or_load(key, model_type, load_file, quota=None)
+        return await self.cache.get_or_load(key, model_type, load_file, quota=None)
 
 
 def _has_complete_table(attributes: AttributeFile | None, tracks: TrackFile) -> bool:

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from http import HTTPStatus
 
 from echotop.core.feeds.polled_feed import FeedDefinition, FeedEnvironment, PolledFeed
-from echotop.core.feeds.shrink_guard import ShrinkGuard
+from echotop.core.feeds.shrink_guard import ShrinkGuard, add_shrink_guard
 from echotop.core.provider_http.response import ProviderStatusError
 from echotop.providers.cameras.client import CameraClient
 from echotop.providers.cameras.payloads import Camera
@@ -60,14 +60,12 @@ class ResourceFeeds:
     def __init__(
         self, environment: FeedEnvironment, radio: WeatherRadioClient, cameras: list[CameraClient]
     ) -> None:
-        name = "weather-radio"
-        shrink_guard = ShrinkGuard(name, LIST_INTERVAL)
-
-        def parse_list(body: bytes, fetched_at: datetime) -> SiteList[Transmitter]:
-            transmitters = parse_transmitters(body)
-            shrink_guard.check_item_count(len(transmitters), fetched_at)
-            return SiteList({transmitter.call_sign: transmitter for transmitter in transmitters})
-
-        definition = FeedDefinition(name, LIST_INTERVAL, radio.fetch_list, parse_list)
-        self.radio = PolledFeed(environment, definition)
+        definition = FeedDefinition("weather-radio", LIST_INTERVAL, radio.fetch_list, _index_radio)
+        self.radio = PolledFeed(
+            environment, add_shrink_guard(definition, lambda sites: len(sites.sites_by_id))
+        )
         self.cameras = {client.source_id: CameraFeed(environment, client) for client in cameras}
+
+
+def _index_radio(body: bytes, _fetched_at: datetime) -> SiteList[Transmitter]:
+    return SiteList({item.call_sign: item for item in parse_transmitters(body)})

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 
 from echotop.core.cache.provider_cache import ProviderCache
 from echotop.core.clock import Clock
-from echotop.core.errors import ApiError, NotFoundError
+from echotop.core.errors import LOAD_ERRORS, NotFoundError
 from echotop.core.limits.miss_limiter import ClientQuota
 from echotop.core.settings.resources import ResourcesSettings
 from echotop.geo.grid import GridPoint
@@ -57,5 +57,5 @@ class ResourceService:
     async def _find_point(self, point: GridPoint, quota: ClientQuota) -> NwsPoint | None:
         try:
             return await self.points.get_point(point, quota)
-        except ApiError:
+        except LOAD_ERRORS:
             return None

@@ -43,3 +43,12 @@ async def test_unreadable_alert_makes_the_list_incomplete(client, stub_alert_lis
     stub_alert_list(build_feature("a"), build_feature("b", event=None))
 
     assert (await fetch_warnings(client))["isComplete"] is False
+
+
+async def test_warning_expires_between_polls(client, stub_alert_list, clock):
+    stub_alert_list(build_feature(expires=format_time(minutes=1)))
+    await fetch_warnings(client)
+
+    clock.advance_time(minutes=1)
+
+    assert (await fetch_warnings(client))["warnings"] == []

@@ -72,6 +72,11 @@ async def test_map_lists_the_reports_in_bbox_with_hazards_first(client):
         ("/RM MTW +/-15KT", True),
         ("/RM LOSS OF 15KT ON FINAL", True),
         ("/RM LLWS -10KT", True),
+        ("/WX GR", True),
+        ("/WX -PL", True),
+        ("/WX FV02SM VA", True),
+        ("/RM FUNNEL CLOUD 5 W", True),
+        ("/WX -RA/RM GROUND IN SIGHT", False),
     ],
 )
 def test_summary_detects_a_hazard(fields, expected_has_hazard):

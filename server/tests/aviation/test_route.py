@@ -1,4 +1,5 @@
 import gzip
+import json
 
 import pytest
 
@@ -111,6 +112,16 @@ async def test_failed_runway_lookup_is_null(client, providers):
 
 async def test_route_in_alaska_is_outside_the_gairmet_area(client):
     assert not (await get_route(client, ids="PANC,PABR"))["isInGairmetArea"]
+
+
+async def test_route_between_k_stations_in_alaska_is_outside_the_gairmet_area(client, providers):
+    stations = [
+        {"icaoId": "K4KA", "lat": 61, "lon": -165},
+        {"icaoId": "KCJX", "lat": 62, "lon": -158},
+    ]
+    providers.stub_response("stations.cache", content=gzip.compress(json.dumps(stations).encode()))
+
+    assert not (await get_route(client, ids="K4KA,KCJX"))["isInGairmetArea"]
 
 
 @pytest.mark.parametrize(

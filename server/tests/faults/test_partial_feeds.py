@@ -28,6 +28,7 @@ ONE_TRANSMITTER = {
         ("METARs", 1, build_one_row_file("metars.cache.csv.gz")),
         ("aircraft reports", 1, build_one_row_file("aircraftreports.cache.csv.gz")),
         ("radio", 60, ONE_TRANSMITTER),
+        ("storm_reports", 2, {"json": {"features": []}}),
         ("river cameras", 60, {"json": []}),
     ],
 )
@@ -40,7 +41,7 @@ async def test_partial_body_is_logged_and_does_not_replace_the_previous_one(
     client = create_api_client(services)
 
     async def poll_and_count_items():
-        await run_jobs(services, probe.feature)
+        await run_jobs(services, probe.job_name_prefix)
         body = (await client.get(probe.request)).raise_for_status().json()
         return {name: len(value) for name, value in body.items() if isinstance(value, list)}
 

@@ -24,6 +24,9 @@ def create_hours(count, weather_code, precip_mm=0, is_day=True):
         (51, 0, 0, 0, "rain"),
         (95, 0, 0, 0, "none"),
         (0, 0, 0, 0, "none"),
+        (3, None, 0, 0, "none"),
+        (95, None, 0, 0, None),
+        (68, None, 0, 0, None),
         (None, None, 0, 0, None),
     ],
 )

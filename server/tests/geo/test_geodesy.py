@@ -1,6 +1,6 @@
 import pytest
 
-from echotop.geo.geodesy import compute_distance_m, compute_true_bearing_deg
+from echotop.geo.geodesy import compute_destination, compute_distance_m, compute_true_bearing_deg
 
 
 def test_distance_crosses_antimeridian():
@@ -10,3 +10,7 @@ def test_distance_crosses_antimeridian():
 @pytest.mark.parametrize(("target", "expected_deg"), [((1, 0), 0), ((0, 1), 90), ((0, -1), 270)])
 def test_bearing_is_clockwise_from_north(target, expected_deg):
     assert compute_true_bearing_deg((0, 0), target) == pytest.approx(expected_deg)
+
+
+def test_destination_wraps_at_the_antimeridian():
+    assert compute_destination((0, 179.5), 90, 60) == pytest.approx((0, -179.5), abs=0.001)

@@ -1,5 +1,6 @@
 """The cells of the sample storm, and the three files that describe them."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from math import atan2, degrees, hypot
 from struct import pack
@@ -58,9 +59,11 @@ def compute_offset_km(
     return distance_m / 1000 * np.sin(azimuth), distance_m / 1000 * np.cos(azimuth)
 
 
-def build_track_file(site: RadarSite, time: datetime, hours: float) -> bytes:
+def build_track_file(
+    site: RadarSite, time: datetime, hours: float, cells: Sequence[SampleCell] = CELLS
+) -> bytes:
     symbols, lines = b"", []
-    for cell in _list_cells(site, hours):
+    for cell in _filter_in_range(cells, site, hours):
         start, *forecasts = (
             encode_offset(*compute_offset_km(site, cell.lon_lat, hours, step / 4))
             for step in range(cell.forecast_count + 1)
@@ -77,7 +80,7 @@ def build_track_file(site: RadarSite, time: datetime, hours: float) -> bytes:
 
 def build_mesocyclone_file(site: RadarSite, time: datetime, hours: float) -> bytes:
     header = FileHeader(site, "NMD", storm_files.MESOCYCLONE_PRODUCT_CODE, time)
-    if CELLS[0] not in _list_cells(site, hours):
+    if not _filter_in_range(CELLS[:1], site, hours):
         return encode_features(header)
     offset = encode_offset(*compute_offset_km(site, MESOCYCLONE_LON_LAT, hours))
     symbols = encode_packet(20, offset + pack(">2H", 9, 10)) + encode_text("318 ", offset)
@@ -86,20 +89,24 @@ def build_mesocyclone_file(site: RadarSite, time: datetime, hours: float) -> byt
     return encode_features(header, symbols, table_lines=[line])
 
 
-def build_attribute_file(site: RadarSite, time: datetime, hours: float) -> bytes:
+def build_attribute_file(
+    site: RadarSite, time: datetime, hours: float, cells: Sequence[SampleCell] = CELLS
+) -> bytes:
     lines = [
         f"    {cell.id}  {_format_position(site, cell.lon_lat, hours)} {cell.attributes}"
         f"  {_format_movement(cell)}"
-        for cell in _list_cells(site, hours)
+        for cell in _filter_in_range(cells, site, hours)
     ]
     header = FileHeader(site, "NCR", storm_files.ATTRIBUTE_PRODUCT_CODE, time)
     return encode_features(header, graphic_lines=lines)
 
 
-def _list_cells(site: RadarSite, hours: float) -> list[SampleCell]:
+def _filter_in_range(
+    cells: Sequence[SampleCell], site: RadarSite, hours: float
+) -> list[SampleCell]:
     return [
         cell
-        for cell in CELLS
+        for cell in cells
         if hypot(*compute_offset_km(site, cell.lon_lat, hours)) < MAX_RANGE_KM
     ]
 

@@ -1,6 +1,7 @@
 """The Level III bucket, and the National Weather Service's list of radar stations."""
 
 import asyncio
+from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime, timedelta
 from functools import lru_cache
@@ -14,6 +15,7 @@ from dev.fake_providers.nexrad import cells
 from dev.fake_providers.nexrad.sweeps import SWEEP_FILES, build_sweep_file
 from echotop.core.clock import Clock
 from echotop.providers.nexrad.client import FileSeries
+from echotop.radar.schemas import RadarSite
 from echotop.radar.site_service import SITES
 
 BUCKET_PATH = "/unidata-nexrad-level3.s3.amazonaws.com"
@@ -25,7 +27,7 @@ SUPPLEMENTAL_FILE_IDS = ("N0B", "N0G")
 # This site reports `Operate` and has sent nothing for OUTAGE_DURATION.
 DOWN_SITE_ID = "KTWX"
 OUTAGE_DURATION = timedelta(minutes=95)
-STORM_FILE_BUILDERS = {
+STORM_FILE_BUILDERS: dict[str, Callable[[RadarSite, datetime, float], bytes]] = {
     "NST": cells.build_track_file,
     "NMD": cells.build_mesocyclone_file,
     "NCR": cells.build_attribute_file,

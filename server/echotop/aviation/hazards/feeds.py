@@ -1,5 +1,4 @@
-from dataclasses import replace
-from datetime import datetime, timedelta
+from datetime import timedelta
 from functools import partial
 
 from echotop.aviation.hazards.advisory_set import AdvisorySet
@@ -7,7 +6,7 @@ from echotop.aviation.hazards.gairmets import parse_gairmets
 from echotop.aviation.hazards.schemas import SourceName
 from echotop.aviation.hazards.text_products import parse_cwas, parse_sigmets
 from echotop.core.feeds.polled_feed import FeedDefinition, FeedEnvironment, PolledFeed
-from echotop.core.feeds.shrink_guard import ShrinkGuard
+from echotop.core.feeds.shrink_guard import add_shrink_guard
 from echotop.providers.aviation_weather.client import AviationWeatherClient
 
 
@@ -25,21 +24,10 @@ def define_advisory_feeds(
     }
 
 
-def _add_shrink_guard(definition: FeedDefinition[AdvisorySet]) -> FeedDefinition[AdvisorySet]:
-    shrink_guard = ShrinkGuard(definition.name, definition.interval)
-
-    def parse_body(body: bytes, fetched_at: datetime) -> AdvisorySet:
-        advisory_set = definition.parse_body(body, fetched_at)
-        shrink_guard.check_item_count(len(advisory_set.entries), fetched_at)
-        return advisory_set
-
-    return replace(definition, parse_body=parse_body)
-
-
 def create_advisory_feeds(
     environment: FeedEnvironment, client: AviationWeatherClient
 ) -> dict[SourceName, PolledFeed[AdvisorySet]]:
     return {
-        name: PolledFeed(environment, _add_shrink_guard(definition))
+        name: PolledFeed(environment, add_shrink_guard(definition, lambda data: len(data.entries)))
         for name, definition in define_advisory_feeds(client).items()
     }

@@ -47,8 +47,8 @@ def match_aircraft_report(
     return RouteAircraftReport(**vars(summary), distance_nm=distance_nm, offset_nm=offset_nm)
 
 
-# The three feeds have about 300 areas, and every route tests all of them.
-@lru_cache(maxsize=512)
+# The three feeds have several hundred areas, and every route tests all of them.
+@lru_cache(maxsize=2048)
 def _buffer_area(area: BaseGeometry) -> BaseGeometry:
     """Extend `area` by at least CORRIDOR_RADIUS_NM, using the scale of its poleward edge."""
     radius_deg = CORRIDOR_RADIUS_NM / NM_PER_LATITUDE_DEG

@@ -6,13 +6,13 @@ from typing import NamedTuple
 
 import numpy as np
 import shapely
-from numpy.typing import NDArray
 from shapely.geometry.base import BaseGeometry
 
 from echotop.aviation.route.schemas import RoutePoint
 from echotop.geo.geodesy import (
     EARTH_RADIUS_NM,
     LatLon,
+    compute_destination,
     compute_distance_nm,
     compute_true_bearing_deg,
 )
@@ -49,18 +49,18 @@ class Leg:
         self._course_deg = compute_true_bearing_deg(origin, target)
         self.start_nm = start_nm
         self.end_nm = start_nm + compute_distance_nm(origin, target)
-        lats, lons = self._compute_positions(self.list_distances(VERTEX_SPACING_NM)).T
+        vertices = [self.compute_position(item) for item in self.list_distances(VERTEX_SPACING_NM)]
+        lats, lons = np.transpose(vertices)
         line = shapely.LineString(np.column_stack([np.unwrap(lons, period=360), lats]))
         # `make_valid` converts the line between two stations at one position to a point.
-        self._lines = list_world_copies(shapely.make_valid(line))
+        self.lines = list_world_copies(shapely.make_valid(line))
 
-    def list_distances(self, max_spacing_nm: float) -> NDArray[np.float64]:
+    def list_distances(self, max_spacing_nm: float) -> list[float]:
         interval_count = max(1, math.ceil((self.end_nm - self.start_nm) / max_spacing_nm))
-        return np.linspace(self.start_nm, self.end_nm, interval_count + 1)
+        return list(map(float, np.linspace(self.start_nm, self.end_nm, interval_count + 1)))
 
     def compute_position(self, distance_nm: float) -> LatLon:
-        lat, lon = self._compute_positions(np.array([distance_nm]))[0].tolist()
-        return lat, (lon + 180) % 360 - 180
+        return compute_destination(self._origin, self._course_deg, distance_nm - self.start_nm)
 
     def locate_position(self, position: LatLon) -> RouteLocation:
         """Project `position` onto the nearest point of the leg."""
@@ -73,22 +73,12 @@ class Leg:
 
     def intersect_area(self, area: BaseGeometry) -> list[Range]:
         ranges = []
-        for part in shapely.get_parts(shapely.intersection(self._lines, area)):
+        for part in shapely.get_parts(shapely.intersection(self.lines, area)):
             if not part.is_empty:
                 endpoints = shapely.get_coordinates(part)[[0, -1]].tolist()
                 distances = [self.locate_position((lat, lon)).distance_nm for lon, lat in endpoints]
                 ranges.append((min(distances), max(distances)))
         return ranges
-
-    def _compute_positions(self, distances_nm: NDArray[np.float64]) -> NDArray[np.float64]:
-        """Return one (lat, lon) row per distance. Longitudes can exceed ±180°."""
-        lat, lon, course = np.radians([*self._origin, self._course_deg])
-        arcs = (distances_nm - self.start_nm) / EARTH_RADIUS_NM
-        sin_lats = np.sin(lat) * np.cos(arcs) + np.cos(lat) * np.sin(arcs) * np.cos(course)
-        lons = lon + np.arctan2(
-            np.sin(course) * np.sin(arcs) * np.cos(lat), np.cos(arcs) - np.sin(lat) * sin_lats
-        )
-        return np.column_stack([np.degrees(np.arcsin(sin_lats.clip(-1, 1))), np.degrees(lons)])
 
 
 class RoutePath:
@@ -99,12 +89,16 @@ class RoutePath:
             self._legs.append(Leg(origin, target, self.length_nm))
             self.length_nm = self._legs[-1].end_nm
         self.airport_distances_nm = [0, *(round(leg.end_nm, 1) for leg in self._legs)]
+        self._tree = shapely.STRtree([line for leg in self._legs for line in leg.lines])
 
     def compute_position(self, distance_nm: float) -> LatLon:
         leg = next((leg for leg in self._legs if distance_nm < leg.end_nm), self._legs[-1])
         return leg.compute_position(distance_nm)
 
     def intersect_area(self, area: BaseGeometry) -> list[Range]:
+        # Most areas are far from the route, and their bounds suffice to reject them.
+        if self._tree.query(area).size == 0:
+            return []
         return merge_ranges([item for leg in self._legs for item in leg.intersect_area(area)])
 
     def list_points(self) -> list[RoutePoint]:

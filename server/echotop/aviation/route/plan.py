@@ -10,6 +10,7 @@ from echotop.aviation.station_ids import parse_station_id
 from echotop.core.errors import InvalidInputError
 from echotop.core.units import METERS_PER_FOOT
 from echotop.geo.geodesy import LatLon, compute_distance_nm
+from echotop.geo.united_states import CONTIGUOUS_BOUNDS
 
 MIN_STATION_COUNT = 2
 MAX_STATION_COUNT = 6
@@ -27,6 +28,13 @@ class RoutePlan:
     positions: list[LatLon]
     altitude_ft: int
     path: RoutePath
+
+    @property
+    def is_in_contiguous_states(self) -> bool:
+        """The bounds include parts of Canada and Mexico, and a few K stations are in Alaska."""
+        return all(station.icao.startswith("K") for station in self.stations) and all(
+            CONTIGUOUS_BOUNDS.contains_point(*position) for position in self.positions
+        )
 
     def list_ranges_in_layer(self, base_ft: int | None, top_ft: int | None) -> list[Range]:
         """Return where the flight can be in a layer, which includes climb and descent."""

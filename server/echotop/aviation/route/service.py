@@ -16,7 +16,7 @@ from echotop.aviation.route.wind_service import WindService
 from echotop.aviation.runway_service import RunwayService
 from echotop.aviation.schemas import Station, StationRunways
 from echotop.core.clock import Clock
-from echotop.core.errors import DatabaseUnavailableError, ProviderError, RateLimitError
+from echotop.core.errors import LOAD_ERRORS
 from echotop.core.limits.miss_limiter import ClientQuota
 from echotop.core.request_queue import RequestQueue
 from echotop.geo.point_index import PointIndex
@@ -25,7 +25,6 @@ from echotop.providers.aviation_weather.payloads import AircraftReportRow
 from echotop.providers.open_meteo.client import FORECAST_SOURCE
 
 MAX_AIRCRAFT_REPORT_COUNT = 20
-CONTIGUOUS_US_ID_PREFIX = "K"
 
 
 @dataclass
@@ -82,14 +81,14 @@ class RouteService:
             aircraft_reports=reports[:MAX_AIRCRAFT_REPORT_COUNT],
             omitted_aircraft_report_count=len(reports[MAX_AIRCRAFT_REPORT_COUNT:]),
             winds=winds,
-            is_in_gairmet_area=all(item[0] == CONTIGUOUS_US_ID_PREFIX for item in station_ids),
+            is_in_gairmet_area=plan.is_in_contiguous_states,
             sources=[*feed_sources, wind_status],
         )
 
     async def _find_runways(self, station_id: str, quota: ClientQuota) -> StationRunways | None:
         try:
             return await self.runways.get_runways(station_id, quota)
-        except (ProviderError, RateLimitError, DatabaseUnavailableError):
+        except LOAD_ERRORS:
             return None
 
     async def _list_reports(

@@ -13,7 +13,7 @@ from echotop.aviation.route.schemas import WindSeries
 from echotop.aviation.route.wind_profile import interpolate_hours, select_levels_hpa
 from echotop.core.cache.provider_cache import ProviderCache
 from echotop.core.clock import Clock
-from echotop.core.errors import DatabaseUnavailableError, ProviderError, RateLimitError
+from echotop.core.errors import LOAD_ERRORS, ProviderError
 from echotop.geo.geodesy import LatLon
 from echotop.geo.grid import GridPoint
 from echotop.providers.open_meteo.client import OpenMeteoClient
@@ -81,7 +81,7 @@ class WindService:
                 return await self.cache.get_or_load(
                     keys[point], CachedWinds, lambda: load_point(point), None
                 )
-            except (ProviderError, RateLimitError, DatabaseUnavailableError):
+            except LOAD_ERRORS:
                 return None
 
         return await asyncio.gather(*map(find_point, points))

@@ -12,7 +12,7 @@ from echotop.core.cache.entry import CacheEntry, EntryCodec, Model
 from echotop.core.cache.failure_backoff import FailureBackoff
 from echotop.core.clock import Clock
 from echotop.core.database import Database
-from echotop.core.errors import DatabaseUnavailableError, ProviderError, RateLimitError
+from echotop.core.errors import LOAD_ERRORS, DatabaseUnavailableError, ProviderError, RateLimitError
 from echotop.core.limits.miss_limiter import ClientQuota
 from echotop.core.single_flight import SingleFlight
 
@@ -95,7 +95,7 @@ class ProviderCache:
                 await self._database.run_statement(
                     partial(repository.upsert_entry, key=key, entry=entry)
                 )
-        except (ProviderError, RateLimitError, DatabaseUnavailableError) as error:
+        except LOAD_ERRORS as error:
             logger.warning("Cache refresh failed: %s", error)
             if entry is None:
                 raise

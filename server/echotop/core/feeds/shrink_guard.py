@@ -1,7 +1,10 @@
 import logging
+from collections.abc import Callable
+from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 
 from echotop.core.errors import ProviderError
+from echotop.core.feeds.polled_feed import Data, FeedDefinition
 
 logger = logging.getLogger(__name__)
 
@@ -27,3 +30,17 @@ class ShrinkGuard:
                 raise ProviderError(f"{message} items; the previous body is kept")
             logger.warning("%s items; the new body is accepted", message)
         self._accepted_count, self._accepted_at = item_count, fetched_at
+
+
+def add_shrink_guard(
+    definition: FeedDefinition[Data], count_items: Callable[[Data], int]
+) -> FeedDefinition[Data]:
+    """`definition.parse_body` must keep no state, because it also runs on a rejected body."""
+    guard = ShrinkGuard(definition.name, definition.interval)
+
+    def parse_body(body: bytes, fetched_at: datetime) -> Data:
+        data = definition.parse_body(body, fetched_at)
+        guard.check_item_count(count_items(data), fetched_at)
+        return data
+
+    return replace(definition, parse_body=parse_body)

@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel, FiniteFloat
 
-from echotop.core.units import KMH_PER_KNOT, METERS_PER_FOOT
+from echotop.core.units import KMH_PER_KNOT, KNOTS_PER_MPH, METERS_PER_FOOT
 
 Value = FiniteFloat | str | None
 
@@ -14,7 +14,7 @@ Value = FiniteFloat | str | None
 UNIT_CONVERTERS: dict[str, Callable[[float], float]] = {
     "°F": lambda fahrenheit: (fahrenheit - 32) / 1.8,
     "km/h": lambda speed: speed / KMH_PER_KNOT,
-    "mp/h": lambda speed: speed / 1.150779,
+    "mp/h": lambda speed: speed * KNOTS_PER_MPH,
     "m/s": lambda speed: speed * 3.6 / KMH_PER_KNOT,
     "inch": lambda depth: depth * 25.4,
     "cm": lambda depth: depth * 10,
