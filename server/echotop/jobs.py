@@ -24,8 +24,9 @@ def list_jobs(services: Services) -> list[Job]:
         ),
         resources.radio.create_job("resources.radio"),
         *(feed.create_job(f"resources.{key}_cameras") for key, feed in resources.cameras.items()),
-        # Otherwise the first viewer of a site would wait for the import of MetPy.
+        # Otherwise the first request would wait for a child process and its imports.
         Job("radar.decoder", services.level3_decoder.start_process, timedelta(minutes=1)),
+        Job("reports.decoder", services.text_decoder.start_process, timedelta(minutes=1)),
         Job("ai.prune", services.ai.prune_usage, timedelta(hours=1)),
         Job("ai.prune_reports", services.ai_reports.prune_reports, timedelta(hours=1)),
         Job("cache.prune", services.cache.prune_entries, timedelta(hours=1)),

@@ -20,6 +20,7 @@ from echotop.aviation.route.service import RouteService
 from echotop.aviation.route.wind_service import WindService
 from echotop.aviation.runway_service import RunwayService
 from echotop.aviation.search_service import SearchService
+from echotop.aviation.text_decoder import TextDecoder
 from echotop.core.cache.provider_cache import ProviderCache
 from echotop.core.clock import Clock
 from echotop.core.database import Database
@@ -102,6 +103,7 @@ class Services:
         self.tiles = TileService(clock, settings.imagery.tile_cache_max_bytes)
         self.readiness = ReadinessService(self.tiles, clock, settings.imagery.max_concurrency)
 
+        self.text_decoder = TextDecoder()
         self.aviation_feeds = AviationFeeds(feed_environment, providers.aviation_weather)
         self.metar_history = HistoryService(cache, providers.aviation_weather, clock)
         self.station_lookup = LookupService(
@@ -160,4 +162,5 @@ async def open_services(
         providers = ProviderClients(settings, pool, CallBudget(database, clock), clock)
         services = Services(settings, clock, database, providers)
         stack.callback(services.level3_decoder.close)
+        stack.callback(services.text_decoder.close)
         yield services

@@ -59,9 +59,9 @@ def fake_provider_app(session_clock):
 
 
 @pytest.fixture(scope="session", autouse=True)
-def decode_level3_in_thread():
+def replace_child_processes_with_threads():
     """A new decoder process would import MetPy for each test."""
-    with patch("echotop.providers.nexrad.decoder.create_executor", lambda: ThreadPoolExecutor(1)):
+    with patch("echotop.core.child_process.create_executor", lambda: ThreadPoolExecutor(1)):
         yield
 
 

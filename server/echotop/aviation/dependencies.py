@@ -11,6 +11,7 @@ from echotop.aviation.route.plan import MAX_ALTITUDE_FT, MIN_ALTITUDE_FT
 from echotop.aviation.route.service import RouteService
 from echotop.aviation.runway_service import RunwayService
 from echotop.aviation.search_service import SearchService
+from echotop.aviation.text_decoder import TextDecoder
 from echotop.core.dependencies import provide_quota, provide_service
 from echotop.core.limits.miss_limiter import ClientQuota
 
@@ -22,6 +23,7 @@ MapServiceDep = Annotated[MapService, Depends(provide_service("station_map"))]
 RouteServiceDep = Annotated[RouteService, Depends(provide_service("route_weather"))]
 RunwayServiceDep = Annotated[RunwayService, Depends(provide_service("runways"))]
 SearchServiceDep = Annotated[SearchService, Depends(provide_service("station_search"))]
+TextDecoderDep = Annotated[TextDecoder, Depends(provide_service("text_decoder"))]
 AviationQuotaDep = Annotated[ClientQuota, Depends(provide_quota("aviation"))]
 
 SearchTextQuery = Annotated[

@@ -1,4 +1,3 @@
-from anyio import to_process
 from fastapi import APIRouter
 
 from echotop.aviation import dependencies as deps
@@ -17,12 +16,9 @@ from echotop.core.dependencies import ClockDep, allow_caching
 from echotop.core.errors import InvalidInputError
 from echotop.geo.bbox import BboxQuery, parse_bbox
 from echotop.geo.grid import parse_grid_point
-from echotop.reports.decoder import decode_pasted_text
 from echotop.reports.schemas import DecodeResponse
 
 FEED_CACHING = [allow_caching(seconds=30)]
-# A longer text would delay alert checks, also from a thread, so a worker process decodes it.
-MAX_INLINE_DECODE_LENGTH = 1000
 
 router = APIRouter(prefix="/aviation", tags=["aviation"])
 
@@ -113,9 +109,8 @@ async def get_station_map(
 
 
 @router.post("/decode")
-async def decode_aviation_report(clock: ClockDep, body: schemas.DecodeRequest) -> DecodeResponse:
+async def decode_aviation_report(
+    decoder: deps.TextDecoderDep, clock: ClockDep, body: schemas.DecodeRequest
+) -> DecodeResponse:
     """Decode and validate each METAR, SPECI, TAF, PIREP and AIREP in a text."""
-    reference_time = body.reference_time or clock()
-    if len(body.raw) <= MAX_INLINE_DECODE_LENGTH:
-        return decode_pasted_text(body.raw, reference_time)
-    return await to_process.run_sync(decode_pasted_text, body.raw, reference_time)
+    return await decoder.decode_text(body.raw, body.reference_time or clock())
