@@ -79,6 +79,16 @@ test('a dragged question is asked first', async ({ app, page }) => {
   await expect(page.getByRole('heading', { name: 'What does BR mean?' })).toBeVisible();
 });
 
+test('the correct choice stays visible above feedback that does not fit', async ({ app, page }) => {
+  await app.pressControl('Start Report codes');
+  await page.setViewportSize({ width: 320, height: 380 });
+
+  await app.pressControl('A, FEW010');
+  await app.waitForIdle();
+
+  await expect(page.getByLabel('C, BKN030, correct answer')).toBeInViewport({ ratio: 1 });
+});
+
 test('saving scrolls to an invalid field that is off the screen', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 480 });
   await app.pressControl(/^Report codes/);

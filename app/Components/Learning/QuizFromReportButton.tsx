@@ -11,7 +11,7 @@ export function QuizFromReportButton({ report }: { report: AviationReport }): Re
   const { t } = useTranslation('quizzes');
   const navigation = useNavigation();
   const unsavedQuiz = useMemo(() => buildReportQuiz(report), [report]);
-  if (unsavedQuiz.questions.length === 0) return null;
+  if (!unsavedQuiz || unsavedQuiz.questions.length === 0) return null;
   return (
     <Button
       variant="secondary"

@@ -24,6 +24,7 @@ const REPORT = {
   tempC: 4,
   dewPointC: -2,
   altitudeFt: null,
+  validationErrors: [],
 };
 
 const buildQuestions = (overrides) => buildReportQuiz({ ...REPORT, ...overrides }).questions;
@@ -51,6 +52,12 @@ it('does not ask for an unknown ceiling or category', () => {
   const questions = buildQuestions({ ceilingFt: null, isCeilingKnown: false, category: 'Unknown' });
 
   expect(getAnswer(questions[0])).toBe('210°');
+});
+
+it('builds no quiz from a report with a validation error', () => {
+  const validationErrors = [{ code: 'dew_point_above_temperature' }];
+
+  expect(buildReportQuiz({ ...REPORT, validationErrors })).toBeNull();
 });
 
 it('limits a long report to 10 questions', () => {

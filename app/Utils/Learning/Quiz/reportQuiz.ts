@@ -32,7 +32,9 @@ function sampleItems<Item>(items: Item[], count: number): Item[] {
   return items.filter((_, index) => (index * count) % items.length < count);
 }
 
-export function buildReportQuiz(report: AviationReport): QuizContent {
+/** Returns null for a report with `validationErrors`, whose groups would teach invalid codes. */
+export function buildReportQuiz(report: AviationReport): QuizContent | null {
+  if (report.validationErrors.length > 0) return null;
   const scope = i18n.t(report.type === 'TAF' ? 'quizzes:report.tafScope' : 'quizzes:report.scope');
   const valueQuestions = buildValueQuestions(report).map(({ subject, answer, distractors }) => ({
     prompt: `${i18n.t(`quizzes:report.${subject}.prompt`, { scope })}\n${report.raw}`,
