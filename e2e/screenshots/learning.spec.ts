@@ -72,7 +72,9 @@ test('quiz library, results and editor', async ({ app, page }) => {
   await app.captureScreenshot('quiz-library');
   await app.pressControl(/^Private pilot/);
   await app.captureScreenshot('quiz-editor-long');
-  await app.pressControl('Options for question 2');
+  await page.getByRole('textbox', { name: 'Search questions' }).fill('742');
+  await app.captureScreenshot('quiz-editor-search');
+  await app.pressControl('Options for question 742');
   await app.captureScreenshot('quiz-question-menu');
   await app.pressControl('Close');
   await app.pressControl('Quiz options');

@@ -46,6 +46,10 @@ test('study round', async ({ app }) => {
     await app.pressControl(name);
   }
   await app.captureScreenshot('study-results');
+  for (const name of ['Retry 1 missed question', 'C, BKN030', 'See results']) {
+    await app.pressControl(name);
+  }
+  await app.captureScreenshot('study-results-all-learned');
   await app.pressControl('Done');
   await app.captureScreenshot('study-library');
   await app.pressControl(/^Weather theory/);
@@ -87,6 +91,6 @@ test('import of multi-line cards', async ({ app, page }) => {
   await page.evaluate(`services.document.file = ${JSON.stringify(file)}`);
   await app.pressControl('Import a file');
   await app.captureScreenshot('import-multiline-question');
-  await app.pressControl('At the end of the card above', 'radio');
+  await app.pressControl(/^At the end of the card above/);
   await app.captureScreenshot('import-multiline', { pageCount: 2 });
 });

@@ -25,21 +25,27 @@ export function StudyProgress({ counts }: { counts: StudyCounts }): ReactNode {
           <View key={name} style={[styles.segment, styles[name], { flexGrow: count }]} />
         ))}
       </View>
-      <WrapRow>
+      <WrapRow style={styles.counts}>
         {segments.map(({ name, count, color }) => (
           <AppText key={name} variant="captionStrong" color={color}>
             {t(`study.counts.${name}`, { count })}
           </AppText>
         ))}
+        {counts.nextReviewInDays !== null && (
+          <AppText variant="caption" color="textSecondary">
+            {t('study.nextReview', { count: counts.nextReviewInDays })}
+          </AppText>
+        )}
       </WrapRow>
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors, hues }) => ({
+const useStyles = createStyles(({ colors, hues, textScale }) => ({
   container: { gap: SPACING.xs, marginTop: SPACING.xs },
   bar: { flexDirection: 'row', gap: 2 },
   segment: { minWidth: 6, height: 6, borderRadius: RADIUS.pill },
+  counts: { columnGap: SPACING.sm * textScale, rowGap: 0 },
   due: { backgroundColor: hues.purple.text },
   learned: { backgroundColor: hues.green.text },
   new: { backgroundColor: colors.divider },

@@ -3,7 +3,7 @@ import '@shopify/flash-list/jestSetup';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressControl } from '@Dev/testing/interactions';
-import { buildQuestions, buildQuiz } from '@Dev/testing/quizFixtures';
+import { buildQuestions, buildQuiz, MIST_QUESTION } from '@Dev/testing/quizFixtures';
 import { openQuizLibrary, readQuizzes } from '@Dev/testing/quizScreens';
 
 async function openQuiz(overrides) {
@@ -74,4 +74,15 @@ it('exports a quiz through the share sheet', async () => {
   expect(share.sharedFiles).toEqual([
     { name: 'Report codes.csv', text: expect.stringContaining('What does BR mean?') },
   ]);
+});
+
+it.each([
+  ['prompt', 'does br'],
+  ['choice', 'BREEZY'],
+])('finds a question of a long quiz by its %s', async (_, query) => {
+  await openQuiz({ questions: [...buildQuestions(99), MIST_QUESTION] });
+
+  await fireEvent.changeText(screen.getByLabelText('Search questions'), query);
+
+  expect(screen.getByText(/^Question \d/)).toHaveTextContent(/^Question 100/);
 });

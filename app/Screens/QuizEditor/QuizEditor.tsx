@@ -4,7 +4,6 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { IconButton } from '@Components/Controls/IconButton';
 import { Screen, ScreenFrame } from '@Components/Layout/Screen';
-import { ScreenList } from '@Components/Layout/ScreenList';
 import { SortableList } from '@Components/Lists/SortableList';
 import { useQuiz, useQuizActions } from '@Hooks/Learning/useQuizzes';
 import type { ScreenProps } from '@Types/navigation';
@@ -15,6 +14,7 @@ import { QuestionMenu } from './Components/QuestionMenu';
 import { QuestionRow } from './Components/QuestionRow';
 import { QuizMenu } from './Components/QuizMenu';
 import { QuizOverview } from './Components/QuizOverview';
+import { SearchableQuestionList } from './Components/SearchableQuestionList';
 import { StudyButton } from './Components/StudyButton';
 
 /** Dragging needs every row mounted. A longer quiz is virtualized and reordered from the menu. */
@@ -67,12 +67,10 @@ export function QuizEditor({ navigation, route }: ScreenProps<'QuizEditor'>): Re
     <>
       {questions.length > MAX_DRAGGABLE_COUNT ? (
         <ScreenFrame {...frameProps}>
-          <ScreenList
-            hasFooter
-            data={questions}
-            keyExtractor={getQuestionId}
-            renderItem={({ item }) => renderQuestion(item)}
-            ListHeaderComponent={<QuizOverview quiz={quiz} />}
+          <SearchableQuestionList
+            header={<QuizOverview quiz={quiz} />}
+            questions={questions}
+            renderQuestion={renderQuestion}
           />
         </ScreenFrame>
       ) : (

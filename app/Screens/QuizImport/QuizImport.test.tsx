@@ -91,13 +91,13 @@ it('asks once how to read numbers that fit two formats', async () => {
 it('imports no card before the user assigns the lines without a delimiter', async () => {
   await importFile(MULTILINE_FILE);
 
-  expect(await screen.findByRole('button', { name: 'Nothing to add' })).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'Choose an option' })).toBeDisabled();
 });
 
 it('adds a line without a delimiter to the card that the user chooses', async () => {
   const services = await importFile(MULTILINE_FILE);
 
-  await pressControl('At the start of the card below', 'radio');
+  await pressControl(/At the start of the card below/);
   await pressControl('Add 2 questions');
 
   expect(readQuizzes(services)[0].questions).toMatchObject([
@@ -109,11 +109,18 @@ it('adds a line without a delimiter to the card that the user chooses', async ()
 it('swaps two columns when one takes the role of the other', async () => {
   const services = await importFile({ name: 'Codes.csv', content: 'Term,Meaning\nGR,Hail' });
 
+  await pressControl(/Columns.*Question, Answer/);
   await pressControl('Column Meaning: Answer');
   await pressControl('Question', 'radio');
   await pressControl('Add 1 question');
 
   expect(readQuizzes(services)[0].questions).toMatchObject([{ prompt: 'Hail', answer: 'GR' }]);
+});
+
+it('expands the columns when one is unused', async () => {
+  await importFile({ name: 'Codes.csv', content: 'Term,Meaning,Topic\nGR,Hail,Codes' });
+
+  expect(await screen.findByRole('button', { name: 'Column Topic: Not used' })).toBeOnTheScreen();
 });
 
 it('imports a question as it was edited in the review', async () => {

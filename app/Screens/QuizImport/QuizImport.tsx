@@ -55,6 +55,7 @@ export function QuizImport({ navigation, route }: ScreenProps<'QuizImport'>): Re
     .map(applyCorrection)
     .flatMap(({ question, problem }) => (problem ? [] : [question]));
   const isOverLimit = (quiz?.questions.length ?? 0) + questions.length > MAX_QUESTION_COUNT;
+  const isBlocked = review.isUndecided && questions.length === 0;
   const lists = { questions: sortProblemsFirst(review.entries), unusedLines: review.unusedLines };
 
   function saveQuestions(): void {
@@ -88,7 +89,7 @@ export function QuizImport({ navigation, route }: ScreenProps<'QuizImport'>): Re
       title={t('import.title')}
       footer={
         <Button
-          label={t('import.add', { count: questions.length })}
+          label={isBlocked ? t('import.undecided') : t('import.add', { count: questions.length })}
           isDisabled={questions.length === 0 || isOverLimit || !title || savedQuizId !== null}
           onPress={saveQuestions}
         />
@@ -100,7 +101,7 @@ export function QuizImport({ navigation, route }: ScreenProps<'QuizImport'>): Re
         renderItem={renderItem}
         ListHeaderComponent={
           <>
-            <ImportSummary review={review} readyCount={questions.length} />
+            {!isBlocked && <ImportSummary review={review} readyCount={questions.length} />}
             {isOverLimit && (
               <Notice
                 isActionResult
@@ -114,6 +115,7 @@ export function QuizImport({ navigation, route }: ScreenProps<'QuizImport'>): Re
               <ColumnsSection
                 table={review.table}
                 columns={review.columns}
+                isUnreadable={questions.length === 0 && !isBlocked}
                 onChange={review.changeTable}
               />
             )}

@@ -46,3 +46,11 @@ it('finds a quiz by a word of a question', async () => {
   expect(screen.getByText('Report codes')).toBeOnTheScreen();
   expect(screen.queryByText('Fronts')).toBeNull();
 });
+
+it('links to the practice quizzes of the Guide', async () => {
+  await openQuizLibrary([]);
+
+  await pressControl(/Practice quizzes/);
+
+  expect(screen.getByLabelText('Search the Guide')).toBeOnTheScreen();
+});

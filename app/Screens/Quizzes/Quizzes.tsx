@@ -7,6 +7,7 @@ import { SearchField } from '@Components/Forms/SearchField';
 import { Screen, ScreenFrame } from '@Components/Layout/Screen';
 import { ScreenList } from '@Components/Layout/ScreenList';
 import { FileFailureNotice } from '@Components/Learning/FileFailureNotice';
+import { ListRow } from '@Components/Lists/ListRow';
 import { EmptyState } from '@Components/States/EmptyState';
 import { UnparsedDataNotice } from '@Components/UnparsedDataNotice';
 import { useQuizActions, useQuizIndex, useUnparsedQuizDataCount } from '@Hooks/Learning/useQuizzes';
@@ -30,6 +31,14 @@ export function Quizzes({ navigation }: ScreenProps<'Quizzes'>): ReactNode {
       {failure && <FileFailureNotice failure={failure} />}
       <UnparsedDataNotice count={unparsedCount} />
     </>
+  );
+  const guideRow = (
+    <ListRow
+      icon="book-outline"
+      title={t('library.practice')}
+      subtitle={t('library.practiceDetail')}
+      onPress={() => navigation.navigate('Guide')}
+    />
   );
   const frameProps = {
     title: t('title'),
@@ -74,6 +83,7 @@ export function Quizzes({ navigation }: ScreenProps<'Quizzes'>): ReactNode {
             onPress={importFile}
           />
         </EmptyState>
+        {guideRow}
       </Screen>
     );
   }
@@ -96,6 +106,7 @@ export function Quizzes({ navigation }: ScreenProps<'Quizzes'>): ReactNode {
             />
           </>
         }
+        ListFooterComponent={query === '' ? guideRow : null}
         ListEmptyComponent={
           <EmptyState
             icon="search"

@@ -27,12 +27,7 @@ export function QuizOverview({ quiz }: { quiz: Quiz & QuizIndexEntry }): ReactNo
       </Card>
       <UnparsedDataNotice count={quiz.unparsedCount} />
       {questionCount === 0 ? (
-        <EmptyState
-          icon="help"
-          hue="purple"
-          message={t('quiz.empty')}
-          detail={t('quiz.emptyDetail')}
-        />
+        <EmptyState icon="help" hue="purple" message={t('quiz.empty')} />
       ) : (
         <>
           <StudyOptions quiz={quiz} />

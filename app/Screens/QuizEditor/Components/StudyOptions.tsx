@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { AppText } from '@Components/AppText';
 import { SegmentedControl } from '@Components/Controls/SegmentedControl';
 import { ListRow } from '@Components/Lists/ListRow';
 import { RowFrame } from '@Components/Lists/RowFrame';
 import { SwitchRow } from '@Components/Lists/SwitchRow';
+import { SPACING } from '@Constants/layout';
 import { ROUND_SIZES } from '@Constants/learningLimits';
 import { useStore, useStoreState } from '@Contexts/useStore';
 import { useRoundPosition } from '@Hooks/Learning/useStudy';
@@ -32,15 +35,18 @@ export function StudyOptions({ quiz }: { quiz: Quiz }): ReactNode {
         />
       )}
       {!hasUnfinishedRound && questionCount > ROUND_SIZES[0] && (
-        <SegmentedControl
-          label={t('study.roundSize')}
-          options={ROUND_SIZES}
-          value={roundSize}
-          getOptionLabel={(size) =>
-            size === 'all' ? t('study.all') : t('study.roundOf', { size })
-          }
-          onChange={(size) => indexStore.setState({ roundSize: size })}
-        />
+        <View style={{ gap: SPACING.xs }}>
+          <AppText aria-hidden variant="caption" color="textSecondary">
+            {t('study.roundSize')}
+          </AppText>
+          <SegmentedControl
+            label={t('study.roundSize')}
+            options={ROUND_SIZES}
+            value={roundSize}
+            getOptionLabel={(size) => (size === 'all' ? t('study.all') : String(size))}
+            onChange={(size) => indexStore.setState({ roundSize: size })}
+          />
+        </View>
       )}
       {questionCount > 1 && (
         <SwitchRow

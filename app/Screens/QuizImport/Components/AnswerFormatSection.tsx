@@ -1,16 +1,13 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@Components/AppText';
-import { ListRow } from '@Components/Lists/ListRow';
-import { ListSection } from '@Components/Lists/ListSection';
-import { Sheet } from '@Components/Overlays/Sheet';
 import type { AnswerFormat, QuestionDraft } from '@Types/quizImport';
 import { resolveAnswer } from '@Utils/Learning/Import/resolveAnswers';
 import { getAnswerText } from '@Utils/Learning/Quiz/questions';
 
 import { formatExcerpt } from '../excerpt';
 import type { ImportReview } from '../hooks/useImportReview';
+import { FileSetting } from './FileSetting';
 
 const FORMATS: AnswerFormat[] = ['letter', 'numberFrom1', 'numberFrom0', 'text', 'extraChoice'];
 
@@ -33,56 +30,33 @@ function findExample(drafts: QuestionDraft[], formats: AnswerFormat[]): Question
 export function AnswerFormatSection({ review }: { review: ImportReview }): ReactNode {
   const { drafts, format, undecidedFormats, chooseFormat } = review;
   const { t } = useTranslation('quizzes');
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const example = useMemo(() => findExample(drafts, undecidedFormats), [drafts, undecidedFormats]);
   if (!example) return null;
 
-  const exampleText = t('import.format.example', {
-    prompt: formatExcerpt(example.prompt),
-    answerText: formatExcerpt(example.answerText),
-  });
-
-  const renderOption = (option: AnswerFormat, isSelected?: boolean): ReactNode => {
-    const answer = readAnswer(example, option);
-    return (
-      <ListRow
-        key={option}
-        title={t(`import.format.names.${option}`)}
-        subtitle={answer ? t('import.format.result', { answer }) : t('import.format.noResult')}
-        isSelected={isSelected}
-        onPress={() => {
-          setIsSheetOpen(false);
-          chooseFormat(option);
-        }}
-      />
-    );
-  };
-
-  if (undecidedFormats.length > 0) {
-    return (
-      <ListSection title={t('import.format.question')} hint={exampleText}>
-        {undecidedFormats.map((option) => renderOption(option))}
-      </ListSection>
-    );
-  }
-
+  const isUndecided = undecidedFormats.length > 0;
   return (
-    <>
-      <ListRow
-        icon="key-outline"
-        hue="purple"
-        title={t('import.format.title')}
-        subtitle={t(`import.format.names.${format ?? 'mixed'}`)}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <Sheet
-        title={t('import.format.title')}
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-      >
-        <AppText color="textSecondary">{exampleText}</AppText>
-        {FORMATS.map((option) => renderOption(option, option === format))}
-      </Sheet>
-    </>
+    <FileSetting
+      summary={{
+        icon: 'key-outline',
+        title: t('import.format.title'),
+        subtitle: t(`import.format.names.${format ?? 'mixed'}`),
+      }}
+      question={t('import.format.question')}
+      hint={t('import.format.example', {
+        prompt: formatExcerpt(example.prompt),
+        answerText: formatExcerpt(example.answerText),
+      })}
+      isUndecided={isUndecided}
+      options={isUndecided ? undecidedFormats : FORMATS}
+      value={format}
+      getOptionLabel={(option) => {
+        const answer = readAnswer(example, option);
+        return {
+          title: t(`import.format.names.${option}`),
+          subtitle: answer ? t('import.format.result', { answer }) : t('import.format.noResult'),
+        };
+      }}
+      onChange={chooseFormat}
+    />
   );
 }

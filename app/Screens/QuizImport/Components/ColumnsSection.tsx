@@ -6,6 +6,7 @@ import { ChipGroup } from '@Components/Controls/ChipGroup';
 import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
 import { WrapRow } from '@Components/Layout/WrapRow';
+import { ListRow } from '@Components/Lists/ListRow';
 import { ListSection } from '@Components/Lists/ListSection';
 import { SwitchRow } from '@Components/Lists/SwitchRow';
 import { Sheet } from '@Components/Overlays/Sheet';
@@ -28,12 +29,23 @@ const ROLES: ColumnRole[] = [
 interface ColumnsSectionProps {
   table: Table;
   columns: Column[];
+  /** True if the roles yield no question. */
+  isUnreadable: boolean;
   onChange: (table: Table) => void;
 }
 
-export function ColumnsSection({ table, columns, onChange }: ColumnsSectionProps): ReactNode {
+/** Starts as one row if the header gave every column a role. */
+export function ColumnsSection({
+  table,
+  columns,
+  isUnreadable,
+  onChange,
+}: ColumnsSectionProps): ReactNode {
   const { t } = useTranslation('quizzes');
   const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(
+    isUnreadable || !table.hasHeader || columns.some(({ role }) => role === 'unused'),
+  );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [selectedColumn, setSelectedColumn] = useState<Column>();
 
@@ -51,6 +63,19 @@ export function ColumnsSection({ table, columns, onChange }: ColumnsSectionProps
   function changeRole(column: Column, role: ColumnRole): void {
     setIsSheetOpen(false);
     onChange({ ...table, roles: assignRole(table.roles, column, role) });
+  }
+
+  if (!isExpanded) {
+    return (
+      <ListRow
+        icon="grid-outline"
+        hue="purple"
+        title={t('import.columns.title')}
+        subtitle={columns.map(({ role }) => formatRole(role)).join(', ')}
+        accessory={<Icon name="chevron-down" size={18} color="textSecondary" />}
+        onPress={() => setIsExpanded(true)}
+      />
+    );
   }
 
   return (

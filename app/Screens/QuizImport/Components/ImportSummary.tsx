@@ -25,8 +25,6 @@ export function ImportSummary({ review, readyCount }: ImportSummaryProps): React
     skippedCount > 0 && t('import.skipped', { count: skippedCount }),
     unusedText !== '' && t('import.unused', { unusedText }),
   ].filter(Boolean);
-  const isUndecided = review.undecidedFormats.length > 0 || review.isMultilineUndecided;
-  const isUnreadable = readyCount === 0 && !isUndecided;
   return (
     <>
       <Notice
@@ -34,7 +32,7 @@ export function ImportSummary({ review, readyCount }: ImportSummaryProps): React
         icon={warnings.length > 0 ? 'alert-circle' : 'information-circle'}
         message={[t('import.ready', { count: readyCount }), ...warnings].join('\n')}
       />
-      {isUnreadable && (
+      {readyCount === 0 && (
         <Notice hue="indigo" message={t(review.table ? 'import.tableHint' : 'import.listHint')} />
       )}
     </>

@@ -19,6 +19,8 @@ export interface ImportReview extends DraftList {
   undelimitedLine: string | undefined;
   /** While true, `entries` is empty. */
   isMultilineUndecided: boolean;
+  /** True while a question about the whole file is unanswered. */
+  isUndecided: boolean;
   hasChanges: boolean;
   changeTable: (table: Table) => void;
   chooseFormat: (format: AnswerFormat) => void;
@@ -66,6 +68,7 @@ export function useImportReview(initialSource: ImportedQuiz['source']): ImportRe
       undecidedFormats,
       undelimitedLine,
       isMultilineUndecided,
+      isUndecided: isMultilineUndecided || undecidedFormats.length > 0,
     };
   }, [chosenFormat, source]);
 

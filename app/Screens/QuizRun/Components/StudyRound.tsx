@@ -29,7 +29,6 @@ export function StudyRound({ quiz }: { quiz: Quiz & QuizIndexEntry }): ReactNode
       <ResultsView title={t('study.finished')} run={round}>
         <Card title={quiz.title} style={{ gap: SPACING.xs }}>
           <StudyProgress counts={counts} />
-          {remainingCount === 0 && <AppText color="textSecondary">{t('study.caughtUp')}</AppText>}
         </Card>
         <RetryButton run={round} />
         {remainingCount > missedCount && (

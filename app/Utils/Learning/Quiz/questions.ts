@@ -1,4 +1,5 @@
 import type { Flashcard, Question, QuestionContent } from '@Types/quiz';
+import { foldText } from '@Utils/text';
 
 export const QUESTION_KINDS = ['choices', 'flashcard'] as const;
 
@@ -19,6 +20,16 @@ export function getAnswerText(question: QuestionContent): string {
 /** Returns the choices, or the answer of a flashcard. */
 export function listAnswerTexts(question: QuestionContent): string[] {
   return isFlashcard(question) ? [question.answer] : question.choices;
+}
+
+/** Returns the questions whose prompt and answers contain every word of `query`. */
+export function searchQuestions(questions: Question[], query: string): Question[] {
+  if (query === '') return questions;
+  const words = foldText(query).split(' ');
+  return questions.filter((question) => {
+    const text = foldText([question.prompt, ...listAnswerTexts(question)].join(' '));
+    return words.every((word) => text.includes(word));
+  });
 }
 
 /** Ignores empty choices, case and surrounding spaces. */

@@ -16,6 +16,8 @@ export interface StudyCounts {
   dueCount: number;
   learnedCount: number;
   newCount: number;
+  /** Null unless every question is learned. */
+  nextReviewInDays: number | null;
 }
 
 const scheduler = fsrs();
@@ -57,10 +59,14 @@ export function countStatuses(
   const learnedCount = records.filter(
     (record) => getStudyStatus(record, today) === 'learned',
   ).length;
+  const isAllLearned = learnedCount > 0 && learnedCount === questionCount;
   return {
     dueCount: records.length - learnedCount,
     learnedCount,
     newCount: Math.max(0, questionCount - records.length),
+    nextReviewInDays: isAllLearned
+      ? Math.min(...records.map(({ dueDate }) => countDays(today, dueDate)))
+      : null,
   };
 }
 
