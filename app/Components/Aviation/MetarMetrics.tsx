@@ -1,8 +1,10 @@
+import { CautionList } from './CautionList';
+import { listLimitMessages } from '@Utils/Aviation/limitFormat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '@Contexts/NowContext';
-import { useLimitCheck } from '@Hooks/Aviation/usePersonalLimits';
+import { useLimitEvaluator } from '@Hooks/Aviation/usePersonalLimits';
 import type { Airfield, AviationReport, FlightCategory, LimitName } from '@Types/aviation';
 import { formatCeiling, formatReportWind, formatVisibility } from '@Utils/Aviation/aviationFormat';
 import { getCategoryHue } from '@Utils/Aviation/flightCategory';
@@ -11,7 +13,6 @@ import { formatNumber, MISSING_VALUE } from '@Utils/unitFormat';
 
 import type { ContentColor } from '../AppText';
 import { Metric, MetricRow } from '../Metric';
-import { LimitCaution } from './LimitCaution';
 import { RunwayWindRow } from './RunwayWindRow';
 import { WeatherSummary } from './WeatherSummary';
 
@@ -37,8 +38,9 @@ function formatAltimeter({ altimeter }: AviationReport): string {
 export function MetarMetrics({ metar, airfield, onRunwayPress }: MetarMetricsProps): ReactNode {
   const { t } = useTranslation(['report', 'aviation']);
   const now = useNow();
-  const checkLimits = useLimitCheck(airfield);
-  const exceededNames = checkLimits(metar, getObservationRange(metar.observedAt, now));
+  const evaluateLimits = useLimitEvaluator(airfield);
+  const limitResult = evaluateLimits(metar, getObservationRange(metar.observedAt, now));
+  const { exceededNames } = limitResult;
   const isWindExceeded = exceededNames.includes('wind') || exceededNames.includes('gust');
 
   function getValueColor(name: LimitName, category: FlightCategory): ContentColor {
@@ -82,7 +84,7 @@ export function MetarMetrics({ metar, airfield, onRunwayPress }: MetarMetricsPro
         />
       )}
       <WeatherSummary metar={metar} />
-      <LimitCaution names={exceededNames} />
+      <CautionList messages={listLimitMessages(limitResult)} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { CautionList } from './CautionList';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -23,7 +24,6 @@ import { joinDetails } from '@Utils/text';
 import { formatAge } from '@Utils/timeFormat';
 
 import { AdvisorySheet } from './AdvisorySheet';
-import { CautionText } from './CautionText';
 
 interface StationAdvisoriesProps {
   position: Coordinates;
@@ -82,9 +82,7 @@ export function StationAdvisories({ position, isStored }: StationAdvisoriesProps
           />
         </>
       )}
-      {listCautions().map((message) => (
-        <CautionText key={message} message={message} />
-      ))}
+      <CautionList messages={listCautions()} />
     </>
   );
 }

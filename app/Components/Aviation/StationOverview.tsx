@@ -1,3 +1,5 @@
+import { useHasPersonalLimits } from '@Hooks/Aviation/usePersonalLimits';
+import { useAirfield } from '@Hooks/Aviation/useAirfield';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +10,7 @@ import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useOpenReport } from '@Hooks/Aviation/useOpenReport';
-import type { StationLookup, StationReports, StationRunways } from '@Types/aviation';
+import type { StationLookup, StationReports } from '@Types/aviation';
 import { formatReportAge } from '@Utils/Aviation/aviationFormat';
 import { getStationCoordinates } from '@Utils/Aviation/stations';
 import { joinDetails } from '@Utils/text';
@@ -23,20 +25,19 @@ import { TafTimeline } from './TafTimeline';
 interface StationOverviewProps {
   station: StationReports;
   lookup: StationLookup;
-  /** Adds the crosswind to the limits that are checked. */
-  runways?: StationRunways | null;
 }
 
 /** A station's category, main values and TAF timeline, without the raw text. */
-export function StationOverview({
-  station,
-  lookup,
-  runways = null,
-}: StationOverviewProps): ReactNode {
+export function StationOverview({ station, lookup }: StationOverviewProps): ReactNode {
   const { t } = useTranslation('aviation');
   const styles = useStyles();
   const now = useNow();
   const openReport = useOpenReport();
+  // Only the limit check reads the runways, so they are not requested without limits.
+  const airfield = useAirfield(
+    useHasPersonalLimits() ? station.icao : null,
+    getStationCoordinates(station),
+  );
   const { metar, taf } = station;
   const { source, tafFetchedAt } = lookup;
 
@@ -60,10 +61,7 @@ export function StationOverview({
       {metar ? (
         <Touchable onPress={() => openReport(metar, lookup)} style={styles.report}>
           {header}
-          <MetarMetrics
-            metar={metar}
-            airfield={{ position: getStationCoordinates(station), runways }}
-          />
+          <MetarMetrics metar={metar} airfield={airfield} />
         </Touchable>
       ) : (
         header

@@ -1,3 +1,4 @@
+import { CautionList } from './CautionList';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,14 +8,13 @@ import { createStyles } from '@Contexts/ThemeContext';
 
 import { AppText } from '../AppText';
 import { CategoryBadge } from './CategoryBadge';
-import { LimitCaution } from './LimitCaution';
 import type { Readout } from './useTafReadout';
 
 export function TafReadout({ readout }: { readout: Readout }): ReactNode {
   const styles = useStyles();
   return (
     <View testID="taf-readout" style={styles.box}>
-      {readout.sections.map(({ title, category, lines, exceededNames }, index) => (
+      {readout.sections.map(({ title, category, lines, cautions }, index) => (
         <View key={index} style={[styles.section, index > 0 && styles.laterSection]}>
           <WrapRow variant="justified">
             <AppText variant="label">{title}</AppText>
@@ -25,7 +25,7 @@ export function TafReadout({ readout }: { readout: Readout }): ReactNode {
               {line}
             </AppText>
           ))}
-          <LimitCaution names={exceededNames} />
+          <CautionList messages={cautions} />
         </View>
       ))}
     </View>

@@ -1,15 +1,12 @@
+import { listLimitMessages } from '@Utils/Aviation/limitFormat';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '@Contexts/NowContext';
 import { useLocalTimeFormatter } from '@Hooks/Aviation/useLocalTimeFormatter';
-import { useLimitCheck } from '@Hooks/Aviation/usePersonalLimits';
-import type { Airfield, AviationReport, FlightCategory, LimitName } from '@Types/aviation';
+import { useLimitEvaluator } from '@Hooks/Aviation/usePersonalLimits';
+import type { Airfield, AviationReport, FlightCategory } from '@Types/aviation';
 import { formatZuluTime } from '@Utils/Aviation/aviationFormat';
-import {
-  formatExceededLimits,
-  formatQualifier,
-  listConditionLines,
-} from '@Utils/Aviation/conditionsFormat';
+import { formatQualifier, listConditionLines } from '@Utils/Aviation/conditionsFormat';
 import { formatCategory } from '@Utils/Aviation/flightCategory';
 import { listPeriodsAt } from '@Utils/Aviation/tafChanges';
 import { isPrevailing } from '@Utils/Aviation/tafTimeline';
@@ -19,7 +16,7 @@ interface ReadoutSection {
   title: string;
   category: FlightCategory;
   lines: string[];
-  exceededNames: LimitName[];
+  cautions: string[];
 }
 
 export interface Readout {
@@ -33,7 +30,7 @@ export function useTafReadout(taf: AviationReport, airfield: Airfield, time: num
   const { t } = useTranslation('aviation');
   const now = useNow();
   const formatLocalTime = useLocalTimeFormatter();
-  const checkLimits = useLimitCheck(airfield);
+  const evaluateLimits = useLimitEvaluator(airfield);
   const localTime = time === now ? t('now') : t('taf.deviceTime', { time: formatLocalTime(time) });
   const timeTitle = joinDetails([localTime, formatZuluTime(time)]);
   const periods = listPeriodsAt(taf, time);
@@ -41,17 +38,17 @@ export function useTafReadout(taf: AviationReport, airfield: Airfield, time: num
     title: capitalizeText(formatQualifier(period, time) ?? timeTitle),
     category: period.category,
     lines: listConditionLines(period, airfield),
-    exceededNames: checkLimits(period, { start: time, end: time }),
+    cautions: listLimitMessages(evaluateLimits(period, { start: time, end: time })),
   }));
   if (!periods.some(isPrevailing)) {
     const lines = [t('taf.notCovered')];
-    sections.unshift({ title: timeTitle, category: 'Unknown', lines, exceededNames: [] });
+    sections.unshift({ title: timeTitle, category: 'Unknown', lines, cautions: [] });
   }
-  const sentences = sections.flatMap(({ title, category, lines, exceededNames }) => [
+  const sentences = sections.flatMap(({ title, category, lines, cautions }) => [
     title,
     formatCategory(category),
     ...lines,
-    ...(exceededNames.length > 0 ? [formatExceededLimits(exceededNames)] : []),
+    ...cautions,
   ]);
   return { sections, summary: sentences.join('. ') };
 }

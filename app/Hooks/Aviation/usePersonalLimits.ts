@@ -2,12 +2,14 @@ import { useStoreState } from '@Contexts/useStore';
 import { personalLimitsStore } from '@Stores/personalLimitsStore';
 import type { Airfield, LimitName, PersonalLimits } from '@Types/aviation';
 import {
+  evaluateLimits,
+  type LimitResult,
   type LimitedConditions,
-  listExceededLimits,
   selectLimits,
 } from '@Utils/Aviation/personalLimits';
 import type { TimeRange } from '@Utils/Aviation/tafTimeline';
 
+type LimitEvaluator = (conditions: LimitedConditions, range: TimeRange) => LimitResult;
 type LimitCheck = (conditions: LimitedConditions, range: TimeRange) => LimitName[];
 
 export function usePersonalLimits(): PersonalLimits {
@@ -19,9 +21,15 @@ export function useHasPersonalLimits(): boolean {
   return [...Object.values(day), ...Object.values(night)].some((limit) => limit !== undefined);
 }
 
-/** Returns a function that lists the limits that conditions at `airfield` exceed in `range`. */
-export function useLimitCheck({ position, runways }: Airfield): LimitCheck {
+/** Returns a function that compares conditions at `airfield` with the limits for `range`. */
+export function useLimitEvaluator({ position, runways }: Airfield): LimitEvaluator {
   const personalLimits = usePersonalLimits();
   return (conditions, range) =>
-    listExceededLimits(conditions, selectLimits(personalLimits, position, range), runways);
+    evaluateLimits(conditions, { limits: selectLimits(personalLimits, position, range), runways });
+}
+
+/** Returns a function that lists the limits that conditions at `airfield` exceed in `range`. */
+export function useLimitCheck(airfield: Airfield): LimitCheck {
+  const evaluateConditions = useLimitEvaluator(airfield);
+  return (conditions, range) => evaluateConditions(conditions, range).exceededNames;
 }

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildMetar, buildWind } from '@Dev/testing/aviationFixtures';
+import { RUNWAYS, buildMetar, buildWind } from '@Dev/testing/aviationFixtures';
 import {
   buildAviationResponse,
   createAviationServices,
@@ -48,6 +48,27 @@ it('marks exceeded limits in the observation and in each forecast period', async
   await openAviation(services);
 
   expect(await screen.findAllByText('Beyond your ceiling and gust limits')).toHaveLength(3);
+});
+
+it('checks the crosswind limit in the summary view', async () => {
+  const services = createAviationServices({ metar: buildMetar({ wind: buildWind(270, 18, 30) }) });
+  seedStore(services, personalLimitsStore, { day: { crosswind: 12 } });
+  await openAviation(services);
+
+  await pressControl('Show summaries only');
+
+  expect(await screen.findByText('Beyond your crosswind limit')).toBeOnTheScreen();
+});
+
+it('reports an unchecked crosswind limit for a station without runways', async () => {
+  const services = createAviationServices({ taf: null });
+  services.http.stubRoute('/aviation/runways', () => ({ ...RUNWAYS, runways: [] }));
+  seedStore(services, personalLimitsStore, { day: { crosswind: 12 } });
+
+  await openAviation(services);
+
+  await screen.findByText('No runway data');
+  expect(screen.getByText('Not checked against your crosswind limit')).toBeOnTheScreen();
 });
 
 it('renders only the advisories that cover the station now', async () => {

@@ -6,7 +6,7 @@ import {
   listObservedHazards,
   listPeriodHazards,
 } from '@Utils/Aviation/aviationHazards';
-import { exceedsLimit, getLimitedValue } from '@Utils/Aviation/personalLimits';
+import { evaluateLimits } from '@Utils/Aviation/personalLimits';
 
 /** From this altitude, every flight in the US is under instrument rules. */
 const CLASS_A_FLOOR_FT = 18_000;
@@ -51,22 +51,25 @@ function listValueFindings(
   conditions: Conditions[],
   limits: Limits,
 ): ConditionFinding[] {
-  const isExceeded = (name: LimitName, entry: Conditions): boolean =>
-    exceedsLimit(name, getLimitedValue(name, entry, runways), limits);
+  const results = conditions.map((entry) => ({
+    entry,
+    ...evaluateLimits(entry, { limits, runways }),
+  }));
+  const listCauses = (name: LimitName): Conditions[] =>
+    results.filter(({ exceededNames }) => exceededNames.includes(name)).map(({ entry }) => entry);
   const findings: ConditionFinding[] = [];
   // IFR is a finding of its own unless a limit finding already states its ceiling or visibility.
+  const statedCauses = [...listCauses('ceiling'), ...listCauses('visibility')];
   const categoryCauses = conditions.filter(
-    (entry) =>
-      !['VFR', 'MVFR'].includes(entry.category) &&
-      !isExceeded('ceiling', entry) &&
-      !isExceeded('visibility', entry),
+    (entry) => !['VFR', 'MVFR'].includes(entry.category) && !statedCauses.includes(entry),
   );
   if (categoryCauses.length > 0) findings.push({ type: 'category', causes: categoryCauses });
   for (const name of LIMIT_NAMES) {
     const limit = limits[name];
-    const causes = conditions.filter((entry) => isExceeded(name, entry));
-    if (limit !== undefined && causes.length > 0)
+    const causes = listCauses(name);
+    if (limit !== undefined && causes.length > 0) {
       findings.push({ type: 'limit', name, limit, causes });
+    }
   }
   return findings;
 }

@@ -165,7 +165,7 @@ describe('airports', () => {
 
   it('reports a crosswind limit that cannot be checked', () => {
     expect(listFindings(overrideAirport(1, { runways: null }), { day: { crosswind: 12 } })).toEqual(
-      ['Crosswind unknown; it could be beyond your limit'],
+      ['Not checked against your crosswind limit'],
     );
   });
 

@@ -1,8 +1,14 @@
 import { HOUR_MS } from '@Constants/durations';
-import type { Conditions, FlightCategory, PersonalLimits, RouteStation } from '@Types/aviation';
+import type {
+  LimitName,
+  Conditions,
+  FlightCategory,
+  PersonalLimits,
+  RouteStation,
+} from '@Types/aviation';
 import { isNight } from '@Utils/Aviation/darkness';
 import { findWorstCategory, isObservationStale } from '@Utils/Aviation/flightCategory';
-import { exceedsLimit, getLimitedValue, selectLimits } from '@Utils/Aviation/personalLimits';
+import { evaluateLimits, selectLimits } from '@Utils/Aviation/personalLimits';
 import { listChangeTimes, listPeriodsAt } from '@Utils/Aviation/tafChanges';
 import { getTafStatus, isPrevailing, isTafComplete } from '@Utils/Aviation/tafTimeline';
 
@@ -26,7 +32,8 @@ export type StationFinding =
   | ConditionFinding
   | { type: 'later'; time: number; finding: ConditionFinding }
   | { type: 'tafGap'; gap: TafGap }
-  | { type: 'crosswindUnknown' | 'darkArrival' };
+  | { type: 'uncheckedLimits'; names: LimitName[] }
+  | { type: 'darkArrival' };
 
 export interface StationItem {
   type: 'station';
@@ -95,13 +102,13 @@ export function buildStationItem(
   if (role !== 'nearby' && station.distanceNm > 0) {
     findings.push(...listLaterFindings(station, passage, personalLimits));
   }
-  const canExceedCrosswind = conditions.some(
-    (entry) =>
-      getLimitedValue('crosswind', entry, station.runways) === null &&
-      exceedsLimit('crosswind', getLimitedValue('gust', entry, null) ?? Infinity, limits),
-  );
+  const uncheckedNames = conditions
+    .flatMap((entry) => evaluateLimits(entry, { limits, runways: station.runways }).uncheckedNames)
+    .filter((name) => role !== 'nearby' || name !== 'crosswind');
   const gap = findTafGap(station, time);
-  if (canExceedCrosswind && role !== 'nearby') findings.push({ type: 'crosswindUnknown' });
+  if (uncheckedNames.length > 0) {
+    findings.push({ type: 'uncheckedLimits', names: [...new Set(uncheckedNames)] });
+  }
   // Most stations along a route never issue a TAF.
   if (gap && (station.taf || role !== 'nearby')) findings.push({ type: 'tafGap', gap });
   if (role === 'destination' && isNight(station, time)) findings.push({ type: 'darkArrival' });

@@ -1,3 +1,4 @@
+import { formatLimitMessage, formatLimitValue } from '@Utils/Aviation/limitFormat';
 import { i18n } from '@Locales/i18n';
 import type { Conditions, LimitName } from '@Types/aviation';
 import {
@@ -7,11 +8,7 @@ import {
   formatVisibility,
   formatZuluTime,
 } from '@Utils/Aviation/aviationFormat';
-import {
-  formatLimitValue,
-  formatQualifier,
-  listConditionLines,
-} from '@Utils/Aviation/conditionsFormat';
+import { formatQualifier, listConditionLines } from '@Utils/Aviation/conditionsFormat';
 import { getCategoryHue, normalizeCategory } from '@Utils/Aviation/flightCategory';
 import { getLimitedValue } from '@Utils/Aviation/personalLimits';
 import { capitalizeText, joinDetails } from '@Utils/text';
@@ -79,8 +76,10 @@ function formatFinding(finding: StationFinding, item: StationItem, context: Text
       return i18n.t(`routeWeather:station.taf.${finding.gap}`, {
         time: formatLocalTime(item.station.taf?.validTo ?? item.time),
       });
-    default:
-      return i18n.t(`routeWeather:station.${finding.type}`);
+    case 'uncheckedLimits':
+      return formatLimitMessage('unchecked', finding.names);
+    case 'darkArrival':
+      return i18n.t('routeWeather:station.darkArrival');
   }
 }
 

@@ -1,7 +1,6 @@
 import type { MapStation } from '@Types/aviation';
 
-/** Returns `station` and those that its marker hides, which an older server does not send. */
+/** Returns `station` and those that its marker hides. */
 export function listMarkerStations(station: MapStation): MapStation[] {
-  const { overlappedStations = [] } = station;
-  return [station, ...overlappedStations];
+  return [station, ...station.overlappedStations];
 }

@@ -1,20 +1,24 @@
-import type { LimitName, MapStation, PersonalLimits } from '@Types/aviation';
+import type { MapStation, PersonalLimits } from '@Types/aviation';
+import { normalizeCategory } from '@Utils/Aviation/flightCategory';
 import {
+  evaluateLimits,
   getObservationRange,
-  listExceededLimits,
+  type LimitResult,
   selectLimits,
 } from '@Utils/Aviation/personalLimits';
 
-/** The map has no runways, so only a variable wind can exceed the crosswind limit. */
-export function listStationLimits(
+/**
+ * Runways cost one provider call per station, so the map loads none. The crosswind limit is
+ * therefore unchecked wherever the peak wind exceeds it.
+ */
+export function evaluateStationLimits(
   station: MapStation,
   personalLimits: PersonalLimits,
   now: number,
-): LimitName[] {
-  const limits = selectLimits(
-    personalLimits,
-    station,
-    getObservationRange(station.observedAt, now),
+): LimitResult {
+  const range = getObservationRange(station.observedAt, now);
+  return evaluateLimits(
+    { ...station, isCeilingKnown: normalizeCategory(station.category) !== 'Unknown' },
+    { limits: selectLimits(personalLimits, station, range), runways: null },
   );
-  return listExceededLimits(station, limits, null);
 }

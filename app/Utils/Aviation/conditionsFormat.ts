@@ -1,7 +1,5 @@
-import { LIMIT_UNITS } from '@Constants/aviation';
 import { i18n } from '@Locales/i18n';
 import type { Airfield, Conditions, LimitName } from '@Types/aviation';
-import { formatGroupedNumber } from '@Utils/numberInput';
 import { capitalizeText, joinDetails } from '@Utils/text';
 import { formatHour, formatWeekday, type TimeFormat } from '@Utils/timeFormat';
 import { getLocalDate, type Instant } from '@Utils/timeZones';
@@ -87,20 +85,6 @@ export function listConditionLines(
   ]);
   const windLine = formatWindLine(conditions, airfield, omittedNames.includes('crosswind'));
   return [skyLine, windLine].filter(Boolean).map(capitalizeText);
-}
-
-export function formatLimitValue(name: LimitName, value: number): string {
-  return `${formatGroupedNumber(value, 2)}\u00a0${i18n.t(`aviation:units.${LIMIT_UNITS[name]}`)}`;
-}
-
-/** "Beyond your ceiling and crosswind limits". */
-export function formatExceededLimits(names: LimitName[]): string {
-  const labels = names.map((name) => i18n.t(`aviation:limits.names.${name}`));
-  return i18n.t('aviation:limits.exceeded', {
-    count: labels.length,
-    others: labels.slice(0, -1).join(', '),
-    last: labels.at(-1),
-  });
 }
 
 /** "IFR with thunderstorms from 10 AM". */

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@Constants/durations';
 import { buildMetar, buildWind, RUNWAYS } from '@Dev/testing/aviationFixtures';
 import { TEST_TIME } from '@Dev/testing/testTime';
 
-import { getObservationRange, listExceededLimits, selectLimits } from './personalLimits';
+import { evaluateLimits, getObservationRange, selectLimits } from './personalLimits';
 
 const POSITION = { lat: 39.12, lon: -94.59 };
 const DUSK = getTimes(new Date(TEST_TIME), POSITION.lat, POSITION.lon).dusk.getTime();
@@ -43,30 +43,63 @@ describe('selectLimits', () => {
   });
 });
 
-describe('listExceededLimits', () => {
-  const metar = buildMetar({ wind: buildWind(270, 18, 30) });
+describe('evaluateLimits', () => {
+  function evaluateMetar(overrides, limits, runways = RUNWAYS) {
+    const metar = buildMetar({ wind: buildWind(270, 18, 30), ...overrides });
+    return evaluateLimits(metar, { limits, runways });
+  }
 
   it('accepts values that equal their limits', () => {
     const limits = { ceiling: 800, visibility: 4, wind: 18, gust: 30, crosswind: 23 };
 
-    expect(listExceededLimits(metar, limits, RUNWAYS)).toEqual([]);
+    expect(evaluateMetar({}, limits)).toEqual({ exceededNames: [], uncheckedNames: [] });
   });
 
   it('lists each value beyond its limit', () => {
     const limits = { ceiling: 900, visibility: 5, wind: 17, gust: 29, crosswind: 22 };
 
-    expect(listExceededLimits(metar, limits, RUNWAYS)).toEqual(Object.keys(limits));
+    expect(evaluateMetar({}, limits).exceededNames).toEqual(Object.keys(limits));
   });
 
   it('compares a steady wind with the gust limit', () => {
-    expect(listExceededLimits({ ...metar, wind: buildWind(220, 30) }, { gust: 25 }, null)).toEqual([
+    expect(evaluateMetar({ wind: buildWind(220, 30) }, { gust: 25 }).exceededNames).toEqual([
       'gust',
     ]);
   });
 
-  it('does not compare a visibility that is only a lower bound', () => {
-    const visibility = { distanceSm: 6, bound: 'above' };
+  it.each([
+    ['above', 6, 8, []],
+    ['below', 1, 1, ['visibility']],
+  ])(
+    'compares a visibility %s %d sm with a limit of %d sm',
+    (bound, distanceSm, limit, expectedNames) => {
+      const result = evaluateMetar({ visibility: { distanceSm, bound } }, { visibility: limit });
 
-    expect(listExceededLimits({ ...metar, visibility }, { visibility: 8 }, null)).toEqual([]);
+      expect(result.exceededNames).toEqual(expectedNames);
+    },
+  );
+
+  it.each([
+    [['ceiling'], { ceilingFt: null, isCeilingKnown: false }],
+    [['ceiling'], { ceilingFt: 5000, isCeilingKnown: false }],
+    [[], { ceilingFt: 300, isCeilingKnown: false }],
+    [[], { ceilingFt: null }],
+    [['visibility'], { visibility: null }],
+    [['gust', 'crosswind'], { wind: null }],
+    [[], { wind: buildWind(0, 0) }],
+  ])('lists %j as unchecked for %j', (expectedNames, overrides) => {
+    const limits = { ceiling: 500, visibility: 3, gust: 35, crosswind: 25 };
+
+    expect(evaluateMetar(overrides, limits).uncheckedNames).toEqual(expectedNames);
   });
+
+  it.each([
+    [29, ['crosswind']],
+    [30, []],
+  ])(
+    'without runways, compares a crosswind limit of %d kt with the peak wind',
+    (crosswind, expectedNames) => {
+      expect(evaluateMetar({}, { crosswind }, null).uncheckedNames).toEqual(expectedNames);
+    },
+  );
 });

@@ -16,8 +16,21 @@ import type { TimeRange } from './tafTimeline';
 
 export interface LimitedConditions {
   ceilingFt: number | null;
+  /** False if the ceiling can be lower than `ceilingFt`, or can exist although that is null. */
+  isCeilingKnown?: boolean;
   visibility: Pick<NonNullable<Conditions['visibility']>, 'distanceSm' | 'bound'> | null;
   wind: WindValues | null;
+}
+
+interface LimitContext {
+  limits: Limits;
+  runways: StationRunways | null;
+}
+
+export interface LimitResult {
+  exceededNames: LimitName[];
+  /** The limits that an unknown value can exceed. */
+  uncheckedNames: LimitName[];
 }
 
 const isMinimum = (name: LimitName): boolean => name === 'ceiling' || name === 'visibility';
@@ -79,12 +92,34 @@ export function exceedsLimit(name: LimitName, value: number | null, limits: Limi
   return isMinimum(name) ? value < limit : value > limit;
 }
 
-export function listExceededLimits(
+function isLimitExceeded(
+  name: LimitName,
   conditions: LimitedConditions,
-  limits: Limits,
-  runways: StationRunways | null,
-): LimitName[] {
-  return LIMIT_NAMES.filter((name) =>
-    exceedsLimit(name, getLimitedValue(name, conditions, runways), limits),
+  { limits, runways }: LimitContext,
+): boolean {
+  const value = getLimitedValue(name, conditions, runways);
+  // M1SM is less than a limit of 1 sm.
+  const isUpperBound = name === 'visibility' && conditions.visibility?.bound === 'below';
+  return exceedsLimit(name, value, limits) || (isUpperBound && value === limits[name]);
+}
+
+function isLimitUnchecked(
+  name: LimitName,
+  conditions: LimitedConditions,
+  { limits, runways }: LimitContext,
+): boolean {
+  if (limits[name] === undefined) return false;
+  if (name === 'ceiling') return conditions.isCeilingKnown === false;
+  if (name === 'visibility') return conditions.visibility === null;
+  if (getLimitedValue(name, conditions, runways) !== null) return false;
+  // The peak speed is the upper bound of the steady wind and of the crosswind on any runway.
+  return exceedsLimit(name, getLimitedValue('gust', conditions, runways) ?? Infinity, limits);
+}
+
+export function evaluateLimits(conditions: LimitedConditions, context: LimitContext): LimitResult {
+  const exceededNames = LIMIT_NAMES.filter((name) => isLimitExceeded(name, conditions, context));
+  const uncheckedNames = LIMIT_NAMES.filter(
+    (name) => !exceededNames.includes(name) && isLimitUnchecked(name, conditions, context),
   );
+  return { exceededNames, uncheckedNames };
 }

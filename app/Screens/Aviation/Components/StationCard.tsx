@@ -101,7 +101,7 @@ export const StationCard = memo(function StationCard({
   if (isCompact && query.data && station) {
     return (
       <Card testID={`station-card-${stationId}`}>
-        <StationOverview station={station} lookup={query.data} runways={airfield.runways} />
+        <StationOverview station={station} lookup={query.data} />
         {airfield.position && <StationAdvisories isStored position={airfield.position} />}
         {status}
       </Card>

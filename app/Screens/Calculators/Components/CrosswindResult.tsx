@@ -1,7 +1,8 @@
+import { CautionText } from '@Components/Aviation/CautionText';
+import { formatLimitMessage } from '@Utils/Aviation/limitFormat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LimitCaution } from '@Components/Aviation/LimitCaution';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import type { Limits } from '@Types/aviation';
 import { exceedsLimit } from '@Utils/Aviation/personalLimits';
@@ -83,7 +84,9 @@ export function CrosswindResult({
           isTailwind,
         )}
       </WrapRow>
-      <LimitCaution names={exceededNames} />
+      {exceededNames.length > 0 && (
+        <CautionText message={formatLimitMessage('exceeded', exceededNames)} />
+      )}
     </>
   );
 }

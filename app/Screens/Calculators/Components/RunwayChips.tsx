@@ -1,3 +1,4 @@
+import { formatLimitMessage } from '@Utils/Aviation/limitFormat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +9,6 @@ import { WrapRow } from '@Components/Layout/WrapRow';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { Limits } from '@Types/aviation';
-import { formatExceededLimits } from '@Utils/Aviation/conditionsFormat';
 import { exceedsLimit } from '@Utils/Aviation/personalLimits';
 import {
   computeWindComponents,
@@ -72,7 +72,7 @@ function RunwayChip({
   ];
   const visibleLines = components.length > 0 ? lines : [];
   const labelParts = [runway.id, ...visibleLines.map(({ text }) => text)];
-  if (isExceeded) labelParts.push(formatExceededLimits(['crosswind']));
+  if (isExceeded) labelParts.push(formatLimitMessage('exceeded', ['crosswind']));
 
   return (
     <Touchable

@@ -1,3 +1,4 @@
+import { formatLimitMessage } from '@Utils/Aviation/limitFormat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,7 +6,6 @@ import { Notice } from '@Components/Notice';
 import { i18n } from '@Locales/i18n';
 import type { Limits } from '@Types/aviation';
 import { formatBearing } from '@Utils/Aviation/aviationFormat';
-import { formatExceededLimits } from '@Utils/Aviation/conditionsFormat';
 import { exceedsLimit } from '@Utils/Aviation/personalLimits';
 import { computeMaxCrosswindKt, convertDirection } from '@Utils/Aviation/runwayWind';
 
@@ -35,7 +35,7 @@ function describeWindRange(form: CalculatorForm, fill: StationFill, limits: Limi
   const speed = Math.round(maxCrosswindKt);
   const message = i18n.t('calculators:crosswind.windRangeMax', { ...range, speed });
   if (!exceedsLimit('crosswind', speed, limits)) return message;
-  return `${message} ${formatExceededLimits(['crosswind'])}.`;
+  return `${message} ${formatLimitMessage('exceeded', ['crosswind'])}.`;
 }
 
 interface StationWindNoticesProps {

@@ -1,16 +1,17 @@
+import { CautionList } from '@Components/Aviation/CautionList';
+import { listLimitMessages } from '@Utils/Aviation/limitFormat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { CategoryBadge } from '@Components/Aviation/CategoryBadge';
-import { LimitCaution } from '@Components/Aviation/LimitCaution';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useLocalTimeFormatter } from '@Hooks/Aviation/useLocalTimeFormatter';
-import { useLimitCheck } from '@Hooks/Aviation/usePersonalLimits';
+import { useLimitEvaluator } from '@Hooks/Aviation/usePersonalLimits';
 import type { Airfield, TafPeriod } from '@Types/aviation';
 import { formatZuluTime } from '@Utils/Aviation/aviationFormat';
 import { listConditionLines, type TimeFormatter } from '@Utils/Aviation/conditionsFormat';
@@ -27,9 +28,10 @@ export function PeriodSummary({
   const styles = useStyles();
   const now = useNow();
   const formatLocalTime = useLocalTimeFormatter();
-  const checkLimits = useLimitCheck(airfield);
+  const evaluateLimits = useLimitEvaluator(airfield);
   const { changeIndicator, validFrom, validTo, transitionEnd, probabilityPct } = period;
   const parseTime = (time: string | null): number => (time ? Date.parse(time) : now);
+  const range = { start: parseTime(validFrom), end: parseTime(validTo) };
 
   function formatRange(formatTime: TimeFormatter): string | undefined {
     if (!validFrom || !validTo) return undefined;
@@ -67,9 +69,7 @@ export function PeriodSummary({
           {line}
         </AppText>
       ))}
-      <LimitCaution
-        names={checkLimits(period, { start: parseTime(validFrom), end: parseTime(validTo) })}
-      />
+      <CautionList messages={listLimitMessages(evaluateLimits(period, range))} />
     </>
   );
 }

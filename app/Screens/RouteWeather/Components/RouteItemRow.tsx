@@ -1,9 +1,9 @@
+import { CautionList } from '@Components/Aviation/CautionList';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { CategoryBadge } from '@Components/Aviation/CategoryBadge';
-import { CautionText } from '@Components/Aviation/CautionText';
 import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
 import { WrapRow } from '@Components/Layout/WrapRow';
@@ -43,9 +43,7 @@ export function RouteItemRow({ text, category, onPress }: RouteItemRowProps): Re
             <Icon name="chevron-forward" size={16} color="textSecondary" />
           )}
         </WrapRow>
-        {text.findings.map((finding, index) => (
-          <CautionText key={index} message={finding} />
-        ))}
+        <CautionList messages={text.findings} />
         {text.details.map((detail, index) => (
           <AppText key={index} variant="caption" color="textSecondary">
             {detail}

@@ -1,3 +1,4 @@
+import { CautionList } from '@Components/Aviation/CautionList';
 import {
   type ComponentProps,
   type PropsWithChildren,
@@ -10,7 +11,6 @@ import { ScrollView } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { AdvisorySheet } from '@Components/Aviation/AdvisorySheet';
-import { CautionText } from '@Components/Aviation/CautionText';
 import { IconButton } from '@Components/Controls/IconButton';
 import { useContentStyle } from '@Components/Layout/Screen';
 import { AppMap } from '@Components/Map/AppMap';
@@ -93,9 +93,7 @@ export function LayeredMap({ bounds, markers, children, ...mapProps }: LayeredMa
             onListPress={() => showAdvisories(advisories.groups)}
           />
         )}
-        {[...advisories.cautions, ...reports.cautions, ...radar.cautions].map((message) => (
-          <CautionText key={message} message={message} />
-        ))}
+        <CautionList messages={[...advisories.cautions, ...reports.cautions, ...radar.cautions]} />
         {layers.hasAdvisories && time > now && (
           <AppText variant="caption">{t('map.observationsAreCurrent')}</AppText>
         )}

@@ -1,3 +1,6 @@
+import { useHasPersonalLimits } from '@Hooks/Aviation/usePersonalLimits';
+import type { CautionKind } from '../markerState';
+import { CautionMark } from './CautionMark';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,7 +19,6 @@ import { formatCategory } from '@Utils/Aviation/flightCategory';
 import { formatFailure } from '@Utils/requestFailure';
 
 import { listMarkerStations } from '../markerStations';
-import { HazardMark } from './HazardMark';
 
 type StationMap = ApiSchemas['StationMap'];
 
@@ -30,6 +32,7 @@ function getCoverage({ stations, totalCount }: StationMap): 'empty' | 'thinned' 
 export function MapLegend({ query }: { query: QueryResult<StationMap> }): ReactNode {
   const { t } = useTranslation(['aviation', 'common', 'report']);
   const styles = useStyles();
+  const cautionKinds: CautionKind[] = useHasPersonalLimits() ? ['hazard', 'unchecked'] : ['hazard'];
   const { data } = query;
 
   return (
@@ -56,10 +59,12 @@ export function MapLegend({ query }: { query: QueryResult<StationMap> }): ReactN
             </AppText>
           </View>
         ))}
-        <View style={styles.item}>
-          <HazardMark />
-          <AppText variant="axis">{t('map.hazardLegend')}</AppText>
-        </View>
+        {cautionKinds.map((kind) => (
+          <View key={kind} style={styles.item}>
+            <CautionMark kind={kind} />
+            <AppText variant="axis">{t(`map.${kind}Legend`)}</AppText>
+          </View>
+        ))}
       </WrapRow>
       <AppText variant="caption" color="textSecondary">
         {t('map.windLegend')}

@@ -1,3 +1,4 @@
+import { listLimitMessages } from '@Utils/Aviation/limitFormat';
 import type { ReactNode } from 'react';
 
 import { StationRow } from '@Components/Aviation/StationRow';
@@ -5,10 +6,9 @@ import { useNow } from '@Contexts/NowContext';
 import { usePersonalLimits } from '@Hooks/Aviation/usePersonalLimits';
 import type { MapStation } from '@Types/aviation';
 import { formatReportWind, preventUnitWrap } from '@Utils/Aviation/aviationFormat';
-import { formatExceededLimits } from '@Utils/Aviation/conditionsFormat';
 import { joinDetails } from '@Utils/text';
 
-import { listStationLimits } from '../stationLimits';
+import { evaluateStationLimits } from '../stationLimits';
 
 interface MapStationRowProps {
   station: MapStation;
@@ -16,13 +16,13 @@ interface MapStationRowProps {
 }
 
 export function MapStationRow({ station, onSelect }: MapStationRowProps): ReactNode {
-  const exceededNames = listStationLimits(station, usePersonalLimits(), useNow());
+  const limitResult = evaluateStationLimits(station, usePersonalLimits(), useNow());
   return (
     <StationRow
       station={station}
       detail={joinDetails([
         station.wind && preventUnitWrap(formatReportWind(station.wind)),
-        exceededNames.length > 0 && formatExceededLimits(exceededNames),
+        ...listLimitMessages(limitResult),
       ])}
       onSelect={() => onSelect(station)}
     />

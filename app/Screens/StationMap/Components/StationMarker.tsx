@@ -1,3 +1,5 @@
+import type { MarkerState } from '../markerState';
+import { CautionMark } from './CautionMark';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
@@ -7,15 +9,13 @@ import { StationLabel } from '@Components/Aviation/StationLabel';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { MapStation } from '@Types/aviation';
 
-import { listMarkerStations } from '../markerStations';
 import { buildWindBarbPath } from '../windBarb';
-import { HazardMark } from './HazardMark';
 
 /** The whole square takes taps, so it must stay below the server's `MARKER_SPACING_POINTS`. */
 const MARKER_SIZE = 60;
 const RING_RADIUS = 14;
 const LABEL_INSET = 1;
-const HAZARD_INSET = 3;
+const MARK_INSET = 3;
 
 function WindSymbol({ station: { wind, lat } }: { station: MapStation }): ReactNode {
   const color = useTheme().colors.textPrimary;
@@ -37,17 +37,15 @@ function WindSymbol({ station: { wind, lat } }: { station: MapStation }): ReactN
   );
 }
 
-interface StationMarkerProps {
-  station: MapStation;
-  isStale: boolean;
-  hasHazard: boolean;
-}
-
-export function StationMarker({ station, isStale, hasHazard }: StationMarkerProps): ReactNode {
+export function StationMarker({
+  station,
+  isStale,
+  cautionKind,
+}: Omit<MarkerState, 'label'>): ReactNode {
   const styles = useStyles();
   const directionDeg = station.wind?.directionDeg ?? 0;
   const isBarbBelow = directionDeg > 90 && directionDeg < 270;
-  const overlappedCount = listMarkerStations(station).length - 1;
+  const overlappedCount = station.overlappedStations.length;
   const isBarbLeft = directionDeg > 180;
   return (
     <View style={styles.marker}>
@@ -60,11 +58,9 @@ export function StationMarker({ station, isStale, hasHazard }: StationMarkerProp
         {!isStale && <WindSymbol station={station} />}
       </Svg>
       <CategoryDot category={isStale ? 'stale' : station.category} />
-      {hasHazard && (
-        <View
-          style={[styles.overlay, isBarbLeft ? { right: HAZARD_INSET } : { left: HAZARD_INSET }]}
-        >
-          <HazardMark />
+      {cautionKind && (
+        <View style={[styles.overlay, isBarbLeft ? { right: MARK_INSET } : { left: MARK_INSET }]}>
+          <CautionMark kind={cautionKind} />
         </View>
       )}
       <StationLabel
