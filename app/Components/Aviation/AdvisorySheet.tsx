@@ -1,3 +1,4 @@
+import { formatTimeRange, type TimeFormatter } from '@Utils/Aviation/conditionsFormat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,12 +9,12 @@ import { Sheet, type SheetVisibility } from '@Components/Overlays/Sheet';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
-import { useLocalTimeFormatter } from '@Hooks/Aviation/useLocalTimeFormatter';
+import { useDeviceTimeFormatter } from '@Hooks/Aviation/useDeviceTimeFormatter';
 import type { Advisory } from '@Types/aviation';
 import { type AdvisoryGroup, getAdvisoryHue } from '@Utils/Aviation/advisories';
 import { formatAdvisoryAltitudes, formatAdvisoryName } from '@Utils/Aviation/advisoryFormat';
 import { formatZuluTime } from '@Utils/Aviation/aviationFormat';
-import { capitalizeText } from '@Utils/text';
+import { joinDetails, capitalizeText } from '@Utils/text';
 import { formatCompassPoint } from '@Utils/unitFormat';
 
 import { AppText } from '../AppText';
@@ -22,26 +23,23 @@ import { Heading } from '../Heading';
 import { CautionText } from './CautionText';
 
 function AdvisoryDetails({ advisory }: { advisory: Advisory }): ReactNode {
-  const { t } = useTranslation('advisories');
+  const { t } = useTranslation(['advisories', 'aviation']);
   const styles = useStyles();
   const now = useNow();
-  const formatLocalTime = useLocalTimeFormatter();
+  const formatDeviceTime = useDeviceTimeFormatter();
   const { validFrom, validTo, snapshotTime, towardDeg, speedKt } = advisory;
-  const formatBothTimes = (time: string): string =>
-    `${formatLocalTime(time)} (${formatZuluTime(time)})`;
+  const formatValidity = (formatTime: TimeFormatter): string =>
+    snapshotTime ? formatTime(snapshotTime) : formatTimeRange(validFrom, validTo, formatTime);
+  const time = joinDetails([
+    t('aviation:deviceTime', { time: formatValidity(formatDeviceTime) }),
+    formatValidity(formatZuluTime),
+  ]);
   const altitudes = formatAdvisoryAltitudes([advisory]);
 
   return (
     <View style={styles.details}>
       {Date.parse(validTo) <= now && <CautionText message={t('details.expired')} />}
-      <AppText>
-        {snapshotTime
-          ? t('details.snapshot', { time: formatBothTimes(snapshotTime) })
-          : t('details.validity', {
-              start: formatBothTimes(validFrom),
-              end: formatBothTimes(validTo),
-            })}
-      </AppText>
+      <AppText>{snapshotTime ? t('details.snapshot', { time }) : time}</AppText>
       {altitudes !== undefined && <AppText>{capitalizeText(altitudes)}</AppText>}
       {towardDeg !== null && Boolean(speedKt) && (
         <AppText>

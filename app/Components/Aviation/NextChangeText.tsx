@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '@Contexts/NowContext';
-import { useLocalTimeFormatter } from '@Hooks/Aviation/useLocalTimeFormatter';
+import { useDeviceTimeFormatter } from '@Hooks/Aviation/useDeviceTimeFormatter';
 import type { AviationReport } from '@Types/aviation';
-import { formatTafChange } from '@Utils/Aviation/conditionsFormat';
+import { type TimeFormatter, formatTafChange } from '@Utils/Aviation/conditionsFormat';
 import { findNextChange } from '@Utils/Aviation/tafChanges';
 import { buildTafTimeline } from '@Utils/Aviation/tafTimeline';
 
@@ -14,13 +14,15 @@ import { AppText } from '../AppText';
 export function NextChangeText({ taf }: { taf: AviationReport }): ReactNode {
   const { t } = useTranslation('aviation');
   const now = useNow();
-  const formatLocalTime = useLocalTimeFormatter();
+  const formatDeviceTime = useDeviceTimeFormatter();
+  const formatLabeledTime: TimeFormatter = (time) =>
+    t('deviceTime', { time: formatDeviceTime(time) });
   const timeline = buildTafTimeline(taf, now);
   const change =
     timeline && findNextChange(taf, { start: Math.max(timeline.start, now), end: timeline.end });
   return (
     <AppText variant="label">
-      {change ? formatTafChange(change, formatLocalTime) : t('taf.title')}
+      {change ? formatTafChange(change, formatLabeledTime) : t('taf.title')}
     </AppText>
   );
 }

@@ -9,7 +9,7 @@ import { ChevronRow } from '@Components/Controls/ChevronRow';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
-import { useLocalTimeFormatter } from '@Hooks/Aviation/useLocalTimeFormatter';
+import { useDeviceTimeFormatter } from '@Hooks/Aviation/useDeviceTimeFormatter';
 import type { Coordinates } from '@Types/place';
 import { groupAdvisories, isValidDuring, listSourceGaps } from '@Utils/Aviation/advisories';
 import {
@@ -36,7 +36,7 @@ export function StationAdvisories({ position, isStored }: StationAdvisoriesProps
   const { t } = useTranslation('advisories');
   const styles = useStyles();
   const now = useNow();
-  const formatLocalTime = useLocalTimeFormatter();
+  const formatDeviceTime = useDeviceTimeFormatter();
   const { data, isOffline, isStale } = useStationAdvisoriesQuery(position, { isStored });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const groups = groupAdvisories(
@@ -50,7 +50,7 @@ export function StationAdvisories({ position, isStored }: StationAdvisoriesProps
   function listCautions(): string[] {
     if (!data) return isOffline ? [t('checkFailed')] : [];
     if (isStale) return [t('lastChecked', { age: formatAge(data.fetchedAt, now) })];
-    return listSourceGaps(data.sources).map((gap) => formatSourceGap(gap, formatLocalTime));
+    return listSourceGaps(data.sources).map((gap) => formatSourceGap(gap, formatDeviceTime));
   }
 
   return (
@@ -68,7 +68,7 @@ export function StationAdvisories({ position, isStored }: StationAdvisoriesProps
                     {joinDetails([
                       group[0].description,
                       !group[0].hasThunderstorms && formatAdvisoryAltitudes(group),
-                      formatAdvisoryEnd(group, now, formatLocalTime),
+                      formatAdvisoryEnd(group, now, formatDeviceTime),
                     ])}
                   </AppText>
                 </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HOUR_MS } from '@Constants/durations';
 import { useNow } from '@Contexts/NowContext';
-import { useLocalTimeFormatter } from '@Hooks/Aviation/useLocalTimeFormatter';
+import { useDeviceTimeFormatter } from '@Hooks/Aviation/useDeviceTimeFormatter';
 import type { AviationReport } from '@Types/aviation';
 import { listForecastHazards } from '@Utils/Aviation/aviationHazards';
 import type { Timeline } from '@Utils/Aviation/tafTimeline';
@@ -22,7 +22,7 @@ interface TafCautionsProps {
 export function TafCautions({ taf, timeline }: TafCautionsProps): ReactNode {
   const { t } = useTranslation('aviation');
   const now = useNow();
-  const formatLocalTime = useLocalTimeFormatter();
+  const formatDeviceTime = useDeviceTimeFormatter();
   return (
     <>
       {listForecastHazards(taf, now).map(({ code, start, end }) => (
@@ -30,13 +30,13 @@ export function TafCautions({ taf, timeline }: TafCautionsProps): ReactNode {
           key={code}
           message={t('taf.hazard', {
             hazard: t(`hazards.${code}`),
-            start: formatLocalTime(start),
-            end: formatLocalTime(end),
+            start: formatDeviceTime(start),
+            end: formatDeviceTime(end),
           })}
         />
       ))}
       {timeline.start - now > ROUTINE_LEAD_TIME_MS && (
-        <CautionText message={t('taf.notYetValid', { time: formatLocalTime(timeline.start) })} />
+        <CautionText message={t('taf.notYetValid', { time: formatDeviceTime(timeline.start) })} />
       )}
       {!timeline.isComplete && <CautionText message={t('taf.incomplete')} />}
     </>

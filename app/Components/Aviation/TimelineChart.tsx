@@ -72,7 +72,7 @@ export function TimelineChart({ timeline, width, cursorTime }: TimelineChartProp
         color="textSecondary"
         style={[styles.tick, { left, width: labelWidth, textAlign }]}
       >
-        {time <= now ? t('now') : formatHour(time, timeFormat)}
+        {time <= now ? t('now') : `${formatHour(time, timeFormat)}\n${formatZuluHour(time)}`}
       </AppText>
     );
   }
@@ -113,7 +113,7 @@ const useStyles = createStyles(({ colors, text }) => ({
     borderColor: colors.surface,
     backgroundColor: colors.textPrimary,
   },
-  axis: { height: text.axis.lineHeight },
+  axis: { height: 2 * text.axis.lineHeight },
   tick: { position: 'absolute' },
   legend: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   legendSwatch: {

@@ -2,7 +2,7 @@ import { listLimitMessages } from '@Utils/Aviation/limitFormat';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '@Contexts/NowContext';
-import { useLocalTimeFormatter } from '@Hooks/Aviation/useLocalTimeFormatter';
+import { useDeviceTimeFormatter } from '@Hooks/Aviation/useDeviceTimeFormatter';
 import { useLimitEvaluator } from '@Hooks/Aviation/usePersonalLimits';
 import type { Airfield, AviationReport, FlightCategory } from '@Types/aviation';
 import { formatZuluTime } from '@Utils/Aviation/aviationFormat';
@@ -29,10 +29,11 @@ export interface Readout {
 export function useTafReadout(taf: AviationReport, airfield: Airfield, time: number): Readout {
   const { t } = useTranslation('aviation');
   const now = useNow();
-  const formatLocalTime = useLocalTimeFormatter();
+  const formatDeviceTime = useDeviceTimeFormatter();
   const evaluateLimits = useLimitEvaluator(airfield);
-  const localTime = time === now ? t('now') : t('taf.deviceTime', { time: formatLocalTime(time) });
-  const timeTitle = joinDetails([localTime, formatZuluTime(time)]);
+  const deviceTime =
+    time === now ? t('taf.now') : t('deviceTime', { time: formatDeviceTime(time) });
+  const timeTitle = joinDetails([deviceTime, formatZuluTime(time)]);
   const periods = listPeriodsAt(taf, time);
   const sections = periods.map((period) => ({
     title: capitalizeText(formatQualifier(period, time) ?? timeTitle),

@@ -26,10 +26,10 @@ it('leads with temperature, the runway into the wind and the next change', async
 
   expect(await screen.findByText('Runway 22 · crosswind 14–23 kt')).toBeOnTheScreen();
   expect(screen.getByLabelText('Temp / dew, 24° / 22°')).toBeOnTheScreen();
-  expect(screen.getByText('LIFR possible from 2 PM')).toBeOnTheScreen();
+  expect(screen.getByText('LIFR possible from 2 PM your time')).toBeOnTheScreen();
 });
 
-it('steps along the timeline with local time, UTC and temporary conditions', async () => {
+it('steps along the timeline with device time, UTC and temporary conditions', async () => {
   await openAviation();
 
   await fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {

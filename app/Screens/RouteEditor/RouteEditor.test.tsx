@@ -26,7 +26,7 @@ async function submitForm() {
 it('opens the route with resolved codes and the chosen quarter hour', async () => {
   await fillForm('mci kjfk', '5,500', '120');
   await pressControl('2 PM', 'radio');
-  await pressControl('2:30 PM', 'radio');
+  await pressControl(':30', 'radio');
 
   await submitForm();
 
@@ -36,6 +36,14 @@ it('opens the route with resolved codes and the chosen quarter hour', async () =
     airspeedKt: 120,
     departureTime: Date.parse(getTafTime(1.5)),
   });
+});
+
+it('states the time zone of the departure', async () => {
+  await renderScreen({ RouteEditor }, { services: createAviationServices() });
+
+  await pressControl('2 PM', 'radio');
+
+  expect(screen.getByText('Departure at 2:00 PM your time · 1900Z')).toBeOnTheScreen();
 });
 
 it('rejects an impossible altitude and a missing airspeed at their fields', async () => {

@@ -25,6 +25,12 @@ it('renders the omissions and gives no verdict without findings', async () => {
   expect(screen.getByText(/NOTAMs and flight restrictions are not included/)).toBeOnTheScreen();
 });
 
+it('states the time zone of the arrival', async () => {
+  await openRoute();
+
+  expect(screen.getByText('KSTL · 4:00 PM your time · 2100Z')).toBeOnTheScreen();
+});
+
 it('changes the departure hour without a request', async () => {
   const { http } = await openRoute();
 

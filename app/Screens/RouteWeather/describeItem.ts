@@ -30,7 +30,7 @@ function formatRange({ startNm, endNm }: RouteRange, lengthNm: number): string {
 
 function describeAdvisory(
   item: AdvisoryItem,
-  { route, now, formatLocalTime }: TextContext,
+  { route, now, formatDeviceTime }: TextContext,
 ): ItemText {
   const { group } = item;
   const ranges = item.ranges.map((range) => formatRange(range, route.distanceNm)).join(', ');
@@ -40,7 +40,7 @@ function describeAdvisory(
   ]);
   const extent = joinDetails([
     formatAdvisoryAltitudes(group),
-    formatAdvisoryEnd(group, now, formatLocalTime),
+    formatAdvisoryEnd(group, now, formatDeviceTime),
   ]);
   return {
     title: formatAdvisoryName(group[0]),
@@ -114,7 +114,7 @@ function describeWinds(item: WindItem, { route }: TextContext): ItemText {
 
 function describeGaps(
   { findings }: GapItem,
-  { route, now, formatLocalTime }: TextContext,
+  { route, now, formatDeviceTime }: TextContext,
 ): ItemText {
   const values = {
     age: formatAge(route.fetchedAt, now),
@@ -126,7 +126,7 @@ function describeGaps(
     findings: findings.map((gap) =>
       typeof gap === 'string'
         ? i18n.t(`routeWeather:gaps.${gap}`, values)
-        : formatSourceGap(gap, formatLocalTime),
+        : formatSourceGap(gap, formatDeviceTime),
     ),
     details: [],
   };

@@ -14,5 +14,5 @@ export interface ItemText {
 export interface TextContext {
   route: RouteResponse;
   now: number;
-  formatLocalTime: TimeFormatter;
+  formatDeviceTime: TimeFormatter;
 }

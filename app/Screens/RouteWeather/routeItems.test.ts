@@ -27,7 +27,7 @@ function describeRoute(overrides, { hour = 1, day = {}, night = {}, isStale = fa
   const flight = computeFlight(route, 100, Date.parse(getTafTime(hour)));
   const items = listRouteItems(route, flight, { limits: { day, night }, isStale });
   return items.map((item) =>
-    describeItem(item, { route, now: TEST_TIME, formatLocalTime: formatZuluTime }),
+    describeItem(item, { route, now: TEST_TIME, formatDeviceTime: formatZuluTime }),
   );
 }
 

@@ -39,7 +39,7 @@ function formatLimitedValue(name: LimitName, cause: Conditions, { station }: Sta
 }
 
 function formatFinding(finding: StationFinding, item: StationItem, context: TextContext): string {
-  const { formatLocalTime } = context;
+  const { formatDeviceTime } = context;
   switch (finding.type) {
     case 'hazard':
       return joinValues(finding.causes, item.time, () =>
@@ -69,12 +69,12 @@ function formatFinding(finding: StationFinding, item: StationItem, context: Text
       });
     case 'later':
       return i18n.t('routeWeather:station.later', {
-        time: formatLocalTime(finding.time),
+        time: formatDeviceTime(finding.time),
         finding: capitalizeText(formatFinding(finding.finding, item, context)),
       });
     case 'tafGap':
       return i18n.t(`routeWeather:station.taf.${finding.gap}`, {
-        time: formatLocalTime(item.station.taf?.validTo ?? item.time),
+        time: formatDeviceTime(item.station.taf?.validTo ?? item.time),
       });
     case 'uncheckedLimits':
       return formatLimitMessage('unchecked', finding.names);
@@ -111,11 +111,11 @@ export function describeStation(item: StationItem, context: TextContext): ItemTe
   const periods = conditions.filter((entry) => !('raw' in entry));
   const hasForecastCategory = periods.some(({ category }) => category === item.category);
   return {
-    title: joinDetails([station.icao, context.formatLocalTime(time)]),
+    title: joinDetails([station.icao, context.formatDeviceTime(time)]),
     subtitle:
       role === 'nearby'
         ? i18n.t('routeWeather:station.offset', { distance: formatNauticalMiles(station.offsetNm) })
-        : formatZuluTime(time),
+        : i18n.t('routeWeather:station.timeZones', { zuluTime: formatZuluTime(time) }),
     hue: getCategoryHue(item.category),
     findings: item.findings.map((finding) => capitalizeText(formatFinding(finding, item, context))),
     details: (hasForecastCategory ? periods : conditions).flatMap((entry) =>

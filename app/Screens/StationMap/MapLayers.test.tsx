@@ -36,6 +36,14 @@ it('filters advisories by time, and says that later SIGMETs can be missing', asy
   expect(screen.getByText('SIGMETs cover only until 3 PM')).toBeOnTheScreen();
 });
 
+it('states the time zone of a later hour', async () => {
+  await openMap();
+
+  await pressControl('6 PM', 'radio');
+
+  expect(screen.getByText(/^Advisories for 6 PM your time \(2300Z\)/)).toBeOnTheScreen();
+});
+
 it('keeps thunderstorms at an altitude above their tops', async () => {
   const services = await openMap();
   await pressControl('Map layers');
@@ -50,7 +58,7 @@ it('decodes the advisories under a tap', async () => {
 
   await act(() => map.getLatestMap().onPress({ lat: 39, lon: -94 }));
 
-  expect(await screen.findByText('1 PM (1800Z) to 3 PM (2000Z)')).toBeOnTheScreen();
+  expect(await screen.findByText('1 PM to 3 PM your time · 1800Z to 2000Z')).toBeOnTheScreen();
   expect(screen.getByText('10,000 ft to FL220')).toBeOnTheScreen();
 });
 

@@ -34,33 +34,33 @@ export function formatAdvisoryAltitudes(group: AdvisoryGroup): string | undefine
   return i18n.t(`advisories:altitudes.${base ? 'range' : 'tops'}`, { base, top });
 }
 
-/** "until 2:55 PM". */
+/** "until 2:55 PM your time". */
 export function formatAdvisoryEnd(
   group: AdvisoryGroup,
   now: number,
-  formatLocalTime: TimeFormatter,
+  formatDeviceTime: TimeFormatter,
 ): string | undefined {
   // Later snapshots can continue a G-AIRMET, so those in `group` do not give its end.
   if (group[0].product === 'gairmet') return undefined;
   const endTime = Date.parse(group[0].validTo);
   return i18n.t(`advisories:${endTime <= now ? 'expired' : 'until'}`, {
-    time: formatLocalTime(endTime),
+    time: i18n.t('aviation:deviceTime', { time: formatDeviceTime(endTime) }),
   });
 }
 
 export function formatSourceGap(
   { source: { name, state, fetchedAt, coveredUntil }, isBeyondCoverage }: SourceGap,
-  formatLocalTime: TimeFormatter,
+  formatDeviceTime: TimeFormatter,
 ): string {
   const source = i18n.t([`advisories:sources.${name}`, 'advisories:sources.other']);
   if (isBeyondCoverage && coveredUntil) {
     return i18n.t('advisories:gaps.beyondCoverage', {
       source,
-      time: formatLocalTime(coveredUntil),
+      time: formatDeviceTime(coveredUntil),
     });
   }
   if (state === 'outdated' && fetchedAt) {
-    return i18n.t('advisories:gaps.outdated', { source, time: formatLocalTime(fetchedAt) });
+    return i18n.t('advisories:gaps.outdated', { source, time: formatDeviceTime(fetchedAt) });
   }
   return i18n.t(`advisories:gaps.${state === 'incomplete' ? state : 'unavailable'}`, { source });
 }

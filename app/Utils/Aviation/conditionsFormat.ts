@@ -21,6 +21,11 @@ export function formatDayAndHour(instant: Instant, now: number, format: TimeForm
   return i18n.t('time.dayAndTime', { day: formatWeekday(date), time });
 }
 
+/** "1 PM to 3 PM". */
+export function formatTimeRange(start: Instant, end: Instant, formatTime: TimeFormatter): string {
+  return i18n.t('aviation:timeRange', { start: formatTime(start), end: formatTime(end) });
+}
+
 function formatUnlabeledCeiling(conditions: Conditions): string {
   const { ceilingFt, isCeilingKnown, cloudLayers } = conditions;
   if (ceilingFt !== null || cloudLayers.some(({ cover }) => cover === 'NSC')) {
@@ -88,8 +93,8 @@ export function listConditionLines(
 }
 
 /** "IFR with thunderstorms from 10 AM". */
-export function formatTafChange(change: TafChange, formatLocalTime: TimeFormatter): string {
-  const time = formatLocalTime(change.time);
+export function formatTafChange(change: TafChange, formatTime: TimeFormatter): string {
+  const time = formatTime(change.time);
   if (change.type === 'wind') {
     return i18n.t('aviation:taf.changes.wind', { wind: formatReportWind(change.wind), time });
   }

@@ -6,15 +6,14 @@ import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { CategoryBadge } from '@Components/Aviation/CategoryBadge';
-import { WrapRow } from '@Components/Layout/WrapRow';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
-import { useLocalTimeFormatter } from '@Hooks/Aviation/useLocalTimeFormatter';
+import { useDeviceTimeFormatter } from '@Hooks/Aviation/useDeviceTimeFormatter';
 import { useLimitEvaluator } from '@Hooks/Aviation/usePersonalLimits';
 import type { Airfield, TafPeriod } from '@Types/aviation';
 import { formatZuluTime } from '@Utils/Aviation/aviationFormat';
-import { listConditionLines, type TimeFormatter } from '@Utils/Aviation/conditionsFormat';
+import { formatTimeRange, listConditionLines } from '@Utils/Aviation/conditionsFormat';
 import { joinDetails } from '@Utils/text';
 
 export function PeriodSummary({
@@ -24,46 +23,41 @@ export function PeriodSummary({
   period: TafPeriod;
   airfield: Airfield;
 }): ReactNode {
-  const { t } = useTranslation('report');
+  const { t } = useTranslation(['report', 'aviation']);
   const styles = useStyles();
   const now = useNow();
-  const formatLocalTime = useLocalTimeFormatter();
+  const formatDeviceTime = useDeviceTimeFormatter();
   const evaluateLimits = useLimitEvaluator(airfield);
   const { changeIndicator, validFrom, validTo, transitionEnd, probabilityPct } = period;
   const parseTime = (time: string | null): number => (time ? Date.parse(time) : now);
   const range = { start: parseTime(validFrom), end: parseTime(validTo) };
 
-  function formatRange(formatTime: TimeFormatter): string | undefined {
-    if (!validFrom || !validTo) return undefined;
-    return t('periods.range', { start: formatTime(validFrom), end: formatTime(validTo) });
-  }
-
+  const deviceTimes = validFrom && validTo && formatTimeRange(validFrom, validTo, formatDeviceTime);
+  const zuluTimes = validFrom && validTo && formatTimeRange(validFrom, validTo, formatZuluTime);
   const qualifier = joinDetails([
     changeIndicator !== 'BASE' &&
       changeIndicator !== 'FM' &&
       t([`periods.${changeIndicator}`, 'periods.other']),
     probabilityPct !== null && t('periods.probability', { percent: probabilityPct }),
-    transitionEnd && t('periods.transition', { time: formatLocalTime(transitionEnd) }),
+    transitionEnd && t('periods.transition', { time: formatDeviceTime(transitionEnd) }),
   ]);
 
   return (
     <>
       <View style={styles.header}>
-        <WrapRow style={styles.times}>
+        <View style={styles.times}>
           <AppText variant="label">
-            {formatRange(formatLocalTime) ?? t('periods.timeUnknown')}
+            {deviceTimes
+              ? t('aviation:deviceTime', { time: deviceTimes })
+              : t('periods.timeUnknown')}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {formatRange(formatZuluTime)}
+            {qualifier !== '' && <AppText variant="captionStrong">{qualifier} </AppText>}
+            {zuluTimes}
           </AppText>
-        </WrapRow>
+        </View>
         <CategoryBadge category={period.category} />
       </View>
-      {qualifier !== '' && (
-        <AppText variant="captionStrong" color="textSecondary">
-          {qualifier}
-        </AppText>
-      )}
       {listConditionLines(period, airfield).map((line) => (
         <AppText key={line} variant="caption">
           {line}
@@ -80,5 +74,5 @@ const useStyles = createStyles(({ isLargeText }) => ({
     alignItems: 'flex-start',
     gap: SPACING.xs,
   },
-  times: { flexGrow: 1, alignSelf: 'stretch', alignContent: 'center', rowGap: 0 },
+  times: { flex: isLargeText ? undefined : 1, maxWidth: '100%' },
 }));

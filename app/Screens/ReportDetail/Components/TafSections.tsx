@@ -1,3 +1,4 @@
+import { NextChangeText } from '@Components/Aviation/NextChangeText';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,6 +29,7 @@ export function TafSections({ taf }: { taf: AviationReport }): ReactNode {
   return (
     <>
       <Card>
+        <NextChangeText taf={taf} />
         <TafTimeline taf={taf} />
       </Card>
       <Card style={{ gap: 0, padding: 0, overflow: 'hidden' }}>

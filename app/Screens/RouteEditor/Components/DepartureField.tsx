@@ -10,23 +10,28 @@ import { ScrollRow } from '@Components/Layout/ScrollRow';
 import { MINUTE_MS } from '@Constants/durations';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
-import { useLocalTimeFormatter } from '@Hooks/Aviation/useLocalTimeFormatter';
+import { useDeviceTimeFormatter } from '@Hooks/Aviation/useDeviceTimeFormatter';
 import { useTimeFormat } from '@Hooks/useUnits';
 import { formatZuluTime } from '@Utils/Aviation/aviationFormat';
 import { getHourStart, listDepartureTimes } from '@Utils/Aviation/flightPlan';
 import { joinDetails } from '@Utils/text';
-import { formatDayAndTime, formatTime } from '@Utils/timeFormat';
+import { formatDayAndTime } from '@Utils/timeFormat';
 
 import type { RouteFormValues } from '../hooks/useRouteForm';
 
 const MINUTE_OPTIONS = [0, 15, 30, 45];
+
+/** ":05". */
+function formatMinutes(durationMs: number): string {
+  return `:${String(Math.floor(durationMs / MINUTE_MS)).padStart(2, '0')}`;
+}
 
 /** The hour of departure within the next day, then its quarter. */
 export function DepartureField({ control }: { control: Control<RouteFormValues> }): ReactNode {
   const { t } = useTranslation(['routeWeather', 'aviation']);
   const now = useNow();
   const timeFormat = useTimeFormat();
-  const formatLocalTime = useLocalTimeFormatter();
+  const formatDeviceTime = useDeviceTimeFormatter();
   const { field } = useController({ control, name: 'departureTime' });
   const time = Math.max(field.value ?? now, now);
   const hourStart = getHourStart(time, timeFormat.timeZone);
@@ -39,7 +44,9 @@ export function DepartureField({ control }: { control: Control<RouteFormValues> 
     <View style={{ gap: SPACING.xs }}>
       <AppText variant="caption" color="textSecondary">
         {joinDetails([
-          t('form.departure', { time: formatDayAndTime(time, now, timeFormat) }),
+          t('form.departure', {
+            time: t('aviation:deviceTime', { time: formatDayAndTime(time, now, timeFormat) }),
+          }),
           formatZuluTime(time),
         ])}
       </AppText>
@@ -49,7 +56,7 @@ export function DepartureField({ control }: { control: Control<RouteFormValues> 
           options={[now, ...listDepartureTimes(now, hourStart).slice(0, -1)]}
           value={Math.max(hourStart, now)}
           getOptionLabel={(option) =>
-            option === now ? t('aviation:now') : formatLocalTime(option)
+            option === now ? t('aviation:now') : formatDeviceTime(option)
           }
           onChange={selectTime}
         />
@@ -59,7 +66,7 @@ export function DepartureField({ control }: { control: Control<RouteFormValues> 
           label={t('form.departureMinute')}
           options={[...quarters]}
           value={time}
-          getOptionLabel={(option) => formatTime(option, timeFormat)}
+          getOptionLabel={(option) => formatMinutes(option - hourStart)}
           onChange={selectTime}
         />
       )}

@@ -8,7 +8,7 @@ import { ScrollRow } from '@Components/Layout/ScrollRow';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
-import { useLocalTimeFormatter } from '@Hooks/Aviation/useLocalTimeFormatter';
+import { useDeviceTimeFormatter } from '@Hooks/Aviation/useDeviceTimeFormatter';
 
 /** The part of the strip that stays visible before the initially selected time. */
 const LEADING_WIDTH = 2 * MIN_TOUCH_SIZE;
@@ -27,7 +27,7 @@ export function DepartureStrip({
   const { t } = useTranslation(['routeWeather', 'aviation']);
   const styles = useStyles();
   const now = useNow();
-  const formatLocalTime = useLocalTimeFormatter();
+  const formatDeviceTime = useDeviceTimeFormatter();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
   return (
@@ -38,7 +38,7 @@ export function DepartureStrip({
       <ScrollRow ref={scrollRef} role="radiogroup" aria-label={t('strip.title')}>
         {departures.map(({ time, findingCount }) => {
           const isSelected = time === selectedTime;
-          const label = time === now ? t('aviation:now') : formatLocalTime(time);
+          const label = time === now ? t('aviation:now') : formatDeviceTime(time);
           return (
             <Touchable
               key={time === now ? 'now' : time}

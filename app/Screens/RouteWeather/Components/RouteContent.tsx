@@ -53,7 +53,7 @@ export function RouteContent({
   const context: TextContext = {
     route,
     now,
-    formatLocalTime: (instant) => formatDayAndTime(instant, now, timeFormat),
+    formatDeviceTime: (instant) => formatDayAndTime(instant, now, timeFormat),
   };
 
   return (

@@ -34,14 +34,14 @@ export function SummaryBanner({
   flight,
   airspeedKt,
   findingCount,
-  context: { route, formatLocalTime },
+  context: { route, formatDeviceTime },
 }: SummaryBannerProps): ReactNode {
   const { t } = useTranslation('routeWeather');
   const styles = useStyles();
   const isNarrowLayout = useIsNarrowLayout();
   const hasFindings = findingCount > 0;
   const color = hasFindings ? 'onFill' : 'textPrimary';
-  const time = formatLocalTime(flight.departureTime);
+  const time = formatDeviceTime(flight.departureTime);
   const durationMs = flight.arrivalTime - flight.departureTime;
   const tailwindKt = Math.round(route.distanceNm / (durationMs / HOUR_MS) - airspeedKt);
   const hasAllWinds = flight.steps.every(({ wind, isWindTooStrong }) => wind && !isWindTooStrong);

@@ -9,8 +9,8 @@ import { ScrollRow } from '@Components/Layout/ScrollRow';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import { HOUR_MS } from '@Constants/durations';
 import { useNow } from '@Contexts/NowContext';
-import { useLocalTimeFormatter } from '@Hooks/Aviation/useLocalTimeFormatter';
-import { formatAltitude } from '@Utils/Aviation/aviationFormat';
+import { useDeviceTimeFormatter } from '@Hooks/Aviation/useDeviceTimeFormatter';
+import { formatZuluTime, formatAltitude } from '@Utils/Aviation/aviationFormat';
 
 import type { MapAdvisories } from '../hooks/useMapAdvisories';
 import type { MapLayers } from '../mapLayers';
@@ -36,7 +36,7 @@ export function AdvisoryControls({
 }: AdvisoryControlsProps): ReactNode {
   const { t } = useTranslation(['advisories', 'aviation']);
   const now = useNow();
-  const formatLocalTime = useLocalTimeFormatter();
+  const formatDeviceTime = useDeviceTimeFormatter();
   const hourStart = now - (now % HOUR_MS);
   const hours = Array.from({ length: HOUR_COUNT }, (_, index) => hourStart + (index + 1) * HOUR_MS);
 
@@ -48,11 +48,19 @@ export function AdvisoryControls({
           options={[now, ...hours]}
           value={time}
           getOptionLabel={(option) =>
-            option === now ? t('aviation:now') : formatLocalTime(option)
+            option === now ? t('aviation:now') : formatDeviceTime(option)
           }
           onChange={onTimeChange}
         />
       </ScrollRow>
+      {time > now && (
+        <AppText variant="caption">
+          {t('map.laterTime', {
+            time: t('aviation:deviceTime', { time: formatDeviceTime(time) }),
+            zuluTime: formatZuluTime(time),
+          })}
+        </AppText>
+      )}
       <WrapRow variant="justified">
         {summary !== undefined && groups.length > 0 ? (
           <Chip icon="warning" label={summary} onPress={onListPress} />

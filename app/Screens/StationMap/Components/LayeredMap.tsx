@@ -94,9 +94,6 @@ export function LayeredMap({ bounds, markers, children, ...mapProps }: LayeredMa
           />
         )}
         <CautionList messages={[...advisories.cautions, ...reports.cautions, ...radar.cautions]} />
-        {layers.hasAdvisories && time > now && (
-          <AppText variant="caption">{t('map.observationsAreCurrent')}</AppText>
-        )}
         {radar.caption !== undefined && <AppText variant="caption">{radar.caption}</AppText>}
         {children}
       </ScrollView>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMapAdvisoriesQuery } from '@Api/Aviation/advisoriesQuery';
 import { useNow } from '@Contexts/NowContext';
 import { useTheme } from '@Contexts/ThemeContext';
-import { useLocalTimeFormatter } from '@Hooks/Aviation/useLocalTimeFormatter';
+import { useDeviceTimeFormatter } from '@Hooks/Aviation/useDeviceTimeFormatter';
 import type { MapPolygon } from '@Services/MapService';
 import {
   type AdvisoryGroup,
@@ -37,7 +37,7 @@ export function useMapAdvisories(
   const { t } = useTranslation('advisories');
   const { hues } = useTheme();
   const now = useNow();
-  const formatLocalTime = useLocalTimeFormatter();
+  const formatDeviceTime = useDeviceTimeFormatter();
   const query = useMapAdvisoriesQuery(hasAdvisories ? bbox : null);
   const { data } = useRetainedData(query);
 
@@ -64,7 +64,7 @@ export function useMapAdvisories(
     cautions: query.isStale
       ? [t('lastChecked', { age: formatAge(query.data.fetchedAt, now) })]
       : listSourceGaps(query.data.sources, time).map((gap) =>
-          formatSourceGap(gap, formatLocalTime),
+          formatSourceGap(gap, formatDeviceTime),
         ),
   };
 }

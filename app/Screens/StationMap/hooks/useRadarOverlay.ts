@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useNow } from '@Contexts/NowContext';
 import { useStoreState } from '@Contexts/useStore';
-import { useLocalTimeFormatter } from '@Hooks/Aviation/useLocalTimeFormatter';
+import { useDeviceTimeFormatter } from '@Hooks/Aviation/useDeviceTimeFormatter';
 import { useImagery } from '@Hooks/Radar/useImagery';
 import { useMainRadarChoice } from '@Hooks/Radar/useMainRadarChoice';
 import type { TileOverlay } from '@Services/MapService';
@@ -21,7 +21,7 @@ interface RadarOverlay {
 export function useRadarOverlay(viewport: MapViewport, isEnabled: boolean): RadarOverlay {
   const { t } = useTranslation('radar');
   const now = useNow();
-  const formatLocalTime = useLocalTimeFormatter();
+  const formatDeviceTime = useDeviceTimeFormatter();
   const opacity = useStoreState(radarStore, (state) => state.opacity);
   const { status, frames } = useImagery(useMainRadarChoice(), viewport, {
     maxFrameCount: 1,
@@ -31,7 +31,7 @@ export function useRadarOverlay(viewport: MapViewport, isEnabled: boolean): Rada
   const age = formatAge(frame?.time ?? now, now);
   return {
     tileOverlays: frame?.state === 'ready' ? [{ urlTemplate: frame.urlTemplate, opacity }] : [],
-    caption: frame && t('card.title', { time: formatLocalTime(frame.time) }),
+    caption: frame && t('card.title', { time: formatDeviceTime(frame.time) }),
     cautions: isEnabled && status !== 'ready' ? [t(`card.${status}`, { age })] : [],
   };
 }
