@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
 
-import { useNow } from '@Contexts/NowContext';
 import type { FlightCategory } from '@Types/aviation';
-import { formatCategory, getCategoryHue, isObservationStale } from '@Utils/Aviation/flightCategory';
+import { formatCategory, getCategoryHue } from '@Utils/Aviation/flightCategory';
 
 import { Badge } from '../Badge';
 
 interface CategoryBadgeProps {
   category: FlightCategory;
-  /** Given when the badge stands for current conditions. Stale VFR is then not green. */
-  observedAt?: string | null;
+  /** The conditions no longer apply, so VFR is not green. */
+  isStale?: boolean;
 }
 
-export function CategoryBadge({ category, observedAt = null }: CategoryBadgeProps): ReactNode {
-  const isStale = isObservationStale(observedAt, useNow());
+export function CategoryBadge({ category, isStale }: CategoryBadgeProps): ReactNode {
   const hue = isStale && category === 'VFR' ? 'gray' : getCategoryHue(category);
   return <Badge hue={hue} label={formatCategory(category)} />;
 }

@@ -5,10 +5,19 @@ import { useNow } from '@Contexts/NowContext';
 import { useDeviceTimeFormatter } from '@Hooks/Aviation/useDeviceTimeFormatter';
 import type { AviationReport } from '@Types/aviation';
 import { type TimeFormatter, formatTafChange } from '@Utils/Aviation/conditionsFormat';
-import { findNextChange } from '@Utils/Aviation/tafChanges';
-import { buildTafTimeline } from '@Utils/Aviation/tafTimeline';
+import { type TafChange, findNextChange } from '@Utils/Aviation/tafChanges';
+import { isTafComplete, buildTafTimeline } from '@Utils/Aviation/tafTimeline';
 
 import { AppText } from '../AppText';
+
+/** Returns no VFR statement for a partly decoded TAF, whose undecoded part can be worse. */
+function findReportableChange(taf: AviationReport, now: number): TafChange | undefined {
+  const timeline = buildTafTimeline(taf, now);
+  if (!timeline) return undefined;
+  const change = findNextChange(taf, { start: Math.max(timeline.start, now), end: timeline.end });
+  const isVfr = 'category' in change && change.category === 'VFR';
+  return isVfr && !isTafComplete(taf) ? undefined : change;
+}
 
 /** The title of a timeline: the TAF's next change in a sentence. */
 export function NextChangeText({ taf }: { taf: AviationReport }): ReactNode {
@@ -17,12 +26,11 @@ export function NextChangeText({ taf }: { taf: AviationReport }): ReactNode {
   const formatDeviceTime = useDeviceTimeFormatter();
   const formatLabeledTime: TimeFormatter = (time) =>
     t('deviceTime', { time: formatDeviceTime(time) });
-  const timeline = buildTafTimeline(taf, now);
-  const change =
-    timeline && findNextChange(taf, { start: Math.max(timeline.start, now), end: timeline.end });
+  const change = findReportableChange(taf, now);
+
   return (
     <AppText variant="label">
-      {change ? formatTafChange(change, formatLabeledTime) : t('taf.title')}
+      {change ? formatTafChange(change, formatLabeledTime) : t('taf.forecast')}
     </AppText>
   );
 }

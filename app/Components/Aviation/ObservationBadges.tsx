@@ -25,12 +25,13 @@ export function StaleBadge({ observedAt }: { observedAt: string | null }): React
 
 export function ObservationBadges({ metar, weatherCodes }: ObservationBadgesProps): ReactNode {
   const { t } = useTranslation('aviation');
+  const isStale = isObservationStale(metar.observedAt, useNow());
   return (
     <WrapRow style={{ justifyContent: 'flex-end' }}>
       <StaleBadge observedAt={metar.observedAt} />
       {metar.isCorrection && <Badge variant="outlined" hue="gray" label={t('correctionMark')} />}
       <HazardBadge weatherCodes={weatherCodes} />
-      <CategoryBadge category={metar.category} observedAt={metar.observedAt} />
+      <CategoryBadge category={metar.category} isStale={isStale} />
     </WrapRow>
   );
 }

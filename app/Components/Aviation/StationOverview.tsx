@@ -72,7 +72,7 @@ export function StationOverview({ station, lookup }: StationOverviewProps): Reac
           style={styles.forecast}
         >
           <NextChangeText taf={taf} />
-          <TafTimeline taf={taf} />
+          <TafTimeline taf={taf} metar={metar} />
         </Touchable>
       )}
       <TafFeedCaution lookup={lookup} />

@@ -8,15 +8,15 @@ import { formatAge } from '@Utils/timeFormat';
 
 import { CautionText } from './CautionText';
 
-/** The server polls TAFs separately, so they can fall behind METARs in the same response. */
-const MAX_TAF_LAG_MS = 20 * MINUTE_MS;
+/** The server polls TAFs separately, so they can be older than the response. */
+const MAX_FEED_AGE_MS = 30 * MINUTE_MS;
 
-/** Renders nothing while the server's TAF feed is current. */
+/** Renders nothing while the TAF feed of `lookup` is current. */
 export function TafFeedCaution({ lookup }: { lookup: StationLookup }): ReactNode {
   const { t } = useTranslation('aviation');
   const now = useNow();
-  const { fetchedAt, tafFetchedAt } = lookup;
+  const { tafFetchedAt } = lookup;
   if (tafFetchedAt === null) return <CautionText message={t('taf.unavailable')} />;
-  if (Date.parse(fetchedAt) - Date.parse(tafFetchedAt) <= MAX_TAF_LAG_MS) return null;
+  if (now - Date.parse(tafFetchedAt) <= MAX_FEED_AGE_MS) return null;
   return <CautionText message={t('taf.outdated', { age: formatAge(tafFetchedAt, now) })} />;
 }

@@ -7,7 +7,7 @@ import { ChevronRow } from '@Components/Controls/ChevronRow';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useOpenReport } from '@Hooks/Aviation/useOpenReport';
-import type { Airfield, AviationReport, StationLookup } from '@Types/aviation';
+import type { Airfield, StationLookup } from '@Types/aviation';
 
 import { NextChangeText } from './NextChangeText';
 import { RawReportButton } from './RawReportButton';
@@ -15,16 +15,16 @@ import { TafFeedCaution } from './TafFeedCaution';
 import { TafTimeline } from './TafTimeline';
 
 interface TafSummaryProps {
-  taf: AviationReport | null;
   lookup: StationLookup;
   airfield: Airfield;
 }
 
-export function TafSummary({ taf, lookup, airfield }: TafSummaryProps): ReactNode {
+export function TafSummary({ lookup, airfield }: TafSummaryProps): ReactNode {
   const { t } = useTranslation('aviation');
   const styles = useStyles();
   const openReport = useOpenReport();
   const { tafFetchedAt } = lookup;
+  const { taf, metar } = lookup.stations[0] ?? {};
   if (tafFetchedAt === null) return <TafFeedCaution lookup={lookup} />;
 
   const origin = { source: lookup.source, fetchedAt: tafFetchedAt };
@@ -36,7 +36,7 @@ export function TafSummary({ taf, lookup, airfield }: TafSummaryProps): ReactNod
             <NextChangeText taf={taf} />
           </ChevronRow>
           <View style={styles.forecast}>
-            <TafTimeline taf={taf} airfield={airfield} />
+            <TafTimeline taf={taf} metar={metar} airfield={airfield} />
             <RawReportButton report={taf} origin={origin} />
           </View>
         </View>

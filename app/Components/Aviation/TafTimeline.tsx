@@ -1,3 +1,7 @@
+import { useDeviceTimeFormatter } from '@Hooks/Aviation/useDeviceTimeFormatter';
+import { listTafCautions } from '@Utils/Aviation/tafCautions';
+import { CautionText } from './CautionText';
+import { CautionList } from './CautionList';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,32 +12,32 @@ import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
 import type { Airfield, AviationReport } from '@Types/aviation';
 import { buildTafTimeline, getTafStatus } from '@Utils/Aviation/tafTimeline';
 
-import { AppText } from '../AppText';
-import { TafCautions } from './TafCautions';
 import { TafScrubber } from './TafScrubber';
 import { describeTimeline, TimelineChart } from './TimelineChart';
 
 interface TafTimelineProps {
   taf: AviationReport;
+  /** The station's latest observation, which is compared with the forecast. */
+  metar?: AviationReport | null;
   /** Makes the timeline draggable, with the conditions and runway at the selected time. */
   airfield?: Airfield;
 }
 
 /** The forecast categories from now on, or the reason why the TAF has none. */
-export function TafTimeline({ taf, airfield }: TafTimelineProps): ReactNode {
+export function TafTimeline({ taf, metar, airfield }: TafTimelineProps): ReactNode {
   const { t } = useTranslation('aviation');
   const now = useNow();
+  const formatDeviceTime = useDeviceTimeFormatter();
   const [width, handleLayout] = useMeasuredWidth();
   const timeline = buildTafTimeline(taf, now);
   if (!timeline) {
     const status = getTafStatus(taf, now);
-    return (
-      <AppText color="orange">{t(`taf.${status === 'valid' ? 'noValidity' : status}`)}</AppText>
-    );
+    return <CautionText message={t(`taf.${status === 'valid' ? 'noValidity' : status}`)} />;
   }
 
   return (
     <View onLayout={handleLayout} style={{ gap: SPACING.sm }}>
+      <CautionList messages={listTafCautions({ taf, metar }, now, formatDeviceTime)} />
       {airfield ? (
         <TafScrubber taf={taf} timeline={timeline} airfield={airfield} width={width} />
       ) : (
@@ -41,7 +45,6 @@ export function TafTimeline({ taf, airfield }: TafTimelineProps): ReactNode {
           <TimelineChart timeline={timeline} width={width} />
         </View>
       )}
-      <TafCautions taf={taf} timeline={timeline} />
     </View>
   );
 }

@@ -1,6 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { restartScreen } from '@Dev/testing/renderScreen';
+import { HOUR_MS } from '@Constants/durations';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { RUNWAYS, buildMetar, buildWind } from '@Dev/testing/aviationFixtures';
+import {
+  buildTaf,
+  buildTafPeriod,
+  VFR_CONDITIONS,
+  RUNWAYS,
+  buildMetar,
+  buildWind,
+} from '@Dev/testing/aviationFixtures';
 import {
   buildAviationResponse,
   createAviationServices,
@@ -27,6 +36,29 @@ it('leads with temperature, the runway into the wind and the next change', async
   expect(await screen.findByText('Runway 22 · crosswind 14–23 kt')).toBeOnTheScreen();
   expect(screen.getByLabelText('Temp / dew, 24° / 22°')).toBeOnTheScreen();
   expect(screen.getByText('LIFR possible from 2 PM your time')).toBeOnTheScreen();
+});
+
+it('does not summarize a partly decoded TAF as VFR', async () => {
+  const periods = [
+    buildTafPeriod('BASE', [0, 24], VFR_CONDITIONS),
+    buildTafPeriod('TEMPO', [1, 4], { validFrom: null, validTo: null }),
+  ];
+
+  await openAviation(createAviationServices({ taf: buildTaf({ periods }) }));
+
+  expect(await screen.findByText(/^Part of this TAF isn’t on the timeline/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^VFR through/)).toBeNull();
+});
+
+it('warns that a stored TAF can be superseded', async () => {
+  const { connectivity } = await openAviation();
+  await screen.findByTestId('taf-readout');
+
+  await act(() => connectivity.setOnline(false));
+  jest.setSystemTime(Date.now() + 8 * HOUR_MS);
+  await restartScreen();
+
+  expect(await screen.findByText(/^TAFs were last checked 8 h ago/)).toBeOnTheScreen();
 });
 
 it('steps along the timeline with device time, UTC and temporary conditions', async () => {

@@ -44,6 +44,12 @@ it('marks an unknown group and a missing element', async () => {
   expect(screen.getByLabelText('Altimeter, Not reported')).toBeOnTheScreen();
 });
 
+it('marks a thunderstorm beside a VFR category', async () => {
+  await openMetar({ category: 'VFR', weather: [{ code: 'VCTS', description: 'Thunderstorm' }] });
+
+  expect(screen.getByLabelText('Thunderstorms')).toHaveTextContent(/TS$/);
+});
+
 it('shares the raw text', async () => {
   const { share } = await openMetar();
 
@@ -69,6 +75,15 @@ it('shows a TAF period with the values that it inherits', async () => {
   const period = within(screen.getByTestId('report-section'));
   expect(period.getByLabelText('Clouds, Overcast at 800 ft')).toBeOnTheScreen();
   expect(period.getByText('LIFR, because visibility is below 1 sm')).toBeOnTheScreen();
+});
+
+it('marks a TAF period that has ended', async () => {
+  const periods = [buildTafPeriod('BASE', [0, 0.5]), buildTafPeriod('FM', [0.5, 24])];
+  await openAviation(createAviationServices({ taf: buildTaf({ periods }) }));
+
+  await pressControl(/^Decode TAF/);
+
+  expect(screen.getByRole('button', { name: /Ended/ })).toHaveTextContent(/^1 PM to 1:30 PM/);
 });
 
 it('shows the groups of a split TEMPO in each of its parts', async () => {

@@ -1,5 +1,5 @@
 import { i18n } from '@Locales/i18n';
-import { getAdvisoryHue } from '@Utils/Aviation/advisories';
+import { getReportHue, getAdvisoryHue } from '@Utils/Aviation/advisories';
 import {
   formatAdvisoryAltitudes,
   formatAdvisoryEnd,
@@ -68,7 +68,7 @@ function describeReport({ report, findings }: ReportItem, { now }: TextContext):
   return {
     title: i18n.t(`advisories:map.${report.isUrgent ? 'urgentReportLabel' : 'reportLabel'}`),
     subtitle: formatReportAge(report.observedAt, now),
-    hue: report.hasHazard ? 'orange' : 'gray',
+    hue: getReportHue(report),
     findings: findings.map(() => summary),
     details: findings.length > 0 ? [location] : [summary, location],
   };

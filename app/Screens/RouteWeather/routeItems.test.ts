@@ -169,6 +169,19 @@ describe('airports', () => {
     );
   });
 
+  it.each([
+    ['orange', 'VFR with a finding', {}],
+    [
+      'gray',
+      'a time that only a VFR TEMPO period covers',
+      { taf: buildTaf({ periods: [buildTafPeriod('TEMPO', [0, 24], VFR_CONDITIONS)] }) },
+    ],
+  ])('uses the hue %s for %s', (expectedHue, _, overrides) => {
+    const texts = describeRoute(overrideAirport(1, overrides), { day: { gust: 20 } });
+
+    expect(texts.at(-1).hue).toBe(expectedHue);
+  });
+
   it('applies the night limits to an arrival after dark', () => {
     expect(listFindings({}, { hour: 6, night: { gust: 20 } })).toEqual([
       'Gust 24 kt; your limit is 20 kt',

@@ -55,6 +55,14 @@ function listConditions({ metar, taf }: RouteStation, time: number): Conditions[
     : periods;
 }
 
+/** Temporary periods alone leave the conditions between them unknown. */
+function computeCategory(conditions: Conditions[]): FlightCategory {
+  const categories = conditions.map(({ category }) => category);
+  if (!conditions.some((entry) => 'raw' in entry || isPrevailing(entry)))
+    categories.push('Unknown');
+  return findWorstCategory(categories) ?? 'Unknown';
+}
+
 function findTafGap({ taf }: RouteStation, time: number): TafGap | undefined {
   if (!taf || taf.isNil) return 'missing';
   const status = getTafStatus(taf, time);
@@ -113,7 +121,6 @@ export function buildStationItem(
   if (gap && (station.taf || role !== 'nearby')) findings.push({ type: 'tafGap', gap });
   if (role === 'destination' && isNight(station, time)) findings.push({ type: 'darkArrival' });
 
-  const category = findWorstCategory(conditions.map((entry) => entry.category)) ?? 'Unknown';
   return {
     type: 'station',
     station,
@@ -121,7 +128,7 @@ export function buildStationItem(
     distanceNm: station.distanceNm,
     time,
     conditions,
-    category,
+    category: computeCategory(conditions),
     findings,
   };
 }

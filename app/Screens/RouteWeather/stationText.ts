@@ -116,7 +116,10 @@ export function describeStation(item: StationItem, context: TextContext): ItemTe
       role === 'nearby'
         ? i18n.t('routeWeather:station.offset', { distance: formatNauticalMiles(station.offsetNm) })
         : i18n.t('routeWeather:station.timeZones', { zuluTime: formatZuluTime(time) }),
-    hue: getCategoryHue(item.category),
+    hue:
+      item.category === 'VFR' && item.findings.length > 0
+        ? 'orange'
+        : getCategoryHue(item.category),
     findings: item.findings.map((finding) => capitalizeText(formatFinding(finding, item, context))),
     details: (hasForecastCategory ? periods : conditions).flatMap((entry) =>
       listDetails(entry, item, context.now),

@@ -44,6 +44,18 @@ it('states the time zone of a later hour', async () => {
   expect(screen.getByText(/^Advisories for 6 PM your time \(2300Z\)/)).toBeOnTheScreen();
 });
 
+it('does not report an absence of advisories while a feed is unavailable', async () => {
+  const services = createAviationServices();
+  services.http.stubRoute('/aviation/hazards', () =>
+    buildAviationResponse({ advisories: [], sources: [{ name: 'sigmets', state: 'unavailable' }] }),
+  );
+
+  await renderScreen({ StationMap }, { services });
+
+  expect(await screen.findByText('SIGMETs couldn’t be loaded')).toBeOnTheScreen();
+  expect(screen.queryByText('No advisory matches here')).toBeNull();
+});
+
 it('keeps thunderstorms at an altitude above their tops', async () => {
   const services = await openMap();
   await pressControl('Map layers');

@@ -1,3 +1,4 @@
+import type { CautionKind } from '@Components/Aviation/CautionMark';
 import { i18n } from '@Locales/i18n';
 import type { MapStation, PersonalLimits } from '@Types/aviation';
 import { formatReportWind } from '@Utils/Aviation/aviationFormat';
@@ -7,8 +8,6 @@ import { listLimitMessages } from '@Utils/Aviation/limitFormat';
 
 import { listMarkerStations } from './markerStations';
 import { evaluateStationLimits } from './stationLimits';
-
-export type CautionKind = 'hazard' | 'unchecked';
 
 export interface MarkerState {
   station: MapStation;

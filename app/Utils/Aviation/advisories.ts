@@ -77,6 +77,11 @@ export function getAdvisoryHue({ kind }: Advisory): Hue {
   return HAZARD_HUES[kind] ?? HAZARD_HUES.other;
 }
 
+export function getReportHue({ hasHazard, isUrgent }: AircraftReportSummary): Hue {
+  if (isUrgent) return 'red';
+  return hasHazard ? 'orange' : 'gray';
+}
+
 /** Returns the most severe product last, so that it is drawn on top. */
 export function createAdvisoryPolygons(
   groups: AdvisoryGroup[],

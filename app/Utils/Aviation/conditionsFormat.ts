@@ -95,8 +95,11 @@ export function listConditionLines(
 /** "IFR with thunderstorms from 10 AM". */
 export function formatTafChange(change: TafChange, formatTime: TimeFormatter): string {
   const time = formatTime(change.time);
-  if (change.type === 'wind') {
-    return i18n.t('aviation:taf.changes.wind', { wind: formatReportWind(change.wind), time });
+  if ('wind' in change) {
+    return i18n.t(`aviation:taf.changes.${change.type}`, {
+      wind: formatReportWind(change.wind),
+      time,
+    });
   }
   const category =
     change.category === 'Unknown'

@@ -44,6 +44,13 @@ it.each([
       buildTafPeriod('FM', [6, 24], { ...VFR_CONDITIONS, wind: buildWind(300, 25, 40) }),
     ],
   ],
+  [
+    'Wind 300° 25G40 kt possible from 2000Z',
+    [
+      buildVfrPeriod([0, 24]),
+      buildTafPeriod('TEMPO', [2, 4], { ...VFR_CONDITIONS, wind: buildWind(300, 25, 40) }),
+    ],
+  ],
   ['Unknown category from 2100Z', [buildVfrPeriod([0, 3])]],
 ])('describes the next change as %s', (expectedText, periods) => {
   const range = { start: TEST_TIME, end: Date.parse(getTafTime(24)) };

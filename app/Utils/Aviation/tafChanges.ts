@@ -13,7 +13,7 @@ interface ForecastState {
 
 export type TafChange = { time: number } & (
   | ({ type: 'prevailing' | 'temporaryStart' | 'temporaryEnd' | 'none' } & ForecastState)
-  | { type: 'wind'; wind: ReportWind | null }
+  | { type: 'wind' | 'temporaryWind'; wind: ReportWind | null }
 );
 
 /** Returns the prevailing periods at `time`, then the temporary ones. */
@@ -44,7 +44,23 @@ function isSameState(first: ForecastState, second: ForecastState): boolean {
   return first.category === second.category && first.hazardCode === second.hazardCode;
 }
 
-const getPeakKt = (wind: ReportWind | null): number => wind?.gustKt ?? wind?.speedKt ?? 0;
+const getPeakKt = (period?: TafPeriod): number =>
+  period?.wind?.gustKt ?? period?.wind?.speedKt ?? 0;
+
+function findWindChange(taf: AviationReport, range: TimeRange): TafChange | undefined {
+  const findPeakWindPeriod = (time: number): TafPeriod | undefined =>
+    listPeriodsAt(taf, time).sort((first, second) => getPeakKt(second) - getPeakKt(first))[0];
+  const initialKt = getPeakKt(listPeriodsAt(taf, range.start)[0]);
+
+  // A temporary period can already apply at the start.
+  for (const time of [range.start, ...listChangeTimes(taf, range)]) {
+    const period = findPeakWindPeriod(time);
+    if (period && Math.abs(getPeakKt(period) - initialKt) >= MIN_WIND_CHANGE_KT) {
+      return { type: isPrevailing(period) ? 'wind' : 'temporaryWind', time, wind: period.wind };
+    }
+  }
+  return undefined;
+}
 
 /** Returns the first change of category or hazard in `range`, or else the first large wind change. */
 export function findNextChange(taf: AviationReport, range: TimeRange): TafChange {
@@ -52,12 +68,10 @@ export function findNextChange(taf: AviationReport, range: TimeRange): TafChange
     summarizePeriods(taf, listPeriodsAt(taf, time).filter(isPrevailing));
   const getWorstState = (time: number): ForecastState =>
     summarizePeriods(taf, listPeriodsAt(taf, time));
-  const getWind = (time: number): ReportWind | null => listPeriodsAt(taf, time)[0]?.wind ?? null;
   const initialPrevailing = getPrevailingState(range.start);
   const initialWorst = getWorstState(range.start);
-  const times = listChangeTimes(taf, range);
 
-  for (const time of times) {
+  for (const time of listChangeTimes(taf, range)) {
     const prevailing = getPrevailingState(time);
     const worst = getWorstState(time);
     const hasPrevailingChange = !isSameState(prevailing, initialPrevailing);
@@ -67,11 +81,5 @@ export function findNextChange(taf: AviationReport, range: TimeRange): TafChange
       ? { type: 'prevailing', time, ...prevailing }
       : { type: 'temporaryEnd', time, ...initialWorst };
   }
-  const initialKt = getPeakKt(getWind(range.start));
-  const windTime = times.find(
-    (time) => Math.abs(getPeakKt(getWind(time)) - initialKt) >= MIN_WIND_CHANGE_KT,
-  );
-  return windTime === undefined
-    ? { type: 'none', time: range.end, ...initialWorst }
-    : { type: 'wind', time: windTime, wind: getWind(windTime) };
+  return findWindChange(taf, range) ?? { type: 'none', time: range.end, ...initialWorst };
 }

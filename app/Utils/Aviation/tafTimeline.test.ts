@@ -6,7 +6,7 @@ import {
 } from '@Dev/testing/aviationFixtures';
 
 import { formatZuluHour } from './aviationFormat';
-import { buildTafTimeline, getTafStatus } from './tafTimeline';
+import { buildTafTimeline, getTafStatus, isTafComplete } from './tafTimeline';
 
 function describeLanes(periods, nowHour = 0) {
   const timeline = buildTafTimeline(buildTaf({ periods }), Date.parse(getTafTime(nowHour)));
@@ -15,7 +15,6 @@ function describeLanes(periods, nowHour = 0) {
   return {
     prevailing: timeline.prevailing.map(describeSegment),
     temporary: timeline.temporary.map(describeSegment),
-    isComplete: timeline.isComplete,
   };
 }
 
@@ -52,7 +51,6 @@ it('keeps temporary periods apart, with the worst where they overlap', () => {
   expect(describeLanes(periods)).toEqual({
     prevailing: ['18Z-18Z VFR'],
     temporary: ['19Z-21Z MVFR', '21Z-22Z LIFR', '22Z-23Z MVFR'],
-    isComplete: true,
   });
 });
 
@@ -67,18 +65,21 @@ it.each([{ validFrom: null }, { validTo: getTafTime(0) }])(
   (overrides) => {
     const periods = [buildTafPeriod('BASE', [0, 24]), buildTafPeriod('TEMPO', [1, 4], overrides)];
 
-    expect(describeLanes(periods).isComplete).toBe(false);
+    expect(isTafComplete(buildTaf({ periods }))).toBe(false);
   },
 );
 
 it.each([
   [0, false],
   [null, true],
-])('with an undecoded group at periodIndex %s, has isComplete %s', (periodIndex, isComplete) => {
-  const taf = buildTaf(buildReportText([['7000-TSRA', 'unknown', null, { periodIndex }]]));
+])(
+  'with an undecoded group at periodIndex %s, isTafComplete returns %s',
+  (periodIndex, isComplete) => {
+    const taf = buildTaf(buildReportText([['7000-TSRA', 'unknown', null, { periodIndex }]]));
 
-  expect(buildTafTimeline(taf, Date.parse(getTafTime(0))).isComplete).toBe(isComplete);
-});
+    expect(isTafComplete(taf)).toBe(isComplete);
+  },
+);
 
 it.each([
   [{}, 23.9, 'valid'],

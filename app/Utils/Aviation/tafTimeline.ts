@@ -17,8 +17,6 @@ export interface Timeline extends TimeRange {
   prevailing: TimelineSegment[];
   /** TEMPO and PROB conditions. Where they overlap, the worst one is kept. */
   temporary: TimelineSegment[];
-  /** False when the times of a period, or one of its groups, were not decoded. */
-  isComplete: boolean;
 }
 
 export type TafStatus = 'valid' | 'expired' | 'cancelled' | 'nil' | 'noValidity';
@@ -46,6 +44,7 @@ function hasOrderedTimes({ validFrom, validTo }: TafPeriod): boolean {
   return validFrom !== null && validTo !== null && Date.parse(validFrom) <= Date.parse(validTo);
 }
 
+/** Returns false when the times of a period, or one of its groups, were not decoded. */
 export function isTafComplete({ groups, periods }: AviationReport): boolean {
   const hasUndecodedGroup = groups.some(
     ({ periodIndex, decodedText }) => periodIndex !== null && decodedText === null,
@@ -80,7 +79,7 @@ export function createPeriodSegments(
 /** Returns ordered segments without overlap. A gap takes `gapCategory`, or is omitted. */
 function flattenSegments(
   segments: TimelineSegment[],
-  range: { start: number; end: number },
+  range: TimeRange,
   gapCategory?: FlightCategory,
 ): TimelineSegment[] {
   const boundaries = [...new Set([range, ...segments].flatMap(({ start, end }) => [start, end]))]
@@ -113,6 +112,5 @@ export function buildTafTimeline(taf: AviationReport, now: number): Timeline | n
     ...range,
     prevailing: flattenSegments(prevailingSegments, range, 'Unknown'),
     temporary: flattenSegments(temporarySegments, range),
-    isComplete: isTafComplete(taf),
   };
 }

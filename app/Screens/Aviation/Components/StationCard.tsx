@@ -1,3 +1,4 @@
+import { CautionText } from '@Components/Aviation/CautionText';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -65,11 +66,11 @@ function StationContent({
           onRunwayPress={() => navigation.navigate('Calculators', { stationId: station.icao })}
         />
       ) : (
-        <AppText color="orange">{t('station.noMetar')}</AppText>
+        <CautionText message={t('station.noMetar')} />
       )}
       {airfield.position && <StationAdvisories isStored position={airfield.position} />}
       {station.metar && <RawReportButton report={station.metar} origin={lookup} />}
-      <TafSummary taf={station.taf} lookup={lookup} airfield={airfield} />
+      <TafSummary lookup={lookup} airfield={airfield} />
       <StationLinks station={station} />
     </>
   );

@@ -1,3 +1,4 @@
+import { i18n } from '@Locales/i18n';
 import { CautionList } from '@Components/Aviation/CautionList';
 import { listLimitMessages } from '@Utils/Aviation/limitFormat';
 import type { ReactNode } from 'react';
@@ -16,6 +17,18 @@ import { formatZuluTime } from '@Utils/Aviation/aviationFormat';
 import { formatTimeRange, listConditionLines } from '@Utils/Aviation/conditionsFormat';
 import { joinDetails } from '@Utils/text';
 
+/** "Temporarily" or "30% chance". Returns undefined for a period that prevails from its start. */
+function formatChangeType({
+  changeIndicator,
+  probabilityPct: percent,
+}: TafPeriod): string | undefined {
+  if (changeIndicator === 'BASE' || changeIndicator === 'FM') return undefined;
+  const name = i18n.t([`report:periods.${changeIndicator}`, 'report:periods.other']);
+  if (percent === null) return name;
+  const probability = i18n.t('aviation:conditions.probability', { percent });
+  return joinDetails([changeIndicator !== 'PROB' && name, probability]);
+}
+
 export function PeriodSummary({
   period,
   airfield,
@@ -28,17 +41,15 @@ export function PeriodSummary({
   const now = useNow();
   const formatDeviceTime = useDeviceTimeFormatter();
   const evaluateLimits = useLimitEvaluator(airfield);
-  const { changeIndicator, validFrom, validTo, transitionEnd, probabilityPct } = period;
+  const { validFrom, validTo, transitionEnd } = period;
   const parseTime = (time: string | null): number => (time ? Date.parse(time) : now);
   const range = { start: parseTime(validFrom), end: parseTime(validTo) };
 
   const deviceTimes = validFrom && validTo && formatTimeRange(validFrom, validTo, formatDeviceTime);
-  const zuluTimes = validFrom && validTo && formatTimeRange(validFrom, validTo, formatZuluTime);
-  const qualifier = joinDetails([
-    changeIndicator !== 'BASE' &&
-      changeIndicator !== 'FM' &&
-      t([`periods.${changeIndicator}`, 'periods.other']),
-    probabilityPct !== null && t('periods.probability', { percent: probabilityPct }),
+  const hasEnded = validTo !== null && range.end <= now;
+  const qualifier = joinDetails([hasEnded && t('periods.ended'), formatChangeType(period)]);
+  const times = joinDetails([
+    validFrom && validTo && formatTimeRange(validFrom, validTo, formatZuluTime),
     transitionEnd && t('periods.transition', { time: formatDeviceTime(transitionEnd) }),
   ]);
 
@@ -52,11 +63,11 @@ export function PeriodSummary({
               : t('periods.timeUnknown')}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {qualifier !== '' && <AppText variant="captionStrong">{qualifier} </AppText>}
-            {zuluTimes}
+            {qualifier !== '' && <AppText variant="captionStrong">{`${qualifier}  `}</AppText>}
+            {times}
           </AppText>
         </View>
-        <CategoryBadge category={period.category} />
+        <CategoryBadge category={period.category} isStale={hasEnded} />
       </View>
       {listConditionLines(period, airfield).map((line) => (
         <AppText key={line} variant="caption">

@@ -1,3 +1,6 @@
+import { HazardBadge } from '@Components/Aviation/HazardBadge';
+import { listObservedHazards } from '@Utils/Aviation/aviationHazards';
+import { isObservationStale } from '@Utils/Aviation/flightCategory';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -39,7 +42,11 @@ export function ReportTags({ report, isUserText }: ReportTagsProps): ReactNode {
       <WrapRow>
         {isObservation(report) ? (
           <>
-            <CategoryBadge category={report.category} observedAt={observedAt} />
+            <CategoryBadge
+              category={report.category}
+              isStale={isObservationStale(observedAt, now)}
+            />
+            <HazardBadge weatherCodes={listObservedHazards(report)} />
             <StaleBadge observedAt={observedAt} />
           </>
         ) : (

@@ -18,7 +18,7 @@ export function StationTafCard({ stationId }: { stationId: string }): ReactNode 
       {(lookup) => (
         <Card title={title}>
           <OutdatedStatus query={query} />
-          <TafSummary taf={lookup.stations[0]?.taf ?? null} lookup={lookup} airfield={airfield} />
+          <TafSummary lookup={lookup} airfield={airfield} />
         </Card>
       )}
     </QueryContent>

@@ -1,3 +1,4 @@
+import { CautionMark } from '@Components/Aviation/CautionMark';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,7 +18,11 @@ import { getPolygonBounds } from '@Utils/Map/mapBounds';
 import type { RouteItem } from '../routeItems';
 import type { StationItem } from '../stationItem';
 
-function StationDot({ item: { station, role, category } }: { item: StationItem }): ReactNode {
+function StationDot({
+  item: { station, role, category, findings },
+}: {
+  item: StationItem;
+}): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.marker}>
@@ -27,6 +32,11 @@ function StationDot({ item: { station, role, category } }: { item: StationItem }
         </StationLabel>
       )}
       <CategoryDot category={category} />
+      {findings.length > 0 && (
+        <View style={styles.caution}>
+          <CautionMark kind="hazard" />
+        </View>
+      )}
     </View>
   );
 }
@@ -83,5 +93,6 @@ export function RouteMap({
 
 const useStyles = createStyles(() => ({
   map: { aspectRatio: 2.1, borderRadius: RADIUS.card },
+  caution: { position: 'absolute', right: 0 },
   marker: { width: 54, height: 54, alignItems: 'center', justifyContent: 'center' },
 }));

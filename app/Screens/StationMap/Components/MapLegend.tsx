@@ -1,6 +1,5 @@
 import { useHasPersonalLimits } from '@Hooks/Aviation/usePersonalLimits';
-import type { CautionKind } from '../markerState';
-import { CautionMark } from './CautionMark';
+import { type CautionKind, CautionMark } from '@Components/Aviation/CautionMark';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

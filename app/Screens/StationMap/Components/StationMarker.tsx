@@ -1,5 +1,5 @@
 import type { MarkerState } from '../markerState';
-import { CautionMark } from './CautionMark';
+import { CautionMark } from '@Components/Aviation/CautionMark';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';

@@ -23,7 +23,7 @@ import { useRetainedData } from './useRetainedData';
 export interface MapAdvisories {
   groups: AdvisoryGroup[];
   polygons: MapPolygon[];
-  /** Undefined if the layer is off, or its request for the visible area has failed. */
+  /** Undefined if the layer is off, its request has failed, or an empty result has `cautions`. */
   summary: string | undefined;
   /** The reasons why `groups` can lack a hazard. */
   cautions: string[];
@@ -57,14 +57,10 @@ export function useMapAdvisories(
       ? { ...shapes, summary: undefined, cautions: [t('checkFailed')] }
       : { ...shapes, summary: t('map.loading'), cautions: [] };
   }
+  const cautions = query.isStale
+    ? [t('lastChecked', { age: formatAge(query.data.fetchedAt, now) })]
+    : listSourceGaps(query.data.sources, time).map((gap) => formatSourceGap(gap, formatDeviceTime));
   const count = shapes.groups.length;
-  return {
-    ...shapes,
-    summary: count > 0 ? t('map.count', { count }) : t('map.noMatches'),
-    cautions: query.isStale
-      ? [t('lastChecked', { age: formatAge(query.data.fetchedAt, now) })]
-      : listSourceGaps(query.data.sources, time).map((gap) =>
-          formatSourceGap(gap, formatDeviceTime),
-        ),
-  };
+  const emptySummary = cautions.length > 0 ? undefined : t('map.noMatches');
+  return { ...shapes, cautions, summary: count > 0 ? t('map.count', { count }) : emptySummary };
 }

@@ -1,8 +1,9 @@
-import type { CautionKind } from '../markerState';
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '@Contexts/ThemeContext';
+
+export type CautionKind = 'hazard' | 'unchecked';
 
 /** An exclamation mark in a triangle, and a question mark in a rounded square. */
 const PATHS: Record<CautionKind, { shape: string; symbol: string }> = {
