@@ -18,6 +18,7 @@ test('aviation stations and reports', async ({ app, page }) => {
   await app.captureScreenshot('aviation-search');
   await submitStationIds(app, 'kmci kst');
   await expect(page.getByRole('alert')).toBeVisible();
+  await expect(app.getText('KRNO')).toBeHidden();
   await app.captureScreenshot('aviation-invalid-id');
   await submitStationIds(app, 'kmci, kstl');
   await expect(page.getByTestId('station-card-KMCI')).toContainText('urgent');

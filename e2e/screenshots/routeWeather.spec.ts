@@ -17,11 +17,19 @@ test('station card and route weather with personal limits', async ({ app, page }
   await app.pressControl(/Temporarily/);
   await app.captureScreenshot('route-taf-period');
   await app.pressControl('Back');
-  await app.pressControl(/^Crosswind/);
+  await app.pressElement(page.getByRole('button', { name: /^Crosswind/ }).first());
   await app.captureScreenshot('route-runway-chips');
   await app.pressControl('Back');
   await app.pressElement(page.getByTestId('station-card-KMKC').getByText('Quality checks'));
   await app.captureScreenshot('route-observation-limits', { pageCount: 2 });
+  await app.pressControl('Back');
+
+  await app.pressControl('Map');
+  await expect(page.getByRole('button', { name: /Not checked/ }).first()).toBeAttached();
+  await app.captureScreenshot('route-map-limits');
+  await app.pressControl('Show stations as a list');
+  await app.captureScreenshot('route-map-list-limits');
+  await app.pressControl('Back');
   await app.pressControl('Back');
 
   await app.pressControl('Route weather');
@@ -51,6 +59,17 @@ test('route weather with invalid input, a failure and old data', async ({ app, p
   await app.captureScreenshot('route-form-saved');
   await app.pressControl(/^KDEN → KICT/);
   await app.captureScreenshot('route-offline');
+});
+
+test('route weather in calm weather and outside the contiguous US', async ({ app }) => {
+  await app.launchApp({ link: 'aviation' });
+  await app.pressControl('Route weather');
+  await submitRoute(app, 'KLAX KHHR', '2500');
+  await app.captureScreenshot('route-calm', { pageCount: 2 });
+
+  await app.pressControl('Edit the route');
+  await submitRoute(app, 'PANC PABR');
+  await app.captureScreenshot('route-alaska', { pageCount: 2 });
 });
 
 test('station map with advisories and overlays', async ({ app, page }) => {

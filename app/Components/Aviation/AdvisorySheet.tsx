@@ -1,4 +1,3 @@
-import { formatTimeRange, type TimeFormatter } from '@Utils/Aviation/conditionsFormat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,7 +13,8 @@ import type { Advisory } from '@Types/aviation';
 import { type AdvisoryGroup, getAdvisoryHue } from '@Utils/Aviation/advisories';
 import { formatAdvisoryAltitudes, formatAdvisoryName } from '@Utils/Aviation/advisoryFormat';
 import { formatZuluTime } from '@Utils/Aviation/aviationFormat';
-import { joinDetails, capitalizeText } from '@Utils/text';
+import { formatTimeRange, type TimeFormatter } from '@Utils/Aviation/conditionsFormat';
+import { capitalizeText, joinDetails } from '@Utils/text';
 import { formatCompassPoint } from '@Utils/unitFormat';
 
 import { AppText } from '../AppText';

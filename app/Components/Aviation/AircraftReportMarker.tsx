@@ -1,9 +1,9 @@
-import { getReportHue } from '@Utils/Aviation/advisories';
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '@Contexts/ThemeContext';
 import type { AircraftReportSummary } from '@Types/aviation';
+import { getReportHue } from '@Utils/Aviation/advisories';
 
 const AIRCRAFT_PATH = 'M14 8v11m-5.5-4.5L14 12l5.5 2.5M12 19.5h4';
 const EXCLAMATION_PATH = 'M14 8.5V15m0 4v.1';

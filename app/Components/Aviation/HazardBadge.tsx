@@ -7,7 +7,7 @@ import { findWorstHazard } from '@Utils/Aviation/aviationHazards';
 import { Badge } from '../Badge';
 
 /** Renders nothing when none of `weatherCodes` is a hazard. */
-export function HazardBadge({ weatherCodes }: { weatherCodes?: string[] }): ReactNode {
+export function HazardBadge({ weatherCodes = [] }: { weatherCodes?: string[] }): ReactNode {
   const { t } = useTranslation('aviation');
   const hazardCode = findWorstHazard(weatherCodes);
   if (!hazardCode) return null;

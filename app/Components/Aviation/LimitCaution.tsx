@@ -1,7 +1,7 @@
-import { formatLimitMessage } from '@Utils/Aviation/limitFormat';
 import type { ReactNode } from 'react';
 
 import type { LimitName } from '@Types/aviation';
+import { formatLimitMessage } from '@Utils/Aviation/limitFormat';
 
 import { CautionText } from './CautionText';
 

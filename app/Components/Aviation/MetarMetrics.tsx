@@ -1,18 +1,19 @@
-import { CautionList } from './CautionList';
-import { listLimitMessages } from '@Utils/Aviation/limitFormat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '@Contexts/NowContext';
 import { useLimitEvaluator } from '@Hooks/Aviation/usePersonalLimits';
+import { i18n } from '@Locales/i18n';
 import type { Airfield, AviationReport, FlightCategory, LimitName } from '@Types/aviation';
 import { formatCeiling, formatReportWind, formatVisibility } from '@Utils/Aviation/aviationFormat';
 import { getCategoryHue } from '@Utils/Aviation/flightCategory';
+import { listLimitMessages } from '@Utils/Aviation/limitFormat';
 import { getObservationRange } from '@Utils/Aviation/personalLimits';
 import { formatNumber, MISSING_VALUE } from '@Utils/unitFormat';
 
 import type { ContentColor } from '../AppText';
 import { Metric, MetricRow } from '../Metric';
+import { CautionList } from './CautionList';
 import { RunwayWindRow } from './RunwayWindRow';
 import { WeatherSummary } from './WeatherSummary';
 
@@ -24,9 +25,10 @@ interface MetarMetricsProps {
 }
 
 function formatTemperatures({ tempC, dewPointC }: AviationReport): string {
-  return [tempC, dewPointC]
-    .map((value) => (value === null ? MISSING_VALUE : `${formatNumber(value)}°`))
-    .join(' / ');
+  const values = [tempC, dewPointC].map((value) =>
+    value === null ? MISSING_VALUE : formatNumber(value),
+  );
+  return i18n.t('aviation:values.celsius', { value: values.join(' / ') });
 }
 
 function formatAltimeter({ altimeter }: AviationReport): string {

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '@Contexts/NowContext';
 import { useDeviceTimeFormatter } from '@Hooks/Aviation/useDeviceTimeFormatter';
 import type { AviationReport } from '@Types/aviation';
-import { type TimeFormatter, formatTafChange } from '@Utils/Aviation/conditionsFormat';
-import { type TafChange, findNextChange } from '@Utils/Aviation/tafChanges';
-import { isTafComplete, buildTafTimeline } from '@Utils/Aviation/tafTimeline';
+import { formatTafChange, type TimeFormatter } from '@Utils/Aviation/conditionsFormat';
+import { findNextChange, type TafChange } from '@Utils/Aviation/tafChanges';
+import { buildTafTimeline, isTafComplete } from '@Utils/Aviation/tafTimeline';
 
 import { AppText } from '../AppText';
 

@@ -55,5 +55,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.input,
     backgroundColor: colors.background,
   },
-  changeLine: { paddingLeft: SPACING.md },
+  changeLine: { paddingTop: SPACING.xs, paddingLeft: SPACING.md },
 }));

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 
 import type { QueryResult } from '@Api/useServerQuery';
 import { ScreenList } from '@Components/Layout/ScreenList';
+import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import type { SourcedData } from '@Types/api';
 import type { AviationReport } from '@Types/aviation';
 
 import { QueryContent } from '../States/QueryContent';
 import { SourceFooter } from '../States/SourceFooter';
-import { UpdateStatus } from '../States/UpdateStatus';
 import { RawReportText } from './RawReportText';
 import { ReportCardButton } from './ReportCardButton';
 
@@ -35,7 +35,7 @@ export function ReportList<Report extends AviationReport>({
       ListHeaderComponent={
         <>
           {filterControl}
-          <UpdateStatus query={query} />
+          <OutdatedStatus query={query} />
         </>
       }
       ListEmptyComponent={
@@ -43,7 +43,7 @@ export function ReportList<Report extends AviationReport>({
           {() => emptyState}
         </QueryContent>
       }
-      ListFooterComponent={data && <SourceFooter source={data.source} />}
+      ListFooterComponent={data && <SourceFooter source={data.source} query={query} />}
       renderItem={({ item }) =>
         data ? (
           <ReportCardButton report={item} origin={data}>

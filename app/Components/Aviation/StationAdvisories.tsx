@@ -1,4 +1,3 @@
-import { CautionList } from './CautionList';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,6 +23,7 @@ import { joinDetails } from '@Utils/text';
 import { formatAge } from '@Utils/timeFormat';
 
 import { AdvisorySheet } from './AdvisorySheet';
+import { CautionList } from './CautionList';
 
 interface StationAdvisoriesProps {
   position: Coordinates;

@@ -1,5 +1,3 @@
-import { useHasPersonalLimits } from '@Hooks/Aviation/usePersonalLimits';
-import { useAirfield } from '@Hooks/Aviation/useAirfield';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +7,9 @@ import { WrapRow } from '@Components/Layout/WrapRow';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
+import { useAirfield } from '@Hooks/Aviation/useAirfield';
 import { useOpenReport } from '@Hooks/Aviation/useOpenReport';
+import { useHasPersonalLimits } from '@Hooks/Aviation/usePersonalLimits';
 import type { StationLookup, StationReports } from '@Types/aviation';
 import { formatReportAge } from '@Utils/Aviation/aviationFormat';
 import { getStationCoordinates } from '@Utils/Aviation/stations';

@@ -1,4 +1,3 @@
-import { CautionList } from './CautionList';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { createStyles } from '@Contexts/ThemeContext';
 
 import { AppText } from '../AppText';
 import { CategoryBadge } from './CategoryBadge';
+import { CautionList } from './CautionList';
 import type { Readout } from './useTafReadout';
 
 export function TafReadout({ readout }: { readout: Readout }): ReactNode {

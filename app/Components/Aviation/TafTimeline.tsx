@@ -1,17 +1,17 @@
-import { useDeviceTimeFormatter } from '@Hooks/Aviation/useDeviceTimeFormatter';
-import { listTafCautions } from '@Utils/Aviation/tafCautions';
-import { CautionText } from './CautionText';
-import { CautionList } from './CautionList';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
+import { useDeviceTimeFormatter } from '@Hooks/Aviation/useDeviceTimeFormatter';
 import { useMeasuredWidth } from '@Hooks/useMeasuredWidth';
 import type { Airfield, AviationReport } from '@Types/aviation';
+import { listTafCautions } from '@Utils/Aviation/tafCautions';
 import { buildTafTimeline, getTafStatus } from '@Utils/Aviation/tafTimeline';
 
+import { CautionList } from './CautionList';
+import { CautionText } from './CautionText';
 import { TafScrubber } from './TafScrubber';
 import { describeTimeline, TimelineChart } from './TimelineChart';
 

@@ -9,7 +9,7 @@ import { useNow } from '@Contexts/NowContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useTimeFormat } from '@Hooks/useUnits';
 import { i18n } from '@Locales/i18n';
-import { formatZuluTime } from '@Utils/Aviation/aviationFormat';
+import { formatZuluHour, formatZuluTime } from '@Utils/Aviation/aviationFormat';
 import { formatCategory } from '@Utils/Aviation/flightCategory';
 import type { Timeline } from '@Utils/Aviation/tafTimeline';
 import { clampNumber } from '@Utils/numbers';

@@ -1,4 +1,3 @@
-import { listLimitMessages } from '@Utils/Aviation/limitFormat';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '@Contexts/NowContext';
@@ -8,6 +7,7 @@ import type { Airfield, AviationReport, FlightCategory } from '@Types/aviation';
 import { formatZuluTime } from '@Utils/Aviation/aviationFormat';
 import { formatQualifier, listConditionLines } from '@Utils/Aviation/conditionsFormat';
 import { formatCategory } from '@Utils/Aviation/flightCategory';
+import { listLimitMessages } from '@Utils/Aviation/limitFormat';
 import { listPeriodsAt } from '@Utils/Aviation/tafChanges';
 import { isPrevailing } from '@Utils/Aviation/tafTimeline';
 import { capitalizeText, joinDetails } from '@Utils/text';

@@ -3,8 +3,8 @@ import { personalLimitsStore } from '@Stores/personalLimitsStore';
 import type { Airfield, LimitName, PersonalLimits } from '@Types/aviation';
 import {
   evaluateLimits,
-  type LimitResult,
   type LimitedConditions,
+  type LimitResult,
   selectLimits,
 } from '@Utils/Aviation/personalLimits';
 import type { TimeRange } from '@Utils/Aviation/tafTimeline';

@@ -9,6 +9,7 @@ import { ScreenFrame } from '@Components/Layout/Screen';
 import { EmptyState } from '@Components/States/EmptyState';
 import { RADIUS_OPTIONS_NM } from '@Constants/aviation';
 import { useStore, useStoreState } from '@Contexts/useStore';
+import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import { aviationStore } from '@Stores/aviationStore';
 import type { ScreenProps } from '@Types/navigation';
 import { formatNauticalMiles } from '@Utils/Aviation/aviationFormat';
@@ -21,6 +22,7 @@ export function AircraftReports({ route }: ScreenProps<'AircraftReports'>): Reac
   const store = useStore(aviationStore);
   const radiusNm = useStoreState(aviationStore, (state) => state.radiusNm);
   const query = useAircraftReportsQuery(stationId, radiusNm);
+  const isNarrowLayout = useIsNarrowLayout();
   const widerRadiusNm = RADIUS_OPTIONS_NM.find((option) => option > radiusNm);
 
   return (
@@ -34,7 +36,7 @@ export function AircraftReports({ route }: ScreenProps<'AircraftReports'>): Reac
             value={radiusNm}
             // Four labels with a unit do not fit a small phone.
             getOptionLabel={(option) =>
-              option === radiusNm ? formatNauticalMiles(option) : String(option)
+              option === radiusNm && !isNarrowLayout ? formatNauticalMiles(option) : String(option)
             }
             onChange={(option) => store.setState({ radiusNm: option })}
           />

@@ -8,10 +8,11 @@ import { NearestStations } from '@Components/Aviation/NearestStations';
 import { Screen } from '@Components/Layout/Screen';
 import { ListSection } from '@Components/Lists/ListSection';
 import { EmptyState } from '@Components/States/EmptyState';
+import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import { SourceFooter } from '@Components/States/SourceFooter';
-import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { UnparsedStoreNotice } from '@Components/UnparsedDataNotice';
 import { MAX_LOOKUP_STATION_COUNT } from '@Constants/aviation';
+import { PROVIDER_NAMES } from '@Constants/providerNames';
 import { useNow } from '@Contexts/NowContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useStoreState } from '@Contexts/useStore';
@@ -31,7 +32,7 @@ import { StationLookupForm } from './Components/StationLookupForm';
 import { useStationLookup } from './hooks/useStationLookup';
 
 export function Aviation(): ReactNode {
-  const { t } = useTranslation(['aviation', 'common', 'report']);
+  const { t } = useTranslation(['aviation', 'common']);
   const { isMotionReduced } = useTheme();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const place = useSelectedPlace();
@@ -45,10 +46,9 @@ export function Aviation(): ReactNode {
   const now = useNow();
   const timeFormat = useTimeFormat();
   const isNarrowLayout = useIsNarrowLayout();
-  const hasStatusRow =
-    firstQuery.isOffline || firstQuery.isStale || (isNarrowLayout && firstId !== null);
+  const isOutdated = firstQuery.isOffline || firstQuery.isStale;
   const subtitle = joinDetails([
-    !hasStatusRow &&
+    !isOutdated &&
       firstQuery.data &&
       t('common:states.updated', { time: formatTime(firstQuery.data.fetchedAt, timeFormat) }),
     t('clock', { time: formatZuluTime(now) }),
@@ -87,7 +87,7 @@ export function Aviation(): ReactNode {
     >
       <StationLookupForm>
         <AviationToolbar />
-        {hasStatusRow && <UpdateStatus query={firstQuery} />}
+        <OutdatedStatus query={firstQuery} />
         <UnparsedStoreNotice store={aviationStore} />
         {lookupIds.map(renderCard)}
         {favouriteIds.length > 0 && (
@@ -104,7 +104,10 @@ export function Aviation(): ReactNode {
         )}
         {place && <NearestStations place={place} excludedIds={shownIds} onSelect={addSuggestion} />}
       </StationLookupForm>
-      <SourceFooter source={firstQuery.data?.source ?? t('report:source')} />
+      <SourceFooter
+        source={firstQuery.data?.source ?? PROVIDER_NAMES.aviation}
+        query={isNarrowLayout ? firstQuery : undefined}
+      />
     </Screen>
   );
 }

@@ -1,14 +1,13 @@
-import { restartScreen } from '@Dev/testing/renderScreen';
-import { HOUR_MS } from '@Constants/durations';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { HOUR_MS } from '@Constants/durations';
 import {
+  buildMetar,
   buildTaf,
   buildTafPeriod,
-  VFR_CONDITIONS,
-  RUNWAYS,
-  buildMetar,
   buildWind,
+  RUNWAYS,
+  VFR_CONDITIONS,
 } from '@Dev/testing/aviationFixtures';
 import {
   buildAviationResponse,
@@ -16,6 +15,7 @@ import {
   openAviation,
 } from '@Dev/testing/aviationServices';
 import { pressControl } from '@Dev/testing/interactions';
+import { restartScreen } from '@Dev/testing/renderScreen';
 import { buildAdvisory, buildGairmet } from '@Dev/testing/routeFixtures';
 import { seedStore } from '@Dev/testing/seededServices';
 import { personalLimitsStore } from '@Stores/personalLimitsStore';
@@ -34,7 +34,7 @@ it('leads with temperature, the runway into the wind and the next change', async
   );
 
   expect(await screen.findByText('Runway 22 · crosswind 14–23 kt')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Temp / dew, 24° / 22°')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Temp / dew, 24 / 22 °C')).toBeOnTheScreen();
   expect(screen.getByText('LIFR possible from 2 PM your time')).toBeOnTheScreen();
 });
 

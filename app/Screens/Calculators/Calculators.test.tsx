@@ -12,7 +12,7 @@ import { Calculators } from './Calculators';
 const WIND = buildMetar().wind;
 const METAR = buildMetar();
 
-const typeInto = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 const openCalculators = () => renderScreen({ Calculators });
 
@@ -53,9 +53,9 @@ async function fillFromStation(controlName = 'Fill from station', role = 'button
 it('computes the crosswind from typed values', async () => {
   await openCalculators();
 
-  await typeInto('Runway heading', '190');
-  await typeInto('Wind direction', '160');
-  await typeInto('Wind speed', '14');
+  await fillField('Runway heading', '190');
+  await fillField('Wind direction', '160');
+  await fillField('Wind speed', '14');
 
   expect(screen.getByLabelText('Crosswind from left, 7 kt')).toBeOnTheScreen();
 });
@@ -64,7 +64,7 @@ it('hides the error of an incomplete heading until blur', async () => {
   await openCalculators();
   await fireEvent(screen.getByLabelText('Runway heading'), 'focus');
 
-  await typeInto('Runway heading', '19');
+  await fillField('Runway heading', '19');
   expect(screen.queryByRole('alert')).toBeNull();
 
   await fireEvent(screen.getByLabelText('Runway heading'), 'blur');
@@ -74,7 +74,7 @@ it('hides the error of an incomplete heading until blur', async () => {
 it('enters a negative value with the sign button', async () => {
   await openCalculators();
   await pressControl('Humidity', 'radio');
-  await typeInto('Temperature', '2,5');
+  await fillField('Temperature', '2,5');
 
   await pressControl('Change the sign of Temperature');
 
@@ -133,7 +133,7 @@ it.each([
   await fillFromStation();
   const notice = screen.getByText(noticeText);
 
-  await typeInto('Wind direction', '190');
+  await fillField('Wind direction', '190');
 
   expect(notice).not.toBeOnTheScreen();
 });
@@ -141,7 +141,7 @@ it.each([
 it('keeps the value of the unit converter while another calculator is shown', async () => {
   await openCalculators();
   await pressControl('Units', 'radio');
-  await typeInto('Value', '120');
+  await fillField('Value', '120');
 
   await pressControl('Humidity', 'radio');
   await pressControl('Units', 'radio');
@@ -153,7 +153,7 @@ it('marks a fill as edited after a value is typed', async () => {
   stubStation(await openCalculators());
   await fillFromStation();
 
-  await typeInto('Wind speed', '5');
+  await fillField('Wind speed', '5');
 
   expect(screen.getByText(/^Filled from KMCI .* edited$/)).toBeOnTheScreen();
 });
@@ -161,7 +161,7 @@ it('marks a fill as edited after a value is typed', async () => {
 it('replaces edited values when a station is chosen again', async () => {
   stubStation(await openCalculators());
   await fillFromStation();
-  await typeInto('Wind speed', '5');
+  await fillField('Wind speed', '5');
 
   await fillFromStation('Change', 'link');
 
@@ -203,7 +203,7 @@ it('marks values from a stale report', async () => {
 
 it('keeps typed values when the station cannot be loaded', async () => {
   await openCalculators();
-  await typeInto('Wind speed', '9');
+  await fillField('Wind speed', '9');
 
   await fillFromStation();
 
@@ -225,7 +225,7 @@ it('renders the cause of a failed station search', async () => {
   http.stubRoute('/aviation/stations', () => new Response(null, { status: 429 }));
 
   await pressControl('Fill from station');
-  await typeInto(i18n.t('aviation:picker.searchLabel'), 'Kansas City');
+  await fillField(i18n.t('aviation:picker.searchLabel'), 'Kansas City');
   await advanceTime(1000);
 
   expect(await screen.findByText(/^Too many requests.*enter a station ID/)).toBeOnTheScreen();

@@ -6,9 +6,8 @@ export interface ValidationError {
   groups: ReportGroup[];
 }
 
-/** A response that an earlier version stored has no `validationErrors`. */
 export function listValidationErrors({
-  validationErrors = [],
+  validationErrors,
   groups,
 }: AviationReport): ValidationError[] {
   return validationErrors.map(({ message, groupIndexes }) => ({

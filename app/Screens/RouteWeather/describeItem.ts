@@ -1,5 +1,5 @@
 import { i18n } from '@Locales/i18n';
-import { getReportHue, getAdvisoryHue } from '@Utils/Aviation/advisories';
+import { getAdvisoryHue, getReportHue } from '@Utils/Aviation/advisories';
 import {
   formatAdvisoryAltitudes,
   formatAdvisoryEnd,

@@ -1,8 +1,8 @@
 import { HOUR_MS } from '@Constants/durations';
 import type {
-  LimitName,
   Conditions,
   FlightCategory,
+  LimitName,
   PersonalLimits,
   RouteStation,
 } from '@Types/aviation';

@@ -1,4 +1,3 @@
-import { formatLimitMessage, formatLimitValue } from '@Utils/Aviation/limitFormat';
 import { i18n } from '@Locales/i18n';
 import type { Conditions, LimitName } from '@Types/aviation';
 import {
@@ -10,6 +9,7 @@ import {
 } from '@Utils/Aviation/aviationFormat';
 import { formatQualifier, listConditionLines } from '@Utils/Aviation/conditionsFormat';
 import { getCategoryHue, normalizeCategory } from '@Utils/Aviation/flightCategory';
+import { formatLimitMessage, formatLimitValue } from '@Utils/Aviation/limitFormat';
 import { getLimitedValue } from '@Utils/Aviation/personalLimits';
 import { capitalizeText, joinDetails } from '@Utils/text';
 

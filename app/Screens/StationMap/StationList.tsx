@@ -5,12 +5,11 @@ import { useStationMapQuery } from '@Api/Aviation/stationMapQuery';
 import { AppText } from '@Components/AppText';
 import { ScreenFrame } from '@Components/Layout/Screen';
 import { ScreenList } from '@Components/Layout/ScreenList';
-import { WrapRow } from '@Components/Layout/WrapRow';
 import { Notice } from '@Components/Notice';
 import { EmptyState } from '@Components/States/EmptyState';
+import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
-import { UpdateStatus } from '@Components/States/UpdateStatus';
 import type { ScreenProps } from '@Types/navigation';
 import { computeDistanceM } from '@Utils/Geo/greatCircle';
 import { formatBbox, getBoundsCenter } from '@Utils/Map/mapBounds';
@@ -38,14 +37,12 @@ export function StationList({ route }: ScreenProps<'StationList'>): ReactNode {
         keyExtractor={({ icao }) => icao}
         ListHeaderComponent={
           <>
-            <WrapRow variant="justified">
-              <UpdateStatus query={query} />
-              {stations.length > 1 && (
-                <AppText variant="caption" color="textSecondary">
-                  {t('map.listOrder')}
-                </AppText>
-              )}
-            </WrapRow>
+            <OutdatedStatus query={query} />
+            {stations.length > 1 && (
+              <AppText variant="caption" color="textSecondary">
+                {t('map.listOrder')}
+              </AppText>
+            )}
             {data && stations.length < data.totalCount && (
               <Notice
                 hue="gray"
@@ -59,14 +56,14 @@ export function StationList({ route }: ScreenProps<'StationList'>): ReactNode {
             {() => (
               <EmptyState
                 icon="airplane"
-                hue="green"
+                hue="gray"
                 message={t('map.empty')}
                 detail={t('map.emptyDetail')}
               />
             )}
           </QueryContent>
         }
-        ListFooterComponent={data && <SourceFooter source={data.source} />}
+        ListFooterComponent={data && <SourceFooter source={data.source} query={query} />}
         renderItem={({ item }) => <MapStationRow station={item} onSelect={openStation} />}
       />
     </ScreenFrame>

@@ -102,3 +102,8 @@ export function formatBearing(bearingDeg: number): string {
 export function preventUnitWrap(text: string): string {
   return text.replace(/(\d) (?=(?:ft|kt|nm|k?m|hPa|inHg|UTC|°C)\b)/g, '$1\u00a0');
 }
+
+/** Replaces every space with a no-break space. */
+export function preventWrap(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}

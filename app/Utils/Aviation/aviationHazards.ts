@@ -22,8 +22,7 @@ function parseHazardCodes(weatherCode: string): HazardCode[] {
   return HAZARD_CODES.filter((code) => letterPairs.includes(code));
 }
 
-/** A response that an earlier version stored has no `weatherCodes`. */
-export function findWorstHazard(weatherCodes: string[] = []): HazardCode | undefined {
+export function findWorstHazard(weatherCodes: string[]): HazardCode | undefined {
   return parseHazardCodes(weatherCodes.join(' '))[0];
 }
 

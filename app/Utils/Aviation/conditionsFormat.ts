@@ -1,29 +1,19 @@
 import { i18n } from '@Locales/i18n';
 import type { Airfield, Conditions, LimitName } from '@Types/aviation';
 import { capitalizeText, joinDetails } from '@Utils/text';
-import { formatHour, formatWeekday, type TimeFormat } from '@Utils/timeFormat';
-import { getLocalDate, type Instant } from '@Utils/timeZones';
+import { type Instant } from '@Utils/timeZones';
 
-import { formatCeiling, formatReportWind, formatVisibility } from './aviationFormat';
+import { formatCeiling, formatReportWind, formatVisibility, preventWrap } from './aviationFormat';
 import { formatCategory } from './flightCategory';
 import { computeRunwayWind, type RunwayWind } from './runwayWind';
 import type { TafChange } from './tafChanges';
 
-export type TimeFormatter = (instant: Instant) => string;
-
-const preventWrap = (text: string): string => text.replace(/ /g, '\u00a0');
-
-/** "2 PM" or "2:30 PM", with the weekday unless it is today. */
-export function formatDayAndHour(instant: Instant, now: number, format: TimeFormat): string {
-  const date = getLocalDate(instant, format.timeZone);
-  const time = formatHour(instant, format);
-  if (date === getLocalDate(now, format.timeZone)) return time;
-  return i18n.t('time.dayAndTime', { day: formatWeekday(date), time });
-}
+/** May omit the day if it is that of `referenceTime`, which defaults to now. */
+export type TimeFormatter = (instant: Instant, referenceTime?: Instant) => string;
 
 /** "1 PM to 3 PM". */
 export function formatTimeRange(start: Instant, end: Instant, formatTime: TimeFormatter): string {
-  return i18n.t('aviation:timeRange', { start: formatTime(start), end: formatTime(end) });
+  return i18n.t('aviation:timeRange', { start: formatTime(start), end: formatTime(end, start) });
 }
 
 function formatUnlabeledCeiling(conditions: Conditions): string {

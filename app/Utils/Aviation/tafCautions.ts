@@ -32,7 +32,7 @@ export function listTafCautions(
     i18n.t('aviation:taf.hazard', {
       hazard: i18n.t(`aviation:hazards.${code}`),
       start: formatTime(start),
-      end: formatTime(end),
+      end: formatTime(end, start),
     }),
   );
   if (metar && isWorseThanForecast(metar, taf, now)) {

@@ -11,8 +11,8 @@ import { i18n } from '@Locales/i18n';
 import type { ApiSchemas } from '@Types/api';
 import type { AviationReport, ReportGroup } from '@Types/aviation';
 import {
+  formatAltitude,
   formatBearing,
-  formatFeet,
   formatNauticalMiles,
   formatReportAge,
   preventUnitWrap,
@@ -40,8 +40,8 @@ function listFindings(groups: ReportGroup[]): string[] {
 }
 
 /** In place of a number, the altitude group can have a phase of flight, such as `/FLDURD`. */
-function formatAltitude({ altitudeFt, groups }: AviationReport): string {
-  if (altitudeFt !== null) return preventUnitWrap(formatFeet(altitudeFt));
+function formatReportAltitude({ altitudeFt, groups }: AviationReport): string {
+  if (altitudeFt !== null) return formatAltitude(altitudeFt);
   const altitudeGroup = groups.find(({ kind }) => kind === 'altitude');
   return altitudeGroup?.decodedText ?? i18n.t('aviation:pireps.altitudeUnknown');
 }
@@ -66,7 +66,7 @@ export function AircraftReportSummary({
           <AppText variant="heading">
             {joinDetails([
               `${formatNauticalMiles(report.distanceNm)} ${formatCompassPoint(bearingDeg)}`,
-              formatAltitude(report),
+              formatReportAltitude(report),
             ])}
           </AppText>
           {report.isUrgent ? (

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@Components/Controls/Chip';
 import { ScrollRow } from '@Components/Layout/ScrollRow';
+import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 
 const CHARTS_TOPIC_ID = 'aviation-graphics';
 
 export function AviationToolbar(): ReactNode {
   const { t } = useTranslation(['aviation', 'routeWeather']);
   const navigation = useNavigation();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <ScrollRow>
       <Chip
@@ -28,6 +30,9 @@ export function AviationToolbar(): ReactNode {
         label={t('tools.charts')}
         onPress={() => navigation.navigate('ProductTopic', { topicId: CHARTS_TOPIC_ID })}
       />
+      {isNarrowLayout && (
+        <Chip label={t('tools.calculators')} onPress={() => navigation.navigate('Calculators')} />
+      )}
     </ScrollRow>
   );
 }

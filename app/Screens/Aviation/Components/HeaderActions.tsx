@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@Components/Controls/IconButton';
 import { useStore, useStoreState } from '@Contexts/useStore';
+import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import { aviationStore } from '@Stores/aviationStore';
 
 export function HeaderActions({ hasStations }: { hasStations: boolean }): ReactNode {
   const { t } = useTranslation('aviation');
   const navigation = useNavigation();
+  const isNarrowLayout = useIsNarrowLayout();
   const store = useStore(aviationStore);
   const isCompact = useStoreState(aviationStore, (state) => state.isCompact);
   return (
@@ -26,11 +28,14 @@ export function HeaderActions({ hasStations }: { hasStations: boolean }): ReactN
         label={t('limits.title')}
         onPress={() => navigation.navigate('PersonalLimits')}
       />
-      <IconButton
-        icon="calculator-outline"
-        label={t('tools.calculators')}
-        onPress={() => navigation.navigate('Calculators')}
-      />
+      {/* A third button would wrap a narrow header, so `AviationToolbar` has this one there. */}
+      {!isNarrowLayout && (
+        <IconButton
+          icon="calculator-outline"
+          label={t('tools.calculators')}
+          onPress={() => navigation.navigate('Calculators')}
+        />
+      )}
     </>
   );
 }

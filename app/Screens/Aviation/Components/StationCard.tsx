@@ -1,4 +1,3 @@
-import { CautionText } from '@Components/Aviation/CautionText';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 
 import { useStationQuery } from '@Api/Aviation/stationQuery';
 import { AppText } from '@Components/AppText';
+import { CautionText } from '@Components/Aviation/CautionText';
 import { FavouriteButton } from '@Components/Aviation/FavouriteButton';
 import { MetarMetrics } from '@Components/Aviation/MetarMetrics';
 import { MissingStationNotice } from '@Components/Aviation/MissingStationNotice';

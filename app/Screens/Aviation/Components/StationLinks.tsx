@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CardLink } from '@Components/Aviation/CardLink';
 import { Chip } from '@Components/Controls/Chip';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import type { StationReports } from '@Types/aviation';
@@ -20,11 +19,11 @@ export function StationLinks({ station }: { station: StationReports }): ReactNod
   return (
     <View>
       {center && <AircraftReportsLink stationId={stationId} />}
-      <CardLink
-        title={t('history.title')}
-        onPress={() => navigation.navigate('MetarHistory', { stationId })}
-      />
-      <WrapRow>
+      <WrapRow variant="chips">
+        <Chip
+          label={t('history.title')}
+          onPress={() => navigation.navigate('MetarHistory', { stationId })}
+        />
         <Chip
           label={t('tools.review')}
           onPress={() => navigation.navigate('Observations', { stationId })}

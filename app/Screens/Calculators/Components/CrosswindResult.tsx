@@ -1,10 +1,10 @@
-import { CautionText } from '@Components/Aviation/CautionText';
-import { formatLimitMessage } from '@Utils/Aviation/limitFormat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CautionText } from '@Components/Aviation/CautionText';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import type { Limits } from '@Types/aviation';
+import { formatLimitMessage } from '@Utils/Aviation/limitFormat';
 import { exceedsLimit } from '@Utils/Aviation/personalLimits';
 import { computeWindComponents, type WindComponents } from '@Utils/Aviation/runwayWind';
 

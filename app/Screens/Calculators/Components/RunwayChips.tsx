@@ -1,4 +1,3 @@
-import { formatLimitMessage } from '@Utils/Aviation/limitFormat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { WrapRow } from '@Components/Layout/WrapRow';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { Limits } from '@Types/aviation';
+import { formatLimitMessage } from '@Utils/Aviation/limitFormat';
 import { exceedsLimit } from '@Utils/Aviation/personalLimits';
 import {
   computeWindComponents,

@@ -1,4 +1,3 @@
-import { formatLimitMessage } from '@Utils/Aviation/limitFormat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { Notice } from '@Components/Notice';
 import { i18n } from '@Locales/i18n';
 import type { Limits } from '@Types/aviation';
 import { formatBearing } from '@Utils/Aviation/aviationFormat';
+import { formatLimitMessage } from '@Utils/Aviation/limitFormat';
 import { exceedsLimit } from '@Utils/Aviation/personalLimits';
 import { computeMaxCrosswindKt, convertDirection } from '@Utils/Aviation/runwayWind';
 

@@ -8,9 +8,10 @@ import { FavouriteButton } from '@Components/Aviation/FavouriteButton';
 import { IconButton } from '@Components/Controls/IconButton';
 import { Screen } from '@Components/Layout/Screen';
 import { QuizFromReportButton } from '@Components/Learning/QuizFromReportButton';
+import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import { SourceFooter } from '@Components/States/SourceFooter';
-import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { SPACING } from '@Constants/layout';
+import { PROVIDER_NAMES } from '@Constants/providerNames';
 import { useNow } from '@Contexts/NowContext';
 import { useServices } from '@Contexts/ServicesContext';
 import { createStyles } from '@Contexts/ThemeContext';
@@ -70,6 +71,8 @@ export function DecodedReport({
   const { share } = useServices();
   const now = useNow();
   const hasErrors = listValidationErrors(report).length > 0;
+  const isOriginStale = origin !== undefined && !REPORT_FRESHNESS.isFresh(origin, now);
+  const originQuery = { data: origin, isOffline: false, isStale: isOriginStale };
 
   return (
     <Screen
@@ -90,21 +93,16 @@ export function DecodedReport({
         </View>
       )}
       <ReportTags report={report} isUserText={isUserText} />
+      <OutdatedStatus query={originQuery} />
       {ignoredTexts.length > 0 && <IgnoredTextNotice texts={ignoredTexts} />}
       {isObservation(report) && <ObservationLimits metar={report} />}
       <ReportBody key={report.id} report={report} />
       {station && <StationTafCard stationId={station.icao} />}
       <QuizFromReportButton report={report} />
-      {origin && (
-        <UpdateStatus
-          query={{
-            data: origin,
-            isOffline: false,
-            isStale: !REPORT_FRESHNESS.isFresh(origin, now),
-          }}
-        />
-      )}
-      <SourceFooter source={isUserText ? t('paste.source') : (origin?.source ?? t('source'))} />
+      <SourceFooter
+        source={isUserText ? t('paste.source') : (origin?.source ?? PROVIDER_NAMES.aviation)}
+        query={originQuery}
+      />
     </Screen>
   );
 }

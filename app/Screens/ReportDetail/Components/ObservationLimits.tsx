@@ -1,11 +1,11 @@
-import { CautionList } from '@Components/Aviation/CautionList';
-import { listLimitMessages } from '@Utils/Aviation/limitFormat';
 import type { ReactNode } from 'react';
 
+import { CautionList } from '@Components/Aviation/CautionList';
 import { useNow } from '@Contexts/NowContext';
 import { useAirfield } from '@Hooks/Aviation/useAirfield';
-import { useLimitEvaluator, useHasPersonalLimits } from '@Hooks/Aviation/usePersonalLimits';
+import { useHasPersonalLimits, useLimitEvaluator } from '@Hooks/Aviation/usePersonalLimits';
 import type { AviationReport } from '@Types/aviation';
+import { listLimitMessages } from '@Utils/Aviation/limitFormat';
 import { getObservationRange } from '@Utils/Aviation/personalLimits';
 
 export function ObservationLimits({ metar }: { metar: AviationReport }): ReactNode {

@@ -1,20 +1,20 @@
-import { i18n } from '@Locales/i18n';
-import { CautionList } from '@Components/Aviation/CautionList';
-import { listLimitMessages } from '@Utils/Aviation/limitFormat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { CategoryBadge } from '@Components/Aviation/CategoryBadge';
+import { CautionList } from '@Components/Aviation/CautionList';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useDeviceTimeFormatter } from '@Hooks/Aviation/useDeviceTimeFormatter';
 import { useLimitEvaluator } from '@Hooks/Aviation/usePersonalLimits';
+import { i18n } from '@Locales/i18n';
 import type { Airfield, TafPeriod } from '@Types/aviation';
 import { formatZuluTime } from '@Utils/Aviation/aviationFormat';
 import { formatTimeRange, listConditionLines } from '@Utils/Aviation/conditionsFormat';
+import { listLimitMessages } from '@Utils/Aviation/limitFormat';
 import { joinDetails } from '@Utils/text';
 
 /** "Temporarily" or "30% chance". Returns undefined for a period that prevails from its start. */

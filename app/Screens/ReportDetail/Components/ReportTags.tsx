@@ -1,17 +1,17 @@
-import { HazardBadge } from '@Components/Aviation/HazardBadge';
-import { listObservedHazards } from '@Utils/Aviation/aviationHazards';
-import { isObservationStale } from '@Utils/Aviation/flightCategory';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
 import { CategoryBadge } from '@Components/Aviation/CategoryBadge';
+import { HazardBadge } from '@Components/Aviation/HazardBadge';
 import { StaleBadge } from '@Components/Aviation/ObservationBadges';
 import { Badge } from '@Components/Badge';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import { useNow } from '@Contexts/NowContext';
 import type { AviationReport } from '@Types/aviation';
 import { formatReportAge, formatZuluTime } from '@Utils/Aviation/aviationFormat';
+import { listObservedHazards } from '@Utils/Aviation/aviationHazards';
+import { isObservationStale } from '@Utils/Aviation/flightCategory';
 import { getTafStatus } from '@Utils/Aviation/tafTimeline';
 import { joinDetails } from '@Utils/text';
 

@@ -1,8 +1,8 @@
-import { NextChangeText } from '@Components/Aviation/NextChangeText';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@Components/AppText';
+import { NextChangeText } from '@Components/Aviation/NextChangeText';
 import { TafTimeline } from '@Components/Aviation/TafTimeline';
 import { Card } from '@Components/Layout/Card';
 import { useAirfield } from '@Hooks/Aviation/useAirfield';

@@ -1,9 +1,9 @@
-import { CautionList } from '@Components/Aviation/CautionList';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { CategoryBadge } from '@Components/Aviation/CategoryBadge';
+import { CautionList } from '@Components/Aviation/CautionList';
 import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
 import { WrapRow } from '@Components/Layout/WrapRow';
@@ -32,7 +32,7 @@ export function RouteItemRow({ text, category, onPress }: RouteItemRowProps): Re
       {!isNarrowLayout && <View style={[styles.dot, { backgroundColor: hues[text.hue].fill }]} />}
       <View style={styles.lines}>
         <WrapRow variant="justified" style={styles.header}>
-          <AppText variant="label">
+          <AppText variant="label" style={!isNarrowLayout && styles.title}>
             {text.title}
             {text.subtitle !== undefined && (
               <AppText variant="caption" color="textSecondary">{`  ${text.subtitle}`}</AppText>
@@ -84,6 +84,7 @@ const useStyles = createStyles(({ text, isLargeText }) => {
       borderRadius: RADIUS.pill,
     },
     lines: { flex: 1 },
+    title: { flex: 1 },
     header: { minHeight: headerHeight, alignContent: 'center' },
   };
 });

@@ -1,10 +1,10 @@
-import { CautionMark } from '@Components/Aviation/CautionMark';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AircraftReportMarker } from '@Components/Aviation/AircraftReportMarker';
 import { CategoryDot } from '@Components/Aviation/CategoryDot';
+import { CautionMark } from '@Components/Aviation/CautionMark';
 import { StationLabel } from '@Components/Aviation/StationLabel';
 import { AppMap } from '@Components/Map/AppMap';
 import { RADIUS } from '@Constants/layout';

@@ -10,7 +10,7 @@ import { WrapRow } from '@Components/Layout/WrapRow';
 import { HOUR_MS } from '@Constants/durations';
 import { useNow } from '@Contexts/NowContext';
 import { useDeviceTimeFormatter } from '@Hooks/Aviation/useDeviceTimeFormatter';
-import { formatZuluTime, formatAltitude } from '@Utils/Aviation/aviationFormat';
+import { formatAltitude, formatZuluTime } from '@Utils/Aviation/aviationFormat';
 
 import type { MapAdvisories } from '../hooks/useMapAdvisories';
 import type { MapLayers } from '../mapLayers';

@@ -1,4 +1,3 @@
-import { CautionList } from '@Components/Aviation/CautionList';
 import {
   type ComponentProps,
   type PropsWithChildren,
@@ -11,6 +10,7 @@ import { ScrollView } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { AdvisorySheet } from '@Components/Aviation/AdvisorySheet';
+import { CautionList } from '@Components/Aviation/CautionList';
 import { IconButton } from '@Components/Controls/IconButton';
 import { useContentStyle } from '@Components/Layout/Screen';
 import { AppMap } from '@Components/Map/AppMap';

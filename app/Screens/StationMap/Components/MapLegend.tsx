@@ -1,5 +1,3 @@
-import { useHasPersonalLimits } from '@Hooks/Aviation/usePersonalLimits';
-import { type CautionKind, CautionMark } from '@Components/Aviation/CautionMark';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,12 +5,15 @@ import { View } from 'react-native';
 import type { QueryResult } from '@Api/useServerQuery';
 import { AppText } from '@Components/AppText';
 import { CategoryDot } from '@Components/Aviation/CategoryDot';
+import { type CautionKind, CautionMark } from '@Components/Aviation/CautionMark';
 import { TextLink } from '@Components/Controls/TextLink';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import { Notice } from '@Components/Notice';
+import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import { SourceFooter } from '@Components/States/SourceFooter';
-import { UpdateStatus } from '@Components/States/UpdateStatus';
+import { PROVIDER_NAMES } from '@Constants/providerNames';
 import { createStyles } from '@Contexts/ThemeContext';
+import { useHasPersonalLimits } from '@Hooks/Aviation/usePersonalLimits';
 import type { ApiSchemas } from '@Types/api';
 import { formatCategory } from '@Utils/Aviation/flightCategory';
 import { formatFailure } from '@Utils/requestFailure';
@@ -29,26 +30,22 @@ function getCoverage({ stations, totalCount }: StationMap): 'empty' | 'thinned' 
 }
 
 export function MapLegend({ query }: { query: QueryResult<StationMap> }): ReactNode {
-  const { t } = useTranslation(['aviation', 'common', 'report']);
+  const { t } = useTranslation(['aviation', 'common']);
   const styles = useStyles();
   const cautionKinds: CautionKind[] = useHasPersonalLimits() ? ['hazard', 'unchecked'] : ['hazard'];
   const { data } = query;
 
+  if (!data && query.isOffline) {
+    return (
+      <Notice icon="cloud-offline-outline" message={formatFailure(query)}>
+        <TextLink label={t('common:actions.retry')} onPress={query.refetch} />
+      </Notice>
+    );
+  }
+
   return (
     <>
-      {!data && query.isOffline && (
-        <Notice icon="cloud-offline-outline" message={formatFailure(query)}>
-          <TextLink label={t('common:actions.retry')} onPress={query.refetch} />
-        </Notice>
-      )}
-      <WrapRow variant="justified">
-        <UpdateStatus query={query} />
-        {!query.isOffline && (
-          <AppText variant="captionStrong">
-            {data ? t(`map.${getCoverage(data)}`) : t('common:states.loading')}
-          </AppText>
-        )}
-      </WrapRow>
+      <OutdatedStatus query={query} />
       <WrapRow>
         {LEGEND_ITEMS.map((category) => (
           <View key={category} style={styles.item}>
@@ -66,9 +63,14 @@ export function MapLegend({ query }: { query: QueryResult<StationMap> }): ReactN
         ))}
       </WrapRow>
       <AppText variant="caption" color="textSecondary">
+        {!query.isOffline && (
+          <AppText variant="captionStrong">
+            {data ? `${t(`map.${getCoverage(data)}`)}.` : t('common:states.loading')}{' '}
+          </AppText>
+        )}
         {t('map.windLegend')}
       </AppText>
-      <SourceFooter source={data?.source ?? t('report:source')} />
+      <SourceFooter source={data?.source ?? PROVIDER_NAMES.aviation} query={query} />
     </>
   );
 }

@@ -1,11 +1,11 @@
-import { listLimitMessages } from '@Utils/Aviation/limitFormat';
 import type { ReactNode } from 'react';
 
 import { StationRow } from '@Components/Aviation/StationRow';
 import { useNow } from '@Contexts/NowContext';
 import { usePersonalLimits } from '@Hooks/Aviation/usePersonalLimits';
 import type { MapStation } from '@Types/aviation';
-import { formatReportWind, preventUnitWrap } from '@Utils/Aviation/aviationFormat';
+import { formatReportWind, preventWrap } from '@Utils/Aviation/aviationFormat';
+import { listLimitMessages } from '@Utils/Aviation/limitFormat';
 import { joinDetails } from '@Utils/text';
 
 import { evaluateStationLimits } from '../stationLimits';
@@ -21,7 +21,7 @@ export function MapStationRow({ station, onSelect }: MapStationRowProps): ReactN
     <StationRow
       station={station}
       detail={joinDetails([
-        station.wind && preventUnitWrap(formatReportWind(station.wind)),
+        station.wind && preventWrap(formatReportWind(station.wind)),
         ...listLimitMessages(limitResult),
       ])}
       onSelect={() => onSelect(station)}

@@ -1,14 +1,14 @@
-import type { MarkerState } from '../markerState';
-import { CautionMark } from '@Components/Aviation/CautionMark';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { CategoryDot } from '@Components/Aviation/CategoryDot';
+import { CautionMark } from '@Components/Aviation/CautionMark';
 import { StationLabel } from '@Components/Aviation/StationLabel';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { MapStation } from '@Types/aviation';
 
+import type { MarkerState } from '../markerState';
 import { buildWindBarbPath } from '../windBarb';
 
 /** The whole square takes taps, so it must stay below the server's `MARKER_SPACING_POINTS`. */

@@ -1,6 +1,5 @@
-import { buildMarkerState } from '../markerState';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { useState, useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useNow } from '@Contexts/NowContext';
 import { usePersonalLimits } from '@Hooks/Aviation/usePersonalLimits';
@@ -9,6 +8,7 @@ import type { ApiSchemas } from '@Types/api';
 import type { MapStation } from '@Types/aviation';
 
 import { StationMarker } from '../Components/StationMarker';
+import { buildMarkerState } from '../markerState';
 
 export function useStationMarkers(
   stationMap: ApiSchemas['StationMap'] | undefined,
