@@ -27,9 +27,12 @@ import { showToast } from '@Utils/toast';
 
 import { AviationToolbar } from './Components/AviationToolbar';
 import { HeaderActions } from './Components/HeaderActions';
-import { StationCard } from './Components/StationCard';
+import { DeferredStationCard } from './Components/StationCard';
 import { StationLookupForm } from './Components/StationLookupForm';
 import { useStationLookup } from './hooks/useStationLookup';
+
+/** The cards that can be visible in the first frame. */
+const INITIAL_CARD_COUNT = 2;
 
 export function Aviation(): ReactNode {
   const { t } = useTranslation(['aviation', 'common']);
@@ -62,9 +65,10 @@ export function Aviation(): ReactNode {
 
   function renderCard(stationId: string): ReactNode {
     return (
-      <StationCard
+      <DeferredStationCard
         key={stationId}
         stationId={stationId}
+        isDeferred={shownIds.indexOf(stationId) >= INITIAL_CARD_COUNT}
         hasOwnStatus={stationId !== firstId}
         isScreenOffline={firstQuery.isOffline}
       />

@@ -1,12 +1,13 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { useStationSearchQuery } from '@Api/Aviation/stationSearchQuery';
 import { StationMatches } from '@Components/Aviation/StationMatches';
 import { TextField } from '@Components/Forms/TextField';
 import { ListRow } from '@Components/Lists/ListRow';
 import { MAX_LOOKUP_STATION_COUNT } from '@Constants/aviation';
+import { SPACING } from '@Constants/layout';
 import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH } from '@Constants/limits';
 import { useStationNameCheck } from '@Hooks/Aviation/useStationNameCheck';
 import { useDebouncedValue } from '@Hooks/useDebouncedValue';
@@ -16,7 +17,7 @@ import { isAirportCode, parseStationIds } from '@Utils/Aviation/stationIds';
 import { useStationLookup } from '../hooks/useStationLookup';
 import { StationToken } from './StationToken';
 
-/** The search results replace `children` while text is typed. */
+/** The search results hide `children` while text is typed, without unmounting them. */
 export function StationLookupForm({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation('aviation');
   const { lookupIds, addStations, removeStation } = useStationLookup();
@@ -28,6 +29,7 @@ export function StationLookupForm({ children }: PropsWithChildren): ReactNode {
     isEnabled: searchText.length >= MIN_SEARCH_LENGTH && searchText.length <= MAX_SEARCH_LENGTH,
   });
   const { stationIds, invalidTokens } = parseStationIds(text, typedSearch?.stationIdsByCode);
+  const isSearching = text.trim().length >= MIN_SEARCH_LENGTH;
   const isIdList = invalidTokens.length === 0 && stationIds.length > 0;
 
   function changeText(nextText: string): void {
@@ -99,7 +101,9 @@ export function StationLookupForm({ children }: PropsWithChildren): ReactNode {
         isOptional={isIdList}
         onSelect={(stationId) => submitIds([stationId])}
       />
-      {text.trim().length < MIN_SEARCH_LENGTH && children}
+      <View style={{ display: isSearching ? 'none' : 'flex', flexGrow: 1, gap: SPACING.md }}>
+        {children}
+      </View>
     </>
   );
 }

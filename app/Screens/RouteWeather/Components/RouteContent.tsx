@@ -48,8 +48,14 @@ export function RouteContent({
       }),
     [airspeedKt, anchorTime, isStale, limits, now, route],
   );
-  const selectedFlight = computeFlight(route, airspeedKt, departureTime);
-  const items = listRouteItems(route, selectedFlight, { limits, isStale });
+  const selectedFlight = useMemo(
+    () => computeFlight(route, airspeedKt, departureTime),
+    [airspeedKt, departureTime, route],
+  );
+  const items = useMemo(
+    () => listRouteItems(route, selectedFlight, { limits, isStale }),
+    [isStale, limits, route, selectedFlight],
+  );
   const context: TextContext = {
     route,
     now,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -64,7 +64,7 @@ function createMarkers(items: RouteItem[]): MapMarker[] {
 }
 
 /** The route with its advisories, and each station's category at the time that it is passed. */
-export function RouteMap({
+export const RouteMap = memo(function RouteMap({
   route,
   items,
 }: {
@@ -89,7 +89,7 @@ export function RouteMap({
       />
     )
   );
-}
+});
 
 const useStyles = createStyles(() => ({
   map: { aspectRatio: 2.1, borderRadius: RADIUS.card },
