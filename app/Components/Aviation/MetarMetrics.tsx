@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { useNow } from '@Contexts/NowContext';
+import { useTheme } from '@Contexts/ThemeContext';
 import { useLimitEvaluator } from '@Hooks/Aviation/usePersonalLimits';
 import { i18n } from '@Locales/i18n';
 import type { Airfield, AviationReport, FlightCategory, LimitName } from '@Types/aviation';
@@ -17,6 +19,9 @@ import { CautionList } from './CautionList';
 import { RunwayWindRow } from './RunwayWindRow';
 import { WeatherSummary } from './WeatherSummary';
 
+/** Below this window width per text scale, four metrics form two rows of two. */
+const MIN_SINGLE_ROW_WIDTH = 360;
+
 interface MetarMetricsProps {
   metar: AviationReport;
   airfield: Airfield;
@@ -28,7 +33,7 @@ function formatTemperatures({ tempC, dewPointC }: AviationReport): string {
   const values = [tempC, dewPointC].map((value) =>
     value === null ? MISSING_VALUE : formatNumber(value),
   );
-  return i18n.t('aviation:values.celsius', { value: values.join(' / ') });
+  return i18n.t('aviation:values.celsius', { value: values.join('/') });
 }
 
 function formatAltimeter({ altimeter }: AviationReport): string {
@@ -45,6 +50,9 @@ export function MetarMetrics({ metar, airfield, onRunwayPress }: MetarMetricsPro
   const { exceededNames } = limitResult;
   const isWindExceeded = exceededNames.includes('wind') || exceededNames.includes('gust');
 
+  const isNarrow = useWindowDimensions().width / useTheme().textScale < MIN_SINGLE_ROW_WIDTH;
+  const style: ViewStyle = onRunwayPress && isNarrow ? { minWidth: '45%' } : {};
+
   function getValueColor(name: LimitName, category: FlightCategory): ContentColor {
     if (exceededNames.includes(name)) return 'orange';
     return category === 'VFR' ? 'textPrimary' : getCategoryHue(category);
@@ -54,19 +62,25 @@ export function MetarMetrics({ metar, airfield, onRunwayPress }: MetarMetricsPro
     <>
       <MetricRow>
         <Metric
+          style={style}
           label={t('rows.ceiling')}
           value={formatCeiling(metar)}
           color={getValueColor('ceiling', metar.ceilingCategory)}
         />
         <Metric
+          style={style}
           label={t('rows.visibility')}
           value={formatVisibility(metar.visibility)}
           color={getValueColor('visibility', metar.visibilityCategory)}
         />
         {onRunwayPress ? (
           <>
-            <Metric label={t('aviation:station.temperatures')} value={formatTemperatures(metar)} />
-            <Metric label={t('rows.altimeter')} value={formatAltimeter(metar)} />
+            <Metric
+              style={style}
+              label={t('aviation:station.temperatures')}
+              value={formatTemperatures(metar)}
+            />
+            <Metric style={style} label={t('rows.altimeter')} value={formatAltimeter(metar)} />
           </>
         ) : (
           <Metric

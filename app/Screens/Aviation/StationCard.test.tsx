@@ -34,7 +34,7 @@ it('leads with temperature, the runway into the wind and the next change', async
   );
 
   expect(await screen.findByText('Runway 22 · crosswind 14–23 kt')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Temp / dew, 24 / 22 °C')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Temp / dew, 24/22 °C')).toBeOnTheScreen();
   expect(screen.getByText('LIFR possible from 2 PM your time')).toBeOnTheScreen();
 });
 

@@ -86,9 +86,7 @@ it('fills the runway that faces the wind', async () => {
 
   await fillFromStation();
 
-  expect(
-    screen.getByRole('radio', { name: /^19, Crosswind .* kt, Headwind .* kt$/ }),
-  ).toBeChecked();
+  expect(screen.getByRole('radio', { name: /^19, Cross .* kt, Head .* kt$/ })).toBeChecked();
   expect(screen.getByLabelText('Headwind, 12 kt, 21 kt in gusts')).toBeOnTheScreen();
 });
 

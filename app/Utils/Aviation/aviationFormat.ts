@@ -100,7 +100,7 @@ export function formatBearing(bearingDeg: number): string {
 
 /** Joins each number of a decoded text to its unit with a no-break space. */
 export function preventUnitWrap(text: string): string {
-  return text.replace(/(\d) (?=(?:ft|kt|nm|k?m|hPa|inHg|UTC|°C)\b)/g, '$1\u00a0');
+  return text.replace(/(\d) (?=(?:ft|kt|[kns]?m|hPa|inHg|UTC|°C)\b)/g, '$1\u00a0');
 }
 
 /** Replaces every space with a no-break space. */

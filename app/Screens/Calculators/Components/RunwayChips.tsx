@@ -113,12 +113,13 @@ export function RunwayChips({ form, limits }: RunwayChipsProps): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors, textScale }) => ({
+const useStyles = createStyles(({ colors, isLargeText }) => ({
   group: { gap: SPACING.sm - 2 },
   chip: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 120 * textScale,
+    // Both ends of a runway share a row.
+    flexBasis: isLargeText ? '100%' : '40%',
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm + 2,
     paddingVertical: SPACING.xs,

@@ -46,6 +46,11 @@ export function MapLegend({ query }: { query: QueryResult<StationMap> }): ReactN
   return (
     <>
       <OutdatedStatus query={query} />
+      {!query.isOffline && (
+        <AppText variant="captionStrong">
+          {data ? t(`map.${getCoverage(data)}`) : t('common:states.loading')}
+        </AppText>
+      )}
       <WrapRow>
         {LEGEND_ITEMS.map((category) => (
           <View key={category} style={styles.item}>
@@ -63,11 +68,6 @@ export function MapLegend({ query }: { query: QueryResult<StationMap> }): ReactN
         ))}
       </WrapRow>
       <AppText variant="caption" color="textSecondary">
-        {!query.isOffline && (
-          <AppText variant="captionStrong">
-            {data ? `${t(`map.${getCoverage(data)}`)}.` : t('common:states.loading')}{' '}
-          </AppText>
-        )}
         {t('map.windLegend')}
       </AppText>
       <SourceFooter source={data?.source ?? PROVIDER_NAMES.aviation} query={query} />
