@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { dependencies } from '../package.json';
 import { runExpo } from './checkNative/runExpo';
 
-const OUTPUT_PATH = 'app/Screens/Licenses/notices.json';
+const OUTPUT_PATH = 'app/Screens/Licenses/notices.generated.json';
 const PACKAGE_DIRECTORY_PATTERN = /^\/(.*node_modules\/(?:@[^/]+\/)?[^/]+)/;
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
 
@@ -26,7 +26,7 @@ function listBundledDirectories(): string[] {
 }
 
 /** Joins the lines of each paragraph, so that the text wraps at the width of the screen. */
-function readLicenseText(directory: string): string {
+function readLicenseParagraphs(directory: string): string[] {
   return readdirSync(directory)
     .filter((name) => LICENSE_FILE_PATTERN.test(name))
     .flatMap((name) =>
@@ -34,13 +34,12 @@ function readLicenseText(directory: string): string {
         .trim()
         .split(/\n\s*\n/),
     )
-    .map((paragraph) => paragraph.trim().replace(/\s+/g, ' '))
-    .join('\n\n');
+    .map((paragraph) => paragraph.trim().replace(/\s+/g, ' '));
 }
 
-function readNotice(directory: string): { name: string; license: string; text: string } {
+function readNotice(directory: string): { name: string; license: string; paragraphs: string[] } {
   const { name, license } = JSON.parse(readFileSync(join(directory, 'package.json'), 'utf8'));
-  return { name, license, text: readLicenseText(directory) };
+  return { name, license, paragraphs: readLicenseParagraphs(directory) };
 }
 
 // Direct dependencies also cover packages that contribute only native code or inlined assets.
@@ -54,11 +53,13 @@ const noticesByName = new Map(
 const notices = [...noticesByName.values()].sort((first, second) =>
   first.name.localeCompare(second.name, 'en'),
 );
-const texts = [...new Set(notices.map(({ text }) => text))];
-const packages = notices.map(({ text, ...notice }) => ({
-  ...notice,
-  textIndex: texts.indexOf(text),
+// Most licenses differ only in their copyright line, so each distinct paragraph is stored once.
+const paragraphs = [...new Set(notices.flatMap((notice) => notice.paragraphs))];
+const packages = notices.map((notice) => ({
+  name: notice.name,
+  license: notice.license,
+  paragraphIndexes: notice.paragraphs.map((paragraph) => paragraphs.indexOf(paragraph)),
 }));
 
-writeFileSync(OUTPUT_PATH, `${JSON.stringify({ packages, texts }, null, 2)}\n`);
+writeFileSync(OUTPUT_PATH, `${JSON.stringify({ packages, paragraphs }, null, 2)}\n`);
 console.info(`Wrote ${packages.length} notices to ${OUTPUT_PATH}`);

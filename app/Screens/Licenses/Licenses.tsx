@@ -8,25 +8,25 @@ import { ScreenList } from '@Components/Layout/ScreenList';
 import { ListRow } from '@Components/Lists/ListRow';
 import { Sheet } from '@Components/Overlays/Sheet';
 import { useServices } from '@Contexts/ServicesContext';
+import { useRetainedValue } from '@Hooks/useRetainedValue';
 
 import { NATIVE_LIBRARIES } from './nativeLibraries';
-import notices from './notices.json';
+import notices from './notices.generated.json';
 
 type Notice = (typeof notices.packages)[number];
 
 const LIBRARIES = [...NATIVE_LIBRARIES, ...notices.packages];
 
+function getLicenseText({ paragraphIndexes }: Notice): string {
+  return paragraphIndexes.map((index) => notices.paragraphs[index]).join('\n\n');
+}
+
 export function Licenses(): ReactNode {
   const { t } = useTranslation('about');
   const { system } = useServices();
-  // Outlives `isOpen`, so that the sheet keeps its content while it closes.
-  const [notice, setNotice] = useState<Notice>();
-  const [isOpen, setIsOpen] = useState(false);
-
-  function openNotice(selectedNotice: Notice): void {
-    setNotice(selectedNotice);
-    setIsOpen(true);
-  }
+  const [selectedNotice, setSelectedNotice] = useState<Notice>();
+  // The sheet keeps its content while it closes.
+  const notice = useRetainedValue(selectedNotice);
 
   return (
     <ScreenFrame title={t('licenses.title')}>
@@ -41,14 +41,18 @@ export function Licenses(): ReactNode {
             accessory={
               'url' in item && <Icon name="open-outline" size={18} color="textSecondary" />
             }
-            onPress={() => ('url' in item ? system.openUrl(item.url) : openNotice(item))}
+            onPress={() => ('url' in item ? system.openUrl(item.url) : setSelectedNotice(item))}
           />
         )}
       />
       {notice && (
-        <Sheet title={notice.name} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <Sheet
+          title={notice.name}
+          isOpen={selectedNotice !== undefined}
+          onClose={() => setSelectedNotice(undefined)}
+        >
           <AppText variant="caption">
-            {notices.texts[notice.textIndex] || t('licenses.noText', { license: notice.license })}
+            {getLicenseText(notice) || t('licenses.noText', { license: notice.license })}
           </AppText>
         </Sheet>
       )}
