@@ -70,3 +70,12 @@ test('the menu shows its sixth destination without scrolling at 200% text', asyn
 
   await expect(app.getText('Resources')).toBeInViewport();
 });
+
+test('the menu shows its last destination without scrolling', async ({ app, page }) => {
+  await app.launchApp({ places: [] });
+
+  await app.pressControl('Menu');
+
+  const settingsButton = page.getByRole('dialog').getByRole('button', { name: 'Settings' });
+  await expect(settingsButton).toBeInViewport({ ratio: 1 });
+});

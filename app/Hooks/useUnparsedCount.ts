@@ -1,8 +1,9 @@
 import { useSession } from '@Contexts/SessionContext';
 import type { StoreDefinition } from '@Stores/Core/storeDefinition';
+import { sumNumbers } from '@Utils/numbers';
 
 /** Sums `getUnparsedCount` over `definitions`. No write changes it, so there is no subscription. */
 export function useUnparsedCount(definitions: StoreDefinition<object>[]): number {
   const { getStore } = useSession();
-  return definitions.reduce((sum, definition) => sum + getStore(definition).getUnparsedCount(), 0);
+  return sumNumbers(definitions.map((definition) => getStore(definition).getUnparsedCount()));
 }

@@ -1,7 +1,13 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@Constants/durations';
 import { TEST_TIME } from '@Dev/testing/testTime';
 
-import { formatAge, formatDayAndTime, formatHour, formatTime } from './timeFormat';
+import {
+  formatAge,
+  formatDayAndTime,
+  formatHour,
+  formatLongWeekday,
+  formatTime,
+} from './timeFormat';
 import { resolveTimeZone } from './timeZones';
 
 const CHICAGO = { timeZone: 'America/Chicago', hourCycle: 'h12' } as const;
@@ -69,4 +75,8 @@ it('uses the UTC offset for a zone that the device does not know', () => {
   const timeZone = resolveTimeZone('Europe/Unknown', 3 * 3600);
 
   expect(formatTime(TEST_TIME, { timeZone, hourCycle: 'h24' })).toBe('21:41 GMT+3');
+});
+
+it('formats the long weekday of a date regardless of the device time zone', () => {
+  expect(formatLongWeekday('2027-05-14')).toBe('Friday');
 });

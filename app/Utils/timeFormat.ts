@@ -39,9 +39,18 @@ export function formatHour(instant: Instant, format: TimeFormat): string {
   return appendZoneLabel(time, instant, format);
 }
 
+function getWeekdayKey(date: string): (typeof WEEKDAY_KEYS)[number] {
+  return WEEKDAY_KEYS[new Date(date).getUTCDay()] ?? 'sun';
+}
+
 /** "Fri", for a YYYY-MM-DD date. */
 export function formatWeekday(date: string): string {
-  return i18n.t(`time.weekdays.${WEEKDAY_KEYS[new Date(date).getUTCDay()] ?? 'sun'}`);
+  return i18n.t(`time.weekdays.${getWeekdayKey(date)}`);
+}
+
+/** "Friday", for a YYYY-MM-DD date. */
+export function formatLongWeekday(date: string): string {
+  return i18n.t(`time.longWeekdays.${getWeekdayKey(date)}`);
 }
 
 /** "May 14", for a YYYY-MM-DD date. */

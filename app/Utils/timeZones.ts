@@ -7,6 +7,7 @@ export type Instant = string | number;
 const formatters = new Map<string, Intl.DateTimeFormat>();
 const offsetsMs = new Map<string, number>();
 const zoneLabels = new Map<string, string>();
+const deviceZonesByOffset = new Map<number, string>();
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =
@@ -82,6 +83,11 @@ export function resolveTimeZone(timeZone: string, utcOffsetSeconds: number): str
   }
 }
 
+/** Reads the zone again when the UTC offset of the device changes. */
 export function getDeviceTimeZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const offsetMinutes = new Date().getTimezoneOffset();
+  const timeZone =
+    deviceZonesByOffset.get(offsetMinutes) ?? new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  deviceZonesByOffset.set(offsetMinutes, timeZone);
+  return timeZone;
 }

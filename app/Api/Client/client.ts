@@ -62,8 +62,10 @@ export function createApiClient(http: HttpService): ApiClient {
       if (data === undefined) throw new ApiError(response.status, error, response.headers);
 
       // A portal or proxy can answer 200 with its own JSON, which must never reach the cache.
-      const schema = RESPONSE_SCHEMAS[schemaPaths.get(response) ?? ''];
-      return schema ? (schema.parse(data) as Data) : data;
+      const schemaPath = schemaPaths.get(response);
+      const schema = RESPONSE_SCHEMAS[schemaPath ?? ''];
+      if (!schema) throw new Error(`RESPONSE_SCHEMAS has no entry for schemaPath ${schemaPath}`);
+      return schema.parse(data) as Data;
     },
   };
 }

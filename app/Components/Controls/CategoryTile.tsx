@@ -20,6 +20,8 @@ interface CategoryTileProps {
   subtitle: string;
   icon: IconName;
   hue: Hue;
+  /** `wide` fills a row of `compact` tiles, with the icon beside the text. */
+  variant?: 'standard' | 'compact' | 'wide';
   onPress: () => void;
 }
 
@@ -29,15 +31,17 @@ export function CategoryTile({
   subtitle,
   icon,
   hue,
+  variant = 'standard',
   onPress,
 }: CategoryTileProps): ReactNode {
   const styles = useStyles();
   const { hues, outline, isHighContrast } = useTheme();
   const { fill } = hues[hue];
+  const circleSize = variant === 'standard' ? 44 : 36;
   return (
     <Touchable
       onPress={onPress}
-      style={[styles.tile, { borderColor: fill + BORDER_ALPHA_HEX }, outline]}
+      style={[styles.tile, styles[variant], { borderColor: fill + BORDER_ALPHA_HEX }, outline]}
     >
       {!isHighContrast && (
         <Svg width={RINGS_SIZE} height={RINGS_SIZE} style={styles.rings}>
@@ -46,13 +50,20 @@ export function CategoryTile({
           ))}
         </Svg>
       )}
-      <View style={[styles.iconCircle, { backgroundColor: fill }]}>
-        <Icon name={icon} size={22} color="onFill" />
+      <View
+        style={[
+          styles.iconCircle,
+          { width: circleSize, height: circleSize, backgroundColor: fill },
+        ]}
+      >
+        <Icon name={icon} size={circleSize / 2} color="onFill" />
       </View>
-      <AppText variant="heading">{title}</AppText>
-      <AppText variant="caption" color="textSecondary">
-        {subtitle}
-      </AppText>
+      <View style={styles.text}>
+        <AppText variant="heading">{title}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {subtitle}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
@@ -61,18 +72,16 @@ const useStyles = createStyles(({ isLargeText }) => ({
   tile: {
     flexGrow: 1,
     flexBasis: isLargeText ? '100%' : '40%',
-    padding: SPACING.md + 2,
+    paddingHorizontal: SPACING.md + 2,
+    paddingVertical: SPACING.sm + 2,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     overflow: 'hidden',
   },
+  standard: { gap: SPACING.sm, paddingVertical: SPACING.md + 2 },
+  compact: { gap: SPACING.xs },
+  wide: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flexShrink: 1 },
   rings: { position: 'absolute', top: 0, right: 0 },
-  iconCircle: {
-    width: 44,
-    height: 44,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: SPACING.sm,
-    borderRadius: RADIUS.pill,
-  },
+  iconCircle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
 }));

@@ -5,9 +5,13 @@ import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
+import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import type { IconName } from '@Types/icon';
 
 import { Touchable } from './Touchable';
+
+/** Divided among the segments, so that short labels get segments of equal width. */
+const MIN_TOTAL_WIDTH = 180;
 
 export interface OptionGroupProps<Value> {
   /** Read by screen readers. */
@@ -27,6 +31,11 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: OptionGroupProps<Value> & { getOptionIcon?: (option: Value) => IconName }): ReactNode {
   const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
+  const segmentSize = {
+    minWidth: MIN_TOTAL_WIDTH / options.length,
+    paddingHorizontal: isNarrowLayout ? SPACING.xs : SPACING.sm,
+  };
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -40,8 +49,10 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option)}
             style={styles.touchArea}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
-              {getOptionIcon && <Icon name={getOptionIcon(option)} size={18} color={color} />}
+            <View style={[styles.segment, segmentSize, isSelected && styles.selected]}>
+              {getOptionIcon && !isNarrowLayout && (
+                <Icon name={getOptionIcon(option)} size={18} color={color} />
+              )}
               <AppText variant="label" color={color}>
                 {getOptionLabel(option)}
               </AppText>
@@ -68,7 +79,6 @@ const useStyles = createStyles(({ colors, outline }) => ({
     gap: SPACING.xs + 2,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.pill,
     overflow: 'hidden',

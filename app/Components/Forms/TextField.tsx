@@ -18,6 +18,8 @@ type TextFieldProps = ComponentProps<typeof TextInput> & {
   label: string;
   /** Hides the label while the placeholder can replace it. Screen readers still read it. */
   isLabelHidden?: boolean;
+  /** A multiline field shows all of its text while it is not focused. */
+  isFullHeight?: boolean;
   errorMessage?: string;
   icon?: IconName;
   /** Values entered so far. They precede the text and wrap onto further lines. */
@@ -29,6 +31,7 @@ type TextFieldProps = ComponentProps<typeof TextInput> & {
 export function TextField({
   label,
   isLabelHidden,
+  isFullHeight,
   errorMessage,
   icon,
   tokens = [],
@@ -43,7 +46,8 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const hasError = errorMessage !== undefined;
   const hasTokens = tokens.length > 0;
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const windowHeight = useWindowDimensions().height;
+  const maxHeight = isFullHeight && !isFocused ? undefined : windowHeight * MAX_HEIGHT_RATIO;
   const containerProps = useFieldReveal(isFocused, errorMessage);
   useIosAnnouncement(errorMessage);
 

@@ -1,13 +1,15 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 
-import { WrapRow } from '@Components/Layout/WrapRow';
 import { SPACING } from '@Constants/layout';
+import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
+import { useTimeFormat } from '@Hooks/useUnits';
+import { formatDayAndTime } from '@Utils/timeFormat';
 
 import { AppText } from '../AppText';
-import { UpdateStatus, type UpdateStatusProps } from './UpdateStatus';
+import type { UpdateStatusProps } from './UpdateStatus';
 
 interface SourceFooterProps extends PropsWithChildren {
   source: string;
@@ -19,14 +21,21 @@ interface SourceFooterProps extends PropsWithChildren {
 export function SourceFooter({ source, query, children }: SourceFooterProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const now = useNow();
+  const timeFormat = useTimeFormat();
+  const currentData = query?.isOffline || query?.isStale ? undefined : query?.data;
+  const time = currentData && formatDayAndTime(currentData.fetchedAt, now, timeFormat);
   return (
     <View style={styles.footer}>
-      <WrapRow style={styles.sourceRow}>
-        <AppText variant="caption" color="textSecondary" style={styles.source}>
-          {t('states.unofficialSource', { source })}
-        </AppText>
-        {query?.data && !query.isOffline && !query.isStale && <UpdateStatus query={query} />}
-      </WrapRow>
+      <AppText variant="caption" color="textSecondary" style={styles.source}>
+        <Text>{t('states.unofficialSource', { source })}</Text>
+        {time !== undefined && (
+          <>
+            {' · '}
+            <Text>{t('states.updated', { time })}</Text>
+          </>
+        )}
+      </AppText>
       {children}
     </View>
   );
@@ -40,6 +49,5 @@ const useStyles = createStyles(() => ({
     columnGap: SPACING.lg,
     paddingTop: SPACING.xs,
   },
-  sourceRow: { width: '100%', justifyContent: 'center' },
-  source: { textAlign: 'center' },
+  source: { width: '100%', textAlign: 'center' },
 }));

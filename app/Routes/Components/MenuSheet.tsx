@@ -37,20 +37,19 @@ function MenuItems({ destinations, onSelect }: MenuProps): ReactNode {
     return t(`${name}.subtitle`);
   }
 
-  function renderItem(destination: Destination): ReactNode {
+  function renderItem(destination: Destination, index: number, group: Destination[]): ReactNode {
     const { name, icon, hue = 'gray' } = destination;
+    const itemProps = {
+      title: t(`${name}.title`),
+      subtitle: getSubtitle(destination),
+      icon,
+      hue,
+      onPress: () => onSelect(destination),
+    };
     // With large text, only two or three tiles would fit on the screen.
-    const Item = isLargeText ? ListRow : CategoryTile;
-    return (
-      <Item
-        key={name}
-        title={t(`${name}.title`)}
-        subtitle={getSubtitle(destination)}
-        icon={icon}
-        hue={hue}
-        onPress={() => onSelect(destination)}
-      />
-    );
+    if (isLargeText) return <ListRow key={name} {...itemProps} />;
+    const isUnpaired = index === group.length - 1 && index % 2 === 0;
+    return <CategoryTile key={name} variant={isUnpaired ? 'wide' : 'compact'} {...itemProps} />;
   }
 
   return (

@@ -36,6 +36,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const selectedName = state.routes[state.index]?.name;
+  // The sky and the map continue behind the bar, and their controls end above the button.
+  const hasScrim = selectedName !== 'Dashboard' && selectedName !== 'Radar';
   const leftTabCount = Math.ceil(tabs.length / 2);
 
   function openDestination({ name }: Destination): void {
@@ -60,8 +62,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       style={[styles.container, { paddingBottom: insets.bottom }]}
     >
       <SystemBarStyle navigationBar="light" />
-      {/* The Dashboard ends its cards above the button and shows its sky through the notch. */}
-      {selectedName !== 'Dashboard' && (
+      {hasScrim && (
         <View style={styles.scrim}>
           <LinearGradient
             colors={[`${colors.background}00`, colors.background]}

@@ -39,7 +39,10 @@ export function DataSources(): ReactNode {
         <Card key={key} title={t(`sources.items.${key}.title`)} style={styles.card}>
           <AppText>{t(`sources.items.${key}.credit`)}</AppText>
           <View style={styles.links}>
-            <TextLink label={host} onPress={() => system.openUrl(`https://${host}/`)} />
+            <TextLink
+              label={host.replace(/^www\./, '')}
+              onPress={() => system.openUrl(`https://${host}/`)}
+            />
             {isCcBy && (
               <TextLink label={t('sources.license')} onPress={() => system.openUrl(CC_BY_URL)} />
             )}

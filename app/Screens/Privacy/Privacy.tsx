@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { TextLink } from '@Components/Controls/TextLink';
+import { Heading } from '@Components/Heading';
 import { Card } from '@Components/Layout/Card';
 import { Divider } from '@Components/Layout/Divider';
 import { Screen } from '@Components/Layout/Screen';
@@ -23,6 +24,7 @@ export function Privacy(): ReactNode {
           onPress={() => system.openUrl(`${http.baseUrl}/privacy`)}
         />
       </Notice>
+      <Heading variant="title">{t('privacy.subtitle')}</Heading>
       {items.map(({ title, content, recipient }) => (
         <Card key={title} title={title}>
           <AppText>{content}</AppText>
@@ -35,6 +37,7 @@ export function Privacy(): ReactNode {
           </View>
         </Card>
       ))}
+      <Heading variant="title">{t('practicesTitle')}</Heading>
       {practices.map(({ title, content }) => (
         <Card key={title} title={title}>
           <AppText>{content}</AppText>

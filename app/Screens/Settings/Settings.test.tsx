@@ -57,8 +57,9 @@ describe('units', () => {
 
     for (const label of unitLabels) await pressControl(label, 'radio');
     await restartScreen();
+    await pressControl(/Units/);
 
-    expect(screen.getByText(unitLabels.join(' · '))).toBeOnTheScreen();
+    for (const name of unitLabels) expect(screen.getByRole('radio', { name })).toBeChecked();
   });
 
   it('converts the values on Dashboard without a request', async () => {

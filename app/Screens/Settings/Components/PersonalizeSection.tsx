@@ -15,7 +15,9 @@ export function PersonalizeSection(): ReactNode {
   const navigation = useNavigation();
   const navStyle = useStoreState(settingsStore, (settings) => settings.navStyle);
   const units = useUnits();
-  const unitLabels = UNIT_KINDS.map((kind) => t(`units.options.${units[kind]}`));
+  const unitLabels = UNIT_KINDS.filter((kind) => kind !== 'time').map((kind) =>
+    t(`units.options.${units[kind]}`),
+  );
   return (
     <ListSection title={t('sections.personalize')}>
       <ListRow

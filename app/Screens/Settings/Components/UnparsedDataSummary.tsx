@@ -16,6 +16,7 @@ import { radarStore } from '@Stores/radarStore';
 import { routesStore } from '@Stores/routesStore';
 import { settingsStore } from '@Stores/settingsStore';
 import { widgetsStore } from '@Stores/widgetsStore';
+import { sumNumbers } from '@Utils/numbers';
 import { joinDetails } from '@Utils/text';
 
 export function UnparsedDataSummary(): ReactNode {
@@ -37,7 +38,7 @@ export function UnparsedDataSummary(): ReactNode {
       ]),
     },
   ] as const;
-  const totalCount = categories.reduce((sum, { count }) => sum + count, 0);
+  const totalCount = sumNumbers(categories.map(({ count }) => count));
   if (totalCount === 0) return null;
 
   return (
