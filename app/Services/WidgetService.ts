@@ -1,4 +1,4 @@
-import type { InstalledWidget, TravelData, WidgetKind, WidgetView } from '@Types/widget';
+import type { InstalledWidget, TravelResponses, WidgetKind, WidgetView } from '@Types/widget';
 
 interface BaseWidgetService {
   /** Erases the snapshot and redraws the widgets. */
@@ -20,7 +20,7 @@ export interface IosWidgetService extends BaseWidgetService {
   /** Also deletes each file of the extensions that is not in `retainedFileNames`. */
   writeSnapshot: (snapshotText: string, retainedFileNames: string[]) => void;
   /** Returns the result of the travel extension's latest refresh. */
-  readTravelData: () => TravelData;
+  readTravelResponses: () => TravelResponses;
 }
 
 export type WidgetService = AndroidWidgetService | IosWidgetService;

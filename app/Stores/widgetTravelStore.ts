@@ -21,10 +21,12 @@ const schema = z.object({
         expires: z.string(),
         hasEndTime: z.boolean(),
         isExtreme: z.boolean(),
+        isStorm: z.catch(z.boolean(), false),
       }),
     ),
     [],
   ),
+  alertsCheckedAt: z.catch(z.nullable(z.string()), null),
   isOutdated: z.catch(z.boolean(), false),
 });
 

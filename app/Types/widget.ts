@@ -1,6 +1,7 @@
 import type { SkyGradient } from '@Constants/weatherColors';
 import type { WIDGET_FONTS, WIDGET_KINDS, WIDGET_TEXT_STYLES } from '@Constants/widgets';
 
+import type { CellAlerts } from './alert';
 import type { Forecast } from './forecast';
 
 export type WidgetKind = (typeof WIDGET_KINDS)[number];
@@ -22,14 +23,26 @@ export interface WidgetWarning {
   /** When false, `expires` is only the expiry of the message. */
   hasEndTime: boolean;
   isExtreme: boolean;
+  /** A tornado or thunderstorm warning. */
+  isStorm: boolean;
 }
 
-export interface TravelData {
-  /** Absent on iOS, where only the extension reads them. */
-  warnings?: WidgetWarning[];
+export interface WidgetAlerts {
+  /** The greatest threat first. An empty list does not mean that there is no warning. */
+  warnings: WidgetWarning[];
+  /** `fetchedAt` of the alerts response, or null if that is missing or incomplete. */
+  alertsCheckedAt: string | null;
+}
+
+export interface TravelData extends WidgetAlerts {
   forecast: Forecast | null;
   /** The latest refresh failed, so `forecast` can describe an area that the user has left. */
   isOutdated: boolean;
+}
+
+/** The files of the iOS travel extension. */
+export interface TravelResponses extends Omit<TravelData, keyof WidgetAlerts> {
+  alerts?: CellAlerts;
 }
 
 /** Rows and columns alternate. A row is as wide as its column. Both center vertically. */

@@ -3,6 +3,7 @@
 import { File } from 'expo-file-system';
 
 import { APP_GROUP_FILES, APP_GROUP_ID } from '@Constants/widgets';
+import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
 import { buildForecast } from '@Dev/testing/forecastFixtures';
 import { nativeLocation } from '@Dev/testing/nativeExpoModules';
 import { resetMmkv } from '@Dev/testing/nativeMmkv';
@@ -82,13 +83,15 @@ it('allows a travel widget with When In Use access', async () => {
   expect(readSnapshot().isLocationAllowed).toBe(true);
 });
 
-it('reads the forecast that the travel extension wrote', async () => {
+it('reads the responses that the travel extension wrote', async () => {
   const { widget } = await createSyncedServices(TRAVEL_WIDGET);
   const forecast = buildForecast();
+  const alerts = buildAlertsResponse([buildAlert()]);
 
   getSharedFile(APP_GROUP_FILES.travelForecast).writeSync(JSON.stringify(forecast));
+  getSharedFile(APP_GROUP_FILES.travelAlerts).writeSync(JSON.stringify(alerts));
 
-  expect(widget.readTravelData()).toEqual({ forecast, isOutdated: false });
+  expect(widget.readTravelResponses()).toEqual({ forecast, alerts, isOutdated: false });
 });
 
 it('deletes the travel state after a switch to a fixed place', async () => {

@@ -11,10 +11,10 @@ import type { Forecast } from '@Types/forecast';
 import type { GridPoint, Place } from '@Types/place';
 import { roundToGridPoint } from '@Utils/Geo/grid';
 
-import { readForecast, readWidgetPlaces } from './storedData';
+import { readAlerts, readForecast, readWidgetPlaces } from './storedData';
 import { canReadLocation, readTravelState, updateTravelState } from './travelState';
 import type { WidgetServices } from './widgetServices';
-import { listWidgetWarnings } from './widgetWarnings';
+import { summarizeAlerts } from './widgetWarnings';
 
 const MIN_REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 
@@ -33,10 +33,7 @@ function fetchResponse<Data>(
 }
 
 /** Stores the response in the app's cache, so that the app also opens with it. */
-export async function refreshPlace(
-  services: WidgetServices,
-  place: Place,
-): Promise<Forecast | null> {
+async function refreshForecast(services: WidgetServices, place: Place): Promise<Forecast | null> {
   const { clock, storage } = services;
   const stored = readForecast(storage, place);
   if (stored && isWithinMaxAge(stored, MIN_REFRESH_INTERVAL_MS, clock.getTime())) return stored;
@@ -78,7 +75,7 @@ async function updateTravelGrid(services: WidgetServices): Promise<GridPoint | n
   }
 
   const now = clock.getTime();
-  const { lastRefresh, lastGrid, warnings } = readTravelState(storage);
+  const { lastRefresh, lastGrid } = readTravelState(storage);
   // The absolute value keeps a clock that was set back from suspending the updates.
   if (lastRefresh && Math.abs(now - Date.parse(lastRefresh)) < MIN_REFRESH_INTERVAL_MS) return null;
   if (!updateTravelState(storage, { lastRefresh: new Date(now).toISOString() })) return null;
@@ -89,16 +86,30 @@ async function updateTravelGrid(services: WidgetServices): Promise<GridPoint | n
     return null;
   }
   const grid = roundToGridPoint(position);
-  const changes = { lastGrid: grid, warnings: grid.key === lastGrid?.key ? warnings : [] };
+  const hasMoved = grid.key !== lastGrid?.key;
+  const changes = hasMoved ? { lastGrid: grid, warnings: [], alertsCheckedAt: null } : {};
   return updateTravelState(storage, changes) ? grid : null;
 }
 
-/** Fetches each fixed place that has no stored forecast. Resolves to true if one has arrived. */
-export async function fetchMissingForecasts(services: WidgetServices): Promise<boolean> {
+export async function refreshPlace(services: WidgetServices, place: Place): Promise<void> {
+  await Promise.all([
+    refreshForecast(services, place),
+    refreshAlerts(services, roundToGridPoint(place).key),
+  ]);
+}
+
+/** Fetches each response that a fixed widget lacks. Resolves to true if one has arrived. */
+export async function fetchMissingResponses(services: WidgetServices): Promise<boolean> {
   const { storage } = services;
-  const places = readWidgetPlaces(storage).filter((place) => !readForecast(storage, place));
-  const forecasts = await Promise.all(places.map((place) => refreshPlace(services, place)));
-  return forecasts.some((forecast) => forecast !== null);
+  const places = readWidgetPlaces(storage);
+  const forecastRequests = places
+    .filter((place) => !readForecast(storage, place))
+    .map((place) => refreshForecast(services, place));
+  const alertRequests = places
+    .filter((place) => !readAlerts(storage, place))
+    .map((place) => refreshAlerts(services, roundToGridPoint(place).key));
+  const responses = await Promise.all([...forecastRequests, ...alertRequests]);
+  return responses.some((response) => response !== null);
 }
 
 /** Fetches the data of all Android widgets. Only a system-scheduled update may call it. */
@@ -107,7 +118,7 @@ export async function refreshWidgetData(services: WidgetServices): Promise<void>
   const placesByRequestKey = new Map(places.map((place) => [getRequestKey(place), place]));
   const requests = [...placesByRequestKey.values()].map((place) => ({
     gridKey: roundToGridPoint(place).key,
-    response: refreshPlace(services, place),
+    response: refreshForecast(services, place),
   }));
   const gridKeys = [...new Set(requests.map(({ gridKey }) => gridKey))];
   const alertRequests = new Map(gridKeys.map((key) => [key, refreshAlerts(services, key)]));
@@ -123,7 +134,7 @@ export async function refreshWidgetData(services: WidgetServices): Promise<void>
   async function refreshTravelWarnings({ key }: GridPoint): Promise<void> {
     const alerts = await (alertRequests.get(key) ??
       fetchResponse(services, createAlertsQuery(key)));
-    if (alerts) updateTravelState(services.storage, { warnings: listWidgetWarnings(alerts) });
+    if (alerts) updateTravelState(services.storage, summarizeAlerts(alerts));
   }
 
   async function refreshTravelData(): Promise<void> {

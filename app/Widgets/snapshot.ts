@@ -39,7 +39,7 @@ const ALERT_FIELDS = [
 ] as const;
 
 /** A subset of the `/alerts` response. */
-interface SnapshotAlerts extends Pick<CellAlerts, 'fetchedAt'> {
+interface SnapshotAlerts extends Pick<CellAlerts, 'fetchedAt' | 'isComplete'> {
   alerts: Pick<Alert, (typeof ALERT_FIELDS)[number]>[];
 }
 
@@ -88,8 +88,8 @@ function trimForecast(forecast: Forecast): SnapshotForecast {
   };
 }
 
-function trimAlerts({ fetchedAt, alerts }: CellAlerts): SnapshotAlerts {
-  return { fetchedAt, alerts: alerts.map((alert) => pickFields(alert, ALERT_FIELDS)) };
+function trimAlerts({ fetchedAt, isComplete, alerts }: CellAlerts): SnapshotAlerts {
+  return { fetchedAt, isComplete, alerts: alerts.map((alert) => pickFields(alert, ALERT_FIELDS)) };
 }
 
 function buildSnapshotPlace(storage: WidgetServices['storage'], place: Place): SnapshotPlace {

@@ -11,6 +11,7 @@ import {
   WIDGET_WARNING_COLORS,
 } from '@Constants/widgets';
 import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
+import storageV1 from '@Dev/testing/storageV1.json';
 import { createAndroidDevice, FIXED_WIDGET } from '@Dev/testing/widgetDevice';
 import { i18n } from '@Locales/i18n';
 import { formatCondition, getCondition } from '@Utils/Forecast/weatherConditions';
@@ -37,7 +38,7 @@ function parseEnumCases(name) {
 function parseStructFields(name) {
   const [body] = SOURCE.match(`struct ${name}: Decodable {[^]*?\n}`);
   return Object.fromEntries(
-    [...body.matchAll(/^ {4}let (\w+): (\S+)$/gm)].map((match) => match.slice(1)),
+    [...body.matchAll(/^ {4}(?:let|var) (\w+): (\S+)$/gm)].map((match) => match.slice(1)),
   );
 }
 
@@ -67,6 +68,20 @@ it('declares exactly the fields of the snapshot', async () => {
   expect(SOURCE).toContain(`supportedVersion = ${snapshot.version}\n`);
 });
 
+it('declares optional each place field that the first snapshot lacks', () => {
+  const [place] = storageV1.widgetSnapshot.places;
+
+  const requiredFields = Object.entries(parseStructFields('SnapshotPlace'))
+    .filter(([, type]) => !type.endsWith('?'))
+    .map(([field]) => field);
+
+  expect(Object.keys(place)).toEqual(expect.arrayContaining(requiredFields));
+});
+
+it('declares isComplete optional, which earlier version 1 snapshots lack', () => {
+  expect(parseStructFields('CellAlerts').isComplete).toBe('Bool?');
+});
+
 it.each(['Forecast', 'CurrentObs', 'HourlyPoint', 'DailyPoint'])(
   'declares optional exactly the nullable API fields of %s',
   (name) => {
@@ -92,7 +107,7 @@ it.each([
   ...Object.values(APP_GROUP_FILES),
   'alerts_\\(gridName).json',
   i18n.t('widgets:warning.openPeriod'),
-  ...['choosePlace', 'locationOff', 'waiting', 'expired'].map((key) =>
+  ...['choosePlace', 'locationOff', 'waiting', 'expired', 'alertsUnchecked'].map((key) =>
     i18n.t(`widgets:states.${key}`),
   ),
 ])('contains the string "%s"', (text) => {

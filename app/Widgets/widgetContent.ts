@@ -3,15 +3,15 @@ import { CURRENT_LOCATION_ID } from '@Stores/placesStore';
 import type { CellAlerts } from '@Types/alert';
 import type { Forecast } from '@Types/forecast';
 import type { Place } from '@Types/place';
-import type { TravelData, WidgetKind, WidgetWarning } from '@Types/widget';
+import type { TravelData, WidgetAlerts, WidgetKind } from '@Types/widget';
 import { resolveTimeZone } from '@Utils/timeZones';
 
-import { listWidgetWarnings } from './widgetWarnings';
+import { summarizeAlerts } from './widgetWarnings';
 
 const SETUP_URL = 'echotop://widgets';
 
 /** What a widget shows, independent of its size and of the time. */
-export interface WidgetContent {
+export interface WidgetContent extends WidgetAlerts {
   kind: WidgetKind;
   title: string;
   isFollowingDevice: boolean;
@@ -21,8 +21,6 @@ export interface WidgetContent {
   /** Shown when there is neither a forecast nor a notice. */
   emptyMessage: string;
   url: string;
-  /** The greatest threat first. An empty list does not mean that there is no warning. */
-  warnings: WidgetWarning[];
   /** Replaces `url` while a warning is shown. */
   alertsUrl: string;
 }
@@ -53,14 +51,14 @@ export function getFixedContent(
     forecast: forecast && applyTimeZone(forecast, place?.timeZone ?? undefined),
     emptyMessage: i18n.t('states.noData'),
     url: place ? buildForecastUrl(kind, place.id) : SETUP_URL,
-    warnings: listWidgetWarnings(alerts),
+    ...summarizeAlerts(alerts),
     alertsUrl: place ? buildAlertsUrl(place.id) : SETUP_URL,
   };
 }
 
 export function getTravelContent(
   kind: WidgetKind,
-  { forecast, isOutdated, warnings = [] }: TravelData,
+  { forecast, isOutdated, warnings, alertsCheckedAt }: TravelData,
   isLocationAllowed: boolean,
 ): WidgetContent {
   return {
@@ -72,6 +70,7 @@ export function getTravelContent(
     emptyMessage: i18n.t('widgets:states.waiting'),
     url: isLocationAllowed ? buildForecastUrl(kind, CURRENT_LOCATION_ID) : SETUP_URL,
     warnings: isLocationAllowed ? warnings : [],
+    alertsCheckedAt: isLocationAllowed ? alertsCheckedAt : null,
     alertsUrl: buildAlertsUrl(CURRENT_LOCATION_ID),
   };
 }

@@ -3,7 +3,7 @@ import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
 import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
 import { createAndroidDevice, FIXED_WIDGET, TRAVEL_WIDGET } from '@Dev/testing/widgetDevice';
 
-import { listWidgetWarnings } from './widgetWarnings';
+import { summarizeAlerts } from './widgetWarnings';
 
 async function createWarnedDevice(...widgets) {
   const device = createAndroidDevice(...widgets);
@@ -25,7 +25,7 @@ it('ranks an emergency first and omits a watch', () => {
     buildAlert({ event: 'Flash Flood Warning', damageThreat: 'catastrophic' }),
   ]);
 
-  expect(listWidgetWarnings(response).map(({ title }) => title)).toEqual([
+  expect(summarizeAlerts(response).warnings.map(({ title }) => title)).toEqual([
     'Flash Flood Emergency',
     'Severe Thunderstorm Warning',
   ]);
@@ -51,6 +51,15 @@ it('drops the warning of a grid point that a travel widget has left', async () =
   await runUpdateWithoutAlerts(device);
 
   expect(device.getWidgetLabel()).not.toContain('Warning');
+});
+
+it('discards the alerts check of a grid point that a travel widget has left', async () => {
+  const device = await createWarnedDevice(TRAVEL_WIDGET);
+  device.location.position = { lat: 42, lon: -71, accuracyM: 20 };
+
+  await runUpdateWithoutAlerts(device);
+
+  expect(device.getWidgetLabel()).toContain('Alerts not checked');
 });
 
 it('shows a warning when the forecast fails', async () => {

@@ -1,17 +1,31 @@
 import type { CellAlerts } from '@Types/alert';
-import type { WidgetWarning } from '@Types/widget';
+import type { Forecast } from '@Types/forecast';
+import type { WidgetAlerts, WidgetWarning } from '@Types/widget';
 import { formatAlertTitle } from '@Utils/Alerts/alertFormat';
 import { hasEndTime } from '@Utils/Alerts/alertSelection';
 import { getAlertHue, isWarning, sortAlertsByThreat } from '@Utils/Alerts/alertThreat';
+import { isStormWarning, markStormPeriod } from '@Utils/Alerts/stormWarning';
 
-/** Returns the warnings of a grid cell, the greatest threat first. */
-export function listWidgetWarnings(response: CellAlerts | null | undefined): WidgetWarning[] {
-  return sortAlertsByThreat(response?.alerts ?? [])
+export function summarizeAlerts(response: CellAlerts | undefined): WidgetAlerts {
+  const warnings = sortAlertsByThreat(response?.alerts ?? [])
     .filter(isWarning)
     .map((alert) => ({
       title: formatAlertTitle(alert),
       expires: alert.expires,
       hasEndTime: hasEndTime(alert),
       isExtreme: getAlertHue(alert) === 'red',
+      isStorm: isStormWarning(alert),
     }));
+  return { warnings, alertsCheckedAt: response?.isComplete ? response.fetchedAt : null };
+}
+
+/** Applies the Dashboard's storm rule until the last storm warning ends. */
+export function applyStormWarnings(
+  forecast: Forecast,
+  warnings: WidgetWarning[],
+  now: number,
+): Forecast {
+  const stormWarnings = warnings.filter(({ isStorm }) => isStorm);
+  const endMs = Math.max(now, ...stormWarnings.map(({ expires }) => Date.parse(expires)));
+  return endMs > now ? markStormPeriod(forecast, now, endMs) : forecast;
 }

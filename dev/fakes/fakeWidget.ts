@@ -1,5 +1,5 @@
 import type { AndroidWidgetService, IosWidgetService } from '@Services/WidgetService';
-import type { InstalledWidget, TravelData, WidgetView } from '@Types/widget';
+import type { InstalledWidget, TravelResponses, WidgetView } from '@Types/widget';
 
 /** Implements the iOS and Android operations; `platform` selects which the app calls. */
 export interface FakeWidget
@@ -7,7 +7,7 @@ export interface FakeWidget
   platform: 'android' | 'ios';
   snapshotText: string | null;
   retainedFileNames: string[];
-  travelData: TravelData;
+  travelResponses: TravelResponses;
   installedWidgets: InstalledWidget[];
   viewsByWidgetId: Map<number, WidgetView>;
   isPinSupported: boolean;
@@ -18,13 +18,13 @@ export function createFakeWidget(): FakeWidget {
     platform: 'ios',
     snapshotText: null,
     retainedFileNames: [],
-    travelData: { forecast: null, isOutdated: false },
+    travelResponses: { forecast: null, isOutdated: false },
     installedWidgets: [],
     viewsByWidgetId: new Map(),
     isPinSupported: true,
     writeSnapshot: (snapshotText, retainedFileNames) =>
       void Object.assign(fake, { snapshotText, retainedFileNames }),
-    readTravelData: () => fake.travelData,
+    readTravelResponses: () => fake.travelResponses,
     getInstalledWidgets: async () => fake.installedWidgets,
     drawWidget: async ({ widgetId }, view) => void fake.viewsByWidgetId.set(widgetId, view),
     requestPin: async (kind) => {
@@ -35,7 +35,7 @@ export function createFakeWidget(): FakeWidget {
     },
     clearData: async () => {
       fake.snapshotText = null;
-      fake.travelData = { forecast: null, isOutdated: false };
+      fake.travelResponses = { forecast: null, isOutdated: false };
       fake.viewsByWidgetId.clear();
     },
   };

@@ -8,6 +8,7 @@ import { type WidgetOptions, widgetsStore } from '@Stores/widgetsStore';
 import type { WidgetKind } from '@Types/widget';
 import { createWidgetTaskHandler } from '@Widgets/widgetTaskHandler';
 
+import { buildAlertsResponse } from './alertFixtures';
 import { buildForecast } from './forecastFixtures';
 import { HARBOR, KANSAS_CITY } from './placeFixtures';
 
@@ -40,6 +41,7 @@ export function createAndroidDevice(...widgets: WidgetOptions[]): AndroidDevice 
   getStore(storage, placesStore).setState({ records: [KANSAS_CITY, HARBOR] });
   getStore(storage, widgetsStore).setState({ configs });
   http.stubRoute('/forecast', () => buildForecast());
+  http.stubRoute('/alerts', () => buildAlertsResponse());
   location.permission = 'granted';
   location.backgroundPermission = 'granted';
   location.position = NEW_YORK_POSITION;

@@ -1,3 +1,4 @@
+import { buildAlertsResponse } from '@Dev/testing/alertFixtures';
 import { buildDay, buildForecast, buildHour } from '@Dev/testing/forecastFixtures';
 import { TEST_TIME } from '@Dev/testing/testTime';
 
@@ -40,7 +41,8 @@ test.use({ deviceScaleFactor: 2 });
 test('images for the Android widget picker', async ({ app, page }) => {
   await page.clock.install({ time: TEST_TIME });
   await page.route('**/forecast?*', (route) => route.fulfill({ json: buildPickerForecast() }));
-  await page.route('**/alerts?*', (route) => route.abort());
+  const alerts = buildAlertsResponse([], { fetchedAt: new Date(TEST_TIME).toISOString() });
+  await page.route('**/alerts?*', (route) => route.fulfill({ json: alerts }));
   await app.configureDevice(({ launch }) => (launch.initialUrl = 'echotop://widgets'));
   await app.launchApp();
   await app.pressControl('New widget');

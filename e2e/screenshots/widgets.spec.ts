@@ -1,11 +1,18 @@
+import { buildAlertsResponse } from '@Dev/testing/alertFixtures';
 import { HARBOR, KANSAS_CITY, UTQIAGVIK } from '@Dev/testing/placeFixtures';
 
 import { expect, test } from '../support/fixtures';
 
 const TRAVEL_TOGGLE = 'Keep this widget updated as I travel';
+const FIXED_CONFIGS = ['current', 'hourly', 'daily'].map((kind, index) => ({
+  widgetId: index + 1,
+  kind,
+  mode: 'fixed',
+  placeId: KANSAS_CITY.id,
+}));
 
 test('widget setup', async ({ app, page }) => {
-  await page.route('**/alerts?*', (route) => route.abort());
+  await page.route('**/alerts?*', (route) => route.fulfill({ json: buildAlertsResponse() }));
   await app.launchApp({ places: [KANSAS_CITY, UTQIAGVIK] });
   await app.openFromMenu('Widgets');
   await app.captureScreenshot('widgets-empty');
@@ -30,16 +37,18 @@ test('widget setup', async ({ app, page }) => {
 });
 
 test('widgets under a warning', async ({ app }) => {
-  const configs = ['current', 'hourly', 'daily'].map((kind, index) => ({
-    widgetId: index + 1,
-    kind,
-    mode: 'fixed',
-    placeId: KANSAS_CITY.id,
-  }));
-  await app.seedStore('widgets', { configs });
+  await app.seedStore('widgets', { configs: FIXED_CONFIGS });
   await app.launchApp({ link: 'widgets' });
   await expect(app.getText(/^Until .* in this area$/)).toHaveCount(3);
   await app.captureScreenshot('widgets-warning', { pageCount: 2 });
+});
+
+test('widgets after a failed alerts request', async ({ app, page }) => {
+  await page.route('**/alerts?*', (route) => route.abort());
+  await app.seedStore('widgets', { configs: FIXED_CONFIGS });
+  await app.launchApp({ link: 'widgets' });
+  await expect(page.getByTestId('widget-preview').first()).toContainText('Alerts not checked');
+  await app.captureScreenshot('widgets-alerts-failed', { pageCount: 2 });
 });
 
 test('widget problem states', async ({ app, page }) => {

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
 import { buildForecast } from '@Dev/testing/forecastFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
@@ -72,6 +73,28 @@ it('asks for location only after the explanation', async () => {
   expect(getPosition).not.toHaveBeenCalled();
 });
 
+it('shows the warning of the example place in a travel preview', async () => {
+  const device = createIosDevice();
+  device.location.permission = 'granted';
+  device.http.stubRoute('/alerts', () => buildAlertsResponse([buildAlert()]));
+  await openWidgets(device);
+  await pressControl('New widget');
+
+  await pressControl(TRAVEL_TOGGLE, 'switch');
+
+  expect(await screen.findByLabelText(/^Near you. Severe Thunderstorm Warning/)).toBeOnTheScreen();
+});
+
+it('shows the warning that the iOS travel extension stored', async () => {
+  const device = createIosDevice(TRAVEL_WIDGET);
+  device.location.permission = 'granted';
+  device.widget.travelResponses.alerts = buildAlertsResponse([buildAlert()]);
+
+  await openWidgets(device);
+
+  expect(screen.getByText('Severe Thunderstorm Warning')).toBeOnTheScreen();
+});
+
 it('never asks for Always on iOS', async () => {
   const { location } = await openWidgets(createIosDevice());
   await pressControl('New widget');
@@ -142,7 +165,7 @@ it('erases the travel files on a switch to a fixed place', async () => {
 it('titles an iOS travel preview Last location after a failed refresh', async () => {
   const device = createIosDevice(TRAVEL_WIDGET);
   device.location.permission = 'granted';
-  device.widget.travelData = { forecast: buildForecast(), isOutdated: true };
+  device.widget.travelResponses = { forecast: buildForecast(), isOutdated: true };
 
   await openWidgets(device);
 

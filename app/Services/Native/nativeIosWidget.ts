@@ -2,8 +2,9 @@ import { ExtensionStorage } from '@bacons/apple-targets';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { APP_GROUP_FILES, APP_GROUP_ID } from '@Constants/widgets';
+import type { CellAlerts } from '@Types/alert';
 import type { Forecast } from '@Types/forecast';
-import type { TravelData } from '@Types/widget';
+import type { TravelResponses } from '@Types/widget';
 import { parseJson } from '@Utils/json';
 
 import type { IosWidgetService } from '../WidgetService';
@@ -28,10 +29,12 @@ function retainFiles(fileNames: string[]): void {
   }
 }
 
-function readTravelData(): TravelData {
+function readTravelResponses(): TravelResponses {
   const forecast = parseJson(readFile(APP_GROUP_FILES.travelForecast)) as Forecast | undefined;
-  const state = parseJson(readFile(APP_GROUP_FILES.travelState)) as Partial<TravelData> | undefined;
-  return { forecast: forecast ?? null, isOutdated: state?.isOutdated ?? false };
+  const alerts = parseJson(readFile(APP_GROUP_FILES.travelAlerts)) as CellAlerts | undefined;
+  const state = parseJson(readFile(APP_GROUP_FILES.travelState)) as
+    { isOutdated: boolean } | undefined;
+  return { forecast: forecast ?? null, alerts, isOutdated: state?.isOutdated ?? false };
 }
 
 export function createIosWidget(): IosWidgetService {
@@ -43,7 +46,7 @@ export function createIosWidget(): IosWidgetService {
       retainFiles([APP_GROUP_FILES.snapshot, ...retainedFileNames]);
       ExtensionStorage.reloadWidget();
     },
-    readTravelData,
+    readTravelResponses,
     clearData: async () => {
       retainFiles([]);
       ExtensionStorage.reloadWidget();

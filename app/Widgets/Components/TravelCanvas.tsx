@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAlertsQuery } from '@Api/Alerts/alertsQuery';
 import { useForecastQuery } from '@Api/Forecast/forecastQuery';
 import { AppText } from '@Components/AppText';
 import { useNow } from '@Contexts/NowContext';
 import { useServices } from '@Contexts/ServicesContext';
 import { useSelectedPlace } from '@Hooks/Places/usePlaces';
 import type { Place } from '@Types/place';
-import type { WidgetKind, WidgetSize } from '@Types/widget';
+import type { TravelData, WidgetKind, WidgetSize } from '@Types/widget';
 
 import { readTravelState } from '../travelState';
 import { getTravelContent } from '../widgetContent';
+import type { WidgetServices } from '../widgetServices';
+import { summarizeAlerts } from '../widgetWarnings';
 import { WidgetCanvas } from './WidgetCanvas';
 
 interface CanvasProps {
@@ -24,11 +27,18 @@ export interface TravelPreviewProps {
   showsExample?: boolean;
 }
 
+function readTravelData({ storage, widget }: WidgetServices): TravelData {
+  if (widget.platform === 'android') return readTravelState(storage);
+  const { forecast, alerts, isOutdated } = widget.readTravelResponses();
+  return { ...summarizeAlerts(alerts), forecast, isOutdated };
+}
+
 function ExampleCanvas({ kind, size, place }: CanvasProps & { place: Place }): ReactNode {
   const { t } = useTranslation('widgets');
   const { platform } = useServices().widget;
   const forecast = useForecastQuery(place).data ?? null;
-  const content = getTravelContent(kind, { forecast, isOutdated: false }, true);
+  const alerts = summarizeAlerts(useAlertsQuery(place).data);
+  const content = getTravelContent(kind, { ...alerts, forecast, isOutdated: false }, true);
   return (
     <>
       <WidgetCanvas size={size} content={content} />
@@ -48,11 +58,11 @@ export function TravelCanvas({
   isLocationAllowed,
   showsExample,
 }: CanvasProps & TravelPreviewProps): ReactNode {
-  const { storage, widget } = useServices();
+  const services = useServices();
   const selectedPlace = useSelectedPlace();
   // A refresh does not notify the app, so its result is read again on each clock update.
   useNow();
-  const travel = widget.platform === 'android' ? readTravelState(storage) : widget.readTravelData();
+  const travel = readTravelData(services);
 
   if (showsExample && isLocationAllowed && selectedPlace && !travel.forecast) {
     return <ExampleCanvas kind={kind} size={size} place={selectedPlace} />;

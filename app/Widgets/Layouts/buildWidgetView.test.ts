@@ -1,16 +1,22 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@Constants/durations';
 import { WIDGET_KINDS } from '@Constants/widgets';
+import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
 import { buildDay, buildForecast } from '@Dev/testing/forecastFixtures';
 import { TEST_TIME } from '@Dev/testing/testTime';
 import { WIDGET_SIZE } from '@Dev/testing/widgetDevice';
 
 import { getTravelContent } from '../widgetContent';
+import { summarizeAlerts } from '../widgetWarnings';
 import { buildWidgetView } from './buildWidgetView';
 
 const LINE_HEIGHT_RATIO = 1.33;
 
-function buildView(kind, { elapsedMs = 0, forecast = buildForecast(), ...options } = {}) {
-  const content = getTravelContent(kind, { forecast, isOutdated: false }, true);
+function buildView(
+  kind,
+  { elapsedMs = 0, forecast = buildForecast(), alerts = buildAlertsResponse(), ...options } = {},
+) {
+  const travel = { ...summarizeAlerts(alerts), forecast, isOutdated: false };
+  const content = getTravelContent(kind, travel, true);
   return buildWidgetView(content, {
     size: WIDGET_SIZE,
     now: TEST_TIME + elapsedMs,
@@ -50,6 +56,54 @@ it('drops the days before today', () => {
 it('marks data from an age of 90 minutes', () => {
   expect(buildLabel('current', { elapsedMs: 89 * MINUTE_MS })).toContain('Updated 13:41');
   expect(buildLabel('current', { elapsedMs: 90 * MINUTE_MS })).toContain('Old · 13:41');
+});
+
+it('formats the update time in the time zone of the device', () => {
+  const forecast = buildForecast({ timeZone: 'America/Denver' });
+
+  expect(buildLabel('current', { forecast })).toMatch(/Updated 13:41$/);
+});
+
+it.each([
+  ['missing', () => null],
+  ['incomplete', () => buildAlertsResponse([], { isComplete: false })],
+  [
+    'stale',
+    () =>
+      buildAlertsResponse([], { fetchedAt: new Date(TEST_TIME - 90 * MINUTE_MS).toISOString() }),
+  ],
+])('replaces the update time when the alerts response is %s', (_, buildAlerts) => {
+  expect(buildLabel('current', { alerts: buildAlerts() })).toMatch(/Alerts not checked$/);
+});
+
+describe('under a warning that ends at 14:41', () => {
+  const buildWarnedLabel = (kind, event, options) =>
+    buildLabel(kind, { alerts: buildAlertsResponse([buildAlert({ event })]), ...options });
+
+  it.each(['Tornado Warning', 'Severe Thunderstorm Warning'])(
+    'marks only the hours of a %s as stormy',
+    (event) => {
+      expect(buildWarnedLabel('hourly', event)).toContain(
+        '14:00, 20°, Storms nearby. 15:00, 20°, Clear',
+      );
+    },
+  );
+
+  it('marks only today as stormy', () => {
+    const conditions = buildWarnedLabel('daily', 'Tornado Warning').match(/Storms nearby|Clear/g);
+
+    expect(conditions).toEqual(['Storms nearby', 'Clear', 'Clear']);
+  });
+
+  it('keeps the forecast under a warning of another hazard', () => {
+    expect(buildWarnedLabel('hourly', 'Extreme Heat Warning')).toContain('14:00, 20°, Clear');
+  });
+
+  it('restores the forecast after the end', () => {
+    const label = buildWarnedLabel('daily', 'Tornado Warning', { elapsedMs: HOUR_MS });
+
+    expect(label).not.toContain('Storms');
+  });
 });
 
 it.each(WIDGET_KINDS)('shows no weather in a %s widget after the last row', (kind) => {

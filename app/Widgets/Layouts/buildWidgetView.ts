@@ -8,6 +8,7 @@ import { clampNumber } from '@Utils/numbers';
 
 import type { WidgetPreferences } from '../storedData';
 import type { WidgetContent } from '../widgetContent';
+import { applyStormWarnings } from '../widgetWarnings';
 import { arrangeSections } from './arrangeSections';
 import { buildMessageSection, buildUpdateSection } from './headerSections';
 import type { LayoutContext, Section } from './section';
@@ -36,7 +37,7 @@ function buildSections(
   if (warning) return arrangeWarningSections(warning, weather, { ...options, content, isWide });
   if (!forecast) return [buildMessageSection(content, notice ?? content.emptyMessage, isWide)];
 
-  const update = summarizeUpdate(forecast, options.now, options.units);
+  const update = summarizeUpdate(forecast, content, options);
   if (!weather) {
     const message = notice ?? i18n.t('widgets:states.expired');
     return [buildMessageSection(content, message, isWide), buildUpdateSection(update)];
@@ -78,11 +79,12 @@ function computeScale(kind: WidgetKind, { size, textScale }: ViewOptions): numbe
 export function buildWidgetView(content: WidgetContent, options: ViewOptions): WidgetView {
   const { size, now, units, isHighContrast } = options;
   const scale = computeScale(content.kind, options);
-  const weather = content.forecast && summarizeWeather(content.forecast, now, units);
+  const forecast = content.forecast && applyStormWarnings(content.forecast, content.warnings, now);
+  const weather = forecast && summarizeWeather(forecast, now, units);
   const warning = content.warnings.find(({ expires }) => Date.parse(expires) > now);
   const sky = isHighContrast ? HIGH_CONTRAST_SKY : getGradient(weather);
   const sections = buildSections(
-    content,
+    { ...content, forecast },
     { weather, warning },
     {
       now,

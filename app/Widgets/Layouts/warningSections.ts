@@ -29,9 +29,9 @@ export function arrangeWarningSections(
   weather: WeatherSummary | null,
   context: WarningContext,
 ): Section[] {
-  const { content, isWide, now, units } = context;
+  const { content, isWide } = context;
   const { forecast } = content;
-  const update = forecast && summarizeUpdate(forecast, now, units);
+  const update = forecast && summarizeUpdate(forecast, content, context);
   const period = formatPeriod(warning, context);
   const periodText = createText(period, { maxLineCount: isWide ? 1 : 2 });
   const titleText = createText(warning.title, {

@@ -1,13 +1,16 @@
 import { isWithinMaxAge } from '@Api/Client/serverQuery';
-import { HOUR_MS, MINUTE_MS } from '@Constants/durations';
+import { MINUTE_MS } from '@Constants/durations';
 import type { Units } from '@Constants/units';
 import type { SkyPhase } from '@Constants/weatherColors';
 import { i18n } from '@Locales/i18n';
 import type { CurrentObs, Forecast } from '@Types/forecast';
+import type { WidgetAlerts } from '@Types/widget';
+import { advanceCurrentConditions } from '@Utils/Forecast/currentConditions';
 import { isCurrentHour, isDaytime, selectToday } from '@Utils/Forecast/forecastSelection';
 import { getSkyPhase } from '@Utils/Forecast/sky';
 import { formatCondition } from '@Utils/Forecast/weatherConditions';
 import { formatDayAndTime } from '@Utils/timeFormat';
+import { getDeviceTimeZone } from '@Utils/timeZones';
 import { formatPercent, formatTemperature, formatWindSpeed } from '@Utils/unitFormat';
 
 /** Longer than two update periods plus the server's cache time, so one late update is not marked. */
@@ -36,35 +39,43 @@ function formatDetails({ feelsLikeC, windKt, humidityPct }: CurrentObs, units: U
   ];
 }
 
-/** After an hour, the hourly row of `now` replaces `current`. Returns null if there is none. */
+/** Returns null if `forecast` has no hourly row for `now`. */
 export function summarizeWeather(
   forecast: Forecast,
   now: number,
   units: Units,
 ): WeatherSummary | null {
-  const { current, hourly } = forecast;
-  const isCurrentValid = Math.abs(now - Date.parse(current.time)) < HOUR_MS;
-  const conditions = isCurrentValid ? current : hourly.find((hour) => isCurrentHour(hour, now));
-  if (!conditions) return null;
+  if (!forecast.hourly.some((hour) => isCurrentHour(hour, now))) return null;
 
+  const { current } = advanceCurrentConditions(forecast, now);
   const today = selectToday(forecast, now);
   return {
-    weatherCode: conditions.weatherCode,
+    weatherCode: current.weatherCode,
     isDay: isDaytime(forecast, now),
     skyPhase: getSkyPhase(forecast, now),
-    temperature: formatTemperature(conditions.tempC, units),
-    condition: formatCondition(conditions.weatherCode),
+    temperature: formatTemperature(current.tempC, units),
+    condition: formatCondition(current.weatherCode),
     highAndLow: i18n.t('weather:highAndLow', {
       high: formatTemperature(today?.maxC ?? null, units),
       low: formatTemperature(today?.minC ?? null, units),
     }),
-    details: isCurrentValid ? formatDetails(current, units) : [],
+    details: formatDetails(current, units),
   };
 }
 
-export function summarizeUpdate(forecast: Forecast, now: number, units: Units): UpdateSummary {
-  const isStale = !isWithinMaxAge(forecast, STALE_AGE_MS, now);
-  const format = { timeZone: forecast.timeZone, hourCycle: units.time };
+/** A current forecast without a current alerts check must not read as the absence of a warning. */
+export function summarizeUpdate(
+  forecast: Forecast,
+  { alertsCheckedAt }: WidgetAlerts,
+  { now, units }: { now: number; units: Units },
+): UpdateSummary {
+  const format = { timeZone: getDeviceTimeZone(), hourCycle: units.time };
   const time = formatDayAndTime(forecast.fetchedAt, now, format);
-  return { isStale, text: i18n.t(isStale ? 'widgets:states.old' : 'states.updated', { time }) };
+  if (!isWithinMaxAge(forecast, STALE_AGE_MS, now)) {
+    return { isStale: true, text: i18n.t('widgets:states.old', { time }) };
+  }
+  if (!alertsCheckedAt || !isWithinMaxAge({ fetchedAt: alertsCheckedAt }, STALE_AGE_MS, now)) {
+    return { isStale: true, text: i18n.t('widgets:states.alertsUnchecked') };
+  }
+  return { isStale: false, text: i18n.t('states.updated', { time }) };
 }

@@ -1,6 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 
 import { AppProviders } from '@Contexts/AppProviders';
+import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
 import { advanceTime } from '@Dev/testing/interactions';
 import { HARBOR, KANSAS_CITY, UTQIAGVIK } from '@Dev/testing/placeFixtures';
 import { renderApp } from '@Dev/testing/renderApp';
@@ -19,6 +20,7 @@ const readSnapshot = ({ widget }) => JSON.parse(widget.snapshotText);
 async function renderSynchronizer(options) {
   const services = createSeededServices([KANSAS_CITY, HARBOR, UTQIAGVIK]);
   seedStore(services, widgetsStore, { configs: [{ ...options, widgetId: 1 }] });
+  services.http.stubRoute('/alerts', () => buildAlertsResponse([buildAlert()]));
   await renderHook(useWidgetSync, {
     wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
   });
@@ -55,7 +57,16 @@ it('fetches the forecast of a widget that has none, once', async () => {
   await device.setState(settingsStore, { theme: 'dark' });
 
   expect(readSnapshot(device).places[0].forecast.current.tempC).toBe(29);
-  expect(device.http.requests).toHaveLength(1);
+  expect(device.http.getRequestUrls('/forecast')).toHaveLength(1);
+});
+
+it('fetches the alerts of a widget that has none, once', async () => {
+  const device = await renderSynchronizer(FIXED_WIDGET);
+
+  await device.setState(settingsStore, { theme: 'dark' });
+
+  expect(readSnapshot(device).places[0].cellAlerts.alerts).toHaveLength(1);
+  expect(device.http.getRequestUrls('/alerts')).toHaveLength(1);
 });
 
 it('rewrites the snapshot after a unit changes', async () => {

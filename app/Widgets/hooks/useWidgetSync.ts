@@ -5,7 +5,7 @@ import { useSession } from '@Contexts/SessionContext';
 import { placesStore } from '@Stores/placesStore';
 import { positionStore } from '@Stores/positionStore';
 import { settingsStore } from '@Stores/settingsStore';
-import { fetchMissingForecasts } from '@Widgets/refreshWidgetData';
+import { fetchMissingResponses } from '@Widgets/refreshWidgetData';
 import { syncWidgets } from '@Widgets/syncWidgets';
 import type { WidgetServices } from '@Widgets/widgetServices';
 
@@ -15,7 +15,7 @@ const DEBOUNCE_MS = 500;
 async function updateWidgets(services: WidgetServices): Promise<void> {
   await syncWidgets(services);
   // After Clear cache, a widget would otherwise be empty until its next scheduled refresh.
-  if (await fetchMissingForecasts(services)) await syncWidgets(services);
+  if (await fetchMissingResponses(services)) await syncWidgets(services);
 }
 
 /** Updates the widgets when a forecast, a place, a setting or the location permission changes. */
