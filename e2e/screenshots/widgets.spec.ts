@@ -39,7 +39,7 @@ test('widget setup', async ({ app, page }) => {
 test('widgets under a warning', async ({ app }) => {
   await app.seedStore('widgets', { configs: FIXED_CONFIGS });
   await app.launchApp({ link: 'widgets' });
-  await expect(app.getText(/^Until .* in this area$/)).toHaveCount(3);
+  await expect(app.getText(/^Until .* in\sthis\sarea$/)).toHaveCount(3);
   await app.captureScreenshot('widgets-warning', { pageCount: 2 });
 });
 

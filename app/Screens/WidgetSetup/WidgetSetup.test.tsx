@@ -211,7 +211,7 @@ it('restores a deleted iOS widget with Undo', async () => {
 it('requires another place for a widget whose place was deleted', async () => {
   await openWidgets(createIosDevice({ ...FIXED_WIDGET, placeId: 'deleted' }));
 
-  await pressControl(/Hourly · Choose a place/);
+  await pressControl(/Needs a place/);
 
   expect(screen.getByRole('button', { name: 'Save widget' })).toBeDisabled();
 });

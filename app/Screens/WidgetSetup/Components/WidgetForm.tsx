@@ -106,7 +106,7 @@ export function WidgetForm({
         />
       )}
       {children}
-      {place && <WidgetSourceFooter place={place} />}
+      {place && (!isTravel || isLocationAllowed) && <WidgetSourceFooter place={place} />}
       <DiscardGuard
         hasChanges={hasChanges}
         isFinished={isFinished}

@@ -11,10 +11,10 @@ import {
   type WidgetsState,
   widgetsStore,
 } from '@Stores/widgetsStore';
-import { joinDetails } from '@Utils/text';
 import { showToast } from '@Utils/toast';
 import { pinWidget } from '@Widgets/pinWidget';
 import { syncWidgets } from '@Widgets/syncWidgets';
+import { formatWidgetName } from '@Widgets/widgetName';
 
 /** Each action resolves to false, after a message, if it fails. */
 interface WidgetActions {
@@ -71,8 +71,7 @@ export function useWidgetActions(): WidgetActions {
   async function deleteWidget(config: WidgetConfig): Promise<boolean> {
     const isDeleted = await updateWidgets((state) => removeConfig(state, config.widgetId));
     const undoAction = { label: t('common:actions.undo'), onPress: () => saveWidget(config) };
-    const place = config.mode === 'fixed' && places.find(({ id }) => id === config.placeId);
-    const name = joinDetails([t(`kinds.${config.kind}`), place && place.name]);
+    const name = formatWidgetName(config, places);
     if (isDeleted) showToast(t('setup.deleted', { name }), undoAction);
     return isDeleted;
   }

@@ -9,6 +9,7 @@ import { createStyles } from '@Contexts/ThemeContext';
 import { usePlaces } from '@Hooks/Places/usePlaces';
 import type { WidgetConfig } from '@Stores/widgetsStore';
 import { WidgetPreview } from '@Widgets/Components/WidgetPreview';
+import { formatWidgetName } from '@Widgets/widgetName';
 
 import { getWidgetStatus } from '../widgetStatus';
 
@@ -30,8 +31,6 @@ export function WidgetCard({ config, isLocationAllowed, onPress }: WidgetCardPro
   const styles = useStyles();
   const places = usePlaces();
   const status = getWidgetStatus(config, places, isLocationAllowed);
-  const placeName = places.find(({ id }) => id === config.placeId)?.name;
-  const subject = config.mode === 'travel' ? t('nearYou') : (placeName ?? t('states.choosePlace'));
   return (
     <View style={styles.card}>
       {/* Screen readers and keyboards use the row, which has the same action. */}
@@ -40,7 +39,7 @@ export function WidgetCard({ config, isLocationAllowed, onPress }: WidgetCardPro
       </Touchable>
       <ListRow
         {...STATUS_ICONS[status]}
-        title={t('list.itemTitle', { kind: t(`kinds.${config.kind}`), subject })}
+        title={formatWidgetName(config, places)}
         subtitle={t(`list.status.${status}`)}
         onPress={onPress}
       />
