@@ -3,6 +3,7 @@
 import { AppRegistry, NativeModules, Platform } from 'react-native';
 
 import { MINUTE_MS } from '@Constants/durations';
+import { buildAlertsResponse } from '@Dev/testing/alertFixtures';
 import { buildForecast } from '@Dev/testing/forecastFixtures';
 import { nativeLocation } from '@Dev/testing/nativeExpoModules';
 import { resetMmkv } from '@Dev/testing/nativeMmkv';
@@ -21,7 +22,10 @@ jest.mock('@Components/Layout/Screen', () => mockLoadModule('Screen'));
 
 const widgetInfo = buildWidgetInfo(1, 'daily');
 const drawWidgetById = jest.fn();
-const fetchResponse = jest.fn(async () => new Response(JSON.stringify(buildForecast())));
+const fetchResponse = jest.fn(async ({ url }) => {
+  const body = url.includes('/alerts') ? buildAlertsResponse() : buildForecast();
+  return new Response(JSON.stringify(body));
+});
 let runHeadlessTask;
 let updateCount = 0;
 
