@@ -18,7 +18,7 @@ export interface DetailTileProps {
   /** What follows the first space, such as a unit, is set in smaller type. */
   value: string;
   picture: ReactNode;
-  /** A square picture sits beside the value. Any other spans the tile below it. */
+  /** A square picture is beside the value if both fit. Any other spans the tile below it. */
   isPictureSquare?: boolean;
   sentence: string;
   /** Qualifies the value, such as with its age. */
@@ -91,6 +91,7 @@ const useStyles = createStyles(({ colors, outline, textScale }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
   squareLayout: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-start',
     gap: SPACING.xs,
     justifyContent: 'space-between',

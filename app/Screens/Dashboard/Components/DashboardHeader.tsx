@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useForecastQuery } from '@Api/Forecast/forecastQuery';
@@ -14,6 +14,9 @@ import { DashboardActions } from './DashboardActions';
 import { PlaceStatus } from './PlaceStatus';
 import { RollingTemperature } from './RollingTemperature';
 
+/** In a narrower window, the temperature would truncate most place names. */
+const TEMPERATURE_MIN_WINDOW_WIDTH = 360;
+
 interface DashboardHeaderProps {
   place: Place;
   /** The large temperature has scrolled away, so the header shows it. */
@@ -23,6 +26,8 @@ interface DashboardHeaderProps {
 export function DashboardHeader({ place, isScrolled }: DashboardHeaderProps): ReactNode {
   const styles = useStyles();
   const isNarrowLayout = useIsNarrowLayout();
+  const canFitTemperature =
+    useWindowDimensions().width >= TEMPERATURE_MIN_WINDOW_WIDTH && !isNarrowLayout;
   const { top } = useSafeAreaInsets();
   const tempC = useForecastQuery(place).data?.current.tempC ?? null;
 
@@ -31,7 +36,7 @@ export function DashboardHeader({ place, isScrolled }: DashboardHeaderProps): Re
       <View style={styles.titleRow}>
         <NavigationButton variant="sky" />
         <PlaceSwitcher variant="title" />
-        {!isNarrowLayout && isScrolled && tempC !== null && <RollingTemperature tempC={tempC} />}
+        {canFitTemperature && isScrolled && tempC !== null && <RollingTemperature tempC={tempC} />}
         {!isNarrowLayout && <DashboardActions />}
       </View>
       {!isNarrowLayout && <PlaceStatus place={place} />}

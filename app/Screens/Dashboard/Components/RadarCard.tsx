@@ -12,6 +12,7 @@ import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useStoreState } from '@Contexts/useStore';
 import { useMapAlerts } from '@Hooks/Alerts/useMapAlerts';
+import { usePlaceAlerts } from '@Hooks/Alerts/usePlaceAlerts';
 import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
 import { useImagery } from '@Hooks/Radar/useImagery';
 import { useMainRadarChoice } from '@Hooks/Radar/useMainRadarChoice';
@@ -44,18 +45,21 @@ export function RadarCard({ place }: DashboardCardProps): ReactNode {
     { maxFrameCount: 1 },
   );
   const alerts = useMapAlerts(padBounds(bounds, ALERT_MARGIN_FRACTION), place);
+  const areAlertsOffered = usePlaceAlerts(place).status !== 'notOffered';
 
   const [frame] = frames;
-  const title = frame
+  const hasImageOfPlace = frame && status !== 'outsideCoverage';
+  const title = hasImageOfPlace
     ? t('card.title', { time: formatDayAndTime(frame.time, now, timeFormat) })
     : t('title');
   const statusMessage =
     status === 'ready' ? null : t(`card.${status}`, { age: formatAge(frame?.time ?? now, now) });
-  const alertMessage = alerts.status === 'failed' ? t('card.alertsFailed') : null;
+  const alertMessage =
+    areAlertsOffered && alerts.status === 'failed' ? t('card.alertsFailed') : null;
 
   return (
     <MapCard
-      label={[t('card.open'), frame && title, statusMessage, alertMessage]
+      label={[t('card.open'), hasImageOfPlace && title, statusMessage, alertMessage]
         .filter(Boolean)
         .join('. ')}
       caption={
