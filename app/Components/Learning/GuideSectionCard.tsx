@@ -52,7 +52,7 @@ export function GuideSectionCard({
       {section.example !== undefined && (
         <View style={styles.example}>
           <AppText selectable variant="mono">
-            {section.example}
+            {attachUnits(section.example)}
           </AppText>
         </View>
       )}

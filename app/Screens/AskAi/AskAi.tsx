@@ -88,7 +88,11 @@ export function AskAi({ route }: ScreenProps<'AskAi'>): ReactNode {
         </View>
       )}
       {isLimitReached && (
-        <Notice icon="hourglass-outline" message={t('limitDetail', { resetTime })} />
+        <Notice
+          isActionResult={!result}
+          icon="hourglass-outline"
+          message={t('limitDetail', { resetTime })}
+        />
       )}
       <DiscardGuard hasChanges={text !== route.params.text && !isTextAnswered} isFinished={false} />
     </Screen>

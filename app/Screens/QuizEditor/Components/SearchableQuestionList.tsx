@@ -9,6 +9,7 @@ import type { Question } from '@Types/quiz';
 import { searchQuestions } from '@Utils/Learning/Quiz/questions';
 
 interface SearchableQuestionListProps {
+  /** Hidden during a search, so that the results are above the keyboard. */
   header: ReactNode;
   questions: Question[];
   renderQuestion: (question: Question) => ReactElement;
@@ -31,7 +32,6 @@ export function SearchableQuestionList({
       renderItem={({ item }) => renderQuestion(item)}
       ListHeaderComponent={
         <>
-          {header}
           <SearchField
             isLabelHidden
             label={t('quiz.search')}
@@ -40,6 +40,7 @@ export function SearchableQuestionList({
             value={searchText}
             onChangeText={setSearchText}
           />
+          {query === '' && header}
         </>
       }
       ListEmptyComponent={<AppText color="textSecondary">{t('quiz.noMatch', { query })}</AppText>}

@@ -10,6 +10,8 @@ import type { QuizScore } from '@Types/quiz';
 import { computeScorePct, rateScore } from '@Utils/Learning/Quiz/score';
 
 const SIZE = 160;
+/** Fits "100%" at the largest text size. */
+const LARGE_TEXT_SIZE = 200;
 const STROKE_WIDTH = 12;
 const RING = {
   cx: SIZE / 2,
@@ -29,7 +31,7 @@ export function ScoreRing({ score }: { score: QuizScore }): ReactNode {
   return (
     <View accessible style={styles.container}>
       <View style={styles.ring}>
-        <Svg width={SIZE} height={SIZE} style={styles.graphic}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${SIZE} ${SIZE}`} style={styles.graphic}>
           <Circle {...RING} stroke={colors.surfaceRaised} />
           {scorePct > 0 && (
             <Circle
@@ -53,11 +55,11 @@ export function ScoreRing({ score }: { score: QuizScore }): ReactNode {
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createStyles(({ isLargeText }) => ({
   container: { alignItems: 'center', paddingVertical: SPACING.sm },
   ring: {
-    width: SIZE,
-    height: SIZE,
+    width: isLargeText ? LARGE_TEXT_SIZE : SIZE,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: SPACING.md,

@@ -21,6 +21,7 @@ it.each([
   ['IC', 'Ice crystals'],
   ['what is virga?', 'Virga'],
   ['hurricane', 'Tropical cyclone'],
+  ['cyclone', 'Tropical cyclone'],
 ])('ranks the term for %j first', (query, expectedTerm) => {
   expect(getTerms(searchGuide(content, query))[0]).toBe(expectedTerm);
 });
