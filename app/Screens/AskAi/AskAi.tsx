@@ -68,6 +68,7 @@ export function AskAi({ route }: ScreenProps<'AskAi'>): ReactNode {
       <ProviderNotice query={provider} />
       <TextField
         multiline
+        isFullHeight
         label={t('textLabel')}
         errorMessage={excessLength > 0 ? t('tooLong', { count: excessLength }) : undefined}
         value={text}

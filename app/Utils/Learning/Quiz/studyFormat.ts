@@ -1,6 +1,6 @@
 import { i18n } from '@Locales/i18n';
 import type { QuestionProgress } from '@Types/quiz';
-import { formatMonthAndDay } from '@Utils/timeFormat';
+import { formatLongWeekday, formatMonthAndDay } from '@Utils/timeFormat';
 
 import { countDays, getStudyStatus, scheduleReview } from './schedule';
 
@@ -8,11 +8,8 @@ function formatMiss(date: string, today: string): string {
   const elapsedDays = countDays(date, today);
   if (elapsedDays <= 0) return i18n.t('quizzes:study.statuses.missed');
   if (elapsedDays === 1) return i18n.t('quizzes:study.missedYesterday');
-  const weekday = i18n.t('quizzes:study.weekdays', { returnObjects: true })[
-    new Date(date).getUTCDay()
-  ];
   return i18n.t('quizzes:study.missedOn', {
-    day: elapsedDays < 7 ? weekday : formatMonthAndDay(date),
+    day: elapsedDays < 7 ? formatLongWeekday(date) : formatMonthAndDay(date),
   });
 }
 
