@@ -22,11 +22,11 @@ test('observation review', async ({ app, page }) => {
   await selectStation(app, 'KSTL');
   await app.captureScreenshot('observations-loading');
   await selectStation(app, 'KGPH');
-  await expect(app.getText('Quality checks')).toBeVisible();
+  await expect(app.getText(/reports checked$/)).toBeVisible();
   await app.captureScreenshot('observations-outage');
 
   await selectStation(app, 'KMCI');
-  await expect(app.getText('Quality checks')).toBeVisible();
+  await expect(app.getText(/reports checked$/)).toBeVisible();
   await app.captureScreenshot('observations', { pageCount: 2 });
   await app.pressControl('72 h', 'radio');
   await app.pressControl(/^Altimeter:/, 'radio');

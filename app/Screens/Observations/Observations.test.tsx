@@ -45,6 +45,16 @@ it('shows the counts and charts the field that has a suspect value', async () =>
   ).toBeOnTheScreen();
 });
 
+it.each([
+  ['1 suspect value, 5 missing', SERIES],
+  ['5 missing values', SERIES_WITH_OLD_GAP],
+  ['Every value passed', buildObservationSeries([{}, {}])],
+])('opens with the headline "%s"', async (expectedHeadline, series) => {
+  await openObservations(createServices(series));
+
+  expect(await screen.findByText(expectedHeadline)).toBeOnTheScreen();
+});
+
 it('steps through the selected field with accessibility actions', async () => {
   await openObservations();
   await pressControl(/^Wind:/, 'radio');
@@ -127,14 +137,14 @@ it('asks for a station when there is no place', async () => {
 it('shows the last span offline after a restart', async () => {
   const services = await openObservations();
   await pressControl('72 h', 'radio');
-  await screen.findByText('Quality checks');
+  await screen.findByText(/reports checked$/);
 
   await screen.unmount();
   services.connectivity.setOnline(false);
   await openObservations(services);
 
   expect(await screen.findByRole('radio', { name: '72 h' })).toBeChecked();
-  expect(screen.getByText('Quality checks')).toBeOnTheScreen();
+  expect(screen.getByText(/reports checked$/)).toBeOnTheScreen();
   expect(screen.getByText('Offline')).toBeOnTheScreen();
 });
 
@@ -161,7 +171,7 @@ it('shows no counts or export for a station without reports', async () => {
   await openObservations(createServices(buildObservationSeries([])));
 
   expect(await screen.findByText('No report found')).toBeOnTheScreen();
-  expect(screen.queryByText('Quality checks')).toBeNull();
+  expect(screen.queryByText(/reports checked$/)).toBeNull();
   expect(screen.queryByRole('button', { name: 'Share as CSV' })).toBeNull();
 });
 
@@ -196,7 +206,5 @@ it('reports a failure to share', async () => {
 it('warns of a station that has stopped reporting', async () => {
   await openObservations(createServices(buildObservationSeries([{}, { raw: null }])));
 
-  expect(
-    await screen.findByText('This station hasn’t reported since Fri 1653Z.'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('No report since Fri 1653Z.')).toBeOnTheScreen();
 });

@@ -50,7 +50,7 @@ export function Observations({ navigation, route }: ScreenProps<'Observations'>)
       {pickerButton}
     </EmptyState>
   ) : (
-    <QueryContent query={query} skeletonHeights={[274, 302, 300]}>
+    <QueryContent query={query} skeletonHeights={[308, 302, 300]}>
       {() => (
         <EmptyState
           icon="search"

@@ -64,9 +64,14 @@ export function getCell(entry: Entry, field: ObservationField): Cell {
   return cell.qc in QC_HUES ? cell : { ...cell, qc: 'suspect' };
 }
 
-export function countValues(entries: Entry[], field: ObservationField): Record<QcStatus, number> {
+export function countValues(
+  entries: Entry[],
+  ...fields: ObservationField[]
+): Record<QcStatus, number> {
   const counts = { pass: 0, suspect: 0, missing: 0 };
-  for (const entry of entries) counts[getCell(entry, field).qc] += 1;
+  for (const entry of entries) {
+    for (const field of fields) counts[getCell(entry, field).qc] += 1;
+  }
   return counts;
 }
 

@@ -16,9 +16,9 @@ function formatInterval(startTime: string, endTime: string): string {
 export function formatReasons(entry: Entry, field: ObservationField, units: FieldUnits): string {
   const { value, reasons } = getCell(entry, field);
   const unit = getDisplayUnit(field, units);
+  const fallback = i18n.t('observations:reasons.other');
 
   function formatReason({ code, comparedValue, comparedTime, groupText }: QcReason): string {
-    const fallback = i18n.t('observations:reasons.other');
     if (code !== 'spike' && code !== 'step') {
       const compared = comparedValue === null ? '' : formatInDisplayUnit(comparedValue, unit);
       return i18n.t(`observations:reasons.${code}`, fallback, { compared, groupText });
@@ -31,7 +31,7 @@ export function formatReasons(entry: Entry, field: ObservationField, units: Fiel
     });
   }
 
-  return reasons.map(formatReason).join(' ');
+  return reasons.map(formatReason).join(' ') || fallback;
 }
 
 /** Returns the reasons of each suspect value, after the name of its field. */

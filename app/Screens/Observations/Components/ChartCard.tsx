@@ -21,7 +21,6 @@ export function ChartCard({ span, field }: ChartData): ReactNode {
 
   const { entries } = span;
   const hasValues = entries.some((entry) => getCell(entry, field).value !== null);
-  const missingCount = countValues(entries, field).missing;
   const suspectEntries = entries.filter((entry) => getCell(entry, field).qc === 'suspect');
   const listedEntries = suspectEntries.slice(-MAX_REASON_COUNT).reverse();
   const unlistedCount = suspectEntries.length - listedEntries.length;
@@ -48,11 +47,8 @@ export function ChartCard({ span, field }: ChartData): ReactNode {
       {unlistedCount > 0 && (
         <QcNote status="suspect" text={t('chart.moreSuspect', { count: unlistedCount })} />
       )}
-      {hasValues && suspectEntries.length === 0 && (
-        <QcNote status="pass" text={t('chart.noSuspectValues')} />
-      )}
-      {missingCount > 0 && (
-        <QcNote status="missing" text={t('chart.missing', { count: missingCount })} />
+      {hasValues && countValues(entries, field).missing > 0 && (
+        <QcNote status="missing" text={t('chart.missingLegend')} />
       )}
     </Card>
   );

@@ -5,17 +5,12 @@ import { AppText } from '@Components/AppText';
 import { Icon } from '@Components/Icon';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
-import type { QcStatus } from '@Types/observations';
 
 import { QC_HUES } from '../entries';
 
-const ICONS = {
-  pass: 'checkmark-circle',
-  suspect: 'alert-circle',
-  missing: 'ellipse-outline',
-} as const;
+const ICONS = { suspect: 'alert-circle', missing: 'ellipse-outline' } as const;
 
-export function QcNote({ status, text }: { status: QcStatus; text: string }): ReactNode {
+export function QcNote({ status, text }: { status: keyof typeof ICONS; text: string }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.note}>

@@ -19,6 +19,20 @@ interface QualityCardProps {
   onSelectField: (field: ObservationField) => void;
 }
 
+function QualityHeadline({ entries }: { entries: Entry[] }): ReactNode {
+  const { t } = useTranslation('observations');
+  const { suspect, missing } = countValues(entries, ...FIELDS);
+  const findings = [
+    suspect > 0 && t('summary.suspect', { count: suspect }),
+    missing > 0 && t(suspect > 0 ? 'summary.alsoMissing' : 'summary.missing', { count: missing }),
+  ];
+  return (
+    <Heading variant="title" color={suspect > 0 ? 'orange' : 'textPrimary'}>
+      {findings.filter(Boolean).join(', ') || t('summary.allPassed')}
+    </Heading>
+  );
+}
+
 export function QualityCard({
   entries,
   selectedField,
@@ -30,8 +44,11 @@ export function QualityCard({
   const isStacked = useTableLayout() === 'stacked';
   return (
     <Card style={styles.card}>
+      <QualityHeadline entries={entries} />
       <View style={styles.header}>
-        <Heading style={styles.title}>{t('summary.title')}</Heading>
+        <AppText variant="caption" color="textSecondary" style={styles.title}>
+          {t('summary.reportCount', { count: entries.filter(({ raw }) => raw !== null).length })}
+        </AppText>
         {!isStacked &&
           COUNT_COLUMNS.map(({ status, width }) => (
             <AppText
