@@ -63,7 +63,7 @@ export function PlaceResources({ place }: { place: Place }): ReactNode {
     <>
       <OutdatedStatus query={query} />
       <OutdatedPositionNotice place={place} />
-      <QueryContent query={query} skeletonHeights={[88, 320, 200]}>
+      <QueryContent query={query} skeletonHeights={[124, 72, 72, 72, 200]}>
         {(resources) => (
           <>
             <ResourceList place={place} resources={resources} isStale={query.isStale} />

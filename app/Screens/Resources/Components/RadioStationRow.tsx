@@ -36,38 +36,37 @@ export function RadioStationRow({ station, isStale }: RadioStationRowProps): Rea
   const styles = useStyles();
   const navigation = useNavigation();
   const units = useUnits();
+  const { callSign, isAssigned, pageUrl } = station;
   const status = !isStale && station.status in STATUS_HUES ? station.status : 'unknown';
 
-  function openPage(): void {
-    navigation.navigate('ProviderPage', { title: station.callSign, url: station.pageUrl });
-  }
-
   return (
-    <Touchable onPress={openPage}>
+    <Touchable
+      onPress={() => navigation.navigate('ProviderPage', { title: callSign, url: pageUrl })}
+    >
       <Card style={styles.card}>
         <View style={styles.content}>
-          <View style={styles.frequency}>
-            <AppText variant="heading">{formatNumber(station.frequencyMhz, 3)}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {t('radio.megahertz')}
+          {isAssigned && (
+            <AppText variant="captionStrong" color="accentText">
+              {t('radio.assigned')}
             </AppText>
-          </View>
-          <View style={styles.details}>
-            <AppText variant="label">{`${station.siteName}, ${station.state}`}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {joinDetails([station.callSign, formatGridDistance(station.distanceM, units)])}
+          )}
+          <WrapRow variant="justified">
+            <AppText variant={isAssigned ? 'title' : 'label'}>
+              {t('radio.frequency', { frequency: formatNumber(station.frequencyMhz, 3) })}
             </AppText>
-            <WrapRow style={styles.badges}>
-              <Badge
-                variant="tinted"
-                hue={STATUS_HUES[status]}
-                label={t(`radio.statuses.${status}`)}
-              />
-              {station.isAssigned && (
-                <Badge variant="tinted" hue="indigo" label={t('radio.assigned')} />
-              )}
-            </WrapRow>
-          </View>
+            <Badge
+              variant="tinted"
+              hue={STATUS_HUES[status]}
+              label={t(`radio.statuses.${status}`)}
+            />
+          </WrapRow>
+          <AppText variant="caption" color="textSecondary">
+            {joinDetails([
+              `${station.siteName}, ${station.state}`,
+              callSign,
+              formatGridDistance(station.distanceM, units),
+            ])}
+          </AppText>
         </View>
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       </Card>
@@ -75,12 +74,13 @@ export function RadioStationRow({ station, isStale }: RadioStationRowProps): Rea
   );
 }
 
-const useStyles = createStyles(({ isLargeText }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: SPACING.md },
-  content: { flex: 1, flexDirection: isLargeText ? 'column' : 'row', gap: SPACING.md },
-  frequency: isLargeText
-    ? { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm }
-    : { minWidth: 72, alignItems: 'center', justifyContent: 'center' },
-  details: { flexShrink: 1 },
-  badges: { paddingTop: SPACING.xs },
+const useStyles = createStyles(() => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md,
+    paddingRight: SPACING.md,
+  },
+  content: { flex: 1, gap: 2 },
 }));
