@@ -20,7 +20,7 @@ const TOPICS: ApiSchemas['ProductTopic'][] = [
     id: 'storm-outlooks',
     title: 'Storm outlooks',
     description: 'Hail, wind, tornadoes',
-    mapLayer: null,
+    mapLayer: 'severe',
     products: [
       buildSummary('local', { title: 'Local discussion', isLocal: true }),
       buildSummary('day1', {
@@ -39,11 +39,18 @@ const TOPICS: ApiSchemas['ProductTopic'][] = [
   },
 ];
 
-const TEXT: ProductText = {
+export const PRODUCT_TEXT: ProductText = {
   byline: 'Area Forecast Discussion',
+  lead: 'Storms arrive this evening.',
   sections: [
-    { title: 'TODAY', blocks: [{ kind: 'paragraph', text: 'Storms <b>likely</b>.' }] },
-    { title: 'AVIATION', blocks: [{ kind: 'bullet', text: 'IFR in storms.' }] },
+    {
+      title: 'Today',
+      blocks: [{ kind: 'paragraph', text: 'Storms <b>likely</b>.', validity: null }],
+    },
+    {
+      title: 'Flying weather',
+      blocks: [{ kind: 'bullet', text: 'IFR in storms.', validity: null }],
+    },
   ],
   original: 'FXUS63 KEAX 141820',
 };
@@ -72,7 +79,7 @@ export function createProductServices(places?: PlaceRecord[]): FakeServices {
   seedStore(services, settingsStore, { tabOrder: ['Products', 'Dashboard', 'Forecast', 'Places'] });
   const { stubRoute } = services.http;
   stubRoute('/products', () => ({ source: 'NOAA', fetchedAt: formatFromNow(0), topics: TOPICS }));
-  stubRoute('/products/local', () => buildProduct({ text: TEXT }));
+  stubRoute('/products/local', () => buildProduct({ text: PRODUCT_TEXT }));
   for (const id of ['day1', 'day2']) {
     const path = `/products/${id}/image`;
     const image = { path, thumbnailPath: path, width: 800, height: 600 };

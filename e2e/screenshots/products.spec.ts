@@ -19,9 +19,22 @@ const STORM = {
 };
 
 async function captureWhenLoaded(app, name) {
-  await expect(app.getText('Checking…')).toHaveCount(0);
+  await expect(app.getText(/Checking…/)).toHaveCount(0);
   await expect(app.page.getByRole('progressbar')).toHaveCount(0);
   await app.captureScreenshot(name);
+}
+
+async function captureTopic(app, title, suffix = '') {
+  await app.pressControl(new RegExp(`^${title}`));
+  await captureWhenLoaded(app, `products-topic-${title.toLowerCase().replace(' ', '-')}${suffix}`);
+  await app.pressControl('Back');
+}
+
+async function swipeLeft(page) {
+  await page.mouse.move(280, 250);
+  await page.mouse.down();
+  await page.mouse.move(60, 250, { steps: 8 });
+  await page.mouse.up();
 }
 
 async function overrideProduct(page, productId, fields) {
@@ -31,7 +44,7 @@ async function overrideProduct(page, productId, fields) {
   });
 }
 
-test('topics and viewers', async ({ app }) => {
+test('topics and viewers', async ({ app, page }) => {
   await app.seedStore('pinnedProducts', { productIds: ['storm-map-day2'] });
   await app.launchApp();
   await app.openFromMenu('Products');
@@ -41,14 +54,29 @@ test('topics and viewers', async ({ app }) => {
   await app.pressControl('Full screen');
   await app.pressControl('Zoom in');
   await captureWhenLoaded(app, 'products-image-full-screen');
+  await app.pressControl('Zoom out');
+  const nextRoute = new Promise((resolve) => page.route('**/storm-map-day3', resolve));
+  await app.waitForIdle();
+  await swipeLeft(page);
+  await app.captureScreenshot('products-image-full-screen-loading');
+  await (await nextRoute).abort();
+  await app.captureScreenshot('products-image-full-screen-failed');
   await app.pressControl('Exit full screen');
   await app.pressControl('Back');
 
   for (const topic of ['Tropical', 'Lightning', 'Winter', 'Space weather']) {
-    await app.pressControl(new RegExp(`^${topic}`));
-    await captureWhenLoaded(app, `products-topic-${topic.toLowerCase().replace(' ', '-')}`);
-    await app.pressControl('Back');
+    await captureTopic(app, topic);
   }
+
+  await app.pressControl(/^Storm outlooks/);
+  await app.captureScreenshot('products-topic-storm-outlooks', { pageCount: 2 });
+  await page
+    .getByRole('button', { name: /^Severe storm risk/ })
+    .evaluate((row) => row.scrollIntoView());
+  await app.pressControl(/^Severe storm discussion/);
+  await captureWhenLoaded(app, 'products-text-outlook');
+  await app.pressControl('Back');
+  await app.pressControl('Back');
 
   await app.pressControl(/^Discussions/);
   await captureWhenLoaded(app, 'products-topic-discussions');
@@ -66,6 +94,7 @@ test('topics and viewers', async ({ app }) => {
   await app.restartApp({ elapsedMs: 2 * HOUR_MS });
   await app.openFromMenu('Products');
   await captureWhenLoaded(app, 'products-offline');
+  for (const topic of ['Tropical', 'Space weather']) await captureTopic(app, topic, '-offline');
   await app.pressControl(/^Discussions/);
   await captureWhenLoaded(app, 'products-topic-offline');
   await app.pressControl(/Local forecast discussion/);

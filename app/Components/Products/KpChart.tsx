@@ -24,12 +24,15 @@ const MIN_BAR_HEIGHT = 2;
 const MAX_KP = 9;
 const STORM_KP = 5;
 
+type KpReading = ApiSchemas['KpReading'];
+
 interface KpChartProps {
   /** Oldest first. */
-  readings: ApiSchemas['KpReading'][];
+  readings: KpReading[];
+  isOutdated: boolean;
 }
 
-function KpPlot({ readings, width }: KpChartProps & { width: number }): ReactNode {
+function KpPlot({ readings, width }: { readings: KpReading[]; width: number }): ReactNode {
   const { colors, hues, text, isDark } = useTheme();
   const { fontFamily, fontSize, lineHeight } = text.axis;
   const labelProps = { fontFamily, fontSize, fill: colors.textSecondary };
@@ -79,23 +82,22 @@ function KpPlot({ readings, width }: KpChartProps & { width: number }): ReactNod
   );
 }
 
-export function KpChart({ readings }: KpChartProps): ReactNode {
+export function KpChart({ readings, isOutdated }: KpChartProps): ReactNode {
   const { t } = useTranslation('products');
   const [width, handleLayout] = useMeasuredWidth();
   const latest = readings.at(-1);
   if (!latest) return null;
 
   const level = latest.stormLevel;
+  const levelLabel =
+    level > 0 ? t('kp.storm', { level, name: formatLevelName(level) }) : t('kp.calm');
   const latestKp = formatNumber(latest.kp, 1);
   const peakKp = formatNumber(Math.max(...readings.map(({ kp }) => kp)), 1);
   return (
     <>
       <WrapRow>
         <AppText variant="display">{latestKp}</AppText>
-        <Badge
-          hue={getLevelHue(level)}
-          label={level > 0 ? t('kp.storm', { level, name: formatLevelName(level) }) : t('kp.calm')}
-        />
+        {!isOutdated && <Badge hue={getLevelHue(level)} label={levelLabel} />}
       </WrapRow>
       <View
         accessible

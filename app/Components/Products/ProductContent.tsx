@@ -41,7 +41,7 @@ export function ProductContent({
       <EmptyState
         icon="calendar-outline"
         hue="teal"
-        message={t('states.notIssued')}
+        message={t(contentProps.query.isStale ? 'states.notIssuedStale' : 'states.notIssued')}
         detail={t(isLocal ? 'states.notIssuedLocalDetail' : 'states.notIssuedDetail')}
       />
     );

@@ -2,74 +2,85 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { WrapRow } from '@Components/Layout/WrapRow';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { ApiSchemas } from '@Types/api';
+import { MISSING_VALUE } from '@Utils/unitFormat';
 
-import { AppText } from '../AppText';
+import { Heading } from '../Heading';
+import { Metric, MetricRow } from '../Metric';
 import { ScaleForecast } from './ScaleForecast';
 import { formatLevelName, getLevelHue } from './scaleLevels';
 
 const LEVELS = [1, 2, 3, 4, 5];
 
-function ScaleRow({ scale, level }: { scale: 'R' | 'S' | 'G'; level: number | null }): ReactNode {
+interface ScaleReading {
+  scale: 'R' | 'S' | 'G';
+  level: number | null;
+}
+
+interface SpaceWeatherScalesProps {
+  scales: ApiSchemas['SpaceWeatherScales'];
+  isOutdated: boolean;
+}
+
+function ScaleMeter({ scale, level }: ScaleReading): ReactNode {
   const { t } = useTranslation('products');
   const styles = useStyles();
   const fill = { backgroundColor: useTheme().hues[getLevelHue(level)].fill };
-  const name = t(`scales.${scale}`);
-  const code = `${scale}${level ?? ''}`;
   return (
-    <View accessible aria-label={`${name}, ${code}, ${formatLevelName(level)}`} style={styles.row}>
-      <View style={[styles.code, fill]}>
-        <AppText variant="heading" color="onFill">
-          {code}
-        </AppText>
-      </View>
-      <View style={styles.details}>
-        <WrapRow variant="justified">
-          <AppText variant="label">{name}</AppText>
-          <AppText color="textSecondary">{formatLevelName(level)}</AppText>
-        </WrapRow>
-        <View style={styles.meter}>
-          {LEVELS.map((step) => (
-            <View key={step} style={[styles.step, step <= (level ?? 0) && fill]} />
-          ))}
-        </View>
+    <View style={styles.meter}>
+      <Metric
+        label={t(`scales.names.${scale}`)}
+        value={level === null ? MISSING_VALUE : `${scale}${level}`}
+      />
+      <View style={styles.steps}>
+        {LEVELS.map((step) => (
+          <View key={step} style={[styles.step, step <= (level ?? 0) && fill]} />
+        ))}
       </View>
     </View>
   );
 }
 
-export function SpaceWeatherScales({
-  scales,
-}: {
-  scales: ApiSchemas['SpaceWeatherScales'];
-}): ReactNode {
+export function SpaceWeatherScales({ scales, isOutdated }: SpaceWeatherScalesProps): ReactNode {
+  const { t } = useTranslation('products');
+  const readings: ScaleReading[] = [
+    { scale: 'R', level: scales.radioBlackoutLevel },
+    { scale: 'S', level: scales.radiationLevel },
+    { scale: 'G', level: scales.geomagneticLevel },
+  ];
+
+  function formatHeadline(): string {
+    if (isOutdated) return t('scales.outdated');
+    const events = readings
+      .filter(({ level }) => level)
+      .map(({ scale, level }) => t(`scales.events.${scale}`, { name: formatLevelName(level) }));
+    if (events.length > 0) return events.join('\n');
+    return t(readings.every(({ level }) => level === 0) ? 'scales.quiet' : 'scales.incomplete');
+  }
+
   return (
     <>
-      <ScaleRow scale="R" level={scales.radioBlackoutLevel} />
-      <ScaleRow scale="S" level={scales.radiationLevel} />
-      <ScaleRow scale="G" level={scales.geomagneticLevel} />
+      <Heading variant="title">{formatHeadline()}</Heading>
+      <MetricRow>
+        {readings.map((reading) => (
+          <ScaleMeter key={reading.scale} {...reading} />
+        ))}
+      </MetricRow>
       {scales.forecast.length > 0 && <ScaleForecast days={scales.forecast} />}
     </>
   );
 }
 
-const useStyles = createStyles(({ colors, isLargeText }) => ({
-  row: isLargeText
-    ? { gap: SPACING.xs, paddingBottom: SPACING.sm }
-    : { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  code: {
-    alignSelf: isLargeText ? 'flex-start' : 'auto',
-    minWidth: 44,
-    minHeight: 44,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: SPACING.xs,
-    borderRadius: RADIUS.input,
+const useStyles = createStyles(({ colors, outline, textScale }) => ({
+  meter: { flexGrow: 1, flexBasis: 76 * textScale, gap: SPACING.xs },
+  steps: { flexDirection: 'row', gap: 3 },
+  step: {
+    flex: 1,
+    height: 8,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.divider,
+    ...outline,
   },
-  details: { flex: isLargeText ? undefined : 1, gap: SPACING.sm },
-  meter: { flexDirection: 'row', gap: SPACING.xs },
-  step: { flex: 1, height: 6, borderRadius: 3, backgroundColor: colors.surfaceRaised },
 }));

@@ -1,25 +1,24 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Chip } from '@Components/Controls/Chip';
 import { Divider } from '@Components/Layout/Divider';
 import { WrapRow } from '@Components/Layout/WrapRow';
-import { useNow } from '@Contexts/NowContext';
-import { useTimeFormat, useUnits } from '@Hooks/useUnits';
-import { formatDayAndTime } from '@Utils/timeFormat';
+import { useUnits } from '@Hooks/useUnits';
 import { formatPressure } from '@Utils/unitFormat';
 
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Heading } from '../Heading';
 import { Metric, MetricRow } from '../Metric';
-import { EmptyState } from '../States/EmptyState';
 import {
-  describeStormClass,
+  formatStormClass,
   formatStormMovement,
   formatStormPosition,
   formatStormWind,
+  getWindHue,
   type Storm,
 } from './stormFormat';
 
@@ -37,7 +36,7 @@ function StormDetails({ storm }: { storm: Storm }): ReactNode {
     <>
       <WrapRow variant="justified">
         <Heading variant="title">{storm.name}</Heading>
-        <Badge {...describeStormClass(storm)} />
+        <Badge hue={getWindHue(storm.windKt)} label={formatStormClass(storm)} />
       </WrapRow>
       <MetricRow>
         <Metric label={t('storms.wind')} value={formatStormWind(storm, units)} />
@@ -67,25 +66,21 @@ function StormDetails({ storm }: { storm: Storm }): ReactNode {
   );
 }
 
-export function StormList({
-  storms,
-  checkedAt,
-}: {
+interface StormListProps {
   storms: Storm[];
-  checkedAt: string;
-}): ReactNode {
+  isOutdated: boolean;
+}
+
+export function StormList({ storms, isOutdated }: StormListProps): ReactNode {
   const { t } = useTranslation('products');
-  const now = useNow();
-  const timeFormat = useTimeFormat();
   if (storms.length === 0) {
     return (
-      <EmptyState
-        isCompact
-        icon="aperture"
-        hue="pink"
-        message={t('storms.none', { time: formatDayAndTime(checkedAt, now, timeFormat) })}
-        detail={t('storms.coverage')}
-      />
+      <View>
+        <Heading variant="title">{t(isOutdated ? 'storms.outdated' : 'storms.none')}</Heading>
+        <AppText color="textSecondary">
+          {t(isOutdated ? 'storms.outdatedDetail' : 'storms.coverage')}
+        </AppText>
+      </View>
     );
   }
   return storms.map((storm, index) => (

@@ -10,24 +10,19 @@ import { convertWindSpeed } from '@Utils/units';
 export type Storm = ApiSchemas['TropicalStorm'];
 
 const WIND_STEP = 5;
-const MIN_MAJOR_CATEGORY = 3;
-const CLASS_HUES: Record<string, Hue> = { HU: 'orange', TY: 'orange', TS: 'yellow', STS: 'yellow' };
 
-export function describeStormClass({ classification, category }: Storm): {
-  label: string;
-  hue: Hue;
-} {
-  if (category !== null) {
-    return {
-      label: i18n.t('products:storms.category', { category }),
-      hue: category >= MIN_MAJOR_CATEGORY ? 'red' : 'orange',
-    };
-  }
+/** The thresholds are those of a major hurricane, a hurricane and a tropical storm. */
+export function getWindHue(windKt: number | null): Hue {
+  if (windKt === null) return 'gray';
+  if (windKt >= 96) return 'red';
+  if (windKt >= 64) return 'orange';
+  return windKt >= 34 ? 'yellow' : 'blue';
+}
+
+export function formatStormClass({ classification, category }: Storm): string {
+  if (category !== null) return i18n.t('products:storms.category', { category });
   const labels: Record<string, string> = i18n.t('products:storms.classes', { returnObjects: true });
-  return {
-    label: labels[classification] ?? i18n.t('products:storms.unknownClass'),
-    hue: CLASS_HUES[classification] ?? 'blue',
-  };
+  return labels[classification] ?? i18n.t('products:storms.unknownClass');
 }
 
 /** Advisories round to 5 in every unit, and the list must agree with their text. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCyclonesQuery } from '@Api/Outlooks/outlookQueries';
 import { ChipGroup } from '@Components/Controls/ChipGroup';
 import { Screen } from '@Components/Layout/Screen';
+import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
 import { PlaceSwitcher } from '@Components/Places/PlaceSwitcher';
 import { EmptyState } from '@Components/States/EmptyState';
 import { OutdatedStatus } from '@Components/States/OutdatedStatus';
@@ -50,6 +51,7 @@ export function Cyclones({ navigation, route }: ScreenProps<'Cyclones'>): ReactN
     }
     return (
       <>
+        {place && <OutdatedPositionNotice place={place} />}
         <ApproachCard cyclone={cyclone} place={place} />
         <CycloneMap cyclone={cyclone} place={place} />
         <TrackCard cyclone={cyclone} />

@@ -15,11 +15,3 @@ export const COASTAL_STYLES: { kind: CoastalKind; hue: Hue; width: number }[] = 
 export function normalizeCoastalKind(kind: string): CoastalKind {
   return COASTAL_STYLES.find((style) => style.kind === kind)?.kind ?? 'other';
 }
-
-/** The thresholds are those of a major hurricane, a hurricane and a tropical storm. */
-export function getWindHue(windKt: number | null): Hue {
-  if (windKt === null) return 'gray';
-  if (windKt >= 96) return 'red';
-  if (windKt >= 64) return 'orange';
-  return windKt >= 34 ? 'yellow' : 'blue';
-}

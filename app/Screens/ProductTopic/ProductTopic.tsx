@@ -45,7 +45,8 @@ export function ProductTopic({ route }: ScreenProps<'ProductTopic'>): ReactNode 
             <MapLayerLink topic={topic} />
           </>
         }
-        footer={<SourceFooter source={sources.join(', ')} query={query} />}
+        // Each item has its own issue time.
+        footer={<SourceFooter source={sources.join(', ')} />}
       />
     </ScreenFrame>
   );

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
-import { createProductServices, openTopic } from '@Dev/testing/productFixtures';
+import { buildProduct, createProductServices, openTopic } from '@Dev/testing/productFixtures';
 import { renderProducts } from '@Dev/testing/productScreens';
 import { restartScreen } from '@Dev/testing/renderScreen';
 
@@ -11,7 +11,7 @@ async function openImage(services = createProductServices()) {
   jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
   await renderProducts(services);
   await openTopic();
-  await pressControl(/Storm risk/);
+  await pressControl(/Storm risk.*Day 1/);
   await screen.findByRole('img', { name: /Day 1/ });
 }
 
@@ -52,12 +52,16 @@ it('keeps the source footer in full screen', async () => {
   await pressControl('Full screen');
 
   expect(screen.queryByRole('radio', { name: 'Day 1' })).toBeNull();
-  expect(screen.getByText('NOAA center · Unofficial view')).toBeOnTheScreen();
+  expect(screen.getByText(/NOAA center · Unofficial view$/)).toBeOnTheScreen();
 });
 
-it('exits full screen while the next image is loading', async () => {
+it.each([
+  ['is loading', () => new Promise(() => undefined)],
+  ['has failed', () => new Response('', { status: 503 })],
+  ['is not issued', () => buildProduct({ status: 'not_issued' })],
+])('exits full screen when the next product %s', async (_, createResponse) => {
   const services = createProductServices();
-  services.http.stubRoute('/products/day2', () => new Promise(() => undefined));
+  services.http.stubRoute('/products/day2', createResponse);
   await openImage(services);
   await pressControl('Full screen');
   await swipeImage(-120);
@@ -73,7 +77,7 @@ it('opens the pinned product of a series after a restart', async () => {
   await pressControl('Pin');
   await restartScreen();
 
-  await pressControl(/Storm risk · Day 2/);
+  await pressControl(/Storm risk.*Day 2/);
 
   expect(screen.getByRole('radio', { name: 'Day 2' })).toBeChecked();
 });

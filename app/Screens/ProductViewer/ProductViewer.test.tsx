@@ -3,7 +3,12 @@ import { act, screen } from '@testing-library/react-native';
 import { HOUR_MS } from '@Constants/durations';
 import { pressControl } from '@Dev/testing/interactions';
 import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
-import { buildProduct, createProductServices, openTopic } from '@Dev/testing/productFixtures';
+import {
+  buildProduct,
+  createProductServices,
+  openTopic,
+  PRODUCT_TEXT,
+} from '@Dev/testing/productFixtures';
 import { renderProducts } from '@Dev/testing/productScreens';
 import { restartScreen } from '@Dev/testing/renderScreen';
 import { CURRENT_LOCATION_ID } from '@Stores/placesStore';
@@ -21,21 +26,42 @@ async function openDiscussionWithResponse(createResponse) {
   await openDiscussion(services);
 }
 
-it('renders provider markup as text, with the issue time and source', async () => {
+it('renders provider markup as text', async () => {
   await openDiscussion();
 
   expect(await screen.findByText('Storms <b>likely</b>.')).toBeOnTheScreen();
-  expect(screen.getByText(/^Issued .* min ago$/)).toBeOnTheScreen();
-  expect(screen.getByText('NOAA center · Unofficial view')).toBeOnTheScreen();
 });
 
-it.each([true, false])('shows the update time once when isOnline is %p', async (isOnline) => {
+it('shows the issue time and the source in one line', async () => {
+  await openDiscussion();
+
+  expect(
+    await screen.findByText(/^Issued 1:20 PM · NOAA center · Unofficial view$/),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  [0, true],
+  [1, false],
+])('shows %i update times when isOnline is %p', async (expectedCount, isOnline) => {
   const { connectivity } = await openDiscussion();
   await screen.findByText('Today');
 
   await act(() => connectivity.setOnline(isOnline));
 
-  expect(screen.getAllByText(/^Updated/)).toHaveLength(1);
+  expect(screen.queryAllByText(/Updated/)).toHaveLength(expectedCount);
+});
+
+it.each([
+  ['2027-05-15T12:00:00Z', 'For 11:30 AM to Sat 7:00 AM'],
+  ['2027-05-14T18:00:00Z', 'For a period that ended 1:00 PM'],
+])('shows a validity that ends at %s as "%s"', async (endsAt, expectedText) => {
+  const validity = { startsAt: '2027-05-14T16:30:00Z', endsAt };
+  const sections = [{ title: null, blocks: [{ kind: 'note', text: 'Valid', validity }] }];
+
+  await openDiscussionWithResponse(() => buildProduct({ text: { ...PRODUCT_TEXT, sections } }));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it('sends only the grid point for a local product', async () => {

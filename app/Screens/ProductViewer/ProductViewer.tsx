@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useProduct } from '@Components/Products/useProduct';
+import { useProduct } from '@Hooks/Products/useProduct';
 import type { ScreenProps } from '@Types/navigation';
 
 import { DocumentViewer } from './Components/DocumentViewer';

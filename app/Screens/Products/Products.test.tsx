@@ -38,7 +38,7 @@ it('opens the first product of a series for a pin that stores the series ID', as
   jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
   await openWithPin('day1');
 
-  await pressControl(/Storm risk · Day 1/);
+  await pressControl(/Storm risk.*Day 1/);
 
   expect(screen.getByRole('button', { name: 'Unpin' })).toBeOnTheScreen();
 });

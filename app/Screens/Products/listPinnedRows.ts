@@ -3,13 +3,8 @@ import type { ApiSchemas } from '@Types/api';
 import type { ProductSummary } from '@Types/product';
 
 function listSeriesRows(summary: ProductSummary, topicId: string): ProductRowProps[] {
-  if (summary.series.length === 0) return [{ summary, topicId, productId: summary.id }];
-  return summary.series.map(({ id, label }) => ({
-    summary,
-    topicId,
-    productId: id,
-    seriesLabel: label,
-  }));
+  const products = summary.series.length > 0 ? summary.series : [summary];
+  return products.map(({ id }) => ({ summary, topicId, productId: id }));
 }
 
 /** Returns a row for each of `pinnedIds` that is in `topics`, in catalog order. */

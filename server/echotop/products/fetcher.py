@@ -10,7 +10,7 @@ from echotop.products.mesoscale import fetch_mesoscale_discussions
 from echotop.products.schemas import ProductContent
 from echotop.products.space_weather import build_kp_content, build_scales_content
 from echotop.products.storms import build_storms
-from echotop.products.text.parser import parse_product_text
+from echotop.products.text.reader import build_reader_text
 from echotop.providers.images.download import ImageClient, ProviderImage
 from echotop.providers.nhc.client import NhcClient
 from echotop.providers.nws.client import NwsClient
@@ -41,7 +41,7 @@ class ProductFetcher:
                 return await self._fetch_nws_text(definition.address)
             case "swpc_text":
                 text, issued_at = await self.swpc.fetch_text(definition.address)
-                return ProductContent(issued_at=issued_at, text=parse_product_text(text))
+                return ProductContent(issued_at=issued_at, text=build_reader_text(text, issued_at))
             case "mesoscale":
                 return await fetch_mesoscale_discussions(self.nws, self.clock())
             case "scales":
@@ -58,7 +58,8 @@ class ProductFetcher:
         latest = await self.nws.fetch_latest_product(type_code, location_code)
         if latest.text is None or not latest.text.strip():
             return ProductContent(status="not_issued")
-        return ProductContent(issued_at=latest.issued_at, text=parse_product_text(latest.text))
+        text = build_reader_text(latest.text, latest.issued_at)
+        return ProductContent(issued_at=latest.issued_at, text=text)
 
     async def _fetch_storms(self) -> ProductContent:
         storms = build_storms(await self.nhc.fetch_active_storms())

@@ -2,7 +2,7 @@
 
 import asyncio
 import re
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 
 from echotop.core.errors import ProviderError
 from echotop.products.schemas import (
@@ -11,16 +11,17 @@ from echotop.products.schemas import (
     ProductTextBlock,
     ProductTextSection,
 )
-from echotop.products.text.parser import parse_product_text
+from echotop.products.text.reader import build_reader_text
+from echotop.products.text.titles import format_headline, format_title
+from echotop.products.text.validity import find_validity
 from echotop.providers.nws.client import NwsClient
 
 # Winter discussions have the longest validity.
 MAX_VALIDITY = timedelta(hours=6)
 MAX_LISTED_COUNT = 30
-VALID_TO_PATTERN = re.compile(r"^Valid \d{6}Z - \d\d([01]\d|2[0-3])([0-5]\d)Z", re.I | re.M)
 AREA_PATTERN = re.compile(r"^Areas affected\.\.\.(.+?)\n\s*\n", re.I | re.M | re.S)
 LABEL_PATTERN = re.compile(
-    r"(Concerning|Probability of Watch Issuance|SUMMARY|DISCUSSION)\.\.\.(.+)", re.S
+    r"(Concerning|Probability of Watch Issuance|Summary|Discussion)(?:\.{3}|: )(.+)", re.S
 )
 # The link to the graphic, the list of offices and the polygon.
 TRAILER_PATTERN = re.compile(r"^(\.\.\.Please see|ATTN\.\.\.|LAT\.\.\.LON).*", re.I | re.M | re.S)
@@ -42,28 +43,27 @@ async def fetch_mesoscale_discussions(nws: NwsClient, now: datetime) -> ProductC
             issue_times_by_text[product.text] = reference.issued_at
     if not issue_times_by_text:
         return ProductContent(status="not_issued")
+    sections = [_build_section(text, issued_at) for text, issued_at in issue_times_by_text.items()]
     text = ProductText(
         byline=None,
-        sections=[_build_section(text) for text in issue_times_by_text],
+        lead=" · ".join(section.title for section in sections if section.title) or None,
+        sections=sections,
         original="\n\n".join(text.strip() for text in issue_times_by_text),
     )
     return ProductContent(issued_at=max(issue_times_by_text.values()), text=text)
 
 
 def _find_expiry(text: str, issued_at: datetime) -> datetime:
-    match = VALID_TO_PATTERN.search(text)
-    if match is None:
-        return issued_at + MAX_VALIDITY
-    expiry = issued_at.astimezone(UTC).replace(hour=int(match[1]), minute=int(match[2]))
-    return expiry if expiry >= issued_at else expiry + timedelta(days=1)
+    validity = find_validity(text, issued_at)
+    return validity.ends_at if validity else issued_at + MAX_VALIDITY
 
 
-def _build_section(text: str) -> ProductTextSection:
+def _build_section(text: str, issued_at: datetime) -> ProductTextSection:
     area_match = AREA_PATTERN.search(text)
-    parsed = parse_product_text(TRAILER_PATTERN.sub("", AREA_PATTERN.sub("", text)))
+    parsed = build_reader_text(TRAILER_PATTERN.sub("", AREA_PATTERN.sub("", text)), issued_at)
     blocks = [block for section in parsed.sections for block in section.blocks]
     return ProductTextSection(
-        title=" ".join(area_match[1].split()) if area_match else parsed.byline,
+        title=format_title(" ".join(area_match[1].split())) if area_match else parsed.byline,
         blocks=[part for block in blocks for part in _split_label(block)],
     )
 
@@ -72,7 +72,10 @@ def _split_label(block: ProductTextBlock) -> list[ProductTextBlock]:
     match = LABEL_PATTERN.fullmatch(block.text)
     if match is None:
         return [block]
+    label, text = match.groups()
+    if label == "Concerning":
+        return [ProductTextBlock(kind="headline", text=format_headline(text.rstrip(".")))]
     return [
-        ProductTextBlock(kind="subheading", text=match[1].capitalize()),
-        ProductTextBlock(kind="paragraph", text=match[2]),
+        ProductTextBlock(kind="subheading", text=format_title(label)),
+        ProductTextBlock(kind="paragraph", text=text),
     ]

@@ -38,9 +38,15 @@ class ProductCatalog(SourcedResponse):
     topics: list[ProductTopic]
 
 
+class ProductValidity(ApiModel):
+    starts_at: datetime
+    ends_at: datetime
+
+
 class ProductTextBlock(ApiModel):
     kind: TextBlockKind
     text: str
+    validity: ProductValidity | None = Field(default=None, description="The period in `text`.")
 
 
 class ProductTextSection(ApiModel):
@@ -50,6 +56,7 @@ class ProductTextSection(ApiModel):
 
 class ProductText(ApiModel):
     byline: str | None = Field(description="The provider's product name and issuing office.")
+    lead: str | None = Field(default=None, description="The headlines, or else the key points.")
     sections: list[ProductTextSection]
     original: str
 

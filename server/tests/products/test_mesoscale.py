@@ -24,6 +24,12 @@ async def test_each_current_discussion_is_a_section_newest_first(client, provide
     assert [section["title"] for section in sections] == ["Texas", "Iowa"]
 
 
+async def test_lead_names_the_area_of_each_discussion(client, providers):
+    stub_discussions(providers, ("Iowa", 60, "141930"), ("Texas", 5, "150015"))
+
+    assert (await client.get(PATH)).json()["text"]["lead"] == "Texas · Iowa"
+
+
 async def test_product_is_not_issued_after_the_last_expiry(client, providers):
     stub_discussions(providers, ("Ohio", 90, "141830"))
 
@@ -41,7 +47,7 @@ async def test_label_of_a_paragraph_becomes_a_subheading(client):
     (section,) = (await client.get(PATH)).json()["text"]["sections"]
 
     subheadings = [block["text"] for block in section["blocks"] if block["kind"] == "subheading"]
-    assert subheadings == ["Concerning", "Summary", "Discussion"]
+    assert subheadings == ["Summary", "Discussion"]
 
 
 async def test_requests_for_different_grid_points_share_the_provider_calls(client, providers):

@@ -77,6 +77,7 @@ def test_carriage_returns_and_trailing_spaces_do_not_change_sections():
         (f"MO...{FULL_LINE}.\n     Flood Watch today.", f"MO...{FULL_LINE}.\nFlood Watch today."),
         (f"{FULL_LINE}\nABOUT 5 MI...10 KM N", f"{FULL_LINE}\nABOUT 5 MI...10 KM N"),
         (f"{FULL_LINE} 3\n- 4 PM.", f"{FULL_LINE} 3 - 4 PM."),
+        (f"{FULL_LINE} 55 to\n65. Dry.", f"{FULL_LINE} 55 to 65. Dry."),
         ("MO...None.\nKS...None.", "MO...None.\nKS...None."),
         ("Dry.  Warm.  Windy.  Clear.", "Dry. Warm. Windy. Clear."),
         ("<b>Hail</b> & wind", "<b>Hail</b> & wind"),

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Layout/Card';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import { formatStormWind } from '@Components/Products/stormFormat';
+import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
@@ -22,20 +24,27 @@ export function TrackCard({ cyclone }: { cyclone: Cyclone }): ReactNode {
   return (
     <Card title={t('forecast')}>
       {cyclone.track.map((point, index) => (
-        <WrapRow key={index} accessible>
+        <View key={index} accessible style={styles.row}>
           <WindDot windKt={point.windKt} />
-          <AppText style={styles.time}>{formatDayAndTime(point.time, now, timeFormat)}</AppText>
-          <AppText variant="caption" color="textSecondary" style={styles.stage}>
-            {point.stage}
-          </AppText>
-          <AppText variant="label">{formatStormWind(point, units)}</AppText>
-        </WrapRow>
+          <View style={styles.details}>
+            <WrapRow variant="justified">
+              <AppText>{formatDayAndTime(point.time, now, timeFormat)}</AppText>
+              <AppText variant="label" style={styles.wind}>
+                {formatStormWind(point, units)}
+              </AppText>
+            </WrapRow>
+            <AppText variant="caption" color="textSecondary">
+              {point.stage}
+            </AppText>
+          </View>
+        </View>
       ))}
     </Card>
   );
 }
 
-const useStyles = createStyles(({ textScale }) => ({
-  time: { width: 112 * textScale },
-  stage: { flexGrow: 1, flexBasis: 70 * textScale },
+const useStyles = createStyles(({ isLargeText }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  details: { flex: 1 },
+  wind: { width: isLargeText ? '100%' : 'auto' },
 }));

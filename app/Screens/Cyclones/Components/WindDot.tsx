@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { getWindHue } from '@Components/Products/stormFormat';
 import { RADIUS } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
-
-import { getWindHue } from '../cycloneAppearance';
 
 export function WindDot({
   windKt,

@@ -6,12 +6,12 @@ import { IconButton } from '@Components/Controls/IconButton';
 import { Heading } from '@Components/Heading';
 import { Card } from '@Components/Layout/Card';
 import { Screen } from '@Components/Layout/Screen';
+import { WrapRow } from '@Components/Layout/WrapRow';
 import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
 import { PlaceSwitcher } from '@Components/Places/PlaceSwitcher';
+import { ProductCautions } from '@Components/Products/ProductCautions';
 import { ProductContent } from '@Components/Products/ProductContent';
 import { ProductData } from '@Components/Products/ProductData';
-import { ProductTimes } from '@Components/Products/ProductTimes';
-import { SourceFooter } from '@Components/States/SourceFooter';
 import { useServices } from '@Contexts/ServicesContext';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useSelectedPlace } from '@Hooks/Places/usePlaces';
@@ -21,6 +21,7 @@ import { formatSharedText } from '../formatSharedText';
 import type { ViewerProps } from '../viewerProps';
 import { FixedWidthText } from './FixedWidthText';
 import { PinButton } from './PinButton';
+import { ProductFooter } from './ProductFooter';
 import { ReaderToolbar } from './ReaderToolbar';
 import { ReflowedText } from './ReflowedText';
 import { SeriesSelector } from './SeriesSelector';
@@ -36,6 +37,8 @@ export function DocumentViewer(props: ViewerProps): ReactNode {
   const sectionOffsetsRef = useRef(new Map<number, number>());
   const [isOriginal, setIsOriginal] = useState(false);
   const product = query.data;
+  // A text can be many screens long, so its issue time stays visible where there is room.
+  const isFooterFixed = Boolean(product?.text) && !isLargeText;
 
   function scrollToSection(index: number): void {
     const y = sectionOffsetsRef.current.get(index) ?? 0;
@@ -46,7 +49,7 @@ export function DocumentViewer(props: ViewerProps): ReactNode {
     if (!issued.text) {
       return (
         <Card>
-          <ProductData product={issued} />
+          <ProductData query={query} />
         </Card>
       );
     }
@@ -81,23 +84,31 @@ export function DocumentViewer(props: ViewerProps): ReactNode {
       }
       footer={
         product?.text && (
-          <ReaderToolbar
-            sections={product.text.sections}
-            isOriginal={isOriginal}
-            onOriginalChange={setIsOriginal}
-            onSelectSection={scrollToSection}
-          />
+          <>
+            <ReaderToolbar
+              sections={product.text.sections}
+              isOriginal={isOriginal}
+              onOriginalChange={setIsOriginal}
+              onSelectSection={scrollToSection}
+            />
+            {isFooterFixed && <ProductFooter {...props} />}
+          </>
         )
       }
     >
       {isLargeText && <Heading variant="title">{summary.title}</Heading>}
       <SeriesSelector {...props} />
-      <ProductTimes query={query}>{summary.isLocal && <PlaceSwitcher />}</ProductTimes>
+      {summary.isLocal && (
+        <WrapRow>
+          <PlaceSwitcher />
+        </WrapRow>
+      )}
+      <ProductCautions query={query} />
       {summary.isLocal && place && <OutdatedPositionNotice place={place} />}
       <ProductContent summary={summary} query={query} skeletonHeights={[120, 220, 220]}>
         {renderProduct}
       </ProductContent>
-      <SourceFooter source={summary.source} query={query} />
+      {!isFooterFixed && <ProductFooter {...props} />}
     </Screen>
   );
 }

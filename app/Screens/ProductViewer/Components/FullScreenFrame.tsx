@@ -1,70 +1,68 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { AppText } from '@Components/AppText';
+import { Badge } from '@Components/Badge';
 import { IconButton } from '@Components/Controls/IconButton';
 import { Heading } from '@Components/Heading';
-import { SystemBarStyle } from '@Components/Layout/SystemBarStyle';
-import { IssueTime } from '@Components/Products/IssueTime';
-import { OverdueBadge } from '@Components/Products/OverdueBadge';
+import { WrapRow } from '@Components/Layout/WrapRow';
+import { isOverdue } from '@Components/Products/productAge';
+import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import { SPACING } from '@Constants/layout';
+import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
-import type { Product } from '@Types/product';
 
-interface FullScreenFrameProps extends PropsWithChildren {
+import type { ViewerProps } from '../viewerProps';
+import { ProductFooter } from './ProductFooter';
+
+interface FullScreenFrameProps extends ViewerProps, PropsWithChildren {
   title: string;
-  source: string;
-  /** Undefined while the next product of a series is loading. */
-  product: Product | undefined;
-  /** Called for the system's back action, and by the exit button of the loading state. */
+  /** Also called for the system's back action. */
   onClose: () => void;
 }
 
+/** The exit button belongs to the frame, so that it is present in every state of `children`. */
 export function FullScreenFrame({
   title,
-  source,
-  product,
   onClose,
   children,
+  ...viewerProps
 }: FullScreenFrameProps): ReactNode {
-  const { t } = useTranslation(['common', 'products']);
+  const { query } = viewerProps;
+  const { t } = useTranslation('products');
   const styles = useStyles();
+  const now = useNow();
   usePreventRemove(true, onClose);
   return (
     <SafeAreaView style={styles.frame}>
-      <SystemBarStyle statusBar="light" navigationBar="light" />
-      {product ? (
-        children
-      ) : (
-        <View style={styles.frame}>
-          <ActivityIndicator color="white" style={styles.frame} />
-          <IconButton
-            icon="contract"
-            label={t('products:image.exitFullScreen')}
-            onPress={onClose}
-            style={styles.exitButton}
-          />
-        </View>
-      )}
+      <View style={styles.frame}>
+        {children}
+        <IconButton
+          icon="close"
+          label={t('image.exitFullScreen')}
+          onPress={onClose}
+          style={styles.exitButton}
+        />
+      </View>
       <View style={styles.caption}>
-        <Heading variant="label" color="onAccent">
-          {title}
-        </Heading>
-        {product && <IssueTime product={product} color="onAccent" />}
-        {product && <OverdueBadge product={product} />}
-        <AppText variant="caption" color="onTabBarInactive">
-          {t('states.unofficialSource', { source })}
-        </AppText>
+        <WrapRow style={styles.titleRow}>
+          <Heading variant="label">{title}</Heading>
+          {query.data && isOverdue(query.data, now) && (
+            <Badge variant="tinted" hue="orange" icon="time-outline" label={t('issue.overdue')} />
+          )}
+          {query.data && <OutdatedStatus query={query} />}
+        </WrapRow>
+        <ProductFooter {...viewerProps} />
       </View>
     </SafeAreaView>
   );
 }
 
-const useStyles = createStyles(() => ({
-  frame: { flex: 1, backgroundColor: 'black' },
-  exitButton: { position: 'absolute', right: SPACING.lg, bottom: SPACING.md },
-  caption: { alignItems: 'flex-start', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+const useStyles = createStyles(({ colors }) => ({
+  frame: { flex: 1, backgroundColor: colors.background },
+  exitButton: { position: 'absolute', top: SPACING.sm, left: SPACING.lg },
+  caption: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  titleRow: { justifyContent: 'center' },
 }));

@@ -29,7 +29,10 @@ export function PinButton({ summary, productId }: ViewerProps): ReactNode {
         : [...productIds, productId],
     });
     // `setState` has shown the failure, and keeps the change in memory until it is reverted.
-    if (!isSaved) return void store.setState({ productIds });
+    if (!isSaved) {
+      store.setState({ productIds });
+      return;
+    }
     system.playSelectionHaptic();
     showToast(t(isPinned ? 'pins.removed' : 'pins.added'));
   }

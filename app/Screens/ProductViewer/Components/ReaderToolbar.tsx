@@ -11,7 +11,7 @@ import { SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { ProductText } from '@Types/product';
 
-import { formatSectionTitle } from '../formatSectionTitle';
+import { addSlashBreaks } from '../addSlashBreaks';
 
 const TEXT_FORMATS = ['reader', 'original'] as const;
 
@@ -67,7 +67,7 @@ export function ReaderToolbar({
             title !== null && (
               <ListRow
                 key={index}
-                title={formatSectionTitle(title)}
+                title={addSlashBreaks(title)}
                 onPress={() => selectSection(index)}
               />
             ),

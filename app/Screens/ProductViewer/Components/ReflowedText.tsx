@@ -9,13 +9,16 @@ import { createStyles } from '@Contexts/ThemeContext';
 import type { ApiSchemas } from '@Types/api';
 import type { ProductText } from '@Types/product';
 
-import { formatSectionTitle } from '../formatSectionTitle';
+import { addSlashBreaks } from '../addSlashBreaks';
 import { FixedWidthText } from './FixedWidthText';
+import { ValidityNote } from './ValidityNote';
 
 const READING_LINE_HEIGHT_RATIO = 1.5;
 
-function TextBlock({ kind, text }: ApiSchemas['ProductTextBlock']): ReactNode {
+function TextBlock({ kind, text, validity }: ApiSchemas['ProductTextBlock']): ReactNode {
   const styles = useStyles();
+  if (validity) return <ValidityNote {...validity} />;
+
   const paragraph = (
     <AppText selectable style={styles.paragraph}>
       {text}
@@ -27,13 +30,13 @@ function TextBlock({ kind, text }: ApiSchemas['ProductTextBlock']): ReactNode {
     case 'headline':
       return (
         <View style={styles.headline}>
-          <AppText selectable variant="label">
-            {text}
+          <AppText selectable variant="heading">
+            {addSlashBreaks(text)}
           </AppText>
         </View>
       );
     case 'subheading':
-      return <Heading>{formatSectionTitle(text)}</Heading>;
+      return <Heading>{addSlashBreaks(text)}</Heading>;
     case 'note':
       return (
         <AppText selectable variant="caption" color="textSecondary">
@@ -70,14 +73,14 @@ export function ReflowedText({ text, onSectionLayout }: ReflowedTextProps): Reac
           style={styles.section}
           onLayout={({ nativeEvent }) => onSectionLayout(index, nativeEvent.layout.y)}
         >
-          <Divider />
-          {title !== null && <Heading color="teal">{formatSectionTitle(title)}</Heading>}
+          {index > 0 && <Divider />}
+          {title !== null && <Heading color="teal">{addSlashBreaks(title)}</Heading>}
           {blocks.map((block, blockIndex) => (
             <TextBlock key={blockIndex} {...block} />
           ))}
         </View>
       ))}
-      {text.byline !== null && <TextBlock kind="note" text={text.byline} />}
+      {text.byline !== null && <TextBlock kind="note" text={text.byline} validity={null} />}
     </>
   );
 }

@@ -58,7 +58,7 @@ export function ZoomableImage({
 
   return (
     <View
-      style={styles.stage}
+      style={styles.container}
       onLayout={({ nativeEvent: { layout } }) =>
         setViewport({ width: layout.width, height: layout.height })
       }
@@ -103,8 +103,12 @@ export function ZoomableImage({
   );
 }
 
-const useStyles = createStyles(() => ({
-  stage: { flex: 1, overflow: 'hidden' },
+const useStyles = createStyles(({ colors, isDark }) => ({
+  container: {
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: isDark ? colors.onFill : colors.surfaceRaised,
+  },
   viewport: { flex: 1 },
   // Some charts draw black lines on a transparent background.
   backing: { backgroundColor: 'white' },

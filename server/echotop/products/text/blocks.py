@@ -8,8 +8,9 @@ from echotop.products.schemas import ProductTextBlock
 MIN_WRAP_WIDTH = 58
 
 BULLET = re.compile(r" *[-*] +(?=\S)")
-# Starts a new item, as in "MO...None.", "LOCATION...20.3N" and "2) Cooler air".
-ITEM_LABEL = re.compile(r"[A-Z][A-Z /]+\.{3}\S|\d\d?[.)] [A-Z]|ABOUT \d+ MI\.{3}")
+# Starts a new item, as in "MO...None.", "LOCATION...20.3N" and "2) Cooler air". Two digits end a
+# wrapped sentence, as in "65. Highs".
+ITEM_LABEL = re.compile(r"[A-Z][A-Z /]+\.{3}\S|\d[.)] [A-Z]|ABOUT \d+ MI\.{3}")
 # A state's second and later hazards are indented under its label.
 HAZARD_ITEM = re.compile(r" {5,}([A-Z]\w+ )+(Warning|Watch|Advisory|Statement|Risk) ")
 DOTTED_SUBHEADING = re.compile(r"(?P<text>[A-Z\d][^.]{2,46})\.{3}")

@@ -1,4 +1,5 @@
 import re
+from typing import NamedTuple
 
 ZONE_CODES_PATTERN = r"[A-Z]{2}[CZ]\d{3}[->][A-Z\d>\n-]{0,2000}?(?<!\d)\d{6}-$"
 
@@ -11,19 +12,26 @@ WMO_HEADER = re.compile(
 SWPC_HEADER = re.compile(r"([:#].*(\n|$))+")
 # Up to five lines that name the product and the office, then the issue time.
 MASTHEAD = re.compile(
-    r"(BULLETIN\n)?(?P<names>(.+\n){1,5}?)\d{3,4} ([AP]M \w{3,4}|UTC) \w{3} \w+ +\d\d? \d{4}$",
+    r"(BULLETIN\n)?(?P<names>(.+\n){1,5}?)"
+    r"(?P<time>\d{3,4} ([AP]M \w{3,4}|UTC) \w{3} \w+ +\d\d? \d{4})$",
     re.MULTILINE,
 )
 
 
-def split_header(original: str) -> tuple[str | None, str]:
-    """Return the byline and the body. Text that matches no header pattern stays in the body."""
+class TextParts(NamedTuple):
+    body: str
+    byline: str | None = None
+    issue_time_text: str | None = None
+
+
+def split_header(original: str) -> TextParts:
+    """Text that matches no header pattern stays in the body."""
     lines = CONTROL_CHARACTERS.sub("", original).expandtabs().split("\n")
     text = "\n".join(line.rstrip() for line in lines).strip("\n")
     if header := WMO_HEADER.match(text) or SWPC_HEADER.match(text):
         text = text[header.end() :].lstrip("\n")
     masthead = MASTHEAD.match(text)
     if masthead is None:
-        return None, text
+        return TextParts(text)
     names = [" ".join(line.split()) for line in masthead["names"].splitlines()]
-    return " · ".join(names), text[masthead.end() :]
+    return TextParts(text[masthead.end() :], " · ".join(names), masthead["time"])

@@ -28,6 +28,8 @@ TROPICAL_TITLE = re.compile(
 )
 TITLES = [
     TROPICAL_TITLE,
+    # A hazard outlook names the period after the dots.
+    re.compile(r"\.(?P<title>DAYS? (ONE|TWO THROUGH SEVEN)\.{3}[\w ]{1,40})\.?$", re.MULTILINE),
     re.compile(TITLE_START + r"(?P<title>\w.{0,80}?(\n.{1,80}?)??)(\.{3,}|, (?=Issued \d))"),
     re.compile(r"\.{3}(?P<title>\w.{0,80}?(\n.{1,80}?)??)\.{3}$", re.MULTILINE),
     re.compile(r"(?P<title>(?!.*   )\w.*)\n-{4,}$", re.MULTILINE),
@@ -39,13 +41,13 @@ SUBTITLE = re.compile(r"KEY MESSAGES? #?\d", re.IGNORECASE)
 # Timestamp and signature lines.
 NOTE = re.compile(
     r"(\s*(\(.*\)|(Issued|Updated) (at )?\d.*(\d{4}|Z)\.*|As of \d.*day\.{3}|Valid \d.*"
-    r"|\d\d/\d{3,4}( [AP]M|Z)\.?|\.\.\w.*\.\. [\d/]+)$)+",
+    r"|/ISSUED \d.*/|\d\d/\d{3,4}( [AP]M|Z)\.?|\.\.\w.*\.\. [\d/]+)$)+",
     re.MULTILINE,
 )
 
 
 def parse_product_text(original: str) -> ProductText:
-    byline, body = split_header(original)
+    body, byline, _ = split_header(original)
     sections: list[ProductTextSection] = []
     segments = SEGMENT_END.split(body)
     has_signature = len(segments) > 1 and len(segments[-1]) <= MAX_SIGNATURE_LENGTH
@@ -88,7 +90,7 @@ class _SegmentParser:
         if match := ZONE_GROUP.match(chunk):
             self._start_group(_join_lines(match["title"]).rstrip("-").replace("-", ", "))
             if other_zones := chunk[match.end() :].strip():
-                text = re.sub(r"-\n?", ", ", other_zones)
+                text = _join_lines(other_zones.replace("-", ", "))
                 self._add_block(ProductTextBlock(kind="note", text=text))
             return ""
         if match := NAMED_GROUP.match(chunk):

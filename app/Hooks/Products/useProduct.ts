@@ -10,17 +10,15 @@ import { type QueryResult, useServerQuery } from '@Api/useServerQuery';
 import { useSession } from '@Contexts/SessionContext';
 import { useStoreState } from '@Contexts/useStore';
 import { useSelectedPlace } from '@Hooks/Places/usePlaces';
-import { useIsImageSaved } from '@Hooks/Products/useIsImageSaved';
 import { pinnedProductsStore } from '@Stores/pinnedProductsStore';
 import type { Product, ProductSummary } from '@Types/product';
 import { roundToGridPoint } from '@Utils/Geo/grid';
-import type { FailureDetails } from '@Utils/requestFailure';
 
-export interface ProductPreview extends FailureDetails {
-  product: Product | undefined;
-  /** The request has failed, and `product` opens whole from the device. */
+import { useIsImageSaved } from './useIsImageSaved';
+
+export interface ProductPreview extends QueryResult<Product> {
+  /** The request has failed, and `data` opens whole from the device. */
   isSaved: boolean;
-  isFromLastLocation: boolean;
   isPlaceMissing: boolean;
 }
 
@@ -67,16 +65,16 @@ export function useProductPreview(summary: ProductSummary, productId: string): P
   });
   useSavePinnedProduct(request, preview.data);
 
-  const { isOffline, failure, source } = preview;
+  const { isOffline, failure } = preview;
   // Offline, the row must describe the issuance that a tap will open.
-  const { data: product, isFromLastLocation } = isOffline || !preview.data ? stored : preview;
+  const query = isOffline || !preview.data ? stored : preview;
+  const product = query.data;
   const isImageSaved = useIsImageSaved(isOffline ? product?.image?.path : undefined);
   return {
-    product,
+    ...query,
     failure,
-    source,
-    isSaved: isOffline && (!product?.image || isImageSaved),
-    isFromLastLocation,
+    isOffline,
+    isSaved: isOffline && product?.status === 'issued' && (!product.image || isImageSaved),
     isPlaceMissing: !isEnabled,
   };
 }
