@@ -47,7 +47,7 @@ it('shows a station’s frequency, call sign, distance and status', async () => 
   await openResources();
 
   expect(
-    screen.getByRole('button', { name: /162\.550.*KID77 · About 6 mi.*Degraded/ }),
+    screen.getByRole('button', { name: /162\.550.*Degraded.*KID77 · About 6 mi/ }),
   ).toBeOnTheScreen();
 });
 
@@ -58,7 +58,7 @@ it('shows the status of a stale cached station as unknown', async () => {
 
   await restartScreen();
 
-  expect(await screen.findByRole('button', { name: /KID77.*Status unknown/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Status unknown.*KID77/ })).toBeOnTheScreen();
 });
 
 it('hides sections without items', async () => {
