@@ -21,6 +21,15 @@ test('KMKC to KSTL shows IFR, thunderstorms and the crosswind on one screen', as
   await expect(items.nth(1)).toContainText('Convective SIGMET 41C');
 });
 
+test('the Dashboard marks a runway crosswind beyond the personal limit', async ({ app, page }) => {
+  await app.seedStore('personalLimits', { day: { crosswind: 10 } });
+  await app.seedStore('aviation', { dashboardStationId: 'KMCI' });
+
+  await app.launchApp();
+
+  await expect(page.getByTestId('aviation-card')).toContainText('Beyond your crosswind limit');
+});
+
 test('a drag along the TAF timeline selects a later time', async ({ app, page }) => {
   await openStations(app, 'KMKC');
   const readout = page.getByTestId('taf-readout');

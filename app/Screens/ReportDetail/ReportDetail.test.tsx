@@ -70,7 +70,7 @@ it('shows a TAF period with the values that it inherits', async () => {
 
   await pressControl(/^Decode TAF/);
 
-  await pressControl(/^2 PM to 5 PM your time.*Temporarily.*1900Z to 2200Z/);
+  await pressControl(/^2 PM to 5 PM.*Temporarily.*1900Z to 2200Z/);
 
   const period = within(screen.getByTestId('report-section'));
   expect(period.getByLabelText('Clouds, Overcast at 800 ft')).toBeOnTheScreen();

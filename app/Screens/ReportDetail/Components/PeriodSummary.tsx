@@ -36,7 +36,7 @@ export function PeriodSummary({
   period: TafPeriod;
   airfield: Airfield;
 }): ReactNode {
-  const { t } = useTranslation(['report', 'aviation']);
+  const { t } = useTranslation('report');
   const styles = useStyles();
   const now = useNow();
   const formatDeviceTime = useDeviceTimeFormatter();
@@ -57,11 +57,7 @@ export function PeriodSummary({
     <>
       <View style={styles.header}>
         <View style={styles.times}>
-          <AppText variant="label">
-            {deviceTimes
-              ? t('aviation:deviceTime', { time: deviceTimes })
-              : t('periods.timeUnknown')}
-          </AppText>
+          <AppText variant="label">{deviceTimes ?? t('periods.timeUnknown')}</AppText>
           <AppText variant="caption" color="textSecondary">
             {qualifier !== '' && <AppText variant="captionStrong">{`${qualifier}  `}</AppText>}
             {times}

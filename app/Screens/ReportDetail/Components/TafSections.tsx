@@ -32,6 +32,9 @@ export function TafSections({ taf }: { taf: AviationReport }): ReactNode {
         <NextChangeText taf={taf} />
         <TafTimeline taf={taf} />
       </Card>
+      <AppText variant="caption" color="textSecondary">
+        {t('periods.timeZones')}
+      </AppText>
       <Card style={{ gap: 0, padding: 0, overflow: 'hidden' }}>
         {taf.periods.map((period, index) => {
           const groups = listPeriodGroups(taf, period);

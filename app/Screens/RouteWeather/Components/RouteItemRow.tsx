@@ -11,6 +11,7 @@ import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 import type { FlightCategory } from '@Types/aviation';
+import { preventWrap } from '@Utils/Aviation/aviationFormat';
 
 import type { ItemText } from '../itemText';
 
@@ -35,7 +36,10 @@ export function RouteItemRow({ text, category, onPress }: RouteItemRowProps): Re
           <AppText variant="label" style={!isNarrowLayout && styles.title}>
             {text.title}
             {text.subtitle !== undefined && (
-              <AppText variant="caption" color="textSecondary">{`  ${text.subtitle}`}</AppText>
+              <AppText
+                variant="caption"
+                color="textSecondary"
+              >{`  ${preventWrap(text.subtitle)}`}</AppText>
             )}
           </AppText>
           {category && <CategoryBadge category={category} />}
