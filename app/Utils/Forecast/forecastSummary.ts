@@ -63,8 +63,9 @@ export function summarizeHours(
   const firstWetHour = hours.find(isWet);
   if (!firstWetHour) return summarizeWithoutPrecipitation(hours, format, count);
 
-  // "Dry by" requires every later hour to be known and dry.
-  const firstDryHour = hours.find((_, index) => hours.slice(index).every(isDry));
+  // "Dry by" requires every hour to be known, and every later hour to be dry.
+  const isComplete = hours.every(({ precipType }) => precipType !== null);
+  const firstDryHour = isComplete && hours.find((_, index) => hours.slice(index).every(isDry));
   const values = {
     subject: formatSubject(hours),
     start: formatHour(firstWetHour.time, format),

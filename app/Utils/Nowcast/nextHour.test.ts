@@ -90,6 +90,12 @@ describe('radar detail', () => {
 
     expect(detail?.replace(/\s/g, ' ')).toBe(expectedDetail);
   });
+
+  it('omits a decrease in the last minutes of the series', () => {
+    const outlook = buildOutlook(buildNowcast((minutes) => (minutes <= 56 ? 20 : 6)));
+
+    expect(formatDetail(outlook, TIME_FORMAT)).toBeUndefined();
+  });
 });
 
 describe('model fallback', () => {

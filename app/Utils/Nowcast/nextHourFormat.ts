@@ -5,7 +5,13 @@ import { formatTime, type TimeFormat } from '@Utils/timeFormat';
 import { formatPrecipitation } from '@Utils/unitFormat';
 
 import { roundToFiveMinutes } from './minuteSeries';
-import { findWetPeriods, getIntensity, getOverallType, isKnown } from './wetPeriods';
+import {
+  findWetPeriods,
+  getIntensity,
+  getOverallType,
+  isKnown,
+  MIN_PERIOD_MINUTES,
+} from './wetPeriods';
 
 /** Beyond this, the timing error is too large for a minute count. */
 const MAX_EXACT_MINUTES = 20;
@@ -78,6 +84,9 @@ export function formatDetail({ minutes }: NextHour, format: TimeFormat): string 
   ): string | undefined {
     const minute = minutes[index];
     if (!minute || !isKnown(minute)) return undefined;
+    // A decrease in the last minutes of the series can be a brief one.
+    const isDecrease = name === 'easing' || name === 'end';
+    if (isDecrease && minutes.length - index < MIN_PERIOD_MINUTES) return undefined;
     const time = formatTime(roundToFiveMinutes(minute.time), format);
     return i18n.t(`nowcast:detail.${name}`, { time });
   }

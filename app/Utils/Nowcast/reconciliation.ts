@@ -4,7 +4,7 @@ import { HOUR_MS, MINUTES_PER_HOUR, QUARTER_HOUR_MS } from '@Constants/durations
 import type { Forecast, HourlyPoint } from '@Types/forecast';
 import type { MinutePoint, NextHour } from '@Types/nowcast';
 import { isCurrentHour } from '@Utils/Forecast/forecastSelection';
-import { isStormy } from '@Utils/Forecast/forecastSummary';
+import { isStormy, isWet as isWetHour } from '@Utils/Forecast/forecastSummary';
 import { getCondition, STORMS_NEARBY_CODE } from '@Utils/Forecast/weatherConditions';
 import { sumNumbers } from '@Utils/numbers';
 import { getLocalDate } from '@Utils/timeZones';
@@ -102,6 +102,17 @@ function reconcileDays(forecast: Forecast, wetMinutes: MinutePoint[]): Forecast[
   );
 }
 
+/** A model that misses precipitation cannot give its end, so the next hour becomes unknown. */
+function markUnknownEnd(hours: HourlyPoint[], minutes: MinutePoint[]): HourlyPoint[] {
+  const lastMinute = minutes.findLast(isKnown);
+  if (!lastMinute || !isWet(lastMinute)) return hours;
+  const index = hours.findIndex((hour) => isCurrentHour(hour, Date.parse(lastMinute.time)));
+  if (index < 0 || hours.slice(index, index + 2).some(isWetHour)) return hours;
+  return hours.map((hour, hourIndex) =>
+    hourIndex === index + 1 ? { ...hour, precipType: null, precipMm: null } : hour,
+  );
+}
+
 /** Applies `minutes` to `current` and to the 15-minute, hourly and daily rows that they overlap. */
 export function reconcileForecast(forecast: Forecast, { minutes }: NextHour): Forecast {
   const [minute] = minutes;
@@ -112,7 +123,7 @@ export function reconcileForecast(forecast: Forecast, { minutes }: NextHour): Fo
     ...forecast,
     current: { ...forecast.current, weatherCode: reconcileCode(forecast.current, minute) },
     quarterHourly: reconcileQuarters(forecast, minutes),
-    hourly: forecast.hourly.map((hour) => {
+    hourly: markUnknownEnd(forecast.hourly, minutes).map((hour) => {
       if (isCurrentHour(hour, now)) {
         return addPrecipitation(reconcileCurrentHour(hour, minutes), wetMinutes);
       }
@@ -141,7 +152,7 @@ export function refineHours(hours: HourlyPoint[], { minutes }: NextHour): Hourly
   });
 
   const endTime = roundToFiveMinutes(lastMinute.time);
-  const laterRows = hours
+  const laterRows = markUnknownEnd(hours, minutes)
     .filter(({ time }) => Date.parse(time) + HOUR_MS > Date.parse(endTime))
     .map((hour) => (isCurrentHour(hour, Date.parse(endTime)) ? { ...hour, time: endTime } : hour));
   return [...minuteRows, ...laterRows];

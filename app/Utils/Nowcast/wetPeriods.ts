@@ -4,7 +4,7 @@ import type { Intensity, MinutePoint, MinutePrecipType } from '@Types/nowcast';
 const RAIN_THRESHOLDS = { wet: 0.5, moderate: 2.5, heavy: 7.5 };
 const WINTRY_THRESHOLDS = { wet: 0.1, moderate: 1, heavy: 2.5 };
 /** A shorter pause or shower is unpredictable, and is ignored unless the shower is heavy. */
-const MIN_PERIOD_MINUTES = 5;
+export const MIN_PERIOD_MINUTES = 5;
 
 /** In minutes from now. `end` is exclusive. */
 export interface WetPeriod {
