@@ -17,7 +17,6 @@ import { settingsStore } from '@Stores/settingsStore';
 import type { ScreenProps } from '@Types/navigation';
 import type { Coordinates } from '@Types/place';
 import { formatCoordinates } from '@Utils/Geo/coordinateFormat';
-import { getBoundsCenter } from '@Utils/Map/mapBounds';
 import { createPlaceCamera } from '@Utils/Map/placeCamera';
 
 const INITIAL_ZOOM = 8;
@@ -74,7 +73,7 @@ export function PlaceOnMap({ route }: ScreenProps<'PlaceOnMap'>): ReactNode {
         camera={camera}
         place={pin && { ...pin, name: t('pinLabel', { coordinates: formatCoordinates(pin) }) }}
         onLongPress={selectCoordinates}
-        onRegionChange={(bounds) => setCenter(getBoundsCenter(bounds))}
+        onCameraChange={(visibleCamera) => setCenter(visibleCamera.center)}
         style={styles.map}
       />
       <DiscardGuard hasChanges={hasChanges} isFinished={isFinished} />
