@@ -31,8 +31,8 @@ export function HourlyCard({ place }: DashboardCardProps): ReactNode {
       skeleton={<HourlySkeleton />}
     >
       {(forecast) => (
-        <Card title={summary} onTitlePress={() => navigation.navigate('Forecast', {})}>
-          <HazardLine forecast={forecast} summaryHourCount={HOUR_COUNT} />
+        <Card title={summary.text} onTitlePress={() => navigation.navigate('Forecast', {})}>
+          <HazardLine forecast={forecast} hasStormsInSummary={summary.hasStorms} />
           <HourlyChart
             size="compact"
             view={COMPACT_TEMPERATURE_VIEW}

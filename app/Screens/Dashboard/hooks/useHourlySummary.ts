@@ -8,11 +8,14 @@ import { useTimeFormat } from '@Hooks/useUnits';
 import type { Place } from '@Types/place';
 import { markStormRows } from '@Utils/Alerts/stormWarning';
 import { selectUpcomingHours } from '@Utils/Forecast/forecastSelection';
-import { isDry, summarizeHours } from '@Utils/Forecast/forecastSummary';
+import { isDry, isStormy, summarizeHours } from '@Utils/Forecast/forecastSummary';
 import { refineHours } from '@Utils/Nowcast/reconciliation';
 
 /** Describes the next `hourCount` hours, with the first of them resolved to five minutes. */
-export function useHourlySummary(place: Place, hourCount: number): string {
+export function useHourlySummary(
+  place: Place,
+  hourCount: number,
+): { text: string; hasStorms: boolean } {
   const { t } = useTranslation(['weather', 'forecast']);
   const now = useNow();
   const { data: forecast, isStale } = useForecastQuery(place);
@@ -22,8 +25,9 @@ export function useHourlySummary(place: Place, hourCount: number): string {
   const warningEndMs = useStormWarningEndMs(place);
 
   const hours = forecast ? selectUpcomingHours(forecast, now, hourCount) : [];
-  if (hours.length === 0) return t('forecast:nextHours', { count: hourCount });
   const rows = markStormRows(nextHour ? refineHours(hours, nextHour) : hours, warningEndMs);
-  if (isStale && rows.every(isDry)) return t('summary.staleDry');
-  return summarizeHours(rows, timeFormat, hours.length);
+  const hasStorms = rows.some(isStormy);
+  if (hours.length === 0) return { text: t('forecast:nextHours', { count: hourCount }), hasStorms };
+  if (isStale && rows.every(isDry)) return { text: t('summary.staleDry'), hasStorms };
+  return { text: summarizeHours(rows, timeFormat, hours.length), hasStorms };
 }
