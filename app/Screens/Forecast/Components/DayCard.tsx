@@ -19,7 +19,7 @@ import {
   selectToday,
 } from '@Utils/Forecast/forecastSelection';
 import { listHazards } from '@Utils/Forecast/hazards';
-import { formatMonthAndDay } from '@Utils/timeFormat';
+import { formatLongWeekday, formatMonthAndDay } from '@Utils/timeFormat';
 
 import { ChartViewChips } from './ChartViewChips';
 import { DayChart } from './DayChart';
@@ -64,7 +64,7 @@ export function DayCard({
     [day.date, forecast, isToday, now],
   );
   const period = { hours, forecast, units, timeFormat };
-  const weekday = t('weekdays', { returnObjects: true })[new Date(day.date).getUTCDay()];
+  const weekday = formatLongWeekday(day.date);
 
   function renderArrow(offset: -1 | 1): ReactNode {
     const targetDay = days[days.indexOf(day) + offset];
