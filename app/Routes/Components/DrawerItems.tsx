@@ -50,7 +50,7 @@ const useStyles = createStyles(({ colors, outline }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    padding: SPACING.xs,
+    padding: SPACING.xs / 2,
     borderRadius: RADIUS.card,
   },
   selected: { backgroundColor: colors.accentTint, ...outline },

@@ -48,6 +48,7 @@ export function WidgetForm({
   const selectedPlace = useSelectedPlace();
   const placeId = chosenPlaceId ?? selectedPlace?.id ?? null;
   const place = usePlaces().find(({ id }) => id === placeId);
+  const previewPlace = isTravel ? isLocationAllowed && selectedPlace : place;
   const options: WidgetOptions = isTravel
     ? { kind, mode: 'travel', placeId: null }
     : { kind, mode: 'fixed', placeId };
@@ -106,7 +107,7 @@ export function WidgetForm({
         />
       )}
       {children}
-      {place && (!isTravel || isLocationAllowed) && <WidgetSourceFooter place={place} />}
+      {previewPlace && <WidgetSourceFooter place={previewPlace} />}
       <DiscardGuard
         hasChanges={hasChanges}
         isFinished={isFinished}
