@@ -60,6 +60,7 @@ async def test_interior_cell_needs_no_provider_or_database_before_zones_load(
     await run_jobs(services, "alerts.list")
     providers.requests.clear()
     monkeypatch.setattr(services.database, "begin_session", pytest.fail)
+    monkeypatch.setattr(services.database, "run_statement", pytest.fail)
 
     assert (await fetch_alerts(grid))["isComplete"] is True
     assert providers.requests == []
