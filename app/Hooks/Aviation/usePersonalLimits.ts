@@ -1,6 +1,6 @@
 import { useStoreState } from '@Contexts/useStore';
 import { personalLimitsStore } from '@Stores/personalLimitsStore';
-import type { Airfield, LimitName, PersonalLimits } from '@Types/aviation';
+import type { Airfield, PersonalLimits } from '@Types/aviation';
 import {
   evaluateLimits,
   type LimitedConditions,
@@ -10,7 +10,6 @@ import {
 import type { TimeRange } from '@Utils/Aviation/tafTimeline';
 
 type LimitEvaluator = (conditions: LimitedConditions, range: TimeRange) => LimitResult;
-type LimitCheck = (conditions: LimitedConditions, range: TimeRange) => LimitName[];
 
 export function usePersonalLimits(): PersonalLimits {
   return useStoreState(personalLimitsStore, (state) => state);
@@ -26,10 +25,4 @@ export function useLimitEvaluator({ position, runways }: Airfield): LimitEvaluat
   const personalLimits = usePersonalLimits();
   return (conditions, range) =>
     evaluateLimits(conditions, { limits: selectLimits(personalLimits, position, range), runways });
-}
-
-/** Returns a function that lists the limits that conditions at `airfield` exceed in `range`. */
-export function useLimitCheck(airfield: Airfield): LimitCheck {
-  const evaluateConditions = useLimitEvaluator(airfield);
-  return (conditions, range) => evaluateConditions(conditions, range).exceededNames;
 }

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { LimitCaution } from '@Components/Aviation/LimitCaution';
+import { CautionList } from '@Components/Aviation/CautionList';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
-import { useLimitCheck } from '@Hooks/Aviation/usePersonalLimits';
+import { useLimitEvaluator } from '@Hooks/Aviation/usePersonalLimits';
 import type { Airfield } from '@Types/aviation';
+import { listLimitMessages } from '@Utils/Aviation/limitFormat';
 import { getObservationRange, type LimitedConditions } from '@Utils/Aviation/personalLimits';
 
 import { type Entry, getCell } from '../entries';
@@ -26,12 +27,13 @@ function getConditions(entry: Entry): LimitedConditions {
 }
 
 export function EntryLimits({ entry, airfield }: { entry: Entry; airfield: Airfield }): ReactNode {
-  const checkLimits = useLimitCheck(airfield);
-  const names = checkLimits(getConditions(entry), getObservationRange(entry.time, useNow()));
+  const evaluateLimits = useLimitEvaluator(airfield);
+  const range = getObservationRange(entry.time, useNow());
+  const messages = listLimitMessages(evaluateLimits(getConditions(entry), range));
   return (
-    names.length > 0 && (
+    messages.length > 0 && (
       <View style={{ marginTop: -SPACING.sm, paddingBottom: SPACING.md, pointerEvents: 'none' }}>
-        <LimitCaution names={names} />
+        <CautionList messages={messages} />
       </View>
     )
   );

@@ -66,7 +66,7 @@ export function SeriesList({
               isExpanded={isExpanded}
               onPress={() => setExpandedKey(isExpanded ? undefined : entry.key)}
             />
-            <EntryLimits entry={entry} airfield={airfield} />
+            {entry.raw !== null && <EntryLimits entry={entry} airfield={airfield} />}
             {isExpanded && <EntryDetail entry={entry} origin={span} />}
           </View>
         );
