@@ -35,7 +35,7 @@ test('a topic requests a product only when it scrolls into view', async ({ app, 
   await app.launchApp({ link: 'products' });
 
   await app.pressControl(/^Space weather/);
-  await app.getText('Radio blackout').hover();
+  await app.getText('Minor geomagnetic storm').hover();
   await expect(page.getByRole('img', { name: /^Kp index chart/ })).toBeVisible();
 
   expect(requestedUrls.join()).not.toContain('space-weather-discussion');

@@ -28,6 +28,7 @@ def test_repeated_issue_time_is_removed():
         ("Updated at 1816Z.", "Updated at 18:16 UTC."),
         ("(06Z TAFS)", "06:00 UTC airport forecasts"),
         ("..Name.. 05/31/2027", "Forecaster Name"),
+        ("ABOUT 80 MI...125 KM SW OF KEY WEST", "About 80 mi (125 km) SW of Key West"),
         ("MO...None.", "MO: None."),
         ("PANC...Low ceilings.", "PANC: Low ceilings."),
         ("MAXIMUM WINDS...100 MPH...155 KM/H", "Maximum winds: 100 mph (155 km/h)"),

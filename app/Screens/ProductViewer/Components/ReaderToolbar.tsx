@@ -31,7 +31,6 @@ export function ReaderToolbar({
   const { t } = useTranslation('products');
   const styles = useStyles();
   const { isLargeText } = useTheme();
-  const JumpButton = isLargeText ? IconButton : Chip;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasJumpList = !isOriginal && sections.filter(({ title }) => title).length > 1;
 
@@ -59,7 +58,7 @@ export function ReaderToolbar({
         )}
       </View>
       {hasJumpList && (
-        <JumpButton icon="list" label={t('text.sections')} onPress={() => setIsSheetOpen(true)} />
+        <IconButton icon="list" label={t('text.sections')} onPress={() => setIsSheetOpen(true)} />
       )}
       <Sheet title={t('text.jumpTo')} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
         {sections.map(

@@ -22,6 +22,7 @@ POINT_TABLE_LEGEND = "Each column is 12 hours: highs and lows in °F, then chanc
 # "MO...None." and "SHORT TERM....Smith".
 LINE_LABEL = re.compile(r"^([A-Z][A-Z /]+)\.{3,}(?=\S)", re.MULTILINE)
 UNIT_PAIR = re.compile(r"(\d (?:MI|MPH|MB))\.{3}([\d.]+ (?:KM/H|KM|INCHES))")
+STORM_POSITION = re.compile(r"^ABOUT (\d+ mi \(\d+ km\) [NESW]+) OF (.+)", re.MULTILINE)
 ISSUE_TIME = re.compile(
     r"^/?(Issued|Updated) (at )?(?P<time>\d+ [AP]M \w+) \w+ (?P<date>\w+ +\d+) \d{4}[/.]*$",
     re.IGNORECASE,
@@ -68,8 +69,14 @@ def _format_block(block: ProductTextBlock, issue_time_text: str | None) -> str:
             lines = _remove_issue_time(block.text, issue_time_text).splitlines()
             return "\n".join(_format_note_line(line.strip()) for line in lines if line.strip())
         case "paragraph" | "bullet":
-            text = UNIT_PAIR.sub(lambda match: f"{match[1]} ({match[2]})".lower(), block.text)
-            return _format_labels(text)
+            return _format_labels(_format_storm_summary(block.text))
+
+
+def _format_storm_summary(text: str) -> str:
+    text = UNIT_PAIR.sub(lambda match: f"{match[1]} ({match[2]})".lower(), text)
+    return STORM_POSITION.sub(
+        lambda match: f"About {match[1]} of {format_headline(match[2])}", text
+    )
 
 
 def _remove_issue_time(note: str, issue_time_text: str | None) -> str:
