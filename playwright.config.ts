@@ -27,6 +27,23 @@ const SCREENSHOT_VARIANTS = {
   tablet: { settings: { theme: 'dark' }, viewport: { width: 820, height: 1180 } },
 };
 
+const LAUNCH_OPTIONS = {
+  // The headless shell is faster, because it starts no browser UI for each test.
+  executablePath:
+    process.env.CHROMIUM_PATH ??
+    which.sync('chromium-headless-shell', { nothrow: true }) ??
+    which.sync('chromium', { nothrow: true }) ??
+    undefined,
+  args: [
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-gpu',
+    '--disable-sync',
+    '--no-first-run',
+    '--font-render-hinting=none',
+  ],
+};
+
 export default defineConfig<AppOptions>({
   fullyParallel: true,
   workers: '100%',
@@ -42,22 +59,7 @@ export default defineConfig<AppOptions>({
     actionTimeout: 30_000,
     // Differs from every sample place, so that a time in the device's zone is noticed.
     timezoneId: 'Pacific/Auckland',
-    launchOptions: {
-      // The headless shell is faster, because it starts no browser UI for each test.
-      executablePath:
-        process.env.CHROMIUM_PATH ??
-        which.sync('chromium-headless-shell', { nothrow: true }) ??
-        which.sync('chromium', { nothrow: true }) ??
-        undefined,
-      args: [
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-gpu',
-        '--disable-sync',
-        '--no-first-run',
-        '--font-render-hinting=none',
-      ],
-    },
+    launchOptions: LAUNCH_OPTIONS,
   },
   projects: [
     {
@@ -72,6 +74,19 @@ export default defineConfig<AppOptions>({
       use: { ...use, timezoneId: 'America/Chicago' },
       testDir: 'e2e/screenshots',
     })),
+    {
+      name: 'benchmark',
+      testDir: 'e2e/benchmarks',
+      testMatch: '*.benchmark.ts',
+      use: {
+        settings: { reduceMotion: true },
+        launchOptions: {
+          ...LAUNCH_OPTIONS,
+          // Hermes interprets bytecode that the build has compiled.
+          args: [...LAUNCH_OPTIONS.args, '--js-flags=--jitless --no-lazy'],
+        },
+      },
+    },
   ],
   webServer: [
     {
