@@ -1,4 +1,5 @@
 import { buildQuiz } from '@Dev/testing/quizFixtures';
+import type { Coordinates } from '@Types/place';
 import { computeDistanceM } from '@Utils/Geo/greatCircle';
 import { estimateCameraBounds, getBoundsCenter } from '@Utils/Map/mapBounds';
 
@@ -38,8 +39,7 @@ async function launchAtPrecisePosition(app: AppDriver) {
   await pressAndAwaitResponse(app, 'Use my location', /\/forecast\?grid=39\.1%2C-94\.6/);
 }
 
-async function listMapCentersAtDevice({ page }: AppDriver) {
-  const position = await page.evaluate(() => window.services.location.position);
+async function listMapCentersAt({ page }: AppDriver, position: Coordinates) {
   const cameras = await page.evaluate(() => window.mapCameras);
   return cameras
     .map((camera) => getBoundsCenter(estimateCameraBounds(camera)))
@@ -61,9 +61,16 @@ for (const [name, { routes, runSteps }] of Object.entries(SCENARIOS)) {
     expect(requests.filter(({ url, payload }) => listViolations(url, payload).length > 0)).toEqual(
       [],
     );
-    expect(await listMapCentersAtDevice(app)).toEqual([]);
+    const position = await app.page.evaluate(() => window.services.location.position);
+    expect(await listMapCentersAt(app, position)).toEqual([]);
   });
 }
+
+test('the Dashboard centers its map on the grid point', async ({ app }) => {
+  await launchAtPrecisePosition(app);
+
+  await expect.poll(() => listMapCentersAt(app, { lat: 39.1, lon: -94.6 })).not.toEqual([]);
+});
 
 test('the scenarios request every API route but /health', () => {
   const coveredRoutes = Object.values(SCENARIOS).flatMap(({ routes }) => routes);

@@ -184,7 +184,7 @@ export const SCENARIOS: Record<string, Scenario> = {
       await app.pressControl('A, Mist');
       await app.pressControl('See results');
       await app.pressControl('Done');
-      await app.pressControl('Import a file');
+      await app.pressControl('Import a quiz from a file');
       await expect(app.getText(/What does the code BR mean/)).toBeVisible();
     },
   },
