@@ -21,13 +21,22 @@ it('counts from the time of the motion', () => {
   expect(estimateArrival(MOTION, PLACE, START + 15 * MINUTE_MS)).toBe(START + 20 * MINUTE_MS);
 });
 
-it('interpolates between the positions of a line', () => {
+it('uses the first part of a line that passes within 10 km', () => {
   const positions = [
     { lat: 0.5, lon: 0.3 },
     { lat: -0.5, lon: -0.1 },
   ];
 
-  expect(estimateArrival({ ...MOTION, positions }, PLACE, START)).toBe(START + 10 * MINUTE_MS);
+  expect(estimateArrival({ ...MOTION, positions }, PLACE, START)).toBe(START + 5 * MINUTE_MS);
+});
+
+it('returns a past time while a line passes lengthwise', () => {
+  const positions = [
+    { lat: 0.05, lon: 0.3 },
+    { lat: -0.05, lon: -0.2 },
+  ];
+
+  expect(estimateArrival({ ...MOTION, positions }, PLACE, START)).toBeLessThan(START);
 });
 
 it.each([

@@ -34,16 +34,14 @@ export function extrapolatePosition(
   return offsetPoint(position, motion.towardDeg, getSpeedMPerMs(motion) * durationMs);
 }
 
-/** Returns `alongM` for each part of the storm whose path leads over the place. */
-function listApproachDistancesM(offsets: TrackOffset[]): number[] {
-  const crossings = offsets.flatMap((start, index) => {
-    const end = offsets[index + 1];
-    if (!end || start.crossM * end.crossM >= 0) return [];
-    const fraction = start.crossM / (start.crossM - end.crossM);
-    return [start.alongM + fraction * (end.alongM - start.alongM)];
-  });
-  const nearOffsets = offsets.filter(({ crossM }) => Math.abs(crossM) <= STORM_RADIUS_M);
-  return [...crossings, ...nearOffsets.map(({ alongM }) => alongM)];
+/** Returns `alongM` at the ends of the segment's part that passes within STORM_RADIUS_M. */
+function listApproachDistancesM(start: TrackOffset, end: TrackOffset): number[] {
+  const crossingsM = [-STORM_RADIUS_M, STORM_RADIUS_M]
+    .map((limitM) => (limitM - start.crossM) / (end.crossM - start.crossM))
+    .filter((fraction) => fraction >= 0 && fraction <= 1)
+    .map((fraction) => start.alongM + fraction * (end.alongM - start.alongM));
+  const nearOffsets = [start, end].filter(({ crossM }) => Math.abs(crossM) <= STORM_RADIUS_M);
+  return [...crossingsM, ...nearOffsets.map(({ alongM }) => alongM)];
 }
 
 /**
@@ -64,10 +62,15 @@ export function estimateArrival(
       crossM: x * Math.cos(angle) - y * Math.sin(angle),
     };
   });
-  const times = listApproachDistancesM(offsets)
-    .filter((distanceM) => distanceM >= 0)
-    .map((distanceM) => Date.parse(motion.time) + distanceM / getSpeedMPerMs(motion))
-    .filter((time) => time > now - ARRIVAL_STEP_MS);
+  const motionTime = Date.parse(motion.time);
+  const earliestTime = Math.max(motionTime, now - ARRIVAL_STEP_MS);
+  const times = offsets.flatMap((start, index) => {
+    const segmentTimes = listApproachDistancesM(start, offsets[index + 1] ?? start).map(
+      (distanceM) => motionTime + distanceM / getSpeedMPerMs(motion),
+    );
+    const hasPassed = segmentTimes.every((time) => time < earliestTime);
+    return hasPassed ? [] : segmentTimes;
+  });
   if (times.length === 0) return undefined;
   return Math.floor(Math.min(...times) / ARRIVAL_STEP_MS) * ARRIVAL_STEP_MS;
 }
