@@ -20,8 +20,18 @@ export interface RiskChance {
 
 export interface PlaceRisk {
   day: OutlookDay;
-  /** `emptyFile` has neither an area nor an issue time. `outsideAreas` is an issued outlook. */
-  status: 'unavailable' | 'emptyFile' | 'outsideAreas' | 'thunderstorms' | 'risk';
+  /**
+   * `emptyFile` has neither an area nor an issue time. `outsideAreas` is an issued outlook.
+   * `underAlert` and `stale` replace a level of 0 that must not be presented as no risk.
+   */
+  status:
+    | 'unavailable'
+    | 'stale'
+    | 'underAlert'
+    | 'emptyFile'
+    | 'outsideAreas'
+    | 'thunderstorms'
+    | 'risk';
   /** 0 unless the status is `risk`. */
   level: number;
   chances: RiskChance[];

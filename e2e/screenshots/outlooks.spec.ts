@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@Constants/durations';
 import { buildCyclonesResponse } from '@Dev/testing/outlookFixtures';
 import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
 
@@ -21,6 +22,24 @@ test('severe storm and rainfall outlooks', async ({ app, page }) => {
   await app.pressControl(/London/, 'radio');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await app.captureScreenshot('outlook-not-offered');
+});
+
+test('outlook without a risk level, under a warning and stale', async ({ app, page }) => {
+  await page.route(/\/outlooks(\/map)?\?/, async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    const outlook = json.outlooks?.[0] ?? json;
+    for (const layer of outlook.days[0].layers) layer.areas = [];
+    await route.fulfill({ response, json });
+  });
+  await app.launchApp({ link: 'alerts' });
+  await app.pressControl(/^Severe storm risk/);
+  await app.captureScreenshot('outlook-under-alert');
+
+  await app.configureDevice(({ connectivity }) => connectivity.setOnline(false));
+  await app.restartApp({ elapsedMs: 12 * HOUR_MS });
+  await app.pressControl(/^Severe storm risk/);
+  await app.captureScreenshot('outlook-stale');
 });
 
 test('tropical cyclone', async ({ app, page }) => {

@@ -5,18 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
-import { useStoreState } from '@Contexts/useStore';
-import { useImagery } from '@Hooks/Radar/useImagery';
-import { useMainRadarChoice } from '@Hooks/Radar/useMainRadarChoice';
-import { radarStore } from '@Stores/radarStore';
+import { useLatestRadar } from '@Hooks/Radar/useLatestRadar';
 import type { Alert } from '@Types/alert';
 import type { MapBounds, TileRange } from '@Types/map';
 import type { Place } from '@Types/place';
 import { fitCamera } from '@Utils/Map/mercator';
-import { formatAge, formatDayAndTime, type TimeFormat } from '@Utils/timeFormat';
+import { formatDayAndTime, type TimeFormat } from '@Utils/timeFormat';
 
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
+import { WrapRow } from '../Layout/WrapRow';
 import { AppMap } from '../Map/AppMap';
 import { useAlertOverlay } from './useAlertOverlay';
 
@@ -32,70 +30,56 @@ interface AlertRadarMapProps {
   isInteractive: boolean;
 }
 
-/** An alert's outline and storm track over the latest radar frame. It fills its parent. */
+/** An alert's outline and storm track over the latest radar frame. It grows with its parent. */
 export function AlertRadarMap({
   alert,
   bounds,
   timeFormat,
   ...mapProps
 }: AlertRadarMapProps): ReactNode {
-  const { t } = useTranslation(['alerts', 'radar']);
+  const { t } = useTranslation('alerts');
   const styles = useStyles();
   const now = useNow();
-  const opacity = useStoreState(radarStore, (state) => state.opacity);
   const [tileRange, setTileRange] = useState<TileRange>();
-  const { status, frames } = useImagery(
-    useMainRadarChoice(),
-    { bounds, tileRange },
-    { maxFrameCount: 1 },
-  );
-  const [frame] = frames;
+  const { tileOverlays, frameTime, source, statusBadge } = useLatestRadar({ bounds, tileRange });
+  const overlay = useAlertOverlay(alert);
 
   return (
-    <>
+    <View style={styles.card}>
       <AppMap
         {...mapProps}
-        {...useAlertOverlay(alert)}
+        {...overlay}
         label={t('mapLabel')}
         camera={fitCamera(bounds, AREA_SIZE)}
-        tileOverlays={frame?.state === 'ready' ? [{ urlTemplate: frame.urlTemplate, opacity }] : []}
+        tileOverlays={tileOverlays}
         onTileRangeChange={setTileRange}
-        style={StyleSheet.absoluteFill}
+        style={styles.map}
       />
-      <View style={styles.labels}>
-        {frame && (
-          <View style={styles.time}>
-            <AppText variant="captionStrong">
-              {t('map.radarTime', { time: formatDayAndTime(frame.time, now, timeFormat) })}
-            </AppText>
-          </View>
+      <WrapRow style={styles.caption}>
+        {statusBadge && <Badge {...statusBadge} />}
+        {frameTime !== undefined && (
+          <AppText variant="caption" color="textSecondary">
+            {t('map.radarTime', { time: formatDayAndTime(frameTime, now, timeFormat), source })}
+          </AppText>
         )}
-        {status !== 'ready' && (
-          <Badge
-            hue={status === 'loading' ? 'gray' : 'orange'}
-            label={t(`radar:card.${status}`, { age: formatAge(frame?.time ?? now, now) })}
-          />
-        )}
-      </View>
-    </>
+      </WrapRow>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors, outline }) => ({
-  labels: {
-    position: 'absolute',
-    top: SPACING.sm,
-    right: SPACING.sm,
-    left: SPACING.sm,
-    alignItems: 'flex-start',
-    gap: SPACING.xs,
-    pointerEvents: 'none',
-  },
-  time: {
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs + 2,
-    borderRadius: RADIUS.sheet,
-    backgroundColor: colors.surfaceRaised,
+  card: {
+    flexGrow: 1,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
     ...outline,
+  },
+  map: { flexGrow: 1, minHeight: 250 },
+  caption: {
+    minHeight: 36,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    alignContent: 'center',
   },
 }));

@@ -1,5 +1,3 @@
-import type { ViewStyle } from 'react-native';
-
 import type { AlertSummary } from '@Types/alert';
 import { getAlertHue, isWarning } from '@Utils/Alerts/alertThreat';
 import type { Theme } from '@Utils/theme';
@@ -11,7 +9,7 @@ const EXTREME_FILL = '#C62828';
 const HIGH_CONTRAST_EXTREME_FILL = '#9B1B1B';
 
 export interface AlertAppearance {
-  surface: Pick<ViewStyle, 'backgroundColor' | 'borderColor'>;
+  surface: { backgroundColor: string; borderColor: string };
   textColor: ContentColor;
   secondaryColor: ContentColor;
   iconColor: ContentColor;

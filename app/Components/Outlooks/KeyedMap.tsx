@@ -25,6 +25,6 @@ const useStyles = createStyles(({ colors, outline }) => ({
     overflow: 'hidden',
     ...outline,
   },
-  map: { height: 290 },
+  map: { width: '100%', aspectRatio: 1.25, maxHeight: 460 },
   footer: { gap: SPACING.xs, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 }));

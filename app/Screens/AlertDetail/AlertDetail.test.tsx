@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@Constants/durations';
+import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
 import { buildAlert, buildAlertsResponse, formatTestTime } from '@Dev/testing/alertFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
@@ -138,6 +139,26 @@ it('marks an alert that expires while it is open', async () => {
   expect(screen.queryByText(/Includes this place/)).toBeNull();
   await pressControl('See current alerts', 'link');
   expect(getRequestedRoute().name).toBe('Alerts');
+});
+
+it('states that an alert may have been extended when it expires during a failed check', async () => {
+  const { http } = await openAlertDetail(buildAlert({ expires: formatTestTime(1) }));
+  http.stubRoute('/alerts', createUnavailableResponse);
+
+  await advanceTime(MINUTE_MS);
+
+  expect(await screen.findByText(/may have been extended or replaced/)).toBeOnTheScreen();
+});
+
+it('links an ended alert to the warning that is now in effect', async () => {
+  const { http } = await openAlertDetail();
+  const warning = buildAlert({ id: 'new', event: 'Tornado Warning', instruction: 'Take cover.' });
+  http.stubRoute('/alerts', () => buildAlertsResponse([warning]));
+  await advanceTime(MINUTE_MS);
+
+  await pressControl(/Tornado Warning/);
+
+  expect(await screen.findByText('Take cover.')).toBeOnTheScreen();
 });
 
 it('does not report a cancellation from an incomplete list', async () => {

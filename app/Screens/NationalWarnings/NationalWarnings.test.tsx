@@ -55,6 +55,14 @@ it('opens a warning on the map', async () => {
   });
 });
 
+it('does not report a listed warning without a polygon as ended', async () => {
+  await renderWarnings([{ ...TORNADO, polygon: null }]);
+
+  await pressControl(/Tornado Warning/);
+
+  expect(await screen.findByText(/area isn’t available yet/)).toBeOnTheScreen();
+});
+
 it('does not report an incomplete empty list as no warnings', async () => {
   await renderWarnings([], { isComplete: false });
 

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { getCheckStatus, useNationalWarningsQuery } from '@Api/Alerts/alertsQuery';
 import { AlertRow } from '@Components/Alerts/AlertRow';
 import { CHECK_STATUS_SYMBOLS } from '@Components/Alerts/checkStatusSymbols';
+import { EmptyAlertList } from '@Components/Alerts/EmptyAlertList';
 import { Chip } from '@Components/Controls/Chip';
 import { Screen, ScreenFrame } from '@Components/Layout/Screen';
 import { ScreenList } from '@Components/Layout/ScreenList';
 import { ScrollRow } from '@Components/Layout/ScrollRow';
 import { Notice } from '@Components/Notice';
 import { EmptyState } from '@Components/States/EmptyState';
-import { QueryContent } from '@Components/States/QueryContent';
+import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import { SourceFooter } from '@Components/States/SourceFooter';
-import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { useNow } from '@Contexts/NowContext';
 import type { ScreenProps } from '@Types/navigation';
 import { filterActiveAlerts } from '@Utils/Alerts/alertSelection';
@@ -27,19 +27,15 @@ export function NationalWarnings({ navigation }: ScreenProps<'NationalWarnings'>
   const allWarnings = groups.flatMap((group) => group.warnings);
   const [selectedEvent, setSelectedEvent] = useState<string>();
   const selectedGroup = groups.find(({ event }) => event === selectedEvent);
-  const footer = query.data && (
-    <SourceFooter source={query.data.source}>
-      <UpdateStatus query={query} />
-    </SourceFooter>
-  );
+  const footer = query.data && <SourceFooter source={query.data.source} query={query} />;
 
   if (groups.length === 0) {
-    const message = status === 'checked' ? t('national.none') : t(`status.${status}`);
     return (
       <Screen isRefreshable title={t('national.title')}>
-        <QueryContent query={query} skeletonHeights={[128, 128, 128]}>
-          {() => <EmptyState {...CHECK_STATUS_SYMBOLS[status]} message={message} />}
-        </QueryContent>
+        {query.data && <OutdatedStatus query={query} />}
+        <EmptyAlertList status={status} query={query}>
+          <EmptyState {...CHECK_STATUS_SYMBOLS.checked} message={t('national.none')} />
+        </EmptyAlertList>
         {footer}
       </Screen>
     );
@@ -47,6 +43,7 @@ export function NationalWarnings({ navigation }: ScreenProps<'NationalWarnings'>
 
   const header = (
     <>
+      <OutdatedStatus query={query} />
       {status === 'failed' && <Notice icon="alert-circle" message={t('listUnchecked')} />}
       <ScrollRow role="radiogroup" aria-label={t('national.filter')}>
         <Chip

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildAlert, buildAlertsResponse, formatTestTime } from '@Dev/testing/alertFixtures';
 import { pressControl } from '@Dev/testing/interactions';
 import { buildDay, buildOutlook } from '@Dev/testing/outlookFixtures';
 import { renderScreen } from '@Dev/testing/renderScreen';
@@ -13,12 +14,15 @@ const UNAVAILABLE_DAY = buildDay({
   layers: [],
 });
 
-async function renderOutlook(overrides) {
+const NO_RISK_OUTLOOK = buildOutlook([buildDay({ layers: [{ kind: 'category', areas: [] }] })]);
+
+async function renderOutlook(overrides, alerts = []) {
   const services = createSeededServices();
   const outlook = buildOutlook([buildDay(), UNAVAILABLE_DAY]);
   const response = { ...outlook, isInCoverageArea: true, outlooks: [outlook], ...overrides };
   services.http.stubRoute('/outlooks', () => response);
   services.http.stubRoute('/outlooks/map', () => outlook);
+  services.http.stubRoute('/alerts', () => buildAlertsResponse(alerts));
   return renderScreen({ Outlook }, { services, params: { hazard: 'severe' } });
 }
 
@@ -29,6 +33,16 @@ it('renders the level, the chances and the intensity for the place', async () =>
   expect(screen.getByLabelText('Damaging wind, 30%')).toBeOnTheScreen();
   expect(screen.getByLabelText('Tornado, <2%')).toBeOnTheScreen();
   expect(screen.getByText('Hail could be 2 in or larger.')).toBeOnTheScreen();
+});
+
+it.each([
+  ['No severe storms expected', {}, []],
+  ['An alert covers this place', {}, [buildAlert()]],
+  ['Outlook out of date', { fetchedAt: formatTestTime(-21) }, []],
+])('renders "%s" for a place outside the risk areas', async (expectedText, overrides, alerts) => {
+  await renderOutlook({ outlooks: [NO_RISK_OUTLOOK], ...overrides }, alerts);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('sends only the grid point', async () => {

@@ -7,15 +7,17 @@ import { countContours, formatLevelName, getLevelHue } from '@Utils/Outlooks/ris
 import type { Theme } from '@Utils/theme';
 import { formatPercent } from '@Utils/unitFormat';
 
-const FILL_ALPHA_HEX = '47';
+// The light theme's yellow and orange outlines are both brown, so the fills must differ.
+const FILL_ALPHA_HEX = { dark: '59', light: '8C' };
 const THUNDERSTORM_FILL_ALPHA_HEX = '1F';
 
 /** Returns the polygons in drawing order: ascending values, then the intensity outlines. */
 export function createRiskPolygons(
   hazard: OutlookHazard,
   { kind, areas }: OutlookLayer,
-  { colors, hues }: Theme,
+  { colors, hues, isDark }: Theme,
 ): (MapPolygon & MapKeyEntry)[] {
+  const fillAlphaHex = FILL_ALPHA_HEX[isDark ? 'dark' : 'light'];
   const sortedAreas = [...areas].sort(
     (first, second) =>
       Number(first.measure === 'intensity') - Number(second.measure === 'intensity') ||
@@ -38,7 +40,7 @@ export function createRiskPolygons(
       ...shape,
       label: isLevel ? formatLevelName(hazard, value) : formatPercent(value),
       strokeColor: text,
-      fillColor: fill + (value === 0 ? THUNDERSTORM_FILL_ALPHA_HEX : FILL_ALPHA_HEX),
+      fillColor: fill + (value === 0 ? THUNDERSTORM_FILL_ALPHA_HEX : fillAlphaHex),
     };
   });
 }

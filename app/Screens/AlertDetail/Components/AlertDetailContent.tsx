@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type AlertAppearance, getAlertAppearance } from '@Components/Alerts/alertAppearance';
+import { EmptyAlertList } from '@Components/Alerts/EmptyAlertList';
 import { Button } from '@Components/Controls/Button';
 import { TextLink } from '@Components/Controls/TextLink';
 import { Screen } from '@Components/Layout/Screen';
 import { Notice } from '@Components/Notice';
+import { PlaceAlertLink } from '@Components/Places/PlaceAlertLink';
 import { EmptyState } from '@Components/States/EmptyState';
 import { OutdatedStatus } from '@Components/States/OutdatedStatus';
-import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { useNow } from '@Contexts/NowContext';
 import { useServices } from '@Contexts/ServicesContext';
@@ -31,7 +32,7 @@ import { AlertTextCard } from './AlertTextCard';
 import { ThreatCard } from './ThreatCard';
 
 const INACTIVE_APPEARANCE: AlertAppearance = {
-  surface: { borderColor: 'transparent' },
+  surface: { backgroundColor: 'transparent', borderColor: 'transparent' },
   textColor: 'textPrimary',
   secondaryColor: 'textSecondary',
   iconColor: 'textSecondary',
@@ -57,17 +58,12 @@ export function AlertDetailContent({ params, place }: AlertDetailContentProps): 
   if (!alert) {
     return (
       <Screen isRefreshable title={t('detail.title')}>
-        <QueryContent query={query} skeletonHeights={[180, 220, 160]}>
-          {() => (
-            <EmptyState
-              icon="time-outline"
-              hue="gray"
-              message={t(isUnlisted ? 'detail.notFound' : 'status.failed')}
-            >
-              <Button label={t('detail.showAlerts')} onPress={showAlerts} />
-            </EmptyState>
-          )}
-        </QueryContent>
+        <PlaceAlertLink place={place} />
+        <EmptyAlertList status={status} query={query}>
+          <EmptyState icon="time-outline" hue="gray" message={t('detail.notFound')}>
+            <Button label={t('detail.showAlerts')} onPress={showAlerts} />
+          </EmptyState>
+        </EmptyAlertList>
       </Screen>
     );
   }
@@ -95,7 +91,7 @@ export function AlertDetailContent({ params, place }: AlertDetailContentProps): 
       onShare={isActive ? () => share.shareText(formatShareText(alert, timeFormat)) : undefined}
     >
       <OutdatedStatus query={query} />
-      {!isActive && (
+      {!isActive && status === 'checked' && (
         <Notice
           icon="time-outline"
           hue="indigo"
@@ -104,6 +100,10 @@ export function AlertDetailContent({ params, place }: AlertDetailContentProps): 
           <TextLink label={t('detail.showAlerts')} onPress={showAlerts} />
         </Notice>
       )}
+      {!isActive && status !== 'checked' && (
+        <Notice icon="alert-circle" message={t('detail.expiredUnchecked')} />
+      )}
+      {!isActive && <PlaceAlertLink place={place} />}
       {isActive && status === 'failed' && (
         <Notice icon="alert-circle" message={t('detail.unchecked')} />
       )}

@@ -5,8 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { AlertRadarMap } from '@Components/Alerts/AlertRadarMap';
 import { Touchable } from '@Components/Controls/Touchable';
 import { Notice } from '@Components/Notice';
-import { RADIUS } from '@Constants/layout';
-import { createStyles } from '@Contexts/ThemeContext';
 import type { Alert } from '@Types/alert';
 import type { Place } from '@Types/place';
 import { getAlertBounds } from '@Utils/Alerts/alertGeometry';
@@ -22,7 +20,6 @@ interface AlertMapCardProps {
 
 export function AlertMapCard({ isOpenedFromMap, ...mapProps }: AlertMapCardProps): ReactNode {
   const { t } = useTranslation('alerts');
-  const styles = useStyles();
   const navigation = useNavigation();
   const bounds = getAlertBounds(mapProps.alert);
   if (!bounds) return <Notice icon="map-outline" hue="gray" message={t('detail.noMap')} />;
@@ -33,16 +30,8 @@ export function AlertMapCard({ isOpenedFromMap, ...mapProps }: AlertMapCardProps
   }
 
   return (
-    <Touchable
-      aria-label={`${t('mapLabel')}. ${t('map.open')}`}
-      onPress={openRadar}
-      style={styles.card}
-    >
+    <Touchable aria-label={`${t('mapLabel')}. ${t('map.open')}`} onPress={openRadar}>
       <AlertRadarMap {...mapProps} bounds={bounds} isInteractive={false} />
     </Touchable>
   );
 }
-
-const useStyles = createStyles(({ outline }) => ({
-  card: { height: 250, borderRadius: RADIUS.card, overflow: 'hidden', ...outline },
-}));

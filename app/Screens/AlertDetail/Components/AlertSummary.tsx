@@ -5,7 +5,7 @@ import type { AlertAppearance } from '@Components/Alerts/alertAppearance';
 import { AppText } from '@Components/AppText';
 import { Heading } from '@Components/Heading';
 import { useNow } from '@Contexts/NowContext';
-import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
+import { useIsCompactLayout } from '@Hooks/Radar/useIsCompactLayout';
 import type { Alert, AlertRelation } from '@Types/alert';
 import {
   formatAlertPeriod,
@@ -38,7 +38,7 @@ export function AlertSummary({
 }: AlertSummaryProps): ReactNode {
   const { t } = useTranslation('alerts');
   const now = useNow();
-  const isNarrowLayout = useIsNarrowLayout();
+  const isCompact = useIsCompactLayout();
   const { event, headline, severity, issuer } = alert;
   const title = formatAlertTitle(alert);
   const subject = formatAlertSubject(alert);
@@ -56,7 +56,7 @@ export function AlertSummary({
 
   return (
     <>
-      <Heading variant={isNarrowLayout ? 'title' : 'display'} color={textColor}>
+      <Heading variant={isCompact ? 'title' : 'display'} color={textColor}>
         {title}
       </Heading>
       {subject !== undefined && (
@@ -74,7 +74,7 @@ export function AlertSummary({
           {headline}
         </AppText>
       )}
-      <AppText color={secondaryColor}>
+      <AppText variant="caption" color={secondaryColor}>
         {joinDetails([title.includes(event) ? formatSeverity(severity) : event, issuer])}
       </AppText>
     </>

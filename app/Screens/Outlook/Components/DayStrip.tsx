@@ -8,7 +8,13 @@ import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { OutlookHazard, PlaceRisk } from '@Types/outlook';
-import { formatRiskDay, formatRiskHeadline, getLevelHue } from '@Utils/Outlooks/riskFormat';
+import {
+  formatRiskDay,
+  formatRiskHeadline,
+  getLevelHue,
+  LEVEL_HUES,
+} from '@Utils/Outlooks/riskFormat';
+import { hasReliableLevel } from '@Utils/Outlooks/riskQualification';
 
 interface DayStripProps {
   hazard: OutlookHazard;
@@ -18,9 +24,9 @@ interface DayStripProps {
   onSelectDate: (date: string) => void;
 }
 
-function formatSymbol({ status, level }: PlaceRisk): string {
-  if (status === 'risk') return String(level);
-  return status === 'unavailable' ? '?' : '–';
+function formatSymbol(hazard: OutlookHazard, risk: PlaceRisk): string {
+  if (hasReliableLevel(risk)) return `${risk.level}/${LEVEL_HUES[hazard].length}`;
+  return risk.status === 'underAlert' ? '!' : '?';
 }
 
 export function DayStrip({
@@ -37,6 +43,7 @@ export function DayStrip({
     <View role="radiogroup" aria-label={t('dayStrip')} style={styles.strip}>
       {risks.map((risk) => {
         const dayName = formatRiskDay(risk.day.date, now, timeZone);
+        const hue = hasReliableLevel(risk) ? getLevelHue(hazard, risk.level) : 'orange';
         return (
           <Touchable
             key={risk.day.date}
@@ -49,8 +56,8 @@ export function DayStrip({
             <AppText variant="caption" color="textSecondary">
               {dayName.short}
             </AppText>
-            <AppText variant="heading" color={getLevelHue(hazard, risk.level)}>
-              {formatSymbol(risk)}
+            <AppText variant="heading" color={hue}>
+              {formatSymbol(hazard, risk)}
             </AppText>
           </Touchable>
         );

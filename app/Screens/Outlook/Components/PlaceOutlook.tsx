@@ -1,20 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Controls/Button';
 import { Notice } from '@Components/Notice';
 import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
+import { PlaceAlertLink } from '@Components/Places/PlaceAlertLink';
 import { EmptyState } from '@Components/States/EmptyState';
 import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import { QueryContent } from '@Components/States/QueryContent';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { useNow } from '@Contexts/NowContext';
+import { usePlaceAlerts } from '@Hooks/Alerts/usePlaceAlerts';
 import { usePlaceRisks } from '@Hooks/Outlooks/usePlaceRisks';
 import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
 import { useTimeFormat } from '@Hooks/useUnits';
-import type { CellOutlooks, OutlookHazard } from '@Types/outlook';
+import type { OutlookHazard } from '@Types/outlook';
 import type { Place } from '@Types/place';
+import { qualifyRisk } from '@Utils/Outlooks/riskQualification';
 import { formatDayAndTime } from '@Utils/timeFormat';
 
 import { DayStrip } from './DayStrip';
@@ -35,13 +37,17 @@ export function PlaceOutlook({ place, hazard, date, onSelectDate }: PlaceOutlook
   const now = useNow();
   const timeFormat = useTimeFormat(usePlaceTimeZone(place));
   const { risksByHazard, query } = usePlaceRisks(place);
-  const risks = risksByHazard[hazard];
+  const { alerts } = usePlaceAlerts(place);
+  const risks = risksByHazard[hazard].map((dayRisk) =>
+    qualifyRisk(dayRisk, { hazard, alerts, isStale: query.isStale }),
+  );
   const risk = risks.find(({ day }) => day.date === date) ?? risks[0];
 
-  function renderOutlook({ isInCoverageArea }: CellOutlooks): ReactNode {
-    if (!isInCoverageArea) {
-      return <EmptyState icon="earth" message={t('notOffered')} detail={t('notOfferedDetail')} />;
-    }
+  if (query.data?.isInCoverageArea === false) {
+    return <EmptyState icon="earth" message={t('notOffered')} detail={t('notOfferedDetail')} />;
+  }
+
+  function renderOutlook(): ReactNode {
     if (!risk) {
       return (
         <EmptyState
@@ -72,28 +78,21 @@ export function PlaceOutlook({ place, hazard, date, onSelectDate }: PlaceOutlook
           timeZone={timeFormat.timeZone}
           onSelectDate={onSelectDate}
         />
-        <RiskMap hazard={hazard} risk={risk} place={place} />
+        <RiskMap hazard={hazard} risk={risk} place={place} isAgeShown={query.isStale} />
       </>
     );
   }
 
   return (
     <>
+      <PlaceAlertLink place={place} />
       <OutdatedStatus query={query} />
       <OutdatedPositionNotice place={place} />
       <QueryContent query={query} skeletonHeights={[160, [60, 60, 60], 330]}>
         {renderOutlook}
       </QueryContent>
       <OutlookLinks hazard={hazard} dayNumber={risk?.day.dayNumber ?? 1} />
-      {query.data && (
-        <SourceFooter source={t(`${hazard}.source`)} query={query}>
-          {risk?.day.issuedAt && (
-            <AppText variant="caption" color="textSecondary">
-              {t('issued', { time: formatDayAndTime(risk.day.issuedAt, now, timeFormat) })}
-            </AppText>
-          )}
-        </SourceFooter>
-      )}
+      {query.data && <SourceFooter source={t(`${hazard}.source`)} query={query} />}
     </>
   );
 }

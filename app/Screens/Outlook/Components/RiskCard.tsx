@@ -19,6 +19,8 @@ import {
   formatRiskHeadline,
   LEVEL_HUES,
 } from '@Utils/Outlooks/riskFormat';
+import { hasReliableLevel } from '@Utils/Outlooks/riskQualification';
+import { capitalizeText, joinDetails } from '@Utils/text';
 import { formatDayAndTime, type TimeFormat } from '@Utils/timeFormat';
 import { formatDistance } from '@Utils/unitFormat';
 
@@ -44,21 +46,24 @@ export function RiskCard({ hazard, risk, timeFormat }: RiskCardProps): ReactNode
     radius: formatDistance(PROBABILITY_RADIUS_M, units),
     percent: MIN_FLOOD_PCT_BY_LEVEL.slice(0, level).at(-1),
   };
+  const periodText = t('period', {
+    day: formatRiskDay(day.date, now, timeFormat.timeZone).long,
+    end: formatDayAndTime(day.validTo, now, timeFormat),
+  });
+  const issueText =
+    day.issuedAt && t('issued', { time: formatDayAndTime(day.issuedAt, now, timeFormat) });
 
   return (
     <Card aria-live="polite" style={styles.card}>
       <View>
-        <AppText variant="caption" color="textSecondary">
-          {t('period', {
-            day: formatRiskDay(day.date, now, timeFormat.timeZone).long,
-            end: formatDayAndTime(day.validTo, now, timeFormat),
-          })}
-        </AppText>
-        <Heading variant="title" color={status === 'unavailable' ? 'orange' : 'textPrimary'}>
+        <Heading variant="title" color={hasReliableLevel(risk) ? 'textPrimary' : 'orange'}>
           {formatRiskHeadline(hazard, risk)}
         </Heading>
+        <AppText variant="caption" color="textSecondary">
+          {joinDetails([capitalizeText(periodText), issueText])}
+        </AppText>
       </View>
-      {status !== 'unavailable' && (
+      {hasReliableLevel(risk) && (
         <View style={styles.scale}>
           {LEVEL_HUES[hazard].map((hue, index) => (
             <View

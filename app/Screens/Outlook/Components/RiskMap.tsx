@@ -23,9 +23,11 @@ interface RiskMapProps {
   hazard: OutlookHazard;
   risk: PlaceRisk;
   place: Place;
+  /** The screen already marks the outlook as stale. */
+  isAgeShown: boolean;
 }
 
-export function RiskMap({ hazard, risk, place }: RiskMapProps): ReactNode {
+export function RiskMap({ hazard, risk, place, isAgeShown }: RiskMapProps): ReactNode {
   const { t } = useTranslation('outlooks');
   const theme = useTheme();
   const query = useOutlookMapQuery(hazard);
@@ -49,7 +51,7 @@ export function RiskMap({ hazard, risk, place }: RiskMapProps): ReactNode {
       place={place}
       polygons={polygons}
     >
-      {query.isStale && <UpdateStatus query={{ ...query, isOffline: false }} />}
+      {query.isStale && !isAgeShown && <UpdateStatus query={{ ...query, isOffline: false }} />}
       {polygons.length > 0 ? (
         <MapKey entries={polygons} />
       ) : (
