@@ -33,3 +33,19 @@ test('reads a magnified gate without a tile request above zoom 10', async ({ app
   await expect(page.getByLabel(/^At the center of the map: \d+ dBZ/)).toBeVisible();
   expect(Math.max(...zooms)).toBe(10);
 });
+
+test('controls leave the place uncovered on a small phone with large text', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.injectApiFault({ mode: 'error', pathPrefix: '/alerts/map' });
+
+  await openLocalRadar(app, { settings: { textScale: 2 } });
+
+  const notice = (await page.getByRole('button', { name: /could not be checked/ }).boundingBox())!;
+  const marker = (await page.getByRole('img', { name: 'Kansas City' }).last().boundingBox())!;
+  const readout = (await page.getByLabel(/^At the center of the map/).boundingBox())!;
+  expect(marker.y - (notice.y + notice.height)).toBeGreaterThan(30);
+  expect(readout.y - (marker.y + marker.height)).toBeGreaterThan(30);
+});

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { UTQIAGVIK } from '@Dev/testing/placeFixtures';
 
+import { LONDON } from '../support/alertPlaces';
 import { expect, test } from '../support/fixtures';
 import {
   chooseLayerOption,
@@ -67,8 +68,7 @@ test('radar alert choice and failures', async ({ app, page }) => {
 
 test('radar without frames', async ({ app, page }) => {
   await app.injectApiFault({ mode: 'delay', pathPrefix: '/imagery/layers/', delaySeconds: 11 });
-  await app.launchApp();
-  await app.pressControl('Radar', 'tab');
+  await app.launchApp({ link: 'radar' });
   await expect(app.getText(/^Loading images…/)).toBeVisible();
   await app.captureScreenshot('radar-loading');
   await expect(app.getText(/^No data yet/)).toBeVisible();
@@ -89,6 +89,11 @@ test('radar without the worker', async ({ app, page }) => {
 test('radar outside coverage', async ({ app }) => {
   await openRadar(app, { places: [UTQIAGVIK] });
   await app.captureScreenshot('radar-outside-coverage');
+});
+
+test('radar abroad', async ({ app }) => {
+  await openRadar(app, { places: [LONDON] });
+  await app.captureScreenshot('radar-abroad');
 });
 
 test('radar and alerts without a place', async ({ app }) => {

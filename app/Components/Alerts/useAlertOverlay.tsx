@@ -9,9 +9,9 @@ import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { MapLine, MapMarker } from '@Services/MapService';
 import type { Alert, StormMotion } from '@Types/alert';
 import type { Coordinates } from '@Types/place';
-import { getMapHue } from '@Utils/Alerts/alertGeometry';
+import { createAlertOutline } from '@Utils/Alerts/alertGeometry';
 import { canExtrapolate, extrapolatePosition } from '@Utils/Alerts/stormMotion';
-import { convertToPoints, getPolygonParts } from '@Utils/Geo/geoJson';
+import { addCasings } from '@Utils/Map/lineCasing';
 
 const DASH_COUNT = 8;
 const DASH_INTERVAL_MS = 5 * MINUTE_MS;
@@ -28,27 +28,23 @@ function listTrackDashes(motion: StormMotion): Coordinates[][] {
   );
 }
 
-/** Returns the alert's outline and storm track. Casings keep both visible on any radar color. */
+/** Returns the alert's outline and storm track. */
 export function useAlertOverlay(alert: Alert): { lines: MapLine[]; markers: MapMarker[] } {
   const { t } = useTranslation('alerts');
   const styles = useStyles();
   const { colors, hues } = useTheme();
   const now = useNow();
-  const { polygon } = alert;
   const motion = alert.motion && canExtrapolate(alert.motion, now) ? alert.motion : null;
-  const outlineColor = hues[getMapHue(alert)].fill;
 
   return useMemo(() => {
-    const rings = getPolygonParts(polygon).flat().map(convertToPoints);
-    const dashes = motion ? listTrackDashes(motion) : [];
-    const strokes = [
-      ...rings.map((points) => ({ points, color: colors.onFill, width: 6 })),
-      ...rings.map((points) => ({ points, color: outlineColor, width: 3 })),
-      ...dashes.map((points) => ({ points, color: colors.onFill, width: 4 })),
-      ...dashes.map((points) => ({ points, color: colors.onAccent, width: 2 })),
-    ];
+    const dashes = (motion ? listTrackDashes(motion) : []).map((points, index) => ({
+      id: `track:${index}`,
+      points,
+      color: colors.onAccent,
+      width: 2,
+    }));
     return {
-      lines: strokes.map((stroke, index) => ({ id: `alert:${index}`, ...stroke })),
+      lines: [...createAlertOutline(alert, hues), ...addCasings(dashes)],
       markers: (motion?.positions ?? []).map((coordinates, index) => ({
         id: `storm:${index}`,
         coordinates,
@@ -56,7 +52,7 @@ export function useAlertOverlay(alert: Alert): { lines: MapLine[]; markers: MapM
         content: <View style={styles.stormDot} />,
       })),
     };
-  }, [colors, motion, outlineColor, polygon, styles, t]);
+  }, [alert, colors, hues, motion, styles, t]);
 }
 
 const useStyles = createStyles(({ colors }) => ({

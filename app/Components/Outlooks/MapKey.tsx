@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { WrapRow } from '@Components/Layout/WrapRow';
+import { Swatch } from '@Components/Radar/Swatch';
 import { SPACING } from '@Constants/layout';
 import { createStyles } from '@Contexts/ThemeContext';
 
@@ -21,7 +22,7 @@ export function MapKey({ entries }: { entries: readonly MapKeyEntry[] }): ReactN
     <WrapRow style={styles.row}>
       {[...entriesByLabel.values()].map(({ label, strokeColor, fillColor }) => (
         <View key={label} style={styles.entry}>
-          <View style={[styles.swatch, { borderColor: strokeColor, backgroundColor: fillColor }]} />
+          <Swatch color={fillColor} borderColor={strokeColor} />
           <AppText variant="caption" color="textSecondary">
             {label}
           </AppText>
@@ -34,5 +35,4 @@ export function MapKey({ entries }: { entries: readonly MapKeyEntry[] }): ReactN
 const useStyles = createStyles(() => ({
   row: { columnGap: SPACING.md },
   entry: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  swatch: { width: 12, height: 12, borderRadius: 3, borderWidth: 1.5 },
 }));

@@ -31,12 +31,12 @@ export function StormReportSheet({ selection, ...visibility }: StormReportSheetP
     <Sheet title={formatReportTitle(selection.report, units)} {...visibility}>
       <Card>
         <MetricRow>
-          <Metric label={formatAge(time, now)} value={formatDayAndTime(time, now, timeFormat)} />
+          <Metric label={t('time')} value={formatDayAndTime(time, now, timeFormat)} />
           {location !== null && <Metric label={t('location')} value={location} />}
         </MetricRow>
         {remark !== null && <AppText selectable>{remark}</AppText>}
         <AppText variant="caption" color="textSecondary">
-          {joinDetails([reporter, t('preliminary')])}
+          {joinDetails([t('preliminary'), reporter, formatAge(time, now)])}
         </AppText>
       </Card>
       <SourceFooter source={selection.source} />

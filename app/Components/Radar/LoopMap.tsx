@@ -15,7 +15,7 @@ import { MAX_PANEL_WIDTH } from './styles';
 /** The toolbar and two rows of notices, so that the camera's center is below them. */
 const TOP_CONTROLS_HEIGHT = 3 * MIN_TOUCH_SIZE + 2 * SPACING.sm;
 /** The first camera is placed before the panel is measured. */
-const ESTIMATED_PANEL_HEIGHTS = { regular: 126, largeText: 196 };
+const ESTIMATED_PANEL_HEIGHTS = { regular: 126, largeText: 154 };
 
 interface LoopMapProps extends PropsWithChildren, Omit<ComponentProps<typeof AppMap>, 'style'> {
   player: LoopPlayerProps;

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText, type ContentColor } from '@Components/AppText';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import { RADIUS, SPACING } from '@Constants/layout';
+import { TEXT_VARIANTS } from '@Constants/typography';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { FrameLoop } from '@Hooks/Radar/useFrameLoop';
@@ -13,7 +14,7 @@ import type { ImageryStatus, LayerFrames } from '@Hooks/Radar/useLayerFrames';
 import { useTimeFormat } from '@Hooks/useUnits';
 import type { MapFrame } from '@Types/imagery';
 import { formatFrameDetail } from '@Utils/Radar/frameFormat';
-import { formatTime } from '@Utils/timeFormat';
+import { formatDayAndTime, formatTime } from '@Utils/timeFormat';
 import { MISSING_VALUE } from '@Utils/unitFormat';
 
 import { FrameScrubber } from './FrameScrubber';
@@ -47,9 +48,12 @@ export function LoopPlayer({
   const isCompact = useIsCompactLayout();
   const timeFormat = useTimeFormat(timeZone);
   const deviceTimeFormat = useTimeFormat();
-  const fetchedAt = imagery.framesQuery.data?.fetchedAt;
+  const now = useNow();
+  // Not `fetchedAt`, which stays current while a provider publishes no new image.
+  const updatedAt = imagery.newestObservedFrame?.time;
   const time = loop.frame ? formatTime(loop.frame.time, timeFormat) : MISSING_VALUE;
-  const detail = formatFrameDetail(loop.frame, useNow());
+  const isListLoading = !loop.frame && imagery.status === 'loading';
+  const detail = isListLoading ? t('loop.loading') : formatFrameDetail(loop.frame, now);
   const frameDescription = t('loop.frame', { time, detail });
 
   return (
@@ -89,13 +93,15 @@ export function LoopPlayer({
       {!isLargeText && legend}
       <WrapRow variant="justified" style={styles.footer}>
         {source !== undefined && (
-          <AppText variant="axis" color="textSecondary">
+          <AppText variant="axis" color="textSecondary" style={isLargeText && styles.cappedSource}>
             {t('common:states.unofficialSource', { source })}
           </AppText>
         )}
-        {fetchedAt !== undefined && !isCompact && (
+        {updatedAt !== undefined && !isCompact && (
           <AppText variant="axis" color="textSecondary">
-            {t('common:states.updated', { time: formatTime(fetchedAt, deviceTimeFormat) })}
+            {t('common:states.updated', {
+              time: formatDayAndTime(updatedAt, now, deviceTimeFormat),
+            })}
           </AppText>
         )}
       </WrapRow>
@@ -105,7 +111,7 @@ export function LoopPlayer({
 
 const SCRUBBER_OVERLAP = 20;
 
-const useStyles = createStyles(({ colors, outline, text }) => ({
+const useStyles = createStyles(({ colors, outline }) => ({
   panel: {
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.sm + 2,
@@ -120,5 +126,7 @@ const useStyles = createStyles(({ colors, outline, text }) => ({
   inline: { flex: 1 },
   // The touch area extends over the legend, which keeps the player slim.
   overLegend: { paddingBottom: SCRUBBER_OVERLAP, marginBottom: -SCRUBBER_OVERLAP, zIndex: 1 },
-  footer: { minHeight: text.axis.lineHeight, marginTop: 2 },
+  footer: { minHeight: TEXT_VARIANTS.axis.lineHeight, marginTop: 2 },
+  // A larger size would wrap over the map. The legend sheet has the source at the user's size.
+  cappedSource: TEXT_VARIANTS.body,
 }));

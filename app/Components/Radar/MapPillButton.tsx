@@ -35,6 +35,7 @@ const useStyles = createStyles(({ outline }) => ({
   button: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs + 2,

@@ -1,35 +1,42 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
-import { RADIUS, SPACING } from '@Constants/layout';
+import { MIN_TOUCH_SIZE, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
-import { useIsCompactLayout } from '@Hooks/Radar/useIsCompactLayout';
 
 import { FLOATING_SHADOW, MAX_PANEL_WIDTH } from './styles';
 
 interface MapTitleButtonProps {
   title: string;
-  /** Omitted in the compact layout. */
-  detail: string;
+  /** Moves to a second line if it does not fit beside `title`. */
+  detail: string | undefined;
   /** Read by screen readers. */
   label: string;
   onPress: () => void;
 }
 
 export function MapTitleButton({ title, detail, label, onPress }: MapTitleButtonProps): ReactNode {
-  const { t } = useTranslation('radar');
   const styles = useStyles();
   const { isLargeText } = useTheme();
-  const isCompact = useIsCompactLayout();
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
-      <AppText variant={isLargeText ? 'captionStrong' : 'label'} numberOfLines={1}>
-        {title}
-        {!isCompact && <AppText color="textSecondary">{t('titleDetail', { detail })}</AppText>}
-      </AppText>
+      <View style={styles.text}>
+        <AppText variant={isLargeText ? 'captionStrong' : 'label'} numberOfLines={1}>
+          {title}
+        </AppText>
+        {detail !== undefined && (
+          <AppText
+            variant={isLargeText ? 'axis' : 'caption'}
+            color="textSecondary"
+            numberOfLines={1}
+          >
+            {detail}
+          </AppText>
+        )}
+      </View>
       <Icon name="chevron-down" size={18} />
     </Touchable>
   );
@@ -44,9 +51,16 @@ const useStyles = createStyles(({ colors, outline }) => ({
     justifyContent: 'space-between',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md + 2,
-    borderRadius: RADIUS.pill,
+    borderRadius: MIN_TOUCH_SIZE / 2,
     backgroundColor: colors.surface,
     ...FLOATING_SHADOW,
     ...outline,
+  },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
   },
 }));

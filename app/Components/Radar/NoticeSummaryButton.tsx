@@ -11,8 +11,13 @@ import { useIosAnnouncement } from '@Hooks/useIosAnnouncement';
 import { MapPillButton } from './MapPillButton';
 import { NoticeList } from './NoticeList';
 
+interface NoticeSummaryButtonProps {
+  notices: MapNotice[];
+  isIconOnly?: boolean;
+}
+
 /** One line for `notices`, which must not be empty. It opens a sheet with their full text. */
-export function NoticeSummaryButton({ notices }: { notices: MapNotice[] }): ReactNode {
+export function NoticeSummaryButton({ notices, isIconOnly }: NoticeSummaryButtonProps): ReactNode {
   const { t } = useTranslation('radar', { keyPrefix: 'summaries' });
   const { hues } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
@@ -27,10 +32,16 @@ export function NoticeSummaryButton({ notices }: { notices: MapNotice[] }): Reac
         backgroundColor={hues[hue].tint}
       >
         <Icon name={icon} size={18} color={hue} />
-        <AppText variant="captionStrong" numberOfLines={1}>
-          {notices.length > 1 ? t('withOthers', { summary, count: notices.length - 1 }) : summary}
-        </AppText>
-        <Icon name="chevron-forward" size={18} />
+        {!isIconOnly && (
+          <>
+            <AppText variant="captionStrong" numberOfLines={1}>
+              {notices.length > 1
+                ? t('withOthers', { summary, count: notices.length - 1 })
+                : summary}
+            </AppText>
+            <Icon name="chevron-forward" size={18} />
+          </>
+        )}
       </MapPillButton>
       <Sheet title={t('title')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <NoticeList notices={notices} />

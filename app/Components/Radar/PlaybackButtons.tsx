@@ -6,11 +6,16 @@ import { IconButton } from '@Components/Controls/IconButton';
 import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
 import { LOOP_SPEEDS } from '@Constants/imagery';
+import { SPACING } from '@Constants/layout';
 import { useStore, useStoreState } from '@Contexts/useStore';
 import type { FrameLoop } from '@Hooks/Radar/useFrameLoop';
 import { radarStore } from '@Stores/radarStore';
 
-const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
+const BUTTON_STYLE = {
+  alignItems: 'center',
+  justifyContent: 'center',
+  paddingHorizontal: SPACING.sm,
+} as const;
 
 export function PlayButton({ loop }: { loop: FrameLoop }): ReactNode {
   const { t } = useTranslation('radar', { keyPrefix: 'loop' });
@@ -34,7 +39,7 @@ export function StepButton({ loop, step }: { loop: FrameLoop; step: 1 | -1 }): R
       aria-label={t(step < 0 ? 'previous' : 'next')}
       disabled={loop.frames.length < 2}
       onPress={() => loop.selectFrame(loop.frameIndex + step)}
-      style={CENTERED}
+      style={BUTTON_STYLE}
     >
       <Icon name={step < 0 ? 'play-skip-back' : 'play-skip-forward'} size={16} />
     </Touchable>
@@ -50,7 +55,7 @@ export function SpeedButton(): ReactNode {
     <Touchable
       aria-label={t('speedLabel', { speed })}
       onPress={() => store.setState({ speed: nextSpeed })}
-      style={CENTERED}
+      style={BUTTON_STYLE}
     >
       <AppText variant="captionStrong">{t('speed', { speed })}</AppText>
     </Touchable>

@@ -3,9 +3,22 @@ import { View } from 'react-native';
 
 import { createStyles } from '@Contexts/ThemeContext';
 
-export function Swatch({ color }: { color: string }): ReactNode {
+interface SwatchProps {
+  color: string;
+  borderColor?: string;
+}
+
+export function Swatch({ color, borderColor }: SwatchProps): ReactNode {
   const styles = useStyles();
-  return <View style={[styles.swatch, { backgroundColor: color }]} />;
+  return (
+    <View
+      style={[
+        styles.swatch,
+        { backgroundColor: color },
+        borderColor !== undefined && { borderColor },
+      ]}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors, textScale }) => ({

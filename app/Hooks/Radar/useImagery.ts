@@ -53,8 +53,7 @@ export function useImagery(
   const layerFrames = useLayerFrames(selection.layer, viewport.tileRange, options);
 
   function getStatus(): ImageryStatus {
-    if (!layersQuery.data) return getMissingDataStatus(layersQuery);
-    if (!selection.layer) return 'unavailable';
+    if (!selection.layer) return getMissingDataStatus(layersQuery);
     const coverage = layerFrames.framesQuery.data?.coverage ?? selection.layer.coverage;
     return isInCoverage({ coverage }, center) ? layerFrames.status : 'outsideCoverage';
   }

@@ -29,8 +29,14 @@ export interface FrameOptions {
   maxFrameCount?: number;
 }
 
-export function getMissingDataStatus(query: QueryResult<unknown>): ImageryStatus {
-  return query.isOffline && !query.isFetching ? 'noData' : 'loading';
+/** Returns the status of a map for which a query has not supplied a layer or a frame. */
+export function getMissingDataStatus({
+  data,
+  failure,
+  isFetching,
+}: QueryResult<unknown>): ImageryStatus {
+  if (failure === 'connection') return isFetching ? 'loading' : 'noData';
+  return failure === null && data === undefined ? 'loading' : 'unavailable';
 }
 
 /** Counts the outages that have ended. During one, a mounted overlay can lose tiles unnoticed. */

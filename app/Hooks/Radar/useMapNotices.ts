@@ -92,8 +92,9 @@ export function usePlaceNotices(
 export function useStatusNotices({ status, frames }: LayerFrames, alerts: MapAlerts): MapNotice[] {
   const { t } = useTranslation('radar');
   // Both follow every movement of the map and usually end before they are worth showing.
-  const isLoading = useDebouncedValue(status === 'loading');
-  const isChecking = useDebouncedValue(alerts.status === 'checking');
+  const isLoading = useDebouncedValue(status) === 'loading' && status === 'loading';
+  const isChecking =
+    useDebouncedValue(alerts.status) === 'checking' && alerts.status === 'checking';
   const readyCount = frames.filter(({ state }) => state === 'ready').length;
   const loadingMessage =
     readyCount > 0 && readyCount < frames.length

@@ -35,6 +35,12 @@ describe('Radar alert polygons', () => {
     expect(getPolygonIds(await openRadarWithAlerts())).toEqual(['watch', 'warning']);
   });
 
+  it('adds an outline with a casing to a storm warning only', async () => {
+    const { lines } = (await openRadarWithAlerts()).map.getLatestMap();
+
+    expect(lines.map(({ id }) => id)).toEqual(['casing:warning:0', 'warning:0']);
+  });
+
   it('requests the area in whole degrees', async () => {
     const services = await openRadarWithAlerts();
 

@@ -9,7 +9,7 @@ import { radarStore } from '@Stores/radarStore';
 import { settingsStore } from '@Stores/settingsStore';
 
 const FRAMES_PATH = '/imagery/layers/precipitation/frames';
-const FALLBACK_MESSAGE = /precipitation forecast is unavailable/;
+const FALLBACK_MESSAGE = /radar forecast is unavailable/;
 
 const getFrameTime = () => screen.getByTestId('frame-time');
 

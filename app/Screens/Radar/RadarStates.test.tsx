@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
-import { buildFrames } from '@Dev/testing/imageryFixtures';
+import { buildFrames, IMAGERY_LAYERS } from '@Dev/testing/imageryFixtures';
 import { advanceTime, pressControl, REQUEST_CHAIN_DURATION_MS } from '@Dev/testing/interactions';
 import { UTQIAGVIK } from '@Dev/testing/placeFixtures';
 import { createRadarServices, getVisibleTileUrls, renderRadar } from '@Dev/testing/radarScreen';
@@ -50,6 +50,39 @@ describe('Radar states', () => {
     await renderRadar(createRadarServices([UTQIAGVIK]));
 
     expect(screen.getByText(/An empty map doesn’t mean dry weather/)).toBeOnTheScreen();
+  });
+
+  it('offers a satellite layer outside radar coverage', async () => {
+    const services = createRadarServices();
+    const [radarLayer] = IMAGERY_LAYERS;
+    const layers = [
+      { ...radarLayer, coverage: [] },
+      { ...radarLayer, kind: 'satellite', product: 'infrared', source: 'NOAA nowCOAST' },
+    ];
+    services.http.stubRoute('/imagery/layers', () => ({ layers }));
+    await renderRadar(services);
+
+    await pressControl('Show satellite', 'link');
+
+    expect(screen.getByLabelText('Infrared, change layer')).toBeOnTheScreen();
+  });
+
+  it('does not attribute a rate-limited layer list to the connection', async () => {
+    const services = createRadarServices();
+    services.http.stubRoute('/imagery/layers', () => new Response(null, { status: 429 }));
+
+    await renderRadar(services);
+
+    expect(screen.getByText(UNAVAILABLE)).toBeOnTheScreen();
+  });
+
+  it('takes the update time from the newest frame, not from the request', async () => {
+    const services = createRadarServices();
+    services.http.stubRoute('/imagery/layers/conus/frames', () => buildFrames('conus', -40));
+
+    await renderRadar(services);
+
+    expect(screen.getByText(/^Updated \d+:01/)).toBeOnTheScreen();
   });
 
   it('renders a notice that the newest frame is overdue', async () => {

@@ -1,11 +1,12 @@
 import type { Hue } from '@Constants/colors';
-import type { MapPolygon } from '@Services/MapService';
+import type { MapLine, MapPolygon } from '@Services/MapService';
 import type { Alert, AlertRelation, CellAlert } from '@Types/alert';
 import type { MapBounds, PolygonRings } from '@Types/map';
 import type { Coordinates, Position } from '@Types/place';
 import { convertToPoints, getPolygonParts } from '@Utils/Geo/geoJson';
 import { projectPoint } from '@Utils/Geo/localPlane';
 import { isPointInPolygon } from '@Utils/Geo/pointInPolygon';
+import { addCasings } from '@Utils/Map/lineCasing';
 import { formatBbox, getPolygonBounds } from '@Utils/Map/mapBounds';
 import { clampNumber } from '@Utils/numbers';
 import type { Theme } from '@Utils/theme';
@@ -25,7 +26,7 @@ const FAMILY_HUES: Partial<Record<HazardFamily, Hue>> = {
 };
 
 /** Thunderstorm and flash flood warnings have the same severity, so severity alone is ambiguous. */
-export function getMapHue(alert: Alert): Hue {
+function getMapHue(alert: Alert): Hue {
   return FAMILY_HUES[getHazardFamily(alert.event)] ?? getAlertHue(alert);
 }
 
@@ -57,6 +58,19 @@ export function createAlertPolygons(alerts: readonly Alert[], hues: Theme['hues'
         fillColor: fill + fillAlphaHex,
       };
     });
+}
+
+/** Returns an outline with a casing, for a map on which radar fills the alert's area. */
+export function createAlertOutline(alert: Alert, hues: Theme['hues']): MapLine[] {
+  const rings = getPolygonParts(alert.polygon).flat();
+  return addCasings(
+    rings.map((ring, index) => ({
+      id: `${alert.id}:${index}`,
+      points: convertToPoints(ring),
+      color: hues[getMapHue(alert)].fill,
+      width: WARNING_APPEARANCE.strokeWidth,
+    })),
+  );
 }
 
 function computeRingDistanceM(origin: Coordinates, ring: PolygonRings[number]): number {

@@ -53,28 +53,30 @@ export function formatCellTop({ topFt, isTopLowerBound }: StormCell, units: Unit
   return isTopLowerBound ? i18n.t('localRadar:readout.atLeast', { value }) : value;
 }
 
+function formatRotationThreat(cell: StormCell): string | undefined {
+  if (cell.hasTornadoSignature) return i18n.t('localRadar:cell.title.tornadoSignature');
+  if (!hasMesocyclone(cell)) return undefined;
+  const key = cell.rotation?.strength === 'strong' ? 'strongRotation' : 'rotation';
+  return i18n.t(`localRadar:cell.title.${key}`);
+}
+
+function formatHailThreat({ hail }: StormCell, units: Units): string | undefined {
+  if (!hail?.sizeIn) return undefined;
+  return i18n.t(
+    [`localRadar:cell.title.hail.${hail.sizeBound ?? 'exact'}`, 'localRadar:cell.title.hail.exact'],
+    { size: formatHailSize(hail.sizeIn, units) },
+  );
+}
+
 /** "Strong rotation · hail to 2.5 in". */
-export function formatCellTitle(cell: StormCell, units: Units): string {
-  const { hail, rotation, hasTornadoSignature } = cell;
-  const rotationKey = rotation?.strength === 'strong' ? 'strongRotation' : 'rotation';
-  const title = joinDetails([
-    hasTornadoSignature
-      ? i18n.t('localRadar:cell.title.tornadoSignature')
-      : hasMesocyclone(cell) && i18n.t(`localRadar:cell.title.${rotationKey}`),
-    hail &&
-      hail.sizeIn > 0 &&
-      i18n.t(
-        [
-          `localRadar:cell.title.hail.${hail.sizeBound ?? 'exact'}`,
-          'localRadar:cell.title.hail.exact',
-        ],
-        {
-          size: formatHailSize(hail.sizeIn, units),
-        },
-      ),
-  ]);
-  const fallbackKey = cell.isSignificant ? 'strongCell' : 'cell';
-  return capitalizeText(title) || i18n.t(`localRadar:cell.title.${fallbackKey}`);
+export function formatCellTitle(
+  cell: StormCell,
+  units: Units,
+  { maxThreatCount = 2 } = {},
+): string {
+  const threats = [formatRotationThreat(cell), formatHailThreat(cell, units)].filter(Boolean);
+  if (threats.length > 0) return capitalizeText(joinDetails(threats.slice(0, maxThreatCount)));
+  return i18n.t(`localRadar:cell.title.${cell.isSignificant ? 'strongCell' : 'cell'}`);
 }
 
 /** "NE at 35 mph". */

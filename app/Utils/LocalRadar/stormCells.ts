@@ -62,6 +62,17 @@ export function estimateCellArrival(
   return time !== undefined && time <= now + HOUR_MS ? Math.max(time, now) : undefined;
 }
 
+/** Returns the cell with the earliest estimated arrival at `place`. */
+export function findFirstArrivingCell(
+  cells: TimedCell[],
+  place: Coordinates,
+  now: number,
+): TimedCell | undefined {
+  const times = cells.map((cell) => estimateCellArrival(cell, place, now) ?? Infinity);
+  const firstTime = Math.min(...times);
+  return firstTime === Infinity ? undefined : cells[times.indexOf(firstTime)];
+}
+
 /** Returns the cell that matters most at `place`. `cells` has the most dangerous first. */
 export function selectFeaturedCell(
   cells: TimedCell[],

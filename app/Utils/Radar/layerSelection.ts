@@ -42,8 +42,13 @@ export function selectLayer(
   const layer =
     sourceLayers.find(({ sourceId }) => sourceId === choice.sourceId) ??
     findBestLayer(productLayers, point);
-  // A product with a single source falls back to another product of its kind.
-  const alternative = [...productLayers, ...layers.filter(({ kind }) => kind === layer?.kind)].find(
+  // In order of preference. Only satellites cover the areas that no radar reaches.
+  const candidates = [
+    ...productLayers,
+    ...layers.filter(({ kind }) => kind === layer?.kind),
+    ...layers.filter(({ product }) => product === 'infrared'),
+  ];
+  const alternative = candidates.find(
     (candidate) => candidate.source !== layer?.source && isInCoverage(candidate, point),
   );
   return { layer, sourceLayers, alternative };

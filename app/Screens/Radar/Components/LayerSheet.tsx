@@ -7,8 +7,6 @@ import { SegmentedControl } from '@Components/Controls/SegmentedControl';
 import { Heading } from '@Components/Heading';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import { ListRow } from '@Components/Lists/ListRow';
-import { SwitchRow } from '@Components/Lists/SwitchRow';
-import { StormReportSwitch } from '@Components/Outlooks/StormReportSwitch';
 import { Sheet, type SheetVisibility } from '@Components/Overlays/Sheet';
 import { LAYER_OPACITIES, PRODUCTS_BY_KIND } from '@Constants/imagery';
 import { SPACING } from '@Constants/layout';
@@ -19,6 +17,8 @@ import { radarStore } from '@Stores/radarStore';
 import type { IconName } from '@Types/icon';
 import type { ImageryProduct, LayerChoice } from '@Types/imagery';
 import { formatPercent } from '@Utils/unitFormat';
+
+import { OverlaySwitch } from './OverlaySwitch';
 
 const PRODUCT_GROUPS = [
   { name: 'radar', products: PRODUCTS_BY_KIND.radar },
@@ -68,7 +68,7 @@ export function LayerSheet({
 }: LayerSheetProps): ReactNode {
   const { t } = useTranslation(['radar', 'localRadar']);
   const store = useStore(radarStore);
-  const settings = useStoreState(radarStore, (state) => state);
+  const selectedOpacity = useStoreState(radarStore, (state) => state.opacity);
   const sourceNames = new Map(imagery.sourceLayers.map((layer) => [layer.sourceId, layer.source]));
 
   return (
@@ -112,20 +112,13 @@ export function LayerSheet({
         <SegmentedControl
           label={t('picker.opacity')}
           options={LAYER_OPACITIES}
-          value={settings.opacity}
+          value={selectedOpacity}
           getOptionLabel={(opacity) => formatPercent(100 * opacity)}
           onChange={(opacity) => store.setState({ opacity })}
         />
       </Section>
-      <SwitchRow
-        icon="warning"
-        hue="orange"
-        title={t('picker.alerts')}
-        subtitle={t('picker.alertsDetail')}
-        value={settings.areAlertsVisible}
-        onChange={(areAlertsVisible) => store.setState({ areAlertsVisible })}
-      />
-      <StormReportSwitch />
+      <OverlaySwitch name="alerts" />
+      <OverlaySwitch name="reports" />
       <ListRow
         icon="color-palette"
         hue="indigo"

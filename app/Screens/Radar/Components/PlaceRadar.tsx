@@ -1,10 +1,9 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AppMapHandle } from '@Components/Map/AppMap';
 import { StormReportSheet } from '@Components/Outlooks/StormReportSheet';
 import { useStormReportLayer } from '@Components/Outlooks/useStormReportLayer';
-import type { SheetVisibility } from '@Components/Overlays/Sheet';
 import { PlaceSheet } from '@Components/Places/PlaceSheet';
 import { LegendSheet } from '@Components/Radar/LegendSheet';
 import { MapNotices } from '@Components/Radar/MapNotices';
@@ -22,6 +21,7 @@ import { useAlertLayer } from '../hooks/useAlertLayer';
 import { useLayerChoice } from '../hooks/useLayerChoice';
 import { useLayerNotices } from '../hooks/useLayerNotices';
 import { usePlaceViewport } from '../hooks/usePlaceViewport';
+import { useSheets } from '../hooks/useSheets';
 import { AlertChoiceSheet } from './AlertChoiceSheet';
 import { ImageryMap } from './ImageryMap';
 import { LayerSheet } from './LayerSheet';
@@ -39,19 +39,17 @@ export function PlaceRadar({
   const timeZone = usePlaceTimeZone(place);
   const mapRef = useRef<AppMapHandle>(null);
   const { camera, viewport, setBounds, setTileRange } = usePlaceViewport(place);
-  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const { setOpenSheet, getVisibility } = useSheets<SheetName>();
 
   const [choice, saveChoice] = useLayerChoice(screenProps);
   const imagery = useImagery(choice, viewport);
   const reports = useStormReportLayer(viewport);
   const notices = [...useLayerNotices(imagery, saveChoice), ...reports.notices];
   const layerName = t(`products.${imagery.layer?.product ?? choice.product}.name`);
-  const { alerts, handlePolygonsPress, choiceSheetProps } = useAlertLayer(viewport.bounds, place);
-
-  const getVisibility = (name: SheetName): SheetVisibility => ({
-    isOpen: openSheet === name,
-    onClose: () => setOpenSheet((current) => (current === name ? null : current)),
-  });
+  const { alerts, warningOutlines, handlePolygonsPress, choiceSheetProps } = useAlertLayer(
+    viewport.bounds,
+    place,
+  );
 
   function openLocalRadar(): void {
     localRadar.setState({ isActive: true });
@@ -78,6 +76,7 @@ export function PlaceRadar({
         camera={camera}
         place={place}
         polygons={alerts.polygons}
+        lines={warningOutlines}
         markers={reports.markers}
         onPolygonsPress={handlePolygonsPress}
         onLongPress={handleLongPress}
@@ -108,7 +107,7 @@ export function PlaceRadar({
         onOpenLocalRadar={openLocalRadar}
         onOpenStationMap={openStationMap}
       />
-      <LegendSheet {...getVisibility('legend')} imagery={imagery} />
+      <LegendSheet {...getVisibility('legend')} layer={imagery.layer} />
       <StormReportSheet {...reports.sheetProps} />
       <AlertChoiceSheet {...choiceSheetProps} timeZone={timeZone} />
     </>

@@ -80,6 +80,15 @@ describe('sites', () => {
     expect(getVisibleTileUrls(services)).toEqual([expect.stringContaining('KTWX')]);
   });
 
+  it('offers the national map where no site is in range', async () => {
+    const services = await renderLocalRadar();
+    await moveMap(services, { lat: 51.5, lon: -0.1 }, 8);
+
+    await pressAndLoad('Show the national map', 'link');
+
+    expect(screen.getByLabelText('Weather map')).toBeVisible();
+  });
+
   it('selects a site by its marker', async () => {
     const services = await renderLocalRadar();
 
@@ -162,6 +171,14 @@ describe('storm cells', () => {
     expect(screen.getByText(/not warnings/)).toBeVisible();
   });
 
+  it('adds the arrival of a weaker cell that precedes the featured one', async () => {
+    const weakCell = buildCell({ id: 'F5', lon: -94.8, isSignificant: false, rotation: null });
+
+    await renderLocalRadar(createServices({ cells: [buildCell(), weakCell] }));
+
+    expect(screen.getByText(/^Nearby about 2:05 PM · another.*1:55 PM$/)).toBeVisible();
+  });
+
   it('draws the cells of the displayed frame', async () => {
     const services = createServices();
     services.http.stubRoute(STORMS_PATH, ({ searchParams }) =>
@@ -219,8 +236,11 @@ describe('storm cells', () => {
     expect(services.http.getRequestUrls(STORMS_PATH)).toHaveLength(2);
   });
 
-  it('does not report an absence of cells beyond the range of the site', async () => {
-    const services = await renderLocalRadar(createServices({ cells: [] }));
+  it.each([
+    ['no cell', []],
+    ['only a weak cell', [buildCell({ isSignificant: false })]],
+  ])('reports cells as unavailable beyond the range of a site with %s', async (_, cells) => {
+    const services = await renderLocalRadar(createServices({ cells }));
 
     await moveMap(services, KTLX, 8);
 

@@ -1,5 +1,4 @@
 /** White with a dark casing is visible on every radar color and on both base maps. */
 export const SYMBOL_COLOR = '#FFFFFF';
-export const SYMBOL_CASING_COLOR = '#15171A';
 
 export const CROSSHAIR_SIZE = 48;

@@ -1,13 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { SheetVisibility } from '@Components/Overlays/Sheet';
+import { useTheme } from '@Contexts/ThemeContext';
 import { useStoreState } from '@Contexts/useStore';
 import { type MapAlerts, useMapAlerts } from '@Hooks/Alerts/useMapAlerts';
+import type { MapLine } from '@Services/MapService';
 import { radarStore } from '@Stores/radarStore';
 import type { Alert } from '@Types/alert';
 import type { MapBounds } from '@Types/map';
 import type { Place } from '@Types/place';
+import { createAlertOutline } from '@Utils/Alerts/alertGeometry';
+import { sortAlertsByThreat } from '@Utils/Alerts/alertThreat';
+import { isStormWarning } from '@Utils/Alerts/stormWarning';
 import { padBounds } from '@Utils/Map/mapBounds';
 
 // The reported region excludes the parts of the map around the controls.
@@ -15,6 +20,8 @@ const ALERT_MARGIN_FRACTION = 0.6;
 
 interface AlertLayer {
   alerts: MapAlerts;
+  /** A storm warning lies on the strongest echoes, which have the color of its polygon. */
+  warningOutlines: MapLine[];
   handlePolygonsPress: (alertIds: string[]) => void;
   choiceSheetProps: SheetVisibility & { alerts: Alert[]; onSelect: (alertId: string) => void };
 }
@@ -26,6 +33,11 @@ export function useAlertLayer(bounds: MapBounds, place: Place): AlertLayer {
   const alerts = useMapAlerts(padBounds(bounds, ALERT_MARGIN_FRACTION), place, {
     isEnabled: useStoreState(radarStore, (state) => state.areAlertsVisible),
   });
+  const { hues } = useTheme();
+  const warningOutlines = useMemo(() => {
+    const warnings = sortAlertsByThreat(alerts.alerts.filter(isStormWarning));
+    return warnings.reverse().flatMap((warning) => createAlertOutline(warning, hues));
+  }, [alerts.alerts, hues]);
 
   const closeChoice = (): void => setChoice({ ...choice, isOpen: false });
 
@@ -41,6 +53,7 @@ export function useAlertLayer(bounds: MapBounds, place: Place): AlertLayer {
 
   return {
     alerts,
+    warningOutlines,
     handlePolygonsPress,
     choiceSheetProps: {
       isOpen: choice.isOpen,

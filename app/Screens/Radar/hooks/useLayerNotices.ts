@@ -9,9 +9,12 @@ export function useLayerNotices(
   onChoose: (choice: LayerChoice) => void,
 ): MapNotice[] {
   const { t } = useTranslation('radar');
-  const { alternative, isFallback } = imagery;
+  const { layer, alternative, isFallback } = imagery;
   const switchAction = alternative && {
-    label: t('status.switchSource', { source: alternative.source }),
+    label:
+      alternative.kind === layer?.kind
+        ? t('status.switchSource', { source: alternative.source })
+        : t('status.showSatellite'),
     onPress: () => onChoose(alternative),
   };
   const notices = useImageryNotices(imagery, switchAction);

@@ -1,23 +1,19 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
-import { IconSquare } from '@Components/IconSquare';
 import { Card } from '@Components/Layout/Card';
 import { Metric, MetricRow } from '@Components/Metric';
 import { Notice } from '@Components/Notice';
-import { SPACING } from '@Constants/layout';
-import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { createStyles } from '@Contexts/ThemeContext';
 import { useUnits } from '@Hooks/useUnits';
 import {
   formatCellHail,
   formatCellRotation,
-  formatCellTitle,
   formatCellTop,
   formatMotionClause,
   formatOffset,
-  getCellAppearance,
+  hasMesocyclone,
 } from '@Utils/LocalRadar/stormCellFormat';
 import type { TimedCell } from '@Utils/LocalRadar/stormCells';
 
@@ -26,17 +22,21 @@ import { type PlaceProps, useArrivalText } from '../hooks/useArrivalText';
 export function CellSummary({ cell, ...placeProps }: PlaceProps & { cell: TimedCell }): ReactNode {
   const { t } = useTranslation('localRadar', { keyPrefix: 'cell' });
   const styles = useStyles();
-  const { isLargeText } = useTheme();
   const units = useUnits();
   const { placeName, formatSentence } = useArrivalText(placeProps);
   const { hasTornadoSignature } = cell;
   const signature = t(hasTornadoSignature ? 'detected' : 'notDetected');
-  const metrics = [
+  const metrics: ComponentProps<typeof Metric>[] = [
     { label: t('hail'), value: formatCellHail(cell, units) },
-    { label: t('rotation'), value: formatCellRotation(cell) },
+    {
+      label: t('rotation'),
+      value: formatCellRotation(cell),
+      color: hasMesocyclone(cell) ? 'red' : undefined,
+    },
     {
       label: t('tornadoSignature'),
       value: hasTornadoSignature === null ? t('unknown') : signature,
+      color: hasTornadoSignature ? 'red' : undefined,
     },
     { label: t('top'), value: formatCellTop(cell, units) },
   ];
@@ -50,15 +50,8 @@ export function CellSummary({ cell, ...placeProps }: PlaceProps & { cell: TimedC
     <>
       {hasTornadoSignature && <Notice icon="warning" hue="red" message={t('tornadoAdvice')} />}
       <Card>
-        <View style={styles.heading}>
-          {!isLargeText && (
-            <IconSquare {...getCellAppearance(cell)} isFilled={cell.isSignificant} />
-          )}
-          <AppText variant="heading">{formatCellTitle(cell, units)}</AppText>
-        </View>
-        <AppText>
-          {position} <AppText variant="label">{formatSentence(cell)}</AppText>
-        </AppText>
+        <AppText variant="heading">{formatSentence(cell)}</AppText>
+        <AppText>{position}</AppText>
       </Card>
       <Card>
         <MetricRow>
@@ -72,6 +65,5 @@ export function CellSummary({ cell, ...placeProps }: PlaceProps & { cell: TimedC
 }
 
 const useStyles = createStyles(({ textScale }) => ({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   metric: { flexBasis: 120 * textScale },
 }));

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { SPACING } from '@Constants/layout';
+import { CASING_COLOR } from '@Utils/Map/lineCasing';
 
-import { CROSSHAIR_SIZE, SYMBOL_CASING_COLOR, SYMBOL_COLOR } from '../styles';
+import { CROSSHAIR_SIZE, SYMBOL_COLOR } from '../styles';
 
 /** A circle with four ticks, which leave the center uncovered. */
 const RETICLE_PATH = 'M3 24a21 21 0 1 0 42 0a21 21 0 1 0-42 0h9M45 24h-9M24 3v9M24 45v-9';
@@ -17,7 +18,7 @@ export function Crosshair({ children }: PropsWithChildren): ReactNode {
         <Path
           d={RETICLE_PATH}
           fill="none"
-          stroke={SYMBOL_CASING_COLOR}
+          stroke={CASING_COLOR}
           strokeWidth={4}
           strokeOpacity={0.7}
         />

@@ -7,8 +7,9 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
 import type { RadarSite, StormCell } from '@Types/localRadar';
 import { getCellAppearance } from '@Utils/LocalRadar/stormCellFormat';
+import { CASING_COLOR } from '@Utils/Map/lineCasing';
 
-import { SYMBOL_CASING_COLOR, SYMBOL_COLOR } from '../styles';
+import { SYMBOL_COLOR } from '../styles';
 
 /** Larger than the crosshair, which can have the same center. */
 const RING_SIZE = 56;
@@ -69,9 +70,9 @@ const useStyles = createStyles(({ colors, hues }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  cell: { padding: 3, borderRadius: RADIUS.pill, borderWidth: 2, borderColor: SYMBOL_CASING_COLOR },
+  cell: { padding: 3, borderRadius: RADIUS.pill, borderWidth: 2, borderColor: CASING_COLOR },
   weakCell: { padding: 4, backgroundColor: SYMBOL_COLOR },
-  ringCasing: { borderRadius: RADIUS.pill, borderWidth: 1, borderColor: SYMBOL_CASING_COLOR },
+  ringCasing: { borderRadius: RADIUS.pill, borderWidth: 1, borderColor: CASING_COLOR },
   ring: {
     width: RING_SIZE,
     height: RING_SIZE,

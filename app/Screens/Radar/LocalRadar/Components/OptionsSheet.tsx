@@ -8,8 +8,8 @@ import { SwitchRow } from '@Components/Lists/SwitchRow';
 import { Sheet, type SheetVisibility } from '@Components/Overlays/Sheet';
 import { useStore, useStoreState } from '@Contexts/useStore';
 import { localRadarStore } from '@Stores/localRadarStore';
-import { radarStore } from '@Stores/radarStore';
 
+import { OverlaySwitch } from '../../Components/OverlaySwitch';
 import type { SiteChoice } from '../hooks/useSiteLayer';
 
 const SWITCHES = [
@@ -31,8 +31,6 @@ export function OptionsSheet({
   const { t } = useTranslation(['localRadar', 'radar']);
   const store = useStore(localRadarStore);
   const settings = useStoreState(localRadarStore, (state) => state);
-  const sharedStore = useStore(radarStore);
-  const areAlertsVisible = useStoreState(radarStore, (state) => state.areAlertsVisible);
   const tiltsDeg = choice.layer?.product.tiltsDeg ?? [];
 
   return (
@@ -62,14 +60,7 @@ export function OptionsSheet({
           />
         </ListSection>
       )}
-      <SwitchRow
-        icon="warning"
-        hue="orange"
-        title={t('radar:picker.alerts')}
-        subtitle={t('radar:picker.alertsDetail')}
-        value={areAlertsVisible}
-        onChange={(value) => sharedStore.setState({ areAlertsVisible: value })}
-      />
+      <OverlaySwitch name="alerts" />
       {SWITCHES.map(({ name, field, ...appearance }) => (
         <SwitchRow
           key={name}

@@ -5,33 +5,26 @@ import { View } from 'react-native';
 
 import { AppText } from '@Components/AppText';
 import { TextLink } from '@Components/Controls/TextLink';
-import { Icon } from '@Components/Icon';
 import { Card } from '@Components/Layout/Card';
 import { Sheet, type SheetVisibility } from '@Components/Overlays/Sheet';
+import { MapHintsCard } from '@Components/Radar/MapHintsCard';
 import { Swatch } from '@Components/Radar/Swatch';
 import { SourceFooter } from '@Components/States/SourceFooter';
-import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { SPACING } from '@Constants/layout';
 import { GUIDE_SECTION_IDS, NEXRAD_SOURCE } from '@Constants/localRadar';
 import { createStyles } from '@Contexts/ThemeContext';
+import type { SiteLayer } from '@Types/localRadar';
 
-import type { SiteChoice } from '../hooks/useSiteLayer';
 import { SiteLegend } from './SiteLegend';
 
-const HINTS = [
-  { name: 'cells', icon: 'sync' },
-  { name: 'tracks', icon: 'analytics-outline' },
-  { name: 'coverage', icon: 'eye-off-outline' },
-] as const;
+interface SiteLegendSheetProps extends SheetVisibility {
+  layer: SiteLayer | undefined;
+}
 
-export function SiteLegendSheet({
-  choice,
-  ...visibility
-}: SheetVisibility & { choice: SiteChoice }): ReactNode {
+export function SiteLegendSheet({ layer, ...visibility }: SiteLegendSheetProps): ReactNode {
   const { t } = useTranslation(['localRadar', 'radar']);
   const styles = useStyles();
   const navigation = useNavigation();
-  const { layer, imagery } = choice;
 
   function openGuide(sectionId: string): void {
     visibility.onClose();
@@ -52,27 +45,18 @@ export function SiteLegendSheet({
               </AppText>
             </View>
           )}
-          {imagery.framesQuery.data && <UpdateStatus query={imagery.framesQuery} />}
           <TextLink
             label={t('legend.guide')}
             onPress={() => openGuide(GUIDE_SECTION_IDS[layer.product.id])}
           />
         </Card>
       )}
-      <Card title={t('radar:legend.hintsTitle')}>
-        {HINTS.map(({ name, icon }) => (
-          <View key={name} style={styles.hint}>
-            <Icon name={icon} color="textSecondary" />
-            <AppText color="textSecondary">{t(`legend.${name}`)}</AppText>
-          </View>
-        ))}
-      </Card>
+      <MapHintsCard names={['cells', 'tracks', 'alerts', 'coverage']} />
       <SourceFooter source={NEXRAD_SOURCE} />
     </Sheet>
   );
 }
 
 const useStyles = createStyles(() => ({
-  hint: { flexDirection: 'row', gap: SPACING.md },
   rangeFolding: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 }));

@@ -48,6 +48,7 @@ export function SiteMap({
   onCameraChange,
   onCellPress,
   polygons,
+  lines,
   banner,
   ...mapProps
 }: SiteMapProps): ReactNode {
@@ -68,6 +69,7 @@ export function SiteMap({
   const cells = useCellFeatures(analysis, Math.round(currentCamera.zoom), onCellPress);
   const siteMarkers = useSiteMarkers(choice, currentCamera);
   const markers = useMemo(() => [...siteMarkers, ...cells.markers], [siteMarkers, cells.markers]);
+  const allLines = useMemo(() => [...(lines ?? []), ...cells.lines], [lines, cells.lines]);
   // A fill would tint the radar's colors exactly where the storm is.
   const outlines = useMemo(
     () => polygons?.map((polygon) => ({ ...polygon, fillColor: '#00000000' })),
@@ -108,7 +110,7 @@ export function SiteMap({
       magnifiedTileSize={TILE_PIXEL_SIZE}
       polygons={outlines}
       markers={markers}
-      lines={cells.lines}
+      lines={allLines}
       banner={
         isReadoutInBanner ? (
           <View style={BANNER_ROW_STYLE}>

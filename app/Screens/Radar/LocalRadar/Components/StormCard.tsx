@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { QueryResult } from '@Api/useServerQuery';
 import { useNow } from '@Contexts/NowContext';
+import { useTheme } from '@Contexts/ThemeContext';
 import { useTimeFormat, useUnits } from '@Hooks/useUnits';
 import type { StormCells } from '@Types/localRadar';
 import {
@@ -11,9 +12,14 @@ import {
   formatOffset,
   getCellAppearance,
 } from '@Utils/LocalRadar/stormCellFormat';
-import { listTimedCells, selectFeaturedCell, type TimedCell } from '@Utils/LocalRadar/stormCells';
+import {
+  findFirstArrivingCell,
+  listTimedCells,
+  selectFeaturedCell,
+  type TimedCell,
+} from '@Utils/LocalRadar/stormCells';
 import { formatFailure } from '@Utils/requestFailure';
-import { joinDetails } from '@Utils/text';
+import { capitalizeText, joinDetails } from '@Utils/text';
 import { formatTime } from '@Utils/timeFormat';
 
 import { type PlaceProps, useArrivalText } from '../hooks/useArrivalText';
@@ -31,21 +37,25 @@ export function StormCard({
   query,
   isDistant,
   onCellPress,
-  ...placeProps
+  place,
+  timeZone,
 }: StormCardProps): ReactNode {
   const { t } = useTranslation('localRadar', { keyPrefix: 'cells' });
   const units = useUnits();
+  const { isLargeText } = useTheme();
   const now = useNow();
-  const timeFormat = useTimeFormat(placeProps.timeZone);
-  const arrivalText = useArrivalText(placeProps);
+  const timeFormat = useTimeFormat(timeZone);
+  const arrivalText = useArrivalText({ place, timeZone });
   const { data, failure, isStale } = query;
-  const cell = data && selectFeaturedCell(listTimedCells(data), placeProps.place, now);
+  const cells = data ? listTimedCells(data) : [];
+  const cell = selectFeaturedCell(cells, place, now);
   const isOutdated = failure !== null || isStale;
 
   if (!cell && isOutdated) {
     return (
       <SummaryRow
         icon="cloud-offline-outline"
+        hue="orange"
         title={t('unavailable')}
         detail={
           failure === 'notFound'
@@ -59,23 +69,36 @@ export function StormCard({
   if (!data) return <SummaryRow title={t('loading')} />;
 
   const time = formatTime(data.volumeTime, timeFormat);
-  if (!cell && isDistant)
-    return <SummaryRow icon="eye-off" title={t('unavailable')} detail={t('distant')} />;
+  // A weak cell near the site must not be reported as the worst one at the map's center.
+  if (isDistant && !cell?.isSignificant) {
+    return (
+      <SummaryRow icon="eye-off" hue="orange" title={t('unavailable')} detail={t('distant')} />
+    );
+  }
   if (!cell) return <SummaryRow title={t('none')} detail={t('estimateTime', { time })} />;
 
-  const caution = isOutdated ? t('outdated', { time }) : !data.isComplete && t('incomplete');
-  const arrival = arrivalText.formatPhrase(cell);
+  function formatDetail(featuredCell: TimedCell): string {
+    if (isOutdated) return t('outdatedSince', { time });
+    if (!data?.isComplete) return t('incomplete');
+    const approach =
+      arrivalText.formatPhrase(featuredCell) ?? formatOffset(featuredCell, place, units);
+    // On a tie, the first element is returned.
+    const firstCell = findFirstArrivingCell([featuredCell, ...cells], place, now);
+    if (!firstCell || firstCell === featuredCell) {
+      return joinDetails([formatCellMotion(featuredCell, units), approach]);
+    }
+    return joinDetails([capitalizeText(approach), arrivalText.formatOtherPhrase(firstCell)]);
+  }
+
+  // With large text, SummaryRow has room for only a short title.
+  const shortTitle = isOutdated
+    ? t('outdated')
+    : formatCellTitle(cell, units, { maxThreatCount: 1 });
   return (
     <SummaryRow
       {...getCellAppearance(cell)}
-      title={formatCellTitle(cell, units)}
-      detail={
-        caution ||
-        joinDetails([
-          formatCellMotion(cell, units),
-          arrival ?? formatOffset(cell, placeProps.place, units),
-        ])
-      }
+      title={isLargeText ? shortTitle : formatCellTitle(cell, units)}
+      detail={formatDetail(cell)}
       action={{ icon: 'chevron-forward', onPress: () => onCellPress(cell) }}
     />
   );

@@ -52,7 +52,7 @@ export function SummaryRow({
         </AppText>
         {/* With large text, a second line would cover the center of the map. */}
         {detail !== undefined && !isLargeText && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {detail}
           </AppText>
         )}

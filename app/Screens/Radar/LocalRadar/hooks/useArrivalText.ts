@@ -16,6 +16,8 @@ interface ArrivalText {
   placeName: string;
   /** "nearby about 3:35 PM", or undefined without an estimate. */
   formatPhrase: (cell: TimedCell) => string | undefined;
+  /** "another due 3:20 PM", to follow the phrase of a different cell. */
+  formatOtherPhrase: (cell: TimedCell) => string | undefined;
   formatSentence: (cell: TimedCell) => string;
 }
 
@@ -26,7 +28,10 @@ export function useArrivalText({ place, timeZone }: PlaceProps): ArrivalText {
   const placeName = place.isCurrentLocation ? t('you') : place.name;
   const proximity = t(place.isCurrentLocation ? 'nearYou' : 'nearby');
 
-  function formatArrival(cell: TimedCell, keySuffix: '' | 'Sentence'): string | undefined {
+  function formatArrival(
+    cell: TimedCell,
+    keySuffix: '' | 'OfOther' | 'Sentence',
+  ): string | undefined {
     const arrival = estimateCellArrival(cell, place, now);
     if (arrival === undefined) return undefined;
     const values = { place: placeName, proximity, time: formatTime(arrival, timeFormat) };
@@ -36,6 +41,7 @@ export function useArrivalText({ place, timeZone }: PlaceProps): ArrivalText {
   return {
     placeName,
     formatPhrase: (cell) => formatArrival(cell, ''),
+    formatOtherPhrase: (cell) => formatArrival(cell, 'OfOther'),
     formatSentence: (cell) =>
       formatArrival(cell, 'Sentence') ?? t('noArrivalSentence', { place: placeName }),
   };

@@ -7,9 +7,10 @@ import type { StormCells } from '@Types/localRadar';
 import { offsetPoint } from '@Utils/Geo/localPlane';
 import { formatCellTitle, hasMesocyclone } from '@Utils/LocalRadar/stormCellFormat';
 import { listTimedCells, listTrackPoints, type TimedCell } from '@Utils/LocalRadar/stormCells';
+import { addCasings } from '@Utils/Map/lineCasing';
 
 import { CellSymbol, RotationRing } from '../Components/MapSymbols';
-import { SYMBOL_CASING_COLOR, SYMBOL_COLOR } from '../styles';
+import { SYMBOL_COLOR } from '../styles';
 
 const MIN_DETAIL_ZOOM = 9;
 /** About 5 points at zoom 0 in the middle latitudes. */
@@ -17,7 +18,7 @@ const TICK_HALF_LENGTH_M = 600_000;
 const ROTATION_RING = <RotationRing />;
 
 /** The crossbar of each quarter hour is a detour of the line, so a cell needs only one polyline. */
-function buildTrackLine(cell: TimedCell, zoom: number): Pick<MapLine, 'id' | 'points'> {
+function buildTrackLine(cell: TimedCell, zoom: number): MapLine {
   const towardDeg = cell.motion?.towardDeg ?? 0;
   const halfLengthM = TICK_HALF_LENGTH_M / 2 ** zoom;
   const points = listTrackPoints(cell).flatMap((point) => [
@@ -26,7 +27,7 @@ function buildTrackLine(cell: TimedCell, zoom: number): Pick<MapLine, 'id' | 'po
     offsetPoint(point, towardDeg + 90, halfLengthM),
     point,
   ]);
-  return { id: cell.id, points: [cell, ...points] };
+  return { id: cell.id, points: [cell, ...points], color: SYMBOL_COLOR, width: 2 };
 }
 
 export function useCellFeatures(
@@ -62,15 +63,6 @@ export function useCellFeatures(
     const tracks = cells
       .map((cell) => buildTrackLine(cell, zoom))
       .filter(({ points }) => points.length > 1);
-    const lines = [
-      ...tracks.map(({ id, points }) => ({
-        id: `casing:${id}`,
-        points,
-        color: SYMBOL_CASING_COLOR,
-        width: 4,
-      })),
-      ...tracks.map((track) => ({ ...track, color: SYMBOL_COLOR, width: 2 })),
-    ];
-    return { markers, lines };
+    return { markers, lines: addCasings(tracks) };
   }, [analysis, zoom, onCellPress, t, units]);
 }

@@ -58,11 +58,9 @@ export function useSiteLayer(place: Place, tileRange: TileRange | undefined): Si
     ? MAX_SWEEP_DELAY_MINUTES
     : MAX_VOLUME_DELAY_MINUTES;
   const layerFrames = useLayerFrames(layer && { id: layer.id, maxDelayMinutes }, tileRange);
-  const hasAnswered =
-    sitesQuery.data || (sitesQuery.failure && sitesQuery.failure !== 'connection');
   const missingLayerFrames: LayerFrames = {
     ...layerFrames,
-    status: hasAnswered ? 'unavailable' : getMissingDataStatus(sitesQuery),
+    status: getMissingDataStatus(sitesQuery),
     retryRequests: sitesQuery.refetch,
   };
 

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useStore } from '@Contexts/useStore';
 import { type MapNotice, useImageryNotices } from '@Hooks/Radar/useMapNotices';
+import { localRadarStore } from '@Stores/localRadarStore';
 import type { Coordinates } from '@Types/place';
 import { findSiteLimitation, type SiteLimitation } from '@Utils/LocalRadar/siteLimitation';
 
@@ -8,6 +10,7 @@ import type { SiteChoice } from './useSiteLayer';
 
 export function useSiteNotices(choice: SiteChoice, center: Coordinates): MapNotice[] {
   const { t } = useTranslation('localRadar', { keyPrefix: 'limitation' });
+  const store = useStore(localRadarStore);
   const { layer, sites, imagery, skippedSite } = choice;
   const imageryNotices = useImageryNotices(imagery);
   if (!layer) return imageryNotices;
@@ -33,6 +36,10 @@ export function useSiteNotices(choice: SiteChoice, center: Coordinates): MapNoti
     const { id, name } = alternative;
     notice.actions = [
       { label: t('switchSite', { id, name }), onPress: () => choice.selectSite(id) },
+    ];
+  } else {
+    notice.actions = [
+      { label: t('showNationalMap'), onPress: () => store.setState({ isActive: false }) },
     ];
   }
   const explainsMissingImages = kind === 'down' || kind === 'tiltUnused';
