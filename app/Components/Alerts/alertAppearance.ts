@@ -30,7 +30,10 @@ export function getAlertAppearance(alert: AlertSummary, theme: Theme): AlertAppe
   const fill = hue === 'red' ? extremeFill : theme.hues[hue].fill;
   const color = hue === 'red' ? 'onAccent' : 'onFill';
   return {
-    surface: { backgroundColor: fill, borderColor: theme.outline.borderColor ?? fill },
+    surface: {
+      backgroundColor: fill,
+      borderColor: theme.isHighContrast ? theme.colors.outline : fill,
+    },
     textColor: color,
     secondaryColor: color,
     iconColor: color,

@@ -67,8 +67,10 @@ export function usePlaceNotices(
   const isPositionOutdated = useStoreState(positionStore, (state) => state.isOutdated);
   const placeAlertsQuery = useAlertsQuery(place);
   const notices: MapNotice[] = [];
+  // Within radar coverage, a place abroad can be near a border, and have alert areas in view.
+  const isFarFromAlerts = alerts.isPlaceOutsideCoverage && imageryStatus === 'outsideCoverage';
   // The offline notice covers the alerts too.
-  if (alerts.status === 'failed' && imageryStatus !== 'offline') {
+  if (alerts.status === 'failed' && imageryStatus !== 'offline' && !isFarFromAlerts) {
     notices.push({
       icon: 'warning',
       hue: 'red',

@@ -9,7 +9,8 @@ import {
   formatTestTime,
 } from '@Dev/testing/alertFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
-import { createRadarServices, openRadar } from '@Dev/testing/radarScreen';
+import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
+import { createRadarServices, openRadar, renderRadar } from '@Dev/testing/radarScreen';
 import { restartApp } from '@Dev/testing/renderApp';
 
 const WARNING = buildAlert({ expires: formatTestTime(1) });
@@ -138,6 +139,17 @@ describe('Radar alert polygons', () => {
     await openRadar(services);
 
     expect(await screen.findByText('Alerts cover the US only')).toBeOnTheScreen();
+  });
+
+  it('reports no failed check for a place outside both alert and radar coverage', async () => {
+    const services = createRadarServices([{ ...KANSAS_CITY, coordinates: { lat: 51.5, lon: 0 } }]);
+    services.http.stubRoute('/alerts', () => buildAlertsResponse([], { isInCoverageArea: false }));
+    services.http.stubRoute('/alerts/map', createUnavailableResponse);
+
+    await renderRadar(services);
+
+    expect(screen.getByText('Alerts cover the US only')).toBeOnTheScreen();
+    expect(screen.queryByText('Alerts unknown')).toBeNull();
   });
 
   it('renders a notice that the polygons are switched off', async () => {

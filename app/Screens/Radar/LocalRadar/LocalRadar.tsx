@@ -1,12 +1,8 @@
 import { type ReactNode, useCallback, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useStormCellsQuery } from '@Api/LocalRadar/localRadarQueries';
 import type { AppMapHandle } from '@Components/Map/AppMap';
 import { MapNotices } from '@Components/Radar/MapNotices';
-import { MapTitleButton } from '@Components/Radar/MapTitleButton';
-import { MapToolbar } from '@Components/Radar/MapToolbar';
-import { useTheme } from '@Contexts/ThemeContext';
 import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
 import { useIsShortWindow } from '@Hooks/Radar/useIsShortWindow';
 import type { RadarSite } from '@Types/localRadar';
@@ -14,7 +10,6 @@ import type { Coordinates, Place } from '@Types/place';
 import { computeDistanceM } from '@Utils/Geo/greatCircle';
 import { MAX_RELIABLE_RANGE_M } from '@Utils/LocalRadar/siteLimitation';
 import type { TimedCell } from '@Utils/LocalRadar/stormCells';
-import { formatLayerName } from '@Utils/LocalRadar/valueFormat';
 
 import { AlertChoiceSheet } from '../Components/AlertChoiceSheet';
 import { useAlertLayer } from '../hooks/useAlertLayer';
@@ -23,7 +18,7 @@ import { useSheets } from '../hooks/useSheets';
 import { CellListSheet } from './Components/CellListSheet';
 import { CellSheet } from './Components/CellSheet';
 import { OptionsSheet } from './Components/OptionsSheet';
-import { ProductChips } from './Components/ProductChips';
+import { SiteControls } from './Components/SiteControls';
 import { SiteLegendSheet } from './Components/SiteLegendSheet';
 import { SiteMap } from './Components/SiteMap';
 import { SiteSheet } from './Components/SiteSheet';
@@ -40,10 +35,9 @@ const CELL_ZOOM = 10;
 type SheetName = 'sites' | 'options' | 'legend' | 'cell' | 'cellList';
 
 export function LocalRadar({ place }: { place: Place }): ReactNode {
-  const { t } = useTranslation('localRadar');
   const timeZone = usePlaceTimeZone(place);
+  const placeProps = { place, timeZone };
   const mapRef = useRef<AppMapHandle>(null);
-  const { isLargeText } = useTheme();
   const isShortWindow = useIsShortWindow();
   const placeZoom = isShortWindow ? SHORT_WINDOW_PLACE_ZOOM : PLACE_ZOOM;
   const { camera, viewport, setBounds, setTileRange } = usePlaceViewport(place, placeZoom);
@@ -55,11 +49,7 @@ export function LocalRadar({ place }: { place: Place }): ReactNode {
   const { layer, imagery } = choice;
   const notices = useSiteNotices(choice, currentCamera.center);
   const cellsQuery = useStormCellsQuery(layer?.site.id);
-  const { alerts, warningOutlines, handlePolygonsPress, choiceSheetProps } = useAlertLayer(
-    viewport.bounds,
-    place,
-  );
-  const siteName = layer?.site.id ?? t('title');
+  const alertLayer = useAlertLayer(viewport.bounds, place);
 
   const isDistant = (site: Coordinates): boolean =>
     computeDistanceM(site, currentCamera.center) > MAX_RELIABLE_RANGE_M;
@@ -85,50 +75,40 @@ export function LocalRadar({ place }: { place: Place }): ReactNode {
     }
   }
 
+  const stormCard = layer && (
+    <StormCard
+      {...placeProps}
+      query={cellsQuery}
+      isDistant={isDistant(layer.site)}
+      onCellPress={openCell}
+    />
+  );
+
   return (
     <>
       <SiteMap
         ref={mapRef}
         choice={choice}
-        place={place}
-        timeZone={timeZone}
+        {...placeProps}
         camera={camera}
         currentCamera={currentCamera}
-        polygons={alerts.polygons}
-        lines={warningOutlines}
-        banner={
-          layer && (
-            <StormCard
-              query={cellsQuery}
-              isDistant={isDistant(layer.site)}
-              place={place}
-              timeZone={timeZone}
-              onCellPress={openCell}
-            />
-          )
-        }
+        polygons={alertLayer.alerts.polygons}
+        lines={alertLayer.warningOutlines}
+        banner={stormCard}
         onCellPress={openCell}
-        onPolygonsPress={handlePolygonsPress}
+        onPolygonsPress={alertLayer.handlePolygonsPress}
         onCameraChange={setCurrentCamera}
         onRegionChange={setBounds}
         onTileRangeChange={setTileRange}
       >
-        <MapToolbar
-          layerName={t('title')}
-          onOpenLayers={() => setOpenSheet('options')}
+        <SiteControls
+          layer={layer}
+          onOpenSheet={setOpenSheet}
           onRecenter={() => mapRef.current?.resetCamera()}
-        >
-          <MapTitleButton
-            title={siteName}
-            detail={layer && !isLargeText ? formatLayerName(layer) : undefined}
-            label={t('sites.openLabel', { name: siteName })}
-            onPress={() => setOpenSheet('sites')}
-          />
-        </MapToolbar>
-        <ProductChips />
+        />
         <MapNotices
           place={place}
-          alerts={alerts}
+          alerts={alertLayer.alerts}
           imagery={imagery}
           notices={notices}
           isSingleRow={isShortWindow}
@@ -146,8 +126,7 @@ export function LocalRadar({ place }: { place: Place }): ReactNode {
           {...getVisibility('cell')}
           cell={selectedCell}
           cellCount={cellsQuery.data?.cells.length ?? 0}
-          place={place}
-          timeZone={timeZone}
+          {...placeProps}
           onShowOnMap={() => showCell(selectedCell)}
           onOpenList={() => setOpenSheet('cellList')}
         />
@@ -156,12 +135,11 @@ export function LocalRadar({ place }: { place: Place }): ReactNode {
         <CellListSheet
           {...getVisibility('cellList')}
           analysis={cellsQuery.data}
-          place={place}
-          timeZone={timeZone}
+          {...placeProps}
           onSelect={openCell}
         />
       )}
-      <AlertChoiceSheet {...choiceSheetProps} timeZone={timeZone} />
+      <AlertChoiceSheet {...alertLayer.choiceSheetProps} timeZone={timeZone} />
     </>
   );
 }
