@@ -32,16 +32,17 @@ export function AlertAreaMap({ alerts, place }: AlertAreaMapProps): ReactNode {
 
   const mapLabel = t('mapLabel');
   const caption = t('map.open');
+  const map = (
+    <AppMap
+      isInteractive={false}
+      label={mapLabel}
+      camera={{ bounds }}
+      place={place}
+      polygons={polygons}
+      style={StyleSheet.absoluteFill}
+    />
+  );
   return (
-    <MapCard label={`${mapLabel}. ${caption}`} caption={caption} onPress={openRadar}>
-      <AppMap
-        isInteractive={false}
-        label={mapLabel}
-        camera={{ bounds }}
-        place={place}
-        polygons={polygons}
-        style={StyleSheet.absoluteFill}
-      />
-    </MapCard>
+    <MapCard label={`${mapLabel}. ${caption}`} caption={caption} map={map} onPress={openRadar} />
   );
 }

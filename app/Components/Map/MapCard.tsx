@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Touchable } from '@Components/Controls/Touchable';
 import { RADIUS, SPACING } from '@Constants/layout';
-import { createStyles } from '@Contexts/ThemeContext';
+import { createStyles, useTheme } from '@Contexts/ThemeContext';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -12,15 +12,22 @@ interface MapCardProps extends PropsWithChildren {
   /** Read by screen readers. */
   label: string;
   caption: string;
+  /** Absolutely positioned. */
+  map: ReactNode;
   onPress: () => void;
 }
 
-/** A map thumbnail as one button. `children` are an absolutely positioned map and its labels. */
-export function MapCard({ label, caption, onPress, children }: MapCardProps): ReactNode {
+/** A map thumbnail as one button. `children` are labels, which large text moves below the map. */
+export function MapCard({ label, caption, map, onPress, children }: MapCardProps): ReactNode {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.card}>
-      <View style={styles.mapArea}>{children}</View>
+      <View style={styles.mapArea}>
+        {map}
+        {!isLargeText && children}
+      </View>
+      {isLargeText && children && <View style={styles.labels}>{children}</View>}
       <View style={styles.footer}>
         <AppText variant="caption" color="textSecondary">
           {caption}
@@ -48,6 +55,7 @@ const useStyles = createStyles(({ colors, outline }) => ({
     // Leaves the Google logo uncovered.
     paddingBottom: SPACING.xxl,
   },
+  labels: { alignItems: 'flex-start', gap: SPACING.sm, padding: SPACING.md, paddingBottom: 0 },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,6 +12,7 @@ import { useMainRadarChoice } from './useMainRadarChoice';
 
 interface LatestRadar {
   tileOverlays: TileOverlay[];
+  /** Undefined without a frame that covers the viewport. */
   frameTime: string | undefined;
   source: string | undefined;
   /** The props of a Badge. While it is defined, an empty map does not mean dry weather. */
@@ -29,7 +30,7 @@ export function useLatestRadar(viewport: MapViewport, { isEnabled = true } = {})
   const hue = status === 'loading' ? 'gray' : 'orange';
   return {
     tileOverlays: frame?.state === 'ready' ? [{ urlTemplate: frame.urlTemplate, opacity }] : [],
-    frameTime: frame?.time,
+    frameTime: status === 'outsideCoverage' ? undefined : frame?.time,
     source: layer?.source,
     statusBadge: isEnabled && status !== 'ready' ? { label: t(status, { age }), hue } : undefined,
   };

@@ -53,6 +53,16 @@ describe('Dashboard radar card', () => {
     expect(await screen.findByText('No radar coverage here')).toBeOnTheScreen();
   });
 
+  it('omits the frame time for a place outside coverage', async () => {
+    const services = createRadarServices([UTQIAGVIK]);
+    stubPrecipitationLayer(services);
+
+    await renderCard(services);
+    await screen.findByText('No radar coverage here');
+
+    expect(screen.queryByText(/^Radar · /)).toBeNull();
+  });
+
   it('opens reflectivity although another product is saved', async () => {
     const services = createRadarServices();
     seedStore(services, radarStore, { product: 'lightningDensity' });

@@ -10,18 +10,14 @@ import { MapCard } from '@Components/Map/MapCard';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
-import { useStoreState } from '@Contexts/useStore';
 import { useMapAlerts } from '@Hooks/Alerts/useMapAlerts';
-import { usePlaceAlerts } from '@Hooks/Alerts/usePlaceAlerts';
 import { usePlaceTimeZone } from '@Hooks/Places/usePlaceTimeZone';
-import { useImagery } from '@Hooks/Radar/useImagery';
-import { useMainRadarChoice } from '@Hooks/Radar/useMainRadarChoice';
+import { useLatestRadar } from '@Hooks/Radar/useLatestRadar';
 import { useTimeFormat } from '@Hooks/useUnits';
-import { radarStore } from '@Stores/radarStore';
 import type { TileRange } from '@Types/map';
 import { estimateCameraBounds, padBounds } from '@Utils/Map/mapBounds';
 import { createPlaceCamera } from '@Utils/Map/placeCamera';
-import { formatAge, formatDayAndTime } from '@Utils/timeFormat';
+import { formatDayAndTime } from '@Utils/timeFormat';
 
 import type { DashboardCardProps } from '../cardProps';
 
@@ -35,54 +31,43 @@ export function RadarCard({ place }: DashboardCardProps): ReactNode {
   const navigation = useNavigation();
   const now = useNow();
   const timeFormat = useTimeFormat(usePlaceTimeZone(place));
-  const opacity = useStoreState(radarStore, (state) => state.opacity);
   const camera = createPlaceCamera(place, ZOOM);
   const bounds = estimateCameraBounds(camera);
   const [tileRange, setTileRange] = useState<TileRange>();
-  const { layer, status, frames } = useImagery(
-    useMainRadarChoice(),
-    { bounds, tileRange },
-    { maxFrameCount: 1 },
-  );
+  const { tileOverlays, frameTime, source, statusBadge } = useLatestRadar({ bounds, tileRange });
   const alerts = useMapAlerts(padBounds(bounds, ALERT_MARGIN_FRACTION), place);
-  const areAlertsOffered = usePlaceAlerts(place).status !== 'notOffered';
 
-  const [frame] = frames;
-  const hasImageOfPlace = frame && status !== 'outsideCoverage';
-  const title = hasImageOfPlace
-    ? t('card.title', { time: formatDayAndTime(frame.time, now, timeFormat) })
+  const title = frameTime
+    ? t('card.title', { time: formatDayAndTime(frameTime, now, timeFormat) })
     : t('title');
-  const statusMessage =
-    status === 'ready' ? null : t(`card.${status}`, { age: formatAge(frame?.time ?? now, now) });
   const alertMessage =
-    areAlertsOffered && alerts.status === 'failed' ? t('card.alertsFailed') : null;
+    alerts.status === 'failed' && !alerts.isPlaceOutsideCoverage ? t('card.alertsFailed') : null;
+  const map = (
+    <AppMap
+      isInteractive={false}
+      label={t('mapLabel')}
+      camera={camera}
+      place={place}
+      tileOverlays={tileOverlays}
+      onTileRangeChange={setTileRange}
+      polygons={alerts.polygons}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 
   return (
     <MapCard
-      label={[t('card.open'), hasImageOfPlace && title, statusMessage, alertMessage]
+      label={[t('card.open'), frameTime && title, statusBadge?.label, alertMessage]
         .filter(Boolean)
         .join('. ')}
-      caption={
-        layer ? t('common:states.unofficialSource', { source: layer.source }) : t('card.open')
-      }
+      caption={source ? t('common:states.unofficialSource', { source }) : t('card.open')}
+      map={map}
       onPress={() => navigation.navigate('Radar', { layerKind: 'radar' })}
     >
-      <AppMap
-        isInteractive={false}
-        label={t('mapLabel')}
-        camera={camera}
-        place={place}
-        tileOverlays={frame?.state === 'ready' ? [{ urlTemplate: frame.urlTemplate, opacity }] : []}
-        onTileRangeChange={setTileRange}
-        polygons={alerts.polygons}
-        style={StyleSheet.absoluteFill}
-      />
       <View style={styles.title}>
         <AppText variant="label">{title}</AppText>
       </View>
-      {statusMessage !== null && (
-        <Badge hue={status === 'loading' ? 'gray' : 'orange'} label={statusMessage} />
-      )}
+      {statusBadge && <Badge {...statusBadge} />}
       {alertMessage !== null && <Badge hue="orange" label={alertMessage} />}
     </MapCard>
   );
