@@ -17,13 +17,14 @@ import { AppMap } from '@Components/Map/AppMap';
 import { SPACING } from '@Constants/layout';
 import { useNow } from '@Contexts/NowContext';
 import { createStyles } from '@Contexts/ThemeContext';
+import { useDeviceTimeFormatter } from '@Hooks/Aviation/useDeviceTimeFormatter';
+import { useLatestRadar } from '@Hooks/Radar/useLatestRadar';
 import type { MapMarker } from '@Services/MapService';
 import type { MapBounds, TileRange } from '@Types/map';
 import type { AdvisoryGroup } from '@Utils/Aviation/advisories';
 import { estimateCameraBounds, formatBbox } from '@Utils/Map/mapBounds';
 
 import { useMapAdvisories } from '../hooks/useMapAdvisories';
-import { useRadarOverlay } from '../hooks/useRadarOverlay';
 import { useReportMarkers } from '../hooks/useReportMarkers';
 import { DEFAULT_MAP_LAYERS } from '../mapLayers';
 import { AdvisoryControls } from './AdvisoryControls';
@@ -37,7 +38,7 @@ interface LayeredMapProps extends Omit<ComponentProps<typeof AppMap>, 'style'>, 
 
 /** A map with advisories, pilot reports and radar. `children` follow their controls in a panel. */
 export function LayeredMap({ bounds, markers, children, ...mapProps }: LayeredMapProps): ReactNode {
-  const { t } = useTranslation('advisories');
+  const { t } = useTranslation(['advisories', 'radar']);
   const styles = useStyles();
   const contentStyle = useContentStyle();
   const [layers, setLayers] = useState(DEFAULT_MAP_LAYERS);
@@ -46,12 +47,14 @@ export function LayeredMap({ bounds, markers, children, ...mapProps }: LayeredMa
   const [openSheetName, setOpenSheetName] = useState<'layers' | 'advisories' | null>(null);
   const [sheetGroups, setSheetGroups] = useState<AdvisoryGroup[]>([]);
   const now = useNow();
+  const formatDeviceTime = useDeviceTimeFormatter();
   const time = Math.max(selectedTime, now);
   const bbox = bounds && formatBbox(bounds);
   const advisories = useMapAdvisories(bbox, layers, time);
   const reports = useReportMarkers(bbox, layers);
   const viewport = { bounds: bounds ?? estimateCameraBounds(mapProps.camera), tileRange };
-  const radar = useRadarOverlay(viewport, layers.hasRadar);
+  const radar = useLatestRadar(viewport, { isEnabled: layers.hasRadar });
+  const radarCautions = radar.statusBadge ? [radar.statusBadge.label] : [];
   const allMarkers = useMemo(() => [...markers, ...reports.markers], [markers, reports.markers]);
   const openLayerSheet = (): void => setOpenSheetName('layers');
   const closeSheet = (): void => setOpenSheetName(null);
@@ -93,8 +96,12 @@ export function LayeredMap({ bounds, markers, children, ...mapProps }: LayeredMa
             onListPress={() => showAdvisories(advisories.groups)}
           />
         )}
-        <CautionList messages={[...advisories.cautions, ...reports.cautions, ...radar.cautions]} />
-        {radar.caption !== undefined && <AppText variant="caption">{radar.caption}</AppText>}
+        <CautionList messages={[...advisories.cautions, ...reports.cautions, ...radarCautions]} />
+        {radar.frameTime !== undefined && (
+          <AppText variant="caption">
+            {t('radar:card.title', { time: formatDeviceTime(radar.frameTime) })}
+          </AppText>
+        )}
         {children}
       </ScrollView>
       <LayerSheet
