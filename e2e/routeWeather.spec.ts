@@ -15,7 +15,7 @@ test('KMKC to KSTL shows IFR, thunderstorms and the crosswind on one screen', as
 
   const items = page.getByTestId('route-item');
   await expect(items.first()).toContainText(
-    /^KMKC.*Thunderstorms.*IFR conditions.*crosswind \d+–\d+\skt/,
+    /^KMKC.*Thunderstorms.*IFR conditions.*crosswind \d+–\u2060\d+\skt/,
   );
   await expect(items.first()).toBeInViewport({ ratio: 1 });
   await expect(items.nth(1)).toContainText('Convective SIGMET 41C');

@@ -12,7 +12,7 @@ import { useDeviceTimeFormatter } from '@Hooks/Aviation/useDeviceTimeFormatter';
 import type { Advisory } from '@Types/aviation';
 import { type AdvisoryGroup, getAdvisoryHue } from '@Utils/Aviation/advisories';
 import { formatAdvisoryAltitudes, formatAdvisoryName } from '@Utils/Aviation/advisoryFormat';
-import { formatZuluTime } from '@Utils/Aviation/aviationFormat';
+import { formatZuluTime, preventWrap } from '@Utils/Aviation/aviationFormat';
 import { formatTimeRange, type TimeFormatter } from '@Utils/Aviation/conditionsFormat';
 import { capitalizeText, joinDetails } from '@Utils/text';
 import { formatCompassPoint } from '@Utils/unitFormat';
@@ -32,7 +32,7 @@ function AdvisoryDetails({ advisory }: { advisory: Advisory }): ReactNode {
     snapshotTime ? formatTime(snapshotTime) : formatTimeRange(validFrom, validTo, formatTime);
   const time = joinDetails([
     t('aviation:deviceTime', { time: formatValidity(formatDeviceTime) }),
-    formatValidity(formatZuluTime),
+    preventWrap(formatValidity(formatZuluTime)),
   ]);
   const altitudes = formatAdvisoryAltitudes([advisory]);
 

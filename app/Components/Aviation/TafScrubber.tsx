@@ -32,7 +32,7 @@ function listStepTimes(taf: AviationReport, range: TimeRange): number[] {
   return [...times].sort((first, second) => first - second);
 }
 
-/** A timeline with a cursor, which starts at the next change. */
+/** A timeline with a cursor, which starts at the conditions that `NextChangeText` names. */
 export function TafScrubber({ taf, timeline, airfield, width }: TafScrubberProps): ReactNode {
   const range = { start: Math.max(timeline.start, useNow()), end: timeline.end };
   const times = listStepTimes(taf, range);
@@ -43,7 +43,8 @@ export function TafScrubber({ taf, timeline, airfield, width }: TafScrubberProps
     getX: scaleLinear([...stepXs.keys()], stepXs),
   });
   const change = findNextChange(taf, range);
-  const time = selectedHour?.timeMs ?? (change.type === 'none' ? range.start : change.time);
+  const isInEffect = change.type === 'none' || change.type === 'temporaryEnd';
+  const time = selectedHour?.timeMs ?? (isInEffect ? range.start : change.time);
   const readout = useTafReadout(taf, airfield, time);
 
   return (

@@ -33,7 +33,7 @@ it('leads with temperature, the runway into the wind and the next change', async
     createAviationServices({ metar: buildMetar({ wind: buildWind(270, 18, 30) }) }),
   );
 
-  expect(await screen.findByText('Runway 22 · crosswind 14–23 kt')).toBeOnTheScreen();
+  expect(await screen.findByText('Runway 22 · crosswind 14–\u206023 kt')).toBeOnTheScreen();
   expect(screen.getByLabelText('Temp / dew, 24/22 °C')).toBeOnTheScreen();
   expect(screen.getByText('LIFR possible from 2 PM your time')).toBeOnTheScreen();
 });
@@ -59,6 +59,19 @@ it('warns that a stored TAF can be superseded', async () => {
   await restartScreen();
 
   expect(await screen.findByText(/^TAFs were last checked 8 h ago/)).toBeOnTheScreen();
+});
+
+it('starts the readout inside a temporary period that is in effect', async () => {
+  const periods = [
+    buildTafPeriod('BASE', [0, 24], VFR_CONDITIONS),
+    buildTafPeriod('TEMPO', [0, 4]),
+  ];
+
+  await openAviation(createAviationServices({ taf: buildTaf({ periods }) }));
+
+  expect(await screen.findByTestId('taf-readout')).toHaveTextContent(
+    /^Forecast for now.*At timesIFR/,
+  );
 });
 
 it('steps along the timeline with device time, UTC and temporary conditions', async () => {
