@@ -6,6 +6,7 @@ import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
 import { MIN_TOUCH_SIZE, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { useIsNarrowLayout } from '@Hooks/useIsNarrowLayout';
 
 import { FLOATING_SHADOW, MAX_PANEL_WIDTH } from './styles';
 
@@ -21,6 +22,7 @@ interface MapTitleButtonProps {
 export function MapTitleButton({ title, detail, label, onPress }: MapTitleButtonProps): ReactNode {
   const styles = useStyles();
   const { isLargeText } = useTheme();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
       <View style={styles.text}>
@@ -37,7 +39,7 @@ export function MapTitleButton({ title, detail, label, onPress }: MapTitleButton
           </AppText>
         )}
       </View>
-      <Icon name="chevron-down" size={18} />
+      {!isNarrowLayout && <Icon name="chevron-down" size={18} />}
     </Touchable>
   );
 }
