@@ -1,13 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
-import * as z from 'zod/mini';
 
 import { MAX_PLACE_NAME_LENGTH } from '@Constants/limits';
 import { placeNameSchema } from '@Stores/placesStore';
-
-const resolver = zodResolver(z.object({ name: placeNameSchema }));
 
 interface PlaceNameForm {
   fieldProps: TextInputProps & { label: string; errorMessage: string | undefined };
@@ -21,9 +17,14 @@ export function usePlaceNameForm(
   onSubmit: (name: string) => void,
 ): PlaceNameForm {
   const { t } = useTranslation('places');
-  const form = useForm({ resolver, mode: 'onChange', defaultValues: { name: initialName } });
-  const { field, fieldState } = useController({ control: form.control, name: 'name' });
-  const submitForm = (): void => void form.handleSubmit(({ name }) => onSubmit(name))();
+  const form = useForm({ mode: 'onChange', defaultValues: { name: initialName } });
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'name',
+    rules: { validate: (name) => placeNameSchema.safeParse(name).success },
+  });
+  const submitForm = (): void =>
+    void form.handleSubmit(({ name }) => onSubmit(placeNameSchema.parse(name)))();
 
   return {
     fieldProps: {

@@ -1,8 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
 
 import { Button } from '@Components/Controls/Button';
 import { Screen } from '@Components/Layout/Screen';
@@ -12,22 +10,24 @@ import { useQuiz, useQuizActions } from '@Hooks/Learning/useQuizzes';
 import type { ScreenProps } from '@Types/navigation';
 import { quizTitleSchema } from '@Utils/Learning/Quiz/quizRules';
 
-const resolver = zodResolver(z.object({ title: quizTitleSchema }));
-
 export function QuizTitleEditor({ route }: ScreenProps<'QuizTitleEditor'>): ReactNode {
   const { t } = useTranslation(['quizzes', 'common']);
   const quiz = useQuiz(route.params?.quizId);
   const { createQuiz, updateEntry } = useQuizActions();
   const [savedQuizId, setSavedQuizId] = useState<string | null>(null);
   const { control, handleSubmit } = useForm({
-    resolver,
     mode: 'onChange',
     defaultValues: { title: quiz?.title ?? '' },
   });
-  const { field, fieldState } = useController({ control, name: 'title' });
+  const { field, fieldState } = useController({
+    control,
+    name: 'title',
+    rules: { validate: (title) => quizTitleSchema.safeParse(title).success },
+  });
 
-  const saveTitle = handleSubmit(({ title }) => {
+  const saveTitle = handleSubmit((values) => {
     if (savedQuizId) return;
+    const title = quizTitleSchema.parse(values.title);
     if (quiz) updateEntry(quiz.id, { title });
     setSavedQuizId(quiz?.id ?? createQuiz({ title, questions: [] }));
   });

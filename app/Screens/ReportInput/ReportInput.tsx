@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -19,9 +18,7 @@ import { useServices } from '@Contexts/ServicesContext';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { ApiSchemas } from '@Types/api';
 
-const resolver = zodResolver(
-  z.object({ raw: z.string().check(z.trim(), z.minLength(1), z.maxLength(MAX_REPORT_LENGTH)) }),
-);
+const rawSchema = z.string().check(z.trim(), z.minLength(1), z.maxLength(MAX_REPORT_LENGTH));
 
 function classifyFailure(
   error: Error | null,
@@ -36,8 +33,12 @@ export function ReportInput(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { clock } = useServices();
-  const { control, handleSubmit, reset } = useForm({ resolver, defaultValues: { raw: '' } });
-  const { field, fieldState } = useController({ control, name: 'raw' });
+  const { control, handleSubmit, reset } = useForm({ defaultValues: { raw: '' } });
+  const { field, fieldState } = useController({
+    control,
+    name: 'raw',
+    rules: { validate: (raw) => rawSchema.safeParse(raw).success },
+  });
   const { length } = field.value.trim();
   const decoding = useDecodeMutation();
   const failure = classifyFailure(decoding.error, decoding.data);
@@ -54,7 +55,8 @@ export function ReportInput(): ReactNode {
     }
   }
 
-  const decodeText = handleSubmit(({ raw }) => {
+  const decodeText = handleSubmit((values) => {
+    const raw = rawSchema.parse(values.raw);
     Keyboard.dismiss();
     const referenceTime = new Date(clock.getTime()).toISOString();
     decoding.mutate(
