@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, type RefObject, useRef } from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { SPACING } from '@Constants/layout';
@@ -20,23 +20,26 @@ type ScreenListProps<Item> = FlashListProps<Item> & {
   /** Whether the `ScreenFrame` has a `footer`. */
   hasFooter?: boolean;
   isRefreshable?: boolean;
+  listRef?: RefObject<FlashListRef<Item> | null>;
 };
 
 /** A virtualized list that fills a `ScreenFrame`, with the margins and spacing of `Screen`. */
 export function ScreenList<Item>({
   hasFooter,
   isRefreshable,
+  listRef,
   ...listProps
 }: ScreenListProps<Item>): ReactNode {
   const contentStyle = useContentStyle({ hasFooter });
   const refreshProps = usePullToRefresh();
   const hasItems = Boolean(listProps.data?.length);
-  const listRef = useRef<FlashListRef<Item>>(null);
-  const scrollReveal = useScrollReveal(listRef, hasFooter);
+  const defaultRef = useRef<FlashListRef<Item>>(null);
+  const ref = listRef ?? defaultRef;
+  const scrollReveal = useScrollReveal(ref, hasFooter);
   return (
     <ScrollRevealContext value={scrollReveal}>
       <FlashList
-        ref={listRef}
+        ref={ref}
         onLayout={scrollReveal.revealFocusedField}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

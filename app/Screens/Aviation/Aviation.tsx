@@ -1,17 +1,21 @@
-import type { ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { View } from 'react-native';
 
 import { useStationQuery } from '@Api/Aviation/stationQuery';
 import { AppText } from '@Components/AppText';
 import { NearestStations } from '@Components/Aviation/NearestStations';
-import { Screen } from '@Components/Layout/Screen';
-import { ListSection } from '@Components/Lists/ListSection';
+import { Heading } from '@Components/Heading';
+import { ScreenFrame } from '@Components/Layout/Screen';
+import { ScreenList } from '@Components/Layout/ScreenList';
 import { EmptyState } from '@Components/States/EmptyState';
 import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import { SourceFooter } from '@Components/States/SourceFooter';
 import { UnparsedStoreNotice } from '@Components/UnparsedDataNotice';
 import { MAX_LOOKUP_STATION_COUNT } from '@Constants/aviation';
+import { SPACING } from '@Constants/layout';
+import { MIN_SEARCH_LENGTH } from '@Constants/limits';
 import { PROVIDER_NAMES } from '@Constants/providerNames';
 import { useNow } from '@Contexts/NowContext';
 import { useTheme } from '@Contexts/ThemeContext';
@@ -27,17 +31,17 @@ import { showToast } from '@Utils/toast';
 
 import { AviationToolbar } from './Components/AviationToolbar';
 import { HeaderActions } from './Components/HeaderActions';
-import { DeferredStationCard } from './Components/StationCard';
+import { StationCard } from './Components/StationCard';
 import { StationLookupForm } from './Components/StationLookupForm';
+import { StationPoller } from './Components/StationPoller';
 import { useStationLookup } from './hooks/useStationLookup';
-
-/** The cards that can be visible in the first frame. */
-const INITIAL_CARD_COUNT = 2;
 
 export function Aviation(): ReactNode {
   const { t } = useTranslation(['aviation', 'common']);
   const { isMotionReduced } = useTheme();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const listRef = useRef<FlashListRef<string>>(null);
+  const [searchText, setSearchText] = useState('');
+  const isSearching = searchText.trim().length >= MIN_SEARCH_LENGTH;
   const place = useSelectedPlace();
   const { lookupIds, addStations } = useStationLookup();
   const favouriteIds = useStoreState(aviationStore, (state) => state.favourites)
@@ -60,24 +64,26 @@ export function Aviation(): ReactNode {
   function addSuggestion(stationId: string): void {
     const errorMessage = addStations([stationId]);
     if (errorMessage) showToast(errorMessage);
-    else scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
+    else listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
   }
 
-  function renderCard(stationId: string): ReactNode {
+  function renderCard({ item: stationId }: { item: string }): ReactElement {
     return (
-      <DeferredStationCard
-        key={stationId}
-        stationId={stationId}
-        isDeferred={shownIds.indexOf(stationId) >= INITIAL_CARD_COUNT}
-        hasOwnStatus={stationId !== firstId}
-        isScreenOffline={firstQuery.isOffline}
-      />
+      <View style={{ gap: SPACING.sm }}>
+        {stationId === favouriteIds[0] && <Heading>{t('favourites.title')}</Heading>}
+        {/* Without `key`, a recycled cell would keep another station's selected TAF period. */}
+        <StationCard
+          key={stationId}
+          stationId={stationId}
+          hasOwnStatus={stationId !== firstId}
+          isScreenOffline={firstQuery.isOffline}
+        />
+      </View>
     );
   }
 
   return (
-    <Screen
-      isRefreshable
+    <ScreenFrame
       title={t('title')}
       subtitle={
         !isNarrowLayout && (
@@ -87,31 +93,49 @@ export function Aviation(): ReactNode {
         )
       }
       headerActions={<HeaderActions hasStations={firstId !== null} />}
-      scrollRef={scrollRef}
     >
-      <StationLookupForm>
-        <AviationToolbar />
-        <OutdatedStatus query={firstQuery} />
-        <UnparsedStoreNotice store={aviationStore} />
-        {lookupIds.map(renderCard)}
-        {favouriteIds.length > 0 && (
-          <ListSection title={t('favourites.title')}>{favouriteIds.map(renderCard)}</ListSection>
-        )}
-        {firstId === null && (
-          <EmptyState
-            isCompact={place !== undefined}
-            icon="airplane"
-            hue="green"
-            message={t('empty.message')}
-            detail={t('empty.detail', { max: MAX_LOOKUP_STATION_COUNT })}
-          />
-        )}
-        {place && <NearestStations place={place} excludedIds={shownIds} onSelect={addSuggestion} />}
-      </StationLookupForm>
-      <SourceFooter
-        source={firstQuery.data?.source ?? PROVIDER_NAMES.aviation}
-        query={isNarrowLayout ? firstQuery : undefined}
+      <ScreenList
+        isRefreshable
+        listRef={listRef}
+        data={isSearching ? [] : shownIds}
+        keyExtractor={(stationId) => stationId}
+        renderItem={renderCard}
+        ListHeaderComponent={
+          <>
+            <StationLookupForm text={searchText} onChangeText={setSearchText} />
+            {!isSearching && (
+              <>
+                <AviationToolbar />
+                <OutdatedStatus query={firstQuery} />
+                <UnparsedStoreNotice store={aviationStore} />
+              </>
+            )}
+          </>
+        }
+        ListFooterComponent={
+          <>
+            {!isSearching && firstId === null && (
+              <EmptyState
+                isCompact={place !== undefined}
+                icon="airplane"
+                hue="green"
+                message={t('empty.message')}
+                detail={t('empty.detail', { max: MAX_LOOKUP_STATION_COUNT })}
+              />
+            )}
+            {!isSearching && place && (
+              <NearestStations place={place} excludedIds={shownIds} onSelect={addSuggestion} />
+            )}
+            <SourceFooter
+              source={firstQuery.data?.source ?? PROVIDER_NAMES.aviation}
+              query={isNarrowLayout ? firstQuery : undefined}
+            />
+          </>
+        }
       />
-    </Screen>
+      {shownIds.map((stationId) => (
+        <StationPoller key={stationId} stationId={stationId} />
+      ))}
+    </ScreenFrame>
   );
 }

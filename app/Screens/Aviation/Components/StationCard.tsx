@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -46,11 +46,6 @@ interface StationCardProps {
   isScreenOffline: boolean;
 }
 
-function StationSkeleton(): ReactNode {
-  const isCompact = useStoreState(aviationStore, (state) => state.isCompact);
-  return <Skeleton heights={[isCompact ? COMPACT_HEIGHT : FULL_HEIGHT]} />;
-}
-
 function StationContent({
   lookup,
   airfield,
@@ -81,7 +76,7 @@ function StationContent({
   );
 }
 
-const StationCard = memo(function StationCard({
+export const StationCard = memo(function StationCard({
   stationId,
   hasOwnStatus,
   isScreenOffline,
@@ -97,7 +92,7 @@ const StationCard = memo(function StationCard({
   const station = query.data?.stations[0];
   const airfield = useAirfield(station?.icao ?? null, station && getStationCoordinates(station));
   if (!query.data && !query.isOffline) {
-    return <StationSkeleton />;
+    return <Skeleton heights={[isCompact ? COMPACT_HEIGHT : FULL_HEIGHT]} />;
   }
 
   const isOutdated = query.data !== undefined && (query.isOffline || query.isStale);
@@ -145,15 +140,6 @@ const StationCard = memo(function StationCard({
     </Card>
   );
 });
-
-/** With `isDeferred`, mounts the card in an interruptible render after the first frame. */
-export function DeferredStationCard({
-  isDeferred,
-  ...cardProps
-}: StationCardProps & { isDeferred: boolean }): ReactNode {
-  const isMounted = useDeferredValue(true, !isDeferred);
-  return isMounted ? <StationCard {...cardProps} /> : <StationSkeleton />;
-}
 
 const useStyles = createStyles(() => ({
   // Offsets the empty part of the favourite button's touch area.

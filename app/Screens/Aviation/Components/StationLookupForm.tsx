@@ -1,13 +1,12 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { useStationSearchQuery } from '@Api/Aviation/stationSearchQuery';
 import { StationMatches } from '@Components/Aviation/StationMatches';
 import { TextField } from '@Components/Forms/TextField';
 import { ListRow } from '@Components/Lists/ListRow';
 import { MAX_LOOKUP_STATION_COUNT } from '@Constants/aviation';
-import { SPACING } from '@Constants/layout';
 import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH } from '@Constants/limits';
 import { useStationNameCheck } from '@Hooks/Aviation/useStationNameCheck';
 import { useDebouncedValue } from '@Hooks/useDebouncedValue';
@@ -17,11 +16,14 @@ import { isAirportCode, parseStationIds } from '@Utils/Aviation/stationIds';
 import { useStationLookup } from '../hooks/useStationLookup';
 import { StationToken } from './StationToken';
 
-/** The search results hide `children` while text is typed, without unmounting them. */
-export function StationLookupForm({ children }: PropsWithChildren): ReactNode {
+interface StationLookupFormProps {
+  text: string;
+  onChangeText: (text: string) => void;
+}
+
+export function StationLookupForm({ text, onChangeText }: StationLookupFormProps): ReactNode {
   const { t } = useTranslation('aviation');
   const { lookupIds, addStations, removeStation } = useStationLookup();
-  const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const { checkText, cancelCheck } = useStationNameCheck();
   const searchText = useDebouncedValue(text.trim());
@@ -29,11 +31,10 @@ export function StationLookupForm({ children }: PropsWithChildren): ReactNode {
     isEnabled: searchText.length >= MIN_SEARCH_LENGTH && searchText.length <= MAX_SEARCH_LENGTH,
   });
   const { stationIds, invalidTokens } = parseStationIds(text, typedSearch?.stationIdsByCode);
-  const isSearching = text.trim().length >= MIN_SEARCH_LENGTH;
   const isIdList = invalidTokens.length === 0 && stationIds.length > 0;
 
   function changeText(nextText: string): void {
-    setText(nextText);
+    onChangeText(nextText);
     cancelCheck();
     setErrorMessage(undefined);
   }
@@ -101,9 +102,6 @@ export function StationLookupForm({ children }: PropsWithChildren): ReactNode {
         isOptional={isIdList}
         onSelect={(stationId) => submitIds([stationId])}
       />
-      <View style={{ display: isSearching ? 'none' : 'flex', flexGrow: 1, gap: SPACING.md }}>
-        {children}
-      </View>
     </>
   );
 }
