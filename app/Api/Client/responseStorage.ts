@@ -60,10 +60,12 @@ export function createResponseStorage(storage: KeyValueStorage): ResponseStorage
     return indexSchema.safeParse(parseJson(storage.getItem(INDEX_KEY))).data ?? [];
   }
 
-  function writeItem(entry: IndexEntry, text: string): void {
-    const otherEntries = readIndex().filter(({ key }) => key !== entry.key);
-    storage.setItem(INDEX_KEY, JSON.stringify([entry, ...otherEntries]));
+  /** Returns the new index. */
+  function writeItem(entry: IndexEntry, text: string): IndexEntry[] {
+    const index = [entry, ...readIndex().filter(({ key }) => key !== entry.key)];
+    storage.setItem(INDEX_KEY, JSON.stringify(index));
     storage.setItem(entry.key, text);
+    return index;
   }
 
   function readResponse(identity: QueryIdentity): unknown {
@@ -83,15 +85,18 @@ export function createResponseStorage(storage: KeyValueStorage): ResponseStorage
   function writeResponse(identity: QueryIdentity, data: unknown, maxCount: number): void {
     const { resource, grid } = identity;
     const newEntry = { key: getResponseKey(identity), resource, grid };
-    writeItem(newEntry, JSON.stringify(data));
-    removeResponses(
+    const index = writeItem(newEntry, JSON.stringify(data));
+    const resourceEntries = index.filter((entry) => entry.resource === resource);
+    const replacedEntries = resourceEntries.filter(
       (entry) =>
         entry.grid === grid && isLastLocationEntry(entry) && hasEquivalentEntry([newEntry], entry),
     );
-
-    const resourceEntries = readIndex().filter((entry) => entry.resource === resource);
-    const evictedKeys = resourceEntries.slice(maxCount).map(({ key }) => key);
-    removeResponses(({ key }) => evictedKeys.includes(key));
+    const evictedEntries = resourceEntries
+      .filter((entry) => !replacedEntries.includes(entry))
+      .slice(maxCount);
+    const removedKeys = [...replacedEntries, ...evictedEntries].map(({ key }) => key);
+    // Parsing the index costs more than most responses, so it is read again only for a removal.
+    if (removedKeys.length > 0) removeResponses(({ key }) => removedKeys.includes(key));
   }
 
   function carryOverResponses(fromGrid: string, toGrid: string): void {
