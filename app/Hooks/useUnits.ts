@@ -17,11 +17,7 @@ export function useUnits(): Units {
   );
 }
 
-/** Without `timeZone`, uses the device's. */
-export function useTimeFormat(timeZone?: string): TimeFormat {
+export function useTimeFormat(timeZone: string = getDeviceTimeZone()): TimeFormat {
   const hourCycle = useUnits().time;
-  return useMemo(
-    () => ({ timeZone: timeZone ?? getDeviceTimeZone(), hourCycle }),
-    [timeZone, hourCycle],
-  );
+  return useMemo(() => ({ timeZone, hourCycle }), [timeZone, hourCycle]);
 }

@@ -3,11 +3,13 @@ import { DAY_MS, MINUTE_MS } from '@Constants/durations';
 /** An ISO 8601 string or milliseconds since the Unix epoch. */
 export type Instant = string | number;
 
+const DEVICE_ZONE_MAX_AGE_MS = 5000;
+
 // On Hermes each Intl call crosses into platform code, so formatters and offsets are memoized.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 const offsetsMs = new Map<string, number>();
 const zoneLabels = new Map<string, string>();
-const deviceZonesByOffset = new Map<number, string>();
+let deviceZone: { name: string; readAtMs: number } | undefined;
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =
@@ -63,8 +65,9 @@ function computeZoneLabel(date: Date, timeZone: string): string {
 /** Returns "CDT" or "GMT+1", or undefined if the device has the same UTC offset at `instant`. */
 export function getZoneLabel(instant: Instant, timeZone: string): string | undefined {
   const date = new Date(instant);
-  const offsetMs = getWallTime(instant, timeZone).getTime() - date.getTime();
-  if (offsetMs === -date.getTimezoneOffset() * MINUTE_MS) return undefined;
+  const wallTimeMs = getWallTime(instant, timeZone).getTime();
+  if (wallTimeMs === getWallTime(instant, getDeviceTimeZone()).getTime()) return undefined;
+  const offsetMs = wallTimeMs - date.getTime();
   const key = `${timeZone}:${offsetMs}`;
   const label = zoneLabels.get(key) ?? computeZoneLabel(date, timeZone);
   zoneLabels.set(key, label);
@@ -83,11 +86,11 @@ export function resolveTimeZone(timeZone: string, utcOffsetSeconds: number): str
   }
 }
 
-/** Reads the zone again when the UTC offset of the device changes. */
+/** On Hermes, the local time of `Date` ignores a change of the device's zone until a restart. */
 export function getDeviceTimeZone(): string {
-  const offsetMinutes = new Date().getTimezoneOffset();
-  const timeZone =
-    deviceZonesByOffset.get(offsetMinutes) ?? new Intl.DateTimeFormat().resolvedOptions().timeZone;
-  deviceZonesByOffset.set(offsetMinutes, timeZone);
-  return timeZone;
+  const now = Date.now();
+  if (!deviceZone || Math.abs(now - deviceZone.readAtMs) > DEVICE_ZONE_MAX_AGE_MS) {
+    deviceZone = { name: new Intl.DateTimeFormat().resolvedOptions().timeZone, readAtMs: now };
+  }
+  return deviceZone.name;
 }
