@@ -32,7 +32,7 @@ export function SourceFooter({ source, query, children }: SourceFooterProps): Re
         {time !== undefined && (
           <>
             {' · '}
-            <Text>{t('states.updated', { time })}</Text>
+            <Text>{t('states.updatedNoWrap', { time })}</Text>
           </>
         )}
       </AppText>
