@@ -59,6 +59,16 @@ it.each([
   expect(getField()).toHaveDisplayValue('nice day');
 });
 
+it('validates the field again after Clear', async () => {
+  await submitReport('nice day', createUnavailableResponse());
+  await screen.findByRole('alert');
+  await pressControl('Clear text');
+
+  await pressControl('Decode report');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Paste or type a report first.');
+});
+
 it('discloses ignored text', async () => {
   await submitReport('elev 6160 ft KMCI', buildResponse([buildMetar()], ['ELEV 6160 FT']));
 
