@@ -27,6 +27,7 @@ const schema = z.object({
     [],
   ),
   alertsCheckedAt: z.catch(z.nullable(z.string()), null),
+  isOutsideAlertCoverage: z.catch(z.boolean(), false),
   isOutdated: z.catch(z.boolean(), false),
 });
 

@@ -32,6 +32,7 @@ export interface WidgetAlerts {
   warnings: WidgetWarning[];
   /** `fetchedAt` of the alerts response, or null if that is missing or incomplete. */
   alertsCheckedAt: string | null;
+  isOutsideAlertCoverage: boolean;
 }
 
 export interface TravelData extends WidgetAlerts {

@@ -14,7 +14,7 @@ import { roundToGridPoint } from '@Utils/Geo/grid';
 import { readAlerts, readForecast, readWidgetPlaces } from './storedData';
 import { canReadLocation, readTravelState, updateTravelState } from './travelState';
 import type { WidgetServices } from './widgetServices';
-import { summarizeAlerts } from './widgetWarnings';
+import { summarizeAlerts, UNCHECKED_ALERTS } from './widgetWarnings';
 
 const MIN_REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 
@@ -87,7 +87,7 @@ async function updateTravelGrid(services: WidgetServices): Promise<GridPoint | n
   }
   const grid = roundToGridPoint(position);
   const hasMoved = grid.key !== lastGrid?.key;
-  const changes = hasMoved ? { lastGrid: grid, warnings: [], alertsCheckedAt: null } : {};
+  const changes = hasMoved ? { lastGrid: grid, ...UNCHECKED_ALERTS } : {};
   return updateTravelState(storage, changes) ? grid : null;
 }
 

@@ -28,6 +28,7 @@ const DAY_FIELDS = [
   'sunrise',
   'sunset',
 ] as const;
+const CELL_ALERTS_FIELDS = ['fetchedAt', 'isComplete', 'isInCoverageArea'] as const;
 const ALERT_FIELDS = [
   'event',
   'severity',
@@ -39,7 +40,7 @@ const ALERT_FIELDS = [
 ] as const;
 
 /** A subset of the `/alerts` response. */
-interface SnapshotAlerts extends Pick<CellAlerts, 'fetchedAt' | 'isComplete'> {
+interface SnapshotAlerts extends Pick<CellAlerts, (typeof CELL_ALERTS_FIELDS)[number]> {
   alerts: Pick<Alert, (typeof ALERT_FIELDS)[number]>[];
 }
 
@@ -88,8 +89,11 @@ function trimForecast(forecast: Forecast): SnapshotForecast {
   };
 }
 
-function trimAlerts({ fetchedAt, isComplete, alerts }: CellAlerts): SnapshotAlerts {
-  return { fetchedAt, isComplete, alerts: alerts.map((alert) => pickFields(alert, ALERT_FIELDS)) };
+function trimAlerts(response: CellAlerts): SnapshotAlerts {
+  return {
+    ...pickFields(response, CELL_ALERTS_FIELDS),
+    alerts: response.alerts.map((alert) => pickFields(alert, ALERT_FIELDS)),
+  };
 }
 
 function buildSnapshotPlace(storage: WidgetServices['storage'], place: Place): SnapshotPlace {

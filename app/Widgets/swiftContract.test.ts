@@ -78,9 +78,12 @@ it('declares optional each place field that the first snapshot lacks', () => {
   expect(Object.keys(place)).toEqual(expect.arrayContaining(requiredFields));
 });
 
-it('declares isComplete optional, which earlier version 1 snapshots lack', () => {
-  expect(parseStructFields('CellAlerts').isComplete).toBe('Bool?');
-});
+it.each(['isComplete', 'isInCoverageArea'])(
+  'declares %s optional, which earlier version 1 snapshots lack',
+  (field) => {
+    expect(parseStructFields('CellAlerts')[field]).toBe('Bool?');
+  },
+);
 
 it.each(['Forecast', 'CurrentObs', 'HourlyPoint', 'DailyPoint'])(
   'declares optional exactly the nullable API fields of %s',
@@ -109,6 +112,9 @@ it.each([
   i18n.t('widgets:warning.openPeriod'),
   ...['choosePlace', 'locationOff', 'waiting', 'expired', 'alertsUnchecked'].map((key) =>
     i18n.t(`widgets:states.${key}`),
+  ),
+  ...['long', 'short'].map((key) =>
+    i18n.t(`widgets:states.alertsNotOffered.${key}`, { time: '\\(time)' }),
   ),
 ])('contains the string "%s"', (text) => {
   expect(SOURCE).toContain(`"${text}"`);

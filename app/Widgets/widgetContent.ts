@@ -6,7 +6,7 @@ import type { Place } from '@Types/place';
 import type { TravelData, WidgetAlerts, WidgetKind } from '@Types/widget';
 import { resolveTimeZone } from '@Utils/timeZones';
 
-import { summarizeAlerts } from './widgetWarnings';
+import { summarizeAlerts, UNCHECKED_ALERTS } from './widgetWarnings';
 
 const SETUP_URL = 'echotop://widgets';
 
@@ -58,9 +58,10 @@ export function getFixedContent(
 
 export function getTravelContent(
   kind: WidgetKind,
-  { forecast, isOutdated, warnings, alertsCheckedAt }: TravelData,
+  { forecast, isOutdated, warnings, alertsCheckedAt, isOutsideAlertCoverage }: TravelData,
   isLocationAllowed: boolean,
 ): WidgetContent {
+  const alerts = { warnings, alertsCheckedAt, isOutsideAlertCoverage };
   return {
     kind,
     title: i18n.t(forecast && isOutdated ? 'widgets:lastLocation' : 'widgets:nearYou'),
@@ -69,8 +70,7 @@ export function getTravelContent(
     forecast: forecast && applyTimeZone(forecast),
     emptyMessage: i18n.t('widgets:states.waiting'),
     url: isLocationAllowed ? buildForecastUrl(kind, CURRENT_LOCATION_ID) : SETUP_URL,
-    warnings: isLocationAllowed ? warnings : [],
-    alertsCheckedAt: isLocationAllowed ? alertsCheckedAt : null,
+    ...(isLocationAllowed ? alerts : UNCHECKED_ALERTS),
     alertsUrl: buildAlertsUrl(CURRENT_LOCATION_ID),
   };
 }

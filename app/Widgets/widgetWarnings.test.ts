@@ -62,6 +62,18 @@ it('discards the alerts check of a grid point that a travel widget has left', as
   expect(device.getWidgetLabel()).toContain('Alerts not checked');
 });
 
+it('discards the alert coverage of a grid point that a travel widget has left', async () => {
+  const device = createAndroidDevice(TRAVEL_WIDGET);
+  device.http.stubRoute('/alerts', () => buildAlertsResponse([], { isInCoverageArea: false }));
+  await device.runTask('WIDGET_UPDATE');
+  expect(device.getWidgetLabel()).toContain('Alerts not offered');
+  device.location.position = { lat: 42, lon: -71, accuracyM: 20 };
+
+  await runUpdateWithoutAlerts(device);
+
+  expect(device.getWidgetLabel()).toContain('Alerts not checked');
+});
+
 it('shows a warning when the forecast fails', async () => {
   const device = createAndroidDevice(FIXED_WIDGET);
   device.http.stubRoute('/forecast', createUnavailableResponse);

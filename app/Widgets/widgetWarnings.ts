@@ -6,8 +6,15 @@ import { hasEndTime } from '@Utils/Alerts/alertSelection';
 import { getAlertHue, isWarning, sortAlertsByThreat } from '@Utils/Alerts/alertThreat';
 import { isStormWarning, markStormPeriod } from '@Utils/Alerts/stormWarning';
 
+export const UNCHECKED_ALERTS: WidgetAlerts = {
+  warnings: [],
+  alertsCheckedAt: null,
+  isOutsideAlertCoverage: false,
+};
+
 export function summarizeAlerts(response: CellAlerts | undefined): WidgetAlerts {
-  const warnings = sortAlertsByThreat(response?.alerts ?? [])
+  if (!response) return UNCHECKED_ALERTS;
+  const warnings = sortAlertsByThreat(response.alerts)
     .filter(isWarning)
     .map((alert) => ({
       title: formatAlertTitle(alert),
@@ -16,7 +23,11 @@ export function summarizeAlerts(response: CellAlerts | undefined): WidgetAlerts 
       isExtreme: getAlertHue(alert) === 'red',
       isStorm: isStormWarning(alert),
     }));
-  return { warnings, alertsCheckedAt: response?.isComplete ? response.fetchedAt : null };
+  return {
+    warnings,
+    alertsCheckedAt: response.isComplete ? response.fetchedAt : null,
+    isOutsideAlertCoverage: !response.isInCoverageArea,
+  };
 }
 
 /** Applies the Dashboard's storm rule until the last storm warning ends. */

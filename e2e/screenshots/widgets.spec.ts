@@ -1,6 +1,7 @@
 import { buildAlertsResponse } from '@Dev/testing/alertFixtures';
 import { HARBOR, KANSAS_CITY, UTQIAGVIK } from '@Dev/testing/placeFixtures';
 
+import { LONDON } from '../support/alertPlaces';
 import { expect, test } from '../support/fixtures';
 
 const TRAVEL_TOGGLE = 'Keep this widget updated as I travel';
@@ -49,6 +50,14 @@ test('widgets after a failed alerts request', async ({ app, page }) => {
   await app.launchApp({ link: 'widgets' });
   await expect(page.getByTestId('widget-preview').first()).toContainText('Alerts not checked');
   await app.captureScreenshot('widgets-alerts-failed', { pageCount: 2 });
+});
+
+test('widgets outside alert coverage', async ({ app, page }) => {
+  const configs = FIXED_CONFIGS.map((config) => ({ ...config, placeId: LONDON.id }));
+  await app.seedStore('widgets', { configs });
+  await app.launchApp({ places: [LONDON], link: 'widgets' });
+  await expect(page.getByTestId('widget-preview').last()).toContainText('Alerts not offered');
+  await app.captureScreenshot('widgets-abroad', { pageCount: 2 });
 });
 
 test('widget problem states', async ({ app, page }) => {

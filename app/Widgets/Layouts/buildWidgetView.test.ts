@@ -76,6 +76,25 @@ it.each([
   expect(buildLabel('current', { alerts: buildAlerts() })).toMatch(/Alerts not checked$/);
 });
 
+describe('outside alert coverage', () => {
+  const buildUncoveredLabel = (options) =>
+    buildLabel('current', {
+      alerts: buildAlertsResponse([], { isInCoverageArea: false }),
+      ...options,
+    });
+
+  it.each([
+    [330, 'Alerts not offered · 13:41'],
+    [156, 'Alerts n/a · 13:41'],
+  ])('labels a widget of width %d with "%s"', (width, expectedText) => {
+    expect(buildUncoveredLabel({ size: { width, height: 156 } })).toContain(expectedText);
+  });
+
+  it('marks a stale forecast', () => {
+    expect(buildUncoveredLabel({ elapsedMs: 90 * MINUTE_MS })).toContain('Old · 13:41');
+  });
+});
+
 describe('under a warning that ends at 14:41', () => {
   const buildWarnedLabel = (kind, event, options) =>
     buildLabel(kind, { alerts: buildAlertsResponse([buildAlert({ event })]), ...options });

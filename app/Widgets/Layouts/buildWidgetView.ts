@@ -37,7 +37,7 @@ function buildSections(
   if (warning) return arrangeWarningSections(warning, weather, { ...options, content, isWide });
   if (!forecast) return [buildMessageSection(content, notice ?? content.emptyMessage, isWide)];
 
-  const update = summarizeUpdate(forecast, content, options);
+  const update = summarizeUpdate(forecast, content, { ...options, isWide });
   if (!weather) {
     const message = notice ?? i18n.t('widgets:states.expired');
     return [buildMessageSection(content, message, isWide), buildUpdateSection(update)];

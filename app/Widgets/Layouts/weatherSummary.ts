@@ -66,13 +66,17 @@ export function summarizeWeather(
 /** A current forecast without a current alerts check must not read as the absence of a warning. */
 export function summarizeUpdate(
   forecast: Forecast,
-  { alertsCheckedAt }: WidgetAlerts,
-  { now, units }: { now: number; units: Units },
+  { alertsCheckedAt, isOutsideAlertCoverage }: WidgetAlerts,
+  { now, units, isWide }: { now: number; units: Units; isWide: boolean },
 ): UpdateSummary {
   const format = { timeZone: getDeviceTimeZone(), hourCycle: units.time };
   const time = formatDayAndTime(forecast.fetchedAt, now, format);
   if (!isWithinMaxAge(forecast, STALE_AGE_MS, now)) {
     return { isStale: true, text: i18n.t('widgets:states.old', { time }) };
+  }
+  if (isOutsideAlertCoverage) {
+    const text = i18n.t(`widgets:states.alertsNotOffered.${isWide ? 'long' : 'short'}`, { time });
+    return { isStale: false, text };
   }
   if (!alertsCheckedAt || !isWithinMaxAge({ fetchedAt: alertsCheckedAt }, STALE_AGE_MS, now)) {
     return { isStale: true, text: i18n.t('widgets:states.alertsUnchecked') };
