@@ -45,6 +45,17 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+it.each([
+  ['0/5', '2027-05-14T16:25:00Z'],
+  ['–', null],
+])('renders %s for a day without areas whose issuedAt is %p', async (expectedText, issuedAt) => {
+  const day = buildDay({ issuedAt, layers: [{ kind: 'category', areas: [] }] });
+
+  await renderOutlook({ outlooks: [buildOutlook([day])] });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 it('sends only the grid point', async () => {
   const { http } = await renderOutlook();
 

@@ -25,6 +25,7 @@ interface DayStripProps {
 }
 
 function formatSymbol(hazard: OutlookHazard, risk: PlaceRisk): string {
+  if (risk.status === 'emptyFile') return '–';
   if (hasReliableLevel(risk)) return `${risk.level}/${LEVEL_HUES[hazard].length}`;
   return risk.status === 'underAlert' ? '!' : '?';
 }
