@@ -6,7 +6,7 @@ import { AppText } from '@Components/AppText';
 import { Card } from '@Components/Layout/Card';
 import { Metric, MetricRow } from '@Components/Metric';
 import { useNow } from '@Contexts/NowContext';
-import { useTheme } from '@Contexts/ThemeContext';
+import { useIsCompactLayout } from '@Hooks/Radar/useIsCompactLayout';
 import { useUnits } from '@Hooks/useUnits';
 import type { Alert } from '@Types/alert';
 import { formatHailSize, formatMotion } from '@Utils/Alerts/threatFormat';
@@ -24,7 +24,7 @@ export function ThreatCard({ alert, arrivalTime, timeFormat }: ThreatCardProps):
   const { t } = useTranslation('alerts');
   const now = useNow();
   const units = useUnits();
-  const { isLargeText } = useTheme();
+  const isCompact = useIsCompactLayout();
   const { tornadoDetection, damageThreat, windGustKt, hailSizeIn, motion } = alert;
 
   const metrics: ComponentProps<typeof Metric>[] = [];
@@ -49,7 +49,7 @@ export function ThreatCard({ alert, arrivalTime, timeFormat }: ThreatCardProps):
   if (metrics.length === 0) return null;
 
   // More than four values wrap, and then align in columns.
-  const minWidth: DimensionValue = isLargeText ? '47%' : '30%';
+  const minWidth: DimensionValue = isCompact ? '47%' : '30%';
   const metricStyle = metrics.length > 4 && { minWidth, flexGrow: 0 };
   return (
     <Card>
