@@ -34,6 +34,14 @@ test('reads a magnified gate without a tile request above zoom 10', async ({ app
   expect(Math.max(...zooms)).toBe(10);
 });
 
+test('the readout leaves the area around the crosshair uncovered', async ({ app, page }) => {
+  await openLocalRadar(app);
+
+  const crosshair = (await page.getByTestId('crosshair').boundingBox())!;
+  const readout = (await page.getByLabel(/^At the center of the map/).boundingBox())!;
+  expect(readout.y - (crosshair.y + crosshair.height)).toBeGreaterThan(50);
+});
+
 test('controls leave the place uncovered on a small phone with large text', async ({
   app,
   page,

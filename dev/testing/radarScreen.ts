@@ -2,14 +2,23 @@ import { Dimensions } from 'react-native';
 
 import type { FakeServices } from '@Dev/fakes/createFakeServices';
 import { Radar } from '@Screens/Radar/Radar';
+import { localRadarStore } from '@Stores/localRadarStore';
 import type { PlaceRecord } from '@Stores/placesStore';
 
-import { buildAlertsResponse } from './alertFixtures';
-import { stubImagery } from './imageryFixtures';
+import { buildAlertsResponse, formatTestTime } from './alertFixtures';
+import { buildFrames, stubImagery, stubReadiness } from './imageryFixtures';
 import { advanceTime, pressControl, REQUEST_CHAIN_DURATION_MS } from './interactions';
+import {
+  buildCell,
+  buildSiteProduct,
+  buildStormCells,
+  KEAX,
+  KTLX,
+  KTWX,
+} from './localRadarFixtures';
 import { renderApp } from './renderApp';
 import { renderScreen } from './renderScreen';
-import { createSeededServices } from './seededServices';
+import { createSeededServices, seedStore } from './seededServices';
 
 /** Stubs the imagery routes and an empty `/alerts/map`. */
 export function createRadarServices(records?: PlaceRecord[]): FakeServices {
@@ -18,6 +27,25 @@ export function createRadarServices(records?: PlaceRecord[]): FakeServices {
   const services = createSeededServices(records);
   stubImagery(services);
   services.http.stubRoute('/alerts/map', () => buildAlertsResponse());
+  return services;
+}
+
+/** Activates Local radar and stubs its sites, frames and cells. `state` seeds `localRadarStore`. */
+export function createLocalRadarServices({
+  sites = [KTLX, KTWX, KEAX],
+  cells = [buildCell()],
+  ...state
+} = {}): FakeServices {
+  const services = createRadarServices();
+  const products = [buildSiteProduct('reflectivity'), buildSiteProduct('velocity')];
+  const fetchedAt = formatTestTime(0);
+  seedStore(services, localRadarStore, { isActive: true, ...state });
+  services.http.stubRoute('/radar/sites', () => ({ source: 'NOAA', fetchedAt, sites, products }));
+  services.http.stubRoute('/radar/sites/KEAX/storms', () => buildStormCells(cells));
+  for (const layerId of ['KEAX-reflectivity-0', 'KEAX-velocity-0', 'KTWX-reflectivity-0']) {
+    services.http.stubRoute(`/imagery/layers/${layerId}/frames`, () => buildFrames(layerId));
+    stubReadiness(services, () => 'ready', layerId);
+  }
   return services;
 }
 

@@ -19,11 +19,11 @@ export async function openLocalRadar(
   await waitForReadout(app);
 }
 
-/** Zooms at the crosshair, which is below the readout. */
+/** Zooms at the crosshair. */
 export async function zoomIn(app: AppDriver, levelCount: number) {
-  const box = (await app.page.getByLabel(/^At the center of the map/).boundingBox())!;
+  const box = (await app.page.getByTestId('crosshair').boundingBox())!;
   for (let index = 0; index < levelCount; index++) {
-    await app.page.mouse.dblclick(box.x + box.width / 2, box.y + box.height + 28);
+    await app.page.mouse.dblclick(box.x + box.width / 2, box.y + box.height / 2);
     await app.waitForIdle();
     await waitForReadout(app);
   }

@@ -62,15 +62,16 @@ export function estimateCellArrival(
   return time !== undefined && time <= now + HOUR_MS ? Math.max(time, now) : undefined;
 }
 
-/** Returns the cell with the earliest estimated arrival at `place`. */
-export function findFirstArrivingCell(
+/** Returns the earliest arrival among `cells`, or undefined unless it precedes that of `cell`. */
+export function findEarlierArrival(
+  cell: TimedCell,
   cells: TimedCell[],
-  place: Coordinates,
-  now: number,
-): TimedCell | undefined {
-  const times = cells.map((cell) => estimateCellArrival(cell, place, now) ?? Infinity);
-  const firstTime = Math.min(...times);
-  return firstTime === Infinity ? undefined : cells[times.indexOf(firstTime)];
+  { place, now }: { place: Coordinates; now: number },
+): number | undefined {
+  const estimateTime = (candidate: TimedCell): number =>
+    estimateCellArrival(candidate, place, now) ?? Infinity;
+  const earliestTime = Math.min(...cells.map(estimateTime));
+  return earliestTime < estimateTime(cell) ? earliestTime : undefined;
 }
 
 /** Returns the cell that matters most at `place`. `cells` has the most dangerous first. */

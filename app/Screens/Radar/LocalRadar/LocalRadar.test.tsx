@@ -3,40 +3,28 @@ import { act, screen, within } from '@testing-library/react-native';
 import { MINUTE_MS } from '@Constants/durations';
 import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
 import { formatTestTime } from '@Dev/testing/alertFixtures';
-import { buildFrames, stubReadiness } from '@Dev/testing/imageryFixtures';
+import { buildFrames } from '@Dev/testing/imageryFixtures';
 import { advanceTime, pressControl, REQUEST_CHAIN_DURATION_MS } from '@Dev/testing/interactions';
 import {
   buildCell,
-  buildSiteProduct,
   buildStormCells,
   buildValueTile,
   KEAX,
   KTLX,
   KTWX,
 } from '@Dev/testing/localRadarFixtures';
-import { createRadarServices, getVisibleTileUrls, renderRadar } from '@Dev/testing/radarScreen';
+import {
+  createLocalRadarServices,
+  getVisibleTileUrls,
+  renderRadar,
+} from '@Dev/testing/radarScreen';
 import { getRequestedRoute } from '@Dev/testing/renderScreen';
-import { seedStore } from '@Dev/testing/seededServices';
-import { localRadarStore } from '@Stores/localRadarStore';
 
 const STORMS_PATH = '/radar/sites/KEAX/storms';
-const LAYER_IDS = ['KEAX-reflectivity-0', 'KEAX-velocity-0', 'KTWX-reflectivity-0'];
+const LAYER_ID = 'KEAX-reflectivity-0';
+const EARLIER_WEAK_CELL = buildCell({ id: 'F5', lon: -94.8, isSignificant: false, rotation: null });
 
-function createServices({ sites = [KTLX, KTWX, KEAX], cells = [buildCell()], ...state } = {}) {
-  const services = createRadarServices();
-  const products = ['reflectivity', 'velocity'].map(buildSiteProduct);
-  const fetchedAt = formatTestTime(0);
-  seedStore(services, localRadarStore, { isActive: true, ...state });
-  services.http.stubRoute('/radar/sites', () => ({ source: 'NOAA', fetchedAt, sites, products }));
-  services.http.stubRoute(STORMS_PATH, () => buildStormCells(cells));
-  for (const layerId of LAYER_IDS) {
-    services.http.stubRoute(`/imagery/layers/${layerId}/frames`, () => buildFrames(layerId));
-    stubReadiness(services, () => 'ready', layerId);
-  }
-  return services;
-}
-
-async function renderLocalRadar(services = createServices()) {
+async function renderLocalRadar(services = createLocalRadarServices()) {
   await renderRadar(services);
   await advanceTime(REQUEST_CHAIN_DURATION_MS);
   return services;
@@ -54,7 +42,7 @@ async function moveMap({ map }, center, zoom) {
 
 describe('sites', () => {
   it('opens the nearest site from the layer sheet', async () => {
-    await renderLocalRadar(createServices({ isActive: false }));
+    await renderLocalRadar(createLocalRadarServices({ isActive: false }));
 
     await pressControl(/change layer/);
     await pressAndLoad(/Local radar/);
@@ -65,14 +53,14 @@ describe('sites', () => {
   it('skips a nearest site that is down', async () => {
     const sites = [{ ...KEAX, status: 'down' }, KTWX];
 
-    const services = await renderLocalRadar(createServices({ sites }));
+    const services = await renderLocalRadar(createLocalRadarServices({ sites }));
 
     expect(getVisibleTileUrls(services)).toEqual([expect.stringContaining('KTWX')]);
   });
 
   it('renders a button for the next site when an operating site has only old frames', async () => {
-    const services = createServices();
-    services.http.stubRoute(`/imagery/layers/${LAYER_IDS[0]}/frames`, () => buildFrames('', -40));
+    const services = createLocalRadarServices();
+    services.http.stubRoute(`/imagery/layers/${LAYER_ID}/frames`, () => buildFrames('', -40));
     await renderLocalRadar(services);
 
     await pressAndLoad(/^Switch to KTWX/, 'link');
@@ -120,7 +108,7 @@ describe('products', () => {
   });
 
   it('reads another position of the same tile without a request', async () => {
-    const services = createServices({ productId: 'velocity' });
+    const services = createLocalRadarServices({ productId: 'velocity' });
     const path = `/radar/values/KEAX-velocity-0/${encodeURIComponent(formatTestTime(-2))}/10/242/390`;
     services.http.stubRoute(path, () => buildValueTile([2, 0, 0, 0]));
     await renderLocalRadar(services);
@@ -135,12 +123,11 @@ describe('products', () => {
     ['No echo', 2],
     ['No current data', 40],
   ])('reads an empty gate as "%s" in a sweep %i minutes old', async (expectedText, ageMinutes) => {
-    const services = createServices();
-    const [layerId] = LAYER_IDS;
-    const response = buildFrames(layerId, -ageMinutes);
+    const services = createLocalRadarServices();
+    const response = buildFrames(LAYER_ID, -ageMinutes);
     const frameId = encodeURIComponent(response.frames.at(-1).id);
-    services.http.stubRoute(`/imagery/layers/${layerId}/frames`, () => response);
-    services.http.stubRoute(`/radar/values/${layerId}/${frameId}/10/242/390`, () =>
+    services.http.stubRoute(`/imagery/layers/${LAYER_ID}/frames`, () => response);
+    services.http.stubRoute(`/radar/values/${LAYER_ID}/${frameId}/10/242/390`, () =>
       buildValueTile([0, 0, 0, 0]),
     );
     await renderLocalRadar(services);
@@ -151,7 +138,7 @@ describe('products', () => {
   });
 
   it('links the legend to the Guide section of the product', async () => {
-    await renderLocalRadar(createServices({ productId: 'velocity' }));
+    await renderLocalRadar(createLocalRadarServices({ productId: 'velocity' }));
 
     await pressControl(/change layer/);
     await pressControl(/Legend/);
@@ -172,15 +159,22 @@ describe('storm cells', () => {
   });
 
   it('adds the arrival of a weaker cell that precedes the featured one', async () => {
-    const weakCell = buildCell({ id: 'F5', lon: -94.8, isSignificant: false, rotation: null });
+    await renderLocalRadar(createLocalRadarServices({ cells: [buildCell(), EARLIER_WEAK_CELL] }));
 
-    await renderLocalRadar(createServices({ cells: [buildCell(), weakCell] }));
+    expect(screen.getByText('Nearby about 2:05 PM Another storm due about 1:55 PM')).toBeVisible();
+  });
 
-    expect(screen.getByText(/^Nearby about 2:05 PM · another.*1:55 PM$/)).toBeVisible();
+  it('adds an earlier arrival to the summary of a pressed cell', async () => {
+    await renderLocalRadar(createLocalRadarServices({ cells: [buildCell(), EARLIER_WEAK_CELL] }));
+
+    await pressControl(/^Storm cell K4/);
+
+    const sheet = within(screen.getByTestId('sheet'));
+    expect(sheet.getByText('Another storm due about 1:55 PM')).toBeVisible();
   });
 
   it('draws the cells of the displayed frame', async () => {
-    const services = createServices();
+    const services = createLocalRadarServices();
     services.http.stubRoute(STORMS_PATH, ({ searchParams }) =>
       buildStormCells(searchParams.get('time') === formatTestTime(-7) ? [buildCell()] : []),
     );
@@ -194,7 +188,7 @@ describe('storm cells', () => {
 
   it('draws a weak cell only when zoomed in', async () => {
     const services = await renderLocalRadar(
-      createServices({ cells: [buildCell({ isSignificant: false })] }),
+      createLocalRadarServices({ cells: [buildCell({ isSignificant: false })] }),
     );
     expect(screen.queryByLabelText(/^Storm cell K4/)).toBeNull();
 
@@ -205,7 +199,7 @@ describe('storm cells', () => {
 
   it('lists a cell that the map omits', async () => {
     const weakCell = buildCell({ id: 'F5', isSignificant: false, hail: null, rotation: null });
-    await renderLocalRadar(createServices({ cells: [buildCell(), weakCell] }));
+    await renderLocalRadar(createLocalRadarServices({ cells: [buildCell(), weakCell] }));
 
     await pressControl(/^Strong rotation/);
     await pressControl('List all 2 storm cells');
@@ -214,7 +208,7 @@ describe('storm cells', () => {
   });
 
   it('marks the list of an incomplete analysis', async () => {
-    const services = createServices();
+    const services = createLocalRadarServices();
     const analysis = { ...buildStormCells([buildCell()]), isComplete: false };
     services.http.stubRoute(STORMS_PATH, () => analysis);
     await renderLocalRadar(services);
@@ -226,7 +220,7 @@ describe('storm cells', () => {
   });
 
   it('retries a first provider failure early, and only once', async () => {
-    const services = createServices({ areCellsVisible: false });
+    const services = createLocalRadarServices({ areCellsVisible: false });
     const body = JSON.stringify({ code: 'provider_unavailable', message: 'Timeout' });
     services.http.stubRoute(STORMS_PATH, () => new Response(body, { status: 503 }));
     await renderLocalRadar(services);
@@ -240,7 +234,7 @@ describe('storm cells', () => {
     ['no cell', []],
     ['only a weak cell', [buildCell({ isSignificant: false })]],
   ])('reports cells as unavailable beyond the range of a site with %s', async (_, cells) => {
-    const services = await renderLocalRadar(createServices({ cells }));
+    const services = await renderLocalRadar(createLocalRadarServices({ cells }));
 
     await moveMap(services, KTLX, 8);
 
@@ -248,7 +242,7 @@ describe('storm cells', () => {
   });
 
   it('withdraws "No storm cells detected" when a refresh fails', async () => {
-    const services = await renderLocalRadar(createServices({ cells: [] }));
+    const services = await renderLocalRadar(createLocalRadarServices({ cells: [] }));
     expect(screen.getByText('No storm cells detected')).toBeVisible();
 
     services.http.stubRoute(STORMS_PATH, createUnavailableResponse);

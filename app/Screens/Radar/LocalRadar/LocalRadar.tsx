@@ -9,7 +9,7 @@ import type { RadarSite } from '@Types/localRadar';
 import type { Coordinates, Place } from '@Types/place';
 import { computeDistanceM } from '@Utils/Geo/greatCircle';
 import { MAX_RELIABLE_RANGE_M } from '@Utils/LocalRadar/siteLimitation';
-import type { TimedCell } from '@Utils/LocalRadar/stormCells';
+import { listTimedCells, type TimedCell } from '@Utils/LocalRadar/stormCells';
 
 import { AlertChoiceSheet } from '../Components/AlertChoiceSheet';
 import { useAlertLayer } from '../hooks/useAlertLayer';
@@ -125,7 +125,7 @@ export function LocalRadar({ place }: { place: Place }): ReactNode {
         <CellSheet
           {...getVisibility('cell')}
           cell={selectedCell}
-          cellCount={cellsQuery.data?.cells.length ?? 0}
+          newestCells={cellsQuery.data ? listTimedCells(cellsQuery.data) : []}
           {...placeProps}
           onShowOnMap={() => showCell(selectedCell)}
           onOpenList={() => setOpenSheet('cellList')}

@@ -11,14 +11,15 @@ import { EstimateNote } from './EstimateNote';
 
 interface CellSheetProps extends SheetVisibility, PlaceProps {
   cell: TimedCell;
-  cellCount: number;
+  /** The cells of the newest volume. `cell` can belong to an earlier one. */
+  newestCells: TimedCell[];
   onShowOnMap: () => void;
   onOpenList: () => void;
 }
 
 export function CellSheet({
   cell,
-  cellCount,
+  newestCells,
   place,
   timeZone,
   onShowOnMap,
@@ -28,13 +29,13 @@ export function CellSheet({
   const { t } = useTranslation('localRadar');
   return (
     <Sheet title={t('cell.name', { id: cell.id })} {...visibility}>
-      <CellSummary cell={cell} place={place} timeZone={timeZone} />
+      <CellSummary cell={cell} newestCells={newestCells} place={place} timeZone={timeZone} />
       <EstimateNote volumeTime={cell.volumeTime} timeZone={timeZone} />
       <Button icon="locate" label={t('cell.showOnMap')} onPress={onShowOnMap} />
-      {cellCount > 0 && (
+      {newestCells.length > 0 && (
         <Button
           variant="secondary"
-          label={t('cells.showAll', { count: cellCount })}
+          label={t('cells.showAll', { count: newestCells.length })}
           onPress={onOpenList}
         />
       )}

@@ -19,11 +19,17 @@ import type { TimedCell } from '@Utils/LocalRadar/stormCells';
 
 import { type PlaceProps, useArrivalText } from '../hooks/useArrivalText';
 
-export function CellSummary({ cell, ...placeProps }: PlaceProps & { cell: TimedCell }): ReactNode {
+interface CellSummaryProps extends PlaceProps {
+  cell: TimedCell;
+  newestCells: TimedCell[];
+}
+
+export function CellSummary({ cell, newestCells, ...placeProps }: CellSummaryProps): ReactNode {
   const { t } = useTranslation('localRadar', { keyPrefix: 'cell' });
   const styles = useStyles();
   const units = useUnits();
-  const { placeName, formatSentence } = useArrivalText(placeProps);
+  const { placeName, formatEarlierPhrase, formatSentence } = useArrivalText(placeProps);
+  const earlierPhrase = formatEarlierPhrase(cell, newestCells);
   const { hasTornadoSignature } = cell;
   const signature = t(hasTornadoSignature ? 'detected' : 'notDetected');
   const metrics: ComponentProps<typeof Metric>[] = [
@@ -52,6 +58,11 @@ export function CellSummary({ cell, ...placeProps }: PlaceProps & { cell: TimedC
       <Card>
         <AppText variant="heading">{formatSentence(cell)}</AppText>
         <AppText>{position}</AppText>
+        {earlierPhrase !== undefined && (
+          <AppText variant="label" color="orange">
+            {earlierPhrase}
+          </AppText>
+        )}
       </Card>
       <Card>
         <MetricRow>

@@ -4,9 +4,11 @@ import { View } from 'react-native';
 
 import { useValueTileQuery } from '@Api/LocalRadar/localRadarQueries';
 import { AppText } from '@Components/AppText';
+import { Icon } from '@Components/Icon';
 import { FLOATING_SHADOW } from '@Components/Radar/styles';
 import { RADIUS, SPACING } from '@Constants/layout';
 import { createStyles, useTheme } from '@Contexts/ThemeContext';
+import { useIsShortWindow } from '@Hooks/Radar/useIsShortWindow';
 import type { ImageryStatus } from '@Hooks/Radar/useLayerFrames';
 import { useUnits } from '@Hooks/useUnits';
 import type { SiteLayer } from '@Types/localRadar';
@@ -20,8 +22,7 @@ import {
 } from '@Utils/LocalRadar/valueTile';
 import { joinDetails } from '@Utils/text';
 
-import { useReadoutPlacement } from '../hooks/useReadoutPlacement';
-import { CROSSHAIR_SIZE } from '../styles';
+import { useIsReadoutInBanner } from '../hooks/useIsReadoutInBanner';
 
 interface ReadoutProps {
   layer: SiteLayer;
@@ -30,11 +31,14 @@ interface ReadoutProps {
   status: ImageryStatus;
 }
 
+/** The value at the crosshair. It is in a corner, because the place's warning is at the center. */
 export function Readout({ layer, frameId, center, status }: ReadoutProps): ReactNode {
   const { t } = useTranslation('localRadar', { keyPrefix: 'readout' });
   const styles = useStyles();
   const { isLargeText } = useTheme();
-  const placement = useReadoutPlacement();
+  const isInBanner = useIsReadoutInBanner();
+  const isSingleLine = useIsShortWindow();
+  const isCompact = isSingleLine || isLargeText;
   const units = useUnits();
   const query = useValueTileQuery({ layerId: layer.id, frameId, ...findValueTileIndex(center) });
   const tile = query.data;
@@ -54,43 +58,54 @@ export function Readout({ layer, frameId, center, status }: ReadoutProps): React
   const beam =
     elevationDeg !== undefined &&
     rangeM <= layer.product.rangeKm * 1000 &&
-    t(placement === 'above' ? 'beam' : 'shortBeam', {
+    t(isCompact ? 'shortBeam' : 'beam', {
       height: formatHeight(computeBeamHeightM(rangeM, elevationDeg), units),
     });
 
   const text = joinDetails([value, beam]);
-  const isSingleLine = placement === 'banner' || (placement === 'below' && !isLargeText);
 
   return (
     <View
       accessible
       role="status"
       aria-label={t('label', { text })}
-      style={[styles.readout, styles[placement]]}
+      style={[
+        styles.readout,
+        isInBanner ? styles.inBanner : styles.aboveBanner,
+        isSingleLine && styles.singleLine,
+      ]}
     >
-      <AppText variant={placement === 'above' ? 'label' : 'axis'} numberOfLines={1}>
-        {isSingleLine && !isLargeText ? text : value}
-      </AppText>
-      {beam && !isSingleLine && (
-        <AppText variant="axis" color="textSecondary">
-          {beam}
+      {!isCompact && <Icon name="locate" size={18} color="textSecondary" />}
+      <View style={styles.text}>
+        <AppText variant={isCompact ? 'axis' : 'label'} numberOfLines={1}>
+          {isSingleLine && !isLargeText ? text : value}
         </AppText>
-      )}
+        {beam && !isSingleLine && (
+          <AppText variant="axis" color="textSecondary">
+            {beam}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors, outline }) => ({
   readout: {
+    flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.sm + 2,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.input,
-    backgroundColor: colors.background,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
     ...FLOATING_SHADOW,
     ...outline,
   },
-  above: { position: 'absolute', bottom: CROSSHAIR_SIZE + SPACING.xs },
-  below: { position: 'absolute', top: CROSSHAIR_SIZE + 2 },
-  banner: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs },
+  // Out of the flow, so that hiding it during a pan does not change the map's insets.
+  aboveBanner: { position: 'absolute', right: 0, bottom: '100%', marginBottom: SPACING.xs },
+  inBanner: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs },
+  singleLine: { paddingVertical: 1 },
+  text: { flexShrink: 1 },
 }));

@@ -16,7 +16,7 @@ import type { TimedCell } from '@Utils/LocalRadar/stormCells';
 
 import { useCellFeatures } from '../hooks/useCellFeatures';
 import { useFrameCells } from '../hooks/useFrameCells';
-import { useReadoutPlacement } from '../hooks/useReadoutPlacement';
+import { useIsReadoutInBanner } from '../hooks/useIsReadoutInBanner';
 import type { SiteChoice } from '../hooks/useSiteLayer';
 import { useSiteMarkers } from '../hooks/useSiteMarkers';
 import { Crosshair } from './Crosshair';
@@ -55,7 +55,7 @@ export function SiteMap({
   const { t } = useTranslation('localRadar');
   const { layer, imagery } = choice;
   const isCompact = useIsCompactLayout();
-  const isReadoutInBanner = useReadoutPlacement() === 'banner';
+  const isReadoutInBanner = useIsReadoutInBanner();
   const { areCellsVisible, isReadoutVisible } = useStoreState(localRadarStore, (state) => state);
   const speed = useStoreState(radarStore, (state) => state.speed);
   const loop = useFrameLoop(imagery.frames, speed, { isInitiallyPaused: true });
@@ -112,16 +112,14 @@ export function SiteMap({
       markers={markers}
       lines={allLines}
       banner={
-        isReadoutInBanner ? (
-          <View style={BANNER_ROW_STYLE}>
+        banner && (
+          <View style={isReadoutInBanner && BANNER_ROW_STYLE}>
             {readout}
             {banner}
           </View>
-        ) : (
-          banner
         )
       }
-      centerOverlay={hasCrosshair ? <Crosshair>{!isReadoutInBanner && readout}</Crosshair> : null}
+      centerOverlay={hasCrosshair ? <Crosshair /> : null}
       onMoveStart={() => setIsMoving(true)}
       onCameraChange={handleCameraChange}
     />

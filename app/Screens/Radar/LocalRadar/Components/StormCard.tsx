@@ -12,12 +12,7 @@ import {
   formatOffset,
   getCellAppearance,
 } from '@Utils/LocalRadar/stormCellFormat';
-import {
-  findFirstArrivingCell,
-  listTimedCells,
-  selectFeaturedCell,
-  type TimedCell,
-} from '@Utils/LocalRadar/stormCells';
+import { listTimedCells, selectFeaturedCell, type TimedCell } from '@Utils/LocalRadar/stormCells';
 import { formatFailure } from '@Utils/requestFailure';
 import { capitalizeText, joinDetails } from '@Utils/text';
 import { formatTime } from '@Utils/timeFormat';
@@ -82,12 +77,9 @@ export function StormCard({
     if (!data?.isComplete) return t('incomplete');
     const approach =
       arrivalText.formatPhrase(featuredCell) ?? formatOffset(featuredCell, place, units);
-    // On a tie, the first element is returned.
-    const firstCell = findFirstArrivingCell([featuredCell, ...cells], place, now);
-    if (!firstCell || firstCell === featuredCell) {
-      return joinDetails([formatCellMotion(featuredCell, units), approach]);
-    }
-    return joinDetails([capitalizeText(approach), arrivalText.formatOtherPhrase(firstCell)]);
+    const earlierPhrase = arrivalText.formatEarlierPhrase(featuredCell, cells);
+    if (earlierPhrase !== undefined) return `${capitalizeText(approach)}\n${earlierPhrase}`;
+    return joinDetails([formatCellMotion(featuredCell, units), approach]);
   }
 
   // With large text, SummaryRow has room for only a short title.

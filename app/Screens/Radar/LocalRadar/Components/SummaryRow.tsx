@@ -13,7 +13,7 @@ import { useIsCompactLayout } from '@Hooks/Radar/useIsCompactLayout';
 import type { IconName } from '@Types/icon';
 import { joinDetails } from '@Utils/text';
 
-import { useReadoutPlacement } from '../hooks/useReadoutPlacement';
+import { useIsReadoutInBanner } from '../hooks/useIsReadoutInBanner';
 
 interface SummaryRowProps {
   title: string;
@@ -33,7 +33,7 @@ export function SummaryRow({
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const isCompact = useIsCompactLayout();
-  const isIconOnly = useReadoutPlacement() === 'banner';
+  const isIconOnly = useIsReadoutInBanner();
   const label = joinDetails([title, detail]);
   const style = [styles.card, isIconOnly && styles.iconOnly];
   const titleColor = isCompact && hue !== 'gray' ? hue : 'textPrimary';

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '@Contexts/NowContext';
 import { useTimeFormat } from '@Hooks/useUnits';
 import type { Place } from '@Types/place';
-import { estimateCellArrival, type TimedCell } from '@Utils/LocalRadar/stormCells';
+import {
+  estimateCellArrival,
+  findEarlierArrival,
+  type TimedCell,
+} from '@Utils/LocalRadar/stormCells';
 import { formatTime } from '@Utils/timeFormat';
 
 export interface PlaceProps {
@@ -16,8 +20,8 @@ interface ArrivalText {
   placeName: string;
   /** "nearby about 3:35 PM", or undefined without an estimate. */
   formatPhrase: (cell: TimedCell) => string | undefined;
-  /** "another due 3:20 PM", to follow the phrase of a different cell. */
-  formatOtherPhrase: (cell: TimedCell) => string | undefined;
+  /** "Another storm due about 3:20 PM", if one of `cells` arrives before `cell`. */
+  formatEarlierPhrase: (cell: TimedCell, cells: TimedCell[]) => string | undefined;
   formatSentence: (cell: TimedCell) => string;
 }
 
@@ -29,10 +33,9 @@ export function useArrivalText({ place, timeZone }: PlaceProps): ArrivalText {
   const proximity = t(place.isCurrentLocation ? 'nearYou' : 'nearby');
 
   function formatArrival(
-    cell: TimedCell,
+    arrival: number | undefined,
     keySuffix: '' | 'OfOther' | 'Sentence',
   ): string | undefined {
-    const arrival = estimateCellArrival(cell, place, now);
     if (arrival === undefined) return undefined;
     const values = { place: placeName, proximity, time: formatTime(arrival, timeFormat) };
     return t(`${arrival > now ? 'arrival' : 'arrivalNow'}${keySuffix}`, values);
@@ -40,9 +43,11 @@ export function useArrivalText({ place, timeZone }: PlaceProps): ArrivalText {
 
   return {
     placeName,
-    formatPhrase: (cell) => formatArrival(cell, ''),
-    formatOtherPhrase: (cell) => formatArrival(cell, 'OfOther'),
+    formatPhrase: (cell) => formatArrival(estimateCellArrival(cell, place, now), ''),
+    formatEarlierPhrase: (cell, cells) =>
+      formatArrival(findEarlierArrival(cell, cells, { place, now }), 'OfOther'),
     formatSentence: (cell) =>
-      formatArrival(cell, 'Sentence') ?? t('noArrivalSentence', { place: placeName }),
+      formatArrival(estimateCellArrival(cell, place, now), 'Sentence') ??
+      t('noArrivalSentence', { place: placeName }),
   };
 }
