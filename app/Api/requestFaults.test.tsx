@@ -1,9 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { REQUEST_TIMEOUT_MS } from '@Constants/limits';
-import { buildAlert } from '@Dev/testing/alertFixtures';
-import { advanceTime } from '@Dev/testing/interactions';
-import { createRadarServices } from '@Dev/testing/radarScreen';
+import { buildAlert, formatTestTime } from '@Dev/testing/alertFixtures';
+import { advanceTime, pressControl, REQUEST_CHAIN_DURATION_MS } from '@Dev/testing/interactions';
+import { buildOutlook } from '@Dev/testing/outlookFixtures';
+import {
+  createLocalRadarServices,
+  createRadarServices,
+  renderRadar,
+} from '@Dev/testing/radarScreen';
 import { renderScreen } from '@Dev/testing/renderScreen';
 import { FLIGHT_PLAN } from '@Dev/testing/routeFixtures';
 import { seedStore } from '@Dev/testing/seededServices';
@@ -16,7 +21,6 @@ import { Radar } from '@Screens/Radar/Radar';
 import { RouteWeather } from '@Screens/RouteWeather/RouteWeather';
 import { StationList } from '@Screens/StationMap/StationList';
 import { StationMap } from '@Screens/StationMap/StationMap';
-import { localRadarStore } from '@Stores/localRadarStore';
 import { radarStore } from '@Stores/radarStore';
 
 const FAULTS = {
@@ -24,6 +28,9 @@ const FAULTS = {
   'a timeout': () => new Promise(() => {}),
   'a malformed body': () => ({ source: 'Proxy', fetchedAt: new Date().toISOString() }),
 };
+
+/** The tile at Kansas City in the newest frame. */
+const VALUE_TILE_PATH = `/radar/values/KEAX-reflectivity-0/${encodeURIComponent(formatTestTime(-2))}/10/242/390`;
 
 const PARAMS_BY_SCREEN = {
   Outlook: { hazard: 'severe' },
@@ -41,14 +48,12 @@ describe.each(Object.entries(FAULTS))('after %s', (_, createResponse) => {
     ['/outlooks/storm-reports', Radar, /Storm reports may be missing/],
     ['/alerts/warnings', NationalWarnings, /No data yet/],
     ['/alerts/map', WarningMap, /No data yet/],
-    ['/radar/sites', Radar, /No data yet/],
     ['/aviation/route', RouteWeather, /No data yet/],
     ['/aviation/hazards', StationMap, /advisories couldn’t be checked/],
     ['/aviation/map', StationList, /No data yet/],
   ])('renders the failure of %s in %p', async (pathname, component, expectedText) => {
     const services = createRadarServices();
     seedStore(services, radarStore, { areReportsVisible: true });
-    seedStore(services, localRadarStore, { isActive: pathname === '/radar/sites' });
     services.http.stubRoute(pathname, createResponse);
     const { name } = component;
 
@@ -57,5 +62,47 @@ describe.each(Object.entries(FAULTS))('after %s', (_, createResponse) => {
 
     expect(services.http.getRequestUrls(pathname)).not.toHaveLength(0);
     expect(screen.queryAllByText(expectedText)).not.toHaveLength(0);
+  });
+
+  it.each([
+    ['/radar/sites', 'No data yet – connect to load'],
+    ['/radar/sites/KEAX/storms', 'Storm cells unavailable'],
+    [VALUE_TILE_PATH, 'Value unavailable'],
+  ])('renders the failure of %s in LocalRadar', async (pathname, expectedText) => {
+    const services = createLocalRadarServices();
+    services.http.stubRoute(pathname, createResponse);
+
+    await renderRadar(services);
+    await advanceTime(REQUEST_CHAIN_DURATION_MS);
+    await advanceTime(REQUEST_TIMEOUT_MS);
+
+    expect(services.http.getRequestUrls(pathname)).not.toHaveLength(0);
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('renders the failure of /outlooks/map in Outlook', async () => {
+    const services = createRadarServices();
+    const outlook = buildOutlook();
+    const cellOutlooks = { ...outlook, isInCoverageArea: true, outlooks: [outlook] };
+    services.http.stubRoute('/outlooks', () => cellOutlooks);
+    services.http.stubRoute('/outlooks/map', createResponse);
+
+    await renderScreen({ Outlook }, { services, params: PARAMS_BY_SCREEN.Outlook });
+    await advanceTime(REQUEST_TIMEOUT_MS);
+
+    expect(screen.getByText('The map of the risk areas is unavailable.')).toBeOnTheScreen();
+  });
+
+  it('renders the failure of /aviation/pireps/map in StationMap', async () => {
+    const services = createRadarServices();
+    services.http.stubRoute('/aviation/pireps/map', createResponse);
+    await renderScreen({ StationMap }, { services });
+
+    await pressControl('Map layers');
+    await pressControl('Pilot reports', 'switch');
+    await pressControl('Close');
+    await advanceTime(REQUEST_TIMEOUT_MS);
+
+    expect(screen.getByText('Pilot reports couldn’t be updated')).toBeOnTheScreen();
   });
 });
