@@ -95,6 +95,17 @@ it('shows the warning that the iOS travel extension stored', async () => {
   expect(screen.getByText('Severe Thunderstorm Warning')).toBeOnTheScreen();
 });
 
+it('credits the alerts of a widget when the selected place is outside alert coverage', async () => {
+  const device = createIosDevice({ ...FIXED_WIDGET, placeId: HARBOR.id });
+  device.http.stubRoute('/alerts', ({ searchParams }) =>
+    buildAlertsResponse([], { isInCoverageArea: searchParams.get('grid') === '42.1,-124.3' }),
+  );
+
+  await openWidgets(device);
+
+  expect(await screen.findByText(/National Weather Service/)).toBeOnTheScreen();
+});
+
 it('never asks for Always on iOS', async () => {
   const { location } = await openWidgets(createIosDevice());
   await pressControl('New widget');

@@ -26,6 +26,8 @@ export function Widgets({ navigation }: ScreenProps<'Widgets'>): ReactNode {
   const { configs } = useStoreState(widgetsStore, (state) => state);
   const selectedPlace = useSelectedPlace();
   const places = usePlaces();
+  const widgetPlace = places.find(({ id }) => configs.some(({ placeId }) => placeId === id));
+  const footerPlace = widgetPlace ?? selectedPlace;
   const { getStatus } = selectTravelPermission(services);
   const isLocationAllowed = useIsPermissionGranted(getStatus, hasTravelWidget({ configs })) ?? true;
 
@@ -63,7 +65,7 @@ export function Widgets({ navigation }: ScreenProps<'Widgets'>): ReactNode {
         />
       ))}
       <InstructionsCard />
-      {configs.length > 0 && selectedPlace && <WidgetSourceFooter place={selectedPlace} />}
+      {configs.length > 0 && footerPlace && <WidgetSourceFooter place={footerPlace} />}
     </Screen>
   );
 }
