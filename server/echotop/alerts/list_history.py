@@ -49,6 +49,8 @@ class AlertListHistory:
             self._previous.messages, _get_ids(listed) | superseded_ids, fetched_at
         )
         is_suspect = is_outdated or is_empty or self._is_loss_suspect(omitted, new_messages)
+        if not is_suspect:
+            omitted = _exclude_reissued(omitted, new_messages)
         self._omissions_by_id = self._track_omissions(omitted, fetched_at, is_suspect=is_suspect)
         retained = [message for message in omitted if message.alert.id in self._omissions_by_id]
         suspect_ids = {key for key, item in self._omissions_by_id.items() if item.is_suspect}
@@ -66,7 +68,7 @@ class AlertListHistory:
         # Without the provider's time, only a new alert shows that the list is not frozen.
         is_changed = bool(new_messages) or self._previous.updated_at == MIN_TIME
         updated_at = parsed.updated_at or (fetched_at if is_changed else self._previous.updated_at)
-        messages = sort_messages(listed + retained)
+        messages = sort_messages(_exclude_replaced(listed, retained) + retained)
         self._previous = AlertList(
             messages, parsed.dropped_messages, suspect_ids, updated_at, defect
         )
@@ -112,3 +114,20 @@ def _exclude_messages(
         for message in messages
         if message.alert.id not in excluded_ids and message.alert.expires > now
     ]
+
+
+def _exclude_reissued(
+    messages: list[AlertMessage], new_messages: list[AlertMessage]
+) -> list[AlertMessage]:
+    """Return `messages` without those whose event and area one of `new_messages` has."""
+    new_keys = {(item.alert.event, item.area, item.zone_ids) for item in new_messages}
+    return [
+        item for item in messages if (item.alert.event, item.area, item.zone_ids) not in new_keys
+    ]
+
+
+def _exclude_replaced(
+    messages: list[AlertMessage], updates: list[AlertMessage]
+) -> list[AlertMessage]:
+    replaced_ids = {alert_id for update in updates for alert_id in update.alert.replaced_ids}
+    return [message for message in messages if message.alert.id not in replaced_ids]

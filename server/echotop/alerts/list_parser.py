@@ -83,7 +83,7 @@ def _convert_feature(feature: AlertFeature, fetched_at: datetime) -> AlertMessag
     effective = properties.effective or fetched_at
     alert = Alert(
         id=properties.id or sha256(feature.model_dump_json().encode()).hexdigest(),
-        replaced_ids=[reference.identifier for reference in properties.references],
+        replaced_ids=_list_replaced_ids(properties),
         event=properties.event,
         severity=properties.severity,
         is_immediate=properties.urgency == "Immediate",
@@ -108,6 +108,12 @@ def _convert_feature(feature: AlertFeature, fetched_at: datetime) -> AlertMessag
         return AlertMessage(alert, area, zone_ids=(), county_ids=frozenset())
     county_ids = list_bounded_county_ids(properties.same_codes)
     return AlertMessage(alert, None, _list_zone_ids(properties), county_ids)
+
+
+def _list_replaced_ids(properties: AlertProperties) -> list[str]:
+    """`references` omits a message whose `expires` has passed, although its hazard continues."""
+    reference_ids = [reference.identifier for reference in properties.references]
+    return reference_ids or parameters.list_expired_reference_ids(properties.parameters)
 
 
 def _is_until_further_notice(properties: AlertProperties) -> bool:

@@ -21,6 +21,8 @@ HAIL_PATTERN = re.compile(r"\d{0,2}\.\d+|\d{1,2}")
 WIND_PATTERN = re.compile(r"(\d{1,3}) ?(MPH|KT|KNOT)")
 # "2027-05-14T18:26:00-00:00...storm...247DEG...30KT...39.2,-95.1 38.9,-95.2"
 MOTION_PATTERN = re.compile(r"(.+?)\.\.\..+?\.\.\.(\d{1,3})DEG\.\.\.(\d{1,3})KT\.\.\.(.+)")
+# "sender,identifier,time"; spaces separate several.
+REFERENCE_ID_PATTERN = re.compile(r",([^,\s]+),")
 HEADLINE_SEPARATOR = re.compile(r"\.\.\. \.\.\.")
 EVENT_NAME_PATTERN = re.compile("WARNING|WATCH|ADVISORY|ALERT|STATEMENT|IN EFFECT")
 EVENT_STATUS_PATTERN = re.compile(
@@ -80,6 +82,10 @@ def parse_subject(parameters: Parameters, event: str) -> str | None:
         *(text for text in headlines if not EVENT_STATUS_PATTERN.search(text.upper())),
     ]
     return next(iter(candidates), "").strip(". ") or None
+
+
+def list_expired_reference_ids(parameters: Parameters) -> list[str]:
+    return REFERENCE_ID_PATTERN.findall(_get_value(parameters, "expiredReferences"))
 
 
 def has_open_end(parameters: Parameters) -> bool:

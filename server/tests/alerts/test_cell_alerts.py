@@ -48,7 +48,7 @@ async def test_alert_expires_between_polls(stub_alert_list, fetch_alert_ids, clo
 
 
 async def test_poll_replaces_the_list(stub_alert_list, fetch_alert_ids, services, clock):
-    stub_alert_list(build_feature("a", severity="Minor"))
+    stub_alert_list(build_feature("a"))
     await fetch_alert_ids()
     stub_alert_list(build_feature("b"))
 

@@ -3,10 +3,16 @@
 import pytest
 from shapely import box
 
-from tests.support.alert_features import build_feature, format_time
+from tests.support.alert_features import (
+    build_expired_references,
+    build_feature,
+    build_vtec,
+    format_time,
+)
 from tests.support.jobs import run_jobs
 
 TEXAS_AREA = box(-99, 30, -98, 31)
+REDUCED_AREA = box(-94.7, 39, -94.5, 39.2)
 
 
 def build_distant_features(count, id_prefix="distant", **properties):
@@ -113,6 +119,39 @@ async def test_cancel_message_ends_a_severe_alert_at_once(poll_list, fetch_alert
     await poll_list(build_feature("b", messageType="Cancel", references=[{"identifier": "a"}]))
 
     assert await fetch_alert_ids() == []
+
+
+@pytest.mark.parametrize(("action", "expected_ids"), [("EXT", ["b"]), ("CAN", []), ("UPG", [])])
+async def test_expired_reference_is_not_retained(poll_list, fetch_alert_ids, action, expected_ids):
+    await poll_list(build_feature("a"))
+
+    parameters = build_vtec(action) | build_expired_references("a")
+    await poll_list(build_feature("b", REDUCED_AREA, parameters=parameters))
+
+    assert await fetch_alert_ids() == expected_ids
+
+
+@pytest.mark.parametrize(
+    ("differences", "expected_ids"),
+    [({}, {"b"}), ({"area": REDUCED_AREA}, {"a", "b"}), ({"event": "Flood Warning"}, {"a", "b"})],
+)
+async def test_only_a_reissue_for_the_same_event_and_area_replaces_an_omitted_alert(
+    poll_list, fetch_alert_ids, differences, expected_ids
+):
+    await poll_list(build_feature("a"))
+
+    await poll_list(build_feature("b", **differences))
+
+    assert set(await fetch_alert_ids()) == expected_ids
+
+
+async def test_retained_update_replaces_its_listed_reference(poll_list, fetch_alert_ids):
+    await poll_list(build_feature("b", REDUCED_AREA, references=[{"identifier": "a"}]))
+
+    await poll_list(build_feature("a"))
+    await poll_list(build_feature("a"))
+
+    assert await fetch_alert_ids() == ["b"]
 
 
 async def test_small_losses_in_consecutive_lists_leave_the_list_complete(poll_list, client):

@@ -6,7 +6,12 @@ from shapely import GeometryCollection, MultiPolygon, Point, Polygon, box
 
 from echotop.alerts.list_parser import parse_alert_list
 from echotop.core.errors import ProviderError
-from tests.support.alert_features import build_feature, format_time
+from tests.support.alert_features import (
+    build_expired_references,
+    build_feature,
+    build_vtec,
+    format_time,
+)
 from tests.support.fake_clock import START_TIME
 
 
@@ -20,12 +25,6 @@ def parse_ids(*features):
 
 def parse_alert(**properties):
     return parse_messages(build_feature(**properties))[0].alert
-
-
-def build_vtec(*actions):
-    return {
-        "VTEC": [f"/O.{action}.KEAX.TO.W.0007.000000T0000Z-270514T2000Z/" for action in actions]
-    }
 
 
 @pytest.mark.parametrize(
@@ -64,6 +63,10 @@ def test_only_a_usable_actual_message_supersedes_its_references(properties, expe
     later_feature = build_feature("b", references=[{"identifier": "a"}], **properties)
 
     assert parse_ids(build_feature("a"), later_feature) == expected_ids
+
+
+def test_message_without_references_replaces_its_expired_references():
+    assert parse_alert(parameters=build_expired_references("b", "c")).replaced_ids == ["b", "c"]
 
 
 @pytest.mark.parametrize(

@@ -33,5 +33,16 @@ def build_feature(alert_id="a", area=KANSAS_CITY_AREA, zone_ids=(), **properties
     }
 
 
+def build_expired_references(*alert_ids):
+    references = [f"w-nws.webmaster@noaa.gov,{alert_id},{format_time()}" for alert_id in alert_ids]
+    return {"expiredReferences": [" ".join(references)]}
+
+
+def build_vtec(*actions):
+    return {
+        "VTEC": [f"/O.{action}.KEAX.TO.W.0007.000000T0000Z-270514T2000Z/" for action in actions]
+    }
+
+
 def build_zone_feature(*zone_ids, **properties):
     return build_feature(area=None, zone_ids=zone_ids, **properties)
