@@ -3,7 +3,8 @@ import multiprocessing
 import os
 import signal
 from collections.abc import Callable
-from concurrent.futures import BrokenExecutor, Executor, ProcessPoolExecutor
+from concurrent.futures import BrokenExecutor, Executor, Future, ProcessPoolExecutor
+from contextlib import suppress
 from functools import partial
 from importlib import import_module
 from threading import Thread
@@ -28,22 +29,32 @@ class ChildProcess:
 
     async def start_process(self) -> None:
         """Start the process unless it is running, and wait until it has imported `module_name`."""
+        await self.run_task(partial(_preload_module, self._module_name))
+        self._is_started = True
+
+    async def wait_until_started(self) -> None:
+        """Unlike `start_process`, do not queue behind the tasks of a started process."""
         if not self._is_started:
-            await self.run_task(partial(_preload_module, self._module_name))
-            self._is_started = True
+            await self.start_process()
 
     async def run_task(self, task: Callable[[], Result]) -> Result:
-        executor = self._executor = self._executor or create_executor()
         try:
-            return await asyncio.wrap_future(executor.submit(task))
+            return await asyncio.wrap_future(self._submit_task(task))
         except BrokenExecutor as error:
-            if self._executor is executor:
-                self._executor, self._is_started = None, False
+            self._is_started = False
             raise ProcessExitError(f"The process for {self._module_name} has exited") from error
 
     def close(self) -> None:
         if self._executor:
             self._executor.shutdown(cancel_futures=True)
+
+    def _submit_task(self, task: Callable[[], Result]) -> Future[Result]:
+        if self._executor:
+            # `submit` raises it if the process has exited since the previous task.
+            with suppress(BrokenExecutor):
+                return self._executor.submit(task)
+        self._executor, self._is_started = create_executor(), False
+        return self._executor.submit(task)
 
 
 def create_executor() -> Executor:

@@ -38,7 +38,7 @@ class StormService:
             self.index.raise_if_outdated(listing)
             raise NoRecentScanError(f"{site_id} has no storm analysis for {time.isoformat()}")
         # Outside `_get_file`, whose timeout is for the provider.
-        await self.decoder.start_process()
+        await self.decoder.wait_until_started()
         tracks = await self._get_file(series, volume_time, TrackFile, storm_files.read_track_file)
         rotations, attributes = await asyncio.gather(
             self._find_file(
