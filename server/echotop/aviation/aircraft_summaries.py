@@ -14,7 +14,8 @@ SUMMARY_KINDS: tuple[GroupKind, ...] = ("turbulence", "icing", "weather", "cloud
 IDENTIFIER_KINDS: tuple[GroupKind, ...] = ("station", "location", "aircraft")
 HAZARD_PATTERN = re.compile(
     r"\b(MOD|MDT|SEV|SVR|EXTR|XTRM|HVY|FZRA|FZDZ|RIME|LTG|LLWS|WS\b|GAIN|LOSS|MTW|WAVE)|SHEAR"
-    r"|\b(HAIL|TORNADO|FUNNEL|WATERSPOUT|VOLCAN)|\b((SH)?(GR|PL)|FC|VA|ASH|SQ|SS|DS)\b"
+    r"|\b(HAIL|TORNADO|FUNNEL|WATERSPOUT|VOLCAN)|\b(FC|VA|ASH|SQ|SS|DS)\b"
+    r"|\b(SH|RA|SN|DZ)*(GR|PL)(RA|SN|DZ)*\b"
 )
 NO_ICING_PATTERN = re.compile(r"/?IC\s*(NEG|NIL|NONE)[A-Z]*")
 

@@ -74,6 +74,8 @@ async def test_map_lists_the_reports_in_bbox_with_hazards_first(client):
         ("/RM LLWS -10KT", True),
         ("/WX GR", True),
         ("/WX -PL", True),
+        ("/WX -RAPL", True),
+        ("/WX SHGRRA", True),
         ("/WX FV02SM VA", True),
         ("/RM FUNNEL CLOUD 5 W", True),
         ("/WX -RA/RM GROUND IN SIGHT", False),
