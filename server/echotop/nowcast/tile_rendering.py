@@ -21,7 +21,7 @@ MAX_PIXELS_PER_CELL = 2
 MAX_LINEAR_FACTOR = 4
 # Bicubic interpolation reads two cells on each side.
 MARGIN_CELLS = 2
-# Bicubic interpolation can overshoot this range.
+# Bicubic interpolation can overshoot this range. `clip` is vectorized only with uint8 bounds.
 LEVEL_RANGE = np.array([0, MAX_LEVEL], np.uint8)
 # Using only even levels makes a PNG a quarter smaller.
 EVEN_LEVEL_MASK = 0b1111_1110
