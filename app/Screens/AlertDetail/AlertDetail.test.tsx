@@ -5,9 +5,10 @@ import { createUnavailableResponse } from '@Dev/fakes/fakeHttp';
 import { buildAlert, buildAlertsResponse, formatTestTime } from '@Dev/testing/alertFixtures';
 import { advanceTime, pressControl } from '@Dev/testing/interactions';
 import { HARBOR, KANSAS_CITY } from '@Dev/testing/placeFixtures';
+import { renderApp } from '@Dev/testing/renderApp';
 import { getRequestedRoute, renderScreen } from '@Dev/testing/renderScreen';
 import { createSeededServices, seedStore } from '@Dev/testing/seededServices';
-import { placesStore } from '@Stores/placesStore';
+import { CURRENT_LOCATION_ID, placesStore } from '@Stores/placesStore';
 
 import { AlertDetail } from './AlertDetail';
 
@@ -42,6 +43,26 @@ it('shows the text, times, issuer and area of an alert', async () => {
   expect(screen.getByLabelText('Begins, 1:31 PM')).toBeOnTheScreen();
   expect(screen.getByLabelText('Expires, 2:41 PM')).toBeOnTheScreen();
   expect(map.getLatestMap().lines[0].points[0]).toEqual({ lat: 38.9, lon: -95 });
+});
+
+it('names the place whose time zone applies', async () => {
+  await openAlertDetail();
+
+  expect(screen.getByText('Local time for Kansas City')).toBeOnTheScreen();
+});
+
+it('omits the time zone line for the current location', async () => {
+  const alert = buildAlert();
+  const record = { ...KANSAS_CITY, id: CURRENT_LOCATION_ID, coordinates: null };
+  const services = createSeededServices([record]);
+  services.location.permission = 'granted';
+  services.http.stubRoute('/alerts', () => buildAlertsResponse([alert]));
+  await renderApp(services);
+
+  await pressControl(/Severe Thunderstorm Warning/);
+
+  expect(await screen.findByLabelText('Expires, 2:41 PM')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Local time for/)).toBeNull();
 });
 
 it('shows the threats, the motion and an arrival estimate', async () => {

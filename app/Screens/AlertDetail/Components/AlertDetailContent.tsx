@@ -70,7 +70,7 @@ export function AlertDetailContent({ params, place }: AlertDetailContentProps): 
 
   const isExpired = !isAlertActive(alert, now);
   const isActive = !isUnlisted && !isExpired;
-  const placeName = timeZone === undefined ? undefined : place.name;
+  const placeName = timeZone === undefined || place.isCurrentLocation ? undefined : place.name;
   const appearance = isActive ? getAlertAppearance(alert, theme) : INACTIVE_APPEARANCE;
   const summary = (
     <AlertSummary
@@ -79,7 +79,7 @@ export function AlertDetailContent({ params, place }: AlertDetailContentProps): 
       relation={relation}
       isActive={isActive}
       timeFormat={timeFormat}
-      placeName={place.isCurrentLocation ? undefined : placeName}
+      placeName={placeName}
     />
   );
 

@@ -17,7 +17,7 @@ const TIME_FIELDS = ['effective', 'onset', 'expires'] as const;
 interface AlertFactsCardProps {
   alert: Alert;
   timeFormat: TimeFormat;
-  /** The place whose time zone `timeFormat` uses. */
+  /** The place whose time zone `timeFormat` uses. Undefined for the device's zone. */
   placeName: string | undefined;
 }
 
