@@ -4,7 +4,6 @@ import {
   computeCloudBaseAglFt,
   computeDensityAltitudeFt,
   computePressureAltitudeFt,
-  computeRelativeHumidityPct,
 } from './formulas';
 import { convertValue, QUANTITY_UNITS } from './unitConversion';
 
@@ -45,10 +44,6 @@ it.each([
   [0, -10, -2970],
 ])('computes the density altitude at %d ft and %d °C', (altitudeFt, tempC, expectedFt) => {
   expect(computeDensityAltitudeFt(altitudeFt, tempC)).toBeCloseTo(expectedFt, 0);
-});
-
-it('computes relative humidity with the Magnus formula', () => {
-  expect(computeRelativeHumidityPct(20, 10)).toBeCloseTo(52.5, 1);
 });
 
 it('raises the cloud base by 1,000 ft per 2.5 °C of spread', () => {

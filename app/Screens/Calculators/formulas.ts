@@ -4,8 +4,6 @@ const ISA_LAPSE_C_PER_FT = 0.00198;
 const DENSITY_ALTITUDE_FT_PER_C = 118.8;
 /** The temperature and dew point of rising air converge by 2.5 °C per 1,000 ft. */
 const CLOUD_BASE_FT_PER_C = 400;
-const MAGNUS_A = 17.625;
-const MAGNUS_B = 243.04;
 
 /** Adds the standard-atmosphere height of the altimeter setting to the field elevation. */
 export function computePressureAltitudeFt(elevationFt: number, altimeterInHg: number): number {
@@ -19,12 +17,6 @@ export function computeIsaTempC(pressureAltitudeFt: number): number {
 export function computeDensityAltitudeFt(pressureAltitudeFt: number, tempC: number): number {
   return (
     pressureAltitudeFt + DENSITY_ALTITUDE_FT_PER_C * (tempC - computeIsaTempC(pressureAltitudeFt))
-  );
-}
-
-export function computeRelativeHumidityPct(tempC: number, dewPointC: number): number {
-  return (
-    100 * Math.exp(MAGNUS_A * (dewPointC / (MAGNUS_B + dewPointC) - tempC / (MAGNUS_B + tempC)))
   );
 }
 

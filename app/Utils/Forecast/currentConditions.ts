@@ -1,18 +1,11 @@
 import { HOUR_MS } from '@Constants/durations';
-import type { CurrentObs, Forecast, HourlyPoint } from '@Types/forecast';
+import type { CurrentObs, Forecast } from '@Types/forecast';
+import { computeDewPointC } from '@Utils/humidity';
 
 import { isCurrentHour } from './forecastSelection';
 
 const MAX_ESTIMATE_AGE_MS = HOUR_MS;
 const PRESSURE_TREND_DURATION_MS = 3 * HOUR_MS;
-const MAGNUS_A = 17.625;
-const MAGNUS_B = 243.04;
-
-function computeDewPointC({ tempC, humidityPct }: HourlyPoint): number | null {
-  if (tempC === null || !humidityPct) return null;
-  const gamma = Math.log(humidityPct / 100) + (MAGNUS_A * tempC) / (MAGNUS_B + tempC);
-  return (MAGNUS_B * gamma) / (MAGNUS_A - gamma);
-}
 
 function findPressureHpa({ pressureSeries }: Forecast, timeMs: number): number | null {
   return pressureSeries.find((hour) => isCurrentHour(hour, timeMs))?.pressureHpa ?? null;
@@ -27,7 +20,7 @@ function buildCurrentFromHourly(forecast: Forecast, now: number): CurrentObs {
     source: forecast.source,
     tempC: hour?.tempC ?? null,
     feelsLikeC: hour?.feelsLikeC ?? null,
-    dewPointC: hour ? computeDewPointC(hour) : null,
+    dewPointC: hour ? computeDewPointC(hour.tempC, hour.humidityPct) : null,
     humidityPct: hour?.humidityPct ?? null,
     windKt: hour?.windKt ?? null,
     windDirDeg: hour?.windDirDeg ?? null,

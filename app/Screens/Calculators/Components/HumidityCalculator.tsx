@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { computeRelativeHumidityPct } from '../formulas';
+import { computeRelativeHumidityPct } from '@Utils/humidity';
+
 import type { CalculatorForm } from '../hooks/useCalculatorForm';
 import { FieldGrid } from './FieldGrid';
 import { ResultCard } from './ResultCard';
