@@ -20,7 +20,7 @@ import { RunwayWindRow } from './RunwayWindRow';
 import { WeatherSummary } from './WeatherSummary';
 
 /** Below this window width per text scale, four metrics form two rows of two. */
-const MIN_SINGLE_ROW_WIDTH = 360;
+const MIN_SINGLE_ROW_WIDTH = 385;
 
 interface MetarMetricsProps {
   metar: AviationReport;
@@ -50,8 +50,10 @@ export function MetarMetrics({ metar, airfield, onRunwayPress }: MetarMetricsPro
   const { exceededNames } = limitResult;
   const isWindExceeded = exceededNames.includes('wind') || exceededNames.includes('gust');
 
-  const isNarrow = useWindowDimensions().width / useTheme().textScale < MIN_SINGLE_ROW_WIDTH;
-  const style: ViewStyle = onRunwayPress && isNarrow ? { minWidth: '45%' } : {};
+  const { textScale, isLargeText } = useTheme();
+  const isNarrow = useWindowDimensions().width / textScale < MIN_SINGLE_ROW_WIDTH;
+  const columnStyle: ViewStyle = isLargeText ? { minWidth: '45%' } : { flexBasis: '45%' };
+  const style = onRunwayPress && isNarrow && columnStyle;
 
   function getValueColor(name: LimitName, category: FlightCategory): ContentColor {
     if (exceededNames.includes(name)) return 'orange';

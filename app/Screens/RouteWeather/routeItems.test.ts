@@ -163,6 +163,22 @@ describe('airports', () => {
     expect(listFindings(overrideAirport(1, { taf }))).toEqual([expectedFinding]);
   });
 
+  it('does not report a limit as both exceeded and unchecked', () => {
+    const visibility = { ...VFR_CONDITIONS.visibility, distanceSm: 6 };
+    const periods = [
+      buildTafPeriod('BASE', [0, 24], {
+        ...VFR_CONDITIONS,
+        visibility: { ...visibility, bound: 'above' },
+      }),
+      buildTafPeriod('TEMPO', [1, 2], { ...VFR_CONDITIONS, visibility }),
+    ];
+    const overrides = overrideAirport(0, { taf: buildTaf({ periods }) });
+
+    expect(listFindings(overrides, { day: { visibility: 8 } })).toEqual([
+      'Visibility 6 sm (at times); your limit is 8 sm',
+    ]);
+  });
+
   it('reports a crosswind limit that cannot be checked', () => {
     expect(listFindings(overrideAirport(1, { runways: null }), { day: { crosswind: 12 } })).toEqual(
       ['Not checked against your crosswind limit'],

@@ -103,15 +103,15 @@ export function buildStationItem(
   const { role, time, altitudeFt } = passage;
   const conditions = listConditions(station, time);
   const limits = selectLimits(personalLimits, station, { start: time, end: time });
-  const findings: StationFinding[] = listConditionFindings(station, conditions, {
-    limits,
-    altitudeFt,
-  });
+  const conditionFindings = listConditionFindings(station, conditions, { limits, altitudeFt });
+  const findings: StationFinding[] = [...conditionFindings];
   if (role !== 'nearby' && station.distanceNm > 0) {
     findings.push(...listLaterFindings(station, passage, personalLimits));
   }
+  const findingKeys = conditionFindings.map(getFindingKey);
   const uncheckedNames = conditions
     .flatMap((entry) => evaluateLimits(entry, { limits, runways: station.runways }).uncheckedNames)
+    .filter((name) => !findingKeys.includes(name))
     .filter((name) => role !== 'nearby' || name !== 'crosswind');
   const gap = findTafGap(station, time);
   if (uncheckedNames.length > 0) {

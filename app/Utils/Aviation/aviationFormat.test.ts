@@ -14,6 +14,7 @@ it.each([
   [{ ceilingFt: 12000 }, '12,000 ft'],
   [{ ceilingFt: null, isCeilingKnown: true }, 'None'],
   [{ ceilingFt: null, cloudLayers: [{ cover: 'NSC' }] }, '5,000+ ft'],
+  [{ ceilingFt: null, cloudLayers: [{ cover: 'CLR' }] }, '12,000+ ft'],
   [{ ceilingFt: null, isCeilingKnown: false }, 'Unknown'],
   [{ ceilingFt: 5000, isCeilingKnown: false }, '5,000 ft or lower'],
 ])('formats the ceiling %j as %s', (overrides, expectedText) => {

@@ -5,9 +5,9 @@ import { formatAge, formatWeekday } from '@Utils/timeFormat';
 import type { Instant } from '@Utils/timeZones';
 import { formatNumber } from '@Utils/unitFormat';
 
+import { findMinCeilingFt } from './minCeiling';
+
 const FRACTION_DENOMINATORS = [2, 4, 8, 16];
-/** NSC and CAVOK state nothing about cloud at or above this height. */
-const NSC_MIN_CEILING_FT = 5000;
 const MIN_FLIGHT_LEVEL_FT = 18_000;
 const BOUND_SYMBOLS: Record<string, string> = { below: '<', above: '>' };
 
@@ -54,9 +54,9 @@ export function formatCeiling({ ceilingFt, isCeilingKnown, cloudLayers }: Condit
     return isCeilingKnown ? height : i18n.t('aviation:values.orLower', { height });
   }
   if (!isCeilingKnown) return i18n.t('aviation:values.unknown');
-  const isLowerBound = cloudLayers.some(({ cover }) => cover === 'NSC');
-  return isLowerBound
-    ? i18n.t('aviation:values.minFeet', { value: NSC_MIN_CEILING_FT })
+  const minCeilingFt = findMinCeilingFt(cloudLayers);
+  return minCeilingFt
+    ? i18n.t('aviation:values.minFeet', { value: minCeilingFt })
     : i18n.t('aviation:values.none');
 }
 

@@ -5,6 +5,7 @@ import { type Instant } from '@Utils/timeZones';
 
 import { formatCeiling, formatReportWind, formatVisibility, preventWrap } from './aviationFormat';
 import { formatCategory } from './flightCategory';
+import { findMinCeilingFt } from './minCeiling';
 import { computeRunwayWind, type RunwayWind } from './runwayWind';
 import type { TafChange } from './tafChanges';
 
@@ -18,7 +19,7 @@ export function formatTimeRange(start: Instant, end: Instant, formatTime: TimeFo
 
 function formatUnlabeledCeiling(conditions: Conditions): string {
   const { ceilingFt, isCeilingKnown, cloudLayers } = conditions;
-  if (ceilingFt !== null || cloudLayers.some(({ cover }) => cover === 'NSC')) {
+  if (ceilingFt !== null || findMinCeilingFt(cloudLayers)) {
     return formatCeiling(conditions);
   }
   return i18n.t(`aviation:conditions.${isCeilingKnown ? 'noCeiling' : 'ceilingUnknown'}`);

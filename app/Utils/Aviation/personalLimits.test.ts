@@ -67,10 +67,28 @@ describe('evaluateLimits', () => {
     ]);
   });
 
-  it('does not compare a visibility that is only a lower bound', () => {
-    const visibility = { distanceSm: 6, bound: 'above' };
+  it.each([
+    [{ distanceSm: 6, bound: 'above' }, 6, []],
+    [{ distanceSm: 6, bound: 'above' }, 7, ['visibility']],
+    [{ distanceSm: 1, bound: 'below' }, 0.5, ['visibility']],
+  ])('for %j and a limit of %d sm, lists %j as unchecked', (visibility, limit, expectedNames) => {
+    expect(evaluateMetar({ visibility }, { visibility: limit })).toEqual({
+      exceededNames: [],
+      uncheckedNames: expectedNames,
+    });
+  });
 
-    expect(evaluateMetar({ visibility }, { visibility: 8 }).exceededNames).toEqual([]);
+  it.each([
+    ['NSC', 5000, []],
+    ['NSC', 5100, ['ceiling']],
+    ['NCD', 5100, ['ceiling']],
+    ['CLR', 12_000, []],
+    ['CLR', 12_100, ['ceiling']],
+    ['SKC', 20_000, []],
+  ])('for %s and a limit of %d ft, lists %j as unchecked', (cover, ceiling, expectedNames) => {
+    const overrides = { ceilingFt: null, cloudLayers: [{ cover }] };
+
+    expect(evaluateMetar(overrides, { ceiling }).uncheckedNames).toEqual(expectedNames);
   });
 
   it('lists a visibility whose upper bound equals the limit', () => {

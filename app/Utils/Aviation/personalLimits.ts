@@ -11,6 +11,7 @@ import type { Coordinates } from '@Types/place';
 
 import { isNight } from './darkness';
 import { isObservationStale } from './flightCategory';
+import { findMinCeilingFt } from './minCeiling';
 import { computeRunwayWind, type WindValues } from './runwayWind';
 import type { TimeRange } from './tafTimeline';
 
@@ -18,6 +19,7 @@ export interface LimitedConditions {
   ceilingFt: number | null;
   /** False if the ceiling can be lower than `ceilingFt`, or can exist although that is null. */
   isCeilingKnown?: boolean;
+  cloudLayers?: Conditions['cloudLayers'];
   visibility: Pick<NonNullable<Conditions['visibility']>, 'distanceSm' | 'bound'> | null;
   wind: WindValues | null;
 }
@@ -29,7 +31,7 @@ interface LimitContext {
 
 export interface LimitResult {
   exceededNames: LimitName[];
-  /** The limits that an unknown value can exceed. */
+  /** The limits that an unknown value, or one stated only as a bound, can exceed. */
   uncheckedNames: LimitName[];
 }
 
@@ -103,23 +105,37 @@ function isLimitExceeded(
   return exceedsLimit(name, value, limits) || (isUpperBound && value === limits[name]);
 }
 
-function isLimitUnchecked(
+/** Returns the worst value for limit `name` that `conditions` do not rule out. */
+function getWorstCaseValue(
+  name: LimitName,
+  conditions: LimitedConditions,
+  runways: StationRunways | null,
+): number {
+  const { ceilingFt, isCeilingKnown = true, cloudLayers = [], visibility } = conditions;
+  if (name === 'ceiling') {
+    return isCeilingKnown ? (ceilingFt ?? findMinCeilingFt(cloudLayers) ?? Infinity) : 0;
+  }
+  if (name === 'visibility') {
+    return visibility && visibility.bound !== 'below' ? visibility.distanceSm : 0;
+  }
+  // The peak speed is the upper bound of the steady wind and of the crosswind on any runway.
+  const peakKt = getLimitedValue('gust', conditions, runways) ?? Infinity;
+  return getLimitedValue(name, conditions, runways) ?? peakKt;
+}
+
+function canExceedLimit(
   name: LimitName,
   conditions: LimitedConditions,
   { limits, runways }: LimitContext,
 ): boolean {
   if (limits[name] === undefined) return false;
-  if (name === 'ceiling') return conditions.isCeilingKnown === false;
-  if (name === 'visibility') return conditions.visibility === null;
-  if (getLimitedValue(name, conditions, runways) !== null) return false;
-  // The peak speed is the upper bound of the steady wind and of the crosswind on any runway.
-  return exceedsLimit(name, getLimitedValue('gust', conditions, runways) ?? Infinity, limits);
+  return exceedsLimit(name, getWorstCaseValue(name, conditions, runways), limits);
 }
 
 export function evaluateLimits(conditions: LimitedConditions, context: LimitContext): LimitResult {
   const exceededNames = LIMIT_NAMES.filter((name) => isLimitExceeded(name, conditions, context));
   const uncheckedNames = LIMIT_NAMES.filter(
-    (name) => !exceededNames.includes(name) && isLimitUnchecked(name, conditions, context),
+    (name) => !exceededNames.includes(name) && canExceedLimit(name, conditions, context),
   );
   return { exceededNames, uncheckedNames };
 }
