@@ -68,9 +68,9 @@ test('a station on the map opens its report', async ({ app, page }) => {
   await openStations(app, '');
   await app.pressControl('Map');
 
-  await app.pressControl(/^KMCI, IFR, wind 220° 14G24 kt/);
+  await app.pressControl(/^KIXD, LIFR, wind 280° 26G44 kt/);
 
-  await expect(page.getByRole('heading', { name: 'KMCI special report' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'KIXD special report' })).toBeVisible();
 });
 
 test('the touch areas of map markers do not overlap', async ({ app, page }) => {

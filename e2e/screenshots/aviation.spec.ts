@@ -114,7 +114,7 @@ test('aviation pasted text', async ({ app, page }) => {
 test('aviation stations that share a marker', async ({ app, page }) => {
   await openStations(app, 'KLAX');
   await app.pressControl('Map');
-  await expect(page.getByRole('button', { name: /^KMCI, IFR/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^KIXD, LIFR/ })).toBeVisible();
   await app.captureScreenshot('aviation-map');
   await app.pressControl('Show stations as a list');
   await expect(app.getText(/^Nearest to the map/)).toBeVisible();
@@ -123,7 +123,7 @@ test('aviation stations that share a marker', async ({ app, page }) => {
   await app.pressControl('Back');
 
   await app.pressControl('On map');
-  await app.pressControl(/^KLAX, .* and 1 more station$/);
+  await app.pressControl(/^(KLAX|KHHR), .* and 1 more station$/);
   await app.captureScreenshot('aviation-map-overlap');
   await app.pressControl(/^KLAX Los Angeles/);
   await expect(page.getByRole('heading', { name: 'Forecast' })).toBeAttached();

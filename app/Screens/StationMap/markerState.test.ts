@@ -40,6 +40,22 @@ it('names an unchecked limit in the label', () => {
   );
 });
 
+it('names the hazard of an overlapped station in the label', () => {
+  const station = buildStation({ overlappedStations: [buildStation({ weatherCodes: ['VCTS'] })] });
+
+  expect(buildMarkerState(station, LIMITS, TEST_TIME).label).toMatch(
+    /and 1 more station, Thunderstorms$/,
+  );
+});
+
+it('marks the unknown ceiling of a station that is MVFR by visibility', () => {
+  const station = buildStation({ category: 'MVFR', isCeilingKnown: false });
+
+  const state = buildMarkerState(station, { day: { ceiling: 1500 }, night: {} }, TEST_TIME);
+
+  expect(state.cautionKind).toBe('unchecked');
+});
+
 it('applies the night limits after dusk to a report from before it', () => {
   const station = buildStation({ ceilingFt: 4000, observedAt: '2027-05-15T01:20:00Z' });
 

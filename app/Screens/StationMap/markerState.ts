@@ -18,6 +18,12 @@ export interface MarkerState {
   cautionKind: CautionKind | undefined;
 }
 
+function listHazardLabels(stations: MapStation[]): string[] {
+  return stations
+    .flatMap(({ weatherCodes }) => findWorstHazard(weatherCodes) ?? [])
+    .map((code) => i18n.t(`aviation:hazards.${code}`));
+}
+
 function findCautionKind(
   stations: MapStation[],
   limits: PersonalLimits,
@@ -35,7 +41,6 @@ export function buildMarkerState(
   now: number,
 ): MarkerState {
   const isStale = isObservationStale(station.observedAt, now);
-  const hazardCode = findWorstHazard(station.weatherCodes);
   const count = station.overlappedStations.length;
   const marker = [
     i18n.t('aviation:map.marker', {
@@ -43,13 +48,17 @@ export function buildMarkerState(
       category: isStale ? i18n.t('aviation:stale') : formatCategory(station.category),
       wind: formatReportWind(station.wind),
     }),
-    ...(hazardCode ? [i18n.t(`aviation:hazards.${hazardCode}`)] : []),
+    ...listHazardLabels([station]),
     ...listLimitMessages(evaluateStationLimits(station, limits, now)),
+  ].join(', ');
+  const groupMarker = [
+    i18n.t('aviation:map.groupMarker', { marker, count }),
+    ...listHazardLabels(station.overlappedStations),
   ].join(', ');
 
   return {
     station,
-    label: count > 0 ? i18n.t('aviation:map.groupMarker', { marker, count }) : marker,
+    label: count > 0 ? groupMarker : marker,
     isStale,
     cautionKind: findCautionKind(listMarkerStations(station), limits, now),
   };

@@ -1,5 +1,4 @@
 import type { MapStation, PersonalLimits } from '@Types/aviation';
-import { normalizeCategory } from '@Utils/Aviation/flightCategory';
 import {
   evaluateLimits,
   getObservationRange,
@@ -17,8 +16,8 @@ export function evaluateStationLimits(
   now: number,
 ): LimitResult {
   const range = getObservationRange(station.observedAt, now);
-  return evaluateLimits(
-    { ...station, isCeilingKnown: normalizeCategory(station.category) !== 'Unknown' },
-    { limits: selectLimits(personalLimits, station, range), runways: null },
-  );
+  return evaluateLimits(station, {
+    limits: selectLimits(personalLimits, station, range),
+    runways: null,
+  });
 }

@@ -4,7 +4,13 @@ from typing import Annotated, Literal
 from pydantic import AwareDatetime, Field
 
 from echotop.core.schemas import ApiModel, SourcedResponse
-from echotop.reports.schemas import AviationReport, FlightCategory, ReportVisibility, ReportWind
+from echotop.reports.schemas import (
+    AviationReport,
+    CloudLayer,
+    FlightCategory,
+    ReportVisibility,
+    ReportWind,
+)
 
 MAX_REPORT_LENGTH = 4000
 
@@ -72,12 +78,15 @@ class MapStation(ApiModel):
     observed_at: datetime
     category: FlightCategory
     ceiling_ft: int | None
+    is_ceiling_known: bool = False
+    cloud_layers: list[CloudLayer] = Field(default_factory=list)
     visibility: ReportVisibility | None
     wind: ReportWind | None
     weather_codes: WeatherCodes
     overlapped_stations: list["MapStation"] = Field(
         default_factory=list,
-        description="At the highest zoom, the stations that this station's marker hides.",
+        description="The stations that this station's marker hides. Below the highest zoom, at "
+        "most one: a station with hazardous weather, if this station has none.",
     )
 
 

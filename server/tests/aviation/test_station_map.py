@@ -1,4 +1,10 @@
+import gzip
+
+import pytest
+
 from echotop.aviation.map_thinning import group_stations
+
+LOS_ANGELES_BBOX = "-119,33,-118,34"
 
 
 async def get_map(client, bbox, zoom):
@@ -7,6 +13,17 @@ async def get_map(client, bbox, zoom):
 
 def get_ids(station_map):
     return {station["icao"] for station in station_map["stations"]}
+
+
+def stub_los_angeles_metars(providers, klax_weather, khhr_weather, khhr_hour=18):
+    """KLAX is the major airport, and its marker overlaps that of KHHR at every zoom."""
+    reports = [("KLAX", 18, klax_weather), ("KHHR", khhr_hour, khhr_weather)]
+    rows = [
+        f"METAR {icao} 14{hour}00Z 18005KT {weather},{icao},2027-05-14T{hour}:00:00Z"
+        for icao, hour, weather in reports
+    ]
+    text = "\n".join(["raw_text,station_id,observation_time", *rows])
+    providers.stub_response("metars.cache", content=gzip.compress(text.encode()))
 
 
 async def test_map_has_category_and_wind(client):
@@ -26,11 +43,52 @@ async def test_vfr_station_has_its_weather_codes(client):
     assert (station["category"], station["weatherCodes"]) == ("VFR", ["VCTS", "CB"])
 
 
-async def test_low_zoom_keeps_the_major_airport(client):
-    station_map = await get_map(client, "-96,38,-93,40", 5)
+@pytest.mark.parametrize(
+    ("klax_weather", "khhr_weather", "expected_id"),
+    [
+        ("10SM CLR", "10SM CLR", "KLAX"),
+        ("10SM CLR", "10SM BKN020", "KHHR"),
+        ("10SM CLR", "10SM VCTS SCT040", "KHHR"),
+        ("2SM TSRA OVC008", "1/2SM FG OVC002", "KHHR"),
+    ],
+)
+async def test_thinning_prefers_the_worst_weather_then_the_major_airport(
+    client, providers, klax_weather, khhr_weather, expected_id
+):
+    stub_los_angeles_metars(providers, klax_weather, khhr_weather)
 
-    assert get_ids(station_map) == {"KMCI"}
-    assert station_map["totalCount"] > 10
+    assert get_ids(await get_map(client, LOS_ANGELES_BBOX, 7)) == {expected_id}
+
+
+async def test_stale_report_does_not_outrank_a_current_one(client, providers):
+    stub_los_angeles_metars(providers, "10SM CLR", "1/2SM FG OVC002", khhr_hour=16)
+
+    assert get_ids(await get_map(client, LOS_ANGELES_BBOX, 7)) == {"KLAX"}
+
+
+@pytest.mark.parametrize(
+    ("klax_weather", "expected_ids"), [("2SM BR OVC008", ["KHHR"]), ("2SM TSRA OVC008", [])]
+)
+async def test_only_a_marker_without_a_hazard_includes_a_hidden_hazard(
+    client, providers, klax_weather, expected_ids
+):
+    stub_los_angeles_metars(providers, klax_weather, "10SM VCTS SCT040")
+
+    [station] = (await get_map(client, LOS_ANGELES_BBOX, 7))["stations"]
+
+    assert [other["icao"] for other in station["overlappedStations"]] == expected_ids
+
+
+async def test_total_count_includes_hidden_stations(client):
+    assert (await get_map(client, LOS_ANGELES_BBOX, 7))["totalCount"] == 2
+
+
+async def test_station_has_the_sky_fields_that_a_ceiling_limit_reads(client, providers):
+    stub_los_angeles_metars(providers, "CAVOK", "CAVOK")
+
+    [station] = (await get_map(client, LOS_ANGELES_BBOX, 7))["stations"]
+
+    assert (station["isCeilingKnown"], station["cloudLayers"][0]["cover"]) == (True, "NSC")
 
 
 async def test_thinning_is_independent_of_bbox(client):
@@ -55,14 +113,14 @@ def test_thinning_separates_neighbors_in_adjacent_cells():
 
 
 async def test_marker_includes_its_overlapped_stations_at_the_highest_zoom(client):
-    [station] = (await get_map(client, "-119,33,-118,34", 10))["stations"]
+    [station] = (await get_map(client, LOS_ANGELES_BBOX, 10))["stations"]
 
     overlapped = [(other["icao"], other["name"]) for other in station["overlappedStations"]]
     assert (station["icao"], overlapped) == ("KLAX", [("KHHR", "Hawthorne Muni")])
 
 
 async def test_unthinned_map_lists_every_station(client):
-    response = await client.get("/aviation/map?bbox=-119,33,-118,34&isThinned=false")
+    response = await client.get(f"/aviation/map?bbox={LOS_ANGELES_BBOX}&isThinned=false")
 
     assert get_ids(response.json()) == {"KLAX", "KHHR"}
 
