@@ -1,5 +1,5 @@
 import { buildAlert } from '@Dev/testing/alertFixtures';
-import { buildForecast, buildHour } from '@Dev/testing/forecastFixtures';
+import { buildDay, buildForecast, buildHour } from '@Dev/testing/forecastFixtures';
 import { TEST_TIME } from '@Dev/testing/testTime';
 import { isStormy } from '@Utils/Forecast/forecastSummary';
 import { formatCondition } from '@Utils/Forecast/weatherConditions';
@@ -46,6 +46,17 @@ it('marks today but not tomorrow', () => {
 });
 
 it.each([
+  [20, null],
+  [80, 80],
+])("converts today's chance of %d to %p", (precipProbPct, expectedPct) => {
+  const forecast = buildForecast({ daily: [buildDay(0, { precipProbPct })] });
+
+  const { daily } = markStormPeriod(forecast, TEST_TIME, WARNING_END_MS);
+
+  expect(daily[0].precipProbPct).toBe(expectedPct);
+});
+
+it.each([
   [
     ['none', 'rain', 'rain'],
     [false, true, false],
@@ -57,7 +68,15 @@ it.each([
 ] as const)('marks %j as %j for a warning that ends at the third row', (types, expectedFlags) => {
   const rows = types.map((precipType, index) => buildHour(13 + index, { precipType }));
 
-  const markedRows = markStormRows(rows, Date.parse(rows[2].time));
+  const markedRows = markStormRows(rows, Date.parse(rows[2].time), true);
 
   expect(markedRows.map(isStormy)).toEqual(expectedFlags);
+});
+
+it("marks a dry row that precedes the model's rain when hasRadarOnset is false", () => {
+  const rows = [buildHour(13), buildHour(14, { precipType: 'rain' })];
+
+  const markedRows = markStormRows(rows, WARNING_END_MS, false);
+
+  expect(markedRows.map(isStormy)).toEqual([true, true]);
 });

@@ -2,9 +2,9 @@
 
 import { HOUR_MS } from '@Constants/durations';
 import type { AlertSummary, PlaceAlert } from '@Types/alert';
-import type { Forecast, HourlyPoint } from '@Types/forecast';
+import type { DailyPoint, Forecast, HourlyPoint } from '@Types/forecast';
 import { selectToday } from '@Utils/Forecast/forecastSelection';
-import { isWet } from '@Utils/Forecast/forecastSummary';
+import { discardLowChance, isWet } from '@Utils/Forecast/forecastSummary';
 import { getCondition, STORMS_NEARBY_CODE } from '@Utils/Forecast/weatherConditions';
 
 import { isWarning } from './alertThreat';
@@ -31,8 +31,12 @@ function convertToStormCode(weatherCode: number | null): number | null {
   return sky === 'rain' ? THUNDERSTORM_CODE : STORMS_NEARBY_CODE;
 }
 
-function markStorm<Row extends { weatherCode: number | null }>(row: Row): Row {
-  return { ...row, weatherCode: convertToStormCode(row.weatherCode) };
+function markStorm<Row extends HourlyPoint | DailyPoint>(row: Row): Row {
+  return {
+    ...row,
+    weatherCode: convertToStormCode(row.weatherCode),
+    precipProbPct: discardLowChance(row.precipProbPct),
+  };
 }
 
 /** Marks `current`, today and each hour from `now` to `warningEndMs` as stormy, unless wintry. */
@@ -42,17 +46,21 @@ export function markStormPeriod(forecast: Forecast, now: number, warningEndMs: n
     Date.parse(time) + HOUR_MS > now && Date.parse(time) < warningEndMs;
   return {
     ...forecast,
-    current: markStorm(forecast.current),
+    current: { ...forecast.current, weatherCode: convertToStormCode(forecast.current.weatherCode) },
     hourly: forecast.hourly.map((hour) => (isWarned(hour) ? markStorm(hour) : hour)),
     daily: forecast.daily.map((day) => (day === today ? markStorm(day) : day)),
   };
 }
 
-/** Marks the wet rows before `warningEndMs` as storms, or all rows before it if none is wet. */
-export function markStormRows(rows: HourlyPoint[], warningEndMs: number | null): HourlyPoint[] {
+/** Marks the rows before `warningEndMs` as storms: with `hasRadarOnset`, only the wet ones, if any. */
+export function markStormRows(
+  rows: HourlyPoint[],
+  warningEndMs: number | null,
+  hasRadarOnset: boolean,
+): HourlyPoint[] {
   if (warningEndMs === null) return rows;
   const warnedRows = rows.filter(({ time }) => Date.parse(time) < warningEndMs);
-  const stormRows = warnedRows.some(isWet) ? warnedRows.filter(isWet) : warnedRows;
+  const stormRows = hasRadarOnset && warnedRows.some(isWet) ? warnedRows.filter(isWet) : warnedRows;
   return rows.map((row) =>
     stormRows.includes(row) ? { ...row, weatherCode: THUNDERSTORM_CODE } : row,
   );

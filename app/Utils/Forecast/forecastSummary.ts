@@ -6,6 +6,7 @@ import { getCondition } from './weatherConditions';
 
 /** The chance comes from other models than the amount, so an hour with no amount can reach it. */
 const NOTABLE_CHANCE_PCT = 30;
+const LIKELY_CHANCE_PCT = 50;
 
 export const isStormy = (hour: HourlyPoint): boolean =>
   getCondition(hour.weatherCode).icon === 'thunderstorm';
@@ -20,6 +21,11 @@ export const hasNotableChance = (hour: HourlyPoint): boolean =>
 
 export const isDry = (hour: HourlyPoint): boolean =>
   hour.precipType === 'none' && !isStormy(hour) && !hasNotableChance(hour);
+
+/** For a row whose precipitation comes from the radar or a warning, which state no chance. */
+export function discardLowChance(chancePct: number | null): number | null {
+  return chancePct !== null && chancePct >= LIKELY_CHANCE_PCT ? chancePct : null;
+}
 
 /** Names the most hazardous kind of precipitation in `hours`. */
 export function formatSubject(hours: HourlyPoint[], { includesStorms = true } = {}): string {

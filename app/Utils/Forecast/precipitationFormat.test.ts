@@ -11,6 +11,12 @@ it.each([
   expect(describeHourlyPrecipitation(hour, { precipitation: 'in' })).toBe(expectedText);
 });
 
+it('describes precipitation as possible in a stormy hour without an amount', () => {
+  const hour = buildHour(14, { precipType: 'none', precipProbPct: null, weatherCode: 17 });
+
+  expect(describeHourlyPrecipitation(hour, { precipitation: 'in' })).toBe('Precipitation possible');
+});
+
 it.each([
   [['rain', 'none'], /^3\.4\smm of rain$/],
   [['snow'], /cm of snow$/],

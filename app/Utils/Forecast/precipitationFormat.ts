@@ -9,6 +9,7 @@ import {
   MISSING_VALUE,
 } from '@Utils/unitFormat';
 
+import { isStormy } from './forecastSummary';
 import { listCompleteValues } from './hourlyStatistics';
 
 export const MIN_DISPLAYED_CHANCE_PCT = 15;
@@ -24,7 +25,9 @@ function formatAmount(hour: HourlyPoint, units: Units): string {
 export function describeHourlyPrecipitation(hour: HourlyPoint, units: Units): string {
   const { precipType, precipProbPct } = hour;
   const hasChance = (precipProbPct ?? 0) >= MIN_DISPLAYED_CHANCE_PCT;
-  if (precipType === 'none' && !hasChance) return i18n.t('forecast:chart.tooltip.noPrecipitation');
+  if (precipType === 'none' && !hasChance && !isStormy(hour)) {
+    return i18n.t('forecast:chart.tooltip.noPrecipitation');
+  }
 
   const genericName = i18n.t('weather:precipitation');
   const name =

@@ -94,6 +94,38 @@ describe('reconcileForecast', () => {
     expect(formatCondition(daily[0].weatherCode)).toBe(expectedCondition);
   });
 
+  describe.each(['hourly', 'daily'])('%s chance', (series) => {
+    const buildChanceForecast = (precipProbPct) =>
+      buildForecast({
+        hourly: [buildHour(13, { precipProbPct })],
+        daily: [buildDay(0, { precipProbPct })],
+      });
+
+    it.each([
+      [20, -4, 100],
+      [20, 10, null],
+      [80, 10, 80],
+    ])(
+      'converts %d with radar rain from minute %d to %p',
+      (chancePct, startMinute, expectedPct) => {
+        const nextHour = buildRadarHour((minutes) => (minutes >= startMinute ? 4 : 0));
+
+        const forecast = reconcileForecast(buildChanceForecast(chancePct), nextHour);
+
+        expect(forecast[series][0].precipProbPct).toBe(expectedPct);
+      },
+    );
+
+    it('is unchanged when the minutes come from the model', () => {
+      const { minutes } = buildRadarHour(() => 4);
+      const nextHour = { source: 'model', reason: 'noCoverage', minutes } as const;
+
+      const forecast = reconcileForecast(buildChanceForecast(20), nextHour);
+
+      expect(forecast[series][0].precipProbPct).toBe(20);
+    });
+  });
+
   it('replaces the 15-minute amounts that end within the hour', () => {
     const forecast = buildForecast({ quarterHourly: buildQuarterHours([3, 3, 3, 3, 3]) });
 

@@ -4,7 +4,7 @@ import { HOUR_MS, MINUTES_PER_HOUR, QUARTER_HOUR_MS } from '@Constants/durations
 import type { Forecast, HourlyPoint } from '@Types/forecast';
 import type { MinutePoint, NextHour } from '@Types/nowcast';
 import { isCurrentHour } from '@Utils/Forecast/forecastSelection';
-import { isStormy, isWet as isWetHour } from '@Utils/Forecast/forecastSummary';
+import { discardLowChance, isStormy, isWet as isWetHour } from '@Utils/Forecast/forecastSummary';
 import { getCondition, STORMS_NEARBY_CODE } from '@Utils/Forecast/weatherConditions';
 import { sumNumbers } from '@Utils/numbers';
 import { getLocalDate } from '@Utils/timeZones';
@@ -67,8 +67,20 @@ function findPeakMinute(minutes: MinutePoint[]): MinutePoint | undefined {
   return minutes.find((minute) => getRate(minute) === peakRate);
 }
 
-function addPrecipitation(hour: HourlyPoint, wetMinutes: MinutePoint[]): HourlyPoint {
-  const hourMinutes = wetMinutes.filter(({ time }) => isCurrentHour(hour, Date.parse(time)));
+/** Returns the chance of the row that contains `wetMinutes`. It is 100 if they include the present. */
+function reconcileChance(
+  chancePct: number | null,
+  wetMinutes: MinutePoint[],
+  { source, minutes }: NextHour,
+): number | null {
+  if (source === 'model') return chancePct;
+  return wetMinutes[0] === minutes[0] ? 100 : discardLowChance(chancePct);
+}
+
+function addPrecipitation(hour: HourlyPoint, nextHour: NextHour): HourlyPoint {
+  const hourMinutes = listWetMinutes(nextHour.minutes).filter(({ time }) =>
+    isCurrentHour(hour, Date.parse(time)),
+  );
   const peakMinute = findPeakMinute(hourMinutes);
   if (!peakMinute) return hour;
   return {
@@ -76,6 +88,7 @@ function addPrecipitation(hour: HourlyPoint, wetMinutes: MinutePoint[]): HourlyP
     weatherCode: reconcileCode(hour, peakMinute),
     precipType: resolveHourlyType(peakMinute, hour),
     precipMm: Math.max(hour.precipMm ?? 0, sumNumbers(hourMinutes.map(getRate)) / MINUTES_PER_HOUR),
+    precipProbPct: reconcileChance(hour.precipProbPct, hourMinutes, nextHour),
   };
 }
 
@@ -91,15 +104,22 @@ function reconcileCurrentHour(hour: HourlyPoint, minutes: MinutePoint[]): Hourly
   return { ...hour, ...(isDry && DRY_VALUES), weatherCode };
 }
 
-/** Gives the heaviest minute's code to its day, unless that day already has precipitation. */
-function reconcileDays(forecast: Forecast, wetMinutes: MinutePoint[]): Forecast['daily'] {
-  const peakMinute = findPeakMinute(wetMinutes);
-  if (!peakMinute) return forecast.daily;
-  const wetDate = getLocalDate(peakMinute.time, forecast.timeZone);
-  const weatherCode = reconcileCode(forecast.current, peakMinute);
-  return forecast.daily.map((day) =>
-    day.date === wetDate && !isPrecipitationCode(day.weatherCode) ? { ...day, weatherCode } : day,
-  );
+/** A day takes the code of its heaviest minute, unless its own code already has precipitation. */
+function reconcileDays(forecast: Forecast, nextHour: NextHour): Forecast['daily'] {
+  const wetMinutes = listWetMinutes(nextHour.minutes);
+  const wetDates = wetMinutes.map(({ time }) => getLocalDate(time, forecast.timeZone));
+  return forecast.daily.map((day) => {
+    const dayMinutes = wetMinutes.filter((_, index) => wetDates[index] === day.date);
+    const peakMinute = findPeakMinute(dayMinutes);
+    if (!peakMinute) return day;
+    return {
+      ...day,
+      weatherCode: isPrecipitationCode(day.weatherCode)
+        ? day.weatherCode
+        : reconcileCode(forecast.current, peakMinute),
+      precipProbPct: reconcileChance(day.precipProbPct, dayMinutes, nextHour),
+    };
+  });
 }
 
 /** A model that misses precipitation cannot give its end, so the next hour becomes unknown. */
@@ -113,23 +133,23 @@ function markUnknownEnd(hours: HourlyPoint[], minutes: MinutePoint[]): HourlyPoi
   );
 }
 
-/** Applies `minutes` to `current` and to the 15-minute, hourly and daily rows that they overlap. */
-export function reconcileForecast(forecast: Forecast, { minutes }: NextHour): Forecast {
+/** Applies `nextHour` to `current` and to the 15-minute, hourly and daily rows that they overlap. */
+export function reconcileForecast(forecast: Forecast, nextHour: NextHour): Forecast {
+  const { minutes } = nextHour;
   const [minute] = minutes;
   if (!minute || !isKnown(minute)) return forecast;
   const now = Date.parse(minute.time);
-  const wetMinutes = listWetMinutes(minutes);
   return {
     ...forecast,
     current: { ...forecast.current, weatherCode: reconcileCode(forecast.current, minute) },
     quarterHourly: reconcileQuarters(forecast, minutes),
     hourly: markUnknownEnd(forecast.hourly, minutes).map((hour) => {
       if (isCurrentHour(hour, now)) {
-        return addPrecipitation(reconcileCurrentHour(hour, minutes), wetMinutes);
+        return addPrecipitation(reconcileCurrentHour(hour, minutes), nextHour);
       }
-      return isCurrentHour(hour, now + HOUR_MS) ? addPrecipitation(hour, wetMinutes) : hour;
+      return isCurrentHour(hour, now + HOUR_MS) ? addPrecipitation(hour, nextHour) : hour;
     }),
-    daily: reconcileDays(forecast, wetMinutes),
+    daily: reconcileDays(forecast, nextHour),
   };
 }
 

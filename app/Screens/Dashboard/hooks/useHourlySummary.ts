@@ -10,6 +10,7 @@ import { markStormRows } from '@Utils/Alerts/stormWarning';
 import { selectUpcomingHours } from '@Utils/Forecast/forecastSelection';
 import { isDry, isStormy, summarizeHours } from '@Utils/Forecast/forecastSummary';
 import { refineHours } from '@Utils/Nowcast/reconciliation';
+import { findWetPeriods } from '@Utils/Nowcast/wetPeriods';
 
 /** Describes the next `hourCount` hours, with the first of them resolved to five minutes. */
 export function useHourlySummary(
@@ -25,7 +26,9 @@ export function useHourlySummary(
   const warningEndMs = useStormWarningEndMs(place);
 
   const hours = forecast ? selectUpcomingHours(forecast, now, hourCount) : [];
-  const rows = markStormRows(nextHour ? refineHours(hours, nextHour) : hours, warningEndMs);
+  const refinedRows = nextHour ? refineHours(hours, nextHour) : hours;
+  const hasRadarOnset = nextHour?.source === 'radar' && findWetPeriods(nextHour.minutes).length > 0;
+  const rows = markStormRows(refinedRows, warningEndMs, hasRadarOnset);
   const hasStorms = rows.some(isStormy);
   if (hours.length === 0) return { text: t('forecast:nextHours', { count: hourCount }), hasStorms };
   if (isStale && rows.every(isDry)) return { text: t('summary.staleDry'), hasStorms };
