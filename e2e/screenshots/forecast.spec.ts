@@ -57,8 +57,10 @@ test('offline with a forecast whose last day has passed', async ({ app, page }) 
   await expect(page.getByTestId('current-card')).toBeVisible();
   await app.configureDevice(({ connectivity }) => connectivity.setOnline(false));
   await app.restartApp({ elapsedMs: 11 * DAY_MS });
-  await expect(page.getByTestId('current-card')).toBeVisible();
+  await expect(app.getText(/forecast has run out/)).toBeVisible();
   await app.captureScreenshot('dashboard-expired');
+  await app.pressControl('Forecast', 'tab');
+  await app.captureScreenshot('forecast-expired');
 });
 
 test('a place abroad', async ({ app, page }) => {

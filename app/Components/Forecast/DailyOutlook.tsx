@@ -15,7 +15,6 @@ import { listCompleteValues } from '@Utils/Forecast/hourlyStatistics';
 import { getExtent } from '@Utils/numbers';
 
 import { DailyRow } from './DailyRow';
-import { ExpiredForecastNotice } from './ExpiredForecastNotice';
 
 const DAYS_PER_WEEK = 7;
 
@@ -43,8 +42,6 @@ export function DailyOutlook({
   const { isLargeText } = useTheme();
   const [width, handleLayout] = useMeasuredWidth();
   const days = selectUpcomingDays(forecast, now, dayCount);
-  if (days.length === 0) return <ExpiredForecastNotice />;
-
   const today = selectToday(forecast, now);
   const hoursByDate = groupHoursByDate(forecast);
   const domainC = getExtent(days.flatMap((day) => [day.minC, day.maxC])) ?? [0, 1];

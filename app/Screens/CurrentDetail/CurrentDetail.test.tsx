@@ -90,6 +90,15 @@ it('links to an alert that includes the place', async () => {
   expect(screen.getByRole('button', { name: /High Wind Warning/ })).toBeOnTheScreen();
 });
 
+it('shows a notice when the alerts request fails', async () => {
+  const services = createSeededServices();
+  services.http.stubRoute('/alerts', () => Promise.reject(new Error('Network request failed')));
+
+  await renderScreen({ CurrentDetail }, { services });
+
+  expect(screen.getByText(/^Alerts not checked/)).toBeOnTheScreen();
+});
+
 it('ranks a fog advisory above a good visibility estimate', async () => {
   await openCurrentDetail({}, [buildAlert({ event: 'Dense Fog Advisory' })]);
 

@@ -118,14 +118,14 @@ it('names storms that start after the hours of the chart', async () => {
   expect(screen.getByText('Thunderstorms from 6 AM.')).toBeOnTheScreen();
 });
 
-it('shows no rows for a cached forecast whose last day has passed', async () => {
+it('shows one notice for a cached forecast whose last day has passed', async () => {
   const services = await renderDashboard();
   await act(() => services.connectivity.setOnline(false));
   jest.setSystemTime(TEST_TIME + 11 * DAY_MS);
 
   await restartScreen();
 
-  expect(screen.getAllByText(/forecast has run out/)).toHaveLength(2);
+  expect(screen.getAllByText(/forecast has run out/)).toHaveLength(1);
 });
 
 it('navigates to CurrentDetail from the current card', async () => {

@@ -3,7 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { CHART_VIEWS } from '@Components/Chart/chartViews';
 import { buildAlert, buildAlertsResponse } from '@Dev/testing/alertFixtures';
-import { buildAirQuality, buildForecast, buildHour } from '@Dev/testing/forecastFixtures';
+import { buildAirQuality, buildDay, buildForecast, buildHour } from '@Dev/testing/forecastFixtures';
 import { pressControl } from '@Dev/testing/interactions';
 import { getRequestedRoute, renderScreen } from '@Dev/testing/renderScreen';
 import { createSeededServices } from '@Dev/testing/seededServices';
@@ -91,6 +91,30 @@ it('opens an alert that includes the place', async () => {
   await pressControl(/High Wind Warning/);
 
   expect(getRequestedRoute()).toEqual({ name: 'AlertDetail', params: { alertId: alert.id } });
+});
+
+it.each([
+  [false, 1],
+  [true, 0],
+])(
+  'for alerts with isComplete %p, shows %d notices of a failed check',
+  async (isComplete, expectedCount) => {
+    const services = createSeededServices();
+    services.http.stubRoute('/alerts', () => ({ ...buildAlertsResponse([]), isComplete }));
+
+    await renderScreen({ Forecast }, { services });
+
+    expect(screen.queryAllByText(/^Alerts not checked/)).toHaveLength(expectedCount);
+  },
+);
+
+it('shows a notice for a forecast whose last day has passed', async () => {
+  const services = createSeededServices();
+  services.http.stubRoute('/forecast', () => buildForecast({ daily: [buildDay(-1)] }));
+
+  await renderScreen({ Forecast }, { services });
+
+  expect(screen.getByText(/forecast has run out/)).toBeOnTheScreen();
 });
 
 it('steps to the next day', async () => {

@@ -63,6 +63,10 @@ export function selectUpcomingDays(forecast: Forecast, now: number, count: numbe
   return forecast.daily.filter((day) => day.date >= today).slice(0, count);
 }
 
+export function isForecastExpired(forecast: Forecast, now: number): boolean {
+  return selectUpcomingDays(forecast, now, 1).length === 0;
+}
+
 export function selectToday(forecast: Forecast, now: number): DailyPoint | undefined {
   const today = getLocalDate(now, forecast.timeZone);
   return forecast.daily.find((day) => day.date === today);

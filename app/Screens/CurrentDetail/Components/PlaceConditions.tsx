@@ -16,6 +16,7 @@ import { Screen } from '@Components/Layout/Screen';
 import { WrapRow } from '@Components/Layout/WrapRow';
 import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
 import { PlaceAlertLink } from '@Components/Places/PlaceAlertLink';
+import { UncheckedAlertsNotice } from '@Components/Places/UncheckedAlertsNotice';
 import { OutdatedStatus } from '@Components/States/OutdatedStatus';
 import { QueryContent } from '@Components/States/QueryContent';
 import { useNow } from '@Contexts/NowContext';
@@ -31,18 +32,27 @@ import { NearestObservationCard } from './NearestObservationCard';
 import { NearTermPrecipitationCard } from './NearTermPrecipitationCard';
 import { TemperatureTile } from './TemperatureTile';
 
-const TILES = [
-  TemperatureTile,
-  HumidityTile,
-  WindTile,
-  CloudTile,
-  AirQualityTile,
-  UvTile,
-  PressureTile,
-  VisibilityTile,
-  SunTile,
-  MoonTile,
+/** Each group fills its rows at both 2 and 3 tiles per row. */
+const TILE_GROUPS = [
+  [TemperatureTile, HumidityTile],
+  [WindTile, CloudTile, AirQualityTile, UvTile, PressureTile, VisibilityTile],
+  [SunTile, MoonTile],
 ];
+
+/** Renders skeletons without a `forecast`. */
+function TileGrid({ place, forecast }: { place: Place; forecast?: Forecast }): ReactNode {
+  return TILE_GROUPS.map((tiles, groupIndex) => (
+    <WrapRow key={groupIndex} variant="tiles">
+      {tiles.map((Tile, index) =>
+        forecast ? (
+          <Tile key={index} forecast={forecast} place={place} />
+        ) : (
+          <TileSkeleton key={index} />
+        ),
+      )}
+    </WrapRow>
+  ));
+}
 
 function EstimateTime({ forecast }: { forecast: Forecast }): ReactNode {
   const { t } = useTranslation('currentDetail');
@@ -66,23 +76,11 @@ export function PlaceConditions({ place }: { place: Place }): ReactNode {
       <OutdatedStatus query={query} />
       <OutdatedPositionNotice place={place} />
       <PlaceAlertLink place={place} />
-      <QueryContent
-        query={query}
-        skeleton={
-          <WrapRow variant="tiles">
-            {TILES.map((_, index) => (
-              <TileSkeleton key={index} />
-            ))}
-          </WrapRow>
-        }
-      >
+      <UncheckedAlertsNotice place={place} />
+      <QueryContent query={query} skeleton={<TileGrid place={place} />}>
         {(forecast) => (
           <>
-            <WrapRow variant="tiles">
-              {TILES.map((Tile, index) => (
-                <Tile key={index} forecast={forecast} place={place} />
-              ))}
-            </WrapRow>
+            <TileGrid place={place} forecast={forecast} />
             <NearTermPrecipitationCard forecast={forecast} />
             <NearestObservationCard place={place} />
             <ForecastFooter hasAirQuality source={forecast.source} query={query} />

@@ -1,9 +1,11 @@
 import { type ComponentType, memo, type ReactNode } from 'react';
 
 import { useForecastQuery } from '@Api/Forecast/forecastQuery';
+import { ExpiredForecastNotice } from '@Components/Forecast/ExpiredForecastNotice';
 import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
 import { GridCell } from '@Components/Layout/GridCell';
 import { WrapRow } from '@Components/Layout/WrapRow';
+import { useNow } from '@Contexts/NowContext';
 import { useStoreState } from '@Contexts/useStore';
 import { useUrgentAlert } from '@Hooks/Alerts/useUrgentAlert';
 import {
@@ -14,6 +16,7 @@ import {
   TILE_TYPES,
   type TileType,
 } from '@Stores/dashboardStore';
+import { isForecastExpired } from '@Utils/Forecast/forecastSelection';
 
 import type { DashboardCardProps, PlacePageProps } from '../cardProps';
 import { AlertsCard } from './AlertsCard';
@@ -49,7 +52,7 @@ const NEIGHBOR_CARD_COUNT = 6;
 const needsForecast = (type: CardType): boolean =>
   FORECAST_CARD_TYPES.includes(type) || (isTileType(type) && type !== 'airQuality');
 
-/** The forecast cards share one request, so only the first of them reports its failure. */
+/** The forecast cards share one response, so only the first reports its failure or expiry. */
 function omitRepeatedFailures(cardTypes: CardType[]): CardType[] {
   const repeatedTypes = cardTypes.filter(needsForecast).slice(1);
   return cardTypes.filter((type) => !repeatedTypes.includes(type));
@@ -69,16 +72,25 @@ function groupIntoRows(cardTypes: CardType[]): CardType[][] {
 }
 
 export function CardList({ place, isSelected }: PlacePageProps): ReactNode {
+  const now = useNow();
   const query = useForecastQuery(place);
   const visibleTypes = listVisibleCardTypes(useStoreState(dashboardStore, (state) => state.cards));
   const hasUrgentAlert = useUrgentAlert(place) !== undefined;
-  const hasForecastFailed = query.isOffline && !query.data;
-  const cardTypes = (hasForecastFailed ? omitRepeatedFailures(visibleTypes) : visibleTypes).filter(
+  const isExpired = query.data !== undefined && isForecastExpired(query.data, now);
+  const isForecastMissing = isExpired || (query.isOffline && !query.data);
+  const cardTypes = (isForecastMissing ? omitRepeatedFailures(visibleTypes) : visibleTypes).filter(
     (type) => type !== 'alerts' || !hasUrgentAlert,
   );
   const mountedTypes = isSelected ? cardTypes : cardTypes.slice(0, NEIGHBOR_CARD_COUNT);
 
   function renderCard(type: CardType): ReactNode {
+    if (isExpired && needsForecast(type)) {
+      return (
+        <GridCell key={type} isFullWidth>
+          <ExpiredForecastNotice />
+        </GridCell>
+      );
+    }
     if (isTileType(type)) return <TileCard key={type} type={type} place={place} />;
     const DashboardCard = CARDS[type];
     const card = <DashboardCard key={type} place={place} />;

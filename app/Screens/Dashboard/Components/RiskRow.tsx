@@ -55,7 +55,6 @@ export function RiskRow({ place, hazard, risks, isStale }: RiskRowProps): ReactN
   ]);
   return (
     <Touchable
-      key={hazard}
       aria-label={t('card.label', { title, level, levelCount, subtitle })}
       onPress={() => navigation.navigate('Outlook', { hazard, date: day.date })}
       style={styles.row}

@@ -4,6 +4,7 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { SegmentedControl } from '@Components/Controls/SegmentedControl';
 import { DailyOutlook } from '@Components/Forecast/DailyOutlook';
+import { ExpiredForecastNotice } from '@Components/Forecast/ExpiredForecastNotice';
 import { ForecastFooter } from '@Components/Forecast/ForecastFooter';
 import { DailySkeleton, DaySkeleton } from '@Components/Forecast/ForecastSkeletons';
 import { Card } from '@Components/Layout/Card';
@@ -11,6 +12,7 @@ import { Screen } from '@Components/Layout/Screen';
 import { OutdatedPositionNotice } from '@Components/Places/OutdatedPositionNotice';
 import { PlaceAlertLink } from '@Components/Places/PlaceAlertLink';
 import { PlaceSwitcher } from '@Components/Places/PlaceSwitcher';
+import { UncheckedAlertsNotice } from '@Components/Places/UncheckedAlertsNotice';
 import { QueryContent } from '@Components/States/QueryContent';
 import { UpdateStatus } from '@Components/States/UpdateStatus';
 import { SPACING } from '@Constants/layout';
@@ -19,6 +21,7 @@ import { useTheme } from '@Contexts/ThemeContext';
 import { useStore, useStoreState } from '@Contexts/useStore';
 import { useReconciledForecast } from '@Hooks/Forecast/useReconciledForecast';
 import { OUTLOOK_DAY_OPTIONS, settingsStore } from '@Stores/settingsStore';
+import type { Forecast } from '@Types/forecast';
 import type { ScreenProps } from '@Types/navigation';
 import type { Place } from '@Types/place';
 import { selectUpcomingDays } from '@Utils/Forecast/forecastSelection';
@@ -50,6 +53,40 @@ export function PlaceForecast({
   // Badges and large text do not fit beside the place switcher.
   const isStatusInHeader = !isLargeText && !query.isOffline && !query.isStale;
 
+  function renderForecast(forecast: Forecast): ReactNode {
+    if (!selectedDay) return <ExpiredForecastNotice />;
+    return (
+      <>
+        <DayCard
+          place={place}
+          forecast={forecast}
+          day={selectedDay}
+          days={days}
+          viewName={view}
+          onSelectDate={selectDate}
+          onSelectView={(viewName) => navigation.setParams({ view: viewName })}
+        />
+        <SegmentedControl
+          label={t('outlookLength')}
+          options={OUTLOOK_DAY_OPTIONS}
+          value={dayCount}
+          getOptionLabel={(count) => t('dayCount', { count })}
+          onChange={(outlookDays) => settings.setState({ outlookDays })}
+        />
+        <Card style={{ paddingVertical: SPACING.sm }}>
+          <DailyOutlook
+            hasWind
+            forecast={forecast}
+            dayCount={dayCount}
+            selectedDate={selectedDay.date}
+            onSelectDate={selectDate}
+          />
+        </Card>
+        <ForecastFooter source={forecast.source} hasAirQuality={view === 'airQuality'} />
+      </>
+    );
+  }
+
   return (
     <Screen
       isRefreshable
@@ -61,6 +98,7 @@ export function PlaceForecast({
       {!isStatusInHeader && <UpdateStatus query={query} />}
       <OutdatedPositionNotice place={place} />
       <PlaceAlertLink place={place} />
+      <UncheckedAlertsNotice place={place} />
       <QueryContent
         query={query}
         skeleton={
@@ -70,38 +108,7 @@ export function PlaceForecast({
           </>
         }
       >
-        {(forecast) => (
-          <>
-            {selectedDay && (
-              <DayCard
-                place={place}
-                forecast={forecast}
-                day={selectedDay}
-                days={days}
-                viewName={view}
-                onSelectDate={selectDate}
-                onSelectView={(viewName) => navigation.setParams({ view: viewName })}
-              />
-            )}
-            <SegmentedControl
-              label={t('outlookLength')}
-              options={OUTLOOK_DAY_OPTIONS}
-              value={dayCount}
-              getOptionLabel={(count) => t('dayCount', { count })}
-              onChange={(outlookDays) => settings.setState({ outlookDays })}
-            />
-            <Card style={{ paddingVertical: SPACING.sm }}>
-              <DailyOutlook
-                hasWind
-                forecast={forecast}
-                dayCount={dayCount}
-                selectedDate={selectedDay?.date}
-                onSelectDate={selectDate}
-              />
-            </Card>
-            <ForecastFooter source={forecast.source} hasAirQuality={view === 'airQuality'} />
-          </>
-        )}
+        {renderForecast}
       </QueryContent>
     </Screen>
   );
