@@ -139,6 +139,9 @@ describe('flashcards', () => {
     ],
     ['Anki directives in any order', '#deck column:1\n#separator:tab\nWx\tBR\tMist\nWx\tGR\tHail'],
     ['Anki column names', '#separator:tab\n#columns:ID\tFront\tBack\n7\tBR\tMist\n8\tGR\tHail'],
+    ['the Anki column Back first', '#separator:tab\n#columns:Back\tFront\nMist\tBR\nHail\tGR'],
+    ['unknown Anki column names', '#separator:tab\n#columns:METAR\tEnglish\nBR\tMist\nGR\tHail'],
+    ['a directive after #columns', '#columns:Front\tBack\n#separator:tab\nBR\tMist\nGR\tHail'],
     [
       'a fenced Anki file',
       'Deck:\n```text\n#separator:pipe\n#deck column:1\nWx|BR|Mist\nWx|GR|Hail\n```',
@@ -203,6 +206,17 @@ describe('flashcards', () => {
     ['choices in Anki fields', '#separator:tab\nGR?\tSnow\tHail\tRain\tB', ['Hail']],
   ])('reads the answers of a file with %s', (_, text, expectedAnswers) => {
     expect(importAnswers(text, 'cards.txt')).toEqual(expectedAnswers);
+  });
+
+  it.each([
+    ['an Anki file', '#separator:comma\n#tags column:3'],
+    ['a table with three named columns', 'Question,Answer,Notes'],
+  ])('keeps numbers around a comma in separate cells in %s', (_, firstLines) => {
+    expect(importAnswers(`${firstLines}\nHalf of 500,250,math`, 'cards.txt')).toEqual(['250']);
+  });
+
+  it('reads an Anki cloze note whose other fields are empty', () => {
+    expect(importAnswers('#separator:tab\nGR is {{c1::hail}}\t', 'cards.txt')).toEqual(['hail']);
   });
 
   it('reads the deletion of an Anki cloze note as its answer', () => {

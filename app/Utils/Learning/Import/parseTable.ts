@@ -42,7 +42,8 @@ function parseCardsOrRows(text: string, delimiter: string, isTableFile: boolean)
   const cardText = text.replace(TOKEN_PATTERN, (token) => (token === delimiter ? '\0' : token));
   const cards = parseRows(cardText, '\0', isTableFile);
   const cardCount = cards.filter(({ cells }) => cells.length === 2).length;
-  return cardCount > rows.filter(isSplit).length / 2 ? cards : rows;
+  const hasWideHeader = (findHeader(cards)?.cells.length ?? 0) > 2;
+  return !hasWideHeader && cardCount > rows.filter(isSplit).length / 2 ? cards : rows;
 }
 
 /** A row that resembles a header is data if a row above it has as many cells. */
@@ -79,22 +80,23 @@ export function parseTable(fileText: string, isTableFile: boolean): Table | null
   const isOneLine = /^[^;,\t\n]+[,\t][^;\n]+;.+\n?$/.test(fileText);
   const text = isOneLine ? fileText.replace(/;(?! )/g, '\n') : fileText;
   const directives = text.match(DIRECTIVE_PATTERN)?.join('').toLowerCase() ?? '';
+  const readDirective = (name: string): string => directives.split(name)[1]?.split('\n')[0] ?? '';
   const detected = findDelimiter(text);
-  const delimiter = DELIMITERS[/#separator:(.*)/.exec(directives)?.[1] ?? ''] ?? detected.delimiter;
-  const rows = parseCardsOrRows(text, delimiter, isTableFile);
-  const header = directives && !directives.includes('#columns:') ? undefined : findHeader(rows);
+  const delimiter = DELIMITERS[readDirective('#separator:')] ?? detected.delimiter;
+  const rows = (directives ? parseRows : parseCardsOrRows)(text, delimiter, isTableFile);
+  const header = directives ? undefined : findHeader(rows);
   // Prose also has a space after a comma, but no short term in most lines.
   const terms = rows.filter((row) => isSplit(row) && TERM_PATTERN.test(row.cells[0] ?? ''));
   const rowCount = terms.length > rows.length * 0.7 ? terms.length : detected.rowCount;
   const isTable = isTableFile || header || rowCount > Math.max(1, rows.length / 10);
-  const firstRow = header ?? rows.find(isSplit);
+  const firstNote = rows.find(({ cells }) => cells.length > 1 && !cells[0]?.startsWith('#columns'));
+  const firstRow = directives ? firstNote : (header ?? rows.find(isSplit));
   if (!isTable || !firstRow) return null;
 
   const titleRows = rows.splice(0, rows.indexOf(firstRow));
-  const allowsHtml = directives ? !directives.includes('#html:false') : !header;
-  const readCell = allowsHtml && HTML_PATTERN.test(text) ? convertHtml : unescapeCell;
-  for (const row of rows) row.cells = row.cells.map(readCell);
-  const columns = header && parseHeader(header.cells);
+  const isHtml = !header && !directives.includes('#html:false') && HTML_PATTERN.test(text);
+  for (const row of rows) row.cells = row.cells.map(isHtml ? convertHtml : unescapeCell);
+  const columns = parseHeader(header?.cells ?? readDirective('#columns:').split(delimiter));
   const roles = columns?.roles ?? inferRoles(rows.filter(isSplit), delimiter, directives);
   return { ...columns, roles, delimiter, titleRows, rows, hasHeader: Boolean(header) };
 }

@@ -3,18 +3,16 @@ import type { DocumentService, PickedDocument } from '@Services/DocumentService'
 
 import { type ParsedQuizText, parseQuizText } from './parseQuizText';
 
-const PDF_NAME_PATTERN = /\.pdf$/i;
 const TEXT_NAME_PATTERN = /^[^.]*$|\.(?:txt|text|md|markdown|csv|tsv)$/i;
 
 type TextFailure = 'tooLarge' | 'unsupportedType' | 'unsupportedEncoding' | 'unreadable';
 type ReadFailure = { failure: TextFailure | 'passwordProtected' | 'noTextLayer' };
 
 export type QuizFileResult = ParsedQuizText | ({ kind: 'failure' } & ReadFailure);
-
 export type QuizFileFailure = Extract<QuizFileResult, { kind: 'failure' }>['failure'];
 
 async function readText(file: PickedDocument): Promise<{ text: string } | ReadFailure> {
-  if (PDF_NAME_PATTERN.test(file.name)) {
+  if (file.name.toLowerCase().endsWith('.pdf')) {
     const result = await file.extractPdfText();
     return 'text' in result && result.text.trim() === '' ? { failure: 'noTextLayer' } : result;
   }
