@@ -88,6 +88,12 @@ it('asks once how to read numbers that fit two formats', async () => {
   ]);
 });
 
+it('tags a row as pending while the answer format is undecided', async () => {
+  await importFile({ name: 'Codes.csv', content: 'Question,A,B,C,Answer\nGR?,Snow,Hail,Rain,1' });
+
+  expect(await screen.findByText('Row 2 · needs your choice')).toBeOnTheScreen();
+});
+
 it('imports no card before the user assigns the lines without a delimiter', async () => {
   await importFile(MULTILINE_FILE);
 
@@ -121,6 +127,14 @@ it('expands the columns when one is unused', async () => {
   await importFile({ name: 'Codes.csv', content: 'Term,Meaning,Topic\nGR,Hail,Codes' });
 
   expect(await screen.findByRole('button', { name: 'Column Topic: Not used' })).toBeOnTheScreen();
+});
+
+it('shows the first cell of a column whose name equals its role', async () => {
+  await importFile(FILE);
+
+  await pressControl(/Columns.*Question/);
+
+  expect(screen.getByRole('button', { name: 'Column GR?: Question' })).toBeOnTheScreen();
 });
 
 it('imports a question as it was edited in the review', async () => {

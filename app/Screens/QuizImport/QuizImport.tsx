@@ -11,7 +11,7 @@ import { Notice } from '@Components/Notice';
 import { MAX_QUESTION_COUNT } from '@Constants/learningLimits';
 import { useQuiz, useQuizActions } from '@Hooks/Learning/useQuizzes';
 import type { ScreenProps } from '@Types/navigation';
-import type { ImportEntry, SourceLine } from '@Types/quizImport';
+import type { ImportCorrections, ImportEntry, SourceLine } from '@Types/quizImport';
 import { listValidationErrors, quizTitleSchema } from '@Utils/Learning/Quiz/quizRules';
 
 import { AnswerFormatSection } from './Components/AnswerFormatSection';
@@ -20,7 +20,7 @@ import { EntryCard } from './Components/EntryCard';
 import { ImportSummary } from './Components/ImportSummary';
 import { MultilineSection } from './Components/MultilineSection';
 import { UnusedLineCard } from './Components/UnusedLineCard';
-import { useImportReview } from './hooks/useImportReview';
+import { isUnresolved, useImportReview } from './hooks/useImportReview';
 
 const LIST_NAMES = ['questions', 'unusedLines'] as const;
 
@@ -30,6 +30,13 @@ function sortProblemsFirst(entries: ImportEntry[]): ImportEntry[] {
     ...entries.filter(({ problem }) => problem),
     ...entries.filter(({ problem }) => !problem),
   ];
+}
+
+function applyCorrection(entry: ImportEntry, corrections?: ImportCorrections): ImportEntry {
+  const question = corrections?.[entry.rowNumber];
+  return question
+    ? { ...entry, question, problem: listValidationErrors(question)[0]?.problem }
+    : entry;
 }
 
 export function QuizImport({ navigation, route }: ScreenProps<'QuizImport'>): ReactNode {
@@ -43,16 +50,9 @@ export function QuizImport({ navigation, route }: ScreenProps<'QuizImport'>): Re
   const [listName, setListName] = useState<(typeof LIST_NAMES)[number]>('questions');
   const [savedQuizId, setSavedQuizId] = useState<string | null>(null);
 
-  function applyCorrection(entry: ImportEntry): ImportEntry {
-    const question = corrections?.[entry.rowNumber];
-    return question
-      ? { ...entry, question, problem: listValidationErrors(question)[0]?.problem }
-      : entry;
-  }
-
   const title = quiz?.title ?? quizTitleSchema.safeParse(titleText).data;
   const questions = review.entries
-    .map(applyCorrection)
+    .map((entry) => applyCorrection(entry, corrections))
     .flatMap(({ question, problem }) => (problem ? [] : [question]));
   const isOverLimit = (quiz?.questions.length ?? 0) + questions.length > MAX_QUESTION_COUNT;
   const isBlocked = review.isUndecided && questions.length === 0;
@@ -68,12 +68,13 @@ export function QuizImport({ navigation, route }: ScreenProps<'QuizImport'>): Re
     const { rowNumber } = item;
     const location = t(review.table ? 'import.row' : 'import.line', { rowNumber });
     if ('text' in item) return <UnusedLineCard location={location} text={item.text} />;
-    const entry = applyCorrection(item);
+    const entry = applyCorrection(item, corrections);
     return (
       <EntryCard
         location={location}
         entry={entry}
         isCorrected={entry !== item}
+        isPending={review.isUndecided && isUnresolved(entry)}
         onCorrect={(question) =>
           navigation.setParams({ corrections: { ...corrections, [rowNumber]: question } })
         }

@@ -27,6 +27,12 @@ it('adds the starter quiz from the empty state', async () => {
   expect(readQuizzes(services)[0].questions).toHaveLength(8);
 });
 
+it('labels the starter quiz as written by a model', async () => {
+  await openQuizLibrary([]);
+
+  expect(screen.getByText(/^An AI model wrote the starter quiz/)).toBeOnTheScreen();
+});
+
 it('creates a quiz and opens it', async () => {
   const services = await openQuizLibrary([]);
 

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Controls/Button';
 import { IconButton } from '@Components/Controls/IconButton';
 import { SearchField } from '@Components/Forms/SearchField';
@@ -76,6 +77,9 @@ export function Quizzes({ navigation }: ScreenProps<'Quizzes'>): ReactNode {
           detail={t('library.emptyDetail')}
         >
           <Button variant="secondary" label={t('library.addStarter')} onPress={addStarterQuiz} />
+          <AppText variant="caption" color="textSecondary" style={{ textAlign: 'center' }}>
+            {t('library.starterNotice')}
+          </AppText>
           <Button
             variant="secondary"
             label={t('library.importShort')}

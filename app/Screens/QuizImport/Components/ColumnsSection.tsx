@@ -15,6 +15,7 @@ import { MAX_CHOICE_COUNT } from '@Constants/learningLimits';
 import { createStyles } from '@Contexts/ThemeContext';
 import type { ColumnRole, Table } from '@Types/quizImport';
 import { getChoiceLetter } from '@Utils/Learning/Quiz/choices';
+import { foldText } from '@Utils/text';
 
 import { assignRole, type Column } from '../columns';
 
@@ -55,6 +56,11 @@ export function ColumnsSection({
       : t(`import.columns.roles.${role}`);
   }
 
+  /** A name that repeats the role does not identify the column, so its example replaces it. */
+  function formatColumn({ name, role, example }: Column): string {
+    return name === '' || foldText(name) === foldText(formatRole(role)) ? example : name;
+  }
+
   function openSheet(column: Column): void {
     setSelectedColumn(column);
     setIsSheetOpen(true);
@@ -85,14 +91,14 @@ export function ColumnsSection({
           <Touchable
             key={column.index}
             aria-label={t('import.columns.label', {
-              name: column.name || column.example,
+              name: formatColumn(column),
               role: formatRole(column.role),
             })}
             onPress={() => openSheet(column)}
             style={styles.tile}
           >
             <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-              {column.name || column.example}
+              {formatColumn(column)}
             </AppText>
             <WrapRow variant="justified" style={styles.role}>
               <AppText

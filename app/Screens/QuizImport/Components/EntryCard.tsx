@@ -23,6 +23,8 @@ interface EntryCardProps {
   location: string;
   entry: ImportEntry;
   isCorrected: boolean;
+  /** True while the answer depends on a format that the user has not chosen. */
+  isPending: boolean;
   /** Called with undefined to discard the correction. */
   onCorrect: (question: QuestionContent | undefined) => void;
   onEdit: (question: QuestionContent) => void;
@@ -32,6 +34,7 @@ export function EntryCard({
   location,
   entry,
   isCorrected,
+  isPending,
   onCorrect,
   onEdit,
 }: EntryCardProps): ReactNode {
@@ -55,7 +58,7 @@ export function EntryCard({
             location,
             isFlashcard(question) && !problem && t('flashcard.tag'),
             isCorrected && t('import.correctedTag'),
-            problem && t('import.skippedTag'),
+            problem && t(isPending ? 'import.pendingTag' : 'import.skippedTag'),
           ])}
         </AppText>
         {isCorrected && (

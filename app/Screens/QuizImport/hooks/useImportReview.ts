@@ -26,7 +26,7 @@ export interface ImportReview extends DraftList {
   chooseFormat: (format: AnswerFormat) => void;
 }
 
-const isUnresolved = ({ problem }: ImportEntry): boolean =>
+export const isUnresolved = ({ problem }: ImportEntry): boolean =>
   problem === 'ambiguousAnswer' || problem === 'unknownAnswer';
 
 function findUndelimitedLine(table: Table | undefined): string | undefined {
