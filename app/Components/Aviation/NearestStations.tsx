@@ -36,9 +36,12 @@ export function NearestStations({
     })
     .sort((first, second) => first.distanceM - second.distanceM);
   if (data && rows.length === 0) return null;
+  const title = place.isCurrentLocation
+    ? t('nearest.currentLocationTitle')
+    : t('nearest.title', { name: place.name });
 
   return (
-    <ListSection title={t('nearest.title', { name: place.name })}>
+    <ListSection title={title}>
       {!data && isOffline && (
         <AppText color="textSecondary">{formatFailure(query, t('nearest.failed'))}</AppText>
       )}
