@@ -6,6 +6,7 @@ from echotop.products.text.reader import build_reader_text
 
 ISSUED_AT = datetime(2027, 5, 31, 17, 20, tzinfo=UTC)
 ISSUE_TIME_TEXT = "1220 PM CDT Mon May 31 2027"
+ZONE_HEADING = "MOZ037-011200-\nJackson-"
 
 
 def build_text(body):
@@ -16,8 +17,22 @@ def list_block_texts(body):
     return [block.text for section in build_text(body).sections for block in section.blocks]
 
 
-def test_repeated_issue_time_is_removed():
-    assert list_block_texts(f".MARINE...\nIssued at {ISSUE_TIME_TEXT}\n\nGales.") == ["Gales."]
+@pytest.mark.parametrize(
+    "heading",
+    [
+        f".MARINE...\nIssued at {ISSUE_TIME_TEXT}",
+        f".MARINE... /ISSUED {ISSUE_TIME_TEXT}/",
+        f"{ZONE_HEADING}\n{ISSUE_TIME_TEXT} /120 PM EDT Mon May 31 2027/",
+    ],
+)
+def test_repeated_issue_time_is_removed(heading):
+    assert list_block_texts(f"{heading}\n\nGales.") == ["Gales."]
+
+
+def test_text_after_a_repeated_issue_time_is_kept():
+    (text,) = list_block_texts(f"{ZONE_HEADING}\n{ISSUE_TIME_TEXT}\n...RED FLAG WARNING...")
+
+    assert "RED FLAG WARNING" in text
 
 
 @pytest.mark.parametrize(
@@ -25,12 +40,15 @@ def test_repeated_issue_time_is_removed():
     [
         ("Issued at 345 AM CDT Mon May 31 2027", "Issued May 31, 3:45 AM CDT"),
         ("/ISSUED 1135 AM CDT Mon May 31 2027/", "Issued May 31, 11:35 AM CDT"),
+        ("Updated at 1212 AM CDT Mon May 31 2027", "Updated May 31, 12:12 AM CDT"),
         ("Updated at 1816Z.", "Updated at 18:16 UTC."),
         ("(06Z TAFS)", "06:00 UTC airport forecasts"),
         ("..Name.. 05/31/2027", "Forecaster Name"),
         ("ABOUT 80 MI...125 KM SW OF KEY WEST", "About 80 mi (125 km) SW of Key West"),
         ("MO...None.", "MO: None."),
         ("PANC...Low ceilings.", "PANC: Low ceilings."),
+        ("SAT...Low ceilings.", "SAT: Low ceilings."),
+        ("MOVEMENT...NW OR 315 DEGREES AT 3 MPH...6 KM/H", "Movement: NW (315°) at 3 mph (6 km/h)"),
         ("MAXIMUM WINDS...100 MPH...155 KM/H", "Maximum winds: 100 mph (155 km/h)"),
     ],
 )
@@ -41,11 +59,11 @@ def test_provider_notation_is_reworded(line, expected_text):
 def test_point_forecast_table_has_a_legend():
     texts = list_block_texts(".PRELIMINARY POINT TEMPS/POPS...\nOlathe     85  61 /  90  50")
 
-    assert texts[-1].startswith("Each column is 12 hours")
+    assert texts[-1].startswith("Preliminary values. Each column is 12 hours")
 
 
 def test_omitted_spotter_statement_has_no_subheading():
-    body = "MOZ037-011200-\nJackson-\n\n.DAY ONE...\nHail.\n\n.SPOTTER INFORMATION STATEMENT..."
+    body = f"{ZONE_HEADING}\n\n.DAY ONE...\nHail.\n\n.SPOTTER INFORMATION STATEMENT..."
 
     assert list_block_texts(body) == ["Day 1", "Hail."]
 

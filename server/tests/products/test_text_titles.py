@@ -1,12 +1,13 @@
 import pytest
 
-from echotop.products.text.titles import format_headline, format_title
+from echotop.products.text.titles import format_headline, format_times, format_title
 
 
 @pytest.mark.parametrize(
     ("title", "expected_title"),
     [
         ("KEY MESSAGES", "Key points"),
+        ("MARINE WEATHER", "Boating weather"),
         ("PREV DISCUSSION", "Earlier discussion"),
         ("PRELIMINARY POINT TEMPS/POPS", "Temperatures and precipitation chances"),
         ("EAX WATCHES/WARNINGS/ADVISORIES", "Alerts when this was issued"),
@@ -38,11 +39,23 @@ def test_mixed_case_title_keeps_its_identifiers(title):
     assert format_title(title) == title
 
 
+@pytest.mark.parametrize("title", ["SAT", "KOMA", "ORD/MDW"])
+def test_station_ids_are_not_reworded(title):
+    assert format_title(title) == title
+
+
+@pytest.mark.parametrize("text", ["3118Z", "12:15Z"])
+def test_digits_other_than_hour_and_minute_are_not_converted(text):
+    assert format_times(text) == text
+
+
 @pytest.mark.parametrize(
     ("headline", "expected_headline"),
     [
         ("A RISK OF HAIL IN KANSAS...AND IOWA", "A Risk of Hail in Kansas, and Iowa"),
         ("HAIL ACROSS IL/IN/OH", "Hail Across IL/IN/OH"),
+        ("FIRE RISK FOR EASTERN OR TODAY", "Fire Risk for Eastern OR Today"),
+        ("HAIL FROM GARY IN TO OHIO", "Hail from Gary IN to Ohio"),
         ("WATCH UNTIL 9 PM EDT", "Watch Until 9 PM EDT"),
     ],
 )

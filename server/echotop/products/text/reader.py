@@ -18,13 +18,16 @@ from echotop.products.text.validity import find_validity
 LEAD_TITLES = (format_title("KEY MESSAGES"), format_title("SUMMARY"))
 SPOTTER_TITLE = format_title("SPOTTER INFORMATION STATEMENT")
 POINT_TABLE_TITLE = format_title("PRELIMINARY POINT TEMPS/POPS")
-POINT_TABLE_LEGEND = "Each column is 12 hours: highs and lows in °F, then chances in percent."
+POINT_TABLE_LEGEND = (
+    "Preliminary values. Each column is 12 hours: highs and lows in °F, then chances in percent."
+)
 # "MO...None." and "SHORT TERM....Smith".
 LINE_LABEL = re.compile(r"^([A-Z][A-Z /]+)\.{3,}(?=\S)", re.MULTILINE)
 UNIT_PAIR = re.compile(r"(\d (?:MI|MPH|MB))\.{3}([\d.]+ (?:KM/H|KM|INCHES))")
 STORM_POSITION = re.compile(r"^ABOUT (\d+ mi \(\d+ km\) [NESW]+) OF (.+)", re.MULTILINE)
+STORM_HEADING = re.compile(r"\b([NESW]{1,3}) OR (\d+) DEGREES AT\b")
 ISSUE_TIME = re.compile(
-    r"^/?(Issued|Updated) (at )?(?P<time>\d+ [AP]M \w+) \w+ (?P<date>\w+ +\d+) \d{4}[/.]*$",
+    r"/?(?P<verb>Issued|Updated) (at )?(?P<time>\d+ [AP]M \w+) \w+ (?P<date>\w+ +\d+) \d{4}[/.]*",
     re.IGNORECASE,
 )
 SIGNATURE = re.compile(r"\.\.(?P<names>\w.*)\.\. [\d/]+")
@@ -74,6 +77,7 @@ def _format_block(block: ProductTextBlock, issue_time_text: str | None) -> str:
 
 def _format_storm_summary(text: str) -> str:
     text = UNIT_PAIR.sub(lambda match: f"{match[1]} ({match[2]})".lower(), text)
+    text = STORM_HEADING.sub(r"\1 (\2°) at", text)
     return STORM_POSITION.sub(
         lambda match: f"About {match[1]} of {format_headline(match[2])}", text
     )
@@ -83,7 +87,9 @@ def _remove_issue_time(note: str, issue_time_text: str | None) -> str:
     """Sections and zones repeat the product's issue time, which the app shows once."""
     if issue_time_text is None:
         return note
-    return re.sub(rf"((Issued|Updated) (at )?|, )?\b{re.escape(issue_time_text)}.*", "", note)
+    # The same time in a second time zone can follow between slashes.
+    pattern = rf"(/?(Issued|Updated) (at )?|, )?\b{re.escape(issue_time_text)}( /[\w ]+)?[/.]*$"
+    return re.sub(pattern, "", note, flags=re.IGNORECASE | re.MULTILINE)
 
 
 def _format_note_line(line: str) -> str:
@@ -92,7 +98,8 @@ def _format_note_line(line: str) -> str:
     # "(06Z TAFS)" and "New SHORT TERM, AVIATION" use the terms of titles.
     if line.startswith(("(", "New ")):
         return format_title(line.strip("()"))
-    line = ISSUE_TIME.sub(r"Issued \g<date>, \g<time>", line)
+    if issue := ISSUE_TIME.fullmatch(line):
+        return format_times(f"{issue['verb'].capitalize()} {issue['date']}, {issue['time']}")
     return format_times(_format_labels(line))
 
 

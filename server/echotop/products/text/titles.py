@@ -10,9 +10,11 @@ PLAIN_TERMS = {
     "PREVIOUS": "earlier",
     "MESOSCALE": "local-scale",
     "AVIATION": "flying weather",
+    "AVIATION WEATHER": "flying weather",
     "TAFS": "airport forecasts",
     "TAF": "airport forecast",
     "MARINE": "boating weather",
+    "MARINE WEATHER": "boating weather",
     "HYDROLOGY": "rivers and flooding",
     "TIDES/COASTAL FLOODING": "tides and coastal flooding",
     "PRELIMINARY POINT TEMPS/POPS": "temperatures and precipitation chances",
@@ -51,18 +53,22 @@ _TERMS_PATTERN = "|".join(map(re.escape, sorted(_TERMS, key=len, reverse=True)))
 TOKEN = re.compile(rf"\b(?:{_TERMS_PATTERN}|[A-Z]+)\b", re.IGNORECASE)
 
 OFFICE_ID = re.compile(r"^[A-Z]{3} (?=WATCHES/)")
+# "KOMA" and "ORD/MDW". "SAT" alone can be San Antonio as well as Saturday.
+STATION_IDS = re.compile(r"[A-Z]{3,4}((/|, | AND )[A-Z]{3,4})*")
 STORM_SUMMARY = re.compile(r"SUMMARY OF (\d+ [AP]M \w+)\.{3}.*INFORMATION")
 TITLE_WITH_PERIOD = re.compile(r"(.+?) [/(](.+)[/)]")
 TIME_WORD_PATTERN = r"[AP]M|(AK|[AECMPH])[SD]T|UTC"
 LOCAL_TIME = re.compile(r"\b0?(\d\d?)(\d\d)(?= [AP]M\b)")
-ZULU_TIME = re.compile(r"\b(\d\d)(\d\d)?Z\b", re.IGNORECASE)
+ZULU_TIME = re.compile(r"(?<![\w:])([01]\d|2[0-4])([0-5]\d)?Z\b", re.IGNORECASE)
 
 UPPERCASE_WORD = re.compile(r"\b[A-Z]{2,}('S)?\b|\bA(?= )")
 MINOR_WORD = re.compile(r"A|AN|AND|AS|AT|BE|BY|FOR|FROM|IN|INTO|IS|IT|NO|OF|ON|OR|THE|TO|UP|WITH")
 # A state code, a word without a vowel (MST, VFR, WNW) or a listed acronym.
 ABBREVIATION = re.compile(rf"[A-Z]{{2}}|[^AEIOUY]+|{TIME_WORD_PATTERN}|NOAA|ITCZ|CONUS|IFR|TAF")
 # Indiana and Oregon, which are otherwise read as minor words.
-STATE_IN_LIST = re.compile(r"/(IN|OR)\b|\b(IN|OR)(/| AND | INTO |$)")
+AMBIGUOUS_STATE_CODE = re.compile(
+    r"(/|(NORTH|SOUTH|EAST|WEST)ERN |CENTRAL )(IN|OR)\b|\b(IN|OR)([/,]| AND | INTO | TO |$)"
+)
 
 
 def format_title(title: str) -> str:
@@ -76,6 +82,8 @@ def format_title(title: str) -> str:
 
 def find_plain_wording(text: str) -> str | None:
     """Return None if `text` has an unknown word, because it can be a place such as SUN VALLEY."""
+    if STATION_IDS.fullmatch(text):
+        return text
     if not all(_find_plain_term(token) for token in TOKEN.findall(text)):
         return None
     return TOKEN.sub(lambda match: _find_plain_term(match[0]) or "", text).replace("...", ": ")
@@ -86,11 +94,11 @@ def format_headline(text: str) -> str:
     text = re.sub(r"\.{3} ?", ", ", text)
     if not text.isupper():
         return text
-    has_state_list = STATE_IN_LIST.search(text) is not None
+    has_state_code = AMBIGUOUS_STATE_CODE.search(text) is not None
 
     def convert_word(match: re.Match[str]) -> str:
         word = match[0]
-        if MINOR_WORD.fullmatch(word) and not (has_state_list and word in ("IN", "OR")):
+        if MINOR_WORD.fullmatch(word) and not (has_state_code and word in ("IN", "OR")):
             return word.lower()
         return word if ABBREVIATION.fullmatch(word) else word.capitalize()
 
