@@ -4,7 +4,9 @@ import { formatTestTime } from '@Dev/testing/alertFixtures';
 import { buildCyclonesResponse } from '@Dev/testing/outlookFixtures';
 import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import { renderScreen } from '@Dev/testing/renderScreen';
-import { createSeededServices } from '@Dev/testing/seededServices';
+import { createSeededServices, seedStore } from '@Dev/testing/seededServices';
+import { CURRENT_LOCATION_ID } from '@Stores/placesStore';
+import { positionStore } from '@Stores/positionStore';
 
 import { Cyclones } from './Cyclones';
 
@@ -22,6 +24,17 @@ it('renders the closest approach and that hazards reach beyond the cone', async 
   expect(screen.getByText(/pass about 6\d mi from here, around Sun/)).toBeOnTheScreen();
   expect(screen.getByText('Miami is inside the forecast cone.')).toBeOnTheScreen();
   expect(screen.getByText(/far beyond the cone/)).toBeOnTheScreen();
+});
+
+it('warns that the closest approach is for an outdated position', async () => {
+  const services = createSeededServices([{ ...MIAMI, id: CURRENT_LOCATION_ID, coordinates: null }]);
+  const position = { ...MIAMI.coordinates, accuracyM: null };
+  seedStore(services, positionStore, { position, isOutdated: true });
+  services.http.stubRoute('/outlooks/cyclones', () => buildCyclonesResponse());
+
+  await renderScreen({ Cyclones }, { services });
+
+  expect(screen.getByText(/isn’t sharing its location/)).toBeOnTheScreen();
 });
 
 it('draws the track above the coastal alerts', async () => {

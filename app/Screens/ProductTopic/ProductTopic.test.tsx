@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildOutlook } from '@Dev/testing/outlookFixtures';
+import { KANSAS_CITY } from '@Dev/testing/placeFixtures';
 import {
   buildProduct,
   createProductServices,
@@ -8,6 +9,7 @@ import {
   PRODUCT_TEXT,
 } from '@Dev/testing/productFixtures';
 import { renderProducts } from '@Dev/testing/productScreens';
+import { CURRENT_LOCATION_ID } from '@Stores/placesStore';
 
 const PAST_TIME = '2027-05-14T12:00:00Z';
 
@@ -39,6 +41,20 @@ it('shows the lead of a text in its row', async () => {
   await openTopicWithProduct({});
 
   expect(await screen.findByText(PRODUCT_TEXT.lead)).toBeOnTheScreen();
+});
+
+it('warns that the lead of a local product is for an outdated position', async () => {
+  const place = { ...KANSAS_CITY, id: CURRENT_LOCATION_ID, coordinates: null };
+  const services = createProductServices([place]);
+  services.location.permission = 'granted';
+  await renderProducts(services);
+  await openTopic();
+  services.location.permission = 'denied';
+
+  await act(() => services.system.setForeground(false));
+  await act(() => services.system.setForeground(true));
+
+  expect(await screen.findByText(/isn’t sharing its location/)).toBeOnTheScreen();
 });
 
 it('names the product of a series that a row describes', async () => {

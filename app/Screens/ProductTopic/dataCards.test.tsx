@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { HUES } from '@Constants/colors';
 import { buildProduct, createProductServices, openTopic } from '@Dev/testing/productFixtures';
 import { renderProducts } from '@Dev/testing/productScreens';
 
@@ -42,6 +43,17 @@ it('lists a storm with an unknown classification', async () => {
   await openData({ storms: [{ ...STORM, classification: 'XX', category: null }] });
 
   expect(await screen.findByText('Tropical system')).toBeOnTheScreen();
+});
+
+it.each([
+  [120, 'red'],
+  [null, 'gray'],
+])('gives an unknown classification with windKt %p a %s badge', async (windKt, expectedHue) => {
+  await openData({ storms: [{ ...STORM, classification: 'XX', category: null, windKt }] });
+
+  const label = await screen.findByText('Tropical system');
+
+  expect(label.parent).toHaveStyle({ backgroundColor: HUES[expectedHue].fill });
 });
 
 it('reports a current, empty storm list', async () => {

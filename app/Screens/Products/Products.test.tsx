@@ -26,6 +26,12 @@ async function reopenOffline(services) {
   await advanceTime(REQUEST_CHAIN_DURATION_MS);
 }
 
+it('names the place that a pinned local product describes', async () => {
+  await openWithPin('local');
+
+  expect(screen.getByText('Kansas City')).toBeOnTheScreen();
+});
+
 it('stores a pinned product that only its row has downloaded', async () => {
   await reopenOffline(await openWithPin('local'));
 

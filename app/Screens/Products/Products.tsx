@@ -6,6 +6,7 @@ import { CategoryTile } from '@Components/Controls/CategoryTile';
 import { Heading } from '@Components/Heading';
 import { ScreenFrame, ScreenScrollView } from '@Components/Layout/Screen';
 import { WrapRow } from '@Components/Layout/WrapRow';
+import { PlaceSwitcher } from '@Components/Places/PlaceSwitcher';
 import { ProductList } from '@Components/Products/ProductList';
 import { ProductRow } from '@Components/Products/ProductRow';
 import { getTopicAppearance } from '@Components/Products/topicAppearance';
@@ -51,7 +52,10 @@ export function Products({ navigation }: ScreenProps<'Products'>): ReactNode {
   );
 
   return (
-    <ScreenFrame title={t('title')}>
+    <ScreenFrame
+      title={t('title')}
+      headerActions={pinnedItems.some(({ summary }) => summary.isLocal) && <PlaceSwitcher />}
+    >
       {pinnedItems.length === 0 ? (
         <ScreenScrollView isRefreshable>
           <OutdatedStatus query={query} />
