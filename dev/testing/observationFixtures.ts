@@ -47,6 +47,8 @@ export function buildObservationSeries(overrides: ReportOverrides[]): Observatio
     gustKt: null,
     visibilityBound: null,
     ceilingFt: null,
+    isCeilingKnown: report.raw !== null,
+    cloudLayers: [],
     ...report,
   }));
   const rows = reports.flatMap((report, reportIndex) =>

@@ -75,24 +75,36 @@ it('expands a row to its reason and raw report', async () => {
 });
 
 describe('with personal limits', () => {
-  function openWithLimits() {
-    const lowReport = { ceilingFt: 800, windDirDeg: 290, gustKt: 25 };
-    const services = createServices(buildObservationSeries([{}, lowReport]));
+  const lowReport = { ceilingFt: 800, windDirDeg: 290, gustKt: 25 };
+
+  function openWithLimits(latestReport) {
+    const services = createServices(buildObservationSeries([{}, latestReport]));
     seedStore(services, personalLimitsStore, { day: { ceiling: 2500, crosswind: 12 } });
     services.http.stubRoute('/aviation/runways', () => RUNWAYS);
     return openObservations(services);
   }
 
   it('marks only the report that exceeds them', async () => {
-    await openWithLimits();
+    await openWithLimits(lowReport);
 
     await screen.findByText('Beyond your ceiling and crosswind limits');
 
     expect(screen.getAllByText(/^Beyond your/)).toHaveLength(1);
   });
 
+  it.each([
+    ['ceiling', { isCeilingKnown: false }],
+    ['crosswind', { windDirDeg: null, rows: { wind: { value: null, qc: 'missing' } } }],
+  ])('marks the %s limit as unchecked when its value is unknown', async (limitName, report) => {
+    await openWithLimits(report);
+
+    expect(
+      await screen.findByText(`Not checked against your ${limitName} limit`),
+    ).toBeOnTheScreen();
+  });
+
   it('does not store the runways of a station that has no station card', async () => {
-    const services = await openWithLimits();
+    const services = await openWithLimits(lowReport);
 
     await screen.findByText(/crosswind limits$/);
 

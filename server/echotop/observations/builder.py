@@ -83,6 +83,8 @@ def _build_report(observation: Observation) -> ObservationReport:
         gust_kt=report.wind.gust_kt if report.wind else None,
         visibility_bound=report.visibility.bound if report.visibility else None,
         ceiling_ft=report.ceiling_ft,
+        is_ceiling_known=report.is_ceiling_known,
+        cloud_layers=report.cloud_layers,
     )
 
 

@@ -4,7 +4,7 @@ from typing import Literal
 from pydantic import Field
 
 from echotop.core.schemas import ApiModel, SourcedResponse
-from echotop.reports.schemas import Bound, MeasuredField
+from echotop.reports.schemas import Bound, CloudLayer, MeasuredField
 
 QcStatus = Literal["pass", "suspect", "missing"]
 QcReasonCode = Literal[
@@ -51,6 +51,8 @@ class ObservationReport(ApiModel):
     gust_kt: float | None = None
     visibility_bound: Bound | None = None
     ceiling_ft: int | None = None
+    is_ceiling_known: bool = False
+    cloud_layers: list[CloudLayer] = Field(default_factory=list)
 
 
 class QcSummary(ApiModel):

@@ -15,6 +15,7 @@ function getConditions(entry: Entry): LimitedConditions {
   const distanceSm = getCell(entry, 'visibility').value;
   return {
     ceilingFt: entry.ceilingFt,
+    isCeilingKnown: entry.isCeilingKnown,
     visibility: distanceSm === null ? null : { distanceSm, bound: entry.visibilityBound },
     wind: {
       directionDeg: entry.windDirDeg,

@@ -61,7 +61,13 @@ export function SeriesChart({ span, field }: ChartData): ReactNode {
             <>
               <View style={[styles.cursorLine, { left: point.x }]} />
               <SeriesPlot geometry={geometry} />
-              <View style={[styles.cursorRing, { left: point.x, top: point.y }]} />
+              <View
+                style={[
+                  styles.cursorRing,
+                  point.qc === 'pass' && styles.cursorFill,
+                  { left: point.x, top: point.y },
+                ]}
+              />
             </>
           )}
         </View>
@@ -90,4 +96,6 @@ const useStyles = createStyles(({ colors, text, isLargeText }) => ({
     borderWidth: 2,
     borderColor: colors.textPrimary,
   },
+  // An empty ring is the marker of a missing value.
+  cursorFill: { backgroundColor: colors.accentText },
 }));
