@@ -77,9 +77,9 @@ it('expands a row to its reason and raw report', async () => {
 describe('with personal limits', () => {
   const lowReport = { ceilingFt: 800, windDirDeg: 290, gustKt: 25 };
 
-  function openWithLimits(latestReport) {
+  function openWithLimits(latestReport, limits = { ceiling: 2500, crosswind: 12 }) {
     const services = createServices(buildObservationSeries([{}, latestReport]));
-    seedStore(services, personalLimitsStore, { day: { ceiling: 2500, crosswind: 12 } });
+    seedStore(services, personalLimitsStore, { day: limits });
     services.http.stubRoute('/aviation/runways', () => RUNWAYS);
     return openObservations(services);
   }
@@ -101,6 +101,14 @@ describe('with personal limits', () => {
     expect(
       await screen.findByText(`Not checked against your ${limitName} limit`),
     ).toBeOnTheScreen();
+  });
+
+  it('marks a ceiling limit above the height that NSC covers as unchecked', async () => {
+    const cloudLayers = [{ description: 'No significant cloud', cover: 'NSC', baseFt: null }];
+
+    await openWithLimits({ cloudLayers }, { ceiling: 6000 });
+
+    expect(await screen.findByText('Not checked against your ceiling limit')).toBeOnTheScreen();
   });
 
   it('does not store the runways of a station that has no station card', async () => {

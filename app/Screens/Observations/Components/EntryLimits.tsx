@@ -16,6 +16,7 @@ function getConditions(entry: Entry): LimitedConditions {
   return {
     ceilingFt: entry.ceilingFt,
     isCeilingKnown: entry.isCeilingKnown,
+    cloudLayers: entry.cloudLayers,
     visibility: distanceSm === null ? null : { distanceSm, bound: entry.visibilityBound },
     wind: {
       directionDeg: entry.windDirDeg,
