@@ -245,6 +245,7 @@ it.each([
   '1.\tCheck the METAR.\n2.\tCheck the TAF.',
   'Before\n1. METAR\n2. TAF\nAfter\n1. PIREP\n2. Logbook',
   '- Check fog, mist and haze\n- Check rain, snow and hail',
+  'Checks\n  - METAR\n  - TAF',
   'Air rises. As it does, it cools.\nClouds form. Later, rain falls.',
 ])('treats the notes %j as text', (text) => {
   expect(parseQuizText(text, 'Notes.txt')).toEqual({ kind: 'text', title: 'Notes', text });

@@ -129,6 +129,7 @@ describe('flashcards', () => {
     ['tabs', 'BR\tMist\nGR\tHail\n'],
     ['commas', 'BR,Mist\nGR,Hail\n'],
     ['a space after each comma', 'BR, Mist\nGR, Hail\n'],
+    ['dashes', 'BR - Mist\nGR - Hail\n'],
     ['semicolons between cards', 'BR,Mist;GR,Hail;'],
     ['a header with an unknown name', 'Acronym,Definition\nBR,Mist\nGR,Hail'],
     ['the definition before the term', 'Definition,Acronym\nMist,BR\nHail,GR'],
@@ -160,6 +161,7 @@ describe('flashcards', () => {
     ['\t', '- moist air\n- light wind'],
     [',', 'rough, milky, brittle ice'],
     [',', 'above 3,000 ft'],
+    [' - ', 'rough, milky ice - at 3,000 ft'],
     [',', '"milky" ice'],
   ])('keeps an unquoted definition whole with the delimiter %j: %j', (delimiter, definition) => {
     const text = `BR${delimiter}Mist\nRime${delimiter}${definition}\nGR${delimiter}Hail`;
@@ -189,6 +191,16 @@ describe('flashcards', () => {
   );
 
   it.each([
+    [
+      'a dash in every definition',
+      'BR, Mist - thin\nGR, Hail - big',
+      ['Mist - thin', 'Hail - big'],
+    ],
+    [
+      'dashes in a multi-line definition',
+      'Codes\tBR - Mist\nGR - Hail\nRA - Rain\nFU\tSmoke',
+      ['BR - Mist\nGR - Hail\nRA - Rain', 'Smoke'],
+    ],
     ['a semicolon in every definition', 'BR,Mist; thin\nGR,Hail; big', ['Mist; thin', 'Hail; big']],
     ['numbers around a semicolon', 'BR;Mist\nGR;Hail\n850;150', ['Mist', 'Hail', '150']],
     [

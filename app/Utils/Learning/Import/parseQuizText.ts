@@ -7,6 +7,8 @@ import { parseTable } from './parseTable';
 import { readDrafts } from './tableDrafts';
 import { findExceededLimit, type LimitFailure } from './textLimits';
 
+const TERM_AND_DASH_PATTERN = /^(\S.{0,39}?) [-–—] /gm;
+
 export type ParsedQuizText =
   | ({ kind: 'questions' } & ImportedQuiz)
   | { kind: 'text'; title: string; text: string }
@@ -18,13 +20,12 @@ function parseSource(text: string, fileName: string): ImportedQuiz['source'] | n
   const table = parseTable(text, isTableFile);
   if (table && isTableFile) return table;
   const list = parseQuestionList(text);
-  const answered = list.drafts.filter(
-    (draft) => draft.answerText || draft.markedIndex !== undefined,
-  );
+  const answered = list.drafts.filter((draft) => draft.answerText || draft.markedIndex != null);
   if (answered.length > (table?.rows.filter(({ cells }) => cells[1]).length ?? 0) / 10) return list;
   // Notes also contain bulleted and numbered lists.
   const isQuiz = /\bb[.)] /i.test(text) || list.drafts.some(({ prompt }) => prompt.includes('?'));
-  return table ?? (isQuiz && list.drafts.length > 0 ? list : null);
+  if (!table && isQuiz && list.drafts.length > 0) return list;
+  return table ?? parseTable(text.replace(TERM_AND_DASH_PATTERN, '$1\t'), false);
 }
 
 export function parseQuizText(fileText: string, fileName: string): ParsedQuizText {
