@@ -15,6 +15,7 @@ def list_jobs(services: Services) -> list[Job]:
         aviation.tafs.create_job("aviation.tafs"),
         aviation.aircraft_reports.create_job("aviation.aircraft_reports"),
         aviation.directory.create_job("aviation.directory"),
+        Job("aviation.map_layout", services.station_map.prepare_layout, timedelta(minutes=1)),
         *(feed.create_job(f"outlooks.{hazard}") for hazard, feed in outlooks.risks.items()),
         outlooks.cyclones.create_job("outlooks.cyclones"),
         outlooks.storm_reports.create_job("outlooks.storm_reports"),

@@ -30,6 +30,13 @@ class MapService:
         self._layout_key: tuple[datetime, datetime] | None = None
         self._layout_lock = asyncio.Lock()
 
+    async def prepare_layout(self) -> None:
+        """Rank the new METARs before a request does. Ranking all of them takes about 2 seconds."""
+        metars = await self._feeds.metars.get_snapshot()
+        directory = await self._feeds.directory.get_snapshot()
+        async with self._layout_lock:
+            await self._get_layout(metars, directory)
+
     async def get_map(self, bbox: Bbox, zoom: int, *, is_thinned: bool = True) -> StationMap:
         metars = await self._feeds.metars.get_snapshot()
         directory = await self._feeds.directory.get_snapshot()

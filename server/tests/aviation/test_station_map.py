@@ -1,8 +1,10 @@
 import gzip
+from unittest.mock import patch
 
 import pytest
 
 from echotop.aviation.map_thinning import group_stations
+from tests.support.jobs import run_jobs
 
 LOS_ANGELES_BBOX = "-119,33,-118,34"
 
@@ -34,6 +36,16 @@ async def test_map_has_category_and_wind(client):
     assert categories == {"VFR", "MVFR", "IFR", "LIFR", "Unknown"}
     assert stations["KMCI"]["wind"]["gustKt"] == 24
     assert station_map["totalCount"] == len(stations)
+
+
+async def test_request_after_the_layout_job_ranks_no_station(client, services):
+    await run_jobs(services, "aviation")
+
+    with patch("echotop.aviation.map_service.compute_severity") as compute_severity:
+        station_map = await get_map(client, "-97,37,-92,41", 10)
+
+    assert "KMCI" in get_ids(station_map)
+    compute_severity.assert_not_called()
 
 
 async def test_vfr_station_has_its_weather_codes(client):
