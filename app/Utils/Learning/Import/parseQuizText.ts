@@ -7,8 +7,6 @@ import { parseTable } from './parseTable';
 import { readDrafts } from './tableDrafts';
 import { findExceededLimit, type LimitFailure } from './textLimits';
 
-const TERM_AND_DASH_PATTERN = /^(\S.{0,39}?) [-–—] /gm;
-
 export type ParsedQuizText =
   | ({ kind: 'questions' } & ImportedQuiz)
   | { kind: 'text'; title: string; text: string }
@@ -25,7 +23,8 @@ function parseSource(text: string, fileName: string): ImportedQuiz['source'] | n
   // Notes also contain bulleted and numbered lists.
   const isQuiz = /\bb[.)] /i.test(text) || list.drafts.some(({ prompt }) => prompt.includes('?'));
   if (!table && isQuiz && list.drafts.length > 0) return list;
-  return table ?? parseTable(text.replace(TERM_AND_DASH_PATTERN, '$1\t'), false);
+  // Without another delimiter, a dash after a short term is one.
+  return table ?? parseTable(text.replace(/^(\S.{0,39}?) [-–—] /gm, '$1\t'), false);
 }
 
 export function parseQuizText(fileText: string, fileName: string): ParsedQuizText {
