@@ -45,7 +45,7 @@ it('shows the text, times, issuer and area of an alert', async () => {
   expect(map.getLatestMap().lines[0].points[0]).toEqual({ lat: 38.9, lon: -95 });
 });
 
-it('names the place whose time zone applies', async () => {
+it('renders the place whose time zone applies', async () => {
   await openAlertDetail();
 
   expect(screen.getByText('Local time for Kansas City')).toBeOnTheScreen();
@@ -162,7 +162,7 @@ it('marks an alert that expires while it is open', async () => {
   expect(getRequestedRoute().name).toBe('Alerts');
 });
 
-it('states that an alert may have been extended when it expires during a failed check', async () => {
+it('renders the possible-extension notice when an alert expires during a failed check', async () => {
   const { http } = await openAlertDetail(buildAlert({ expires: formatTestTime(1) }));
   http.stubRoute('/alerts', createUnavailableResponse);
 

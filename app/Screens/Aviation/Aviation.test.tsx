@@ -75,7 +75,7 @@ describe('station card', () => {
     ['This TAF has expired.', { taf: buildTaf({ validTo: getTafTime(0.5) }) }, {}],
     [/^TAFs were last checked 41 min ago/, {}, { tafFetchedAt: getTafTime(0) }],
     ['No current report', {}, { stations: [], unavailableIds: ['KMCI'] }],
-  ])('says %s', async (expectedText, stationOverrides, lookupOverrides) => {
+  ])('renders %s', async (expectedText, stationOverrides, lookupOverrides) => {
     await openAviation(createAviationServices(stationOverrides, lookupOverrides));
 
     expect((await findCard('KMCI')).getByText(expectedText)).toBeOnTheScreen();

@@ -78,7 +78,7 @@ it('sums only the 15-minute intervals that have not ended', async () => {
   expect(screen.getByText('0.20 in expected by 2:00 PM')).toBeOnTheScreen();
 });
 
-it('states a total with a missing interval as a minimum', async () => {
+it('renders a total with a missing interval as a minimum', async () => {
   await openCurrentDetail({ quarterHourly: buildQuarterHours([2.54, null]) });
 
   expect(screen.getByText('At least 0.10 in expected by 2:00 PM')).toBeOnTheScreen();

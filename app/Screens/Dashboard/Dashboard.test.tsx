@@ -108,7 +108,7 @@ describe('offline with a 2-day-old forecast', () => {
   });
 });
 
-it('names storms that start after the hours of the chart', async () => {
+it('renders storms that start after the hours of the chart', async () => {
   const services = createSeededServices();
   const hourly = buildForecast().hourly.with(30, buildHour(30, { weatherCode: 95 }));
   services.http.stubRoute('/forecast', () => buildForecast({ hourly }));

@@ -23,7 +23,7 @@ async function openTopicWithRoute(path, createResponse) {
 const openTopicWithProduct = (overrides) =>
   openTopicWithRoute('/products/local', () => buildProduct({ text: PRODUCT_TEXT, ...overrides }));
 
-it('states the risk at the selected place', async () => {
+it('renders the risk at the selected place', async () => {
   const outlook = buildOutlook();
   const { source, fetchedAt } = outlook;
 
@@ -57,7 +57,7 @@ it('warns that the lead of a local product is for an outdated position', async (
   expect(await screen.findByText(/isn’t sharing its location/)).toBeOnTheScreen();
 });
 
-it('names the product of a series that a row describes', async () => {
+it('renders the product of a series that a row describes', async () => {
   await openTopicWithProduct({});
 
   expect(await screen.findByText(/^Day 1 · Issued \d+ min ago/)).toBeOnTheScreen();

@@ -26,7 +26,7 @@ async function reopenOffline(services) {
   await advanceTime(REQUEST_CHAIN_DURATION_MS);
 }
 
-it('names the place that a pinned local product describes', async () => {
+it('renders the place that a pinned local product describes', async () => {
   await openWithPin('local');
 
   expect(screen.getByText('Kansas City')).toBeOnTheScreen();

@@ -102,7 +102,7 @@ describe('Radar alert polygons', () => {
     ['a failed request', createUnavailableResponse],
     ['an incomplete list', () => buildAlertsResponse([], { isComplete: false })],
     ['an old list', () => buildAlertsResponse([], { fetchedAt: formatTestTime(-20) })],
-  ])('states that alerts could not be checked after %s', async (_, getResponse) => {
+  ])('renders the unchecked-alerts notice after %s', async (_, getResponse) => {
     await openRadarWithAlerts(getResponse);
 
     expect(await screen.findByText(/Warnings may be missing from this map/)).toBeOnTheScreen();

@@ -52,7 +52,7 @@ describe('Radar states', () => {
     expect(screen.getByText(/An empty map doesn’t mean dry weather/)).toBeOnTheScreen();
   });
 
-  it('offers a satellite layer outside radar coverage', async () => {
+  it('renders a satellite layer action outside radar coverage', async () => {
     const services = createRadarServices();
     const [radarLayer] = IMAGERY_LAYERS;
     const layers = [

@@ -34,7 +34,7 @@ it('decodes pasted text, and does not credit it to the provider', async () => {
 it.each([
   ['Paste or type a report first.', ' \n'],
   ['You can decode up to 4,000 characters. This text has 4,001.', 'A'.repeat(4001)],
-])('says "%s" without a request', async (expectedMessage, text) => {
+])('renders "%s" without a request', async (expectedMessage, text) => {
   const { http } = await submitReport(text);
 
   expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);

@@ -38,7 +38,7 @@ it('opens the route with resolved codes and the chosen quarter hour', async () =
   });
 });
 
-it('states the time zone of the departure', async () => {
+it('renders the time zone of the departure', async () => {
   await renderScreen({ RouteEditor }, { services: createAviationServices() });
 
   await pressControl('2 PM', 'radio');

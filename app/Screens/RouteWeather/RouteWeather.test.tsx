@@ -25,7 +25,7 @@ it('renders the omissions and gives no verdict without findings', async () => {
   expect(screen.getByText(/NOTAMs and flight restrictions are not included/)).toBeOnTheScreen();
 });
 
-it('states the time zone of the arrival', async () => {
+it('renders the time zone of the arrival', async () => {
   await openRoute();
 
   expect(screen.getByText('KSTL · 4:00 PM your time · 2100Z')).toBeOnTheScreen();

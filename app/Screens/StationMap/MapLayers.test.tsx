@@ -36,7 +36,7 @@ it('filters advisories by time, and says that later SIGMETs can be missing', asy
   expect(screen.getByText('SIGMETs cover only until 3 PM')).toBeOnTheScreen();
 });
 
-it('states the time zone of a later hour', async () => {
+it('renders the time zone of a later hour', async () => {
   await openMap();
 
   await pressControl('6 PM', 'radio');

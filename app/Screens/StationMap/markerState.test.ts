@@ -32,7 +32,7 @@ it.each([
   );
 });
 
-it('names an unchecked limit in the label', () => {
+it('includes an unchecked limit in the label', () => {
   const station = buildStation({ wind: buildWind(270, 18) });
 
   expect(buildMarkerState(station, LIMITS, TEST_TIME).label).toBe(
@@ -40,7 +40,7 @@ it('names an unchecked limit in the label', () => {
   );
 });
 
-it('names the hazard of an overlapped station in the label', () => {
+it('includes the hazard of an overlapped station in the label', () => {
   const station = buildStation({ overlappedStations: [buildStation({ weatherCodes: ['VCTS'] })] });
 
   expect(buildMarkerState(station, LIMITS, TEST_TIME).label).toMatch(

@@ -16,7 +16,7 @@ describe('summarizeDay', () => {
     ['Rain at times from 09:00 to 18:00.', { 9: RAIN, 17: RAIN }],
     ['Rain from 09:00.', { 9: RAIN, 12: { precipType: null } }],
     ['Snow day and night.', fillHours(0, 24, { precipType: 'snow' })],
-  ])('says "%s"', (expectedSentence, hours) => {
+  ])('returns "%s"', (expectedSentence, hours) => {
     expect(summarizeDay(buildPeriod(hours))).toBe(expectedSentence);
   });
 });

@@ -18,7 +18,7 @@ describe('listHazards', () => {
     ['Feels as hot as 104° around 15:00.', { 15: { tempC: 34, feelsLikeC: 40 } }],
     ['Wind chill down to 14° around 07:00.', { 7: { tempC: -3, feelsLikeC: -10 } }],
     ['Feels as cold as 5° around 07:00.', { 7: { tempC: -15 } }],
-  ])('says "%s"', (expectedSentence, hours) => {
+  ])('returns "%s"', (expectedSentence, hours) => {
     expect(listSentences(buildPeriod(hours))).toEqual([expectedSentence]);
   });
 

@@ -23,7 +23,7 @@ it.each([
   [['rain', 'snow'], /^3\.4\smm of rain and snow$/],
   [['freezing'], /^3\.4\smm of freezing rain$/],
   [['freezing', 'snow'], /^3\.4\smm, some of it freezing rain$/],
-])('names the daily total of hours with the types %j', (types, expectedPattern) => {
+])('returns the daily total of hours with the types %j', (types, expectedPattern) => {
   const hours = types.map((precipType) =>
     buildHour(14, { precipType, precipMm: 3.4 / types.length, snowfallCm: 0.3 }),
   );

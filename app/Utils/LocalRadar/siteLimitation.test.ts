@@ -18,7 +18,7 @@ it('finds none for a recent scan near the site', () => {
   expect(findLimitation({})).toBeUndefined();
 });
 
-it.each([{ ageMinutes: 31 }, { failure: 'notFound' }])('offers the next site for %j', (state) => {
+it.each([{ ageMinutes: 31 }, { failure: 'notFound' }])('returns the next site for %j', (state) => {
   expect(findLimitation(state)).toEqual({ kind: 'down', alternative: KTWX });
 });
 

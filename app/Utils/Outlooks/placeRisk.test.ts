@@ -59,7 +59,7 @@ it.each([
   [[45, 15, 10], 'mainly damaging wind and tornadoes'],
   [[0, 0, 2], 'mainly tornadoes'],
   [[30, 15, null], undefined],
-])('names the main threat of the probabilities %j', (probabilities, expected) => {
+])('returns the main threat of the probabilities %j', (probabilities, expected) => {
   const chances = ['wind', 'hail', 'tornado'].map((kind, index) => ({
     kind,
     probabilityPct: probabilities[index],
@@ -73,6 +73,6 @@ it.each([
   ['2027-05-15T07:00:00Z', 'tonight'],
   ['2027-05-14T03:00:00Z', 'tomorrow'],
   ['2027-05-12T18:00:00Z', 'Friday'],
-])('names the period that starts on Friday at %s', (now, expected) => {
+])('returns the period that starts on Friday at %s', (now, expected) => {
   expect(formatRiskDay('2027-05-14', Date.parse(now), 'America/Chicago').long).toBe(expected);
 });

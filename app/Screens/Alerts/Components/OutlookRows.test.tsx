@@ -17,7 +17,7 @@ async function renderAlerts({ isInCoverageArea }) {
   await renderScreen({ Alerts }, { services });
 }
 
-it('names the highest risk of an outlook', async () => {
+it('renders the highest risk of an outlook', async () => {
   await renderAlerts({ isInCoverageArea: true });
 
   expect(screen.getByText('Enhanced risk today')).toBeOnTheScreen();

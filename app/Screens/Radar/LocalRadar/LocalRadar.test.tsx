@@ -68,7 +68,7 @@ describe('sites', () => {
     expect(getVisibleTileUrls(services)).toEqual([expect.stringContaining('KTWX')]);
   });
 
-  it('offers the national map where no site is in range', async () => {
+  it('renders a link to the national map where no site is in range', async () => {
     const services = await renderLocalRadar();
     await moveMap(services, { lat: 51.5, lon: -0.1 }, 8);
 
